@@ -1,0 +1,32 @@
+import { useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import AppFrame, { initialMetrics } from './src/components/common/AppFrame';
+import CrashNotice from './src/components/common/CrashNotice';
+import ThemeProvider from './src/components/common/ThemeProvider';
+import Toasts from './src/components/common/Toasts';
+import Root from './src/navigation/Root';
+import { followSession } from './src/redux/followSession';
+import { createStore } from './src/redux/store';
+
+export default function App() {
+  const [store] = useState(createStore);
+
+  useEffect(() => store.dispatch(followSession()), [store]);
+
+  return (
+    <Provider store={store}>
+      <SafeAreaProvider initialMetrics={initialMetrics}>
+        <AppFrame>
+          <ThemeProvider>
+            <ErrorBoundary FallbackComponent={CrashNotice}>
+              <Root />
+            </ErrorBoundary>
+            <Toasts />
+          </ThemeProvider>
+        </AppFrame>
+      </SafeAreaProvider>
+    </Provider>
+  );
+}

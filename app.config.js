@@ -1,0 +1,29 @@
+import { readFileSync } from 'node:fs';
+
+const BRAND = '#0B6B5F';
+const APP_ID = process.env.MUSTER_APP_ID ?? 'com.muster.app';
+
+// A phone build carries its settings. The web build fetches them from its own host instead.
+const settingsFile = process.env.MUSTER_SETTINGS;
+
+export default {
+  name: 'Muster',
+  slug: 'muster',
+  scheme: 'muster',
+  version: '0.1.0',
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BRAND },
+    allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  web: { output: 'single', favicon: './assets/favicon.png', themeColor: BRAND },
+  plugins: [
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BRAND }],
+    'expo-localization',
+  ],
+  extra: settingsFile ? { settings: JSON.parse(readFileSync(settingsFile, 'utf8')) } : {},
+};

@@ -1,0 +1,20 @@
+import { command } from './command.js';
+import { fromRoot } from './paths.js';
+import { runExpo } from './stack/expo.js';
+import { exportWeb } from './stack/web.js';
+
+await command(async () => {
+  await exportWeb(fromRoot('dist', 'web'));
+  const args = [
+    'export',
+    '--platform',
+    'ios',
+    '--platform',
+    'android',
+    '--output-dir',
+    'dist/phone',
+  ];
+  // The Hermes compiler is not published for Linux on Arm.
+  if (process.platform === 'linux' && process.arch === 'arm64') args.push('--no-bytecode');
+  await runExpo(args);
+});

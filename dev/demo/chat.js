@@ -1,0 +1,127 @@
+import { MINUTE } from '@muster/domain/time';
+import { addChat, chatStateOf } from '../data/chat.js';
+import { storeAll } from '../data/company.js';
+
+const DAY_IN_MINUTES = 24 * 60;
+
+// Each line is [sender, minutes ago, text]. `behind` says how many lines a person has yet to read.
+const CHATS = [
+  {
+    name: 'Warehouse',
+    who: ['dana'],
+    departments: ['warehouse'],
+    pinnedBy: ['dana', 'tom'],
+    behind: { jonas: 1, ana: 1, sam: 1 },
+    lines: [
+      ['tom', DAY_IN_MINUTES + 90, 'Aisle 7 needs a recount before Friday. Who has an hour?'],
+      ['priya', DAY_IN_MINUTES + 82, 'I can take it after the returns are booked.'],
+      ['dana', 160, 'Morning all. Two trucks are due before noon.'],
+      ['tom', 58, 'First one is unloaded. 18 pallets, none damaged.'],
+      ['priya', 14, 'The leveller on dock 2 is stuck again.'],
+      ['priya', 13, 'I have called the engineer.'],
+      ['dana', 3, 'Dock 2 is closed until 14:00. Please use dock 4.'],
+    ],
+  },
+  {
+    name: 'Field Sales',
+    who: ['omar', 'dana', 'henrik', 'francois', 'lucy', 'ravi', 'tessa', 'diego'],
+    behind: { dana: 3, diego: 3 },
+    lines: [
+      ['henrik', 200, 'We are at 82% of the month’s target. Good work.'],
+      ['lucy', 21, 'Just left Northgate Builders. They want 40 pallets a month.'],
+      ['lucy', 20, 'Their current supplier is 4% cheaper.'],
+      ['omar', 7, 'Can we match their price if they collect?'],
+    ],
+  },
+  {
+    name: 'Everyone',
+    who: ['grace'],
+    departments: ['leadership', 'operations', 'warehouse', 'transport', 'sales', 'finance'],
+    behind: { dana: 2, ben: 2, eli: 2, ana: 2, mateo: 1 },
+    lines: [
+      [
+        'amara',
+        3 * DAY_IN_MINUTES,
+        'The new handbook is at https://intranet.harbor.example/handbook',
+      ],
+      ['amara', 105, 'Jonas Weber joins the warehouse team today.'],
+      ['grace', 103, 'Welcome, Jonas!'],
+    ],
+  },
+  {
+    name: 'Month end',
+    who: ['mei', 'dana', 'priya'],
+    departments: ['finance'],
+    lines: [
+      ['mei', DAY_IN_MINUTES + 240, 'Stock figures are due on Thursday at noon.'],
+      ['priya', DAY_IN_MINUTES + 200, 'All counted except aisle 7.'],
+    ],
+  },
+  {
+    who: ['dana', 'priya'],
+    behind: { dana: 2 },
+    lines: [
+      ['dana', 75, 'Did the shrink wrap arrive?'],
+      ['priya', 31, 'Only half of it. The rest comes tomorrow.'],
+      ['priya', 30, 'We have enough for tonight.'],
+    ],
+  },
+  {
+    who: ['dana', 'tom'],
+    lines: [
+      ['tom', 56, 'Do you have ten minutes for the March rota?'],
+      ['dana', 54, 'Yes, after lunch.'],
+    ],
+  },
+  {
+    who: ['dana', 'mei'],
+    lines: [
+      ['mei', DAY_IN_MINUTES + 30, 'The forklift service invoice is waiting for you.'],
+      ['dana', DAY_IN_MINUTES + 12, 'Thanks, approved.'],
+    ],
+  },
+  {
+    who: ['dana', 'omar'],
+    lines: [['omar', 2 * DAY_IN_MINUTES, 'Can Transport reach Bayside by 8?']],
+  },
+  { who: ['dana', 'grace'], lines: [['grace', 3 * DAY_IN_MINUTES, 'See you on Monday']] },
+];
+
+async function seedChat(
+  company,
+  { who, departments = [], pinnedBy = [], behind = {}, lines, ...fields },
+) {
+  const { people } = company;
+  const inDepartments = Object.keys(people).filter((key) =>
+    departments.includes(people[key].departmentId),
+  );
+  const keys = [...new Set([...who, ...inDepartments])];
+  const linesReadBy = (key) => lines.length - (behind[key] ?? 0);
+
+  const messages = lines.map(([sender, minutesAgo, body], index) => ({
+    from: people[sender],
+    body,
+    sentAt: Date.now() - minutesAgo * MINUTE,
+    readBy: keys
+      .filter((key) => key !== sender && index < linesReadBy(key))
+      .map((key) => people[key]),
+  }));
+  const chat = await addChat(company, {
+    ...fields,
+    members: keys.map((key) => people[key]),
+    messages,
+  });
+
+  await storeAll(
+    keys.map((key) =>
+      chatStateOf(company, people[key], chat, {
+        pinned: pinnedBy.includes(key),
+        readAt: messages[linesReadBy(key) - 1].sentAt,
+      }),
+    ),
+  );
+}
+
+export async function seedChats(company) {
+  for (const chat of CHATS) await seedChat(company, chat);
+}

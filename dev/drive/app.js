@@ -1,0 +1,57 @@
+// Uses the web app as a person does, for tests and benchmarks.
+import { catchCode } from './backend.js';
+
+export const PHONE = { width: 390, height: 844 };
+export const COMPUTER = { width: 1440, height: 900 };
+
+/** One person's device: a browser context of its own, with one page. */
+export async function openDevice(browser, options = {}) {
+  const context = await browser.newContext({
+    baseURL: process.env.MUSTER_WEB_URL,
+    viewport: PHONE,
+    locale: 'en-US',
+    timezoneId: 'America/New_York',
+    serviceWorkers: 'block',
+    ...options,
+  });
+  const page = await context.newPage();
+
+  // The emulator keeps serving the listeners of a page that is gone, which slows every later write.
+  const channels = new Set();
+  context.on('request', (request) => {
+    const url = new URL(request.url());
+    const id = url.pathname.endsWith('/Listen/channel') && url.searchParams.get('SID');
+    if (id)
+      channels.add(
+        `${url.origin}${url.pathname}?${new URLSearchParams({ VER: 8, SID: id, RID: 1, TYPE: 'terminate' })}`,
+      );
+  });
+
+  async function close() {
+    await context.close();
+    await Promise.all([...channels].map((url) => fetch(url, { headers: { connection: 'close' } })));
+  }
+  return { page, close };
+}
+
+export const button = (within, name) => within.getByRole('button', { name, exact: true });
+
+export const field = (within, name) => within.getByRole('textbox', { name, exact: true });
+
+/** A pressable row, by any part of its text. */
+export const row = (within, name) => within.getByRole('button', { name });
+
+export const tab = (within, name) => within.getByRole('tab', { name: new RegExp(`^${name}`) });
+
+export async function enterContactAndCode(page, contact) {
+  await field(page, 'Work email or phone').fill(contact);
+  const code = await catchCode(contact, () => button(page, 'Send code').click());
+  await field(page, '6-digit code').fill(code);
+}
+
+/** Opens `path` and signs in there as a member. */
+export async function signIn(page, member, path = '/') {
+  await page.goto(path);
+  await enterContactAndCode(page, member.email);
+  await page.locator('[aria-label="Sections"]').waitFor({ state: 'attached' });
+}

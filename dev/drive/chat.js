@@ -1,0 +1,26 @@
+import { field } from './app.js';
+
+export const composer = (page) => field(page, 'Message');
+
+export const history = (page) => page.getByRole('log', { name: 'Chat history' });
+
+/** A bubble with its status line, by its exact text. */
+export const message = (page, text) =>
+  page
+    .getByRole('article')
+    .filter({ has: page.getByTestId('message-body').and(page.getByText(text, { exact: true })) });
+
+/** The texts of the messages that are drawn, from top to bottom. */
+export const drawnTexts = (page) =>
+  page
+    .getByTestId('message-body')
+    .evaluateAll((nodes) =>
+      nodes
+        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+        .map((node) => node.textContent),
+    );
+
+export async function sendText(page, text) {
+  await composer(page).fill(text);
+  await composer(page).press('Enter');
+}

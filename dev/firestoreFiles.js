@@ -1,0 +1,38 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { LIMITS } from '@muster/domain/limits';
+import { fromRoot } from './paths.js';
+
+const readParts = (folder) =>
+  readdirSync(fromRoot('firestore', folder))
+    .sort()
+    .map((name) => readFileSync(fromRoot('firestore', folder, name), 'utf8'));
+
+/** Firestore takes one rules file. This joins the areas' own, with the domain's limits filled in. */
+export function assembleRules() {
+  const body = readParts('rules')
+    .join('\n')
+    .replace(/\$\{LIMITS\.(\w+)\}/g, (placeholder, name) => LIMITS[name] ?? placeholder)
+    .replace(/^(?=.)/gm, '    ');
+
+  return `// Written by \`npm run rules\` from firestore/rules/. Edit the files there.
+rules_version = '2';
+
+service cloud.firestore {
+  match /databases/{database}/documents {
+${body}  }
+}
+`;
+}
+
+export function assembleIndexes() {
+  const parts = readParts('indexes').map((text) => JSON.parse(text));
+  return {
+    indexes: parts.flatMap((part) => part.indexes),
+    fieldOverrides: parts.flatMap((part) => part.fieldOverrides),
+  };
+}
+
+export const firestoreFiles = () => ({
+  'firestore.rules': assembleRules(),
+  'firestore.indexes.json': `${JSON.stringify(assembleIndexes(), null, 2)}\n`,
+});

@@ -1,0 +1,46 @@
+import { writeFileSync } from 'node:fs';
+import { connect, createServer } from 'node:net';
+import { networkInterfaces } from 'node:os';
+import { pipeline } from 'node:stream';
+import { command, SetupProblem } from './command.js';
+import { fromState } from './paths.js';
+import { startDevelopment } from './stack/development.js';
+import { runExpo } from './stack/expo.js';
+import { isFree, listen, LOOPBACK, USUAL_PORTS as ports } from './stack/ports.js';
+import { appSettings } from './stack/settings.js';
+
+const METRO_PORT = '8082';
+
+function findLanAddress() {
+  const addresses = Object.values(networkInterfaces()).flat();
+  const found = addresses.find(({ family, internal }) => family === 'IPv4' && !internal);
+  if (found) return found.address;
+  throw new SetupProblem('This computer is on no network. Join the one that the phone is on.');
+}
+
+/** The emulators stay on loopback. Only this relay faces the network, and only while it runs. */
+function relay(host, port) {
+  const server = createServer((phone) =>
+    pipeline(phone, connect(port, LOOPBACK), phone, () => phone.destroy()),
+  );
+  return listen(server, port, host);
+}
+
+await command(async () => {
+  const host = process.env.MUSTER_LAN_HOST ?? findLanAddress();
+  if (await isFree(ports.inbox)) await startDevelopment();
+  await Promise.all(
+    [ports.auth, ports.firestore, ports.functions].map((port) => relay(host, port)),
+  );
+
+  const settingsFile = fromState('phone-settings.json');
+  writeFileSync(settingsFile, JSON.stringify(appSettings(ports, host)));
+  console.log(`
+Listening on the local network at ${host}.
+Anyone on this network can read and change the development data until you press Ctrl-C.
+`);
+  await runExpo(['start', '--port', METRO_PORT], {
+    MUSTER_SETTINGS: settingsFile,
+    REACT_NATIVE_PACKAGER_HOSTNAME: host,
+  });
+});

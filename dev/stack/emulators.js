@@ -1,0 +1,122 @@
+import { spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import {
+  createWriteStream,
+  mkdirSync,
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, relative } from 'node:path';
+import { createInterface } from 'node:readline';
+import which from 'which';
+import { onShutdown, SetupProblem } from '../command.js';
+import { assembleRules } from '../firestoreFiles.js';
+import { fromRoot, fromState } from '../paths.js';
+import { localUrl, LOOPBACK } from './ports.js';
+import { PROJECT_ID } from './settings.js';
+
+const EMULATORS = ['auth', 'firestore', 'functions', 'hub', 'logging', 'eventarc', 'tasks'];
+
+// Not a devDependency: that would hide an installed CLI, which already has its Firestore emulator.
+export const firebaseCli = () =>
+  which.sync('firebase', { nothrow: true })
+    ? ['firebase']
+    : ['npx', '--yes', 'firebase-tools@14.27.0'];
+
+function writeConfig(folder, ports) {
+  const { functions, emulators } = JSON.parse(readFileSync(fromRoot('firebase.json'), 'utf8'));
+  for (const name of EMULATORS) emulators[name] = { host: LOOPBACK, port: ports[name] };
+  emulators.firestore.websocketPort = ports.firestoreSocket;
+  functions.source = relative(folder, fromRoot(functions.source));
+
+  const firestore = { rules: 'firestore.rules' };
+  writeFileSync(join(folder, 'firebase.json'), JSON.stringify({ functions, emulators, firestore }));
+  writeFileSync(join(folder, firestore.rules), assembleRules());
+}
+
+/** Keeps the CLI off the internet, and apart from any other copy of it that is running. */
+function isolatedEnvironment(folder) {
+  mkdirSync(join(folder, 'configstore'));
+  writeFileSync(
+    join(folder, 'configstore', 'firebase-tools.json'),
+    JSON.stringify({ usage: false, motd: { fetched: Date.now() } }),
+  );
+  return {
+    ...process.env,
+    XDG_CONFIG_HOME: folder,
+    TMPDIR: folder,
+    NO_UPDATE_NOTIFIER: '1',
+    FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+    FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
+    // Each call in flight takes a process of its own.
+    FUNCTIONS_EMULATOR_PARALLEL: '6',
+  };
+}
+
+/** Starts the emulators and resolves when they are ready. With `dataFolder`, data is kept there. */
+export async function startEmulators({ ports, dataFolder, logName }) {
+  if (spawnSync('java', ['-version']).status !== 0) {
+    throw new SetupProblem(
+      'The Firestore emulator needs Java. Install Java 17 or later, then try again.',
+    );
+  }
+  const folder = mkdtempSync(join(tmpdir(), 'muster-'));
+  onShutdown(() => rmSync(folder, { recursive: true, force: true }));
+  writeConfig(folder, ports);
+  mkdirSync(dataFolder ?? fromState(), { recursive: true });
+
+  const [program, ...args] = firebaseCli();
+  args.push('emulators:start', '--only', 'auth,firestore,functions', '--project', PROJECT_ID);
+  if (dataFolder) args.push('--import', dataFolder, '--export-on-exit');
+
+  // In its own process group it gets exactly one interrupt. A second would abort the export.
+  const child = spawn(program, args, {
+    cwd: folder,
+    env: isolatedEnvironment(folder),
+    detached: true,
+  });
+  const closed = once(child, 'close');
+  onShutdown(async () => {
+    if (child.exitCode === null) process.kill(-child.pid, 'SIGINT');
+    await closed;
+  });
+
+  const log = createWriteStream(fromState(logName));
+  child.stderr.pipe(log, { end: false });
+  await new Promise((resolve, reject) => {
+    createInterface(child.stdout).on('line', (line) => {
+      log.write(`${line}\n`);
+      if (line.includes('All emulators ready')) resolve();
+      if (line.includes('Failed to load function definition')) {
+        reject(new SetupProblem(`The functions did not load. See ${log.path}.`));
+      }
+    });
+    closed.then(
+      () => reject(new SetupProblem(`The emulators did not start. See ${log.path}.`)),
+      reject,
+    );
+  });
+}
+
+async function put(url, body) {
+  const response = await fetch(url, { method: 'PUT', body: JSON.stringify(body) });
+  if (!response.ok) throw new SetupProblem(await response.text());
+}
+
+export const loadRules = (ports, content = assembleRules()) =>
+  put(`${localUrl(ports.firestore)}/emulator/v1/projects/${PROJECT_ID}:securityRules`, {
+    rules: { files: [{ name: 'firestore.rules', content }] },
+  });
+
+/** For seeding: stored history should set off no triggers. */
+export async function withoutTriggers(ports, work) {
+  await put(`${localUrl(ports.hub)}/functions/disableBackgroundTriggers`);
+  try {
+    return await work();
+  } finally {
+    await put(`${localUrl(ports.hub)}/functions/enableBackgroundTriggers`);
+  }
+}

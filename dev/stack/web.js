@@ -1,0 +1,84 @@
+import { createHash } from 'node:crypto';
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  statSync,
+} from 'node:fs';
+import { join } from 'node:path';
+import { DAY } from '@muster/domain/time';
+import express from 'express';
+import { fromRoot, fromState } from '../paths.js';
+import { runExpo } from './expo.js';
+import { listen, localUrl } from './ports.js';
+import { appSettings } from './settings.js';
+
+const SOURCE_FOLDERS = ['src', 'assets', 'public', 'functions/domain'];
+const SOURCE_FILES = [
+  'App.js',
+  'index.js',
+  'app.config.js',
+  'babel.config.cjs',
+  'metro.config.cjs',
+  'package-lock.json',
+];
+
+function hashSources() {
+  const inFolders = SOURCE_FOLDERS.flatMap((folder) =>
+    readdirSync(fromRoot(folder), { recursive: true }).map((name) => join(folder, name)),
+  );
+  const hash = createHash('sha256');
+  for (const name of [...SOURCE_FILES, ...inFolders].sort()) {
+    if (statSync(fromRoot(name)).isFile()) hash.update(name).update(readFileSync(fromRoot(name)));
+  }
+  return hash.digest('hex').slice(0, 16);
+}
+
+/** The production web build, with a service worker so that it opens offline too. */
+export async function exportWeb(folder) {
+  await runExpo(['export', '--platform', 'web', '--output-dir', folder]);
+  const { generateSW } = await import('workbox-build');
+  const { warnings } = await generateSW({
+    globDirectory: folder,
+    globPatterns: ['**/*.{html,js,ttf,ico}'],
+    globIgnores: [],
+    maximumFileSizeToCacheInBytes: 8_000_000,
+    navigateFallback: '/index.html',
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    skipWaiting: true,
+    swDest: join(folder, 'service-worker.js'),
+  });
+  warnings.forEach((warning) => console.warn(warning));
+}
+
+async function currentBuild() {
+  const folder = fromState('web', hashSources());
+  if (existsSync(folder)) return folder;
+
+  mkdirSync(fromState('web'), { recursive: true });
+  for (const name of readdirSync(fromState('web'))) {
+    const old = fromState('web', name);
+    if (statSync(old).mtimeMs < Date.now() - 7 * DAY) rmSync(old, { recursive: true });
+  }
+  // Built aside, so that an interrupted build is never taken for a finished one.
+  const unfinished = `${folder}-${process.pid}`;
+  await exportWeb(unfinished);
+  if (!existsSync(folder)) renameSync(unfinished, folder);
+  return folder;
+}
+
+/** Builds the web app if its sources changed, serves it, and resolves to its address. */
+export async function serveWeb(ports) {
+  const root = await currentBuild();
+  const app = express()
+    .get('/settings.json', (request, response) => response.json(appSettings(ports)))
+    .use('/_expo', express.static(join(root, '_expo'), { immutable: true, maxAge: '1y' }))
+    .use(express.static(root))
+    .use((request, response) => response.sendFile('index.html', { root }));
+  const server = await listen(app, ports.web);
+  return localUrl(server.address().port);
+}

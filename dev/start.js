@@ -1,0 +1,7 @@
+import { command, untilInterrupted } from './command.js';
+import { startDevelopment } from './stack/development.js';
+
+await command(async () => {
+  await startDevelopment();
+  await untilInterrupted();
+});

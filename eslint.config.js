@@ -1,0 +1,110 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import reactNative from 'eslint-plugin-react-native';
+import globals from 'globals';
+
+// Imports run from left to right, never back.
+const LAYERS = [
+  'navigation',
+  'screens',
+  'components',
+  'hooks',
+  'redux',
+  'services',
+  'utils',
+  'theme',
+  'config',
+];
+
+const zones = [
+  ...LAYERS.slice(1).map((layer, index) => ({
+    target: `src/${layer}`,
+    from: LAYERS.slice(0, index + 1).map((above) => `src/${above}`),
+  })),
+  { target: ['src', 'functions', 'App.js'], from: ['dev', 'test', 'bench'] },
+  { target: 'src', from: 'functions', except: ['domain'] },
+  { target: 'functions', from: 'src' },
+  { target: 'functions/domain', from: 'functions', except: ['domain'] },
+];
+
+const SERVICE_ONLY = {
+  regex:
+    '^(firebase|idb-keyval|@react-native-async-storage|@react-native-community/netinfo|expo-(clipboard|crypto|document-picker|file-system|haptics|image-|localization|location|notifications|sharing|task-manager))',
+  message: 'Only src/services talks to Firebase, storage and the device.',
+};
+
+const THEME_ONLY = [
+  {
+    selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
+    message: 'Colours belong in src/theme.',
+  },
+  {
+    selector: 'Property[key.name=/^font(Size|Family|Weight)$/]',
+    message: 'Type belongs in src/theme.',
+  },
+];
+
+const SWALLOWED_ERROR = {
+  selector: 'CallExpression[callee.property.name="catch"] > :function[body.body.length=0]',
+  message: 'Handle the error, or log it.',
+};
+
+export default [
+  { ignores: ['.muster', '.expo', 'dist', 'android', 'ios', 'test-results'] },
+  js.configs.recommended,
+  ...expo,
+  {
+    languageOptions: { ecmaVersion: 'latest' },
+    settings: { 'import/ignore': ['node_modules'] },
+    rules: {
+      eqeqeq: 'error',
+      'prefer-const': 'error',
+      'no-restricted-syntax': ['error', SWALLOWED_ERROR],
+      'max-lines': ['error', 300],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { zones }],
+      // The resolver knows no `exports` maps. Knip checks the imports of packages.
+      'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
+    },
+  },
+  {
+    files: ['src/**', 'App.js'],
+    ignores: ['src/theme/**'],
+    plugins: { 'react-native': reactNative },
+    rules: {
+      // Text outside <Text> passes in a browser, and crashes a phone.
+      'react-native/no-raw-text': ['error', { skip: ['SvgText'] }],
+      'no-restricted-syntax': ['error', SWALLOWED_ERROR, ...THEME_ONLY],
+    },
+  },
+  {
+    files: ['src/**'],
+    ignores: ['src/**/*.web.*'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        'window',
+        'document',
+        'navigator',
+        'localStorage',
+        'name',
+        'status',
+        'event',
+        'open',
+        'close',
+        'location',
+        'history',
+      ],
+    },
+  },
+  {
+    files: ['src/**'],
+    ignores: ['src/services/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [SERVICE_ONLY] }] },
+  },
+  {
+    files: ['{functions,dev,test,bench}/**/*.{js,cjs}', '*.config.{js,cjs}'],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['test/{unit,native}/**/*.{js,jsx}'], languageOptions: { globals: globals.jest } },
+];

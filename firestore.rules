@@ -1,0 +1,140 @@
+// Written by `npm run rules` from firestore/rules/. Edit the files there.
+rules_version = '2';
+
+service cloud.firestore {
+  match /databases/{database}/documents {
+    // A document has one owner, the only client that can write it, or only the server writes it.
+    // Whatever no rule allows is denied.
+
+    function me() {
+      return request.auth.token.memberId;
+    }
+
+    function companyDoc(companyId, collection, id) {
+      return get(/databases/$(database)/documents/companies/$(companyId)/$(collection)/$(id)).data;
+    }
+
+    // A token outlives removal and demotion, so the live member document is checked with it.
+    function isMember(companyId) {
+      return request.auth != null
+        && request.auth.token.get('companyId', null) == companyId
+        && companyDoc(companyId, 'members', me()).active
+        && companyDoc(companyId, 'members', me()).userId == request.auth.uid;
+    }
+
+    function isAdmin(companyId) {
+      return isMember(companyId)
+        && request.auth.token.role == 'admin'
+        && companyDoc(companyId, 'members', me()).role == 'admin';
+    }
+
+    function incoming() {
+      return request.resource.data;
+    }
+
+    function isText(value, shortest, longest) {
+      return value is string && value.size() >= shortest && value.size() <= longest;
+    }
+
+    // The outbox stamps each write with a `writeId`, to tell later whether that very write was stored.
+    function hasExactly(fields) {
+      return incoming().keys().hasAll(fields)
+        && incoming().keys().hasOnly(fields.concat(['writeId']))
+        && isText(incoming().writeId, 1, 64);
+    }
+
+    function changesOnly(fields) {
+      let before = resource == null ? {} : resource.data;
+      return incoming().diff(before).affectedKeys().hasOnly(fields.concat(['writeId']))
+        && isText(incoming().writeId, 1, 64);
+    }
+
+    match /accounts/{uid} {
+      allow get: if request.auth != null && request.auth.uid == uid;
+    }
+
+    match /companies/{companyId}/invites/{target} {
+      allow get: if target == 'company' && isAdmin(companyId);
+    }
+
+    // A direct chat's id is its two members' ids in order, so it needs no look-up.
+    function isMyDirectChat(conversationId) {
+      let pair = conversationId.split('_');
+      return pair.size() == 2 && pair[0] < pair[1] && me() in pair && pair.join('_') == conversationId;
+    }
+
+    function isInChat(companyId, conversationId) {
+      return isMember(companyId)
+        && (isMyDirectChat(conversationId)
+          || me() in companyDoc(companyId, 'conversations', conversationId).memberIds);
+    }
+
+    function maySendTo(companyId, conversationId) {
+      return isInChat(companyId, conversationId)
+        && (!isMyDirectChat(conversationId)
+          || companyDoc(companyId, 'members', conversationId.split('_').removeAll([me()])[0]).active);
+    }
+
+    function isInAudience(companyId, conversationId, messageId) {
+      let message = get(/databases/$(database)/documents/companies/$(companyId)/conversations/$(conversationId)/messages/$(messageId)).data;
+      return message.senderId != me()
+        && (isMyDirectChat(conversationId)
+          || companyDoc(companyId, 'conversations', conversationId).joinedAt.get(me(), message.sentAt) <= message.sentAt);
+    }
+
+    match /companies/{companyId}/conversations/{conversationId} {
+      allow get: if isMember(companyId) && isMyDirectChat(conversationId);
+      allow read: if isMember(companyId) && me() in resource.data.memberIds;
+
+      match /messages/{messageId} {
+        allow read: if isInChat(companyId, conversationId);
+        allow create: if maySendTo(companyId, conversationId)
+          && hasExactly(['clientId', 'conversationId', 'senderId', 'kind', 'body', 'mediaUrl', 'durationS', 'recalled', 'sentAt'])
+          && messageId.matches('[0-9a-f-]{36}')
+          && incoming().clientId == messageId
+          && incoming().conversationId == conversationId
+          && incoming().senderId == me()
+          && incoming().sentAt == request.time
+          && incoming().recalled == false
+          && incoming().kind == 'text'
+          && isText(incoming().body, 1, 10000)
+          && incoming().mediaUrl == null
+          && incoming().durationS == null;
+
+        match /receipts/{memberId} {
+          allow read: if isInChat(companyId, conversationId);
+          allow create: if isInChat(companyId, conversationId)
+            && memberId == me()
+            && hasExactly(['messageId', 'memberId', 'readAt'])
+            && incoming().messageId == messageId
+            && incoming().memberId == memberId
+            && incoming().readAt == request.time
+            && isInAudience(companyId, conversationId, messageId);
+        }
+      }
+    }
+
+    match /companies/{companyId}/members/{memberId}/chatStates/{conversationId} {
+      function markerOf(state) {
+        return state.get('readAt', timestamp.value(0));
+      }
+
+      allow read: if isMember(companyId) && memberId == me();
+      allow create, update: if isMember(companyId)
+        && memberId == me()
+        && changesOnly(['pinned', 'readAt', 'updatedAt'])
+        && incoming().updatedAt == request.time
+        && incoming().get('pinned', false) is bool
+        && markerOf(incoming()) <= request.time
+        && (resource == null || markerOf(incoming()) >= markerOf(resource.data));
+    }
+
+    match /companies/{companyId} {
+      allow get: if isMember(companyId);
+    }
+
+    match /companies/{companyId}/members/{memberId} {
+      allow read: if isMember(companyId);
+    }
+  }
+}

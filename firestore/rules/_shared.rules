@@ -1,0 +1,45 @@
+// A document has one owner, the only client that can write it, or only the server writes it.
+// Whatever no rule allows is denied.
+
+function me() {
+  return request.auth.token.memberId;
+}
+
+function companyDoc(companyId, collection, id) {
+  return get(/databases/$(database)/documents/companies/$(companyId)/$(collection)/$(id)).data;
+}
+
+// A token outlives removal and demotion, so the live member document is checked with it.
+function isMember(companyId) {
+  return request.auth != null
+    && request.auth.token.get('companyId', null) == companyId
+    && companyDoc(companyId, 'members', me()).active
+    && companyDoc(companyId, 'members', me()).userId == request.auth.uid;
+}
+
+function isAdmin(companyId) {
+  return isMember(companyId)
+    && request.auth.token.role == 'admin'
+    && companyDoc(companyId, 'members', me()).role == 'admin';
+}
+
+function incoming() {
+  return request.resource.data;
+}
+
+function isText(value, shortest, longest) {
+  return value is string && value.size() >= shortest && value.size() <= longest;
+}
+
+// The outbox stamps each write with a `writeId`, to tell later whether that very write was stored.
+function hasExactly(fields) {
+  return incoming().keys().hasAll(fields)
+    && incoming().keys().hasOnly(fields.concat(['writeId']))
+    && isText(incoming().writeId, 1, 64);
+}
+
+function changesOnly(fields) {
+  let before = resource == null ? {} : resource.data;
+  return incoming().diff(before).affectedKeys().hasOnly(fields.concat(['writeId']))
+    && isText(incoming().writeId, 1, 64);
+}

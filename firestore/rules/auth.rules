@@ -1,0 +1,7 @@
+match /accounts/{uid} {
+  allow get: if request.auth != null && request.auth.uid == uid;
+}
+
+match /companies/{companyId}/invites/{target} {
+  allow get: if target == 'company' && isAdmin(companyId);
+}

@@ -1,0 +1,51 @@
+import { isDeepStrictEqual } from 'node:util';
+import { getAuth } from 'firebase-admin/auth';
+import { companyRef, database, fetchRow, inTransaction, serverTime } from '../platform/database.js';
+
+export const accountRef = (uid) => database().collection('accounts').doc(uid);
+
+/** Leads from a contact that was proved with a code to its account. */
+export const contactRef = (value) =>
+  database().collection('contacts').doc(encodeURIComponent(value));
+
+export const newAccount = (fields) => ({
+  email: '',
+  phone: '',
+  companyId: null,
+  memberId: null,
+  claims: null,
+  createdAt: serverTime(),
+  ...fields,
+});
+
+export const findOrCreateAccount = (contact) =>
+  inTransaction(async (transaction) => {
+    const known = await fetchRow(contactRef(contact.value), transaction);
+    if (known) return known.uid;
+
+    const account = database().collection('accounts').doc();
+    transaction.create(account, newAccount({ [contact.kind]: contact.value }));
+    transaction.create(contactRef(contact.value), { uid: account.id });
+    return account.id;
+  });
+
+async function fetchDueClaims({ id, companyId, memberId }) {
+  if (!companyId) return null;
+  const member = await fetchRow(companyRef(companyId).collection('members').doc(memberId));
+  return member?.active && member.userId === id ? { companyId, memberId, role: member.role } : null;
+}
+
+/**
+ * Brings an account's token claims in line with its member document. The app watches the copy on
+ * the account, which is written last, and renews its token when that changes.
+ */
+export async function syncClaims(uid) {
+  const account = await fetchRow(accountRef(uid));
+  const claims = await fetchDueClaims(account);
+  if (isDeepStrictEqual(claims, account.claims)) return;
+
+  await getAuth().setCustomUserClaims(uid, claims);
+  await accountRef(uid).update({ claims });
+  // The member may have changed again meanwhile.
+  await syncClaims(uid);
+}

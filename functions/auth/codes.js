@@ -1,0 +1,88 @@
+import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
+import { SIGN_IN_CODE } from '@muster/domain/auth/signInCode';
+import { Refusal } from '@muster/domain/refusal';
+import { plural } from '@muster/domain/text';
+import { DAY, HOUR } from '@muster/domain/time';
+import { database, fetchRow, inTransaction, stored } from '../platform/database.js';
+import { checkLimit } from '../platform/rateLimit.js';
+import { numberSetting, requiredSetting } from '../platform/settings.js';
+
+const SENDS = {
+  name: 'code-sends',
+  most: 8,
+  window: HOUR,
+  message: 'Too many codes were asked for.',
+};
+const WRONG_TRIES = { name: 'code-tries', most: 15, window: DAY, message: 'Too many wrong codes.' };
+const SMS_PER_CALLER = {
+  name: 'sms-caller',
+  most: 20,
+  window: HOUR,
+  message: 'Too many codes were sent by SMS from this network. You can use your email instead.',
+};
+const smsPerDay = () => ({
+  name: 'sms-day',
+  most: numberSetting('SMS_CODES_PER_DAY', 500),
+  window: DAY,
+  message: 'No more codes can be sent by SMS today. You can use your email instead.',
+});
+
+const keyedHash = (text) =>
+  createHmac('sha256', requiredSetting('CODE_HASH_KEY')).update(text).digest('hex');
+
+const codeRef = (contact) => database().collection('signInCodes').doc(keyedHash(contact.value));
+
+const hashOf = (contact, code) => keyedHash(`${contact.value}\n${code}`);
+
+function sendLimits(contact, address) {
+  const perContact = [SENDS, contact.value];
+  if (contact.kind === 'email') return [perContact];
+  return [perContact, [SMS_PER_CALLER, address], [smsPerDay(), 'all']];
+}
+
+/** Stores a new code for the contact, in place of any earlier one, and returns it. */
+export function issueCode(contact, address) {
+  const code = String(randomInt(10 ** SIGN_IN_CODE.digits)).padStart(SIGN_IN_CODE.digits, '0');
+
+  return inTransaction(async (transaction) => {
+    const counters = await Promise.all(
+      sendLimits(contact, address).map(([limit, subject]) =>
+        checkLimit(transaction, limit, subject),
+      ),
+    );
+    counters.forEach((count) => count());
+    const expiresAt = Date.now() + SIGN_IN_CODE.lifetime;
+    transaction.set(
+      codeRef(contact),
+      stored({ hash: hashOf(contact, code), triesLeft: SIGN_IN_CODE.tries, expiresAt }),
+    );
+    return code;
+  });
+}
+
+/** Uses up the contact's code, or refuses. */
+export async function redeemCode(contact, code) {
+  const ref = codeRef(contact);
+
+  // The problem is returned, since throwing would roll back the count of wrong tries.
+  const problem = await inTransaction(async (transaction) => {
+    const countWrongTry = await checkLimit(transaction, WRONG_TRIES, contact.value);
+    const issued = await fetchRow(ref, transaction);
+    if (!issued || issued.expiresAt <= Date.now() || issued.triesLeft === 0) {
+      return 'That code is no longer valid. Ask for a new one.';
+    }
+    if (timingSafeEqual(Buffer.from(issued.hash), Buffer.from(hashOf(contact, code)))) {
+      transaction.delete(ref);
+      return null;
+    }
+
+    const triesLeft = issued.triesLeft - 1;
+    transaction.update(ref, { triesLeft });
+    countWrongTry();
+    return triesLeft > 0
+      ? `That code is not right. Try again: ${plural(triesLeft, 'try', 'tries')} left.`
+      : 'That code is not right, and has no tries left. Ask for a new one.';
+  });
+
+  if (problem) throw new Refusal(problem, { code: 'invalid-argument', field: 'code' });
+}

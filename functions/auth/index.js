@@ -1,0 +1,9 @@
+import { areaCallable, callable } from '../platform/callable.js';
+import { createCompany, joinCompany } from './membership.js';
+import * as signIn from './signIn.js';
+
+const secrets = ['CODE_HASH_KEY', 'GATEWAY_SECRET', 'SMTP_PASSWORD'];
+
+export const requestCode = callable('requestCode', signIn.requestCode, { secrets });
+export const verifyCode = callable('verifyCode', signIn.verifyCode, { secrets });
+export const auth = areaCallable({ createCompany, joinCompany }, { secrets });

@@ -1,0 +1,49 @@
+import { Refusal } from '@muster/domain/refusal';
+import { HOUR } from '@muster/domain/time';
+import { companyRef, database, fetchRow, inTransaction } from '../platform/database.js';
+import { checkLimit } from '../platform/rateLimit.js';
+
+const message = 'Too many wrong invite codes.';
+const GUESSES_PER_ACCOUNT = { name: 'invite-account', most: 10, window: HOUR, message };
+const GUESSES_PER_ADDRESS = { name: 'invite-address', most: 100, window: HOUR, message };
+
+const codeRef = (code) => database().collection('inviteCodes').doc(code);
+
+/**
+ * Checks that `code` is free, and returns a function that makes it the one code of `target`:
+ * 'company', or a team's conversation id. Call it after the transaction's last read.
+ */
+export async function prepareInviteCode(transaction, { companyId, target, code }) {
+  const inviteRef = companyRef(companyId).collection('invites').doc(target);
+  const [current, taken] = await Promise.all([
+    fetchRow(inviteRef, transaction),
+    fetchRow(codeRef(code), transaction),
+  ]);
+  if (taken && current?.code !== code) throw new Refusal('That did not go through. Try again.');
+
+  return () => {
+    if (current && current.code !== code) transaction.delete(codeRef(current.code));
+    transaction.set(codeRef(code), { companyId, target });
+    transaction.set(inviteRef, { code });
+  };
+}
+
+/** Resolves a code to `{ companyId, target }`. One that `isUsable` rejects counts as a guess. */
+export async function lookUpInviteCode({ code, uid, address }, isUsable) {
+  const invite = await inTransaction(async (transaction) => {
+    const [found, ...counters] = await Promise.all([
+      fetchRow(codeRef(code), transaction),
+      checkLimit(transaction, GUESSES_PER_ACCOUNT, uid),
+      checkLimit(transaction, GUESSES_PER_ADDRESS, address),
+    ]);
+    if (found && isUsable(found)) return found;
+    counters.forEach((count) => count());
+    return null;
+  });
+  if (invite) return invite;
+
+  throw new Refusal('That invite code does not work. Check it, or ask for the current one.', {
+    code: 'not-found',
+    field: 'inviteCode',
+  });
+}

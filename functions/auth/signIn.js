@@ -1,0 +1,44 @@
+import { parseContact } from '@muster/domain/auth/contact';
+import { requestCodeSchema, verifyCodeSchema } from '@muster/domain/auth/schemas';
+import { SIGN_IN_CODE } from '@muster/domain/auth/signInCode';
+import { Refusal } from '@muster/domain/refusal';
+import { MINUTE } from '@muster/domain/time';
+import { getAuth } from 'firebase-admin/auth';
+import { Alerter, mayDial } from '../delivery/alerter.js';
+import { Mailer } from '../delivery/mailer.js';
+import { action } from '../platform/callable.js';
+import { findOrCreateAccount, syncClaims } from './accounts.js';
+import { issueCode, redeemCode } from './codes.js';
+
+const smsRefusal = (cause) => new Refusal(`${cause} Use your email instead.`, { field: 'contact' });
+
+async function sendCode(contact, code) {
+  const headline = `${code} is your Muster code`;
+  const text = `${headline}. It works for ${SIGN_IN_CODE.lifetime / MINUTE} minutes. Never share it.`;
+  if (contact.kind === 'email') return Mailer.send(contact.value, headline, text);
+
+  const { status, reason } = await Alerter.dispatch(contact.value, 'sms', text);
+  if (status === 'failed') throw smsRefusal(`The SMS failed: ${reason}.`);
+}
+
+// It never looks for an account, so neither its answer nor its timing shows who has one.
+export const requestCode = action(
+  { who: 'anyone', schema: requestCodeSchema },
+  async ({ input, address }) => {
+    const contact = parseContact(input.contact, input.country);
+    if (contact.kind === 'phone' && !mayDial(contact.value)) {
+      throw smsRefusal('Codes cannot be sent by SMS to that number’s country.');
+    }
+    await sendCode(contact, await issueCode(contact, address));
+    return { sentTo: contact.value };
+  },
+);
+
+export const verifyCode = action({ who: 'anyone', schema: verifyCodeSchema }, async ({ input }) => {
+  const contact = parseContact(input.contact, input.country);
+  await redeemCode(contact, input.code);
+
+  const uid = await findOrCreateAccount(contact);
+  await syncClaims(uid);
+  return { token: await getAuth().createCustomToken(uid) };
+});

@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+import { SECOND } from '@muster/domain/time';
+import * as logger from 'firebase-functions/logger';
+import Joi from 'joi';
+import { Webhook } from 'standardwebhooks';
+import { optionalSetting, requiredSetting } from '../platform/settings.js';
+
+const TIME_LIMIT = 10 * SECOND;
+
+const answerSchema = Joi.object({
+  providerRef: Joi.string().max(200).allow(null).default(null),
+  status: Joi.valid('queued', 'delivered', 'answered', 'failed').required(),
+  reason: Joi.string().max(200),
+}).unknown();
+
+export const gatewaySigner = () => new Webhook(requiredSetting('GATEWAY_SECRET'));
+
+function signedHeaders(id, body) {
+  const now = new Date();
+  return {
+    'content-type': 'application/json',
+    'webhook-id': id,
+    'webhook-timestamp': String(Math.floor(now / SECOND)),
+    'webhook-signature': gatewaySigner().sign(id, now, body),
+  };
+}
+
+/**
+ * Posts a signed request to the operator's gateway and resolves to `{ providerRef, status }`.
+ * A failure adds `reason`, and `isOutage` when it is worth another try.
+ */
+export async function postToGateway(type, data, id = randomUUID()) {
+  const address = optionalSetting('GATEWAY_URL');
+  if (!address) return { providerRef: null, status: 'failed', reason: 'not set up' };
+
+  const body = JSON.stringify({ type, data });
+  const headers = signedHeaders(id, body);
+  try {
+    const signal = AbortSignal.timeout(TIME_LIMIT);
+    const response = await fetch(address, {
+      method: 'POST',
+      headers,
+      body,
+      signal,
+      redirect: 'error',
+    });
+    if (!response.ok) throw new Error(`The gateway answered ${response.status}.`);
+    return Joi.attempt(await response.json(), answerSchema);
+  } catch (error) {
+    logger.error('A gateway request failed', { type, id, cause: error.cause?.code ?? error.name });
+    return { providerRef: null, status: 'failed', reason: 'gateway unreachable', isOutage: true };
+  }
+}

@@ -1,0 +1,48 @@
+import Joi from 'joi';
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { Refusal } from '../refusal.js';
+
+const emailSchema = Joi.string().email({ tlds: false }).required();
+
+// Address books wrap what is copied from them in invisible direction marks.
+const clean = (text) =>
+  text
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .trim();
+
+/** The address in lower case, or null. `Dana <dana@x.example>` and `mailto:` forms are accepted. */
+export function parseEmail(text) {
+  const typed = clean(text).toLowerCase();
+  const address = /<([^<>]+)>$/.exec(typed)?.[1] ?? typed.replace(/^mailto:/, '');
+  return emailSchema.validate(address).error ? null : address;
+}
+
+/** The number in E.164, or null. `country` applies where the text has no country code. */
+export function parsePhone(text, country) {
+  const typed = clean(text).replace(/^tel:/i, '').replace(/^\(\+/, '+(');
+  const readings = [typed, typed.replace(/^00/, '+')].map((spelling) =>
+    parsePhoneNumberFromString(spelling, { defaultCountry: country ?? undefined, extract: false }),
+  );
+  const phone =
+    readings.find((reading) => reading?.isValid()) ??
+    readings.find((reading) => reading?.isPossible());
+  return phone?.number ?? null;
+}
+
+export const countryOfPhone = (phone) => parsePhoneNumberFromString(phone)?.country ?? null;
+
+export const formatPhone = (phone) => parsePhoneNumberFromString(phone).formatInternational();
+
+/** Reads what a person typed to sign in as `{ kind: 'email' | 'phone', value }`. */
+export function parseContact(text, country) {
+  const kind = /^(tel:)?[^\p{L}@]+$/iu.test(clean(text)) ? 'phone' : 'email';
+  const value = kind === 'email' ? parseEmail(text) : parsePhone(text, country);
+  if (value) return { kind, value };
+
+  const advice = {
+    email: 'Enter an email address like name@company.com, or a phone number.',
+    phone: 'Check the number, and start it with its country code, like +1 201 555 0123.',
+  };
+  throw new Refusal(advice[kind], { code: 'invalid-argument', field: 'contact' });
+}

@@ -1,0 +1,6 @@
+export const chunk = (items, size) =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
+
+export const indexById = (rows) => new Map(rows.map((row) => [row.id, row]));

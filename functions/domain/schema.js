@@ -1,0 +1,23 @@
+import Joi from 'joi';
+import { LIMITS } from './limits.js';
+import { Refusal } from './refusal.js';
+import { VALIDATION_OPTIONS } from './validationOptions.js';
+
+/** A document id. It can hold no slash, so it cannot reach outside its collection. */
+export const idField = Joi.string().pattern(/^[A-Za-z0-9][\w-]{0,199}$/);
+
+/** The id that the app gives a new record, which makes creating it safe to repeat. */
+export const clientIdField = Joi.string().pattern(/^[0-9a-f-]{36}$/);
+
+export const nameField = Joi.string().replace(/\s+/g, ' ').trim().max(LIMITS.nameLength);
+
+export const textField = Joi.string().trim().max(LIMITS.textLength);
+
+/** Returns the cleaned value, or throws a Refusal that names the first bad field. */
+export function validate(schema, input) {
+  const { value, error } = schema.validate(input, VALIDATION_OPTIONS);
+  if (!error) return value;
+
+  const [{ message, path }] = error.details;
+  throw new Refusal(message, { code: 'invalid-argument', field: path.join('.') || null });
+}

@@ -1,0 +1,77 @@
+import { Refusal } from '@muster/domain/refusal';
+import { hasRole } from '@muster/domain/roles';
+import { validate } from '@muster/domain/schema';
+import { HttpsError, onCall } from 'firebase-functions/https';
+import * as logger from 'firebase-functions/logger';
+import { companyRef, fetchRow } from './database.js';
+import './options.js';
+
+const ROLE_REFUSALS = {
+  manager: 'Only managers and admins can do this.',
+  admin: 'Only admins can do this.',
+};
+
+const denied = (message) => new Refusal(message, { code: 'permission-denied' });
+
+// Google's front end appends the true address, so only the last entry cannot be forged.
+const addressOf = (request) =>
+  request.headers['x-forwarded-for']?.split(',').at(-1).trim() ?? request.ip;
+
+async function identify(auth, who) {
+  if (who === 'anyone') return { uid: auth?.uid ?? null };
+  if (!auth) throw new Refusal('Sign in first.', { code: 'unauthenticated' });
+  if (who === 'account') return { uid: auth.uid };
+
+  // A token outlives removal and demotion, so the member document has the last word.
+  const { companyId, memberId } = auth.token;
+  const company = companyId && companyRef(companyId);
+  const caller = company && (await fetchRow(company.collection('members').doc(memberId)));
+  if (!caller?.active || caller.userId !== auth.uid) {
+    throw denied('You are not a member of this company.');
+  }
+  if (!hasRole(caller, who)) throw denied(ROLE_REFUSALS[who]);
+  return { uid: auth.uid, caller, company };
+}
+
+/**
+ * One thing that a client can ask for. `who` is 'anyone', 'account' (signed in) or the lowest role
+ * allowed. `run` gets `{ input, uid, address }`, and with a role also `caller` (their member row)
+ * and `company` (its reference). It must be safe to repeat, and says no by throwing a Refusal.
+ */
+export const action = ({ who = 'employee', schema }, run) => ({ who, schema, run });
+
+async function perform(name, chosen, input, request) {
+  try {
+    if (!chosen) throw new Refusal('Update Muster to do this.', { code: 'unimplemented' });
+    const identity = await identify(request.auth, chosen.who);
+    const address = addressOf(request.rawRequest);
+    return await chosen.run({ ...identity, address, input: validate(chosen.schema, input ?? {}) });
+  } catch (error) {
+    if (error instanceof Refusal) {
+      throw new HttpsError(error.code, error.message, {
+        reason: error.message,
+        field: error.field,
+      });
+    }
+    const { companyId, memberId } = request.auth?.token ?? {};
+    logger.error('A call failed', error, { action: name, companyId, memberId });
+    throw new HttpsError('internal', 'The server could not finish this.');
+  }
+}
+
+/** A Cloud Function for a single action. */
+export const callable = (name, only, options = {}) =>
+  onCall(options, (request) => perform(name, only, request.data, request));
+
+/**
+ * One Cloud Function for all of an area's actions, called with `{ action, input }`.
+ * They share warm instances, so a rarely used action meets no cold start of its own.
+ */
+export function areaCallable(actions, options = {}) {
+  const byName = new Map(Object.entries(actions));
+  const cloudFunction = onCall(options, (request) => {
+    const { action: name, input } = request.data ?? {};
+    return perform(name, byName.get(name), input, request);
+  });
+  return Object.assign(cloudFunction, { actions });
+}

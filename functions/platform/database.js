@@ -1,0 +1,36 @@
+import { encodeTimes, toRow } from '@muster/domain/storedTimes';
+import { initializeApp } from 'firebase-admin/app';
+import { FieldValue, getFirestore, Timestamp } from 'firebase-admin/firestore';
+
+initializeApp();
+
+// A function, because the CLI imports this code to list it, where no service may be touched.
+export const database = () => getFirestore();
+
+export const companyRef = (companyId) => database().collection('companies').doc(companyId);
+
+export const inTransaction = (work) => database().runTransaction(work, { maxAttempts: 10 });
+
+export const serverTime = () => FieldValue.serverTimestamp();
+
+/** Fields as Firestore stores them: times in milliseconds become timestamps. */
+export const stored = (fields) => encodeTimes(fields, Timestamp);
+
+/** One time, for a query's bound. */
+export const timestamp = (time) => encodeTimes(time, Timestamp, 'at');
+
+const read = (target, transaction) => (transaction ? transaction.get(target) : target.get());
+
+const rowOrNull = (snapshot) => (snapshot.exists ? toRow(snapshot) : null);
+
+export const fetchRow = async (ref, transaction) => rowOrNull(await read(ref, transaction));
+
+export const fetchRows = async (query, transaction) =>
+  (await read(query, transaction)).docs.map(toRow);
+
+/** One row for each id, in order, with null where there is none. */
+export async function fetchRowsById(collection, ids, transaction) {
+  if (ids.length === 0) return [];
+  const refs = ids.map((id) => collection.doc(id));
+  return (await (transaction ?? database()).getAll(...refs)).map(rowOrNull);
+}

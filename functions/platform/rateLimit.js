@@ -1,0 +1,23 @@
+import { createHash } from 'node:crypto';
+import { Refusal } from '@muster/domain/refusal';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { database, fetchRow, stored } from './database.js';
+
+/**
+ * Refuses if `subject` has used up `limit`, which is `{ name, most, window, message }`.
+ * Otherwise returns a function that counts one use: call it after the transaction's last read.
+ */
+export async function checkLimit(transaction, limit, subject) {
+  const digest = createHash('sha256').update(String(subject)).digest('hex');
+  const ref = database().collection('rateLimits').doc(`${limit.name}-${digest}`);
+  const now = Date.now();
+  const saved = await fetchRow(ref, transaction);
+  const { uses, expiresAt } =
+    saved?.expiresAt > now ? saved : { uses: 0, expiresAt: now + limit.window };
+
+  if (uses >= limit.most) {
+    const wait = formatDistanceStrict(expiresAt, now, { roundingMethod: 'ceil' });
+    throw new Refusal(`${limit.message} Try again in ${wait}.`, { code: 'resource-exhausted' });
+  }
+  return () => transaction.set(ref, stored({ uses: uses + 1, expiresAt }));
+}

@@ -1,0 +1,18 @@
+// Settings are environment variables. Secrets reach the environment from Secret Manager.
+
+export const optionalSetting = (name) => process.env[name] || null;
+
+/** For what has no safe default: the server stops rather than guess. */
+export function requiredSetting(name) {
+  const value = optionalSetting(name);
+  if (value === null) throw new Error(`The setting ${name} is missing.`);
+  return value;
+}
+
+export function numberSetting(name, fallback) {
+  const value = Number(optionalSetting(name) ?? fallback);
+  if (Number.isNaN(value)) throw new Error(`The setting ${name} must be a number.`);
+  return value;
+}
+
+export const listSetting = (name) => optionalSetting(name)?.match(/[^\s,]+/g) ?? [];

@@ -1,0 +1,40 @@
+// These ship as ES modules or untranspiled source.
+const TO_TRANSPILE = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@legendapp',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+  'react-error-boundary',
+  'p-timeout',
+];
+
+const shared = {
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TO_TRANSPILE.join('|')})`,
+    '/react-native-reanimated/plugin/',
+    '/@react-native/babel-preset/',
+  ],
+  modulePathIgnorePatterns: ['<rootDir>/.muster', '<rootDir>/dist'],
+};
+
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/native/**/*.test.{js,jsx}'],
+  setupFilesAfterEnv: ['<rootDir>/test/native/support/setup.js'],
+});
+
+export default {
+  testTimeout: 120_000,
+  projects: [
+    { ...shared, displayName: 'unit', testMatch: ['<rootDir>/test/unit/**/*.test.js'] },
+    phone('ios'),
+    phone('android'),
+  ],
+};

@@ -1,0 +1,15 @@
+import { availableParallelism } from 'node:os';
+import { defineConfig } from '@playwright/test';
+import { launchOptions } from './dev/stack/chromium.js';
+
+// Run through `npm run test:<project>`, which starts the emulators. Each test makes its own company.
+export default defineConfig({
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: availableParallelism() > 2 ? 3 : 2,
+  reporter: 'list',
+  timeout: 180_000,
+  expect: { timeout: 10_000 },
+  use: { actionTimeout: 10_000, launchOptions: launchOptions(), screenshot: 'only-on-failure' },
+  projects: ['rules', 'server', 'e2e'].map((name) => ({ name, testDir: `test/${name}` })),
+});

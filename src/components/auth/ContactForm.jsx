@@ -1,0 +1,34 @@
+import { mdiAccountOutline } from '@mdi/js';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { requestCode } from '../../services/auth/account';
+import { deviceRegion } from '../../services/device/region';
+import SubmitButton from '../common/form/SubmitButton';
+import TextField from '../common/form/TextField';
+
+/** Sends a code, and tells `onSent` the address or number that it went to. */
+export default function ContactForm({ label = 'Work email or phone', contact = '', onSent }) {
+  const form = useSchemaForm({
+    defaults: { contact, country: deviceRegion().country },
+    onSubmit: async (input) => onSent((await requestCode(input)).sentTo),
+  });
+
+  return (
+    <>
+      <TextField
+        form={form}
+        name="contact"
+        label={label}
+        icon={mdiAccountOutline}
+        placeholder="name@company.com"
+        autoFocus
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoComplete="username"
+        inputMode="email"
+        enterKeyHint="send"
+        onSubmitEditing={form.submit}
+      />
+      <SubmitButton form={form} label="Send code" />
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import { mdiPin } from '@mdi/js';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { useChatName } from '../../hooks/chat/useConversation';
+import { activityTimeOf, selectChatStates } from '../../redux/chat/inbox';
+import { selectUnreadCount } from '../../redux/chat/unread';
+import { makeStyles, space } from '../../theme';
+import { formatRecent } from '../../utils/dates';
+import CountBadge from '../common/CountBadge';
+import Icon from '../common/Icon';
+import Text from '../common/Text';
+import Touchable from '../common/Touchable';
+import ChatAvatar from './ChatAvatar';
+import ConversationPreview from './ConversationPreview';
+
+export const CONVERSATION_ROW_HEIGHT = 72;
+
+function ConversationRow({ conversation, isOpen, onOpen, onMenu }) {
+  const styles = useStyles();
+  const { id } = conversation;
+  const { title, partner } = useChatName(conversation);
+  const unreadCount = useSelector((state) => selectUnreadCount(state, id));
+  const isPinned = useSelector((state) => selectChatStates(state).get(id)?.pinned === true);
+  const isUnread = unreadCount > 0;
+
+  return (
+    <Touchable
+      aria-current={isOpen}
+      onPress={() => onOpen(id)}
+      onLongPress={() => onMenu(conversation)}
+      style={[styles.row, isOpen && styles.open]}
+    >
+      <ChatAvatar conversation={conversation} partner={partner} size={52} />
+      <View style={styles.words}>
+        <View style={styles.line}>
+          <Text weight={isUnread ? 'bold' : 'medium'} numberOfLines={1} style={styles.title}>
+            {title}
+          </Text>
+          <Text
+            variant="tiny"
+            weight={isUnread ? 'bold' : 'regular'}
+            color={isUnread ? 'brand' : 'muted'}
+          >
+            {formatRecent(activityTimeOf(conversation))}
+          </Text>
+        </View>
+        <View style={styles.line}>
+          <ConversationPreview conversation={conversation} isUnread={isUnread} isOpen={isOpen} />
+          {isPinned && (
+            <View role="img" aria-label="Pinned">
+              <Icon path={mdiPin} size={16} />
+            </View>
+          )}
+          {isUnread && (
+            <View role="img" aria-label={`${unreadCount} new`}>
+              <CountBadge count={unreadCount} />
+            </View>
+          )}
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+export default memo(ConversationRow);
+
+const useStyles = makeStyles(({ colors, tones }) => ({
+  row: {
+    minHeight: CONVERSATION_ROW_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingLeft: space.lg,
+  },
+  open: { backgroundColor: tones.brand.tint },
+  words: {
+    flex: 1,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    paddingRight: space.lg,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.line,
+  },
+  line: { minHeight: 22, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,28 @@
+import { mdiClockOutline } from '@mdi/js';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme';
+import SendFailure from '../common/SendFailure';
+import { useChat, useChatActions } from './chatContexts';
+import ReadLabel from './ReadLabel';
+import StatusLine from './StatusLine';
+
+export default function DeliveryState({ message }) {
+  const conversation = useChat();
+  const { showReaders } = useChatActions();
+  const status = message.outbox?.status;
+
+  if (status === 'sending') return <StatusLine icon={mdiClockOutline} label="Sending" />;
+  if (status === 'failed')
+    return (
+      <View style={styles.failure}>
+        <SendFailure outbox={message.outbox} />
+      </View>
+    );
+  return (
+    <ReadLabel message={message} conversation={conversation} onPress={() => showReaders(message)} />
+  );
+}
+
+const styles = StyleSheet.create({
+  failure: { width: '80%', maxWidth: 400, alignSelf: 'flex-end', paddingTop: space.xs },
+});

@@ -1,0 +1,105 @@
+import { LegendList } from '@legendapp/list/react-native';
+import { mdiChevronDown } from '@mdi/js';
+import { MINUTE } from '@muster/domain/time';
+import { isSameDay } from 'date-fns/isSameDay';
+import { useDeferredValue, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { useIdsOnScreen } from '../../hooks/chat/useIdsOnScreen';
+import { useReading } from '../../hooks/chat/useReading';
+import { useMe } from '../../hooks/directory/usePeople';
+import { space } from '../../theme';
+import IconButton from '../common/IconButton';
+import MessageRow from './MessageRow';
+
+const RUN_GAP = 5 * MINUTE;
+
+const isSameRun = (earlier, later) =>
+  earlier?.senderId === later?.senderId &&
+  earlier.kind !== 'system' &&
+  later.kind !== 'system' &&
+  later.sentAt - earlier.sentAt < RUN_GAP;
+
+const keyOf = (row) => row.message.id;
+const renderRow = ({ item }) => <MessageRow {...item} />;
+
+/** `chat` comes from `useOpenChat`. The ref has `showLatest()`. */
+export default function MessageList({ ref, conversation, chat }) {
+  const { messages, firstUnreadId, place, hasLater, loadEarlier, loadLater } = chat;
+  const list = useRef(null);
+  const me = useMe();
+  const isGroup = conversation.type !== 'direct';
+  const [idsOnScreen, viewability] = useIdsOnScreen();
+
+  const rows = useMemo(
+    () =>
+      messages.map((message, index) => ({
+        message,
+        isOwn: message.senderId === me.id,
+        showsSender: isGroup && message.senderId !== me.id,
+        startsDay: index === 0 || !isSameDay(message.sentAt, messages[index - 1].sentAt),
+        startsRun: !isSameRun(messages[index - 1], message),
+        endsRun: !isSameRun(message, messages[index + 1]),
+        isFirstUnread: message.id === firstUnreadId,
+      })),
+    [messages, me.id, isGroup, firstUnreadId],
+  );
+
+  const messagesOnScreen = messages.filter(({ id }) => idsOnScreen.has(id));
+  useReading({ ...chat, conversation, messagesOnScreen });
+
+  // Asked again whenever the rows change, since an end may be reached before the server has answered.
+  const isNear = (some) => some.some(({ id }) => idsOnScreen.has(id));
+  const [isNearStart, isNearEnd] = [isNear(messages.slice(0, 12)), isNear(messages.slice(-6))];
+  useEffect(() => {
+    if (isNearStart) loadEarlier();
+    if (isNearEnd) loadLater();
+  }, [messages, isNearStart, isNearEnd, loadEarlier, loadLater]);
+
+  const showLatest = () =>
+    chat.isAnchored ? chat.showLatest() : list.current.scrollToEnd({ animated: false });
+  useImperativeHandle(ref, () => ({ showLatest }));
+
+  // The list follows new arrivals, but must not jump to the end of a later page, the last included.
+  const isPaging = useDeferredValue(hasLater) || hasLater;
+  const [startIndex] = useState(() => messages.findIndex(({ id }) => id === place.messageId));
+
+  return (
+    <View role="log" aria-label="Chat history" aria-live="off" style={styles.fill}>
+      <LegendList
+        ref={list}
+        data={rows}
+        keyExtractor={keyOf}
+        renderItem={renderRow}
+        itemsAreEqual={shallowEqual}
+        recycleItems={false}
+        estimatedItemSize={76}
+        alignItemsAtEnd
+        maintainVisibleContentPosition
+        maintainScrollAtEnd={!isPaging}
+        {...(startIndex >= 0 ? { initialScrollIndex: startIndex } : { initialScrollAtEnd: true })}
+        {...viewability}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+        style={styles.fill}
+        contentContainerStyle={styles.content}
+      />
+      {idsOnScreen.size > 0 && (hasLater || !isNearEnd) && (
+        <View style={styles.toLatest}>
+          <IconButton
+            variant="filled"
+            icon={mdiChevronDown}
+            label="Go to the latest"
+            onPress={showLatest}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { paddingBottom: space.sm },
+  toLatest: { position: 'absolute', right: space.md, bottom: space.md },
+});

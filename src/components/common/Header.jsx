@@ -1,0 +1,60 @@
+import { mdiArrowLeft } from '@mdi/js';
+import { use } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsWide } from '../../hooks/useIsWide';
+import { PaneContext, useRouter } from '../../hooks/useRouter';
+import { makeStyles, space } from '../../theme';
+import IconButton from './IconButton';
+import Stack from './Stack';
+import Text from './Text';
+
+export default function Header({ title, subtitle, leading, actions }) {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const router = useRouter();
+  const isWide = useIsWide();
+  const pane = use(PaneContext);
+  const isHome = pane === 'tab' || pane === 'list';
+  const [strong, soft] = isWide ? ['text', 'muted'] : ['onSolid', 'onSolid'];
+  const surface = isWide ? [styles.wide, !isHome && styles.ruled] : styles.phone;
+
+  return (
+    <View style={[surface, { paddingTop: top }]}>
+      <Stack row gap="xs" style={styles.bar}>
+        {pane === 'stacked' && (
+          <IconButton icon={mdiArrowLeft} label="Back" color={soft} onPress={router.back} />
+        )}
+        {Boolean(leading) && <View style={pane !== 'stacked' && styles.leading}>{leading}</View>}
+        <View style={styles.words}>
+          <Text
+            role="heading"
+            aria-level={1}
+            variant={isHome ? 'title' : 'heading'}
+            color={strong}
+            numberOfLines={1}
+          >
+            {title}
+          </Text>
+          {Boolean(subtitle) && (
+            <Text variant="tiny" color={soft} numberOfLines={1}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {actions.filter(Boolean).map((action) => (
+          <IconButton key={action.label} color={soft} {...action} />
+        ))}
+      </Stack>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  phone: { backgroundColor: colors.header },
+  wide: { backgroundColor: colors.card, paddingRight: space.sm },
+  ruled: { borderBottomWidth: 1, borderBottomColor: colors.line },
+  bar: { minHeight: 64, paddingHorizontal: space.sm },
+  leading: { paddingLeft: space.md },
+  words: { flex: 1, paddingHorizontal: space.sm },
+}));

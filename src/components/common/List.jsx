@@ -1,0 +1,73 @@
+import { LegendList } from '@legendapp/list/react-native';
+import { View } from 'react-native';
+import { makeStyles, radius, sizes, space } from '../../theme';
+import { useRoomForFloatingButton } from './floatingButton';
+
+const idOf = (row) => row.id;
+
+/** A list of any length. With `inCard`, its rows form one card on the page. */
+export default function List({
+  rows,
+  renderRow,
+  header,
+  empty,
+  inCard = false,
+  rowHeight = 60,
+  ...props
+}) {
+  const styles = useStyles();
+  const room = useRoomForFloatingButton();
+
+  function renderItem({ item, index }) {
+    if (!inCard) return renderRow(item);
+    const ends = [index === 0 && styles.first, index === rows.length - 1 && styles.last];
+    return <View style={[styles.cardRow, ends]}>{renderRow(item)}</View>;
+  }
+
+  if (rows.length === 0) {
+    return (
+      <View style={[styles.fill, inCard && styles.page]}>
+        {header}
+        {empty}
+      </View>
+    );
+  }
+  return (
+    <LegendList
+      data={rows}
+      extraData={renderRow}
+      keyExtractor={idOf}
+      renderItem={renderItem}
+      recycleItems={false}
+      estimatedItemSize={rowHeight}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={inCard ? styles.header : undefined}
+      keyboardShouldPersistTaps="handled"
+      style={styles.fill}
+      contentContainerStyle={{ ...(inCard && styles.page), ...room }}
+      {...props}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  page: {
+    width: '100%',
+    maxWidth: sizes.page,
+    marginLeft: 'auto',
+    marginRight: 'auto',
+    boxSizing: 'border-box',
+    padding: space.lg,
+  },
+  header: { paddingBottom: space.md },
+  cardRow: {
+    backgroundColor: colors.card,
+    borderColor: colors.line,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    overflow: 'hidden',
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+}));

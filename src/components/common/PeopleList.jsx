@@ -1,0 +1,61 @@
+import { mdiAccountSearchOutline, mdiCheckCircle, mdiCheckboxBlankCircleOutline } from '@mdi/js';
+import { StyleSheet, View } from 'react-native';
+import { usePeopleSearch } from '../../hooks/directory/usePeopleSearch';
+import { space } from '../../theme';
+import EmptyState from './EmptyState';
+import Icon from './Icon';
+import List from './List';
+import PersonRow from './PersonRow';
+import SearchField from './SearchField';
+
+const checkbox = (isChecked) => ({
+  role: 'checkbox',
+  'aria-checked': isChecked,
+  trailing: isChecked ? (
+    <Icon path={mdiCheckCircle} color="brand" />
+  ) : (
+    <Icon path={mdiCheckboxBlankCircleOutline} />
+  ),
+});
+
+/** People to search and pick from. With `checkedIds`, each row is a checkbox. */
+export default function PeopleList({
+  people,
+  checkedIds,
+  header,
+  emptyMessage = 'There is nobody to choose yet.',
+  onPick,
+}) {
+  const { text, setText, matches } = usePeopleSearch(people);
+  const message = people.length > 0 ? 'Try another name, title or number.' : emptyMessage;
+
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField
+          label="Search people"
+          placeholder="Name, title or phone"
+          value={text}
+          onChangeText={setText}
+        />
+      </View>
+      <List
+        rows={matches}
+        header={text === '' ? header : null}
+        empty={<EmptyState icon={mdiAccountSearchOutline} title="Nobody found" message={message} />}
+        renderRow={({ id }) => (
+          <PersonRow
+            memberId={id}
+            trailing={null}
+            onPress={() => onPick(id)}
+            {...(checkedIds && checkbox(checkedIds.includes(id)))}
+          />
+        )}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+});

@@ -1,0 +1,31 @@
+import { mdiCheckCircleOutline } from '@mdi/js';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { makeStyles, radius, space } from '../../theme';
+import Banner from './Banner';
+
+export default function Toasts() {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+
+  function renderToast({ text1, isVisible }, look) {
+    return (
+      isVisible && (
+        <View style={styles.toast}>
+          <Banner message={text1} {...look} />
+        </View>
+      )
+    );
+  }
+  const config = {
+    success: (toast) => renderToast(toast, { tone: 'green', icon: mdiCheckCircleOutline }),
+    error: (toast) => renderToast(toast),
+  };
+
+  return <Toast config={config} topOffset={top + 64 + space.sm} />;
+}
+
+const useStyles = makeStyles(({ shadows }) => ({
+  toast: { width: '92%', maxWidth: 420, borderRadius: radius.field, ...shadows.high },
+}));

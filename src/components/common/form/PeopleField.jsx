@@ -1,0 +1,75 @@
+import { nameOf } from '@muster/domain/directory/names';
+import { formatCount } from '@muster/domain/text';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { useMembersById } from '../../../hooks/directory/usePeople';
+import { space } from '../../../theme';
+import Button from '../Button';
+import PeopleList from '../PeopleList';
+import Sheet from '../Sheet';
+import Field from './Field';
+import PickerButton from './PickerButton';
+
+const MOST_NAMED = 3;
+
+function summarize(ids, membersById) {
+  const names = ids
+    .slice(0, MOST_NAMED)
+    .map((id) => nameOf(membersById.get(id)))
+    .join(', ');
+  return ids.length > MOST_NAMED
+    ? `${names} and ${formatCount(ids.length - MOST_NAMED)} more`
+    : names;
+}
+
+/** Picks from `people`: several if the form's value is a list of ids, else one, which `noneLabel` clears. */
+export default function PeopleField({ form, name, label, hint, people, noneLabel, emptyMessage }) {
+  const { field, fieldState } = useController({ control: form.control, name });
+  const membersById = useMembersById();
+  const [isOpen, setIsOpen] = useState(false);
+  const isMany = Array.isArray(field.value);
+  const ids = [field.value].flat().filter(Boolean);
+
+  const close = () => setIsOpen(false);
+  const toggle = (id) =>
+    field.onChange(ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]);
+  function choose(id) {
+    field.onChange(id);
+    close();
+  }
+
+  return (
+    <Field label={label} hint={hint} error={fieldState.error}>
+      <PickerButton
+        label={label}
+        value={summarize(ids, membersById)}
+        placeholder={noneLabel}
+        isInvalid={fieldState.invalid}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet tall title={label} onClose={close}>
+          <PeopleList
+            people={people}
+            checkedIds={isMany ? ids : null}
+            emptyMessage={emptyMessage}
+            onPick={isMany ? toggle : choose}
+          />
+          <View style={styles.footer}>
+            {isMany && (
+              <Button label={ids.length > 0 ? `Done (${ids.length})` : 'Done'} onPress={close} />
+            )}
+            {!isMany && Boolean(noneLabel) && (
+              <Button variant="outlined" label={noneLabel} onPress={() => choose(null)} />
+            )}
+          </View>
+        </Sheet>
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+});

@@ -1,0 +1,22 @@
+import { useController } from 'react-hook-form';
+import Input from '../Input';
+import Field from './Field';
+
+export default function TextField({ form, name, label, hint, ...props }) {
+  const { field, fieldState } = useController({ control: form.control, name });
+  const { ref, value, onChange, onBlur } = field;
+
+  return (
+    <Field label={label} hint={hint} error={fieldState.error}>
+      <Input
+        ref={ref}
+        label={label}
+        value={String(value ?? '')}
+        isInvalid={fieldState.invalid}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        {...props}
+      />
+    </Field>
+  );
+}

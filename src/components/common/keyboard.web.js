@@ -1,0 +1,2 @@
+// The browser makes room for the keyboard itself.
+export { ScrollView as KeyboardAwareScrollView, View as KeyboardAvoidingView } from 'react-native';

@@ -1,0 +1,40 @@
+import { useFonts } from 'expo-font';
+import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { useSelector } from 'react-redux';
+import { selectSession } from '../redux/session';
+import SignInScreen from '../screens/auth/SignInScreen';
+import { fontFiles } from '../theme/typography';
+import { logWarning } from '../utils/log';
+import { laterScreen, loadLaterScreens } from './laterScreen';
+import Workspace from './Workspace';
+
+const PRELOAD_AFTER = 100;
+
+const CreateOrJoinScreen = laterScreen('CreateOrJoin');
+
+preventAutoHideAsync().catch(logWarning);
+
+export default function Root() {
+  const { isReady, identity, notice } = useSelector(selectSession);
+  const [areFontsLoaded, fontError] = useFonts(fontFiles);
+  const canShow = isReady && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    if (!canShow) return;
+    if (fontError) logWarning(fontError);
+    hideSplash();
+    const timer = setTimeout(() => loadLaterScreens().catch(logWarning), PRELOAD_AFTER);
+    return () => clearTimeout(timer);
+  }, [canShow, fontError]);
+
+  if (!canShow) return null;
+  if (identity?.memberId) return <Workspace key={identity.memberId} />;
+  return (
+    <>
+      <StatusBar style="auto" />
+      {identity ? <CreateOrJoinScreen /> : <SignInScreen notice={notice} />}
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import Avatar from '../components/common/Avatar';
+import BrandMark from '../components/common/BrandMark';
+import { useMe } from '../hooks/directory/usePeople';
+import { useRouter } from '../hooks/useRouter';
+import { makeStyles, sizes, space } from '../theme';
+import TabButton from './TabButton';
+import { TABS } from './tabs';
+
+export default function SideRail({ activeTab }) {
+  const styles = useStyles();
+  const router = useRouter();
+  const me = useMe();
+
+  return (
+    <SafeAreaView role="navigation" edges={['top', 'bottom']} style={styles.rail}>
+      <BrandMark size={40} />
+      <View role="tablist" aria-label="Sections" aria-orientation="vertical" style={styles.tabs}>
+        {TABS.map((tab) => (
+          <TabButton
+            key={tab.name}
+            tab={tab}
+            isActive={tab === activeTab}
+            onPress={() => router.openTab(tab.name)}
+          />
+        ))}
+      </View>
+      <Avatar member={me} />
+    </SafeAreaView>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  rail: {
+    width: sizes.rail,
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.md,
+    backgroundColor: colors.card,
+  },
+  tabs: { flex: 1, alignSelf: 'stretch', gap: space.xs, paddingHorizontal: space.xs },
+}));

@@ -1,0 +1,26 @@
+import { useEffect, useState } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
+import SkeletonRows from '../components/common/SkeletonRows';
+
+let loadedScreens = null;
+
+// One bundle for all of them: Metro would load what several bundles share before the first paint.
+export async function loadLaterScreens() {
+  loadedScreens ??= await import('../screens');
+  return loadedScreens;
+}
+
+/** Like `React.lazy`, which would hold its fallback for 300 ms even when the code is at hand. */
+export function laterScreen(name) {
+  return function LaterScreen(props) {
+    const [screens, setScreens] = useState(loadedScreens);
+    const { showBoundary } = useErrorBoundary();
+
+    useEffect(() => {
+      loadLaterScreens().then(setScreens, showBoundary);
+    }, [showBoundary]);
+
+    const Screen = screens ? screens[`${name}Screen`] : SkeletonRows;
+    return <Screen {...props} />;
+  };
+}

@@ -1,0 +1,20 @@
+import { getStateFromPath } from '@react-navigation/native';
+import { ROUTES } from './routes';
+import { TABS } from './tabs';
+
+const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
+
+const config = { screens: { Tabs: { screens: pathsOf(TABS) }, ...pathsOf(ROUTES) } };
+
+/** A link opens its screen on top of that screen's tab, so that Back has somewhere to go. */
+function stateFromPath(path, options) {
+  const state = getStateFromPath(path, options);
+  const tab = ROUTES.find(({ name }) => name === state?.routes[0].name)?.tab;
+  if (!tab) return state;
+  return {
+    index: 1,
+    routes: [{ name: 'Tabs', state: { routes: [{ name: tab }] } }, ...state.routes],
+  };
+}
+
+export const linking = { prefixes: ['muster://'], config, getStateFromPath: stateFromPath };

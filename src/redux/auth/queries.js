@@ -1,0 +1,4 @@
+import { watchInvite } from '../../services/auth/account';
+import { liveQuery } from '../liveQuery';
+
+export const inviteQuery = liveQuery('invite', watchInvite);

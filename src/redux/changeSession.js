@@ -1,0 +1,72 @@
+import { forgetSignIn } from '../services/auth/account';
+import { forgetAddress } from '../services/device/page';
+import { deliver } from '../services/outbox/deliver';
+import { createOutbox } from '../services/outbox/outbox';
+import { openMemberStorage } from '../services/storage/memberStorage';
+import { deviceShelf, wipeMemberShelves } from '../services/storage/shelf';
+import { selectIsConnected } from './connection';
+import { draftsLoaded } from './drafts';
+import { liveApi } from './liveQuery';
+import { outboxChanged } from './outbox';
+import { selectIdentity, sessionChanged } from './session';
+
+const nextTurn = () => new Promise((resolve) => setTimeout(resolve));
+
+const openMemberData = (memberId) => async (dispatch, getState, member) => {
+  await wipeMemberShelves((owner) => owner === memberId);
+  const { cache, draftShelf, outboxShelf } = openMemberStorage(memberId);
+  const outbox = createOutbox({
+    shelf: outboxShelf,
+    deliver,
+    isConnected: () => selectIsConnected(getState()),
+    onChange: (items) => dispatch(outboxChanged(items)),
+  });
+  Object.assign(member, { cache, draftShelf, outbox });
+
+  const [drafts] = await Promise.all([draftShelf.readAll(), outbox.resume()]);
+  dispatch(draftsLoaded(Object.fromEntries(drafts)));
+};
+
+export const closeMemberData =
+  () =>
+  async (dispatch, getState, { outbox, cache }) => {
+    outbox?.close();
+    dispatch(liveApi.util.resetApiState());
+    dispatch(outboxChanged([]));
+    dispatch(draftsLoaded({}));
+    await cache?.close();
+  };
+
+/** Takes the member's data off the device. With `keepUnsent`, their outbox and drafts wait for them. */
+export const closeSession =
+  ({ notice, keepUnsent = false } = {}) =>
+  async (dispatch) => {
+    dispatch(sessionChanged({ notice }));
+    // Screens must unmount first, or they would start their queries again.
+    await nextTurn();
+    forgetAddress();
+    await dispatch(closeMemberData());
+    await deviceShelf.remove('identity');
+    await wipeMemberShelves((owner, name) => keepUnsent && name !== 'cache');
+  };
+
+export const openSession = (identity) => async (dispatch, getState) => {
+  const memberBefore = selectIdentity(getState())?.memberId ?? null;
+  if (identity.memberId !== memberBefore) {
+    if (memberBefore) await dispatch(closeSession());
+    if (identity.memberId) await dispatch(openMemberData(identity.memberId));
+  }
+  dispatch(sessionChanged({ identity }));
+  await deviceShelf.write('identity', identity);
+};
+
+/** Opens the last session from disk, with no need for Firebase or a connection. */
+export const restoreSession = () => async (dispatch) => {
+  const identity = await deviceShelf.read('identity');
+  await dispatch(identity ? openSession(identity) : sessionChanged({}));
+};
+
+export const signOut = (notice) => async (dispatch) => {
+  await dispatch(closeSession({ notice }));
+  await forgetSignIn();
+};

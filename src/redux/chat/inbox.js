@@ -1,0 +1,84 @@
+import { directConversation, previewOf } from '@muster/domain/chat/conversation';
+import { indexById } from '@muster/domain/lists';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+import { selectOutbox } from '../outbox';
+import { rowsWithPending, selectPendingItems } from '../pendingRows';
+import { selectScope } from '../session';
+import { chatStatesQuery, conversationQuery, conversationsQuery } from './queries';
+
+/** For a selector that builds a list: it returns the same list while the items are the same. */
+const stableList = (select) => lruMemoize(select, { resultEqualityCheck: shallowEqual });
+
+const selectStoredStates = (state) => chatStatesQuery.select(state, selectScope(state));
+
+export const selectAreChatStatesLoaded = (state) => selectStoredStates(state).isLoaded;
+
+/** The member's pin and read marker for each chat, unsent changes included. */
+export const selectChatStates = createSelector(
+  [
+    selectScope,
+    (state) => selectStoredStates(state).rows,
+    stableList((state) => selectPendingItems(state, chatStatesQuery, selectScope(state))),
+  ],
+  (scope, rows, items) => indexById(rowsWithPending(chatStatesQuery, scope, rows, items)),
+);
+
+export const selectRecentConversations = createSelector(
+  [(state) => conversationsQuery.select(state, selectScope(state)).rows],
+  indexById,
+);
+
+/** Pinned chats that have been quiet for so long that the list's pages have not reached them. */
+export const selectFarPinnedIds = stableList((state) => {
+  if (!conversationsQuery.select(state, selectScope(state)).hasMore) return [];
+  const recent = selectRecentConversations(state);
+  const states = [...selectChatStates(state).values()];
+  return states.filter(({ id, pinned }) => pinned && !recent.has(id)).map(({ id }) => id);
+});
+
+const selectFarPinned = stableList((state) =>
+  selectFarPinnedIds(state).flatMap(
+    (conversationId) =>
+      conversationQuery.select(state, { ...selectScope(state), conversationId }).rows,
+  ),
+);
+
+const selectUnsentMessages = stableList((state) =>
+  selectOutbox(state).filter((item) => item.lane.endsWith('/messages') && !item.merge),
+);
+
+/** Everything after this time is new to the member. */
+export const markerOf = (conversation, chatState, memberId) =>
+  Math.max(chatState?.readAt ?? 0, conversation.joinedAt[memberId] ?? 0);
+
+const selectConversations = createSelector(
+  [selectRecentConversations, selectFarPinned, selectUnsentMessages],
+  (recent, farPinned, unsent) => {
+    const byId = new Map([...recent, ...indexById(farPinned)]);
+    for (const { id, fields, status, queuedAt } of unsent) {
+      const conversation =
+        byId.get(fields.conversationId) ?? directConversation(fields.conversationId);
+      if (!conversation) continue;
+      byId.set(conversation.id, {
+        ...conversation,
+        unsent: { preview: previewOf({ id, ...fields }), status, queuedAt },
+      });
+    }
+    return [...byId.values()];
+  },
+);
+
+export const activityTimeOf = ({ unsent, lastMessageAt }) =>
+  Math.max(unsent?.queuedAt ?? 0, lastMessageAt);
+
+/** The Messages list: pinned chats, then the rest, each with the latest first. */
+export const selectInbox = createSelector(
+  [selectConversations, selectChatStates],
+  (conversations, states) => {
+    const pinRank = ({ id }) => (states.get(id)?.pinned ? 1 : 0);
+    return [...conversations].sort(
+      (a, b) => pinRank(b) - pinRank(a) || activityTimeOf(b) - activityTimeOf(a),
+    );
+  },
+);

@@ -1,0 +1,40 @@
+import {
+  chatStatesPath,
+  watchChatStates,
+  watchConversation,
+  watchConversations,
+} from '../../services/chat/conversations';
+import { messagesPath, watchMessages, watchMessagesAfter } from '../../services/chat/messages';
+import { watchReadCount, watchReceipts } from '../../services/chat/receipts';
+import { liveQuery } from '../liveQuery';
+
+export const conversationsQuery = liveQuery('conversations', watchConversations, { pageSize: 200 });
+
+export const conversationQuery = liveQuery('conversation', watchConversation);
+
+export const chatStatesQuery = liveQuery('chatStates', watchChatStates, {
+  pendingIn: chatStatesPath,
+  belongs: () => true,
+});
+
+const messageList = { pageSize: 40, pendingIn: messagesPath };
+
+export const latestMessagesQuery = liveQuery('latestMessages', watchMessages, messageList);
+
+export const messagesUntilQuery = liveQuery('messagesUntil', watchMessages, {
+  ...messageList,
+  belongs: () => false,
+  onDisk: false,
+});
+
+export const messagesAfterQuery = liveQuery('messagesAfter', watchMessagesAfter, {
+  ...messageList,
+  oldestFirst: true,
+  onDisk: false,
+});
+
+const whileOnScreen = { onDisk: false, lingerSeconds: 5 };
+
+export const receiptsQuery = liveQuery('receipts', watchReceipts, whileOnScreen);
+
+export const readCountQuery = liveQuery('readCount', watchReadCount, whileOnScreen);

@@ -1,0 +1,78 @@
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { fetchUnreadCount } from '../../services/chat/messages';
+import { selectScope, sessionChanged } from '../session';
+import {
+  markerOf,
+  selectAreChatStatesLoaded,
+  selectChatStates,
+  selectRecentConversations,
+} from './inbox';
+
+const CACHE_KEY = 'unread';
+
+/** By chat, `{ id, count, basis }`. A badge is counted afresh whenever its basis changes. */
+export const unreadSlice = createSlice({
+  name: 'unread',
+  initialState: {},
+  reducers: {
+    counted(state, { payload: row }) {
+      state[row.id] = row;
+    },
+    restored(state, { payload: rows }) {
+      for (const row of rows) state[row.id] ??= row;
+    },
+  },
+  extraReducers: (builder) =>
+    builder.addCase(sessionChanged, (state, { payload }) => (payload.identity ? state : {})),
+});
+
+const { counted, restored } = unreadSlice.actions;
+
+/** The chats that have something past the read marker, by id. No other chat costs a read. */
+export const selectChatsBehind = createSelector(
+  [selectAreChatStatesLoaded, selectRecentConversations, selectChatStates, selectScope],
+  (isLoaded, conversations, states, { memberId }) => {
+    const behind = new Map();
+    for (const [id, conversation] of isLoaded ? conversations : []) {
+      const marker = markerOf(conversation, states.get(id), memberId);
+      if (conversation.lastMessageAt > marker)
+        behind.set(id, { marker, basis: `${marker}/${conversation.updatedAt}` });
+    }
+    return behind;
+  },
+);
+
+export const selectUnreadCount = (state, id) =>
+  selectChatsBehind(state).has(id) ? (state.unread[id]?.count ?? 0) : 0;
+
+export const selectUnreadTotal = (state) =>
+  [...selectChatsBehind(state).keys()].reduce((sum, id) => sum + selectUnreadCount(state, id), 0);
+
+export const restoreUnreadCounts =
+  () =>
+  async (dispatch, getState, { cache }) => {
+    const saved = await cache.read(CACHE_KEY);
+    if (saved) dispatch(restored(saved.rows));
+  };
+
+/** `inFlight` is a set that the caller keeps, so that no count is asked for twice. */
+export const recountUnread =
+  (inFlight) =>
+  (dispatch, getState, { cache }) => {
+    async function recount([id, { marker, basis }]) {
+      const request = `${id}/${basis}`;
+      if (getState().unread[id]?.basis === basis || inFlight.has(request)) return;
+
+      inFlight.add(request);
+      const count = await fetchUnreadCount({
+        ...selectScope(getState()),
+        conversationId: id,
+        marker,
+      }).finally(() => inFlight.delete(request));
+      if (selectChatsBehind(getState()).get(id)?.basis !== basis) return;
+
+      dispatch(counted({ id, count, basis }));
+      cache.write(CACHE_KEY, { rows: Object.values(getState().unread) });
+    }
+    return Promise.all([...selectChatsBehind(getState())].map(recount));
+  };

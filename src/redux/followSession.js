@@ -1,0 +1,115 @@
+import { shallowEqual } from 'react-redux';
+import { fetchIdentity, watchAccount, watchUser } from '../services/auth/account';
+import { reconnect } from '../services/backend/requests';
+import { watchForeground } from '../services/device/foreground';
+import { watchNetwork } from '../services/device/network';
+import { logError, logWarning } from '../utils/log';
+import { loadAppearance } from './appearance';
+import {
+  closeMemberData,
+  closeSession,
+  openSession,
+  restoreSession,
+  signOut,
+} from './changeSession';
+import { connectionChanged, selectIsConnected, selectIsOnline } from './connection';
+import { selectIdentity } from './session';
+
+const RENEW_AGAIN_AFTER = 3000;
+
+const resumeOutbox =
+  () =>
+  (dispatch, getState, { outbox }) =>
+    outbox?.resume().catch(logError);
+
+function followDevice(dispatch, getState) {
+  function wake() {
+    dispatch(resumeOutbox());
+    if (!selectIsConnected(getState())) reconnect().catch(logWarning);
+  }
+
+  const stopNetwork = watchNetwork((isOnline) => {
+    if (isOnline === selectIsOnline(getState())) return;
+    if (isOnline) wake();
+    dispatch(connectionChanged({ isOnline }));
+  });
+  return [stopNetwork, watchForeground((isInFront) => isInFront && wake())];
+}
+
+const adoptUser = (uid) => async (dispatch, getState) => {
+  const identity = selectIdentity(getState());
+  if (uid && uid !== identity?.uid) {
+    await dispatch(openSession(await fetchIdentity({ renew: false })));
+  } else if (!uid && identity) {
+    await dispatch(
+      closeSession({ notice: 'You were signed out. Sign in again.', keepUnsent: true }),
+    );
+  }
+};
+
+const adoptClaims =
+  ({ id: uid, claims }) =>
+  async (dispatch, getState) => {
+    const identity = selectIdentity(getState());
+    if (identity?.uid !== uid) return;
+
+    if (claims && !shallowEqual(identity, { uid, ...claims })) {
+      await dispatch(openSession(await fetchIdentity({ renew: true })));
+    } else if (!claims && identity.companyId) {
+      await dispatch(signOut('You are no longer a member of that company.'));
+    }
+  };
+
+/**
+ * Keeps the session in step with Firebase Auth and with the account's document, which changes when
+ * the person joins a company, gets another role or is removed. Returns the function that stops it.
+ */
+export const followSession = () => (dispatch, getState) => {
+  let turn = Promise.resolve();
+  let stopAccount;
+  let renewTimer;
+
+  // Opening and closing both take several steps, and must not interleave.
+  function inTurn(step, onError = logError) {
+    turn = turn.then(() => dispatch(step)).catch(onError);
+  }
+
+  function setLive(isLive) {
+    const wasConnected = selectIsConnected(getState());
+    dispatch(connectionChanged({ isLive }));
+    if (isLive && !wasConnected) dispatch(resumeOutbox());
+  }
+
+  function onAccount(account) {
+    clearTimeout(renewTimer);
+    inTurn(adoptClaims(account), (error) => {
+      logWarning(error);
+      renewTimer = setTimeout(() => onAccount(account), RENEW_AGAIN_AFTER);
+    });
+  }
+
+  function onError(error) {
+    logWarning(error);
+    setLive(false);
+  }
+
+  function onUid(uid) {
+    stopAccount?.();
+    inTurn(adoptUser(uid));
+    const onRows = ([account = { id: uid, claims: null }]) => {
+      setLive(true);
+      onAccount(account);
+    };
+    stopAccount = uid && watchAccount({ uid }, { onRows, onStale: () => setLive(false), onError });
+  }
+
+  inTurn(loadAppearance());
+  inTurn(restoreSession());
+  const stops = [...followDevice(dispatch, getState), watchUser(onUid, onError)];
+
+  return () => {
+    clearTimeout(renewTimer);
+    [...stops, stopAccount].forEach((stop) => stop?.());
+    inTurn(closeMemberData());
+  };
+};

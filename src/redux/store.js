@@ -1,0 +1,34 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { appearanceSlice } from './appearance';
+import { unreadSlice } from './chat/unread';
+import { connectionSlice } from './connection';
+import { draftsSlice } from './drafts';
+import { liveApi } from './liveQuery';
+import { outboxSlice } from './outbox';
+import { sessionSlice } from './session';
+
+export function createStore() {
+  // The signed-in member's `cache`, `draftShelf` and `outbox`, which thunks get as their third argument.
+  const extraArgument = {};
+
+  return configureStore({
+    reducer: combineSlices(
+      appearanceSlice,
+      connectionSlice,
+      draftsSlice,
+      liveApi,
+      outboxSlice,
+      sessionSlice,
+      unreadSlice,
+    ),
+    // The two checks walk every row on every action.
+    middleware: (defaults) =>
+      defaults({
+        thunk: { extraArgument },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(liveApi.middleware),
+    // By default, cached rows would wait a frame before they show.
+    enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
+  });
+}

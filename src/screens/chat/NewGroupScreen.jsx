@@ -1,0 +1,32 @@
+import { createGroupSchema } from '@muster/domain/chat/schemas';
+import PeopleField from '../../components/common/form/PeopleField';
+import SubmitButton from '../../components/common/form/SubmitButton';
+import TextField from '../../components/common/form/TextField';
+import Page from '../../components/common/Page';
+import Screen from '../../components/common/Screen';
+import { useColleagues } from '../../hooks/directory/usePeople';
+import { useRouter } from '../../hooks/useRouter';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { createGroup } from '../../services/chat/conversations';
+import { newClientId } from '../../services/outbox/items';
+
+export default function NewGroupScreen() {
+  const router = useRouter();
+  const colleagues = useColleagues();
+  const form = useSchemaForm({
+    schema: createGroupSchema,
+    defaults: { conversationId: newClientId(), name: '', memberIds: [] },
+    draftKey: 'new-group',
+    onSubmit: async (input) => router.switchTo('Chat', await createGroup(input)),
+  });
+
+  return (
+    <Screen title="New group">
+      <Page>
+        <TextField form={form} name="name" label="Group name" autoFocus />
+        <PeopleField form={form} name="memberIds" label="Members" people={colleagues} />
+        <SubmitButton form={form} label="Create group" />
+      </Page>
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export { default as WorkScreen } from './WorkScreen';

@@ -1,0 +1,2 @@
+export const companyPath = (companyId, ...segments) =>
+  ['companies', companyId, ...segments].join('/');

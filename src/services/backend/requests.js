@@ -1,0 +1,54 @@
+import { Refusal } from '@muster/domain/refusal';
+import { SECOND } from '@muster/domain/time';
+import pTimeout from 'p-timeout';
+import { connect } from './connect';
+
+const TIME_LIMIT = 30 * SECOND;
+
+/** The server gave no answer, so the same request may work later, or may even have worked. */
+export class Unreachable extends Error {
+  constructor(cause) {
+    super('Muster could not be reached. This needs a connection. Try again.', { cause });
+    this.name = 'Unreachable';
+  }
+}
+
+function classify(error) {
+  const code = String(error.code).replace('functions/', '');
+  if (error.details?.reason)
+    return new Refusal(error.details.reason, { code, field: error.details.field });
+  if (code === 'permission-denied') return new Refusal('You are not allowed to do this.', { code });
+  if (code === 'invalid-argument') return new Refusal('The server cannot store this.', { code });
+  return new Unreachable(error);
+}
+
+/** Runs `work` with the Firebase client. It fails only with a Refusal or as Unreachable. */
+export async function request(work, timeLimit = TIME_LIMIT) {
+  try {
+    return await pTimeout(connect().then(work), { milliseconds: timeLimit });
+  } catch (error) {
+    throw classify(error);
+  }
+}
+
+/** Calls a function by name, or one of an area's actions as `area.action`. */
+export function call(name, input, { timeLimit = TIME_LIMIT } = {}) {
+  const [functionName, action] = name.split('.');
+  const data = action ? { action, input } : input;
+  return request(
+    (client) => client.callFunction(functionName, data, { timeout: timeLimit }),
+    timeLimit,
+  );
+}
+
+// A query is `{ path, where: [[field, operator, value]], orderBy: [[field, direction]], limit }`.
+
+export const fetchQuery = (query) => request((client) => client.fetchQuery(query));
+
+export const fetchCount = (query) => request((client) => client.fetchCount(query));
+
+export const fetchDocument = (path) => request((client) => client.fetchDocument(path));
+
+export const writeDocument = (write) => request((client) => client.writeDocument(write));
+
+export const reconnect = () => request((client) => client.reconnect());

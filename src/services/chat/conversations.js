@@ -1,0 +1,39 @@
+import { companyPath } from '../backend/paths';
+import { call } from '../backend/requests';
+import { watchChanges, watchDocument, watchQuery } from '../backend/watch';
+import { outboxItem } from '../outbox/items';
+
+export const conversationPath = ({ companyId, conversationId }) =>
+  companyPath(companyId, 'conversations', conversationId);
+
+const myConversations = ({ companyId, memberId }) => ({
+  path: companyPath(companyId, 'conversations'),
+  where: [['memberIds', 'array-contains', memberId]],
+});
+
+export const watchConversations = (params, listener) =>
+  watchQuery({ ...myConversations(params), orderBy: [['lastMessageAt', 'desc']] }, listener);
+
+export const watchConversation = (params, listener) =>
+  watchDocument(conversationPath(params), listener);
+
+export const createGroup = (input) => call('chat.createGroup', input);
+
+export const chatStatesPath = ({ companyId, memberId }) =>
+  companyPath(companyId, 'members', memberId, 'chatStates');
+
+export const watchChatStates = (params, listener) => watchChanges(chatStatesPath(params), listener);
+
+/** Changes the member's own state for a chat: `pinned`, or the read marker `readAt`. */
+export function chatStateChange({ conversationId, change, ...session }) {
+  const path = `${chatStatesPath(session)}/${conversationId}`;
+  const slot = `${path}:${Object.keys(change)}`;
+  return outboxItem({
+    path,
+    slot,
+    fields: change,
+    serverTimes: ['updatedAt'],
+    merge: true,
+    quiet: true,
+  });
+}

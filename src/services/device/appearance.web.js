@@ -1,0 +1,3 @@
+export function applyAppearance(appearance) {
+  document.documentElement.style.colorScheme = appearance === 'system' ? 'light dark' : appearance;
+}

@@ -1,0 +1,4 @@
+export const linkProps = (address) => ({
+  href: address,
+  hrefAttrs: { target: '_blank', rel: 'noreferrer' },
+});

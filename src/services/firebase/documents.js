@@ -1,0 +1,89 @@
+import { encodeTimes, toRow } from '@muster/domain/storedTimes';
+import * as full from 'firebase/firestore';
+import * as lite from 'firebase/firestore/lite';
+
+function buildQuery(sdk, store, { path, where = [], orderBy = [], limit }) {
+  const filters = where.map(([field, operator, value]) =>
+    sdk.where(
+      field === 'id' ? sdk.documentId() : field,
+      operator,
+      encodeTimes(value, sdk.Timestamp, field),
+    ),
+  );
+  const orders = orderBy.map(([field, direction]) => sdk.orderBy(field, direction));
+  const limits = limit ? [sdk.limit(limit)] : [];
+  return sdk.query(sdk.collection(store, path), ...filters, ...orders, ...limits);
+}
+
+// Offline, the SDK reports no error, only an empty snapshot "from cache" that must not be believed.
+const listen = (target, rowsOf, { onRows, onStale, onError }) =>
+  full.onSnapshot(
+    target,
+    { includeMetadataChanges: true },
+    {
+      next(snapshot) {
+        const rows = rowsOf(snapshot);
+        if (snapshot.metadata.fromCache) onStale();
+        else onRows(rows);
+      },
+      error: onError,
+    },
+  );
+
+/**
+ * Listens through the full SDK and does all else through the lite one. Offline, lite fails at once,
+ * where the full SDK would keep a hidden queue of writes beside the outbox.
+ */
+export function openDocuments(app, emulators) {
+  const liveStore = full.getFirestore(app);
+  const liteStore = lite.getFirestore(app);
+  if (emulators) {
+    full.connectFirestoreEmulator(liveStore, emulators.host, emulators.firestore);
+    lite.connectFirestoreEmulator(liteStore, emulators.host, emulators.firestore);
+  }
+
+  return {
+    watchQuery(description, listener) {
+      // A row that did not change keeps its identity, so nothing redraws it.
+      const rowsById = new Map();
+      const rowsOf = (snapshot) => {
+        for (const { type, doc } of snapshot.docChanges()) {
+          if (type === 'removed') rowsById.delete(doc.id);
+          else rowsById.set(doc.id, toRow(doc));
+        }
+        return snapshot.docs.map(({ id }) => rowsById.get(id));
+      };
+      return listen(buildQuery(full, liveStore, description), rowsOf, listener);
+    },
+
+    watchDocument: (path, listener) =>
+      listen(full.doc(liveStore, path), (doc) => (doc.exists() ? [toRow(doc)] : []), listener),
+
+    async fetchQuery(description) {
+      const snapshot = await lite.getDocs(buildQuery(lite, liteStore, description));
+      return snapshot.docs.map(toRow);
+    },
+
+    async fetchCount(description) {
+      const snapshot = await lite.getCount(buildQuery(lite, liteStore, description));
+      return snapshot.data().count;
+    },
+
+    async fetchDocument(path) {
+      const doc = await lite.getDoc(lite.doc(liteStore, path));
+      return doc.exists() ? toRow(doc) : null;
+    },
+
+    writeDocument({ path, fields, serverTimes = [], merge = false }) {
+      const times = Object.fromEntries(serverTimes.map((name) => [name, lite.serverTimestamp()]));
+      const data = { ...encodeTimes(fields, lite.Timestamp), ...times };
+      return lite.setDoc(lite.doc(liteStore, path), data, { merge });
+    },
+
+    /** Skips the SDK's own backoff, which can last many seconds after the network returns. */
+    async reconnect() {
+      await full.disableNetwork(liveStore);
+      await full.enableNetwork(liveStore);
+    },
+  };
+}

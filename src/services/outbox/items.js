@@ -1,0 +1,24 @@
+import { randomUUID } from 'expo-crypto';
+
+export const newClientId = () => randomUUID();
+
+/**
+ * Something to store on the server, as plain data that survives a restart.
+ *
+ * - `path`, `fields`, `serverTimes`: the document and what it gets. Lists show these until it is stored.
+ * - `merge`: change only these fields.
+ * - `call`: `{ name, input }` of an action that writes the document in the client's place.
+ * - `id`: the stored document shows that this item landed by holding it as `writeId` or `clientId`.
+ * - `lane`: items of one lane are sent in order. By default each document is a lane.
+ * - `whenDenied`: the reason to show if the rules refuse it.
+ * - `quiet`: bookkeeping that nobody typed. It is never shown as failed or counted as unsent.
+ * - `slot`: it replaces waiting items with the same slot.
+ * - `onlyIfMissing`: look for the document first, and leave it alone if it exists.
+ */
+export const outboxItem = ({ id = newClientId(), path, lane = path, fields = {}, ...rest }) => ({
+  id,
+  path,
+  lane,
+  fields,
+  ...rest,
+});

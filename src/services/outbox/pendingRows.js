@@ -1,0 +1,38 @@
+export const isStoredIn = (row, item) => row.writeId === item.id || row.clientId === item.id;
+
+export function splitPath(path) {
+  const cut = path.lastIndexOf('/');
+  return { collection: path.slice(0, cut), id: path.slice(cut + 1) };
+}
+
+function applyItem(row, item) {
+  const { id, status, reason, progress } = item;
+  const times = (item.serverTimes ?? []).map((name) => [name, item.queuedAt]);
+  return {
+    ...row,
+    ...item.fields,
+    ...Object.fromEntries(times),
+    outbox: { id, status, reason, progress },
+  };
+}
+
+/**
+ * Lays outbox items over the server's rows. A row that is not stored as shown has
+ * `outbox: { id, status, reason }`. New rows go first, or last when the list is `oldestFirst`.
+ */
+export function withPendingRows(rows, items, { belongs, oldestFirst }) {
+  if (items.length === 0) return rows;
+
+  const stored = new Map(rows.map((row) => [row.id, row]));
+  const added = new Map();
+  for (const item of items) {
+    const { id } = splitPath(item.path);
+    const home = stored.has(id) ? stored : added;
+    const row = home.get(id);
+    if (row && isStoredIn(row, item)) continue;
+    if (row || belongs(item)) home.set(id, applyItem(row ?? { id }, item));
+  }
+
+  const fresh = [...added.values()];
+  return oldestFirst ? [...stored.values(), ...fresh] : [...fresh.reverse(), ...stored.values()];
+}

@@ -1,0 +1,27 @@
+import { fontFamily } from './fontFamily';
+
+export const fontFiles = {
+  'PublicSans-Regular': require('../../assets/fonts/PublicSans-Regular.ttf'),
+  'PublicSans-Medium': require('../../assets/fonts/PublicSans-Medium.ttf'),
+  'PublicSans-SemiBold': require('../../assets/fonts/PublicSans-SemiBold.ttf'),
+  'PublicSans-Bold': require('../../assets/fonts/PublicSans-Bold.ttf'),
+};
+
+// Each weight is a family of its own, as Android needs for fonts loaded at run time.
+export const weights = {
+  regular: { fontFamily: fontFamily('PublicSans-Regular') },
+  medium: { fontFamily: fontFamily('PublicSans-Medium') },
+  semibold: { fontFamily: fontFamily('PublicSans-SemiBold') },
+  bold: { fontFamily: fontFamily('PublicSans-Bold') },
+};
+
+export const typography = {
+  display: { ...weights.bold, fontSize: 28, lineHeight: 36 },
+  title: { ...weights.bold, fontSize: 22, lineHeight: 28 },
+  heading: { ...weights.bold, fontSize: 18, lineHeight: 24 },
+  body: { ...weights.regular, fontSize: 16, lineHeight: 22 },
+  label: { ...weights.semibold, fontSize: 15, lineHeight: 20 },
+  small: { ...weights.regular, fontSize: 14, lineHeight: 20 },
+  caption: { ...weights.regular, fontSize: 13, lineHeight: 18 },
+  tiny: { ...weights.regular, fontSize: 12, lineHeight: 16 },
+};

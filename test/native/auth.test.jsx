@@ -1,0 +1,46 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { addAcme, fill, findText, launch, launchAsAnn, press } from './support/app';
+import { backend } from './support/backend';
+
+test('a new user signs in with a code and creates a company', async () => {
+  backend.functions = {
+    requestCode: ({ contact }) => ({ sentTo: contact }),
+    verifyCode: jest.fn(() => ({ token: { sub: 'user' } })),
+    'auth.createCompany': jest.fn(() => {
+      backend.claims = addAcme();
+    }),
+  };
+  launch();
+  await fill('Work email or phone', 'ann@acme.test');
+  await press('Send code');
+  await fill('6-digit code', '123 456');
+  await press('Create a company', 'tab');
+  expect(backend.functions.verifyCode).toHaveBeenCalledWith({
+    contact: 'ann@acme.test',
+    code: '123456',
+  });
+
+  await fill('Your name', 'Ann Lee');
+  await press('Create company');
+  expect(await findText('Company name is required.')).toBeOnTheScreen();
+  await fill('Company name', ' Acme ');
+  await press('Create company');
+
+  expect(await findText(/No conversations yet/)).toBeOnTheScreen();
+  expect(backend.functions['auth.createCompany']).toHaveBeenCalledWith(
+    expect.objectContaining({ personName: 'Ann Lee', companyName: 'Acme' }),
+  );
+});
+
+test('signing out leaves nothing on the phone', async () => {
+  launchAsAnn();
+  await press('Me', 'tab');
+  await press('Sign out');
+  await findText(/Drafts are deleted/);
+  expect((await AsyncStorage.getAllKeys()).join()).toContain('/cache/members');
+  await userEvent.press(screen.getByLabelText('Sign out'));
+
+  await findText('Everyone at work, in one place');
+  await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]));
+});

@@ -1,0 +1,82 @@
+import { newConversation, newMessage } from '@muster/domain/chat/conversation';
+import { READ_AFTER } from '@muster/domain/chat/receipts';
+import { act, userEvent, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { COMPANY, fill, findText, launchAsAnn, press } from './support/app';
+import { backend } from './support/backend';
+
+const CREW = `${COMPANY}/conversations/crew`;
+
+function addCrew() {
+  const sentAt = Date.now() - 1000;
+  backend.put(
+    CREW,
+    newConversation({
+      type: 'group',
+      name: 'Crew',
+      memberIds: ['ann', 'ben', 'cat'],
+      lastMessageAt: sentAt,
+    }),
+  );
+  backend.put(
+    `${CREW}/messages/first`,
+    newMessage({ conversationId: 'crew', senderId: 'ben', body: 'See example.com', sentAt }),
+  );
+  return { conversationId: 'crew' };
+}
+
+test('a message is sent, and its readers are listed', async () => {
+  addCrew();
+  launchAsAnn();
+  await press(/Crew/);
+  await fill('Message', ' On my way ');
+  await press('Send');
+  await press('2 unread');
+
+  expect(await findText('Cat Roy')).toBeOnTheScreen();
+  expect(backend.list(`${CREW}/messages`).at(-1)).toMatchObject({
+    senderId: 'ann',
+    body: 'On my way',
+  });
+});
+
+test('a message gets its receipt after a second on screen, and its link opens', async () => {
+  addCrew();
+  launchAsAnn({ path: 'chat/crew' });
+  const receipts = () => backend.list(`${CREW}/messages/first/receipts`);
+  await press('example.com', 'link');
+  expect(Linking.openURL).toHaveBeenCalledWith('https://example.com');
+  expect(receipts()).toEqual([]);
+
+  await act(() => jest.advanceTimersByTimeAsync(READ_AFTER));
+  await waitFor(() => expect(receipts()).toMatchObject([{ memberId: 'ann' }]));
+});
+
+test('a long press pins a chat', async () => {
+  addCrew();
+  launchAsAnn();
+  await userEvent.longPress(await findText('Crew'));
+  await press('Pin to top');
+  await waitFor(() =>
+    expect(backend.list(`${COMPANY}/members/ann/chatStates`)).toMatchObject([
+      { id: 'crew', pinned: true },
+    ]),
+  );
+});
+
+test('a group is created from the "+" button', async () => {
+  backend.functions['chat.createGroup'] = jest.fn(addCrew);
+  launchAsAnn();
+  await press('New chat');
+  await press('New group');
+  await fill('Group name', 'Crew');
+  await press(/^Members/);
+  await press(/Ben Ito/, 'checkbox');
+  await press('Done (1)');
+  await press('Create group');
+
+  expect(await findText('3 members')).toBeOnTheScreen();
+  expect(backend.functions['chat.createGroup']).toHaveBeenCalledWith(
+    expect.objectContaining({ name: 'Crew', memberIds: ['ben'] }),
+  );
+});

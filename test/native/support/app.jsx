@@ -1,0 +1,57 @@
+import { newCompany, newMember } from '@muster/domain/directory/records';
+import { fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Linking, ScrollView } from 'react-native';
+import App from '../../../App';
+import { backend } from './backend';
+
+export const COMPANY = 'companies/acme';
+
+const LIST_LAYOUT = { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 700 } } };
+
+/** Stores Acme, where Ann manages Ben and Cat, and returns the claims of Ann's token. */
+export function addAcme({ role = 'admin', company } = {}) {
+  const region = { country: 'US', currency: 'USD', timeZone: 'America/New_York' };
+  backend.put(COMPANY, newCompany({ name: 'Acme', createdAt: 0, ...region, ...company }));
+  backend.put(
+    `${COMPANY}/members/ann`,
+    newMember({ name: 'Ann Lee', userId: 'user', email: 'ann@acme.test', role }),
+  );
+  backend.put(
+    `${COMPANY}/members/ben`,
+    newMember({ name: 'Ben Ito', managerId: 'ann', phone: '+12015550123' }),
+  );
+  backend.put(`${COMPANY}/members/cat`, newMember({ name: 'Cat Roy', managerId: 'ann' }));
+
+  const claims = { companyId: 'acme', memberId: 'ann', role };
+  backend.put('accounts/user', { email: 'ann@acme.test', phone: '', claims });
+  return { sub: 'user', ...claims };
+}
+
+/** Starts the whole app, at `path` as if by a link. */
+export function launch(path = '') {
+  Linking.getInitialURL.mockResolvedValue(`muster://${path}`);
+  Linking.openURL.mockResolvedValue(true);
+  render(<App />);
+}
+
+export function launchAsAnn({ path, ...options } = {}) {
+  backend.claims = addAcme(options);
+  launch(path);
+}
+
+// Nothing is laid out under Jest, and a list draws no row until it knows its size.
+const find = (query) =>
+  waitFor(() => {
+    screen
+      .UNSAFE_queryAllByType(ScrollView)
+      .forEach((list) => fireEvent(list, 'layout', LIST_LAYOUT));
+    return query();
+  });
+
+export const findText = (text) => find(() => screen.getByText(text));
+
+export const press = async (name, role = 'button') =>
+  userEvent.press(await find(() => screen.getByRole(role, { name })));
+
+export const fill = async (label, text) =>
+  fireEvent.changeText(await find(() => screen.getByLabelText(label)), text);

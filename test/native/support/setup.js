@@ -1,0 +1,39 @@
+import 'react-native-gesture-handler/jestSetup';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+import { AppState, Dimensions } from 'react-native';
+import { backend } from './backend';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('../../../src/services/backend/connect', () => ({
+  connect: async () => require('./backend').client,
+}));
+
+const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
+configure({ asyncUtilTimeout: 10_000 });
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  Dimensions.set({ window: PHONE, screen: PHONE });
+  AppState.currentState = 'active';
+  backend.reset();
+  await AsyncStorage.clear();
+});
+
+afterEach(() => jest.clearAllTimers());

@@ -1,0 +1,15 @@
+import { serverOnly } from '../support/rows.js';
+
+export default [
+  {
+    name: 'account',
+    path: '/accounts/{uid}',
+    fields: { claims: null },
+    change: { claims: { role: 'admin' } },
+    get: ['owner', 'removed'],
+  },
+  { name: 'company code', path: 'invites/company', fields: { code: 'ABCDEFGH' }, get: ['admin'] },
+  serverOnly('/contacts/{uid}'),
+  serverOnly('/signInCodes/{uid}'),
+  serverOnly('/inviteCodes/{uid}'),
+];

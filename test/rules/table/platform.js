@@ -1,0 +1,3 @@
+import { serverOnly } from '../support/rows.js';
+
+export default [serverOnly('/rateLimits/{uid}'), serverOnly('/jobs/{uid}')];

@@ -1,0 +1,161 @@
+import { randomBytes, randomInt, randomUUID } from 'node:crypto';
+import { drawInviteCode } from '@muster/domain/inviteCode';
+import { MINUTE } from '@muster/domain/time';
+import { expect, test } from '@playwright/test';
+import { addCompany, uniqueSuffix } from '../../dev/data/company.js';
+import {
+  callAsStranger,
+  caller,
+  callerByCode,
+  catchCode,
+  deliveriesTo,
+  setDeliveryMode,
+} from '../../dev/drive/backend.js';
+import { issueCode, redeemCode } from '../../functions/auth/codes.js';
+import { companyRef, database, fetchRows } from '../../functions/platform/database.js';
+import { atTime, newPhone, withSettings } from '../support/server.js';
+
+const newEmail = () => `new-${uniqueSuffix()}@acme.test`;
+const requestCode = (contact) => callAsStranger('requestCode', { contact });
+const newCode = (contact) => catchCode(contact, () => requestCode(contact));
+const verify = (contact, code) => callAsStranger('verifyCode', { contact, code });
+const otherThan = (code) => (code === '000000' ? '111111' : '000000');
+
+const companyInput = () => ({
+  companyId: randomUUID(),
+  personName: ' Robin  Vale ',
+  companyName: 'Acme Test',
+  companyCode: drawInviteCode(randomBytes),
+  country: 'US',
+  currency: 'USD',
+  timeZone: 'Europe/Berlin',
+});
+
+test('a code is stored only as a hash, and works once, also when used twice at once', async () => {
+  const email = newEmail();
+  const code = await newCode(email);
+  const stored = JSON.stringify(await fetchRows(database().collection('signInCodes')));
+  expect(stored).not.toMatch(new RegExp(`"${code}"|${email}`));
+
+  const outcomes = await Promise.allSettled([verify(email, code), verify(email, code)]);
+  expect(outcomes.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
+});
+
+test('a code lasts ten minutes', async () => {
+  const contact = { kind: 'email', value: newEmail() };
+  const code = await issueCode(contact);
+  await expect(atTime(Date.now() + 10 * MINUTE, () => redeemCode(contact, code))).rejects.toThrow(
+    'no longer valid',
+  );
+  await atTime(Date.now() + 9 * MINUTE, () => redeemCode(contact, code));
+});
+
+test('a code has five tries, and an address fifteen across resends', async () => {
+  const email = newEmail();
+  for (let round = 0; round < 3; round += 1) {
+    const code = await newCode(email);
+    for (let tries = 0; tries < 5; tries += 1)
+      await expect(verify(email, otherThan(code))).rejects.toThrow('not right');
+    await expect(verify(email, code)).rejects.toThrow(round < 2 ? 'no longer valid' : 'Too many');
+  }
+  await expect(verify(email, await newCode(email))).rejects.toThrow(
+    'Too many wrong codes. Try again in',
+  );
+});
+
+test('an address gets eight codes an hour, however it is spelled', async () => {
+  const email = newEmail();
+  for (let sent = 0; sent < 8; sent += 1) await requestCode(email);
+  await expect(requestCode(email.toUpperCase())).rejects.toThrow('Too many codes');
+  expect(await deliveriesTo(email)).toHaveLength(8);
+});
+
+test('the answer is the same for a known and an unknown address', async () => {
+  const { ann } = (await addCompany({ ann: {} })).people;
+  for (const email of [ann.email, newEmail()])
+    expect(await requestCode(email)).toEqual({ sentTo: email });
+});
+
+test('a number typed the national way gets an SMS, and reaches its member', async () => {
+  const phone = newPhone();
+  const { ann } = (await addCompany({ ann: { phone } })).people;
+  const input = {
+    contact: `(${phone.slice(2, 5)}) ${phone.slice(5, 8)}-${phone.slice(8)}`,
+    country: 'US',
+  };
+  const code = await catchCode(phone, () => callAsStranger('requestCode', input));
+  expect(await callAsStranger('verifyCode', { ...input, code })).toHaveProperty('token');
+  expect(await deliveriesTo(phone)).toMatchObject([{ type: 'sms' }]);
+  expect((await callerByCode(phone)).claims).toMatchObject({ memberId: ann.id, role: 'employee' });
+});
+
+test('codes by SMS meet the country list, a limit per caller and a daily cap', async () => {
+  await expect(requestCode('+61 491 570 156')).rejects.toThrow('that number’s country');
+
+  // Only the last address counts, since a caller can put anything before it.
+  const network = uniqueSuffix();
+  const ask = () =>
+    caller({ 'x-forwarded-for': `forged-${randomInt(1e9)}, ${network}` })('requestCode', {
+      contact: newPhone(),
+    });
+  for (let sent = 0; sent < 20; sent += 1) await ask();
+  await expect(ask()).rejects.toThrow('from this network');
+
+  const capped = withSettings({ SMS_CODES_PER_DAY: '20' }, () =>
+    issueCode({ kind: 'phone', value: newPhone() }, 'other'),
+  );
+  await expect(capped).rejects.toThrow('No more codes can be sent by SMS today');
+});
+
+test('a code that could not be sent is never reported as sent', async () => {
+  const [email, phone] = [newEmail(), newPhone()];
+  await Promise.all([setDeliveryMode(email, 'fail'), setDeliveryMode(phone, 'outage')]);
+  await expect(requestCode(email)).rejects.toMatchObject({ status: 'INTERNAL' });
+  await expect(requestCode(phone)).rejects.toThrow('The SMS failed: gateway unreachable.');
+});
+
+test('without its hash key the server issues no code', async () => {
+  const issuing = withSettings({ CODE_HASH_KEY: '' }, () =>
+    issueCode({ kind: 'email', value: newEmail() }),
+  );
+  await expect(issuing).rejects.toThrow('The setting CODE_HASH_KEY is missing.');
+});
+
+test('creating a company twice makes one, with its creator as admin, and a second is refused', async () => {
+  const email = newEmail();
+  const call = await callerByCode(email);
+  const input = companyInput();
+  await call('auth.createCompany', input);
+  await call('auth.createCompany', input);
+
+  const members = await fetchRows(companyRef(input.companyId).collection('members'));
+  expect(members).toMatchObject([{ name: 'Robin Vale', role: 'admin', email }]);
+  expect((await callerByCode(email)).claims).toMatchObject({
+    companyId: input.companyId,
+    role: 'admin',
+  });
+  await expect(call('auth.createCompany', companyInput())).rejects.toThrow('already in a company');
+});
+
+test('nobody takes over another company’s id or code, or picks their own role', async () => {
+  const { id, inviteCode } = await addCompany({ ann: { role: 'admin' } });
+  const call = await callerByCode(newEmail());
+  await expect(call('auth.createCompany', { ...companyInput(), companyId: id })).rejects.toThrow(
+    'already exists',
+  );
+  await expect(
+    call('auth.createCompany', { ...companyInput(), companyCode: inviteCode }),
+  ).rejects.toThrow('did not go through');
+  await expect(
+    call('auth.joinCompany', { personName: 'Robin', inviteCode, role: 'admin' }),
+  ).rejects.toMatchObject({ field: 'role' });
+});
+
+test('ten wrong invite codes stop an account, even with the right one', async () => {
+  const { inviteCode } = await addCompany({ ann: {} });
+  const call = await callerByCode(newEmail());
+  const join = (code) => call('auth.joinCompany', { personName: 'Robin', inviteCode: code });
+  for (let guess = 0; guess < 10; guess += 1)
+    await expect(join('ZZZZZZZZ')).rejects.toThrow('does not work');
+  await expect(join(inviteCode)).rejects.toThrow('Too many wrong invite codes');
+});

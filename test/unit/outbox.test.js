@@ -1,0 +1,129 @@
+import { Refusal } from '@muster/domain/refusal';
+import { MINUTE } from '@muster/domain/time';
+import { createOutbox } from '../../src/services/outbox/outbox';
+import { withPendingRows } from '../../src/services/outbox/pendingRows';
+import { memoryShelf } from './support/memoryShelf';
+
+jest.mock('../../src/utils/log');
+jest.useFakeTimers();
+
+const item = (id, fields) => ({ id, path: `notes/${id}`, lane: 'chat', fields: {}, ...fields });
+const wait = (time = 0) => jest.advanceTimersByTimeAsync(time);
+const unreachable = () => Promise.reject(new Error('No answer.'));
+
+function setUp(shelf = memoryShelf()) {
+  const world = { shelf, isConnected: true, items: [], stored: [] };
+  world.deliver = jest.fn(async ({ id }) => {
+    if (!world.isConnected) return unreachable();
+    world.stored.push(id);
+  });
+  world.outbox = createOutbox({
+    shelf,
+    deliver: world.deliver,
+    isConnected: () => world.isConnected,
+    onChange: (items) => (world.items = items),
+  });
+  return world;
+}
+
+afterEach(() => jest.clearAllTimers());
+
+test('an item is shown at once, and leaves the disk only when it is stored', async () => {
+  const world = setUp();
+  world.deliver.mockImplementationOnce(unreachable);
+  const adding = world.outbox.add(item('a'));
+  expect(world.items).toMatchObject([{ id: 'a', status: 'sending' }]);
+  await adding;
+  await wait();
+  expect(world.shelf.keys()).toEqual(['a']);
+
+  await wait(MINUTE);
+  expect([world.stored, world.shelf.keys(), world.items]).toEqual([['a'], [], []]);
+});
+
+test('a stalled item holds up its own lane and no other', async () => {
+  const world = setUp();
+  world.deliver.mockImplementationOnce(() => new Promise(() => {}));
+  await Promise.all([item('a'), item('b'), item('punch', { lane: 'other' })].map(world.outbox.add));
+  await wait(MINUTE);
+  expect(world.stored).toEqual(['punch']);
+});
+
+test('after five retries an item fails and steps out of its lane, and can be resent', async () => {
+  const world = setUp();
+  for (let tries = 0; tries < 6; tries += 1) world.deliver.mockImplementationOnce(unreachable);
+  await Promise.all([item('a'), item('b')].map(world.outbox.add));
+  await wait(MINUTE);
+  expect(world.deliver.mock.calls.map(([{ id }]) => id).join('')).toBe('aaaaaab');
+  expect(world.items).toMatchObject([{ id: 'a', status: 'failed' }]);
+
+  await world.outbox.resend('a');
+  await wait();
+  expect(world.stored).toEqual(['b', 'a']);
+});
+
+test('order survives hours offline, a clock set back and a restart', async () => {
+  const before = setUp();
+  before.isConnected = false;
+  await before.outbox.add(item('z'));
+  jest.setSystemTime(Date.now() - 60 * MINUTE);
+  await before.outbox.add(item('a'));
+  await wait(180 * MINUTE);
+  expect(before.items.map(({ status }) => status)).toEqual(['sending', 'sending']);
+  before.outbox.close();
+
+  const after = setUp(before.shelf);
+  await after.outbox.resume();
+  await wait();
+  expect(after.stored).toEqual(['z', 'a']);
+});
+
+test('a refusal fails at once with its reason, until the server shows that the write landed', async () => {
+  const world = setUp();
+  world.deliver.mockRejectedValue(new Refusal('Not in this chat.'));
+  await Promise.all([item('a'), item('receipt', { quiet: true })].map(world.outbox.add));
+  await wait(MINUTE);
+  world.outbox.confirm([{ id: 'a', writeId: 'an earlier revision' }]);
+  expect(world.items).toMatchObject([{ id: 'a', status: 'failed', reason: 'Not in this chat.' }]);
+
+  world.outbox.confirm([{ id: 'a', writeId: 'a' }]);
+  expect([world.items, world.shelf.keys()]).toEqual([[], []]);
+});
+
+test('with storage full, the caller is told and nothing is sent', async () => {
+  const world = setUp();
+  world.shelf.isFull = true;
+  await expect(world.outbox.add(item('a'))).rejects.toThrow('Storage is full.');
+  await wait(MINUTE);
+  expect([world.items, world.stored]).toEqual([[], []]);
+});
+
+test('an item replaces waiting ones in its slot', async () => {
+  const world = setUp();
+  world.isConnected = false;
+  for (const id of ['a', 'b', 'c']) {
+    await world.outbox.add(item(id, { slot: 'marker' }));
+    await wait();
+  }
+  world.isConnected = true;
+  await world.outbox.resume();
+  await wait();
+  expect(world.stored).toEqual(['c']);
+});
+
+test('pending items add rows and change rows, and never double one that is stored', () => {
+  const rows = [
+    { id: 'b', clientId: 'b' },
+    { id: 'a', text: 'old' },
+  ];
+  const edit = item('edit', { path: 'notes/a', merge: true, fields: { text: 'new' } });
+  const unlisted = item('other', { merge: true });
+  const shown = withPendingRows(rows, [item('b'), item('c'), edit, unlisted], {
+    belongs: ({ merge }) => !merge,
+  });
+  expect(shown.map(({ id, text, outbox }) => [id, text, outbox?.id])).toEqual([
+    ['c', undefined, 'c'],
+    ['b', undefined, undefined],
+    ['a', 'new', 'edit'],
+  ]);
+});
