@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+
 // These ship as ES modules or untranspiled source.
 const TO_TRANSPILE = [
   '(jest-)?react-native',
@@ -27,7 +29,9 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/native/**/*.test.{js,jsx}'],
-  setupFilesAfterEnv: ['<rootDir>/test/native/support/setup.js'],
+  setupFilesAfterEnv: readdirSync('test/native/setup').map(
+    (name) => `<rootDir>/test/native/setup/${name}`,
+  ),
 });
 
 export default {

@@ -61,14 +61,14 @@ export function issueCode(contact, address) {
 }
 
 /** Uses up the contact's code, or refuses. */
-export async function redeemCode(contact, code) {
+export async function redeemCode(contact, code, now = Date.now()) {
   const ref = codeRef(contact);
 
   // The problem is returned, since throwing would roll back the count of wrong tries.
   const problem = await inTransaction(async (transaction) => {
     const countWrongTry = await checkLimit(transaction, WRONG_TRIES, contact.value);
     const issued = await fetchRow(ref, transaction);
-    if (!issued || issued.expiresAt <= Date.now() || issued.triesLeft === 0) {
+    if (!issued || issued.expiresAt <= now || issued.triesLeft === 0) {
       return 'That code is no longer valid. Ask for a new one.';
     }
     if (timingSafeEqual(Buffer.from(issued.hash), Buffer.from(hashOf(contact, code)))) {

@@ -1,10 +1,7 @@
 import { directConversation, previewOf } from '@muster/domain/chat/conversation';
 import { DAY } from '@muster/domain/time';
-import pLimit from 'p-limit';
-import { Notifier } from '../delivery/notifier.js';
+import { pushMessage } from '../notifications/pushMessage.js';
 import { companyRef, fetchRow, inTransaction, serverTime, stored } from '../platform/database.js';
-
-const PUSHES_AT_ONCE = 25;
 
 /**
  * Moves the conversation's preview forward, and resolves to null if this message was seen before:
@@ -36,16 +33,5 @@ const recordOnce = (company, message) =>
 export async function announceMessage(companyId, message) {
   const company = companyRef(companyId);
   const conversation = await recordOnce(company, message);
-  if (!conversation || message.kind === 'system') return;
-
-  const sender = await fetchRow(company.collection('members').doc(message.senderId));
-  const { text } = previewOf(message);
-  const title = conversation.name ?? sender.name;
-  const body = conversation.name ? `${sender.name}: ${text}` : text;
-  const data = { companyId, path: `/chat/${conversation.id}` };
-
-  await pLimit(PUSHES_AT_ONCE).map(
-    conversation.memberIds.filter((memberId) => memberId !== sender.id),
-    (memberId) => Notifier.send(memberId, title, body, data),
-  );
+  if (conversation && message.kind !== 'system') await pushMessage(company, conversation, message);
 }

@@ -1,10 +1,11 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { StatusBar } from 'expo-status-bar';
-import { memo, useMemo } from 'react';
+import { Fragment, memo, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsWide } from '../hooks/useIsWide';
 import { useTheme } from '../theme';
+import { laterScreen } from './laterScreen';
 import { linking } from './linking';
 import Panes from './Panes';
 import { ROUTES } from './routes';
@@ -12,6 +13,8 @@ import RouteScene from './RouteScene';
 import TabNavigator from './TabNavigator';
 
 const Stack = createStackNavigator();
+
+const Background = laterScreen('Background', Fragment);
 
 const renderPanes = (props) => <Panes {...props} />;
 
@@ -34,6 +37,7 @@ function Shell() {
           <Stack.Screen key={name} name={name} component={RouteScene} />
         ))}
       </Stack.Navigator>
+      <Background />
     </NavigationContainer>
   );
 }

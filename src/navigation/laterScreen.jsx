@@ -11,7 +11,7 @@ export async function loadLaterScreens() {
 }
 
 /** Like `React.lazy`, which would hold its fallback for 300 ms even when the code is at hand. */
-export function laterScreen(name) {
+export function laterScreen(name, Fallback = SkeletonRows) {
   return function LaterScreen(props) {
     const [screens, setScreens] = useState(loadedScreens);
     const { showBoundary } = useErrorBoundary();
@@ -20,7 +20,7 @@ export function laterScreen(name) {
       loadLaterScreens().then(setScreens, showBoundary);
     }, [showBoundary]);
 
-    const Screen = screens ? screens[`${name}Screen`] : SkeletonRows;
+    const Screen = screens ? screens[`${name}Screen`] : Fallback;
     return <Screen {...props} />;
   };
 }

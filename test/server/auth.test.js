@@ -13,7 +13,7 @@ import {
 } from '../../dev/drive/backend.js';
 import { issueCode, redeemCode } from '../../functions/auth/codes.js';
 import { companyRef, database, fetchRows } from '../../functions/platform/database.js';
-import { atTime, newPhone, withSettings } from '../support/server.js';
+import { newPhone, withSettings } from '../support/server.js';
 
 const newEmail = () => `new-${uniqueSuffix()}@acme.test`;
 const requestCode = (contact) => callAsStranger('requestCode', { contact });
@@ -44,10 +44,10 @@ test('a code is stored only as a hash, and works once, also when used twice at o
 test('a code lasts ten minutes', async () => {
   const contact = { kind: 'email', value: newEmail() };
   const code = await issueCode(contact);
-  await expect(atTime(Date.now() + 10 * MINUTE, () => redeemCode(contact, code))).rejects.toThrow(
+  await expect(redeemCode(contact, code, Date.now() + 10 * MINUTE)).rejects.toThrow(
     'no longer valid',
   );
-  await atTime(Date.now() + 9 * MINUTE, () => redeemCode(contact, code));
+  await redeemCode(contact, code, Date.now() + 9 * MINUTE);
 });
 
 test('a code has five tries, and an address fifteen across resends', async () => {

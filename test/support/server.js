@@ -1,5 +1,4 @@
 import { randomInt } from 'node:crypto';
-import { mock } from 'node:test';
 
 /** A United States number that no other test has. Only the fake gateway ever gets it. */
 export const newPhone = () => `+1201${randomInt(2_000_000, 10_000_000)}`;
@@ -12,15 +11,5 @@ export async function withSettings(settings, work) {
     return await work();
   } finally {
     process.env = before;
-  }
-}
-
-/** Runs server code in this process while `Date.now()` gives another time. */
-export async function atTime(time, work) {
-  const now = mock.method(Date, 'now', () => time);
-  try {
-    return await work();
-  } finally {
-    now.mock.restore();
   }
 }

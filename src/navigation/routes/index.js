@@ -1,8 +1,24 @@
 import { laterScreen } from '../laterScreen';
 import chat from './chat';
+import mail from './mail';
+import me from './me';
+import directory from './directory';
+import alerts from './alerts';
+import notifications from './notifications';
+import teams from './teams';
+import admin from './admin';
 
 /**
  * Every screen that opens over or beside the tabs, as `{ name, path, tab, role }`. `tab` is the list
  * that a link to it opens beside, and `role` the lowest that may see it. Params arrive as props.
  */
-export const ROUTES = [...chat].map((route) => ({ ...route, Screen: laterScreen(route.name) }));
+export const ROUTES = [
+  ...chat,
+  ...mail,
+  ...me,
+  ...directory,
+  ...alerts,
+  ...notifications,
+  ...teams,
+  ...admin,
+].map((route) => ({ ...route, Screen: laterScreen(route.name) }));

@@ -1,12 +1,12 @@
 import { newCompany, newMember } from '@muster/domain/directory/records';
-import { fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking, ScrollView } from 'react-native';
 import App from '../../../App';
 import { backend } from './backend';
 
 export const COMPANY = 'companies/acme';
 
-const LIST_LAYOUT = { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 700 } } };
+const laidOut = new WeakSet();
 
 /** Stores Acme, where Ann manages Ben and Cat, and returns the claims of Ann's token. */
 export function addAcme({ role = 'admin', company } = {}) {
@@ -39,19 +39,36 @@ export function launchAsAnn({ path, ...options } = {}) {
   launch(path);
 }
 
-// Nothing is laid out under Jest, and a list draws no row until it knows its size.
-const find = (query) =>
-  waitFor(() => {
-    screen
-      .UNSAFE_queryAllByType(ScrollView)
-      .forEach((list) => fireEvent(list, 'layout', LIST_LAYOUT));
+function layOut(view, height) {
+  if (!view.props.onLayout || laidOut.has(view)) return;
+  laidOut.add(view);
+  fireEvent(view, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width: 390, height } } });
+}
+
+// Nothing is laid out under Jest, and a list shows no row until it knows their sizes and its own.
+function layOutLists() {
+  for (const list of screen.UNSAFE_queryAllByType(ScrollView)) {
+    layOut(list, 700);
+    list.findAllByType('View').forEach((row) => layOut(row, 70));
+  }
+}
+
+async function find(query) {
+  const look = () => {
+    layOutLists();
     return query();
-  });
+  };
+  await waitFor(look);
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  return waitFor(look);
+}
 
 export const findText = (text) => find(() => screen.getByText(text));
 
 export const press = async (name, role = 'button') =>
   userEvent.press(await find(() => screen.getByRole(role, { name })));
 
-export const fill = async (label, text) =>
-  fireEvent.changeText(await find(() => screen.getByLabelText(label)), text);
+export async function fill(label, text) {
+  const input = await find(() => screen.getByLabelText(label));
+  await act(async () => fireEvent.changeText(input, text));
+}

@@ -2,7 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import { AppState, Dimensions } from 'react-native';
-import { backend } from './backend';
+import { backend } from '../support/backend';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -21,7 +21,7 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/lib/modu
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('../../../src/services/backend/connect', () => ({
-  connect: async () => require('./backend').client,
+  connect: async () => require('../support/backend').client,
 }));
 
 const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };

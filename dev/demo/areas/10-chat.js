@@ -1,6 +1,6 @@
 import { MINUTE } from '@muster/domain/time';
-import { addChat, chatStateOf } from '../data/chat.js';
-import { storeAll } from '../data/company.js';
+import { addChat, chatStateOf } from '../../data/chat.js';
+import { storeAll } from '../../data/company.js';
 
 const DAY_IN_MINUTES = 24 * 60;
 
@@ -122,6 +122,6 @@ async function seedChat(
   );
 }
 
-export async function seedChats(company) {
+export default async function seedChats(company) {
   for (const chat of CHATS) await seedChat(company, chat);
 }

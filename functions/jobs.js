@@ -1,0 +1,13 @@
+import admin from './admin/jobs.js';
+import alerts from './alerts/jobs.js';
+import media from './media/jobs.js';
+import notifications from './notifications/jobs.js';
+import { runDueJobs } from './platform/jobs.js';
+import { scheduled } from './platform/schedule.js';
+
+/** By kind of job. */
+export const JOB_HANDLERS = { ...admin, ...alerts, ...media, ...notifications };
+
+export const sweepJobs = scheduled({ everyMinutes: 1, timeoutSeconds: 540 }, () =>
+  runDueJobs(JOB_HANDLERS),
+);

@@ -1,0 +1,75 @@
+import { mdiCalendarOutline, mdiClockOutline } from '@mdi/js';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import Button from '../Button';
+import Sheet from '../Sheet';
+import PickerButton from './PickerButton';
+
+const MODES = {
+  date: {
+    stored: 'yyyy-MM-dd',
+    shown: 'EEE d MMM yyyy',
+    isoPrefix: '',
+    icon: mdiCalendarOutline,
+    display: 'inline',
+  },
+  time: {
+    stored: 'HH:mm',
+    shown: 'HH:mm',
+    isoPrefix: '2000-01-01T',
+    icon: mdiClockOutline,
+    display: 'spinner',
+  },
+};
+
+/** Android has a dialog of its own. On iOS the picker is a view, which goes in a sheet. */
+export default function DateInput({ label, mode, value, isInvalid, onChange }) {
+  const { stored, shown, isoPrefix, icon, display } = MODES[mode];
+  const [inSheet, setInSheet] = useState(null);
+  const date = value ? parseISO(isoPrefix + value) : null;
+  const choose = (chosen) => onChange(format(chosen, stored));
+
+  function openPicker() {
+    const start = date ?? new Date();
+    if (Platform.OS === 'ios') return setInSheet(start);
+    DateTimePickerAndroid.open({
+      mode,
+      value: start,
+      onValueChange: (_, chosen) => choose(chosen),
+    });
+  }
+
+  function finish() {
+    choose(inSheet);
+    setInSheet(null);
+  }
+
+  return (
+    <>
+      <PickerButton
+        label={label}
+        value={date && format(date, shown)}
+        icon={icon}
+        isInvalid={isInvalid}
+        onPress={openPicker}
+      />
+      {inSheet !== null && (
+        <Sheet padded title={label} onClose={() => setInSheet(null)}>
+          <DateTimePicker
+            mode={mode}
+            display={display}
+            value={inSheet}
+            onValueChange={(_, chosen) => setInSheet(chosen)}
+            style={styles.picker}
+          />
+          <Button label="Done" onPress={finish} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ picker: { alignSelf: 'center' } });

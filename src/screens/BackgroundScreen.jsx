@@ -1,0 +1,12 @@
+import AlertBanner from '../components/alerts/AlertBanner';
+import NotificationSync from '../components/notifications/NotificationSync';
+
+/** What runs, or shows above the panes, whichever screen is open. */
+export default function BackgroundScreen() {
+  return (
+    <>
+      <NotificationSync />
+      <AlertBanner />
+    </>
+  );
+}

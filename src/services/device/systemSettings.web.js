@@ -1,0 +1,6 @@
+import { Refusal } from '@muster/domain/refusal';
+
+/** A page cannot open the browser's settings, so it says where they are. */
+export async function openSystemSettings() {
+  throw new Refusal('Click the icon left of the address bar, allow it for this site, and reload.');
+}
