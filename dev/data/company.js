@@ -1,5 +1,6 @@
 // Builders that write straight to the emulators, for the demo company, tests and benchmarks.
 import { randomBytes, randomUUID } from 'node:crypto';
+import { chainsOf } from '@muster/domain/directory/chain';
 import { newCompany, newMember } from '@muster/domain/directory/records';
 import { drawInviteCode } from '@muster/domain/inviteCode';
 import { getAuth } from 'firebase-admin/auth';
@@ -75,6 +76,10 @@ export async function addCompany(people, { id = randomUUID(), departments = [], 
   await storeAll([
     [ref, newCompany({ name: 'Acme', ...region, createdAt: serverTime(), ...fields })],
     ...members.map(under('members')),
+    ...[...chainsOf(members)].map(([managerId, memberIds]) => [
+      ref.collection('chains').doc(managerId),
+      { memberIds },
+    ]),
     ...departments
       .map((department, order) => ({ parentId: null, order, ...department }))
       .map(under('departments')),

@@ -23,6 +23,11 @@ function isAdmin(companyId) {
     && companyDoc(companyId, 'members', me()).role == 'admin';
 }
 
+// Rules cannot walk a chain of managers, so the server lists everyone under each manager.
+function manages(companyId, memberId) {
+  return isMember(companyId) && memberId in companyDoc(companyId, 'chains', me()).memberIds;
+}
+
 function incoming() {
   return request.resource.data;
 }

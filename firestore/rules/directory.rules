@@ -4,4 +4,19 @@ match /companies/{companyId} {
 
 match /companies/{companyId}/members/{memberId} {
   allow read: if isMember(companyId);
+  allow update: if isMember(companyId)
+    && memberId == me()
+    && changesOnly(['name', 'avatarUrl', 'updatedAt'])
+    && incoming().updatedAt == request.time
+    && isText(incoming().name, 1, ${LIMITS.nameLength})
+    && incoming().name.matches('\\S+( \\S+)*')
+    && (incoming().avatarUrl == null || isText(incoming().avatarUrl, 1, 200));
+}
+
+match /companies/{companyId}/departments/{departmentId} {
+  allow read: if isMember(companyId);
+}
+
+match /companies/{companyId}/chains/{managerId} {
+  allow get: if isMember(companyId) && managerId == me();
 }

@@ -73,6 +73,7 @@ export async function createWorld() {
     await store({ [`/companies/${claim.companyId}/members/${claim.memberId}`]: member });
     clients[kind] = clientWith({ sub: uidOf(kind), ...claim });
   }
+  await store({ 'chains/manager': { memberIds: ['owner'] } });
   return { companyId, uidOf, clients: { ...clients, removed: clients.owner }, resolve, ref, store };
 }
 

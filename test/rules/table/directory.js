@@ -1,6 +1,34 @@
-import { MEMBERS } from '../support/rows.js';
+import { MEMBERS, NOW } from '../support/rows.js';
 
 export default [
   { name: 'company', path: '', fields: { name: 'Acme' }, change: { name: 'Mine' }, get: MEMBERS },
-  { name: 'member', path: 'members/owner', change: { role: 'admin' }, read: MEMBERS },
+  {
+    name: 'member',
+    path: 'members/owner',
+    change: { name: 'Zoë O’Neil', avatarUrl: 'media/portrait', updatedAt: NOW },
+    read: MEMBERS,
+    update: ['owner'],
+    badUpdates: [
+      { role: 'admin' },
+      { name: '' },
+      { name: ' ' },
+      { name: 'x'.repeat(81) },
+      { avatarUrl: 'x'.repeat(201) },
+      { avatarUrl: 7 },
+      { updatedAt: 1 },
+    ],
+  },
+  {
+    name: 'department',
+    path: 'departments/sales',
+    fields: { name: 'Sales', parentId: null },
+    change: { name: 'Mine' },
+    read: MEMBERS,
+  },
+  {
+    name: 'manager’s chain',
+    path: 'chains/manager',
+    change: { memberIds: ['owner', 'admin'] },
+    get: ['manager'],
+  },
 ];

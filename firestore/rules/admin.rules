@@ -1,0 +1,3 @@
+match /companies/{companyId}/auditLog/{entryId} {
+  allow read: if isAdmin(companyId);
+}

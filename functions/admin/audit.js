@@ -1,0 +1,14 @@
+import { serverTime } from '../platform/database.js';
+
+/**
+ * Adds a line to the audit log, through the transaction or batch that makes the change.
+ * `summary` says what `caller` did, without their name: 'Renamed the company to Acme'.
+ */
+export function audit(writer, company, caller, summary) {
+  writer.create(company.collection('auditLog').doc(), {
+    actorId: caller.id,
+    actorName: caller.name,
+    summary,
+    at: serverTime(),
+  });
+}

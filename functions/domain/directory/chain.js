@@ -1,0 +1,22 @@
+import { ancestorsOf, childrenByParent, descendantsOf } from './tree.js';
+
+const activeReports = (members) =>
+  childrenByParent(
+    members.filter((member) => member.active),
+    'managerId',
+  );
+
+/** The ids of a member's managers, nearest first. */
+export const managersAbove = (memberId, membersById) =>
+  ancestorsOf(memberId, (id) => membersById.get(id)?.managerId);
+
+/** The ids of the active members who report to a manager, directly or through others. */
+export const everyoneUnder = (managerId, members) =>
+  descendantsOf(managerId, activeReports(members));
+
+/** Maps each manager's id to the sorted ids of everyone under them. */
+export function chainsOf(members) {
+  const reports = activeReports(members);
+  const managerIds = [...reports.keys()].filter(Boolean);
+  return new Map(managerIds.map((id) => [id, descendantsOf(id, reports).sort()]));
+}

@@ -1,0 +1,45 @@
+// CSV has no way to mark a cell as text, so one that could run as a formula gets an apostrophe.
+const FORMULA_START = /^[=+\-@\t\r\n]/;
+// Without it, Excel reads UTF-8 as the system's legacy encoding.
+const BYTE_ORDER_MARK = '\ufeff';
+const COLUMN_WIDTH = { least: 10, most: 50 };
+
+async function csvBytes(columns, rows) {
+  const { default: Papa } = await import('papaparse');
+  const text = Papa.unparse([columns, ...rows], { escapeFormulae: FORMULA_START });
+  return Buffer.from(`${BYTE_ORDER_MARK}${text}\r\n`);
+}
+
+function widthOf(table, column) {
+  const longest = table.reduce((most, row) => Math.max(most, String(row[column] ?? '').length), 0);
+  return Math.min(Math.max(longest + 2, COLUMN_WIDTH.least), COLUMN_WIDTH.most);
+}
+
+async function xlsxBytes(columns, rows) {
+  const { default: Excel } = await import('exceljs');
+  const workbook = new Excel.Workbook();
+  const sheet = workbook.addWorksheet('Sheet1', { views: [{ state: 'frozen', ySplit: 1 }] });
+  const table = [columns, ...rows];
+  sheet.columns = columns.map((_, column) => ({ width: widthOf(table, column) }));
+  sheet.addRows(table);
+  sheet.getRow(1).font = { bold: true };
+  return Buffer.from(await workbook.xlsx.writeBuffer());
+}
+
+const FORMATS = {
+  csv: { mimeType: 'text/csv', bytesOf: csvBytes },
+  xlsx: {
+    mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    bytesOf: xlsxBytes,
+  },
+};
+
+/**
+ * An export, as the app's `download` takes it. `name` has no extension, and `format` is 'csv' or
+ * 'xlsx'. A cell is a number, null or text, and text is never a formula.
+ */
+export async function tableFile({ name, format, columns, rows }) {
+  const { mimeType, bytesOf } = FORMATS[format];
+  const bytes = await bytesOf(columns, rows);
+  return { name: `${name}.${format}`, mimeType, base64: bytes.toString('base64') };
+}

@@ -1,0 +1,57 @@
+import { mdiCheck, mdiMagnify } from '@mdi/js';
+import { fold } from '@muster/domain/text';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { space } from '../../theme';
+import EmptyState from './EmptyState';
+import Icon from './Icon';
+import List from './List';
+import ListRow from './ListRow';
+import SearchField from './SearchField';
+import Sheet from './Sheet';
+
+const MOST_WITHOUT_SEARCH = 8;
+
+const keyOf = ({ value }) => String(value);
+
+/** Picks one of `options`, each `{ value, label }`. A long list can be searched. */
+export default function OptionSheet({ title, options, value, onPick, onClose }) {
+  const [text, setText] = useState('');
+  const renderOption = (option) => (
+    <ListRow
+      key={keyOf(option)}
+      role="radio"
+      aria-checked={option.value === value}
+      title={option.label}
+      trailing={option.value === value ? <Icon path={mdiCheck} color="brand" /> : null}
+      onPress={() => onPick(option.value)}
+    />
+  );
+
+  if (options.length <= MOST_WITHOUT_SEARCH) {
+    return (
+      <Sheet title={title} onClose={onClose}>
+        <ScrollView>{options.map(renderOption)}</ScrollView>
+      </Sheet>
+    );
+  }
+  const sought = fold(text.trim());
+  return (
+    <Sheet tall title={title} onClose={onClose}>
+      <View style={styles.search}>
+        <SearchField placeholder="Search" value={text} onChangeText={setText} />
+      </View>
+      <List
+        rows={options.filter(({ label }) => fold(label).includes(sought))}
+        keyExtractor={keyOf}
+        rowHeight={52}
+        renderRow={renderOption}
+        empty={<EmptyState icon={mdiMagnify} title="Nothing found" message="Try another word." />}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+});
