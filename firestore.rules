@@ -28,6 +28,11 @@ service cloud.firestore {
         && companyDoc(companyId, 'members', me()).role == 'admin';
     }
 
+    // Rules cannot walk a chain of managers, so the server lists everyone under each manager.
+    function manages(companyId, memberId) {
+      return isMember(companyId) && memberId in companyDoc(companyId, 'chains', me()).memberIds;
+    }
+
     function incoming() {
       return request.resource.data;
     }
@@ -47,6 +52,10 @@ service cloud.firestore {
       let before = resource == null ? {} : resource.data;
       return incoming().diff(before).affectedKeys().hasOnly(fields.concat(['writeId']))
         && isText(incoming().writeId, 1, 64);
+    }
+
+    match /companies/{companyId}/auditLog/{entryId} {
+      allow read: if isAdmin(companyId);
     }
 
     match /accounts/{uid} {
@@ -135,6 +144,21 @@ service cloud.firestore {
 
     match /companies/{companyId}/members/{memberId} {
       allow read: if isMember(companyId);
+      allow update: if isMember(companyId)
+        && memberId == me()
+        && changesOnly(['name', 'avatarUrl', 'updatedAt'])
+        && incoming().updatedAt == request.time
+        && isText(incoming().name, 1, 80)
+        && incoming().name.matches('\\S+( \\S+)*')
+        && (incoming().avatarUrl == null || isText(incoming().avatarUrl, 1, 200));
+    }
+
+    match /companies/{companyId}/departments/{departmentId} {
+      allow read: if isMember(companyId);
+    }
+
+    match /companies/{companyId}/chains/{managerId} {
+      allow get: if isMember(companyId) && managerId == me();
     }
   }
 }
