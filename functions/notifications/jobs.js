@@ -1,1 +1,3 @@
-export default {};
+import { retryPush } from './push.js';
+
+export default { retryPush };

@@ -1,19 +1,25 @@
 import { previewOf } from '@muster/domain/chat/conversation';
-import pLimit from 'p-limit';
-import { Notifier } from '../delivery/notifier.js';
+import { describeMessage, kindOfMessage } from '@muster/domain/notifications/messages';
 import { fetchRow } from '../platform/database.js';
-
-const PUSHES_AT_ONCE = 25;
+import { fetchBelowMembers, onlyActive } from './memberRows.js';
+import { push } from './push.js';
 
 export async function pushMessage(company, conversation, message) {
-  const sender = await fetchRow(company.collection('members').doc(message.senderId));
-  const { text } = previewOf(message);
-  const title = conversation.name ?? sender.name;
-  const body = conversation.name ? `${sender.name}: ${text}` : text;
-  const data = { companyId: company.id, path: `/chat/${conversation.id}` };
+  const otherIds = conversation.memberIds.filter((id) => id !== message.senderId);
+  const [sender, activeIds, chatStates] = await Promise.all([
+    fetchRow(company.collection('members').doc(message.senderId)),
+    onlyActive(company, otherIds),
+    fetchBelowMembers(company, otherIds, `chatStates/${conversation.id}`),
+  ]);
+  const kinds = new Map(
+    otherIds.map((id, index) => [id, kindOfMessage(message, id, chatStates[index])]),
+  );
+  const words = describeMessage(conversation, sender.name, previewOf(message).text);
 
-  await pLimit(PUSHES_AT_ONCE).map(
-    conversation.memberIds.filter((memberId) => memberId !== sender.id),
-    (memberId) => Notifier.send(memberId, title, body, data),
+  await Promise.all(
+    ['mentions', 'messages'].map((kind) => {
+      const memberIds = activeIds.filter((id) => kinds.get(id) === kind);
+      return push(company, memberIds, { id: message.id, kind, ...words });
+    }),
   );
 }

@@ -1,0 +1,7 @@
+import Joi from 'joi';
+
+export const deviceTokenSchema = Joi.object({ token: Joi.string().min(16).max(4096).required() });
+
+export const deviceSchema = deviceTokenSchema.keys({
+  platform: Joi.valid('ios', 'android').required(),
+});

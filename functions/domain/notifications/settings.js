@@ -1,0 +1,52 @@
+import { tzOffset } from '@date-fns/tz';
+import { MINUTE } from '../time.js';
+
+export const NOTIFICATION_KINDS = [
+  'messages',
+  'mentions',
+  'alerts',
+  'reports',
+  'tasks',
+  'requests',
+  'announcements',
+  'attendance',
+  'mail',
+];
+
+/** A member's stored choices, if any, over the defaults. Quiet hours are `HH:mm` in `timeZone`. */
+export const withDefaults = (settings) => ({
+  silencedKinds: [],
+  hidePreviews: false,
+  hasQuietHours: false,
+  quietFrom: '22:00',
+  quietUntil: '07:00',
+  timeZone: 'UTC',
+  ...settings,
+});
+
+function isQuietAt(now, { hasQuietHours, quietFrom, quietUntil, timeZone }) {
+  if (!hasQuietHours) return false;
+  const offset = tzOffset(timeZone, new Date(now)) || 0;
+  const clock = new Date(now + offset * MINUTE).toISOString().slice(11, 16);
+  return quietFrom <= quietUntil
+    ? clock >= quietFrom && clock < quietUntil
+    : clock >= quietFrom || clock < quietUntil;
+}
+
+const HIDDEN_BODIES = {
+  messages: 'New message',
+  mentions: 'New message',
+  alerts: 'Urgent message',
+};
+
+/**
+ * The `{ title, body }` that a member's settings allow for a notification, or null for silence.
+ * Urgent alerts pass quiet hours.
+ */
+export function wordingFor({ kind, title, body }, storedSettings, now) {
+  const settings = withDefaults(storedSettings);
+  if (settings.silencedKinds.includes(kind)) return null;
+  if (kind !== 'alerts' && isQuietAt(now, settings)) return null;
+  if (!settings.hidePreviews) return { title, body };
+  return { title: 'Muster', body: HIDDEN_BODIES[kind] ?? 'New notification' };
+}

@@ -1,0 +1,78 @@
+import { chunk } from '@muster/domain/lists';
+import { wordingFor } from '@muster/domain/notifications/settings';
+import { backoff, HOUR, MINUTE } from '@muster/domain/time';
+import * as logger from 'firebase-functions/logger';
+import pLimit from 'p-limit';
+import { Notifier } from '../delivery/notifier.js';
+import { companyRef, database } from '../platform/database.js';
+import { scheduleJob } from '../platform/jobs.js';
+import { fetchDevices, MEMBERS_PER_QUERY } from './devices.js';
+import { digest } from './digest.js';
+import { fetchBelowMembers, onlyActive } from './memberRows.js';
+
+const GROUPS_AT_ONCE = 3;
+const MOST_RETRIES = 8;
+
+/** Resolves to `{ memberId, isOutage }` for each member whose settings let the push through. */
+async function pushToGroup(company, memberIds, notification, now) {
+  const [settings, devicesOf] = await Promise.all([
+    fetchBelowMembers(company, memberIds, 'settings/notifications'),
+    fetchDevices(company, memberIds),
+  ]);
+  const { id, kind, path } = notification;
+  const data = { companyId: company.id, id, kind, path };
+
+  return Promise.all(
+    memberIds
+      .map((memberId, index) => [memberId, wordingFor(notification, settings[index], now)])
+      .filter(([, wording]) => wording)
+      .map(async ([memberId, { title, body }]) => {
+        const options = { devices: devicesOf(memberId), id: digest(company.id, id, memberId) };
+        const { isOutage } = await Notifier.send(memberId, title, body, data, options);
+        return { memberId, isOutage };
+      }),
+  );
+}
+
+async function retryLater(company, data, now) {
+  const { memberIds, notification, retry } = data;
+  if (retry > MOST_RETRIES) {
+    logger.error('A push was given up', { companyId: company.id, members: memberIds.length });
+    return;
+  }
+  const batch = database().batch();
+  scheduleJob(batch, {
+    companyId: company.id,
+    kind: 'retryPush',
+    key: digest(notification.id, memberIds, retry),
+    dueAt: now + backoff(retry, { first: MINUTE, longest: HOUR }),
+    data,
+  });
+  await batch.commit();
+}
+
+/**
+ * Pushes `{ id, kind, title, body, path }` to active members, as their settings allow.
+ * Those whom an outage keeps it from are left to one job.
+ */
+export async function push(company, memberIds, notification, { now = Date.now(), retry = 0 } = {}) {
+  // Once a whole group has failed, the rest would only wait out the same time limit.
+  let isGatewayDown = false;
+  const groups = chunk(memberIds, MEMBERS_PER_QUERY);
+  const missedByGroup = await pLimit(GROUPS_AT_ONCE).map(groups, async (group) => {
+    if (isGatewayDown) return group;
+    const results = await pushToGroup(company, group, notification, now);
+    const missed = results.filter(({ isOutage }) => isOutage);
+    if (missed.length > 1 && missed.length === results.length) isGatewayDown = true;
+    return missed.map(({ memberId }) => memberId);
+  });
+
+  const missedIds = missedByGroup.flat();
+  if (missedIds.length === 0) return;
+  await retryLater(company, { memberIds: missedIds, notification, retry: retry + 1 }, now);
+}
+
+export async function retryPush({ companyId, memberIds, notification, retry, now }) {
+  const company = companyRef(companyId);
+  await push(company, await onlyActive(company, memberIds), notification, { now, retry });
+}
