@@ -2,6 +2,9 @@ import { readFileSync } from 'node:fs';
 
 const BRAND = '#0B6B5F';
 const APP_ID = process.env.MUSTER_APP_ID ?? 'com.muster.app';
+const cameraPermission = 'Muster uses the camera for the photos that you take and send.';
+const microphonePermission = 'Muster uses the microphone for the voice clips that you record.';
+const photosPermission = 'Muster sends only the photos that you choose.';
 
 // A phone build carries its settings. The web build fetches them from its own host instead.
 const settingsFile = process.env.MUSTER_SETTINGS;
@@ -13,7 +16,11 @@ export default {
   version: '0.1.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: { NSPhotoLibraryAddUsageDescription: 'Muster saves the photos that you ask it to.' },
+  },
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BRAND },
@@ -24,6 +31,10 @@ export default {
   plugins: [
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BRAND }],
     'expo-localization',
+    ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
+    ['expo-camera', { cameraPermission, microphonePermission }],
+    ['expo-image-picker', { cameraPermission, microphonePermission, photosPermission }],
+    ['expo-notifications', { icon: './assets/mark.png', color: BRAND }],
   ],
   extra: settingsFile ? { settings: JSON.parse(readFileSync(settingsFile, 'utf8')) } : {},
 };

@@ -16,8 +16,12 @@ function maySendTo(companyId, conversationId) {
       || companyDoc(companyId, 'members', conversationId.split('_').removeAll([me()])[0]).active);
 }
 
+function messageDoc(companyId, conversationId, messageId) {
+  return get(/databases/$(database)/documents/companies/$(companyId)/conversations/$(conversationId)/messages/$(messageId)).data;
+}
+
 function isInAudience(companyId, conversationId, messageId) {
-  let message = get(/databases/$(database)/documents/companies/$(companyId)/conversations/$(conversationId)/messages/$(messageId)).data;
+  let message = messageDoc(companyId, conversationId, messageId);
   return message.senderId != me()
     && (isMyDirectChat(conversationId)
       || companyDoc(companyId, 'conversations', conversationId).joinedAt.get(me(), message.sentAt) <= message.sentAt);

@@ -1,6 +1,7 @@
 import { initialsOf, nameOf } from '@muster/domain/directory/names';
 import { StyleSheet, View } from 'react-native';
 import { radius, toneFor, useTheme } from '../../theme';
+import AvatarPhoto from '../media/AvatarPhoto';
 import Text from './Text';
 
 const VARIANT_BY_SIZE = { 30: 'tiny', 40: 'small', 52: 'heading', 80: 'display' };
@@ -19,10 +20,16 @@ export default function Avatar({ member, size = 40 }) {
       >
         {initialsOf(nameOf(member))}
       </Text>
+      {Boolean(member?.active && member.avatarUrl) && <AvatarPhoto url={member.avatarUrl} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  disc: { borderRadius: radius.round, alignItems: 'center', justifyContent: 'center' },
+  disc: {
+    borderRadius: radius.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
 });

@@ -13,6 +13,8 @@ export class Unreachable extends Error {
   }
 }
 
+export const isDenial = (error) => error.code === 'permission-denied';
+
 function classify(error) {
   const code = String(error.code).replace('functions/', '');
   if (error.details?.reason)
@@ -47,8 +49,10 @@ export const fetchQuery = (query) => request((client) => client.fetchQuery(query
 
 export const fetchCount = (query) => request((client) => client.fetchCount(query));
 
-export const fetchDocument = (path) => request((client) => client.fetchDocument(path));
+export const fetchDocument = (path, { timeLimit } = {}) =>
+  request((client) => client.fetchDocument(path), timeLimit);
 
-export const writeDocument = (write) => request((client) => client.writeDocument(write));
+export const writeDocument = (write, { timeLimit } = {}) =>
+  request((client) => client.writeDocument(write), timeLimit);
 
 export const reconnect = () => request((client) => client.reconnect());

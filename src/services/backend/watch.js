@@ -39,6 +39,7 @@ export function keepWatching(subscribe, listener) {
   };
 }
 
+/** A query's `without` names a large field that its rows are spared. */
 export const watchQuery = (query, listener) =>
   keepWatching(
     (client, events) => client.watchQuery({ limit: listener.limit, ...query }, events),

@@ -15,6 +15,19 @@ function buildQuery(sdk, store, { path, where = [], orderBy = [], limit }) {
   return sdk.query(sdk.collection(store, path), ...filters, ...orders, ...limits);
 }
 
+const mapFields = (fields, convert) =>
+  Object.fromEntries(Object.entries(fields).map(([name, value]) => [name, convert(value)]));
+
+const encodeBytes = (value) =>
+  value instanceof Uint8Array ? lite.Bytes.fromUint8Array(value) : value;
+
+const decodeBytes = (value) => (value instanceof lite.Bytes ? value.toUint8Array() : value);
+
+function rowWithout(field, doc) {
+  const { [field]: unwanted, ...row } = toRow(doc);
+  return row;
+}
+
 // Offline, the SDK reports no error, only an empty snapshot "from cache" that must not be believed.
 const listen = (target, rowsOf, { onRows, onStale, onError }) =>
   full.onSnapshot(
@@ -49,7 +62,7 @@ export function openDocuments(app, emulators) {
       const rowsOf = (snapshot) => {
         for (const { type, doc } of snapshot.docChanges()) {
           if (type === 'removed') rowsById.delete(doc.id);
-          else rowsById.set(doc.id, toRow(doc));
+          else rowsById.set(doc.id, rowWithout(description.without, doc));
         }
         return snapshot.docs.map(({ id }) => rowsById.get(id));
       };
@@ -71,12 +84,12 @@ export function openDocuments(app, emulators) {
 
     async fetchDocument(path) {
       const doc = await lite.getDoc(lite.doc(liteStore, path));
-      return doc.exists() ? toRow(doc) : null;
+      return doc.exists() ? mapFields(toRow(doc), decodeBytes) : null;
     },
 
     writeDocument({ path, fields, serverTimes = [], merge = false }) {
       const times = Object.fromEntries(serverTimes.map((name) => [name, lite.serverTimestamp()]));
-      const data = { ...encodeTimes(fields, lite.Timestamp), ...times };
+      const data = { ...mapFields(encodeTimes(fields, lite.Timestamp), encodeBytes), ...times };
       return lite.setDoc(lite.doc(liteStore, path), data, { merge });
     },
 

@@ -1,8 +1,10 @@
 import { Refusal } from '@muster/domain/refusal';
-import { call, fetchDocument, writeDocument } from '../backend/requests';
+import { call, fetchDocument, isDenial, writeDocument } from '../backend/requests';
+import { uploadMedia } from '../media/upload';
 import { isStoredIn } from './pendingRows';
 
-const isDenial = (error) => error.code === 'permission-denied';
+const explained = (error, item) =>
+  isDenial(error) ? new Refusal(item.whenDenied ?? error.message) : error;
 
 async function hasLanded(item) {
   try {
@@ -19,11 +21,13 @@ async function write(item) {
   try {
     await writeDocument({ ...item, fields: { ...item.fields, writeId: item.id } });
   } catch (error) {
-    if (!isDenial(error)) throw error;
     // The rules also refuse the repeat of a write whose acknowledgement was lost.
-    if (!(await hasLanded(item))) throw new Refusal(item.whenDenied ?? error.message);
+    if (!isDenial(error) || !(await hasLanded(item))) throw explained(error, item);
   }
 }
 
 /** One try at an outbox item. It resolves only if that very item is stored. */
-export const deliver = (item) => (item.call ? call(item.call.name, item.call.input) : write(item));
+export async function deliver(item, onProgress) {
+  if (item.media) await uploadMedia(item.media, item.path, onProgress);
+  return item.call ? call(item.call.name, item.call.input) : write(item);
+}

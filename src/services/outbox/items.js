@@ -8,6 +8,7 @@ export const newClientId = () => randomUUID();
  * - `path`, `fields`, `serverTimes`: the document and what it gets. Lists show these until it is stored.
  * - `merge`: change only these fields.
  * - `call`: `{ name, input }` of an action that writes the document in the client's place.
+ * - `media`: `{ companyId, memberId, urls }`, uploaded first as belonging to the document.
  * - `id`: the stored document shows that this item landed by holding it as `writeId` or `clientId`.
  * - `lane`: items of one lane are sent in order. By default each document is a lane.
  * - `whenDenied`: the reason to show if the rules refuse it.

@@ -85,9 +85,17 @@ export function createOutbox({ shelf, deliver, isConnected, onChange }) {
   async function attempt(item) {
     const wasConnected = isConnected();
     const isStillWanted = () => !isClosed && items.has(item.id);
+
+    function onProgress(progress) {
+      // This ends the upload, so that what was discarded is never sent.
+      if (!isStillWanted()) throw new Refusal('It was cancelled.');
+      items.set(item.id, { ...item, progress });
+      sync();
+    }
+
     busy.add(item.id);
     try {
-      await deliver(item);
+      await deliver(item, onProgress);
       if (isStillWanted()) markSent(item);
     } catch (error) {
       if (isStillWanted()) handleFailure(item, error, wasConnected);

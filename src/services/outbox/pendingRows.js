@@ -18,7 +18,7 @@ function applyItem(row, item) {
 
 /**
  * Lays outbox items over the server's rows. A row that is not stored as shown has
- * `outbox: { id, status, reason }`. New rows go first, or last when the list is `oldestFirst`.
+ * `outbox: { id, status, reason, progress }`. New rows go first, or last if `oldestFirst`.
  */
 export function withPendingRows(rows, items, { belongs, oldestFirst }) {
   if (items.length === 0) return rows;

@@ -3,6 +3,11 @@ import { logWarning } from '../../utils/log';
 import { createCache } from './cache';
 import { memberShelf } from './shelf';
 
+export function refuseAsFull(error) {
+  logWarning(error);
+  throw new Refusal('This device is out of storage. Free some space, then try again.');
+}
+
 /** A member's three kinds of storage. What they wrote themselves outranks the cache. */
 export function openMemberStorage(memberId) {
   const cache = createCache(memberShelf(memberId, 'cache'));
@@ -13,10 +18,7 @@ export function openMemberStorage(memberId) {
       shelf
         .write(key, value)
         .catch(() => cache.clear().then(() => shelf.write(key, value)))
-        .catch((error) => {
-          logWarning(error);
-          throw new Refusal('This device is out of storage. Free some space, then try again.');
-        });
+        .catch(refuseAsFull);
     return { ...shelf, write };
   }
 

@@ -1,0 +1,71 @@
+import { mdiCameraOutline, mdiFileOutline, mdiImageOutline } from '@mdi/js';
+import { useState } from 'react';
+import { pickFiles, pickPhotos } from '../../services/media/pickers';
+import { prepareFile, preparePhoto } from '../../services/media/prepare';
+import { showError } from '../../utils/toast';
+import ListRow from '../common/ListRow';
+import Sheet from '../common/Sheet';
+import CameraModal from './CameraModal';
+
+/**
+ * Where to take up to `room` photos from or, `withFiles`, any files. It calls `onPick(prepare, sources)`.
+ * It stays open under the system's picker, which iOS would otherwise close along with it.
+ */
+export default function AttachSheet({
+  title,
+  room,
+  withFiles = false,
+  facing,
+  onPick,
+  onClose,
+  children,
+}) {
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+
+  function finish(prepare, sources) {
+    onClose();
+    if (sources.length > 0) onPick(prepare, sources);
+  }
+
+  const choose = (pick, prepare) =>
+    pick(room).then(
+      (sources) => finish(prepare, sources),
+      (error) => {
+        onClose();
+        showError(error);
+      },
+    );
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <ListRow
+        icon={mdiCameraOutline}
+        tone="rose"
+        title="Camera"
+        onPress={() => setIsCameraOpen(true)}
+      />
+      <ListRow
+        icon={mdiImageOutline}
+        tone="violet"
+        title="Photo library"
+        onPress={() => choose(pickPhotos, preparePhoto)}
+      />
+      {withFiles && (
+        <ListRow
+          icon={mdiFileOutline}
+          tone="blue"
+          title="File"
+          onPress={() => choose(pickFiles, prepareFile)}
+        />
+      )}
+      {children}
+      {isCameraOpen && (
+        <CameraModal
+          facing={facing}
+          onTaken={(source) => finish(preparePhoto, [source])}
+          onClose={() => setIsCameraOpen(false)}
+        />
+      )}
+    </Sheet>
+  );
+}

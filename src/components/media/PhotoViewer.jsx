@@ -1,0 +1,68 @@
+import { mdiChevronLeft, mdiChevronRight, mdiTrayArrowDown } from '@mdi/js';
+import { describeMedia } from '@muster/domain/media/reference';
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useMediaFile } from '../../hooks/media/useMediaFile';
+import { useMediaUri } from '../../hooks/media/useMediaUri';
+import { space } from '../../theme';
+import Banner from '../common/Banner';
+import IconButton from '../common/IconButton';
+import Stack from '../common/Stack';
+import DarkModal from './DarkModal';
+import Zoomable from './Zoomable';
+
+/** Photos in full, beginning with `firstUrl`. The thumbnail stands in while one loads. */
+export default function PhotoViewer({ urls, firstUrl, onClose }) {
+  const [url, setUrl] = useState(firstUrl);
+  const [stage, setStage] = useState({ width: 0, height: 0 });
+  const full = useMediaUri(url);
+  const small = useMediaUri(url, { isThumbnail: true });
+  const { save } = useMediaFile(url);
+
+  const index = urls.indexOf(url);
+  if (index < 0) return null;
+
+  const { width, height } = describeMedia(url);
+  const scale = Math.min(stage.width / width, stage.height / height);
+  const uri = full.uri ?? small.uri;
+  const step = (by) => setUrl(urls[index + by] ?? url);
+  const stepButton = (by, icon, label) =>
+    urls.length > 1 && (
+      <IconButton icon={icon} label={label} disabled={!urls[index + by]} onPress={() => step(by)} />
+    );
+
+  return (
+    <DarkModal
+      title={urls.length > 1 ? `Photo ${index + 1} of ${urls.length}` : 'Photo'}
+      onClose={onClose}
+    >
+      <Banner fullWidth message={full.error?.message} />
+      <View style={styles.stage} onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}>
+        <Zoomable key={url} size={{ width: width * scale, height: height * scale }} onStep={step}>
+          {Boolean(uri) && (
+            <Image
+              source={{ uri }}
+              alt={full.uri ? 'The photo in full' : 'A preview of the photo'}
+              cachePolicy="memory"
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </Zoomable>
+        {!full.uri && !full.error && (
+          <ActivityIndicator aria-label="Loading" size="large" style={StyleSheet.absoluteFill} />
+        )}
+      </View>
+      <Stack row gap="xl" style={styles.buttons}>
+        {stepButton(-1, mdiChevronLeft, 'Previous photo')}
+        <IconButton icon={mdiTrayArrowDown} label="Save" disabled={!full.uri} onPress={save} />
+        {stepButton(1, mdiChevronRight, 'Next photo')}
+      </Stack>
+    </DarkModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, overflow: 'hidden' },
+  buttons: { justifyContent: 'center', padding: space.sm },
+});

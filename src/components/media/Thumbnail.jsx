@@ -1,0 +1,32 @@
+import { mdiImageOffOutline } from '@mdi/js';
+import { Image } from 'expo-image';
+import { StyleSheet } from 'react-native';
+import { useMediaUri } from '../../hooks/media/useMediaUri';
+import { makeStyles, radius } from '../../theme';
+import Icon from '../common/Icon';
+import Touchable from '../common/Touchable';
+
+/** A photo's small copy, as a button of the size that `style` gives it. */
+export default function Thumbnail({ url, label, style, ...props }) {
+  const styles = useStyles();
+  const { uri, error } = useMediaUri(url, { isThumbnail: true });
+
+  return (
+    <Touchable label={label} style={[styles.frame, style]} {...props}>
+      {Boolean(uri) && (
+        <Image source={{ uri }} alt="" cachePolicy="memory" style={StyleSheet.absoluteFill} />
+      )}
+      {Boolean(error) && <Icon path={mdiImageOffOutline} />}
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.field,
+    backgroundColor: colors.pressed,
+    overflow: 'hidden',
+  },
+}));

@@ -1,0 +1,42 @@
+import { mdiCheck, mdiClose } from '@mdi/js';
+import { VOICE_SECONDS } from '@muster/domain/media/reference';
+import { useController } from 'react-hook-form';
+import Field from '../common/form/Field';
+import IconButton from '../common/IconButton';
+import Stack from '../common/Stack';
+import Text from '../common/Text';
+import VoicePlayer from './VoicePlayer';
+import VoiceRecorder from './VoiceRecorder';
+
+const DONE = { icon: mdiCheck, label: 'Keep the recording' };
+
+/** Its value is a list of at most `most` media URLs. */
+export default function VoiceClipsField({ form, name, label, most }) {
+  const { field, fieldState } = useController({ control: form.control, name });
+  const urls = field.value ?? [];
+  const add = (url) => field.onChange([...(form.getValues(name) ?? []), url]);
+
+  return (
+    <Field label={label} hint={`${urls.length} of ${most}`} error={fieldState.error}>
+      {urls.map((url, index) => (
+        <Stack key={url} row>
+          <Stack grow>
+            <VoicePlayer url={url} />
+          </Stack>
+          <IconButton
+            icon={mdiClose}
+            label={`Remove clip ${index + 1}`}
+            onPress={() => field.onChange(urls.filter((other) => other !== url))}
+          />
+        </Stack>
+      ))}
+      {urls.length < most && (
+        <VoiceRecorder done={DONE} onClip={add}>
+          <Text variant="small" color="muted">
+            Hold the microphone to record up to {VOICE_SECONDS} seconds.
+          </Text>
+        </VoiceRecorder>
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,30 @@
+import { Refusal } from '@muster/domain/refusal';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { selectScope } from '../../redux/session';
+import { showError } from '../../utils/toast';
+
+/**
+ * `[attach, isBusy]`, where `attach(prepare, sources)` adds each source to a list of at most `most`
+ * media URLs. One that fails says why, and holds up no other. `read()` gives the list as it is by then.
+ */
+export function useAttach({ most, read, write }) {
+  const scope = useSelector(selectScope);
+  const [running, setRunning] = useState(0);
+
+  async function attach(prepare, sources) {
+    setRunning((count) => count + 1);
+    const room = most - read().length;
+    if (sources.length > room)
+      showError(new Refusal(`Only ${most} can be added, so the rest were left out.`));
+
+    for (const source of sources.slice(0, room)) {
+      await prepare(scope, source)
+        .then((url) => write([...read(), url]))
+        .catch(showError);
+    }
+    setRunning((count) => count - 1);
+  }
+
+  return [attach, running > 0];
+}

@@ -1,0 +1,2 @@
+/** Only a computer has files to paste or drop. */
+export const watchIncomingFiles = () => () => {};

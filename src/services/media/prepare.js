@@ -1,0 +1,59 @@
+import { LIMITS } from '@muster/domain/limits';
+import { formatBytes } from '@muster/domain/media/format';
+import { describeMedia } from '@muster/domain/media/reference';
+import { Refusal } from '@muster/domain/refusal';
+import { logWarning } from '../../utils/log';
+import { readBytes } from '../storage/files';
+import { loadMedia } from './load';
+import { createMedia } from './local';
+import { scalePhoto } from './scalePhoto';
+
+// Each function keeps a new item on the device and resolves to its URL.
+// A `source` is `{ uri, name, mimeType, size }`, of which a photo needs only `uri`.
+
+const PHOTO = { longestSide: 2048, quality: 0.8 };
+const THUMBNAIL = { longestSide: 520, quality: 0.7 };
+const NAME_LENGTH = 150;
+
+export async function preparePhoto(scope, { uri, name = 'That photo' }) {
+  const [photo, thumbnail] = await scalePhoto(uri, [PHOTO, THUMBNAIL]).catch((error) => {
+    logWarning(error);
+    throw new Refusal(`${name} cannot be read as a picture. Use a JPEG or PNG.`);
+  });
+  const facts = { kind: 'image', mimeType: 'image/jpeg', name: 'Photo.jpg' };
+  return createMedia(scope, { ...facts, ...photo, thumbnail: thumbnail.bytes });
+}
+
+function checkSize(name, size) {
+  if (size === 0) throw new Refusal(`${name} is empty.`);
+  if (size > LIMITS.fileBytes)
+    throw new Refusal(
+      `A file can be ${formatBytes(LIMITS.fileBytes)}, and ${name} is ${formatBytes(size)}.`,
+    );
+}
+
+export async function prepareFile(scope, { uri, name, mimeType, size }) {
+  // Before reading, to refuse at once, and after it, since not every picker knows the size.
+  checkSize(name, size);
+  const bytes = await readBytes(uri);
+  checkSize(name, bytes.length);
+
+  return createMedia(scope, {
+    kind: 'file',
+    mimeType: mimeType || 'application/octet-stream',
+    name: Array.from(name).slice(-NAME_LENGTH).join(''),
+    bytes,
+  });
+}
+
+/** For what is pasted or dropped, where nobody said which of the two it is. */
+export const preparePhotoOrFile = (scope, source) =>
+  (/^image\/(jpeg|png|webp)$/.test(source.mimeType) ? preparePhoto : prepareFile)(scope, source);
+
+/** An item belongs to one document, so another document needs a copy. */
+export async function copyMedia(scope, url) {
+  const { id, ...facts } = describeMedia(url);
+  const read = (isThumbnail) => loadMedia({ ...scope, url, isThumbnail }).then(readBytes);
+  const [bytes, thumbnail] = await Promise.all([read(false), facts.kind === 'image' && read(true)]);
+  return createMedia(scope, { ...facts, bytes, thumbnail });
+}

@@ -1,0 +1,38 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+// Bytes that are too large for AsyncStorage. A key is `<member id>/<shelf>/<name>`.
+
+const root = () => new Directory(Paths.document, 'muster.1');
+
+const fileAt = (key) => new File(root(), ...key.split('/'));
+
+const listFolder = (folder, prefix) =>
+  folder
+    .list()
+    .flatMap((entry) =>
+      entry instanceof Directory
+        ? listFolder(entry, `${prefix}${entry.name}/`)
+        : { key: prefix + entry.name, size: entry.size, savedAt: entry.lastModified },
+    );
+
+export const listFiles = async () => (root().exists ? listFolder(root(), '') : []);
+
+/** Resolves to a URI that images and players can load, or to null if there is no such file. */
+export async function findFile(key) {
+  const file = fileAt(key);
+  return file.exists ? file.uri : null;
+}
+
+export const readBytes = (uri) => new File(uri).bytes();
+
+export async function writeFile(key, bytes) {
+  // Written aside, so that half a file is never taken for a whole one.
+  const unfinished = fileAt(`${key}.part`);
+  unfinished.create({ intermediates: true, overwrite: true });
+  unfinished.write(bytes);
+  unfinished.moveSync(fileAt(key), { overwrite: true });
+}
+
+export async function removeFiles(keys) {
+  for (const file of keys.map(fileAt)) if (file.exists) file.delete();
+}
