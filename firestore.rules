@@ -84,8 +84,12 @@ service cloud.firestore {
           || companyDoc(companyId, 'members', conversationId.split('_').removeAll([me()])[0]).active);
     }
 
+    function messageDoc(companyId, conversationId, messageId) {
+      return get(/databases/$(database)/documents/companies/$(companyId)/conversations/$(conversationId)/messages/$(messageId)).data;
+    }
+
     function isInAudience(companyId, conversationId, messageId) {
-      let message = get(/databases/$(database)/documents/companies/$(companyId)/conversations/$(conversationId)/messages/$(messageId)).data;
+      let message = messageDoc(companyId, conversationId, messageId);
       return message.senderId != me()
         && (isMyDirectChat(conversationId)
           || companyDoc(companyId, 'conversations', conversationId).joinedAt.get(me(), message.sentAt) <= message.sentAt);
@@ -159,6 +163,57 @@ service cloud.firestore {
 
     match /companies/{companyId}/chains/{managerId} {
       allow get: if isMember(companyId) && managerId == me();
+    }
+
+    function isMediaUrl(value) {
+      return isText(value, 44, 3000) && value.matches('media:[0-9a-f-]{36}[?][!-~]+');
+    }
+
+    function areMediaUrls(values, most) {
+      return values is list
+        && values.size() <= most
+        && (values.size() == 0
+          || (isText(values.join(' '), 44, most * 3000)
+            && values.join(' ').matches('(media:[0-9a-f-]{36}[?][!-~]+ ?)+')));
+    }
+
+    // One line for each kind of parent: the uploader wrote it, it names the item, and I may read it.
+    function isSharedWithMe(companyId, collection, id, parent, uploaderId, url) {
+      return (collection == 'conversations' && parent.senderId == uploaderId && url == parent.mediaUrl && isInChat(companyId, id))
+        || (collection == 'members' && id == uploaderId && url == parent.avatarUrl)
+        || (collection == 'reports' && parent.authorId == uploaderId && url in parent.imageUrls.concat(parent.voiceUrls) && me() == parent.recipientId)
+        || (collection == 'requests' && parent.memberId == uploaderId && url in parent.imageUrls && (me() == parent.approverId || isAdmin(companyId)));
+    }
+
+    function mayReadMedia(companyId, media) {
+      let segments = media.parent.split('/');
+      return media.uploaderId == me()
+        || isSharedWithMe(companyId, segments[0], segments[1],
+          segments.size() == 2 ? companyDoc(companyId, segments[0], segments[1]) : messageDoc(companyId, segments[1], segments[3]),
+          media.uploaderId, media.url);
+    }
+
+    match /companies/{companyId}/media/{mediaId} {
+      allow get: if isMember(companyId) && (resource == null || mayReadMedia(companyId, resource.data));
+      allow create: if isMember(companyId)
+        && hasExactly(['uploaderId', 'parent', 'url', 'thumbnail', 'createdAt'])
+        && incoming().uploaderId == me()
+        && incoming().createdAt == request.time
+        && incoming().parent.matches('(conversations/[^/]{1,200}/messages|[a-zA-Z]{1,40})/[^/]{1,200}')
+        && isMediaUrl(incoming().url)
+        && incoming().url[6:42] == mediaId
+        && (incoming().thumbnail == null || (incoming().thumbnail is bytes && incoming().thumbnail.size() <= 512 * 1024));
+
+      match /chunks/{index} {
+        allow read: if isMember(companyId) && mayReadMedia(companyId, companyDoc(companyId, 'media', mediaId));
+        allow create: if isMember(companyId)
+          && companyDoc(companyId, 'media', mediaId).uploaderId == me()
+          && hasExactly(['bytes'])
+          && incoming().bytes is bytes
+          && incoming().bytes.size() <= 512 * 1024
+          && index.matches('0|[1-9][0-9]{0,3}')
+          && int(index) * 512 * 1024 < 20971520;
+      }
     }
   }
 }
