@@ -1,3 +1,7 @@
 match /companies/{companyId}/auditLog/{entryId} {
   allow read: if isAdmin(companyId);
 }
+
+match /companies/{companyId}/imports/{kind} {
+  allow get: if isAdmin(companyId);
+}

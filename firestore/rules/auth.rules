@@ -3,5 +3,5 @@ match /accounts/{uid} {
 }
 
 match /companies/{companyId}/invites/{target} {
-  allow get: if target == 'company' && isAdmin(companyId);
+  allow get: if target == 'company' ? isAdmin(companyId) : isInChat(companyId, target);
 }

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { Refusal } from '@muster/domain/refusal';
 import { getAuth } from 'firebase-admin/auth';
 import { companyRef, database, fetchRow, inTransaction, serverTime } from '../platform/database.js';
 
@@ -17,6 +18,13 @@ export const newAccount = (fields) => ({
   createdAt: serverTime(),
   ...fields,
 });
+
+/** A token can outlive its account by an hour. */
+export async function fetchAccount(uid, transaction) {
+  const account = await fetchRow(accountRef(uid), transaction);
+  if (account) return account;
+  throw new Refusal('This account no longer exists. Sign out, and sign in again.');
+}
 
 export const findOrCreateAccount = (contact) =>
   inTransaction(async (transaction) => {
@@ -41,11 +49,27 @@ async function fetchDueClaims({ id, companyId, memberId }) {
  */
 export async function syncClaims(uid) {
   const account = await fetchRow(accountRef(uid));
+  if (!account) return;
   const claims = await fetchDueClaims(account);
   if (isDeepStrictEqual(claims, account.claims)) return;
 
   await getAuth().setCustomUserClaims(uid, claims);
   await accountRef(uid).update({ claims });
   // The member may have changed again meanwhile.
+  await syncClaims(uid);
+}
+
+/** Frees the account of a former member for another company, and signs it out everywhere. */
+export async function detachAccount({ id: memberId, userId: uid }) {
+  const account = await inTransaction(async (transaction) => {
+    const found = await fetchRow(accountRef(uid), transaction);
+    if (found?.memberId === memberId) {
+      transaction.update(accountRef(uid), { companyId: null, memberId: null });
+    }
+    return found;
+  });
+  if (account?.claims?.memberId !== memberId) return;
+
+  await getAuth().revokeRefreshTokens(uid);
   await syncClaims(uid);
 }

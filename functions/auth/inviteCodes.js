@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+import { drawInviteCode } from '@muster/domain/inviteCode';
 import { Refusal } from '@muster/domain/refusal';
 import { HOUR } from '@muster/domain/time';
 import { companyRef, database, fetchRow, inTransaction } from '../platform/database.js';
@@ -11,7 +13,8 @@ const codeRef = (code) => database().collection('inviteCodes').doc(code);
 
 /**
  * Checks that `code` is free, and returns a function that makes it the one code of `target`:
- * 'company', or a team's conversation id. Call it after the transaction's last read.
+ * 'company', or a team's conversation id. Call it after the transaction's last read. It says
+ * whether the code is new.
  */
 export async function prepareInviteCode(transaction, { companyId, target, code }) {
   const inviteRef = companyRef(companyId).collection('invites').doc(target);
@@ -22,11 +25,17 @@ export async function prepareInviteCode(transaction, { companyId, target, code }
   if (taken && current?.code !== code) throw new Refusal('That did not go through. Try again.');
 
   return () => {
-    if (current && current.code !== code) transaction.delete(codeRef(current.code));
+    if (current?.code === code) return false;
+    if (current) transaction.delete(codeRef(current.code));
     transaction.set(codeRef(code), { companyId, target });
     transaction.set(inviteRef, { code });
+    return true;
   };
 }
+
+/** Like `prepareInviteCode`, with a code that whoever just left does not know. */
+export const prepareFreshCode = (transaction, companyId, target) =>
+  prepareInviteCode(transaction, { companyId, target, code: drawInviteCode(randomBytes) });
 
 /** Resolves a code to `{ companyId, target }`. One that `isUsable` rejects counts as a guess. */
 export async function lookUpInviteCode({ code, uid, address }, isUsable) {

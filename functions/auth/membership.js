@@ -1,25 +1,32 @@
 import { createCompanySchema, joinCompanySchema } from '@muster/domain/auth/schemas';
 import { newCompany, newMember } from '@muster/domain/directory/records';
-import { LIMITS } from '@muster/domain/limits';
 import { Refusal } from '@muster/domain/refusal';
-import { formatCount } from '@muster/domain/text';
+import { audit } from '../admin/audit.js';
+import { checkRoomForOneMore, fetchContactHolders, writeMember } from '../directory/members.js';
 import { action } from '../platform/callable.js';
 import { companyRef, fetchRow, inTransaction, serverTime } from '../platform/database.js';
-import { accountRef, syncClaims } from './accounts.js';
+import { accountRef, fetchAccount, syncClaims } from './accounts.js';
 import { lookUpInviteCode, prepareInviteCode } from './inviteCodes.js';
 
-/** Gives the account a new member record. `beforeAdmitting` runs in the same transaction. */
-async function admit({ uid, company, name, role }, beforeAdmitting) {
+/**
+ * Makes an account a member. `findPlace(transaction, account)` resolves to `{ record }`, one that an
+ * admin made for this person, or to the `{ name, role }` of a new one. `summary` is for the audit log.
+ */
+export async function admit({ uid, company, summary }, findPlace) {
   await inTransaction(async (transaction) => {
-    const { companyId, email, phone } = await fetchRow(accountRef(uid), transaction);
+    const account = await fetchAccount(uid, transaction);
+    const { companyId, email, phone } = account;
     if (companyId === company.id) return;
     if (companyId) throw new Refusal('You are already in a company. Leave it first.');
 
-    await beforeAdmitting(transaction);
-    const member = company.collection('members').doc();
-    const fields = { companyId: company.id, userId: uid, name, role, email, phone };
-    transaction.create(member, newMember({ ...fields, updatedAt: serverTime() }));
+    const { record, ...fresh } = await findPlace(transaction, account);
+    const member = record ?? { id: company.collection('members').doc().id, ...fresh };
+    const fields = record
+      ? { declined: false }
+      : newMember({ companyId: company.id, email, phone, ...fresh });
+    writeMember(transaction, company, member.id, { ...fields, userId: uid });
     transaction.update(accountRef(uid), { companyId: company.id, memberId: member.id });
+    audit(transaction, company, member, summary);
   });
   await syncClaims(uid);
   return { companyId: company.id };
@@ -31,7 +38,7 @@ export const createCompany = action(
     const { companyId, companyName, personName, companyCode, ...region } = input;
     const company = companyRef(companyId);
 
-    return admit({ uid, company, name: personName, role: 'admin' }, async (transaction) => {
+    return admit({ uid, company, summary: 'Created the company' }, async (transaction) => {
       if (await fetchRow(company, transaction)) {
         throw new Refusal('That company already exists.', { code: 'already-exists' });
       }
@@ -42,6 +49,7 @@ export const createCompany = action(
         company,
         newCompany({ name: companyName, ...region, createdAt: serverTime() }),
       );
+      return { name: personName, role: 'admin' };
     });
   },
 );
@@ -52,14 +60,19 @@ export const joinCompany = action(
     const guess = { code: input.inviteCode, uid, address };
     const invite = await lookUpInviteCode(guess, ({ target }) => target === 'company');
     const company = companyRef(invite.companyId);
+    const summary = 'Joined with the invite code';
 
-    return admit({ uid, company, name: input.personName, role: 'employee' }, async () => {
-      const members = await company.collection('members').where('active', '==', true).count().get();
-      if (members.data().count >= LIMITS.companyMembers) {
+    return admit({ uid, company, summary }, async (transaction, account) => {
+      const holders = await fetchContactHolders(company, account, transaction);
+      const record = holders.find(({ userId }) => !userId);
+      if (record) return { record };
+      if (holders.length > 0) {
         throw new Refusal(
-          `This company has reached ${formatCount(LIMITS.companyMembers)} members.`,
+          `Your ${holders[0].kind} is on the record of someone who has already joined. If that is not you, ask an admin to correct it.`,
         );
       }
+      await checkRoomForOneMore(company);
+      return { name: input.personName, role: 'employee' };
     });
   },
 );

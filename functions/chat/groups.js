@@ -1,37 +1,45 @@
 import { newConversation } from '@muster/domain/chat/conversation';
 import { createGroupSchema } from '@muster/domain/chat/schemas';
 import { Refusal } from '@muster/domain/refusal';
+import { prepareInviteCode } from '../auth/inviteCodes.js';
 import { fetchActiveMembers } from '../directory/members.js';
 import { action } from '../platform/callable.js';
 import { fetchRow, inTransaction, serverTime } from '../platform/database.js';
 import { postSystemMessage } from './systemMessages.js';
 
-export const createGroup = action(
-  { schema: createGroupSchema },
-  async ({ input, caller, company }) => {
-    const ref = company.collection('conversations').doc(input.conversationId);
-    const memberIds = [...new Set([caller.id, ...input.memberIds])];
-    await fetchActiveMembers(company, memberIds, { field: 'memberIds' });
+/** With an invite `code` in its input, the group is a team. */
+export async function startGroup({ input, caller, company }) {
+  const { conversationId, name, code } = input;
+  const ref = company.collection('conversations').doc(conversationId);
+  const type = code ? 'team' : 'group';
+  const memberIds = [...new Set([caller.id, ...input.memberIds])];
+  await fetchActiveMembers(company, memberIds, { field: 'memberIds' });
 
-    await inTransaction(async (transaction) => {
-      const existing = await fetchRow(ref, transaction);
-      if (existing?.creatorId === caller.id) return;
-      if (existing) throw new Refusal('That group already exists.', { code: 'already-exists' });
+  await inTransaction(async (transaction) => {
+    const existing = await fetchRow(ref, transaction);
+    if (existing?.creatorId === caller.id) return;
+    if (existing) throw new Refusal(`That ${type} already exists.`, { code: 'already-exists' });
 
-      transaction.create(
-        ref,
-        newConversation({
-          companyId: company.id,
-          type: 'group',
-          name: input.name,
-          creatorId: caller.id,
-          memberIds,
-          lastMessageAt: serverTime(),
-          updatedAt: serverTime(),
-        }),
-      );
-      postSystemMessage(transaction, ref, caller, `${caller.name} created the group`);
-    });
-    return { conversationId: ref.id };
-  },
-);
+    if (code) {
+      const invite = { companyId: company.id, target: conversationId, code };
+      const reserveCode = await prepareInviteCode(transaction, invite);
+      reserveCode();
+    }
+    transaction.create(
+      ref,
+      newConversation({
+        companyId: company.id,
+        type,
+        name,
+        creatorId: caller.id,
+        memberIds,
+        lastMessageAt: serverTime(),
+        updatedAt: serverTime(),
+      }),
+    );
+    postSystemMessage(transaction, ref, caller, `${caller.name} created the ${type}`);
+  });
+  return { conversationId };
+}
+
+export const createGroup = action({ schema: createGroupSchema }, startGroup);

@@ -1,5 +1,17 @@
+import { CONTACT_KINDS } from '@muster/domain/auth/contact';
+import { LIMITS } from '@muster/domain/limits';
 import { Refusal } from '@muster/domain/refusal';
-import { fetchRow, fetchRowsById } from '../platform/database.js';
+import { formatCount } from '@muster/domain/text';
+import { fetchRow, fetchRows, fetchRowsById, serverTime } from '../platform/database.js';
+
+export const activeMembersOf = (company) =>
+  company.collection('members').where('active', '==', true);
+
+/** Devices sync the directory by `updatedAt`, so every change to a member goes through here. */
+export function writeMember(writer, company, memberId, fields) {
+  const ref = company.collection('members').doc(memberId);
+  writer.set(ref, { ...fields, updatedAt: serverTime() }, { merge: true });
+}
 
 /** The members with these ids. Refuses, beside `field`, if one is not in the company today. */
 export async function fetchActiveMembers(company, ids, { field, transaction } = {}) {
@@ -14,8 +26,28 @@ export async function fetchManagersAbove(company, member, transaction) {
   let { managerId } = member;
   while (managerId && !above.has(managerId)) {
     const manager = await fetchRow(company.collection('members').doc(managerId), transaction);
+    // While an import runs, a manager's row may be still to come.
+    if (!manager) break;
     above.set(managerId, manager);
     ({ managerId } = manager);
   }
   return [...above.values()].filter((manager) => manager.active);
 }
+
+/** Today's members whose record has this `email` or `phone`, each with the `kind` that matched. */
+export async function fetchContactHolders(company, contacts, transaction) {
+  const holders = CONTACT_KINDS.filter((kind) => contacts[kind]).map(async (kind) => {
+    const query = activeMembersOf(company).where(kind, '==', contacts[kind]);
+    return (await fetchRows(query, transaction)).map((member) => ({ ...member, kind }));
+  });
+  return (await Promise.all(holders)).flat();
+}
+
+export async function checkRoomForOneMore(company) {
+  const members = await activeMembersOf(company).count().get();
+  if (members.data().count < LIMITS.companyMembers) return;
+  throw new Refusal(`This company has reached ${formatCount(LIMITS.companyMembers)} members.`);
+}
+
+export const fetchDirectReports = (company, managerId, transaction) =>
+  fetchRows(activeMembersOf(company).where('managerId', '==', managerId), transaction);

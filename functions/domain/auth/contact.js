@@ -1,6 +1,8 @@
 import Joi from 'joi';
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { getCountries, parsePhoneNumberFromString } from 'libphonenumber-js';
 import { Refusal } from '../refusal.js';
+
+export const CONTACT_KINDS = ['email', 'phone'];
 
 const emailSchema = Joi.string().email({ tlds: false }).required();
 
@@ -30,6 +32,8 @@ export function parsePhone(text, country) {
   return phone?.number ?? null;
 }
 
+export const phoneCountries = () => getCountries();
+
 export const countryOfPhone = (phone) => parsePhoneNumberFromString(phone)?.country ?? null;
 
 export const formatPhone = (phone) => parsePhoneNumberFromString(phone).formatInternational();
@@ -46,3 +50,7 @@ export function parseContact(text, country) {
   };
   throw new Refusal(advice[kind], { code: 'invalid-argument', field: 'contact' });
 }
+
+/** Enough of a contact for its owner to recognise it. */
+export const maskContact = (value) =>
+  value.includes('@') ? value.replace(/^(.).*@/u, '$1•••@') : `•••${value.slice(-3)}`;

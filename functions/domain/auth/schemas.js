@@ -1,9 +1,9 @@
 import Joi from 'joi';
 import { INVITE_CODE_LENGTH, INVITE_CODE_PATTERN } from '../inviteCode.js';
-import { clientIdField, nameField } from '../schema.js';
+import { clientIdField, idField, nameField } from '../schema.js';
 import { SIGN_IN_CODE } from './signInCode.js';
 
-export const countryField = Joi.string()
+const countryField = Joi.string()
   .uppercase()
   .pattern(/^[A-Z]{2}$/)
   .label('Country');
@@ -11,6 +11,16 @@ export const countryField = Joi.string()
 export const timeZoneField = Joi.string()
   .custom((timeZone) => new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone)
   .label('Time zone');
+
+export const regionFields = {
+  country: countryField.required(),
+  currency: Joi.string()
+    .uppercase()
+    .pattern(/^[A-Z]{3}$/)
+    .required()
+    .label('Currency'),
+  timeZone: timeZoneField.required(),
+};
 
 export const inviteCodeField = Joi.string()
   .replace(/[\s-]/g, '')
@@ -40,16 +50,17 @@ export const createCompanySchema = Joi.object({
   personName,
   companyName: nameField.required().label('Company name'),
   companyCode: inviteCodeField.required(),
-  country: countryField.required(),
-  currency: Joi.string()
-    .uppercase()
-    .pattern(/^[A-Z]{3}$/)
-    .required()
-    .label('Currency'),
-  timeZone: timeZoneField.required(),
+  ...regionFields,
 });
 
 export const joinCompanySchema = Joi.object({
   personName,
   inviteCode: inviteCodeField.required(),
 });
+
+export const invitationSchema = Joi.object({
+  companyId: idField.required(),
+  memberId: idField.required(),
+});
+
+export const noInput = Joi.object({});

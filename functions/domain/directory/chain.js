@@ -1,9 +1,10 @@
-import { ancestorsOf, childrenByParent, descendantsOf } from './tree.js';
+import { groupBy } from '../groupBy.js';
+import { ancestorsOf, descendantsOf } from './tree.js';
 
 const activeReports = (members) =>
-  childrenByParent(
+  groupBy(
     members.filter((member) => member.active),
-    'managerId',
+    (member) => member.managerId,
   );
 
 /** The ids of a member's managers, nearest first. */

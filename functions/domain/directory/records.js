@@ -22,3 +22,11 @@ export const newMember = (fields) => ({
   active: true,
   ...fields,
 });
+
+/** Whether a change would offer a record that nobody has taken to another address or number. */
+export const invitesAnotherContact = (member, { email, phone }) =>
+  !member.userId && Boolean((email && email !== member.email) || (phone && phone !== member.phone));
+
+/** An admin who has never signed in may never do so, and cannot be the one who is left. */
+export const canRunCompany = (member) =>
+  member.active && member.role === 'admin' && Boolean(member.userId);

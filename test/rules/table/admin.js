@@ -1,3 +1,5 @@
+import { serverOnly } from '../support/rows.js';
+
 export default [
   {
     name: 'audit entry',
@@ -6,4 +8,12 @@ export default [
     change: { summary: 'Nothing' },
     read: ['admin'],
   },
+  {
+    name: 'import progress',
+    path: 'imports/staff',
+    fields: { done: 0, total: 2 },
+    change: { done: 2 },
+    get: ['admin'],
+  },
+  serverOnly('imports/staff/importSteps/0'),
 ];

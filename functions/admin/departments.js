@@ -1,0 +1,98 @@
+import {
+  departmentIdSchema,
+  departmentPlaceSchema,
+  departmentSchema,
+} from '@muster/domain/admin/schemas';
+import {
+  DEEPEST_DEPARTMENT,
+  MOST_DEPARTMENTS,
+  nextOrder,
+  outlineDepartments,
+} from '@muster/domain/directory/departments';
+import { Refusal } from '@muster/domain/refusal';
+import { fold, formatCount } from '@muster/domain/text';
+import { fetchDepartment, fetchDepartments, writeDepartment } from '../directory/departments.js';
+import { activeMembersOf, writeMember } from '../directory/members.js';
+import { fetchRows } from '../platform/database.js';
+import { orgAction } from './orgAction.js';
+
+/** Refuses unless the departments, as they would be, form a tree in which each path is unique. */
+function checkTree(departments) {
+  if (departments.length > MOST_DEPARTMENTS) {
+    throw new Refusal(`A company can have at most ${formatCount(MOST_DEPARTMENTS)} departments.`);
+  }
+  const outline = outlineDepartments(departments);
+  // A loop cannot be reached from the top.
+  if (outline.length < departments.length) {
+    throw new Refusal('A department cannot be inside itself.', { field: 'parentId' });
+  }
+
+  const paths = new Set();
+  for (const { path, depth } of outline) {
+    if (depth >= DEEPEST_DEPARTMENT) {
+      throw new Refusal(`Departments can have ${DEEPEST_DEPARTMENT} levels.`, {
+        field: 'parentId',
+      });
+    }
+    if (paths.has(fold(path))) {
+      throw new Refusal(`There would be two departments called ${path}.`, { field: 'name' });
+    }
+    paths.add(fold(path));
+  }
+}
+
+/** Adds, renames or moves. */
+export const saveDepartment = orgAction(departmentSchema, async (context) => {
+  const { company, transaction, log } = context;
+  const { departmentId: id, name, parentId } = context.input;
+  const parent = await fetchDepartment(company, parentId, { field: 'parentId', transaction });
+  const departments = await fetchDepartments(company, transaction);
+  const before = departments.find((department) => department.id === id);
+  const isPlaced = before?.parentId === parentId;
+  if (isPlaced && before.name === name) return;
+
+  const fields = { name, parentId, order: isPlaced ? before.order : nextOrder(departments) };
+  checkTree([...departments.filter((department) => department !== before), { id, ...fields }]);
+  writeDepartment(transaction, company, id, { ...fields, deleted: false });
+
+  if (!before) return log(`Added the department ${name}`);
+  if (before.name !== name) log(`Renamed the department ${before.name} to ${name}`);
+  if (!isPlaced) log(`Moved the department ${name} to ${parent?.name ?? 'the top level'}`);
+});
+
+/** Puts a department at `position` among those with the same parent. */
+export const placeDepartment = orgAction(departmentPlaceSchema, async (context) => {
+  const { input, company, transaction, log } = context;
+  const moved = await fetchDepartment(company, input.departmentId, { transaction });
+  const siblings = outlineDepartments(await fetchDepartments(company, transaction))
+    .filter(({ parentId }) => parentId === moved.parentId)
+    .map(({ id }) => id);
+  const placed = siblings.filter((id) => id !== moved.id).toSpliced(input.position, 0, moved.id);
+  if (placed.indexOf(moved.id) === siblings.indexOf(moved.id)) return;
+
+  placed.forEach((id, order) => writeDepartment(transaction, company, id, { order }));
+  log(`Moved the department ${moved.name} to place ${placed.indexOf(moved.id) + 1}`);
+});
+
+/** Its people and sub-departments move up a level. */
+export const deleteDepartment = orgAction(departmentIdSchema, async (context) => {
+  const { input, company, transaction, log } = context;
+  const departments = await fetchDepartments(company, transaction);
+  const gone = departments.find(({ id }) => id === input.departmentId);
+  if (!gone) return;
+
+  const staff = activeMembersOf(company).where('departmentId', '==', gone.id);
+  const members = await fetchRows(staff.select(), transaction);
+  const last = nextOrder(departments);
+  const lifted = departments
+    .filter(({ parentId }) => parentId === gone.id)
+    .map(({ id, name, order }) => ({ id, name, parentId: gone.parentId, order: last + order }));
+  const untouched = departments.filter(({ id, parentId }) => ![id, parentId].includes(gone.id));
+  checkTree([...untouched, ...lifted]);
+
+  writeDepartment(transaction, company, gone.id, { deleted: true });
+  for (const { id, ...fields } of lifted) writeDepartment(transaction, company, id, fields);
+  for (const { id } of members)
+    writeMember(transaction, company, id, { departmentId: gone.parentId });
+  log(`Deleted the department ${gone.name}`);
+});

@@ -1,0 +1,98 @@
+import { memberIdSchema } from '@muster/domain/admin/schemas';
+import { canRunCompany } from '@muster/domain/directory/records';
+import { Refusal } from '@muster/domain/refusal';
+import { detachAccount } from '../auth/accounts.js';
+import { prepareFreshCode } from '../auth/inviteCodes.js';
+import { chainRef, removeFromChains } from '../directory/chains.js';
+import {
+  activeMembersOf,
+  fetchDirectReports,
+  fetchManagersAbove,
+  writeMember,
+} from '../directory/members.js';
+import { action } from '../platform/callable.js';
+import {
+  companyRef,
+  fetchRow,
+  fetchRows,
+  inTransaction,
+  serverTime,
+} from '../platform/database.js';
+import { scheduleJob } from '../platform/jobs.js';
+import { leaveEveryGroup } from '../teams/roster.js';
+import { audit } from './audit.js';
+import { checkNoImportRuns } from './staff/importState.js';
+
+export async function isLastAdmin(company, member, transaction) {
+  if (!canRunCompany(member)) return false;
+  const admins = await fetchRows(
+    activeMembersOf(company).where('role', '==', 'admin'),
+    transaction,
+  );
+  return admins.filter(canRunCompany).length === 1;
+}
+
+export const lastAdminRefusal = (field) =>
+  new Refusal('A company needs an admin. First make someone who has signed in an admin.', {
+    field,
+  });
+
+async function isOnlyOneSignedIn(company, transaction) {
+  const signedIn = activeMembersOf(company).where('userId', '>', '').limit(2);
+  return (await fetchRows(signedIn, transaction)).length === 1;
+}
+
+/** Ends a member's access at once, and leaves a job that finishes the rest whatever happens. */
+export function retire(writer, company, memberId, fields) {
+  writeMember(writer, company, memberId, { ...fields, active: false });
+  writer.delete(chainRef(company, memberId));
+  scheduleJob(writer, {
+    companyId: company.id,
+    kind: 'finishRemoval',
+    key: memberId,
+    dueAt: Date.now(),
+    data: { memberId },
+  });
+}
+
+/** The slower steps of a removal. Each does only what is still undone. */
+export async function finishRemoval({ companyId, memberId }) {
+  const company = companyRef(companyId);
+  const member = await fetchRow(company.collection('members').doc(memberId));
+  if (member.userId) await detachAccount(member);
+  await leaveEveryGroup(company, member);
+}
+
+/** Takes someone out of the company: `remover` does, or without one they leave by themselves. */
+export async function endMembership(company, memberId, remover) {
+  await inTransaction(async (transaction) => {
+    const member = await fetchRow(company.collection('members').doc(memberId), transaction);
+    if (!member) throw new Refusal('That person is not in the company.', { code: 'not-found' });
+    if (!member.active) return;
+
+    await checkNoImportRuns(company, transaction);
+    const isClosing = await isLastAdmin(company, member, transaction);
+    if (isClosing && (remover || !(await isOnlyOneSignedIn(company, transaction)))) {
+      throw lastAdminRefusal();
+    }
+    const reports = await fetchDirectReports(company, memberId, transaction);
+    const managers = await fetchManagersAbove(company, member, transaction);
+    const replaceCode = await prepareFreshCode(transaction, company.id, 'company');
+
+    replaceCode();
+    retire(transaction, company, memberId);
+    removeFromChains(transaction, company, managers, [memberId]);
+    for (const { id } of reports) {
+      writeMember(transaction, company, id, { managerId: member.managerId });
+    }
+    if (isClosing) transaction.update(company, { closedAt: serverTime() });
+    const summary = remover ? `Removed ${member.name}` : 'Left the company';
+    audit(transaction, company, remover ?? member, summary);
+  });
+  await finishRemoval({ companyId: company.id, memberId });
+}
+
+export const removeMember = action(
+  { who: 'admin', schema: memberIdSchema },
+  ({ input, caller, company }) => endMembership(company, input.memberId, caller),
+);

@@ -1,0 +1,122 @@
+import { findStaffTable, HEADER_SEARCH_ROWS } from '@muster/domain/admin/staffColumns';
+import { cleanCell } from '@muster/domain/admin/staffRows';
+import { LIMITS } from '@muster/domain/limits';
+import { Refusal } from '@muster/domain/refusal';
+
+const SEPARATORS = [',', ';', '\t', '|'];
+const MOST_UNPACKED_BYTES = 10 * LIMITS.staffSheetBytes;
+const MOST_COLUMNS = 500;
+// Longer than any field may be, so a cell that is cut is still refused.
+const LONGEST_CELL = 1000;
+// One more than a sheet may have, so that the caller can tell it has too many.
+const MOST_ROWS_READ = HEADER_SEARCH_ROWS + LIMITS.staffSheetRows + 1;
+
+const SAVE_AGAIN = 'Save it as “Excel Workbook (.xlsx)” or “CSV UTF-8”, and choose it again.';
+
+const unreadable = (problem, cause) =>
+  Object.assign(new Refusal(`${problem} ${SAVE_AGAIN}`), { cause });
+
+function addRow(rows, row, texts, extra) {
+  const cells = texts.slice(0, MOST_COLUMNS).map((text) => cleanCell(text.slice(0, LONGEST_CELL)));
+  if (cells.some(Boolean)) rows.push({ row, cells, ...extra });
+}
+
+function decode(bytes) {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch (error) {
+    throw unreadable('This file is not UTF-8 text, so names could come out wrong.', error);
+  }
+}
+
+async function readCsv(bytes) {
+  const { default: Papa } = await import('papaparse');
+  const text = decode(bytes).replace(/\r+\n?/g, '\n');
+
+  function parse(delimiter, most) {
+    const rows = [];
+    let row = 0;
+    Papa.parse(text, {
+      delimiter,
+      step({ data, errors }, parser) {
+        row += 1;
+        addRow(rows, row, data, { isBroken: errors.length > 0 });
+        if (rows.length >= most) parser.abort();
+      },
+    });
+    return { delimiter, rows };
+  }
+
+  // Papa's own guess at the separator is misled by a title above the header.
+  const found = findStaffTable(SEPARATORS.map((each) => parse(each, HEADER_SEARCH_ROWS)));
+  if (!found) return null;
+  const { rows } = parse(found.table.delimiter, MOST_ROWS_READ);
+  const broken = rows.find(({ isBroken }) => isBroken);
+  if (broken)
+    throw new Refusal(`Row ${broken.row} has a quotation mark that is not closed properly.`);
+  return rows.slice(found.headerIndex);
+}
+
+/** A workbook is a zip file, and a small one can unpack to more than the server can hold. */
+async function checkUnpackedSize(bytes) {
+  const { default: Zip } = await import('jszip');
+  let total = 0;
+  for (const entry of (await Zip.loadAsync(bytes)).file(/./)) {
+    await new Promise((resolve, reject) => {
+      const stream = entry.nodeStream().on('end', resolve).on('error', reject);
+      stream.on('data', ({ length }) => {
+        total += length;
+        if (total <= MOST_UNPACKED_BYTES) return;
+        stream.pause();
+        reject(new Refusal('This workbook holds too much. Copy the staff list to a new one.'));
+      });
+    });
+  }
+}
+
+async function openWorkbook(bytes) {
+  const { default: Excel } = await import('exceljs');
+  try {
+    await checkUnpackedSize(bytes);
+    // A drop-down on a whole column would be unfolded into a million cells.
+    return await new Excel.Workbook().xlsx.load(bytes, { ignoreNodes: ['dataValidations'] });
+  } catch (error) {
+    if (error instanceof Refusal) throw error;
+    throw unreadable('This workbook is damaged, or has a password.', error);
+  }
+}
+
+/** A value can be plain, styled text, a link, a formula with its result, or an error. */
+function textOf(value) {
+  if (value === null || value === undefined) return '';
+  if (typeof value !== 'object') return String(value);
+  if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? '';
+  return value.richText?.map(textOf).join('') ?? textOf(value.text ?? value.result ?? value.error);
+}
+
+function readWorksheet(sheet) {
+  const rows = [];
+  const length = Math.min(sheet.columnCount, MOST_COLUMNS);
+  sheet.eachRow(({ values }, row) => {
+    if (rows.length >= MOST_ROWS_READ) return;
+    const texts = Array.from({ length }, (_, column) => textOf(values[column + 1]));
+    addRow(rows, row, texts);
+  });
+  return { rows };
+}
+
+async function readXlsx(bytes) {
+  const { worksheets } = await openWorkbook(bytes);
+  const shown = worksheets.filter(({ state }) => !/hidden/i.test(state));
+  const found = findStaffTable(shown.map(readWorksheet));
+  return found?.table.rows.slice(found.headerIndex);
+}
+
+/** A file's staff list from its header on, as `{ row, cells }`, without empty rows. */
+export async function readTable(bytes, fileName) {
+  if (!/\.(xlsx|csv|tsv|txt)$/i.test(fileName))
+    throw unreadable('This kind of file cannot be read.');
+  const rows = await (/\.xlsx$/i.test(fileName) ? readXlsx(bytes) : readCsv(bytes));
+  if (!rows) throw new Refusal('This file is empty.');
+  return rows;
+}

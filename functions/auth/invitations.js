@@ -1,0 +1,77 @@
+// A contact that an admin typed opens nothing by itself. It only lets whoever proves it see an offer.
+import { CONTACT_KINDS, maskContact } from '@muster/domain/auth/contact';
+import { invitationSchema, noInput } from '@muster/domain/auth/schemas';
+import { Refusal } from '@muster/domain/refusal';
+import { audit } from '../admin/audit.js';
+import { writeMember } from '../directory/members.js';
+import { action } from '../platform/callable.js';
+import { companyRef, database, fetchRow, fetchRows, inTransaction } from '../platform/database.js';
+import { accountRef, fetchAccount } from './accounts.js';
+import { admit } from './membership.js';
+
+const MOST_PER_CONTACT = 50;
+
+const provedKinds = (account) => CONTACT_KINDS.filter((kind) => account[kind]);
+
+async function fetchRecordsFor(account) {
+  const everyone = database().collectionGroup('members').where('active', '==', true);
+  const found = await Promise.all(
+    provedKinds(account).map((kind) =>
+      fetchRows(everyone.where(kind, '==', account[kind]).limit(MOST_PER_CONTACT)),
+    ),
+  );
+  const byPath = new Map(
+    found.flat().map((record) => [`${record.companyId}/${record.id}`, record]),
+  );
+  return [...byPath.values()].filter(({ declined, userId }) => !declined && userId !== account.id);
+}
+
+async function describeOffer({ id: memberId, companyId, name, title, userId }) {
+  const company = await fetchRow(companyRef(companyId));
+  if (company.closedAt) return [];
+  const holder = userId && (await fetchRow(accountRef(userId)));
+  const takenWith = holder ? maskContact(holder.email || holder.phone) : null;
+  return { companyId, memberId, companyName: company.name, name, title, takenWith };
+}
+
+/** `takenWith` hints at the contact that already signs in to a record, which must be proved too. */
+export const listInvitations = action({ who: 'account', schema: noInput }, async ({ uid }) => {
+  const records = await fetchRecordsFor(await fetchAccount(uid));
+  return (await Promise.all(records.map(describeOffer))).flat();
+});
+
+async function fetchOfferedRecord({ companyId, memberId }, account, transaction) {
+  const company = companyRef(companyId);
+  const record = await fetchRow(company.collection('members').doc(memberId), transaction);
+  const isOffered =
+    record?.active &&
+    !record.userId &&
+    provedKinds(account).some((kind) => record[kind] === account[kind]) &&
+    !(await fetchRow(company, transaction)).closedAt;
+  if (isOffered) return record;
+  throw new Refusal('This invitation is no longer open.', { code: 'not-found' });
+}
+
+export const acceptInvitation = action(
+  { who: 'account', schema: invitationSchema },
+  ({ input, uid }) =>
+    admit(
+      { uid, company: companyRef(input.companyId), summary: 'Accepted the invitation' },
+      async (transaction, account) => ({
+        record: await fetchOfferedRecord(input, account, transaction),
+      }),
+    ),
+);
+
+export const declineInvitation = action(
+  { who: 'account', schema: invitationSchema },
+  ({ input, uid }) =>
+    inTransaction(async (transaction) => {
+      const company = companyRef(input.companyId);
+      const account = await fetchAccount(uid, transaction);
+      const record = await fetchOfferedRecord(input, account, transaction);
+      if (record.declined) return;
+      writeMember(transaction, company, record.id, { declined: true });
+      audit(transaction, company, record, 'Declined the invitation');
+    }),
+);

@@ -1,0 +1,45 @@
+import { CONTACT_KINDS } from '@muster/domain/auth/contact';
+import { noInput } from '@muster/domain/auth/schemas';
+import { getAuth } from 'firebase-admin/auth';
+import { endMembership } from '../admin/removal.js';
+import { writeMember } from '../directory/members.js';
+import { action } from '../platform/callable.js';
+import { companyRef, database, fetchRow, fetchRows } from '../platform/database.js';
+import { accountRef, contactRef } from './accounts.js';
+
+const ERASED = {
+  name: 'Former member',
+  title: '',
+  email: '',
+  phone: '',
+  avatarUrl: null,
+  userId: null,
+};
+
+async function leaveAnyCompany(uid) {
+  const account = await fetchRow(accountRef(uid));
+  if (account?.companyId) await endMembership(companyRef(account.companyId), account.memberId);
+  return account;
+}
+
+export const leaveCompany = action({ who: 'account', schema: noInput }, async ({ uid }) => {
+  await leaveAnyCompany(uid);
+});
+
+/** Also erases the person from their record in every company that they were ever in. */
+export const deleteAccount = action({ who: 'account', schema: noInput }, async ({ uid }) => {
+  const account = await leaveAnyCompany(uid);
+  const records = await fetchRows(database().collectionGroup('members').where('userId', '==', uid));
+
+  const batch = database().batch();
+  for (const { id, companyId } of records) writeMember(batch, companyRef(companyId), id, ERASED);
+  for (const kind of CONTACT_KINDS) if (account?.[kind]) batch.delete(contactRef(account[kind]));
+  batch.delete(accountRef(uid));
+  await batch.commit();
+
+  try {
+    await getAuth().deleteUser(uid);
+  } catch (error) {
+    if (error.code !== 'auth/user-not-found') throw error;
+  }
+});

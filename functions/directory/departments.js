@@ -1,0 +1,20 @@
+import { Refusal } from '@muster/domain/refusal';
+import { fetchRow, fetchRows, serverTime } from '../platform/database.js';
+
+// Devices sync departments by `updatedAt`, so a deleted one stays, marked `deleted`.
+
+export const fetchDepartments = async (company, transaction) =>
+  (await fetchRows(company.collection('departments'), transaction)).filter((row) => !row.deleted);
+
+/** Null for no id. Refuses, beside `field`, if the department is gone. */
+export async function fetchDepartment(company, id, { field, transaction }) {
+  if (!id) return null;
+  const department = await fetchRow(company.collection('departments').doc(id), transaction);
+  if (department && !department.deleted) return department;
+  throw new Refusal('That department no longer exists.', { field });
+}
+
+export function writeDepartment(writer, company, id, fields) {
+  const ref = company.collection('departments').doc(id);
+  writer.set(ref, { ...fields, companyId: company.id, updatedAt: serverTime() }, { merge: true });
+}

@@ -1,0 +1,29 @@
+import { newMember } from '../directory/records.js';
+
+const LABELS = {
+  name: 'name',
+  title: 'title',
+  role: 'role',
+  departmentId: 'department',
+  managerId: 'manager',
+  email: 'email',
+  phone: 'phone',
+};
+
+/** What an admin's edit changes. `before` is null for a new member. */
+export function changedFields(before, after) {
+  const start = before ?? newMember();
+  const changed = Object.keys(LABELS).filter((field) => after[field] !== start[field]);
+  return Object.fromEntries(changed.map((field) => [field, after[field]]));
+}
+
+/** "title: Packer, manager: Tom Becker". `namesById` names departments and managers. */
+export const describeFields = (fields, namesById) =>
+  Object.entries(fields)
+    .map(([field, value]) => {
+      const shown = field.endsWith('Id') ? namesById.get(value) : value;
+      return `${LABELS[field]}: ${shown || 'none'}`;
+    })
+    .join(', ');
+
+export const namesOf = (rows) => new Map(rows.map(({ id, name }) => [id, name]));

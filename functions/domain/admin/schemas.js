@@ -1,0 +1,84 @@
+import Joi from 'joi';
+import { CONTACT_KINDS, parseEmail, parsePhone } from '../auth/contact.js';
+import { inviteCodeField, regionFields } from '../auth/schemas.js';
+import { MOST_DEPARTMENTS, PATH_SEPARATOR } from '../directory/departments.js';
+import { Refusal } from '../refusal.js';
+import { ROLES } from '../roles.js';
+import { clientIdField, idField, nameField } from '../schema.js';
+import { STAFF_FIELDS } from './staffColumns.js';
+
+const MOST_MOVED_AT_ONCE = 500;
+
+const idOrNone = idField.allow(null);
+const typedContact = Joi.string().trim().max(320).allow('').default('');
+
+export const companySchema = Joi.object({
+  name: nameField.required().label('Company name'),
+  ...regionFields,
+});
+
+export const companyCodeSchema = Joi.object({ code: inviteCodeField.required() });
+
+export const departmentIdSchema = Joi.object({ departmentId: idField.required() });
+
+export const departmentSchema = departmentIdSchema.keys({
+  name: nameField
+    .pattern(PATH_SEPARATOR, { invert: true })
+    .message('A name cannot hold “>” or “ / ”, which stand between levels in a staff sheet.')
+    .required()
+    .label('Name'),
+  parentId: idOrNone.default(null),
+});
+
+export const departmentPlaceSchema = departmentIdSchema.keys({
+  position: Joi.number().integer().min(0).max(MOST_DEPARTMENTS).required(),
+});
+
+export const memberIdSchema = Joi.object({ memberId: idField.required() });
+
+export const memberSchema = memberIdSchema.keys({
+  name: nameField.required().label('Name'),
+  title: nameField.allow('').default('').label('Job title'),
+  email: typedContact.label('Email'),
+  phone: typedContact.label('Phone'),
+  role: Joi.valid(...ROLES).default('employee'),
+  departmentId: idOrNone.default(null),
+  managerId: idOrNone.default(null),
+});
+
+export const newMemberSchema = memberSchema.keys({ memberId: clientIdField.required() });
+
+export const moveMembersSchema = Joi.object({
+  memberIds: Joi.array().items(idField).min(1).max(MOST_MOVED_AT_ONCE).required().label('People'),
+  departmentId: idOrNone,
+  managerId: idOrNone,
+}).xor('departmentId', 'managerId');
+
+/** `mapping` gives the field of each column, or null to leave the column out. */
+export const staffSheetSchema = Joi.object({
+  fileName: Joi.string().max(255).required(),
+  base64: Joi.string().allow('').required(),
+  mapping: Joi.array().items(Joi.valid(null, ...Object.keys(STAFF_FIELDS))),
+});
+
+export const exportStaffSchema = Joi.object({ format: Joi.valid('csv', 'xlsx').required() });
+
+const CONTACT_ADVICE = {
+  email: 'is not an email address like name@company.com.',
+  phone: 'is not a phone number. Write it in full, with its country code, like +1 201 555 0123.',
+};
+
+/** A person's `email` and `phone` as they are stored. They need at least one. */
+export function readContacts(typed, country) {
+  const refuse = (field, message) => new Refusal(message, { code: 'invalid-argument', field });
+  if (!typed.email && !typed.phone) {
+    throw refuse('email', 'An email or a phone number is needed to sign in.');
+  }
+  const contacts = {
+    email: typed.email && parseEmail(typed.email),
+    phone: typed.phone && parsePhone(typed.phone, country),
+  };
+  const bad = CONTACT_KINDS.find((kind) => contacts[kind] === null);
+  if (bad) throw refuse(bad, `“${typed[bad]}” ${CONTACT_ADVICE[bad]}`);
+  return contacts;
+}

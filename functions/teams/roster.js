@@ -1,0 +1,77 @@
+import { LIMITS } from '@muster/domain/limits';
+import { chunk } from '@muster/domain/lists';
+import { Refusal } from '@muster/domain/refusal';
+import { formatCount } from '@muster/domain/text';
+import { prepareFreshCode } from '../auth/inviteCodes.js';
+import { postSystemMessage } from '../chat/systemMessages.js';
+import {
+  fetchRow,
+  fetchRows,
+  fetchRowsById,
+  inTransaction,
+  serverTime,
+} from '../platform/database.js';
+
+const HEIRS_PER_READ = 20;
+
+// A `context` is `{ transaction, company, group, actor }`, where `actor` is who the note is from.
+
+export const groupRef = (company, id) => company.collection('conversations').doc(id);
+
+export function changeGroup({ transaction, company, group, actor }, fields, note) {
+  const ref = groupRef(company, group.id);
+  transaction.set(ref, { ...fields, updatedAt: serverTime() }, { merge: true });
+  postSystemMessage(transaction, ref, actor, note);
+}
+
+export function addToRoster(context, newIds, note) {
+  const { type, memberIds: currentIds } = context.group;
+  const memberIds = [...currentIds, ...newIds];
+  if (memberIds.length > LIMITS.groupMembers) {
+    throw new Refusal(`A ${type} can have at most ${formatCount(LIMITS.groupMembers)} members.`);
+  }
+  const joinedAt = Object.fromEntries(newIds.map((id) => [id, serverTime()]));
+  changeGroup(context, { memberIds, joinedAt }, note);
+}
+
+/** The longest-standing member who has signed in takes the creator's place. */
+async function fetchHeirId({ transaction, company }, memberIds) {
+  for (const ids of chunk(memberIds, HEIRS_PER_READ)) {
+    const members = await fetchRowsById(company.collection('members'), ids, transaction);
+    const heir = members.find(({ active, userId }) => active && userId);
+    if (heir) return heir.id;
+  }
+  return memberIds[0] ?? null;
+}
+
+/** Unless they `mayReturn`, a team gets a code that they do not know. So does a team left empty. */
+export async function dropFromRoster(context, memberId, { note, mayReturn = false }) {
+  const { transaction, company, group } = context;
+  if (!group.memberIds.includes(memberId)) return;
+
+  const memberIds = group.memberIds.filter((id) => id !== memberId);
+  const creatorId =
+    group.creatorId === memberId ? await fetchHeirId(context, memberIds) : group.creatorId;
+  if (group.type === 'team' && (!mayReturn || memberIds.length === 0)) {
+    const replaceCode = await prepareFreshCode(transaction, company.id, group.id);
+    replaceCode();
+  }
+  changeGroup(context, { memberIds, creatorId, leftAt: { [memberId]: serverTime() } }, note);
+}
+
+export async function leaveEveryGroup(company, member) {
+  const note = member.replacedById
+    ? `${member.name} was invited with another email or phone. Add them again to include them.`
+    : `${member.name} left the company`;
+  const theirs = company
+    .collection('conversations')
+    .where('memberIds', 'array-contains', member.id);
+  const chats = await fetchRows(theirs.select('type'));
+
+  for (const { id } of chats.filter(({ type }) => type !== 'direct')) {
+    await inTransaction(async (transaction) => {
+      const group = await fetchRow(groupRef(company, id), transaction);
+      await dropFromRoster({ transaction, company, group, actor: member }, member.id, { note });
+    });
+  }
+}
