@@ -58,12 +58,16 @@ service cloud.firestore {
       allow read: if isAdmin(companyId);
     }
 
+    match /companies/{companyId}/imports/{kind} {
+      allow get: if isAdmin(companyId);
+    }
+
     match /accounts/{uid} {
       allow get: if request.auth != null && request.auth.uid == uid;
     }
 
     match /companies/{companyId}/invites/{target} {
-      allow get: if target == 'company' && isAdmin(companyId);
+      allow get: if target == 'company' ? isAdmin(companyId) : isInChat(companyId, target);
     }
 
     // A direct chat's id is its two members' ids in order, so it needs no look-up.
