@@ -8,6 +8,7 @@ import {
 import { SECOND } from '@muster/domain/time';
 import { serverTime } from '../../functions/platform/database.js';
 import { storeAll } from './company.js';
+import { addMedia } from './media.js';
 
 const receiptsOf = (ref, { id: messageId, sentAt, readBy }) =>
   readBy.map(({ id: memberId }, index) => [
@@ -15,39 +16,57 @@ const receiptsOf = (ref, { id: messageId, sentAt, readBy }) =>
     { messageId, memberId, readAt: Math.min(sentAt + (index + 1) * 40 * SECOND, Date.now()) },
   ]);
 
+const reactionsOf = (ref, { id, reactions = {} }) =>
+  Object.entries(reactions).map(([memberId, emoji]) => [
+    ref.collection('messages').doc(id).collection('reactions').doc(memberId),
+    { emoji },
+  ]);
+
+async function attach(ref, id, uploader, content) {
+  const parent = `conversations/${ref.id}/messages/${id}`;
+  const mediaUrl = await addMedia({ ref: ref.parent.parent }, { id, uploader, parent, content });
+  return { kind: content.kind, durationS: content.durationS ?? null, mediaUrl };
+}
+
 function describeMessages(ref, messages) {
   const now = Date.now();
-  return messages.map(({ from, readBy = [], ...fields }, index) => {
-    const id = randomUUID();
-    const sentAt = now - (messages.length - 1 - index);
-    return newMessage({
-      id,
-      clientId: id,
-      conversationId: ref.id,
-      senderId: from.id,
-      sentAt,
-      readBy,
-      ...fields,
-    });
-  });
+  const rows = messages.map(
+    async ({ id = randomUUID(), from, readBy = [], media, ...fields }, index) => {
+      const sentAt = now - (messages.length - 1 - index);
+      return newMessage({
+        id,
+        clientId: id,
+        conversationId: ref.id,
+        senderId: from.id,
+        sentAt,
+        readBy,
+        ...(media && (await attach(ref, id, from, media))),
+        ...fields,
+      });
+    },
+  );
+  return Promise.all(rows);
 }
 
 const storeMessages = (ref, rows) =>
   storeAll([
     ...rows.map(({ id, readBy, ...message }) => [ref.collection('messages').doc(id), message]),
-    ...rows.flatMap((row) => receiptsOf(ref, row)),
+    ...rows.flatMap((row) => [...receiptsOf(ref, row), ...reactionsOf(ref, row)]),
   ]);
 
-/** Adds messages, oldest first, each as `{ from, body, sentAt, readBy }` with members as rows. */
-export const addMessages = ({ ref }, messages) =>
-  storeMessages(ref, describeMessages(ref, messages));
+/**
+ * Adds messages, oldest first, each as `{ from, body, media, sentAt, readBy }`. Members are rows, and
+ * `media` is content from media.js.
+ */
+export const addMessages = async ({ ref }, messages) =>
+  storeMessages(ref, await describeMessages(ref, messages));
 
 /** Adds a group, or with no `name` a direct chat. Resolves to `{ id, ref, messages }`. */
 export async function addChat(company, { members, messages = [], ...fields }) {
   const memberIds = members.map((member) => member.id);
   const id = fields.name ? randomUUID() : directConversationId(...memberIds);
   const ref = company.ref.collection('conversations').doc(id);
-  const rows = describeMessages(ref, messages);
+  const rows = await describeMessages(ref, messages);
   const last = rows.at(-1);
 
   const conversation = newConversation({

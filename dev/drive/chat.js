@@ -1,4 +1,4 @@
-import { field } from './app.js';
+import { button, field } from './app.js';
 
 export const composer = (page) => field(page, 'Message');
 
@@ -19,6 +19,15 @@ export const drawnTexts = (page) =>
         .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
         .map((node) => node.textContent),
     );
+
+/** Opens a bubble's menu with a right-click on its time, and presses each of `labels` in turn. */
+export async function chooseFromMenu(bubble, ...labels) {
+  await bubble
+    .getByText(/\d\d:\d\d$/)
+    .last()
+    .click({ button: 'right' });
+  for (const label of labels) await button(bubble.page(), label).last().click();
+}
 
 export async function sendText(page, text) {
   await composer(page).fill(text);

@@ -7,15 +7,17 @@ import { companyRef, fetchRow, inTransaction, serverTime, stored } from '../plat
  * Moves the conversation's preview forward, and resolves to null if this message was seen before:
  * triggers repeat and come in any order. A direct chat's document begins with its first message.
  */
-const recordOnce = (company, message) =>
+const recordOnce = (company, { id: messageId, conversationId }) =>
   inTransaction(async (transaction) => {
-    const ref = company.collection('conversations').doc(message.conversationId);
-    const mark = ref.collection('announced').doc(message.id);
-    const [existing, marked] = await Promise.all([
+    const ref = company.collection('conversations').doc(conversationId);
+    const mark = ref.collection('announced').doc(messageId);
+    // The message is read again, since it may have been edited or recalled by now.
+    const [message, existing, marked] = await Promise.all([
+      fetchRow(ref.collection('messages').doc(messageId), transaction),
       fetchRow(ref, transaction),
       fetchRow(mark, transaction),
     ]);
-    if (marked) return null;
+    if (marked || !message) return null;
 
     const { id, ...conversation } = existing ?? directConversation(ref.id);
     const latest = stored({
@@ -27,11 +29,12 @@ const recordOnce = (company, message) =>
     else if (message.sentAt >= existing.lastMessageAt) transaction.update(ref, latest);
 
     transaction.create(mark, stored({ expiresAt: Date.now() + 8 * DAY }));
-    return { id, ...conversation };
+    return { message, conversation: { id, ...conversation } };
   });
 
-export async function announceMessage(companyId, message) {
+export async function announceMessage(companyId, created) {
   const company = companyRef(companyId);
-  const conversation = await recordOnce(company, message);
-  if (conversation && message.kind !== 'system') await pushMessage(company, conversation, message);
+  const { conversation, message } = (await recordOnce(company, created)) ?? {};
+  if (message && message.kind !== 'system' && !message.recalled)
+    await pushMessage(company, conversation, message);
 }

@@ -1,7 +1,12 @@
 import { toRow } from '@muster/domain/storedTimes';
-import { onDocumentCreated } from 'firebase-functions/firestore';
+import {
+  onDocumentCreated,
+  onDocumentUpdated,
+  onDocumentWritten,
+} from 'firebase-functions/firestore';
 import { areaCallable } from '../platform/callable.js';
 import { announceMessage } from './announceMessage.js';
+import { followEditOrRecall, followReaction } from './followChanges.js';
 import { createGroup } from './groups.js';
 
 const MESSAGE_PATH = 'companies/{companyId}/conversations/{conversationId}/messages/{messageId}';
@@ -11,4 +16,14 @@ export const chat = areaCallable({ createGroup });
 export const onMessageCreated = onDocumentCreated(
   { document: MESSAGE_PATH, retry: true },
   (event) => announceMessage(event.params.companyId, toRow(event.data)),
+);
+
+export const onMessageUpdated = onDocumentUpdated(
+  { document: MESSAGE_PATH, retry: true },
+  ({ params, data }) => followEditOrRecall(params, toRow(data.before), toRow(data.after)),
+);
+
+export const onReactionWritten = onDocumentWritten(
+  { document: `${MESSAGE_PATH}/reactions/{memberId}`, retry: true },
+  ({ params }) => followReaction(params),
 );

@@ -1,10 +1,15 @@
+import { randomUUID } from 'node:crypto';
+import { mentionIdsIn } from '@muster/domain/chat/mentions';
 import { MINUTE } from '@muster/domain/time';
 import { addChat, chatStateOf } from '../../data/chat.js';
 import { storeAll } from '../../data/company.js';
+import { drawnPhoto, hummedVoice, writtenFile } from '../../data/media.js';
 
 const DAY_IN_MINUTES = 24 * 60;
 
-// Each line is [sender, minutes ago, text]. `behind` says how many lines a person has yet to read.
+const STOCK = 'Aisle,Item,Pallets\n1,Cement,42\n2,Plasterboard,18\n3,Timber,27\n';
+
+// Each line is [sender, minutes ago, text, extras]. `behind` is how many lines a person has yet to read.
 const CHATS = [
   {
     name: 'Warehouse',
@@ -15,11 +20,17 @@ const CHATS = [
     lines: [
       ['tom', DAY_IN_MINUTES + 90, 'Aisle 7 needs a recount before Friday. Who has an hour?'],
       ['priya', DAY_IN_MINUTES + 82, 'I can take it after the returns are booked.'],
+      ['priya', DAY_IN_MINUTES + 20, 'Aisle 7 as it stands.', { media: drawnPhoto }],
       ['dana', 160, 'Morning all. Two trucks are due before noon.'],
-      ['tom', 58, 'First one is unloaded. 18 pallets, none damaged.'],
+      [
+        'tom',
+        58,
+        'First one is unloaded. 18 pallets, none damaged.',
+        { likedBy: ['dana', 'priya', 'jonas', 'sam'] },
+      ],
       ['priya', 14, 'The leveller on dock 2 is stuck again.'],
-      ['priya', 13, 'I have called the engineer.'],
-      ['dana', 3, 'Dock 2 is closed until 14:00. Please use dock 4.'],
+      ['priya', 13, '', { media: () => hummedVoice(12) }],
+      ['dana', 3, 'Dock 2 is closed until 14:00. Please use dock 4.', { isReply: true }],
     ],
   },
   {
@@ -30,7 +41,7 @@ const CHATS = [
       ['henrik', 200, 'We are at 82% of the month’s target. Good work.'],
       ['lucy', 21, 'Just left Northgate Builders. They want 40 pallets a month.'],
       ['lucy', 20, 'Their current supplier is 4% cheaper.'],
-      ['omar', 7, 'Can we match their price if they collect?'],
+      ['omar', 7, 'can we match their price if they collect?', { to: 'dana' }],
     ],
   },
   {
@@ -55,6 +66,12 @@ const CHATS = [
     lines: [
       ['mei', DAY_IN_MINUTES + 240, 'Stock figures are due on Thursday at noon.'],
       ['priya', DAY_IN_MINUTES + 200, 'All counted except aisle 7.'],
+      [
+        'priya',
+        DAY_IN_MINUTES + 199,
+        '',
+        { media: () => writtenFile('Stock count.csv', STOCK, 'text/csv') },
+      ],
     ],
   },
   {
@@ -63,7 +80,7 @@ const CHATS = [
     lines: [
       ['dana', 75, 'Did the shrink wrap arrive?'],
       ['priya', 31, 'Only half of it. The rest comes tomorrow.'],
-      ['priya', 30, 'We have enough for tonight.'],
+      ['priya', 30, '', { media: () => hummedVoice(24) }],
     ],
   },
   {
@@ -98,19 +115,30 @@ async function seedChat(
   const keys = [...new Set([...who, ...inDepartments])];
   const linesReadBy = (key) => lines.length - (behind[key] ?? 0);
 
-  const messages = lines.map(([sender, minutesAgo, body], index) => ({
+  const members = keys.map((key) => people[key]);
+  const ids = lines.map(() => randomUUID());
+
+  function contentOf(text, index, { to, media, likedBy = [], isReply } = {}) {
+    const body = to ? `@${people[to].name} ${text}` : text;
+    return {
+      body,
+      media: media?.(),
+      mentionIds: mentionIdsIn(body, members),
+      replyToId: isReply ? ids[index - 1] : null,
+      reactions: Object.fromEntries(likedBy.map((key) => [people[key].id, '👍'])),
+    };
+  }
+
+  const messages = lines.map(([sender, minutesAgo, text, extras], index) => ({
+    id: ids[index],
     from: people[sender],
-    body,
+    ...contentOf(text, index, extras),
     sentAt: Date.now() - minutesAgo * MINUTE,
     readBy: keys
       .filter((key) => key !== sender && index < linesReadBy(key))
       .map((key) => people[key]),
   }));
-  const chat = await addChat(company, {
-    ...fields,
-    members: keys.map((key) => people[key]),
-    messages,
-  });
+  const chat = await addChat(company, { ...fields, members, messages });
 
   await storeAll(
     keys.map((key) =>

@@ -1,9 +1,12 @@
+import { formatSeconds } from '../media/format.js';
+import { describeMedia } from '../media/reference.js';
 import { excerpt } from '../text.js';
+import { termsOf } from './searchTerms.js';
 
 const PREVIEW_LENGTH = 120;
 
 /** The kinds of message that people write. The server writes the one other kind, 'system'. */
-export const WRITTEN_KINDS = ['text'];
+export const WRITTEN_KINDS = ['text', 'image', 'voice', 'file'];
 
 /** Two people have one direct chat, and its id says who they are. No other id has an underscore. */
 export const directConversationId = (memberId, otherId) => [memberId, otherId].sort().join('_');
@@ -25,19 +28,46 @@ export const newConversation = (fields) => ({
   ...fields,
 });
 
-export const newMessage = (fields) => ({
-  kind: 'text',
+const NO_CONTENT = {
   body: '',
+  terms: [],
+  mentionIds: [],
+  replyToId: null,
   mediaUrl: null,
   durationS: null,
-  recalled: false,
-  ...fields,
-});
+};
+
+/** What a recall writes over a message. */
+export const RECALLED = { ...NO_CONTENT, recalled: true };
+
+/** What search looks in: a message's words, and its file's name. */
+export const searchableTextOf = ({ kind, body, mediaUrl }) =>
+  kind === 'file' && mediaUrl ? `${describeMedia(mediaUrl).name} ${body}` : body;
+
+export function newMessage(fields) {
+  const message = {
+    kind: 'text',
+    ...NO_CONTENT,
+    forwarded: false,
+    recalled: false,
+    revision: 0,
+    ...fields,
+  };
+  return { ...message, terms: message.kind === 'system' ? [] : termsOf(searchableTextOf(message)) };
+}
+
+function wordsFor({ kind, body, mediaUrl, durationS, recalled }) {
+  if (recalled) return 'Message recalled';
+  if (kind === 'voice') return `Voice message, ${formatSeconds(durationS)}`;
+  if (kind === 'image') return body ? `Photo: ${body}` : 'Photo';
+  if (kind === 'file') return [describeMedia(mediaUrl).name, body].filter(Boolean).join(': ');
+  return body;
+}
 
 /** What the Messages list and a push show of a message. */
 export const previewOf = (message) => ({
   id: message.id,
   senderId: message.senderId,
   kind: message.kind,
-  text: excerpt(message.body, PREVIEW_LENGTH),
+  text: excerpt(wordsFor(message), PREVIEW_LENGTH),
 });

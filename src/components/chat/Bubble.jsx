@@ -1,27 +1,47 @@
 import { nameOf } from '@muster/domain/directory/names';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useMember } from '../../hooks/directory/usePeople';
+import { isStored } from '../../services/outbox/pendingRows';
 import { makeStyles, radius, space, toneFor } from '../../theme';
 import { formatClock } from '../../utils/dates';
 import Avatar from '../common/Avatar';
-import LinkedText from '../common/LinkedText';
 import Text from '../common/Text';
+import BubbleGestures from './BubbleGestures';
+import { useChatActions } from './chatContexts';
+import MessageContent from './MessageContent';
+import Reactions from './Reactions';
 
 const AVATAR_SIZE = 30;
 
 export default function Bubble({ message, isOwn, showsSender, startsRun, endsRun }) {
   const styles = useStyles();
   const sender = useMember(message.senderId);
+  const { showMenu, reply } = useChatActions();
+  const { recalled } = message;
   const tail = isOwn ? styles.ownTail : styles.tail;
+  const onMenu = recalled ? undefined : () => showMenu(message);
+  const onReply = recalled || !isStored(message) ? undefined : () => reply(message);
+
+  function onContextMenu(event) {
+    // A link keeps the browser's own menu.
+    if (event.target.closest('a')) return;
+    event.preventDefault();
+    onMenu?.();
+  }
 
   return (
-    <View style={[styles.row, isOwn && styles.ownRow]}>
+    <BubbleGestures onReply={onReply} onMenu={onMenu} style={[styles.row, isOwn && styles.ownRow]}>
       {showsSender && (
         <View style={styles.avatar}>
           {endsRun && <Avatar member={sender} size={AVATAR_SIZE} />}
         </View>
       )}
-      <View style={[styles.bubble, isOwn && styles.own, endsRun && tail]}>
+      <Pressable
+        accessible={false}
+        onLongPress={onMenu}
+        onContextMenu={onContextMenu}
+        style={[styles.bubble, isOwn && styles.own, endsRun && tail]}
+      >
         {showsSender && startsRun && (
           <Text
             variant="caption"
@@ -32,19 +52,23 @@ export default function Bubble({ message, isOwn, showsSender, startsRun, endsRun
             {nameOf(sender)}
           </Text>
         )}
-        <LinkedText testID="message-body" text={message.body} />
-        <Text variant="tiny" color="muted" style={styles.time}>
-          {formatClock(message.sentAt)}
-        </Text>
-      </View>
-    </View>
+        <MessageContent message={message} onLongPress={onMenu} />
+        <View style={styles.foot}>
+          {!recalled && <Reactions message={message} onLongPress={onMenu} />}
+          <Text variant="tiny" color="muted" style={styles.time}>
+            {message.editedAt && !recalled ? 'Edited · ' : ''}
+            {formatClock(message.sentAt)}
+          </Text>
+        </View>
+      </Pressable>
+    </BubbleGestures>
   );
 }
 
 const useStyles = makeStyles(({ colors, shadows }) => ({
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
-  ownRow: { justifyContent: 'flex-end' },
-  avatar: { width: AVATAR_SIZE },
+  row: { flexDirection: 'row', alignItems: 'flex-end' },
+  ownRow: { flexDirection: 'row-reverse' },
+  avatar: { width: AVATAR_SIZE, marginRight: space.sm },
   bubble: {
     maxWidth: '80%',
     gap: 2,
@@ -52,10 +76,12 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     paddingVertical: space.sm,
     borderRadius: radius.card,
     backgroundColor: colors.raised,
+    cursor: 'auto',
     ...shadows.low,
   },
   own: { backgroundColor: colors.ownBubble },
   tail: { borderBottomLeftRadius: 4 },
   ownTail: { borderBottomRightRadius: 4 },
-  time: { alignSelf: 'flex-end' },
+  foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
+  time: { marginLeft: 'auto', paddingLeft: space.xs },
 }));

@@ -1,89 +1,123 @@
-import { mdiSend } from '@mdi/js';
+import { mdiCheck, mdiEmoticonOutline, mdiPaperclip, mdiSend } from '@mdi/js';
+import { mentionChoices } from '@muster/domain/chat/mentions';
 import { LIMITS } from '@muster/domain/limits';
 import { formatCount } from '@muster/domain/text';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { useDraft } from '../../hooks/useDraft';
-import { useSend } from '../../hooks/useSend';
-import { outgoingMessage } from '../../services/chat/messages';
+import { useComposer } from '../../hooks/chat/useComposer';
+import { useIncomingFiles } from '../../hooks/media/useIncomingFiles';
+import { preparePhotoOrFile } from '../../services/media/prepare';
 import { makeStyles, radius, space, typography, useTheme } from '../../theme';
 import { showError } from '../../utils/toast';
 import Banner from '../common/Banner';
 import IconButton from '../common/IconButton';
+import VoiceRecorder from '../media/VoiceRecorder';
+import AttachButtons from './AttachButtons';
 import ComposerInput from './ComposerInput';
+import ComposerTray from './ComposerTray';
+import EmojiRow from './EmojiRow';
+import MentionChoices from './MentionChoices';
+
+const EMOJIS = '👍 👌 👏 🙏 💪 👋 👀 ❤️ 😀 😂 😊 😉 😅 🤔 😮 😢 ✅ ❌ ⚠️ 🎉 🔥 ☕ 📦 🚚'.split(' ');
+const SEND_CLIP = { icon: mdiSend, label: 'Send the recording' };
 
 const tooLong = (length) =>
   `A message can have ${formatCount(LIMITS.textLength)} characters, and this one has ${formatCount(length)}.`;
 
-export default function Composer({ conversationId, onSent }) {
+export default function Composer({ conversation, onSent }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const send = useSend();
+  const composer = useComposer(conversation);
+  const { text, setText, isEditing, subjectId, attachments } = composer;
   const input = useRef(null);
-  const [text = '', setText] = useDraft(`chat/${conversationId}`);
+  const [selection, setSelection] = useState(null);
   const [isFocused, setIsFocused] = useState(false);
-  const body = text.trim();
-  const isTooLong = body.length > LIMITS.textLength;
-  const canSend = body !== '' && !isTooLong;
+  const [showsEmojis, setShowsEmojis] = useState(false);
+  const isDragging = useIncomingFiles((sources) => composer.attach(preparePhotoOrFile, sources));
 
-  async function sendText() {
-    if (!canSend) return;
+  const caret = Math.min(selection?.end ?? text.length, text.length);
+  const mention = mentionChoices(text.slice(0, caret), composer.mentionable);
+
+  useEffect(() => {
+    if (subjectId || attachments.length > 0) input.current.focus();
+  }, [subjectId, attachments.length]);
+
+  function insert(piece, replacedLength = 0) {
+    const head = text.slice(0, caret - replacedLength) + piece;
+    setText(head + text.slice(caret));
+    setSelection({ end: head.length });
     input.current.focus();
-    try {
-      // The outbox takes the text before the draft lets go of it.
-      await Promise.all([
-        send(outgoingMessage, { conversationId, content: { body } }),
-        setText(''),
-      ]);
-      onSent();
-    } catch (error) {
-      setText(text);
-      showError(error);
-    }
   }
+  const completeMention = ({ name }) => insert(`${name} `, mention.length);
+
+  function submit() {
+    if (!composer.canSend) return;
+    input.current.focus();
+    setShowsEmojis(false);
+    composer.submit().then(() => isEditing || onSent(), showError);
+  }
+
+  const sendButton = !composer.isBlank && (
+    <IconButton
+      variant="filled"
+      icon={isEditing ? mdiCheck : mdiSend}
+      size={22}
+      label={isEditing ? 'Save the edit' : 'Send'}
+      disabled={!composer.canSend}
+      onPress={submit}
+    />
+  );
 
   return (
     <View>
-      {isTooLong && <Banner fullWidth message={tooLong(body.length)} />}
+      {isDragging && <Banner fullWidth tone="brand" icon={mdiPaperclip} message="Drop to attach" />}
+      {composer.isTooLong && <Banner fullWidth message={tooLong(text.trim().length)} />}
+      {mention.choices.length > 0 && (
+        <MentionChoices choices={mention.choices} onPick={completeMention} />
+      )}
+      <ComposerTray conversationId={conversation.id} composer={composer} />
+      {showsEmojis && <EmojiRow emojis={EMOJIS} onPick={insert} />}
       <View style={styles.bar}>
-        <View style={[styles.pill, isFocused && styles.focused]}>
-          <ComposerInput
-            ref={input}
-            aria-label="Message"
-            placeholder="Message"
-            placeholderTextColor={colors.muted}
-            value={text}
-            onChangeText={setText}
-            onFocus={() => setIsFocused(true)}
-            onBlur={() => setIsFocused(false)}
-            onSend={sendText}
-            style={styles.input}
-          />
-        </View>
-        <IconButton
-          variant="filled"
-          icon={mdiSend}
-          size={22}
-          label="Send"
-          disabled={!canSend}
-          onPress={sendText}
-        />
+        <VoiceRecorder
+          done={SEND_CLIP}
+          button={sendButton}
+          onClip={(url) => composer.sendClip(url).then(onSent)}
+        >
+          <View style={[styles.pill, isFocused && styles.focused]}>
+            <IconButton
+              icon={mdiEmoticonOutline}
+              label="Emoji"
+              aria-expanded={showsEmojis}
+              color={showsEmojis ? 'brand' : 'muted'}
+              onPress={() => setShowsEmojis(!showsEmojis)}
+            />
+            <ComposerInput
+              ref={input}
+              aria-label="Message"
+              placeholder="Message"
+              placeholderTextColor={colors.muted}
+              value={text}
+              onChangeText={setText}
+              onSelectionChange={({ nativeEvent }) => setSelection(nativeEvent.selection)}
+              onFocus={() => setIsFocused(true)}
+              onBlur={() => setIsFocused(false)}
+              onSend={() => (mention.choices[0] ? completeMention(mention.choices[0]) : submit())}
+              style={styles.input}
+            />
+            {!isEditing && <AttachButtons composer={composer} />}
+          </View>
+        </VoiceRecorder>
       </View>
     </View>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  bar: {
+  bar: { paddingHorizontal: 10, paddingVertical: space.sm },
+  pill: {
     flexDirection: 'row',
     alignItems: 'flex-end',
-    gap: space.sm,
-    paddingHorizontal: 10,
-    paddingVertical: space.sm,
-  },
-  pill: {
-    flex: 1,
-    flexDirection: 'row',
+    paddingHorizontal: 2,
     borderRadius: radius.sheet,
     borderWidth: 1,
     borderColor: colors.line,
@@ -93,8 +127,8 @@ const useStyles = makeStyles(({ colors }) => ({
   input: {
     ...typography.body,
     flex: 1,
+    minWidth: 0,
     maxHeight: 132,
-    paddingHorizontal: space.lg,
     paddingVertical: 11,
     color: colors.text,
   },

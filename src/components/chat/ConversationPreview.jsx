@@ -1,10 +1,17 @@
+import { mdiFileDocumentOutline, mdiImageOutline, mdiMicrophone } from '@mdi/js';
 import { firstNameOf } from '@muster/domain/directory/names';
 import { excerpt } from '@muster/domain/text';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useMe, useMember } from '../../hooks/directory/usePeople';
+import { selectIsMentioned } from '../../redux/chat/unread';
 import { selectDraft } from '../../redux/drafts';
+import Icon from '../common/Icon';
 import Text from '../common/Text';
+
+const ICONS = { image: mdiImageOutline, voice: mdiMicrophone, file: mdiFileDocumentOutline };
+
+const MENTIONED = { word: '@you', color: 'red' };
 
 const FLAGS = {
   draft: { word: 'Draft', color: 'amber' },
@@ -19,25 +26,36 @@ export default function ConversationPreview({ conversation, isUnread, isOpen }) 
   const preview = unsent?.preview ?? lastMessage;
   const sender = useMember(preview?.senderId);
   const me = useMe();
-  const flag = FLAGS[draft ? 'draft' : unsent?.status];
+  const isMentioned = useSelector((state) => selectIsMentioned(state, id));
+  const ownFlag = FLAGS[draft ? 'draft' : unsent?.status];
+  const flag = ownFlag ?? (isMentioned && MENTIONED);
+  const icon = !flag && ICONS[preview?.kind];
 
   function describe() {
     if (draft) return excerpt(draft, 80);
     if (!preview) return 'No messages yet';
-    if (flag || preview.kind === 'system') return preview.text;
+    if (ownFlag || preview.kind === 'system') return preview.text;
     if (sender === me) return `You: ${preview.text}`;
     return type === 'direct' ? preview.text : `${firstNameOf(sender)}: ${preview.text}`;
   }
 
   return (
-    <Text variant="small" color={isUnread ? 'text' : 'muted'} numberOfLines={1} style={styles.line}>
-      {Boolean(flag) && (
-        <Text variant="small" weight="semibold" color={flag.color}>
-          {flag.word}{' '}
-        </Text>
-      )}
-      {describe()}
-    </Text>
+    <>
+      {Boolean(icon) && <Icon path={icon} size={16} color={isUnread ? 'brand' : 'muted'} />}
+      <Text
+        variant="small"
+        color={isUnread ? 'text' : 'muted'}
+        numberOfLines={1}
+        style={styles.line}
+      >
+        {Boolean(flag) && (
+          <Text variant="small" weight="semibold" color={flag.color}>
+            {flag.word}{' '}
+          </Text>
+        )}
+        {describe()}
+      </Text>
+    </>
   );
 }
 

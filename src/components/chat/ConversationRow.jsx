@@ -1,4 +1,4 @@
-import { mdiPin } from '@mdi/js';
+import { mdiBellOffOutline, mdiPin } from '@mdi/js';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -16,12 +16,19 @@ import ConversationPreview from './ConversationPreview';
 
 export const CONVERSATION_ROW_HEIGHT = 72;
 
+const mark = (label, icon) => (
+  <View role="img" aria-label={label}>
+    <Icon path={icon} size={16} />
+  </View>
+);
+
 function ConversationRow({ conversation, isOpen, onOpen, onMenu }) {
   const styles = useStyles();
   const { id } = conversation;
   const { title, partner } = useChatName(conversation);
   const unreadCount = useSelector((state) => selectUnreadCount(state, id));
   const isPinned = useSelector((state) => selectChatStates(state).get(id)?.pinned === true);
+  const isMuted = useSelector((state) => selectChatStates(state).get(id)?.muted === true);
   const isUnread = unreadCount > 0;
 
   return (
@@ -47,14 +54,11 @@ function ConversationRow({ conversation, isOpen, onOpen, onMenu }) {
         </View>
         <View style={styles.line}>
           <ConversationPreview conversation={conversation} isUnread={isUnread} isOpen={isOpen} />
-          {isPinned && (
-            <View role="img" aria-label="Pinned">
-              <Icon path={mdiPin} size={16} />
-            </View>
-          )}
+          {isMuted && mark('Muted', mdiBellOffOutline)}
+          {isPinned && mark('Pinned', mdiPin)}
           {isUnread && (
             <View role="img" aria-label={`${unreadCount} new`}>
-              <CountBadge count={unreadCount} />
+              <CountBadge count={unreadCount} tone={isMuted ? 'slate' : 'brand'} />
             </View>
           )}
         </View>
@@ -82,6 +86,6 @@ const useStyles = makeStyles(({ colors, tones }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.line,
   },
-  line: { minHeight: 22, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  line: { minHeight: 22, flexDirection: 'row', alignItems: 'center', gap: space.xs },
   title: { flex: 1 },
 }));

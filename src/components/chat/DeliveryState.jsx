@@ -9,15 +9,19 @@ import StatusLine from './StatusLine';
 export default function DeliveryState({ message }) {
   const conversation = useChat();
   const { showReaders } = useChatActions();
-  const status = message.outbox?.status;
+  const { status, progress } = message.outbox ?? {};
 
-  if (status === 'sending') return <StatusLine icon={mdiClockOutline} label="Sending" />;
+  if (status === 'sending') {
+    const label = progress ? `Sending ${Math.round(progress * 100)}%` : 'Sending';
+    return <StatusLine icon={mdiClockOutline} label={label} />;
+  }
   if (status === 'failed')
     return (
       <View style={styles.failure}>
         <SendFailure outbox={message.outbox} />
       </View>
     );
+  if (message.recalled) return null;
   return (
     <ReadLabel message={message} conversation={conversation} onPress={() => showReaders(message)} />
   );

@@ -1,6 +1,6 @@
 import { LegendList } from '@legendapp/list/react-native';
 import { mdiChevronDown } from '@mdi/js';
-import { MINUTE } from '@muster/domain/time';
+import { MINUTE, SECOND } from '@muster/domain/time';
 import { isSameDay } from 'date-fns/isSameDay';
 import { useDeferredValue, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,11 +8,13 @@ import { shallowEqual } from 'react-redux';
 import { useIdsOnScreen } from '../../hooks/chat/useIdsOnScreen';
 import { useReading } from '../../hooks/chat/useReading';
 import { useMe } from '../../hooks/directory/usePeople';
+import { useHeldFor } from '../../hooks/useHeldFor';
 import { space } from '../../theme';
 import IconButton from '../common/IconButton';
 import MessageRow from './MessageRow';
 
 const RUN_GAP = 5 * MINUTE;
+const HIGHLIGHT_FOR = 3 * SECOND;
 
 const isSameRun = (earlier, later) =>
   earlier?.senderId === later?.senderId &&
@@ -30,6 +32,8 @@ export default function MessageList({ ref, conversation, chat }) {
   const me = useMe();
   const isGroup = conversation.type !== 'direct';
   const [idsOnScreen, viewability] = useIdsOnScreen();
+  const hasFaded = useHeldFor(place.isSought, HIGHLIGHT_FOR);
+  const highlightedId = place.isSought && !hasFaded ? place.messageId : null;
 
   const rows = useMemo(
     () =>
@@ -41,8 +45,9 @@ export default function MessageList({ ref, conversation, chat }) {
         startsRun: !isSameRun(messages[index - 1], message),
         endsRun: !isSameRun(message, messages[index + 1]),
         isFirstUnread: message.id === firstUnreadId,
+        isHighlighted: message.id === highlightedId,
       })),
-    [messages, me.id, isGroup, firstUnreadId],
+    [messages, me.id, isGroup, firstUnreadId, highlightedId],
   );
 
   const messagesOnScreen = messages.filter(({ id }) => idsOnScreen.has(id));

@@ -8,7 +8,7 @@ import Bubble from './Bubble';
 import DeliveryState from './DeliveryState';
 
 /** A message, with the day pill and the "New messages" line that may stand above it. */
-function MessageRow({ message, startsDay, isFirstUnread, ...bubble }) {
+function MessageRow({ message, startsDay, isFirstUnread, isHighlighted, ...bubble }) {
   const styles = useStyles();
   const pill = (words) => (
     <View style={styles.pill}>
@@ -33,7 +33,7 @@ function MessageRow({ message, startsDay, isFirstUnread, ...bubble }) {
       {message.kind === 'system' ? (
         pill(message.body)
       ) : (
-        <View role="article">
+        <View role="article" style={isHighlighted && styles.highlighted}>
           <Bubble message={message} {...bubble} />
           {bubble.isOwn && <DeliveryState message={message} />}
         </View>
@@ -44,7 +44,12 @@ function MessageRow({ message, startsDay, isFirstUnread, ...bubble }) {
 
 export default memo(MessageRow);
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, tones }) => ({
+  highlighted: {
+    borderRadius: radius.card,
+    backgroundColor: tones.amber.tint,
+    boxShadow: `0 0 0 4px ${tones.amber.tint}`,
+  },
   row: { paddingHorizontal: space.md, paddingTop: 3 },
   runStart: { paddingTop: space.sm },
   pill: {

@@ -8,7 +8,9 @@ const SAFE_ADDRESS = /^(https?|mailto):/i;
 // The tokenizer takes a moment to set itself up, and most texts hold nothing like an address.
 const MAY_HOLD_LINK = /\S\.\S|:\/\//;
 
-function withLinks(text) {
+/** The children of a Text: `text`, with its web and mail addresses made tappable. */
+export function withLinks(text) {
+  if (!MAY_HOLD_LINK.test(text)) return text;
   return tokenize(text).map((token, index) => {
     const address = token.isLink ? token.toHref('https') : '';
     if (!SAFE_ADDRESS.test(address)) return token.toString();
@@ -20,9 +22,9 @@ function withLinks(text) {
   });
 }
 
-/** What a person wrote, with its web and mail addresses made tappable. */
+/** What a person wrote. */
 export default function LinkedText({ text, ...props }) {
-  return <Text {...props}>{MAY_HOLD_LINK.test(text) ? withLinks(text) : text}</Text>;
+  return <Text {...props}>{withLinks(text)}</Text>;
 }
 
 const styles = StyleSheet.create({ link: { textDecorationLine: 'underline' } });

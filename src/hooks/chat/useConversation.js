@@ -1,5 +1,6 @@
 import { directConversation } from '@muster/domain/chat/conversation';
 import { nameOf } from '@muster/domain/directory/names';
+import { plural } from '@muster/domain/text';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { selectRecentConversations } from '../../redux/chat/inbox';
@@ -16,9 +17,11 @@ export function useConversation(conversationId) {
   return { ...live, row: listed ?? live.row ?? (live.status === 'denied' ? null : unstarted) };
 }
 
-/** A chat's `title` and, if it is a direct one, the `partner` at its other end. */
+/** A chat's `title` and `subtitle` and, if it is a direct one, the `partner` at its other end. */
 export function useChatName({ type, name, memberIds }) {
   const { memberId } = useSelector(selectScope);
   const partner = useMember(type === 'direct' ? memberIds.find((id) => id !== memberId) : null);
-  return { title: name ?? nameOf(partner), partner };
+  const subtitle =
+    type === 'direct' ? partner?.active && partner.title : plural(memberIds.length, 'member');
+  return { title: name ?? nameOf(partner), subtitle, partner };
 }

@@ -23,11 +23,14 @@ export function useTimeline(conversationId, anchorAt) {
   );
   const earlier = isAnchored ? until : latest;
 
-  const messages = useMemo(
-    () => [...earlier.rows].reverse().concat(after.rows),
-    [earlier.rows, after.rows],
-  );
   const { status, isLoaded } = isAnchored && earlier.isLoaded ? after : earlier;
+
+  // One side alone would open the list at the wrong place.
+  const isHalf = isAnchored && !isLoaded;
+  const messages = useMemo(
+    () => (isHalf ? [] : [...earlier.rows].reverse().concat(after.rows)),
+    [isHalf, earlier.rows, after.rows],
+  );
 
   return {
     messages,

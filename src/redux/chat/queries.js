@@ -4,7 +4,12 @@ import {
   watchConversation,
   watchConversations,
 } from '../../services/chat/conversations';
-import { messagesPath, watchMessages, watchMessagesAfter } from '../../services/chat/messages';
+import {
+  messagesPath,
+  watchMessage,
+  watchMessages,
+  watchMessagesAfter,
+} from '../../services/chat/messages';
 import { watchReadCount, watchReceipts } from '../../services/chat/receipts';
 import { liveQuery } from '../liveQuery';
 
@@ -30,6 +35,12 @@ export const messagesUntilQuery = liveQuery('messagesUntil', watchMessages, {
 export const messagesAfterQuery = liveQuery('messagesAfter', watchMessagesAfter, {
   ...messageList,
   oldestFirst: true,
+  onDisk: false,
+});
+
+export const messageQuery = liveQuery('message', watchMessage, {
+  pendingIn: messagesPath,
+  belongs: () => false,
   onDisk: false,
 });
 

@@ -1,5 +1,5 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
-import { fetchUnreadCount } from '../../services/chat/messages';
+import { fetchUnread } from '../../services/chat/messages';
 import { selectScope, sessionChanged } from '../session';
 import {
   markerOf,
@@ -10,7 +10,7 @@ import {
 
 const CACHE_KEY = 'unread';
 
-/** By chat, `{ id, count, basis }`. A badge is counted afresh whenever its basis changes. */
+/** By chat, `{ id, count, isMentioned, basis }`. A badge is counted afresh when its basis changes. */
 export const unreadSlice = createSlice({
   name: 'unread',
   initialState: {},
@@ -36,7 +36,11 @@ export const selectChatsBehind = createSelector(
     for (const [id, conversation] of isLoaded ? conversations : []) {
       const marker = markerOf(conversation, states.get(id), memberId);
       if (conversation.lastMessageAt > marker)
-        behind.set(id, { marker, basis: `${marker}/${conversation.updatedAt}` });
+        behind.set(id, {
+          marker,
+          isDirect: conversation.type === 'direct',
+          basis: `${marker}/${conversation.updatedAt}`,
+        });
     }
     return behind;
   },
@@ -45,8 +49,14 @@ export const selectChatsBehind = createSelector(
 export const selectUnreadCount = (state, id) =>
   selectChatsBehind(state).has(id) ? (state.unread[id]?.count ?? 0) : 0;
 
+export const selectIsMentioned = (state, id) =>
+  selectUnreadCount(state, id) > 0 && state.unread[id].isMentioned;
+
+/** A muted chat counts only while it mentions the member. */
 export const selectUnreadTotal = (state) =>
-  [...selectChatsBehind(state).keys()].reduce((sum, id) => sum + selectUnreadCount(state, id), 0);
+  [...selectChatsBehind(state).keys()]
+    .filter((id) => !selectChatStates(state).get(id)?.muted || selectIsMentioned(state, id))
+    .reduce((sum, id) => sum + selectUnreadCount(state, id), 0);
 
 export const restoreUnreadCounts =
   () =>
@@ -59,19 +69,19 @@ export const restoreUnreadCounts =
 export const recountUnread =
   (inFlight) =>
   (dispatch, getState, { cache }) => {
-    async function recount([id, { marker, basis }]) {
+    async function recount([id, { basis, ...behind }]) {
       const request = `${id}/${basis}`;
       if (getState().unread[id]?.basis === basis || inFlight.has(request)) return;
 
       inFlight.add(request);
-      const count = await fetchUnreadCount({
+      const unread = await fetchUnread({
         ...selectScope(getState()),
         conversationId: id,
-        marker,
+        ...behind,
       }).finally(() => inFlight.delete(request));
       if (selectChatsBehind(getState()).get(id)?.basis !== basis) return;
 
-      dispatch(counted({ id, count, basis }));
+      dispatch(counted({ id, basis, ...unread }));
       cache.write(CACHE_KEY, { rows: Object.values(getState().unread) });
     }
     return Promise.all([...selectChatsBehind(getState())].map(recount));

@@ -1,33 +1,55 @@
-import { mdiChatOutline, mdiPlus } from '@mdi/js';
+import { mdiChatOutline, mdiMagnify, mdiPlus } from '@mdi/js';
 import { use, useCallback, useState } from 'react';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import ConversationMenu from '../../components/chat/ConversationMenu';
 import ConversationRow, { CONVERSATION_ROW_HEIGHT } from '../../components/chat/ConversationRow';
+import InboxFilters, { FILTERS } from '../../components/chat/InboxFilters';
 import EmptyState from '../../components/common/EmptyState';
 import LiveList from '../../components/common/LiveList';
 import Screen from '../../components/common/Screen';
+import { useIsWide } from '../../hooks/useIsWide';
 import { useLive } from '../../hooks/useLive';
 import { OpenRouteContext, useRouter } from '../../hooks/useRouter';
-import { selectInbox } from '../../redux/chat/inbox';
+import { selectFilteredInbox } from '../../redux/chat/filters';
 import { conversationsQuery } from '../../redux/chat/queries';
 
 export default function MessagesScreen() {
   const router = useRouter();
+  const isWide = useIsWide();
   const live = useLive(conversationsQuery);
-  const inbox = useSelector(selectInbox);
   const openId = use(OpenRouteContext)?.params?.conversationId;
+  const [{ filter, pickedId }, setView] = useState({ filter: 'all' });
+  const keptId = pickedId === openId ? openId : null;
+  const inbox = useSelector((state) => selectFilteredInbox(state, filter, keptId), shallowEqual);
   const [menuFor, setMenuFor] = useState(null);
+
   const openChat = useCallback(
-    (conversationId) => router.open('Chat', { conversationId }),
+    (conversationId) => {
+      setView((view) => (view.filter === 'all' ? view : { ...view, pickedId: conversationId }));
+      router.open('Chat', { conversationId });
+    },
     [router],
   );
+  const search = () => router.open('MessageSearch');
+  const show = (chosen) => setView({ filter: chosen });
+
+  const { whenEmpty } = FILTERS.find(({ value }) => value === filter);
+  const emptiness = whenEmpty
+    ? { title: whenEmpty, action: { label: 'Show all chats', onPress: () => show('all') } }
+    : {
+        title: 'Say hello',
+        message: 'No conversations yet — start one from the Directory.',
+        action: { label: 'Open the Directory', onPress: () => router.openTab('Directory') },
+      };
 
   return (
     <Screen
       title="Messages"
       background="card"
+      actions={[!isWide && { icon: mdiMagnify, label: 'Search', onPress: search }]}
       mainAction={{ icon: mdiPlus, label: 'New chat', onPress: () => router.open('NewChat') }}
     >
+      <InboxFilters filter={filter} onChange={show} onSearch={isWide && search} />
       <LiveList
         live={live}
         rows={inbox}
@@ -40,14 +62,7 @@ export default function MessagesScreen() {
             onMenu={setMenuFor}
           />
         )}
-        empty={
-          <EmptyState
-            icon={mdiChatOutline}
-            title="Say hello"
-            message="No conversations yet — start one from the Directory."
-            action={{ label: 'Open the Directory', onPress: () => router.openTab('Directory') }}
-          />
-        }
+        empty={<EmptyState icon={mdiChatOutline} {...emptiness} />}
       />
       {menuFor !== null && (
         <ConversationMenu conversation={menuFor} onClose={() => setMenuFor(null)} />

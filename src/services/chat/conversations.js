@@ -1,5 +1,5 @@
 import { companyPath } from '../backend/paths';
-import { call } from '../backend/requests';
+import { call, fetchQuery } from '../backend/requests';
 import { watchChanges, watchDocument, watchQuery } from '../backend/watch';
 import { outboxItem } from '../outbox/items';
 
@@ -14,6 +14,8 @@ const myConversations = ({ companyId, memberId }) => ({
 export const watchConversations = (params, listener) =>
   watchQuery({ ...myConversations(params), orderBy: [['lastMessageAt', 'desc']] }, listener);
 
+export const fetchAllConversations = (params) => fetchQuery(myConversations(params));
+
 export const watchConversation = (params, listener) =>
   watchDocument(conversationPath(params), listener);
 
@@ -24,7 +26,7 @@ export const chatStatesPath = ({ companyId, memberId }) =>
 
 export const watchChatStates = (params, listener) => watchChanges(chatStatesPath(params), listener);
 
-/** Changes the member's own state for a chat: `pinned`, or the read marker `readAt`. */
+/** Changes the member's own state for a chat: `pinned`, `muted`, or the read marker `readAt`. */
 export function chatStateChange({ conversationId, change, ...session }) {
   const path = `${chatStatesPath(session)}/${conversationId}`;
   const slot = `${path}:${Object.keys(change)}`;

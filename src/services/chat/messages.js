@@ -1,47 +1,44 @@
-import { newMessage, WRITTEN_KINDS } from '@muster/domain/chat/conversation';
+import { WRITTEN_KINDS } from '@muster/domain/chat/conversation';
 import { fetchCount } from '../backend/requests';
-import { watchQuery } from '../backend/watch';
-import { newClientId, outboxItem } from '../outbox/items';
+import { watchDocument, watchQuery } from '../backend/watch';
 import { conversationPath } from './conversations';
 
 const MOST_COUNTED = 100;
 
 export const messagesPath = (params) => `${conversationPath(params)}/messages`;
 
+export const messagePath = (params) => `${messagesPath(params)}/${params.messageId}`;
+
+const inOrder = (params, direction, where) => ({
+  path: messagesPath(params),
+  where,
+  orderBy: [['sentAt', direction]],
+  without: 'terms',
+});
+
 /** The latest messages, newest first. With `until`, the latest up to that time. */
-export function watchMessages({ until = null, ...params }, listener) {
-  const where = until === null ? [] : [['sentAt', '<=', until]];
-  return watchQuery({ path: messagesPath(params), where, orderBy: [['sentAt', 'desc']] }, listener);
-}
+export const watchMessages = ({ until = null, ...params }, listener) =>
+  watchQuery(inOrder(params, 'desc', until === null ? [] : [['sentAt', '<=', until]]), listener);
 
 /** The messages that follow a time, oldest first. */
-export function watchMessagesAfter({ after, ...params }, listener) {
-  const where = [['sentAt', '>', after]];
-  return watchQuery({ path: messagesPath(params), where, orderBy: [['sentAt', 'asc']] }, listener);
-}
+export const watchMessagesAfter = ({ after, ...params }, listener) =>
+  watchQuery(inOrder(params, 'asc', [['sentAt', '>', after]]), listener);
 
-export const fetchUnreadCount = ({ marker, ...params }) =>
-  fetchCount({
-    path: messagesPath(params),
-    where: [
-      ['kind', 'in', WRITTEN_KINDS],
-      ['recalled', '==', false],
-      ['sentAt', '>', marker],
-      ['senderId', '!=', params.memberId],
-    ],
-    orderBy: [['sentAt', 'asc']],
-    limit: MOST_COUNTED,
-  });
+export const watchMessage = (params, listener) => watchDocument(messagePath(params), listener);
 
-export function outgoingMessage({ content, ...params }) {
-  const { conversationId, memberId } = params;
-  const clientId = newClientId();
-  return outboxItem({
-    id: clientId,
-    path: `${messagesPath(params)}/${clientId}`,
-    lane: messagesPath(params),
-    fields: newMessage({ clientId, conversationId, senderId: memberId, ...content }),
-    serverTimes: ['sentAt'],
-    whenDenied: 'You can no longer send messages to this chat.',
-  });
+/** Resolves to `{ count, isMentioned }` for what lies past the read marker. */
+export async function fetchUnread({ marker, isDirect, ...params }) {
+  const countNew = (where, limit) =>
+    fetchCount({ ...inOrder(params, 'asc', [['sentAt', '>', marker], ...where]), limit });
+  const fromOthers = [
+    ['kind', 'in', WRITTEN_KINDS],
+    ['recalled', '==', false],
+    ['senderId', '!=', params.memberId],
+  ];
+
+  const [count, mentions] = await Promise.all([
+    countNew(fromOthers, MOST_COUNTED),
+    isDirect ? 0 : countNew([['mentionIds', 'array-contains', params.memberId]], 1),
+  ]);
+  return { count, isMentioned: mentions > 0 };
 }

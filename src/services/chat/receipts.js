@@ -3,12 +3,12 @@ import { chunk } from '@muster/domain/lists';
 import { fetchCount } from '../backend/requests';
 import { watchQuery } from '../backend/watch';
 import { outboxItem } from '../outbox/items';
-import { messagesPath } from './messages';
+import { messagePath } from './messages';
 
 const MOST_IN_FILTER = 30;
 const RECOUNT_AFTER = 10 * SECOND;
 
-const receiptsPath = (params) => `${messagesPath(params)}/${params.messageId}/receipts`;
+const receiptsPath = (params) => `${messagePath(params)}/receipts`;
 
 export const watchReceipts = (params, listener) =>
   watchQuery({ path: receiptsPath(params) }, listener);

@@ -1,5 +1,8 @@
 export const isStoredIn = (row, item) => row.writeId === item.id || row.clientId === item.id;
 
+/** Whether the server holds a row as it is shown. */
+export const isStored = ({ outbox }) => !outbox || outbox.status === 'sent';
+
 export function splitPath(path) {
   const cut = path.lastIndexOf('/');
   return { collection: path.slice(0, cut), id: path.slice(cut + 1) };

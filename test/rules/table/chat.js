@@ -1,4 +1,4 @@
-import { newConversation, newMessage } from '@muster/domain/chat/conversation';
+import { newConversation, newMessage, RECALLED } from '@muster/domain/chat/conversation';
 import { LIMITS } from '@muster/domain/limits';
 import { DAY } from '@muster/domain/time';
 import { CLIENT_ID, NOW, serverOnly } from '../support/rows.js';
@@ -9,7 +9,10 @@ const DIRECT = 'conversations/colleague_owner';
 
 const group = (fields) => newConversation({ type: 'group', memberIds: IN_CHAT, ...fields });
 
-const messageIn = (chatPath) => ({
+const VOICE = { kind: 'voice', body: '', mediaUrl: `media:${CLIENT_ID}?size=3`, durationS: 60 };
+const EDIT = { body: 'Bye', terms: ['bye'], mentionIds: ['colleague'], revision: 3, editedAt: NOW };
+
+const messageIn = (chatPath, fields) => ({
   path: `${chatPath}/messages/${CLIENT_ID}`,
   fields: newMessage({
     clientId: CLIENT_ID,
@@ -17,7 +20,22 @@ const messageIn = (chatPath) => ({
     senderId: 'owner',
     body: 'Hello',
     sentAt: NOW,
+    ...fields,
   }),
+});
+
+const changeTo = (fields, change) => ({
+  ...messageIn(DIRECT, { revision: 2, ...fields }),
+  change,
+  read: IN_CHAT,
+});
+
+const reactionTo = (message) => ({
+  path: `${DIRECT}/messages/first/reactions/owner`,
+  given: { [`${DIRECT}/messages/first`]: message },
+  fields: { emoji: '👍' },
+  change: { emoji: null },
+  read: IN_CHAT,
 });
 
 const receiptFor = (message, conversation) => ({
@@ -62,8 +80,43 @@ export default [
       { body: 7 },
       { body: 'x'.repeat(LIMITS.textLength + 1) },
       { writeId: 7 },
+      { revision: 1 },
+      { forwarded: 'yes' },
+      { replyToId: '../other' },
+      { terms: 'hello' },
+      { mentionIds: 'colleague' },
+      { reactions: { colleague: '👍' } },
     ],
   },
+  {
+    name: 'voice message',
+    ...messageIn(DIRECT, VOICE),
+    read: IN_CHAT,
+    create: ['owner'],
+    badCreates: [{ durationS: 61 }, { mediaUrl: 'https://else.example' }, { kind: 'image' }],
+  },
+  {
+    name: 'edited message',
+    ...changeTo({}, EDIT),
+    update: ['owner'],
+    badUpdates: [{ revision: 2 }, { body: '' }, { editedAt: 1000 }, { reactions: {} }],
+  },
+  {
+    name: 'recalled message',
+    ...changeTo(VOICE, RECALLED),
+    update: ['owner'],
+    badUpdates: [{ body: 'Hello' }, { terms: ['hel'] }, { mediaUrl: VOICE.mediaUrl }],
+  },
+  { name: 'edit after a message’s recall', ...changeTo(RECALLED, EDIT) },
+  { name: 'edit of a system message', ...changeTo({ kind: 'system' }, EDIT) },
+  {
+    name: 'reaction',
+    ...reactionTo({ recalled: false }),
+    create: ['owner'],
+    update: ['owner'],
+    badCreates: [{ emoji: 'x'.repeat(17) }],
+  },
+  { name: 'reaction to a recalled message', ...reactionTo(RECALLED) },
   { name: 'direct message', ...messageIn(DIRECT), read: IN_CHAT, create: ['owner'] },
   { name: 'direct message under an unsorted id', ...messageIn('conversations/owner_colleague') },
   { name: 'direct message under a padded id', ...messageIn(`${DIRECT}_`) },
@@ -89,7 +142,7 @@ export default [
     name: 'chat state',
     path: 'members/owner/chatStates/crew',
     fields: { pinned: true, readAt: 2000, updatedAt: NOW },
-    change: { pinned: false, readAt: 3000, updatedAt: NOW },
+    change: { pinned: false, muted: true, readAt: 3000, updatedAt: NOW },
     read: ['owner'],
     create: ['owner'],
     update: ['owner'],
@@ -98,6 +151,7 @@ export default [
       { readAt: Date.now() + DAY },
       { readAt: 'now' },
       { pinned: 'yes' },
+      { muted: 'yes' },
       { updatedAt: 1000 },
     ],
   },

@@ -1,0 +1,40 @@
+import { mdiCameraOutline, mdiPaperclip } from '@mdi/js';
+import { useState } from 'react';
+import { preparePhoto } from '../../services/media/prepare';
+import IconButton from '../common/IconButton';
+import AttachSheet from '../media/AttachSheet';
+import CameraModal from '../media/CameraModal';
+
+export default function AttachButtons({ composer: { text, room, attach } }) {
+  const [opened, setOpened] = useState(null);
+  const onClose = () => setOpened(null);
+
+  function onTaken(source) {
+    onClose();
+    attach(preparePhoto, [source]);
+  }
+
+  return (
+    <>
+      <IconButton icon={mdiPaperclip} size={22} label="Attach" onPress={() => setOpened('sheet')} />
+      {text === '' && (
+        <IconButton
+          icon={mdiCameraOutline}
+          size={22}
+          label="Take a photo"
+          onPress={() => setOpened('camera')}
+        />
+      )}
+      {opened === 'sheet' && (
+        <AttachSheet
+          withFiles
+          title="Attach"
+          room={Math.max(room, 1)}
+          onPick={attach}
+          onClose={onClose}
+        />
+      )}
+      {opened === 'camera' && <CameraModal onTaken={onTaken} onClose={onClose} />}
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { mdiDotsHorizontal, mdiReplyOutline } from '@mdi/js';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsWide } from '../../hooks/useIsWide';
+import IconButton from '../common/IconButton';
+
+function Tools({ onReply, onMenu }) {
+  const isWide = useIsWide();
+  return (
+    <View style={styles.tools}>
+      <IconButton icon={mdiDotsHorizontal} size={20} label="Message options" onPress={onMenu} />
+      {isWide && Boolean(onReply) && (
+        <IconButton icon={mdiReplyOutline} size={20} label="Reply to this" onPress={onReply} />
+      )}
+    </View>
+  );
+}
+
+/** The row that holds a bubble. Buttons show beside it under the mouse or the keyboard's focus. */
+export default function BubbleGestures({ onReply, onMenu, style, children }) {
+  const [isActive, setIsActive] = useState(false);
+  return (
+    <View
+      onPointerEnter={({ pointerType }) => setIsActive(pointerType === 'mouse')}
+      onPointerLeave={() => setIsActive(false)}
+      onFocus={({ target }) => target.matches(':focus-visible') && setIsActive(true)}
+      onBlur={({ currentTarget, relatedTarget }) =>
+        currentTarget.contains(relatedTarget) || setIsActive(false)
+      }
+      style={style}
+    >
+      {children}
+      {isActive && Boolean(onMenu) && <Tools onReply={onReply} onMenu={onMenu} />}
+    </View>
+  );
+}
+
+// They take no room, so the bubble does not move when they appear.
+const styles = StyleSheet.create({
+  tools: { width: 0, alignSelf: 'center', flexDirection: 'inherit' },
+});

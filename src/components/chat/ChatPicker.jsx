@@ -1,0 +1,82 @@
+import { mdiCheckCircle, mdiCheckboxBlankCircleOutline, mdiMagnify } from '@mdi/js';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useChatSearch } from '../../hooks/chat/useChatSearch';
+import { useAction } from '../../hooks/useAction';
+import { space } from '../../theme';
+import { explain } from '../../utils/toast';
+import Banner from '../common/Banner';
+import Button from '../common/Button';
+import EmptyState from '../common/EmptyState';
+import Icon from '../common/Icon';
+import List from '../common/List';
+import SearchField from '../common/SearchField';
+import Sheet from '../common/Sheet';
+import Stack from '../common/Stack';
+import ChatRow from './ChatRow';
+
+/** Asks which chats to send something to, and awaits `sendTo(conversationId)` for each. */
+export default function ChatPicker({ title, success, sendTo, onClose }) {
+  const [text, setText] = useState('');
+  const [chosenIds, setChosenIds] = useState([]);
+  const [failure, setFailure] = useState(null);
+  const chats = useChatSearch(text);
+  const untick = (id) => setChosenIds((ids) => ids.filter((other) => other !== id));
+
+  const [sendToAll, isBusy] = useAction(
+    async () => {
+      for (const id of chosenIds) {
+        await sendTo(id);
+        // So that another try after a failure sends nothing twice.
+        untick(id);
+      }
+      onClose();
+    },
+    { success, onError: (error) => setFailure(explain(error)) },
+  );
+
+  function renderChat(chat) {
+    const isChosen = chosenIds.includes(chat.id);
+    const mark = isChosen ? mdiCheckCircle : mdiCheckboxBlankCircleOutline;
+    return (
+      <ChatRow
+        conversation={chat}
+        role="checkbox"
+        aria-checked={isChosen}
+        trailing={<Icon path={mark} color={isChosen ? 'brand' : 'muted'} />}
+        onPress={() => (isChosen ? untick(chat.id) : setChosenIds([...chosenIds, chat.id]))}
+      />
+    );
+  }
+
+  return (
+    <Sheet tall title={title} onClose={onClose}>
+      <Stack style={styles.gutter}>
+        <SearchField
+          label="Search chats"
+          placeholder="Chat or colleague"
+          value={text}
+          onChangeText={setText}
+        />
+      </Stack>
+      <List
+        rows={chats}
+        renderRow={renderChat}
+        empty={<EmptyState icon={mdiMagnify} title="No chat found" message="Try another name." />}
+      />
+      <Stack gap="sm" style={styles.gutter}>
+        <Banner message={failure} />
+        <Button
+          label={`Send (${chosenIds.length})`}
+          disabled={chosenIds.length === 0}
+          isBusy={isBusy}
+          onPress={sendToAll}
+        />
+      </Stack>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  gutter: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+});

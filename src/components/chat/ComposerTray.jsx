@@ -1,0 +1,67 @@
+import { mdiClose } from '@mdi/js';
+import { describeMedia } from '@muster/domain/media/reference';
+import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
+import { useEscape } from '../../hooks/useEscape';
+import { space } from '../../theme';
+import IconButton from '../common/IconButton';
+import Stack from '../common/Stack';
+import FileCard from '../media/FileCard';
+import PhotoGrid from '../media/PhotoGrid';
+import Quote from './Quote';
+
+function Subject({ conversationId, composer: { subjectId, isEditing, dropSubject } }) {
+  useEscape(dropSubject);
+  return (
+    <Stack row gap="sm" style={styles.gutter}>
+      <Stack grow>
+        <Quote
+          conversationId={conversationId}
+          messageId={subjectId}
+          title={isEditing ? 'Editing' : null}
+        />
+      </Stack>
+      <IconButton
+        icon={mdiClose}
+        label={isEditing ? 'Cancel the edit' : 'Cancel the reply'}
+        onPress={dropSubject}
+      />
+    </Stack>
+  );
+}
+
+function Attachments({ composer: { attachments, isAttaching, detach } }) {
+  const ofKind = (kind) => attachments.filter((url) => describeMedia(url).kind === kind);
+  const removal = (url) => ({
+    icon: mdiClose,
+    label: `Remove ${describeMedia(url).name}`,
+    onPress: () => detach(url),
+  });
+
+  return (
+    <ScrollView horizontal keyboardShouldPersistTaps="handled">
+      <Stack row gap="sm" style={styles.gutter}>
+        <PhotoGrid urls={ofKind('image')} wrap={false} onRemove={detach} />
+        {ofKind('file').map((url) => (
+          <FileCard key={url} url={url} action={removal(url)} />
+        ))}
+        {isAttaching && <ActivityIndicator aria-label="Adding" />}
+      </Stack>
+    </ScrollView>
+  );
+}
+
+/** Above the text: the message that is being answered or edited, and what will be sent along. */
+export default function ComposerTray({ conversationId, composer }) {
+  return (
+    <>
+      {composer.subjectId !== null && (
+        <Subject conversationId={conversationId} composer={composer} />
+      )}
+      {(composer.attachments.length > 0 || composer.isAttaching) && (
+        <Attachments composer={composer} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ gutter: { paddingHorizontal: 10, paddingTop: space.sm } });

@@ -1,0 +1,56 @@
+import { mdiMagnify } from '@mdi/js';
+import { ScrollView, View } from 'react-native';
+import { makeStyles, radius, sizes, space } from '../../theme';
+import Chips from '../common/Chips';
+import Icon from '../common/Icon';
+import Text from '../common/Text';
+import Touchable from '../common/Touchable';
+
+export const FILTERS = [
+  { value: 'all', label: 'All' },
+  { value: 'unread', label: 'Unread', whenEmpty: 'You have read everything' },
+  { value: 'mentions', label: 'Mentions', whenEmpty: 'No unread message mentions you' },
+  { value: 'teams', label: 'Teams', whenEmpty: 'You are in no team yet' },
+];
+
+/** Above the Messages list: its filters and, with `onSearch`, the way into search. */
+export default function InboxFilters({ filter, onChange, onSearch }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.frame}>
+      {Boolean(onSearch) && (
+        <Touchable onPress={onSearch} style={styles.search}>
+          <Icon path={mdiMagnify} size={20} />
+          <Text variant="small" color="muted">
+            Search
+          </Text>
+        </Touchable>
+      )}
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <Chips
+          label="Show"
+          options={FILTERS}
+          value={filter}
+          onChange={onChange}
+          style={styles.chips}
+        />
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  frame: { paddingTop: space.xs },
+  chips: { flexWrap: 'nowrap', paddingHorizontal: space.lg },
+  search: {
+    minHeight: sizes.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    marginHorizontal: space.lg,
+    marginBottom: space.xs,
+    paddingHorizontal: space.md,
+    borderRadius: radius.field,
+    backgroundColor: colors.page,
+  },
+}));

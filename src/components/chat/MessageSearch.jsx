@@ -1,0 +1,76 @@
+import { mdiCloudOffOutline, mdiMagnify } from '@mdi/js';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useMessageSearch } from '../../hooks/chat/useMessageSearch';
+import { space } from '../../theme';
+import Button from '../common/Button';
+import EmptyState from '../common/EmptyState';
+import List from '../common/List';
+import SearchField from '../common/SearchField';
+import SkeletonRows from '../common/SkeletonRows';
+import MessageHit from './MessageHit';
+
+/** A search field over its hits, in one chat or in all. `renderHeader(text)` goes above the hits. */
+export default function MessageSearch({ conversationId, renderHeader, onPick }) {
+  const [text, setText] = useState('');
+  const search = useMessageSearch(text, conversationId);
+  const isBlank = text.trim() === '';
+  const more = search.hasMore && {
+    label: 'Search older messages',
+    isBusy: search.isLoadingMore,
+    onPress: search.loadMore,
+  };
+
+  function describeEmpty() {
+    if (isBlank)
+      return {
+        title: 'Search the whole history',
+        message: 'Type a word, a number or a file’s name.',
+      };
+    if (search.failure) {
+      const action = { label: 'Try again', onPress: search.retry };
+      return { icon: mdiCloudOffOutline, tone: 'slate', message: search.failure, action };
+    }
+    if (more) return { title: 'Nothing recent matches', action: more };
+    return { title: 'No messages found', message: 'Try other words, or fewer.' };
+  }
+
+  return (
+    <>
+      <View style={styles.field}>
+        <SearchField
+          autoFocus
+          label="Search messages"
+          placeholder="Search"
+          value={text}
+          onChangeText={setText}
+        />
+      </View>
+      <List
+        rows={search.hits}
+        header={isBlank ? null : renderHeader?.(text)}
+        renderRow={(message) => (
+          <MessageHit
+            message={message}
+            query={text}
+            inOneChat={Boolean(conversationId)}
+            onPress={() => onPick(message)}
+          />
+        )}
+        empty={
+          search.isSearching ? (
+            <SkeletonRows />
+          ) : (
+            <EmptyState icon={mdiMagnify} {...describeEmpty()} />
+          )
+        }
+        ListFooterComponent={more ? <Button variant="text" {...more} /> : null}
+        keyboardDismissMode="on-drag"
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+});

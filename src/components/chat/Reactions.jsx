@@ -1,0 +1,38 @@
+import { useReactions } from '../../hooks/chat/useReactions';
+import { makeStyles, radius, space } from '../../theme';
+import Text from '../common/Text';
+import Touchable from '../common/Touchable';
+
+/** A chip for each emoji on a message. A press joins in, or takes the user's own back. */
+export default function Reactions({ message, onLongPress }) {
+  const styles = useStyles();
+  const { groups, own, toggle } = useReactions(message);
+
+  return groups.map(({ emoji, memberIds }) => (
+    <Touchable
+      key={emoji}
+      role="checkbox"
+      aria-checked={emoji === own}
+      hitSlop={space.sm}
+      onPress={() => toggle(emoji)}
+      onLongPress={onLongPress}
+      style={[styles.chip, emoji === own && styles.own]}
+    >
+      <Text variant="caption" weight="semibold" color={emoji === own ? 'brand' : 'slate'}>
+        {emoji} {memberIds.length}
+      </Text>
+    </Touchable>
+  ));
+}
+
+const useStyles = makeStyles(({ colors, tones }) => ({
+  chip: {
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: tones.slate.tint,
+  },
+  own: { borderColor: tones.brand.ink, backgroundColor: tones.brand.tint },
+}));

@@ -1,0 +1,102 @@
+import { mentionIdsIn } from '@muster/domain/chat/mentions';
+import { LIMITS } from '@muster/domain/limits';
+import { useMemo } from 'react';
+import { useStore } from 'react-redux';
+import { selectDraft } from '../../redux/drafts';
+import { messageEdit, outgoingMessage } from '../../services/chat/outgoing';
+import { useMe, useMembersById } from '../directory/usePeople';
+import { useAttach } from '../media/useAttach';
+import { useDraft } from '../useDraft';
+import { useSend } from '../useSend';
+
+const MOST_ATTACHMENTS = 20;
+
+/** The drafts that make up a chat's composer. `edit` holds `{ message, text }`. */
+export const composerKeys = (conversationId) => ({
+  text: `chat/${conversationId}`,
+  attachments: `chat-attachments/${conversationId}`,
+  replyToId: `chat-reply/${conversationId}`,
+  edit: `chat-edit/${conversationId}`,
+});
+
+function useMentionable({ type, memberIds }) {
+  const me = useMe();
+  const membersById = useMembersById();
+  return useMemo(() => {
+    const others = type === 'direct' ? [] : memberIds.filter((id) => id !== me.id);
+    return others.map((id) => membersById.get(id)).filter((member) => member?.active);
+  }, [type, memberIds, membersById, me.id]);
+}
+
+/** What is being written in a chat. An edit sets the draft aside, and gives it back afterwards. */
+export function useComposer(conversation) {
+  const store = useStore();
+  const send = useSend();
+  const keys = composerKeys(conversation.id);
+  const [draft = '', setDraft] = useDraft(keys.text);
+  const [attachments = [], storeAttachments] = useDraft(keys.attachments);
+  const [replyToId = null, setReplyToId] = useDraft(keys.replyToId);
+  const [edit = null, setEdit] = useDraft(keys.edit);
+  const mentionable = useMentionable(conversation);
+
+  const setAttachments = (urls) => storeAttachments(urls.length > 0 ? urls : null);
+  const [attach, isAttaching] = useAttach({
+    most: MOST_ATTACHMENTS,
+    read: () => selectDraft(store.getState(), keys.attachments) ?? [],
+    write: setAttachments,
+  });
+
+  const text = edit ? edit.text : draft;
+  const body = text.trim();
+  const hasMedia = edit ? edit.message.kind !== 'text' : attachments.length > 0;
+  const isTooLong = body.length > LIMITS.textLength;
+  const sendContent = (content) =>
+    send(outgoingMessage, { conversationId: conversation.id, content });
+
+  // The outbox takes each thing before the draft lets go of it, and what it cannot take goes back.
+  async function sendNew(words) {
+    const [first = null, ...rest] = attachments;
+    const contents = [
+      { ...words, replyToId, mediaUrl: first },
+      ...rest.map((mediaUrl) => ({ mediaUrl })),
+    ];
+    const sending = Promise.allSettled(contents.map(sendContent));
+    await Promise.all([setDraft(''), setAttachments([]), setReplyToId(null)]);
+
+    const failures = (await sending).map(({ reason }) => reason);
+    if (!failures.some(Boolean)) return;
+    if (failures[0]) await Promise.all([setDraft(draft), setReplyToId(replyToId)]);
+    await setAttachments(attachments.filter((url, index) => failures[index]));
+    throw failures.find(Boolean);
+  }
+
+  async function saveEdit(words) {
+    setEdit(null);
+    if (body === edit.message.body) return;
+    await send(messageEdit, { message: edit.message, ...words }).catch((error) => {
+      setEdit(edit);
+      throw error;
+    });
+  }
+
+  return {
+    text,
+    setText: edit ? (changed) => setEdit({ ...edit, text: changed }) : setDraft,
+    isEditing: edit !== null,
+    /** The message that is being edited or answered. */
+    subjectId: edit?.message.id ?? replyToId,
+    dropSubject: () => (edit ? setEdit(null) : setReplyToId(null)),
+    attachments: edit ? [] : attachments,
+    room: MOST_ATTACHMENTS - attachments.length,
+    attach,
+    isAttaching,
+    detach: (url) => setAttachments(attachments.filter((other) => other !== url)),
+    mentionable,
+    isTooLong,
+    isBlank: !edit && body === '' && !hasMedia && !isAttaching,
+    canSend: (body !== '' || hasMedia) && !isTooLong && !isAttaching,
+    submit: () =>
+      (edit ? saveEdit : sendNew)({ body, mentionIds: mentionIdsIn(body, mentionable) }),
+    sendClip: (mediaUrl) => Promise.all([sendContent({ mediaUrl, replyToId }), setReplyToId(null)]),
+  };
+}

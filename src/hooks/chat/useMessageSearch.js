@@ -1,0 +1,63 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useStore } from 'react-redux';
+import { conversationsQuery } from '../../redux/chat/queries';
+import { selectScope } from '../../redux/session';
+import { searchMessages } from '../../services/chat/search';
+import { explain } from '../../utils/toast';
+import { useAction } from '../useAction';
+
+const TYPING_PAUSE = 250;
+
+function listedChatIds(state) {
+  const { rows, hasMore, status } = conversationsQuery.select(state, selectScope(state));
+  return status === 'live' && !hasMore ? rows.map(({ id }) => id) : null;
+}
+
+/**
+ * Searches for `text` once typing pauses: in one chat, or with no `conversationId` in all the user's.
+ * Returns `{ hits, isSearching, failure, retry, hasMore, loadMore, isLoadingMore }`.
+ */
+export function useMessageSearch(text, conversationId) {
+  const store = useStore();
+  const [attempt, setAttempt] = useState(0);
+  const [outcome, setOutcome] = useState({});
+  const query = text.trim();
+  const key = query && [conversationId, attempt, query].join();
+
+  const search = useEffectEvent(() =>
+    searchMessages({
+      ...selectScope(store.getState()),
+      text: query,
+      conversationIds: conversationId ? [conversationId] : listedChatIds(store.getState()),
+    }).catch((error) => ({ failure: explain(error) })),
+  );
+
+  useEffect(() => {
+    if (!key) return;
+    let isWanted = true;
+    const timer = setTimeout(async () => {
+      const page = await search();
+      if (isWanted) setOutcome({ key, ...page });
+    }, TYPING_PAUSE);
+    return () => {
+      isWanted = false;
+      clearTimeout(timer);
+    };
+  }, [key]);
+
+  const { hits = [], fetchMore = null, failure = null } = outcome.key === key ? outcome : {};
+  const [loadMore, isLoadingMore] = useAction(async () => {
+    const page = await fetchMore();
+    setOutcome((current) => (current.key === key ? { key, ...page } : current));
+  });
+
+  return {
+    hits,
+    isSearching: key !== '' && outcome.key !== key,
+    failure,
+    retry: () => setAttempt(attempt + 1),
+    hasMore: fetchMore !== null,
+    loadMore,
+    isLoadingMore,
+  };
+}

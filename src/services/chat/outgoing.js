@@ -1,0 +1,69 @@
+import { newMessage, RECALLED, searchableTextOf } from '@muster/domain/chat/conversation';
+import { termsOf } from '@muster/domain/chat/searchTerms';
+import { describeMedia } from '@muster/domain/media/reference';
+import { newClientId, outboxItem } from '../outbox/items';
+import { messagePath, messagesPath } from './messages';
+
+// A message takes its media's id, so that a device can find its copy after a recall erases the URL.
+function fieldsForMedia(url) {
+  const { id, kind, durationS } = describeMedia(url);
+  return { clientId: id, kind, durationS: kind === 'voice' ? durationS : null };
+}
+
+/** `content` has a `body`, a new `mediaUrl` or both, and may have `mentionIds`, `replyToId` and `forwarded`. */
+export function outgoingMessage({ companyId, memberId, conversationId, content }) {
+  const { mediaUrl } = content;
+  const fields = newMessage({
+    conversationId,
+    senderId: memberId,
+    ...content,
+    ...(mediaUrl ? fieldsForMedia(mediaUrl) : { clientId: newClientId() }),
+  });
+  const lane = messagesPath({ companyId, conversationId });
+
+  return outboxItem({
+    id: fields.clientId,
+    path: `${lane}/${fields.clientId}`,
+    lane,
+    fields,
+    serverTimes: ['sentAt'],
+    media: mediaUrl && { companyId, memberId, urls: [mediaUrl] },
+    whenDenied: 'You can no longer send messages to this chat.',
+  });
+}
+
+const pathOf = ({ companyId, message }) =>
+  messagePath({ companyId, conversationId: message.conversationId, messageId: message.id });
+
+export const messageEdit = ({ companyId, message, body, mentionIds }) =>
+  outboxItem({
+    path: pathOf({ companyId, message }),
+    fields: {
+      body,
+      mentionIds,
+      terms: termsOf(searchableTextOf({ ...message, body })),
+      revision: message.revision + 1,
+    },
+    serverTimes: ['editedAt'],
+    merge: true,
+    whenDenied: 'The message was changed on another device, or you have left this chat.',
+  });
+
+export const messageRecall = (params) =>
+  outboxItem({
+    path: pathOf(params),
+    fields: RECALLED,
+    merge: true,
+    whenDenied: 'You can no longer change messages in this chat.',
+  });
+
+export const reactionPath = (params) => `${pathOf(params)}/reactions/${params.memberId}`;
+
+/** Sets the member's one reaction to a `message`, or with a null `emoji` takes it back. */
+export const reaction = ({ emoji, ...params }) =>
+  outboxItem({
+    path: reactionPath(params),
+    slot: reactionPath(params),
+    fields: { emoji },
+    quiet: true,
+  });

@@ -1,0 +1,121 @@
+import { addChat } from '../../dev/data/chat.js';
+import { addCompany } from '../../dev/data/company.js';
+import { button, COMPUTER, row, tab } from '../../dev/drive/app.js';
+import { chooseFromMenu, composer, message, sendText } from '../../dev/drive/chat.js';
+import { expect, test } from '../support/browser.js';
+import { addCrew, numbered, storedMessages } from '../support/chat.js';
+import { checkScreen } from '../support/screens.js';
+
+const searchFor = (page, text) => page.getByRole('searchbox').fill(text);
+
+test('acceptance 5: a long press offers "Send as urgent" to a manager, and not to an employee', async ({
+  signedIn,
+}) => {
+  const company = await addCompany({ ann: { role: 'manager' }, ben: {} });
+  const { ann, ben } = company.people;
+  const messages = [{ from: ben, body: 'The gate is stuck' }];
+  const chat = await addChat(company, { members: [ann, ben], messages });
+
+  async function menuOf(member) {
+    const page = await signedIn(member, { path: `/chat/${chat.id}` });
+    await page.getByTestId('message-body').hover();
+    await page.mouse.down();
+    await expect(button(page, 'Forward')).toBeVisible();
+    return page.getByRole('dialog');
+  }
+  const [managers, employees] = await Promise.all([ann, ben].map(menuOf));
+  await expect(managers).toContainText(/Make a task.*Send as urgent/);
+  await expect(employees).not.toContainText(/Make a task|Send as urgent/);
+});
+
+test('screens: mute, mention, react, reply, copy and edit, and a recall leaves no trace', async ({
+  signedIn,
+}) => {
+  const { ann, ben, chat, path } = await addCrew();
+  const [a, b] = await Promise.all([
+    signedIn(ann, { path }),
+    signedIn(ben, { viewport: COMPUTER, permissions: ['clipboard-read', 'clipboard-write'] }),
+  ]);
+  const crewRow = row(b, /^Crew/);
+  const badge = (count) => crewRow.getByRole('img', { name: `${count} new` });
+
+  await sendText(a, 'Code 4711');
+  await sendText(a, 'Oops');
+  await expect(badge(2)).toBeVisible();
+  await chooseFromMenu(message(a, 'Oops'), 'Recall', 'Recall for everyone');
+  await expect(badge(1)).toBeVisible();
+  await expect(crewRow).toContainText('Ann: Message recalled');
+
+  await crewRow.click({ button: 'right' });
+  await button(b, 'Mute').click();
+  await expect(tab(b, 'Messages$')).toBeVisible();
+  await b.getByRole('radio', { name: 'Mentions' }).click();
+  await expect(crewRow).toBeHidden();
+  await composer(a).pressSequentially('Ask @be');
+  await composer(a).press('Enter');
+  await expect(composer(a)).toHaveValue('Ask @Ben Tester ');
+  await composer(a).press('Enter');
+  await expect(crewRow).toContainText('@you Ann: Ask @Ben Tester');
+
+  await crewRow.click();
+  await expect(badge(2)).toBeHidden();
+  await chooseFromMenu(message(b, 'Code 4711'), 'Copy');
+  await expect.poll(() => b.evaluate(() => navigator.clipboard.readText())).toBe('Code 4711');
+  await chooseFromMenu(message(b, 'Code 4711'), '👍');
+  await a.getByRole('checkbox', { name: '👍 1' }).click();
+  await expect(b.getByRole('checkbox', { name: '👍 2' })).toBeChecked();
+  await chooseFromMenu(message(b, 'Code 4711'), 'Reply');
+  await expect(composer(b)).toBeFocused();
+  await sendText(b, 'Thanks');
+
+  await composer(a).fill('A draft');
+  await chooseFromMenu(message(a, 'Code 4711'));
+  await checkScreen(a, 'message-menu');
+  await button(a, 'Edit').click();
+  await sendText(a, 'Code 4712');
+  await expect(composer(a)).toHaveValue('A draft');
+  await expect(message(b, 'Code 4712')).toContainText('Edited');
+  await expect(message(b, 'Thanks')).toContainText('Code 4712');
+
+  await chooseFromMenu(message(a, 'Code 4712'), 'Recall', 'Recall for everyone');
+  await expect(message(b, 'Thanks')).toContainText('Message recalled');
+  await button(b, 'Search this chat').click();
+  await searchFor(b, 'code');
+  await expect(b.getByText('No messages found')).toBeVisible();
+  expect(JSON.stringify(await storedMessages(chat))).not.toMatch(/cod/i);
+});
+
+test('screens: search finds old messages in the user’s own chats and opens at the hit, as a quote does', async ({
+  signedIn,
+}) => {
+  const id = crypto.randomUUID();
+  const { company, ann, ben, dan } = await addCrew((people) => [
+    { id, from: people.ann, body: 'Meet at the Café' },
+    ...numbered(people.ann, 1, 40),
+    { from: people.ann, body: 'Still on?', replyToId: id },
+  ]);
+  await addChat(company, {
+    members: [ann, ben],
+    messages: [{ from: ben, body: '明天去仓库盘点' }],
+  });
+  await addChat(company, { members: [ben, dan], messages: [{ from: ben, body: 'Secret cafe' }] });
+  const page = await signedIn(ann, { path: '/search-messages' });
+
+  await searchFor(page, '仓库');
+  await expect(row(page, 'Ben: 明天去')).toBeVisible();
+  await searchFor(page, 'cafe');
+  await expect(row(page, 'Meet at the Café')).toBeVisible();
+  await expect(page.getByText('Secret')).toHaveCount(0);
+  await checkScreen(page, 'message-search');
+  await row(page, 'Meet at the Café').click();
+  await expect(message(page, 'Meet at the Café')).toBeInViewport();
+
+  await button(page, 'Go to the latest').click();
+  await row(message(page, 'Still on?'), 'Meet at the Café').click();
+  await expect(message(page, 'Meet at the Café')).toBeInViewport();
+
+  await button(page, 'Search this chat').click();
+  await searchFor(page, 'note 17');
+  await row(page.getByRole('dialog'), 'Note 17').click();
+  await expect(message(page, 'Note 17')).toBeInViewport();
+});
