@@ -104,19 +104,62 @@ service cloud.firestore {
       allow read: if isMember(companyId) && me() in resource.data.memberIds;
 
       match /messages/{messageId} {
+        function hasFitWords(message) {
+          return isText(message.body, message.kind == 'text' ? 1 : 0, 10000)
+            && message.terms is list && message.terms.size() <= 20000
+            && message.mentionIds is list && message.mentionIds.size() <= 2000;
+        }
+
+        function hasFitMedia(message) {
+          return (message.kind == 'text' ? message.mediaUrl == null : isMediaUrl(message.mediaUrl))
+            && (message.kind == 'voice' ? message.durationS > 0 && message.durationS <= 60 : message.durationS == null);
+        }
+
+        // The revision only rises, so a late retry of an edit cannot undo a later one.
+        function isEdit(message) {
+          return changesOnly(['body', 'terms', 'mentionIds', 'revision', 'editedAt'])
+            && message.revision is int && message.revision > resource.data.revision
+            && message.editedAt == request.time
+            && hasFitWords(message);
+        }
+
+        function isRecall(message) {
+          return changesOnly(['recalled', 'body', 'terms', 'mentionIds', 'replyToId', 'mediaUrl', 'durationS'])
+            && message.recalled == true
+            && message.body == '' && message.terms == [] && message.mentionIds == []
+            && message.replyToId == null && message.mediaUrl == null && message.durationS == null;
+        }
+
         allow read: if isInChat(companyId, conversationId);
         allow create: if maySendTo(companyId, conversationId)
-          && hasExactly(['clientId', 'conversationId', 'senderId', 'kind', 'body', 'mediaUrl', 'durationS', 'recalled', 'sentAt'])
+          && hasExactly(['clientId', 'conversationId', 'senderId', 'kind', 'body', 'terms', 'mentionIds', 'replyToId',
+            'mediaUrl', 'durationS', 'forwarded', 'recalled', 'revision', 'sentAt'])
           && messageId.matches('[0-9a-f-]{36}')
           && incoming().clientId == messageId
           && incoming().conversationId == conversationId
           && incoming().senderId == me()
           && incoming().sentAt == request.time
           && incoming().recalled == false
-          && incoming().kind == 'text'
-          && isText(incoming().body, 1, 10000)
-          && incoming().mediaUrl == null
-          && incoming().durationS == null;
+          && incoming().revision == 0
+          && incoming().forwarded is bool
+          && incoming().kind in ['text', 'image', 'voice', 'file']
+          && (incoming().replyToId == null || incoming().replyToId.matches('[0-9a-f-]{36}'))
+          && hasFitWords(incoming())
+          && hasFitMedia(incoming());
+        allow update: if isInChat(companyId, conversationId)
+          && resource.data.senderId == me()
+          && resource.data.kind != 'system'
+          && !resource.data.recalled
+          && (isRecall(incoming()) || isEdit(incoming()));
+
+        match /reactions/{memberId} {
+          allow read: if isInChat(companyId, conversationId);
+          allow create, update: if isInChat(companyId, conversationId)
+            && memberId == me()
+            && hasExactly(['emoji'])
+            && (incoming().emoji == null || isText(incoming().emoji, 1, 16))
+            && !messageDoc(companyId, conversationId, messageId).recalled;
+        }
 
         match /receipts/{memberId} {
           allow read: if isInChat(companyId, conversationId);
@@ -139,9 +182,10 @@ service cloud.firestore {
       allow read: if isMember(companyId) && memberId == me();
       allow create, update: if isMember(companyId)
         && memberId == me()
-        && changesOnly(['pinned', 'readAt', 'updatedAt'])
+        && changesOnly(['pinned', 'muted', 'readAt', 'updatedAt'])
         && incoming().updatedAt == request.time
         && incoming().get('pinned', false) is bool
+        && incoming().get('muted', false) is bool
         && markerOf(incoming()) <= request.time
         && (resource == null || markerOf(incoming()) >= markerOf(resource.data));
     }
