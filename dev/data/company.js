@@ -39,6 +39,16 @@ async function addAccount({ id: memberId, userId: uid, companyId, role, email, p
   ]);
 }
 
+/** `target` is 'company', or a team's conversation id. Resolves to the code. */
+export async function addInviteCode(companyId, target) {
+  const code = drawInviteCode(randomBytes);
+  await inTransaction(async (transaction) => {
+    const reserve = await prepareInviteCode(transaction, { companyId, target, code });
+    reserve();
+  });
+  return code;
+}
+
 function describeMember(companyId, key, { manager, ...fields }) {
   const id = fields.id ?? `${key}-${uniqueSuffix()}`;
   const name = `${key[0].toUpperCase()}${key.slice(1)} Tester`;
@@ -85,15 +95,5 @@ export async function addCompany(people, { id = randomUUID(), departments = [], 
       .map(under('departments')),
   ]);
   await Promise.all(members.filter((member) => member.userId).map(addAccount));
-
-  const inviteCode = drawInviteCode(randomBytes);
-  await inTransaction(async (transaction) => {
-    const reserve = await prepareInviteCode(transaction, {
-      companyId: id,
-      target: 'company',
-      code: inviteCode,
-    });
-    reserve();
-  });
-  return { id, ref, inviteCode, people: rows };
+  return { id, ref, inviteCode: await addInviteCode(id, 'company'), people: rows };
 }

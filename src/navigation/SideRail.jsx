@@ -1,3 +1,4 @@
+import { hasRole } from '@muster/domain/roles';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import Avatar from '../components/common/Avatar';
@@ -17,7 +18,7 @@ export default function SideRail({ activeTab }) {
     <SafeAreaView role="navigation" edges={['top', 'bottom']} style={styles.rail}>
       <BrandMark size={40} />
       <View role="tablist" aria-label="Sections" aria-orientation="vertical" style={styles.tabs}>
-        {TABS.map((tab) => (
+        {TABS.filter(({ role = 'employee' }) => hasRole(me, role)).map((tab) => (
           <TabButton
             key={tab.name}
             tab={tab}

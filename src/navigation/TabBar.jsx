@@ -1,11 +1,12 @@
 import { View } from 'react-native';
 import { makeStyles, space } from '../theme';
 import TabButton from './TabButton';
-import { TABS } from './tabs';
+import { tabNamed, TABS } from './tabs';
 
 export default function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
-  const activeName = state.routes[state.index].name;
+  const openTab = tabNamed(state.routes[state.index].name);
+  const activeName = openTab.under ?? openTab.name;
 
   return (
     <View
@@ -13,7 +14,7 @@ export default function TabBar({ state, navigation, insets }) {
       aria-label="Sections"
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, space.xs) }]}
     >
-      {TABS.map((tab) => (
+      {TABS.filter((tab) => !tab.under).map((tab) => (
         <TabButton
           key={tab.name}
           tab={tab}

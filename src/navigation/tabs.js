@@ -5,6 +5,8 @@ import {
   mdiAccountGroupOutline,
   mdiChat,
   mdiChatOutline,
+  mdiShieldAccount,
+  mdiShieldAccountOutline,
   mdiViewGrid,
   mdiViewGridOutline,
 } from '@mdi/js';
@@ -12,7 +14,10 @@ import { selectUnreadTotal } from '../redux/chat/unread';
 import MessagesScreen from '../screens/chat/MessagesScreen';
 import { laterScreen } from './laterScreen';
 
-/** `hint` fills the detail pane of a wide screen while nothing is open. */
+/**
+ * `hint` fills the detail pane of a wide screen while nothing is open. `role` is the lowest that sees
+ * the tab. One that is `under` another has a button on the rail only.
+ */
 export const TABS = [
   {
     name: 'Messages',
@@ -50,6 +55,17 @@ export const TABS = [
     activeIcon: mdiAccountCircle,
     hint: 'Your profile and settings.',
     Screen: laterScreen('Me'),
+  },
+  {
+    name: 'Admin',
+    path: 'admin',
+    role: 'admin',
+    under: 'Me',
+    tone: 'blue',
+    icon: mdiShieldAccountOutline,
+    activeIcon: mdiShieldAccount,
+    hint: 'Manage people, departments and company settings.',
+    Screen: laterScreen('Console'),
   },
 ];
 

@@ -13,9 +13,9 @@ import {
 } from '../../dev/drive/backend.js';
 import { issueCode, redeemCode } from '../../functions/auth/codes.js';
 import { companyRef, database, fetchRows } from '../../functions/platform/database.js';
+import { newEmail } from '../support/organisation.js';
 import { newPhone, withSettings } from '../support/server.js';
 
-const newEmail = () => `new-${uniqueSuffix()}@acme.test`;
 const requestCode = (contact) => callAsStranger('requestCode', { contact });
 const newCode = (contact) => catchCode(contact, () => requestCode(contact));
 const verify = (contact, code) => callAsStranger('verifyCode', { contact, code });

@@ -1,9 +1,9 @@
 import { exportStaffSchema, staffSheetSchema } from '@muster/domain/admin/schemas';
 import { outlineDepartments } from '@muster/domain/directory/departments';
-import { listNames } from '@muster/domain/directory/names';
+import { countPeople, listNames } from '@muster/domain/directory/names';
 import { indexById } from '@muster/domain/lists';
 import { Refusal } from '@muster/domain/refusal';
-import { formatCount, plural } from '@muster/domain/text';
+import { formatCount } from '@muster/domain/text';
 import { MINUTE } from '@muster/domain/time';
 import { fetchDepartments } from '../../directory/departments.js';
 import { activeMembersOf } from '../../directory/members.js';
@@ -84,12 +84,7 @@ export const exportStaff = action(
       });
 
     const batch = database().batch();
-    audit(
-      batch,
-      company,
-      caller,
-      `Exported the staff list of ${plural(rows.length, 'person', 'people')}`,
-    );
+    audit(batch, company, caller, `Exported the staff list of ${countPeople(rows.length)}`);
     await batch.commit();
     return tableFile({
       name: 'staff',

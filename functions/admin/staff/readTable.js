@@ -11,6 +11,9 @@ const LONGEST_CELL = 1000;
 // One more than a sheet may have, so that the caller can tell it has too many.
 const MOST_ROWS_READ = HEADER_SEARCH_ROWS + LIMITS.staffSheetRows + 1;
 
+// A ruled line counts as an empty row.
+const HAS_WORDS = /[\p{L}\p{N}]/u;
+
 const SAVE_AGAIN = 'Save it as “Excel Workbook (.xlsx)” or “CSV UTF-8”, and choose it again.';
 
 const unreadable = (problem, cause) =>
@@ -18,7 +21,7 @@ const unreadable = (problem, cause) =>
 
 function addRow(rows, row, texts, extra) {
   const cells = texts.slice(0, MOST_COLUMNS).map((text) => cleanCell(text.slice(0, LONGEST_CELL)));
-  if (cells.some(Boolean)) rows.push({ row, cells, ...extra });
+  if (cells.some((text) => HAS_WORDS.test(text))) rows.push({ row, cells, ...extra });
 }
 
 function decode(bytes) {

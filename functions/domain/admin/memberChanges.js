@@ -10,6 +10,9 @@ const LABELS = {
   phone: 'phone',
 };
 
+export const editableFields = (member) =>
+  Object.fromEntries(Object.keys(LABELS).map((field) => [field, member[field]]));
+
 /** What an admin's edit changes. `before` is null for a new member. */
 export function changedFields(before, after) {
   const start = before ?? newMember();

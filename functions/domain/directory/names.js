@@ -1,4 +1,4 @@
-import { formatCount } from '../text.js';
+import { formatCount, plural } from '../text.js';
 
 const MOST_NAMED = 3;
 
@@ -20,3 +20,5 @@ export function listNames(members) {
   const more = members.length - MOST_NAMED;
   return more > 0 ? `${names} and ${formatCount(more)} more` : names;
 }
+
+export const countPeople = (count) => plural(count, 'person', 'people');

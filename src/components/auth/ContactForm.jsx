@@ -5,8 +5,10 @@ import { deviceRegion } from '../../services/device/region';
 import SubmitButton from '../common/form/SubmitButton';
 import TextField from '../common/form/TextField';
 
-/** Sends a code, and tells `onSent` the address or number that it went to. */
-export default function ContactForm({ label = 'Work email or phone', contact = '', onSent }) {
+const PHONE_INPUT = { placeholder: '+1 201 555 0123', autoComplete: 'tel', inputMode: 'tel' };
+
+/** Sends a code, and tells `onSent` where it went. With `kind` 'phone', it shows a number pad. */
+export default function ContactForm({ label = 'Work email or phone', kind, contact = '', onSent }) {
   const form = useSchemaForm({
     defaults: { contact, country: deviceRegion().country },
     onSubmit: async (input) => onSent((await requestCode(input)).sentTo),
@@ -27,6 +29,7 @@ export default function ContactForm({ label = 'Work email or phone', contact = '
         inputMode="email"
         enterKeyHint="send"
         onSubmitEditing={form.submit}
+        {...(kind === 'phone' && PHONE_INPUT)}
       />
       <SubmitButton form={form} label="Send code" />
     </>

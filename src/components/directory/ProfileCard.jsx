@@ -3,14 +3,10 @@ import Card from '../common/Card';
 import Stack from '../common/Stack';
 import StatusPill from '../common/StatusPill';
 import Text from '../common/Text';
+import { invitationPill, ROLE_PILLS } from './roles';
 
-const ROLE_PILLS = {
-  employee: { label: 'Employee', tone: 'slate' },
-  manager: { label: 'Manager', tone: 'blue' },
-  admin: { label: 'Admin', tone: 'violet' },
-};
-
-export default function ProfileCard({ member, place }) {
+export default function ProfileCard({ member, place, children }) {
+  const invitation = invitationPill(member);
   return (
     <Card padded>
       <Stack row gap="lg">
@@ -20,11 +16,13 @@ export default function ProfileCard({ member, place }) {
           <Text variant="small" color="muted">
             {[member.title, place].filter(Boolean).join(', ')}
           </Text>
-          <Stack row>
+          <Stack row wrap gap="xs">
             <StatusPill {...ROLE_PILLS[member.role]} />
+            {invitation !== null && <StatusPill {...invitation} />}
           </Stack>
         </Stack>
       </Stack>
+      {children}
     </Card>
   );
 }

@@ -1,1 +1,1 @@
-export default [];
+export default [{ name: 'Profile', path: 'people/:memberId', tab: 'Directory' }];

@@ -1,1 +1,4 @@
-export default [];
+export default [
+  { name: 'EditProfile', path: 'me/profile', tab: 'Me' },
+  { name: 'Account', path: 'me/account', tab: 'Me' },
+];

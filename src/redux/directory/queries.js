@@ -1,12 +1,14 @@
 import { indexById } from '@muster/domain/lists';
 import { createSelector } from '@reduxjs/toolkit';
-import { watchCompany, watchMembers } from '../../services/directory/people';
+import { watchCompany, watchDepartments, watchMembers } from '../../services/directory/people';
 import { liveQuery } from '../liveQuery';
 import { selectScope } from '../session';
 
 export const companyQuery = liveQuery('company', watchCompany);
 
 export const membersQuery = liveQuery('members', watchMembers);
+
+export const departmentsQuery = liveQuery('departments', watchDepartments);
 
 export const selectCompany = (state) => companyQuery.select(state, selectScope(state)).rows[0];
 

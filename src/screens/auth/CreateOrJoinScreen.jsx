@@ -1,80 +1,68 @@
-import { createCompanySchema, joinCompanySchema } from '@muster/domain/auth/schemas';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
+import CreateOrJoinForm from '../../components/auth/CreateOrJoinForm';
+import DeleteAccountSheet from '../../components/auth/DeleteAccountSheet';
+import Invitation from '../../components/auth/Invitation';
 import WelcomeFrame from '../../components/auth/WelcomeFrame';
+import Banner from '../../components/common/Banner';
 import Button from '../../components/common/Button';
-import SubmitButton from '../../components/common/form/SubmitButton';
-import TextField from '../../components/common/form/TextField';
-import Segmented from '../../components/common/Segmented';
+import Stack from '../../components/common/Stack';
+import Text from '../../components/common/Text';
 import { useAction } from '../../hooks/useAction';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useFetched } from '../../hooks/useFetched';
 import { signOut } from '../../redux/changeSession';
-import { createCompany, joinCompany, newInviteCode } from '../../services/auth/account';
-import { deviceRegion } from '../../services/device/region';
-import { newClientId } from '../../services/outbox/items';
-
-const PATHS = [
-  {
-    value: 'join',
-    label: 'Join a company',
-    schema: joinCompanySchema.prefs({ stripUnknown: true }),
-    field: {
-      name: 'inviteCode',
-      label: 'Invite code',
-      hint: 'Your admin has it.',
-      autoCapitalize: 'characters',
-      autoCorrect: false,
-    },
-    submitLabel: 'Join company',
-    onSubmit: joinCompany,
-  },
-  {
-    value: 'create',
-    label: 'Create a company',
-    schema: createCompanySchema.prefs({ stripUnknown: true }),
-    field: { name: 'companyName', label: 'Company name', hint: 'You will be its admin.' },
-    submitLabel: 'Create company',
-    onSubmit: createCompany,
-  },
-];
-
-function startingValues() {
-  const { country, currency, timeZone } = deviceRegion();
-  const typed = { personName: '', companyName: '', inviteCode: '' };
-  return {
-    ...typed,
-    companyId: newClientId(),
-    companyCode: newInviteCode(),
-    country: country ?? 'US',
-    currency: currency ?? 'USD',
-    timeZone,
-  };
-}
+import { fetchInvitations } from '../../services/auth/membership';
 
 export default function CreateOrJoinScreen() {
   const dispatch = useDispatch();
-  const [defaults] = useState(startingValues);
-  const [choice, setChoice] = useState('join');
-  const { schema, field, submitLabel, onSubmit } = PATHS.find(({ value }) => value === choice);
-  const form = useSchemaForm({ schema, defaults, onSubmit });
+  const { value: offers, failure, retry } = useFetched(fetchInvitations);
+  const [dismissedCount, setDismissedCount] = useState(0);
+  const [isDeleting, setIsDeleting] = useState(false);
   const [leave] = useAction(() => dispatch(signOut()));
+  const offer = offers?.[dismissedCount];
 
+  const footer = (
+    <Stack row>
+      <Button grow variant="text" label="Sign out" onPress={leave} />
+      <Button
+        grow
+        variant="text"
+        tone="slate"
+        label="Delete account"
+        onPress={() => setIsDeleting(true)}
+      />
+      {isDeleting && <DeleteAccountSheet onClose={() => setIsDeleting(false)} />}
+    </Stack>
+  );
+
+  if (offer) {
+    return (
+      <Invitation
+        key={dismissedCount}
+        offer={offer}
+        footer={footer}
+        onDismiss={() => setDismissedCount(dismissedCount + 1)}
+      />
+    );
+  }
   return (
     <WelcomeFrame
       title="Welcome"
       subtitle="Join your colleagues, or start a company"
-      footer={<Button variant="text" label="Sign out" onPress={leave} />}
+      footer={footer}
     >
-      <Segmented options={PATHS} value={choice} onChange={setChoice} />
-      <TextField
-        form={form}
-        name="personName"
-        label="Your name"
-        autoComplete="name"
-        autoCapitalize="words"
+      <Banner
+        tone="amber"
+        message={failure && 'We could not check whether you have an invitation.'}
+        action={{ label: 'Try again', onPress: retry }}
       />
-      <TextField key={field.name} form={form} onSubmitEditing={form.submit} {...field} />
-      <SubmitButton form={form} label={submitLabel} />
+      {offers || failure ? (
+        <CreateOrJoinForm />
+      ) : (
+        <Text color="muted" centered>
+          Looking for invitations…
+        </Text>
+      )}
     </WelcomeFrame>
   );
 }

@@ -1,10 +1,16 @@
-import { mdiAccountMultiplePlusOutline } from '@mdi/js';
+import { mdiAccountGroupOutline, mdiAccountMultiplePlusOutline, mdiKeyOutline } from '@mdi/js';
 import { directConversationId } from '@muster/domain/chat/conversation';
 import ListRow from '../../components/common/ListRow';
 import PeopleList from '../../components/common/PeopleList';
 import Screen from '../../components/common/Screen';
 import { useColleagues, useMe } from '../../hooks/directory/usePeople';
 import { useRouter } from '../../hooks/useRouter';
+
+const STARTS = [
+  { route: 'NewGroup', icon: mdiAccountMultiplePlusOutline, title: 'New group' },
+  { route: 'NewTeam', icon: mdiAccountGroupOutline, tone: 'indigo', title: 'New team' },
+  { route: 'JoinTeam', icon: mdiKeyOutline, tone: 'amber', title: 'Join a team' },
+];
 
 export default function NewChatScreen() {
   const router = useRouter();
@@ -16,11 +22,11 @@ export default function NewChatScreen() {
       <PeopleList
         people={colleagues}
         header={
-          <ListRow
-            icon={mdiAccountMultiplePlusOutline}
-            title="New group"
-            onPress={() => router.open('NewGroup')}
-          />
+          <>
+            {STARTS.map(({ route, ...row }) => (
+              <ListRow key={route} onPress={() => router.open(route)} {...row} />
+            ))}
+          </>
         }
         emptyMessage="Colleagues show here once they have joined."
         onPick={(id) =>

@@ -1,28 +1,114 @@
-import { directConversationId } from '@muster/domain/chat/conversation';
-import { plural } from '@muster/domain/text';
-import PeopleList from '../../components/common/PeopleList';
+import {
+  mdiAccountPlusOutline,
+  mdiAccountSearchOutline,
+  mdiChevronDown,
+  mdiChevronRight,
+} from '@mdi/js';
+import { unfoldDirectory } from '@muster/domain/directory/departments';
+import { countPeople } from '@muster/domain/directory/names';
+import { hasRole } from '@muster/domain/roles';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import EmptyState from '../../components/common/EmptyState';
+import List from '../../components/common/List';
 import Screen from '../../components/common/Screen';
+import SearchField from '../../components/common/SearchField';
+import Section from '../../components/common/Section';
+import SkeletonRows from '../../components/common/SkeletonRows';
+import StatusPill from '../../components/common/StatusPill';
+import CloseToYou from '../../components/directory/CloseToYou';
+import DepartmentRow from '../../components/directory/DepartmentRow';
+import Indent from '../../components/directory/Indent';
+import ProfileRow from '../../components/directory/ProfileRow';
+import { useDepartments } from '../../hooks/directory/useDepartments';
 import { useActiveMembers, useCompany, useMe } from '../../hooks/directory/usePeople';
+import { usePeopleSearch } from '../../hooks/directory/usePeopleSearch';
 import { useRouter } from '../../hooks/useRouter';
+import { useToggledIds } from '../../hooks/useToggledIds';
+import { sizes, space } from '../../theme';
 
 export default function DirectoryScreen() {
   const router = useRouter();
   const me = useMe();
   const company = useCompany();
   const members = useActiveMembers();
+  const departments = useDepartments();
+  const [openIds, toggle] = useToggledIds();
+  const { text, setText, matches } = usePeopleSearch(members);
+  const tree = useMemo(
+    () => unfoldDirectory(departments.rows, members, openIds),
+    [departments, members, openIds],
+  );
+  const isSearching = text.trim() !== '';
 
-  function open(id) {
-    if (id === me.id) router.openTab('Me');
-    else router.open('Chat', { conversationId: directConversationId(me.id, id) });
+  function renderRow({ id, depth = 0, department }) {
+    if (!department)
+      return (
+        <Indent depth={depth}>
+          <ProfileRow memberId={id} trailing={null} />
+        </Indent>
+      );
+    const isOpen = openIds.includes(id);
+    return (
+      <DepartmentRow
+        department={department}
+        mark={isOpen ? mdiChevronDown : mdiChevronRight}
+        aria-expanded={isOpen}
+        onPress={() => toggle(id)}
+      />
+    );
   }
 
+  const add = {
+    icon: mdiAccountPlusOutline,
+    label: 'Add a member',
+    onPress: () => router.open('NewMember'),
+  };
   return (
-    <Screen
-      title="Directory"
-      subtitle={`${company.name}, ${plural(members.length, 'person', 'people')}`}
-      background="card"
-    >
-      <PeopleList people={members} onPick={open} />
+    <Screen title="Directory" actions={[hasRole(me, 'admin') && add]}>
+      <View style={styles.search}>
+        <SearchField
+          label="Search people"
+          placeholder="Name, title or phone"
+          value={text}
+          onChangeText={setText}
+        />
+      </View>
+      {departments.status === 'loading' && !isSearching ? (
+        <SkeletonRows />
+      ) : (
+        <List
+          inCard
+          recycleItems
+          rows={isSearching ? matches : tree}
+          renderRow={renderRow}
+          header={
+            <Section
+              title={isSearching ? 'Results' : company.name}
+              trailing={<StatusPill label={countPeople(matches.length)} />}
+            />
+          }
+          ListFooterComponent={!isSearching && departments.rows.length > 0 ? <CloseToYou /> : null}
+          empty={
+            <EmptyState
+              icon={mdiAccountSearchOutline}
+              tone="amber"
+              title="Nobody found"
+              message="Try another name, title or number."
+            />
+          }
+        />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  search: {
+    width: '100%',
+    maxWidth: sizes.page,
+    alignSelf: 'center',
+    padding: space.lg,
+    paddingBottom: 0,
+  },
+});

@@ -1,1 +1,2 @@
 export { default as DirectoryScreen } from './DirectoryScreen';
+export { default as ProfileScreen } from './ProfileScreen';

@@ -1,22 +1,69 @@
+import {
+  mdiAccountEditOutline,
+  mdiAccountGroupOutline,
+  mdiBellOutline,
+  mdiEmailOutline,
+  mdiKeyOutline,
+  mdiShieldAccountOutline,
+} from '@mdi/js';
 import { hasRole } from '@muster/domain/roles';
-import CompanyCodeCard from '../../components/auth/CompanyCodeCard';
 import Card from '../../components/common/Card';
 import Page from '../../components/common/Page';
+import RouteRow from '../../components/common/RouteRow';
 import Screen from '../../components/common/Screen';
 import ProfileCard from '../../components/directory/ProfileCard';
 import AppearancePicker from '../../components/me/AppearancePicker';
 import SignOutRow from '../../components/me/SignOutRow';
 import { useCompany, useMe } from '../../hooks/directory/usePeople';
+import { useIsWide } from '../../hooks/useIsWide';
 
 export default function MeScreen() {
   const me = useMe();
   const company = useCompany();
+  const isWide = useIsWide();
 
   return (
     <Screen title="Me">
       <Page>
         <ProfileCard member={me} place={company.name} />
-        {hasRole(me, 'admin') && <CompanyCodeCard />}
+        {hasRole(me, 'admin') && !isWide && (
+          <Card>
+            <RouteRow
+              route="Console"
+              icon={mdiShieldAccountOutline}
+              tone="blue"
+              title="Admin console"
+              subtitle="People, departments and settings"
+            />
+          </Card>
+        )}
+        <Card>
+          <RouteRow
+            route="EditProfile"
+            icon={mdiAccountEditOutline}
+            tone="violet"
+            title="Edit profile"
+          />
+          <RouteRow
+            route="NotificationSettings"
+            icon={mdiBellOutline}
+            tone="amber"
+            title="Notifications"
+          />
+          <RouteRow
+            route="LinkedMailbox"
+            icon={mdiEmailOutline}
+            tone="rose"
+            title="Linked mailbox"
+          />
+          <RouteRow
+            route="TeamInvites"
+            icon={mdiAccountGroupOutline}
+            tone="indigo"
+            title="Team invites"
+          />
+          <RouteRow route="Account" icon={mdiKeyOutline} title="Account and sign-in" />
+        </Card>
         <AppearancePicker />
         <Card>
           <SignOutRow />

@@ -1,1 +1,3 @@
+export { default as AccountScreen } from './AccountScreen';
+export { default as EditProfileScreen } from './EditProfileScreen';
 export { default as MeScreen } from './MeScreen';

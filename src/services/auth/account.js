@@ -6,10 +6,14 @@ import { keepWatching, watchDocument } from '../backend/watch';
 
 export const requestCode = (input) => call('requestCode', input);
 
-export async function signInWithCode(input) {
-  const { token } = await call('verifyCode', input);
+async function signInThrough(name, input) {
+  const { token } = await call(name, input);
   await request((client) => client.signIn(token));
 }
+
+export const signInWithCode = (input) => signInThrough('verifyCode', input);
+
+export const linkAccount = (input) => signInThrough('auth.linkAccount', input);
 
 export const forgetSignIn = () => request((client) => client.signOut());
 
@@ -27,10 +31,6 @@ export async function fetchIdentity({ renew }) {
 
 export const newInviteCode = () =>
   drawInviteCode((count) => getRandomValues(new Uint8Array(count)));
-
-export const createCompany = (input) => call('auth.createCompany', input);
-
-export const joinCompany = (input) => call('auth.joinCompany', input);
 
 /** `target` is 'company', or a team's conversation id. */
 export const watchInvite = ({ companyId, target }, listener) =>

@@ -1,8 +1,25 @@
 import { companyPath } from '../backend/paths';
 import { watchChanges, watchDocument } from '../backend/watch';
+import { deliver } from '../outbox/deliver';
+import { outboxItem } from '../outbox/items';
 
 export const watchCompany = ({ companyId }, listener) =>
   watchDocument(companyPath(companyId), listener);
 
 export const watchMembers = ({ companyId }, listener) =>
   watchChanges(companyPath(companyId, 'members'), listener);
+
+export const watchDepartments = ({ companyId }, listener) =>
+  watchChanges(companyPath(companyId, 'departments'), listener);
+
+/** An outbox item that changes the member's own `name` or `avatarUrl`. */
+export const profileChange = ({ companyId, memberId, ...fields }) =>
+  outboxItem({
+    path: companyPath(companyId, 'members', memberId),
+    fields,
+    serverTimes: ['updatedAt'],
+    merge: true,
+  });
+
+/** Needs a connection, and says so. */
+export const saveProfile = (change) => deliver(profileChange(change));

@@ -1,0 +1,57 @@
+import { everyoneUnder } from '@muster/domain/directory/chain';
+import { ROLES } from '@muster/domain/roles';
+import { useMemo } from 'react';
+import { departmentOptions, useDepartments } from '../../hooks/directory/useDepartments';
+import { useActiveMembers } from '../../hooks/directory/usePeople';
+import ChoiceField from '../common/form/ChoiceField';
+import PeopleField from '../common/form/PeopleField';
+import SelectField from '../common/form/SelectField';
+import TextField from '../common/form/TextField';
+import { ROLE_PILLS } from '../directory/roles';
+
+const ROLE_OPTIONS = ROLES.map((value) => ({ value, label: ROLE_PILLS[value].label }));
+
+export default function MemberFields({ form, memberId, contactHint }) {
+  const members = useActiveMembers();
+  const departments = useDepartments();
+  const managers = useMemo(() => {
+    const ruledOut = new Set([memberId, ...everyoneUnder(memberId, members)]);
+    return members.filter(({ id }) => !ruledOut.has(id));
+  }, [members, memberId]);
+
+  return (
+    <>
+      <TextField form={form} name="name" label="Name" autoCapitalize="words" />
+      <TextField form={form} name="title" label="Job title" />
+      <TextField
+        form={form}
+        name="email"
+        label="Email"
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <TextField form={form} name="phone" label="Phone" inputMode="tel" hint={contactHint} />
+      <SelectField
+        form={form}
+        name="departmentId"
+        label="Department"
+        options={departmentOptions(departments.rows)}
+      />
+      <PeopleField
+        form={form}
+        name="managerId"
+        label="Manager"
+        noneLabel="No manager"
+        people={managers}
+      />
+      <ChoiceField
+        form={form}
+        name="role"
+        label="Role"
+        hint="Managers assign tasks and send urgent alerts. Admins also run the company."
+        options={ROLE_OPTIONS}
+      />
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { countPeople } from '@muster/domain/directory/names';
+import { departmentOptions, useDepartments } from '../../hooks/directory/useDepartments';
+import { useActiveMembers } from '../../hooks/directory/usePeople';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { moveMembers } from '../../services/admin/organisation';
+import { showSuccess } from '../../utils/toast';
+import PeopleField from '../common/form/PeopleField';
+import SelectField from '../common/form/SelectField';
+import SubmitButton from '../common/form/SubmitButton';
+import ScrollSheet from '../common/ScrollSheet';
+
+/** Gives several people one department or one manager, as `field` says. */
+export default function MoveMembersSheet({ field, memberIds, onMoved, onClose }) {
+  const members = useActiveMembers();
+  const departments = useDepartments();
+  const form = useSchemaForm({
+    defaults: { [field]: null },
+    async onSubmit(change) {
+      await moveMembers({ memberIds, ...change });
+      onMoved();
+      showSuccess(`${countPeople(memberIds.length)} moved.`);
+    },
+  });
+
+  return (
+    <ScrollSheet title={`Move ${countPeople(memberIds.length)}`} onClose={onClose}>
+      {field === 'managerId' ? (
+        <PeopleField
+          form={form}
+          name={field}
+          label="Manager"
+          noneLabel="No manager"
+          people={members}
+        />
+      ) : (
+        <SelectField
+          form={form}
+          name={field}
+          label="Department"
+          options={departmentOptions(departments.rows)}
+        />
+      )}
+      <SubmitButton form={form} label="Move" />
+    </ScrollSheet>
+  );
+}

@@ -1,0 +1,23 @@
+import { useDispatch } from 'react-redux';
+import { signOut } from '../../redux/changeSession';
+import { deleteAccount } from '../../services/auth/membership';
+import ConfirmSheet from '../common/ConfirmSheet';
+
+export default function DeleteAccountSheet({ onClose }) {
+  const dispatch = useDispatch();
+
+  async function erase() {
+    await deleteAccount();
+    await dispatch(signOut('Your account was deleted.'));
+  }
+
+  return (
+    <ConfirmSheet
+      title="Delete your account?"
+      message="Your sign-in and your profile are erased for good. What you wrote stays with its company, as from a former member."
+      confirmLabel="Delete account"
+      onConfirm={erase}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { useAction } from '../../hooks/useAction';
+import { linkAccount } from '../../services/auth/account';
+import { acceptInvitation, declineInvitation } from '../../services/auth/membership';
+import { showError } from '../../utils/toast';
+import Avatar from '../common/Avatar';
+import Button from '../common/Button';
+import ConfirmSheet from '../common/ConfirmSheet';
+import Stack from '../common/Stack';
+import Text from '../common/Text';
+import ProveContact from './ProveContact';
+import WelcomeFrame from './WelcomeFrame';
+
+/** A record that an admin made with the user's email or phone. */
+export default function Invitation({ offer, footer, onDismiss }) {
+  const { companyId, memberId, companyName, name, title, takenWith } = offer;
+  const [accept, isAccepting] = useAction(() => acceptInvitation({ companyId, memberId }), {
+    onError(error) {
+      showError(error);
+      if (error.code === 'not-found') onDismiss();
+    },
+  });
+  const [isDeclining, setIsDeclining] = useState(false);
+
+  if (takenWith) {
+    return (
+      <WelcomeFrame
+        title="Is this you?"
+        subtitle={`${name} has already joined ${companyName}`}
+        footer={footer}
+      >
+        <Text>
+          Confirm {takenWith} once, and what you just used will sign you in to the same account.
+        </Text>
+        <ProveContact label="The email or phone you joined with" onSubmit={linkAccount} />
+        <Button variant="outlined" tone="slate" label="That is not me" onPress={onDismiss} />
+      </WelcomeFrame>
+    );
+  }
+  return (
+    <WelcomeFrame title={`Join ${companyName}`} subtitle="An admin has invited you" footer={footer}>
+      <Stack row>
+        <Avatar member={{ id: memberId, name, active: true }} size={52} />
+        <Stack grow gap="xs">
+          <Text variant="heading">{name}</Text>
+          {Boolean(title) && (
+            <Text variant="small" color="muted">
+              {title}
+            </Text>
+          )}
+        </Stack>
+      </Stack>
+      <Button label="Accept and join" isBusy={isAccepting} onPress={accept} />
+      <Button
+        variant="outlined"
+        tone="slate"
+        label="Decline"
+        onPress={() => setIsDeclining(true)}
+      />
+      {isDeclining && (
+        <ConfirmSheet
+          title="Decline this invitation?"
+          message={`The admins of ${companyName} will see that you declined, and can invite you again.`}
+          confirmLabel="Decline"
+          onConfirm={() => declineInvitation({ companyId, memberId }).then(onDismiss)}
+          onClose={() => setIsDeclining(false)}
+        />
+      )}
+    </WelcomeFrame>
+  );
+}

@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import Button from '../common/Button';
+import Text from '../common/Text';
+import CodeForm from './CodeForm';
+import ContactForm from './ContactForm';
+
+/** Asks for a contact, then for its code, and hands `{ contact, code }` to `onSubmit`. */
+export default function ProveContact({ label, kind, suggested = '', onSubmit }) {
+  const [{ contact, isSent }, setStep] = useState({ contact: suggested, isSent: false });
+
+  if (!isSent) {
+    return (
+      <ContactForm
+        label={label}
+        kind={kind}
+        contact={contact}
+        onSent={(sentTo) => setStep({ contact: sentTo, isSent: true })}
+      />
+    );
+  }
+  return (
+    <>
+      <Text variant="small" color="muted">
+        We sent a code to {contact}.
+      </Text>
+      <CodeForm contact={contact} submitLabel="Confirm" onSubmit={onSubmit} />
+      <Button
+        variant="text"
+        label="Use another email or phone"
+        onPress={() => setStep({ contact, isSent: false })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,17 @@
+import { use } from 'react';
+import { OpenRouteContext, useRouter } from '../../hooks/useRouter';
+import PersonRow from '../common/PersonRow';
+
+/** A person who opens their profile. */
+export default function ProfileRow({ memberId, ...row }) {
+  const router = useRouter();
+  const isSelected = use(OpenRouteContext)?.params?.memberId === memberId;
+  return (
+    <PersonRow
+      memberId={memberId}
+      isSelected={isSelected}
+      onPress={() => router.open('Profile', { memberId })}
+      {...row}
+    />
+  );
+}

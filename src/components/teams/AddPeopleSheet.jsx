@@ -1,0 +1,50 @@
+import { countPeople } from '@muster/domain/directory/names';
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { useColleagues } from '../../hooks/directory/usePeople';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useToggledIds } from '../../hooks/useToggledIds';
+import { addToGroup } from '../../services/teams/teams';
+import { space } from '../../theme';
+import SubmitButton from '../common/form/SubmitButton';
+import PeopleList from '../common/PeopleList';
+import Sheet from '../common/Sheet';
+import Stack from '../common/Stack';
+import Text from '../common/Text';
+
+export default function AddPeopleSheet({ group, onClose }) {
+  const colleagues = useColleagues();
+  const [memberIds, toggle] = useToggledIds();
+  const form = useSchemaForm({
+    onSubmit: () => addToGroup({ conversationId: group.id, memberIds }).then(onClose),
+  });
+  const outsiders = useMemo(() => {
+    const inside = new Set(group.memberIds);
+    return colleagues.filter(({ id }) => !inside.has(id));
+  }, [colleagues, group.memberIds]);
+
+  return (
+    <Sheet tall title="Add people" onClose={onClose}>
+      <PeopleList
+        people={outsiders}
+        checkedIds={memberIds}
+        emptyMessage="Everyone is already here."
+        onPick={toggle}
+      />
+      <Stack gap="sm" style={styles.footer}>
+        <Text variant="caption" color="muted" centered>
+          They can read the earlier messages too.
+        </Text>
+        <SubmitButton
+          form={form}
+          label={memberIds.length > 0 ? `Add ${countPeople(memberIds.length)}` : 'Add'}
+          disabled={memberIds.length === 0}
+        />
+      </Stack>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+});

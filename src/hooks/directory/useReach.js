@@ -1,0 +1,15 @@
+import { directConversationId } from '@muster/domain/chat/conversation';
+import { dialNumber } from '../../services/device/dial';
+import { showError } from '../../utils/toast';
+import { useRouter } from '../useRouter';
+import { useMe } from './usePeople';
+
+/** The ways to get hold of a colleague. */
+export function useReach(member) {
+  const router = useRouter();
+  const me = useMe();
+  return {
+    chat: () => router.open('Chat', { conversationId: directConversationId(me.id, member.id) }),
+    call: () => dialNumber(member.phone).catch(showError),
+  };
+}

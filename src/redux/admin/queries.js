@@ -1,0 +1,7 @@
+import { watchAuditLog } from '../../services/admin/organisation';
+import { watchImport } from '../../services/admin/staff';
+import { liveQuery } from '../liveQuery';
+
+export const auditLogQuery = liveQuery('auditLog', watchAuditLog, { pageSize: 40, onDisk: false });
+
+export const importQuery = liveQuery('staffImport', watchImport, { onDisk: false });

@@ -1,0 +1,47 @@
+import { mdiHistory } from '@mdi/js';
+import { StyleSheet } from 'react-native';
+import EmptyState from '../../components/common/EmptyState';
+import LiveList from '../../components/common/LiveList';
+import Screen from '../../components/common/Screen';
+import Stack from '../../components/common/Stack';
+import Text from '../../components/common/Text';
+import { useLive } from '../../hooks/useLive';
+import { auditLogQuery } from '../../redux/admin/queries';
+import { space } from '../../theme';
+import { formatMoment } from '../../utils/dates';
+
+const renderEntry = ({ summary, actorName, at }) => (
+  <Stack gap="xs" style={styles.entry}>
+    <Text variant="small" weight="medium" selectable>
+      {summary}
+    </Text>
+    <Text variant="caption" color="muted">
+      {actorName} · {formatMoment(at)}
+    </Text>
+  </Stack>
+);
+
+export default function AuditLogScreen() {
+  return (
+    <Screen title="Audit log">
+      <LiveList
+        inCard
+        tabIndex={0}
+        live={useLive(auditLogQuery)}
+        renderRow={renderEntry}
+        empty={
+          <EmptyState
+            icon={mdiHistory}
+            tone="slate"
+            title="No changes yet"
+            message="Changes to people, departments and settings are listed here."
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { paddingHorizontal: space.lg, paddingVertical: space.md },
+});

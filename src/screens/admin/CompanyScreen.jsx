@@ -1,0 +1,57 @@
+import { companySchema } from '@muster/domain/admin/schemas';
+import Banner from '../../components/common/Banner';
+import SelectField from '../../components/common/form/SelectField';
+import SubmitButton from '../../components/common/form/SubmitButton';
+import TextField from '../../components/common/form/TextField';
+import Page from '../../components/common/Page';
+import Screen from '../../components/common/Screen';
+import { useCompany } from '../../hooks/directory/usePeople';
+import { useFetched } from '../../hooks/useFetched';
+import { useRouter } from '../../hooks/useRouter';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { fetchRegions, updateCompany } from '../../services/admin/organisation';
+import { showSuccess } from '../../utils/toast';
+
+const REGION_FIELDS = [
+  { name: 'country', label: 'Country', hint: 'For phone numbers without a country code.' },
+  { name: 'currency', label: 'Currency', hint: 'For new expenses and orders.' },
+  { name: 'timeZone', label: 'Time zone', hint: 'For working hours and report periods.' },
+];
+
+export default function CompanyScreen() {
+  const router = useRouter();
+  const { name, country, currency, timeZone } = useCompany();
+  const { value: regions, failure, retry } = useFetched(fetchRegions);
+  const defaults = { name, country, currency, timeZone };
+  const form = useSchemaForm({
+    schema: companySchema,
+    defaults,
+    async onSubmit(input) {
+      await updateCompany(input);
+      showSuccess('Company saved.');
+      router.back();
+    },
+  });
+
+  // The present value shows before the lists arrive, and where they spell it differently.
+  function optionsFor(field) {
+    const listed = regions?.[field] ?? [];
+    const value = defaults[field];
+    return listed.some((option) => option.value === value)
+      ? listed
+      : [{ value, label: value }, ...listed];
+  }
+
+  return (
+    <Screen title="Name and region">
+      <Page>
+        <Banner tone="amber" message={failure} action={{ label: 'Try again', onPress: retry }} />
+        <TextField form={form} name="name" label="Company name" />
+        {REGION_FIELDS.map((field) => (
+          <SelectField key={field.name} form={form} options={optionsFor(field.name)} {...field} />
+        ))}
+        <SubmitButton form={form} label="Save" />
+      </Page>
+    </Screen>
+  );
+}

@@ -1,0 +1,100 @@
+import {
+  mdiArrowDown,
+  mdiArrowUp,
+  mdiDeleteOutline,
+  mdiDotsVertical,
+  mdiPencilOutline,
+  mdiPlus,
+  mdiSitemapOutline,
+} from '@mdi/js';
+import { useState } from 'react';
+import DepartmentSheet from '../../components/admin/DepartmentSheet';
+import ActionSheet from '../../components/common/ActionSheet';
+import ConfirmSheet from '../../components/common/ConfirmSheet';
+import EmptyState from '../../components/common/EmptyState';
+import LiveList from '../../components/common/LiveList';
+import Screen from '../../components/common/Screen';
+import DepartmentRow from '../../components/directory/DepartmentRow';
+import { useDepartments } from '../../hooks/directory/useDepartments';
+import { useAction } from '../../hooks/useAction';
+import { deleteDepartment, placeDepartment } from '../../services/admin/organisation';
+
+export default function DepartmentsScreen() {
+  const departments = useDepartments();
+  const [menuFor, setMenuFor] = useState(null);
+  const [editing, setEditing] = useState(null);
+  const [deleting, setDeleting] = useState(null);
+  const [place] = useAction(placeDepartment);
+  const addAtTop = () => setEditing({ parentId: null });
+
+  function actionsFor(department) {
+    const siblings = departments.rows.filter(({ parentId }) => parentId === department.parentId);
+    const position = siblings.findIndex(({ id }) => id === department.id);
+    const moveBy = (step) => () =>
+      place({ departmentId: department.id, position: position + step });
+    return [
+      { icon: mdiPencilOutline, label: 'Rename or move', onPress: () => setEditing(department) },
+      {
+        icon: mdiPlus,
+        label: 'Add a sub-department',
+        onPress: () => setEditing({ parentId: department.id }),
+      },
+      position > 0 && { icon: mdiArrowUp, tone: 'slate', label: 'Move up', onPress: moveBy(-1) },
+      position < siblings.length - 1 && {
+        icon: mdiArrowDown,
+        tone: 'slate',
+        label: 'Move down',
+        onPress: moveBy(1),
+      },
+      {
+        icon: mdiDeleteOutline,
+        tone: 'red',
+        label: 'Delete',
+        onPress: () => setDeleting(department),
+      },
+    ];
+  }
+
+  return (
+    <Screen
+      title="Departments"
+      mainAction={{ icon: mdiPlus, label: 'New department', onPress: addAtTop }}
+    >
+      <LiveList
+        inCard
+        live={departments}
+        renderRow={(row) => (
+          <DepartmentRow department={row} mark={mdiDotsVertical} onPress={() => setMenuFor(row)} />
+        )}
+        empty={
+          <EmptyState
+            icon={mdiSitemapOutline}
+            tone="amber"
+            title="No departments yet"
+            message="Add them here, or import them with your staff."
+            action={{ label: 'Add a department', onPress: addAtTop }}
+          />
+        }
+      />
+      {menuFor !== null && (
+        <ActionSheet
+          title={menuFor.name}
+          actions={actionsFor(menuFor)}
+          onClose={() => setMenuFor(null)}
+        />
+      )}
+      {editing !== null && (
+        <DepartmentSheet department={editing} onClose={() => setEditing(null)} />
+      )}
+      {deleting !== null && (
+        <ConfirmSheet
+          title={`Delete ${deleting.name}?`}
+          message={`Its people and sub-departments move to ${departments.byId.get(deleting.parentId)?.name ?? 'the top level'}.`}
+          confirmLabel="Delete"
+          onConfirm={() => deleteDepartment({ departmentId: deleting.id })}
+          onClose={() => setDeleting(null)}
+        />
+      )}
+    </Screen>
+  );
+}

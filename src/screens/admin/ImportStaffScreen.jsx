@@ -1,0 +1,75 @@
+import { mdiCheck, mdiFileTableOutline, mdiTrayArrowUp } from '@mdi/js';
+import { LIMITS } from '@muster/domain/limits';
+import { formatCount } from '@muster/domain/text';
+import { describeCounts } from '../../components/admin/describeCounts';
+import ImportPreview from '../../components/admin/ImportPreview';
+import ImportProgress from '../../components/admin/ImportProgress';
+import Banner from '../../components/common/Banner';
+import Button from '../../components/common/Button';
+import Card from '../../components/common/Card';
+import EmptyState from '../../components/common/EmptyState';
+import Facts from '../../components/common/Facts';
+import IconTile from '../../components/common/IconTile';
+import Page from '../../components/common/Page';
+import Screen from '../../components/common/Screen';
+import Stack from '../../components/common/Stack';
+import Text from '../../components/common/Text';
+import { useStaffImport } from '../../hooks/admin/useStaffImport';
+import { useRouter } from '../../hooks/useRouter';
+
+const SHEET_RULES = {
+  'Each row needs': 'A name, and an email or a phone number.',
+  'It can also have':
+    'A job title, a department such as “Operations > Warehouse”, a manager’s name or email, and a role.',
+  'Importing again':
+    'Updates people by their email or phone. An empty cell changes nothing, and nobody is removed.',
+};
+
+function ImportSteps() {
+  const router = useRouter();
+  const staffImport = useStaffImport();
+  const { preview, result, failure, isReading, isImporting, choose } = staffImport;
+
+  if (isImporting) return <ImportProgress />;
+  if (preview) return <ImportPreview staffImport={staffImport} />;
+  if (result) {
+    return (
+      <EmptyState
+        icon={mdiCheck}
+        tone="green"
+        title="Import finished"
+        message={`${describeCounts(result)}. Tell your staff to sign in with their email or phone.`}
+        action={{ label: 'See the members', onPress: () => router.replace('Members') }}
+      />
+    );
+  }
+  return (
+    <Page>
+      <Card padded>
+        <Stack row>
+          <IconTile icon={mdiFileTableOutline} tone="green" size={52} />
+          <Stack grow gap="xs">
+            <Text variant="heading">Your staff sheet</Text>
+            <Text variant="small" color="muted">
+              Excel or CSV, up to {formatCount(LIMITS.staffSheetRows)} rows. You see every change
+              before it is made.
+            </Text>
+          </Stack>
+        </Stack>
+        <Banner message={failure} />
+        <Button icon={mdiTrayArrowUp} label="Choose file" isBusy={isReading} onPress={choose} />
+      </Card>
+      <Card padded>
+        <Facts facts={SHEET_RULES} />
+      </Card>
+    </Page>
+  );
+}
+
+export default function ImportStaffScreen() {
+  return (
+    <Screen title="Import staff">
+      <ImportSteps />
+    </Screen>
+  );
+}

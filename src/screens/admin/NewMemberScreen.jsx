@@ -1,0 +1,38 @@
+import { editableFields } from '@muster/domain/admin/memberChanges';
+import { newMemberSchema } from '@muster/domain/admin/schemas';
+import { newMember } from '@muster/domain/directory/records';
+import MemberFields from '../../components/admin/MemberFields';
+import SubmitButton from '../../components/common/form/SubmitButton';
+import Page from '../../components/common/Page';
+import Screen from '../../components/common/Screen';
+import { useRouter } from '../../hooks/useRouter';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { addMember } from '../../services/admin/organisation';
+import { newClientId } from '../../services/outbox/items';
+import { showSuccess } from '../../utils/toast';
+
+export default function NewMemberScreen() {
+  const router = useRouter();
+  const form = useSchemaForm({
+    schema: newMemberSchema,
+    defaults: { memberId: newClientId(), ...editableFields(newMember({ name: '' })) },
+    draftKey: 'new-member',
+    async onSubmit(input) {
+      await addMember(input);
+      showSuccess(`${input.name} can now sign in.`);
+      router.back();
+    },
+  });
+
+  return (
+    <Screen title="Add a member">
+      <Page>
+        <MemberFields
+          form={form}
+          contactHint="They sign in with the email or the phone, and accept this record."
+        />
+        <SubmitButton form={form} label="Add member" />
+      </Page>
+    </Screen>
+  );
+}

@@ -1,0 +1,115 @@
+import { mdiAccountOffOutline, mdiChatOutline, mdiPencilOutline, mdiPhoneOutline } from '@mdi/js';
+import { formatPhone } from '@muster/domain/auth/contact';
+import { countPeople } from '@muster/domain/directory/names';
+import { hasRole } from '@muster/domain/roles';
+import Button from '../../components/common/Button';
+import Card from '../../components/common/Card';
+import EmptyState from '../../components/common/EmptyState';
+import Facts from '../../components/common/Facts';
+import List from '../../components/common/List';
+import Page from '../../components/common/Page';
+import Screen from '../../components/common/Screen';
+import Section from '../../components/common/Section';
+import Stack from '../../components/common/Stack';
+import StatusPill from '../../components/common/StatusPill';
+import Unavailable from '../../components/common/Unavailable';
+import ProfileCard from '../../components/directory/ProfileCard';
+import ProfileRow from '../../components/directory/ProfileRow';
+import { useDepartments } from '../../hooks/directory/useDepartments';
+import { useActiveMembers, useCompany, useMe, useMember } from '../../hooks/directory/usePeople';
+import { useReach } from '../../hooks/directory/useReach';
+import { useRouter } from '../../hooks/useRouter';
+
+function Details({ member, reportCount }) {
+  const me = useMe();
+  const company = useCompany();
+  const department = useDepartments().byId.get(member.departmentId);
+  const { chat, call } = useReach(member);
+  const { email, phone, managerId } = member;
+
+  return (
+    <Stack gap="lg">
+      <ProfileCard member={member} place={department?.name ?? company.name}>
+        {member.id !== me.id && (
+          <Stack row>
+            <Button grow icon={mdiChatOutline} label="Chat" onPress={chat} />
+            <Button
+              grow
+              variant="outlined"
+              icon={mdiPhoneOutline}
+              label="Call"
+              disabled={!phone}
+              onPress={call}
+            />
+          </Stack>
+        )}
+      </ProfileCard>
+      <Card padded>
+        <Facts
+          facts={{
+            Phone: phone ? formatPhone(phone) : 'No phone number',
+            Email: email,
+            Department: department?.path,
+          }}
+        />
+      </Card>
+      {Boolean(managerId) && (
+        <Section title="Reports to">
+          <Card>
+            <ProfileRow memberId={managerId} />
+          </Card>
+        </Section>
+      )}
+      {reportCount > 0 && (
+        <Section
+          title="Direct reports"
+          trailing={<StatusPill label={countPeople(reportCount)} />}
+        />
+      )}
+    </Stack>
+  );
+}
+
+export default function ProfileScreen({ memberId }) {
+  const router = useRouter();
+  const me = useMe();
+  const member = useMember(memberId);
+  const reports = useActiveMembers().filter(({ managerId }) => managerId === memberId);
+
+  if (!member?.active) {
+    return (
+      <Screen title="Profile">
+        {member ? (
+          <EmptyState
+            icon={mdiAccountOffOutline}
+            tone="slate"
+            title="Former member"
+            message="This person is no longer in the company."
+          />
+        ) : (
+          <Unavailable />
+        )}
+      </Screen>
+    );
+  }
+  const details = <Details member={member} reportCount={reports.length} />;
+  const edit = {
+    icon: mdiPencilOutline,
+    label: 'Edit member',
+    onPress: () => router.open('EditMember', { memberId }),
+  };
+  return (
+    <Screen title="Profile" actions={[hasRole(me, 'admin') && edit]}>
+      {reports.length > 0 ? (
+        <List
+          inCard
+          rows={reports}
+          header={details}
+          renderRow={({ id }) => <ProfileRow memberId={id} />}
+        />
+      ) : (
+        <Page>{details}</Page>
+      )}
+    </Screen>
+  );
+}

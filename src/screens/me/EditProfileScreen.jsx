@@ -1,0 +1,60 @@
+import { profileSchema } from '@muster/domain/directory/schemas';
+import { useSelector } from 'react-redux';
+import Card from '../../components/common/Card';
+import Facts from '../../components/common/Facts';
+import SubmitButton from '../../components/common/form/SubmitButton';
+import TextField from '../../components/common/form/TextField';
+import Page from '../../components/common/Page';
+import Screen from '../../components/common/Screen';
+import Section from '../../components/common/Section';
+import { useDepartments } from '../../hooks/directory/useDepartments';
+import { useMe, useMember } from '../../hooks/directory/usePeople';
+import { useRouter } from '../../hooks/useRouter';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { selectScope } from '../../redux/session';
+import { saveProfile } from '../../services/directory/people';
+import { showSuccess } from '../../utils/toast';
+
+export default function EditProfileScreen() {
+  const router = useRouter();
+  const scope = useSelector(selectScope);
+  const me = useMe();
+  const manager = useMember(me.managerId);
+  const department = useDepartments().byId.get(me.departmentId);
+  const form = useSchemaForm({
+    schema: profileSchema,
+    defaults: { name: me.name },
+    async onSubmit(fields) {
+      await saveProfile({ ...scope, ...fields });
+      showSuccess('Profile saved.');
+      router.back();
+    },
+  });
+
+  return (
+    <Screen title="Edit profile">
+      <Page>
+        <TextField
+          form={form}
+          name="name"
+          label="Your name"
+          autoComplete="name"
+          autoCapitalize="words"
+          onSubmitEditing={form.submit}
+        />
+        <SubmitButton form={form} label="Save" />
+        <Section title="Set by your admins">
+          <Card padded>
+            <Facts
+              facts={{
+                'Job title': me.title || 'None',
+                Department: department?.path ?? 'None',
+                Manager: manager?.name ?? 'None',
+              }}
+            />
+          </Card>
+        </Section>
+      </Page>
+    </Screen>
+  );
+}

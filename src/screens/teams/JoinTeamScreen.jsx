@@ -1,0 +1,35 @@
+import { joinTeamSchema } from '@muster/domain/teams/schemas';
+import SubmitButton from '../../components/common/form/SubmitButton';
+import TextField from '../../components/common/form/TextField';
+import Page from '../../components/common/Page';
+import Screen from '../../components/common/Screen';
+import { useRouter } from '../../hooks/useRouter';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { joinTeam } from '../../services/teams/teams';
+
+export default function JoinTeamScreen({ code = '' }) {
+  const router = useRouter();
+  const form = useSchemaForm({
+    schema: joinTeamSchema,
+    defaults: { inviteCode: code },
+    onSubmit: async (input) => router.switchTo('Chat', await joinTeam(input)),
+  });
+
+  return (
+    <Screen title="Join a team">
+      <Page>
+        <TextField
+          form={form}
+          name="inviteCode"
+          label="Invite code"
+          hint="Anyone in the team has it."
+          autoFocus
+          autoCapitalize="characters"
+          autoCorrect={false}
+          onSubmitEditing={form.submit}
+        />
+        <SubmitButton form={form} label="Join team" />
+      </Page>
+    </Screen>
+  );
+}

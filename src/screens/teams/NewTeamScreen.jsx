@@ -1,0 +1,54 @@
+import { createTeamSchema } from '@muster/domain/teams/schemas';
+import { useState } from 'react';
+import PeopleField from '../../components/common/form/PeopleField';
+import SubmitButton from '../../components/common/form/SubmitButton';
+import TextField from '../../components/common/form/TextField';
+import Page from '../../components/common/Page';
+import Screen from '../../components/common/Screen';
+import TeamInviteSheet from '../../components/teams/TeamInviteSheet';
+import { useColleagues } from '../../hooks/directory/usePeople';
+import { useRouter } from '../../hooks/useRouter';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { newInviteCode } from '../../services/auth/account';
+import { newClientId } from '../../services/outbox/items';
+import { createTeam } from '../../services/teams/teams';
+
+export default function NewTeamScreen() {
+  const router = useRouter();
+  const colleagues = useColleagues();
+  const [team, setTeam] = useState(null);
+  const form = useSchemaForm({
+    schema: createTeamSchema,
+    defaults: { conversationId: newClientId(), code: newInviteCode(), name: '', memberIds: [] },
+    draftKey: 'new-team',
+    async onSubmit(input) {
+      await createTeam(input);
+      setTeam({ id: input.conversationId, name: input.name });
+    },
+  });
+
+  return (
+    <Screen title="New team">
+      <Page>
+        <TextField form={form} name="name" label="Team name" autoFocus />
+        <PeopleField
+          form={form}
+          name="memberIds"
+          label="Members"
+          hint="Others can join later with the team’s invite code."
+          people={colleagues}
+        />
+        <SubmitButton form={form} label="Create team" />
+      </Page>
+      {team !== null && (
+        <TeamInviteSheet
+          team={team}
+          onClose={() => {
+            setTeam(null);
+            router.switchTo('Chat', { conversationId: team.id });
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

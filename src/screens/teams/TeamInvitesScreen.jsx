@@ -1,0 +1,60 @@
+import { mdiAccountGroupOutline, mdiQrcode } from '@mdi/js';
+import { plural } from '@muster/domain/text';
+import { useState } from 'react';
+import ChatAvatar from '../../components/chat/ChatAvatar';
+import Button from '../../components/common/Button';
+import EmptyState from '../../components/common/EmptyState';
+import Icon from '../../components/common/Icon';
+import ListRow from '../../components/common/ListRow';
+import LiveList from '../../components/common/LiveList';
+import Screen from '../../components/common/Screen';
+import Stack from '../../components/common/Stack';
+import TeamInviteSheet from '../../components/teams/TeamInviteSheet';
+import { useLive } from '../../hooks/useLive';
+import { useRouter } from '../../hooks/useRouter';
+import { myTeamsQuery } from '../../redux/teams/queries';
+
+export default function TeamInvitesScreen() {
+  const router = useRouter();
+  const teams = useLive(myTeamsQuery);
+  const [openId, setOpenId] = useState(null);
+  const openTeam = teams.rows.find(({ id }) => id === openId);
+
+  return (
+    <Screen title="Team invites">
+      <LiveList
+        inCard
+        live={teams}
+        header={
+          <Stack row>
+            <Button
+              grow
+              variant="outlined"
+              label="Join a team"
+              onPress={() => router.open('JoinTeam')}
+            />
+            <Button grow label="New team" onPress={() => router.open('NewTeam')} />
+          </Stack>
+        }
+        renderRow={(team) => (
+          <ListRow
+            leading={<ChatAvatar conversation={team} size={40} />}
+            title={team.name}
+            subtitle={plural(team.memberIds.length, 'member')}
+            trailing={<Icon path={mdiQrcode} />}
+            onPress={() => setOpenId(team.id)}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon={mdiAccountGroupOutline}
+            tone="indigo"
+            title="No teams yet"
+            message="A team has a private chat, and a code that colleagues join with."
+          />
+        }
+      />
+      {Boolean(openTeam) && <TeamInviteSheet team={openTeam} onClose={() => setOpenId(null)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import { newInviteCode } from '../auth/account';
+import { companyPath } from '../backend/paths';
+import { call } from '../backend/requests';
+import { watchQuery } from '../backend/watch';
+
+export const fetchRegions = () => call('admin.listRegions', {});
+
+export const replaceCompanyCode = () => call('admin.replaceCompanyCode', { code: newInviteCode() });
+
+export const updateCompany = (input) => call('admin.updateCompany', input);
+
+export const saveDepartment = (input) => call('admin.saveDepartment', input);
+
+export const placeDepartment = (input) => call('admin.placeDepartment', input);
+
+export const deleteDepartment = (input) => call('admin.deleteDepartment', input);
+
+export const addMember = (input) => call('admin.addMember', input);
+
+export const updateMember = (input) => call('admin.updateMember', input);
+
+export const moveMembers = (input) => call('admin.moveMembers', input);
+
+export const removeMember = (input) => call('admin.removeMember', input);
+
+export const watchAuditLog = ({ companyId }, listener) =>
+  watchQuery({ path: companyPath(companyId, 'auditLog'), orderBy: [['at', 'desc']] }, listener);

@@ -1,0 +1,1 @@
+export const pickedBytes = async ({ file }) => new Uint8Array(await file.arrayBuffer());

@@ -1,0 +1,36 @@
+import { createURL } from 'expo-linking';
+import { newInviteCode } from '../auth/account';
+import { companyPath } from '../backend/paths';
+import { call } from '../backend/requests';
+import { watchQuery } from '../backend/watch';
+
+export const createTeam = (input) => call('teams.createTeam', input);
+
+export const joinTeam = (input) => call('teams.joinTeam', input);
+
+export const renameGroup = (input) => call('teams.rename', input);
+
+export const addToGroup = (input) => call('teams.addMembers', input);
+
+export const removeFromGroup = (input) => call('teams.removeMember', input);
+
+export const leaveGroup = (input) => call('teams.leave', input);
+
+export const replaceTeamCode = (conversationId) =>
+  call('teams.replaceCode', { conversationId, code: newInviteCode() });
+
+/** Opens the Join screen with the code filled in. */
+export const joinTeamLink = (code) => createURL('join-team', { queryParams: { code } });
+
+export const watchMyTeams = ({ companyId, memberId }, listener) =>
+  watchQuery(
+    {
+      path: companyPath(companyId, 'conversations'),
+      where: [
+        ['memberIds', 'array-contains', memberId],
+        ['type', '==', 'team'],
+      ],
+      orderBy: [['name', 'asc']],
+    },
+    listener,
+  );

@@ -1,0 +1,148 @@
+import { newConversation } from '@muster/domain/chat/conversation';
+import { screen, userEvent } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { Linking } from 'react-native';
+import { addAcme, COMPANY, fill, findText, launch, launchAsAnn, press } from './support/app';
+import { backend } from './support/backend';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-linking', () => ({ createURL: (path) => `muster://${path}` }));
+jest.mock('../../src/services/device/pickedBytes', () => ({
+  pickedBytes: async () => Uint8Array.of(1, 2, 3),
+}));
+
+/** Makes an action answer with `result`, and returns the mock that takes its input. */
+function answer(name, result = {}) {
+  backend.functions[name] = jest.fn(() => result);
+  return backend.functions[name];
+}
+
+const addSales = () =>
+  backend.put(`${COMPANY}/departments/sales`, { name: 'Sales', parentId: null, order: 0 });
+
+test('a colleague is found, called, edited and removed', async () => {
+  const update = answer('admin.updateMember', { memberId: 'ben' });
+  const remove = answer('admin.removeMember');
+  addSales();
+  launchAsAnn({ path: 'directory' });
+  await press('Sales, 0 people');
+  await fill('Search people', '555 0123');
+  await press(/Ben Ito/);
+  await press('Call');
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:+12015550123');
+
+  await press('Edit member');
+  await press('Department: No department');
+  await press('Sales', 'radio');
+  await press('Save');
+  expect(update).toHaveBeenCalledWith(
+    expect.objectContaining({ memberId: 'ben', departmentId: 'sales' }),
+  );
+
+  await press('Edit member');
+  await press('Remove member');
+  await userEvent.press(screen.getByLabelText('Remove member'));
+  expect(remove).toHaveBeenCalledWith({ memberId: 'ben' });
+});
+
+test('the admin console imports a sheet and opens each of its screens', async () => {
+  const counts = { added: 1, updated: 0, unchanged: 0, departments: 0 };
+  answer('admin.previewImport', {
+    counts,
+    columns: [],
+    problems: [],
+    changes: [{ kind: 'added', name: 'Dan', details: '' }],
+  });
+  answer('admin.listRegions', { country: [{ value: 'US', label: 'United States' }] });
+  const importStaff = answer('admin.importStaff', counts);
+  const saveDepartment = answer('admin.saveDepartment');
+  getDocumentAsync.mockResolvedValue({
+    assets: [{ name: 'staff.csv', size: 3, uri: 'file:///staff.csv' }],
+  });
+  backend.put(`${COMPANY}/auditLog/first`, {
+    summary: 'Created the company',
+    actorName: 'Ann Lee',
+    at: 1,
+  });
+  launchAsAnn({ path: 'me' });
+  await press(/Admin console/);
+  await press(/Import staff/);
+  await press('Choose file');
+  await press('Import');
+  expect(importStaff).toHaveBeenCalledWith({ fileName: 'staff.csv', base64: 'AQID' });
+
+  await press('See the members');
+  await press('Move several');
+  await press(/Ben Ito/, 'checkbox');
+  await findText('1 selected');
+  await press('Back');
+  await press(/^Departments/);
+  await press('New department');
+  await fill('Name', 'Sales');
+  await press('Save');
+  expect(saveDepartment).toHaveBeenCalledWith(
+    expect.objectContaining({ name: 'Sales', parentId: null }),
+  );
+
+  await press('Back');
+  await press(/Name and region/);
+  await findText('United States');
+  await press('Back');
+  await press(/Audit log/);
+  expect(await findText('Created the company')).toBeOnTheScreen();
+});
+
+test('a team shows its invite card, takes people, and can be joined from a link', async () => {
+  const join = answer('teams.joinTeam', { conversationId: 'crew' });
+  const add = answer('teams.addMembers');
+  backend.put(
+    `${COMPANY}/conversations/crew`,
+    newConversation({
+      type: 'team',
+      name: 'Crew',
+      creatorId: 'ann',
+      memberIds: ['ann', 'ben'],
+      lastMessageAt: 1,
+    }),
+  );
+  backend.put(`${COMPANY}/invites/crew`, { code: 'ABCDEFGH' });
+  launchAsAnn({ path: 'chat/crew/info' });
+  await press('Invite code');
+  expect(await screen.findByLabelText('Code ABCD EFGH')).toBeOnTheScreen();
+  await press('Close');
+  await press('Add people');
+  await press(/Cat Roy/, 'checkbox');
+  await press('Add 1 person');
+  expect(add).toHaveBeenCalledWith({ conversationId: 'crew', memberIds: ['cat'] });
+
+  screen.unmount();
+  launch('join-team?code=abcdefgh');
+  await press('Join team');
+  expect(join).toHaveBeenCalledWith({ inviteCode: 'ABCDEFGH' });
+});
+
+test('an invited person accepts, and looks through Me', async () => {
+  answer('auth.listInvitations', [
+    { companyId: 'acme', memberId: 'ann', companyName: 'Acme', name: 'Ann Lee', title: '' },
+  ]);
+  backend.functions['auth.acceptInvitation'] = () => {
+    backend.claims = addAcme();
+  };
+  backend.claims = { sub: 'user' };
+  launch('me');
+  await press('Accept and join');
+  await press('Edit profile');
+  await fill('Your name', 'Ann Li');
+  await press('Save');
+  await findText('Ann Li');
+
+  await press('Account and sign-in');
+  await press(/Add your phone number/);
+  expect(screen.getByLabelText('New phone number')).toHaveProp('inputMode', 'tel');
+  await press('Close');
+  await press('Back');
+  await press('Team invites');
+  await press('New team');
+  await press('Create team');
+  expect(await findText('Team name is required.')).toBeOnTheScreen();
+});

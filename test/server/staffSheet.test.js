@@ -1,0 +1,113 @@
+import { LIMITS } from '@muster/domain/limits';
+import { expect, test } from '@playwright/test';
+import Excel from 'exceljs';
+import Zip from 'jszip';
+import { readStaffSheet } from '../../functions/admin/staff/readStaffSheet.js';
+
+const read = (content, fileName = 'staff.csv', mapping = undefined) =>
+  readStaffSheet(Buffer.from(content), { fileName, country: 'US', mapping });
+
+const PEOPLE = [
+  { name: 'François Girard', email: 'fg@acme.test', phone: '+12015550123', title: 'Buyer, metals' },
+  { name: 'Mei Lin', email: 'mei@acme.test', phone: '', title: 'Manager' },
+];
+
+const CLEAN =
+  'name,email,phone,title\nFrançois Girard,fg@acme.test,(201) 555-0123,"Buyer, metals"\nMei Lin,mei@acme.test,,Manager';
+
+const SPELLINGS = {
+  clean: CLEAN,
+  'a byte-order mark and Windows line ends': `\ufeff${CLEAN.replaceAll('\n', '\r\n')}`,
+  'semicolons, a title, empty rows and a total':
+    'Staff, all sites, 2027\n\nFull Name;E-Mail;Mobile;Job Title\n;;;\n François  Girard ;FG@Acme.test;201.555.0123;Buyer, metals\n\nMei Lin;mei@acme.test;N/A;Manager\nTotal;2',
+  'tabs, two name columns, and a role that is a job':
+    'Surname\tFirst name\tWork email\tPhone (cell)\tRole\nGirard\tFrançois\tfg@acme.test\t2015550123.0\tBuyer, metals\nLin\tMei\tmei@acme.test\t-\tManager',
+};
+
+for (const [name, text] of Object.entries(SPELLINGS)) {
+  test(`a staff sheet gives the same people: ${name}`, async () => {
+    expect(await read(text)).toMatchObject({ people: PEOPLE, problems: [] });
+  });
+}
+
+test('a workbook’s list is found on any sheet, through links, styles, formulas and numbers', async () => {
+  const workbook = new Excel.Workbook();
+  workbook.addWorksheet('Notes').addRow(['Made by HR']);
+  const sheet = workbook.addWorksheet('Staff');
+  sheet.addRows([
+    ['Staff list'],
+    [],
+    ['Name', 'Email', 'Phone', 'Position'],
+    [
+      { richText: [{ text: 'François ' }, { text: 'Girard', font: { bold: true } }] },
+      { text: 'fg@acme.test', hyperlink: 'mailto:fg@acme.test' },
+      2015550123,
+      'Buyer, metals',
+    ],
+    [{ formula: '"Mei"&" Lin"', result: 'Mei Lin' }, 'mei@acme.test', null, 'Manager'],
+  ]);
+  sheet.mergeCells('A1:D1');
+  const { people, problems } = await read(await workbook.xlsx.writeBuffer(), 'Staff.XLSX');
+  expect({ people, problems }).toMatchObject({ people: PEOPLE, problems: [] });
+  expect(people.map(({ row }) => row)).toEqual([4, 5]);
+});
+
+test('a manager is found below their reports, by name, email or staff number', async () => {
+  const { people } = await read(
+    'ID,Name,Email,Reports to\n1,Al,al@a.test,"LIN, Mei"\n2,Bo,bo@a.test,MEI@a.test\n3,Cy,cy@a.test,4\n4,Mei Lin,mei@a.test,',
+  );
+  expect(people.map(({ managerRow }) => managerRow)).toEqual([5, 5, 5, null]);
+});
+
+test('each bad row is named with its cause', async () => {
+  const rows = [
+    ['Al,al@a.test,,Bo', 'form a loop'],
+    ['Bo,bo@a.test,,Al', 'form a loop'],
+    ['Cy,same@a.test,,', 'same@a.test is also on row 5'],
+    ['Cy,SAME@a.test,,', 'same@a.test is also on row 4'],
+    ['Di,di@a.test,,Cy', 'could be 2 people'],
+    ['Ed,ed@,,', 'not an email address'],
+    ['Flo,,555,', 'not a phone number'],
+    ['Gus,,2.01556E+09,', 'rounded'],
+    ['Hal,,,', 'An email or a phone number is needed'],
+    [',ivy@a.test,,', 'The name is required'],
+    ['Jo,jo@a.test,,Lin, Mei', 'more cells than the header'],
+  ];
+  const { problems } = await read(
+    ['Name,Email,Phone,Manager', ...rows.map(([line]) => line)].join('\n'),
+  );
+  expect(problems).toEqual(
+    rows.map(([, cause], index) => ({ row: index + 2, message: expect.stringContaining(cause) })),
+  );
+});
+
+test('a sheet with no header loses nobody, and its columns can be chosen', async () => {
+  const text = 'Mei Lin,mei@acme.test';
+  expect((await read(text)).problems[0].message).toContain('No column of names');
+  expect((await read(text, 'staff.csv', ['name', 'email'])).people).toMatchObject([
+    { name: 'Mei Lin' },
+  ]);
+});
+
+test('a file that cannot be read is refused with the cause', async () => {
+  const swollen = await new Zip()
+    .file('xl/sharedStrings.xml', Buffer.alloc(11 * LIMITS.staffSheetBytes))
+    .generateAsync({
+      type: 'nodebuffer',
+      compression: 'DEFLATE',
+      compressionOptions: { level: 1 },
+    });
+  const files = [
+    ['', 'a.csv', 'empty'],
+    ['name,email', 'a.csv', 'lists nobody'],
+    [Buffer.from(CLEAN, 'latin1'), 'a.csv', 'not UTF-8'],
+    ['name,email\n"Al,al@a.test\nBo,bo@a.test', 'a.csv', 'Row 2 has a quotation mark'],
+    [CLEAN, 'a.xlsx', 'damaged'],
+    [CLEAN, 'a.xls', 'cannot be read'],
+    [Buffer.alloc(LIMITS.staffSheetBytes + 1), 'a.csv', 'at most 5 MB'],
+    [`name,email\n${'Al,al@a.test\n'.repeat(LIMITS.staffSheetRows + 1)}`, 'a.csv', '10,000 rows'],
+    [swollen, 'a.xlsx', 'holds too much'],
+  ];
+  for (const [content, fileName, cause] of files)
+    await expect(read(content, fileName)).rejects.toThrow(cause);
+});
