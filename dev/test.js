@@ -1,5 +1,6 @@
 import { command, run } from './command.js';
 import { ensureChromium } from './stack/chromium.js';
+import { withoutTriggers } from './stack/emulators.js';
 import { openThrowawayBackend } from './stack/throwaway.js';
 import { serveWeb } from './stack/web.js';
 
@@ -14,6 +15,9 @@ async function prepareBrowser(ports) {
 await command(async () => {
   const { ports, ready } = await openThrowawayBackend();
   await Promise.all([ready, suites.includes('e2e') && prepareBrowser(ports)]);
-  for (const suite of suites)
-    await run('playwright', ['test', ...playwrightArgs, '--project', suite]);
+  for (const suite of suites) {
+    const runSuite = () => run('playwright', ['test', ...playwrightArgs, '--project', suite]);
+    // The rules tests store half-made documents by the hundred, which are not for triggers.
+    await (suite === 'rules' ? withoutTriggers(ports, runSuite) : runSuite());
+  }
 });
