@@ -4,9 +4,10 @@ import media from './media/jobs.js';
 import notifications from './notifications/jobs.js';
 import { runDueJobs } from './platform/jobs.js';
 import { scheduled } from './platform/schedule.js';
+import tasks from './tasks/jobs.js';
 
 /** By kind of job. */
-export const JOB_HANDLERS = { ...admin, ...alerts, ...media, ...notifications };
+export const JOB_HANDLERS = { ...admin, ...alerts, ...media, ...notifications, ...tasks };
 
 export const sweepJobs = scheduled({ everyMinutes: 1, timeoutSeconds: 540 }, () =>
   runDueJobs(JOB_HANDLERS),

@@ -2,6 +2,8 @@ const MEGABYTE = 1024 * 1024;
 
 export const LIMITS = {
   nameLength: 80,
+  titleLength: 200,
+  decisionLength: 1_000,
   textLength: 10_000,
   fileBytes: 20 * MEGABYTE,
   groupMembers: 2_000,
@@ -9,4 +11,12 @@ export const LIMITS = {
   staffSheetRows: 10_000,
   staffSheetBytes: 5 * MEGABYTE,
   urgentRecipients: 500,
+  recordPhotos: 9,
+  reportClips: 3,
+  taskAssignees: 200,
+  absenceDays: 366,
+  amount: 1e12,
+  recordTerms: 400,
+  exportRows: 20_000,
+  idsPerQuery: 30,
 };

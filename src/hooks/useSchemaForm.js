@@ -4,6 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useStore } from 'react-redux';
 import { saveDraft, selectDraft } from '../redux/drafts';
+import { deviceRegion } from '../services/device/region';
 import { explain, showError } from '../utils/toast';
 
 /**
@@ -11,12 +12,13 @@ import { explain, showError } from '../utils/toast';
  * of a failed submit that belongs to no field. With `draftKey`, what is typed is kept until it is sent.
  * The sign-in forms pass no schema and leave it to the server, which keeps joi out of the first bundle.
  */
-export function useSchemaForm({ schema, defaults, draftKey, onSubmit }) {
+export function useSchemaForm({ schema, context, defaults, draftKey, onSubmit }) {
   const store = useStore();
   const [failure, setFailure] = useState(null);
   const isBusy = useRef(false);
   const form = useForm({
     resolver: schema && joiResolver(schema, VALIDATION_OPTIONS),
+    context: { locale: deviceRegion().locale, ...context },
     defaultValues: { ...defaults, ...selectDraft(store.getState(), draftKey) },
   });
 

@@ -10,3 +10,8 @@ export * from './notifications';
 export * from './alerts';
 export { default as BackgroundScreen } from './BackgroundScreen';
 export * from './mail';
+export * from './reports';
+export * from './tasks';
+export * from './announcements';
+export * from './requests';
+export * from './sales';

@@ -24,14 +24,8 @@ export default function List({
     return <View style={[styles.cardRow, ends]}>{renderRow(item)}</View>;
   }
 
-  if (rows.length === 0) {
-    return (
-      <View style={[styles.fill, inCard && styles.page]}>
-        {header}
-        {empty}
-      </View>
-    );
-  }
+  // A header stays mounted as rows come and go, since it may hold the focus.
+  if (rows.length === 0 && !header) return <View style={styles.fill}>{empty}</View>;
   return (
     <LegendList
       data={rows}
@@ -40,6 +34,7 @@ export default function List({
       renderItem={renderItem}
       recycleItems={false}
       estimatedItemSize={rowHeight}
+      ListEmptyComponent={<View style={styles.empty}>{empty}</View>}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={inCard ? styles.header : undefined}
       keyboardShouldPersistTaps="handled"
@@ -60,6 +55,7 @@ const useStyles = makeStyles(({ colors }) => ({
     boxSizing: 'border-box',
     padding: space.lg,
   },
+  empty: { paddingVertical: space.xl },
   header: { paddingBottom: space.md },
   cardRow: {
     backgroundColor: colors.card,

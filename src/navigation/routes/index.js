@@ -1,5 +1,7 @@
 import { laterScreen } from '../laterScreen';
 import chat from './chat';
+import office from './office';
+import sales from './sales';
 import mail from './mail';
 import me from './me';
 import directory from './directory';
@@ -14,6 +16,8 @@ import admin from './admin';
  */
 export const ROUTES = [
   ...chat,
+  ...office,
+  ...sales,
   ...mail,
   ...me,
   ...directory,

@@ -1,0 +1,85 @@
+// Each builder returns a `[ref, fields]` pair for `storeAll`.
+import { randomUUID } from 'node:crypto';
+import { newCompany } from '@muster/domain/directory/records';
+import { reportIdOf } from '@muster/domain/reports/periods';
+import { newRequest } from '@muster/domain/requests/request';
+import { DAY, HOUR } from '@muster/domain/time';
+
+export const recordOf = (company, collection, { id = randomUUID(), ...fields }) => [
+  company.ref.collection(collection).doc(id),
+  fields,
+];
+
+export const firstRevision = (createdAt = Date.now()) => ({
+  clientId: randomUUID(),
+  revision: 1,
+  createdAt,
+  updatedAt: createdAt,
+});
+
+export const reportOf = (company, { from, type = 'daily', periodStart, createdAt, ...fields }) =>
+  recordOf(company, 'reports', {
+    id: reportIdOf(from.id, { type, periodStart }),
+    authorId: from.id,
+    recipientId: from.managerId,
+    type,
+    periodStart,
+    text: 'All went well.',
+    imageUrls: [],
+    voiceUrls: [],
+    readAt: null,
+    ...firstRevision(createdAt),
+    ...fields,
+  });
+
+export const taskOf = (company, { from, to, createdAt = Date.now(), ...fields }) =>
+  recordOf(company, 'tasks', {
+    creatorId: from.id,
+    assigneeIds: to.map(({ id }) => id),
+    title: 'Count aisle 7',
+    description: '',
+    dueAt: Date.now() + DAY,
+    priority: 'normal',
+    status: 'open',
+    history: [{ event: 'created', memberId: from.id, at: createdAt }],
+    createdAt,
+    updatedAt: createdAt,
+    ...fields,
+  });
+
+export const announcementOf = (company, { from, ...fields }) =>
+  recordOf(company, 'announcements', {
+    authorId: from.id,
+    title: 'News',
+    body: 'Details.',
+    publishedAt: Date.now(),
+    ...fields,
+  });
+
+export const leaveOn = (startDate, fields) => ({
+  kind: 'leave',
+  fields: {
+    leaveType: 'annual',
+    startDate,
+    startHalf: 'am',
+    endDate: startDate,
+    endHalf: 'pm',
+    reason: '',
+    ...fields,
+  },
+});
+
+export function requestOf(
+  company,
+  { from, timeZone = 'America/New_York', createdAt = Date.now() - HOUR, ...fields },
+) {
+  const parties = { memberId: from.id, approverId: from.managerId, isOwnApprover: false };
+  const request = newRequest(
+    { ...parties, currency: 'USD', createdAt, ...fields },
+    newCompany({ timeZone }),
+  );
+  const history = [{ event: 'created', memberId: from.id, at: createdAt }];
+  if (request.status !== 'pending')
+    history.push({ event: request.status, memberId: request.approverId, at: createdAt + HOUR });
+  return recordOf(company, 'requests', { ...request, history, decidedAt: history[1]?.at ?? null });
+}

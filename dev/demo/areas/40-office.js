@@ -1,0 +1,170 @@
+import { reportIdOf } from '@muster/domain/reports/periods';
+import { storeAll } from '../../data/company.js';
+import { addMedia, drawnPhoto, hummedVoice } from '../../data/media.js';
+import {
+  announcementOf,
+  leaveOn,
+  recordOf,
+  reportOf,
+  requestOf,
+  taskOf,
+} from '../../data/office.js';
+import { inDays, timeOn, timeZone, weekday } from '../calendar.js';
+
+const daysAgo = (days, clock = '16:40') => timeOn(inDays(-days), clock);
+
+async function reports(company) {
+  const { dana, tom, priya, viktor } = company.people;
+  const period = { type: 'daily', periodStart: inDays(-1) };
+  const attach = (content) =>
+    addMedia(company, { uploader: tom, parent: `reports/${reportIdOf(tom.id, period)}`, content });
+  return [
+    {
+      from: tom,
+      ...period,
+      createdAt: daysAgo(1),
+      text: '214 orders picked, 3 short.\nThe racking in aisle 7 is full, so overflow went to the mezzanine.',
+      imageUrls: [await attach(drawnPhoto('shelves', 1)), await attach(drawnPhoto('shelves', 2))],
+      voiceUrls: [await attach(hummedVoice(6))],
+    },
+    {
+      from: priya,
+      periodStart: inDays(-2),
+      createdAt: daysAgo(2),
+      readAt: daysAgo(1, '08:20'),
+      text: 'Cycle count done for aisles 1 to 6. The variance is 0.4%.',
+    },
+    {
+      from: viktor,
+      type: 'weekly',
+      periodStart: weekday(-7),
+      createdAt: timeOn(weekday(-3), '15:05'),
+      readAt: timeOn(weekday(-3), '17:10'),
+      text: '96% of drops were on time. Van 4 needs tyres.',
+    },
+    {
+      from: dana,
+      type: 'weekly',
+      periodStart: weekday(-7),
+      createdAt: timeOn(weekday(-3), '17:25'),
+      readAt: timeOn(weekday(-3), '18:02'),
+      text: 'Throughput is up 6%. The leveller on dock 2 failed twice, and I want to replace it.',
+    },
+  ].map((report) => reportOf(company, report));
+}
+
+function tasks(company) {
+  const { dana, grace, tom, priya, viktor } = company.people;
+  const due = (days) => ({ dueAt: timeOn(inDays(days), '17:00'), createdAt: daysAgo(4) });
+  return [
+    {
+      from: grace,
+      to: [dana],
+      title: 'Sign off the stock count',
+      description: 'Finance needs it for month end.',
+      priority: 'high',
+      ...due(-1),
+    },
+    {
+      from: grace,
+      to: [dana],
+      title: 'Get three quotes for a new dock leveller',
+      status: 'in_progress',
+      ...due(5),
+    },
+    { from: dana, to: [priya, tom], title: 'Count aisle 7', ...due(1) },
+    { from: dana, to: [viktor], title: 'Book van 4 in for tyres', status: 'done', ...due(-2) },
+  ].map((task) => taskOf(company, task));
+}
+
+function announcements(company) {
+  const { grace, amara, dana, ...others } = company.people;
+  const readBy = (readers, [ref, fields]) => [
+    [ref, fields],
+    [ref.collection('readers').doc('all'), { readBy: readers.map(({ id }) => id) }],
+    ...readers.map(({ id }) =>
+      recordOf(company, `members/${id}/announcementsRead`, {
+        id: ref.id,
+        publishedAt: fields.publishedAt,
+      }),
+    ),
+  ];
+  const drill = {
+    from: amara,
+    title: 'Fire drill next Tuesday at 11:00',
+    body: 'Leave by the nearest exit and gather in the north car park. It will take about 15 minutes.',
+    publishedAt: daysAgo(1, '09:30'),
+  };
+  const record = {
+    from: grace,
+    title: 'A record quarter',
+    body: 'We shipped 12% more than ever before, with fewer returns. Thank you, everyone.',
+    publishedAt: daysAgo(6, '10:00'),
+  };
+  return [
+    ...readBy(Object.values(others).slice(0, 22), announcementOf(company, drill)),
+    ...readBy([dana, ...Object.values(others).slice(2)], announcementOf(company, record)),
+  ];
+}
+
+async function requests(company) {
+  const { dana, tom, priya, sam, omar } = company.people;
+  const receipt = await addMedia(company, {
+    uploader: priya,
+    parent: 'requests/label-rolls',
+    content: drawnPhoto('receipt'),
+  });
+  const approved = { status: 'approved', createdAt: daysAgo(12) };
+  return [
+    { from: tom, ...leaveOn(weekday(14), { endDate: weekday(16), reason: 'A family wedding.' }) },
+    {
+      from: priya,
+      id: 'label-rolls',
+      kind: 'expense',
+      amount: 64.9,
+      imageUrls: [receipt],
+      fields: { category: 'supplies', date: inDays(-1), note: 'Label rolls, as ours ran out.' },
+    },
+    { from: sam, ...approved, ...leaveOn(inDays(-1), { endDate: inDays(3) }) },
+    {
+      from: dana,
+      ...approved,
+      ...leaveOn(weekday(25), { startHalf: 'pm', leaveType: 'personal' }),
+    },
+    {
+      from: dana,
+      ...approved,
+      kind: 'expense',
+      amount: 128.4,
+      fields: { category: 'meals', date: inDays(-13), note: 'Dinner for the stocktake crew.' },
+    },
+    {
+      from: dana,
+      kind: 'trip',
+      amount: 640,
+      fields: {
+        destination: 'Baltimore',
+        startDate: weekday(30),
+        endDate: weekday(31),
+        purpose: 'See the new cross-dock.',
+      },
+    },
+    {
+      from: omar,
+      ...approved,
+      kind: 'trip',
+      amount: 380,
+      fields: {
+        destination: 'Albany',
+        startDate: inDays(0),
+        endDate: inDays(1),
+        purpose: 'Visit Northgate Builders.',
+      },
+    },
+  ].map((request) => requestOf(company, { timeZone, ...request }));
+}
+
+export default async function seedOffice(company) {
+  for (const build of [reports, tasks, announcements, requests])
+    await storeAll(await build(company));
+}

@@ -1,0 +1,86 @@
+function mayReadSales(companyId) {
+  return isMember(companyId)
+    && (isAdmin(companyId) || resource.data.ownerId == me() || manages(companyId, resource.data.ownerId));
+}
+
+function isOwnSalesRecord(companyId) {
+  return isMember(companyId)
+    && incoming().ownerId == me()
+    && incoming().terms is list
+    && incoming().terms.size() <= ${LIMITS.recordTerms};
+}
+
+function createsSalesRecord(fields) {
+  return hasExactly(fields.concat(['ownerId', 'terms', 'clientId', 'revision', 'createdAt', 'updatedAt']))
+    && isFirstRevision();
+}
+
+function editsSalesRecord(fields) {
+  return changesOnly(fields.concat(['terms', 'revision', 'updatedAt'])) && isLaterRevision();
+}
+
+function isContact(record) {
+  return isText(record.name, 1, ${LIMITS.nameLength})
+    && isText(record.company, 0, ${LIMITS.nameLength})
+    && record.phone.matches('([+][0-9]{4,20})?')
+    && isText(record.note, 0, ${LIMITS.textLength});
+}
+
+match /companies/{companyId}/leads/{leadId} {
+  // Only the server converts a lead, and after that it is closed.
+  function isLead() {
+    return isOwnSalesRecord(companyId)
+      && isContact(incoming())
+      && incoming().stage in ['new', 'contacted', 'qualified', 'lost'];
+  }
+
+  allow get: if isMember(companyId) && resource == null;
+  allow read: if mayReadSales(companyId);
+  allow create: if isLead() && createsSalesRecord(['name', 'company', 'phone', 'note', 'stage']);
+  allow update: if isLead()
+    && editsSalesRecord(['name', 'company', 'phone', 'note', 'stage'])
+    && resource.data.stage != 'converted';
+}
+
+match /companies/{companyId}/customers/{customerId} {
+  function isCustomer() {
+    return isOwnSalesRecord(companyId)
+      && isContact(incoming())
+      && isText(incoming().address, 0, ${LIMITS.titleLength});
+  }
+
+  allow get: if isMember(companyId) && resource == null;
+  allow read: if mayReadSales(companyId);
+  allow create: if isCustomer()
+    && createsSalesRecord(['name', 'company', 'phone', 'note', 'address', 'fromLeadId'])
+    && incoming().fromLeadId == null;
+  allow update: if isCustomer() && editsSalesRecord(['name', 'company', 'phone', 'note', 'address']);
+}
+
+match /companies/{companyId}/orders/{orderId} {
+  function isOrder(order) {
+    return isOwnSalesRecord(companyId)
+      && companyDoc(companyId, 'customers', order.customerId).ownerId == me()
+      && isText(order.customerName, 1, ${LIMITS.nameLength})
+      && isText(order.title, 0, ${LIMITS.titleLength})
+      && order.amount is number
+      && order.amount > 0
+      && order.amount < ${LIMITS.amount}
+      && math.round(order.amount * 100.0) / 100.0 == order.amount
+      && order.currency.matches('[A-Z]{3}')
+      && (order.status == 'draft' ? order.closedAt == null : order.status in ['won', 'lost'] && order.closedAt is timestamp);
+  }
+
+  function orderFields() {
+    return ['customerId', 'customerName', 'title', 'amount', 'currency', 'status', 'closedAt'];
+  }
+
+  allow get: if isMember(companyId) && resource == null;
+  allow read: if mayReadSales(companyId);
+  allow create: if isOrder(incoming()) && createsSalesRecord(orderFields());
+  allow update: if isOrder(incoming()) && editsSalesRecord(orderFields());
+}
+
+match /companies/{companyId}/salesSummaries/{ownerId} {
+  allow read: if mayReadSales(companyId);
+}

@@ -1,0 +1,61 @@
+import { announcementIdSchema as schema } from '@muster/domain/announcements/schemas';
+import { yetToRead } from '@muster/domain/announcements/readers';
+import { Refusal } from '@muster/domain/refusal';
+import { FieldValue } from 'firebase-admin/firestore';
+import { notifyNow, oncePerHour } from '../notifications/notifyNow.js';
+import { action } from '../platform/callable.js';
+import { database, fetchRow, fetchRows, stored } from '../platform/database.js';
+
+const announcementRef = (company, id) => company.collection('announcements').doc(id);
+
+// Apart from the announcement, whose every change would cost each member a read.
+const readersRef = (company, id) => announcementRef(company, id).collection('readers').doc('all');
+
+async function fetchAnnouncement(company, id) {
+  const announcement = await fetchRow(announcementRef(company, id));
+  if (!announcement) throw new Refusal('This announcement was deleted.', { code: 'not-found' });
+  return announcement;
+}
+
+const tell = (companyId, { id, title }, notice) =>
+  notifyNow({
+    companyId,
+    kind: 'announcements',
+    body: title,
+    path: `/announcements/${id}`,
+    ...notice,
+  });
+
+export const announce = (companyId, announcement) =>
+  tell(companyId, announcement, {
+    key: `announcement-${announcement.id}`,
+    memberIds: null,
+    title: 'New announcement',
+  });
+
+export const markRead = action({ schema }, async ({ input, caller, company }) => {
+  const { id, publishedAt } = await fetchAnnouncement(company, input.announcementId);
+  const mark = company.collection('members').doc(caller.id).collection('announcementsRead').doc(id);
+  await database()
+    .batch()
+    .set(mark, stored({ publishedAt }))
+    .set(readersRef(company, id), { readBy: FieldValue.arrayUnion(caller.id) }, { merge: true })
+    .commit();
+});
+
+export const remind = action({ who: 'admin', schema }, async ({ input, company }) => {
+  const [announcement, readers, members] = await Promise.all([
+    fetchAnnouncement(company, input.announcementId),
+    fetchRow(readersRef(company, input.announcementId)),
+    fetchRows(company.collection('members').where('active', '==', true).select()),
+  ]);
+  await tell(company.id, announcement, {
+    key: oncePerHour(`announcement-reminder-${announcement.id}`),
+    memberIds: yetToRead(announcement, readers, members).map(({ id }) => id),
+    title: 'Please read this announcement',
+  });
+});
+
+export const remove = action({ who: 'admin', schema }, ({ input, company }) =>
+  database().recursiveDelete(announcementRef(company, input.announcementId)),
+);

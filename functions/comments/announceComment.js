@@ -1,0 +1,28 @@
+import { excerpt } from '@muster/domain/text';
+import { notifyNow } from '../notifications/notifyNow.js';
+import { companyRef, fetchRow } from '../platform/database.js';
+
+const PARTIES = {
+  report: ({ authorId, recipientId }) => [authorId, recipientId],
+  task: ({ creatorId, assigneeIds }) => [creatorId, ...assigneeIds],
+  request: ({ memberId, approverId }) => [memberId, approverId],
+};
+
+export async function announceComment(companyId, { id, parentType, parentId, authorId, text }) {
+  const company = companyRef(companyId);
+  const parents = `${parentType}s`;
+  const [parent, author] = await Promise.all([
+    fetchRow(company.collection(parents).doc(parentId)),
+    fetchRow(company.collection('members').doc(authorId)),
+  ]);
+
+  await notifyNow({
+    companyId,
+    key: `comment-${id}`,
+    memberIds: PARTIES[parentType](parent).filter((memberId) => memberId !== authorId),
+    kind: parents,
+    title: `${author.name} commented on a ${parentType}`,
+    body: excerpt(text, 120),
+    path: `/${parents}/${parentId}`,
+  });
+}

@@ -1,0 +1,46 @@
+// A date is `YYYY-MM-DD` and a clock time `HH:mm`. Both sort as text, and belong to no time zone.
+// Zones go through @internationalized/date, which needs only the parts of Intl that Hermes has.
+import { fromAbsolute, getDayOfWeek, parseDate, parseDateTime } from '@internationalized/date';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+const wallClock = (time, timeZone) => fromAbsolute(Math.floor(time), timeZone).toString();
+
+export const dateAt = (time, timeZone) => wallClock(time, timeZone).slice(0, 10);
+
+export const clockAt = (time, timeZone) => wallClock(time, timeZone).slice(11, 16);
+
+export const instantOf = (date, clock, timeZone) =>
+  parseDateTime(`${date}T${clock}`).toDate(timeZone).getTime();
+
+/** `duration` is such as `{ days: -1 }` or `{ months: 1 }`. */
+export const shiftDate = (date, duration) => parseDate(date).add(duration).toString();
+
+export const addDays = (date, days) => shiftDate(date, { days });
+
+/** From 1 for Monday to 7 for Sunday. */
+export const weekdayOf = (date) => getDayOfWeek(parseDate(date), 'en', 'mon') + 1;
+
+export const startOfWeek = (date) => addDays(date, 1 - weekdayOf(date));
+
+export const startOfMonth = (date) => `${date.slice(0, 7)}-01`;
+
+export const endOfMonth = (date) => addDays(shiftDate(startOfMonth(date), { months: 1 }), -1);
+
+/** Both ends included. */
+export function datesBetween(first, last) {
+  const dates = [];
+  for (let date = first; date <= last; date = addDays(date, 1)) dates.push(date);
+  return dates;
+}
+
+export const isWorkingDay = (date, { workdays, holidays }) =>
+  workdays.includes(weekdayOf(date)) && !holidays.includes(date);
+
+export const formatDate = (date, pattern = 'd MMM yyyy') => format(parseISO(date), pattern);
+
+export function formatDates(first, last) {
+  if (first === last) return formatDate(first);
+  const isSameYear = first.slice(0, 4) === last.slice(0, 4);
+  return `${isSameYear ? formatDate(first, 'd MMM') : formatDate(first)} to ${formatDate(last)}`;
+}

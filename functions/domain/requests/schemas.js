@@ -1,0 +1,78 @@
+import Joi from 'joi';
+import { addDays } from '../calendar.js';
+import { amountField, dateField, fileFormatField, keyOf, monthField } from '../fields.js';
+import { LIMITS } from '../limits.js';
+import { mediaUrlsField } from '../media/schemas.js';
+import { clientIdField, idField, nameField, textField } from '../schema.js';
+import { endsBeforeItStarts } from './absence.js';
+import { EXPENSE_CATEGORIES, LEAVE_TYPES, REQUEST_KINDS } from './kinds.js';
+
+function checkEnd(endDate, helpers) {
+  const span = { ...helpers.state.ancestors[0], endDate };
+  if (dateField.required().validate(span.startDate).error) return endDate;
+  if (endsBeforeItStarts(span)) throw new Error('It cannot end before it starts.');
+  if (endDate >= addDays(span.startDate, LIMITS.absenceDays))
+    throw new Error(`One request can cover at most ${LIMITS.absenceDays} days.`);
+  return endDate;
+}
+
+const half = Joi.valid('am', 'pm').required();
+const optionalText = textField.allow('').default('');
+const dates = {
+  startDate: dateField.required().label('First day'),
+  endDate: dateField.custom(checkEnd).required().label('Last day'),
+};
+
+const FIELDS = {
+  leave: {
+    leaveType: keyOf(LEAVE_TYPES).required(),
+    startHalf: half,
+    endHalf: half,
+    ...dates,
+    reason: optionalText.label('Reason'),
+  },
+  expense: {
+    category: keyOf(EXPENSE_CATEGORIES).required(),
+    date: dateField.required().label('Date'),
+    note: optionalText.label('Note'),
+  },
+  trip: {
+    destination: nameField.required().label('Destination'),
+    ...dates,
+    purpose: textField.required().label('Purpose'),
+  },
+};
+
+export const requestFormSchema = Joi.object({
+  imageUrls: mediaUrlsField(LIMITS.recordPhotos).default([]).label('Photos'),
+  kind: keyOf(REQUEST_KINDS).required(),
+  fields: Joi.when('kind', {
+    switch: Object.entries(FIELDS).map(([is, keys]) => ({ is, then: Joi.object(keys).required() })),
+  }),
+  amount: Joi.when('kind', {
+    switch: [
+      { is: 'expense', then: amountField.required() },
+      { is: 'trip', then: amountField.allow(null).default(null) },
+    ],
+    otherwise: Joi.valid(null).empty('').default(null),
+  }),
+});
+
+export const submitRequestSchema = requestFormSchema.keys({
+  requestId: clientIdField.required(),
+  writeId: clientIdField.required(),
+});
+
+export const decisionFormSchema = Joi.object({
+  comment: optionalText.max(LIMITS.decisionLength).label('Comment'),
+});
+
+export const moveRequestSchema = decisionFormSchema.keys({
+  requestId: idField.required(),
+  status: Joi.valid('approved', 'rejected', 'withdrawn', 'cancelled').required(),
+});
+
+export const exportRequestsSchema = Joi.object({
+  month: monthField.required(),
+  format: fileFormatField.required(),
+});

@@ -1,0 +1,36 @@
+import { HOUR } from '../time.js';
+
+export const PRIORITIES = {
+  low: { label: 'Low' },
+  normal: { label: 'Normal' },
+  high: { label: 'High' },
+};
+
+export const TASK_STATUSES = {
+  open: { label: 'Open', past: 'reopened' },
+  in_progress: { label: 'In progress', past: 'started' },
+  done: { label: 'Done', past: 'finished' },
+  cancelled: { label: 'Cancelled', past: 'cancelled' },
+};
+
+export const UNFINISHED = ['open', 'in_progress'];
+export const FINISHED = ['done', 'cancelled'];
+
+const MOVES = {
+  open: ['in_progress', 'done', 'cancelled'],
+  in_progress: ['done', 'cancelled'],
+  done: ['open'],
+  cancelled: ['open'],
+};
+
+export const isOverdue = (task, now) => UNFINISHED.includes(task.status) && task.dueAt < now;
+
+/** Assignees carry a task out. Only its creator cancels it, or brings it back from that. */
+export function nextStatuses(task, memberId) {
+  if (task.creatorId === memberId) return MOVES[task.status];
+  if (!task.assigneeIds.includes(memberId) || task.status === 'cancelled') return [];
+  return MOVES[task.status].filter((status) => status !== 'cancelled');
+}
+
+/** An hour before it is due or, with less than two hours left, half way there. */
+export const reminderTimeOf = (dueAt, now) => dueAt - Math.min(HOUR, (dueAt - now) / 2);

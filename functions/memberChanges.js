@@ -1,0 +1,18 @@
+import { onDocumentUpdated } from 'firebase-functions/firestore';
+import { companyRef } from './platform/database.js';
+import './platform/options.js';
+import { rerouteRequests } from './requests/approver.js';
+
+const document = 'companies/{companyId}/members/{memberId}';
+
+/** What other areas do when a member's place in the company changes. Each step reads the present state. */
+export const onMemberUpdated = onDocumentUpdated(
+  { document, retry: true },
+  async ({ params, data }) => {
+    const company = companyRef(params.companyId);
+    const hasChanged = (field) => data.before.get(field) !== data.after.get(field);
+
+    if (['managerId', 'role', 'active'].some(hasChanged))
+      await rerouteRequests(company, params.memberId);
+  },
+);

@@ -1,0 +1,29 @@
+import { Refusal } from '@muster/domain/refusal';
+import { formatPeriod } from '@muster/domain/reports/periods';
+import { markReportReadSchema } from '@muster/domain/reports/schemas';
+import { notifyNow } from '../notifications/notifyNow.js';
+import { action } from '../platform/callable.js';
+import { companyRef, fetchRow, inTransaction, serverTime } from '../platform/database.js';
+
+export async function announceReport(companyId, report) {
+  const author = await fetchRow(companyRef(companyId).collection('members').doc(report.authorId));
+  await notifyNow({
+    companyId,
+    key: `report-${report.id}-${report.revision}`,
+    memberIds: [report.recipientId],
+    kind: 'reports',
+    title: `${author.name} ${report.revision > 1 ? 'updated' : 'sent'} a ${report.type} report`,
+    body: formatPeriod(report),
+    path: `/reports/${report.id}`,
+  });
+}
+
+export const markRead = action({ schema: markReportReadSchema }, ({ input, caller, company }) =>
+  inTransaction(async (transaction) => {
+    const ref = company.collection('reports').doc(input.reportId);
+    const report = await fetchRow(ref, transaction);
+    if (report?.recipientId !== caller.id)
+      throw new Refusal('This report was not sent to you.', { code: 'permission-denied' });
+    if (report.readAt === null) transaction.update(ref, { readAt: serverTime() });
+  }),
+);

@@ -1,0 +1,18 @@
+import { toRow } from '@muster/domain/storedTimes';
+import { onDocumentWritten } from 'firebase-functions/firestore';
+import { areaCallable } from '../platform/callable.js';
+import { announceReport, markRead } from './delivery.js';
+import { listMissing, remindMissing } from './missing.js';
+
+const document = 'companies/{companyId}/reports/{reportId}';
+
+export const reports = areaCallable({ markRead, listMissing, remindMissing });
+
+export const onReportWritten = onDocumentWritten(
+  { document, retry: true },
+  async ({ params, data }) => {
+    const isNewRevision =
+      data.after.exists && data.after.get('revision') !== data.before.get('revision');
+    if (isNewRevision) await announceReport(params.companyId, toRow(data.after));
+  },
+);

@@ -1,0 +1,24 @@
+import { formatSpan } from '@muster/domain/requests/absence';
+import { REQUEST_KINDS, spanOf } from '@muster/domain/requests/kinds';
+import { notify } from '../notifications/notify.js';
+
+/** Tells a member of a request's latest step. A lock screen may show it, so it names no kind of leave. */
+export const tellOfRequest = (writer, company, request, memberId, title) =>
+  notify(writer, {
+    companyId: company.id,
+    key: `request-${request.id}-${request.history.length}`,
+    memberIds: [memberId],
+    kind: 'requests',
+    title,
+    body: `${REQUEST_KINDS[request.kind].label}, ${formatSpan(spanOf(request))}`,
+    path: `/requests/${request.id}`,
+  });
+
+export const askApprover = (writer, company, request, requester) =>
+  tellOfRequest(
+    writer,
+    company,
+    request,
+    request.approverId,
+    `${requester.name} needs your approval`,
+  );

@@ -1,0 +1,63 @@
+import { hasStep, withStep } from '@muster/domain/history';
+import { Refusal } from '@muster/domain/refusal';
+import { formatSpan, overlaps } from '@muster/domain/requests/absence';
+import { REQUEST_KINDS, spanOf } from '@muster/domain/requests/kinds';
+import { newRequest } from '@muster/domain/requests/request';
+import { submitRequestSchema } from '@muster/domain/requests/schemas';
+import { DAY } from '@muster/domain/time';
+import { action } from '../platform/callable.js';
+import {
+  fetchRow,
+  fetchRows,
+  inTransaction,
+  serverTime,
+  stored,
+  timestamp,
+} from '../platform/database.js';
+import { pickApprover } from './approver.js';
+import { askApprover } from './notices.js';
+
+async function refuseOverlap(company, request, transaction) {
+  // A day wider than needed, in case the time zone has changed since an earlier request.
+  const nearby = company
+    .collection('requests')
+    .where('memberId', '==', request.memberId)
+    .where('status', 'in', ['pending', 'approved'])
+    .where('endAt', '>', timestamp(request.startAt - DAY));
+  const clash = (await fetchRows(nearby, transaction)).find(
+    (other) => REQUEST_KINDS[other.kind].isAbsence && overlaps(spanOf(other), spanOf(request)),
+  );
+  if (clash)
+    throw new Refusal(
+      `This overlaps your ${clash.status} ${clash.kind} of ${formatSpan(spanOf(clash))}.`,
+    );
+}
+
+export const submit = action(
+  { schema: submitRequestSchema },
+  async ({ input, caller, company }) => {
+    const { requestId, writeId, ...details } = input;
+    const ref = company.collection('requests').doc(requestId);
+    const settings = await fetchRow(company);
+    const draft = newRequest(
+      { ...details, memberId: caller.id, currency: settings.currency },
+      settings,
+    );
+    if (draft.kind === 'leave' && draft.days === 0)
+      throw new Refusal('There is no working day in those dates.');
+
+    await inTransaction(async (transaction) => {
+      const existing = await fetchRow(ref, transaction);
+      if (hasStep(existing, writeId)) return;
+      if (existing)
+        throw new Refusal('This request was already sent. Withdraw it, and send a new one.');
+      if (REQUEST_KINDS[draft.kind].isAbsence) await refuseOverlap(company, draft, transaction);
+
+      const { id: approverId } = await pickApprover(company, caller, transaction);
+      const history = withStep(null, { event: 'created', memberId: caller.id, writeId });
+      const request = { ...draft, approverId, isOwnApprover: approverId === caller.id, history };
+      transaction.create(ref, stored({ ...request, clientId: writeId, createdAt: serverTime() }));
+      askApprover(transaction, company, { ...request, id: requestId }, caller);
+    });
+  },
+);

@@ -1,0 +1,91 @@
+import { dateAt } from '@muster/domain/calendar';
+import { chunk, indexById } from '@muster/domain/lists';
+import { LIMITS } from '@muster/domain/limits';
+import { Refusal } from '@muster/domain/refusal';
+import { hasRole } from '@muster/domain/roles';
+import { SALES_KINDS } from '@muster/domain/sales/kinds';
+import { exportSalesSchema } from '@muster/domain/sales/schemas';
+import { parseSearch } from '@muster/domain/sales/terms';
+import { formatCount } from '@muster/domain/text';
+import { action } from '../platform/callable.js';
+import { fetchRow, fetchRows, fetchRowsById } from '../platform/database.js';
+import { tableFile } from '../platform/tableFile.js';
+
+const CONTACT = { name: 'Name', company: 'Company', phone: 'Phone' };
+const COLUMNS = {
+  leads: { ...CONTACT, stage: 'Stage', note: 'Note' },
+  customers: { ...CONTACT, address: 'Address', note: 'Note' },
+  orders: {
+    customerName: 'Customer',
+    title: 'Description',
+    amount: 'Amount',
+    currency: 'Currency',
+    status: 'Status',
+    closedOn: 'Closed',
+  },
+};
+
+async function queriesFor({ input: { collection, whose }, caller, company }) {
+  const records = company.collection(collection);
+  if (whose === 'everyone') {
+    if (hasRole(caller, 'admin')) return [records];
+    throw new Refusal('Only admins can export everyone’s records.', { code: 'permission-denied' });
+  }
+  const chain =
+    whose === 'team' ? await fetchRow(company.collection('chains').doc(caller.id)) : null;
+  return chunk([caller.id, ...(chain?.memberIds ?? [])], LIMITS.idsPerQuery).map((ids) =>
+    records.where('ownerId', 'in', ids),
+  );
+}
+
+async function fetchListed(call) {
+  const { collection, filter, search } = call.input;
+  const { term, matches } = parseSearch(collection, search);
+  const records = [];
+  for (let query of await queriesFor(call)) {
+    if (filter && SALES_KINDS[collection].filterField)
+      query = query.where(SALES_KINDS[collection].filterField, '==', filter);
+    if (term) query = query.where('terms', 'array-contains', term);
+    const fields = [...Object.keys(COLUMNS[collection]), 'ownerId', 'createdAt', 'closedAt'];
+    records.push(
+      ...(await fetchRows(query.select(...fields).limit(LIMITS.exportRows + 1 - records.length))),
+    );
+    if (records.length > LIMITS.exportRows) {
+      throw new Refusal(
+        `An export can have ${formatCount(LIMITS.exportRows)} rows. Narrow the list first.`,
+      );
+    }
+  }
+  return records.filter(matches).sort((a, b) => a.createdAt - b.createdAt);
+}
+
+/** The whole of a list as the caller has filtered it. */
+export const exportList = action({ schema: exportSalesSchema }, async (call) => {
+  const {
+    company,
+    input: { collection },
+  } = call;
+  const [{ timeZone }, records] = await Promise.all([fetchRow(company), fetchListed(call)]);
+  const owners = indexById(
+    await fetchRowsById(company.collection('members'), [
+      ...new Set(records.map(({ ownerId }) => ownerId)),
+    ]),
+  );
+
+  const columns = { ...COLUMNS[collection], owner: 'Owner', createdOn: 'Created' };
+  const rows = records.map((record) => {
+    const cells = {
+      ...record,
+      owner: owners.get(record.ownerId).name,
+      createdOn: dateAt(record.createdAt, timeZone),
+      closedOn: record.closedAt ? dateAt(record.closedAt, timeZone) : '',
+    };
+    return Object.keys(columns).map((field) => cells[field]);
+  });
+  return tableFile({
+    name: `Muster ${collection}`,
+    format: 'csv',
+    columns: Object.values(columns),
+    rows,
+  });
+});

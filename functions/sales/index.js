@@ -1,0 +1,30 @@
+import { toRow } from '@muster/domain/storedTimes';
+import { onDocumentWritten } from 'firebase-functions/firestore';
+import { areaCallable } from '../platform/callable.js';
+import { companyRef } from '../platform/database.js';
+import { convertLead, renameInOrders } from './customers.js';
+import { exportList } from './exportList.js';
+import { recountLeads, totalWonOrders } from './summaries.js';
+
+/** Calls `update(company, versions)` with a record as it was and is, when one of `fields` changes. */
+const onChangeOf = (collection, fields, update) =>
+  onDocumentWritten(
+    { document: `companies/{companyId}/${collection}/{id}`, retry: true },
+    async ({ params, data }) => {
+      const versions = [data.before, data.after].filter(({ exists }) => exists).map(toRow);
+      if (fields.some((field) => versions[0][field] !== versions[1]?.[field]))
+        await update(companyRef(params.companyId), versions);
+    },
+  );
+
+export const sales = areaCallable({ convertLead, exportList });
+
+export const onLeadWritten = onChangeOf('leads', ['ownerId', 'stage'], recountLeads);
+
+export const onCustomerWritten = onChangeOf('customers', ['name'], renameInOrders);
+
+export const onOrderWritten = onChangeOf(
+  'orders',
+  ['ownerId', 'status', 'amount', 'currency', 'closedAt'],
+  totalWonOrders,
+);

@@ -1,0 +1,90 @@
+import { hasStep, withStep } from '@muster/domain/history';
+import { Refusal } from '@muster/domain/refusal';
+import { saveTaskSchema, setTaskStatusSchema } from '@muster/domain/tasks/schemas';
+import { nextStatuses, reminderTimeOf, TASK_STATUSES } from '@muster/domain/tasks/task';
+import { notify } from '../notifications/notify.js';
+import { action } from '../platform/callable.js';
+import { fetchRow, inTransaction, serverTime, stored } from '../platform/database.js';
+import { scheduleJob } from '../platform/jobs.js';
+import { taskNotice } from './notices.js';
+
+const denied = (message, field) => new Refusal(message, { code: 'permission-denied', field });
+
+function scheduleReminder(transaction, companyId, { id: taskId, dueAt }) {
+  const now = Date.now();
+  if (dueAt <= now) return;
+  scheduleJob(transaction, {
+    companyId,
+    kind: 'remindOfTask',
+    key: taskId,
+    dueAt: reminderTimeOf(dueAt, now),
+    data: { taskId },
+  });
+}
+
+/** Creates a task, or edits the caller's own. */
+export const save = action({ schema: saveTaskSchema }, ({ input, caller, company }) =>
+  inTransaction(async (transaction) => {
+    const { taskId, writeId, ...details } = input;
+    const ref = company.collection('tasks').doc(taskId);
+    const [before, chain] = await Promise.all([
+      fetchRow(ref, transaction),
+      fetchRow(company.collection('chains').doc(caller.id), transaction),
+    ]);
+    if (before && before.creatorId !== caller.id) throw denied('Only its creator can edit a task.');
+    if (hasStep(before, writeId)) return;
+
+    const keptIds = details.assigneeIds.filter((id) => before?.assigneeIds.includes(id));
+    const addedIds = details.assigneeIds.filter((id) => !keptIds.includes(id));
+    if (!addedIds.every((id) => chain?.memberIds.includes(id))) {
+      throw denied('You can assign tasks only to people who report to you.', 'assigneeIds');
+    }
+
+    const history = withStep(before, {
+      event: before ? 'edited' : 'created',
+      memberId: caller.id,
+      writeId,
+    });
+    const origin = before
+      ? {}
+      : { creatorId: caller.id, clientId: writeId, status: 'open', createdAt: serverTime() };
+    transaction.set(
+      ref,
+      stored({ ...origin, ...details, history, writeId, updatedAt: serverTime() }),
+      { merge: true },
+    );
+
+    const task = { id: taskId, ...details };
+    const tell = (key, memberIds, title) =>
+      notify(transaction, taskNotice(company.id, task, { key, memberIds, title }));
+    tell(`task-given-${writeId}`, addedIds, `${caller.name} assigned you a task`);
+    tell(`task-edited-${writeId}`, keptIds, `${caller.name} changed a task`);
+    scheduleReminder(transaction, company.id, task);
+  }),
+);
+
+export const setStatus = action({ schema: setTaskStatusSchema }, ({ input, caller, company }) =>
+  inTransaction(async (transaction) => {
+    const { taskId, writeId, status } = input;
+    const ref = company.collection('tasks').doc(taskId);
+    const task = await fetchRow(ref, transaction);
+    const parties = task ? [task.creatorId, ...task.assigneeIds] : [];
+    if (!parties.includes(caller.id)) throw denied('This task is not yours.');
+    if (hasStep(task, writeId) || task.status === status) return;
+    if (!nextStatuses(task, caller.id).includes(status)) {
+      const [from, to] = [task.status, status].map((key) => TASK_STATUSES[key].label.toLowerCase());
+      throw new Refusal(`This task is ${from}, and you cannot mark it ${to}.`);
+    }
+
+    const history = withStep(task, { event: status, memberId: caller.id, writeId });
+    transaction.update(ref, stored({ status, history, writeId, updatedAt: serverTime() }));
+    notify(
+      transaction,
+      taskNotice(company.id, task, {
+        key: `task-status-${writeId}`,
+        memberIds: parties.filter((id) => id !== caller.id),
+        title: `${caller.name} ${TASK_STATUSES[status].past} a task`,
+      }),
+    );
+  }),
+);

@@ -1,0 +1,4 @@
+import { areaCallable } from '../platform/callable.js';
+import { save, setStatus } from './actions.js';
+
+export const tasks = areaCallable({ save, setStatus });

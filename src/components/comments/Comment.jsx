@@ -1,0 +1,30 @@
+import { nameOf } from '@muster/domain/directory/names';
+import { StyleSheet, View } from 'react-native';
+import { useMember } from '../../hooks/directory/usePeople';
+import { formatMoment } from '../../utils/dates';
+import Avatar from '../common/Avatar';
+import LinkedText from '../common/LinkedText';
+import SendFailure from '../common/SendFailure';
+import Stack from '../common/Stack';
+import Text from '../common/Text';
+
+export default function Comment({ comment: { authorId, text, createdAt, outbox } }) {
+  const author = useMember(authorId);
+  return (
+    <Stack row role="article" style={styles.comment}>
+      <Avatar member={author} size={30} />
+      <View style={styles.words}>
+        <Text variant="caption" color="muted">
+          <Text variant="caption" weight="semibold">
+            {nameOf(author)}
+          </Text>
+          {`  ${outbox?.status === 'sending' ? 'Sending' : formatMoment(createdAt)}`}
+        </Text>
+        <LinkedText selectable text={text} />
+        <SendFailure outbox={outbox} />
+      </View>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ comment: { alignItems: 'flex-start' }, words: { flex: 1 } });

@@ -1,0 +1,13 @@
+import { formatDate, shiftDate } from '@muster/domain/calendar';
+import Stepper from './Stepper';
+
+/** A month is named by its first day. */
+export default function MonthStepper({ month, latest, onChange }) {
+  return (
+    <Stepper
+      label={formatDate(month, 'MMMM yyyy')}
+      isLatest={month >= latest}
+      onStep={(months) => onChange(shiftDate(month, { months }))}
+    />
+  );
+}

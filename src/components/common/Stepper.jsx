@@ -1,0 +1,34 @@
+import { mdiChevronLeft, mdiChevronRight } from '@mdi/js';
+import { makeStyles, radius } from '../../theme';
+import IconButton from './IconButton';
+import Stack from './Stack';
+import Text from './Text';
+
+/** Steps through days, weeks or months. `onStep` gets -1 or 1. */
+export default function Stepper({ label, isLatest = false, onStep }) {
+  const styles = useStyles();
+  return (
+    <Stack row gap="xs" style={styles.frame}>
+      <IconButton icon={mdiChevronLeft} label="Earlier" onPress={() => onStep(-1)} />
+      <Text variant="label" centered aria-live="polite" style={styles.label}>
+        {label}
+      </Text>
+      <IconButton
+        icon={mdiChevronRight}
+        label="Later"
+        disabled={isLatest}
+        onPress={() => onStep(1)}
+      />
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  frame: {
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.field,
+    backgroundColor: colors.card,
+  },
+  label: { flex: 1 },
+}));

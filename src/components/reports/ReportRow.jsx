@@ -1,0 +1,37 @@
+import { nameOf } from '@muster/domain/directory/names';
+import { formatPeriod, REPORT_TYPES } from '@muster/domain/reports/periods';
+import { useMe, useMember } from '../../hooks/directory/usePeople';
+import { useRouter } from '../../hooks/useRouter';
+import ListRow from '../common/ListRow';
+import PersonRow from '../common/PersonRow';
+import RecordPill from '../common/RecordPill';
+import { APP_LOOKS } from '../work/appLooks';
+import { reportStatus, reportTitle } from './reportLook';
+
+export default function ReportRow({ report }) {
+  const router = useRouter();
+  const me = useMe();
+  const recipient = useMember(report.recipientId);
+  const row = {
+    trailing: <RecordPill record={report} status={reportStatus(report)} />,
+    onPress: () => router.open('Report', { reportId: report.id }),
+  };
+
+  if (report.authorId === me.id) {
+    return (
+      <ListRow
+        {...APP_LOOKS.reports}
+        title={formatPeriod(report)}
+        subtitle={`${reportTitle(report)} to ${nameOf(recipient)}`}
+        {...row}
+      />
+    );
+  }
+  return (
+    <PersonRow
+      memberId={report.authorId}
+      subtitle={`${REPORT_TYPES[report.type].label}, ${formatPeriod(report)}`}
+      {...row}
+    />
+  );
+}

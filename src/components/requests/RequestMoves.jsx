@@ -1,0 +1,96 @@
+import { mdiCheck, mdiClose } from '@mdi/js';
+import { decisionFormSchema } from '@muster/domain/requests/schemas';
+import { obstacleTo } from '@muster/domain/requests/statuses';
+import { useState } from 'react';
+import { useMe } from '../../hooks/directory/usePeople';
+import { useNow } from '../../hooks/useNow';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { moveRequest } from '../../services/requests/requests';
+import Banner from '../common/Banner';
+import Button from '../common/Button';
+import ConfirmSheet from '../common/ConfirmSheet';
+import TextField from '../common/form/TextField';
+import Stack from '../common/Stack';
+
+const QUESTIONS = {
+  rejected: {
+    title: 'Reject this request?',
+    message: 'The requester is told, with your comment.',
+    confirmLabel: 'Reject request',
+  },
+  withdrawn: {
+    title: 'Withdraw this request?',
+    message: 'It leaves your approver’s queue.',
+    confirmLabel: 'Withdraw',
+  },
+  cancelled: {
+    title: 'Cancel this approval?',
+    message: 'The requester is told, with your comment.',
+    confirmLabel: 'Yes, cancel it',
+  },
+};
+
+/** What the user can do with a stored request. A refusal stays in view after the buttons have gone. */
+export default function RequestMoves({ request }) {
+  const me = useMe();
+  const now = useNow();
+  const [asking, setAsking] = useState(null);
+  const may = (status) => obstacleTo(status, request, me.id, now) === null;
+  const moveTo = (status, values) => moveRequest({ ...values, requestId: request.id, status });
+  const form = useSchemaForm({
+    schema: decisionFormSchema,
+    defaults: { comment: '' },
+    onSubmit: (values) => moveTo('approved', values),
+  });
+
+  return (
+    <>
+      {(may('approved') || may('cancelled')) && (
+        <TextField form={form} name="comment" label="Comment with your decision" />
+      )}
+      <Banner message={form.failure} />
+      {may('approved') && (
+        <Stack row>
+          <Button
+            grow
+            variant="outlined"
+            tone="red"
+            icon={mdiClose}
+            label="Reject"
+            onPress={() => setAsking('rejected')}
+          />
+          <Button
+            grow
+            icon={mdiCheck}
+            label="Approve"
+            isBusy={form.isSubmitting}
+            onPress={form.submit}
+          />
+        </Stack>
+      )}
+      {may('withdrawn') && (
+        <Button
+          variant="outlined"
+          tone="red"
+          label="Withdraw request"
+          onPress={() => setAsking('withdrawn')}
+        />
+      )}
+      {may('cancelled') && (
+        <Button
+          variant="outlined"
+          tone="red"
+          label="Cancel approval"
+          onPress={() => setAsking('cancelled')}
+        />
+      )}
+      {asking !== null && (
+        <ConfirmSheet
+          {...QUESTIONS[asking]}
+          onConfirm={() => moveTo(asking, form.getValues())}
+          onClose={() => setAsking(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,108 @@
+import { LIMITS } from '@muster/domain/limits';
+import { EXPENSE_CATEGORIES, LEAVE_TYPES } from '@muster/domain/requests/kinds';
+import { optionsOf } from '../../utils/options';
+import ChoiceField from '../common/form/ChoiceField';
+import DateField from '../common/form/DateField';
+import FieldPair from '../common/form/FieldPair';
+import TextField from '../common/form/TextField';
+import PhotosField from '../media/PhotosField';
+import DateRangeFields from './DateRangeFields';
+
+const START_HALVES = [
+  { value: 'am', label: 'Morning' },
+  { value: 'pm', label: 'Midday' },
+];
+const END_HALVES = [
+  { value: 'am', label: 'Midday' },
+  { value: 'pm', label: 'Evening' },
+];
+
+function LeaveFields({ form }) {
+  return (
+    <>
+      <ChoiceField
+        form={form}
+        name="fields.leaveType"
+        label="Type"
+        options={optionsOf(LEAVE_TYPES)}
+      />
+      <DateRangeFields form={form} />
+      <FieldPair>
+        <ChoiceField form={form} name="fields.startHalf" label="From" options={START_HALVES} />
+        <ChoiceField form={form} name="fields.endHalf" label="Until" options={END_HALVES} />
+      </FieldPair>
+      <TextField
+        form={form}
+        name="fields.reason"
+        label="Reason"
+        hint="Optional. Only your approver and admins see the type and reason."
+        multiline
+      />
+    </>
+  );
+}
+
+function ExpenseFields({ form, currency }) {
+  return (
+    <>
+      <FieldPair>
+        <TextField form={form} name="amount" label={`Amount in ${currency}`} inputMode="decimal" />
+        <DateField form={form} name="fields.date" label="Date" />
+      </FieldPair>
+      <ChoiceField
+        form={form}
+        name="fields.category"
+        label="Category"
+        options={optionsOf(EXPENSE_CATEGORIES)}
+      />
+      <PhotosField form={form} name="imageUrls" label="Receipts" most={LIMITS.recordPhotos} />
+      <TextField form={form} name="fields.note" label="Note" hint="Optional." multiline />
+    </>
+  );
+}
+
+function TripFields({ form, currency }) {
+  return (
+    <>
+      <TextField form={form} name="fields.destination" label="Destination" />
+      <DateRangeFields form={form} />
+      <TextField form={form} name="fields.purpose" label="Purpose" multiline />
+      <TextField
+        form={form}
+        name="amount"
+        label={`Estimated cost in ${currency}`}
+        hint="Optional."
+        inputMode="decimal"
+      />
+    </>
+  );
+}
+
+/** For each kind of request: its form's fields, their starting values, and its list's words. */
+export const REQUEST_FORMS = {
+  leave: {
+    Fields: LeaveFields,
+    blank: (today) => ({
+      leaveType: 'annual',
+      startDate: today,
+      startHalf: 'am',
+      endDate: today,
+      endHalf: 'pm',
+      reason: '',
+    }),
+    listTitle: 'Leave',
+    invitation: 'Ask for leave',
+  },
+  expense: {
+    Fields: ExpenseFields,
+    blank: (today) => ({ category: 'travel', date: today, note: '' }),
+    listTitle: 'Expenses',
+    invitation: 'Claim an expense',
+  },
+  trip: {
+    Fields: TripFields,
+    blank: (today) => ({ destination: '', startDate: today, endDate: today, purpose: '' }),
+    listTitle: 'Trips',
+    invitation: 'Plan a trip',
+  },
+};

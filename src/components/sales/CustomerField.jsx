@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { useMe } from '../../hooks/directory/usePeople';
+import { useSalesRecords } from '../../hooks/sales/useSalesRecords';
+import { space } from '../../theme';
+import EmptyState from '../common/EmptyState';
+import Field from '../common/form/Field';
+import PickerButton from '../common/form/PickerButton';
+import LiveList from '../common/LiveList';
+import SearchField from '../common/SearchField';
+import Sheet from '../common/Sheet';
+import { APP_LOOKS } from '../work/appLooks';
+import { SALES_LOOKS } from './salesLook';
+import SalesRow from './SalesRow';
+
+/** One of the user's own customers, as `{ id, name }`. */
+export default function CustomerField({ form }) {
+  const { field, fieldState } = useController({ control: form.control, name: 'customer' });
+  const [isOpen, setIsOpen] = useState(false);
+  const [search, setSearch] = useState('');
+  const live = useSalesRecords({ collection: 'customers', ownerIds: [useMe().id], search });
+  const { placeholder, hint } = SALES_LOOKS.customers;
+
+  function choose({ id, name }) {
+    field.onChange({ id, name });
+    setIsOpen(false);
+  }
+
+  return (
+    <Field label="Customer" error={fieldState.error}>
+      <PickerButton
+        label="Customer"
+        value={field.value?.name}
+        isInvalid={fieldState.invalid}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet tall title="Customer" onClose={() => setIsOpen(false)}>
+          <View style={styles.search}>
+            <SearchField placeholder={placeholder} value={search} onChangeText={setSearch} />
+          </View>
+          <LiveList
+            live={live}
+            empty={<EmptyState {...APP_LOOKS.customers} title="No customer found" message={hint} />}
+            renderRow={(customer) => (
+              <SalesRow collection="customers" record={customer} onPress={() => choose(customer)} />
+            )}
+          />
+        </Sheet>
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+});

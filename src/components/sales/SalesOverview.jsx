@@ -1,0 +1,73 @@
+import { formatDate, shiftDate, startOfMonth } from '@muster/domain/calendar';
+import { formatMoney } from '@muster/domain/money';
+import { funnelOf, wonByCurrency } from '@muster/domain/sales/summary';
+import { formatCount } from '@muster/domain/text';
+import { useState } from 'react';
+import { useCompany } from '../../hooks/directory/usePeople';
+import { useLive } from '../../hooks/useLive';
+import { useToday } from '../../hooks/useNow';
+import { salesSummariesQuery } from '../../redux/sales/queries';
+import Card from '../common/Card';
+import Chips from '../common/Chips';
+import Section from '../common/Section';
+import Text from '../common/Text';
+import BarChart from './BarChart';
+import { salesPill } from './salesLook';
+
+const MONTHS_SHOWN = 6;
+
+export default function SalesOverview({ ownerIds }) {
+  const thisMonth = startOfMonth(useToday());
+  const [chosen, setChosen] = useState(useCompany().currency);
+  const { rows: summaries, isLoaded } = useLive(salesSummariesQuery, { ownerIds });
+  if (!isLoaded) return null;
+
+  const months = Array.from({ length: MONTHS_SHOWN }, (_, index) =>
+    shiftDate(thisMonth, { months: index + 1 - MONTHS_SHOWN }),
+  );
+  const series = wonByCurrency(summaries, months);
+  const {
+    currency = chosen,
+    total = 0,
+    amounts,
+  } = series.find((one) => one.currency === chosen) ?? series[0] ?? {};
+  const won = months.map((month, index) => {
+    const value = amounts?.[index] ?? 0;
+    return {
+      label: formatDate(month, 'MMM yyyy'),
+      value,
+      figure: formatMoney(value, currency),
+      tone: 'brand',
+    };
+  });
+  const funnel = funnelOf(summaries).map(({ stage, count }) => ({
+    ...salesPill(stage),
+    value: count,
+    figure: formatCount(count),
+  }));
+
+  return (
+    <>
+      <Section title={`Won in ${MONTHS_SHOWN} months`}>
+        <Card padded>
+          <Text variant="display">{formatMoney(total, currency)}</Text>
+          <BarChart label="Won by month" bars={won} />
+          {series.length > 1 && (
+            <Chips
+              label="Currency"
+              options={series.map((one) => ({ value: one.currency, label: one.currency }))}
+              value={currency}
+              onChange={setChosen}
+            />
+          )}
+        </Card>
+      </Section>
+      <Section title="Lead funnel">
+        <Card padded>
+          <BarChart label="Leads by stage" bars={funnel} />
+        </Card>
+      </Section>
+      <Section title="Orders" />
+    </>
+  );
+}

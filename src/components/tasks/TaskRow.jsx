@@ -1,0 +1,24 @@
+import { mdiFlagOutline } from '@mdi/js';
+import { useRouter } from '../../hooks/useRouter';
+import { formatMoment } from '../../utils/dates';
+import ListRow from '../common/ListRow';
+import RecordPill from '../common/RecordPill';
+import { APP_LOOKS } from '../work/appLooks';
+import { taskStatus } from './taskLook';
+
+const HIGH_PRIORITY = { icon: mdiFlagOutline, tone: 'red' };
+
+export default function TaskRow({ task, now }) {
+  const router = useRouter();
+  const isHigh = task.priority === 'high';
+  return (
+    <ListRow
+      {...(isHigh ? HIGH_PRIORITY : APP_LOOKS.tasks)}
+      title={task.title}
+      subtitle={`Due: ${formatMoment(task.dueAt)}${isHigh ? '. High priority' : ''}`}
+      subtitleLines={2}
+      trailing={<RecordPill record={task} status={taskStatus(task, now)} />}
+      onPress={() => router.open('Task', { taskId: task.id })}
+    />
+  );
+}

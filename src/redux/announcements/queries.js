@@ -1,0 +1,17 @@
+import {
+  announcementsPath,
+  readMarksPath,
+  watchAnnouncementReaders,
+  watchAnnouncements,
+  watchReadMarks,
+} from '../../services/announcements/announcements';
+import { liveQuery } from '../liveQuery';
+
+export const announcementsQuery = liveQuery('announcements', watchAnnouncements, {
+  pageSize: 20,
+  pendingIn: announcementsPath,
+});
+
+export const readMarksQuery = liveQuery('readMarks', watchReadMarks, { pendingIn: readMarksPath });
+
+export const readersQuery = liveQuery('announcementReaders', watchAnnouncementReaders);

@@ -1,0 +1,63 @@
+import { mdiDeleteOutline } from '@mdi/js';
+import { nameOf } from '@muster/domain/directory/names';
+import { hasRole } from '@muster/domain/roles';
+import { useState } from 'react';
+import Readership from '../../components/announcements/Readership';
+import Avatar from '../../components/common/Avatar';
+import ConfirmSheet from '../../components/common/ConfirmSheet';
+import LinkedText from '../../components/common/LinkedText';
+import RecordCard from '../../components/common/RecordCard';
+import RecordScreen from '../../components/common/RecordScreen';
+import { useIsUnread } from '../../hooks/announcements/useIsUnread';
+import { useMe, useMember } from '../../hooks/directory/usePeople';
+import { useMarkRead } from '../../hooks/useMarkRead';
+import { useRecord } from '../../hooks/useRecord';
+import { useRouter } from '../../hooks/useRouter';
+import {
+  announcementReadMark,
+  removeAnnouncement,
+} from '../../services/announcements/announcements';
+import { formatMoment } from '../../utils/dates';
+
+export default function AnnouncementScreen({ announcementId }) {
+  const router = useRouter();
+  const live = useRecord('announcements', announcementId);
+  const author = useMember(live.row?.authorId);
+  const mayManage = hasRole(useMe(), 'admin') && live.storedRows.length > 0;
+  const [isDeleting, setIsDeleting] = useState(false);
+  useMarkRead(live.rows.some(useIsUnread(live.rows)), announcementReadMark, { announcementId });
+
+  const actions = () => [
+    mayManage && {
+      icon: mdiDeleteOutline,
+      label: 'Delete announcement',
+      onPress: () => setIsDeleting(true),
+    },
+  ];
+  return (
+    <RecordScreen title="Announcement" live={live} actions={actions}>
+      {(announcement) => (
+        <>
+          <RecordCard
+            record={announcement}
+            leading={<Avatar member={author} />}
+            title={announcement.title}
+            subtitle={`${nameOf(author)}. ${formatMoment(announcement.publishedAt)}`}
+          >
+            <LinkedText selectable text={announcement.body} />
+          </RecordCard>
+          {mayManage && <Readership announcement={announcement} />}
+          {isDeleting && (
+            <ConfirmSheet
+              title="Delete this announcement?"
+              message="It is removed for everyone."
+              confirmLabel="Delete"
+              onConfirm={() => removeAnnouncement(announcementId).then(router.back)}
+              onClose={() => setIsDeleting(false)}
+            />
+          )}
+        </>
+      )}
+    </RecordScreen>
+  );
+}

@@ -1,0 +1,62 @@
+import { mdiPencilOutline } from '@mdi/js';
+import { nameOf } from '@muster/domain/directory/names';
+import { formatPeriod } from '@muster/domain/reports/periods';
+import Comments from '../../components/comments/Comments';
+import Avatar from '../../components/common/Avatar';
+import LinkedText from '../../components/common/LinkedText';
+import RecordCard from '../../components/common/RecordCard';
+import RecordScreen from '../../components/common/RecordScreen';
+import Text from '../../components/common/Text';
+import PhotoGrid from '../../components/media/PhotoGrid';
+import VoicePlayer from '../../components/media/VoicePlayer';
+import { reportStatus, reportTitle } from '../../components/reports/reportLook';
+import { useMe, useMember } from '../../hooks/directory/usePeople';
+import { useMarkRead } from '../../hooks/useMarkRead';
+import { useRecord } from '../../hooks/useRecord';
+import { useRouter } from '../../hooks/useRouter';
+import { reportReadMark } from '../../services/reports/reports';
+import { formatMoment } from '../../utils/dates';
+
+export default function ReportScreen({ reportId }) {
+  const router = useRouter();
+  const me = useMe();
+  const live = useRecord('reports', reportId);
+  const author = useMember(live.row?.authorId);
+  const recipient = useMember(live.row?.recipientId);
+  useMarkRead(recipient === me && !live.row.readAt, reportReadMark, { reportId });
+
+  const actions = ({ type, periodStart, readAt }) => [
+    author === me &&
+      !readAt && {
+        icon: mdiPencilOutline,
+        label: 'Edit',
+        onPress: () => router.open('WriteReport', { type, periodStart }),
+      },
+  ];
+  return (
+    <RecordScreen title={live.row ? reportTitle(live.row) : 'Report'} live={live} actions={actions}>
+      {(report) => (
+        <>
+          <RecordCard
+            record={report}
+            leading={<Avatar member={author} />}
+            title={formatPeriod(report)}
+            subtitle={`${nameOf(author)} to ${nameOf(recipient)}`}
+            status={reportStatus(report)}
+          >
+            {report.text !== '' && <LinkedText selectable text={report.text} />}
+            <PhotoGrid urls={report.imageUrls} />
+            {report.voiceUrls.map((url) => (
+              <VoicePlayer key={url} url={url} />
+            ))}
+            <Text variant="caption" color="muted">
+              Written: {formatMoment(report.updatedAt)}
+              {Boolean(report.readAt) && `\nOpened: ${formatMoment(report.readAt)}`}
+            </Text>
+          </RecordCard>
+          <Comments parentType="report" live={live} />
+        </>
+      )}
+    </RecordScreen>
+  );
+}

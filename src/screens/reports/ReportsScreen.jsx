@@ -1,0 +1,69 @@
+import { mdiAccountClockOutline, mdiPlus } from '@mdi/js';
+import { useState } from 'react';
+import Card from '../../components/common/Card';
+import EmptyState from '../../components/common/EmptyState';
+import ListRow from '../../components/common/ListRow';
+import LiveList from '../../components/common/LiveList';
+import Screen from '../../components/common/Screen';
+import Segmented from '../../components/common/Segmented';
+import Stack from '../../components/common/Stack';
+import ReportRow from '../../components/reports/ReportRow';
+import { APP_LOOKS } from '../../components/work/appLooks';
+import { useSubordinates } from '../../hooks/directory/useSubordinates';
+import { useLive } from '../../hooks/useLive';
+import { useRouter } from '../../hooks/useRouter';
+import { reportsQuery } from '../../redux/reports/queries';
+import { optionsOf } from '../../utils/options';
+
+const SIDES = {
+  authorId: { label: 'Mine', hint: 'Tell your manager how the day, week or month went.' },
+  recipientId: { label: 'Received', hint: 'Reports that are sent to you show here.' },
+};
+
+const renderReport = (report) => <ReportRow report={report} />;
+
+export default function ReportsScreen() {
+  const router = useRouter();
+  const hasTeam = useSubordinates().length > 0;
+  const [side, setSide] = useState('authorId');
+  const live = useLive(reportsQuery, { side });
+  const write = {
+    icon: mdiPlus,
+    label: 'Write a report',
+    onPress: () => router.open('WriteReport'),
+  };
+
+  const header = (
+    <Stack>
+      <Segmented options={optionsOf(SIDES)} value={side} onChange={setSide} />
+      {hasTeam && side === 'recipientId' && (
+        <Card>
+          <ListRow
+            icon={mdiAccountClockOutline}
+            tone="amber"
+            title="Who has not reported"
+            onPress={() => router.open('MissingReports')}
+          />
+        </Card>
+      )}
+    </Stack>
+  );
+  return (
+    <Screen title="Reports" mainAction={write}>
+      <LiveList
+        inCard
+        live={live}
+        header={header}
+        renderRow={renderReport}
+        empty={
+          <EmptyState
+            {...APP_LOOKS.reports}
+            title="No reports yet"
+            message={SIDES[side].hint}
+            action={side === 'authorId' && { ...write, label: 'Write your first' }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

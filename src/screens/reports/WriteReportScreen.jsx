@@ -1,0 +1,52 @@
+import { mdiCheckAll } from '@mdi/js';
+import { periodStartOf, reportIdOf } from '@muster/domain/reports/periods';
+import { periodSchema } from '@muster/domain/reports/schemas';
+import { useState } from 'react';
+import EmptyState from '../../components/common/EmptyState';
+import Page from '../../components/common/Page';
+import Screen from '../../components/common/Screen';
+import SkeletonRows from '../../components/common/SkeletonRows';
+import PeriodPicker from '../../components/reports/PeriodPicker';
+import ReportForm from '../../components/reports/ReportForm';
+import { useMe } from '../../hooks/directory/usePeople';
+import { useToday } from '../../hooks/useNow';
+import { useRecord } from '../../hooks/useRecord';
+import { useRouter } from '../../hooks/useRouter';
+
+function startingPeriod(params, today) {
+  const { type, periodStart } = periodSchema.validate(params).error
+    ? { type: 'daily', periodStart: today }
+    : params;
+  return { type, periodStart: periodStartOf(type, periodStart) };
+}
+
+export default function WriteReportScreen(params) {
+  const router = useRouter();
+  const today = useToday();
+  const [period, setPeriod] = useState(() => startingPeriod(params, today));
+  const reportId = reportIdOf(useMe().id, period);
+  const live = useRecord('reports', reportId);
+
+  function renderEditor() {
+    if (!live.row && live.status === 'loading') return <SkeletonRows />;
+    if (!live.row?.readAt)
+      return <ReportForm key={reportId} reportId={reportId} period={period} live={live} />;
+    return (
+      <EmptyState
+        icon={mdiCheckAll}
+        title="This report has been read"
+        message="It can no longer be edited. You can add a comment."
+        action={{ label: 'Open the report', onPress: () => router.replace('Report', { reportId }) }}
+      />
+    );
+  }
+
+  return (
+    <Screen title="Write a report">
+      <Page>
+        <PeriodPicker period={period} onChange={setPeriod} />
+        {renderEditor()}
+      </Page>
+    </Screen>
+  );
+}

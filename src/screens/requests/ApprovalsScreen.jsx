@@ -1,0 +1,51 @@
+import { mdiDownloadOutline } from '@mdi/js';
+import { hasRole } from '@muster/domain/roles';
+import { useState } from 'react';
+import EmptyState from '../../components/common/EmptyState';
+import LiveList from '../../components/common/LiveList';
+import Screen from '../../components/common/Screen';
+import Segmented from '../../components/common/Segmented';
+import RequestRow from '../../components/requests/RequestRow';
+import { APP_LOOKS } from '../../components/work/appLooks';
+import { useMe } from '../../hooks/directory/usePeople';
+import { useLive } from '../../hooks/useLive';
+import { useRouter } from '../../hooks/useRouter';
+import { approvalsQuery } from '../../redux/requests/queries';
+
+const STAGES = [
+  { value: false, label: 'Waiting' },
+  { value: true, label: 'Decided' },
+];
+
+const renderRequest = (request) => <RequestRow request={request} showsRequester />;
+
+export default function ApprovalsScreen() {
+  const router = useRouter();
+  const isAdmin = hasRole(useMe(), 'admin');
+  const [isDecided, setIsDecided] = useState(false);
+  const live = useLive(approvalsQuery, { isDecided });
+  const payroll = {
+    icon: mdiDownloadOutline,
+    label: 'Export for payroll',
+    onPress: () => router.open('ExportRequests'),
+  };
+
+  return (
+    <Screen title="Approvals" actions={[isAdmin && payroll]}>
+      <LiveList
+        inCard
+        live={live}
+        rowHeight={78}
+        header={<Segmented options={STAGES} value={isDecided} onChange={setIsDecided} />}
+        renderRow={renderRequest}
+        empty={
+          <EmptyState
+            {...APP_LOOKS.approvals}
+            title={isDecided ? 'Nothing decided yet' : 'Nothing is waiting'}
+            message="Requests that are yours to decide show here."
+          />
+        }
+      />
+    </Screen>
+  );
+}

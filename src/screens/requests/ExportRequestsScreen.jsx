@@ -1,0 +1,25 @@
+import { startOfMonth } from '@muster/domain/calendar';
+import { useState } from 'react';
+import ExportButtons from '../../components/common/ExportButtons';
+import MonthStepper from '../../components/common/MonthStepper';
+import Page from '../../components/common/Page';
+import Screen from '../../components/common/Screen';
+import Text from '../../components/common/Text';
+import { useToday } from '../../hooks/useNow';
+
+export default function ExportRequestsScreen() {
+  const today = useToday();
+  const [month, setMonth] = useState(startOfMonth(today));
+
+  return (
+    <Screen title="Export for payroll">
+      <Page>
+        <Text color="muted">
+          Everyone’s leave, expenses and trips that fall in the month, with their status.
+        </Text>
+        <MonthStepper month={month} onChange={setMonth} />
+        <ExportButtons action="requests.exportMonth" input={{ month }} />
+      </Page>
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { mdiPlus } from '@mdi/js';
+import EmptyState from '../../components/common/EmptyState';
+import LiveList from '../../components/common/LiveList';
+import Screen from '../../components/common/Screen';
+import { REQUEST_FORMS } from '../../components/requests/requestForms';
+import RequestRow from '../../components/requests/RequestRow';
+import { APP_LOOKS } from '../../components/work/appLooks';
+import { useLive } from '../../hooks/useLive';
+import { useRouter } from '../../hooks/useRouter';
+import { myRequestsQuery } from '../../redux/requests/queries';
+
+const renderRequest = (request) => <RequestRow request={request} />;
+
+export default function RequestsScreen({ kind }) {
+  const router = useRouter();
+  const live = useLive(myRequestsQuery, { kind });
+  const { listTitle, invitation } = REQUEST_FORMS[kind];
+  const create = {
+    icon: mdiPlus,
+    label: 'New request',
+    onPress: () => router.open('RequestForm', { kind }),
+  };
+
+  return (
+    <Screen title={listTitle} mainAction={create}>
+      <LiveList
+        inCard
+        live={live}
+        renderRow={renderRequest}
+        empty={
+          <EmptyState
+            {...APP_LOOKS[kind]}
+            title="No requests yet"
+            message="Your requests and their answers show here."
+            action={{ ...create, label: invitation }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

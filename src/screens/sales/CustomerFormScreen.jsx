@@ -1,0 +1,13 @@
+import RecordFormScreen from '../../components/common/RecordFormScreen';
+import SalesContactForm from '../../components/sales/SalesContactForm';
+
+export default function CustomerFormScreen({ id }) {
+  return (
+    <RecordFormScreen
+      title={id ? 'Edit customer' : 'New customer'}
+      collection="customers"
+      id={id}
+      Form={SalesContactForm}
+    />
+  );
+}

@@ -1,0 +1,13 @@
+import RecordFormScreen from '../../components/common/RecordFormScreen';
+import SalesContactForm from '../../components/sales/SalesContactForm';
+
+export default function LeadFormScreen({ id }) {
+  return (
+    <RecordFormScreen
+      title={id ? 'Edit lead' : 'New lead'}
+      collection="leads"
+      id={id}
+      Form={SalesContactForm}
+    />
+  );
+}

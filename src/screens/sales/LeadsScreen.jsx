@@ -1,0 +1,5 @@
+import SalesListScreen from '../../components/sales/SalesListScreen';
+
+export default function LeadsScreen() {
+  return <SalesListScreen title="Leads" collection="leads" />;
+}

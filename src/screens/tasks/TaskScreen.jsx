@@ -1,0 +1,64 @@
+import { mdiPencilOutline } from '@mdi/js';
+import { nameOf } from '@muster/domain/directory/names';
+import { PRIORITIES } from '@muster/domain/tasks/task';
+import Comments from '../../components/comments/Comments';
+import RecordCard from '../../components/common/RecordCard';
+import RecordScreen from '../../components/common/RecordScreen';
+import Timeline from '../../components/common/Timeline';
+import { taskStatus } from '../../components/tasks/taskLook';
+import TaskMoves from '../../components/tasks/TaskMoves';
+import { useMe, useMembersById } from '../../hooks/directory/usePeople';
+import { useNow } from '../../hooks/useNow';
+import { useRecord } from '../../hooks/useRecord';
+import { useRouter } from '../../hooks/useRouter';
+import { formatMoment } from '../../utils/dates';
+
+const PHRASES = {
+  created: 'Assigned by',
+  edited: 'Edited by',
+  open: 'Reopened by',
+  in_progress: 'Started by',
+  done: 'Finished by',
+  cancelled: 'Cancelled by',
+};
+
+export default function TaskScreen({ taskId }) {
+  const router = useRouter();
+  const now = useNow();
+  const me = useMe();
+  const membersById = useMembersById();
+  const live = useRecord('tasks', taskId);
+  const nameFor = (id) => nameOf(membersById.get(id));
+
+  const actions = ({ creatorId }) => [
+    creatorId === me.id && {
+      icon: mdiPencilOutline,
+      label: 'Edit',
+      onPress: () => router.open('EditTask', { taskId }),
+    },
+  ];
+  const factsOf = (task) => ({
+    Description: task.description,
+    Due: formatMoment(task.dueAt),
+    Priority: PRIORITIES[task.priority].label,
+    Assignees: task.assigneeIds.map(nameFor).join(', '),
+  });
+  return (
+    <RecordScreen title="Task" live={live} actions={actions}>
+      {(task) => (
+        <>
+          <RecordCard
+            record={task}
+            title={task.title}
+            subtitle={`From ${nameFor(task.creatorId)}`}
+            status={taskStatus(task, now)}
+            facts={factsOf(task)}
+          />
+          <TaskMoves task={task} />
+          <Comments parentType="task" live={live} />
+          <Timeline history={task.history} phrases={PHRASES} />
+        </>
+      )}
+    </RecordScreen>
+  );
+}

@@ -1,0 +1,47 @@
+import { companyPath } from '../backend/paths';
+import { call } from '../backend/requests';
+import { watchDocument, watchQuery } from '../backend/watch';
+import { newClientId, outboxItem } from '../outbox/items';
+
+const orderBy = [['publishedAt', 'desc']];
+
+export const announcementsPath = ({ companyId }) => companyPath(companyId, 'announcements');
+
+export const readMarksPath = ({ companyId, memberId }) =>
+  companyPath(companyId, 'members', memberId, 'announcementsRead');
+
+export const watchAnnouncements = (params, listener) =>
+  watchQuery({ path: announcementsPath(params), orderBy }, listener);
+
+/** The user's marks for the announcements published `since` a time. */
+export const watchReadMarks = (params, listener) =>
+  watchQuery(
+    { path: readMarksPath(params), where: [['publishedAt', '>=', params.since]] },
+    listener,
+  );
+
+export const watchAnnouncementReaders = (params, listener) =>
+  watchDocument(`${announcementsPath(params)}/${params.announcementId}/readers/all`, listener);
+
+export function newAnnouncement({ companyId, memberId, title, body }) {
+  const id = newClientId();
+  return outboxItem({
+    id,
+    path: `${announcementsPath({ companyId })}/${id}`,
+    fields: { authorId: memberId, title, body },
+    serverTimes: ['publishedAt'],
+    whenDenied: 'Only admins can publish announcements.',
+  });
+}
+
+export const announcementReadMark = ({ announcementId, ...scope }) =>
+  outboxItem({
+    path: `${readMarksPath(scope)}/${announcementId}`,
+    quiet: true,
+    call: { name: 'announcements.markRead', input: { announcementId } },
+  });
+
+export const remindUnread = (announcementId) => call('announcements.remind', { announcementId });
+
+export const removeAnnouncement = (announcementId) =>
+  call('announcements.remove', { announcementId });

@@ -1,0 +1,5 @@
+import { companyPath } from './paths';
+import { watchDocument } from './watch';
+
+export const watchRecord = ({ companyId, collection, id }, listener) =>
+  watchDocument(companyPath(companyId, collection, id), listener);

@@ -1,0 +1,24 @@
+import { companyPath } from '../backend/paths';
+import { watchQuery } from '../backend/watch';
+import { newClientId, outboxItem } from '../outbox/items';
+
+const parentPath = ({ companyId, parentType, parentId }) =>
+  companyPath(companyId, `${parentType}s`, parentId);
+
+export const commentsPath = (params) => `${parentPath(params)}/comments`;
+
+export const watchComments = (params, listener) =>
+  watchQuery({ path: commentsPath(params), orderBy: [['createdAt', 'desc']] }, listener);
+
+export function newComment({ text, ...params }) {
+  const { parentType, parentId, memberId } = params;
+  const id = newClientId();
+  return outboxItem({
+    id,
+    path: `${commentsPath(params)}/${id}`,
+    lane: parentPath(params),
+    fields: { parentType, parentId, authorId: memberId, text },
+    serverTimes: ['createdAt'],
+    whenDenied: `You cannot comment on this ${parentType}.`,
+  });
+}

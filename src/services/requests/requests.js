@@ -1,0 +1,51 @@
+import { companyPath } from '../backend/paths';
+import { call } from '../backend/requests';
+import { watchQuery } from '../backend/watch';
+import { newClientId, outboxItem } from '../outbox/items';
+
+export const requestsPath = ({ companyId }) => companyPath(companyId, 'requests');
+
+export function watchMyRequests({ kind, ...scope }, listener) {
+  const where = [
+    ['memberId', '==', scope.memberId],
+    ['kind', '==', kind],
+  ];
+  return watchQuery(
+    { path: requestsPath(scope), where, orderBy: [['createdAt', 'desc']] },
+    listener,
+  );
+}
+
+/** The user's queue, with the longest waiting first, or what they have decided, latest first. */
+export function watchApprovals({ isDecided, ...scope }, listener) {
+  const statuses = isDecided ? ['approved', 'rejected', 'cancelled'] : ['pending'];
+  const where = [
+    ['approverId', '==', scope.memberId],
+    ['status', 'in', statuses],
+  ];
+  const order = isDecided ? ['decidedAt', 'desc'] : ['createdAt', 'asc'];
+  return watchQuery({ path: requestsPath(scope), where, orderBy: [order] }, listener);
+}
+
+export function requestSubmission({
+  requestId,
+  kind,
+  fields,
+  amount,
+  currency,
+  imageUrls,
+  ...scope
+}) {
+  const id = newClientId();
+  const details = { kind, fields, amount, imageUrls };
+  return outboxItem({
+    id,
+    path: `${requestsPath(scope)}/${requestId}`,
+    fields: { ...details, currency, memberId: scope.memberId, status: 'pending' },
+    serverTimes: ['createdAt'],
+    media: { ...scope, urls: imageUrls },
+    call: { name: 'requests.submit', input: { ...details, requestId, writeId: id } },
+  });
+}
+
+export const moveRequest = (input) => call('requests.move', input);

@@ -1,0 +1,3 @@
+/** `{ key: { label } }` as the options of a picker. */
+export const optionsOf = (labelled) =>
+  Object.entries(labelled).map(([value, { label }]) => ({ value, label }));

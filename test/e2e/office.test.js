@@ -1,0 +1,180 @@
+import { dateAt } from '@muster/domain/calendar';
+import { storeAll } from '../../dev/data/company.js';
+import { drawnPhoto } from '../../dev/data/media.js';
+import { reportOf, taskOf } from '../../dev/data/office.js';
+import { button, field, row, tab } from '../../dev/drive/app.js';
+import { callerFor } from '../../dev/drive/backend.js';
+import { chooseFiles, recordClip } from '../../dev/drive/media.js';
+import { expect, test } from '../support/browser.js';
+import { noticesOf } from '../support/notices.js';
+import { addOffice, expectNotices, MONDAY } from '../support/office.js';
+import { checkScreen } from '../support/screens.js';
+
+const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
+
+async function comment(page, text) {
+  await field(page, 'Add a comment').fill(text);
+  await button(page, 'Post comment').click();
+}
+
+test('acceptance 6: a daily report with 2 images and a clip is unread, then read for its author', async ({
+  signedIn,
+}) => {
+  const { company, eve, max } = await addOffice();
+  const [author, manager] = await Promise.all([
+    signedIn(eve, { path: '/work', permissions: ['microphone'] }),
+    signedIn(max, { path: '/reports' }),
+  ]);
+  await button(author, 'Reports').click();
+  await button(author, 'Write a report').click();
+  await field(author, 'Report').fill('Aisle 7 is counted.');
+  await button(author, 'Add photos').click();
+  await chooseFiles(author, 'Photos', [drawnPhoto('shelves'), drawnPhoto('receipt')]);
+  await expect(button(author, 'Remove photo 2')).toBeVisible();
+  await recordClip(author);
+  await expect(button(author, 'Remove clip 1')).toBeVisible();
+  await expect(button(author, `Send to: ${max.name}`)).toBeVisible();
+  await checkScreen(author, 'write-report');
+  await button(author, 'Submit report').click();
+  await expect(row(author, 'Daily report')).toContainText('Unread');
+
+  await tab(manager, 'Received').click();
+  await expect(row(manager, eve.name)).toContainText('Unread');
+  await checkScreen(manager, 'reports');
+  await row(manager, eve.name).click();
+  await expect(row(author, 'Daily report')).toContainText(/Read$/);
+  await expect(button(manager, 'Photo 2').locator('img')).toHaveJSProperty('naturalWidth', 480);
+  await button(manager, 'Play').click();
+  await expect(button(manager, 'Pause')).toBeVisible();
+
+  await comment(manager, 'Thank you');
+  await checkScreen(manager, 'report');
+  await row(author, 'Daily report').click();
+  await expect(author.getByRole('article')).toContainText('Thank you');
+  await expect(button(author, 'Edit')).toBeHidden();
+  await expectNotices(company, max).toEqual(['Eve Tester sent a daily report']);
+  await expectNotices(company, eve).toEqual(['Max Tester commented on a report']);
+});
+
+test('a report is edited until it is read, and an edit that comes too late fails with its text kept', async ({
+  signedIn,
+}) => {
+  const { company, eve, max } = await addOffice();
+  const [ref, fields] = reportOf(company, { from: eve, periodStart: '2027-01-04' });
+  await storeAll([[ref, fields]]);
+  const page = await signedIn(eve, { path: `/reports/${ref.id}` });
+  async function edit(text) {
+    await button(page, 'Edit').click();
+    await field(page, 'Report').fill(text);
+    await button(page, 'Update report').click();
+  }
+  await edit('In time');
+  await expect.poll(async () => (await ref.get()).get('text')).toBe('In time');
+
+  await page.context().setOffline(true);
+  await edit('Too late');
+  await (
+    await callerFor(max)
+  )('reports.markRead', { reportId: ref.id });
+  await page.context().setOffline(false);
+  await expect(page.getByText('Failed. The report was read')).toBeVisible();
+  await expect(shown(page, 'Too late')).toBeVisible();
+  expect((await ref.get()).get('text')).toBe('In time');
+});
+
+test('screens: someone with no manager picks a recipient, and reminds those who have not reported', async ({
+  signedIn,
+}) => {
+  const { company, ada, max, pat } = await addOffice();
+  const now = Date.now();
+  const periodStart = dateAt(now, 'America/New_York');
+  await storeAll([reportOf(company, { from: max, periodStart })]);
+  const page = await signedIn(ada, { path: '/write-report' });
+  await page.clock.setFixedTime(now);
+  await button(page, 'Submit report').click();
+  await expect(page.getByRole('alert')).toHaveText([
+    /Write something/,
+    'Choose who gets this report.',
+  ]);
+
+  await page.goto('/missing-reports');
+  await expect(shown(page, pat.name)).toBeVisible();
+  await checkScreen(page, 'missing-reports');
+  await button(page, 'Remind 1 person').click();
+  await expect
+    .poll(() => noticesOf(company, pat))
+    .toMatchObject([{ path: `/write-report?type=daily&periodStart=${periodStart}` }]);
+});
+
+test('acceptance 7: a peer cannot be picked for a task, and a subordinate carries one out', async ({
+  signedIn,
+}) => {
+  const { company, max, eve, pat } = await addOffice();
+  await storeAll([
+    taskOf(company, { from: max, to: [eve], title: 'Sweep the yard', dueAt: Date.now() - 1000 }),
+  ]);
+  const [manager, worker] = await Promise.all([
+    signedIn(max, { path: '/tasks' }),
+    signedIn(eve, { path: '/tasks' }),
+  ]);
+  await button(manager, 'New task').click();
+  await field(manager, 'Title').fill('Count aisle 7');
+  await manager.reload();
+  await row(manager, 'Assignees').click();
+  await expect(manager.getByRole('checkbox')).toHaveText([/Eve Tester/, /Joe Tester/]);
+  await manager.getByRole('checkbox', { name: eve.name }).click();
+  await manager.getByRole('searchbox').fill(pat.name);
+  await expect(manager.getByText('Nobody found')).toBeVisible();
+  await button(manager, 'Done (1)').click();
+  await manager.getByLabel('Due date').fill(MONDAY);
+  await manager.getByRole('radio', { name: 'High' }).click();
+  await checkScreen(manager, 'new-task');
+  await button(manager, 'Assign task').click();
+
+  await expect(row(worker, 'Count aisle 7')).toContainText('5 Jan 2099, 17:30. High priority');
+  await expect(row(worker, 'Sweep the yard')).toContainText('Overdue');
+  await expect(button(worker, 'New task')).toBeHidden();
+  await checkScreen(worker, 'tasks');
+  await worker.context().setOffline(true);
+  await row(worker, 'Count aisle 7').click();
+  await button(worker, 'Start').click();
+  await comment(worker, '412 boxes');
+  await button(worker, 'Mark as done').click();
+  await worker.context().setOffline(false);
+
+  await expect(shown(manager, 'Finished by Eve Tester')).toBeVisible();
+  await expect(manager.getByRole('article')).toContainText('412 boxes');
+  await checkScreen(manager, 'task');
+  await expectNotices(company, max).toContain('Eve Tester finished a task');
+});
+
+test('screens: an announcement is unread until opened, and its admin sees and reminds the rest', async ({
+  signedIn,
+}) => {
+  const { company, ada, eve, joe } = await addOffice();
+  const path = '/announcements';
+  const [admin, reader] = await Promise.all([signedIn(ada, { path }), signedIn(eve, { path })]);
+  await button(admin, 'New announcement').click();
+  await field(admin, 'Title').fill('Fire drill');
+  await field(admin, 'Text').fill('Gather in the car park.');
+  await checkScreen(admin, 'new-announcement');
+  await button(admin, 'Publish').click();
+  await row(admin, 'Fire drill').click();
+  await expect(shown(admin, 'Read by 0 of 4')).toBeVisible();
+
+  await expect(row(reader, 'Fire drill')).toContainText('Unread');
+  await expect(button(reader, 'New announcement')).toBeHidden();
+  await checkScreen(reader, 'announcements');
+  await row(reader, 'Fire drill').click();
+  await expect(row(admin, 'Not read by 3')).toContainText('Joe Tester, Max Tester, Pat Tester');
+  await button(reader, 'Back').click();
+  await expect(row(reader, 'Fire drill')).not.toContainText('Unread');
+
+  await checkScreen(admin, 'announcement');
+  await button(admin, 'Remind 3 people').click();
+  await expectNotices(company, joe).toContain('Please read this announcement');
+  await expectNotices(company, eve).toEqual(['New announcement']);
+  await button(admin, 'Delete announcement').click();
+  await button(admin, 'Delete').click();
+  await expect(shown(reader, 'No announcements yet')).toBeVisible();
+});

@@ -1,0 +1,97 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { COMPANY, fill, findText, launchAsAnn, press } from './support/app';
+import { backend } from './support/backend';
+
+const expectCall = (name, input) =>
+  waitFor(() =>
+    expect(backend.functions[name]).toHaveBeenCalledWith(expect.objectContaining(input)),
+  );
+
+async function pickDate(label, date) {
+  const openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockReturnValue();
+  await press(label);
+  const picker =
+    Platform.OS === 'ios'
+      ? screen.UNSAFE_getByType(DateTimePicker).props
+      : openDialog.mock.lastCall[0];
+  await act(async () => picker.onValueChange({}, date));
+  if (Platform.OS === 'ios') await press('Done');
+}
+
+test('a report is written, opened and commented on', async () => {
+  launchAsAnn({ path: 'work' });
+  await press('Reports');
+  await press('Write a report');
+  await press('Weekly', 'tab');
+  await fill('Report', 'A good week');
+  await press(/^Send to/);
+  await press(/Ben Ito/);
+  await press('Submit report');
+  await press(/Weekly report to Ben Ito/);
+  await fill('Add a comment', 'One more thing');
+  await press('Post comment');
+
+  expect(await findText('One more thing')).toBeOnTheScreen();
+  expect(backend.list(`${COMPANY}/reports`)).toMatchObject([
+    { type: 'weekly', text: 'A good week', recipientId: 'ben' },
+  ]);
+});
+
+test('a task takes its due date from the system’s picker', async () => {
+  backend.functions = { 'tasks.save': jest.fn(), 'tasks.setStatus': jest.fn() };
+  launchAsAnn({ path: 'tasks' });
+  await press('New task');
+  await fill('Title', 'Count aisle 7');
+  await press(/^Assignees/);
+  await press(/Ben Ito/, 'checkbox');
+  await press('Done (1)');
+  const due = new Date(2099, 0, 5, 9, 15);
+  await pickDate(/^Due date/, due);
+  await pickDate(/^Due time/, due);
+  await press('Assign task');
+  await expectCall('tasks.save', { assigneeIds: ['ben'], dueAt: due.getTime() });
+
+  await press('Mark as done');
+  await expectCall('tasks.setStatus', { status: 'done' });
+});
+
+test('an announcement is published, and its readers are counted', async () => {
+  launchAsAnn({ path: 'announcements' });
+  await press('New announcement');
+  await fill('Title', 'Fire drill');
+  await fill('Text', 'At eleven.');
+  await press('Publish');
+  await press(/Fire drill/);
+  expect(await findText('Read by 0 of 2')).toBeOnTheScreen();
+});
+
+test('an expense is claimed, and another is approved', async () => {
+  backend.functions = { 'requests.submit': jest.fn(), 'requests.move': jest.fn() };
+  const claim = {
+    kind: 'expense',
+    amount: 5,
+    currency: 'USD',
+    fields: { category: 'meals', date: '2027-01-04' },
+    imageUrls: [],
+  };
+  backend.put(`${COMPANY}/requests/lunch`, {
+    ...claim,
+    memberId: 'ben',
+    approverId: 'ann',
+    status: 'pending',
+  });
+  launchAsAnn({ path: 'approvals' });
+  await press(/Ben Ito/);
+  await press('Approve');
+  await expectCall('requests.move', { requestId: 'lunch', status: 'approved' });
+
+  await press('Back');
+  await press('Back');
+  await press('Expenses');
+  await press('Claim an expense');
+  await fill('Amount in USD', '$19.99');
+  await press('Send for approval');
+  await expectCall('requests.submit', { kind: 'expense', amount: 19.99 });
+});

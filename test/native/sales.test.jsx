@@ -1,0 +1,40 @@
+import { waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { COMPANY, fill, findText, launchAsAnn, press } from './support/app';
+import { backend } from './support/backend';
+
+const expectStored = (collection, fields) =>
+  waitFor(() => expect(backend.list(`${COMPANY}/${collection}`)).toMatchObject([fields]));
+
+test('a lead is added, called and moved on', async () => {
+  launchAsAnn({ path: 'leads' });
+  await press('New lead');
+  await fill('Name', 'Nadia Frost');
+  await fill('Phone', '201 555 0199');
+  await press('Save lead');
+  await press('Call');
+  await press('Contacted', 'radio');
+
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:+12015550199');
+  await expectStored('leads', { stage: 'contacted', revision: 2 });
+});
+
+test('an order is added for a customer, and won', async () => {
+  backend.put(`${COMPANY}/customers/one`, {
+    ownerId: 'ann',
+    name: 'Walter Ames',
+    fromLeadId: null,
+  });
+  launchAsAnn({ path: 'sales' });
+  await findText('Lead funnel');
+  await press('New order');
+  await press(/^Customer/);
+  await press(/Walter Ames/);
+  await fill('Amount', '1,200');
+  await press('Save order');
+  await press('Mark as won');
+  await expectStored('orders', { customerId: 'one', amount: 1200, status: 'won' });
+
+  await press(/Walter Ames/);
+  expect(await findText('Orders')).toBeOnTheScreen();
+});

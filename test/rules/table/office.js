@@ -1,0 +1,127 @@
+import { LIMITS } from '@muster/domain/limits';
+import { CLIENT_ID, MEMBERS, NOW } from '../support/rows.js';
+import {
+  BAD_FIRST_REVISIONS,
+  BAD_LATER_REVISIONS,
+  FIRST_REVISION,
+  LATER_REVISION,
+} from '../support/revisions.js';
+
+const TOO_LONG = 'x'.repeat(LIMITS.textLength + 1);
+const MEDIA_URL = `media:${CLIENT_ID}?kind=image`;
+const PARTIES = ['owner', 'manager'];
+
+const reportFor = (type, periodStart, fields) => ({
+  path: `reports/owner_${type}_${periodStart}`,
+  fields: {
+    authorId: 'owner',
+    recipientId: 'manager',
+    type,
+    periodStart,
+    text: 'Done',
+    imageUrls: [MEDIA_URL],
+    voiceUrls: [],
+    readAt: null,
+    ...FIRST_REVISION,
+    ...fields,
+  },
+  where: [['recipientId', '==', 'manager']],
+  change: {
+    recipientId: 'admin',
+    text: 'More',
+    imageUrls: [],
+    voiceUrls: [MEDIA_URL],
+    ...LATER_REVISION,
+  },
+  get: PARTIES,
+  list: ['manager'],
+});
+
+const badContent = [
+  { recipientId: 'owner' },
+  { recipientId: 'nobody' },
+  { text: TOO_LONG },
+  { imageUrls: Array(10).fill(MEDIA_URL) },
+  { voiceUrls: Array(4).fill(MEDIA_URL) },
+];
+const writable = { create: ['owner'], update: ['owner'] };
+
+const PARENTS = {
+  report: [{ authorId: 'owner', recipientId: 'manager' }, PARTIES],
+  task: [{ creatorId: 'manager', assigneeIds: ['owner'] }, PARTIES],
+  request: [{ memberId: 'owner', approverId: 'manager' }, [...PARTIES, 'admin']],
+};
+
+const serverWritten = (type, filter, list) => ({
+  name: `${type}, listed by ${filter[0]}`,
+  path: `${type}s/one`,
+  fields: PARENTS[type][0],
+  change: { status: 'approved' },
+  where: [filter],
+  get: PARENTS[type][1],
+  list,
+});
+
+export default [
+  {
+    name: 'daily report',
+    ...reportFor('daily', '2027-01-01'),
+    ...writable,
+    badCreates: [
+      ...badContent,
+      ...BAD_FIRST_REVISIONS,
+      { authorId: 'colleague' },
+      { periodStart: '2027-01-02' },
+      { readAt: NOW },
+    ],
+    badUpdates: [...badContent, ...BAD_LATER_REVISIONS],
+  },
+  { name: 'weekly report', ...reportFor('weekly', '2026-12-28'), ...writable },
+  { name: 'monthly report', ...reportFor('monthly', '2027-01-01'), ...writable },
+  {
+    name: 'weekly report that starts on a Friday',
+    ...reportFor('weekly', '2027-01-01'),
+    update: ['owner'],
+  },
+  { name: 'report that has been read', ...reportFor('daily', '2027-01-01', { readAt: 1000 }) },
+  serverWritten('task', ['assigneeIds', 'array-contains', 'owner'], ['owner']),
+  serverWritten('request', ['approverId', '==', 'manager'], ['manager', 'admin']),
+  ...Object.entries(PARENTS).map(([parentType, [parent, readers]]) => ({
+    name: `comment on a ${parentType}`,
+    path: `${parentType}s/one/comments/${CLIENT_ID}`,
+    given: { [`${parentType}s/one`]: parent },
+    fields: { parentType, parentId: 'one', authorId: 'owner', text: 'Noted', createdAt: NOW },
+    change: { text: 'Changed' },
+    read: readers,
+    create: ['owner'],
+    badCreates: [
+      { authorId: 'manager' },
+      { parentId: 'two' },
+      { parentType: 'lead' },
+      { text: '' },
+      { text: TOO_LONG },
+      { createdAt: 1000 },
+    ],
+  })),
+  ...['admin', 'owner'].map((authorId) => ({
+    name: `announcement by ${authorId}`,
+    path: `announcements/${CLIENT_ID}`,
+    fields: { authorId, title: 'News', body: 'Details', publishedAt: NOW },
+    change: { title: 'Changed' },
+    read: MEMBERS,
+    create: authorId === 'admin' ? ['admin'] : undefined,
+    badCreates: [{ authorId: 'owner' }, { title: '' }, { body: TOO_LONG }, { publishedAt: 1000 }],
+  })),
+  {
+    name: 'announcement readers',
+    path: 'announcements/one/readers/all',
+    fields: { readBy: [] },
+    get: ['admin'],
+  },
+  {
+    name: 'announcement read mark',
+    path: 'members/owner/announcementsRead/one',
+    fields: { publishedAt: NOW },
+    read: ['owner'],
+  },
+];

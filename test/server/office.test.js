@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+import { DAY, HOUR } from '@muster/domain/time';
+import { expect, test } from '@playwright/test';
+import { storeAll } from '../../dev/data/company.js';
+import { reportOf } from '../../dev/data/office.js';
+import { callerFor } from '../../dev/drive/backend.js';
+import { fetchRow } from '../../functions/platform/database.js';
+import { runJobsOf } from '../support/jobs.js';
+import { addOffice, expectNotices } from '../support/office.js';
+
+const taskFor = (...people) => ({
+  taskId: randomUUID(),
+  writeId: randomUUID(),
+  title: 'Count',
+  description: '',
+  priority: 'normal',
+  dueAt: Date.now() + DAY,
+  assigneeIds: people.map(({ id }) => id),
+});
+
+test('a task goes to anyone below its creator, and to no peer, superior or self', async () => {
+  const { company, ada, max, pat, eve } = await addOffice();
+  const asMax = await callerFor(max);
+  for (const other of [pat, ada, max])
+    await expect(asMax('tasks.save', taskFor(eve, other))).rejects.toThrow(
+      'only to people who report to you',
+    );
+
+  const input = taskFor(eve);
+  await (
+    await callerFor(ada)
+  )('tasks.save', input);
+  await expect(asMax('tasks.save', { ...input, writeId: randomUUID() })).rejects.toThrow(
+    'Only its creator',
+  );
+  await runJobsOf(company, input.dueAt - 2 * HOUR);
+  await expectNotices(company, eve).toEqual(['Ada Tester assigned you a task']);
+  await runJobsOf(company, input.dueAt - HOUR);
+  await expectNotices(company, eve).toContain('A task is due soon');
+});
+
+test('only a task’s people change its status, and a late retry undoes nothing', async () => {
+  const { company, max, eve, joe } = await addOffice();
+  const [asMax, asEve, asJoe] = await Promise.all([max, eve, joe].map(callerFor));
+  const input = taskFor(eve);
+  const change = (status) => ({ taskId: input.taskId, writeId: randomUUID(), status });
+  await asMax('tasks.save', input);
+  await expect(asJoe('tasks.setStatus', change('done'))).rejects.toThrow('not yours');
+  await expect(asEve('tasks.setStatus', change('cancelled'))).rejects.toThrow(
+    'you cannot mark it cancelled',
+  );
+
+  const finish = change('done');
+  await asEve('tasks.setStatus', finish);
+  await asMax('tasks.setStatus', change('open'));
+  await asMax('tasks.save', { ...input, writeId: randomUUID(), title: 'Count again' });
+  await asEve('tasks.setStatus', finish);
+  await asMax('tasks.save', input);
+  expect(await fetchRow(company.ref.collection('tasks').doc(input.taskId))).toMatchObject({
+    status: 'open',
+    title: 'Count again',
+  });
+});
+
+test('only the recipient marks a report read, and a report sent elsewhere still counts as made', async () => {
+  const { company, max, pat, eve, joe } = await addOffice();
+  const period = { type: 'daily', periodStart: '2027-01-04' };
+  const [ref, fields] = reportOf(company, { from: eve, recipientId: pat.id, ...period });
+  await storeAll([[ref, fields]]);
+  const [asMax, asPat] = await Promise.all([max, pat].map(callerFor));
+
+  await expect(asMax('reports.markRead', { reportId: ref.id })).rejects.toThrow('not sent to you');
+  await asPat('reports.markRead', { reportId: ref.id });
+  const { readAt } = await fetchRow(ref);
+  await asPat('reports.markRead', { reportId: ref.id });
+  expect([readAt, (await fetchRow(ref)).readAt]).toEqual([expect.any(Number), readAt]);
+  expect(await asMax('reports.listMissing', period)).toEqual({ memberIds: [joe.id] });
+});
