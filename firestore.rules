@@ -3,6 +3,21 @@ rules_version = '2';
 
 service cloud.firestore {
   match /databases/{database}/documents {
+    // A record that its owner can edit counts its revisions, so that a late retry never undoes an edit.
+
+    function isFirstRevision() {
+      return incoming().revision == 1
+        && isText(incoming().clientId, 1, 64)
+        && incoming().createdAt == request.time
+        && incoming().updatedAt == request.time;
+    }
+
+    function isLaterRevision() {
+      return incoming().revision is int
+        && incoming().revision > resource.data.revision
+        && incoming().updatedAt == request.time;
+    }
+
     // A document has one owner, the only client that can write it, or only the server writes it.
     // Whatever no rule allows is denied.
 
@@ -60,6 +75,25 @@ service cloud.firestore {
 
     match /companies/{companyId}/imports/{kind} {
       allow get: if isAdmin(companyId);
+    }
+
+    match /companies/{companyId}/announcements/{announcementId} {
+      allow read: if isMember(companyId);
+      allow create: if isAdmin(companyId)
+        && hasExactly(['authorId', 'title', 'body', 'publishedAt'])
+        && announcementId.matches('[0-9a-f-]{36}')
+        && incoming().authorId == me()
+        && isText(incoming().title, 1, 200)
+        && isText(incoming().body, 1, 10000)
+        && incoming().publishedAt == request.time;
+
+      match /readers/{all} {
+        allow get: if isAdmin(companyId);
+      }
+    }
+
+    match /companies/{companyId}/members/{memberId}/announcementsRead/{announcementId} {
+      allow read: if isMember(companyId) && memberId == me();
     }
 
     match /accounts/{uid} {
@@ -262,6 +296,162 @@ service cloud.firestore {
           && index.matches('0|[1-9][0-9]{0,3}')
           && int(index) * 512 * 1024 < 20971520;
       }
+    }
+
+    // `record` is a document of reports, tasks or requests.
+    function mayReadRecord(companyId, collection, record) {
+      return (collection == 'reports' && (record.authorId == me() || record.recipientId == me()))
+        || (collection == 'tasks' && (record.creatorId == me() || me() in record.assigneeIds))
+        || (collection == 'requests' && (record.memberId == me() || record.approverId == me() || isAdmin(companyId)));
+    }
+
+    match /companies/{companyId}/reports/{reportId} {
+      function startsItsPeriod(report) {
+        let parts = report.periodStart.split('-');
+        let day = timestamp.date(int(parts[0]), int(parts[1]), int(parts[2]));
+        return report.periodStart.matches('2[0-9]{3}-[0-9]{2}-[0-9]{2}')
+          && (report.type == 'daily'
+            || (report.type == 'weekly' && day.dayOfWeek() == 1)
+            || (report.type == 'monthly' && day.day() == 1));
+      }
+
+      function isSubmission(report) {
+        return report.authorId == me()
+          && report.recipientId != me()
+          && companyDoc(companyId, 'members', report.recipientId).active
+          && isText(report.text, 0, 10000)
+          && areMediaUrls(report.imageUrls, 9)
+          && areMediaUrls(report.voiceUrls, 3);
+      }
+
+      allow get: if isMember(companyId) && reportId.split('_')[0] == me();
+      allow read: if isMember(companyId) && mayReadRecord(companyId, 'reports', resource.data);
+      allow create: if isMember(companyId)
+        && hasExactly(['clientId', 'authorId', 'recipientId', 'type', 'periodStart', 'text', 'imageUrls', 'voiceUrls', 'revision', 'readAt', 'createdAt', 'updatedAt'])
+        && isSubmission(incoming())
+        && reportId == [me(), incoming().type, incoming().periodStart].join('_')
+        && startsItsPeriod(incoming())
+        && isFirstRevision()
+        && incoming().readAt == null;
+      allow update: if isMember(companyId)
+        && changesOnly(['recipientId', 'text', 'imageUrls', 'voiceUrls', 'revision', 'updatedAt'])
+        && isSubmission(incoming())
+        && resource.data.readAt == null
+        && isLaterRevision();
+    }
+
+    // A task or request can be opened while it is still in the outbox. Its id is random, and tells nothing.
+    match /companies/{companyId}/tasks/{taskId} {
+      allow get: if isMember(companyId) && resource == null;
+      allow read: if isMember(companyId) && mayReadRecord(companyId, 'tasks', resource.data);
+    }
+
+    match /companies/{companyId}/requests/{requestId} {
+      allow get: if isMember(companyId) && resource == null;
+      allow read: if isMember(companyId) && mayReadRecord(companyId, 'requests', resource.data);
+    }
+
+    match /companies/{companyId}/{parents}/{parentId}/comments/{commentId} {
+      function readsParent() {
+        return isMember(companyId) && mayReadRecord(companyId, parents, companyDoc(companyId, parents, parentId));
+      }
+
+      allow read: if readsParent();
+      allow create: if readsParent()
+        && hasExactly(['parentType', 'parentId', 'authorId', 'text', 'createdAt'])
+        && commentId.matches('[0-9a-f-]{36}')
+        && incoming().parentType + 's' == parents
+        && incoming().parentId == parentId
+        && incoming().authorId == me()
+        && isText(incoming().text, 1, 10000)
+        && incoming().createdAt == request.time;
+    }
+
+    function mayReadSales(companyId) {
+      return isMember(companyId)
+        && (isAdmin(companyId) || resource.data.ownerId == me() || manages(companyId, resource.data.ownerId));
+    }
+
+    function isOwnSalesRecord(companyId) {
+      return isMember(companyId)
+        && incoming().ownerId == me()
+        && incoming().terms is list
+        && incoming().terms.size() <= 400;
+    }
+
+    function createsSalesRecord(fields) {
+      return hasExactly(fields.concat(['ownerId', 'terms', 'clientId', 'revision', 'createdAt', 'updatedAt']))
+        && isFirstRevision();
+    }
+
+    function editsSalesRecord(fields) {
+      return changesOnly(fields.concat(['terms', 'revision', 'updatedAt'])) && isLaterRevision();
+    }
+
+    function isContact(record) {
+      return isText(record.name, 1, 80)
+        && isText(record.company, 0, 80)
+        && record.phone.matches('([+][0-9]{4,20})?')
+        && isText(record.note, 0, 10000);
+    }
+
+    match /companies/{companyId}/leads/{leadId} {
+      // Only the server converts a lead, and after that it is closed.
+      function isLead() {
+        return isOwnSalesRecord(companyId)
+          && isContact(incoming())
+          && incoming().stage in ['new', 'contacted', 'qualified', 'lost'];
+      }
+
+      allow get: if isMember(companyId) && resource == null;
+      allow read: if mayReadSales(companyId);
+      allow create: if isLead() && createsSalesRecord(['name', 'company', 'phone', 'note', 'stage']);
+      allow update: if isLead()
+        && editsSalesRecord(['name', 'company', 'phone', 'note', 'stage'])
+        && resource.data.stage != 'converted';
+    }
+
+    match /companies/{companyId}/customers/{customerId} {
+      function isCustomer() {
+        return isOwnSalesRecord(companyId)
+          && isContact(incoming())
+          && isText(incoming().address, 0, 200);
+      }
+
+      allow get: if isMember(companyId) && resource == null;
+      allow read: if mayReadSales(companyId);
+      allow create: if isCustomer()
+        && createsSalesRecord(['name', 'company', 'phone', 'note', 'address', 'fromLeadId'])
+        && incoming().fromLeadId == null;
+      allow update: if isCustomer() && editsSalesRecord(['name', 'company', 'phone', 'note', 'address']);
+    }
+
+    match /companies/{companyId}/orders/{orderId} {
+      function isOrder(order) {
+        return isOwnSalesRecord(companyId)
+          && companyDoc(companyId, 'customers', order.customerId).ownerId == me()
+          && isText(order.customerName, 1, 80)
+          && isText(order.title, 0, 200)
+          && order.amount is number
+          && order.amount > 0
+          && order.amount < 1000000000000
+          && math.round(order.amount * 100.0) / 100.0 == order.amount
+          && order.currency.matches('[A-Z]{3}')
+          && (order.status == 'draft' ? order.closedAt == null : order.status in ['won', 'lost'] && order.closedAt is timestamp);
+      }
+
+      function orderFields() {
+        return ['customerId', 'customerName', 'title', 'amount', 'currency', 'status', 'closedAt'];
+      }
+
+      allow get: if isMember(companyId) && resource == null;
+      allow read: if mayReadSales(companyId);
+      allow create: if isOrder(incoming()) && createsSalesRecord(orderFields());
+      allow update: if isOrder(incoming()) && editsSalesRecord(orderFields());
+    }
+
+    match /companies/{companyId}/salesSummaries/{ownerId} {
+      allow read: if mayReadSales(companyId);
     }
   }
 }
