@@ -29,7 +29,7 @@ test('acceptance 6: a daily report with 2 images and a clip is unread, then read
   await button(author, 'Write a report').click();
   await field(author, 'Report').fill('Aisle 7 is counted.');
   await button(author, 'Add photos').click();
-  await chooseFiles(author, 'Photos', [drawnPhoto('shelves'), drawnPhoto('receipt')]);
+  await chooseFiles(author, 'Photo library', [drawnPhoto('shelves'), drawnPhoto('receipt')]);
   await expect(button(author, 'Remove photo 2')).toBeVisible();
   await recordClip(author);
   await expect(button(author, 'Remove clip 1')).toBeVisible();

@@ -29,7 +29,7 @@ export default function List({
   return (
     <LegendList
       data={rows}
-      extraData={renderRow}
+      extraData={renderItem}
       keyExtractor={idOf}
       renderItem={renderItem}
       recycleItems={false}
