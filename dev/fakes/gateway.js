@@ -1,14 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import express from 'express';
 import { Webhook } from 'standardwebhooks';
 
 const DELIVERY_DELAY = 600;
 
-/** Stands where an operator's carrier and push service would, and checks signatures as they must. */
-export function gatewayRoutes(deliveries) {
+const FORCED_FAILURE = { status: 'failed', reason: 'the phone is switched off' };
+
+/** Tells Muster what became of a call or SMS. */
+export function reportStatus(statusUrl, data, secret = process.env.GATEWAY_SECRET) {
+  const [id, now, body] = [randomUUID(), new Date(), JSON.stringify({ type: 'status', data })];
+  const headers = {
+    'content-type': 'application/json',
+    connection: 'close',
+    'webhook-id': id,
+    'webhook-timestamp': String(Math.floor(now / 1000)),
+    'webhook-signature': new Webhook(secret).sign(id, now, body),
+  };
+  return fetch(statusUrl, { method: 'POST', headers, body });
+}
+
+function outcomesOf(type, mode) {
+  if (mode === 'fail') return [FORCED_FAILURE];
+  return [{ status: 'delivered' }, ...(type === 'call' ? [{ status: 'answered' }] : [])];
+}
+
+/**
+ * Stands where an operator's carrier and push service would, and checks signatures as they must.
+ * Unlike them it drops no repeated request, so that a test can see one.
+ */
+export function gatewayRoutes(deliveries, statusUrl) {
   const webhook = new Webhook(process.env.GATEWAY_SECRET);
+
+  async function carry(id, delivery, mode) {
+    for (const outcome of outcomesOf(delivery.type, mode)) {
+      await sleep(DELIVERY_DELAY);
+      deliveries.setStatus(delivery, outcome.status);
+      if (!id.startsWith('alert:')) continue;
+      const response = await reportStatus(statusUrl, { id, providerRef: delivery.id, ...outcome });
+      if (!response.ok) throw new Error(`A status was answered with ${response.status}.`);
+    }
+  }
 
   function receive(request, response) {
     const { type, data } = webhook.verify(request.body, request.headers);
+    const id = request.headers['webhook-id'];
     const to = data.phone ?? data.memberId;
     const mode = deliveries.modeFor(to);
     if (mode === 'outage') return response.sendStatus(503);
@@ -22,8 +58,7 @@ export function gatewayRoutes(deliveries) {
       request: data,
       status: 'queued',
     });
-    const outcome = mode === 'fail' ? 'failed' : 'delivered';
-    setTimeout(() => deliveries.setStatus(delivery, outcome), DELIVERY_DELAY);
+    carry(id, delivery, mode).catch((error) => console.error('The fake gateway:', error.message));
     response.json({ providerRef: delivery.id, status: delivery.status });
   }
 

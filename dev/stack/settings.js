@@ -1,13 +1,14 @@
 import { randomBytes } from 'node:crypto';
 import { appendFileSync, readFileSync } from 'node:fs';
 import { parseEnv } from 'node:util';
+import { imapCredentials } from '../fakes/imap.js';
 import { fromRoot } from '../paths.js';
 import { localUrl, LOOPBACK } from './ports.js';
 
 // The CLI reaches no real service for a project whose id starts with `demo-`.
 export const PROJECT_ID = 'demo-muster';
 
-const SECRET_NAMES = ['CODE_HASH_KEY', 'GATEWAY_SECRET', 'SMTP_PASSWORD'];
+const SECRET_NAMES = ['CODE_HASH_KEY', 'GATEWAY_SECRET', 'MAILBOX_KEY', 'SMTP_PASSWORD'];
 
 /** Random secrets for this checkout, in the file where the Functions emulator looks for them. */
 function localSecrets() {
@@ -31,6 +32,8 @@ export const serverEnvironment = (ports) => ({
   MAIL_FROM: 'Muster <no-reply@muster.example>',
   GATEWAY_URL: `${localUrl(ports.inbox)}/gateway`,
   DIAL_COUNTRIES: 'US,CA,GB,DE',
+  IMAP_ALLOWED_NETWORKS: LOOPBACK,
+  IMAP_TRUSTED_CA: String(imapCredentials().cert),
   ...localSecrets(),
 });
 

@@ -1,1 +1,10 @@
-export {};
+import { onRequest } from 'firebase-functions/https';
+import { areaCallable } from '../platform/callable.js';
+import { fetchAllowance } from './allowance.js';
+import { confirmAlert } from './confirmAlert.js';
+import { receiveStatus } from './receiveStatus.js';
+import { sendUrgent } from './sendUrgent.js';
+
+export const alerts = areaCallable({ sendUrgent, confirmAlert, fetchAllowance });
+
+export const gatewayStatus = onRequest({ invoker: 'public' }, receiveStatus);

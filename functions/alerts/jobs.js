@@ -1,1 +1,3 @@
-export default {};
+import { followUpAlerts } from './dial.js';
+
+export default { followUpAlerts };

@@ -7,6 +7,9 @@ export const mayDial = (phone) =>
   listSetting('DIAL_COUNTRIES').some((country) => country.toUpperCase() === countryOfPhone(phone));
 
 export const Alerter = {
-  /** `channel` is 'call' or 'sms'. A call plays `clip`, `{ mimeType, base64 }`, or speaks the text. */
-  dispatch: (phone, channel, text, clip) => postToGateway(channel, { phone, text, clip }),
+  /**
+   * `channel` is 'call' or 'sms'. A call plays `clip`, `{ mimeType, base64 }`, or speaks the text.
+   * The gateway reports statuses under `id`, and drops a second request that has the same one.
+   */
+  dispatch: (phone, channel, text, clip, id) => postToGateway(channel, { phone, text, clip }, id),
 };

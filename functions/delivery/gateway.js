@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { ALERT_STATUSES } from '@muster/domain/alerts/status';
 import { SECOND } from '@muster/domain/time';
 import * as logger from 'firebase-functions/logger';
 import Joi from 'joi';
@@ -7,10 +8,11 @@ import { optionalSetting, requiredSetting } from '../platform/settings.js';
 
 const TIME_LIMIT = 10 * SECOND;
 
-const answerSchema = Joi.object({
+export const outcomeSchema = Joi.object({
   providerRef: Joi.string().max(200).allow(null).default(null),
-  status: Joi.valid('queued', 'delivered', 'answered', 'failed').required(),
-  reason: Joi.string().max(200),
+  status: Joi.valid(...ALERT_STATUSES).required(),
+  reason: Joi.string().max(200).truncate().empty(['', null]),
+  goneTokens: Joi.array().items(Joi.string()),
 }).unknown();
 
 export const gatewaySigner = () => new Webhook(requiredSetting('GATEWAY_SECRET'));
@@ -45,7 +47,7 @@ export async function postToGateway(type, data, id = randomUUID()) {
       redirect: 'error',
     });
     if (!response.ok) throw new Error(`The gateway answered ${response.status}.`);
-    return Joi.attempt(await response.json(), answerSchema);
+    return Joi.attempt(await response.json(), outcomeSchema);
   } catch (error) {
     logger.error('A gateway request failed', { type, id, cause: error.cause?.code ?? error.name });
     return { providerRef: null, status: 'failed', reason: 'gateway unreachable', isOutage: true };

@@ -1,1 +1,13 @@
-export {};
+import { areaCallable } from '../platform/callable.js';
+import { scheduled } from '../platform/schedule.js';
+import { link, sync, unlink } from './actions.js';
+import { syncAllAccounts } from './sync.js';
+
+const secrets = ['MAILBOX_KEY'];
+
+export const mail = areaCallable({ link, unlink, sync }, { secrets });
+
+export const pollMailboxes = scheduled(
+  { everyMinutes: 5, timeoutSeconds: 290, secrets },
+  syncAllAccounts,
+);

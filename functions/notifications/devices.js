@@ -1,7 +1,7 @@
 import { deviceSchema, deviceTokenSchema } from '@muster/domain/notifications/schemas';
 import { action } from '../platform/callable.js';
 import { database, fetchRows, serverTime } from '../platform/database.js';
-import { digest } from './digest.js';
+import { digest } from '../platform/digest.js';
 
 /** The most values that Firestore takes in an `in` filter. */
 export const MEMBERS_PER_QUERY = 30;
@@ -16,7 +16,8 @@ const deviceRef = (token) => devices().doc(digest(token));
 const fetchDeviceRows = (company, memberIds) =>
   fetchRows(devices().where('companyId', '==', company.id).where('memberId', 'in', memberIds));
 
-const forget = (rows) => Promise.all(rows.map(({ token }) => deviceRef(token).delete()));
+export const forgetDevices = (rows) =>
+  Promise.all(rows.map(({ token }) => deviceRef(token).delete()));
 
 /** Resolves to a function that lists one of these members' devices. */
 export async function fetchDevices(company, memberIds) {
@@ -34,7 +35,7 @@ export const registerDevice = action(
     await deviceRef(input.token).set({ ...input, ...owner, updatedAt: serverTime() });
 
     const owned = await fetchDeviceRows(company, [caller.id]);
-    await forget(owned.sort((a, b) => b.updatedAt - a.updatedAt).slice(DEVICES_PER_MEMBER));
+    await forgetDevices(owned.sort((a, b) => b.updatedAt - a.updatedAt).slice(DEVICES_PER_MEMBER));
   },
 );
 
@@ -42,10 +43,10 @@ export const registerDevice = action(
 export const unregisterDevice = action(
   { who: 'anyone', schema: deviceTokenSchema },
   async ({ input }) => {
-    await forget([input]);
+    await forgetDevices([input]);
   },
 );
 
 export async function forgetDevicesOf(company, memberId) {
-  await forget(await fetchDeviceRows(company, [memberId]));
+  await forgetDevices(await fetchDeviceRows(company, [memberId]));
 }

@@ -4,10 +4,10 @@ import { backoff, HOUR, MINUTE } from '@muster/domain/time';
 import * as logger from 'firebase-functions/logger';
 import pLimit from 'p-limit';
 import { Notifier } from '../delivery/notifier.js';
-import { companyRef, database } from '../platform/database.js';
+import { companyRef, database, fetchRow } from '../platform/database.js';
+import { digest } from '../platform/digest.js';
 import { scheduleJob } from '../platform/jobs.js';
-import { fetchDevices, MEMBERS_PER_QUERY } from './devices.js';
-import { digest } from './digest.js';
+import { fetchDevices, forgetDevices, MEMBERS_PER_QUERY } from './devices.js';
 import { fetchBelowMembers, onlyActive } from './memberRows.js';
 
 const GROUPS_AT_ONCE = 3;
@@ -28,8 +28,11 @@ async function pushToGroup(company, memberIds, notification, now) {
       .filter(([, wording]) => wording)
       .map(async ([memberId, { title, body }]) => {
         const options = { devices: devicesOf(memberId), id: digest(company.id, id, memberId) };
-        const { isOutage } = await Notifier.send(memberId, title, body, data, options);
-        return { memberId, isOutage };
+        const answer = await Notifier.send(memberId, title, body, data, options);
+        await forgetDevices(
+          options.devices.filter(({ token }) => answer.goneTokens?.includes(token)),
+        );
+        return { memberId, isOutage: answer.isOutage };
       }),
   );
 }
@@ -74,5 +77,7 @@ export async function push(company, memberIds, notification, { now = Date.now(),
 
 export async function retryPush({ companyId, memberIds, notification, retry, now }) {
   const company = companyRef(companyId);
+  const { messagePath } = notification;
+  if (messagePath && (await fetchRow(database().doc(messagePath)))?.recalled) return;
   await push(company, await onlyActive(company, memberIds), notification, { now, retry });
 }

@@ -15,11 +15,12 @@ export async function pushMessage(company, conversation, message) {
     otherIds.map((id, index) => [id, kindOfMessage(message, id, chatStates[index])]),
   );
   const words = describeMessage(conversation, sender.name, previewOf(message).text);
+  const messagePath = `${company.path}/conversations/${conversation.id}/messages/${message.id}`;
 
   await Promise.all(
     ['mentions', 'messages'].map((kind) => {
       const memberIds = activeIds.filter((id) => kinds.get(id) === kind);
-      return push(company, memberIds, { id: message.id, kind, ...words });
+      return push(company, memberIds, { id: message.id, kind, messagePath, ...words });
     }),
   );
 }

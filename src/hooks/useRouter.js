@@ -1,10 +1,13 @@
 import {
   CommonActions,
+  findFocusedRoute,
+  LinkingContext,
   NavigationContainerRefContext,
   StackActions,
   useNavigation,
 } from '@react-navigation/native';
 import { createContext, use, useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
 
 /** Where a screen is shown: 'tab', 'list' (beside the detail), 'detail' (first in it) or 'stacked'. */
 export const PaneContext = createContext('tab');
@@ -17,6 +20,7 @@ export function useRouter() {
   const root = use(NavigationContainerRefContext);
   const screen = useNavigation();
   const pane = use(PaneContext);
+  const { options: linking } = use(LinkingContext);
 
   return useMemo(() => {
     function switchTo(name, params) {
@@ -31,13 +35,37 @@ export function useRouter() {
       (...args) =>
         screen.isFocused() && move(...args);
 
+    const openScreen = pane === 'list' ? switchTo : ifOnTop(push);
+    const openTab = (name) => root.dispatch(StackActions.popTo('Tabs', { screen: name }));
+
+    const stateAt = (path) => linking.getStateFromPath(path, linking.config);
+    function isShowing(path) {
+      const state = stateAt(path);
+      const [wanted, shown] = [state && findFocusedRoute(state), root.getCurrentRoute()];
+      return (
+        wanted?.name === shown?.name &&
+        shallowEqual({ ...shown?.params, ...wanted?.params }, { ...shown?.params })
+      );
+    }
+    // A newer server may name a path that this version of the app lacks.
+    function openPath(path) {
+      const state = stateAt(path);
+      if (!state || isShowing(path)) return;
+      const { name, params } = findFocusedRoute(state);
+      if (state.routes.length === 1) openTab(name);
+      else openScreen(name, params);
+    }
+
     return {
-      open: pane === 'list' ? switchTo : ifOnTop(push),
+      open: openScreen,
+      /** Opens an address within the app, such as a notice's. */
+      openPath,
+      isShowing,
       /** Opens a screen in place of all that are open. */
       switchTo,
       replace: ifOnTop((name, params) => root.dispatch(StackActions.replace(name, params))),
-      openTab: (name) => root.dispatch(StackActions.popTo('Tabs', { screen: name })),
+      openTab,
       back: ifOnTop(() => root.goBack()),
     };
-  }, [root, screen, pane]);
+  }, [root, screen, pane, linking]);
 }

@@ -1,5 +1,6 @@
 import { forgetSignIn } from '../services/auth/account';
 import { forgetAddress } from '../services/device/page';
+import { setPushOwner } from '../services/notifications/registration';
 import { deliver } from '../services/outbox/deliver';
 import { createOutbox } from '../services/outbox/outbox';
 import { openMemberStorage } from '../services/storage/memberStorage';
@@ -42,6 +43,7 @@ export const closeSession =
   ({ notice, keepUnsent = false } = {}) =>
   async (dispatch) => {
     dispatch(sessionChanged({ notice }));
+    setPushOwner(null);
     // Screens must unmount first, or they would start their queries again.
     await nextTurn();
     forgetAddress();
@@ -56,6 +58,7 @@ export const openSession = (identity) => async (dispatch, getState) => {
     if (memberBefore) await dispatch(closeSession());
     if (identity.memberId) await dispatch(openMemberData(identity.memberId));
   }
+  setPushOwner(identity.memberId);
   dispatch(sessionChanged({ identity }));
   await deviceShelf.write('identity', identity);
 };
@@ -63,6 +66,7 @@ export const openSession = (identity) => async (dispatch, getState) => {
 /** Opens the last session from disk, with no need for Firebase or a connection. */
 export const restoreSession = () => async (dispatch) => {
   const identity = await deviceShelf.read('identity');
+  if (!identity) setPushOwner(null);
   await dispatch(identity ? openSession(identity) : sessionChanged({}));
 };
 

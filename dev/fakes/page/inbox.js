@@ -14,6 +14,12 @@ const names = new Map(people.map(({ id, name }) => [id, name]));
 byId('app-link').href = appUrl;
 byId('people').append(...people.map((person) => fill('person', person)));
 
+byId('mailbox').append(fill('login', await (await fetch('/api/mailbox')).json()));
+byId('drop-mail').addEventListener('click', async () => {
+  const { subject } = await (await fetch('/api/mailbox/flagged', { method: 'POST' })).json();
+  byId('dropped').textContent = `“${subject}” shows at the next sync.`;
+});
+
 const failureSwitch = byId('force-failure');
 failureSwitch.checked = mode === 'fail';
 failureSwitch.addEventListener('change', () =>

@@ -20,6 +20,8 @@
         <ul id="deliveries" aria-live="polite"></ul>
       </section>
       <section>
+        <h2>Demo mailbox</h2>
+        <ul id="mailbox"></ul>
         <h2>Demo people</h2>
         <ul id="people"></ul>
       </section>
@@ -32,6 +34,16 @@
         </p>
         <p><strong data-field="title"></strong></p>
         <p data-field="text"></p>
+      </li>
+    </template>
+    <template id="login">
+      <li>
+        <p>
+          <code data-field="imapHost"></code> <code data-field="address"></code>
+          <code data-field="password"></code>
+        </p>
+        <p><button id="drop-mail">Drop a flagged mail</button></p>
+        <p id="dropped" class="muted" role="status"></p>
       </li>
     </template>
     <template id="person">

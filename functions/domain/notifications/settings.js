@@ -1,28 +1,19 @@
 import { tzOffset } from '@date-fns/tz';
 import { MINUTE } from '../time.js';
 
-export const NOTIFICATION_KINDS = [
-  'messages',
-  'mentions',
-  'alerts',
-  'reports',
-  'tasks',
-  'requests',
-  'announcements',
-  'attendance',
-  'mail',
-];
-
-/** A member's stored choices, if any, over the defaults. Quiet hours are `HH:mm` in `timeZone`. */
-export const withDefaults = (settings) => ({
+// Quiet hours are `HH:mm` in `timeZone`.
+const DEFAULTS = {
   silencedKinds: [],
   hidePreviews: false,
   hasQuietHours: false,
   quietFrom: '22:00',
   quietUntil: '07:00',
   timeZone: 'UTC',
-  ...settings,
-});
+};
+
+/** The settings in a member's stored row, which may be missing, and nothing else of that row. */
+export const withDefaults = (row) =>
+  Object.fromEntries(Object.entries(DEFAULTS).map(([name, value]) => [name, row?.[name] ?? value]));
 
 function isQuietAt(now, { hasQuietHours, quietFrom, quietUntil, timeZone }) {
   if (!hasQuietHours) return false;

@@ -1,3 +1,80 @@
+import { nameOf } from '@muster/domain/directory/names';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useMember } from '../../hooks/directory/usePeople';
+import { useLive } from '../../hooks/useLive';
+import { useRouter } from '../../hooks/useRouter';
+import { receivedAlertsQuery } from '../../redux/alerts/queries';
+import { makeStyles, radius, space } from '../../theme';
+import { formatMoment } from '../../utils/dates';
+import Button from '../common/Button';
+import IconTile from '../common/IconTile';
+import Stack from '../common/Stack';
+import Text from '../common/Text';
+import { CHANNEL_ICONS } from './channels';
+import ConfirmButton from './ConfirmButton';
+
+/** Stays above every screen until the member has confirmed each alert. */
 export default function AlertBanner() {
-  return null;
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const router = useRouter();
+  const { rows } = useLive(receivedAlertsQuery, { onlyUnconfirmed: true });
+  const [alert, ...others] = rows.filter((row) => row.awaitsConfirmation);
+  const sender = useMember(alert?.senderId);
+  if (!alert) return null;
+
+  const more = others.length > 0 ? ` · ${others.length} more waiting` : '';
+  return (
+    <View
+      role="alert"
+      aria-label="Urgent alert"
+      aria-live="assertive"
+      style={[styles.card, { top }]}
+    >
+      <Stack row>
+        <IconTile solid icon={CHANNEL_ICONS[alert.channel]} tone="red" />
+        <View style={styles.words}>
+          <Text
+            variant="label"
+            color="red"
+            numberOfLines={2}
+          >{`Urgent from ${nameOf(sender)}`}</Text>
+          <Text variant="caption" color="muted">
+            {formatMoment(alert.createdAt) + more}
+          </Text>
+        </View>
+      </Stack>
+      <Text numberOfLines={6}>{alert.text}</Text>
+      <Stack row>
+        <Button
+          grow
+          variant="outlined"
+          tone="slate"
+          label="Open chat"
+          onPress={() => router.openPath(`/chat/${alert.conversationId}`)}
+        />
+        <ConfirmButton grow alert={alert} />
+      </Stack>
+    </View>
+  );
 }
+
+const useStyles = makeStyles(({ colors, tones, shadows }) => ({
+  card: {
+    position: 'absolute',
+    alignSelf: 'center',
+    width: '92%',
+    maxWidth: 420,
+    // Below the header, so that Back stays in reach.
+    marginTop: 64 + space.sm,
+    padding: space.lg,
+    gap: space.md,
+    borderWidth: 2,
+    borderColor: tones.red.ink,
+    borderRadius: radius.card,
+    backgroundColor: colors.raised,
+    ...shadows.high,
+  },
+  words: { flex: 1 },
+}));

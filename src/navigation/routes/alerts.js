@@ -1,1 +1,11 @@
-export default [];
+export default [
+  {
+    name: 'UrgentSend',
+    path: 'urgent/:conversationId/:messageId',
+    tab: 'Messages',
+    role: 'manager',
+  },
+  { name: 'Alerts', path: 'alerts', tab: 'Work' },
+  { name: 'SentAlert', path: 'alerts/:sendId', tab: 'Work' },
+  { name: 'AlertUsage', path: 'admin/alert-usage', tab: 'Me', role: 'admin' },
+];

@@ -1,1 +1,4 @@
-export default [];
+export default [
+  { name: 'Mail', path: 'mail', tab: 'Work' },
+  { name: 'LinkedMailbox', path: 'me/mailbox', tab: 'Me' },
+];

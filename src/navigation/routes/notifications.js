@@ -1,1 +1,4 @@
-export default [];
+export default [
+  { name: 'Notices', path: 'notifications', tab: 'Work' },
+  { name: 'NotificationSettings', path: 'me/notifications', tab: 'Me' },
+];

@@ -1,1 +1,2 @@
-export {};
+export { default as LinkedMailboxScreen } from './LinkedMailboxScreen';
+export { default as MailScreen } from './MailScreen';

@@ -1,1 +1,2 @@
-export {};
+export { default as NoticesScreen } from './NoticesScreen';
+export { default as NotificationSettingsScreen } from './NotificationSettingsScreen';

@@ -1,0 +1,37 @@
+import { outranks } from '@muster/domain/alerts/status';
+import { companyRef, fetchRow, inTransaction, serverTime } from '../platform/database.js';
+import { countUsage } from './allowance.js';
+
+const ATTEMPT_ID = /^alert:(?<companyId>[\w-]+):(?<alertId>[\w-]+):(?<channel>\w+)$/;
+
+/** Names one call or SMS to the gateway. A status can so be placed before its request has returned. */
+export const attemptIdOf = (company, alert) => `alert:${company.id}:${alert.id}:${alert.channel}`;
+
+// What no carrier ever took is not counted.
+const costOf = ({ status, dialledAt }) => (status === 'failed' && !dialledAt ? 0 : 1);
+
+/** Stores what became of an attempt. Any other id, such as a sign-in code's, is of no interest. */
+export async function recordOutcome(attemptId, { status, reason, providerRef = null }) {
+  const { companyId, alertId, channel } = ATTEMPT_ID.exec(attemptId)?.groups ?? {};
+  if (!alertId) return;
+  const company = companyRef(companyId);
+  const ref = company.collection('alerts').doc(alertId);
+
+  await inTransaction(async (transaction) => {
+    const alert = await fetchRow(ref, transaction);
+    if (alert?.channel !== channel) return;
+
+    const isNews = outranks(status, alert.status);
+    const isFirstDial = !alert.dialledAt && (status !== 'failed' || providerRef !== null);
+    const change = {
+      ...(isNews && { status, reason: status === 'failed' ? (reason ?? 'no reason given') : null }),
+      ...(isFirstDial && { dialledAt: serverTime() }),
+      ...(providerRef && !alert.providerRef && { providerRef }),
+    };
+    if (Object.keys(change).length === 0) return;
+    transaction.update(ref, { ...change, updatedAt: serverTime() });
+
+    const count = costOf({ ...alert, ...change }) - costOf(alert);
+    if (count !== 0) countUsage(transaction, company, { channel, at: alert.createdAt, count });
+  });
+}

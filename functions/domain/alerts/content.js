@@ -1,0 +1,27 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { plural } from '../text.js';
+
+export const ALERTS_PER_HOUR = 3;
+
+/** A call's text takes about a minute to speak, like the longest voice clip. */
+export const CHANNELS = {
+  sms: { label: 'SMS', phrase: 'An SMS', textLength: 140 },
+  call: { label: 'Call', phrase: 'A call', textLength: 1000 },
+};
+
+/** As a person counts: a flag, or a letter with its accents, is one. */
+export const visibleLength = (text) => countGraphemes(text.trim());
+
+/** The channels that can carry a message, the usual one first. */
+export function channelsFor(message) {
+  if (message.recalled) return [];
+  return { text: ['sms', 'call'], voice: ['call'] }[message.kind] ?? [];
+}
+
+/** Why a text is too long for a channel, or null. */
+export function lengthProblem(text, channel) {
+  const { phrase, textLength } = CHANNELS[channel];
+  const excess = visibleLength(text) - textLength;
+  if (excess <= 0) return null;
+  return `${phrase} takes at most ${plural(textLength, 'character')}. Shorten this by ${excess}.`;
+}

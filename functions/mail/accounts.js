@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto';
+import { fetchRow, inTransaction, stored } from '../platform/database.js';
+import { fetchItems, storeItems } from './items.js';
+import { seal, secretRefOf } from './secrets.js';
+
+export const mailAccountRef = (company, memberId) =>
+  company.collection('mailAccounts').doc(memberId);
+
+export const syncedAt = (time) => ({
+  syncState: 'ok',
+  problem: null,
+  lastSyncAt: time,
+  lastTryAt: time,
+});
+
+/** Saves a login only once it has worked. What the inbox already holds is listed, and not pushed. */
+export async function linkMailboxOf(company, member, { imapHost, address, password }) {
+  const account = { memberId: member.id, imapHost, address, secretRef: randomUUID() };
+  const startedAt = Date.now();
+  const items = await fetchItems(company, member, account, password);
+
+  const ref = mailAccountRef(company, member.id);
+  await inTransaction(async (transaction) => {
+    const before = await fetchRow(ref, transaction);
+    if (before) transaction.delete(secretRefOf(before));
+    transaction.create(secretRefOf(account), { companyId: company.id, ...seal(password, account) });
+    const listed = storeItems(transaction, ref, items, before?.listed);
+    transaction.set(ref, stored({ ...account, ...syncedAt(startedAt), listed }));
+  });
+}
+
+export const unlinkMailboxOf = (company, memberId) =>
+  inTransaction(async (transaction) => {
+    const ref = mailAccountRef(company, memberId);
+    const account = await fetchRow(ref, transaction);
+    if (!account) return;
+    storeItems(transaction, ref, [], account.listed);
+    transaction.delete(secretRefOf(account)).delete(ref);
+  });

@@ -1,0 +1,40 @@
+import { linkMailboxSchema } from '@muster/domain/mail/schemas';
+import { HOUR } from '@muster/domain/time';
+import Joi from 'joi';
+import { action } from '../platform/callable.js';
+import { fetchRow, inTransaction } from '../platform/database.js';
+import { checkLimit } from '../platform/rateLimit.js';
+import { linkMailboxOf, mailAccountRef, unlinkMailboxOf } from './accounts.js';
+import { syncAccount } from './sync.js';
+
+// Without these, Muster would guess passwords, or hammer a server, for anyone who asked.
+const LINKS = { name: 'mailLinks', most: 15, window: HOUR, message: 'Too many tries.' };
+const SYNCS = { name: 'mailSyncs', most: 120, window: HOUR, message: 'Too many syncs.' };
+
+const noInput = Joi.object({});
+
+const spend = (limit, uid) =>
+  inTransaction(async (transaction) => {
+    const count = await checkLimit(transaction, limit, uid);
+    count();
+  });
+
+export const link = action(
+  { schema: linkMailboxSchema },
+  async ({ input, uid, caller, company }) => {
+    await spend(LINKS, uid);
+    await linkMailboxOf(company, caller, input);
+  },
+);
+
+export const unlink = action({ schema: noInput }, ({ caller, company }) =>
+  unlinkMailboxOf(company, caller.id),
+);
+
+export const sync = action({ schema: noInput }, async ({ uid, caller, company }) => {
+  const [account] = await Promise.all([
+    fetchRow(mailAccountRef(company, caller.id)),
+    spend(SYNCS, uid),
+  ]);
+  if (account) await syncAccount(company, account);
+});

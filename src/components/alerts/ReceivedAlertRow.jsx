@@ -1,0 +1,32 @@
+import { nameOf } from '@muster/domain/directory/names';
+import { useMember } from '../../hooks/directory/usePeople';
+import { useRouter } from '../../hooks/useRouter';
+import { formatRecent } from '../../utils/dates';
+import ListRow from '../common/ListRow';
+import RowCorner from '../common/RowCorner';
+import StatusPill from '../common/StatusPill';
+import { CHANNEL_ICONS } from './channels';
+import ConfirmButton from './ConfirmButton';
+
+export default function ReceivedAlertRow({ alert }) {
+  const router = useRouter();
+  const sender = useMember(alert.senderId);
+  return (
+    <ListRow
+      icon={CHANNEL_ICONS[alert.channel]}
+      tone="red"
+      title={nameOf(sender)}
+      subtitle={alert.text}
+      subtitleLines={6}
+      trailing={
+        Boolean(alert.confirmedAt) && (
+          <RowCorner text={formatRecent(alert.createdAt)}>
+            <StatusPill label="Confirmed" tone="green" />
+          </RowCorner>
+        )
+      }
+      buttons={!alert.confirmedAt && <ConfirmButton variant="text" alert={alert} />}
+      onPress={() => router.open('Chat', { conversationId: alert.conversationId })}
+    />
+  );
+}

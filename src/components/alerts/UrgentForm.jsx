@@ -1,0 +1,118 @@
+import {
+  ALERTS_PER_HOUR,
+  CHANNELS,
+  channelsFor,
+  lengthProblem,
+  visibleLength,
+} from '@muster/domain/alerts/content';
+import { urgentSendSchema } from '@muster/domain/alerts/schemas';
+import { previewOf } from '@muster/domain/chat/conversation';
+import { formatCount, plural } from '@muster/domain/text';
+import { useEffect, useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useColleagues } from '../../hooks/directory/usePeople';
+import { useRouter } from '../../hooks/useRouter';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { sendUrgent } from '../../services/alerts/alerts';
+import { newClientId } from '../../services/outbox/items';
+import Banner from '../common/Banner';
+import Card from '../common/Card';
+import Facts from '../common/Facts';
+import ChoiceField from '../common/form/ChoiceField';
+import PeopleField from '../common/form/PeopleField';
+import SubmitButton from '../common/form/SubmitButton';
+import TextField from '../common/form/TextField';
+import Page from '../common/Page';
+import Text from '../common/Text';
+import { CHANNEL_ICONS } from './channels';
+
+function warnOfMissingPhones(people) {
+  if (people.length === 0) return null;
+  const who = people.length === 1 ? `${people[0].name} has` : `${people.length} people have`;
+  return `${who} no phone number, and will be alerted only in Muster.`;
+}
+
+export default function UrgentForm({ conversation, message, unreadIds }) {
+  const router = useRouter();
+  const colleagues = useColleagues();
+  const people = useMemo(() => {
+    const memberIds = new Set(conversation.memberIds);
+    return colleagues.filter(({ id }) => memberIds.has(id));
+  }, [colleagues, conversation.memberIds]);
+  const channels = channelsFor(message);
+  const isVoice = message.kind === 'voice';
+
+  const form = useSchemaForm({
+    schema: urgentSendSchema,
+    defaults: {
+      sendId: newClientId(),
+      conversationId: conversation.id,
+      messageId: message.id,
+      channel: channels[0],
+      text: isVoice ? previewOf(message).text : message.body,
+      recipientIds: unreadIds,
+    },
+    onSubmit: async (input) => router.replace('SentAlert', await sendUrgent(input)),
+  });
+  const { control, trigger } = form;
+  const { channel, text, recipientIds } = useWatch({ control });
+
+  // A text that is too long says so at once, and not only at Send.
+  const problem = lengthProblem(text, channel);
+  useEffect(() => {
+    trigger('text');
+  }, [problem, trigger]);
+
+  const audience = plural(recipientIds.length, 'person', 'people');
+  const withoutPhone = people.filter(({ id, phone }) => !phone && recipientIds.includes(id));
+  return (
+    <Page>
+      <ChoiceField
+        form={form}
+        name="channel"
+        label="Send by"
+        hint={
+          channel === 'call' &&
+          (isVoice
+            ? 'The call plays the clip. Voice cannot go by SMS.'
+            : 'The call reads the text aloud.')
+        }
+        options={channels.map((value) => ({ value, label: CHANNELS[value].label }))}
+      />
+      {isVoice ? (
+        <Card padded>
+          <Facts facts={{ Message: text }} />
+        </Card>
+      ) : (
+        <TextField
+          multiline
+          form={form}
+          name="text"
+          label="Text"
+          hint={`${visibleLength(text)} of ${formatCount(CHANNELS[channel].textLength)} characters`}
+        />
+      )}
+      <PeopleField
+        form={form}
+        name="recipientIds"
+        label="Recipients"
+        hint={
+          unreadIds.length > 0
+            ? 'Starts with those who have not read it.'
+            : 'Everyone has read this message.'
+        }
+        people={people}
+      />
+      <Banner tone="amber" message={warnOfMissingPhones(withoutPhone)} />
+      <SubmitButton
+        form={form}
+        tone="red"
+        icon={CHANNEL_ICONS[channel]}
+        label={channel === 'sms' ? `Send SMS to ${audience}` : `Call ${audience}`}
+      />
+      <Text variant="caption" color="muted" centered>
+        {`Each person is also asked to confirm in Muster, and gets at most ${ALERTS_PER_HOUR} alerts an hour.`}
+      </Text>
+    </Page>
+  );
+}

@@ -1,0 +1,57 @@
+import { linkMailboxSchema } from '@muster/domain/mail/schemas';
+import { useMe } from '../../hooks/directory/usePeople';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { linkMailbox } from '../../services/mail/mailbox';
+import { showSuccess } from '../../utils/toast';
+import SubmitButton from '../common/form/SubmitButton';
+import TextField from '../common/form/TextField';
+import Text from '../common/Text';
+
+const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false };
+
+/** It keeps no draft, which would put the password on disk. */
+export default function LinkForm({ account, onLinked }) {
+  const me = useMe();
+  const form = useSchemaForm({
+    schema: linkMailboxSchema,
+    defaults: {
+      imapHost: account?.imapHost ?? '',
+      address: account?.address ?? me.email,
+      password: '',
+    },
+    async onSubmit(input) {
+      await linkMailbox(input);
+      showSuccess('Mailbox linked');
+      onLinked?.();
+    },
+  });
+
+  return (
+    <>
+      <Text color="muted">
+        Muster reminds you of flagged mail and mail from your manager. It reads only senders,
+        subjects and dates, and marks nothing as read.
+      </Text>
+      <TextField
+        form={form}
+        name="imapHost"
+        label="IMAP server"
+        placeholder="imap.company.com"
+        inputMode="url"
+        {...AS_TYPED}
+      />
+      <TextField form={form} name="address" label="Email address" inputMode="email" {...AS_TYPED} />
+      <TextField
+        form={form}
+        name="password"
+        label="App password"
+        hint="Create one in your mail account’s security settings. It is stored encrypted, and never on this device."
+        secureTextEntry
+        autoComplete="off"
+        onSubmitEditing={form.submit}
+        {...AS_TYPED}
+      />
+      <SubmitButton form={form} label="Link mailbox" />
+    </>
+  );
+}

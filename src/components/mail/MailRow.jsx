@@ -1,0 +1,26 @@
+import { mdiEmailOutline, mdiFlag } from '@mdi/js';
+import { formatRecent } from '../../utils/dates';
+import ListRow from '../common/ListRow';
+import RowCorner from '../common/RowCorner';
+import StatusPill from '../common/StatusPill';
+
+export default function MailRow({ item }) {
+  const { subject, from, fromName, flagged, isFromManager, receivedAt } = item;
+  // A name can claim to be anyone, so the address always shows beside it.
+  const sender = [fromName, from, isFromManager && 'your manager'].filter(Boolean).join(' · ');
+  return (
+    <ListRow
+      testID="mail-item"
+      icon={flagged ? mdiFlag : mdiEmailOutline}
+      tone={flagged ? 'rose' : 'slate'}
+      title={subject || 'No subject'}
+      subtitle={sender}
+      subtitleLines={2}
+      trailing={
+        <RowCorner text={formatRecent(receivedAt)}>
+          {flagged && <StatusPill label="Flagged" tone="rose" />}
+        </RowCorner>
+      }
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import { MAIL_PROBLEMS } from '@muster/domain/mail/problems';
+import { formatMoment } from '../../utils/dates';
+import Banner from '../common/Banner';
+import Stack from '../common/Stack';
+import Text from '../common/Text';
+
+/** The last sync and, if the latest try failed, why. `action` is the way out. */
+export default function SyncState({ account, action }) {
+  return (
+    <Stack gap="sm">
+      <Banner
+        tone={account.syncState === 'auth_error' ? 'red' : 'amber'}
+        message={MAIL_PROBLEMS[account.problem]?.message}
+        action={action}
+      />
+      <Text
+        variant="caption"
+        color="muted"
+      >{`Last sync: ${formatMoment(account.lastSyncAt)}`}</Text>
+    </Stack>
+  );
+}

@@ -1,0 +1,25 @@
+import { mdiBellOutline } from '@mdi/js';
+import { formatRecent } from '../../utils/dates';
+import ListRow from '../common/ListRow';
+import RowCorner from '../common/RowCorner';
+import StatusPill from '../common/StatusPill';
+import { KINDS } from './kinds';
+
+export default function NoticeRow({ notice, onPress }) {
+  const { icon = mdiBellOutline, tone } = KINDS[notice.kind] ?? {};
+  return (
+    <ListRow
+      icon={icon}
+      tone={tone}
+      title={notice.title}
+      subtitle={notice.body}
+      subtitleLines={2}
+      trailing={
+        <RowCorner text={formatRecent(notice.createdAt)}>
+          {!notice.readAt && <StatusPill label="New" tone="brand" />}
+        </RowCorner>
+      }
+      onPress={onPress}
+    />
+  );
+}

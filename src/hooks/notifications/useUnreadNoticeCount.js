@@ -1,0 +1,3 @@
+import { useUnreadNotices } from './useUnreadNotices';
+
+export const useUnreadNoticeCount = () => useUnreadNotices().rows.length;

@@ -1,0 +1,28 @@
+import {
+  alertsPath,
+  watchAlertsOfSend,
+  watchAlertUsage,
+  watchAllowance,
+  watchMessage,
+  watchReceivedAlerts,
+  watchSend,
+  watchSends,
+} from '../../services/alerts/alerts';
+import { liveQuery } from '../liveQuery';
+
+export const urgentMessageQuery = liveQuery('urgentMessage', watchMessage, { onDisk: false });
+
+export const sendsQuery = liveQuery('urgentSends', watchSends, { pageSize: 30 });
+
+export const sendQuery = liveQuery('urgentSend', watchSend);
+
+export const alertsOfSendQuery = liveQuery('alertsOfSend', watchAlertsOfSend);
+
+export const receivedAlertsQuery = liveQuery('receivedAlerts', watchReceivedAlerts, {
+  pageSize: 30,
+  pendingIn: alertsPath,
+});
+
+export const alertUsageQuery = liveQuery('alertUsage', watchAlertUsage, { pageSize: 13 });
+
+export const allowanceQuery = liveQuery('alertAllowance', watchAllowance);

@@ -1,0 +1,29 @@
+import {
+  noticesPath,
+  watchNotices,
+  watchUnreadNotices,
+} from '../../services/notifications/notices';
+import {
+  memberSettingsPath,
+  watchNotificationSettings,
+} from '../../services/notifications/settings';
+import { liveQuery } from '../liveQuery';
+
+export const noticesQuery = liveQuery('notices', watchNotices, {
+  pageSize: 30,
+  pendingIn: noticesPath,
+});
+
+export const unreadNoticesQuery = liveQuery('unreadNotices', watchUnreadNotices, {
+  pageSize: 100,
+  pendingIn: noticesPath,
+});
+
+export const notificationSettingsQuery = liveQuery(
+  'notificationSettings',
+  watchNotificationSettings,
+  {
+    pendingIn: memberSettingsPath,
+    belongs: (item) => item.path.endsWith('/notifications'),
+  },
+);

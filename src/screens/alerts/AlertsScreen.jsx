@@ -1,0 +1,69 @@
+import { mdiPhoneAlertOutline } from '@mdi/js';
+import { CHANNELS } from '@muster/domain/alerts/content';
+import { hasRole } from '@muster/domain/roles';
+import { plural } from '@muster/domain/text';
+import { useState } from 'react';
+import { CHANNEL_ICONS } from '../../components/alerts/channels';
+import ReceivedAlertRow from '../../components/alerts/ReceivedAlertRow';
+import EmptyState from '../../components/common/EmptyState';
+import ListRow from '../../components/common/ListRow';
+import LiveList from '../../components/common/LiveList';
+import Screen from '../../components/common/Screen';
+import Segmented from '../../components/common/Segmented';
+import { useMe } from '../../hooks/directory/usePeople';
+import { useLive } from '../../hooks/useLive';
+import { useRouter } from '../../hooks/useRouter';
+import { receivedAlertsQuery, sendsQuery } from '../../redux/alerts/queries';
+import { formatMoment } from '../../utils/dates';
+
+const TABS = [
+  { value: 'received', label: 'Received' },
+  { value: 'sent', label: 'Sent' },
+];
+
+const EMPTY = {
+  received: {
+    title: 'No alerts received',
+    message: 'What a manager sends you by call or SMS also shows here.',
+  },
+  sent: {
+    title: 'No alerts sent',
+    message: 'Long-press or right-click a message in a chat, and choose “Send as urgent”.',
+  },
+};
+
+const renderReceived = (alert) => <ReceivedAlertRow alert={alert} />;
+
+export default function AlertsScreen() {
+  const router = useRouter();
+  const me = useMe();
+  const [tab, setTab] = useState('received');
+  const isSent = tab === 'sent';
+  const received = useLive(receivedAlertsQuery);
+  const sent = useLive(sendsQuery, isSent ? {} : null);
+
+  const renderSent = (send) => (
+    <ListRow
+      icon={CHANNEL_ICONS[send.channel]}
+      tone="red"
+      title={send.text}
+      subtitle={`${CHANNELS[send.channel].label} to ${plural(send.recipientCount, 'person', 'people')} · ${formatMoment(send.createdAt)}`}
+      onPress={() => router.open('SentAlert', { sendId: send.id })}
+    />
+  );
+
+  return (
+    <Screen title="Urgent alerts">
+      <LiveList
+        key={tab}
+        inCard
+        live={isSent ? sent : received}
+        header={
+          hasRole(me, 'manager') ? <Segmented options={TABS} value={tab} onChange={setTab} /> : null
+        }
+        renderRow={isSent ? renderSent : renderReceived}
+        empty={<EmptyState icon={mdiPhoneAlertOutline} tone="red" {...EMPTY[tab]} />}
+      />
+    </Screen>
+  );
+}

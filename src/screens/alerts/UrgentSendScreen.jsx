@@ -1,0 +1,43 @@
+import { mdiPhoneOffOutline } from '@mdi/js';
+import { channelsFor } from '@muster/domain/alerts/content';
+import UrgentForm from '../../components/alerts/UrgentForm';
+import EmptyState from '../../components/common/EmptyState';
+import NotLoaded from '../../components/common/NotLoaded';
+import Screen from '../../components/common/Screen';
+import { useConversation } from '../../hooks/chat/useConversation';
+import { useReaders } from '../../hooks/chat/useReadState';
+import { useMe } from '../../hooks/directory/usePeople';
+import { useLive } from '../../hooks/useLive';
+import { urgentMessageQuery } from '../../redux/alerts/queries';
+
+function FormForUnread({ conversation, message }) {
+  const me = useMe();
+  const readers = useReaders(message, conversation);
+  if (!readers.isLoaded) return <NotLoaded live={readers} />;
+
+  const unreadIds = readers.unreadIds.filter((id) => id !== me.id);
+  return <UrgentForm conversation={conversation} message={message} unreadIds={unreadIds} />;
+}
+
+export default function UrgentSendScreen({ conversationId, messageId }) {
+  const conversation = useConversation(conversationId);
+  const message = useLive(urgentMessageQuery, { conversationId, messageId });
+
+  function renderContent() {
+    if (!conversation.row) return <NotLoaded live={conversation} />;
+    if (!message.row) return <NotLoaded live={message} />;
+    if (channelsFor(message.row).length === 0) {
+      return (
+        <EmptyState
+          icon={mdiPhoneOffOutline}
+          tone="slate"
+          title="This cannot go by call or SMS"
+          message="Choose a text or a voice message."
+        />
+      );
+    }
+    return <FormForUnread conversation={conversation.row} message={message.row} />;
+  }
+
+  return <Screen title="Urgent Send">{renderContent()}</Screen>;
+}

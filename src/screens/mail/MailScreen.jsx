@@ -1,0 +1,81 @@
+import { mdiCogOutline, mdiEmailOutline, mdiRefresh } from '@mdi/js';
+import { RECENT_DAYS } from '@muster/domain/mail/items';
+import { useEffect } from 'react';
+import EmptyState from '../../components/common/EmptyState';
+import LiveList from '../../components/common/LiveList';
+import NotLoaded from '../../components/common/NotLoaded';
+import Page from '../../components/common/Page';
+import Screen from '../../components/common/Screen';
+import LinkForm from '../../components/mail/LinkForm';
+import MailRow from '../../components/mail/MailRow';
+import SyncState from '../../components/mail/SyncState';
+import { useAction } from '../../hooks/useAction';
+import { useIsInView } from '../../hooks/useIsInView';
+import { useLive } from '../../hooks/useLive';
+import { useRouter } from '../../hooks/useRouter';
+import { mailAccountQuery, mailItemsQuery } from '../../redux/mail/queries';
+import { syncMailbox } from '../../services/mail/mailbox';
+import { logWarning } from '../../utils/log';
+
+const renderItem = (item) => <MailRow item={item} />;
+
+function Mailbox({ account }) {
+  const router = useRouter();
+  const items = useLive(mailItemsQuery);
+  const isInView = useIsInView();
+  const [sync, isSyncing] = useAction(syncMailbox);
+  const openSettings = () => router.open('LinkedMailbox');
+
+  useEffect(() => {
+    if (isInView) syncMailbox().catch(logWarning);
+  }, [isInView]);
+
+  const wayOut =
+    account.syncState === 'auth_error'
+      ? { label: 'Fix login', onPress: openSettings }
+      : { label: 'Try again', onPress: sync, isBusy: isSyncing };
+  return (
+    <Screen
+      title="Mail"
+      subtitle={account.address}
+      actions={[
+        { icon: mdiRefresh, label: 'Sync now', disabled: isSyncing, onPress: sync },
+        { icon: mdiCogOutline, label: 'Mailbox settings', onPress: openSettings },
+      ]}
+    >
+      <LiveList
+        inCard
+        live={items}
+        header={<SyncState account={account} action={wayOut} />}
+        renderRow={renderItem}
+        refreshing={isSyncing}
+        onRefresh={sync}
+        empty={
+          <EmptyState
+            icon={mdiEmailOutline}
+            tone="rose"
+            title="No recent mail"
+            message={`Your inbox has nothing from the last ${RECENT_DAYS} days.`}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+export default function MailScreen() {
+  const account = useLive(mailAccountQuery);
+  if (account.row) return <Mailbox account={account.row} />;
+
+  return (
+    <Screen title="Mail">
+      {account.isLoaded ? (
+        <Page>
+          <LinkForm />
+        </Page>
+      ) : (
+        <NotLoaded live={account} />
+      )}
+    </Screen>
+  );
+}

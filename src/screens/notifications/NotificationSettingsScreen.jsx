@@ -1,0 +1,55 @@
+import { mdiEyeOffOutline } from '@mdi/js';
+import Card from '../../components/common/Card';
+import NotLoaded from '../../components/common/NotLoaded';
+import Page from '../../components/common/Page';
+import Screen from '../../components/common/Screen';
+import Section from '../../components/common/Section';
+import SwitchRow from '../../components/common/SwitchRow';
+import { KINDS } from '../../components/notifications/kinds';
+import NotificationPermission from '../../components/notifications/NotificationPermission';
+import QuietHours from '../../components/notifications/QuietHours';
+import { useNotificationSettings } from '../../hooks/notifications/useNotificationSettings';
+
+export default function NotificationSettingsScreen() {
+  const { settings, change, ...live } = useNotificationSettings();
+
+  function switchKind(kind, isOn) {
+    const others = settings.silencedKinds.filter((other) => other !== kind);
+    change({ silencedKinds: isOn ? others : [...others, kind] });
+  }
+
+  return (
+    <Screen title="Notification settings">
+      {live.isLoaded ? (
+        <Page>
+          <NotificationPermission />
+          <QuietHours settings={settings} onChange={change} />
+          <Card>
+            <SwitchRow
+              icon={mdiEyeOffOutline}
+              tone="slate"
+              title="Hide previews"
+              subtitle="Show no names or text in notifications"
+              value={settings.hidePreviews}
+              onChange={(hidePreviews) => change({ hidePreviews })}
+            />
+          </Card>
+          <Section title="Notify me about">
+            <Card>
+              {Object.entries(KINDS).map(([kind, row]) => (
+                <SwitchRow
+                  key={kind}
+                  value={!settings.silencedKinds.includes(kind)}
+                  onChange={(isOn) => switchKind(kind, isOn)}
+                  {...row}
+                />
+              ))}
+            </Card>
+          </Section>
+        </Page>
+      ) : (
+        <NotLoaded live={live} />
+      )}
+    </Screen>
+  );
+}

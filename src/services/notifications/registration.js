@@ -1,0 +1,88 @@
+import { backoff, MINUTE, SECOND } from '@muster/domain/time';
+import { isRunningInExpoGo } from 'expo';
+import * as Notifications from 'expo-notifications';
+import pTimeout from 'p-timeout';
+import { logWarning } from '../../utils/log';
+import { call } from '../backend/requests';
+import { deviceShelf } from '../storage/shelf';
+
+// What the server may hold for this phone. It outlives a sign-out, which can happen offline.
+const SHELF_KEY = 'pushDevice';
+
+// Offline, the system's push service may never answer.
+const PATIENCE = { milliseconds: 15 * SECOND };
+
+let wanted = { memberId: null, isAllowed: false };
+let turn = Promise.resolve();
+let failures = 0;
+let retryTimer;
+
+async function unregister({ token }) {
+  await call('notifications.unregisterDevice', { token });
+  await deviceShelf.remove(SHELF_KEY);
+}
+
+/** Needs no connection. On iOS it also stops pushes at once. */
+async function clearPhone() {
+  Notifications.clearLastNotificationResponse();
+  await Promise.all([
+    Notifications.dismissAllNotificationsAsync(),
+    Notifications.setBadgeCountAsync(0),
+    Notifications.unregisterForNotificationsAsync(),
+  ]);
+}
+
+async function tellServer() {
+  const { memberId, isAllowed } = wanted;
+  const saved = await deviceShelf.read(SHELF_KEY);
+  if (saved && saved.memberId !== memberId) {
+    await pTimeout(clearPhone(), PATIENCE).catch(logWarning);
+    await unregister(saved);
+  }
+  if (!isAllowed) return;
+
+  const { type: platform, data: token } = await pTimeout(
+    Notifications.getDevicePushTokenAsync(),
+    PATIENCE,
+  );
+  if (saved?.memberId === memberId && saved.token !== token) await unregister(saved);
+  await deviceShelf.write(SHELF_KEY, { memberId, token });
+  await call('notifications.registerDevice', { platform, token });
+}
+
+/** In turns, so that one person's late goodbye cannot undo the next one's registration. */
+function settle() {
+  turn = turn.then(async () => {
+    clearTimeout(retryTimer);
+    try {
+      await tellServer();
+      failures = 0;
+    } catch (error) {
+      logWarning(error);
+      failures += 1;
+      retryTimer = setTimeout(settle, backoff(failures, { first: 2 * SECOND, longest: MINUTE }));
+    }
+  });
+}
+
+/** Says whose phone this is, or null for nobody's. Anyone else's pushes stop. */
+export function setPushOwner(memberId) {
+  wanted = { memberId, isAllowed: wanted.isAllowed && memberId === wanted.memberId };
+  settle();
+}
+
+/** Registers the phone for its owner, and again if its token changes. Returns what stops watching. */
+export function keepRegistered() {
+  // Expo Go takes no pushes for other apps, and on Android it throws when asked to.
+  if (isRunningInExpoGo()) return undefined;
+  wanted = { ...wanted, isAllowed: wanted.memberId !== null };
+  settle();
+
+  // Asking for the token also reports it, so only a different one counts.
+  let lastToken;
+  const subscription = Notifications.addPushTokenListener(({ data: token }) => {
+    if (lastToken && token !== lastToken) settle();
+    lastToken = token;
+  });
+  return () => subscription.remove();
+}

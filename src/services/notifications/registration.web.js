@@ -1,0 +1,5 @@
+// A browser takes no pushes. An open page shows notifications by itself.
+
+export const setPushOwner = () => {};
+
+export const keepRegistered = () => {};

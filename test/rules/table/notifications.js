@@ -1,0 +1,34 @@
+import { withDefaults } from '@muster/domain/notifications/settings';
+import { NOW, serverOnly } from '../support/rows.js';
+
+export default [
+  {
+    name: 'notice',
+    path: 'members/owner/notices/first',
+    fields: { kind: 'tasks', title: 'New task', body: '', path: '/work', readAt: null },
+    change: { readAt: NOW },
+    read: ['owner'],
+    update: ['owner'],
+    badUpdates: [{ readAt: 1000 }],
+  },
+  {
+    name: 'notification settings',
+    path: 'members/owner/settings/notifications',
+    fields: withDefaults(),
+    change: withDefaults({ silencedKinds: ['mail', 'tasks'], hasQuietHours: true }),
+    get: ['owner'],
+    create: ['owner'],
+    update: ['owner'],
+    badUpdates: [
+      { silencedKinds: 'mail' },
+      { silencedKinds: ['x'.repeat(201)] },
+      { hidePreviews: 'yes' },
+      { hasQuietHours: 1 },
+      { quietFrom: '24:00' },
+      { quietUntil: 7 },
+      { timeZone: '' },
+    ],
+  },
+  { ...serverOnly('broadcasts/first'), fields: { memberIds: [] } },
+  serverOnly('/pushDevices/{uid}'),
+];
