@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
 import imapkit from 'imapkit';
+import { LOOPBACK } from '../stack/ports.js';
 
 export const MAILBOX_PASSWORD = 'harbor-app-password';
 
@@ -36,4 +39,11 @@ export const dropMail = (server, address, mail) =>
 export function addMailbox(server, address, mails = []) {
   server.control.addUser(address, { password: MAILBOX_PASSWORD });
   for (const mail of mails) dropMail(server, address, mail);
+}
+
+/** A server that takes connections and never answers. */
+export async function startSilentServer(port) {
+  const server = createServer((socket) => socket.resume().on('error', () => socket.destroy()));
+  await once(server.listen(port, LOOPBACK), 'listening');
+  return server;
 }

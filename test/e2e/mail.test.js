@@ -1,0 +1,49 @@
+import { HOUR } from '@muster/domain/time';
+import { addCompany } from '../../dev/data/company.js';
+import { button, field } from '../../dev/drive/app.js';
+import { expect, test } from '../support/browser.js';
+import { openMailbox, startImapKit } from '../support/mail.js';
+import { checkScreen } from '../support/screens.js';
+
+let server;
+test.beforeAll(async () => {
+  server = await startImapKit();
+});
+test.afterAll(() => server.stop());
+
+test('screens: a mailbox is linked, synced, repaired and unlinked', async ({ signedIn }) => {
+  const { ann, boss } = (await addCompany({ boss: {}, ann: { manager: 'boss' } })).people;
+  const { login, receive } = openMailbox(server, ann.email);
+  await receive({ subject: 'Diesel prices ease', from: 'Freight Weekly <news@freight.example>' });
+  const page = await signedIn(ann, { path: '/mail' });
+  const items = page.getByTestId('mail-item');
+  async function linkWith(password) {
+    await page.getByLabel('App password').fill(password);
+    await button(page, 'Link mailbox').click();
+  }
+
+  await field(page, 'IMAP server').fill(` IMAPS://${login.imapHost}/ `);
+  await linkWith('wrong');
+  await expect(page.getByText('refused this address or password')).toBeVisible();
+  await checkScreen(page, 'link-mailbox');
+  await linkWith(login.password);
+  await expect(items).toHaveText([/Diesel prices ease/]);
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(login.password);
+
+  await receive({ subject: 'Figures for the board', from: boss.email, at: Date.now() - HOUR });
+  await button(page, 'Sync now').click();
+  await expect(items).toHaveText([/Figures for the board.*your manager.*Flagged/, /Diesel/]);
+
+  server.changePassword(ann.email);
+  await page.reload();
+  await expect(button(page, 'Fix login')).toBeVisible();
+  await checkScreen(page, 'mail');
+  await button(page, 'Fix login').click();
+  await linkWith('another');
+  await expect(button(page, 'Change login')).toBeVisible();
+  await checkScreen(page, 'linked-mailbox');
+
+  await button(page, 'Unlink mailbox').click();
+  await button(page, 'Unlink').click();
+  await expect(field(page, 'IMAP server')).toHaveValue('');
+});

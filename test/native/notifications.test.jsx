@@ -1,0 +1,133 @@
+import { newAlert } from '@muster/domain/alerts/records';
+import { newConversation, newMessage } from '@muster/domain/chat/conversation';
+import { MINUTE } from '@muster/domain/time';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as Notifications from 'expo-notifications';
+import { Platform, RefreshControl } from 'react-native';
+import { COMPANY, fill, findText, launchAsAnn, press } from './support/app';
+import { backend } from './support/backend';
+
+const pushFor = (path) => ({ request: { content: { data: { path } } } });
+
+const answer = (name, run) => (backend.functions[name] = jest.fn(run));
+
+test('a phone registers once allowed, and after an offline sign-out unregisters when it can', async () => {
+  Notifications.requestPermissionsAsync.mockResolvedValue({ status: 'granted' });
+  const register = answer('notifications.registerDevice');
+  const unregister = answer('notifications.unregisterDevice').mockRejectedValueOnce(
+    new Error('Offline'),
+  );
+  launchAsAnn({ path: 'me' });
+  await waitFor(() =>
+    expect(register).toHaveBeenCalledWith({ platform: Platform.OS, token: 'token' }),
+  );
+
+  await press('Sign out');
+  await findText('Sign out?');
+  await act(async () =>
+    fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)),
+  );
+  await act(() => jest.advanceTimersByTimeAsync(MINUTE));
+
+  expect(unregister.mock.calls).toEqual([[{ token: 'token' }], [{ token: 'token' }]]);
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
+  expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toMatch(
+    /\bann\b/i,
+  );
+});
+
+test('a tap opens its item, also from a cold start, and a denial shows the settings banner', async () => {
+  backend.put(`${COMPANY}/members/ann/notices/first`, {
+    kind: 'tasks',
+    title: 'New task',
+    path: '/alerts',
+    readAt: null,
+    createdAt: 0,
+  });
+  Notifications.getLastNotificationResponse.mockReturnValueOnce({
+    notification: pushFor('/notifications'),
+  });
+  launchAsAnn();
+  expect(await findText(/Notifications are blocked/)).toBeOnTheScreen();
+  expect(Notifications.setBadgeCountAsync).toHaveBeenLastCalledWith(1);
+  await press(/New task/);
+  expect(await findText('No alerts received')).toBeOnTheScreen();
+
+  const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+  expect(await handleNotification(pushFor('/alerts'))).toMatchObject({ shouldShowBanner: false });
+  expect(await handleNotification(pushFor('/mail'))).toMatchObject({ shouldShowBanner: true });
+
+  const [onTap] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+  act(() => onTap({ notification: pushFor('/me/notifications') }));
+  await findText('Quiet hours');
+  await act(async () => fireEvent(screen.getByLabelText('Quiet hours'), 'valueChange', true));
+  expect(await findText('22:00')).toBeOnTheScreen();
+  expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+});
+
+test('an alert is confirmed, and a voice message goes by call', async () => {
+  const send = {
+    id: 'send',
+    senderId: 'ann',
+    conversationId: 'crew',
+    channel: 'call',
+    text: 'Come now',
+    createdAt: 0,
+  };
+  backend.put(
+    `${COMPANY}/conversations/crew`,
+    newConversation({ type: 'group', name: 'Crew', memberIds: ['ann', 'ben'] }),
+  );
+  backend.put(
+    `${COMPANY}/conversations/crew/messages/clip`,
+    newMessage({ kind: 'voice', durationS: 4, senderId: 'ann', sentAt: 0 }),
+  );
+  backend.put(`${COMPANY}/urgentSends/send`, send);
+  backend.put(`${COMPANY}/alerts/out`, newAlert(send, { recipientId: 'ben', status: 'answered' }));
+  backend.put(`${COMPANY}/alerts/in`, newAlert(send, { senderId: 'cat', recipientId: 'ann' }));
+  const confirm = answer('alerts.confirmAlert');
+  const sendUrgent = answer('alerts.sendUrgent', () => ({ sendId: 'send' }));
+
+  launchAsAnn({ path: 'urgent/crew/clip' });
+  expect(await findText('Urgent from Cat Roy')).toBeOnTheScreen();
+  await press('Confirm');
+  expect(screen.queryByRole('radio', { name: 'SMS' })).toBeNull();
+  await press('Call 1 person');
+
+  expect(await findText('Answered')).toBeOnTheScreen();
+  expect(confirm).toHaveBeenCalledWith(expect.objectContaining({ alertId: 'in' }));
+  expect(sendUrgent).toHaveBeenCalledWith(
+    expect.objectContaining({ channel: 'call', recipientIds: ['ben'] }),
+  );
+});
+
+test('an admin sees that the allowance is used up', async () => {
+  answer('alerts.fetchAllowance', () => ({ month: '2027-01', monthly: 5 }));
+  backend.put(`${COMPANY}/alertUsage/2027-01`, { month: '2027-01', call: 1, sms: 4 });
+  launchAsAnn({ path: 'admin/alert-usage' });
+  expect(await findText('5 of 5 used')).toBeOnTheScreen();
+  expect(await findText(/allowance is used up/)).toBeOnTheScreen();
+});
+
+test('a mailbox is linked, and syncs on opening and on pulling down', async () => {
+  const sync = answer('mail.sync');
+  answer('mail.link', ({ address }) => {
+    backend.put(`${COMPANY}/mailAccounts/ann/mailItems/first`, {
+      subject: 'Sign today',
+      flagged: true,
+      receivedAt: 0,
+    });
+    backend.put(`${COMPANY}/mailAccounts/ann`, { address, syncState: 'ok', lastSyncAt: 0 });
+  });
+  launchAsAnn({ path: 'mail' });
+  await fill('IMAP server', 'imap.acme.test');
+  await fill('App password', 'secret');
+  await press('Link mailbox');
+  await findText('Sign today');
+  await act(async () => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh'));
+  expect(sync).toHaveBeenCalledTimes(2);
+
+  await press('Mailbox settings');
+  expect(await findText('Unlink mailbox')).toBeOnTheScreen();
+});

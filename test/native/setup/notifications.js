@@ -1,0 +1,29 @@
+import * as Notifications from 'expo-notifications';
+
+jest.mock('expo-notifications', () => {
+  const listen = () => jest.fn(() => ({ remove: jest.fn() }));
+  const succeed = () => jest.fn(async () => {});
+  return {
+    AndroidImportance: {},
+    addNotificationResponseReceivedListener: listen(),
+    addPushTokenListener: listen(),
+    clearLastNotificationResponse: jest.fn(),
+    dismissAllNotificationsAsync: succeed(),
+    getDevicePushTokenAsync: async () => ({
+      type: require('react-native').Platform.OS,
+      data: 'token',
+    }),
+    getLastNotificationResponse: jest.fn(() => null),
+    getPermissionsAsync: jest.fn(),
+    requestPermissionsAsync: jest.fn(),
+    setBadgeCountAsync: succeed(),
+    setNotificationChannelAsync: succeed(),
+    setNotificationHandler: jest.fn(),
+    unregisterForNotificationsAsync: succeed(),
+  };
+});
+
+beforeEach(() => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied' });
+  Notifications.requestPermissionsAsync.mockClear().mockResolvedValue({ status: 'denied' });
+});

@@ -1,0 +1,123 @@
+import { randomUUID } from 'node:crypto';
+import { MINUTE } from '@muster/domain/time';
+import { expect, test } from '@playwright/test';
+import { chatStateOf } from '../../dev/data/chat.js';
+import { addCompany, storeAll } from '../../dev/data/company.js';
+import {
+  callAsStranger,
+  callerFor,
+  deliveriesTo,
+  setDeliveryMode,
+} from '../../dev/drive/backend.js';
+import { deliverBroadcast } from '../../functions/notifications/deliverBroadcast.js';
+import { forgetDevicesOf } from '../../functions/notifications/devices.js';
+import { notify } from '../../functions/notifications/notify.js';
+import { pushMessage } from '../../functions/notifications/pushMessage.js';
+import { fetchRow, fetchRows, inTransaction } from '../../functions/platform/database.js';
+import { addCrew } from '../support/chat.js';
+import { runJobsOf } from '../support/jobs.js';
+import { noticesOf } from '../support/notices.js';
+
+const pushedTo = async ({ id }) => (await deliveriesTo(id)).map(({ text }) => text);
+
+/** `say` pushes a message from Ann as the trigger does, and resolves when that is done. */
+async function prepare() {
+  const crew = await addCrew();
+  const conversation = await fetchRow(crew.chat.ref);
+  const say = (body, fields) =>
+    pushMessage(crew.company.ref, conversation, {
+      id: randomUUID(),
+      kind: 'text',
+      senderId: crew.ann.id,
+      mentionIds: [],
+      body,
+      ...fields,
+    });
+  return { ...crew, say };
+}
+
+test('a notice reaches each active member once, however often its key or its trigger repeats', async () => {
+  const company = await addCompany({ ann: {}, ben: {}, gone: { active: false } });
+  const { ann, ben, gone } = company.people;
+  await company.ref
+    .collection('members')
+    .doc(`${ben.id}/settings/notifications`)
+    .set({ silencedKinds: ['tasks'] });
+  const notice = { kind: 'tasks', title: 'New task', body: 'Count aisle 7', path: '/work' };
+  const send = () =>
+    inTransaction(async (transaction) =>
+      notify(transaction, { companyId: company.id, key: 'task/1', memberIds: null, ...notice }),
+    );
+
+  await send();
+  await expect.poll(() => pushedTo(ann)).toEqual(['Count aisle 7']);
+  await send();
+  for (const broadcast of await fetchRows(company.ref.collection('broadcasts'))) {
+    await deliverBroadcast(company.id, broadcast);
+  }
+
+  expect(await Promise.all([ann, ben, gone].map(pushedTo))).toEqual([['Count aisle 7'], [], []]);
+  expect(
+    await Promise.all([ann, ben, gone].map((member) => noticesOf(company, member))),
+  ).toMatchObject([[notice], [notice], []]);
+});
+
+test('a push honours mute, mentions, hidden previews and removal', async () => {
+  const { company, chat, ben, cat, say } = await prepare();
+  const members = company.ref.collection('members');
+  await storeAll([
+    chatStateOf(company, ben, chat, { muted: true }),
+    [members.doc(`${cat.id}/settings/notifications`), { hidePreviews: true }],
+  ]);
+  await say('The code is 1234');
+  await members.doc(cat.id).update({ active: false });
+  await say('Over to you', { mentionIds: [ben.id, cat.id] });
+
+  expect(await deliveriesTo(ben.id)).toMatchObject([
+    {
+      title: 'Crew',
+      text: 'Ann Tester: Over to you',
+      request: { data: { path: `/chat/${chat.id}` } },
+    },
+  ]);
+  expect(await deliveriesTo(cat.id)).toMatchObject([{ title: 'Muster', text: 'New message' }]);
+});
+
+test('after an outage, the sweeper pushes once to those who missed it', async () => {
+  const { company, ben, cat, say } = await prepare();
+  await setDeliveryMode(ben.id, 'outage');
+  await say('Hello');
+  await runJobsOf(company, Date.now() + 2 * MINUTE);
+  expect(await pushedTo(ben)).toEqual([]);
+
+  await setDeliveryMode(ben.id, 'deliver');
+  for (const minutes of [5, 60]) await runJobsOf(company, Date.now() + minutes * MINUTE);
+  expect([await pushedTo(ben), await pushedTo(cat)]).toEqual([
+    ['Ann Tester: Hello'],
+    ['Ann Tester: Hello'],
+  ]);
+});
+
+test('A signs out offline and B signs in on that phone: A’s pushes no longer name it', async () => {
+  const { company, ben, cat, say } = await prepare();
+  const phone = { platform: 'ios', token: randomUUID() };
+  const register = async (member) =>
+    (await callerFor(member))('notifications.registerDevice', phone);
+  async function devicesPushed() {
+    await say('Hello');
+    return Promise.all(
+      [ben, cat].map(async ({ id }) => (await deliveriesTo(id)).at(-1).request.devices),
+    );
+  }
+
+  await register(ben);
+  expect(await devicesPushed()).toEqual([[phone], []]);
+  await register(cat);
+  expect(await devicesPushed()).toEqual([[], [phone]]);
+  await callAsStranger('notifications.unregisterDevice', { token: phone.token });
+  expect(await devicesPushed()).toEqual([[], []]);
+
+  await register(ben);
+  await forgetDevicesOf(company.ref, ben.id);
+  expect(await devicesPushed()).toEqual([[], []]);
+});
