@@ -3,7 +3,7 @@ import express from 'express';
 import { onShutdown } from '../command.js';
 import { DEMO_PEOPLE } from '../demo/people.js';
 import { LOOPBACK } from '../stack/ports.js';
-import { addMailbox, createImapServer, dropMail, MAILBOX_PASSWORD } from './imap.js';
+import { addMailbox, createImapServer, dropMail, mailboxLogin } from './imap.js';
 
 const { dana, grace } = DEMO_PEOPLE;
 
@@ -17,11 +17,7 @@ const MAILS = [
   [2, 'Freight Weekly <news@freightweekly.example>', 'Diesel prices ease again'],
 ];
 
-export const demoMailboxLogin = (ports) => ({
-  imapHost: `${LOOPBACK}:${ports.imap}`,
-  address: dana.email,
-  password: MAILBOX_PASSWORD,
-});
+export const demoMailboxLogin = (ports) => mailboxLogin(ports.imap, dana.email);
 
 /** Starts the IMAP server with Dana's mailbox, and resolves to the dev inbox's routes for it. */
 export async function startDemoMailbox(ports) {

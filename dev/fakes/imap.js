@@ -6,6 +6,12 @@ import { LOOPBACK } from '../stack/ports.js';
 
 export const MAILBOX_PASSWORD = 'harbor-app-password';
 
+export const mailboxLogin = (port, address) => ({
+  imapHost: `${LOOPBACK}:${port}`,
+  address,
+  password: MAILBOX_PASSWORD,
+});
+
 export const createImapServer = (options) => imapkit({ secureConnection: true, ...options });
 
 /** The server's own key and certificate, which are good for loopback only. */

@@ -46,7 +46,7 @@ export async function postToGateway(type, data, id = randomUUID()) {
       signal,
       redirect: 'error',
     });
-    if (!response.ok) throw new Error(`The gateway answered ${response.status}.`);
+    if (!response.ok) throw new Error('The gateway refused.', { cause: { code: response.status } });
     return Joi.attempt(await response.json(), outcomeSchema);
   } catch (error) {
     logger.error('A gateway request failed', { type, id, cause: error.cause?.code ?? error.name });

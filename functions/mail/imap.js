@@ -86,7 +86,11 @@ export async function fetchRecentMail({ imapHost, address }, password, managerEm
   const inTime = (work) =>
     Promise.race([work, once(deadline, 'abort').then(() => deadline.throwIfAborted())]);
   const logFailure = (error) =>
-    logger.warn('A mailbox could not be read', { imapHost, cause: error.code ?? error.name });
+    logger.warn('A mailbox could not be read', {
+      imapHost,
+      problem: diagnose(error, server.host),
+      code: error.code,
+    });
 
   let client;
   try {

@@ -115,6 +115,7 @@ test('a mailbox is linked, and syncs on opening and on pulling down', async () =
   answer('mail.link', ({ address }) => {
     backend.put(`${COMPANY}/mailAccounts/ann/mailItems/first`, {
       subject: 'Sign today',
+      fromName: 'Port',
       flagged: true,
       receivedAt: 0,
     });

@@ -6,6 +6,7 @@ import {
   createImapServer,
   imapCredentials,
   MAILBOX_PASSWORD,
+  mailboxLogin,
 } from '../../dev/fakes/imap.js';
 import { LOOPBACK } from '../../dev/stack/ports.js';
 
@@ -60,6 +61,6 @@ export function openMailbox({ port, addUser }, address) {
   return {
     inInbox,
     receive,
-    login: { imapHost: `${LOOPBACK}:${port}`, address, password: MAILBOX_PASSWORD },
+    login: mailboxLogin(port, address),
   };
 }

@@ -1,4 +1,5 @@
 import { mdiEmailOutline, mdiFlag } from '@mdi/js';
+import { excerpt } from '@muster/domain/text';
 import { formatRecent } from '../../utils/dates';
 import ListRow from '../common/ListRow';
 import RowCorner from '../common/RowCorner';
@@ -7,7 +8,9 @@ import StatusPill from '../common/StatusPill';
 export default function MailRow({ item }) {
   const { subject, from, fromName, flagged, isFromManager, receivedAt } = item;
   // A name can claim to be anyone, so the address always shows beside it.
-  const sender = [fromName, from, isFromManager && 'your manager'].filter(Boolean).join(' · ');
+  const sender = [excerpt(fromName, 30), from, isFromManager && 'your manager']
+    .filter(Boolean)
+    .join(' · ');
   return (
     <ListRow
       testID="mail-item"
@@ -15,7 +18,7 @@ export default function MailRow({ item }) {
       tone={flagged ? 'rose' : 'slate'}
       title={subject || 'No subject'}
       subtitle={sender}
-      subtitleLines={2}
+      subtitleLines={4}
       trailing={
         <RowCorner text={formatRecent(receivedAt)}>
           {flagged && <StatusPill label="Flagged" tone="rose" />}

@@ -10,7 +10,7 @@ import Text from '../common/Text';
 
 export default function QuietHours({ settings, onChange }) {
   const renderTime = (name, label) => (
-    <Stack grow>
+    <Stack style={styles.time}>
       <Field label={label}>
         <DateInput
           mode="time"
@@ -34,7 +34,7 @@ export default function QuietHours({ settings, onChange }) {
       />
       {settings.hasQuietHours && (
         <Stack gap="sm" style={styles.times}>
-          <Stack row>
+          <Stack row wrap>
             {renderTime('quietFrom', 'From')}
             {renderTime('quietUntil', 'Until')}
           </Stack>
@@ -49,4 +49,7 @@ export default function QuietHours({ settings, onChange }) {
   );
 }
 
-const styles = StyleSheet.create({ times: { padding: space.lg } });
+const styles = StyleSheet.create({
+  times: { padding: space.lg },
+  time: { flexGrow: 1, flexBasis: 140 },
+});
