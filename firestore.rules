@@ -77,6 +77,19 @@ service cloud.firestore {
       allow get: if isAdmin(companyId);
     }
 
+    match /companies/{companyId}/urgentSends/{sendId} {
+      allow read: if isMember(companyId) && resource.data.senderId == me();
+    }
+
+    match /companies/{companyId}/alerts/{alertId} {
+      allow read: if isMember(companyId)
+        && (resource.data.senderId == me() || resource.data.recipientId == me());
+    }
+
+    match /companies/{companyId}/alertUsage/{month} {
+      allow read: if isAdmin(companyId);
+    }
+
     match /companies/{companyId}/announcements/{announcementId} {
       allow read: if isMember(companyId);
       allow create: if isAdmin(companyId)
@@ -247,6 +260,14 @@ service cloud.firestore {
       allow get: if isMember(companyId) && managerId == me();
     }
 
+    match /companies/{companyId}/mailAccounts/{memberId} {
+      allow get: if isMember(companyId) && memberId == me();
+
+      match /mailItems/{itemId} {
+        allow read: if isMember(companyId) && memberId == me();
+      }
+    }
+
     function isMediaUrl(value) {
       return isText(value, 44, 3000) && value.matches('media:[0-9a-f-]{36}[?][!-~]+');
     }
@@ -296,6 +317,32 @@ service cloud.firestore {
           && index.matches('0|[1-9][0-9]{0,3}')
           && int(index) * 512 * 1024 < 20971520;
       }
+    }
+
+    match /companies/{companyId}/members/{memberId}/notices/{noticeId} {
+      allow read: if isMember(companyId) && memberId == me();
+      allow update: if isMember(companyId)
+        && memberId == me()
+        && changesOnly(['readAt'])
+        && incoming().readAt == request.time;
+    }
+
+    match /companies/{companyId}/members/{memberId}/settings/notifications {
+      function isClockTime(value) {
+        return value.matches('([01][0-9]|2[0-3]):[0-5][0-9]');
+      }
+
+      allow get: if isMember(companyId) && memberId == me();
+      allow create, update: if isMember(companyId)
+        && memberId == me()
+        && hasExactly(['silencedKinds', 'hidePreviews', 'hasQuietHours', 'quietFrom', 'quietUntil', 'timeZone'])
+        && incoming().silencedKinds is list
+        && incoming().silencedKinds.join(',').matches('[a-z,]{0,200}')
+        && incoming().hidePreviews is bool
+        && incoming().hasQuietHours is bool
+        && isClockTime(incoming().quietFrom)
+        && isClockTime(incoming().quietUntil)
+        && isText(incoming().timeZone, 1, 64);
     }
 
     // `record` is a document of reports, tasks or requests.
