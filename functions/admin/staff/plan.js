@@ -54,7 +54,8 @@ export function countChanges({ people, changes, newDepartments }) {
 
 /** Each change in words. Its `kind` is 'added', 'returning', 'updated' or 'reissued'. */
 export function describeChanges({ changes, membersAfter, departments, newDepartments, former }) {
-  const names = namesOf([...membersAfter, ...departments, ...newDepartments]);
+  const membersBefore = changes.flatMap(({ before }) => before ?? []);
+  const names = namesOf([...membersBefore, ...membersAfter, ...departments, ...newDepartments]);
   const formerContacts = new Set(
     former.flatMap(({ email, phone }) => [email, phone]).filter(Boolean),
   );
@@ -70,7 +71,7 @@ export function describeChanges({ changes, membersAfter, departments, newDepartm
     return {
       kind: kindOf(before, after),
       name: before?.name ?? name,
-      details: describeFields(before ? fields : details, names),
+      details: describeFields(before ? fields : details, names, before),
     };
   });
 }

@@ -20,12 +20,18 @@ export function changedFields(before, after) {
   return Object.fromEntries(changed.map((field) => [field, after[field]]));
 }
 
-/** "title: Packer, manager: Tom Becker". `namesById` names departments and managers. */
-export const describeFields = (fields, namesById) =>
+const shown = (field, value, namesById) =>
+  (field.endsWith('Id') ? namesById.get(value) : value) || 'none';
+
+/**
+ * "title: Packer, manager: Tom Becker" or, given the member as they were, "title: Driver → Packer".
+ * `namesById` names departments and managers.
+ */
+export const describeFields = (fields, namesById, before) =>
   Object.entries(fields)
     .map(([field, value]) => {
-      const shown = field.endsWith('Id') ? namesById.get(value) : value;
-      return `${LABELS[field]}: ${shown || 'none'}`;
+      const values = before ? [before[field], value] : [value];
+      return `${LABELS[field]}: ${values.map((each) => shown(field, each, namesById)).join(' → ')}`;
     })
     .join(', ');
 

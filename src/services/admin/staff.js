@@ -6,7 +6,7 @@ import { download } from '../backend/download';
 import { companyPath } from '../backend/paths';
 import { call } from '../backend/requests';
 import { watchDocument } from '../backend/watch';
-import { pickedBytes } from '../device/pickedBytes';
+import { readBytes } from '../storage/files';
 
 /** Resolves to `{ fileName, base64 }`, or null. Any file is offered: phones disagree on CSV's type. */
 export async function pickStaffSheet() {
@@ -14,7 +14,7 @@ export async function pickStaffSheet() {
   if (canceled) return null;
   const [asset] = assets;
   checkSheetSize(asset.size ?? 0);
-  return { fileName: asset.name, base64: fromByteArray(await pickedBytes(asset)) };
+  return { fileName: asset.name, base64: fromByteArray(await readBytes(asset.uri)) };
 }
 
 export const previewImport = (sheet) =>

@@ -1,1 +1,0 @@
-export const pickedBytes = async ({ file }) => new Uint8Array(await file.arrayBuffer());
