@@ -1,15 +1,13 @@
 import { newConversation } from '@muster/domain/chat/conversation';
 import { screen, userEvent } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
 import { Linking } from 'react-native';
 import { addAcme, COMPANY, fill, findText, launch, launchAsAnn, press } from './support/app';
 import { backend } from './support/backend';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ createURL: (path) => `muster://${path}` }));
-jest.mock('../../src/services/device/pickedBytes', () => ({
-  pickedBytes: async () => Uint8Array.of(1, 2, 3),
-}));
 
 /** Makes an action answer with `result`, and returns the mock that takes its input. */
 function answer(name, result = {}) {
@@ -56,6 +54,7 @@ test('the admin console imports a sheet and opens each of its screens', async ()
   answer('admin.listRegions', { country: [{ value: 'US', label: 'United States' }] });
   const importStaff = answer('admin.importStaff', counts);
   const saveDepartment = answer('admin.saveDepartment');
+  new File('file:///staff.csv').write(Uint8Array.of(1, 2, 3));
   getDocumentAsync.mockResolvedValue({
     assets: [{ name: 'staff.csv', size: 3, uri: 'file:///staff.csv' }],
   });

@@ -1,9 +1,9 @@
-import { use } from 'react';
+import { memo, use } from 'react';
 import { OpenRouteContext, useRouter } from '../../hooks/useRouter';
 import PersonRow from '../common/PersonRow';
 
 /** A person who opens their profile. */
-export default function ProfileRow({ memberId, ...row }) {
+function ProfileRow({ memberId, ...row }) {
   const router = useRouter();
   const isSelected = use(OpenRouteContext)?.params?.memberId === memberId;
   return (
@@ -15,3 +15,5 @@ export default function ProfileRow({ memberId, ...row }) {
     />
   );
 }
+
+export default memo(ProfileRow);

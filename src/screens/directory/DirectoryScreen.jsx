@@ -27,6 +27,9 @@ import { useRouter } from '../../hooks/useRouter';
 import { useToggledIds } from '../../hooks/useToggledIds';
 import { sizes, space } from '../../theme';
 
+// Every row that is drawn is drawn again at each keystroke.
+const DRAWN_BEYOND_SCREEN = 100;
+
 export default function DirectoryScreen() {
   const router = useRouter();
   const me = useMe();
@@ -80,6 +83,7 @@ export default function DirectoryScreen() {
         <List
           inCard
           recycleItems
+          drawDistance={DRAWN_BEYOND_SCREEN}
           rows={isSearching ? matches : tree}
           renderRow={renderRow}
           header={

@@ -7,6 +7,7 @@ import TextField from '../../components/common/form/TextField';
 import Page from '../../components/common/Page';
 import Screen from '../../components/common/Screen';
 import Section from '../../components/common/Section';
+import AvatarPicker from '../../components/media/AvatarPicker';
 import { useDepartments } from '../../hooks/directory/useDepartments';
 import { useMe, useMember } from '../../hooks/directory/usePeople';
 import { useRouter } from '../../hooks/useRouter';
@@ -34,6 +35,7 @@ export default function EditProfileScreen() {
   return (
     <Screen title="Edit profile">
       <Page>
+        <AvatarPicker />
         <TextField
           form={form}
           name="name"

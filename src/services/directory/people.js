@@ -12,14 +12,13 @@ export const watchMembers = ({ companyId }, listener) =>
 export const watchDepartments = ({ companyId }, listener) =>
   watchChanges(companyPath(companyId, 'departments'), listener);
 
-/** An outbox item that changes the member's own `name` or `avatarUrl`. */
-export const profileChange = ({ companyId, memberId, ...fields }) =>
-  outboxItem({
-    path: companyPath(companyId, 'members', memberId),
-    fields,
-    serverTimes: ['updatedAt'],
-    merge: true,
-  });
-
-/** Needs a connection, and says so. */
-export const saveProfile = (change) => deliver(profileChange(change));
+/** Sent at once rather than queued, so it needs a connection and says so. */
+export const saveProfile = ({ companyId, memberId, ...fields }) =>
+  deliver(
+    outboxItem({
+      path: companyPath(companyId, 'members', memberId),
+      fields,
+      serverTimes: ['updatedAt'],
+      merge: true,
+    }),
+  );
