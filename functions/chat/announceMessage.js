@@ -17,9 +17,9 @@ const recordOnce = (company, { id: messageId, conversationId }) =>
       fetchRow(ref, transaction),
       fetchRow(mark, transaction),
     ]);
-    if (marked || !message) return null;
+    const { id, ...conversation } = existing ?? directConversation(ref.id) ?? {};
+    if (marked || !message || !id) return null;
 
-    const { id, ...conversation } = existing ?? directConversation(ref.id);
     const latest = stored({
       lastMessage: previewOf(message),
       lastMessageAt: message.sentAt,

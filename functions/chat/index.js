@@ -15,7 +15,8 @@ export const chat = areaCallable({ createGroup });
 
 export const onMessageCreated = onDocumentCreated(
   { document: MESSAGE_PATH, retry: true },
-  (event) => announceMessage(event.params.companyId, toRow(event.data)),
+  ({ params: { companyId, conversationId, messageId } }) =>
+    announceMessage(companyId, { id: messageId, conversationId }),
 );
 
 export const onMessageUpdated = onDocumentUpdated(

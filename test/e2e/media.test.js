@@ -134,7 +134,7 @@ test('screens: text and a turned photo sent offline survive a restart, arrive on
   await expect.poll(() => filesOnDevice(b)).toBe(0);
 });
 
-test('a file arrives byte for byte after a broken upload, is forwarded as a copy, and is gone when recalled', async ({
+test('screens: a file arrives byte for byte after a broken upload, is forwarded as a copy, and is gone when recalled', async ({
   signedIn,
 }) => {
   const { company, ann, ben, dan, path } = await addCrew();
@@ -169,6 +169,7 @@ test('a file arrives byte for byte after a broken upload, is forwarded as a copy
 
   await chooseFromMenu(b.getByRole('article'), 'Forward');
   await b.getByRole('checkbox', { name: dan.name }).click();
+  await checkScreen(b, 'forward');
   await button(b, 'Send (1)').click();
   await expect(row(b, dan.name)).toContainText(`You: ${file.name}`);
 

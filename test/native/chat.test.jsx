@@ -2,8 +2,15 @@ import { newConversation, newMessage } from '@muster/domain/chat/conversation';
 import { READ_AFTER } from '@muster/domain/chat/receipts';
 import { act, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { formatClock } from '../../src/utils/dates';
 import { COMPANY, fill, findText, launchAsAnn, press } from './support/app';
 import { backend } from './support/backend';
+
+// Every bubble formats its time, which tells when one is drawn.
+jest.mock('../../src/utils/dates', () => {
+  const dates = jest.requireActual('../../src/utils/dates');
+  return { ...dates, formatClock: jest.fn(dates.formatClock) };
+});
 
 const CREW = `${COMPANY}/conversations/crew`;
 
@@ -50,6 +57,31 @@ test('a message gets its receipt after a second on screen, and its link opens', 
 
   await act(() => jest.advanceTimersByTimeAsync(READ_AFTER));
   await waitFor(() => expect(receipts()).toMatchObject([{ memberId: 'ann' }]));
+});
+
+test('a hit opens its chat, where a reply with a mention is typed without redrawing a bubble', async () => {
+  addCrew();
+  launchAsAnn();
+  await press('Search');
+  await fill('Search messages', 'examp');
+  await press(/Ben: See/);
+  await userEvent.longPress(await findText('Ben Ito'));
+  await press('Reply');
+  await fill('Message', '@');
+
+  expect(formatClock).toHaveBeenCalled();
+  formatClock.mockClear();
+  await fill('Message', '@c');
+  expect(formatClock).not.toHaveBeenCalled();
+
+  await press(/Cat Roy/);
+  await press('Send');
+  await findText('2 unread');
+  expect(backend.list(`${CREW}/messages`).at(-1)).toMatchObject({
+    body: '@Cat Roy',
+    mentionIds: ['cat'],
+    replyToId: 'first',
+  });
 });
 
 test('a long press pins a chat', async () => {

@@ -98,6 +98,22 @@ test('with storage full, the caller is told and nothing is sent', async () => {
   expect([world.items, world.stored]).toEqual([[], []]);
 });
 
+test('an upload shows its progress, and stops when its item is discarded', async () => {
+  const world = setUp();
+  world.deliver.mockImplementationOnce(async ({ id }, onProgress) => {
+    onProgress(0.5);
+    await new Promise((resolve) => setTimeout(resolve, MINUTE));
+    onProgress(1);
+    world.stored.push(id);
+  });
+  await Promise.all([item('a'), item('b')].map(world.outbox.add));
+  expect(world.items[0].progress).toBe(0.5);
+
+  world.outbox.discard('a');
+  await wait(2 * MINUTE);
+  expect([world.stored, world.items]).toEqual([['b'], []]);
+});
+
 test('an item replaces waiting ones in its slot', async () => {
   const world = setUp();
   world.isConnected = false;

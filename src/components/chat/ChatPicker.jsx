@@ -11,12 +11,11 @@ import EmptyState from '../common/EmptyState';
 import Icon from '../common/Icon';
 import List from '../common/List';
 import SearchField from '../common/SearchField';
-import Sheet from '../common/Sheet';
 import Stack from '../common/Stack';
 import ChatRow from './ChatRow';
 
-/** Asks which chats to send something to, and awaits `sendTo(conversationId)` for each. */
-export default function ChatPicker({ title, success, sendTo, onClose }) {
+/** For a tall Sheet. Asks which chats to send to, and awaits `sendTo(conversationId)` for each. */
+export default function ChatPicker({ success, sendTo, onDone }) {
   const [text, setText] = useState('');
   const [chosenIds, setChosenIds] = useState([]);
   const [failure, setFailure] = useState(null);
@@ -30,7 +29,7 @@ export default function ChatPicker({ title, success, sendTo, onClose }) {
         // So that another try after a failure sends nothing twice.
         untick(id);
       }
-      onClose();
+      onDone();
     },
     { success, onError: (error) => setFailure(explain(error)) },
   );
@@ -50,7 +49,7 @@ export default function ChatPicker({ title, success, sendTo, onClose }) {
   }
 
   return (
-    <Sheet tall title={title} onClose={onClose}>
+    <>
       <Stack style={styles.gutter}>
         <SearchField
           label="Search chats"
@@ -73,7 +72,7 @@ export default function ChatPicker({ title, success, sendTo, onClose }) {
           onPress={sendToAll}
         />
       </Stack>
-    </Sheet>
+    </>
   );
 }
 

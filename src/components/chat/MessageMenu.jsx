@@ -1,137 +1,27 @@
-import {
-  mdiCheckboxMarkedCirclePlusOutline,
-  mdiClose,
-  mdiContentCopy,
-  mdiEmoticonOutline,
-  mdiPencilOutline,
-  mdiPhoneAlertOutline,
-  mdiReplyOutline,
-  mdiShareOutline,
-  mdiUndoVariant,
-} from '@mdi/js';
 import { previewOf } from '@muster/domain/chat/conversation';
-import { REACTIONS } from '@muster/domain/chat/reactions';
-import { LIMITS } from '@muster/domain/limits';
-import { hasRole } from '@muster/domain/roles';
 import { excerpt } from '@muster/domain/text';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { useDispatch } from 'react-redux';
-import { useReactions } from '../../hooks/chat/useReactions';
-import { useSendAsUrgent } from '../../hooks/chat/useSendAsUrgent';
-import { useMe } from '../../hooks/directory/usePeople';
-import { useAction } from '../../hooks/useAction';
-import { useRouter } from '../../hooks/useRouter';
-import { useSend } from '../../hooks/useSend';
-import { saveDraft } from '../../redux/drafts';
-import { discard } from '../../redux/outbox';
-import { messageRecall } from '../../services/chat/outgoing';
-import { copyText } from '../../services/device/clipboard';
-import { isStored } from '../../services/outbox/pendingRows';
-import ConfirmSheet from '../common/ConfirmSheet';
-import Icon from '../common/Icon';
-import ListRow from '../common/ListRow';
 import Sheet from '../common/Sheet';
-import { useChatActions } from './chatContexts';
-import EmojiRow from './EmojiRow';
-import ForwardSheet from './ForwardSheet';
-import ReactorsSheet from './ReactorsSheet';
+import ForwardPicker from './ForwardPicker';
+import MessageOptions from './MessageOptions';
+import ReactorList from './ReactorList';
+import RecallQuestion from './RecallQuestion';
 
-const option = (icon, title, onPress, color = 'slate') => (
-  <ListRow
-    leading={<Icon path={icon} color={color} />}
-    title={title}
-    trailing={null}
-    onPress={onPress}
-  />
-);
+// They take turns in one sheet, since iOS cannot close one modal while it opens another.
+const STEPS = {
+  options: { Step: MessageOptions },
+  forward: { Step: ForwardPicker, title: 'Forward to', tall: true },
+  reactors: { Step: ReactorList, title: 'Who reacted', tall: true },
+  recall: { Step: RecallQuestion, title: 'Recall this message?', padded: true },
+};
 
 export default function MessageMenu({ message, onClose }) {
-  const dispatch = useDispatch();
-  const router = useRouter();
-  const send = useSend();
-  const me = useMe();
-  const { reply, edit } = useChatActions();
-  const reactions = useReactions(message);
-  const sendAsUrgent = useSendAsUrgent(message);
-  const [step, setStep] = useState(null);
-
-  const { body, outbox } = message;
-  const isSettled = isStored(message);
-  const mayChange = isSettled && message.senderId === me.id;
-  const isUploading =
-    outbox?.id === message.id &&
-    outbox.status === 'sending' &&
-    message.kind !== 'text' &&
-    outbox.progress !== 1;
-
-  const [copy] = useAction(() => copyText(body), { success: 'Copied' });
-  const [makeTask] = useAction(async () => {
-    const title = excerpt(body, LIMITS.nameLength);
-    await dispatch(saveDraft('new-task', { title, description: body }));
-    router.open('NewTask');
-  });
-
-  const closing = (work) => (choice) => {
-    onClose();
-    work(choice);
-  };
+  const [step, setStep] = useState('options');
+  const { Step, ...sheet } = STEPS[step];
 
   return (
-    <Sheet title={excerpt(previewOf(message).text, 60)} onClose={onClose}>
-      <ScrollView>
-        {isSettled && (
-          <EmojiRow
-            emojis={REACTIONS}
-            chosen={reactions.own}
-            onPick={closing(reactions.toggle)}
-            style={styles.reactions}
-          />
-        )}
-        {isSettled &&
-          option(
-            mdiReplyOutline,
-            'Reply',
-            closing(() => reply(message)),
-          )}
-        {body !== '' && option(mdiContentCopy, 'Copy', closing(copy))}
-        {option(mdiShareOutline, 'Forward', () => setStep('forward'))}
-        {reactions.groups.length > 0 &&
-          option(mdiEmoticonOutline, 'Who reacted', () => setStep('reactors'))}
-        {mayChange &&
-          message.kind !== 'voice' &&
-          option(
-            mdiPencilOutline,
-            'Edit',
-            closing(() => edit(message)),
-          )}
-        {body !== '' &&
-          hasRole(me, 'manager') &&
-          option(mdiCheckboxMarkedCirclePlusOutline, 'Make a task', closing(makeTask))}
-        {sendAsUrgent !== null &&
-          option(mdiPhoneAlertOutline, 'Send as urgent', closing(sendAsUrgent), 'red')}
-        {mayChange && option(mdiUndoVariant, 'Recall', () => setStep('recall'), 'red')}
-        {isUploading &&
-          option(
-            mdiClose,
-            'Cancel sending',
-            closing(() => dispatch(discard(outbox.id))),
-            'red',
-          )}
-      </ScrollView>
-      {step === 'forward' && <ForwardSheet message={message} onClose={onClose} />}
-      {step === 'reactors' && <ReactorsSheet groups={reactions.groups} onClose={onClose} />}
-      {step === 'recall' && (
-        <ConfirmSheet
-          title="Recall this message?"
-          message="It is deleted for everyone in this chat, with any attachment."
-          confirmLabel="Recall for everyone"
-          onConfirm={() => send(messageRecall, { message })}
-          onClose={onClose}
-        />
-      )}
+    <Sheet title={excerpt(previewOf(message).text, 60)} onClose={onClose} {...sheet}>
+      <Step message={message} onStep={setStep} onDone={onClose} />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ reactions: { justifyContent: 'space-between' } });

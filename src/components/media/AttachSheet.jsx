@@ -22,19 +22,18 @@ export default function AttachSheet({
 }) {
   const [isCameraOpen, setIsCameraOpen] = useState(false);
 
-  function finish(prepare, sources) {
+  async function choose(pick, prepare) {
+    const sources = await pick(room).catch(showError);
     onClose();
-    if (sources.length > 0) onPick(prepare, sources);
+    if (sources?.length > 0) onPick(prepare, sources);
   }
 
-  const choose = (pick, prepare) =>
-    pick(room).then(
-      (sources) => finish(prepare, sources),
-      (error) => {
-        onClose();
-        showError(error);
-      },
-    );
+  // The two modals close one after the other, as iOS needs.
+  async function onTaken(source) {
+    setIsCameraOpen(false);
+    await onPick(preparePhoto, [source]);
+    onClose();
+  }
 
   return (
     <Sheet title={title} onClose={onClose}>
@@ -60,11 +59,7 @@ export default function AttachSheet({
       )}
       {children}
       {isCameraOpen && (
-        <CameraModal
-          facing={facing}
-          onTaken={(source) => finish(preparePhoto, [source])}
-          onClose={() => setIsCameraOpen(false)}
-        />
+        <CameraModal facing={facing} onTaken={onTaken} onClose={() => setIsCameraOpen(false)} />
       )}
     </Sheet>
   );

@@ -43,7 +43,7 @@ export default function PhotoViewer({ urls, firstUrl, onClose }) {
           {Boolean(uri) && (
             <Image
               source={{ uri }}
-              alt={full.uri ? 'The photo in full' : 'A preview of the photo'}
+              accessibilityLabel={full.uri ? 'The photo in full' : 'A preview of the photo'}
               cachePolicy="memory"
               style={StyleSheet.absoluteFill}
             />

@@ -14,7 +14,12 @@ export default function Thumbnail({ url, label, style, ...props }) {
   return (
     <Touchable label={label} style={[styles.frame, style]} {...props}>
       {Boolean(uri) && (
-        <Image source={{ uri }} alt="" cachePolicy="memory" style={StyleSheet.absoluteFill} />
+        <Image
+          source={{ uri }}
+          accessibilityLabel=""
+          cachePolicy="memory"
+          style={StyleSheet.absoluteFill}
+        />
       )}
       {Boolean(error) && <Icon path={mdiImageOffOutline} />}
     </Touchable>

@@ -1,9 +1,12 @@
 import { mentionIdsIn } from '@muster/domain/chat/mentions';
 import { LIMITS } from '@muster/domain/limits';
+import { describeMedia } from '@muster/domain/media/reference';
 import { useMemo } from 'react';
 import { useStore } from 'react-redux';
 import { selectDraft } from '../../redux/drafts';
 import { messageEdit, outgoingMessage } from '../../services/chat/outgoing';
+import { forgetMedia } from '../../services/media/local';
+import { logWarning } from '../../utils/log';
 import { useMe, useMembersById } from '../directory/usePeople';
 import { useAttach } from '../media/useAttach';
 import { useDraft } from '../useDraft';
@@ -90,7 +93,10 @@ export function useComposer(conversation) {
     room: MOST_ATTACHMENTS - attachments.length,
     attach,
     isAttaching,
-    detach: (url) => setAttachments(attachments.filter((other) => other !== url)),
+    detach(url) {
+      setAttachments(attachments.filter((other) => other !== url));
+      forgetMedia(describeMedia(url).id).catch(logWarning);
+    },
     mentionable,
     isTooLong,
     isBlank: !edit && body === '' && !hasMedia && !isAttaching,

@@ -2,17 +2,15 @@ import { VOICE_SECONDS } from '@muster/domain/media/reference';
 import { loudnessOf, WAVEFORM_BARS, waveformOf } from '@muster/domain/media/waveform';
 import { Refusal } from '@muster/domain/refusal';
 import { SECOND } from '@muster/domain/time';
+import { useIsFocused } from '@react-navigation/native';
 import { RecordingPresets, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectScope } from '../../redux/session';
 import { createMedia } from '../../services/media/local';
-import {
-  dropRecording,
-  microphonePermission,
-  takeRecording,
-} from '../../services/media/microphone';
+import { microphonePermission, takeRecording } from '../../services/media/microphone';
 import { stopPlayback } from '../../services/media/playback';
+import { dropTemporary } from '../../services/storage/files';
 import { logWarning } from '../../utils/log';
 import { showError } from '../../utils/toast';
 import { usePermission } from '../usePermission';
@@ -52,7 +50,7 @@ export function useVoiceRecorder(onClip) {
 
   async function keep(uri, seconds, levels) {
     if (seconds < SHORTEST_SECONDS) {
-      dropRecording(uri);
+      dropTemporary(uri);
       throw new Refusal('That was too short. Hold the button while you speak.');
     }
     const durationS = Math.min(Math.round(seconds), VOICE_SECONDS);
@@ -76,7 +74,7 @@ export function useVoiceRecorder(onClip) {
   }
 
   const finish = () => end(keep).catch(showError);
-  const cancel = () => end(dropRecording).catch(logWarning);
+  const cancel = () => end(dropTemporary).catch(logWarning);
 
   async function start() {
     if (take.current) return;
@@ -102,9 +100,10 @@ export function useVoiceRecorder(onClip) {
     return () => clearInterval(timer);
   }, [isRecording]);
 
-  // A layout effect ends before expo-audio lets go of the recorder.
+  // Nothing is recorded out of sight. A layout effect ends before expo-audio lets go of the recorder.
+  const isFocused = useIsFocused();
   const abandon = useEffectEvent(cancel);
-  useLayoutEffect(() => () => void abandon(), []);
+  useLayoutEffect(() => () => void abandon(), [isFocused]);
 
   return { ...(meter ?? SILENT), isRecording, wasTried, permission, start, finish, cancel };
 }

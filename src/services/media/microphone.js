@@ -1,5 +1,5 @@
 import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
-import { File } from 'expo-file-system';
+import { dropTemporary, readBytes } from '../storage/files';
 
 export const microphonePermission = {
   check: () => getRecordingPermissionsAsync(),
@@ -8,10 +8,7 @@ export const microphonePermission = {
 
 /** Takes a finished recording, as `{ bytes, mimeType }` in a format that every platform plays. */
 export async function takeRecording(uri) {
-  const file = new File(uri);
-  const bytes = await file.bytes();
-  file.delete();
+  const bytes = await readBytes(uri);
+  dropTemporary(uri);
   return { bytes, mimeType: 'audio/mp4' };
 }
-
-export const dropRecording = (uri) => new File(uri).delete();

@@ -1,5 +1,6 @@
 import toWav from 'audiobuffer-to-wav';
 import { requestRecordingPermissionsAsync } from 'expo-audio';
+import { dropTemporary, readBytes } from '../storage/files';
 
 const SAMPLE_RATE = 16_000;
 
@@ -11,12 +12,10 @@ export const microphonePermission = {
   request: () => requestRecordingPermissionsAsync(),
 };
 
-export const dropRecording = (uri) => URL.revokeObjectURL(uri);
-
 /** Browsers record Opus, which iOS does not play, so it becomes mono WAV. */
 export async function takeRecording(uri) {
-  const recorded = await (await fetch(uri)).arrayBuffer();
-  dropRecording(uri);
+  const { buffer: recorded } = await readBytes(uri);
+  dropTemporary(uri);
   const sound = await new OfflineAudioContext(1, 1, SAMPLE_RATE).decodeAudioData(recorded);
 
   const mono = new OfflineAudioContext(1, sound.length, SAMPLE_RATE);

@@ -3,7 +3,7 @@ import { formatBytes } from '@muster/domain/media/format';
 import { describeMedia } from '@muster/domain/media/reference';
 import { Refusal } from '@muster/domain/refusal';
 import { logWarning } from '../../utils/log';
-import { readBytes } from '../storage/files';
+import { dropTemporary, readBytes } from '../storage/files';
 import { loadMedia } from './load';
 import { createMedia } from './local';
 import { scalePhoto } from './scalePhoto';
@@ -20,6 +20,7 @@ export async function preparePhoto(scope, { uri, name = 'That photo' }) {
     logWarning(error);
     throw new Refusal(`${name} cannot be read as a picture. Use a JPEG or PNG.`);
   });
+  dropTemporary(uri);
   const facts = { kind: 'image', mimeType: 'image/jpeg', name: 'Photo.jpg' };
   return createMedia(scope, { ...facts, ...photo, thumbnail: thumbnail.bytes });
 }
@@ -36,6 +37,7 @@ export async function prepareFile(scope, { uri, name, mimeType, size }) {
   // Before reading, to refuse at once, and after it, since not every picker knows the size.
   checkSize(name, size);
   const bytes = await readBytes(uri);
+  dropTemporary(uri);
   checkSize(name, bytes.length);
 
   return createMedia(scope, {

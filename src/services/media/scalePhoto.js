@@ -1,6 +1,6 @@
 import { fitWithin } from '@muster/domain/media/fit';
-import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { dropTemporary, readBytes } from '../storage/files';
 
 /**
  * One JPEG, as `{ bytes, width, height }`, for each of `targets`. Decoding turns a photo upright, and
@@ -15,9 +15,8 @@ export async function scalePhoto(uri, targets) {
     const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
     image.release();
 
-    const file = new File(saved.uri);
-    const bytes = await file.bytes();
-    file.delete();
+    const bytes = await readBytes(saved.uri);
+    dropTemporary(saved.uri);
     return { bytes, ...size };
   }
   return Promise.all(targets.map(encode)).finally(() => upright.release());

@@ -25,6 +25,11 @@ export async function findFile(key) {
 
 export const readBytes = (uri) => new File(uri).bytes();
 
+/** Drops the copy that a picker, the camera or the recorder left in the app's cache. */
+export function dropTemporary(uri) {
+  if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
+}
+
 export async function writeFile(key, bytes) {
   // Written aside, so that half a file is never taken for a whole one.
   const unfinished = fileAt(`${key}.part`);

@@ -18,6 +18,8 @@ export async function findFile(key) {
 
 export const readBytes = async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer());
 
+export const dropTemporary = (uri) => URL.revokeObjectURL(uri);
+
 export const writeFile = (key, bytes, type) => set(key, new File([bytes], key, { type }), store);
 
 export async function removeFiles(keys) {

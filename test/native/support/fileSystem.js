@@ -3,7 +3,7 @@
 /** Bytes by URI. */
 export const disk = new Map();
 
-export const Paths = { document: 'file:///document', cache: 'file:///cache' };
+export const Paths = { document: { uri: 'file:///document' }, cache: { uri: 'file:///cache' } };
 
 class Entry {
   constructor(...parts) {

@@ -5,7 +5,7 @@ import { outgoingMessage } from '../../services/chat/outgoing';
 import { copyMedia } from '../../services/media/prepare';
 import ChatPicker from './ChatPicker';
 
-export default function ForwardSheet({ message, onClose }) {
+export default function ForwardPicker({ message, onDone }) {
   const scope = useSelector(selectScope);
   const send = useSend();
 
@@ -14,5 +14,5 @@ export default function ForwardSheet({ message, onClose }) {
     const content = { body: message.body, mediaUrl, forwarded: true };
     await send(outgoingMessage, { conversationId, content });
   }
-  return <ChatPicker title="Forward to" success="Forwarded" sendTo={forwardTo} onClose={onClose} />;
+  return <ChatPicker success="Forwarded" sendTo={forwardTo} onDone={onDone} />;
 }

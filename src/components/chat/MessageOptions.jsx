@@ -1,0 +1,114 @@
+import {
+  mdiCheckboxMarkedCirclePlusOutline,
+  mdiClose,
+  mdiContentCopy,
+  mdiEmoticonOutline,
+  mdiPencilOutline,
+  mdiPhoneAlertOutline,
+  mdiReplyOutline,
+  mdiShareOutline,
+  mdiUndoVariant,
+} from '@mdi/js';
+import { REACTIONS } from '@muster/domain/chat/reactions';
+import { LIMITS } from '@muster/domain/limits';
+import { hasRole } from '@muster/domain/roles';
+import { excerpt } from '@muster/domain/text';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { useReactions } from '../../hooks/chat/useReactions';
+import { useSendAsUrgent } from '../../hooks/chat/useSendAsUrgent';
+import { useMe } from '../../hooks/directory/usePeople';
+import { useAction } from '../../hooks/useAction';
+import { useRouter } from '../../hooks/useRouter';
+import { saveDraft } from '../../redux/drafts';
+import { discard } from '../../redux/outbox';
+import { copyText } from '../../services/device/clipboard';
+import { isStored } from '../../services/outbox/pendingRows';
+import Icon from '../common/Icon';
+import ListRow from '../common/ListRow';
+import { useChatActions } from './chatContexts';
+import EmojiRow from './EmojiRow';
+
+const option = (icon, title, onPress, color = 'slate') => (
+  <ListRow
+    leading={<Icon path={icon} color={color} />}
+    title={title}
+    trailing={null}
+    onPress={onPress}
+  />
+);
+
+export default function MessageOptions({ message, onStep, onDone }) {
+  const dispatch = useDispatch();
+  const router = useRouter();
+  const me = useMe();
+  const { reply, edit } = useChatActions();
+  const reactions = useReactions(message);
+  const sendAsUrgent = useSendAsUrgent(message);
+
+  const { body, outbox } = message;
+  const isSettled = isStored(message);
+  const mayChange = isSettled && message.senderId === me.id;
+  const isUploading =
+    outbox?.id === message.id &&
+    outbox.status === 'sending' &&
+    message.kind !== 'text' &&
+    outbox.progress !== 1;
+
+  const [copy] = useAction(() => copyText(body), { success: 'Copied' });
+  const [makeTask] = useAction(async () => {
+    const title = excerpt(body, LIMITS.nameLength);
+    await dispatch(saveDraft('new-task', { title, description: body }));
+    router.open('NewTask');
+  });
+
+  const closing = (work) => (choice) => {
+    onDone();
+    work(choice);
+  };
+
+  return (
+    <ScrollView>
+      {isSettled && (
+        <EmojiRow
+          emojis={REACTIONS}
+          chosen={reactions.own}
+          onPick={closing(reactions.toggle)}
+          style={styles.reactions}
+        />
+      )}
+      {isSettled &&
+        option(
+          mdiReplyOutline,
+          'Reply',
+          closing(() => reply(message)),
+        )}
+      {body !== '' && option(mdiContentCopy, 'Copy', closing(copy))}
+      {option(mdiShareOutline, 'Forward', () => onStep('forward'))}
+      {reactions.groups.length > 0 &&
+        option(mdiEmoticonOutline, 'Who reacted', () => onStep('reactors'))}
+      {mayChange &&
+        message.kind !== 'voice' &&
+        option(
+          mdiPencilOutline,
+          'Edit',
+          closing(() => edit(message)),
+        )}
+      {body !== '' &&
+        hasRole(me, 'manager') &&
+        option(mdiCheckboxMarkedCirclePlusOutline, 'Make a task', closing(makeTask))}
+      {sendAsUrgent !== null &&
+        option(mdiPhoneAlertOutline, 'Send as urgent', closing(sendAsUrgent), 'red')}
+      {mayChange && option(mdiUndoVariant, 'Recall', () => onStep('recall'), 'red')}
+      {isUploading &&
+        option(
+          mdiClose,
+          'Cancel sending',
+          closing(() => dispatch(discard(outbox.id))),
+          'red',
+        )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ reactions: { justifyContent: 'space-between' } });

@@ -1,0 +1,22 @@
+import { useSend } from '../../hooks/useSend';
+import { messageRecall } from '../../services/chat/outgoing';
+import { showError } from '../../utils/toast';
+import Button from '../common/Button';
+import Text from '../common/Text';
+
+export default function RecallQuestion({ message, onDone }) {
+  const send = useSend();
+
+  function recall() {
+    onDone();
+    send(messageRecall, { message }).catch(showError);
+  }
+
+  return (
+    <>
+      <Text color="muted">It is deleted for everyone in this chat, with any attachment.</Text>
+      <Button tone="red" label="Recall for everyone" onPress={recall} />
+      <Button variant="outlined" tone="slate" label="Keep it" onPress={onDone} />
+    </>
+  );
+}
