@@ -131,6 +131,7 @@ test('screens: text and a turned photo sent offline survive a restart, arrive on
   expect(await filesOnDevice(b)).toBe(2);
   await tab(b, 'Me$').click();
   await row(b, 'Sign out').click();
+  await button(b.getByRole('dialog'), 'Sign out').click();
   await expect.poll(() => filesOnDevice(b)).toBe(0);
 });
 
