@@ -34,6 +34,18 @@ export default {
     ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
     ['expo-camera', { cameraPermission, microphonePermission }],
     ['expo-image-picker', { cameraPermission, microphonePermission, photosPermission }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Muster uses your location when you clock in or out, and while you have Track on.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
     ['expo-notifications', { icon: './assets/mark.png', color: BRAND }],
   ],
   extra: settingsFile ? { settings: JSON.parse(readFileSync(settingsFile, 'utf8')) } : {},

@@ -14,3 +14,4 @@ export * from './requests/index.js';
 export * from './sales/index.js';
 export * from './comments/index.js';
 export { onMemberUpdated } from './memberChanges.js';
+export * from './attendance/index.js';

@@ -56,6 +56,7 @@ function describeMember(companyId, key, { manager, ...fields }) {
     id,
     companyId,
     name,
+    joinedAt: 0,
     userId: `user-${id}`,
     email: `${id.toLowerCase()}@acme.test`,
     ...fields,

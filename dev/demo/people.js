@@ -1,4 +1,5 @@
 import { fold } from '@muster/domain/text';
+import { inDays, timeOn } from './calendar.js';
 
 // Harbor Supply and its staff are invented. The domain and the numbers are reserved for fiction.
 
@@ -57,12 +58,17 @@ const STAFF = [
 
 const WITHOUT_PHONE = 'leo';
 
+const joinedAt = timeOn(inDays(-35), '12:00');
+
 /** The test logins, by first name. */
 export const DEMO_PEOPLE = Object.fromEntries(
   STAFF.map(([name, title, departmentId, manager, role = 'employee'], index) => {
     const [key] = fold(name).split(' ');
     const phone = key === WITHOUT_PHONE ? '' : `+1201555${String(100 + index).padStart(4, '0')}`;
     const email = `${key}@harbor.example`;
-    return [key, { id: `harbor-${key}`, name, title, departmentId, manager, role, email, phone }];
+    return [
+      key,
+      { id: `harbor-${key}`, name, title, departmentId, manager, role, email, phone, joinedAt },
+    ];
   }),
 );

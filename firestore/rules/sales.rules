@@ -1,8 +1,3 @@
-function mayReadSales(companyId) {
-  return isMember(companyId)
-    && (isAdmin(companyId) || resource.data.ownerId == me() || manages(companyId, resource.data.ownerId));
-}
-
 function isOwnSalesRecord(companyId) {
   return isMember(companyId)
     && incoming().ownerId == me()
@@ -35,7 +30,7 @@ match /companies/{companyId}/leads/{leadId} {
   }
 
   allow get: if isMember(companyId) && resource == null;
-  allow read: if mayReadSales(companyId);
+  allow read: if isSelfOrAbove(companyId, 'ownerId');
   allow create: if isLead() && createsSalesRecord(['name', 'company', 'phone', 'note', 'stage']);
   allow update: if isLead()
     && editsSalesRecord(['name', 'company', 'phone', 'note', 'stage'])
@@ -50,7 +45,7 @@ match /companies/{companyId}/customers/{customerId} {
   }
 
   allow get: if isMember(companyId) && resource == null;
-  allow read: if mayReadSales(companyId);
+  allow read: if isSelfOrAbove(companyId, 'ownerId');
   allow create: if isCustomer()
     && createsSalesRecord(['name', 'company', 'phone', 'note', 'address', 'fromLeadId'])
     && incoming().fromLeadId == null;
@@ -76,11 +71,11 @@ match /companies/{companyId}/orders/{orderId} {
   }
 
   allow get: if isMember(companyId) && resource == null;
-  allow read: if mayReadSales(companyId);
+  allow read: if isSelfOrAbove(companyId, 'ownerId');
   allow create: if isOrder(incoming()) && createsSalesRecord(orderFields());
   allow update: if isOrder(incoming()) && editsSalesRecord(orderFields());
 }
 
 match /companies/{companyId}/salesSummaries/{ownerId} {
-  allow read: if mayReadSales(companyId);
+  allow read: if isSelfOrAbove(companyId, 'ownerId');
 }

@@ -44,7 +44,7 @@ async function isOnlyOneSignedIn(company, transaction) {
 
 /** Ends a member's access at once, and leaves a job that finishes the rest whatever happens. */
 export function retire(writer, company, memberId, fields) {
-  writeMember(writer, company, memberId, { ...fields, active: false });
+  writeMember(writer, company, memberId, { ...fields, active: false, leftAt: serverTime() });
   writer.delete(chainRef(company, memberId));
   scheduleJob(writer, {
     companyId: company.id,

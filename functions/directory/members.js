@@ -2,7 +2,7 @@ import { CONTACT_KINDS } from '@muster/domain/auth/contact';
 import { LIMITS } from '@muster/domain/limits';
 import { Refusal } from '@muster/domain/refusal';
 import { formatCount } from '@muster/domain/text';
-import { fetchRow, fetchRows, fetchRowsById, serverTime } from '../platform/database.js';
+import { fetchRow, fetchRows, fetchRowsById, serverTime, stored } from '../platform/database.js';
 
 export const activeMembersOf = (company) =>
   company.collection('members').where('active', '==', true);
@@ -10,7 +10,7 @@ export const activeMembersOf = (company) =>
 /** Devices sync the directory by `updatedAt`, so every change to a member goes through here. */
 export function writeMember(writer, company, memberId, fields) {
   const ref = company.collection('members').doc(memberId);
-  writer.set(ref, { ...fields, updatedAt: serverTime() }, { merge: true });
+  writer.set(ref, stored({ ...fields, updatedAt: serverTime() }), { merge: true });
 }
 
 /** The members with these ids. Refuses, beside `field`, if one is not in the company today. */

@@ -3,7 +3,7 @@ const MEGABYTE = 1024 * 1024;
 export const LIMITS = {
   nameLength: 80,
   titleLength: 200,
-  decisionLength: 1_000,
+  remarkLength: 1_000,
   textLength: 10_000,
   fileBytes: 20 * MEGABYTE,
   groupMembers: 2_000,
@@ -18,5 +18,8 @@ export const LIMITS = {
   amount: 1e12,
   recordTerms: 400,
   exportRows: 20_000,
+  workplaces: 100,
+  holidays: 200,
+  trackDays: 90,
   idsPerQuery: 30,
 };

@@ -4,3 +4,6 @@ export const chunk = (items, size) =>
   );
 
 export const indexById = (rows) => new Map(rows.map((row) => [row.id, row]));
+
+export const toggled = (items, item) =>
+  items.includes(item) ? items.filter((other) => other !== item) : [...items, item];

@@ -1,3 +1,4 @@
+import { workplaceOf } from '@muster/domain/attendance/workplaces';
 import { dateAt, datesBetween, endOfMonth } from '@muster/domain/calendar';
 import { indexById } from '@muster/domain/lists';
 import { instantsOf, overlaps, workingDaysIn } from '@muster/domain/requests/absence';
@@ -57,7 +58,9 @@ export const exportMonth = action(
         fields.leaveType ?? fields.category ?? fields.destination ?? '',
         span.startDate,
         span.endDate,
-        REQUEST_KINDS[kind].isAbsence ? workingDaysIn(span, settings, dates) : '',
+        REQUEST_KINDS[kind].isAbsence
+          ? workingDaysIn(span, workplaceOf(member, settings), dates)
+          : '',
         ...(amount === null ? ['', ''] : [amount, currency]),
         status,
         members.get(request.approverId).name,

@@ -2,6 +2,7 @@ import { withStep } from '@muster/domain/history';
 import { Refusal } from '@muster/domain/refusal';
 import { moveRequestSchema } from '@muster/domain/requests/schemas';
 import { obstacleTo, REQUEST_STATUSES } from '@muster/domain/requests/statuses';
+import { publishAbsence } from '../attendance/away.js';
 import { action } from '../platform/callable.js';
 import { fetchRow, inTransaction, serverTime, stored } from '../platform/database.js';
 import { tellOfRequest } from './notices.js';
@@ -21,6 +22,7 @@ export const move = action({ schema: moveRequestSchema }, ({ input, caller, comp
 
     const history = withStep(request, { event: status, memberId: caller.id, comment });
     transaction.update(ref, stored({ status, history, decidedAt: serverTime() }));
+    publishAbsence(transaction, company, { ...request, status });
 
     const [otherId, whose] =
       by === 'memberId' ? [request.approverId, 'a'] : [request.memberId, 'your'];

@@ -1,3 +1,4 @@
+import { workplaceOf } from '@muster/domain/attendance/workplaces';
 import { hasStep, withStep } from '@muster/domain/history';
 import { Refusal } from '@muster/domain/refusal';
 import { formatSpan, overlaps } from '@muster/domain/requests/absence';
@@ -41,10 +42,12 @@ export const submit = action(
     const settings = await fetchRow(company);
     const draft = newRequest(
       { ...details, memberId: caller.id, currency: settings.currency },
-      settings,
+      workplaceOf(caller, settings),
     );
     if (draft.kind === 'leave' && draft.days === 0)
       throw new Refusal('There is no working day in those dates.');
+    if (draft.kind === 'correction' && draft.startAt > Date.now())
+      throw new Refusal('Only a shift that has begun can be corrected.');
 
     await inTransaction(async (transaction) => {
       const existing = await fetchRow(ref, transaction);

@@ -2,7 +2,7 @@ import { dateAt } from '@muster/domain/calendar';
 import { SECOND } from '@muster/domain/time';
 import { useEffect, useState } from 'react';
 import { watchForeground } from '../services/device/foreground';
-import { useCompany } from './directory/usePeople';
+import { useWorkplace } from './attendance/useWorkplace';
 
 const TICK = 30 * SECOND;
 
@@ -24,4 +24,4 @@ export function useNow() {
 }
 
 /** Today's date where the user works, whatever zone their device is in. */
-export const useToday = () => dateAt(useNow(), useCompany().timeZone);
+export const useToday = () => dateAt(useNow(), useWorkplace().timeZone);

@@ -1,4 +1,5 @@
 import AlertBanner from '../components/alerts/AlertBanner';
+import TrackSync from '../components/attendance/TrackSync';
 import NotificationSync from '../components/notifications/NotificationSync';
 
 /** What runs, or shows above the panes, whichever screen is open. */
@@ -6,6 +7,7 @@ export default function BackgroundScreen() {
   return (
     <>
       <NotificationSync />
+      <TrackSync />
       <AlertBanner />
     </>
   );

@@ -15,3 +15,4 @@ export * from './tasks';
 export * from './announcements';
 export * from './requests';
 export * from './sales';
+export * from './attendance';

@@ -6,15 +6,18 @@ import { noticesOf } from './notices.js';
 export const MONDAY = '2099-01-05';
 
 /** Ada, an admin, manages Max and Pat. Max manages Eve and Joe. */
-export async function addOffice(others) {
-  const company = await addCompany({
-    ada: { role: 'admin' },
-    max: { role: 'manager', manager: 'ada' },
-    pat: { role: 'manager', manager: 'ada' },
-    eve: { manager: 'max' },
-    joe: { manager: 'max' },
-    ...others,
-  });
+export async function addOffice(others, fields) {
+  const company = await addCompany(
+    {
+      ada: { role: 'admin' },
+      max: { role: 'manager', manager: 'ada' },
+      pat: { role: 'manager', manager: 'ada' },
+      eve: { manager: 'max' },
+      joe: { manager: 'max' },
+      ...others,
+    },
+    fields,
+  );
   return { company, ...company.people };
 }
 

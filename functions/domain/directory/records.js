@@ -1,4 +1,5 @@
 export const newCompany = (fields) => ({
+  officeName: 'Head office',
   officeLat: null,
   officeLng: null,
   radiusM: 300,
@@ -6,6 +7,7 @@ export const newCompany = (fields) => ({
   workEnd: '17:30',
   workdays: [1, 2, 3, 4, 5],
   holidays: [],
+  workplaces: {},
   ...fields,
 });
 
@@ -19,6 +21,8 @@ export const newMember = (fields) => ({
   managerId: null,
   role: 'employee',
   avatarUrl: null,
+  workplaceId: null,
+  joinedAt: Date.now(),
   active: true,
   ...fields,
 });

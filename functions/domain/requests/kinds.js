@@ -42,6 +42,12 @@ export const REQUEST_KINDS = {
       `${EXPENSE_CATEGORIES[request.fields.category].label}, ${moneyOf(request)}`,
     factsOf: ({ fields }) => ({ Date: formatDate(fields.date), Note: fields.note }),
   },
+  correction: {
+    label: 'Punch correction',
+    spanOf: onOneDay,
+    titleOf: ({ fields }) => `Clock-${fields.punchKind} at ${fields.clock}`,
+    factsOf: ({ fields }) => ({ Shift: formatDate(fields.date), Reason: fields.reason }),
+  },
   trip: {
     label: 'Business trip',
     isAbsence: true,

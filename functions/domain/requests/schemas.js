@@ -1,6 +1,13 @@
 import Joi from 'joi';
 import { addDays } from '../calendar.js';
-import { amountField, dateField, fileFormatField, keyOf, monthField } from '../fields.js';
+import {
+  amountField,
+  clockField,
+  dateField,
+  fileFormatField,
+  keyOf,
+  monthField,
+} from '../fields.js';
 import { LIMITS } from '../limits.js';
 import { mediaUrlsField } from '../media/schemas.js';
 import { clientIdField, idField, nameField, textField } from '../schema.js';
@@ -36,6 +43,12 @@ const FIELDS = {
     date: dateField.required().label('Date'),
     note: optionalText.label('Note'),
   },
+  correction: {
+    date: dateField.required().label('Date'),
+    punchKind: Joi.valid('in', 'out').required(),
+    clock: clockField.required().label('Time'),
+    reason: textField.required().label('Reason'),
+  },
   trip: {
     destination: nameField.required().label('Destination'),
     ...dates,
@@ -64,7 +77,7 @@ export const submitRequestSchema = requestFormSchema.keys({
 });
 
 export const decisionFormSchema = Joi.object({
-  comment: optionalText.max(LIMITS.decisionLength).label('Comment'),
+  comment: optionalText.max(LIMITS.remarkLength).label('Comment'),
 });
 
 export const moveRequestSchema = decisionFormSchema.keys({

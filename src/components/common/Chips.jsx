@@ -1,21 +1,25 @@
+import { toggled } from '@muster/domain/lists';
 import { View } from 'react-native';
 import { makeStyles, radius, sizes, space } from '../../theme';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** One choice among a few, as a filter or in a form. Each option is `{ value, label }`. */
+/** One choice among a few or, if `value` is a list, several. Each option is `{ value, label }`. */
 export default function Chips({ label, options, value, onChange, style }) {
   const styles = useStyles();
+  const isMany = Array.isArray(value);
+  const choose = (chosen) => onChange(isMany ? toggled(value, chosen) : chosen);
+
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
+    <View role={isMany ? 'group' : 'radiogroup'} aria-label={label} style={[styles.group, style]}>
       {options.map((option) => {
-        const isChosen = option.value === value;
+        const isChosen = [value].flat().includes(option.value);
         return (
           <Touchable
             key={option.label}
-            role="radio"
+            role={isMany ? 'checkbox' : 'radio'}
             aria-checked={isChosen}
-            onPress={() => onChange(option.value)}
+            onPress={() => choose(option.value)}
             style={styles.target}
           >
             <View style={[styles.chip, isChosen && styles.chosen]}>

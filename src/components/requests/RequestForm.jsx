@@ -11,7 +11,7 @@ import SubmitButton from '../common/form/SubmitButton';
 import { REQUEST_FORMS } from './requestForms';
 
 /** A new request or, with `record`, one that the server refused, to mend and send again. */
-export default function RequestForm({ id: requestId, kind, record }) {
+export default function RequestForm({ id: requestId, kind, date, record }) {
   const router = useRouter();
   const send = useSendOver(record);
   const today = useToday();
@@ -22,7 +22,7 @@ export default function RequestForm({ id: requestId, kind, record }) {
     schema: requestFormSchema,
     defaults: {
       kind,
-      fields: record?.fields ?? blank(today),
+      fields: record?.fields ?? blank(date ?? today),
       amount: record?.amount ? typedAmount(record.amount, deviceRegion().locale) : '',
       imageUrls: record?.imageUrls ?? [],
     },

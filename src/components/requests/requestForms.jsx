@@ -17,6 +17,11 @@ const END_HALVES = [
   { value: 'pm', label: 'Evening' },
 ];
 
+const PUNCH_KINDS = [
+  { value: 'in', label: 'Clock-in' },
+  { value: 'out', label: 'Clock-out' },
+];
+
 function LeaveFields({ form }) {
   return (
     <>
@@ -78,6 +83,29 @@ function TripFields({ form, currency }) {
   );
 }
 
+function CorrectionFields({ form }) {
+  return (
+    <>
+      <ChoiceField
+        form={form}
+        name="fields.punchKind"
+        label="Missing punch"
+        options={PUNCH_KINDS}
+      />
+      <FieldPair>
+        <DateField
+          form={form}
+          name="fields.date"
+          label="Shift date"
+          hint="The day on which the shift began."
+        />
+        <DateField form={form} name="fields.clock" label="Time" mode="time" />
+      </FieldPair>
+      <TextField form={form} name="fields.reason" label="Reason" multiline />
+    </>
+  );
+}
+
 /** For each kind of request: its form's fields, their starting values, and its list's words. */
 export const REQUEST_FORMS = {
   leave: {
@@ -98,6 +126,12 @@ export const REQUEST_FORMS = {
     blank: (today) => ({ category: 'travel', date: today, note: '' }),
     listTitle: 'Expenses',
     invitation: 'Claim an expense',
+  },
+  correction: {
+    Fields: CorrectionFields,
+    blank: (date) => ({ punchKind: 'out', date, clock: '', reason: '' }),
+    listTitle: 'Corrections',
+    invitation: 'Mend a forgotten punch',
   },
   trip: {
     Fields: TripFields,

@@ -11,6 +11,7 @@ import { APP_LOOKS } from './appLooks';
 const APPS = [
   { key: 'reports', label: 'Reports', route: ['Reports'] },
   { key: 'tasks', label: 'Tasks', route: ['Tasks'] },
+  { key: 'checkIn', label: 'Check-in', route: ['CheckIn'] },
   { key: 'mail', label: 'Mail', route: ['Mail'] },
   { key: 'leave', label: 'Leave', route: ['Requests', { kind: 'leave' }] },
   { key: 'expense', label: 'Expenses', route: ['Requests', { kind: 'expense' }] },

@@ -1,4 +1,5 @@
 import { laterScreen } from '../laterScreen';
+import attendance from './attendance';
 import chat from './chat';
 import office from './office';
 import sales from './sales';
@@ -15,6 +16,7 @@ import admin from './admin';
  * that a link to it opens beside, and `role` the lowest that may see it. Params arrive as props.
  */
 export const ROUTES = [
+  ...attendance,
   ...chat,
   ...office,
   ...sales,

@@ -1,4 +1,4 @@
-const KIND = ':kind(leave|expense|trip)';
+const KIND = ':kind(leave|expense|trip|correction)';
 
 export default [
   { name: 'Reports', path: 'reports' },

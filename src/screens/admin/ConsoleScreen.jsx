@@ -14,6 +14,7 @@ import { countPeople } from '@muster/domain/directory/names';
 import { hasRole } from '@muster/domain/roles';
 import { formatCount } from '@muster/domain/text';
 import { useState } from 'react';
+import { ATTENDANCE_ADMIN_ROWS } from '../../components/attendance/AttendanceLinks';
 import InviteSheet from '../../components/auth/InviteSheet';
 import ActionSheet from '../../components/common/ActionSheet';
 import Card from '../../components/common/Card';
@@ -86,6 +87,9 @@ export default function ConsoleScreen() {
               onPress={() => setSheet('invite')}
             />
           </Card>
+        </Section>
+        <Section title="Attendance">
+          <Card>{ATTENDANCE_ADMIN_ROWS}</Card>
         </Section>
         <Section title="Company">
           <Card>

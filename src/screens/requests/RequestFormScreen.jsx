@@ -2,7 +2,7 @@ import { REQUEST_KINDS } from '@muster/domain/requests/kinds';
 import RecordFormScreen from '../../components/common/RecordFormScreen';
 import RequestForm from '../../components/requests/RequestForm';
 
-export default function RequestFormScreen({ kind, requestId }) {
+export default function RequestFormScreen({ kind, date, requestId }) {
   return (
     <RecordFormScreen
       title={REQUEST_KINDS[kind].label}
@@ -10,6 +10,7 @@ export default function RequestFormScreen({ kind, requestId }) {
       id={requestId}
       Form={RequestForm}
       kind={kind}
+      date={date}
     />
   );
 }

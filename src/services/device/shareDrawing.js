@@ -1,10 +1,14 @@
 import { toByteArray } from 'base64-js';
 import { saveFile } from './saveFile';
 
-/** Hands a mounted `Svg` to the person as a PNG picture. */
-export async function shareDrawing(svg, name) {
+/** A mounted `Svg` as a PNG in base64. */
+export async function pictureOf(svg) {
   const base64 = await new Promise((resolve) => svg.toDataURL(resolve));
   // iOS breaks the text into lines.
-  const bytes = toByteArray(base64.replace(/\s/g, ''));
+  return base64.replace(/\s/g, '');
+}
+
+export async function shareDrawing(svg, name) {
+  const bytes = toByteArray(await pictureOf(svg));
   await saveFile({ name: `${name}.png`, mimeType: 'image/png', bytes });
 }

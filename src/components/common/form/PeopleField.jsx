@@ -1,3 +1,4 @@
+import { toggled } from '@muster/domain/lists';
 import { nameOf } from '@muster/domain/directory/names';
 import { formatCount } from '@muster/domain/text';
 import { useState } from 'react';
@@ -32,8 +33,7 @@ export default function PeopleField({ form, name, label, hint, people, noneLabel
   const ids = [field.value].flat().filter(Boolean);
 
   const close = () => setIsOpen(false);
-  const toggle = (id) =>
-    field.onChange(ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]);
+  const toggle = (id) => field.onChange(toggled(ids, id));
   function choose(id) {
     field.onChange(id);
     close();

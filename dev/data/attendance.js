@@ -1,0 +1,67 @@
+import { METERS_PER_DEGREE } from '@muster/domain/attendance/geo';
+import { recordPunch } from '@muster/domain/attendance/punches';
+import { trackDistance, TRACKS_KEPT_FOR } from '@muster/domain/attendance/track';
+import { MAIN_WORKPLACE, workplaceNamed } from '@muster/domain/attendance/workplaces';
+import { newCompany } from '@muster/domain/directory/records';
+import { recordOf } from './office.js';
+
+/** Company fields that give the main workplace a location. */
+export const OFFICE = { officeLat: 40.7, officeLng: -74.14 };
+
+export const workplaceWith = (fields) =>
+  workplaceNamed(
+    MAIN_WORKPLACE,
+    newCompany({ timeZone: 'America/New_York', ...OFFICE, ...fields }),
+  );
+
+/** A position so many metres north of the office, and roughly so many east. */
+export const fromOffice = (north, east = 0) => ({
+  lat: OFFICE.officeLat + north / METERS_PER_DEGREE,
+  lng: OFFICE.officeLng + east / (0.76 * METERS_PER_DEGREE),
+});
+
+/** Judges one member's `{ kind, at }` punches in order, as the server would. */
+export function judged(punches, workplace) {
+  const records = [];
+  for (const punch of punches) {
+    const made = {
+      ...fromOffice(20),
+      accuracyM: 10,
+      note: '',
+      receivedAt: punch.at,
+      workplaceId: workplace.id,
+      ...punch,
+    };
+    records.push(recordPunch(made, records, workplace));
+  }
+  return records;
+}
+
+/** Documents for `storeAll`, from `judged` punches. */
+export const punchesOf = (company, member, punches) =>
+  punches.map((punch) => recordOf(company, 'attendance', { ...punch, memberId: member.id }));
+
+/** Documents for `storeAll`: a route, and then its `{ at, lat, lng }` points. */
+export function routeOf(company, { id: memberId }, points) {
+  const [startedAt, endedAt] = [points[0].at, points.at(-1).at];
+  const shared = { memberId, expiresAt: startedAt + TRACKS_KEPT_FOR };
+  const route = recordOf(company, 'routes', {
+    ...shared,
+    startedAt,
+    endedAt,
+    distanceM: trackDistance(points),
+  });
+  return [
+    route,
+    ...points.map((point) =>
+      recordOf(company, 'trackPoints', { ...shared, ...point, sessionId: route[0].id }),
+    ),
+  ];
+}
+
+/** A winding way out of the office, with a point each `step` milliseconds. */
+export const windingTrack = (startAt, length, step) =>
+  Array.from({ length }, (_, index) => ({
+    at: startAt + index * step,
+    ...fromOffice(index * 18 + 420 * Math.sin(index / 14), index * 45 + 260 * Math.sin(index / 9)),
+  }));

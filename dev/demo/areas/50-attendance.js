@@ -1,0 +1,80 @@
+import { shiftOn } from '@muster/domain/attendance/shifts';
+import { datesBetween, isWorkingDay } from '@muster/domain/calendar';
+import { MINUTE } from '@muster/domain/time';
+import { publishAbsence } from '../../../functions/attendance/away.js';
+import { writeMember } from '../../../functions/directory/members.js';
+import { database, fetchRows } from '../../../functions/platform/database.js';
+import {
+  fromOffice,
+  judged,
+  OFFICE,
+  punchesOf,
+  routeOf,
+  windingTrack,
+  workplaceWith,
+} from '../../data/attendance.js';
+import { storeAll } from '../../data/company.js';
+import { inDays, timeOn, timeZone } from '../calendar.js';
+
+const OTHER_WORKPLACES = {
+  nights: {
+    staff: ['ana', 'mateo'],
+    officeName: 'Night shift',
+    workStart: '22:00',
+    workEnd: '06:00',
+  },
+  field: {
+    staff: ['omar', 'francois', 'lucy', 'ravi', 'tessa', 'diego'],
+    officeName: 'Field sales',
+    radiusM: null,
+  },
+};
+
+/** Most shifts are ordinary. `luck`, from 0 to 99, makes a few late, missed or begun elsewhere. */
+function punchesIn({ startAt, endAt }, luck) {
+  if (luck === 0) return [];
+  const elsewhere = luck === 1 && { ...fromOffice(2400), note: 'Starting at the Bayside depot.' };
+  const arrival = luck > 92 ? luck - 86 : -2 - (luck % 14);
+  return [
+    { kind: 'in', at: startAt + arrival * MINUTE, ...elsewhere },
+    { kind: 'out', at: endAt + (luck % 23) * MINUTE },
+  ].filter(({ at }) => at < Date.now());
+}
+
+export default async function seedAttendance(company) {
+  const approved = await fetchRows(
+    company.ref.collection('requests').where('status', '==', 'approved'),
+  );
+  const batch = database().batch().update(company.ref, OFFICE);
+  approved.forEach((request) => publishAbsence(batch, company.ref, request));
+
+  const workplaceByKey = {};
+  for (const [workplaceId, { staff, ...fields }] of Object.entries(OTHER_WORKPLACES)) {
+    const { id, ...workplace } = workplaceWith({ timeZone, ...fields });
+    batch.update(company.ref, `workplaces.${workplaceId}`, workplace);
+    for (const key of staff) {
+      workplaceByKey[key] = { ...workplace, id: workplaceId };
+      writeMember(batch, company.ref, company.people[key].id, { workplaceId });
+    }
+  }
+  await batch.commit();
+
+  const punches = Object.entries(company.people).flatMap(([key, member], person) => {
+    const workplace = workplaceByKey[key] ?? workplaceWith({ timeZone });
+    const isAway = (date) =>
+      approved.some(
+        ({ memberId, fields }) =>
+          memberId === member.id && fields.startDate <= date && date <= fields.endDate,
+      );
+    const made = datesBetween(inDays(-35), inDays(0))
+      .filter((date) => isWorkingDay(date, workplace) && !isAway(date))
+      .flatMap((date, day) =>
+        punchesIn(shiftOn(date, workplace), (person * 37 + day * 61 + 11) % 100),
+      );
+    return punchesOf(company, member, judged(made, workplace));
+  });
+  await storeAll([
+    ...punches,
+    ...routeOf(company, company.people.dana, windingTrack(timeOn(inDays(-2), '10:15'), 90, MINUTE)),
+  ]);
+}

@@ -1,0 +1,39 @@
+import { isDoubleTap, recordPunch } from '@muster/domain/attendance/punches';
+import { punchSchema } from '@muster/domain/attendance/schemas';
+import { lacksLocation, workplaceOf } from '@muster/domain/attendance/workplaces';
+import { Refusal } from '@muster/domain/refusal';
+import { DAY } from '@muster/domain/time';
+import { action } from '../platform/callable.js';
+import { fetchRow, fetchRows, inTransaction, stored, timestamp } from '../platform/database.js';
+
+const OLDEST = 31 * DAY;
+
+export const punch = action({ schema: punchSchema }, async ({ input, caller, company }) => {
+  const receivedAt = Date.now();
+  const at = Math.min(input.at, receivedAt);
+  const punches = company.collection('attendance');
+  const workplace = workplaceOf(caller, await fetchRow(company));
+
+  await inTransaction(async (transaction) => {
+    if (await fetchRow(punches.doc(input.clientId), transaction)) return;
+    if (receivedAt - at > OLDEST)
+      throw new Refusal('This punch is over a month old. Ask for a correction.');
+    if (lacksLocation(workplace))
+      throw new Refusal('Your workplace has no location yet. An admin sets it.');
+
+    const recent = punches
+      .where('memberId', '==', caller.id)
+      .where('at', '>=', timestamp(at - DAY))
+      .orderBy('at');
+    const others = await fetchRows(recent, transaction);
+    const record = recordPunch({ ...input, at }, others, workplace);
+    if (isDoubleTap(record, others)) return;
+    if (!record.inRange && record.note === '')
+      throw new Refusal('A punch outside the workplace needs a note.', { field: 'note' });
+
+    transaction.create(
+      punches.doc(input.clientId),
+      stored({ ...record, memberId: caller.id, workplaceId: workplace.id, receivedAt }),
+    );
+  });
+});

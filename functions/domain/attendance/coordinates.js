@@ -1,0 +1,29 @@
+const NUMBER = String.raw`\d+(?:\.\d+)?`;
+const ANGLE = String.raw`([-+]?)(${NUMBER})\s*°?\s*(?:(${NUMBER})'\s*)?(?:(${NUMBER})"\s*)?([NSEW]?)`;
+const PAIR = new RegExp(String.raw`^\(?${ANGLE}[\s,;]+${ANGLE}\)?$`);
+const IN_LINK = new RegExp(String.raw`(?:^GEO:|@|[?&](?:Q|LL)=)(-?${NUMBER},-?${NUMBER})`);
+
+function angleOf([sign, degrees, minutes = 0, seconds = 0, side]) {
+  const size = Number(degrees) + minutes / 60 + seconds / 3600;
+  return { side, value: sign === '-' || /[SW]/.test(side) ? -size : size };
+}
+
+/** Reads a position as maps let people copy it: decimals, degrees and minutes, or a link. Else null. */
+export function parseCoordinates(text) {
+  let plain = text
+    .trim()
+    .replace(/\s+/g, ' ')
+    .toUpperCase()
+    .replaceAll('−', '-')
+    .replace(/[′’]/g, "'")
+    .replace(/[″”]/g, '"');
+  plain = IN_LINK.exec(plain)?.[1] ?? plain;
+  if (!plain.includes('.') && /[ ;]/.test(plain)) plain = plain.replace(/(\d),(\d)/g, '$1.$2');
+
+  const match = PAIR.exec(plain);
+  const angles = match ? [angleOf(match.slice(1, 6)), angleOf(match.slice(6))] : [];
+  const [lat, lng] = (/[EW]/.test(angles[0]?.side) ? angles.reverse() : angles).map(
+    ({ value }) => value,
+  );
+  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? { lat, lng } : null;
+}

@@ -1,0 +1,76 @@
+import Joi from 'joi';
+import { timeZoneField } from '../auth/schemas.js';
+import { clockField, dateField, fileFormatField, monthField } from '../fields.js';
+import { LIMITS } from '../limits.js';
+import { clientIdField, idField, nameField, textField } from '../schema.js';
+import { parseCoordinates } from './coordinates.js';
+import { WORST_ACCURACY_M } from './geo.js';
+
+const latitude = Joi.number().min(-90).max(90);
+const longitude = Joi.number().min(-180).max(180);
+const note = textField.max(LIMITS.remarkLength).required().label('A note');
+const RADIUS_ADVICE = 'The radius is a whole number of metres, from 50 to 50,000.';
+const radius = Joi.number().integer().min(50).max(50_000).messages({ '*': RADIUS_ADVICE });
+
+const toPosition = (text, helpers) =>
+  parseCoordinates(text) ??
+  helpers.message('Give the latitude and then the longitude, like 40.7128, -74.0060.');
+
+export const punchNoteSchema = Joi.object({ note });
+
+export const punchSchema = Joi.object({
+  clientId: clientIdField.required(),
+  kind: Joi.valid('in', 'out').required(),
+  at: Joi.number().required(),
+  lat: latitude.required(),
+  lng: longitude.required(),
+  accuracyM: Joi.number()
+    .min(0)
+    .max(WORST_ACCURACY_M)
+    .message('The location was too vague. Try again in the open.')
+    .required(),
+  note: note.allow(''),
+});
+
+const workplace = Joi.object({
+  officeName: nameField.required().label('Name'),
+  workStart: clockField.required().label('Start'),
+  workEnd: clockField.required().label('End'),
+  workdays: Joi.array()
+    .items(Joi.number().integer().min(1).max(7))
+    .unique()
+    .min(1)
+    .required()
+    .label('Working days'),
+  holidays: Joi.array().items(dateField).unique().max(LIMITS.holidays).required().label('Holidays'),
+  memberIds: Joi.array().items(idField).max(LIMITS.companyMembers).required(),
+});
+
+export const workplaceFormSchema = workplace.keys({
+  timeZone: Joi.string().required(),
+  hasCircle: Joi.boolean(),
+  position: Joi.when('hasCircle', {
+    is: true,
+    then: Joi.string().custom(toPosition).required(),
+  }).label('The location'),
+  radiusM: Joi.when('hasCircle', { is: true, then: radius.required() }),
+});
+
+export const workplaceIdSchema = Joi.object({ workplaceId: idField.required() });
+
+export const saveWorkplaceSchema = workplace.concat(workplaceIdSchema).keys({
+  timeZone: timeZoneField.required(),
+  radiusM: radius.allow(null).required(),
+  officeLat: latitude.required().when('radiusM', { is: null, then: Joi.allow(null) }),
+  officeLng: longitude.required().when('radiusM', { is: null, then: Joi.allow(null) }),
+});
+
+export const timesheetSchema = Joi.object({
+  month: monthField.required(),
+  memberIds: Joi.array().items(idField).min(1).max(LIMITS.companyMembers).required(),
+});
+
+export const exportTimesheetSchema = Joi.object({
+  month: monthField.required(),
+  format: fileFormatField.required(),
+});

@@ -1,0 +1,42 @@
+// The company's own office and hours are its main workplace. Others are in its `workplaces` map.
+
+export const MAIN_WORKPLACE = 'main';
+
+export function workplaceNamed(id, company) {
+  if (Object.hasOwn(company.workplaces, id)) return { ...company.workplaces[id], id };
+
+  const {
+    officeName,
+    officeLat,
+    officeLng,
+    radiusM,
+    workStart,
+    workEnd,
+    timeZone,
+    workdays,
+    holidays,
+  } = company;
+  return {
+    id: MAIN_WORKPLACE,
+    officeName,
+    officeLat,
+    officeLng,
+    radiusM,
+    workStart,
+    workEnd,
+    timeZone,
+    workdays,
+    holidays,
+  };
+}
+
+export const workplaceOf = (member, company) => workplaceNamed(member.workplaceId, company);
+
+export const workplacesOf = (company) =>
+  [MAIN_WORKPLACE, ...Object.keys(company.workplaces)].map((id) => workplaceNamed(id, company));
+
+/** A workplace for field staff has no radius, and needs no location. */
+export const lacksLocation = ({ radiusM, officeLat }) => radiusM !== null && officeLat === null;
+
+export const officeOf = ({ officeLat: lat, officeLng: lng, radiusM }) =>
+  radiusM === null || lat === null ? null : { lat, lng, radiusM };

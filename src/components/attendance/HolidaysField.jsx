@@ -1,0 +1,45 @@
+import { formatDate } from '@muster/domain/calendar';
+import { dateField } from '@muster/domain/fields';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import Button from '../common/Button';
+import Chips from '../common/Chips';
+import DateInput from '../common/form/DateInput';
+import Field from '../common/form/Field';
+import Stack from '../common/Stack';
+
+export default function HolidaysField({ form }) {
+  const { field, fieldState } = useController({ control: form.control, name: 'holidays' });
+  const [date, setDate] = useState('');
+
+  function add() {
+    field.onChange([...new Set([...field.value, date])].sort());
+    setDate('');
+  }
+
+  return (
+    <Field
+      label="Holidays"
+      hint={field.value.length > 0 && 'Tap one to remove it.'}
+      error={fieldState.error}
+    >
+      <Stack row>
+        <Stack grow>
+          <DateInput label="Holiday" mode="date" value={date} onChange={setDate} />
+        </Stack>
+        <Button
+          variant="outlined"
+          label="Add"
+          disabled={Boolean(dateField.validate(date).error)}
+          onPress={add}
+        />
+      </Stack>
+      <Chips
+        label="Days off"
+        options={field.value.map((value) => ({ value, label: formatDate(value) }))}
+        value={field.value}
+        onChange={field.onChange}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,42 @@
+import { officeOf } from '@muster/domain/attendance/workplaces';
+import { memo, useState } from 'react';
+import { View } from 'react-native';
+import Svg, { Image } from 'react-native-svg';
+import { useTileUrl } from '../../hooks/attendance/useTileUrl';
+import { fitView, tilesOf } from '../../utils/mapView';
+import { Grid, Office, Position, Route, ScaleBar, Tag } from './MapLayers';
+
+/** A workplace's circle, a route's `points` and the user's `fix`. The ref is the drawing's. */
+function MapView({ ref, workplace, points = [], fix, caption, height = 230 }) {
+  const [width, setWidth] = useState(0);
+  const tileUrl = useTileUrl();
+  const office = workplace && officeOf(workplace);
+  const places = [office, fix, ...points].filter(Boolean);
+  const view = width > 0 && places.length > 0 ? fitView(places, { width, height }) : null;
+
+  return (
+    <View
+      role="img"
+      aria-label={caption ?? 'Map'}
+      style={{ height }}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      <Svg ref={ref} width={width} height={height}>
+        <Grid width={width} height={height} />
+        {view !== null && (
+          <>
+            {Boolean(tileUrl) &&
+              tilesOf(view, tileUrl).map((tile) => <Image key={`${tile.x} ${tile.y}`} {...tile} />)}
+            {Boolean(office) && <Office view={view} office={office} name={workplace.officeName} />}
+            {points.length > 0 && <Route view={view} points={points} />}
+            {Boolean(fix) && <Position view={view} fix={fix} />}
+            <ScaleBar view={view} />
+            {Boolean(caption) && <Tag x={width / 2} y={20} text={caption} />}
+          </>
+        )}
+      </Svg>
+    </View>
+  );
+}
+
+export default memo(MapView);

@@ -1,0 +1,46 @@
+import { mdiHistory, mdiShareVariantOutline } from '@mdi/js';
+import { formatDistance } from '@muster/domain/attendance/geo';
+import { useAction } from '../../hooks/useAction';
+import { useRouter } from '../../hooks/useRouter';
+import { startTracking, stopTracking } from '../../services/attendance/tracker';
+import Card from '../common/Card';
+import ListRow from '../common/ListRow';
+import RouteRow from '../common/RouteRow';
+import Section from '../common/Section';
+import SwitchRow from '../common/SwitchRow';
+import { APP_LOOKS } from '../work/appLooks';
+
+export default function TrackSection({ recording, permission }) {
+  const router = useRouter();
+  const [toggle] = useAction(async (isOn) =>
+    isOn ? (await permission.ask()) && startTracking() : stopTracking(),
+  );
+  const state = recording
+    ? `Recording, ${formatDistance(recording.distanceM)}.`
+    : 'Records your field route.';
+
+  return (
+    <Section title="Route">
+      <Card>
+        <SwitchRow
+          {...APP_LOOKS.routes}
+          title="Track"
+          subtitle={`${state} Only you see it.`}
+          value={recording !== null}
+          disabled={permission.isDenied && !recording}
+          onChange={toggle}
+        />
+        {recording !== null && (
+          <ListRow
+            icon={mdiShareVariantOutline}
+            tone="blue"
+            title="Share"
+            subtitle="Post the route in a chat"
+            onPress={() => router.open('Route', { sessionId: recording.sessionId })}
+          />
+        )}
+        <RouteRow route="Routes" icon={mdiHistory} tone="slate" title="Past routes" />
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,19 @@
+import { wasDelayed } from '@muster/domain/attendance/punches';
+import { clockAt, dateAt, formatDate } from '@muster/domain/calendar';
+
+export const punchTitle = ({ kind, at }, { timeZone }) =>
+  `Clocked ${kind} at ${clockAt(at, timeZone)}`;
+
+export const punchRemarks = (punch, { timeZone }) =>
+  [
+    punch.inRange === false && `Out of range: ${punch.note}`,
+    wasDelayed(punch) &&
+      `Made offline, arrived ${formatDate(dateAt(punch.receivedAt, timeZone), 'd MMM')} at ${clockAt(punch.receivedAt, timeZone)}`,
+  ].filter(Boolean);
+
+export const STANDINGS = {
+  in: { label: 'In', tone: 'green' },
+  late: { label: 'Late', tone: 'amber' },
+  away: { label: 'Away', tone: 'violet' },
+  notIn: { label: 'Not in', tone: 'red' },
+};

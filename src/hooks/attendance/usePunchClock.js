@@ -1,0 +1,68 @@
+import { formatDistance, WORST_ACCURACY_M } from '@muster/domain/attendance/geo';
+import { isDoubleTap, isInRange, recordPunch } from '@muster/domain/attendance/punches';
+import { Refusal } from '@muster/domain/refusal';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { newPunch } from '../../services/attendance/attendance';
+import { fetchFix, locationPermission } from '../../services/attendance/location';
+import { stopTracking } from '../../services/attendance/tracker';
+import { explain } from '../../utils/toast';
+import { useAction } from '../useAction';
+import { usePermission } from '../usePermission';
+import { useSend } from '../useSend';
+
+/**
+ * Finds the user, and punches. One that is out of range waits as `needsNote` for `finish(note)`.
+ * `problem` is `{ message, retry }` when no good position was found.
+ */
+export function usePunchClock(workplace, recent) {
+  const send = useSend();
+  const permission = usePermission(locationPermission);
+  const [fix, setFix] = useState(null);
+  const [needsNote, setNeedsNote] = useState(null);
+  const [attempt, setAttempt] = useState({ kind: null, failure: null });
+  const fail = (error) => setAttempt((tried) => ({ ...tried, failure: explain(error) }));
+
+  async function locate() {
+    const found = (await permission.ask()) ? await fetchFix() : null;
+    setFix(found);
+    return found;
+  }
+
+  async function record(punch) {
+    if (!isDoubleTap(punch, recent))
+      await send(newPunch, { punch, expected: recordPunch(punch, recent, workplace) });
+    setNeedsNote(null);
+    if (punch.kind === 'out') await stopTracking();
+  }
+
+  async function start(kind) {
+    setAttempt({ kind, failure: null });
+    const found = await locate();
+    if (!found || !kind) return;
+    if (found.accuracyM > WORST_ACCURACY_M) {
+      throw new Refusal(
+        `Your location is only known to ${formatDistance(found.accuracyM)}. Move into the open or near a window.`,
+      );
+    }
+    const punch = { ...found, kind, at: Date.now(), note: '' };
+    if (isInRange(punch, workplace)) await record(punch);
+    else setNeedsNote(punch);
+  }
+  const [punch, isBusy] = useAction(start, { onError: fail });
+
+  const locateOnOpening = useEffectEvent(() => locate().catch(fail));
+  useEffect(() => {
+    locateOnOpening();
+  }, []);
+
+  return {
+    permission,
+    fix,
+    punch,
+    busyKind: isBusy ? attempt.kind : null,
+    problem: attempt.failure && { message: attempt.failure, retry: () => punch(attempt.kind) },
+    needsNote,
+    finish: (note) => record({ ...needsNote, note }),
+    cancel: () => setNeedsNote(null),
+  };
+}

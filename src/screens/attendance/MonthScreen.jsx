@@ -1,0 +1,65 @@
+import { describeMonth } from '@muster/domain/attendance/days';
+import { dateAt, startOfMonth } from '@muster/domain/calendar';
+import { useState } from 'react';
+import DayDetails from '../../components/attendance/DayDetails';
+import MonthCalendar from '../../components/attendance/MonthCalendar';
+import MonthFigures from '../../components/attendance/MonthFigures';
+import Card from '../../components/common/Card';
+import MonthStepper from '../../components/common/MonthStepper';
+import NotLoaded from '../../components/common/NotLoaded';
+import Page from '../../components/common/Page';
+import Screen from '../../components/common/Screen';
+import { useWorkplace } from '../../hooks/attendance/useWorkplace';
+import { useMe, useMember } from '../../hooks/directory/usePeople';
+import { useLive } from '../../hooks/useLive';
+import { useNow } from '../../hooks/useNow';
+import { monthApprovalsQuery, monthPunchesQuery } from '../../redux/attendance/queries';
+
+/** The user's month or, for an admin, anyone's. It lists the chosen day, or the days behind a figure. */
+export default function MonthScreen({ memberId, month: firstShown, figure }) {
+  const now = useNow();
+  const me = useMe();
+  const member = useMember(memberId) ?? me;
+  const workplace = useWorkplace(member);
+  const today = dateAt(now, workplace.timeZone);
+  const [month, setMonth] = useState(startOfMonth(firstShown ?? today));
+  const [chosen, setChosen] = useState(figure ?? today);
+  const punches = useLive(monthPunchesQuery, { whoseId: member.id, month });
+  const requests = useLive(monthApprovalsQuery, { whoseId: member.id, month });
+  const awaited = [punches, requests].find(({ isLoaded }) => !isLoaded);
+  const { days, totals } = describeMonth(month, {
+    member,
+    punches: punches.rows,
+    requests: requests.rows,
+    workplace,
+    now,
+  });
+
+  return (
+    <Screen title={member === me ? 'My month' : member.name} subtitle={workplace.officeName}>
+      <Page>
+        <MonthStepper month={month} onChange={setMonth} />
+        {awaited ? (
+          <NotLoaded live={awaited} />
+        ) : (
+          <>
+            <Card>
+              <MonthFigures totals={totals} chosenKey={chosen} onPress={setChosen} />
+            </Card>
+            <MonthCalendar month={month} days={days} chosenDate={chosen} onPress={setChosen} />
+            {days
+              .filter((day) => day.date === chosen || day[chosen] > 0)
+              .map((day) => (
+                <DayDetails
+                  key={day.date}
+                  day={day}
+                  workplace={workplace}
+                  mayCorrect={member === me && day.date <= today}
+                />
+              ))}
+          </>
+        )}
+      </Page>
+    </Screen>
+  );
+}

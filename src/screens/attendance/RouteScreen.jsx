@@ -1,0 +1,79 @@
+import { mdiChatOutline, mdiExportVariant } from '@mdi/js';
+import { formatDistance } from '@muster/domain/attendance/geo';
+import { trackDistance } from '@muster/domain/attendance/track';
+import { useRef, useState } from 'react';
+import { useSelector } from 'react-redux';
+import MapView from '../../components/attendance/MapView';
+import ChatPicker from '../../components/chat/ChatPicker';
+import Button from '../../components/common/Button';
+import Card from '../../components/common/Card';
+import EmptyState from '../../components/common/EmptyState';
+import NotLoaded from '../../components/common/NotLoaded';
+import Page from '../../components/common/Page';
+import Screen from '../../components/common/Screen';
+import { APP_LOOKS } from '../../components/work/appLooks';
+import { useTrackPoints } from '../../hooks/attendance/useTrack';
+import { useAction } from '../../hooks/useAction';
+import { useSend } from '../../hooks/useSend';
+import { selectScope } from '../../redux/session';
+import { outgoingMessage } from '../../services/chat/outgoing';
+import { pictureOf, shareDrawing } from '../../services/device/shareDrawing';
+import { preparePhoto } from '../../services/media/prepare';
+import { formatClock, formatMoment } from '../../utils/dates';
+
+export default function RouteScreen({ sessionId }) {
+  const send = useSend();
+  const scope = useSelector(selectScope);
+  const live = useTrackPoints(sessionId);
+  const drawing = useRef(null);
+  const [isPicking, setIsPicking] = useState(false);
+  const [sendOut] = useAction(() => shareDrawing(drawing.current, 'Route'));
+  const points = live.rows;
+  const caption = `Route, ${formatDistance(trackDistance(points))}`;
+
+  async function postTo(conversationId) {
+    const mediaUrl = await preparePhoto(scope, {
+      uri: `data:image/png;base64,${await pictureOf(drawing.current)}`,
+    });
+    await send(outgoingMessage, { conversationId, content: { body: caption, mediaUrl } });
+  }
+
+  if (points.length === 0) {
+    return (
+      <Screen title="Route">
+        {live.isLoaded ? (
+          <EmptyState {...APP_LOOKS.routes} title="No position was recorded" />
+        ) : (
+          <NotLoaded live={live} />
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title="Route"
+      subtitle={`${formatMoment(points[0].at)} to ${formatClock(points.at(-1).at)}`}
+    >
+      <Page>
+        <Card>
+          <MapView ref={drawing} points={points} caption={caption} height={380} />
+        </Card>
+        <Button icon={mdiChatOutline} label="Post in a chat" onPress={() => setIsPicking(true)} />
+        <Button
+          variant="outlined"
+          icon={mdiExportVariant}
+          label="Share as a picture"
+          onPress={sendOut}
+        />
+      </Page>
+      {isPicking && (
+        <ChatPicker
+          title="Post the route in"
+          success="Route posted"
+          sendTo={postTo}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </Screen>
+  );
+}

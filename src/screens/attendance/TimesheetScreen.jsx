@@ -1,0 +1,54 @@
+import { instantOf, startOfMonth } from '@muster/domain/calendar';
+import { useState } from 'react';
+import { View } from 'react-native';
+import MonthFigures from '../../components/attendance/MonthFigures';
+import ExportButtons from '../../components/common/ExportButtons';
+import LiveList from '../../components/common/LiveList';
+import MonthStepper from '../../components/common/MonthStepper';
+import PersonRow from '../../components/common/PersonRow';
+import Screen from '../../components/common/Screen';
+import Stack from '../../components/common/Stack';
+import { useActiveMembers, useCompany, useMembersById } from '../../hooks/directory/usePeople';
+import { useLive } from '../../hooks/useLive';
+import { useToday } from '../../hooks/useNow';
+import { useRouter } from '../../hooks/useRouter';
+import { timesheetQuery } from '../../redux/attendance/queries';
+
+export default function TimesheetScreen() {
+  const router = useRouter();
+  const thisMonth = startOfMonth(useToday());
+  const [month, setMonth] = useState(thisMonth);
+  const membersById = useMembersById();
+  const monthStart = instantOf(month, '00:00', useCompany().timeZone);
+  // Payroll also owes those who have left since the month began.
+  const leavers = [...membersById.values()].filter(({ leftAt }) => leftAt > monthStart);
+  const live = useLive(timesheetQuery, {
+    month,
+    memberIds: [...useActiveMembers(), ...leavers].map(({ id }) => id),
+  });
+
+  function renderPerson({ id: memberId, ...totals }) {
+    const { name } = membersById.get(memberId);
+    return (
+      <View role="group" aria-label={name}>
+        <PersonRow memberId={memberId} title={name} />
+        <MonthFigures
+          totals={totals}
+          onPress={(figure) => router.open('Month', { memberId, month, figure })}
+        />
+      </View>
+    );
+  }
+
+  const header = (
+    <Stack>
+      <MonthStepper month={month} latest={thisMonth} onChange={setMonth} />
+      <ExportButtons action="attendance.exportTimesheet" input={{ month }} />
+    </Stack>
+  );
+  return (
+    <Screen title="Timesheet">
+      <LiveList inCard live={live} rowHeight={150} header={header} renderRow={renderPerson} />
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { mdiPlus } from '@mdi/js';
+import { lacksLocation, workplaceOf, workplacesOf } from '@muster/domain/attendance/workplaces';
+import { countPeople } from '@muster/domain/directory/names';
+import List from '../../components/common/List';
+import ListRow from '../../components/common/ListRow';
+import Screen from '../../components/common/Screen';
+import StatusPill from '../../components/common/StatusPill';
+import { APP_LOOKS } from '../../components/work/appLooks';
+import { useActiveMembers, useCompany } from '../../hooks/directory/usePeople';
+import { useRouter } from '../../hooks/useRouter';
+
+export default function WorkplacesScreen() {
+  const router = useRouter();
+  const company = useCompany();
+  const placeIds = useActiveMembers().map((member) => workplaceOf(member, company).id);
+
+  const renderWorkplace = (workplace) => (
+    <ListRow
+      {...APP_LOOKS.checkIn}
+      title={workplace.officeName}
+      subtitle={`${workplace.workStart} to ${workplace.workEnd}, ${countPeople(placeIds.filter((id) => id === workplace.id).length)}`}
+      trailing={
+        lacksLocation(workplace) ? <StatusPill label="No location" tone="amber" /> : undefined
+      }
+      onPress={() => router.open('Workplace', { workplaceId: workplace.id })}
+    />
+  );
+  return (
+    <Screen
+      title="Workplaces"
+      mainAction={{
+        icon: mdiPlus,
+        label: 'New workplace',
+        onPress: () => router.open('Workplace'),
+      }}
+    >
+      <List inCard rows={workplacesOf(company)} renderRow={renderWorkplace} />
+    </Screen>
+  );
+}

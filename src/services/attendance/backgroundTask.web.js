@@ -1,0 +1,1 @@
+// A browser has no background task.

@@ -1,0 +1,31 @@
+import { Refusal } from '@muster/domain/refusal';
+import { SECOND } from '@muster/domain/time';
+import * as Location from 'expo-location';
+import pTimeout from 'p-timeout';
+import { logWarning } from '../../utils/log';
+
+export const locationPermission = {
+  check: () => Location.getForegroundPermissionsAsync(),
+  request: () => Location.requestForegroundPermissionsAsync(),
+};
+
+export const toFix = ({ coords, timestamp }) => ({
+  at: Math.round(timestamp),
+  lat: coords.latitude,
+  lng: coords.longitude,
+  accuracyM: Math.round(coords.accuracy),
+});
+
+export async function fetchFix() {
+  try {
+    // Without `maximumAge`, a browser answers with the first position that it ever found.
+    const finding = Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.High,
+      maximumAge: 0,
+    });
+    return toFix(await pTimeout(finding, { milliseconds: 30 * SECOND }));
+  } catch (error) {
+    logWarning(error);
+    throw new Refusal('Your location could not be found. Check that location services are on.');
+  }
+}

@@ -1,0 +1,211 @@
+import { text as readText } from 'node:stream/consumers';
+import {
+  addDays,
+  dateAt,
+  formatDate,
+  instantOf,
+  shiftDate,
+  startOfMonth,
+  startOfWeek,
+} from '@muster/domain/calendar';
+import { MINUTE } from '@muster/domain/time';
+import { fromOffice, judged, OFFICE, punchesOf, workplaceWith } from '../../dev/data/attendance.js';
+import { addChat } from '../../dev/data/chat.js';
+import { storeAll } from '../../dev/data/company.js';
+import { button, COMPUTER, field, row, tab } from '../../dev/drive/app.js';
+import { fetchRow, fetchRows } from '../../functions/platform/database.js';
+import { expect, test } from '../support/browser.js';
+import { addOffice } from '../support/office.js';
+import { checkScreen } from '../support/screens.js';
+
+function spot(north, east = 0, accuracy = 10) {
+  const { lat, lng } = fromOffice(north, east);
+  return { latitude: lat, longitude: lng, accuracy };
+}
+
+const checkInAt = (geolocation) => ({
+  path: '/check-in',
+  permissions: ['geolocation'],
+  geolocation,
+});
+const stored = (company, collection) => fetchRows(company.ref.collection(collection));
+
+test('acceptance 8: 1 km from the office a note is required, and the record is out of range', async ({
+  signedIn,
+}) => {
+  const { company, eve, max } = await addOffice({}, OFFICE);
+  const [page, manager] = await Promise.all([
+    signedIn(eve, checkInAt(spot(1000, 0, 450))),
+    signedIn(max, { path: '/team-today' }),
+  ]);
+  await expect(page.getByText('1 km from the office')).toBeVisible();
+  await button(page, 'Clock In').click();
+  await expect(page.getByRole('alert')).toContainText('only known to 450 m');
+
+  // The punch is made in a dead zone, five minutes before it arrives.
+  await page.clock.setSystemTime(Date.now() - 5 * MINUTE);
+  await page.context().setOffline(true);
+  await page.context().setGeolocation(spot(1000));
+  await button(page, 'Retry').click();
+  await button(page, 'Save the record').click();
+  await expect(page.getByText('A note is required.')).toBeVisible();
+  await field(page, 'Note').fill('At the depot');
+  await button(page, 'Save the record').click();
+  await expect(page.getByText('Sending')).toBeVisible();
+  await page.context().setOffline(false);
+
+  await expect
+    .poll(() => stored(company, 'attendance'))
+    .toMatchObject([{ kind: 'in', inRange: false, note: 'At the depot' }]);
+  await expect(manager.getByText('Out of range: At the depot')).toContainText(
+    'Made offline, arrived',
+  );
+  await expect(button(manager, 'Not in: 1')).toBeVisible();
+  await checkScreen(manager, 'team-today');
+});
+
+test('acceptance 9: with location denied, Check-in shows the banner and the other tabs work', async ({
+  signedIn,
+}) => {
+  const { eve } = await addOffice({}, OFFICE);
+  const page = await signedIn(eve, { path: '/work', permissions: [] });
+  await button(page, 'Check-in').click();
+  await expect(page.getByRole('alert')).toContainText('Location is off');
+  await expect(button(page, 'Open settings')).toBeVisible();
+  for (const control of [
+    button(page, 'Clock In'),
+    button(page, 'Clock Out'),
+    page.getByRole('switch'),
+  ])
+    await expect(control).toBeDisabled();
+
+  await button(page, 'Back').click();
+  await tab(page, 'Messages').click();
+  await expect(page.getByText('No conversations yet')).toBeVisible();
+});
+
+test('screens: a route is recorded across a restart, shared in a chat, and ended by Clock Out', async ({
+  signedIn,
+}) => {
+  const { company, eve, max } = await addOffice({}, OFFICE);
+  const chat = await addChat(company, { name: 'Field', members: [eve, max] });
+  const [page, viewer] = await Promise.all([
+    signedIn(eve, checkInAt(spot(0))),
+    signedIn(max, { path: `/chat/${chat.id}` }),
+  ]);
+  const expectPoints = (count) =>
+    expect.poll(() => stored(company, 'trackPoints')).toHaveLength(count);
+  async function moveTo(position, distance) {
+    await page.context().setGeolocation(position);
+    await expect(page.getByText(`Recording, ${distance}.`)).toBeVisible();
+  }
+
+  await button(page, 'Clock In').dblclick();
+  await expect(page.getByText('Clocked in at')).toBeVisible();
+  await page.getByRole('switch').click();
+  await expectPoints(1);
+  await moveTo(spot(400), '400 m');
+  await page.reload();
+  await expect(page.getByRole('switch')).toBeChecked();
+  await page.context().setOffline(true);
+  await moveTo(spot(400, -700), '1.1 km');
+  await page.context().setOffline(false);
+  await moveTo(spot(-100, -150), '1.8 km');
+  await expectPoints(4);
+  await checkScreen(page, 'check-in');
+
+  await row(page, 'Post the route').click();
+  await checkScreen(page, 'route');
+  await button(page, 'Post in a chat').click();
+  await row(page, 'Field').click();
+  await expect(viewer.getByRole('article')).toContainText('Route, 1.8 km');
+  await expect(viewer.getByRole('article').locator('img')).toHaveJSProperty('naturalHeight', 380);
+  await checkScreen(viewer, 'route-in-chat');
+
+  await button(page, 'Back').click();
+  await button(page, 'Clock Out').click();
+  await expect(page.getByRole('switch')).not.toBeChecked();
+  await page.context().setGeolocation(spot(5000));
+  await button(page, 'Past routes').click();
+  await expect(row(page, '1.8 km')).toBeVisible();
+  await expect
+    .poll(async () => (await stored(company, 'attendance')).map(({ kind }) => kind).sort())
+    .toEqual(['in', 'out']);
+  await expectPoints(4);
+});
+
+test('screens: an admin is led to set the location, and adds a night shift', async ({
+  signedIn,
+}) => {
+  const { company, ada, eve } = await addOffice();
+  const page = await signedIn(ada, checkInAt(spot(0)));
+  await expect(button(page, 'Clock In')).toBeDisabled();
+  await button(page, 'Set it').click();
+  await button(page, 'Use where I am').click();
+  await expect(field(page, 'Location')).toHaveValue('40.70000, -74.14000');
+  await page.getByLabel('Holiday').fill('2027-12-24');
+  await button(page, 'Add').click();
+  await checkScreen(page, 'workplace');
+  await button(page, 'Save workplace').click();
+  await expect(page.getByText('In range')).toBeVisible();
+
+  await row(page, 'Workplaces').click();
+  await button(page, 'New workplace').click();
+  await field(page, 'Name').fill('Nights');
+  await page.getByLabel('Start', { exact: true }).fill('22:00');
+  await page.getByRole('checkbox', { name: 'Sat' }).click();
+  await row(page, 'Who works here').click();
+  await page.getByRole('checkbox', { name: eve.name }).click();
+  await button(page, 'Done (1)').click();
+  await button(page, 'Save workplace').click();
+  await expect(row(page, 'Nights')).toContainText('22:00 to 17:30, 1 person');
+  await checkScreen(page, 'workplaces');
+  expect(Object.values((await fetchRow(company.ref)).workplaces)).toMatchObject([
+    { workdays: [1, 2, 3, 4, 5, 6], holidays: ['2027-12-24'] },
+  ]);
+});
+
+test('screens: a forgotten punch is corrected, and reaches the timesheet and its export', async ({
+  signedIn,
+}) => {
+  const { company, ada, max } = await addOffice({}, OFFICE);
+  const workplace = workplaceWith();
+  const lastMonth = shiftDate(startOfMonth(dateAt(Date.now(), workplace.timeZone)), { months: -1 });
+  const monday = startOfWeek(addDays(lastMonth, 10));
+  await storeAll(
+    punchesOf(
+      company,
+      max,
+      judged([{ kind: 'in', at: instantOf(monday, '09:15', workplace.timeZone) }], workplace),
+    ),
+  );
+  const [page, admin] = await Promise.all([
+    signedIn(max, { path: '/month' }),
+    signedIn(ada, { path: '/approvals', viewport: COMPUTER }),
+  ]);
+
+  await button(page, 'Earlier').click();
+  await button(page, `${formatDate(monday, 'd MMMM')} Late`).click();
+  await checkScreen(page, 'month');
+  await button(page, 'Ask for a correction').click();
+  await page.getByLabel('Time', { exact: true }).fill('17:45');
+  await field(page, 'Reason').fill('My phone was flat');
+  await button(page, 'Send for approval').click();
+  await row(admin, 'Clock-out at 17:45').click();
+  await button(admin, 'Approve').click();
+  await expect(admin.getByText('Approved by')).toBeVisible();
+
+  await admin.goto('/timesheet');
+  await button(admin, 'Earlier').click();
+  const worked = button(admin.getByRole('group', { name: max.name }), 'Worked: 8:30 h');
+  await expect(worked).toBeVisible();
+  await checkScreen(admin, 'timesheet');
+  const [download] = await Promise.all([
+    admin.waitForEvent('download'),
+    button(admin, 'CSV').click(),
+  ]);
+  expect(await readText(await download.createReadStream())).toMatch(/Max Tester,.*,8\.5,1,0,/);
+  await worked.click();
+  await expect(admin.getByText('Clocked in at 09:15')).toBeVisible();
+  await expect(row(admin, 'Clocked out at 17:45')).toContainText('Corrected');
+});

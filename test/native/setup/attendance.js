@@ -1,0 +1,15 @@
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+
+jest.mock('expo-location', () => {
+  let isTracking = false;
+  const permission = async () => ({ status: 'granted' });
+  return {
+    Accuracy: { High: 4 },
+    getForegroundPermissionsAsync: permission,
+    requestForegroundPermissionsAsync: permission,
+    getCurrentPositionAsync: jest.fn(),
+    hasStartedLocationUpdatesAsync: async () => isTracking,
+    startLocationUpdatesAsync: jest.fn(async () => (isTracking = true)),
+    stopLocationUpdatesAsync: async () => (isTracking = false),
+  };
+});
