@@ -3,6 +3,12 @@ rules_version = '2';
 
 service cloud.firestore {
   match /databases/{database}/documents {
+    // For the member whom a document's `field` names, their managers at every level, and admins.
+    function isSelfOrAbove(companyId, field) {
+      return isMember(companyId)
+        && (isAdmin(companyId) || resource.data[field] == me() || manages(companyId, resource.data[field]));
+    }
+
     // A record that its owner can edit counts its revisions, so that a late retry never undoes an edit.
 
     function isFirstRevision() {
@@ -107,6 +113,43 @@ service cloud.firestore {
 
     match /companies/{companyId}/members/{memberId}/announcementsRead/{announcementId} {
       allow read: if isMember(companyId) && memberId == me();
+    }
+
+    match /companies/{companyId}/attendance/{punchId} {
+      allow read: if isSelfOrAbove(companyId, 'memberId');
+    }
+
+    match /companies/{companyId}/away/{date} {
+      allow read: if isMember(companyId);
+    }
+
+    // Tracks are their owner's alone. Firestore deletes each document at its `expiresAt`.
+    function isOwnTrack(companyId, track) {
+      return isMember(companyId) && track.memberId == me();
+    }
+
+    function expiresInTime(time) {
+      return time is timestamp && incoming().expiresAt <= time + duration.value(90, 'd');
+    }
+
+    match /companies/{companyId}/trackPoints/{pointId} {
+      allow read: if isOwnTrack(companyId, resource.data);
+      allow create: if isOwnTrack(companyId, incoming())
+        && hasExactly(['memberId', 'sessionId', 'at', 'lat', 'lng', 'expiresAt'])
+        && isText(incoming().sessionId, 1, 64)
+        && math.abs(incoming().lat) <= 90
+        && math.abs(incoming().lng) <= 180
+        && expiresInTime(incoming().at);
+    }
+
+    match /companies/{companyId}/routes/{sessionId} {
+      allow read: if isOwnTrack(companyId, resource.data);
+      allow create, update: if isOwnTrack(companyId, incoming())
+        && hasExactly(['memberId', 'startedAt', 'endedAt', 'distanceM', 'expiresAt'])
+        && incoming().distanceM >= 0
+        && incoming().endedAt is timestamp
+        && expiresInTime(incoming().startedAt)
+        && (resource == null || (changesOnly(['endedAt', 'distanceM']) && incoming().endedAt >= resource.data.endedAt));
     }
 
     match /accounts/{uid} {
@@ -414,11 +457,6 @@ service cloud.firestore {
         && incoming().createdAt == request.time;
     }
 
-    function mayReadSales(companyId) {
-      return isMember(companyId)
-        && (isAdmin(companyId) || resource.data.ownerId == me() || manages(companyId, resource.data.ownerId));
-    }
-
     function isOwnSalesRecord(companyId) {
       return isMember(companyId)
         && incoming().ownerId == me()
@@ -451,7 +489,7 @@ service cloud.firestore {
       }
 
       allow get: if isMember(companyId) && resource == null;
-      allow read: if mayReadSales(companyId);
+      allow read: if isSelfOrAbove(companyId, 'ownerId');
       allow create: if isLead() && createsSalesRecord(['name', 'company', 'phone', 'note', 'stage']);
       allow update: if isLead()
         && editsSalesRecord(['name', 'company', 'phone', 'note', 'stage'])
@@ -466,7 +504,7 @@ service cloud.firestore {
       }
 
       allow get: if isMember(companyId) && resource == null;
-      allow read: if mayReadSales(companyId);
+      allow read: if isSelfOrAbove(companyId, 'ownerId');
       allow create: if isCustomer()
         && createsSalesRecord(['name', 'company', 'phone', 'note', 'address', 'fromLeadId'])
         && incoming().fromLeadId == null;
@@ -492,13 +530,13 @@ service cloud.firestore {
       }
 
       allow get: if isMember(companyId) && resource == null;
-      allow read: if mayReadSales(companyId);
+      allow read: if isSelfOrAbove(companyId, 'ownerId');
       allow create: if isOrder(incoming()) && createsSalesRecord(orderFields());
       allow update: if isOrder(incoming()) && editsSalesRecord(orderFields());
     }
 
     match /companies/{companyId}/salesSummaries/{ownerId} {
-      allow read: if mayReadSales(companyId);
+      allow read: if isSelfOrAbove(companyId, 'ownerId');
     }
   }
 }
