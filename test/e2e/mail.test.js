@@ -43,7 +43,7 @@ test('screens: a mailbox is linked, synced, repaired and unlinked', async ({ sig
   await expect(button(page, 'Change login')).toBeVisible();
   await checkScreen(page, 'linked-mailbox');
 
-  await button(page, 'Unlink mailbox').click();
   await button(page, 'Unlink').click();
+  await button(page.getByRole('dialog'), 'Unlink').click();
   await expect(field(page, 'IMAP server')).toHaveValue('');
 });

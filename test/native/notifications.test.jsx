@@ -1,12 +1,13 @@
 import { newAlert } from '@muster/domain/alerts/records';
 import { newConversation, newMessage } from '@muster/domain/chat/conversation';
-import { MINUTE } from '@muster/domain/time';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { Platform, RefreshControl } from 'react-native';
 import { COMPANY, fill, findText, launchAsAnn, press } from './support/app';
 import { backend } from './support/backend';
+
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 
 const pushFor = (path) => ({ request: { content: { data: { path } } } });
 
@@ -25,10 +26,9 @@ test('a phone registers once allowed, and after an offline sign-out unregisters 
 
   await press('Sign out');
   await findText('Sign out?');
-  await act(async () =>
-    fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)),
-  );
-  await act(() => jest.advanceTimersByTimeAsync(MINUTE));
+  await userEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+  await waitFor(() => expect(unregister).toHaveBeenCalledTimes(2));
+  await findText('Send code');
 
   expect(unregister.mock.calls).toEqual([[{ token: 'token' }], [{ token: 'token' }]]);
   expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
@@ -130,5 +130,5 @@ test('a mailbox is linked, and syncs on opening and on pulling down', async () =
   expect(sync).toHaveBeenCalledTimes(2);
 
   await press('Mailbox settings');
-  expect(await findText('Unlink mailbox')).toBeOnTheScreen();
+  expect(await findText('Change login')).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
-import { tzOffset } from '@date-fns/tz';
-import { MINUTE } from '../time.js';
+import { timeZoneField } from '../auth/schemas.js';
+import { clockAt } from '../calendar.js';
 
 // Quiet hours are `HH:mm` in `timeZone`.
 const DEFAULTS = {
@@ -16,9 +16,9 @@ export const withDefaults = (row) =>
   Object.fromEntries(Object.entries(DEFAULTS).map(([name, value]) => [name, row?.[name] ?? value]));
 
 function isQuietAt(now, { hasQuietHours, quietFrom, quietUntil, timeZone }) {
-  if (!hasQuietHours) return false;
-  const offset = tzOffset(timeZone, new Date(now)) || 0;
-  const clock = new Date(now + offset * MINUTE).toISOString().slice(11, 16);
+  // The member writes the zone, and a bad one must not stop the pushes of a whole group.
+  if (!hasQuietHours || timeZoneField.validate(timeZone).error) return false;
+  const clock = clockAt(now, timeZone);
   return quietFrom <= quietUntil
     ? clock >= quietFrom && clock < quietUntil
     : clock >= quietFrom || clock < quietUntil;

@@ -15,13 +15,13 @@ export default function MailRow({ item }) {
     <ListRow
       testID="mail-item"
       icon={flagged ? mdiFlag : mdiEmailOutline}
-      tone={flagged ? 'rose' : 'slate'}
+      tone={flagged ? 'red' : 'slate'}
       title={subject || 'No subject'}
       subtitle={sender}
       subtitleLines={4}
       trailing={
         <RowCorner text={formatRecent(receivedAt)}>
-          {flagged && <StatusPill label="Flagged" tone="rose" />}
+          {flagged && <StatusPill label="Flagged" tone="red" />}
         </RowCorner>
       }
     />

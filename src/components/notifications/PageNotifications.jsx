@@ -10,7 +10,8 @@ import { useLive } from '../../hooks/useLive';
 import { selectChatStates } from '../../redux/chat/inbox';
 import { conversationsQuery } from '../../redux/chat/queries';
 import { selectScope } from '../../redux/session';
-import { fetchMessage } from '../../services/alerts/alerts';
+import { fetchDocument } from '../../services/backend/requests';
+import { messagePath } from '../../services/chat/messages';
 import { showInTray } from '../../services/notifications/tray';
 import { logWarning } from '../../utils/log';
 
@@ -30,7 +31,9 @@ export default function PageNotifications() {
     const { id: conversationId, lastMessage: preview } = conversation;
     if (!preview || preview.senderId === scope.memberId) return;
 
-    const message = await fetchMessage({ ...scope, conversationId, messageId: preview.id });
+    const message = await fetchDocument(
+      messagePath({ ...scope, conversationId, messageId: preview.id }),
+    );
     const kind =
       !message.recalled && kindOfMessage(message, scope.memberId, chatStates.get(conversationId));
     const senderName = nameOf(membersById.get(message.senderId));

@@ -1,14 +1,5 @@
-import {
-  mdiAt,
-  mdiBullhornOutline,
-  mdiChatOutline,
-  mdiCheckboxMarkedOutline,
-  mdiEmailOutline,
-  mdiFileDocumentOutline,
-  mdiMapMarkerOutline,
-  mdiPhoneAlertOutline,
-  mdiStamper,
-} from '@mdi/js';
+import { mdiAt, mdiChatOutline, mdiMapMarkerOutline, mdiPhoneAlertOutline } from '@mdi/js';
+import { APP_LOOKS } from '../work/appLooks';
 
 export const KINDS = {
   messages: { title: 'Messages', icon: mdiChatOutline, tone: 'brand' },
@@ -19,10 +10,10 @@ export const KINDS = {
     icon: mdiPhoneAlertOutline,
     tone: 'red',
   },
-  reports: { title: 'Reports', icon: mdiFileDocumentOutline, tone: 'blue' },
-  tasks: { title: 'Tasks', icon: mdiCheckboxMarkedOutline, tone: 'indigo' },
-  requests: { title: 'Requests', icon: mdiStamper, tone: 'violet' },
-  announcements: { title: 'Announcements', icon: mdiBullhornOutline, tone: 'amber' },
-  attendance: { title: 'Attendance', icon: mdiMapMarkerOutline, tone: 'green' },
-  mail: { title: 'Important mail', icon: mdiEmailOutline, tone: 'rose' },
+  reports: { ...APP_LOOKS.reports, title: 'Reports' },
+  tasks: { ...APP_LOOKS.tasks, title: 'Tasks' },
+  requests: { ...APP_LOOKS.approvals, title: 'Requests' },
+  announcements: { ...APP_LOOKS.announcements, title: 'Announcements' },
+  attendance: { title: 'Attendance', icon: mdiMapMarkerOutline, tone: 'brand' },
+  mail: { ...APP_LOOKS.mail, title: 'Important mail' },
 };

@@ -7,5 +7,5 @@ export default [
   },
   { name: 'Alerts', path: 'alerts', tab: 'Work' },
   { name: 'SentAlert', path: 'alerts/:sendId', tab: 'Work' },
-  { name: 'AlertUsage', path: 'admin/alert-usage', tab: 'Me', role: 'admin' },
+  { name: 'AlertUsage', path: 'admin/alert-usage', tab: 'Admin', role: 'admin' },
 ];

@@ -3,14 +3,11 @@ import {
   watchAlertsOfSend,
   watchAlertUsage,
   watchAllowance,
-  watchMessage,
   watchReceivedAlerts,
   watchSend,
   watchSends,
 } from '../../services/alerts/alerts';
 import { liveQuery } from '../liveQuery';
-
-export const urgentMessageQuery = liveQuery('urgentMessage', watchMessage, { onDisk: false });
 
 export const sendsQuery = liveQuery('urgentSends', watchSends, { pageSize: 30 });
 

@@ -8,7 +8,7 @@ import { useConversation } from '../../hooks/chat/useConversation';
 import { useReaders } from '../../hooks/chat/useReadState';
 import { useMe } from '../../hooks/directory/usePeople';
 import { useLive } from '../../hooks/useLive';
-import { urgentMessageQuery } from '../../redux/alerts/queries';
+import { messageQuery } from '../../redux/chat/queries';
 
 function FormForUnread({ conversation, message }) {
   const me = useMe();
@@ -21,7 +21,7 @@ function FormForUnread({ conversation, message }) {
 
 export default function UrgentSendScreen({ conversationId, messageId }) {
   const conversation = useConversation(conversationId);
-  const message = useLive(urgentMessageQuery, { conversationId, messageId });
+  const message = useLive(messageQuery, { conversationId, messageId });
 
   function renderContent() {
     if (!conversation.row) return <NotLoaded live={conversation} />;

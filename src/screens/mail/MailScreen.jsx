@@ -1,4 +1,4 @@
-import { mdiCogOutline, mdiEmailOutline, mdiRefresh } from '@mdi/js';
+import { mdiCogOutline, mdiRefresh } from '@mdi/js';
 import { RECENT_DAYS } from '@muster/domain/mail/items';
 import { useEffect } from 'react';
 import EmptyState from '../../components/common/EmptyState';
@@ -9,6 +9,7 @@ import Screen from '../../components/common/Screen';
 import LinkForm from '../../components/mail/LinkForm';
 import MailRow from '../../components/mail/MailRow';
 import SyncState from '../../components/mail/SyncState';
+import { APP_LOOKS } from '../../components/work/appLooks';
 import { useAction } from '../../hooks/useAction';
 import { useIsInView } from '../../hooks/useIsInView';
 import { useLive } from '../../hooks/useLive';
@@ -52,8 +53,7 @@ function Mailbox({ account }) {
         onRefresh={sync}
         empty={
           <EmptyState
-            icon={mdiEmailOutline}
-            tone="rose"
+            {...APP_LOOKS.mail}
             title="No recent mail"
             message={`Your inbox has nothing from the last ${RECENT_DAYS} days.`}
           />

@@ -1,16 +1,9 @@
 import { companyPath } from '../backend/paths';
-import { call, fetchDocument } from '../backend/requests';
+import { call } from '../backend/requests';
 import { keepWatching, watchDocument, watchQuery } from '../backend/watch';
-import { messagesPath } from '../chat/messages';
 import { newClientId, outboxItem } from '../outbox/items';
 
 const orderBy = [['createdAt', 'desc']];
-
-const messagePath = (params) => `${messagesPath(params)}/${params.messageId}`;
-
-export const watchMessage = (params, listener) => watchDocument(messagePath(params), listener);
-
-export const fetchMessage = (params) => fetchDocument(messagePath(params));
 
 export const alertsPath = ({ companyId }) => companyPath(companyId, 'alerts');
 
