@@ -1,7 +1,7 @@
 import { onDocumentUpdated } from 'firebase-functions/firestore';
 import { companyRef } from './platform/database.js';
 import './platform/options.js';
-import { rerouteRequests } from './requests/approver.js';
+import { rerouteRequests } from './requests/reroute.js';
 
 const document = 'companies/{companyId}/members/{memberId}';
 

@@ -8,10 +8,11 @@ import { areaCallable } from '../platform/callable.js';
 import { announceMessage } from './announceMessage.js';
 import { followEditOrRecall, followReaction } from './followChanges.js';
 import { createGroup } from './groups.js';
+import { remindUnread } from './remindUnread.js';
 
 const MESSAGE_PATH = 'companies/{companyId}/conversations/{conversationId}/messages/{messageId}';
 
-export const chat = areaCallable({ createGroup });
+export const chat = areaCallable({ createGroup, remindUnread });
 
 export const onMessageCreated = onDocumentCreated(
   { document: MESSAGE_PATH, retry: true },

@@ -2,11 +2,12 @@ import { toRow } from '@muster/domain/storedTimes';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 import { areaCallable } from '../platform/callable.js';
 import { announceReport, markRead } from './delivery.js';
+import { draft } from './draft.js';
 import { listMissing, remindMissing } from './missing.js';
 
 const document = 'companies/{companyId}/reports/{reportId}';
 
-export const reports = areaCallable({ markRead, listMissing, remindMissing });
+export const reports = areaCallable({ draft, markRead, listMissing, remindMissing });
 
 export const onReportWritten = onDocumentWritten(
   { document, retry: true },

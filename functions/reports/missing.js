@@ -1,5 +1,7 @@
+import { absencesIn } from '@muster/domain/attendance/availability';
 import { formatPeriod, reportIdOf } from '@muster/domain/reports/periods';
 import { periodSchema } from '@muster/domain/reports/schemas';
+import { fetchAvailability } from '../attendance/availability.js';
 import { notifyNow, oncePerHour } from '../notifications/notifyNow.js';
 import { action } from '../platform/callable.js';
 import { fetchRows, fetchRowsById } from '../platform/database.js';
@@ -13,7 +15,14 @@ async function fetchMissingIds({ input: period, caller, company }) {
     company.collection('reports'),
     team.map(({ id }) => reportIdOf(id, period)),
   );
-  return team.filter((member, index) => !sent[index]).map(({ id }) => id);
+  const availabilityOf = await fetchAvailability(company, Date.now());
+  const day =
+    period.type === 'daily'
+      ? await fetchRow(company.collection('away').doc(period.periodStart))
+      : null;
+  const isExcused = (member) =>
+    [availabilityOf(member), ...absencesIn(day, member.id)].some(({ kind }) => kind === 'leave');
+  return team.filter((member, index) => !sent[index] && !isExcused(member)).map(({ id }) => id);
 }
 
 export const listMissing = action({ schema: periodSchema }, async (call) => ({

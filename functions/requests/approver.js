@@ -1,53 +1,51 @@
-import { withStep } from '@muster/domain/history';
 import { fetchManagersAbove } from '../directory/members.js';
-import { fetchRow, fetchRows, inTransaction, serverTime, stored } from '../platform/database.js';
-import { askApprover } from './notices.js';
+import { fetchRow, fetchRows, timestamp } from '../platform/database.js';
 
-/** The manager, else the next one up, else an admin, and the requester only if nobody else could. */
-export async function pickApprover(company, requester, transaction) {
-  const [manager] = await fetchManagersAbove(company, requester, transaction);
-  if (manager) return manager;
+async function fetchLeaveAt(now, company, memberId, transaction) {
+  const ahead = company
+    .collection('requests')
+    .where('memberId', '==', memberId)
+    .where('status', '==', 'approved')
+    .where('endAt', '>', timestamp(now));
+  return (await fetchRows(ahead, transaction)).find(
+    ({ kind, startAt }) => kind === 'leave' && startAt <= now,
+  );
+}
 
+/** The managers, nearest first, and then the admins, those who have signed in first. */
+async function* candidatesFor(company, requester, transaction) {
+  yield* await fetchManagersAbove(company, requester, transaction);
   const admins = await fetchRows(
     company.collection('members').where('role', '==', 'admin').where('active', '==', true),
     transaction,
   );
-  const others = admins.filter(({ id }) => id !== requester.id);
-  return others.find(({ userId }) => userId) ?? others[0] ?? requester;
+  yield* admins.filter(({ id }) => id !== requester.id).sort((a, b) => !a.userId - !b.userId);
 }
 
-const reroute = (company, ref) =>
-  inTransaction(async (transaction) => {
-    const request = await fetchRow(ref, transaction);
-    if (request.status !== 'pending') return;
-
-    const requester = await fetchRow(
-      company.collection('members').doc(request.memberId),
-      transaction,
-    );
-    if (!requester.active) {
-      const history = withStep(request, { event: 'withdrawn', memberId: requester.id });
-      transaction.update(ref, stored({ status: 'withdrawn', decidedAt: serverTime(), history }));
-      return;
-    }
-
-    const { id: approverId } = await pickApprover(company, requester, transaction);
-    if (approverId === request.approverId) return;
-    const history = withStep(request, { event: 'passed', memberId: approverId });
-    const change = { approverId, isOwnApprover: approverId === requester.id, history };
-    transaction.update(ref, stored(change));
-    askApprover(transaction, company, { ...request, ...change }, requester);
+/**
+ * The fields that say who decides a request. Someone on leave is covered by their deputy or the next
+ * candidate, and listed in `coveredIds`. The requester decides only if there is nobody else at all.
+ */
+export async function pickApprover(company, requester, transaction, now = Date.now()) {
+  const leaveOf = (memberId) => fetchLeaveAt(now, company, memberId, transaction);
+  const coveredIds = [];
+  const picked = (approverId) => ({
+    approverId,
+    coveredIds,
+    isOwnApprover: approverId === requester.id,
   });
 
-/** Passes each pending request that a change to this member bears on to whoever should now decide it. */
-export async function rerouteRequests(company, memberId) {
-  const pending = company.collection('requests').where('status', '==', 'pending').select();
-  for (const [field, value] of Object.entries({
-    memberId,
-    approverId: memberId,
-    isOwnApprover: true,
-  })) {
-    const { docs } = await pending.where(field, '==', value).get();
-    for (const { ref } of docs) await reroute(company, ref);
+  for await (const { id } of candidatesFor(company, requester, transaction)) {
+    const leave = await leaveOf(id);
+    if (!leave) return picked(id);
+    coveredIds.push(id);
+
+    const { deputyId } = leave.fields;
+    const deputy =
+      deputyId &&
+      deputyId !== requester.id &&
+      (await fetchRow(company.collection('members').doc(deputyId), transaction));
+    if (deputy?.active && !(await leaveOf(deputyId))) return picked(deputyId);
   }
+  return picked(coveredIds[0] ?? requester.id);
 }

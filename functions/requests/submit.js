@@ -56,9 +56,9 @@ export const submit = action(
         throw new Refusal('This request was already sent. Withdraw it, and send a new one.');
       if (REQUEST_KINDS[draft.kind].isAbsence) await refuseOverlap(company, draft, transaction);
 
-      const { id: approverId } = await pickApprover(company, caller, transaction);
+      const pick = await pickApprover(company, caller, transaction);
       const history = withStep(null, { event: 'created', memberId: caller.id, writeId });
-      const request = { ...draft, approverId, isOwnApprover: approverId === caller.id, history };
+      const request = { ...draft, ...pick, history };
       transaction.create(ref, stored({ ...request, clientId: writeId, createdAt: serverTime() }));
       askApprover(transaction, company, { ...request, id: requestId }, caller);
     });

@@ -77,7 +77,16 @@ export const setStatus = action({ schema: setTaskStatusSchema }, ({ input, calle
     }
 
     const history = withStep(task, { event: status, memberId: caller.id, writeId });
-    transaction.update(ref, stored({ status, history, writeId, updatedAt: serverTime() }));
+    transaction.update(
+      ref,
+      stored({
+        status,
+        history,
+        writeId,
+        doneAt: status === 'done' ? serverTime() : null,
+        updatedAt: serverTime(),
+      }),
+    );
     notify(
       transaction,
       taskNotice(company.id, task, {

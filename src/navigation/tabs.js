@@ -11,6 +11,7 @@ import {
   mdiViewGridOutline,
 } from '@mdi/js';
 import { selectUnreadTotal } from '../redux/chat/unread';
+import { selectNeedsCount } from '../redux/needs';
 import MessagesScreen from '../screens/chat/MessagesScreen';
 import { laterScreen } from './laterScreen';
 
@@ -45,6 +46,7 @@ export const TABS = [
     icon: mdiViewGridOutline,
     activeIcon: mdiViewGrid,
     hint: 'Choose what to work on.',
+    selectCount: selectNeedsCount,
     Screen: laterScreen('Work'),
   },
   {

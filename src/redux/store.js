@@ -4,6 +4,7 @@ import { unreadSlice } from './chat/unread';
 import { connectionSlice } from './connection';
 import { draftsSlice } from './drafts';
 import { liveApi } from './liveQuery';
+import { needsSlice } from './needs';
 import { outboxSlice } from './outbox';
 import { sessionSlice } from './session';
 
@@ -17,6 +18,7 @@ export function createStore() {
       connectionSlice,
       draftsSlice,
       liveApi,
+      needsSlice,
       outboxSlice,
       sessionSlice,
       unreadSlice,

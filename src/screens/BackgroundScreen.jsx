@@ -1,6 +1,7 @@
 import AlertBanner from '../components/alerts/AlertBanner';
 import TrackSync from '../components/attendance/TrackSync';
 import NotificationSync from '../components/notifications/NotificationSync';
+import NeedsCounter from '../components/work/NeedsCounter';
 
 /** What runs, or shows above the panes, whichever screen is open. */
 export default function BackgroundScreen() {
@@ -8,6 +9,7 @@ export default function BackgroundScreen() {
     <>
       <NotificationSync />
       <TrackSync />
+      <NeedsCounter />
       <AlertBanner />
     </>
   );

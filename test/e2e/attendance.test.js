@@ -117,7 +117,8 @@ test('screens: a route is recorded across a restart, shared in a chat, and ended
   await row(page, 'Post the route').click();
   await checkScreen(page, 'route');
   await button(page, 'Post in a chat').click();
-  await row(page, 'Field').click();
+  await page.getByRole('checkbox', { name: 'Field' }).click();
+  await button(page, 'Send (1)').click();
   await expect(viewer.getByRole('article')).toContainText('Route, 1.8 km');
   await expect(viewer.getByRole('article').locator('img')).toHaveJSProperty('naturalHeight', 380);
   await checkScreen(viewer, 'route-in-chat');

@@ -2,6 +2,7 @@
 // whether it is leave or a trip, and when. It is text, so that 10,000 people fit in one document.
 import { halvesOn } from '../requests/absence.js';
 import { isOnShift, shiftAt } from './shifts.js';
+import { MAIN_WORKPLACE, workplacesOf } from './workplaces.js';
 
 export const awayEntryOf = ({
   kind,
@@ -16,14 +17,34 @@ export const absencesIn = (day, memberId) =>
     return { kind, ...span, halves: halvesOn(day.id, span) };
   });
 
-/** What `availabilityAt` needs to know of a moment. It is the same for everyone at a workplace. */
-export function momentAt(at, workplace) {
+function momentAt(at, workplace) {
   const { date, middleAt } = shiftAt({ at }, workplace);
-  return { date, half: at < middleAt ? 'am' : 'pm', isOnShift: isOnShift(at, workplace) };
+  return {
+    date,
+    half: at < middleAt ? 'am' : 'pm',
+    kind: isOnShift(at, workplace) ? 'working' : 'off',
+  };
 }
 
-/** `{ kind }`: 'working' or 'off' by the schedule, or a 'leave' or 'trip' with its span. Never by punches. */
-export const availabilityAt = (moment, day, memberId) =>
-  absencesIn(day, memberId).find(({ halves }) => halves.includes(moment.half)) ?? {
-    kind: moment.isOnShift ? 'working' : 'off',
+/**
+ * The `dates` whose documents tell who is available at a time. `readFrom(days)` then returns a function
+ * from a member to `{ kind }`: 'working' or 'off' by the schedule, or a 'leave' or 'trip' with its span.
+ * It never goes by punches, which are private.
+ */
+export function availabilityAt(at, company) {
+  const moments = new Map(
+    workplacesOf(company).map((workplace) => [workplace.id, momentAt(at, workplace)]),
+  );
+  const dates = [...new Set([...moments.values()].map(({ date }) => date))].sort();
+
+  const readFrom = (days) => (member) => {
+    if (!member?.active) return null;
+    const { date, half, kind } = moments.get(member.workplaceId) ?? moments.get(MAIN_WORKPLACE);
+    const absences = absencesIn(
+      days.find(({ id }) => id === date),
+      member.id,
+    );
+    return absences.find(({ halves }) => halves.includes(half)) ?? { kind };
   };
+  return { dates, readFrom };
+}

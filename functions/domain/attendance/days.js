@@ -19,7 +19,7 @@ export const FIGURES = {
 const minuteOf = ({ at }) => Math.floor(at / MINUTE);
 
 /** From each first clock-in to the last clock-out before the next clock-in. */
-export function minutesWorked(punches) {
+function minutesWorked(punches) {
   let minutes = 0;
   let start = null;
   punches.forEach((punch, index) => {
@@ -29,6 +29,19 @@ export function minutesWorked(punches) {
     start = null;
   });
   return minutes;
+}
+
+/** The time worked in any number of shifts, with one that is still open counted up to `now`. */
+export function minutesSoFar(recorded, now) {
+  const punches = [...recorded].sort((a, b) => a.at - b.at);
+  const open = openPunchAt(now, punches);
+  if (open && open === punches.at(-1)) punches.push({ ...open, kind: 'out', at: now });
+
+  const inShift = (date) => minutesWorked(punches.filter(({ shiftDate }) => shiftDate === date));
+  return [...new Set(punches.map(({ shiftDate }) => shiftDate))].reduce(
+    (sum, date) => sum + inShift(date),
+    0,
+  );
 }
 
 const asPunch = ({ id, fields: { date, clock, punchKind: kind } }, workplace) => ({

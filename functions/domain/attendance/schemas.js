@@ -34,6 +34,7 @@ export const punchSchema = Joi.object({
 
 const workplace = Joi.object({
   officeName: nameField.required().label('Name'),
+  expectsReports: Joi.boolean().required(),
   workStart: clockField.required().label('Start'),
   workEnd: clockField.required().label('End'),
   workdays: Joi.array()

@@ -2,32 +2,22 @@
 
 export const MAIN_WORKPLACE = 'main';
 
+const FIELDS = [
+  'officeName',
+  'officeLat',
+  'officeLng',
+  'radiusM',
+  'workStart',
+  'workEnd',
+  'timeZone',
+  'workdays',
+  'holidays',
+  'expectsReports',
+];
+
 export function workplaceNamed(id, company) {
   if (Object.hasOwn(company.workplaces, id)) return { ...company.workplaces[id], id };
-
-  const {
-    officeName,
-    officeLat,
-    officeLng,
-    radiusM,
-    workStart,
-    workEnd,
-    timeZone,
-    workdays,
-    holidays,
-  } = company;
-  return {
-    id: MAIN_WORKPLACE,
-    officeName,
-    officeLat,
-    officeLng,
-    radiusM,
-    workStart,
-    workEnd,
-    timeZone,
-    workdays,
-    holidays,
-  };
+  return { id: MAIN_WORKPLACE, ...Object.fromEntries(FIELDS.map((name) => [name, company[name]])) };
 }
 
 export const workplaceOf = (member, company) => workplaceNamed(member.workplaceId, company);

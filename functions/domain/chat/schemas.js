@@ -14,3 +14,8 @@ export const createGroupSchema = Joi.object({
     .message(`A group can have at most ${formatCount(LIMITS.groupMembers)} members.`)
     .required(),
 });
+
+export const remindUnreadSchema = Joi.object({
+  conversationId: idField.required(),
+  messageId: idField.required(),
+});

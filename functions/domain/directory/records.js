@@ -7,6 +7,7 @@ export const newCompany = (fields) => ({
   workEnd: '17:30',
   workdays: [1, 2, 3, 4, 5],
   holidays: [],
+  expectsReports: true,
   workplaces: {},
   ...fields,
 });

@@ -33,6 +33,7 @@ const dates = {
 const FIELDS = {
   leave: {
     leaveType: keyOf(LEAVE_TYPES).required(),
+    deputyId: idField.allow(null).default(null),
     startHalf: half,
     endHalf: half,
     ...dates,

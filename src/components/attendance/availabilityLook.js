@@ -7,6 +7,12 @@ const LOOKS = {
   trip: { label: 'On a trip', tone: 'indigo' },
 };
 
+/** A job title with where its holder is. An absence comes first, in case the line is cut short. */
+export function withAvailability(title, availability) {
+  const parts = [title, availability && describeAvailability(availability).text];
+  return (availability?.endDate ? parts.reverse() : parts).filter(Boolean).join(' · ');
+}
+
 /** A pill's `label` and `tone`, and the whole `text`, which says until when. */
 export function describeAvailability({ kind, endDate, endHalf }) {
   const { label, tone } = LOOKS[kind];

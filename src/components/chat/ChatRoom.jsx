@@ -7,6 +7,7 @@ import {
 } from '@mdi/js';
 import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAvailability } from '../../hooks/attendance/useAvailability';
 import { useDispatch } from 'react-redux';
 import { composerKeys } from '../../hooks/chat/useComposer';
 import { useChatName } from '../../hooks/chat/useConversation';
@@ -16,6 +17,7 @@ import { useRouter } from '../../hooks/useRouter';
 import { saveDraft } from '../../redux/drafts';
 import { radius, useTheme } from '../../theme';
 import { showError } from '../../utils/toast';
+import { withAvailability } from '../attendance/availabilityLook';
 import Banner from '../common/Banner';
 import EmptyState from '../common/EmptyState';
 import { KeyboardAvoidingView } from '../common/keyboard';
@@ -60,6 +62,7 @@ export default function ChatRoom({ conversation, sought }) {
   const router = useRouter();
   const isWide = useIsWide();
   const { title, subtitle, partner } = useChatName(conversation);
+  const availability = useAvailability()(partner);
   const chat = useOpenChat(conversation, sought);
   const list = useRef(null);
 
@@ -118,7 +121,7 @@ export default function ChatRoom({ conversation, sought }) {
   return (
     <Screen
       title={title}
-      subtitle={subtitle}
+      subtitle={withAvailability(subtitle, availability)}
       leading={
         <Touchable label={info.label} hitSlop={4} onPress={info.onPress} style={styles.avatar}>
           <ChatAvatar conversation={conversation} partner={partner} size={40} />

@@ -2,41 +2,35 @@ import { mdiCheckAll, mdiEyeOffOutline, mdiPhoneAlertOutline } from '@mdi/js';
 import { formatCount } from '@muster/domain/text';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAvailability } from '../../hooks/attendance/useAvailability';
 import { useReaders } from '../../hooks/chat/useReadState';
 import { useSendAsUrgent } from '../../hooks/chat/useSendAsUrgent';
+import { useMembersById } from '../../hooks/directory/usePeople';
 import { space } from '../../theme';
-import { formatMoment } from '../../utils/dates';
 import Button from '../common/Button';
 import EmptyState from '../common/EmptyState';
 import List from '../common/List';
 import NotLoaded from '../common/NotLoaded';
-import PersonRow from '../common/PersonRow';
 import Segmented from '../common/Segmented';
 import SidePanel from '../common/SidePanel';
 import Stack from '../common/Stack';
-import Text from '../common/Text';
+import ReaderRow from './ReaderRow';
+import RemindUnreadButton from './RemindUnreadButton';
 
 const EMPTY = {
   unread: { icon: mdiCheckAll, title: 'Everyone has read it' },
   read: { icon: mdiEyeOffOutline, tone: 'slate', title: 'Nobody has read it yet' },
 };
 
-const renderReader = ({ id, readAt }) => (
-  <PersonRow
-    memberId={id}
-    trailing={
-      readAt ? (
-        <Text variant="tiny" color="muted">
-          {formatMoment(readAt)}
-        </Text>
-      ) : null
-    }
-  />
-);
+const renderReader = (reader) => <ReaderRow {...reader} />;
 
 export default function ReadersPanel({ message, conversation, onClose }) {
   const readers = useReaders(message, conversation);
   const { read, unreadIds } = readers;
+  const membersById = useMembersById();
+  const availabilityOf = useAvailability();
+  const unread = unreadIds.map((id) => ({ id, availability: availabilityOf(membersById.get(id)) }));
+  const atWork = unread.filter(({ availability }) => availability?.kind === 'working');
   const sendAsUrgent = useSendAsUrgent(message);
   const [tab, setTab] = useState(null);
   if (tab === null && readers.isLoaded) setTab(unreadIds.length > 0 ? 'unread' : 'read');
@@ -54,14 +48,15 @@ export default function ReadersPanel({ message, conversation, onClose }) {
           <Segmented options={options} value={tab} onChange={setTab} style={styles.tabs} />
           <List
             key={tab}
-            rows={tab === 'read' ? read : unreadIds.map((id) => ({ id }))}
+            rows={tab === 'read' ? read : unread}
             renderRow={renderReader}
             empty={<EmptyState {...EMPTY[tab]} />}
           />
         </>
       )}
-      {sendAsUrgent !== null && (
-        <Stack gap="sm" style={styles.foot}>
+      <Stack gap="sm" style={styles.foot}>
+        {readers.isLoaded && <RemindUnreadButton message={message} atWorkCount={atWork.length} />}
+        {sendAsUrgent !== null && (
           <Button
             variant="outlined"
             tone="red"
@@ -72,8 +67,8 @@ export default function ReadersPanel({ message, conversation, onClose }) {
               sendAsUrgent();
             }}
           />
-        </Stack>
-      )}
+        )}
+      </Stack>
     </SidePanel>
   );
 }

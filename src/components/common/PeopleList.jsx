@@ -1,7 +1,9 @@
 import { mdiAccountSearchOutline, mdiCheckCircle, mdiCheckboxBlankCircleOutline } from '@mdi/js';
 import { StyleSheet, View } from 'react-native';
+import { useAvailability } from '../../hooks/attendance/useAvailability';
 import { usePeopleSearch } from '../../hooks/directory/usePeopleSearch';
 import { space } from '../../theme';
+import { withAvailability } from '../attendance/availabilityLook';
 import EmptyState from './EmptyState';
 import Icon from './Icon';
 import List from './List';
@@ -27,6 +29,7 @@ export default function PeopleList({
   onPick,
 }) {
   const { text, setText, matches } = usePeopleSearch(people);
+  const availabilityOf = useAvailability();
   const message = people.length > 0 ? 'Try another name, title or number.' : emptyMessage;
 
   return (
@@ -43,9 +46,10 @@ export default function PeopleList({
         rows={matches}
         header={text === '' ? header : null}
         empty={<EmptyState icon={mdiAccountSearchOutline} title="Nobody found" message={message} />}
-        renderRow={({ id }) => (
+        renderRow={({ id, ...person }) => (
           <PersonRow
             memberId={id}
+            subtitle={withAvailability(person.title, availabilityOf({ id, ...person }))}
             trailing={null}
             onPress={() => onPick(id)}
             {...(checkedIds && checkbox(checkedIds.includes(id)))}

@@ -17,5 +17,5 @@ export default function StatusPill({ label, tone = 'slate', icon }) {
 }
 
 const styles = StyleSheet.create({
-  pill: { paddingHorizontal: 10, paddingVertical: 3, borderRadius: radius.round },
+  pill: { maxWidth: '100%', paddingHorizontal: 10, paddingVertical: 3, borderRadius: radius.round },
 });

@@ -1,3 +1,5 @@
+import { useAvailability } from '../../hooks/attendance/useAvailability';
+import { describeAvailability } from '../attendance/availabilityLook';
 import Avatar from '../common/Avatar';
 import Card from '../common/Card';
 import Stack from '../common/Stack';
@@ -7,6 +9,9 @@ import { invitationPill, ROLE_PILLS } from './roles';
 
 export default function ProfileCard({ member, place, children }) {
   const invitation = invitationPill(member);
+  const availability = useAvailability()(member);
+  const whereabouts = availability && describeAvailability(availability);
+
   return (
     <Card padded>
       <Stack row gap="lg">
@@ -18,6 +23,9 @@ export default function ProfileCard({ member, place, children }) {
           </Text>
           <Stack row wrap gap="xs">
             <StatusPill {...ROLE_PILLS[member.role]} />
+            {whereabouts !== null && (
+              <StatusPill label={whereabouts.text} tone={whereabouts.tone} />
+            )}
             {invitation !== null && <StatusPill {...invitation} />}
           </Stack>
         </Stack>

@@ -1,11 +1,13 @@
 import { LIMITS } from '@muster/domain/limits';
 import { reportFormSchema } from '@muster/domain/reports/schemas';
+import { useEffect } from 'react';
 import { useColleagues, useMe } from '../../hooks/directory/usePeople';
 import { useRouter } from '../../hooks/useRouter';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSendOver } from '../../hooks/useSendOver';
 import { revisionOf } from '../../services/outbox/revisions';
-import { reportSubmission } from '../../services/reports/reports';
+import { fetchReportDraft, reportSubmission } from '../../services/reports/reports';
+import { logWarning } from '../../utils/log';
 import PeopleField from '../common/form/PeopleField';
 import SubmitButton from '../common/form/SubmitButton';
 import TextField from '../common/form/TextField';
@@ -35,6 +37,14 @@ export default function ReportForm({ reportId, period, live }) {
       router.back();
     },
   });
+
+  const { getValues, reset } = form;
+  const isNew = !report;
+  useEffect(() => {
+    // Whatever the author has typed meanwhile stays. A reset saves no draft, so the next look is fresh.
+    const offer = ({ text }) => getValues('text') === '' && reset({ ...getValues(), text });
+    if (isNew) fetchReportDraft(period).then(offer, logWarning);
+  }, [isNew, period, getValues, reset]);
 
   return (
     <>

@@ -1,9 +1,13 @@
 import { LIMITS } from '@muster/domain/limits';
 import { EXPENSE_CATEGORIES, LEAVE_TYPES } from '@muster/domain/requests/kinds';
+import { hasRole } from '@muster/domain/roles';
+import { useColleagues, useMe } from '../../hooks/directory/usePeople';
+import { useSubordinates } from '../../hooks/directory/useSubordinates';
 import { optionsOf } from '../../utils/options';
 import ChoiceField from '../common/form/ChoiceField';
 import DateField from '../common/form/DateField';
 import FieldPair from '../common/form/FieldPair';
+import PeopleField from '../common/form/PeopleField';
 import TextField from '../common/form/TextField';
 import PhotosField from '../media/PhotosField';
 import DateRangeFields from './DateRangeFields';
@@ -23,6 +27,10 @@ const PUNCH_KINDS = [
 ];
 
 function LeaveFields({ form }) {
+  const colleagues = useColleagues();
+  const me = useMe();
+  const isApprover = useSubordinates().length > 0 || hasRole(me, 'admin');
+
   return (
     <>
       <ChoiceField
@@ -36,6 +44,16 @@ function LeaveFields({ form }) {
         <ChoiceField form={form} name="fields.startHalf" label="From" options={START_HALVES} />
         <ChoiceField form={form} name="fields.endHalf" label="Until" options={END_HALVES} />
       </FieldPair>
+      {isApprover && (
+        <PeopleField
+          form={form}
+          name="fields.deputyId"
+          label="Deputy"
+          hint="Decides requests in your place while you are away."
+          noneLabel="The next manager up"
+          people={colleagues}
+        />
+      )}
       <TextField
         form={form}
         name="fields.reason"
@@ -112,6 +130,7 @@ export const REQUEST_FORMS = {
     Fields: LeaveFields,
     blank: (today) => ({
       leaveType: 'annual',
+      deputyId: null,
       startDate: today,
       startHalf: 'am',
       endDate: today,

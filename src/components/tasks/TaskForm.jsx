@@ -4,6 +4,7 @@ import { taskFormSchema } from '@muster/domain/tasks/schemas';
 import { PRIORITIES } from '@muster/domain/tasks/task';
 import { useCompany } from '../../hooks/directory/usePeople';
 import { useSubordinates } from '../../hooks/directory/useSubordinates';
+import { useLeaveWarning } from '../../hooks/tasks/useLeaveWarning';
 import { useToday } from '../../hooks/useNow';
 import { useRouter } from '../../hooks/useRouter';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -11,6 +12,7 @@ import { useSendOver } from '../../hooks/useSendOver';
 import { deviceRegion } from '../../services/device/region';
 import { savedTask } from '../../services/tasks/tasks';
 import { optionsOf } from '../../utils/options';
+import Banner from '../common/Banner';
 import ChoiceField from '../common/form/ChoiceField';
 import DateField from '../common/form/DateField';
 import FieldPair from '../common/form/FieldPair';
@@ -55,6 +57,8 @@ export default function TaskForm({ id: taskId, record: task }) {
       else router.replace('Task', { taskId });
     },
   });
+  const leaveWarning = useLeaveWarning(form);
+  const verb = task ? 'Save' : 'Assign';
 
   return (
     <>
@@ -73,7 +77,8 @@ export default function TaskForm({ id: taskId, record: task }) {
         <DateField form={form} name="dueTime" label="Due time" mode="time" />
       </FieldPair>
       <ChoiceField form={form} name="priority" label="Priority" options={optionsOf(PRIORITIES)} />
-      <SubmitButton form={form} label={task ? 'Save task' : 'Assign task'} />
+      <Banner tone="amber" message={leaveWarning} />
+      <SubmitButton form={form} label={`${verb} ${leaveWarning ? 'anyway' : 'task'}`} />
     </>
   );
 }

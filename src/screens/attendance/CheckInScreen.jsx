@@ -1,5 +1,5 @@
 import { mdiCalendarMonthOutline, mdiLogin, mdiLogout, mdiMapMarkerOffOutline } from '@mdi/js';
-import { formatMinutes, minutesWorked } from '@muster/domain/attendance/days';
+import { formatMinutes, minutesSoFar } from '@muster/domain/attendance/days';
 import { lacksLocation } from '@muster/domain/attendance/workplaces';
 import { hasRole } from '@muster/domain/roles';
 import AttendanceLinks from '../../components/attendance/AttendanceLinks';
@@ -43,11 +43,7 @@ export default function CheckInScreen() {
 
   const fix = recording?.last?.at > clock.fix?.at ? { ...clock.fix, ...recording.last } : clock.fix;
   const isBlocked = clock.permission.isDenied || lacksLocation(workplace);
-  const worked = minutesWorked(
-    shift.open
-      ? [...shift.punches, { kind: 'out', at: Math.max(now, shift.open.at) }]
-      : shift.punches,
-  );
+  const worked = minutesSoFar(shift.punches, now);
   const setLocation = {
     label: 'Set it',
     onPress: () => router.open('Workplace', { workplaceId: workplace.id }),

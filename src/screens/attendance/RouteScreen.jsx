@@ -11,6 +11,7 @@ import EmptyState from '../../components/common/EmptyState';
 import NotLoaded from '../../components/common/NotLoaded';
 import Page from '../../components/common/Page';
 import Screen from '../../components/common/Screen';
+import Sheet from '../../components/common/Sheet';
 import { APP_LOOKS } from '../../components/work/appLooks';
 import { useTrackPoints } from '../../hooks/attendance/useTrack';
 import { useAction } from '../../hooks/useAction';
@@ -67,12 +68,9 @@ export default function RouteScreen({ sessionId }) {
         />
       </Page>
       {isPicking && (
-        <ChatPicker
-          title="Post the route in"
-          success="Route posted"
-          sendTo={postTo}
-          onClose={() => setIsPicking(false)}
-        />
+        <Sheet tall title="Post the route in" onClose={() => setIsPicking(false)}>
+          <ChatPicker success="Route posted" sendTo={postTo} onDone={() => setIsPicking(false)} />
+        </Sheet>
       )}
     </Screen>
   );

@@ -30,6 +30,10 @@ const PLACES = [
   { value: true, label: 'At a location' },
   { value: false, label: 'Anywhere' },
 ];
+const REPORTING = [
+  { value: true, label: 'Expected' },
+  { value: false, label: 'Optional' },
+];
 const DAYS = WEEKDAYS.map((label, index) => ({ value: index + 1, label }));
 
 const toValues = ({ id, officeLat, officeLng, radiusM, ...workplace }) => ({
@@ -88,6 +92,12 @@ export default function WorkplaceScreen({ workplaceId }) {
         <SelectField form={form} name="timeZone" label="Time zone" options={zones} />
         <ChoiceField form={form} name="workdays" label="Working days" options={DAYS} />
         <HolidaysField form={form} />
+        <ChoiceField
+          form={form}
+          name="expectsReports"
+          label="A daily report is"
+          options={REPORTING}
+        />
         {!isMain && (
           <PeopleField form={form} name="memberIds" label="Who works here" people={members} />
         )}

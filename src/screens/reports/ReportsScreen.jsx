@@ -22,10 +22,10 @@ const SIDES = {
 
 const renderReport = (report) => <ReportRow report={report} />;
 
-export default function ReportsScreen() {
+export default function ReportsScreen({ show }) {
   const router = useRouter();
   const hasTeam = useSubordinates().length > 0;
-  const [side, setSide] = useState('authorId');
+  const [side, setSide] = useState(show === 'received' ? 'recipientId' : 'authorId');
   const live = useLive(reportsQuery, { side });
   const write = {
     icon: mdiPlus,

@@ -1,18 +1,39 @@
+import { mdiBellOutline, mdiPhoneAlertOutline } from '@mdi/js';
+import Card from '../../components/common/Card';
+import CountBadge from '../../components/common/CountBadge';
 import Page from '../../components/common/Page';
+import RouteRow from '../../components/common/RouteRow';
 import Screen from '../../components/common/Screen';
 import Section from '../../components/common/Section';
 import AppGrid from '../../components/work/AppGrid';
-import { useLive } from '../../hooks/useLive';
-import { approvalsQuery } from '../../redux/requests/queries';
+import MyTeamToday from '../../components/work/MyTeamToday';
+import NeedsYou from '../../components/work/NeedsYou';
+import { useUnreadNoticeCount } from '../../hooks/notifications/useUnreadNoticeCount';
+import { useNeeds } from '../../hooks/work/useNeeds';
 
 export default function WorkScreen() {
-  const approvals = useLive(approvalsQuery, { isDecided: false });
+  const needs = useNeeds();
+  const noticeCount = useUnreadNoticeCount();
+  const approvals = needs.find(({ app }) => app === 'approvals')?.count;
+
   return (
     <Screen title="Work">
       <Page>
+        <NeedsYou needs={needs} />
+        <MyTeamToday />
         <Section title="Apps">
-          <AppGrid counts={{ approvals: approvals.rows.length }} />
+          <AppGrid counts={{ approvals }} />
         </Section>
+        <Card>
+          <RouteRow
+            route="Notices"
+            icon={mdiBellOutline}
+            tone="amber"
+            title="Notices"
+            trailing={noticeCount > 0 ? <CountBadge count={noticeCount} /> : undefined}
+          />
+          <RouteRow route="Alerts" icon={mdiPhoneAlertOutline} tone="red" title="Urgent alerts" />
+        </Card>
       </Page>
     </Screen>
   );

@@ -1,11 +1,12 @@
+import { LIMITS } from '@muster/domain/limits';
 import { SECOND } from '@muster/domain/time';
 import { chunk } from '@muster/domain/lists';
-import { fetchCount } from '../backend/requests';
+import { watchByPolling } from '../backend/poll';
+import { call, fetchCount } from '../backend/requests';
 import { watchQuery } from '../backend/watch';
 import { outboxItem } from '../outbox/items';
 import { messagePath } from './messages';
 
-const MOST_IN_FILTER = 30;
 const RECOUNT_AFTER = 10 * SECOND;
 
 const receiptsPath = (params) => `${messagePath(params)}/receipts`;
@@ -17,7 +18,7 @@ async function fetchReadCount({ departedIds, ...params }) {
   const path = receiptsPath(params);
   const [all, ...departed] = await Promise.all([
     fetchCount({ path }),
-    ...chunk(departedIds, MOST_IN_FILTER).map((ids) =>
+    ...chunk(departedIds, LIMITS.idsPerQuery).map((ids) =>
       fetchCount({ path, where: [['memberId', 'in', ids]] }),
     ),
   ]);
@@ -25,12 +26,8 @@ async function fetchReadCount({ departedIds, ...params }) {
 }
 
 /** One row, `{ count }`. Counting 2,000 receipts costs 2 reads, where listening to them costs 2,000. */
-export function watchReadCount(params, { onRows, onError }) {
-  const recount = () => fetchReadCount(params).then((count) => onRows([{ count }]), onError);
-  const timer = setInterval(recount, RECOUNT_AFTER);
-  recount();
-  return () => clearInterval(timer);
-}
+export const watchReadCount = (params, listener) =>
+  watchByPolling(async () => [{ count: await fetchReadCount(params) }], RECOUNT_AFTER, listener);
 
 export function receipt({ mayExist, ...params }) {
   const { messageId, memberId, conversationId } = params;
@@ -43,3 +40,6 @@ export function receipt({ mayExist, ...params }) {
     quiet: true,
   });
 }
+
+export const remindUnread = ({ conversationId, id: messageId }) =>
+  call('chat.remindUnread', { conversationId, messageId });

@@ -14,7 +14,10 @@ export const watchReports = (params, listener) =>
   watchQuery(
     {
       path: reportsPath(params),
-      where: [[params.side, '==', params.memberId]],
+      where: [
+        [params.side, '==', params.memberId],
+        ...(params.isUnread ? [['readAt', '==', null]] : []),
+      ],
       orderBy: [['createdAt', 'desc']],
     },
     listener,
@@ -49,3 +52,5 @@ export function watchMissingReports({ type, periodStart }, listener) {
 }
 
 export const remindMissing = (period) => call('reports.remindMissing', period);
+
+export const fetchReportDraft = (period) => call('reports.draft', period);

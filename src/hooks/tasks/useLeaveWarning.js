@@ -1,0 +1,23 @@
+import { instantOf } from '@muster/domain/calendar';
+import { clockField, dateField } from '@muster/domain/fields';
+import { useWatch } from 'react-hook-form';
+import { deviceRegion } from '../../services/device/region';
+import { useAvailability } from '../attendance/useAvailability';
+import { useMembersById } from '../directory/usePeople';
+
+/** For the task form: names the assignees who are on leave when it is due, or is null. */
+export function useLeaveWarning({ control }) {
+  const membersById = useMembersById();
+  const [ids, date, clock] = useWatch({ control, name: ['assigneeIds', 'dueDate', 'dueTime'] });
+  const isComplete = !dateField.validate(date).error && !clockField.validate(clock).error;
+  const availabilityOf = useAvailability(
+    isComplete ? instantOf(date, clock, deviceRegion().timeZone) : null,
+  );
+
+  const away = ids
+    .map((id) => membersById.get(id))
+    .filter((member) => availabilityOf(member)?.kind === 'leave');
+  return isComplete && away.length > 0
+    ? `${away.map(({ name }) => name).join(', ')} will be on leave when this is due.`
+    : null;
+}

@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto';
+import { addDays, dateAt } from '@muster/domain/calendar';
+import { OFFICE } from '../../dev/data/attendance.js';
+import { leaveOn } from '../../dev/data/office.js';
+import { callerFor } from '../../dev/drive/backend.js';
+
+/** Company `fields` by which it is now late morning on a working day, whenever the test runs. */
+export function midWorkday() {
+  const hoursBehind = new Date().getUTCHours() - 11;
+  const timeZone = `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`;
+  const today = dateAt(Date.now(), timeZone);
+  return {
+    today,
+    inDays: (days) => addDays(today, days),
+    fields: { ...OFFICE, timeZone, workdays: [1, 2, 3, 4, 5, 6, 7] },
+  };
+}
+
+export async function askForLeave(member, startDate, fields) {
+  const requestId = randomUUID();
+  const call = await callerFor(member);
+  await call('requests.submit', { requestId, writeId: requestId, ...leaveOn(startDate, fields) });
+  return requestId;
+}
+
+export async function grantLeave(approver, ...request) {
+  const requestId = await askForLeave(...request);
+  const call = await callerFor(approver);
+  await call('requests.move', { requestId, status: 'approved' });
+  return requestId;
+}
