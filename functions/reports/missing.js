@@ -4,7 +4,7 @@ import { periodSchema } from '@muster/domain/reports/schemas';
 import { fetchAvailability } from '../attendance/availability.js';
 import { notifyNow, oncePerHour } from '../notifications/notifyNow.js';
 import { action } from '../platform/callable.js';
-import { fetchRows, fetchRowsById } from '../platform/database.js';
+import { fetchRow, fetchRows, fetchRowsById } from '../platform/database.js';
 
 // The server looks, since a report that went to someone else counts too, and the manager cannot read it.
 async function fetchMissingIds({ input: period, caller, company }) {
