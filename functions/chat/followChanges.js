@@ -1,6 +1,7 @@
 // Triggers repeat and come in any order, so each of these copies what is stored now.
 import { previewOf } from '@muster/domain/chat/conversation';
 import { FieldPath, FieldValue } from 'firebase-admin/firestore';
+import { withdrawAlerts } from '../alerts/withdrawAlerts.js';
 import { dropMediaUnlessUsed } from '../media/store.js';
 import { companyRef, fetchRow, inTransaction, serverTime } from '../platform/database.js';
 
@@ -30,8 +31,11 @@ const refreshPreview = (ref) =>
 export async function followEditOrRecall(params, before, after) {
   if (after.revision === before.revision && after.recalled === before.recalled) return;
   await refreshPreview(messageRef(params));
-  if (after.recalled && before.mediaUrl)
-    await dropMediaUnlessUsed(companyRef(params.companyId), before.mediaUrl);
+  if (!after.recalled) return;
+
+  const company = companyRef(params.companyId);
+  await withdrawAlerts(company, after);
+  if (before.mediaUrl) await dropMediaUnlessUsed(company, before.mediaUrl);
 }
 
 /** Copies a reaction onto its message, so that showing reactions costs no listener of its own. */
