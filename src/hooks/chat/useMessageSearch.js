@@ -42,6 +42,8 @@ export function useMessageSearch(text, conversationId) {
     return () => {
       isWanted = false;
       clearTimeout(timer);
+      // Typing the same words again must not bring back a hit that was recalled meanwhile.
+      setOutcome({});
     };
   }, [key]);
 
