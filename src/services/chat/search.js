@@ -1,49 +1,46 @@
 import { searchableTextOf } from '@muster/domain/chat/conversation';
 import { parseSearch } from '@muster/domain/chat/searchTerms';
 import { chunk } from '@muster/domain/lists';
-import { fetchCount, fetchQuery, isDenial } from '../backend/requests';
+import { fetchQuery, isDenial } from '../backend/requests';
 import { fetchAllConversations } from './conversations';
 import { messagesPath } from './messages';
 
 const HITS_PER_PAGE = 20;
 const FEWEST_PER_CHAT = 3;
 const CHATS_AT_ONCE = 50;
-const MOST_TERMS_COMPARED = 5;
-const MOST_COUNTED = 1000;
 
 // Words that are common apart and rare together could otherwise read a whole history unasked.
 const MOST_ROUNDS = 15;
 
-// A cursor is `{ path, term, before }`: where to go on in one chat.
-const queryAt = ({ path, term, before }, limit) => ({
-  path,
-  where: [['terms', 'array-contains', term], ...(before ? [['sentAt', '<', before]] : [])],
-  orderBy: [['sentAt', 'desc']],
-  limit,
-});
-
-/** Firestore matches one term a query, so the rarest reads least. Each count costs one read. */
-async function withRarestTerm(cursor, terms) {
-  const counts = await Promise.all(
-    terms
-      .slice(0, MOST_TERMS_COMPARED)
-      .map((term) => fetchCount(queryAt({ ...cursor, term }, MOST_COUNTED))),
-  );
-  return { ...cursor, term: terms[counts.indexOf(Math.min(...counts))], isRarest: true };
-}
-
-async function readOn(cursor, limit, { terms, matches }) {
-  const rows = await fetchQuery(queryAt(cursor, limit)).catch((error) => {
+const fetchWithTerm = ({ path, before }, term, limit) =>
+  fetchQuery({
+    path,
+    where: [['terms', 'array-contains', term], ...(before ? [['sentAt', '<', before]] : [])],
+    orderBy: [['sentAt', 'desc']],
+    limit,
+  }).catch((error) => {
     // The member has just left this chat.
     if (isDenial(error)) return [];
     throw error;
   });
+
+/**
+ * Reads on in one chat from a cursor, `{ path, before, turn }`. Firestore matches one term a query and
+ * every hit has them all, so a term that brings misses gives way to the next, which may be rarer.
+ */
+async function readOn({ turn = 0, ...cursor }, limit, search) {
+  const { terms, matches } = search;
+  const rows = await fetchWithTerm(cursor, terms[turn % terms.length], limit);
   const found = rows.filter((row) => matches(searchableTextOf(row)));
   if (rows.length < limit) return { found, cursors: [] };
 
-  const next = { ...cursor, before: rows.at(-1).sentAt };
-  const isWasteful = found.length < rows.length && terms.length > 1 && !cursor.isRarest;
-  return { found, cursors: [isWasteful ? await withRarestTerm(next, terms) : next] };
+  const next = {
+    ...cursor,
+    before: rows.at(-1).sentAt,
+    turn: found.length < limit ? turn + 1 : turn,
+  };
+  if (found.length === 0 && next.turn < terms.length) return readOn(next, limit, search);
+  return { found, cursors: [next] };
 }
 
 const merged = (parts) => ({
@@ -75,13 +72,12 @@ async function fillPage(start, wanted, search) {
  */
 export async function searchMessages({ text, conversationIds, ...scope }) {
   const search = parseSearch(text);
-  const [term] = search.terms;
-  if (!term) return { hits: [], fetchMore: null };
+  if (search.terms.length === 0) return { hits: [], fetchMore: null };
 
   const ids = conversationIds ?? (await fetchAllConversations(scope)).map(({ id }) => id);
   const limit = Math.max(Math.ceil(HITS_PER_PAGE / ids.length), FEWEST_PER_CHAT);
   const begin = (conversationId) =>
-    readOn({ path: messagesPath({ ...scope, conversationId }), term }, limit, search);
+    readOn({ path: messagesPath({ ...scope, conversationId }) }, limit, search);
 
   const parts = [];
   for (const group of chunk(ids, CHATS_AT_ONCE))
