@@ -61,6 +61,7 @@ b {
   text-transform: uppercase;
 }
 code {
+  display: inline-block;
   margin-right: 12px;
   user-select: all;
 }
