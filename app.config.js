@@ -24,6 +24,7 @@ export default {
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BRAND },
+    googleServicesFile: process.env.MUSTER_GOOGLE_SERVICES,
     allowBackup: false,
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },

@@ -21,7 +21,7 @@ const zones = [
     target: `src/${layer}`,
     from: LAYERS.slice(0, index + 1).map((above) => `src/${above}`),
   })),
-  { target: ['src', 'functions', 'App.js'], from: ['dev', 'test', 'bench'] },
+  { target: ['src', 'functions', 'scripts', 'App.js'], from: ['dev', 'test', 'bench'] },
   { target: 'src', from: 'functions', except: ['domain'] },
   { target: 'functions', from: 'src' },
   { target: 'functions/domain', from: 'functions', except: ['domain'] },
@@ -103,7 +103,7 @@ export default [
     rules: { 'no-restricted-imports': ['error', { patterns: [SERVICE_ONLY] }] },
   },
   {
-    files: ['{functions,dev,test,bench}/**/*.{js,cjs}', '*.config.{js,cjs}'],
+    files: ['{functions,scripts,dev,test,bench}/**/*.{js,cjs}', '*.config.{js,cjs}'],
     languageOptions: { globals: globals.node },
   },
   { files: ['test/{unit,native}/**/*.{js,jsx}'], languageOptions: { globals: globals.jest } },

@@ -2,10 +2,10 @@ import { writeFileSync } from 'node:fs';
 import { connect, createServer } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { pipeline } from 'node:stream';
-import { command, SetupProblem } from './command.js';
-import { fromState } from './paths.js';
+import { command, SetupProblem } from '../scripts/command.js';
+import { fromState } from '../scripts/paths.js';
 import { startDevelopment } from './stack/development.js';
-import { runExpo } from './stack/expo.js';
+import { runExpo } from '../scripts/expo.js';
 import { isFree, listen, LOOPBACK, USUAL_PORTS as ports } from './stack/ports.js';
 import { appSettings } from './stack/settings.js';
 

@@ -1,4 +1,4 @@
-import { command, untilInterrupted } from './command.js';
+import { command, untilInterrupted } from '../scripts/command.js';
 import { startDevelopment } from './stack/development.js';
 
 await command(async () => {

@@ -1,4 +1,4 @@
-import { command, run } from './command.js';
+import { command, run } from '../scripts/command.js';
 import { ensureChromium } from './stack/chromium.js';
 import { withoutTriggers } from './stack/emulators.js';
 import { openThrowawayBackend } from './stack/throwaway.js';
@@ -18,6 +18,6 @@ await command(async () => {
   for (const suite of suites) {
     const runSuite = () => run('playwright', ['test', ...playwrightArgs, '--project', suite]);
     // The rules tests store half-made documents by the hundred, which are not for triggers.
-    await (suite === 'rules' ? withoutTriggers(ports, runSuite) : runSuite());
+    await (['rules', 'loosened'].includes(suite) ? withoutTriggers(ports, runSuite) : runSuite());
   }
 });

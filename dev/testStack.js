@@ -1,4 +1,4 @@
-import { command, untilInterrupted } from './command.js';
+import { command, untilInterrupted } from '../scripts/command.js';
 import { keepForLaterRuns, openThrowawayBackend } from './stack/throwaway.js';
 
 await command(async () => {

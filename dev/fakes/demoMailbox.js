@@ -1,6 +1,6 @@
 import { HOUR } from '@muster/domain/time';
 import express from 'express';
-import { onShutdown } from '../command.js';
+import { onShutdown } from '../../scripts/command.js';
 import { DEMO_PEOPLE } from '../demo/people.js';
 import { LOOPBACK } from '../stack/ports.js';
 import { addMailbox, createImapServer, dropMail, mailboxLogin } from './imap.js';

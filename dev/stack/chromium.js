@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { chromium } from '@playwright/test';
 import which from 'which';
-import { run, SetupProblem } from '../command.js';
+import { run, SetupProblem } from '../../scripts/command.js';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 

@@ -1,6 +1,6 @@
-import { onShutdown } from '../command.js';
+import { onShutdown } from '../../scripts/command.js';
 import { DEMO_PEOPLE } from '../demo/people.js';
-import { fromState } from '../paths.js';
+import { fromState } from '../../scripts/paths.js';
 import { startBackend } from './backend.js';
 import { withoutTriggers } from './emulators.js';
 import { localUrl, requireFree, USUAL_PORTS as ports } from './ports.js';

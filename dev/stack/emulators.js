@@ -11,20 +11,14 @@ import {
 import { tmpdir } from 'node:os';
 import { join, relative } from 'node:path';
 import { createInterface } from 'node:readline';
-import which from 'which';
-import { onShutdown, SetupProblem } from '../command.js';
-import { assembleRules } from '../firestoreFiles.js';
-import { fromRoot, fromState } from '../paths.js';
+import { onShutdown, SetupProblem } from '../../scripts/command.js';
+import { firebaseCli } from '../../scripts/firebaseCli.js';
+import { assembleRules } from '../../scripts/firestoreFiles.js';
+import { fromRoot, fromState } from '../../scripts/paths.js';
 import { localUrl, LOOPBACK } from './ports.js';
 import { PROJECT_ID } from './settings.js';
 
 const EMULATORS = ['auth', 'firestore', 'functions', 'hub', 'logging', 'eventarc', 'tasks'];
-
-// Not a devDependency: that would hide an installed CLI, which already has its Firestore emulator.
-export const firebaseCli = () =>
-  which.sync('firebase', { nothrow: true })
-    ? ['firebase']
-    : ['npx', '--yes', 'firebase-tools@14.27.0'];
 
 function writeConfig(folder, ports) {
   const { functions, emulators } = JSON.parse(readFileSync(fromRoot('firebase.json'), 'utf8'));

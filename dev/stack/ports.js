@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import getPort, { clearLockedPorts, portNumbers } from 'get-port';
-import { onShutdown, SetupProblem } from '../command.js';
-import { fromRoot } from '../paths.js';
+import { onShutdown, SetupProblem } from '../../scripts/command.js';
+import { fromRoot } from '../../scripts/paths.js';
 
 export const LOOPBACK = '127.0.0.1';
 

@@ -1,5 +1,5 @@
 import { MINUTE } from '@muster/domain/time';
-import { onShutdown } from '../command.js';
+import { onShutdown } from '../../scripts/command.js';
 
 /** The emulator never fires schedules, so they run from here on the same rhythm. */
 export async function runSchedules() {

@@ -2,13 +2,12 @@ import { randomBytes } from 'node:crypto';
 import { appendFileSync, readFileSync } from 'node:fs';
 import { parseEnv } from 'node:util';
 import { imapCredentials } from '../fakes/imap.js';
-import { fromRoot } from '../paths.js';
+import { SECRET_NAMES } from '../../scripts/deploySettings.js';
+import { fromRoot } from '../../scripts/paths.js';
 import { localUrl, LOOPBACK } from './ports.js';
 
 // The CLI reaches no real service for a project whose id starts with `demo-`.
 export const PROJECT_ID = 'demo-muster';
-
-const SECRET_NAMES = ['CODE_HASH_KEY', 'GATEWAY_SECRET', 'MAILBOX_KEY', 'SMTP_PASSWORD'];
 
 /** Random secrets for this checkout, in the file where the Functions emulator looks for them. */
 function localSecrets() {

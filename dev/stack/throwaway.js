@@ -1,6 +1,6 @@
 import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { onShutdown } from '../command.js';
-import { fromState } from '../paths.js';
+import { onShutdown } from '../../scripts/command.js';
+import { fromState } from '../../scripts/paths.js';
 import { attachTo, startBackend } from './backend.js';
 import { loadRules } from './emulators.js';
 import { findSparePorts, isFree } from './ports.js';

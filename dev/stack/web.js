@@ -11,8 +11,8 @@ import {
 import { join } from 'node:path';
 import { DAY } from '@muster/domain/time';
 import express from 'express';
-import { fromRoot, fromState } from '../paths.js';
-import { runExpo } from './expo.js';
+import { fromRoot, fromState } from '../../scripts/paths.js';
+import { exportWeb } from '../../scripts/expo.js';
 import { listen, localUrl } from './ports.js';
 import { appSettings } from './settings.js';
 
@@ -35,24 +35,6 @@ function hashSources() {
     if (statSync(fromRoot(name)).isFile()) hash.update(name).update(readFileSync(fromRoot(name)));
   }
   return hash.digest('hex').slice(0, 16);
-}
-
-/** The production web build, with a service worker so that it opens offline too. */
-export async function exportWeb(folder) {
-  await runExpo(['export', '--platform', 'web', '--output-dir', folder]);
-  const { generateSW } = await import('workbox-build');
-  const { warnings } = await generateSW({
-    globDirectory: folder,
-    globPatterns: ['**/*.{html,js,ttf,ico}'],
-    globIgnores: [],
-    maximumFileSizeToCacheInBytes: 8_000_000,
-    navigateFallback: '/index.html',
-    inlineWorkboxRuntime: true,
-    sourcemap: false,
-    skipWaiting: true,
-    swDest: join(folder, 'service-worker.js'),
-  });
-  warnings.forEach((warning) => console.warn(warning));
 }
 
 async function currentBuild() {

@@ -1,6 +1,8 @@
+import { instantOf } from '@muster/domain/calendar';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { deviceRegion } from '../../src/services/device/region';
 import { COMPANY, fill, findText, launchAsAnn, press } from './support/app';
 import { backend } from './support/backend';
 
@@ -10,12 +12,11 @@ const expectCall = (name, input) =>
   );
 
 async function pickDate(label, date) {
-  const openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockReturnValue();
   await press(label);
   const picker =
     Platform.OS === 'ios'
       ? screen.UNSAFE_getByType(DateTimePicker).props
-      : openDialog.mock.lastCall[0];
+      : DateTimePickerAndroid.open.mock.lastCall[0];
   await act(async () => picker.onValueChange({}, date));
   if (Platform.OS === 'ios') await press('Done');
 }
@@ -51,7 +52,10 @@ test('a task takes its due date from the system’s picker', async () => {
   await pickDate(/^Due date/, due);
   await pickDate(/^Due time/, due);
   await press('Assign task');
-  await expectCall('tasks.save', { assigneeIds: ['ben'], dueAt: due.getTime() });
+  await expectCall('tasks.save', {
+    assigneeIds: ['ben'],
+    dueAt: instantOf('2099-01-05', '09:15', deviceRegion().timeZone),
+  });
 
   await press('Mark as done');
   await expectCall('tasks.setStatus', { status: 'done' });

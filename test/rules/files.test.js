@@ -1,14 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
-import { assembleRules, firestoreFiles } from '../../dev/firestoreFiles.js';
-import { fromRoot } from '../../dev/paths.js';
-import { TABLE } from './support/table.js';
-
-const collectionsIn = (path) =>
-  path
-    .split('/')
-    .filter(Boolean)
-    .filter((_, index) => index % 2 === 0);
+import { assembleRules, firestoreFiles } from '../../scripts/firestoreFiles.js';
+import { fromRoot } from '../../scripts/paths.js';
+import { collectionOf, TABLE } from './support/table.js';
 
 const captures = (text, pattern) => [...text.matchAll(pattern)].map(([, captured]) => captured);
 
@@ -23,10 +17,10 @@ test('every collection that the rules or the server name has a row in the table'
     .filter((name) => name.endsWith('.js') && !name.includes('node_modules'))
     .map((name) => readFileSync(fromRoot('functions', name), 'utf8'));
   const named = new Set([
-    ...captures(assembleRules(), /match (?!\/databases)(\S+)/g).flatMap(collectionsIn),
+    ...captures(assembleRules(), /match (?!\/databases)(\S+)/g).map(collectionOf),
     ...captures(serverCode.join(), /collection\('(\w+)'\)/g),
   ]);
-  const tested = TABLE.map(({ path }) => collectionsIn(path).at(-1) ?? 'companies');
+  const tested = TABLE.map(({ path }) => collectionOf(path));
 
   expect(named).toContain('receipts');
   expect([...named].filter((name) => !tested.includes(name))).toEqual([]);

@@ -4,7 +4,7 @@ import { expect, test } from '@playwright/test';
 import { addCompany } from '../../dev/data/company.js';
 import { callerFor, deliveriesTo } from '../../dev/drive/backend.js';
 import { MAILBOX_PASSWORD, startSilentServer } from '../../dev/fakes/imap.js';
-import { fromState } from '../../dev/paths.js';
+import { fromState } from '../../scripts/paths.js';
 import { linkMailboxOf, mailAccountRef, unlinkMailboxOf } from '../../functions/mail/accounts.js';
 import { resolveAllowedAddress } from '../../functions/mail/allowedAddress.js';
 import { pollMailboxes } from '../../functions/mail/index.js';

@@ -16,3 +16,5 @@ const areas = await Promise.all(readdirSync(folder).map((name) => import(new URL
  * An update is also tried with each field outside `change` altered, unless it is in `alsoEditable`.
  */
 export const TABLE = areas.flatMap((area) => area.default);
+
+export const collectionOf = (path) => path.split('/').at(-2) ?? 'companies';

@@ -1,7 +1,6 @@
 import { command } from './command.js';
 import { fromRoot } from './paths.js';
-import { runExpo } from './stack/expo.js';
-import { exportWeb } from './stack/web.js';
+import { exportWeb, runExpo } from './expo.js';
 
 await command(async () => {
   await exportWeb(fromRoot('dist', 'web'));

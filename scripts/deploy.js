@@ -1,0 +1,24 @@
+import { copyFileSync } from 'node:fs';
+import { command, run, SetupProblem } from './command.js';
+import { appSettingsFile, findSettingProblems } from './deploySettings.js';
+import { exportWeb } from './expo.js';
+import { firebaseCli } from './firebaseCli.js';
+import { fromRoot } from './paths.js';
+
+const [projectId] = process.argv.slice(2);
+
+await command(async () => {
+  if (!projectId)
+    throw new SetupProblem('Name the Firebase project: npm run deploy -- <project-id>');
+  const problems = findSettingProblems(projectId);
+  if (problems.length > 0)
+    throw new SetupProblem(
+      ['Nothing was deployed. See docs/operations.md.', ...problems].join('\n- '),
+    );
+
+  const [program, ...args] = firebaseCli();
+  await run(program, [...args, 'deploy', '--only', 'firestore,functions', '--project', projectId]);
+  await exportWeb(fromRoot('dist', 'web'));
+  copyFileSync(fromRoot(appSettingsFile(projectId)), fromRoot('dist', 'web', 'settings.json'));
+  console.log('Rules, indexes and functions are deployed. Put dist/web on your static host.');
+});

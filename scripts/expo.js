@@ -1,0 +1,23 @@
+import { join } from 'node:path';
+import { run } from './command.js';
+
+export const runExpo = (args, env = {}) =>
+  run('expo', args, { env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env } });
+
+/** The production web build, with a service worker so that it opens offline too. */
+export async function exportWeb(folder) {
+  await runExpo(['export', '--platform', 'web', '--output-dir', folder]);
+  const { generateSW } = await import('workbox-build');
+  const { warnings } = await generateSW({
+    globDirectory: folder,
+    globPatterns: ['**/*.{html,js,ttf,ico}'],
+    globIgnores: [],
+    maximumFileSizeToCacheInBytes: 8_000_000,
+    navigateFallback: '/index.html',
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    skipWaiting: true,
+    swDest: join(folder, 'service-worker.js'),
+  });
+  warnings.forEach((warning) => console.warn(warning));
+}

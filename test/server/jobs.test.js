@@ -1,0 +1,32 @@
+import { DAY, HOUR, MINUTE } from '@muster/domain/time';
+import { expect, test } from '@playwright/test';
+import { uniqueSuffix } from '../../dev/data/company.js';
+import { database, fetchRow } from '../../functions/platform/database.js';
+import { runJob, scheduleJob } from '../../functions/platform/jobs.js';
+
+// Far enough ahead that no other test's sweep takes these jobs.
+const DUE = Date.now() + 400 * DAY;
+
+async function addJob(dueAt, companyId = uniqueSuffix()) {
+  const batch = database().batch();
+  scheduleJob(batch, { companyId, kind: 'work', key: 'one', dueAt, data: { size: 3 } });
+  await batch.commit();
+  return database().doc(`jobs/${companyId}_work_one`);
+}
+
+test('a job runs when it is due, and once when two sweeps overlap', async () => {
+  const ref = await addJob(DUE);
+  const runs = [];
+  const handlers = { work: async (job) => runs.push(job) && runJob(ref, handlers, DUE + MINUTE) };
+  for (const now of [DUE - 1, DUE, DUE]) await runJob(ref, handlers, now);
+  expect([runs, await fetchRow(ref)]).toMatchObject([[{ size: 3, now: DUE }], null]);
+});
+
+test('a failed job is tried again, and one that plans its next round is kept', async () => {
+  const ref = await addJob(DUE);
+  await runJob(ref, { work: () => Promise.reject(new Error('Expected by this test.')) }, DUE);
+  expect(await fetchRow(ref)).toMatchObject({ dueAt: DUE + MINUTE, tries: 1 });
+
+  await runJob(ref, { work: ({ companyId }) => addJob(DUE + HOUR, companyId) }, DUE + MINUTE);
+  expect(await fetchRow(ref)).toMatchObject({ dueAt: DUE + HOUR, tries: 0 });
+});
