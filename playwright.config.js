@@ -11,7 +11,7 @@ export default defineConfig({
   timeout: 240_000,
   expect: { timeout: 45_000 },
   use: { actionTimeout: 45_000, launchOptions: launchOptions(), screenshot: 'only-on-failure' },
-  projects: ['rules', 'server', 'e2e', 'loosened', 'release'].map((name) => ({
+  projects: ['rules', 'server', 'e2e', 'indexes', 'loosened', 'release'].map((name) => ({
     name,
     testDir: `test/${name}`,
   })),
