@@ -1,4 +1,6 @@
 import { onDocumentUpdated } from 'firebase-functions/firestore';
+import { unlinkMailboxOf } from './mail/accounts.js';
+import { forgetDevicesOf } from './notifications/devices.js';
 import { companyRef } from './platform/database.js';
 import './platform/options.js';
 import { rerouteRequests } from './requests/reroute.js';
@@ -12,6 +14,10 @@ export const onMemberUpdated = onDocumentUpdated(
     const company = companyRef(params.companyId);
     const hasChanged = (field) => data.before.get(field) !== data.after.get(field);
 
+    if (hasChanged('active'))
+      await Promise.all(
+        [forgetDevicesOf, unlinkMailboxOf].map((forget) => forget(company, params.memberId)),
+      );
     if (['managerId', 'role', 'active'].some(hasChanged))
       await rerouteRequests(company, params.memberId);
   },

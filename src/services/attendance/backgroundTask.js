@@ -2,7 +2,7 @@
 import { defineTask } from 'expo-task-manager';
 import { logWarning } from '../../utils/log';
 import { TRACK_TASK } from './fixes';
-import { toFix } from './location';
+import { toFix } from './toFix';
 import { recordFixes } from './tracker';
 
 defineTask(TRACK_TASK, ({ data, error }) =>

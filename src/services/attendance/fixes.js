@@ -28,3 +28,6 @@ export async function startFixes() {
 export async function stopFixes() {
   if (await isRunning()) await Location.stopLocationUpdatesAsync(TRACK_TASK);
 }
+
+/** A phone can always be asked for a fresh position. */
+export const watchedFix = () => null;

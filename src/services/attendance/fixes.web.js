@@ -1,14 +1,17 @@
 import { SECOND } from '@muster/domain/time';
 import { logWarning } from '../../utils/log';
-import { toFix } from './location';
+import { toFix } from './toFix';
 
 let stop = null;
+let position = null;
+
+/** While it is being watched, Chromium gives no fresh position until the device moves. */
+export const watchedFix = () => position && { ...toFix(position), at: Date.now() };
 
 /** A browser records only while its tab is open. It says nothing while the position stays the same. */
 export async function startFixes(onFixes) {
   if (stop) return;
-  let position = null;
-  const report = () => position && onFixes([{ ...toFix(position), at: Date.now() }]);
+  const report = () => position && onFixes([watchedFix()]);
 
   function onMove(moved) {
     position = moved;
@@ -30,4 +33,5 @@ export async function startFixes(onFixes) {
 export async function stopFixes() {
   stop?.();
   stop = null;
+  position = null;
 }

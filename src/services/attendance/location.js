@@ -3,20 +3,16 @@ import { SECOND } from '@muster/domain/time';
 import * as Location from 'expo-location';
 import pTimeout from 'p-timeout';
 import { logWarning } from '../../utils/log';
+import { watchedFix } from './fixes';
+import { toFix } from './toFix';
 
 export const locationPermission = {
   check: () => Location.getForegroundPermissionsAsync(),
   request: () => Location.requestForegroundPermissionsAsync(),
 };
 
-export const toFix = ({ coords, timestamp }) => ({
-  at: Math.round(timestamp),
-  lat: coords.latitude,
-  lng: coords.longitude,
-  accuracyM: Math.round(coords.accuracy),
-});
-
 export async function fetchFix() {
+  if (watchedFix()) return watchedFix();
   try {
     // Without `maximumAge`, a browser answers with the first position that it ever found.
     const finding = Location.getCurrentPositionAsync({
