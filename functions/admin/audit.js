@@ -1,4 +1,4 @@
-import { serverTime } from '../platform/database.js';
+import { database, serverTime } from '../platform/database.js';
 
 /**
  * Adds a line to the audit log, through the transaction or batch that makes the change.
@@ -11,4 +11,11 @@ export function audit(writer, company, caller, summary) {
     summary,
     at: serverTime(),
   });
+}
+
+/** `audit` for what changes nothing, such as an export. */
+export async function auditNow(company, caller, summary) {
+  const batch = database().batch();
+  audit(batch, company, caller, summary);
+  await batch.commit();
 }

@@ -6,7 +6,7 @@ import {
   readContacts,
 } from '@muster/domain/admin/schemas';
 import { listNames } from '@muster/domain/directory/names';
-import { invitesAnotherContact, newMember } from '@muster/domain/directory/records';
+import { invitesAnotherContact, keptOnReissue, newMember } from '@muster/domain/directory/records';
 import { Refusal } from '@muster/domain/refusal';
 import { addToChains, fetchIdsUnder, removeFromChains } from '../directory/chains.js';
 import { fetchDepartment } from '../directory/departments.js';
@@ -69,7 +69,12 @@ async function reissue({ company, transaction }, before, { after, managers, upda
   addToChains(transaction, company, managers, [id]);
   addToChains(transaction, company, [{ id }], idsUnder);
   retireReissued(transaction, company, before.id, id);
-  writeMember(transaction, company, id, newMember({ companyId: company.id, ...after }));
+  writeMember(
+    transaction,
+    company,
+    id,
+    newMember({ companyId: company.id, ...keptOnReissue(before), ...after }),
+  );
   for (const report of reports) writeMember(transaction, company, report.id, { managerId: id });
   return id;
 }

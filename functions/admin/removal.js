@@ -1,34 +1,21 @@
-import { memberIdSchema } from '@muster/domain/admin/schemas';
+import { removalSchema } from '@muster/domain/admin/schemas';
 import { canRunCompany } from '@muster/domain/directory/records';
 import { Refusal } from '@muster/domain/refusal';
 import { detachAccount } from '../auth/accounts.js';
 import { prepareFreshCode } from '../auth/inviteCodes.js';
-import { chainRef, removeFromChains } from '../directory/chains.js';
-import {
-  activeMembersOf,
-  fetchDirectReports,
-  fetchManagersAbove,
-  writeMember,
-} from '../directory/members.js';
+import { chainRef } from '../directory/chains.js';
+import { activeMembersOf, fetchAdmins, fetchMember, writeMember } from '../directory/members.js';
 import { action } from '../platform/callable.js';
-import {
-  companyRef,
-  fetchRow,
-  fetchRows,
-  inTransaction,
-  serverTime,
-} from '../platform/database.js';
+import { companyRef, fetchRows, inTransaction, serverTime } from '../platform/database.js';
 import { scheduleJob } from '../platform/jobs.js';
-import { leaveEveryGroup } from '../teams/roster.js';
 import { audit } from './audit.js';
+import { checkHeirs, handOver } from './handover.js';
+import { prepareSuccession } from './reportingLines.js';
 import { checkNoImportRuns } from './staff/importState.js';
 
 export async function isLastAdmin(company, member, transaction) {
   if (!canRunCompany(member)) return false;
-  const admins = await fetchRows(
-    activeMembersOf(company).where('role', '==', 'admin'),
-    transaction,
-  );
+  const admins = await fetchAdmins(company, transaction);
   return admins.filter(canRunCompany).length === 1;
 }
 
@@ -55,18 +42,18 @@ export function retire(writer, company, memberId, fields) {
   });
 }
 
-/** The slower steps of a removal. Each does only what is still undone. */
+/** The slower steps of a removal. */
 export async function finishRemoval({ companyId, memberId }) {
   const company = companyRef(companyId);
-  const member = await fetchRow(company.collection('members').doc(memberId));
+  const member = await fetchMember(company, memberId);
   if (member.userId) await detachAccount(member);
-  await leaveEveryGroup(company, member);
+  await handOver(company, member);
 }
 
 /** Takes someone out of the company: `remover` does, or without one they leave by themselves. */
-export async function endMembership(company, memberId, remover) {
+export async function endMembership(company, memberId, { remover, heirIds = {} } = {}) {
   await inTransaction(async (transaction) => {
-    const member = await fetchRow(company.collection('members').doc(memberId), transaction);
+    const member = await fetchMember(company, memberId, transaction);
     if (!member) throw new Refusal('That person is not in the company.', { code: 'not-found' });
     if (!member.active) return;
 
@@ -75,24 +62,25 @@ export async function endMembership(company, memberId, remover) {
     if (isClosing && (remover || !(await isOnlyOneSignedIn(company, transaction)))) {
       throw lastAdminRefusal();
     }
-    const reports = await fetchDirectReports(company, memberId, transaction);
-    const managers = await fetchManagersAbove(company, member, transaction);
+    const heirs = await checkHeirs(company, heirIds, transaction);
+    const managerId = heirIds.directReports ?? member.managerId;
+    const passReports = await prepareSuccession({ company, transaction }, member, managerId);
     const replaceCode = await prepareFreshCode(transaction, company.id, 'company');
 
     replaceCode();
-    retire(transaction, company, memberId);
-    removeFromChains(transaction, company, managers, [memberId]);
-    for (const { id } of reports) {
-      writeMember(transaction, company, id, { managerId: member.managerId });
-    }
+    passReports();
+    retire(transaction, company, memberId, { heirIds });
     if (isClosing) transaction.update(company, { closedAt: serverTime() });
-    const summary = remover ? `Removed ${member.name}` : 'Left the company';
+    const summary = remover
+      ? `Removed ${member.name}${heirs && ` (${heirs})`}`
+      : 'Left the company';
     audit(transaction, company, remover ?? member, summary);
   });
   await finishRemoval({ companyId: company.id, memberId });
 }
 
 export const removeMember = action(
-  { who: 'admin', schema: memberIdSchema },
-  ({ input, caller, company }) => endMembership(company, input.memberId, caller),
+  { who: 'admin', schema: removalSchema },
+  ({ input: { memberId, ...heirIds }, caller, company }) =>
+    endMembership(company, memberId, { remover: caller, heirIds }),
 );

@@ -1,7 +1,13 @@
 import { groupBy } from '@muster/domain/groupBy';
 import { Refusal } from '@muster/domain/refusal';
 import { addToChains, fetchIdsUnder, removeFromChains } from '../directory/chains.js';
-import { fetchActiveMembers, fetchManagersAbove } from '../directory/members.js';
+import {
+  fetchActiveMembers,
+  fetchDirectReports,
+  fetchManagersAbove,
+  fetchMember,
+  writeMember,
+} from '../directory/members.js';
 
 /**
  * Checks that `members` can report to `managerId`. Resolves to their new `managers`, nearest first,
@@ -36,4 +42,47 @@ export async function prepareNewManager({ company, transaction }, members, manag
     addToChains(transaction, company, managers, movedIds);
   }
   return { managers, updateChains };
+}
+
+/** Like `prepareNewManager`, for an heir among `idsUnder` the leaver, who rises to the leaver's place. */
+async function preparePromotion({ company, transaction }, leaver, heirId, idsUnder) {
+  const heir = await fetchMember(company, heirId, transaction);
+  const above = await fetchManagersAbove(company, heir, transaction);
+  const overtaken = above.filter(({ id }) => idsUnder.includes(id));
+  const risingIds = [heirId, ...(await fetchIdsUnder(company, [heirId], transaction))];
+
+  function updateChains() {
+    removeFromChains(transaction, company, overtaken, risingIds);
+    addToChains(
+      transaction,
+      company,
+      [heir],
+      idsUnder.filter((id) => id !== heirId),
+    );
+    writeMember(transaction, company, heirId, { managerId: leaver.managerId });
+  }
+  return { updateChains };
+}
+
+/**
+ * Resolves to a function, to call after the transaction's last read, that takes `leaver` out of the
+ * reporting lines and has their direct reports report to `managerId`.
+ */
+export async function prepareSuccession(context, leaver, managerId) {
+  const { company, transaction } = context;
+  const [reports, managers, idsUnder] = await Promise.all([
+    fetchDirectReports(company, leaver.id, transaction),
+    fetchManagersAbove(company, leaver, transaction),
+    fetchIdsUnder(company, [leaver.id], transaction),
+  ]);
+  const moving = reports.filter(({ id }) => id !== managerId);
+  const { updateChains } = idsUnder.includes(managerId)
+    ? await preparePromotion(context, leaver, managerId, idsUnder)
+    : await prepareNewManager(context, moving, managerId);
+
+  return () => {
+    updateChains();
+    removeFromChains(transaction, company, managers, [leaver.id]);
+    for (const { id } of moving) writeMember(transaction, company, id, { managerId });
+  };
 }

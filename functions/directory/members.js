@@ -13,6 +13,9 @@ export function writeMember(writer, company, memberId, fields) {
   writer.set(ref, stored({ ...fields, updatedAt: serverTime() }), { merge: true });
 }
 
+export const fetchMember = (company, memberId, transaction) =>
+  fetchRow(company.collection('members').doc(memberId), transaction);
+
 /** The members with these ids. Refuses, beside `field`, if one is not in the company today. */
 export async function fetchActiveMembers(company, ids, { field, transaction } = {}) {
   const members = await fetchRowsById(company.collection('members'), ids, transaction);
@@ -25,7 +28,7 @@ export async function fetchManagersAbove(company, member, transaction) {
   const above = new Map();
   let { managerId } = member;
   while (managerId && !above.has(managerId)) {
-    const manager = await fetchRow(company.collection('members').doc(managerId), transaction);
+    const manager = await fetchMember(company, managerId, transaction);
     // While an import runs, a manager's row may be still to come.
     if (!manager) break;
     above.set(managerId, manager);
@@ -33,6 +36,16 @@ export async function fetchManagersAbove(company, member, transaction) {
   }
   return [...above.values()].filter((manager) => manager.active);
 }
+
+/** A member's managers, nearest first, and then the other admins, those who have signed in first. */
+export async function* peopleAbove(company, member, transaction) {
+  yield* await fetchManagersAbove(company, member, transaction);
+  const admins = await fetchAdmins(company, transaction);
+  yield* admins.filter(({ id }) => id !== member.id).sort((a, b) => !a.userId - !b.userId);
+}
+
+export const fetchAdmins = (company, transaction) =>
+  fetchRows(activeMembersOf(company).where('role', '==', 'admin'), transaction);
 
 /** Today's members whose record has this `email` or `phone`, each with the `kind` that matched. */
 export async function fetchContactHolders(company, contacts, transaction) {
@@ -49,5 +62,8 @@ export async function checkRoomForOneMore(company) {
   throw new Refusal(`This company has reached ${formatCount(LIMITS.companyMembers)} members.`);
 }
 
+export const directReportsOf = (company, managerId) =>
+  activeMembersOf(company).where('managerId', '==', managerId);
+
 export const fetchDirectReports = (company, managerId, transaction) =>
-  fetchRows(activeMembersOf(company).where('managerId', '==', managerId), transaction);
+  fetchRows(directReportsOf(company, managerId), transaction);

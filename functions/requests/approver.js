@@ -1,4 +1,5 @@
-import { fetchManagersAbove } from '../directory/members.js';
+import { fetchSuccessor } from '../directory/heirs.js';
+import { fetchMember, peopleAbove } from '../directory/members.js';
 import { fetchRow, fetchRows, timestamp } from '../platform/database.js';
 
 async function fetchLeaveAt(now, company, memberId, transaction) {
@@ -12,30 +13,34 @@ async function fetchLeaveAt(now, company, memberId, transaction) {
   );
 }
 
-/** The managers, nearest first, and then the admins, those who have signed in first. */
-async function* candidatesFor(company, requester, transaction) {
-  yield* await fetchManagersAbove(company, requester, transaction);
-  const admins = await fetchRows(
-    company.collection('members').where('role', '==', 'admin').where('active', '==', true),
-    transaction,
-  );
-  yield* admins.filter(({ id }) => id !== requester.id).sort((a, b) => !a.userId - !b.userId);
+async function* candidatesFor(company, requester, heirId, transaction) {
+  const chosen = heirId && (await fetchMember(company, heirId, transaction));
+  const heir = chosen && (await fetchSuccessor(company, chosen, 'approvals', transaction));
+  if (heir && heir.id !== requester.id) yield heir;
+  yield* peopleAbove(company, requester, transaction);
 }
 
 /**
  * The fields that say who decides a request. Someone on leave is covered by their deputy or the next
  * candidate, and listed in `coveredIds`. The requester decides only if there is nobody else at all.
+ * `heirId` is who a handover gave the request to, and comes before the managers.
  */
-export async function pickApprover(company, requester, transaction, now = Date.now()) {
+export async function pickApprover(
+  company,
+  requester,
+  transaction,
+  { now = Date.now(), heirId = null } = {},
+) {
   const leaveOf = (memberId) => fetchLeaveAt(now, company, memberId, transaction);
   const coveredIds = [];
   const picked = (approverId) => ({
     approverId,
     coveredIds,
+    heirId,
     isOwnApprover: approverId === requester.id,
   });
 
-  for await (const { id } of candidatesFor(company, requester, transaction)) {
+  for await (const { id } of candidatesFor(company, requester, heirId, transaction)) {
     const leave = await leaveOf(id);
     if (!leave) return picked(id);
     coveredIds.push(id);

@@ -24,6 +24,10 @@ const COLUMNS = [
   'Decided',
 ];
 
+// An approved absence gets another approver when the one who approved it leaves.
+const deciderIdOf = ({ history, approverId }) =>
+  history.find(({ event }) => event === 'approved')?.memberId ?? approverId;
+
 /** The requests among `query` that touch a span of dates, whatever their requesters' time zones. */
 export async function fetchRequestsIn(query, span) {
   const { startAt, endAt } = instantsOf(span, 'UTC');
@@ -43,7 +47,7 @@ export const exportMonth = action(
       fetchRequestsIn(company.collection('requests'), { startDate: month, endDate: dates.at(-1) }),
     ]);
     const memberIds = new Set(
-      requests.flatMap(({ memberId, approverId }) => [memberId, approverId]),
+      requests.flatMap((request) => [request.memberId, deciderIdOf(request)]),
     );
     const members = indexById(await fetchRowsById(company.collection('members'), [...memberIds]));
 
@@ -63,7 +67,7 @@ export const exportMonth = action(
           : '',
         ...(amount === null ? ['', ''] : [amount, currency]),
         status,
-        members.get(request.approverId).name,
+        members.get(deciderIdOf(request)).name,
         decidedAt ? dateAt(decidedAt, settings.timeZone) : '',
       ];
     });

@@ -1,46 +1,78 @@
 import { withStep } from '@muster/domain/history';
-import { fetchRow, inTransaction, serverTime, stored } from '../platform/database.js';
+import { obstacleTo } from '@muster/domain/requests/statuses';
+import { fetchSuccessor } from '../directory/heirs.js';
+import {
+  fetchRow,
+  fetchRowsById,
+  inTransaction,
+  serverTime,
+  stored,
+  timestamp,
+} from '../platform/database.js';
 import { pickApprover } from './approver.js';
 import { askApprover } from './notices.js';
 
-/** Gives a pending request the approver fields of `pick`, and tells its new approver. */
-export function passRequest(writer, company, request, requester, pick) {
-  const history = withStep(request, { event: 'passed', memberId: pick.approverId });
-  writer.update(company.collection('requests').doc(request.id), stored({ ...pick, history }));
-  askApprover(writer, company, { ...request, ...pick, history }, requester);
-}
+export const pendingRequestsOf = (company) =>
+  company.collection('requests').where('status', '==', 'pending');
 
 const reroute = (company, ref, now) =>
   inTransaction(async (transaction) => {
     const request = await fetchRow(ref, transaction);
-    if (request.status !== 'pending') return;
-
-    const requester = await fetchRow(
-      company.collection('members').doc(request.memberId),
+    const partyIds = [request.memberId, request.approverId];
+    const [requester, approver] = await fetchRowsById(
+      company.collection('members'),
+      partyIds,
       transaction,
     );
-    if (!requester.active) {
+    const isPending = request.status === 'pending';
+    // Only its approver can cancel an absence that is still ahead, so that needs one too.
+    const isOrphaned = !approver.active && !obstacleTo('cancelled', request, approver.id, now);
+
+    if (isPending && !requester.active) {
       const history = withStep(request, { event: 'withdrawn', memberId: requester.id });
       transaction.update(ref, stored({ status: 'withdrawn', decidedAt: serverTime(), history }));
       return;
     }
+    if (!isPending && !isOrphaned) return;
 
-    const pick = await pickApprover(company, requester, transaction, now);
-    if (pick.approverId === request.approverId) transaction.update(ref, pick);
-    else passRequest(transaction, company, request, requester, pick);
+    const heir = approver.active
+      ? null
+      : await fetchSuccessor(company, approver, 'approvals', transaction);
+    const heirId = heir?.id ?? request.heirId;
+    const pick = await pickApprover(company, requester, transaction, { now, heirId });
+    if (pick.approverId === approver.id) {
+      transaction.update(ref, pick);
+      return;
+    }
+
+    const history = withStep(request, { event: 'passed', memberId: pick.approverId });
+    transaction.update(ref, stored({ ...pick, history }));
+    if (isPending) askApprover(transaction, company, { ...request, ...pick, history }, requester);
   });
 
+async function rerouteAll(company, query, now) {
+  const { docs } = await query.select().get();
+  for (const { ref } of docs) await reroute(company, ref, now);
+}
+
 /** Passes each pending request that a change to this member bears on to whoever should now decide it. */
-export async function rerouteRequests(company, memberId, now) {
-  const pending = company.collection('requests').where('status', '==', 'pending').select();
+export async function rerouteRequests(company, memberId, now = Date.now()) {
   const ties = [
     ['memberId', '==', memberId],
     ['approverId', '==', memberId],
     ['coveredIds', 'array-contains', memberId],
     ['isOwnApprover', '==', true],
   ];
-  for (const tie of ties) {
-    const { docs } = await pending.where(...tie).get();
-    for (const { ref } of docs) await reroute(company, ref, now);
-  }
+  for (const tie of ties) await rerouteAll(company, pendingRequestsOf(company).where(...tie), now);
+}
+
+export async function handOverRequests(company, member) {
+  const now = Date.now();
+  const approvedAhead = company
+    .collection('requests')
+    .where('approverId', '==', member.id)
+    .where('status', '==', 'approved')
+    .where('startAt', '>', timestamp(now));
+  await rerouteRequests(company, member.id, now);
+  await rerouteAll(company, approvedAhead, now);
 }

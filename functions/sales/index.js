@@ -19,12 +19,13 @@ const onChangeOf = (collection, fields, update) =>
 
 export const sales = areaCallable({ convertLead, exportList });
 
-export const onLeadWritten = onChangeOf('leads', ['ownerId', 'stage'], recountLeads);
+// Only a handover changes an owner, and it sees to the summaries itself.
+export const onLeadWritten = onChangeOf('leads', ['stage'], recountLeads);
 
 export const onCustomerWritten = onChangeOf('customers', ['name'], renameInOrders);
 
 export const onOrderWritten = onChangeOf(
   'orders',
-  ['ownerId', 'status', 'amount', 'currency', 'closedAt'],
+  ['status', 'amount', 'currency', 'closedAt'],
   totalWonOrders,
 );

@@ -1,21 +1,34 @@
 // Totals are worked out afresh from the records, never adjusted, so a repeated trigger changes nothing.
 import { dateAt, instantOf, shiftDate, startOfMonth } from '@muster/domain/calendar';
+import { groupBy } from '@muster/domain/groupBy';
 import { LEAD_STAGES } from '@muster/domain/sales/kinds';
 import { centsByCurrency } from '@muster/domain/sales/summary';
 import { FieldPath } from 'firebase-admin/firestore';
 import { fetchRow, fetchRows, inTransaction, timestamp } from '../platform/database.js';
 
+export const summaryRef = (company, ownerId) => company.collection('salesSummaries').doc(ownerId);
+
+export const ownedBy = (company, collection, ownerId) =>
+  company.collection(collection).where('ownerId', '==', ownerId);
+
+const wonBy = (company, ownerId) =>
+  ownedBy(company, 'orders', ownerId)
+    .where('status', '==', 'won')
+    .select('amount', 'currency', 'closedAt');
+
+const monthOf = ({ closedAt }, timeZone) => startOfMonth(dateAt(closedAt, timeZone));
+
 /** Reading the summary first makes two recounts of it take turns. */
 const rewrite = (company, ownerId, path, fetchFields) =>
   inTransaction(async (transaction) => {
-    const ref = company.collection('salesSummaries').doc(ownerId);
+    const ref = summaryRef(company, ownerId);
     await transaction.get(ref);
     transaction.set(ref, { ownerId, ...(await fetchFields()) }, { mergeFields: ['ownerId', path] });
   });
 
 export async function recountLeads(company, leads) {
   for (const ownerId of new Set(leads.map((lead) => lead.ownerId))) {
-    const owned = company.collection('leads').where('ownerId', '==', ownerId);
+    const owned = ownedBy(company, 'leads', ownerId);
     const count = async (stage) => [
       stage,
       (await owned.where('stage', '==', stage).count().get()).data().count,
@@ -31,18 +44,27 @@ export async function totalWonOrders(company, orders) {
   const midnight = (date) => timestamp(instantOf(date, '00:00', timeZone));
   const touched = orders
     .filter(({ status }) => status === 'won')
-    .map(({ ownerId, closedAt }) => `${ownerId} ${startOfMonth(dateAt(closedAt, timeZone))}`);
+    .map((order) => `${order.ownerId} ${monthOf(order, timeZone)}`);
 
   for (const [ownerId, month] of [...new Set(touched)].map((pair) => pair.split(' '))) {
-    const won = company
-      .collection('orders')
-      .where('ownerId', '==', ownerId)
-      .where('status', '==', 'won')
+    const won = wonBy(company, ownerId)
       .where('closedAt', '>=', midnight(month))
-      .where('closedAt', '<', midnight(shiftDate(month, { months: 1 })))
-      .select('amount', 'currency');
+      .where('closedAt', '<', midnight(shiftDate(month, { months: 1 })));
     await rewrite(company, ownerId, new FieldPath('won', month), async () => ({
       won: { [month]: centsByCurrency(await fetchRows(won)) },
     }));
   }
+}
+
+/** An owner's whole summary, with one read of each order that they have won. */
+export async function rebuildSummary(company, ownerId) {
+  const { timeZone } = await fetchRow(company);
+  await recountLeads(company, [{ ownerId }]);
+  await rewrite(company, ownerId, 'won', async () => {
+    const won = await fetchRows(wonBy(company, ownerId));
+    const months = [...groupBy(won, (order) => monthOf(order, timeZone))];
+    return {
+      won: Object.fromEntries(months.map(([month, orders]) => [month, centsByCurrency(orders)])),
+    };
+  });
 }

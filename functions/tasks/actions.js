@@ -6,6 +6,7 @@ import { notify } from '../notifications/notify.js';
 import { action } from '../platform/callable.js';
 import { fetchRow, inTransaction, serverTime, stored } from '../platform/database.js';
 import { scheduleJob } from '../platform/jobs.js';
+import { replaceFormerParties } from './handover.js';
 import { taskNotice } from './notices.js';
 
 const denied = (message, field) => new Refusal(message, { code: 'permission-denied', field });
@@ -77,11 +78,15 @@ export const setStatus = action({ schema: setTaskStatusSchema }, ({ input, calle
     }
 
     const history = withStep(task, { event: status, memberId: caller.id, writeId });
+    // A handover leaves finished tasks as they were.
+    const reopened =
+      status === 'open' && (await replaceFormerParties(transaction, company, { ...task, history }));
     transaction.update(
       ref,
       stored({
         status,
         history,
+        ...reopened,
         writeId,
         doneAt: status === 'done' ? serverTime() : null,
         updatedAt: serverTime(),

@@ -4,6 +4,7 @@ import { Refusal } from '@muster/domain/refusal';
 import { formatCount } from '@muster/domain/text';
 import { prepareFreshCode } from '../auth/inviteCodes.js';
 import { postSystemMessage } from '../chat/systemMessages.js';
+import { fetchSuccessor } from '../directory/heirs.js';
 import {
   fetchRow,
   fetchRows,
@@ -34,8 +35,12 @@ export function addToRoster(context, newIds, note) {
   changeGroup(context, { memberIds, joinedAt }, note);
 }
 
-/** The longest-standing member who has signed in takes the creator's place. */
-async function fetchHeirId({ transaction, company }, memberIds) {
+/**
+ * Who takes the creator's place: the chosen heir, else the longest-standing member who has signed in.
+ * An heir is never added, or an admin could enter any chat by removing its owner.
+ */
+async function fetchHeirId({ transaction, company }, memberIds, chosenId) {
+  if (memberIds.includes(chosenId)) return chosenId;
   for (const ids of chunk(memberIds, HEIRS_PER_READ)) {
     const members = await fetchRowsById(company.collection('members'), ids, transaction);
     const heir = members.find(({ active, userId }) => active && userId);
@@ -45,13 +50,13 @@ async function fetchHeirId({ transaction, company }, memberIds) {
 }
 
 /** Unless they `mayReturn`, a team gets a code that they do not know. So does a team left empty. */
-export async function dropFromRoster(context, memberId, { note, mayReturn = false }) {
+export async function dropFromRoster(context, memberId, { note, mayReturn = false, heirId }) {
   const { transaction, company, group } = context;
   if (!group.memberIds.includes(memberId)) return;
 
   const memberIds = group.memberIds.filter((id) => id !== memberId);
   const creatorId =
-    group.creatorId === memberId ? await fetchHeirId(context, memberIds) : group.creatorId;
+    group.creatorId === memberId ? await fetchHeirId(context, memberIds, heirId) : group.creatorId;
   if (group.type === 'team' && (!mayReturn || memberIds.length === 0)) {
     const replaceCode = await prepareFreshCode(transaction, company.id, group.id);
     replaceCode();
@@ -71,7 +76,9 @@ export async function leaveEveryGroup(company, member) {
   for (const { id } of chats.filter(({ type }) => type !== 'direct')) {
     await inTransaction(async (transaction) => {
       const group = await fetchRow(groupRef(company, id), transaction);
-      await dropFromRoster({ transaction, company, group, actor: member }, member.id, { note });
+      const heir = await fetchSuccessor(company, member, 'teams', transaction);
+      const context = { transaction, company, group, actor: member };
+      await dropFromRoster(context, member.id, { note, heirId: heir?.id });
     });
   }
 }

@@ -108,7 +108,7 @@ test('a role change and a removal reach an open app at once', async ({ signedIn 
 
   await row(annPage, 'Ben Tester').click();
   await button(annPage, 'Remove member').click();
-  await confirm(annPage, 'Remove member');
+  await button(annPage, 'Remove Ben Tester').click();
   await expect(field(benPage, 'Work email or phone')).toBeVisible();
   await expect.poll(storage).not.toMatch(new RegExp(`Secret|${ben.id}`));
 

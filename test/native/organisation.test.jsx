@@ -1,5 +1,5 @@
 import { newConversation } from '@muster/domain/chat/conversation';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { Linking } from 'react-native';
@@ -21,6 +21,7 @@ const addSales = () =>
 test('a colleague is found, called, edited and removed', async () => {
   const update = answer('admin.updateMember', { memberId: 'ben' });
   const remove = answer('admin.removeMember');
+  answer('admin.previewHandover', { counts: { leads: 2 }, defaultHeirId: 'ann' });
   addSales();
   launchAsAnn({ path: 'directory' });
   await press('Sales, 0 people');
@@ -39,8 +40,10 @@ test('a colleague is found, called, edited and removed', async () => {
 
   await press('Edit member');
   await press('Remove member');
-  await userEvent.press(screen.getByLabelText('Remove member'));
-  expect(remove).toHaveBeenCalledWith({ memberId: 'ben' });
+  await press('Leads (2): Ann Lee');
+  await press(/Cat Roy/);
+  await press('Remove Ben Ito');
+  expect(remove).toHaveBeenCalledWith({ memberId: 'ben', leads: 'cat' });
 });
 
 test('the admin console imports a sheet and opens each of its screens', async () => {

@@ -11,7 +11,7 @@ import { action } from '../../platform/callable.js';
 import { database, fetchRows } from '../../platform/database.js';
 import { scheduleJob } from '../../platform/jobs.js';
 import { tableFile } from '../../platform/tableFile.js';
-import { audit } from '../audit.js';
+import { audit, auditNow } from '../audit.js';
 import { beginImport, importRef } from './importState.js';
 import { finishImport, storeSteps } from './importSteps.js';
 import { countChanges, describeChanges, fetchPlan } from './plan.js';
@@ -83,9 +83,7 @@ export const exportStaff = action(
         return [name, email, phone, title, department, reportsTo, role, userId ? 'yes' : 'no'];
       });
 
-    const batch = database().batch();
-    audit(batch, company, caller, `Exported the staff list of ${countPeople(rows.length)}`);
-    await batch.commit();
+    await auditNow(company, caller, `Exported the staff list of ${countPeople(rows.length)}`);
     return tableFile({
       name: 'staff',
       format: input.format,

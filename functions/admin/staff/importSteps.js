@@ -3,7 +3,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { changedFields } from '@muster/domain/admin/memberChanges';
 import { chainsOf } from '@muster/domain/directory/chain';
-import { invitesAnotherContact, newMember } from '@muster/domain/directory/records';
+import { invitesAnotherContact, keptOnReissue, newMember } from '@muster/domain/directory/records';
 import { DAY } from '@muster/domain/time';
 import { chainRef } from '../../directory/chains.js';
 import { writeDepartment } from '../../directory/departments.js';
@@ -28,7 +28,11 @@ function memberWrites(company, { before, after }) {
     const reinvited = invitesAnotherContact(before, after) && { declined: false };
     return [['member', after.id, { ...changedFields(before, after), ...reinvited }]];
   }
-  const record = newMember({ companyId: company.id, ...changedFields(null, after) });
+  const record = newMember({
+    companyId: company.id,
+    ...(before && keptOnReissue(before)),
+    ...changedFields(null, after),
+  });
   return [['member', after.id, record], ...(before ? [['reissued', before.id, after.id]] : [])];
 }
 

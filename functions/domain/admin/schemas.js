@@ -2,9 +2,11 @@ import Joi from 'joi';
 import { CONTACT_KINDS, parseEmail, parsePhone } from '../auth/contact.js';
 import { inviteCodeField, regionFields } from '../auth/schemas.js';
 import { MOST_DEPARTMENTS, PATH_SEPARATOR } from '../directory/departments.js';
+import { fileFormatField } from '../fields.js';
 import { Refusal } from '../refusal.js';
 import { ROLES } from '../roles.js';
 import { clientIdField, idField, nameField } from '../schema.js';
+import { HANDOVER_KINDS } from './handover.js';
 import { STAFF_FIELDS } from './staffColumns.js';
 
 const MOST_MOVED_AT_ONCE = 500;
@@ -46,6 +48,15 @@ export const memberSchema = memberIdSchema.keys({
   managerId: idOrNone.default(null),
 });
 
+const heirField = idOrNone
+  .invalid(Joi.ref('memberId'))
+  .messages({ 'any.invalid': 'Choose someone who is staying.' });
+
+/** Has the id of an heir for any kind of handover. The other kinds go where they do by default. */
+export const removalSchema = memberIdSchema.keys(
+  Object.fromEntries(Object.keys(HANDOVER_KINDS).map((kind) => [kind, heirField])),
+);
+
 export const newMemberSchema = memberSchema.keys({ memberId: clientIdField.required() });
 
 export const moveMembersSchema = Joi.object({
@@ -61,7 +72,7 @@ export const staffSheetSchema = Joi.object({
   mapping: Joi.array().items(Joi.valid(null, ...Object.keys(STAFF_FIELDS))),
 });
 
-export const exportStaffSchema = Joi.object({ format: Joi.valid('csv', 'xlsx').required() });
+export const exportStaffSchema = Joi.object({ format: fileFormatField.required() });
 
 const CONTACT_ADVICE = {
   email: 'is not an email address like name@company.com.',

@@ -1,4 +1,5 @@
 import Joi from 'joi';
+import { currencyField } from '../fields.js';
 import { INVITE_CODE_LENGTH, INVITE_CODE_PATTERN } from '../inviteCode.js';
 import { clientIdField, idField, nameField } from '../schema.js';
 import { SIGN_IN_CODE } from './signInCode.js';
@@ -14,11 +15,7 @@ export const timeZoneField = Joi.string()
 
 export const regionFields = {
   country: countryField.required(),
-  currency: Joi.string()
-    .uppercase()
-    .pattern(/^[A-Z]{3}$/)
-    .required()
-    .label('Currency'),
+  currency: currencyField.required(),
   timeZone: timeZoneField.required(),
 };
 

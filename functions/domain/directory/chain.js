@@ -1,15 +1,11 @@
 import { groupBy } from '../groupBy.js';
-import { ancestorsOf, descendantsOf } from './tree.js';
+import { descendantsOf } from './tree.js';
 
 const activeReports = (members) =>
   groupBy(
     members.filter((member) => member.active),
     (member) => member.managerId,
   );
-
-/** The ids of a member's managers, nearest first. */
-export const managersAbove = (memberId, membersById) =>
-  ancestorsOf(memberId, (id) => membersById.get(id)?.managerId);
 
 /** The ids of the active members who report to a manager, directly or through others. */
 export const everyoneUnder = (managerId, members) =>

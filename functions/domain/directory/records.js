@@ -32,6 +32,9 @@ export const newMember = (fields) => ({
 export const invitesAnotherContact = (member, { email, phone }) =>
   !member.userId && Boolean((email && email !== member.email) || (phone && phone !== member.phone));
 
+/** What a reissued record keeps, besides the fields that an admin edits. */
+export const keptOnReissue = ({ workplaceId, joinedAt }) => ({ workplaceId, joinedAt });
+
 /** An admin who has never signed in may never do so, and cannot be the one who is left. */
 export const canRunCompany = (member) =>
   member.active && member.role === 'admin' && Boolean(member.userId);

@@ -1,12 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
 import { useLive } from '../../hooks/useLive';
 import { importQuery } from '../../redux/admin/queries';
-import { radius, space } from '../../theme';
-import Card from '../common/Card';
 import Page from '../common/Page';
-import Text from '../common/Text';
+import ProgressCard from './ProgressCard';
 
 /** The server stores an import in steps, and counts them where this can see it. */
 export default function ImportProgress() {
@@ -17,17 +13,11 @@ export default function ImportProgress() {
 
   return (
     <Page>
-      <Card padded>
-        <Text variant="heading">Importing… {Math.round(share * 100)}%</Text>
-        <View style={styles.track}>
-          <ProgressBar aria-label="Import progress" progress={share} style={styles.track} />
-        </View>
-        <Text variant="small" color="muted">
-          You can leave this screen. The import finishes by itself.
-        </Text>
-      </Card>
+      <ProgressCard
+        verb="Import"
+        share={share}
+        hint="You can leave this screen. The import finishes by itself."
+      />
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ track: { height: space.sm, borderRadius: radius.round } });

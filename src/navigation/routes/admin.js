@@ -5,6 +5,8 @@ export default [
   { name: 'Members', path: 'admin/members', tab: 'Admin', role: 'admin' },
   { name: 'NewMember', path: 'admin/new-member', tab: 'Admin', role: 'admin' },
   { name: 'EditMember', path: 'admin/members/:memberId', tab: 'Admin', role: 'admin' },
+  { name: 'RemoveMember', path: 'admin/members/:memberId/remove', tab: 'Admin', role: 'admin' },
+  { name: 'ExportRecords', path: 'admin/export', tab: 'Admin', role: 'admin' },
   { name: 'ImportStaff', path: 'admin/import', tab: 'Admin', role: 'admin' },
   { name: 'AuditLog', path: 'admin/audit', tab: 'Admin', role: 'admin' },
 ];

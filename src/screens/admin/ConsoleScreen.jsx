@@ -3,6 +3,7 @@ import {
   mdiDomain,
   mdiFileDelimitedOutline,
   mdiFileExcelOutline,
+  mdiFolderZipOutline,
   mdiHistory,
   mdiPhoneAlertOutline,
   mdiQrcode,
@@ -106,6 +107,13 @@ export default function ConsoleScreen() {
               tone="red"
               title="Calls and SMS"
               subtitle="This month’s allowance"
+            />
+            <RouteRow
+              route="ExportRecords"
+              icon={mdiFolderZipOutline}
+              tone="green"
+              title="Export records"
+              subtitle="Attendance, requests, sales and more"
             />
             <RouteRow
               route="AuditLog"

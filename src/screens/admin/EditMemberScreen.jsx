@@ -1,18 +1,17 @@
 import { mdiAccountRemoveOutline } from '@mdi/js';
 import { editableFields } from '@muster/domain/admin/memberChanges';
 import { memberSchema } from '@muster/domain/admin/schemas';
-import { countPeople } from '@muster/domain/directory/names';
 import MemberFields from '../../components/admin/MemberFields';
 import Card from '../../components/common/Card';
-import ConfirmRow from '../../components/common/ConfirmRow';
 import SubmitButton from '../../components/common/form/SubmitButton';
+import ListRow from '../../components/common/ListRow';
 import Page from '../../components/common/Page';
 import Screen from '../../components/common/Screen';
 import Unavailable from '../../components/common/Unavailable';
-import { useActiveMembers, useMe, useMember } from '../../hooks/directory/usePeople';
+import { useMe, useMember } from '../../hooks/directory/usePeople';
 import { useRouter } from '../../hooks/useRouter';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { removeMember, updateMember } from '../../services/admin/organisation';
+import { updateMember } from '../../services/admin/organisation';
 import { showSuccess } from '../../utils/toast';
 
 const CONTACT_HINTS = {
@@ -22,29 +21,19 @@ const CONTACT_HINTS = {
 };
 
 function MemberForm({ member }) {
-  const { id: memberId, name, userId, declined } = member;
+  const { id: memberId, userId, declined } = member;
   const router = useRouter();
   const me = useMe();
-  const manager = useMember(member.managerId);
-  const reports = useActiveMembers().filter(({ managerId }) => managerId === memberId);
-
-  function finish(message) {
-    showSuccess(message);
-    router.back();
-  }
   const form = useSchemaForm({
     schema: memberSchema,
     defaults: { memberId, ...editableFields(member) },
     async onSubmit(input) {
       const saved = await updateMember(input);
-      if (saved.memberId === memberId) finish('Changes saved.');
-      else router.switchTo('Profile', saved);
+      if (saved.memberId !== memberId) return router.switchTo('Profile', saved);
+      showSuccess('Changes saved.');
+      router.back();
     },
   });
-  const handover =
-    reports.length > 0
-      ? ` ${countPeople(reports.length)} under them will report to ${manager?.name ?? 'nobody'}.`
-      : '';
 
   return (
     <Page>
@@ -56,12 +45,11 @@ function MemberForm({ member }) {
       <SubmitButton form={form} label={declined ? 'Save and invite again' : 'Save'} />
       {memberId !== me.id && (
         <Card>
-          <ConfirmRow
+          <ListRow
             icon={mdiAccountRemoveOutline}
+            tone="red"
             title="Remove member"
-            question={`Remove ${name}?`}
-            message={`They lose access at once, and the invite codes they knew are replaced. Their messages stay, as from a former member.${handover}`}
-            onConfirm={() => removeMember({ memberId }).then(() => finish(`${name} was removed.`))}
+            onPress={() => router.replace('RemoveMember', { memberId })}
           />
         </Card>
       )}

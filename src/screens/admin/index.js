@@ -3,6 +3,8 @@ export { default as CompanyScreen } from './CompanyScreen';
 export { default as ConsoleScreen } from './ConsoleScreen';
 export { default as DepartmentsScreen } from './DepartmentsScreen';
 export { default as EditMemberScreen } from './EditMemberScreen';
+export { default as ExportRecordsScreen } from './ExportRecordsScreen';
 export { default as ImportStaffScreen } from './ImportStaffScreen';
 export { default as MembersScreen } from './MembersScreen';
 export { default as NewMemberScreen } from './NewMemberScreen';
+export { default as RemoveMemberScreen } from './RemoveMemberScreen';

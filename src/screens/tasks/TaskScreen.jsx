@@ -16,6 +16,7 @@ import { formatMoment } from '../../utils/dates';
 const PHRASES = {
   created: 'Assigned by',
   edited: 'Edited by',
+  passed: 'Passed to',
   open: 'Reopened by',
   in_progress: 'Started by',
   done: 'Finished by',

@@ -1,3 +1,4 @@
+import { MINUTE } from '@muster/domain/time';
 import { newInviteCode } from '../auth/account';
 import { companyPath } from '../backend/paths';
 import { call } from '../backend/requests';
@@ -21,7 +22,9 @@ export const updateMember = (input) => call('admin.updateMember', input);
 
 export const moveMembers = (input) => call('admin.moveMembers', input);
 
-export const removeMember = (input) => call('admin.removeMember', input);
+export const previewHandover = (input) => call('admin.previewHandover', input);
+
+export const removeMember = (input) => call('admin.removeMember', input, { timeLimit: 9 * MINUTE });
 
 export const watchAuditLog = ({ companyId }, listener) =>
   watchQuery({ path: companyPath(companyId, 'auditLog'), orderBy: [['at', 'desc']] }, listener);

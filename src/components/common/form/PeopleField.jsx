@@ -1,6 +1,5 @@
 import { toggled } from '@muster/domain/lists';
-import { nameOf } from '@muster/domain/directory/names';
-import { formatCount } from '@muster/domain/text';
+import { listNames } from '@muster/domain/directory/names';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -11,18 +10,6 @@ import PeopleList from '../PeopleList';
 import Sheet from '../Sheet';
 import Field from './Field';
 import PickerButton from './PickerButton';
-
-const MOST_NAMED = 3;
-
-function summarize(ids, membersById) {
-  const names = ids
-    .slice(0, MOST_NAMED)
-    .map((id) => nameOf(membersById.get(id)))
-    .join(', ');
-  return ids.length > MOST_NAMED
-    ? `${names} and ${formatCount(ids.length - MOST_NAMED)} more`
-    : names;
-}
 
 /** Picks from `people`: several if the form's value is a list of ids, else one, which `noneLabel` clears. */
 export default function PeopleField({ form, name, label, hint, people, noneLabel, emptyMessage }) {
@@ -43,7 +30,7 @@ export default function PeopleField({ form, name, label, hint, people, noneLabel
     <Field label={label} hint={hint} error={fieldState.error}>
       <PickerButton
         label={label}
-        value={summarize(ids, membersById)}
+        value={listNames(ids.map((id) => membersById.get(id)))}
         placeholder={noneLabel}
         isInvalid={fieldState.invalid}
         onPress={() => setIsOpen(true)}

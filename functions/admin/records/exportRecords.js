@@ -1,0 +1,96 @@
+import { keyOf } from '@muster/domain/fields';
+import { idField } from '@muster/domain/schema';
+import { FieldPath, Timestamp } from 'firebase-admin/firestore';
+import Joi from 'joi';
+import { action } from '../../platform/callable.js';
+import { database } from '../../platform/database.js';
+import { tableFile } from '../../platform/tableFile.js';
+import { auditNow } from '../audit.js';
+import { TABLES } from './tables.js';
+
+// A page ends one read past its length at most, far below the 32 MB that a call can answer with.
+const PAGE_LENGTH = 1_000_000;
+const ROWS_PER_READ = 250;
+
+const NAMES = Object.keys(TABLES);
+
+/** `after` holds the ids on the path of the last row given, so a cursor cannot leave its table. */
+const schema = Joi.object({
+  cursor: Joi.object({
+    table: keyOf(TABLES).required(),
+    after: Joi.object({ id: idField.required(), parentId: idField.required() }),
+  }).allow(null),
+});
+
+function queryFrom(company, { table, after }) {
+  const id = FieldPath.documentId();
+  if (table === 'companies') return company.parent.where(id, '==', company.id);
+
+  const { parent } = TABLES[table];
+  if (!parent) {
+    const rows = company.collection(table).orderBy(id);
+    return after ? rows.startAfter(after.id) : rows;
+  }
+  // A collection group spans all companies. These bounds lie on either side of every id of this one's.
+  const under = (path) => company.collection(parent).doc(path);
+  return database()
+    .collectionGroup(table)
+    .orderBy(id)
+    .startAfter(under(after ? `${after.parentId}/${table}/${after.id}` : '!'))
+    .endBefore(under('~'));
+}
+
+const withIsoTime = (value) => (value instanceof Timestamp ? value.toDate().toISOString() : value);
+
+function cellOf(stored) {
+  const value = withIsoTime(stored) ?? '';
+  return typeof value === 'object' ? JSON.stringify(value, (_, part) => withIsoTime(part)) : value;
+}
+
+/** Resolves to `{ rows, after }`, with no `after` at the table's end. */
+async function fetchPage(company, { table, after: start }) {
+  const { fields, parent, rowsPerRead = ROWS_PER_READ } = TABLES[table];
+  const rows = [];
+  let after = start;
+
+  for (let length = 0; length < PAGE_LENGTH;) {
+    const query = queryFrom(company, { table, after });
+    const { docs } = await query
+      .select(...fields)
+      .limit(rowsPerRead)
+      .get();
+    const read = docs.map((doc) => [
+      doc.id,
+      ...(parent ? [doc.ref.parent.parent.id] : []),
+      ...fields.map((field) => cellOf(doc.get(field))),
+    ]);
+    rows.push(...read);
+    if (docs.length < rowsPerRead) return { rows };
+
+    const { ref } = docs.at(-1);
+    after = { id: ref.id, parentId: ref.parent.parent.id };
+    length += JSON.stringify(read).length;
+  }
+  return { rows, after };
+}
+
+/** One page of one table, as `{ file, next, progress }`. Call again with `next` until it is null. */
+export const exportRecords = action(
+  { who: 'admin', schema },
+  async ({ input, caller, company }) => {
+    if (!input.cursor) await auditNow(company, caller, 'Exported the company’s records');
+
+    const cursor = input.cursor ?? { table: NAMES[0] };
+    const { table } = cursor;
+    const { file: name = table, parent, fields } = TABLES[table];
+    const { rows, after } = await fetchPage(company, cursor);
+    const columns = ['id', ...(parent ? ['parentId'] : []), ...fields];
+    const done = NAMES.indexOf(table) + (after ? 0 : 1);
+
+    return {
+      file: await tableFile({ name, format: 'csv', columns, rows }),
+      next: done < NAMES.length ? { table: NAMES[done], ...(after && { after }) } : null,
+      progress: done / NAMES.length,
+    };
+  },
+);

@@ -1,0 +1,106 @@
+// Only what the rules let an admin read. Columns are listed, so that no new field leaves by accident.
+
+const DATED = ['createdAt', 'updatedAt'];
+const CONTACT = ['ownerId', 'name', 'company', 'phone', 'note'];
+
+/** By collection, in the order of export. One with a `parent` lies under each document of that. */
+export const TABLES = {
+  companies: {
+    file: 'company',
+    fields: [
+      'name',
+      'country',
+      'currency',
+      'timeZone',
+      'officeName',
+      'officeLat',
+      'officeLng',
+      'radiusM',
+      'workStart',
+      'workEnd',
+      'workdays',
+      'holidays',
+      'expectsReports',
+      'workplaces',
+      'createdAt',
+    ],
+  },
+  members: {
+    fields: [
+      'name',
+      'email',
+      'phone',
+      'title',
+      'role',
+      'departmentId',
+      'managerId',
+      'workplaceId',
+      'active',
+      'joinedAt',
+      'leftAt',
+    ],
+  },
+  departments: { fields: ['name', 'parentId', 'order', 'deleted'] },
+  attendance: {
+    fields: [
+      'memberId',
+      'kind',
+      'at',
+      'receivedAt',
+      'shiftDate',
+      'workplaceId',
+      'lat',
+      'lng',
+      'accuracyM',
+      'inRange',
+      'late',
+      'note',
+    ],
+  },
+  requests: {
+    fields: [
+      'memberId',
+      'approverId',
+      'kind',
+      'status',
+      'startAt',
+      'endAt',
+      'days',
+      'amount',
+      'currency',
+      'fields',
+      'history',
+      'createdAt',
+      'decidedAt',
+    ],
+  },
+  comments: {
+    file: 'request-comments',
+    parent: 'requests',
+    fields: ['authorId', 'text', 'createdAt'],
+  },
+  announcements: { fields: ['authorId', 'title', 'body', 'publishedAt'] },
+  readers: {
+    file: 'announcement-readers',
+    parent: 'announcements',
+    fields: ['readBy'],
+    rowsPerRead: 10,
+  },
+  leads: { fields: [...CONTACT, 'stage', ...DATED] },
+  customers: { fields: [...CONTACT, 'address', 'fromLeadId', ...DATED] },
+  orders: {
+    fields: [
+      'ownerId',
+      'customerId',
+      'customerName',
+      'title',
+      'amount',
+      'currency',
+      'status',
+      'closedAt',
+      ...DATED,
+    ],
+  },
+  alertUsage: { file: 'calls-and-sms', fields: ['call', 'sms'] },
+  auditLog: { file: 'audit-log', fields: ['at', 'actorId', 'actorName', 'summary'] },
+};

@@ -1,0 +1,29 @@
+import { groupBy } from '@muster/domain/groupBy';
+import { formatPeriod } from '@muster/domain/reports/periods';
+import { notifyNow } from '../notifications/notifyNow.js';
+import { fetchRows } from '../platform/database.js';
+
+/** Only its author says who reads a report. So each is told of their latest that the leaver never read. */
+export async function returnUnreadReports(company, member) {
+  const unread = company
+    .collection('reports')
+    .where('recipientId', '==', member.id)
+    .where('readAt', '==', null)
+    .orderBy('createdAt', 'desc')
+    .select('authorId', 'type', 'periodStart');
+
+  for (const [authorId, [latest]] of groupBy(
+    await fetchRows(unread),
+    (report) => report.authorId,
+  )) {
+    await notifyNow({
+      companyId: company.id,
+      key: `report-returned-${member.id}-${authorId}`,
+      memberIds: [authorId],
+      kind: 'reports',
+      title: 'Your report needs another recipient',
+      body: `${formatPeriod(latest)}. ${member.name} can no longer read it.`,
+      path: `/reports/${latest.id}`,
+    });
+  }
+}

@@ -1,0 +1,72 @@
+import { HANDOVER_KINDS } from '@muster/domain/admin/handover';
+import { removalSchema } from '@muster/domain/admin/schemas';
+import { listNames } from '@muster/domain/directory/names';
+import { formatCount, plural } from '@muster/domain/text';
+import { useMemo } from 'react';
+import { useActiveMembers, useMember } from '../../hooks/directory/usePeople';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { removeMember } from '../../services/admin/organisation';
+import Card from '../common/Card';
+import PeopleField from '../common/form/PeopleField';
+import SubmitButton from '../common/form/SubmitButton';
+import Section from '../common/Section';
+import Text from '../common/Text';
+
+const KINDS = Object.keys(HANDOVER_KINDS);
+
+/** Asks who takes over each kind of thing that `member` holds, and removes them. */
+export default function HandoverForm({ member, counts, defaultHeirId, onRemoved }) {
+  const members = useActiveMembers();
+  const manager = useMember(member.managerId);
+  const defaultHeir = useMember(defaultHeirId);
+  const others = useMemo(() => members.filter(({ id }) => id !== member.id), [members, member.id]);
+  const held = KINDS.filter((kind) => counts[kind] > 0);
+  const form = useSchemaForm({
+    schema: removalSchema,
+    defaults: { memberId: member.id, ...Object.fromEntries(held.map((kind) => [kind, null])) },
+    onSubmit: (input) => removeMember(input).then(onRemoved),
+  });
+
+  // `noneLabel` says what happens if nobody is chosen.
+  const fields = {
+    directReports: {
+      noneLabel: manager?.name ?? 'No manager',
+      hint: listNames(members.filter(({ managerId }) => managerId === member.id)),
+    },
+    approvals: { noneLabel: 'Each requester’s manager' },
+    tasks: {
+      noneLabel: 'Whoever assigned each',
+      hint: `Unless you choose someone, tasks that they gave to others pass to ${defaultHeir?.name}.`,
+    },
+    teams: {
+      noneLabel: 'Longest-standing member',
+      hint: 'Someone you choose takes over only those that they are already in.',
+    },
+    leads: { noneLabel: defaultHeir?.name },
+    customers: {
+      noneLabel: defaultHeir?.name,
+      hint: `${plural(counts.customers, 'customer')} with ${plural(counts.orders, 'order')}.`,
+    },
+  };
+
+  return (
+    <>
+      <Section title="Who takes over">
+        <Card padded>
+          {held.length === 0 && <Text color="muted">There is nothing to hand over.</Text>}
+          {held.map((kind) => (
+            <PeopleField
+              key={kind}
+              form={form}
+              name={kind}
+              label={`${HANDOVER_KINDS[kind].label} (${formatCount(counts[kind])})`}
+              people={others}
+              {...fields[kind]}
+            />
+          ))}
+        </Card>
+      </Section>
+      <SubmitButton form={form} tone="red" label={`Remove ${member.name}`} />
+    </>
+  );
+}

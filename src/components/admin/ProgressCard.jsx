@@ -1,0 +1,22 @@
+import { StyleSheet, View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
+import { radius, space } from '../../theme';
+import Card from '../common/Card';
+import Text from '../common/Text';
+
+/** `verb` is what is under way, such as 'Import', and `share` runs from 0 to 1. */
+export default function ProgressCard({ verb, share, hint }) {
+  return (
+    <Card padded>
+      <Text variant="heading">{`${verb}ing… ${Math.round(share * 100)}%`}</Text>
+      <View style={styles.track}>
+        <ProgressBar aria-label={`${verb} progress`} progress={share} style={styles.track} />
+      </View>
+      <Text variant="small" color="muted">
+        {hint}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ track: { height: space.sm, borderRadius: radius.round } });

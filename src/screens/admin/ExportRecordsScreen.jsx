@@ -1,0 +1,45 @@
+import { mdiDownloadOutline } from '@mdi/js';
+import ProgressCard from '../../components/admin/ProgressCard';
+import Banner from '../../components/common/Banner';
+import Button from '../../components/common/Button';
+import Card from '../../components/common/Card';
+import Facts from '../../components/common/Facts';
+import Page from '../../components/common/Page';
+import Screen from '../../components/common/Screen';
+import { useRecordsExport } from '../../hooks/admin/useRecordsExport';
+
+const FACTS = {
+  'What you get':
+    'A zip of CSV files, which any spreadsheet opens. The export goes in the audit log.',
+  Included:
+    'Company settings, members, departments, punches, requests, announcements, leads, customers, orders, call and SMS usage, and the audit log.',
+  'Left out':
+    'Chats, mail, reports, tasks, alerts and routes, which are private. Photos and files.',
+};
+
+export default function ExportRecordsScreen() {
+  const { run, isBusy, progress, failure } = useRecordsExport();
+  return (
+    <Screen title="Export records">
+      <Page>
+        <Card padded>
+          <Facts facts={FACTS} />
+        </Card>
+        <Banner message={failure} />
+        {isBusy ? (
+          <ProgressCard
+            verb="Export"
+            share={progress}
+            hint="Keep this screen open until it ends."
+          />
+        ) : (
+          <Button
+            icon={mdiDownloadOutline}
+            label={progress > 0 ? 'Continue' : 'Export'}
+            onPress={run}
+          />
+        )}
+      </Page>
+    </Screen>
+  );
+}
