@@ -15,6 +15,7 @@ export async function announceComment(companyId, { id, parentType, parentId, aut
     fetchRow(company.collection(parents).doc(parentId)),
     fetchRow(company.collection('members').doc(authorId)),
   ]);
+  if (!parent) return;
 
   await notifyNow({
     companyId,

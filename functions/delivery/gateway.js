@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { ALERT_STATUSES } from '@muster/domain/alerts/status';
 import { SECOND } from '@muster/domain/time';
-import * as logger from 'firebase-functions/logger';
 import Joi from 'joi';
 import { Webhook } from 'standardwebhooks';
+import { logFailure } from '../platform/log.js';
 import { optionalSetting, requiredSetting } from '../platform/settings.js';
 
 const TIME_LIMIT = 10 * SECOND;
@@ -49,7 +49,7 @@ export async function postToGateway(type, data, id = randomUUID()) {
     if (!response.ok) throw new Error('The gateway refused.', { cause: { code: response.status } });
     return Joi.attempt(await response.json(), outcomeSchema);
   } catch (error) {
-    logger.error('A gateway request failed', { type, id, cause: error.cause?.code ?? error.name });
+    logFailure('A gateway request failed', { error, type, id });
     return { providerRef: null, status: 'failed', reason: 'gateway unreachable', isOutage: true };
   }
 }

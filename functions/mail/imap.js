@@ -4,7 +4,7 @@ import { createSecureContext, rootCertificates } from 'node:tls';
 import { RECENT_DAYS } from '@muster/domain/mail/items';
 import { parseServer } from '@muster/domain/mail/schemas';
 import { DAY, SECOND } from '@muster/domain/time';
-import * as logger from 'firebase-functions/logger';
+import { logWarning } from '../platform/log.js';
 import { numberSetting, optionalSetting } from '../platform/settings.js';
 import { resolveAllowedAddress } from './allowedAddress.js';
 import { diagnose, MailProblem } from './problem.js';
@@ -80,16 +80,16 @@ async function readRecent(client, managerEmail) {
  * The headers of an inbox's latest mails, and of earlier ones that may be important. The inbox is
  * opened read-only, so nothing is marked as seen. It fails only with a MailProblem.
  */
-export async function fetchRecentMail({ imapHost, address }, password, managerEmail) {
+export async function fetchRecentMail({ memberId, imapHost, address }, password, managerEmail) {
   const server = parseServer(imapHost);
   const deadline = AbortSignal.timeout(numberSetting('IMAP_TIME_LIMIT_SECONDS', 20) * SECOND);
   const inTime = (work) =>
     Promise.race([work, once(deadline, 'abort').then(() => deadline.throwIfAborted())]);
   const logFailure = (error) =>
-    logger.warn('A mailbox could not be read', {
-      imapHost,
+    logWarning('A mailbox could not be read', {
+      error,
+      memberId,
       problem: diagnose(error, server.host),
-      code: error.code,
     });
 
   let client;

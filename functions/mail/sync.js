@@ -1,10 +1,10 @@
 import { MAIL_PROBLEMS } from '@muster/domain/mail/problems';
 import { toRow } from '@muster/domain/storedTimes';
 import { HOUR } from '@muster/domain/time';
-import * as logger from 'firebase-functions/logger';
 import pLimit from 'p-limit';
 import { notify } from '../notifications/notify.js';
 import { database, fetchRow, inTransaction, stored } from '../platform/database.js';
+import { logFailure } from '../platform/log.js';
 import { mailAccountRef, syncedAt, unlinkMailboxOf } from './accounts.js';
 import { fetchItems, storeItems } from './items.js';
 import { MailProblem } from './problem.js';
@@ -88,7 +88,7 @@ export async function syncAllAccounts() {
     const { syncState, lastTryAt } = account;
     if (syncState === 'auth_error' && lastTryAt > Date.now() - REST_AFTER_REFUSAL) return;
     await syncAccount(doc.ref.parent.parent, account).catch((error) =>
-      logger.error('A mailbox sync failed', error, { account: doc.ref.path }),
+      logFailure('A mailbox sync failed', { error, account: doc.ref.path }),
     );
   });
 }

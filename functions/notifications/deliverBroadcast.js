@@ -1,9 +1,12 @@
 import { chunk } from '@muster/domain/lists';
-import { companyRef, inTransaction, stored } from '../platform/database.js';
+import { MINUTE } from '@muster/domain/time';
+import { companyRef, fetchRow, inTransaction, stored } from '../platform/database.js';
+import { cancelJob, scheduleJob } from '../platform/jobs.js';
 import { fetchBelowMembers, onlyActive } from './memberRows.js';
-import { push } from './push.js';
+import { push, pushJob } from './push.js';
 
 const MEMBERS_PER_COMMIT = 300;
+const TIME_TO_PUSH = MINUTE;
 
 async function audienceOf(company, memberIds) {
   if (memberIds) return onlyActive(company, [...new Set(memberIds)]);
@@ -11,23 +14,38 @@ async function audienceOf(company, memberIds) {
   return everyone.docs.map(({ id }) => id);
 }
 
-/** Resolves to those who did not have the notice yet: triggers repeat. */
-const listOnce = (company, memberIds, { id, ...notice }) =>
+/**
+ * Lists the notice for those who lack it, since triggers repeat. With it goes a job that pushes to
+ * them, in case this run dies first. Resolves to that job, or to null when there is nobody new.
+ */
+const listOnce = (company, audience, { id, ...notice }) =>
   inTransaction(async (transaction) => {
-    const path = `notices/${id}`;
-    const listed = await fetchBelowMembers(company, memberIds, path, transaction);
-    const newIds = memberIds.filter((memberId, index) => !listed[index]);
-    for (const memberId of newIds) {
-      const ref = company.collection('members').doc(`${memberId}/${path}`);
+    const below = `notices/${id}`;
+    const [current, listed] = await Promise.all([
+      fetchRow(company.collection('broadcasts').doc(id), transaction),
+      fetchBelowMembers(company, audience, below, transaction),
+    ]);
+    const memberIds = audience.filter((memberId, index) => !listed[index]);
+    const isRetracted = current?.memberIds?.length === 0;
+    if (isRetracted || memberIds.length === 0) return null;
+
+    for (const memberId of memberIds) {
+      const ref = company.collection('members').doc(`${memberId}/${below}`);
       transaction.create(ref, stored({ ...notice, readAt: null }));
     }
-    return newIds;
+    const { kind, title, body, path } = notice;
+    const data = { memberIds, notification: { id, kind, title, body, path }, retry: 0 };
+    const job = pushJob(company, data, Date.now() + TIME_TO_PUSH);
+    scheduleJob(transaction, job);
+    return job;
   });
 
 export async function deliverBroadcast(companyId, { memberIds, ...notice }) {
   const company = companyRef(companyId);
-  const { id, kind, title, body, path } = notice;
   for (const part of chunk(await audienceOf(company, memberIds), MEMBERS_PER_COMMIT)) {
-    await push(company, await listOnce(company, part, notice), { id, kind, title, body, path });
+    const job = await listOnce(company, part, notice);
+    if (!job) continue;
+    await push(company, job.data.memberIds, job.data.notification);
+    await cancelJob(job);
   }
 }

@@ -1,3 +1,4 @@
+import { announceAgain } from '../chat/announceMessage.js';
 import { retryPush } from './push.js';
 
-export default { retryPush };
+export default { announceAgain, retryPush };

@@ -1,12 +1,12 @@
 import { chunk } from '@muster/domain/lists';
 import { wordingFor } from '@muster/domain/notifications/settings';
 import { backoff, HOUR, MINUTE } from '@muster/domain/time';
-import * as logger from 'firebase-functions/logger';
 import pLimit from 'p-limit';
 import { Notifier } from '../delivery/notifier.js';
 import { companyRef, database, fetchRow } from '../platform/database.js';
 import { digest } from '../platform/digest.js';
 import { scheduleJob } from '../platform/jobs.js';
+import { logFailure } from '../platform/log.js';
 import { fetchDevices, forgetDevices, MEMBERS_PER_QUERY } from './devices.js';
 import { fetchBelowMembers, onlyActive } from './memberRows.js';
 
@@ -37,20 +37,23 @@ async function pushToGroup(company, memberIds, notification, now) {
   );
 }
 
+/** The job that pushes `{ memberIds, notification, retry }` later. */
+export const pushJob = (company, data, dueAt) => ({
+  companyId: company.id,
+  kind: 'retryPush',
+  key: digest(data.notification.id, data.memberIds, data.retry),
+  dueAt,
+  data,
+});
+
 async function retryLater(company, data, now) {
-  const { memberIds, notification, retry } = data;
-  if (retry > MOST_RETRIES) {
-    logger.error('A push was given up', { companyId: company.id, members: memberIds.length });
+  if (data.retry > MOST_RETRIES) {
+    logFailure('A push was given up', { companyId: company.id, members: data.memberIds.length });
     return;
   }
   const batch = database().batch();
-  scheduleJob(batch, {
-    companyId: company.id,
-    kind: 'retryPush',
-    key: digest(notification.id, memberIds, retry),
-    dueAt: now + backoff(retry, { first: MINUTE, longest: HOUR }),
-    data,
-  });
+  const wait = backoff(data.retry, { first: MINUTE, longest: HOUR });
+  scheduleJob(batch, pushJob(company, data, now + wait));
   await batch.commit();
 }
 
@@ -75,9 +78,15 @@ export async function push(company, memberIds, notification, { now = Date.now(),
   await retryLater(company, { memberIds: missedIds, notification, retry: retry + 1 }, now);
 }
 
+/** While a push waits, its message can be recalled or its notice taken back. */
+async function stillOwed(company, memberIds, { id, messagePath }) {
+  if (messagePath) return (await fetchRow(database().doc(messagePath)))?.recalled ? [] : memberIds;
+  const notices = await fetchBelowMembers(company, memberIds, `notices/${id}`);
+  return memberIds.filter((memberId, index) => notices[index]);
+}
+
 export async function retryPush({ companyId, memberIds, notification, retry, now }) {
   const company = companyRef(companyId);
-  const { messagePath } = notification;
-  if (messagePath && (await fetchRow(database().doc(messagePath)))?.recalled) return;
-  await push(company, await onlyActive(company, memberIds), notification, { now, retry });
+  const owedIds = await stillOwed(company, memberIds, notification);
+  await push(company, await onlyActive(company, owedIds), notification, { now, retry });
 }

@@ -2,8 +2,8 @@ import { Refusal } from '@muster/domain/refusal';
 import { hasRole } from '@muster/domain/roles';
 import { validate } from '@muster/domain/schema';
 import { HttpsError, onCall } from 'firebase-functions/https';
-import * as logger from 'firebase-functions/logger';
 import { companyRef, fetchRow } from './database.js';
+import { logFailure } from './log.js';
 import './options.js';
 
 const ROLE_REFUSALS = {
@@ -54,7 +54,7 @@ async function perform(name, chosen, input, request) {
       });
     }
     const { companyId, memberId } = request.auth?.token ?? {};
-    logger.error('A call failed', error, { action: name, companyId, memberId });
+    logFailure('A call failed', { error, action: name, companyId, memberId });
     throw new HttpsError('internal', 'The server could not finish this.');
   }
 }

@@ -1,7 +1,7 @@
 import { backoff, DAY, HOUR, MINUTE } from '@muster/domain/time';
-import * as logger from 'firebase-functions/logger';
 import pLimit from 'p-limit';
 import { database, fetchRow, inTransaction, stored, timestamp } from './database.js';
+import { logFailure } from './log.js';
 
 const LEASE = 10 * MINUTE;
 const MOST_TRIES = 10;
@@ -18,6 +18,8 @@ const jobRef = (companyId, kind, key) =>
 export function scheduleJob(writer, { companyId, kind, key, dueAt, data = {} }) {
   writer.set(jobRef(companyId, kind, key), stored({ companyId, kind, dueAt, data, tries: 0 }));
 }
+
+export const cancelJob = ({ companyId, kind, key }) => jobRef(companyId, kind, key).delete();
 
 // Moving `dueAt` is the lease: if this instance dies, the job simply falls due again.
 const lease = (ref, now) =>
@@ -49,7 +51,7 @@ export async function runJob(ref, handlers, now) {
     await handlers[job.kind]({ ...job.data, companyId: job.companyId, now });
     await settle(ref, job, (transaction) => transaction.delete(ref));
   } catch (error) {
-    logger.error('A job failed', error, { job: ref.id, tries: job.tries });
+    logFailure('A job failed', { error, job: ref.id, tries: job.tries });
     await settle(ref, job, (transaction) =>
       transaction.update(ref, stored(afterFailure(job, now))),
     );
