@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { alertIdOf, newAlert } from '@muster/domain/alerts/records';
+import { alertIdOf, newAlert, newTry } from '@muster/domain/alerts/records';
+import { MAIN_WORKPLACE } from '@muster/domain/attendance/workplaces';
+import { HOUR } from '@muster/domain/time';
+import { judged, punchesOf, workplaceWith } from './attendance.js';
 import { storeAll } from './company.js';
 
 /** The input that sends a chat's last message as urgent. */
@@ -16,13 +19,31 @@ export function urgentInput(chat, recipients, fields) {
   };
 }
 
-/** Stores a past send of `message`. Each of `alerts` is `{ to, ...fields }`, with a member as `to`. */
-export function addUrgentSend(company, { message, channel, alerts }) {
-  const { id: messageId, conversationId, senderId, body: text, sentAt: createdAt } = message;
+export const rollCallInput = (fields) => ({
+  sendId: randomUUID(),
+  workplaceId: MAIN_WORKPLACE,
+  channel: 'sms',
+  text: 'Fire drill. Meet at gate B.',
+  ...fields,
+});
+
+/** Stores a clock-in, an hour ago, for each of these members. */
+export const clockIn = (company, members, fields) =>
+  storeAll(
+    members.flatMap((member) =>
+      punchesOf(
+        company,
+        member,
+        judged([{ kind: 'in', at: Date.now() - HOUR, ...fields }], workplaceWith()),
+      ),
+    ),
+  );
+
+/** Each of `alerts` is `{ to, ...fields }`, with a member as `to`. */
+function storeSend(company, collection, send, alerts) {
   const id = randomUUID();
-  const send = { messageId, conversationId, senderId, text, createdAt, channel, mediaUrl: null };
   return storeAll([
-    [company.ref.collection('urgentSends').doc(id), { ...send, recipientCount: alerts.length }],
+    [company.ref.collection(collection).doc(id), { ...send, recipientCount: alerts.length }],
     ...alerts.map(({ to, ...fields }) => [
       company.ref.collection('alerts').doc(alertIdOf(id, to.id)),
       newAlert(
@@ -30,10 +51,32 @@ export function addUrgentSend(company, { message, channel, alerts }) {
         {
           recipientId: to.id,
           status: 'delivered',
-          awaitsConfirmation: !fields.confirmedAt,
+          awaitsConfirmation: !fields.confirmedAt && !send.endedAt,
           ...fields,
         },
       ),
     ]),
   ]);
 }
+
+/** Stores a past send of `message`. */
+export function addUrgentSend(company, { message, channel, alerts }) {
+  const { id: messageId, conversationId, senderId, body: text, sentAt: createdAt } = message;
+  const send = { messageId, conversationId, senderId, text, createdAt, channel, mediaUrl: null };
+  return storeSend(company, 'urgentSends', send, alerts);
+}
+
+/** Stores a roll-call at the main workplace. */
+export function addRollCall(company, { from, alerts, ...fields }) {
+  const { workplaceId, channel, text } = rollCallInput();
+  const send = { senderId: from.id, workplaceId, channel, text, ...fields };
+  return storeSend(company, 'rollCalls', send, alerts);
+}
+
+/** Alert fields for a member who ignored an SMS and then a call, so that their manager was told. */
+export const ignoredBy = (member, sentAt) => ({
+  to: member,
+  channel: 'call',
+  firstTry: { ...newTry('sms', sentAt), status: 'delivered' },
+  toldId: member.managerId,
+});

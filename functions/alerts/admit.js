@@ -17,8 +17,9 @@ function obstacleFor({ phone }, recentCount, allowanceLeft) {
 /**
  * The one gate for calls and SMS. It resolves to the reason why each recipient cannot be dialled,
  * or null, and counts them against the limits. Call it after the transaction's other reads.
+ * A first try counts towards the hour for its banner alone, and a second only if it is dialled.
  */
-export async function admit(transaction, company, { recipients, channel, now }) {
+export async function admit(transaction, company, { recipients, channel, now, isSecondTry }) {
   const histories = company.collection('alertHistories');
   const [usage, allowance, pasts] = await Promise.all([
     fetchRow(usageRef(company, now), transaction),
@@ -34,7 +35,7 @@ export async function admit(transaction, company, { recipients, channel, now }) 
   const reasons = recipients.map((recipient, index) => {
     const recent = (pasts[index]?.sentAt ?? []).filter((time) => time > now - HOUR);
     const reason = obstacleFor(recipient, recent.length, allowance - totalOf(usage) - count);
-    if (reason !== OVER_HOURLY_LIMIT) {
+    if (isSecondTry ? reason === null : reason !== OVER_HOURLY_LIMIT) {
       transaction.set(histories.doc(recipient.id), stored({ sentAt: [...recent, now] }));
     }
     if (reason === null) count += 1;

@@ -1,26 +1,51 @@
+import { isRollCall, keepsBanner } from '@muster/domain/alerts/rollCall';
 import { confirmAlertSchema } from '@muster/domain/alerts/schemas';
 import { Refusal } from '@muster/domain/refusal';
-import { noticeRef } from '../notifications/notify.js';
+import { noticeRef, notify } from '../notifications/notify.js';
 import { action } from '../platform/callable.js';
 import { fetchRow, inTransaction, serverTime } from '../platform/database.js';
-import { noticeKeyOf } from './sendUrgent.js';
+import { AT_REST, updateAlert } from './store.js';
 
-export const confirmAlert = action({ schema: confirmAlertSchema }, ({ input, caller, company }) =>
+const WRITE_IDS_KEPT = 20;
+
+function tellOfHelp(transaction, { input: { answer, writeId }, caller, company }, alert) {
+  if ((answer === 'help') === (alert.answer === 'help')) return;
+  notify(transaction, {
+    companyId: company.id,
+    key: `answer/${alert.id}/${writeId}`,
+    memberIds: [alert.senderId],
+    kind: 'rollCalls',
+    title: `${caller.name} ${answer === 'help' ? 'needs help' : 'is safe now'}`,
+    body: 'Open the roll-call board.',
+    path: `/roll-calls/${alert.sendId}`,
+  });
+}
+
+/** Confirms an urgent alert, or answers a roll-call. An answer can be changed. */
+export const confirmAlert = action({ schema: confirmAlertSchema }, (request) =>
   inTransaction(async (transaction) => {
-    const ref = company.collection('alerts').doc(input.alertId);
-    const alert = await fetchRow(ref, transaction);
+    const { input, caller, company } = request;
+    const { alertId, answer, writeId } = input;
+    const alert = await fetchRow(company.collection('alerts').doc(alertId), transaction);
     if (alert?.recipientId !== caller.id) {
       throw new Refusal('That alert was not sent to you.', { code: 'not-found' });
     }
-    if (alert.confirmedAt) return;
+    if (isRollCall(alert) !== Boolean(answer)) {
+      throw new Refusal('A roll-call needs an answer, and other alerts take none.');
+    }
+    // A late repeat of one answer must not undo the next.
+    if (alert.writeIds.includes(writeId) || (alert.confirmedAt && !answer)) return;
 
-    const notice = await transaction.get(noticeRef(company, caller.id, noticeKeyOf(alert.sendId)));
+    const notice = await transaction.get(noticeRef(company, caller.id, alert.noticeKey));
     if (notice.exists) transaction.update(notice.ref, { readAt: serverTime() });
-    transaction.update(ref, {
-      awaitsConfirmation: false,
+    tellOfHelp(transaction, request, alert);
+    updateAlert(transaction, company, alert, {
+      ...AT_REST,
+      awaitsConfirmation: keepsBanner(answer),
+      answer,
       confirmedAt: serverTime(),
-      updatedAt: serverTime(),
-      writeId: input.writeId,
+      writeId,
+      writeIds: [...alert.writeIds, writeId].slice(-WRITE_IDS_KEPT),
     });
   }),
 );

@@ -1,23 +1,39 @@
+import { textToDial } from '@muster/domain/alerts/content';
 import { MINUTE, SECOND } from '@muster/domain/time';
 import pLimit from 'p-limit';
 import { Alerter, mayDial } from '../delivery/alerter.js';
-import { companyRef, database, fetchRow, fetchRows, fetchRowsById } from '../platform/database.js';
+import { companyRef, database, fetchRows, fetchRowsById } from '../platform/database.js';
 import { scheduleJob } from '../platform/jobs.js';
 import { fetchClip } from './clip.js';
 import { attemptIdOf, recordOutcome } from './outcome.js';
+import { alertsOfSend } from './store.js';
 
 const DIALS_AT_ONCE = 25;
 const LONGEST_ROUND = 15 * SECOND;
 const GIVE_UP_AFTER = 10 * MINUTE;
 
 const fetchQueued = (company, sendId) =>
-  fetchRows(
-    company.collection('alerts').where('sendId', '==', sendId).where('status', '==', 'queued'),
+  fetchRows(alertsOfSend(company, sendId).where('status', '==', 'queued'));
+
+export const isUndialled = ({ status, dialledAt }) => status === 'queued' && !dialledAt;
+
+// A retry can come after the member confirmed, was removed, or got a number that was never admitted.
+function dispatch(alert, { phone, active }, clip, id) {
+  if (alert.confirmedAt) return { status: 'failed', reason: 'confirmed before it was sent' };
+  if (!active || !mayDial(phone)) return { status: 'failed', reason: 'can no longer be dialled' };
+  const { channel } = alert;
+  return Alerter.dispatch(
+    phone,
+    channel,
+    textToDial(alert),
+    channel === 'call' ? clip : undefined,
+    id,
   );
+}
 
 /** Hands alerts to the gateway. Those that an outage or the clock holds up stay for `followUpAlerts`. */
 export async function dial(company, alerts, clip) {
-  const waiting = alerts.filter(({ status, dialledAt }) => status === 'queued' && !dialledAt);
+  const waiting = alerts.filter(isUndialled);
   const recipients = await fetchRowsById(
     company.collection('members'),
     waiting.map(({ recipientId }) => recipientId),
@@ -26,13 +42,8 @@ export async function dial(company, alerts, clip) {
   const round = AbortSignal.timeout(LONGEST_ROUND);
   await pLimit(DIALS_AT_ONCE).map(waiting, async (alert, index) => {
     if (round.aborted) return;
-    const { phone, active } = recipients[index];
     const id = attemptIdOf(company, alert);
-    // A retry can come after the member was removed, or given a number that was never admitted.
-    const outcome =
-      active && mayDial(phone)
-        ? await Alerter.dispatch(phone, alert.channel, alert.text, clip, id)
-        : { status: 'failed', reason: 'can no longer be dialled' };
+    const outcome = await dispatch(alert, recipients[index], clip, id);
     if (!outcome.isOutage) await recordOutcome(id, outcome);
   });
 }
@@ -60,8 +71,7 @@ export async function followUpAlerts(job) {
     );
     return;
   }
-  const send = await fetchRow(company.collection('urgentSends').doc(job.sendId));
-  await dial(company, queued, await fetchClip(company, send));
+  await dial(company, queued, await fetchClip(company, queued[0]));
   const batch = database().batch();
   planFollowUp(batch, job);
   await batch.commit();

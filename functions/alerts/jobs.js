@@ -1,3 +1,4 @@
 import { followUpAlerts } from './dial.js';
+import { escalateAlerts } from './escalate.js';
 
-export default { followUpAlerts };
+export default { escalateAlerts, followUpAlerts };

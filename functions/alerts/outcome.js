@@ -1,6 +1,8 @@
+import { triesOf } from '@muster/domain/alerts/records';
 import { outranks } from '@muster/domain/alerts/status';
 import { companyRef, fetchRow, inTransaction, serverTime } from '../platform/database.js';
 import { countUsage } from './allowance.js';
+import { updateAlert } from './store.js';
 
 const ATTEMPT_ID = /^alert:(?<companyId>[\w-]+):(?<alertId>[\w-]+):(?<channel>\w+)$/;
 
@@ -19,19 +21,21 @@ export async function recordOutcome(attemptId, { status, reason, providerRef = n
 
   await inTransaction(async (transaction) => {
     const alert = await fetchRow(ref, transaction);
-    if (alert?.channel !== channel) return;
+    const attempt = alert && triesOf(alert).find((made) => made.channel === channel);
+    if (!attempt) return;
 
-    const isNews = outranks(status, alert.status);
-    const isFirstDial = !alert.dialledAt && (status !== 'failed' || providerRef !== null);
+    const isNews = outranks(status, attempt.status);
+    const isFirstDial = !attempt.dialledAt && (status !== 'failed' || providerRef !== null);
     const change = {
       ...(isNews && { status, reason: status === 'failed' ? (reason ?? 'no reason given') : null }),
       ...(isFirstDial && { dialledAt: serverTime() }),
-      ...(providerRef && !alert.providerRef && { providerRef }),
+      ...(providerRef && !attempt.providerRef && { providerRef }),
     };
     if (Object.keys(change).length === 0) return;
-    transaction.update(ref, { ...change, updatedAt: serverTime() });
+    const changed = { ...attempt, ...change };
+    updateAlert(transaction, company, alert, attempt === alert ? change : { firstTry: changed });
 
-    const count = costOf({ ...alert, ...change }) - costOf(alert);
-    if (count !== 0) countUsage(transaction, company, { channel, at: alert.createdAt, count });
+    const count = costOf(changed) - costOf(attempt);
+    if (count !== 0) countUsage(transaction, company, { channel, at: attempt.triedAt, count });
   });
 }

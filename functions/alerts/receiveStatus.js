@@ -20,6 +20,8 @@ export async function receiveStatus(request, response) {
     if (error instanceof WebhookVerificationError)
       response.status(401).json({ error: error.message });
     else if (Joi.isError(error)) response.status(400).json({ error: error.details[0].message });
+    else if (error instanceof SyntaxError)
+      response.status(400).json({ error: 'The body is not JSON.' });
     else throw error;
   }
 }

@@ -1,17 +1,14 @@
 import { channelsFor } from '@muster/domain/alerts/content';
-import { alertIdOf, newAlert } from '@muster/domain/alerts/records';
+import { noticeKeyOf } from '@muster/domain/alerts/records';
 import { urgentSendSchema } from '@muster/domain/alerts/schemas';
 import { directConversation } from '@muster/domain/chat/conversation';
 import { Refusal } from '@muster/domain/refusal';
 import { fetchActiveMembers } from '../directory/members.js';
-import { notify } from '../notifications/notify.js';
 import { action } from '../platform/callable.js';
 import { fetchRow, inTransaction, stored } from '../platform/database.js';
-import { admit, OVER_HOURLY_LIMIT } from './admit.js';
 import { fetchClip } from './clip.js';
-import { dial, planFollowUp } from './dial.js';
-
-export const noticeKeyOf = (sendId) => `alert/${sendId}`;
+import { dial } from './dial.js';
+import { raise } from './raise.js';
 
 async function fetchMessageToSend(company, caller, input) {
   const ref = company.collection('conversations').doc(input.conversationId);
@@ -32,31 +29,6 @@ async function fetchMessageToSend(company, caller, input) {
   return message;
 }
 
-/** Stores a send with an alert for each recipient, and resolves to those alerts. */
-async function raise(transaction, company, send, recipients) {
-  const { id: sendId, ...fields } = send;
-  const { channel, createdAt: now } = send;
-  const reasons = await admit(transaction, company, { recipients, channel, now });
-
-  transaction.create(
-    company.collection('urgentSends').doc(sendId),
-    stored({ ...fields, recipientCount: recipients.length }),
-  );
-  if (reasons.includes(null)) planFollowUp(transaction, { companyId: company.id, sendId, now });
-
-  return recipients.map(({ id: recipientId }, index) => {
-    const id = alertIdOf(sendId, recipientId);
-    const reason = reasons[index];
-    const alert = newAlert(send, {
-      recipientId,
-      awaitsConfirmation: reason !== OVER_HOURLY_LIMIT,
-      ...(reason && { status: 'failed', reason }),
-    });
-    transaction.create(company.collection('alerts').doc(id), stored(alert));
-    return { id, ...alert };
-  });
-}
-
 export const sendUrgent = action(
   { who: 'manager', schema: urgentSendSchema },
   async ({ input, caller, company }) => {
@@ -65,24 +37,26 @@ export const sendUrgent = action(
     const recipients = await fetchActiveMembers(company, [...new Set(recipientIds)], {
       field: 'recipientIds',
     });
-    const send = { id: sendId, senderId: caller.id, ...content, mediaUrl, createdAt: Date.now() };
+    const send = { senderId: caller.id, ...content, mediaUrl, createdAt: Date.now() };
     const clip = await fetchClip(company, send);
 
     const alerts = await inTransaction(async (transaction) => {
-      if (await fetchRow(company.collection('urgentSends').doc(sendId), transaction)) return [];
+      const ref = company.collection('urgentSends').doc(sendId);
+      const taken = await transaction.getAll(ref, company.collection('rollCalls').doc(sendId));
+      if (taken.some(({ exists }) => exists)) return [];
 
-      const raised = await raise(transaction, company, send, recipients);
-      const shown = raised.filter((alert) => alert.awaitsConfirmation);
-      if (shown.length === 0) return raised;
-      notify(transaction, {
-        companyId: company.id,
+      const notice = {
         key: noticeKeyOf(sendId),
-        memberIds: shown.map((alert) => alert.recipientId),
         kind: 'alerts',
         title: `Urgent from ${caller.name}`,
-        body: send.text,
         path: `/chat/${send.conversationId}`,
+      };
+      const raised = await raise(transaction, company, {
+        send: { id: sendId, ...send },
+        recipients,
+        notice,
       });
+      transaction.create(ref, stored({ ...send, recipientCount: recipients.length }));
       return raised;
     });
     await dial(company, alerts, clip);

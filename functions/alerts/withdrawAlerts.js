@@ -1,9 +1,10 @@
+import { noticeKeyOf } from '@muster/domain/alerts/records';
 import { retractNotice } from '../notifications/notify.js';
-import { database, fetchRows, serverTime } from '../platform/database.js';
+import { database, fetchRows } from '../platform/database.js';
 import { failAll } from './dial.js';
-import { noticeKeyOf } from './sendUrgent.js';
+import { alertsOfSend, AT_REST, updateAlert } from './store.js';
 
-const text = 'Recalled message';
+const RECALLED = { text: 'Recalled message', mediaUrl: null };
 
 /** Takes a recalled message's words out of its alerts, and stops those that have not gone yet. */
 export async function withdrawAlerts(company, { id, conversationId }) {
@@ -13,7 +14,7 @@ export async function withdrawAlerts(company, { id, conversationId }) {
     .where('messageId', '==', id);
 
   for (const send of await fetchRows(ofMessage)) {
-    const alerts = await fetchRows(company.collection('alerts').where('sendId', '==', send.id));
+    const alerts = await fetchRows(alertsOfSend(company, send.id));
     await failAll(
       company,
       alerts.filter(({ dialledAt }) => !dialledAt),
@@ -21,11 +22,8 @@ export async function withdrawAlerts(company, { id, conversationId }) {
     );
 
     const batch = database().batch();
-    batch.update(sends.doc(send.id), { text, mediaUrl: null });
-    for (const alert of alerts) {
-      const change = { text, awaitsConfirmation: false, updatedAt: serverTime() };
-      batch.update(company.collection('alerts').doc(alert.id), change);
-    }
+    batch.update(sends.doc(send.id), RECALLED);
+    for (const alert of alerts) updateAlert(batch, company, alert, { ...RECALLED, ...AT_REST });
     const memberIds = alerts.map((alert) => alert.recipientId);
     retractNotice(batch, company, { key: noticeKeyOf(send.id), memberIds });
     await batch.commit();

@@ -1,13 +1,19 @@
+import { MINUTE } from '@muster/domain/time';
+import { clockIn } from '../../dev/data/alerts.js';
 import { button, field, row, tab } from '../../dev/drive/app.js';
 import { deliveriesTo, setDeliveryMode } from '../../dev/drive/backend.js';
 import { addShift } from '../support/alerts.js';
 import { expect, test } from '../support/browser.js';
+import { runJobsOf } from '../support/jobs.js';
 import { checkScreen } from '../support/screens.js';
 
 const LONG = 'The leveller on dock 2 is stuck, and the engineer cannot come before two. '
   .repeat(2)
   .trim();
 const SHORT = 'Dock 2 is closed until 14:00. Use dock 4.';
+
+const recipientsOn = (page) => (name) =>
+  page.getByTestId('alert-recipient').filter({ hasText: `${name} Tester` });
 
 test('acceptance 4: an urgent SMS is delivered, or fails with a reason; screens: alerts', async ({
   signedIn,
@@ -21,7 +27,7 @@ test('acceptance 4: an urgent SMS is delivered, or fails with a reason; screens:
     signedIn(ann, { path: `/urgent/${chat.id}/${chat.messages[0].id}` }),
     signedIn(ben, { path: '/alerts' }),
   ]);
-  const recipient = (name) => page.getByTestId('alert-recipient').filter({ hasText: name });
+  const recipient = recipientsOn(page);
 
   await expect(
     page.getByText('An SMS takes at most 140 characters. Shorten this by 7.'),
@@ -40,8 +46,8 @@ test('acceptance 4: an urgent SMS is delivered, or fails with a reason; screens:
   await button(page, 'Send SMS to 3 people').click();
 
   await expect(recipient('Ben')).toContainText('Delivered');
-  await expect(recipient('Cat')).toContainText('The phone is switched offFailed');
-  await expect(recipient('Dan')).toContainText('No phone numberFailed');
+  await expect(recipient('Cat')).toContainText('SMS failed: the phone is switched off');
+  await expect(recipient('Dan')).toContainText('SMS failed: no phone number');
   expect(await deliveriesTo(ben.phone)).toMatchObject([{ type: 'sms', text: SHORT }]);
 
   const banner = bens.getByRole('alert', { name: 'Urgent alert' });
@@ -66,4 +72,74 @@ test('acceptance 4: an urgent SMS is delivered, or fails with a reason; screens:
   await expect(page.getByText('0 calls, 2 SMS')).toBeVisible();
   await expect(page.getByText(/of 50 used/)).toBeVisible();
   await checkScreen(page, 'alert-usage');
+});
+
+test('workplace: an alert that keeps trying calls whoever is silent, then tells their manager', async ({
+  signedIn,
+}) => {
+  const { company, chat, ann, ben, eve } = await addShift();
+  const [page, bens, eves] = await Promise.all([
+    signedIn(ann, { path: `/urgent/${chat.id}/${chat.messages[0].id}` }),
+    signedIn(ben),
+    signedIn(eve, { path: '/notifications' }),
+  ]);
+  const recipient = recipientsOn(page);
+
+  await page.getByRole('switch', { name: 'Keep trying' }).click();
+  await button(page, 'Send SMS to 3 people').click();
+  await expect(recipient('Cat')).toContainText('Call follows in');
+  await button(bens, 'Confirm').click();
+  await expect(recipient('Ben')).toContainText('Confirmed');
+
+  await runJobsOf(company, Date.now() + 3 * MINUTE);
+  await expect(recipient('Cat')).toContainText('SMS delivered Call answered Manager is told in');
+  await runJobsOf(company, Date.now() + 6 * MINUTE);
+  await expect(recipient('Cat')).toContainText('Eve Tester was told');
+  await expect(recipient('Ben')).not.toContainText('Call');
+  await checkScreen(page, 'escalated-alert');
+
+  await row(eves, 'Cat Tester has not confirmed an urgent alert from Ann Tester').click();
+  await expect(eves).toHaveURL(/people\/cat/);
+});
+
+test('workplace: a roll-call shows live who is safe and who needs help; screens: roll-call', async ({
+  signedIn,
+}) => {
+  const { company, ben, cat, dan, eve } = await addShift();
+  await clockIn(company, [ben, cat, dan]);
+  const [page, bens] = await Promise.all([
+    signedIn(eve, { path: '/alerts' }),
+    signedIn(ben, { path: '/alerts' }),
+  ]);
+  const recipient = recipientsOn(page);
+
+  await row(page, 'In an emergency').last().click();
+  await button(page, 'Start a roll-call').click();
+  await expect(field(page, 'Text')).toBeVisible();
+  await checkScreen(page, 'roll-call-new');
+  await button(page, 'Alert everyone clocked in').click();
+  await expect(button(page, 'No answer: 3')).toBeVisible();
+  await expect(recipient('Dan')).toContainText('SMS failed: no phone number');
+
+  const banner = bens.getByRole('alert', { name: 'Urgent alert' });
+  await expect(banner).toContainText('Roll-call from Eve Tester');
+  await bens.context().setOffline(true);
+  await button(banner, 'Need help').click();
+  await expect(banner).toContainText('has not been sent yet');
+  await bens.context().setOffline(false);
+  await expect(banner).toContainText('Eve Tester has been told');
+  await expect(recipient('Ben')).toContainText('Needs help');
+  await Promise.all([checkScreen(page, 'roll-call-board'), checkScreen(bens, 'roll-call-banner')]);
+
+  await button(banner, 'I am safe').click();
+  await expect(banner).toBeHidden();
+  await button(page, 'Safe: 1').click();
+  await expect(page.getByTestId('alert-recipient')).toHaveText([/Ben Tester/]);
+
+  await button(page, 'End').click();
+  await button(page, 'End roll-call').click();
+  await expect(page.getByText('Ended').last()).toBeVisible();
+  await page.goto('/roll-calls');
+  await expect(row(page, '3 people')).toContainText('Ended');
+  await checkScreen(page, 'roll-calls');
 });

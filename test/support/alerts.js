@@ -2,12 +2,12 @@ import { addChat } from '../../dev/data/chat.js';
 import { addCompany } from '../../dev/data/company.js';
 import { newPhone } from './server.js';
 
-/** Ann, an admin, has written in a group with Ben and Cat, who have phones, and Dan, who has none. */
+/** Ann, an admin, has written in a group with Ben and Cat, who have phones, and Dan, who has none. Eve manages Cat. */
 export async function addShift(message = () => ({})) {
   const company = await addCompany({
     ann: { role: 'admin' },
     ben: { phone: newPhone() },
-    cat: { phone: newPhone() },
+    cat: { phone: newPhone(), manager: 'eve' },
     dan: {},
     eve: { role: 'manager', phone: newPhone() },
   });

@@ -1,7 +1,7 @@
 import { DAY, MINUTE } from '@muster/domain/time';
 import { countUsage } from '../../../functions/alerts/allowance.js';
-import { database } from '../../../functions/platform/database.js';
-import { addUrgentSend } from '../../data/alerts.js';
+import { database, fetchRow } from '../../../functions/platform/database.js';
+import { addRollCall, addUrgentSend, ignoredBy } from '../../data/alerts.js';
 import { addChat, chatStateOf } from '../../data/chat.js';
 import { storeAll } from '../../data/company.js';
 import { addNotices } from '../../data/notifications.js';
@@ -39,8 +39,23 @@ export default async function seedAlerts(company) {
     channel: 'sms',
     alerts: [
       { to: tom, confirmedAt: ice.sentAt + 2 * MINUTE },
-      { to: viktor, confirmedAt: ice.sentAt + 5 * MINUTE },
+      { ...ignoredBy(viktor, ice.sentAt), confirmedAt: ice.sentAt + 8 * MINUTE },
       { to: leo, status: 'failed', reason: 'no phone number' },
+    ],
+  });
+  const drillAt = now - 3 * DAY;
+  const safeAfter = (minutes) => ({ answer: 'safe', confirmedAt: drillAt + minutes * MINUTE });
+  await addRollCall(company, {
+    from: dana,
+    workplaceName: (await fetchRow(company.ref)).officeName,
+    createdAt: drillAt,
+    endedAt: drillAt + 15 * MINUTE,
+    alerts: [
+      { to: dana, ...safeAfter(1) },
+      { to: grace, ...safeAfter(1) },
+      { to: tom, ...safeAfter(2) },
+      { to: leo, status: 'failed', reason: 'no phone number', ...safeAfter(2) },
+      ignoredBy(viktor, drillAt),
     ],
   });
   await addNotices(company, dana, [
@@ -55,7 +70,7 @@ export default async function seedAlerts(company) {
   ]);
 
   const batch = database().batch();
-  countUsage(batch, company.ref, { channel: 'call', at: alarm.sentAt, count: 1 });
-  countUsage(batch, company.ref, { channel: 'sms', at: ice.sentAt, count: 2 });
+  countUsage(batch, company.ref, { channel: 'call', at: drillAt, count: 3 });
+  countUsage(batch, company.ref, { channel: 'sms', at: drillAt, count: 6 });
   await batch.commit();
 }

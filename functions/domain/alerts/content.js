@@ -1,5 +1,5 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
-import { plural } from '../text.js';
+import { excerpt, plural } from '../text.js';
 
 export const ALERTS_PER_HOUR = 3;
 
@@ -24,4 +24,12 @@ export function lengthProblem(text, channel) {
   const excess = visibleLength(text) - textLength;
   if (excess <= 0) return null;
   return `${phrase} takes at most ${plural(textLength, 'character')}. Shorten this by ${excess}.`;
+}
+
+const POINTER = ' (open Muster)';
+
+/** What the carrier gets. An SMS that follows a long or a voice call points to the app for the rest. */
+export function textToDial({ channel, text, mediaUrl }) {
+  if (channel === 'call' || !(mediaUrl || lengthProblem(text, channel))) return text;
+  return excerpt(text, CHANNELS.sms.textLength - POINTER.length) + POINTER;
 }

@@ -1,20 +1,47 @@
+import { NO_NEXT_STEP, stepAfter } from './escalation.js';
+
 export const alertIdOf = (sendId, recipientId) => `${sendId}_${recipientId}`;
 
-/** One recipient's share of an urgent send. The banner shows while it `awaitsConfirmation`. */
+export const noticeKeyOf = (sendId) => `alert/${sendId}`;
+
+/** One call or SMS. With a `reason`, it was never let through. */
+export const newTry = (channel, triedAt, reason = null) => ({
+  channel,
+  triedAt,
+  status: reason ? 'failed' : 'queued',
+  reason,
+  providerRef: null,
+  dialledAt: null,
+});
+
+export const latestTryOf = (alert) =>
+  Object.fromEntries(Object.keys(newTry()).map((name) => [name, alert[name]]));
+
+/** An alert holds its latest try in its own fields, and an earlier one as `firstTry`. */
+export const triesOf = (alert) => [alert.firstTry, alert].filter(Boolean);
+
+/**
+ * One recipient's share of an urgent send or, with a `workplaceId`, of a roll-call.
+ * The banner shows while it `awaitsConfirmation`.
+ */
 export const newAlert = (send, fields) => ({
   sendId: send.id,
   senderId: send.senderId,
-  conversationId: send.conversationId,
-  messageId: send.messageId,
-  channel: send.channel,
+  conversationId: send.conversationId ?? null,
+  messageId: send.messageId ?? null,
+  workplaceId: send.workplaceId ?? null,
   text: send.text,
+  mediaUrl: send.mediaUrl ?? null,
+  noticeKey: noticeKeyOf(send.id),
   createdAt: send.createdAt,
   updatedAt: send.createdAt,
-  status: 'queued',
-  reason: null,
-  providerRef: null,
-  dialledAt: null,
+  ...newTry(send.channel, send.createdAt),
+  firstTry: null,
+  ...(send.keepTrying ? stepAfter(send.createdAt, 'otherChannel') : NO_NEXT_STEP),
+  toldId: null,
   awaitsConfirmation: true,
   confirmedAt: null,
+  answer: null,
+  writeIds: [],
   ...fields,
 });

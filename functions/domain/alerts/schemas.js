@@ -2,6 +2,7 @@ import Joi from 'joi';
 import { LIMITS } from '../limits.js';
 import { clientIdField, idField, textField } from '../schema.js';
 import { CHANNELS, lengthProblem } from './content.js';
+import { ANSWERS } from './rollCall.js';
 
 function fitChannel(text, { state }) {
   const [{ channel }] = state.ancestors;
@@ -10,12 +11,22 @@ function fitChannel(text, { state }) {
   return text;
 }
 
-export const urgentSendSchema = Joi.object({
-  sendId: clientIdField.required(),
-  conversationId: idField.required(),
-  messageId: idField.required(),
+const sendIdField = clientIdField.required();
+
+const sendSchema = Joi.object({
+  sendId: sendIdField,
   channel: Joi.valid(...Object.keys(CHANNELS)).required(),
   text: textField.custom(fitChannel).required().label('Text'),
+});
+
+export const rollCallSchema = sendSchema.keys({ workplaceId: idField.required() });
+
+export const endRollCallSchema = Joi.object({ sendId: sendIdField });
+
+export const urgentSendSchema = sendSchema.keys({
+  conversationId: idField.required(),
+  messageId: idField.required(),
+  keepTrying: Joi.boolean().default(false),
   recipientIds: Joi.array()
     .items(idField)
     .min(1)
@@ -27,5 +38,6 @@ export const urgentSendSchema = Joi.object({
 
 export const confirmAlertSchema = Joi.object({
   alertId: idField.required(),
+  answer: Joi.valid(...ANSWERS, null).default(null),
   writeId: clientIdField.required(),
 });

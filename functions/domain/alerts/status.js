@@ -1,3 +1,5 @@
+import { triesOf } from './records.js';
+
 /** Each outranks those before it: proof that a phone was reached beats a report that it was not. */
 export const ALERT_STATUSES = ['queued', 'failed', 'delivered', 'answered'];
 
@@ -5,4 +7,5 @@ export const ALERT_STATUSES = ['queued', 'failed', 'delivered', 'answered'];
 export const outranks = (status, other) =>
   ALERT_STATUSES.indexOf(status) > ALERT_STATUSES.indexOf(other);
 
-export const wasReached = (alert) => outranks(alert.status, 'failed');
+export const wasReached = (alert) =>
+  triesOf(alert).some(({ status }) => outranks(status, 'failed'));

@@ -28,16 +28,18 @@ const HIDDEN_BODIES = {
   messages: 'New message',
   mentions: 'New message',
   alerts: 'Urgent message',
+  rollCalls: 'Emergency roll-call',
 };
 
 /**
  * The `{ title, body }` that a member's settings allow for a notification, or null for silence.
- * Urgent alerts pass quiet hours.
+ * Urgent alerts pass quiet hours, and nothing silences a roll-call.
  */
 export function wordingFor({ kind, title, body }, storedSettings, now) {
   const settings = withDefaults(storedSettings);
-  if (settings.silencedKinds.includes(kind)) return null;
-  if (kind !== 'alerts' && isQuietAt(now, settings)) return null;
+  const isSilenced =
+    settings.silencedKinds.includes(kind) || (kind !== 'alerts' && isQuietAt(now, settings));
+  if (isSilenced && kind !== 'rollCalls') return null;
   if (!settings.hidePreviews) return { title, body };
   return { title: 'Muster', body: HIDDEN_BODIES[kind] ?? 'New notification' };
 }

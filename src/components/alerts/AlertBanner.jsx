@@ -1,3 +1,4 @@
+import { isRollCall } from '@muster/domain/alerts/rollCall';
 import { nameOf } from '@muster/domain/directory/names';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +14,11 @@ import Stack from '../common/Stack';
 import Text from '../common/Text';
 import { CHANNEL_ICONS } from './channels';
 import ConfirmButton from './ConfirmButton';
+import RollCallAnswer from './RollCallAnswer';
+
+const isShown = (alert) => alert.awaitsConfirmation || alert.outbox?.status === 'failed';
+
+const urgencyOf = (alert) => (alert.answer ? -1 : Number(isRollCall(alert)));
 
 /** Stays above every screen until the member has confirmed each alert. */
 export default function AlertBanner() {
@@ -20,7 +26,7 @@ export default function AlertBanner() {
   const { top } = useSafeAreaInsets();
   const router = useRouter();
   const { rows } = useLive(receivedAlertsQuery, { onlyUnconfirmed: true });
-  const [alert, ...others] = rows.filter((row) => row.awaitsConfirmation);
+  const [alert, ...others] = rows.filter(isShown).sort((a, b) => urgencyOf(b) - urgencyOf(a));
   const sender = useMember(alert?.senderId);
   if (!alert) return null;
 
@@ -39,23 +45,27 @@ export default function AlertBanner() {
             variant="label"
             color="red"
             numberOfLines={2}
-          >{`Urgent from ${nameOf(sender)}`}</Text>
+          >{`${isRollCall(alert) ? 'Roll-call' : 'Urgent'} from ${nameOf(sender)}`}</Text>
           <Text variant="caption" color="muted">
             {formatMoment(alert.createdAt) + more}
           </Text>
         </View>
       </Stack>
       <Text numberOfLines={6}>{alert.text}</Text>
-      <Stack row>
-        <Button
-          grow
-          variant="outlined"
-          tone="slate"
-          label="Open chat"
-          onPress={() => router.openPath(`/chat/${alert.conversationId}`)}
-        />
-        <ConfirmButton grow alert={alert} />
-      </Stack>
+      {isRollCall(alert) ? (
+        <RollCallAnswer alert={alert} />
+      ) : (
+        <Stack row>
+          <Button
+            grow
+            variant="outlined"
+            tone="slate"
+            label="Open chat"
+            onPress={() => router.openPath(`/chat/${alert.conversationId}`)}
+          />
+          <ConfirmButton grow alert={alert} />
+        </Stack>
+      )}
     </View>
   );
 }

@@ -3,8 +3,8 @@ import { alertConfirmation } from '../../services/alerts/alerts';
 import { showError } from '../../utils/toast';
 import Button from '../common/Button';
 
-export default function ConfirmButton({ alert, ...props }) {
+export default function ConfirmButton({ alert, answer, ...props }) {
   const send = useSend();
-  const confirm = () => send(alertConfirmation, { alertId: alert.id }).catch(showError);
+  const confirm = () => send(alertConfirmation, { alertId: alert.id, answer }).catch(showError);
   return <Button tone="red" label="Confirm" onPress={confirm} {...props} />;
 }

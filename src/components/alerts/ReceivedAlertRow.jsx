@@ -1,3 +1,4 @@
+import { isRollCall } from '@muster/domain/alerts/rollCall';
 import { nameOf } from '@muster/domain/directory/names';
 import { useMember } from '../../hooks/directory/usePeople';
 import { useRouter } from '../../hooks/useRouter';
@@ -7,10 +8,13 @@ import RowCorner from '../common/RowCorner';
 import StatusPill from '../common/StatusPill';
 import { CHANNEL_ICONS } from './channels';
 import ConfirmButton from './ConfirmButton';
+import ReceivedRollCallRow from './ReceivedRollCallRow';
 
 export default function ReceivedAlertRow({ alert }) {
   const router = useRouter();
   const sender = useMember(alert.senderId);
+  if (isRollCall(alert)) return <ReceivedRollCallRow alert={alert} />;
+
   return (
     <ListRow
       icon={CHANNEL_ICONS[alert.channel]}

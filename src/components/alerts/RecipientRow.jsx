@@ -1,9 +1,8 @@
 import { mdiCheck } from '@mdi/js';
 import { StyleSheet } from 'react-native';
-import { formatMoment } from '../../utils/dates';
-import PersonRow from '../common/PersonRow';
 import Stack from '../common/Stack';
 import StatusPill from '../common/StatusPill';
+import ProgressRow from './ProgressRow';
 
 const PILLS = {
   queued: { label: 'Queued', tone: 'amber' },
@@ -13,19 +12,15 @@ const PILLS = {
 };
 
 export default function RecipientRow({ alert }) {
-  const { recipientId, status, reason, confirmedAt, updatedAt } = alert;
   return (
-    <PersonRow
-      testID="alert-recipient"
-      memberId={recipientId}
-      subtitle={
-        reason ? reason[0].toUpperCase() + reason.slice(1) : formatMoment(confirmedAt ?? updatedAt)
-      }
-      subtitleLines={3}
+    <ProgressRow
+      alert={alert}
       trailing={
         <Stack gap="xs" style={styles.pills}>
-          <StatusPill {...PILLS[status]} />
-          {Boolean(confirmedAt) && <StatusPill label="Confirmed" tone="green" icon={mdiCheck} />}
+          <StatusPill {...PILLS[alert.status]} />
+          {Boolean(alert.confirmedAt) && (
+            <StatusPill label="Confirmed" tone="green" icon={mdiCheck} />
+          )}
         </Stack>
       }
     />

@@ -23,8 +23,9 @@ import PeopleField from '../common/form/PeopleField';
 import SubmitButton from '../common/form/SubmitButton';
 import TextField from '../common/form/TextField';
 import Page from '../common/Page';
+import SwitchRow from '../common/SwitchRow';
 import Text from '../common/Text';
-import { CHANNEL_ICONS } from './channels';
+import { CHANNEL_ICONS, channelOptions, describeKeepTrying } from './channels';
 
 function warnOfMissingPhones(people) {
   if (people.length === 0) return null;
@@ -51,11 +52,12 @@ export default function UrgentForm({ conversation, message, unreadIds }) {
       channel: channels[0],
       text: isVoice ? previewOf(message).text : message.body,
       recipientIds: unreadIds,
+      keepTrying: false,
     },
     onSubmit: async (input) => router.replace('SentAlert', await sendUrgent(input)),
   });
   const { control, trigger } = form;
-  const { channel, text, recipientIds } = useWatch({ control });
+  const { channel, text, recipientIds, keepTrying } = useWatch({ control });
 
   // A text that is too long says so at once, and not only at Send.
   const problem = lengthProblem(text, channel);
@@ -77,7 +79,7 @@ export default function UrgentForm({ conversation, message, unreadIds }) {
             ? 'The call plays the clip. Voice cannot go by SMS.'
             : 'The call reads the text aloud.')
         }
-        options={channels.map((value) => ({ value, label: CHANNELS[value].label }))}
+        options={channelOptions(channels)}
       />
       {isVoice ? (
         <Card padded>
@@ -103,6 +105,15 @@ export default function UrgentForm({ conversation, message, unreadIds }) {
         }
         people={people}
       />
+      <Card>
+        <SwitchRow
+          title="Keep trying"
+          subtitle={describeKeepTrying(channel)}
+          subtitleLines={5}
+          value={keepTrying}
+          onChange={(value) => form.setValue('keepTrying', value)}
+        />
+      </Card>
       <Banner tone="amber" message={warnOfMissingPhones(withoutPhone)} />
       <SubmitButton
         form={form}

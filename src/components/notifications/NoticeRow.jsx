@@ -3,10 +3,10 @@ import { formatRecent } from '../../utils/dates';
 import ListRow from '../common/ListRow';
 import RowCorner from '../common/RowCorner';
 import StatusPill from '../common/StatusPill';
-import { KINDS } from './kinds';
+import { NOTICE_LOOKS } from './kinds';
 
 export default function NoticeRow({ notice, onPress }) {
-  const { icon = mdiBellOutline, tone } = KINDS[notice.kind] ?? {};
+  const { icon = mdiBellOutline, tone } = NOTICE_LOOKS[notice.kind] ?? {};
   return (
     <ListRow
       icon={icon}

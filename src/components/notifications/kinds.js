@@ -1,6 +1,13 @@
-import { mdiAt, mdiChatOutline, mdiMapMarkerOutline, mdiPhoneAlertOutline } from '@mdi/js';
+import {
+  mdiAlarmLightOutline,
+  mdiAt,
+  mdiChatOutline,
+  mdiMapMarkerOutline,
+  mdiPhoneAlertOutline,
+} from '@mdi/js';
 import { APP_LOOKS } from '../work/appLooks';
 
+/** The kinds that a member can silence. */
 export const KINDS = {
   messages: { title: 'Messages', icon: mdiChatOutline, tone: 'brand' },
   mentions: { title: 'Mentions', subtitle: 'Also in muted chats', icon: mdiAt, tone: 'brand' },
@@ -17,3 +24,5 @@ export const KINDS = {
   attendance: { title: 'Attendance', icon: mdiMapMarkerOutline, tone: 'brand' },
   mail: { ...APP_LOOKS.mail, title: 'Important mail' },
 };
+
+export const NOTICE_LOOKS = { ...KINDS, rollCalls: { icon: mdiAlarmLightOutline, tone: 'red' } };

@@ -4,6 +4,8 @@ import {
   watchAlertUsage,
   watchAllowance,
   watchReceivedAlerts,
+  watchRollCall,
+  watchRollCalls,
   watchSend,
   watchSends,
 } from '../../services/alerts/alerts';
@@ -19,6 +21,10 @@ export const receivedAlertsQuery = liveQuery('receivedAlerts', watchReceivedAler
   pageSize: 30,
   pendingIn: alertsPath,
 });
+
+export const rollCallsQuery = liveQuery('rollCalls', watchRollCalls, { pageSize: 30 });
+
+export const rollCallQuery = liveQuery('rollCall', watchRollCall);
 
 export const alertUsageQuery = liveQuery('alertUsage', watchAlertUsage, { pageSize: 13 });
 

@@ -5,11 +5,14 @@ import { plural } from '@muster/domain/text';
 import { useState } from 'react';
 import { CHANNEL_ICONS } from '../../components/alerts/channels';
 import ReceivedAlertRow from '../../components/alerts/ReceivedAlertRow';
+import RollCallRow from '../../components/alerts/RollCallRow';
+import Card from '../../components/common/Card';
 import EmptyState from '../../components/common/EmptyState';
 import ListRow from '../../components/common/ListRow';
 import LiveList from '../../components/common/LiveList';
 import Screen from '../../components/common/Screen';
 import Segmented from '../../components/common/Segmented';
+import Stack from '../../components/common/Stack';
 import { useMe } from '../../hooks/directory/usePeople';
 import { useLive } from '../../hooks/useLive';
 import { useRouter } from '../../hooks/useRouter';
@@ -59,7 +62,14 @@ export default function AlertsScreen() {
         inCard
         live={isSent ? sent : received}
         header={
-          hasRole(me, 'manager') ? <Segmented options={TABS} value={tab} onChange={setTab} /> : null
+          hasRole(me, 'manager') ? (
+            <Stack>
+              <Card>
+                <RollCallRow />
+              </Card>
+              <Segmented options={TABS} value={tab} onChange={setTab} />
+            </Stack>
+          ) : null
         }
         renderRow={isSent ? renderSent : renderReceived}
         empty={<EmptyState icon={mdiPhoneAlertOutline} tone="red" {...EMPTY[tab]} />}

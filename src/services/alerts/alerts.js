@@ -1,3 +1,4 @@
+import { keepsBanner } from '@muster/domain/alerts/rollCall';
 import { companyPath } from '../backend/paths';
 import { call } from '../backend/requests';
 import { keepWatching, watchDocument, watchQuery } from '../backend/watch';
@@ -17,13 +18,28 @@ export function watchSends({ companyId, memberId }, listener) {
 export const watchSend = ({ companyId, sendId }, listener) =>
   watchDocument(companyPath(companyId, 'urgentSends', sendId), listener);
 
-export function watchAlertsOfSend(params, listener) {
+/** With a `workplaceId`, these are a roll-call's board. */
+export function watchAlertsOfSend({ sendId, workplaceId = null, ...scope }, listener) {
   const where = [
-    ['senderId', '==', params.memberId],
-    ['sendId', '==', params.sendId],
+    ['sendId', '==', sendId],
+    ['workplaceId', '==', workplaceId],
   ];
-  return watchQuery({ path: alertsPath(params), where }, listener);
+  if (!workplaceId) where.push(['senderId', '==', scope.memberId]);
+  return watchQuery({ path: alertsPath(scope), where }, listener);
 }
+
+export const startRollCall = (input) => call('alerts.startRollCall', input);
+
+export const endRollCall = (sendId) => call('alerts.endRollCall', { sendId });
+
+/** Those of one workplace or, for an admin, of all. */
+export function watchRollCalls({ companyId, workplaceId }, listener) {
+  const where = workplaceId ? [['workplaceId', '==', workplaceId]] : [];
+  return watchQuery({ path: companyPath(companyId, 'rollCalls'), where, orderBy }, listener);
+}
+
+export const watchRollCall = ({ companyId, sendId }, listener) =>
+  watchDocument(companyPath(companyId, 'rollCalls', sendId), listener);
 
 export function watchReceivedAlerts({ onlyUnconfirmed, ...params }, listener) {
   const where = [['recipientId', '==', params.memberId]];
@@ -31,16 +47,17 @@ export function watchReceivedAlerts({ onlyUnconfirmed, ...params }, listener) {
   return watchQuery({ path: alertsPath(params), where, orderBy }, listener);
 }
 
-export function alertConfirmation({ alertId, ...scope }) {
+export function alertConfirmation({ alertId, answer = null, ...scope }) {
   const id = newClientId();
   return outboxItem({
     id,
     path: `${alertsPath(scope)}/${alertId}`,
-    fields: { awaitsConfirmation: false },
+    fields: { answer, awaitsConfirmation: keepsBanner(answer) },
     serverTimes: ['confirmedAt'],
-    call: { name: 'alerts.confirmAlert', input: { alertId, writeId: id } },
+    call: { name: 'alerts.confirmAlert', input: { alertId, answer, writeId: id } },
     merge: true,
-    quiet: true,
+    quiet: !answer,
+    slot: `answer/${alertId}`,
   });
 }
 

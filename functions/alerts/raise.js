@@ -1,0 +1,38 @@
+import { alertIdOf, newAlert, newTry } from '@muster/domain/alerts/records';
+import { isRollCall } from '@muster/domain/alerts/rollCall';
+import { notify } from '../notifications/notify.js';
+import { stored } from '../platform/database.js';
+import { admit, OVER_HOURLY_LIMIT } from './admit.js';
+import { planFollowUp } from './dial.js';
+import { planEscalation } from './escalate.js';
+
+/**
+ * Stores an alert and a notice for each recipient, and resolves to the alerts, which `dial` takes.
+ * Call it after the transaction's other reads.
+ */
+export async function raise(transaction, company, { send, recipients, notice }) {
+  const { id: sendId, channel, createdAt: now } = send;
+  const companyId = company.id;
+  const reasons = await admit(transaction, company, { recipients, channel, now });
+
+  const alerts = recipients.map(({ id: recipientId }, index) => {
+    const id = alertIdOf(sendId, recipientId);
+    const alert = newAlert(send, {
+      recipientId,
+      noticeKey: notice.key,
+      awaitsConfirmation: isRollCall(send) || reasons[index] !== OVER_HOURLY_LIMIT,
+      ...newTry(channel, now, reasons[index]),
+    });
+    transaction.create(company.collection('alerts').doc(id), stored(alert));
+    return { id, ...alert };
+  });
+
+  const memberIds = alerts
+    .filter((alert) => alert.awaitsConfirmation)
+    .map((alert) => alert.recipientId);
+  if (memberIds.length > 0)
+    notify(transaction, { companyId, memberIds, body: send.text, ...notice });
+  if (reasons.includes(null)) planFollowUp(transaction, { companyId, sendId, now });
+  if (send.keepTrying) planEscalation(transaction, company, alerts[0]);
+  return alerts;
+}

@@ -1,0 +1,40 @@
+import { CHANNELS } from '@muster/domain/alerts/content';
+import { MINUTES_PER_STEP, otherChannel } from '@muster/domain/alerts/escalation';
+import { triesOf } from '@muster/domain/alerts/records';
+import { nameOf } from '@muster/domain/directory/names';
+import { MINUTE } from '@muster/domain/time';
+import { useMember } from '../../hooks/directory/usePeople';
+import { useNow } from '../../hooks/useNow';
+import { formatMoment } from '../../utils/dates';
+import PersonRow from '../common/PersonRow';
+
+const describeTry = ({ channel, status, reason }) =>
+  `${CHANNELS[channel].label} ${status}${reason ? `: ${reason}` : ''}`;
+
+function describeNextStep({ channel, nextStep, nextStepAt }, now) {
+  const minutes = Math.min(Math.ceil((nextStepAt - now) / MINUTE), MINUTES_PER_STEP);
+  const what =
+    nextStep === 'manager' ? 'Manager is told' : `${CHANNELS[otherChannel(channel)].label} follows`;
+  return `${what} ${minutes > 0 ? `in ${minutes} min` : 'shortly'}`;
+}
+
+/** A recipient, with what has been tried to reach them and what comes next. */
+export default function ProgressRow({ alert, ...row }) {
+  const now = useNow();
+  const told = useMember(alert.toldId);
+  const lines = [
+    ...triesOf(alert).map(describeTry),
+    alert.nextStep && describeNextStep(alert, now),
+    alert.toldId && `${nameOf(told)} was told`,
+    alert.confirmedAt && formatMoment(alert.confirmedAt),
+  ];
+  return (
+    <PersonRow
+      testID="alert-recipient"
+      memberId={alert.recipientId}
+      subtitle={lines.filter(Boolean).join('\n')}
+      subtitleLines={10}
+      {...row}
+    />
+  );
+}

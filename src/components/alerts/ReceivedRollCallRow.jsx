@@ -1,0 +1,39 @@
+import { mdiAlarmLightOutline } from '@mdi/js';
+import { LONGEST_SHIFT } from '@muster/domain/attendance/punches';
+import { nameOf } from '@muster/domain/directory/names';
+import { StyleSheet } from 'react-native';
+import { useMember } from '../../hooks/directory/usePeople';
+import { useNow } from '../../hooks/useNow';
+import { space } from '../../theme';
+import { formatRecent } from '../../utils/dates';
+import ListRow from '../common/ListRow';
+import RowCorner from '../common/RowCorner';
+import StatusPill from '../common/StatusPill';
+import { standingOf, STANDINGS } from './answers';
+import RollCallAnswer from './RollCallAnswer';
+
+export default function ReceivedRollCallRow({ alert }) {
+  const caller = useMember(alert.senderId);
+  const isRecent = useNow() - alert.createdAt < LONGEST_SHIFT;
+  return (
+    <>
+      <ListRow
+        icon={mdiAlarmLightOutline}
+        tone="red"
+        title={`Roll-call from ${nameOf(caller)}`}
+        subtitle={alert.text}
+        subtitleLines={6}
+        trailing={
+          <RowCorner text={formatRecent(alert.createdAt)}>
+            <StatusPill {...STANDINGS[standingOf(alert)]} />
+          </RowCorner>
+        }
+      />
+      {isRecent && !alert.awaitsConfirmation && (
+        <RollCallAnswer alert={alert} style={styles.answer} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ answer: { padding: space.lg, paddingTop: space.xs } });

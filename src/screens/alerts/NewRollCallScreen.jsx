@@ -1,0 +1,68 @@
+import { mdiAlarmLightOutline } from '@mdi/js';
+import { CHANNELS } from '@muster/domain/alerts/content';
+import { rollCallPlacesOf } from '@muster/domain/alerts/rollCall';
+import { rollCallSchema } from '@muster/domain/alerts/schemas';
+import { useWatch } from 'react-hook-form';
+import { channelOptions, describeKeepTrying } from '../../components/alerts/channels';
+import ChoiceField from '../../components/common/form/ChoiceField';
+import SelectField from '../../components/common/form/SelectField';
+import SubmitButton from '../../components/common/form/SubmitButton';
+import TextField from '../../components/common/form/TextField';
+import Page from '../../components/common/Page';
+import Screen from '../../components/common/Screen';
+import Text from '../../components/common/Text';
+import { useWorkplace } from '../../hooks/attendance/useWorkplace';
+import { useCompany, useMe } from '../../hooks/directory/usePeople';
+import { useRouter } from '../../hooks/useRouter';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { startRollCall } from '../../services/alerts/alerts';
+import { newClientId } from '../../services/outbox/items';
+
+export default function NewRollCallScreen() {
+  const router = useRouter();
+  const places = rollCallPlacesOf(useMe(), useCompany());
+  const own = useWorkplace();
+  const form = useSchemaForm({
+    schema: rollCallSchema,
+    defaults: {
+      sendId: newClientId(),
+      workplaceId: own.id,
+      channel: 'sms',
+      text: 'Emergency roll-call. Get to a safe place, then answer in Muster.',
+    },
+    onSubmit: async (input) => router.replace('RollCall', await startRollCall(input)),
+  });
+  const channel = useWatch({ control: form.control, name: 'channel' });
+
+  return (
+    <Screen title="Start a roll-call" subtitle={places.length === 1 && own.officeName}>
+      <Page>
+        {places.length > 1 && (
+          <SelectField
+            form={form}
+            name="workplaceId"
+            label="Workplace"
+            options={places.map(({ id, officeName }) => ({ value: id, label: officeName }))}
+          />
+        )}
+        <TextField multiline form={form} name="text" label="Text" />
+        <ChoiceField
+          form={form}
+          name="channel"
+          label="First by"
+          hint={describeKeepTrying(channel)}
+          options={channelOptions(Object.keys(CHANNELS))}
+        />
+        <SubmitButton
+          form={form}
+          tone="red"
+          icon={mdiAlarmLightOutline}
+          label="Alert everyone clocked in"
+        />
+        <Text variant="caption" color="muted" centered>
+          The banner and push reach everyone. Calls and SMS follow where the limits allow.
+        </Text>
+      </Page>
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { mdiAlarmLightOutline } from '@mdi/js';
+import { hasRole } from '@muster/domain/roles';
+import { plural } from '@muster/domain/text';
+import Button from '../../components/common/Button';
+import EmptyState from '../../components/common/EmptyState';
+import ListRow from '../../components/common/ListRow';
+import LiveList from '../../components/common/LiveList';
+import Screen from '../../components/common/Screen';
+import StatusPill from '../../components/common/StatusPill';
+import { useWorkplace } from '../../hooks/attendance/useWorkplace';
+import { useMe } from '../../hooks/directory/usePeople';
+import { useLive } from '../../hooks/useLive';
+import { useRouter } from '../../hooks/useRouter';
+import { rollCallsQuery } from '../../redux/alerts/queries';
+import { formatMoment } from '../../utils/dates';
+
+export default function RollCallsScreen() {
+  const router = useRouter();
+  const me = useMe();
+  const workplace = useWorkplace();
+  const live = useLive(rollCallsQuery, hasRole(me, 'admin') ? {} : { workplaceId: workplace.id });
+
+  const renderRollCall = ({ id, workplaceName, recipientCount, createdAt, endedAt }) => (
+    <ListRow
+      icon={mdiAlarmLightOutline}
+      tone={endedAt ? 'slate' : 'red'}
+      title={workplaceName}
+      subtitle={`${plural(recipientCount, 'person', 'people')} · ${formatMoment(createdAt)}`}
+      subtitleLines={2}
+      trailing={endedAt ? <StatusPill label="Ended" /> : <StatusPill label="Live" tone="red" />}
+      onPress={() => router.open('RollCall', { sendId: id })}
+    />
+  );
+
+  return (
+    <Screen title="Roll-calls">
+      <LiveList
+        inCard
+        live={live}
+        header={
+          <Button
+            tone="red"
+            icon={mdiAlarmLightOutline}
+            label="Start a roll-call"
+            onPress={() => router.open('NewRollCall')}
+          />
+        }
+        renderRow={renderRollCall}
+        empty={
+          <EmptyState
+            icon={mdiAlarmLightOutline}
+            tone="red"
+            title="No roll-calls yet"
+            message="In an emergency or a drill, ask everyone who is clocked in whether they are safe."
+          />
+        }
+      />
+    </Screen>
+  );
+}
