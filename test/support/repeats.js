@@ -1,0 +1,254 @@
+import { MINUTE } from '@muster/domain/time';
+import { getAuth } from 'firebase-admin/auth';
+import { addUrgentSend, urgentInput } from '../../dev/data/alerts.js';
+import { addChat } from '../../dev/data/chat.js';
+import { addMedia, hummedVoice } from '../../dev/data/media.js';
+import { announcementOf, leaveOn, reportOf, requestOf, taskOf } from '../../dev/data/office.js';
+import { customerOf, leadOf, orderOf } from '../../dev/data/sales.js';
+import { callerFor, deliveriesTo, ports } from '../../dev/drive/backend.js';
+import { reportStatus } from '../../dev/fakes/gateway.js';
+import { functionUrl } from '../../dev/stack/settings.js';
+import { attemptIdOf } from '../../functions/alerts/outcome.js';
+import { JOB_HANDLERS } from '../../functions/jobs.js';
+import { linkMailboxOf, mailAccountRef, unlinkMailboxOf } from '../../functions/mail/accounts.js';
+import { syncAccount } from '../../functions/mail/sync.js';
+import { database, fetchRow, fetchRows, stored } from '../../functions/platform/database.js';
+import { numbered } from './chat.js';
+import { runJobsOf } from './jobs.js';
+import { openMailbox, startImapKit } from './mail.js';
+import { noticesOf } from './notices.js';
+
+/** Stores each version of a document in turn, and resolves to the events that its triggers get. */
+async function eventsOf(company, [ref, ...versions], params) {
+  const events = [];
+  for (const fields of versions) {
+    const before = await ref.get();
+    await ref.set(stored(fields), { merge: true });
+    events.push({
+      params: { companyId: company.id, ...params },
+      data: { before, after: await ref.get() },
+    });
+  }
+  return events;
+}
+
+const creationOf = async (company, document) =>
+  (await eventsOf(company, document)).map(({ params, data }) => ({ params, data: data.after }));
+
+const memberEvents = (company, { id }, ...versions) =>
+  eventsOf(company, [company.ref.collection('members').doc(id), ...versions], { memberId: id });
+
+const valuesOf = async (query, field) => (await fetchRows(query)).map((row) => row[field]);
+
+const titlesFor = (company, member) => async () =>
+  (await noticesOf(company, member)).map(({ title }) => title).sort();
+
+const textsTo = async (to) => (await deliveriesTo(to)).map(({ text }) => text).sort();
+
+const previewIn = async (chat) => (await fetchRow(chat.ref)).lastMessage.text;
+
+function firstMessageOf(chat) {
+  const [{ id: messageId }] = chat.messages;
+  return {
+    ref: chat.ref.collection('messages').doc(messageId),
+    params: { conversationId: chat.id, messageId },
+  };
+}
+
+/**
+ * A row for each trigger, schedule and HTTP function. It takes an `addShift()`, and resolves to its
+ * `events` in their true order, and the `expected` result of `outcome()`. `run(event)` is the function
+ * itself unless given: a schedule is run for this company alone, since other tests share the backend.
+ */
+export const REPEATS = {
+  async onMessageCreated({ company, ann, eve }) {
+    const chat = await addChat(company, { members: [ann, eve], messages: numbered(ann, 1, 2) });
+    return {
+      events: chat.messages.map(({ id }) => ({
+        params: { companyId: company.id, conversationId: chat.id, messageId: id },
+      })),
+      outcome: async () => [await previewIn(chat), await textsTo(eve.id)],
+      expected: ['Note 2', ['Note 1', 'Note 2']],
+    };
+  },
+
+  async onMessageUpdated({ company, chat }) {
+    const { ref, params } = firstMessageOf(chat);
+    const edits = [3, 4].map((revision) => ({ revision, body: `Dock ${revision}` }));
+    return {
+      events: await eventsOf(company, [ref, ...edits], params),
+      outcome: () => previewIn(chat),
+      expected: 'Dock 4',
+    };
+  },
+
+  async onReactionWritten({ company, chat, ben }) {
+    const { ref, params } = firstMessageOf(chat);
+    const reaction = [ref.collection('reactions').doc(ben.id), { emoji: '👍' }, { emoji: '🎉' }];
+    return {
+      events: await eventsOf(company, reaction, { ...params, memberId: ben.id }),
+      outcome: async () => (await fetchRow(ref)).reactions,
+      expected: { [ben.id]: '🎉' },
+    };
+  },
+
+  async onBroadcastCreated({ company, eve }) {
+    const notice = {
+      memberIds: [eve.id],
+      kind: 'tasks',
+      title: 'New',
+      body: 'Count',
+      path: '/work',
+      createdAt: 0,
+    };
+    return {
+      events: await creationOf(company, [company.ref.collection('broadcasts').doc(), notice]),
+      outcome: async () => [await titlesFor(company, eve)(), await textsTo(eve.id)],
+      expected: [['New'], ['Count']],
+    };
+  },
+
+  onRoleChanged: async ({ company, ben }) => ({
+    events: await memberEvents(company, ben, { role: 'admin' }, { role: 'manager' }),
+    outcome: async () => (await getAuth().getUser(ben.userId)).customClaims.role,
+    expected: 'manager',
+  }),
+
+  async onMemberUpdated({ company, ann, cat, eve }) {
+    const request = requestOf(company, { from: cat, ...leaveOn('2099-01-05') });
+    await eventsOf(company, request);
+    return {
+      events: await memberEvents(
+        company,
+        cat,
+        { managerId: null },
+        { managerId: eve.id },
+        { managerId: ann.id },
+      ),
+      outcome: () => valuesOf(request[0].parent, 'approverId'),
+      expected: [ann.id],
+    };
+  },
+
+  async onMediaCreated({ company, ann }) {
+    await addMedia(company, {
+      uploader: ann,
+      parent: `members/${ann.id}`,
+      content: hummedVoice(1),
+    });
+    const { docs } = await company.ref.collection('media').get();
+    const jobs = database().collection('jobs').where('companyId', '==', company.id);
+    return {
+      events: docs.map((data) => ({ params: { companyId: company.id }, data })),
+      outcome: () => valuesOf(jobs.where('kind', '==', 'checkMedia'), 'tries'),
+      expected: [0],
+    };
+  },
+
+  onReportWritten: async ({ company, cat, eve }) => ({
+    events: await eventsOf(company, [
+      ...reportOf(company, { from: cat, periodStart: '2027-01-04' }),
+      { revision: 2 },
+    ]),
+    outcome: titlesFor(company, eve),
+    expected: ['Cat Tester sent a daily report', 'Cat Tester updated a daily report'],
+  }),
+
+  onAnnouncementCreated: async ({ company, ann, ben }) => ({
+    events: await creationOf(company, announcementOf(company, { from: ann })),
+    outcome: titlesFor(company, ben),
+    expected: ['New announcement'],
+  }),
+
+  async onCommentCreated({ company, cat, eve }) {
+    const [ref, task] = taskOf(company, { from: eve, to: [cat] });
+    await ref.set(stored(task));
+    const comment = { parentType: 'task', parentId: ref.id, authorId: cat.id, text: 'Done' };
+    return {
+      events: await creationOf(company, [ref.collection('comments').doc(), comment]),
+      outcome: titlesFor(company, eve),
+      expected: ['Cat Tester commented on a task'],
+    };
+  },
+
+  onLeadWritten: async ({ company, ben }) => ({
+    events: await eventsOf(company, [...leadOf(company, { owner: ben }), { stage: 'qualified' }]),
+    outcome: () => valuesOf(company.ref.collection('salesSummaries'), 'stages'),
+    expected: [{ new: 0, contacted: 0, qualified: 1, lost: 0, converted: 0 }],
+  }),
+
+  async onCustomerWritten({ company, ben }) {
+    const customer = customerOf(company, { owner: ben });
+    await eventsOf(company, orderOf(company, { customer, amount: 5 }));
+    return {
+      events: await eventsOf(company, [
+        ...customer,
+        { name: 'Frost Ltd' },
+        { name: 'Frost Group' },
+      ]),
+      outcome: () => valuesOf(company.ref.collection('orders'), 'customerName'),
+      expected: ['Frost Group'],
+    };
+  },
+
+  async onOrderWritten({ company, ben }) {
+    const customer = customerOf(company, { owner: ben });
+    const order = orderOf(company, { customer, amount: 5, closedAt: Date.UTC(2026, 5, 15) });
+    return {
+      events: await eventsOf(company, [...order, { amount: 7 }]),
+      outcome: () => valuesOf(company.ref.collection('salesSummaries'), 'won'),
+      expected: [{ '2026-06-01': { USD: 700 } }],
+    };
+  },
+
+  async gatewayStatus({ company, chat, ben }) {
+    await addUrgentSend(company, {
+      message: chat.messages[0],
+      channel: 'call',
+      alerts: [{ to: ben, status: 'queued' }],
+    });
+    const alerts = company.ref.collection('alerts');
+    const id = attemptIdOf(company, (await fetchRows(alerts))[0]);
+    return {
+      events: ['queued', 'delivered', 'answered'],
+      run: (status) => reportStatus(functionUrl(ports, 'gatewayStatus'), { id, status }),
+      outcome: () => valuesOf(alerts, 'status'),
+      expected: ['answered'],
+    };
+  },
+
+  async sweepJobs({ company, chat, ann, cat, eve }) {
+    const call = await callerFor(ann);
+    const { sendId } = await call(
+      'alerts.sendUrgent',
+      urgentInput(chat, [cat], { keepTrying: true }),
+    );
+    const job = { companyId: company.id, sendId, step: 'otherChannel', now: Date.now() };
+    // As if two sweeps had each died after the work, and left its job behind.
+    await Promise.all([job, job].map(JOB_HANDLERS.escalateAlerts));
+    return {
+      events: [3, 4].map((minutes) => Date.now() + minutes * MINUTE),
+      run: (now) => runJobsOf(company, now),
+      outcome: async () => [(await textsTo(cat.phone)).length, await titlesFor(company, eve)()],
+      expected: [2, ['Cat Tester has not confirmed an urgent alert from Ann Tester']],
+    };
+  },
+
+  async pollMailboxes({ company, eve }) {
+    const server = await startImapKit();
+    const mailbox = openMailbox(server, eve.email);
+    const link = async () => {
+      await linkMailboxOf(company.ref, eve, mailbox.login);
+      return fetchRow(mailAccountRef(company.ref, eve.id));
+    };
+    const events = [await link(), await link()];
+    await mailbox.receive({ subject: 'Sign today', isFlagged: true });
+    return {
+      events,
+      run: (account) => syncAccount(company.ref, account),
+      outcome: titlesFor(company, eve),
+      expected: ['Important mail from news@supplier.example'],
+      cleanUp: () => unlinkMailboxOf(company.ref, eve.id).then(server.stop),
+    };
+  },
+};
