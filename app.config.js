@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import configPlugins from 'expo/config-plugins.js';
 
 const BRAND = '#0B6B5F';
 const APP_ID = process.env.MUSTER_APP_ID ?? 'com.muster.app';
@@ -8,6 +9,13 @@ const photosPermission = 'Muster sends only the photos that you choose.';
 
 // A phone build carries its settings. The web build fetches them from its own host instead.
 const settingsFile = process.env.MUSTER_SETTINGS;
+
+// expo-task-manager also asks for background fetch, which Muster does not use.
+const withLocationAsOnlyBackgroundMode = (config) =>
+  configPlugins.withInfoPlist(config, (mod) => {
+    mod.modResults.UIBackgroundModes = ['location'];
+    return mod;
+  });
 
 export default {
   name: 'Muster',
@@ -30,6 +38,7 @@ export default {
   },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: BRAND },
   plugins: [
+    withLocationAsOnlyBackgroundMode,
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BRAND }],
     'expo-localization',
     ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],

@@ -17,7 +17,7 @@ const FORBIDDEN = [
   PROJECT_ID,
   'Harbor Supply',
   'dev inbox',
-  ...Object.values(DEMO_PEOPLE).flatMap(({ email, name }) => [email, name]),
+  ...Object.values(DEMO_PEOPLE).flatMap(({ email, id }) => [email, id]),
   ...SECRET_NAMES.map((name) => serverEnvironment(USUAL_PORTS)[name]),
 ];
 

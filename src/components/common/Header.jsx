@@ -4,12 +4,13 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../hooks/useIsWide';
 import { PaneContext, useRouter } from '../../hooks/useRouter';
-import { makeStyles, space } from '../../theme';
+import { makeStyles, radius, space } from '../../theme';
 import IconButton from './IconButton';
 import Stack from './Stack';
 import Text from './Text';
+import Touchable from './Touchable';
 
-export default function Header({ title, subtitle, leading, actions }) {
+export default function Header({ title, subtitle, leading, actions, onTitlePress }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const router = useRouter();
@@ -18,6 +19,7 @@ export default function Header({ title, subtitle, leading, actions }) {
   const isHome = pane === 'tab' || pane === 'list';
   const [strong, soft] = isWide ? ['text', 'muted'] : ['onSolid', 'onSolid'];
   const surface = isWide ? [styles.wide, !isHome && styles.ruled] : styles.phone;
+  const Words = onTitlePress ? Touchable : View;
 
   return (
     <View style={[surface, { paddingTop: top }]}>
@@ -26,7 +28,7 @@ export default function Header({ title, subtitle, leading, actions }) {
           <IconButton icon={mdiArrowLeft} label="Back" color={soft} onPress={router.back} />
         )}
         {Boolean(leading) && <View style={pane !== 'stacked' && styles.leading}>{leading}</View>}
-        <View style={styles.words}>
+        <Words onPress={onTitlePress} style={styles.words}>
           <Text
             role="heading"
             aria-level={1}
@@ -41,7 +43,7 @@ export default function Header({ title, subtitle, leading, actions }) {
               {subtitle}
             </Text>
           )}
-        </View>
+        </Words>
         {actions.filter(Boolean).map((action) => (
           <IconButton key={action.label} color={soft} {...action} />
         ))}
@@ -56,5 +58,5 @@ const useStyles = makeStyles(({ colors }) => ({
   ruled: { borderBottomWidth: 1, borderBottomColor: colors.line },
   bar: { minHeight: 64, paddingHorizontal: space.sm },
   leading: { paddingLeft: space.md },
-  words: { flex: 1, paddingHorizontal: space.sm },
+  words: { flex: 1, borderRadius: radius.field, paddingHorizontal: space.sm },
 }));
