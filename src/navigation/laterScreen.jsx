@@ -20,7 +20,13 @@ export function laterScreen(name, Fallback = SkeletonRows) {
       loadLaterScreens().then(setScreens, showBoundary);
     }, [showBoundary]);
 
-    const Screen = screens ? screens[`${name}Screen`] : Fallback;
-    return <Screen {...props} />;
+    if (!screens) return <Fallback />;
+
+    const { PaperTheme, [`${name}Screen`]: Screen } = screens;
+    return (
+      <PaperTheme>
+        <Screen {...props} />
+      </PaperTheme>
+    );
   };
 }

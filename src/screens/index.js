@@ -1,4 +1,5 @@
 // Screens that load after the first paint. A route named `Name` shows `NameScreen`.
+export { default as PaperTheme } from '../components/common/PaperTheme';
 export * from './auth';
 export * from './chat';
 export * from './directory';

@@ -1,12 +1,9 @@
-import { configureFonts } from 'react-native-paper';
 import { darkPalette, lightPalette } from './palettes';
-import { weights } from './typography';
 
 /** Paper's MD3 theme with Muster's palette mapped onto it, and the palette's own names beside. */
 const buildTheme = (dark, { colors, tones }) => ({
   dark,
   tones,
-  fonts: configureFonts({ config: { ...weights.regular, fontWeight: '400', letterSpacing: 0 } }),
   colors: {
     ...colors,
     primary: tones.brand.ink,

@@ -63,6 +63,8 @@ test('the phone projects ask for the permissions that Muster uses, in its own wo
     'FOREGROUND_SERVICE_LOCATION',
     'INTERNET',
     'MODIFY_AUDIO_SETTINGS',
+    'READ_EXTERNAL_STORAGE',
     'RECORD_AUDIO',
+    'WRITE_EXTERNAL_STORAGE',
   ]);
 });

@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { useColorScheme } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { selectAppearance } from '../../redux/appearance';
 import { applyAppearance } from '../../services/device/appearance';
@@ -14,9 +13,5 @@ export default function ThemeProvider({ children }) {
 
   useEffect(() => applyAppearance(appearance), [appearance]);
 
-  return (
-    <ThemeContext value={theme}>
-      <PaperProvider theme={theme}>{children}</PaperProvider>
-    </ThemeContext>
-  );
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

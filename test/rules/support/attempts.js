@@ -15,7 +15,8 @@ const OPERATIONS = {
 async function prepare(row) {
   const world = await createWorld();
   const { id, ...fields } = row.fields ?? (await fetchRow(world.ref(row.path)));
-  const restore = () => world.store({ ...row.given, [row.path]: fields });
+  const restore = () =>
+    world.store({ ...row.given, ...(!row.isMissing && { [row.path]: fields }) });
   const setOwnerActive = (active) => world.ref('members/owner').set({ active }, { merge: true });
   await restore();
 

@@ -7,6 +7,7 @@ const areas = await Promise.all(readdirSync(folder).map((name) => import(new URL
  * Who may do what. Every operation is tried as every kind of person, and only those listed may pass.
  *
  * - `name`, `path`, `fields`: the document. With no `fields`, it is one that the world already has.
+ * - `isMissing`: the document is not stored.
  * - `given`: other documents that it needs, by path.
  * - `where`: the filters of the list query.
  * - `change`: what an update writes.
