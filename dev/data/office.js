@@ -3,12 +3,16 @@ import { randomUUID } from 'node:crypto';
 import { newCompany } from '@muster/domain/directory/records';
 import { reportIdOf } from '@muster/domain/reports/periods';
 import { newRequest } from '@muster/domain/requests/request';
+import { recordTerms } from '@muster/domain/search/records';
 import { DAY, HOUR } from '@muster/domain/time';
 
 export const recordOf = (company, collection, { id = randomUUID(), ...fields }) => [
   company.ref.collection(collection).doc(id),
   fields,
 ];
+
+const searchable = (company, collection, fields) =>
+  recordOf(company, collection, { ...fields, terms: recordTerms(collection, fields) });
 
 export const firstRevision = (createdAt = Date.now()) => ({
   clientId: randomUUID(),
@@ -18,7 +22,7 @@ export const firstRevision = (createdAt = Date.now()) => ({
 });
 
 export const reportOf = (company, { from, type = 'daily', periodStart, createdAt, ...fields }) =>
-  recordOf(company, 'reports', {
+  searchable(company, 'reports', {
     id: reportIdOf(from.id, { type, periodStart }),
     authorId: from.id,
     recipientId: from.managerId,
@@ -33,7 +37,7 @@ export const reportOf = (company, { from, type = 'daily', periodStart, createdAt
   });
 
 export const taskOf = (company, { from, to, createdAt = Date.now(), ...fields }) =>
-  recordOf(company, 'tasks', {
+  searchable(company, 'tasks', {
     creatorId: from.id,
     assigneeIds: to.map(({ id }) => id),
     title: 'Count aisle 7',
@@ -48,7 +52,7 @@ export const taskOf = (company, { from, to, createdAt = Date.now(), ...fields })
   });
 
 export const announcementOf = (company, { from, ...fields }) =>
-  recordOf(company, 'announcements', {
+  searchable(company, 'announcements', {
     authorId: from.id,
     title: 'News',
     body: 'Details.',

@@ -1,11 +1,12 @@
 match /companies/{companyId}/announcements/{announcementId} {
   allow read: if isMember(companyId);
   allow create: if isAdmin(companyId)
-    && hasExactly(['authorId', 'title', 'body', 'publishedAt'])
+    && hasExactly(['authorId', 'title', 'body', 'terms', 'publishedAt'])
     && announcementId.matches('[0-9a-f-]{36}')
     && incoming().authorId == me()
     && isText(incoming().title, 1, ${LIMITS.titleLength})
     && isText(incoming().body, 1, ${LIMITS.textLength})
+    && areTerms(incoming().terms)
     && incoming().publishedAt == request.time;
 
   match /readers/{all} {

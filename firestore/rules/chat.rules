@@ -34,7 +34,7 @@ match /companies/{companyId}/conversations/{conversationId} {
   match /messages/{messageId} {
     function hasFitWords(message) {
       return isText(message.body, message.kind == 'text' ? 1 : 0, ${LIMITS.textLength})
-        && message.terms is list && message.terms.size() <= 20000
+        && areTerms(message.terms)
         && message.mentionIds is list && message.mentionIds.size() <= ${LIMITS.groupMembers};
     }
 

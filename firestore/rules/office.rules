@@ -20,6 +20,7 @@ match /companies/{companyId}/reports/{reportId} {
       && report.recipientId != me()
       && companyDoc(companyId, 'members', report.recipientId).active
       && isText(report.text, 0, ${LIMITS.textLength})
+      && areTerms(report.terms)
       && areMediaUrls(report.imageUrls, ${LIMITS.recordPhotos})
       && areMediaUrls(report.voiceUrls, ${LIMITS.reportClips});
   }
@@ -27,14 +28,14 @@ match /companies/{companyId}/reports/{reportId} {
   allow get: if isMember(companyId) && reportId.split('_')[0] == me();
   allow read: if isMember(companyId) && mayReadRecord(companyId, 'reports', resource.data);
   allow create: if isMember(companyId)
-    && hasExactly(['clientId', 'authorId', 'recipientId', 'type', 'periodStart', 'text', 'imageUrls', 'voiceUrls', 'revision', 'readAt', 'createdAt', 'updatedAt'])
+    && hasExactly(['clientId', 'authorId', 'recipientId', 'type', 'periodStart', 'text', 'terms', 'imageUrls', 'voiceUrls', 'revision', 'readAt', 'createdAt', 'updatedAt'])
     && isSubmission(incoming())
     && reportId == [me(), incoming().type, incoming().periodStart].join('_')
     && startsItsPeriod(incoming())
     && isFirstRevision()
     && incoming().readAt == null;
   allow update: if isMember(companyId)
-    && changesOnly(['recipientId', 'text', 'imageUrls', 'voiceUrls', 'revision', 'updatedAt'])
+    && changesOnly(['recipientId', 'text', 'terms', 'imageUrls', 'voiceUrls', 'revision', 'updatedAt'])
     && isSubmission(incoming())
     && resource.data.readAt == null
     && isLaterRevision();

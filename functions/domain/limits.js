@@ -17,6 +17,8 @@ export const LIMITS = {
   absenceDays: 366,
   amount: 1e12,
   recordTerms: 400,
+  // Half of the index entries that Firestore allows a document.
+  textTerms: 20_000,
   exportRows: 20_000,
   workplaces: 100,
   holidays: 200,

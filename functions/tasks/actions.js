@@ -1,5 +1,6 @@
 import { hasStep, withStep } from '@muster/domain/history';
 import { Refusal } from '@muster/domain/refusal';
+import { recordTerms } from '@muster/domain/search/records';
 import { saveTaskSchema, setTaskStatusSchema } from '@muster/domain/tasks/schemas';
 import { nextStatuses, reminderTimeOf, TASK_STATUSES } from '@muster/domain/tasks/task';
 import { notify } from '../notifications/notify.js';
@@ -49,11 +50,9 @@ export const save = action({ schema: saveTaskSchema }, ({ input, caller, company
     const origin = before
       ? {}
       : { creatorId: caller.id, clientId: writeId, status: 'open', createdAt: serverTime() };
-    transaction.set(
-      ref,
-      stored({ ...origin, ...details, history, writeId, updatedAt: serverTime() }),
-      { merge: true },
-    );
+    const terms = recordTerms('tasks', details);
+    const fields = { ...origin, ...details, terms, history, writeId, updatedAt: serverTime() };
+    transaction.set(ref, stored(fields), { mergeFields: Object.keys(fields) });
 
     const task = { id: taskId, ...details };
     const tell = (key, memberIds, title) =>

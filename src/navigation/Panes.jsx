@@ -1,9 +1,11 @@
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEscape } from '../hooks/useEscape';
 import { useIsWide } from '../hooks/useIsWide';
 import { OpenRouteContext, PaneContext, useRouter } from '../hooks/useRouter';
+import { watchSearchKey } from '../services/device/page';
 import { makeStyles, sizes } from '../theme';
 import SideRail from './SideRail';
 import { tabNamed, TABS } from './tabs';
@@ -18,6 +20,7 @@ export default function Panes({ state, children }) {
   const tab = tabNamed(getFocusedRouteNameFromRoute(tabsRoute)) ?? TABS[0];
 
   useEscape(() => openRoute && router.back());
+  useEffect(() => watchSearchKey(() => router.openPath('/search')), [router]);
 
   return (
     <View style={[styles.panes, { paddingLeft: left, paddingRight: right }]}>

@@ -17,3 +17,4 @@ export * from './announcements';
 export * from './requests';
 export * from './sales';
 export * from './attendance';
+export * from './search';

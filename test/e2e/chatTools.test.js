@@ -99,7 +99,7 @@ test('screens: search finds old messages in the user’s own chats and opens at 
     messages: [{ from: ben, body: '明天去仓库盘点' }],
   });
   await addChat(company, { members: [ben, dan], messages: [{ from: ben, body: 'Secret cafe' }] });
-  const page = await signedIn(ann, { path: '/search-messages' });
+  const page = await signedIn(ann, { path: '/search' });
 
   await searchFor(page, '仓库');
   await expect(row(page, 'Ben: 明天去')).toBeVisible();

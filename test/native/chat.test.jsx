@@ -63,7 +63,7 @@ test('a hit opens its chat, where a reply with a mention is typed without redraw
   addCrew();
   launchAsAnn();
   await press('Search');
-  await fill('Search messages', 'examp');
+  await fill('Search Muster', 'examp');
   await press(/Ben: See/);
   await userEvent.longPress(await findText('Ben Ito'));
   await press('Reply');

@@ -2,12 +2,15 @@ import { newConversation } from '@muster/domain/chat/conversation';
 import { screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { strFromU8, unzipSync } from 'fflate/browser';
 import { Linking } from 'react-native';
 import { addAcme, COMPANY, fill, findText, launch, launchAsAnn, press } from './support/app';
 import { backend } from './support/backend';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ createURL: (path) => `muster://${path}` }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 /** Makes an action answer with `result`, and returns the mock that takes its input. */
 function answer(name, result = {}) {
@@ -147,4 +150,17 @@ test('an invited person accepts, and looks through Me', async () => {
   await press('New team');
   await press('Create team');
   expect(await findText('Team name is required.')).toBeOnTheScreen();
+});
+
+test('the company’s records are zipped page by page and shared', async () => {
+  const page = (text, rest) => ({ file: { name: 'leads.csv', base64: btoa(text) }, ...rest });
+  answer('admin.exportRecords')
+    .mockReturnValueOnce(page('id\r\na\r\n', { next: { table: 'leads' }, progress: 0.5 }))
+    .mockReturnValueOnce(page('id\r\nb\r\n', { next: null, progress: 1 }));
+  launchAsAnn({ path: 'admin/export' });
+  await press('Export');
+  await findText('Records exported.');
+
+  const files = unzipSync(await new File(shareAsync.mock.lastCall[0]).bytes());
+  expect(strFromU8(files['leads.csv'])).toBe('id\r\na\r\nb\r\n');
 });

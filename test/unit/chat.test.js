@@ -1,6 +1,6 @@
 import { newMessage, previewOf, RECALLED } from '@muster/domain/chat/conversation';
 import { mentionChoices, mentionIdsIn } from '@muster/domain/chat/mentions';
-import { parseSearch, splitAtHit, termsOf } from '@muster/domain/chat/searchTerms';
+import { parseSearch, splitAtHit, termsOf } from '@muster/domain/search/textTerms';
 import { LIMITS } from '@muster/domain/limits';
 import { describeMedia, mediaUrlOf } from '@muster/domain/media/reference';
 import fc from 'fast-check';

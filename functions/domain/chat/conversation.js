@@ -1,7 +1,7 @@
 import { formatSeconds } from '../media/format.js';
 import { describeMedia } from '../media/reference.js';
 import { excerpt } from '../text.js';
-import { termsOf } from './searchTerms.js';
+import { termsOf } from '../search/textTerms.js';
 
 const PREVIEW_LENGTH = 120;
 

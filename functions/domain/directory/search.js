@@ -6,7 +6,7 @@ const looksLikePhone = (text) => /^[\d\s()+./-]+$/.test(text);
 
 /** Returns a search by name, title or phone that ignores case, accents, punctuation and word order. */
 export function createPeopleSearch(people) {
-  const texts = people.map(({ name, title, phone }) =>
+  const texts = people.map(({ name, title = '', phone = '' }) =>
     [name, title, phone].map(lettersAndDigits).join(' '),
   );
 

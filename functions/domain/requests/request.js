@@ -1,3 +1,4 @@
+import { recordTerms } from '../search/records.js';
 import { instantsOf, workingDaysIn } from './absence.js';
 import { REQUEST_KINDS, spanOf } from './kinds.js';
 
@@ -9,5 +10,6 @@ export const newRequest = (details, workplace) => ({
   decidedAt: null,
   days: REQUEST_KINDS[details.kind].isAbsence ? workingDaysIn(spanOf(details), workplace) : null,
   ...instantsOf(spanOf(details), workplace.timeZone),
+  terms: recordTerms('requests', details),
   ...details,
 });

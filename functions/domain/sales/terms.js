@@ -1,17 +1,13 @@
-// Firestore has no text search, so a record carries the terms that should find it.
+// Names are short, so unlike a long text they can carry every beginning of every word as a term.
 import { LIMITS } from '../limits.js';
-import { fold } from '../text.js';
+import { isUnspaced, longestFirst, wordsOf } from '../search/words.js';
 import { SALES_KINDS } from './kinds.js';
 
 const LONGEST_TERM = 6;
-const UNSPACED = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Thai}\d]/u;
 
-const wordsIn = (text) =>
-  fold(text)
-    .replace(/['’]/g, '')
-    .match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+const wordsIn = (text) => wordsOf(text.replace(/['’]/g, ''));
 
-const wordsOf = (collection, record) =>
+const wordsOfRecord = (collection, record) =>
   [record.phone, ...SALES_KINDS[collection].searched.map((field) => record[field])].flatMap(
     (text) => wordsIn(text ?? ''),
   );
@@ -19,7 +15,7 @@ const wordsOf = (collection, record) =>
 /** A word is found by its beginning. Numbers, and scripts without spaces, are found from any point. */
 function termsOfWord(word) {
   const letters = Array.from(word);
-  const starts = UNSPACED.test(word) ? [...letters.keys()] : [0];
+  const starts = isUnspaced(word) || /\d/.test(word) ? [...letters.keys()] : [0];
   return starts.flatMap((start) =>
     letters
       .slice(start, start + LONGEST_TERM)
@@ -28,18 +24,18 @@ function termsOfWord(word) {
 }
 
 export const termsOf = (collection, record) =>
-  [...new Set(wordsOf(collection, record).flatMap(termsOfWord))].slice(0, LIMITS.recordTerms);
+  [...new Set(wordsOfRecord(collection, record).flatMap(termsOfWord))].slice(0, LIMITS.recordTerms);
 
 /** The one `term` to ask the server for, or null, and a test that narrows its answer to true matches. */
 export function parseSearch(collection, text) {
   const isNumber = !/\p{L}/u.test(text);
   const sought = wordsIn(isNumber ? text.replace(/\D/g, '').replace(/^0+(?=\d{5})/, '') : text);
-  const [longest] = [...sought].sort((a, b) => b.length - a.length);
+  const [longest] = longestFirst(sought);
   // The end of a phone number tells more than its area code.
   const letters = Array.from(longest ?? '');
   const term = (isNumber ? letters.slice(-LONGEST_TERM) : letters.slice(0, LONGEST_TERM)).join('');
 
   const matches = (record) =>
-    sought.every((word) => wordsOf(collection, record).join(' ').includes(word));
+    sought.every((word) => wordsOfRecord(collection, record).join(' ').includes(word));
   return { term: term || null, matches };
 }

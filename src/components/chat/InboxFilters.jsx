@@ -1,5 +1,6 @@
 import { mdiMagnify } from '@mdi/js';
 import { ScrollView, View } from 'react-native';
+import { SEARCH_KEY } from '../../services/device/page';
 import { makeStyles, radius, sizes, space } from '../../theme';
 import Chips from '../common/Chips';
 import Icon from '../common/Icon';
@@ -19,10 +20,13 @@ export default function InboxFilters({ filter, onChange, onSearch }) {
   return (
     <View style={styles.frame}>
       {Boolean(onSearch) && (
-        <Touchable onPress={onSearch} style={styles.search}>
+        <Touchable label="Search" onPress={onSearch} style={styles.search}>
           <Icon path={mdiMagnify} size={20} />
-          <Text variant="small" color="muted">
+          <Text variant="small" color="muted" style={styles.prompt}>
             Search
+          </Text>
+          <Text variant="tiny" color="muted">
+            {SEARCH_KEY}
           </Text>
         </Touchable>
       )}
@@ -42,6 +46,7 @@ export default function InboxFilters({ filter, onChange, onSearch }) {
 const useStyles = makeStyles(({ colors }) => ({
   frame: { paddingTop: space.xs },
   chips: { flexWrap: 'nowrap', paddingHorizontal: space.lg },
+  prompt: { flex: 1 },
   search: {
     minHeight: sizes.target,
     flexDirection: 'row',

@@ -1,5 +1,5 @@
 import { searchableTextOf } from '@muster/domain/chat/conversation';
-import { splitAtHit } from '@muster/domain/chat/searchTerms';
+import { splitAtHit } from '@muster/domain/search/textTerms';
 import { firstNameOf } from '@muster/domain/directory/names';
 import { useConversation } from '../../hooks/chat/useConversation';
 import { useMember } from '../../hooks/directory/usePeople';

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMessageSearch } from '../../hooks/chat/useMessageSearch';
 import { space } from '../../theme';
+import Banner from '../common/Banner';
 import Button from '../common/Button';
 import EmptyState from '../common/EmptyState';
 import List from '../common/List';
@@ -10,8 +11,8 @@ import SearchField from '../common/SearchField';
 import SkeletonRows from '../common/SkeletonRows';
 import MessageHit from './MessageHit';
 
-/** A search field over its hits, in one chat or in all. `renderHeader(text)` goes above the hits. */
-export default function MessageSearch({ conversationId, renderHeader, onPick }) {
+/** A search field over its hits, in one chat. */
+export default function MessageSearch({ conversationId, onPick }) {
   const [text, setText] = useState('');
   const search = useMessageSearch(text, conversationId);
   const isBlank = text.trim() === '';
@@ -46,16 +47,18 @@ export default function MessageSearch({ conversationId, renderHeader, onPick }) 
           onChangeText={setText}
         />
       </View>
+      {Boolean(search.failure) && search.hits.length > 0 && (
+        <Banner
+          fullWidth
+          tone="slate"
+          icon={mdiCloudOffOutline}
+          message="Only messages on this device."
+        />
+      )}
       <List
         rows={search.hits}
-        header={isBlank ? null : renderHeader?.(text)}
         renderRow={(message) => (
-          <MessageHit
-            message={message}
-            query={text}
-            inOneChat={Boolean(conversationId)}
-            onPress={() => onPick(message)}
-          />
+          <MessageHit message={message} query={text} inOneChat onPress={() => onPick(message)} />
         )}
         empty={
           search.isSearching ? (

@@ -7,37 +7,23 @@ import IconTile from '../common/IconTile';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 import { APP_LOOKS } from './appLooks';
-
-const APPS = [
-  { key: 'reports', label: 'Reports', route: ['Reports'] },
-  { key: 'tasks', label: 'Tasks', route: ['Tasks'] },
-  { key: 'checkIn', label: 'Check-in', route: ['CheckIn'] },
-  { key: 'mail', label: 'Mail', route: ['Mail'] },
-  { key: 'leave', label: 'Leave', route: ['Requests', { kind: 'leave' }] },
-  { key: 'expense', label: 'Expenses', route: ['Requests', { kind: 'expense' }] },
-  { key: 'trip', label: 'Trips', route: ['Requests', { kind: 'trip' }] },
-  { key: 'leads', label: 'Leads', route: ['Leads'] },
-  { key: 'customers', label: 'Customers', route: ['Customers'] },
-  { key: 'announcements', label: 'Announcements', route: ['Announcements'] },
-  { key: 'orders', label: 'Sales', route: ['Sales'] },
-  { key: 'approvals', label: 'Approvals', route: ['Approvals'] },
-];
+import { APPS } from './apps';
 
 /** `counts` holds the badges, by app. */
 export default function AppGrid({ counts }) {
   const router = useRouter();
   return (
     <Card padded style={styles.grid}>
-      {APPS.map(({ key, label, route }) => (
+      {APPS.map(({ id, name, route }) => (
         <Touchable
-          key={key}
-          label={counts[key] ? `${label}, ${counts[key]} waiting` : label}
+          key={id}
+          label={counts[id] ? `${name}, ${counts[id]} waiting` : name}
           onPress={() => router.open(...route)}
           style={styles.tile}
         >
           <View>
-            <IconTile {...APP_LOOKS[key]} size={46} />
-            <CountBadge count={counts[key]} tone="red" style={styles.badge} />
+            <IconTile {...APP_LOOKS[id]} size={46} />
+            <CountBadge count={counts[id]} tone="red" style={styles.badge} />
           </View>
           <Text
             variant="tiny"
@@ -46,7 +32,7 @@ export default function AppGrid({ counts }) {
             maxFontSizeMultiplier={1.2}
             style={styles.label}
           >
-            {label}
+            {name}
           </Text>
         </Touchable>
       ))}

@@ -1,19 +1,20 @@
 import { directConversation, directConversationId } from '@muster/domain/chat/conversation';
 import { createPeopleSearch } from '@muster/domain/directory/search';
 import { useMemo, useState } from 'react';
-import { useStore } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { selectInbox } from '../../redux/chat/inbox';
 import { useColleagues, useMe } from '../directory/usePeople';
 
 /**
  * The chats that the user can write to whose name matches `text`: recent ones, then other colleagues.
- * The order is fixed at first, so that a new message moves no row from under a finger.
+ * The order is fixed once chats have loaded, so that a new message moves no row from under a finger.
  */
 export function useChatSearch(text) {
-  const store = useStore();
   const me = useMe();
   const colleagues = useColleagues();
-  const [recent] = useState(() => selectInbox(store.getState()));
+  const inbox = useSelector(selectInbox);
+  const [recent, setRecent] = useState(inbox);
+  if (recent.length === 0 && inbox.length > 0) setRecent(inbox);
 
   const search = useMemo(() => {
     const entries = new Map(recent.map((chat) => [chat.id, { chat, name: chat.name }]));
@@ -22,7 +23,7 @@ export function useChatSearch(text) {
       entries.set(chat.id, { chat, name });
     }
     const named = [...entries.values()].filter(({ name }) => name);
-    return createPeopleSearch(named.map((entry) => ({ ...entry, title: '', phone: '' })));
+    return createPeopleSearch(named);
   }, [recent, colleagues, me.id]);
 
   return useMemo(() => search(text).map(({ chat }) => chat), [search, text]);

@@ -1,12 +1,14 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'react-redux';
 import { conversationsQuery } from '../../redux/chat/queries';
+import { searchSavedMessages } from '../../redux/search/savedMessages';
 import { selectScope } from '../../redux/session';
 import { searchMessages } from '../../services/chat/search';
+import { logWarning } from '../../utils/log';
 import { explain } from '../../utils/toast';
 import { useAction } from '../useAction';
 
-const TYPING_PAUSE = 250;
+export const TYPING_PAUSE = 250;
 
 function listedChatIds(state) {
   const { rows, hasMore, status } = conversationsQuery.select(state, selectScope(state));
@@ -16,6 +18,7 @@ function listedChatIds(state) {
 /**
  * Searches for `text` once typing pauses: in one chat, or with no `conversationId` in all the user's.
  * Returns `{ hits, isSearching, failure, retry, hasMore, loadMore, isLoadingMore }`.
+ * With a `failure`, the hits are those among the messages on this device.
  */
 export function useMessageSearch(text, conversationId) {
   const store = useStore();
@@ -29,7 +32,10 @@ export function useMessageSearch(text, conversationId) {
       ...selectScope(store.getState()),
       text: query,
       conversationIds: conversationId ? [conversationId] : listedChatIds(store.getState()),
-    }).catch((error) => ({ failure: explain(error) })),
+    }).catch(async (error) => ({
+      failure: explain(error),
+      hits: await store.dispatch(searchSavedMessages(query, conversationId)).catch(logWarning),
+    })),
   );
 
   useEffect(() => {

@@ -1,6 +1,5 @@
 export default [
   { name: 'Chat', path: 'chat/:conversationId', tab: 'Messages' },
-  { name: 'MessageSearch', path: 'search-messages', tab: 'Messages' },
   { name: 'NewChat', path: 'new-chat', tab: 'Messages' },
   { name: 'NewGroup', path: 'new-group', tab: 'Messages' },
 ];

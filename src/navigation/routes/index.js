@@ -3,6 +3,7 @@ import attendance from './attendance';
 import chat from './chat';
 import office from './office';
 import sales from './sales';
+import search from './search';
 import mail from './mail';
 import me from './me';
 import directory from './directory';
@@ -20,6 +21,7 @@ export const ROUTES = [
   ...chat,
   ...office,
   ...sales,
+  ...search,
   ...mail,
   ...me,
   ...directory,

@@ -1,10 +1,8 @@
 import { mdiPlus } from '@mdi/js';
 import { hasRole } from '@muster/domain/roles';
-import { excerpt } from '@muster/domain/text';
+import AnnouncementRow from '../../components/announcements/AnnouncementRow';
 import EmptyState from '../../components/common/EmptyState';
-import ListRow from '../../components/common/ListRow';
 import LiveList from '../../components/common/LiveList';
-import RecordPill from '../../components/common/RecordPill';
 import Screen from '../../components/common/Screen';
 import { APP_LOOKS } from '../../components/work/appLooks';
 import { useIsUnread } from '../../hooks/announcements/useIsUnread';
@@ -12,9 +10,6 @@ import { useMe } from '../../hooks/directory/usePeople';
 import { useLive } from '../../hooks/useLive';
 import { useRouter } from '../../hooks/useRouter';
 import { announcementsQuery } from '../../redux/announcements/queries';
-import { formatDay } from '../../utils/dates';
-
-const UNREAD = { label: 'Unread', tone: 'amber' };
 
 export default function AnnouncementsScreen() {
   const router = useRouter();
@@ -28,15 +23,7 @@ export default function AnnouncementsScreen() {
   };
 
   const renderRow = (announcement) => (
-    <ListRow
-      {...APP_LOOKS.announcements}
-      title={announcement.title}
-      subtitle={`${formatDay(announcement.publishedAt)}. ${excerpt(announcement.body, 120)}`}
-      trailing={
-        <RecordPill record={announcement} status={isUnread(announcement) ? UNREAD : null} />
-      }
-      onPress={() => router.open('Announcement', { announcementId: announcement.id })}
-    />
+    <AnnouncementRow announcement={announcement} isUnread={isUnread(announcement)} />
   );
   return (
     <Screen title="Announcements" mainAction={compose}>

@@ -30,7 +30,7 @@ export default function MessagesScreen() {
     },
     [router],
   );
-  const search = () => router.open('MessageSearch');
+  const search = () => router.open('Search');
   const show = (chosen) => setView({ filter: chosen });
 
   const { whenEmpty } = FILTERS.find(({ value }) => value === filter);

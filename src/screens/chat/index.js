@@ -1,4 +1,3 @@
 export { default as ChatScreen } from './ChatScreen';
-export { default as MessageSearchScreen } from './MessageSearchScreen';
 export { default as NewChatScreen } from './NewChatScreen';
 export { default as NewGroupScreen } from './NewGroupScreen';

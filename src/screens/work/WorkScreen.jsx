@@ -1,4 +1,4 @@
-import { mdiBellOutline, mdiPhoneAlertOutline } from '@mdi/js';
+import { mdiBellOutline, mdiMagnify, mdiPhoneAlertOutline } from '@mdi/js';
 import Card from '../../components/common/Card';
 import CountBadge from '../../components/common/CountBadge';
 import Page from '../../components/common/Page';
@@ -9,15 +9,20 @@ import AppGrid from '../../components/work/AppGrid';
 import MyTeamToday from '../../components/work/MyTeamToday';
 import NeedsYou from '../../components/work/NeedsYou';
 import { useUnreadNoticeCount } from '../../hooks/notifications/useUnreadNoticeCount';
+import { useRouter } from '../../hooks/useRouter';
 import { useNeeds } from '../../hooks/work/useNeeds';
 
 export default function WorkScreen() {
+  const router = useRouter();
   const needs = useNeeds();
   const noticeCount = useUnreadNoticeCount();
   const approvals = needs.find(({ app }) => app === 'approvals')?.count;
 
   return (
-    <Screen title="Work">
+    <Screen
+      title="Work"
+      actions={[{ icon: mdiMagnify, label: 'Search', onPress: () => router.open('Search') }]}
+    >
       <Page>
         <NeedsYou needs={needs} />
         <MyTeamToday />

@@ -1,3 +1,4 @@
+import { recordTerms } from '@muster/domain/search/records';
 import { companyPath } from '../backend/paths';
 import { call } from '../backend/requests';
 import { watchDocument, watchQuery } from '../backend/watch';
@@ -11,7 +12,7 @@ export const readMarksPath = ({ companyId, memberId }) =>
   companyPath(companyId, 'members', memberId, 'announcementsRead');
 
 export const watchAnnouncements = (params, listener) =>
-  watchQuery({ path: announcementsPath(params), orderBy }, listener);
+  watchQuery({ path: announcementsPath(params), orderBy, without: 'terms' }, listener);
 
 /** The user's marks for the announcements published `since` a time. */
 export const watchReadMarks = (params, listener) =>
@@ -28,7 +29,12 @@ export function newAnnouncement({ companyId, memberId, title, body }) {
   return outboxItem({
     id,
     path: `${announcementsPath({ companyId })}/${id}`,
-    fields: { authorId: memberId, title, body },
+    fields: {
+      authorId: memberId,
+      title,
+      body,
+      terms: recordTerms('announcements', { title, body }),
+    },
     serverTimes: ['publishedAt'],
     whenDenied: 'Only admins can publish announcements.',
   });

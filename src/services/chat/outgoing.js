@@ -1,5 +1,5 @@
 import { newMessage, RECALLED, searchableTextOf } from '@muster/domain/chat/conversation';
-import { termsOf } from '@muster/domain/chat/searchTerms';
+import { termsOf } from '@muster/domain/search/textTerms';
 import { describeMedia } from '@muster/domain/media/reference';
 import { newClientId, outboxItem } from '../outbox/items';
 import { messagePath, messagesPath } from './messages';

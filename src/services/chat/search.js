@@ -1,5 +1,5 @@
 import { searchableTextOf } from '@muster/domain/chat/conversation';
-import { parseSearch } from '@muster/domain/chat/searchTerms';
+import { parseSearch } from '@muster/domain/search/textTerms';
 import { chunk } from '@muster/domain/lists';
 import { fetchQuery, isDenial } from '../backend/requests';
 import { fetchAllConversations } from './conversations';

@@ -1,7 +1,11 @@
-// What only a browser has: an address bar, an Escape key and a service worker.
+// What only a browser has: an address bar, shortcut keys and a service worker.
 
 export const forgetAddress = () => {};
 
 export const watchEscape = () => () => {};
+
+export const SEARCH_KEY = '';
+
+export const watchSearchKey = () => () => {};
 
 export const keepAppOffline = async () => {};

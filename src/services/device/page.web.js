@@ -2,13 +2,28 @@
 export const forgetAddress = () => window.history.replaceState(null, '', '/');
 
 /** An open dialog takes the key for itself. */
-export function watchEscape(onEscape) {
-  const onKeyDown = ({ key, isComposing }) => {
-    if (key === 'Escape' && !isComposing && !document.querySelector('[aria-modal]')) onEscape();
+function watchKey(isWanted, onPress) {
+  const onKeyDown = (event) => {
+    if (isWanted(event) && !event.isComposing && !document.querySelector('[aria-modal]'))
+      onPress(event);
   };
   // Text inputs stop key events from bubbling.
   window.addEventListener('keydown', onKeyDown, { capture: true });
   return () => window.removeEventListener('keydown', onKeyDown, { capture: true });
 }
+
+export const watchEscape = (onEscape) => watchKey(({ key }) => key === 'Escape', onEscape);
+
+export const SEARCH_KEY = navigator.userAgent.includes('Mac') ? '⌘ K' : 'Ctrl K';
+
+export const watchSearchKey = (onPress) =>
+  watchKey(
+    ({ key, ctrlKey, metaKey, shiftKey }) =>
+      (ctrlKey || metaKey) && !shiftKey && key.toLowerCase() === 'k',
+    (event) => {
+      event.preventDefault();
+      onPress();
+    },
+  );
 
 export const keepAppOffline = async () => navigator.serviceWorker?.register('/service-worker.js');

@@ -1,4 +1,5 @@
 import { reportIdOf } from '@muster/domain/reports/periods';
+import { recordTerms } from '@muster/domain/search/records';
 import { MINUTE } from '@muster/domain/time';
 import { companyPath } from '../backend/paths';
 import { watchByPolling } from '../backend/poll';
@@ -19,6 +20,7 @@ export const watchReports = (params, listener) =>
         ...(params.isUnread ? [['readAt', '==', null]] : []),
       ],
       orderBy: [['createdAt', 'desc']],
+      without: 'terms',
     },
     listener,
   );
@@ -27,7 +29,7 @@ export const reportSubmission = ({ period, revision, content, ...scope }) =>
   nextRevision({
     path: `${reportsPath(scope)}/${reportIdOf(scope.memberId, period)}`,
     revision,
-    content,
+    content: { ...content, terms: recordTerms('reports', content) },
     origin: { ...period, authorId: scope.memberId, readAt: null },
     media: { ...scope, urls: [...content.imageUrls, ...content.voiceUrls] },
     whenDenied:

@@ -11,7 +11,7 @@ export function watchMyRequests({ kind, ...scope }, listener) {
     ['kind', '==', kind],
   ];
   return watchQuery(
-    { path: requestsPath(scope), where, orderBy: [['createdAt', 'desc']] },
+    { path: requestsPath(scope), where, orderBy: [['createdAt', 'desc']], without: 'terms' },
     listener,
   );
 }
@@ -24,7 +24,10 @@ export function watchApprovals({ isDecided, ...scope }, listener) {
     ['status', 'in', statuses],
   ];
   const order = isDecided ? ['decidedAt', 'desc'] : ['createdAt', 'asc'];
-  return watchQuery({ path: requestsPath(scope), where, orderBy: [order] }, listener);
+  return watchQuery(
+    { path: requestsPath(scope), where, orderBy: [order], without: 'terms' },
+    listener,
+  );
 }
 
 export function requestSubmission({

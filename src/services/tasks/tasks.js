@@ -13,7 +13,10 @@ export function watchTasks({ side, isFinished, ...scope }, listener) {
     ['status', 'in', isFinished ? FINISHED : UNFINISHED],
   ];
   const order = isFinished ? ['updatedAt', 'desc'] : ['dueAt', 'asc'];
-  return watchQuery({ path: tasksPath(scope), where, orderBy: [order] }, listener);
+  return watchQuery(
+    { path: tasksPath(scope), where, orderBy: [order], without: 'terms' },
+    listener,
+  );
 }
 
 function taskCall(name, { taskId, companyId }, change, shown) {

@@ -19,6 +19,7 @@ const reportFor = (type, periodStart, fields) => ({
     type,
     periodStart,
     text: 'Done',
+    terms: ['don'],
     imageUrls: [MEDIA_URL],
     voiceUrls: [],
     readAt: null,
@@ -29,6 +30,7 @@ const reportFor = (type, periodStart, fields) => ({
   change: {
     recipientId: 'admin',
     text: 'More',
+    terms: ['mor'],
     imageUrls: [],
     voiceUrls: [MEDIA_URL],
     ...LATER_REVISION,
@@ -41,6 +43,8 @@ const badContent = [
   { recipientId: 'owner' },
   { recipientId: 'nobody' },
   { text: TOO_LONG },
+  { terms: 'don' },
+  { terms: Array(LIMITS.textTerms + 1).fill('a') },
   { imageUrls: Array(10).fill(MEDIA_URL) },
   { voiceUrls: Array(4).fill(MEDIA_URL) },
 ];
@@ -106,11 +110,17 @@ export default [
   ...['admin', 'owner'].map((authorId) => ({
     name: `announcement by ${authorId}`,
     path: `announcements/${CLIENT_ID}`,
-    fields: { authorId, title: 'News', body: 'Details', publishedAt: NOW },
+    fields: { authorId, title: 'News', body: 'Details', terms: ['new'], publishedAt: NOW },
     change: { title: 'Changed' },
     read: MEMBERS,
     create: authorId === 'admin' ? ['admin'] : undefined,
-    badCreates: [{ authorId: 'owner' }, { title: '' }, { body: TOO_LONG }, { publishedAt: 1000 }],
+    badCreates: [
+      { authorId: 'owner' },
+      { title: '' },
+      { terms: 'new' },
+      { body: TOO_LONG },
+      { publishedAt: 1000 },
+    ],
   })),
   {
     name: 'announcement readers',

@@ -1,24 +1,10 @@
-// Firestore has no text search, so a message carries the terms by which it can be found.
+// Firestore has no text search, so a text carries the terms by which it can be found.
+import { LIMITS } from '../limits.js';
 import { fold } from '../text.js';
-
-// Thai, Lao, Myanmar, Khmer, kana, Han and Hangul, where spaces do not mark where a word ends.
-const UNSPACED =
-  /([\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af\u{20000}-\u{3ffff}]+)/u;
-const NOT_IN_A_WORD = /[^\p{L}\p{M}\p{N}]+/u;
+import { isUnspaced, longestFirst, wordsOf } from './words.js';
 
 // A few beginnings of each word find it from any of its beginnings, at a fraction of the size of all.
 const PREFIX_LENGTHS = [3, 4, 6, 9];
-
-// Half of the index entries that Firestore allows a document.
-const MOST_TERMS = 20_000;
-
-// An emoji's variation selector counts as a mark, and would stick to the word after it.
-const wordsOf = (text) =>
-  fold(text)
-    .replace(/\ufe0f/g, ' ')
-    .split(NOT_IN_A_WORD)
-    .flatMap((word) => word.split(UNSPACED))
-    .filter(Boolean);
 
 function pairsOf(word) {
   const letters = [...word];
@@ -34,30 +20,30 @@ function prefixesOf(word) {
 
 export function termsOf(text) {
   const terms = wordsOf(text).flatMap((word) =>
-    UNSPACED.test(word) ? [...word, ...pairsOf(word)] : prefixesOf(word),
+    isUnspaced(word) ? [...word, ...pairsOf(word)] : prefixesOf(word),
   );
-  return [...new Set(terms)].slice(0, MOST_TERMS);
+  return [...new Set(terms)].slice(0, LIMITS.textTerms);
 }
 
 /**
- * `terms`: each is on every message that matches, the longest first.
+ * `terms`: each is on every text that matches, the longest first.
  * `matches(text)`: whether each word of the query begins a word there. Short words must be whole.
  */
 export function parseSearch(query) {
   const sought = wordsOf(query);
   const terms = sought.flatMap((word) =>
-    UNSPACED.test(word) && [...word].length > 1 ? pairsOf(word) : prefixesOf(word).at(-1),
+    isUnspaced(word) && [...word].length > 1 ? pairsOf(word) : prefixesOf(word).at(-1),
   );
 
   function matches(text) {
     const words = wordsOf(text);
     const isIn = (word, part) => {
-      if (UNSPACED.test(part)) return word.includes(part);
+      if (isUnspaced(part)) return word.includes(part);
       return part.length < PREFIX_LENGTHS[0] ? word === part : word.startsWith(part);
     };
     return sought.every((part) => words.some((word) => isIn(word, part)));
   }
-  return { terms: [...new Set(terms)].sort((a, b) => b.length - a.length), matches };
+  return { terms: longestFirst(terms), matches };
 }
 
 const LEAD_IN = 30;

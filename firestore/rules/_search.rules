@@ -1,0 +1,3 @@
+function areTerms(value) {
+  return value is list && value.size() <= ${LIMITS.textTerms};
+}

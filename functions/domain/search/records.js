@@ -1,0 +1,29 @@
+import { REQUEST_KINDS } from '../requests/kinds.js';
+import { termsOf } from './textTerms.js';
+
+// Each key of a map takes two of a document's 40,000 index entries.
+const MOST_KEYS = 15_000;
+
+const REQUEST_WORDS = ['leaveType', 'category', 'destination', 'reason', 'purpose', 'note'];
+
+const TEXTS = {
+  tasks: ({ title, description }) => [title, description],
+  reports: ({ text }) => [text],
+  announcements: ({ title, body }) => [title, body],
+  requests: ({ kind, fields }) => [
+    REQUEST_KINDS[kind].label,
+    ...REQUEST_WORDS.map((name) => fields[name]),
+  ],
+};
+
+export const recordText = (collection, record) => TEXTS[collection](record).join(' ');
+
+/** A query can look in only one list, and a task's is its assignees. So its terms are a map's keys. */
+export function recordTerms(collection, record) {
+  const terms = termsOf(recordText(collection, record));
+  if (collection !== 'tasks') return terms;
+  return Object.fromEntries(terms.slice(0, MOST_KEYS).map((term) => [term, true]));
+}
+
+export const termFilter = (collection, term) =>
+  collection === 'tasks' ? [`terms.${term}`, '==', true] : ['terms', 'array-contains', term];

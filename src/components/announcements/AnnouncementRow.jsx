@@ -1,0 +1,21 @@
+import { excerpt } from '@muster/domain/text';
+import { useRouter } from '../../hooks/useRouter';
+import { formatDay } from '../../utils/dates';
+import ListRow from '../common/ListRow';
+import RecordPill from '../common/RecordPill';
+import { APP_LOOKS } from '../work/appLooks';
+
+const UNREAD = { label: 'Unread', tone: 'amber' };
+
+export default function AnnouncementRow({ announcement, isUnread = false }) {
+  const router = useRouter();
+  return (
+    <ListRow
+      {...APP_LOOKS.announcements}
+      title={announcement.title}
+      subtitle={`${formatDay(announcement.publishedAt)}. ${excerpt(announcement.body, 120)}`}
+      trailing={<RecordPill record={announcement} status={isUnread ? UNREAD : null} />}
+      onPress={() => router.open('Announcement', { announcementId: announcement.id })}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import { mdiMagnify } from '@mdi/js';
+import { StyleSheet, View } from 'react-native';
+import { useMe } from '../../hooks/directory/usePeople';
+import { useNow } from '../../hooks/useNow';
+import { space } from '../../theme';
+import Button from '../common/Button';
+import EmptyState from '../common/EmptyState';
+import List from '../common/List';
+import Section from '../common/Section';
+import SkeletonRows from '../common/SkeletonRows';
+import { SEARCH_KINDS } from './kinds';
+
+const HITS_PER_KIND = 3;
+
+const rowsOf = (kind, hits) => hits.map((hit) => ({ id: `${kind}/${hit.id}`, kind, hit }));
+
+/** The first few hits of each of `kinds` under a heading, or all the hits of the `only` kind. */
+export default function SearchResults({ text, results, kinds, only, onNarrow, onOpen }) {
+  const me = useMe();
+  const now = useNow();
+  const shown = only ? [results[only]] : Object.values(results);
+  const rows = only
+    ? rowsOf(only, results[only].hits)
+    : kinds.flatMap((kind) => [
+        { id: kind, kind },
+        ...rowsOf(kind, results[kind].hits.slice(0, HITS_PER_KIND)),
+      ]);
+  const further = results[only]?.hasMore && {
+    label: 'Search further',
+    isBusy: results[only].isLoadingMore,
+    onPress: results[only].loadMore,
+  };
+
+  function renderRow({ kind, hit }) {
+    const { label, render } = SEARCH_KINDS[kind];
+    if (hit) return render(hit, { text, me, now, open: () => onOpen(kind, hit) });
+
+    const { hits, hasMore } = results[kind];
+    const more = (hits.length > HITS_PER_KIND || Boolean(hasMore)) && (
+      <Button variant="text" label={`More ${kind}`} onPress={() => onNarrow(kind)} />
+    );
+    return (
+      <View style={styles.heading}>
+        <Section title={label} trailing={more} />
+      </View>
+    );
+  }
+
+  return (
+    <List
+      rows={rows}
+      renderRow={renderRow}
+      empty={
+        shown.some(({ isSearching }) => isSearching) ? (
+          <SkeletonRows />
+        ) : (
+          <EmptyState
+            icon={mdiMagnify}
+            title="Nothing found"
+            message="Try other words, or fewer."
+            action={further}
+          />
+        )
+      }
+      ListFooterComponent={further ? <Button variant="text" {...further} /> : null}
+      keyboardDismissMode="on-drag"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { minHeight: 44, justifyContent: 'center', paddingHorizontal: space.md },
+});

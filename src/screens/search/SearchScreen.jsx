@@ -1,0 +1,120 @@
+import { mdiCloudOffOutline, mdiMagnify } from '@mdi/js';
+import { createPeopleSearch } from '@muster/domain/directory/search';
+import { SECOND } from '@muster/domain/time';
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import Banner from '../../components/common/Banner';
+import Chips from '../../components/common/Chips';
+import EmptyState from '../../components/common/EmptyState';
+import Screen from '../../components/common/Screen';
+import SearchField from '../../components/common/SearchField';
+import Stack from '../../components/common/Stack';
+import { SEARCH_KINDS } from '../../components/search/kinds';
+import SearchResults from '../../components/search/SearchResults';
+import { APPS } from '../../components/work/apps';
+import { useChatSearch } from '../../hooks/chat/useChatSearch';
+import { useMessageSearch } from '../../hooks/chat/useMessageSearch';
+import { useColleagues } from '../../hooks/directory/usePeople';
+import { usePeopleSearch } from '../../hooks/directory/usePeopleSearch';
+import { useRecordSearch } from '../../hooks/search/useRecordSearch';
+import { useHeldFor } from '../../hooks/useHeldFor';
+import { useRouter } from '../../hooks/useRouter';
+import { selectIsConnected } from '../../redux/connection';
+import { watchSearchKey } from '../../services/device/page';
+import { space } from '../../theme';
+import { optionsOf } from '../../utils/options';
+
+const ALL = { value: null, label: 'All' };
+
+const searchApps = createPeopleSearch(APPS);
+
+export default function SearchScreen() {
+  const router = useRouter();
+  const field = useRef(null);
+  const isOffline = useHeldFor(!useSelector(selectIsConnected), SECOND);
+  const [only, setOnly] = useState(null);
+  const { text, setText, matches: people } = usePeopleSearch(useColleagues());
+  const results = {
+    apps: { hits: searchApps(text) },
+    people: { hits: people },
+    chats: { hits: useChatSearch(text).filter(({ type }) => type !== 'direct') },
+    messages: useMessageSearch(text),
+    ...useRecordSearch(text, isOffline),
+  };
+  const isBlank = text.trim() === '';
+  const kinds = Object.keys(SEARCH_KINDS).filter(
+    (kind) => !isBlank && (results[kind].hits.length > 0 || results[kind].hasMore),
+  );
+  const choices = optionsOf(SEARCH_KINDS).filter(
+    ({ value }) => value === only || kinds.includes(value),
+  );
+
+  useEffect(() => watchSearchKey(() => field.current.focus()), []);
+
+  function open(kind, hit) {
+    const route = hit && SEARCH_KINDS[kind].routeOf?.(hit);
+    if (route) router.open(...route);
+  }
+  const topKind = only ?? kinds[0];
+
+  return (
+    <Screen title="Search" background="card">
+      <Stack gap="xs" style={styles.controls}>
+        <SearchField
+          ref={field}
+          autoFocus
+          label="Search Muster"
+          placeholder="People, chats, tasks…"
+          value={text}
+          onChangeText={setText}
+          onSubmitEditing={() => open(topKind, results[topKind]?.hits[0])}
+        />
+        {choices.length > 0 && (
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+          >
+            <Chips
+              label="Show"
+              options={[ALL, ...choices]}
+              value={only}
+              onChange={setOnly}
+              style={styles.chips}
+            />
+          </ScrollView>
+        )}
+        {(isOffline || Boolean(results.messages.failure)) && (
+          <Banner
+            tone="slate"
+            icon={mdiCloudOffOutline}
+            message="Searching only what is on this device."
+            action={!isOffline && { label: 'Try again', onPress: results.messages.retry }}
+          />
+        )}
+      </Stack>
+      {isBlank ? (
+        <EmptyState
+          icon={mdiMagnify}
+          title="Search everything"
+          message="People, chats, messages, apps, tasks, reports, announcements, requests and sales."
+        />
+      ) : (
+        <SearchResults
+          text={text}
+          results={results}
+          kinds={kinds}
+          only={only}
+          onNarrow={setOnly}
+          onOpen={open}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: space.lg, paddingTop: space.sm },
+  chips: { flexWrap: 'nowrap' },
+});
