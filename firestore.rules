@@ -24,6 +24,10 @@ service cloud.firestore {
         && incoming().updatedAt == request.time;
     }
 
+    function areTerms(value) {
+      return value is list && value.size() <= 20000;
+    }
+
     // A document has one owner, the only client that can write it, or only the server writes it.
     // Whatever no rule allows is denied.
 
@@ -116,11 +120,12 @@ service cloud.firestore {
     match /companies/{companyId}/announcements/{announcementId} {
       allow read: if isMember(companyId);
       allow create: if isAdmin(companyId)
-        && hasExactly(['authorId', 'title', 'body', 'publishedAt'])
+        && hasExactly(['authorId', 'title', 'body', 'terms', 'publishedAt'])
         && announcementId.matches('[0-9a-f-]{36}')
         && incoming().authorId == me()
         && isText(incoming().title, 1, 200)
         && isText(incoming().body, 1, 10000)
+        && areTerms(incoming().terms)
         && incoming().publishedAt == request.time;
 
       match /readers/{all} {
@@ -213,7 +218,7 @@ service cloud.firestore {
       match /messages/{messageId} {
         function hasFitWords(message) {
           return isText(message.body, message.kind == 'text' ? 1 : 0, 10000)
-            && message.terms is list && message.terms.size() <= 20000
+            && areTerms(message.terms)
             && message.mentionIds is list && message.mentionIds.size() <= 2000;
         }
 
@@ -427,6 +432,7 @@ service cloud.firestore {
           && report.recipientId != me()
           && companyDoc(companyId, 'members', report.recipientId).active
           && isText(report.text, 0, 10000)
+          && areTerms(report.terms)
           && areMediaUrls(report.imageUrls, 9)
           && areMediaUrls(report.voiceUrls, 3);
       }
@@ -434,14 +440,14 @@ service cloud.firestore {
       allow get: if isMember(companyId) && reportId.split('_')[0] == me();
       allow read: if isMember(companyId) && mayReadRecord(companyId, 'reports', resource.data);
       allow create: if isMember(companyId)
-        && hasExactly(['clientId', 'authorId', 'recipientId', 'type', 'periodStart', 'text', 'imageUrls', 'voiceUrls', 'revision', 'readAt', 'createdAt', 'updatedAt'])
+        && hasExactly(['clientId', 'authorId', 'recipientId', 'type', 'periodStart', 'text', 'terms', 'imageUrls', 'voiceUrls', 'revision', 'readAt', 'createdAt', 'updatedAt'])
         && isSubmission(incoming())
         && reportId == [me(), incoming().type, incoming().periodStart].join('_')
         && startsItsPeriod(incoming())
         && isFirstRevision()
         && incoming().readAt == null;
       allow update: if isMember(companyId)
-        && changesOnly(['recipientId', 'text', 'imageUrls', 'voiceUrls', 'revision', 'updatedAt'])
+        && changesOnly(['recipientId', 'text', 'terms', 'imageUrls', 'voiceUrls', 'revision', 'updatedAt'])
         && isSubmission(incoming())
         && resource.data.readAt == null
         && isLaterRevision();
