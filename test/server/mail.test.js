@@ -11,7 +11,7 @@ import { pollMailboxes } from '../../functions/mail/index.js';
 import { diagnose } from '../../functions/mail/problem.js';
 import { secretRefOf } from '../../functions/mail/secrets.js';
 import { syncAccount } from '../../functions/mail/sync.js';
-import { fetchRow, fetchRows } from '../../functions/platform/database.js';
+import { database, fetchRow, fetchRows } from '../../functions/platform/database.js';
 import { IMAP_SERVERS, openMailbox, startImapKit } from '../support/mail.js';
 import { withSettings } from '../support/server.js';
 
@@ -194,7 +194,7 @@ for (const [name, start] of Object.entries(IMAP_SERVERS)) {
   });
 }
 
-test('a changed password, a changed key and a silent server each show, and removal deletes it all', async () => {
+test('a changed password, a changed key and a silent server each show', async () => {
   const server = await startImapKit();
   const { company, ann, account, listed } = await prepare(server, lastHours('Kept'));
   async function syncWith(settings) {
@@ -211,14 +211,24 @@ test('a changed password, a changed key and a silent server each show, and remov
   cleanUps.push(() => silent.close());
   const last = await syncWith({ IMAP_TIME_LIMIT_SECONDS: '1' });
   expect([last.syncState, await listed()]).toEqual(['unreachable', ['Kept']]);
+});
+
+test('removing a member deletes their mailbox and forgets their devices, with no poll', async () => {
+  const server = await startImapKit();
+  cleanUps.push(server.stop);
+  const { company, ann, account, listed } = await prepare(server, lastHours('Kept'));
+  const call = await callerFor(ann);
+  await call('notifications.registerDevice', { platform: 'ios', token: `token-of-${ann.id}` });
+  const secretRef = secretRefOf(await account());
+  const devices = database().collection('pushDevices').where('memberId', '==', ann.id);
+  const kept = async () =>
+    (await Promise.all([account(), fetchRow(secretRef), listed(), fetchRows(devices)]))
+      .flat()
+      .filter(Boolean);
+  expect(await kept()).toHaveLength(4);
 
   await company.ref.collection('members').doc(ann.id).update({ active: false });
-  await poll();
-  expect([await account(), await fetchRow(secretRefOf(last)), await listed()]).toEqual([
-    null,
-    null,
-    [],
-  ]);
+  await expect.poll(kept).toEqual([]);
 });
 
 test('private and loopback addresses are refused unless the operator lists them', async () => {

@@ -12,6 +12,7 @@ export default function RollCallRow() {
       tone="red"
       title="Roll-call"
       subtitle="In an emergency, see who is safe"
+      subtitleLines={2}
     />
   );
 }

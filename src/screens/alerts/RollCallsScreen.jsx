@@ -6,6 +6,7 @@ import EmptyState from '../../components/common/EmptyState';
 import ListRow from '../../components/common/ListRow';
 import LiveList from '../../components/common/LiveList';
 import Screen from '../../components/common/Screen';
+import Stack from '../../components/common/Stack';
 import StatusPill from '../../components/common/StatusPill';
 import { useWorkplace } from '../../hooks/attendance/useWorkplace';
 import { useMe } from '../../hooks/directory/usePeople';
@@ -38,12 +39,14 @@ export default function RollCallsScreen() {
         inCard
         live={live}
         header={
-          <Button
-            tone="red"
-            icon={mdiAlarmLightOutline}
-            label="Start a roll-call"
-            onPress={() => router.open('NewRollCall')}
-          />
+          <Stack>
+            <Button
+              tone="red"
+              icon={mdiAlarmLightOutline}
+              label="Start a roll-call"
+              onPress={() => router.open('NewRollCall')}
+            />
+          </Stack>
         }
         renderRow={renderRollCall}
         empty={
