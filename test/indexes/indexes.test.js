@@ -14,12 +14,23 @@ const fieldsOf = (index) =>
     .filter(({ fieldPath }) => fieldPath !== '__name__')
     .map(({ fieldPath, order, arrayConfig }) => `${fieldPath} ${order ?? arrayConfig}`);
 
+const { indexes, fieldOverrides } = assembleIndexes();
+const DECLARED = [
+  ...indexes,
+  ...fieldOverrides.flatMap(({ collectionGroup, fieldPath, indexes: own }) =>
+    own.map(({ queryScope, ...mode }) => ({
+      collectionGroup,
+      queryScope,
+      fields: [{ fieldPath, ...mode }],
+    })),
+  ),
+];
+
 /** Firestore merges indexes that end in the same sort order. */
 function isServed({ collection, scope, fields }) {
-  const usable = assembleIndexes()
-    .indexes.filter(
-      ({ collectionGroup, queryScope }) => collectionGroup === collection && queryScope === scope,
-    )
+  const usable = DECLARED.filter(
+    ({ collectionGroup, queryScope }) => collectionGroup === collection && queryScope === scope,
+  )
     .map(fieldsOf)
     .filter(
       (declared) =>

@@ -1,4 +1,4 @@
-import { mdiCheckCircle, mdiCheckboxBlankCircleOutline, mdiMagnify } from '@mdi/js';
+import { mdiMagnify } from '@mdi/js';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useChatSearch } from '../../hooks/chat/useChatSearch';
@@ -8,7 +8,7 @@ import { explain } from '../../utils/toast';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
 import EmptyState from '../common/EmptyState';
-import Icon from '../common/Icon';
+import { checkRow } from '../common/checkRow';
 import List from '../common/List';
 import SearchField from '../common/SearchField';
 import Stack from '../common/Stack';
@@ -36,13 +36,10 @@ export default function ChatPicker({ success, sendTo, onDone }) {
 
   function renderChat(chat) {
     const isChosen = chosenIds.includes(chat.id);
-    const mark = isChosen ? mdiCheckCircle : mdiCheckboxBlankCircleOutline;
     return (
       <ChatRow
         conversation={chat}
-        role="checkbox"
-        aria-checked={isChosen}
-        trailing={<Icon path={mark} color={isChosen ? 'brand' : 'muted'} />}
+        {...checkRow(isChosen)}
         onPress={() => (isChosen ? untick(chat.id) : setChosenIds([...chosenIds, chat.id]))}
       />
     );

@@ -1,24 +1,14 @@
-import { mdiAccountSearchOutline, mdiCheckCircle, mdiCheckboxBlankCircleOutline } from '@mdi/js';
+import { mdiAccountSearchOutline } from '@mdi/js';
 import { StyleSheet, View } from 'react-native';
 import { useAvailability } from '../../hooks/attendance/useAvailability';
 import { usePeopleSearch } from '../../hooks/directory/usePeopleSearch';
 import { space } from '../../theme';
 import { withAvailability } from '../attendance/availabilityLook';
+import { checkRow } from './checkRow';
 import EmptyState from './EmptyState';
-import Icon from './Icon';
 import List from './List';
 import PersonRow from './PersonRow';
 import SearchField from './SearchField';
-
-const checkbox = (isChecked) => ({
-  role: 'checkbox',
-  'aria-checked': isChecked,
-  trailing: isChecked ? (
-    <Icon path={mdiCheckCircle} color="brand" />
-  ) : (
-    <Icon path={mdiCheckboxBlankCircleOutline} />
-  ),
-});
 
 /** People to search and pick from. With `checkedIds`, each row is a checkbox. */
 export default function PeopleList({
@@ -52,7 +42,7 @@ export default function PeopleList({
             subtitle={withAvailability(person.title, availabilityOf({ id, ...person }))}
             trailing={null}
             onPress={() => onPick(id)}
-            {...(checkedIds && checkbox(checkedIds.includes(id)))}
+            {...(checkedIds && checkRow(checkedIds.includes(id)))}
           />
         )}
       />
