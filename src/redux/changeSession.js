@@ -5,7 +5,7 @@ import { deliver } from '../services/outbox/deliver';
 import { createOutbox } from '../services/outbox/outbox';
 import { openMemberStorage } from '../services/storage/memberStorage';
 import { deviceShelf, wipeMemberShelves } from '../services/storage/shelf';
-import { selectIsConnected } from './connection';
+import { selectIsConnected, selectIsReconnecting } from './connection';
 import { draftsLoaded } from './drafts';
 import { liveApi } from './liveQuery';
 import { outboxChanged } from './outbox';
@@ -20,6 +20,7 @@ const openMemberData = (memberId) => async (dispatch, getState, member) => {
     shelf: outboxShelf,
     deliver,
     isConnected: () => selectIsConnected(getState()),
+    areListsBehind: () => selectIsReconnecting(getState()),
     onChange: (items) => dispatch(outboxChanged(items)),
   });
   Object.assign(member, { cache, draftShelf, outbox });

@@ -13,6 +13,8 @@ export const draftsSlice = createSlice({
   },
 });
 
+const { changed } = draftsSlice.actions;
+
 export const { draftsLoaded } = draftsSlice.actions;
 
 export const selectDraft = (state, key) => state.drafts[key];
@@ -21,6 +23,23 @@ export const selectDraft = (state, key) => state.drafts[key];
 export const saveDraft =
   (key, value) =>
   (dispatch, getState, { draftShelf }) => {
-    dispatch(draftsSlice.actions.changed({ key, value }));
+    dispatch(changed({ key, value }));
     return value ? draftShelf.write(key, value) : draftShelf.remove(key);
   };
+
+/**
+ * Takes drafts off the screen at once, and off the disk only when `sending` has put them in the
+ * outbox. If it fails, they come back.
+ */
+export const handOverDrafts = (keys, sending) => async (dispatch, getState) => {
+  const current = (key) => selectDraft(getState(), key);
+  const drafts = keys.filter(current).map((key) => ({ key, value: current(key) }));
+  for (const { key } of drafts) dispatch(changed({ key }));
+  try {
+    await sending;
+  } catch (error) {
+    for (const draft of drafts) dispatch(changed(draft));
+    throw error;
+  }
+  await Promise.all(drafts.map(({ key }) => current(key) ?? dispatch(saveDraft(key, null))));
+};

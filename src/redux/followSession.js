@@ -1,6 +1,7 @@
 import { shallowEqual } from 'react-redux';
 import { fetchIdentity, watchAccount, watchUser } from '../services/auth/account';
 import { reconnect } from '../services/backend/requests';
+import { watchFocus } from '../services/device/focus';
 import { watchForeground } from '../services/device/foreground';
 import { watchNetwork } from '../services/device/network';
 import { logError, logWarning } from '../utils/log';
@@ -33,7 +34,8 @@ function followDevice(dispatch, getState) {
     if (isOnline) wake();
     dispatch(connectionChanged({ isOnline }));
   });
-  return [stopNetwork, watchForeground((isInFront) => isInFront && wake())];
+  const stopFocus = watchFocus(() => dispatch(resumeOutbox()));
+  return [stopNetwork, stopFocus, watchForeground((isInFront) => isInFront && wake())];
 }
 
 const adoptUser = (uid) => async (dispatch, getState) => {
@@ -95,6 +97,7 @@ export const followSession = () => (dispatch, getState) => {
 
   function onUid(uid) {
     stopAccount?.();
+    setLive(false);
     inTurn(adoptUser(uid));
     const onRows = ([account = { id: uid, claims: null }]) => {
       setLive(true);

@@ -21,6 +21,7 @@ function setUp(shelf = memoryShelf()) {
     shelf,
     deliver: world.deliver,
     isConnected: () => world.isConnected,
+    areListsBehind: () => world.areListsBehind,
     onChange: (items) => (world.items = items),
   });
   return world;
@@ -107,6 +108,7 @@ test('an upload shows its progress, and stops when its item is discarded', async
     world.stored.push(id);
   });
   await Promise.all([item('a'), item('b')].map(world.outbox.add));
+  await wait();
   expect(world.items[0].progress).toBe(0.5);
 
   world.outbox.discard('a');
@@ -125,6 +127,54 @@ test('an item replaces waiting ones in its slot', async () => {
   await world.outbox.resume();
   await wait();
   expect(world.stored).toEqual(['c']);
+});
+
+test('a sent item stays on screen while a list is reconnecting', async () => {
+  const world = setUp();
+  world.areListsBehind = true;
+  await world.outbox.add(item('a'));
+  await wait(MINUTE);
+  expect(world.items).toMatchObject([{ id: 'a', status: 'sent' }]);
+
+  world.areListsBehind = false;
+  await wait(MINUTE);
+  expect(world.items).toEqual([]);
+});
+
+test('a failed change goes once a later one has stored all of its fields', async () => {
+  const world = setUp();
+  const change = (id, fields) => world.outbox.add(item(id, { path: 'notes/a', fields }));
+  const refuse = () => Promise.reject(new Refusal('Not now.'));
+  world.deliver.mockImplementationOnce(refuse).mockImplementationOnce(refuse);
+  await change('title', { title: 'Old' });
+  await change('both', { title: 'Old', text: 'Only here' });
+  await change('later', { title: 'New' });
+  await wait(MINUTE);
+  expect(world.shelf.keys()).toEqual(['both']);
+});
+
+test('a tab does not fail what another has sent, and follows its Resend and Discard', async () => {
+  const first = setUp();
+  const second = setUp(first.shelf);
+  first.deliver.mockImplementationOnce(unreachable);
+  second.deliver.mockImplementationOnce(async () => {
+    await new Promise((resolve) => setTimeout(resolve, MINUTE));
+    throw new Refusal('It was changed since.');
+  });
+  await first.outbox.add(item('sent'));
+  await second.outbox.resume();
+  await wait(2 * MINUTE);
+  expect([first.stored, second.items, first.shelf.keys()]).toEqual([['sent'], [], []]);
+
+  first.deliver.mockRejectedValue(new Refusal('Not now.'));
+  await Promise.all([item('resent'), item('discarded')].map(first.outbox.add));
+  await wait();
+  await second.outbox.resume();
+  await second.outbox.resend('resent');
+  second.outbox.discard('discarded');
+  await wait();
+  await first.outbox.resume();
+  expect([second.stored, first.items]).toEqual([['resent'], []]);
 });
 
 test('pending items add rows and change rows, and never double one that is stored', () => {

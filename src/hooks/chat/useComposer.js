@@ -3,7 +3,7 @@ import { LIMITS } from '@muster/domain/limits';
 import { describeMedia } from '@muster/domain/media/reference';
 import { useMemo } from 'react';
 import { useStore } from 'react-redux';
-import { selectDraft } from '../../redux/drafts';
+import { handOverDrafts, selectDraft } from '../../redux/drafts';
 import { messageEdit, outgoingMessage } from '../../services/chat/outgoing';
 import { forgetMedia } from '../../services/media/local';
 import { logWarning } from '../../utils/log';
@@ -55,32 +55,34 @@ export function useComposer(conversation) {
   const isTooLong = body.length > LIMITS.textLength;
   const sendContent = (content) =>
     send(outgoingMessage, { conversationId: conversation.id, content });
+  const handOver = (draftKeys, sending) => store.dispatch(handOverDrafts(draftKeys, sending));
 
-  // The outbox takes each thing before the draft lets go of it, and what it cannot take goes back.
   async function sendNew(words) {
     const [first = null, ...rest] = attachments;
     const contents = [
       { ...words, replyToId, mediaUrl: first },
       ...rest.map((mediaUrl) => ({ mediaUrl })),
     ];
-    const sending = Promise.allSettled(contents.map(sendContent));
-    await Promise.all([setDraft(''), setAttachments([]), setReplyToId(null)]);
+    const sendings = contents.map(sendContent);
+    const outcomes = Promise.allSettled(sendings);
 
-    const failures = (await sending).map(({ reason }) => reason);
-    if (!failures.some(Boolean)) return;
-    if (failures[0]) await Promise.all([setDraft(draft), setReplyToId(replyToId)]);
-    await setAttachments(attachments.filter((url, index) => failures[index]));
-    throw failures.find(Boolean);
+    async function keepRefusedAttachments() {
+      await handOver([keys.attachments], outcomes);
+      const failures = (await outcomes).map(({ reason }) => reason);
+      const refused = attachments.filter((url, index) => failures[index]);
+      if (refused.length > 0) await setAttachments(refused);
+    }
+    await Promise.all([
+      handOver([keys.text, keys.replyToId], sendings[0]),
+      keepRefusedAttachments(),
+      ...sendings,
+    ]);
   }
 
-  async function saveEdit(words) {
-    setEdit(null);
-    if (body === edit.message.body) return;
-    await send(messageEdit, { message: edit.message, ...words }).catch((error) => {
-      setEdit(edit);
-      throw error;
-    });
-  }
+  const saveEdit = (words) =>
+    body === edit.message.body
+      ? setEdit(null)
+      : handOver([keys.edit], send(messageEdit, { message: edit.message, ...words }));
 
   return {
     text,

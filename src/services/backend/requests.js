@@ -17,6 +17,8 @@ export const isDenial = (error) => error.code === 'permission-denied';
 
 function classify(error) {
   const code = String(error.code).replace('functions/', '');
+  // When a token cannot be renewed for now, the Functions SDK sends the call without one.
+  if (code === 'unauthenticated') return new Unreachable(error);
   if (error.details?.reason)
     return new Refusal(error.details.reason, { code, field: error.details.field });
   if (code === 'permission-denied') return new Refusal('You are not allowed to do this.', { code });

@@ -33,6 +33,7 @@ export function chatStateChange({ conversationId, change, ...session }) {
   return outboxItem({
     path,
     slot,
+    onlyRises: 'readAt' in change,
     fields: change,
     serverTimes: ['updatedAt'],
     merge: true,

@@ -87,10 +87,19 @@ export function openDocuments(app, emulators) {
       return doc.exists() ? mapFields(toRow(doc), decodeBytes) : null;
     },
 
-    writeDocument({ path, fields, serverTimes = [], merge = false }) {
+    /** With a `guard`, it is stored only if the document is still as it was when `guard()` passed. */
+    writeDocument({ path, fields, serverTimes = [], merge = false, guard }) {
       const times = Object.fromEntries(serverTimes.map((name) => [name, lite.serverTimestamp()]));
       const data = { ...mapFields(encodeTimes(fields, lite.Timestamp), encodeBytes), ...times };
-      return lite.setDoc(lite.doc(liteStore, path), data, { merge });
+      const doc = lite.doc(liteStore, path);
+      if (!guard) return lite.setDoc(doc, data, { merge });
+
+      async function setIfUnchanged(transaction) {
+        await transaction.get(doc);
+        await guard();
+        transaction.set(doc, data, { merge });
+      }
+      return lite.runTransaction(liteStore, setIfUnchanged, { maxAttempts: 1 });
     },
 
     /** Skips the SDK's own backoff, which can last many seconds after the network returns. */

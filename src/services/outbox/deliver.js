@@ -16,18 +16,23 @@ async function hasLanded(item) {
   }
 }
 
-async function write(item) {
+async function write(item, checkWanted) {
   if (item.onlyIfMissing && (await fetchDocument(item.path))) return;
+  // Such a document has no revision, by which the rules could refuse a write that lands late.
+  const guard = item.slot && !item.onlyRises ? checkWanted : null;
   try {
-    await writeDocument({ ...item, fields: { ...item.fields, writeId: item.id } });
+    await writeDocument({ ...item, guard, fields: { ...item.fields, writeId: item.id } });
   } catch (error) {
     // The rules also refuse the repeat of a write whose acknowledgement was lost.
     if (!isDenial(error) || !(await hasLanded(item))) throw explained(error, item);
   }
 }
 
-/** One try at an outbox item. It resolves only if that very item is stored. */
-export async function deliver(item, onProgress) {
-  if (item.media) await uploadMedia(item.media, item.path, onProgress);
-  return item.call ? call(item.call.name, item.call.input) : write(item);
+/**
+ * One try at an outbox item. It resolves only if that very item is stored. `checkWanted()` rejects
+ * once the item has been settled in another way.
+ */
+export async function deliver(item, onProgress, checkWanted) {
+  if (item.media) await uploadMedia(item.media, item.path, onProgress).then(checkWanted);
+  return item.call ? call(item.call.name, item.call.input) : write(item, checkWanted);
 }

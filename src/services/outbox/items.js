@@ -13,7 +13,8 @@ export const newClientId = () => randomUUID();
  * - `lane`: items of one lane are sent in order. By default each document is a lane.
  * - `whenDenied`: the reason to show if the rules refuse it.
  * - `quiet`: bookkeeping that nobody typed. It is never shown as failed or counted as unsent.
- * - `slot`: it replaces waiting items with the same slot.
+ * - `slot`: it replaces waiting items with the same slot, and cannot land after a later one.
+ * - `onlyRises`: the rules refuse a step back, which spares an item with a slot the read that sees to that.
  * - `onlyIfMissing`: look for the document first, and leave it alone if it exists.
  */
 export const outboxItem = ({ id = newClientId(), path, lane = path, fields = {}, ...rest }) => ({

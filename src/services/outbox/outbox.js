@@ -7,12 +7,17 @@ const RETRIES = 5;
 const BACKOFF = { first: SECOND / 2, longest: 15 * SECOND };
 const SHOWN_AFTER_SENT = 10 * SECOND;
 
+const overwrites = (item, other) =>
+  other.path === item.path &&
+  other.call?.name === item.call?.name &&
+  Object.keys(other.fields).every((name) => name in item.fields);
+
 /**
  * Keeps each item on `shelf` until it is stored on the server or discarded. An item is 'sending',
- * 'failed' with a `reason`, or 'sent' and waiting for the server's row to take its place on screen.
- * Tries made while `isConnected()` is false use up no retries.
+ * 'failed' with a `reason`, or 'sent' and waiting for the server's row to take its place on screen,
+ * which cannot come while `areListsBehind()`. Tries made while `isConnected()` is false use up no retries.
  */
-export function createOutbox({ shelf, deliver, isConnected, onChange }) {
+export function createOutbox({ shelf, deliver, isConnected, areListsBehind, onChange }) {
   const items = new Map();
   const busy = new Set();
   const timers = new Map();
@@ -48,19 +53,38 @@ export function createOutbox({ shelf, deliver, isConnected, onChange }) {
     timers.set(id, setTimeout(fire, delay));
   }
 
-  function drop(id) {
+  function forget(id) {
     items.delete(id);
     stopTimer(id);
+  }
+
+  function drop(id) {
+    forget(id);
     shelf.remove(id).catch(logError);
   }
 
   function dropOnceListed(id) {
-    startTimer(id, SHOWN_AFTER_SENT, () => (isConnected() ? drop(id) : dropOnceListed(id)));
+    const mayBeListed = () => isConnected() && !areListsBehind();
+    startTimer(id, SHOWN_AFTER_SENT, () => (mayBeListed() ? drop(id) : dropOnceListed(id)));
+  }
+
+  // Resending a failed change would undo the stored one that came after it.
+  const dropOverwritten = (item) =>
+    dropEarlier(item, (other) => other.status === 'failed' && overwrites(item, other));
+
+  /** Tabs share the shelf, so it has the last word: another may have sent, discarded or resent an item. */
+  function followShelf(id, saved) {
+    const known = items.get(id);
+    if (known?.status === 'sent') return;
+    if (!saved) forget(id);
+    else if (saved.queuedAt !== known?.queuedAt || saved.status === 'failed') items.set(id, saved);
+    lastQueuedAt = Math.max(lastQueuedAt, saved?.queuedAt ?? 0);
   }
 
   function markSent(item) {
     items.set(item.id, { ...item, status: 'sent' });
     shelf.remove(item.id).catch(logError);
+    dropOverwritten(item);
     dropOnceListed(item.id);
   }
 
@@ -83,29 +107,44 @@ export function createOutbox({ shelf, deliver, isConnected, onChange }) {
   }
 
   async function attempt(item) {
+    const { id, queuedAt } = item;
     const wasConnected = isConnected();
-    const isStillWanted = () => !isClosed && items.has(item.id);
+    const isKept = () => !isClosed && items.get(id)?.queuedAt === queuedAt;
+    const isWanted = () => isKept() && items.get(id).status === 'sending';
+
+    // This ends the delivery, so that what was discarded is never sent.
+    function stopUnlessWanted() {
+      if (!isWanted()) throw new Refusal('It was cancelled.');
+    }
+
+    async function consultShelf() {
+      const saved = await shelf.read(id);
+      if (isKept()) followShelf(id, saved);
+    }
+    const checkWanted = () => consultShelf().then(stopUnlessWanted);
 
     function onProgress(progress) {
-      // This ends the upload, so that what was discarded is never sent.
-      if (!isStillWanted()) throw new Refusal('It was cancelled.');
-      items.set(item.id, { ...item, progress });
+      stopUnlessWanted();
+      items.set(id, { ...item, progress });
       sync();
     }
 
-    busy.add(item.id);
+    busy.add(id);
     try {
-      await deliver(item, onProgress);
-      if (isStillWanted()) markSent(item);
+      await checkWanted();
+      await deliver(item, onProgress, checkWanted);
+      if (isKept()) markSent(item);
     } catch (error) {
-      if (isStillWanted()) handleFailure(item, error, wasConnected);
+      await consultShelf().catch(logError);
+      if (isWanted()) handleFailure(item, error, wasConnected);
     }
-    busy.delete(item.id);
+    busy.delete(id);
     sync();
   }
 
   /** Shows the item at once, and resolves when it is safe on disk. */
   async function add(description) {
+    if (isClosed) throw new Refusal('You are signed out.');
     // Always later than the item before, even if the clock is set back.
     lastQueuedAt = Math.max(Date.now(), lastQueuedAt + 1);
     const fresh = { status: 'sending', reason: null, tries: 0, retriesUsed: 0 };
@@ -139,9 +178,11 @@ export function createOutbox({ shelf, deliver, isConnected, onChange }) {
 
     /** Takes up what is on disk, also from another tab, and retries without further waiting. */
     async resume() {
-      for (const [id, item] of await shelf.readAll()) {
-        if (!items.has(id)) items.set(id, item);
-        lastQueuedAt = Math.max(lastQueuedAt, item.queuedAt);
+      const atRest = new Map([...items].filter(([id]) => !busy.has(id)));
+      const saved = new Map(await shelf.readAll());
+      for (const id of new Set([...atRest.keys(), ...saved.keys()])) {
+        // What changed here during the read is newer than what was read.
+        if (items.get(id) === atRest.get(id) && !busy.has(id)) followShelf(id, saved.get(id));
       }
       for (const item of items.values()) {
         if (item.status !== 'sending') continue;
@@ -156,6 +197,7 @@ export function createOutbox({ shelf, deliver, isConnected, onChange }) {
       const landed = inOrder().filter((item) => rows.some((row) => isStoredIn(row, item)));
       for (const item of landed) {
         dropEarlier(item, (other) => other.path === item.path && other.status === 'sent');
+        dropOverwritten(item);
         drop(item.id);
       }
       if (landed.length > 0) sync();

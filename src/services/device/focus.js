@@ -1,0 +1,3 @@
+// A phone runs one copy of the app.
+
+export const watchFocus = () => () => {};
