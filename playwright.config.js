@@ -2,6 +2,8 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './dev/stack/chromium.js';
 
+const SUITES = ['rules', 'server', 'e2e', 'faults', 'indexes', 'loosened', 'release'];
+
 // Run through `npm run test:<project>`, which starts the emulators. Each test makes its own company.
 export default defineConfig({
   fullyParallel: true,
@@ -11,8 +13,8 @@ export default defineConfig({
   timeout: 240_000,
   expect: { timeout: 45_000 },
   use: { actionTimeout: 45_000, launchOptions: launchOptions(), screenshot: 'only-on-failure' },
-  projects: ['rules', 'server', 'e2e', 'indexes', 'loosened', 'release'].map((name) => ({
-    name,
-    testDir: `test/${name}`,
-  })),
+  projects: [
+    ...SUITES.map((name) => ({ name, testDir: `test/${name}` })),
+    { name: 'quickFaults', testDir: 'test/faults', grepInvert: /@long/ },
+  ],
 });

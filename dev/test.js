@@ -4,6 +4,9 @@ import { withoutTriggers } from './stack/emulators.js';
 import { openThrowawayBackend } from './stack/throwaway.js';
 import { serveWeb } from './stack/web.js';
 
+// These store documents by the hundred, some half-made, and the emulator runs one trigger at a time.
+const WITHOUT_TRIGGERS = ['rules', 'loosened', 'faults', 'quickFaults'];
+
 const [suiteList, ...playwrightArgs] = process.argv.slice(2);
 const suites = suiteList.split(',');
 
@@ -17,7 +20,6 @@ await command(async () => {
   await Promise.all([ready, suites.includes('e2e') && prepareBrowser(ports)]);
   for (const suite of suites) {
     const runSuite = () => run('playwright', ['test', ...playwrightArgs, '--project', suite]);
-    // The rules tests store half-made documents by the hundred, which are not for triggers.
-    await (['rules', 'loosened'].includes(suite) ? withoutTriggers(ports, runSuite) : runSuite());
+    await (WITHOUT_TRIGGERS.includes(suite) ? withoutTriggers(ports, runSuite) : runSuite());
   }
 });

@@ -1,0 +1,87 @@
+// Holds a person's ledger and screens against a fresh read that passes neither the app nor the proxy.
+import { isDeepStrictEqual } from 'node:util';
+import { expect } from '@playwright/test';
+import { fetchRows } from '../../../functions/platform/database.js';
+import { labelIn } from './deeds.js';
+import { OFTEN } from './device.js';
+
+const NO_ANSWER = 'The server did not answer.';
+
+async function readAfresh(company, { member, chat }) {
+  const tasksOfMember = company.ref.collection('tasks').where('creatorId', '==', member.id);
+  const [messages, tasks, chatStates] = await Promise.all([
+    fetchRows(chat.ref.collection('messages').orderBy('sentAt', 'desc')),
+    fetchRows(tasksOfMember),
+    fetchRows(company.ref.collection('members').doc(member.id).collection('chatStates')),
+  ]);
+  return { messages: messages.map(({ terms, ...message }) => message), tasks, chatStates };
+}
+
+/** `stored` is `{ text, writes }` for each row, where `writes` counts the items that it took. */
+function faultOf({ label, text, itemIds }, stored) {
+  const [row, ...copies] = stored.filter((other) => labelIn(other.text) === label);
+  if (!row || row.writes < itemIds.length) return 'lost';
+  if (copies.length > 0 || row.writes > itemIds.length) return 'duplicated';
+  return row.text === text ? null : 'out of order';
+}
+
+async function hasItsFile(company, { itemIds: [id], bytes }) {
+  const chunks = await fetchRows(company.ref.collection('media').doc(id).collection('chunks'));
+  return Buffer.concat(chunks.map((chunk) => chunk.bytes)).equals(bytes);
+}
+
+// An item that was shown as failed has stepped out of its lane, and the person saw that.
+function overtakers({ ledger, device }, messages) {
+  const times = new Map(messages.map(({ id, sentAt }) => [id, sentAt]));
+  const inLane = ledger.messages
+    .map(({ label, itemIds: [id] }) => ({ label, id, sentAt: times.get(id) }))
+    .filter(({ id }) => times.has(id) && !device.failures.some((failure) => failure.id === id));
+  return inLane.filter(({ sentAt }, index) => sentAt < inLane[index - 1]?.sentAt);
+}
+
+const byId = (rows) => Object.fromEntries(rows.map((row) => [row.id, row]));
+
+async function expectScreensToShow(device, fresh) {
+  const wanted = { ...fresh, chatStates: byId(fresh.chatStates) };
+  for (const tab of device.tabs) {
+    let shown;
+    async function scrollAndCompare() {
+      await tab('loadMore');
+      const { messages, tasks, chatStates } = await tab('lists');
+      shown = { messages: messages.rows, tasks: tasks.rows, chatStates: byId(chatStates.rows) };
+      return isDeepStrictEqual(shown, wanted);
+    }
+    // Describing a difference is slow, so that is left for the end.
+    await expect
+      .configure({ soft: true })
+      .poll(scrollAndCompare, { ...OFTEN, intervals: [250] })
+      .toBe(true);
+    expect(shown).toEqual(wanted);
+  }
+}
+
+/** Resolves to a line for each fault in what the person sent, and fails if a tab shows anything else. */
+export async function audit(company, person) {
+  const { member, ledger, device, chat } = person;
+  const fresh = await readAfresh(company, person);
+  const faults = [];
+  const note = (fault, what) => fault && faults.push(`${fault}: ${what} of ${member.id}`);
+
+  const messages = fresh.messages
+    .filter(({ senderId }) => senderId === member.id)
+    .map(({ body, revision }) => ({ text: body, writes: revision + 1 }));
+  const tasks = fresh.tasks.map(({ title, history }) => ({ text: title, writes: history.length }));
+  for (const entry of ledger.tasks) note(faultOf(entry, tasks), `task ${entry.label}`);
+  for (const entry of ledger.messages) {
+    note(faultOf(entry, messages), `message ${entry.label}`);
+    if (entry.bytes && !(await hasItsFile(company, entry))) note('lost', `file ${entry.label}`);
+  }
+  for (const { label } of overtakers(person, fresh.messages))
+    note('out of order', `message ${label}`);
+  if (byId(fresh.chatStates)[chat.id]?.writeId !== ledger.lastPin?.id)
+    note('out of order', 'a pin');
+  for (const { reason } of device.failures) note(reason !== NO_ANSWER && 'refused', `“${reason}”`);
+
+  await expectScreensToShow(device, fresh);
+  return faults;
+}
