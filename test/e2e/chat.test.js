@@ -2,10 +2,11 @@ import { LIMITS } from '@muster/domain/limits';
 import { DAY } from '@muster/domain/time';
 import { addChat } from '../../dev/data/chat.js';
 import { addCompany } from '../../dev/data/company.js';
-import { button, COMPUTER, row, tab } from '../../dev/drive/app.js';
+import { addTeam } from '../../dev/data/teams.js';
+import { button, COMPUTER, PHONE, row, tab } from '../../dev/drive/app.js';
 import { composer, history, message, sendText } from '../../dev/drive/chat.js';
 import { expect, test } from '../support/browser.js';
-import { addCrew, storedMessages } from '../support/chat.js';
+import { addCrew, numbered, storedMessages } from '../support/chat.js';
 import { checkScreen } from '../support/screens.js';
 
 test('two people who start a direct chat at once, one offline, end up in the same one', async ({
@@ -122,6 +123,36 @@ test('screens: a computer has list and chat side by side, with URLs, Back, Esc, 
   await expect(page).toHaveURL('/');
   await tab(page, 'Directory').click();
   await expect(page).toHaveURL('/directory');
+});
+
+test('filters narrow the list, and a chat keeps its place on the way to its info and across a resize', async ({
+  signedIn,
+}) => {
+  const { company, ann, ben, chat } = await addCrew((people) => numbered(people.ann, 1, 30));
+  await addChat(company, { members: [ann, ben], messages: [{ from: ben, body: 'New' }] });
+  await addTeam(company, { name: 'Dock', members: [ann, ben] });
+  const page = await signedIn(ann);
+  const chats = row(page, /^(Crew|Dock|Ben Tester)/);
+  const show = (name) => page.getByRole('radio', { name }).click();
+
+  await show('Teams');
+  await expect(chats).toHaveText([/Dock/]);
+  await show('Unread');
+  await expect(chats).toHaveText([/Ben Tester/]);
+  await chats.click();
+  await button(page, 'View profile').click();
+  await expect(page.getByText(ben.email)).toBeVisible();
+
+  await page.goto(`/chat/${chat.id}`);
+  await expect(message(page, 'Note 30')).toBeInViewport();
+  await button(page, 'Group info').click();
+  await expect(row(page, /^Cat Tester/)).toBeVisible();
+  await page.goBack();
+  for (const size of [COMPUTER, { width: 320, height: 640 }, COMPUTER, PHONE]) {
+    await page.setViewportSize(size);
+    await expect(row(page, /^Dock/)).toBeVisible({ visible: size === COMPUTER });
+    await expect(message(page, 'Note 30')).toBeInViewport();
+  }
 });
 
 test('a link to someone else’s chat shows nothing of it', async ({ signedIn }) => {

@@ -1,6 +1,6 @@
 import { addChat } from '../../dev/data/chat.js';
 import { addCompany } from '../../dev/data/company.js';
-import { button, COMPUTER, row, tab } from '../../dev/drive/app.js';
+import { button, COMPUTER, field, row, tab } from '../../dev/drive/app.js';
 import { chooseFromMenu, composer, message, sendText } from '../../dev/drive/chat.js';
 import { expect, test } from '../support/browser.js';
 import { addCrew, numbered, storedMessages } from '../support/chat.js';
@@ -26,6 +26,14 @@ test('acceptance 5: a long press offers "Send as urgent" to a manager, and not t
   const [managers, employees] = await Promise.all([ann, ben].map(menuOf));
   await expect(managers).toContainText(/Make a task.*Send as urgent/);
   await expect(employees).not.toContainText(/Make a task|Send as urgent/);
+
+  const page = managers.page();
+  await page.mouse.up();
+  await button(page, 'Make a task').click();
+  await expect(field(page, 'Title')).toHaveValue('The gate is stuck');
+  await page.goto(`/chat/${chat.id}`);
+  await chooseFromMenu(message(page, 'The gate is stuck'), 'Send as urgent');
+  await expect(field(page, 'Text')).toHaveValue('The gate is stuck');
 });
 
 test('screens: mute, mention, react, reply, copy and edit, and a recall leaves no trace', async ({

@@ -104,7 +104,8 @@ export default function MessageList({ ref, conversation, chat }) {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  // A window that narrows squeezes this pane for a moment, and at no width a browser scrolls to the top.
+  fill: { flex: 1, minWidth: 200 },
   content: { paddingBottom: space.sm },
   toLatest: { position: 'absolute', right: space.md, bottom: space.md },
 });
