@@ -4,7 +4,8 @@ const PAIR = new RegExp(String.raw`^\(?${ANGLE}[\s,;]+${ANGLE}\)?$`);
 const IN_LINK = new RegExp(String.raw`(?:^GEO:|@|[?&](?:Q|LL)=)(-?${NUMBER},-?${NUMBER})`);
 
 function angleOf([sign, degrees, minutes = 0, seconds = 0, side]) {
-  const size = Number(degrees) + minutes / 60 + seconds / 3600;
+  const size =
+    minutes < 60 && seconds <= 60 ? Number(degrees) + minutes / 60 + seconds / 3600 : NaN;
   return { side, value: sign === '-' || /[SW]/.test(side) ? -size : size };
 }
 
@@ -21,9 +22,10 @@ export function parseCoordinates(text) {
   if (!plain.includes('.') && /[ ;]/.test(plain)) plain = plain.replace(/(\d),(\d)/g, '$1.$2');
 
   const match = PAIR.exec(plain);
-  const angles = match ? [angleOf(match.slice(1, 6)), angleOf(match.slice(6))] : [];
-  const [lat, lng] = (/[EW]/.test(angles[0]?.side) ? angles.reverse() : angles).map(
-    ({ value }) => value,
-  );
-  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? { lat, lng } : null;
+  if (!match) return null;
+  const angles = [angleOf(match.slice(1, 6)), angleOf(match.slice(6))];
+  const [lat, lng] = /[EW]/.test(angles[0].side) ? angles.reverse() : angles;
+  const isOnGlobe = Math.abs(lat.value) <= 90 && Math.abs(lng.value) <= 180;
+  const hasBothAxes = !/[EW]/.test(lat.side) && !/[NS]/.test(lng.side);
+  return isOnGlobe && hasBothAxes ? { lat: lat.value, lng: lng.value } : null;
 }
