@@ -18,6 +18,8 @@ export function parseCoordinates(text) {
     .replaceAll('−', '-')
     .replace(/[′’]/g, "'")
     .replace(/[″”]/g, '"');
+  // This could as well be one number with a decimal comma.
+  if (/^-?\d+,\d+$/.test(plain)) return null;
   plain = IN_LINK.exec(plain)?.[1] ?? plain;
   if (!plain.includes('.') && /[ ;]/.test(plain)) plain = plain.replace(/(\d),(\d)/g, '$1.$2');
 

@@ -6,7 +6,7 @@ import { answer, asker } from './messages.js';
 import { openProxy } from './proxy.js';
 import { createStorage } from './storage.js';
 
-/** The app's timers run this many times as fast, so that retries and time limits fit in a test. */
+/** The app's short timers run this many times as fast, so that its retries fit in a test. */
 export const TIMER_SPEED = 5;
 
 export const OFTEN = { intervals: [50], timeout: 120_000 };
@@ -47,9 +47,7 @@ export async function openDevice(member, { bundle, log, onCrash }) {
   }
 
   async function signIn(tab) {
-    const token = await getAuth().createCustomToken(member.userId);
-    // On a busy machine, the shortened time limit can pass.
-    await expect(() => tab('signIn', token)).toPass(OFTEN);
+    await tab('signIn', await getAuth().createCustomToken(member.userId));
     await whenSignedIn(tab);
   }
 

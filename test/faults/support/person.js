@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SimpleFaker } from '@faker-js/faker';
+import { SECOND } from '@muster/domain/time';
 import { expect } from '@playwright/test';
 import { DEEDS } from './deeds.js';
-import { OFTEN } from './device.js';
 import { TROUBLES, UPSETS, usualDay } from './troubles.js';
 
 const LONGEST_PAUSE = 400;
@@ -20,7 +20,7 @@ function* deal(table, random) {
 }
 
 /** Someone who keeps sending through one trouble after another. `count(name)` tallies what happens. */
-export function createPerson({ device, member, assignee, seed, count }) {
+export function createPerson({ device, member, assignee, plan, seed, count }) {
   const random = seeded(...seed, 0);
   const [deeds, troubles, upsets] = [DEEDS, TROUBLES, UPSETS].map((table, index) =>
     deal(table, seeded(...seed, index + 2)),
@@ -73,17 +73,21 @@ export function createPerson({ device, member, assignee, seed, count }) {
   }
 
   async function resendAndListUnsent() {
+    const items = (await device.inEachTab('outbox')).flat();
+    if (items.some(({ status }) => status === 'sending')) return items;
+
     for (const tab of device.tabs) {
       await turnTo(tab);
       await tab('resendFailed');
     }
-    return [...(await device.inEachTab('outbox')).flat(), ...device.storage.keys('/outbox/')];
+    return [...items, ...device.storage.keys('/outbox/')];
   }
 
   const person = {
     device,
     member,
     assignee,
+    plan,
     random,
     networkRandom: seeded(...seed, 1),
     count,
@@ -98,18 +102,20 @@ export function createPerson({ device, member, assignee, seed, count }) {
     switchTab: async () =>
       turnTo(device.tabs.find((tab) => tab !== person.tab) ?? (await openTab())),
 
-    async sendIn(chat, { itemsEach, itemsPerSpell }) {
+    async sendIn(chat) {
       Object.assign(person, { chat, ledger: { tasks: person.ledger.tasks, messages: [] } });
       await device.inEachTab('openLists', chat.id);
-      let left = itemsEach;
-      while (left > 0) left -= await liveThroughSpell(Math.min(itemsPerSpell, left));
+      let left = plan.itemsEach;
+      while (left > 0) left -= await liveThroughSpell(Math.min(plan.itemsPerSpell, left));
     },
 
     /** Ends all trouble, and presses Resend until nothing is left to send or to land late. */
     async settle() {
       device.storage.leaveRoom(Infinity);
       await device.setNetwork();
-      await expect.poll(resendAndListUnsent, { ...OFTEN, intervals: [500] }).toEqual([]);
+      await expect
+        .poll(resendAndListUnsent, { intervals: [SECOND], timeout: plan.timeout / 2 })
+        .toEqual([]);
       await device.proxy.drain();
     },
   };

@@ -2,8 +2,6 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY, SECOND } from '@muster/domain/time';
 import { TIMER_SPEED } from './device.js';
 
-const PAST_THE_TIME_LIMIT = (32 * SECOND) / TIMER_SPEED;
-
 const FATES = {
   dropped: { weight: 8, draw: () => ({ isDropped: true }) },
   unacknowledged: { weight: 8, draw: () => ({ isUnanswered: true }) },
@@ -11,17 +9,20 @@ const FATES = {
     weight: 8,
     draw: (random) => ({ isUnanswered: true, heldUntil: sleep(random.number.int(3 * SECOND)) }),
   },
-  hung: { weight: 1, draw: () => ({ heldUntil: sleep(PAST_THE_TIME_LIMIT) }) },
+  stalled: {
+    weight: 1,
+    draw: (random, longest) => ({ heldUntil: sleep(random.number.int(longest)) }),
+  },
 };
 
 /** Network conditions in which a `share` of the requests meets one of the named fates. */
-function spoiling({ networkRandom: random, count }, share, names = Object.keys(FATES)) {
+function spoiling({ networkRandom: random, count, plan }, share, names = Object.keys(FATES)) {
   const choices = names.map((value) => ({ value, weight: FATES[value].weight }));
   function fateOf() {
     if (!random.datatype.boolean(share)) return null;
     const name = random.helpers.weightedArrayElement(choices);
     count(`requests ${name}`);
-    return FATES[name].draw(random);
+    return FATES[name].draw(random, plan.longestStall);
   }
   return { fateOf };
 }

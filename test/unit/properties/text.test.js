@@ -1,7 +1,7 @@
 import { mentionIdsIn, splitAtMentions } from '@muster/domain/chat/mentions';
-import { parseSearch, splitAtHit, termsOf } from '@muster/domain/chat/searchTerms';
 import { createPeopleSearch } from '@muster/domain/directory/search';
 import * as sales from '@muster/domain/sales/terms';
+import { parseSearch, splitAtHit, termsOf } from '@muster/domain/search/textTerms';
 import { excerpt, fold, formatCount } from '@muster/domain/text';
 import fc from 'fast-check';
 import { anyText, between, property, textOf, word } from '../support/properties';
