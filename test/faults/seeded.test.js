@@ -1,6 +1,7 @@
 import { chunk } from '@muster/domain/lists';
 import { HOUR, MINUTE, SECOND } from '@muster/domain/time';
 import { expect } from '@playwright/test';
+import pLimit from 'p-limit';
 import { addChat } from '../../dev/data/chat.js';
 import { addCompany } from '../../dev/data/company.js';
 import { audit } from './support/audit.js';
@@ -9,6 +10,9 @@ import { createPerson } from './support/person.js';
 
 const SEED = Number(process.env.FAULT_SEED ?? 1);
 const PEOPLE_PER_CHAT = 2;
+
+// In the emulator, each write waits for every open listener. Twenty clients at once make it crawl.
+const CHATS_AT_ONCE = 2;
 
 const PLANS = {
   '@quick': {
@@ -22,8 +26,8 @@ const PLANS = {
   // Its longest stalls outlast the app's time limit.
   '@long': {
     clients: 20,
-    rounds: 2,
-    itemsEach: 250,
+    rounds: 5,
+    itemsEach: 100,
     itemsPerSpell: 20,
     longestStall: 36 * SECOND,
     timeout: HOUR,
@@ -31,21 +35,22 @@ const PLANS = {
 };
 
 /** Each client is a manager, with one report to give tasks to. */
-async function addPeople(plan, deviceOf, count) {
-  const numbers = [...Array(plan.clients).keys()];
+async function addClients(count) {
+  const numbers = [...Array(count).keys()];
   const members = numbers.flatMap((number) => [
     [`client${number}`, { role: 'manager' }],
     [`report${number}`, { manager: `client${number}`, userId: null }],
   ]);
   const company = await addCompany(Object.fromEntries(members));
-  const people = numbers.map(async (number) => {
-    const { [`client${number}`]: member, [`report${number}`]: assignee } = company.people;
-    const device = await deviceOf(member);
-    return createPerson({ device, member, assignee, plan, count, seed: [SEED, number] });
-  });
-  return { company, people: await Promise.all(people) };
+  const everyone = numbers.map((number) => ({
+    member: company.people[`client${number}`],
+    assignee: company.people[`report${number}`],
+    seed: [SEED, number],
+  }));
+  return { company, groups: chunk(everyone, PEOPLE_PER_CHAT) };
 }
 
+// The emulator scans a whole chat for each change, so each round has a new one.
 async function playRound(company, group) {
   const chat = await addChat(company, { name: 'Crew', members: group.map(({ member }) => member) });
   await Promise.all(group.map((person) => person.sendIn(chat).then(person.settle)));
@@ -62,20 +67,21 @@ for (const [tag, plan] of Object.entries(PLANS)) {
     test.setTimeout(timeout);
     const tally = {};
     const count = (name, more = 1) => (tally[name] = (tally[name] ?? 0) + more);
-    const { company, people } = await addPeople(plan, deviceOf, count);
+    const { company, groups } = await addClients(clients);
+    const arrive = async (client) =>
+      createPerson({ ...client, plan, count, device: await deviceOf(client.member) });
 
-    // The emulator scans a whole chat for each change, so each round has a new one.
-    await Promise.all(
-      chunk(people, PEOPLE_PER_CHAT).map(async (group) => {
-        for (let round = 0; round < rounds; round += 1) {
-          await playRound(company, group);
-          console.log(`${count('items checked', group.length * itemsEach)} of ${items} checked`);
-        }
-      }),
-    );
-
-    for (const { device } of people)
-      count('shown as failed', new Set(device.failures.map(({ id }) => id)).size);
+    await pLimit(CHATS_AT_ONCE).map(groups, async (group) => {
+      const people = await Promise.all(group.map(arrive));
+      for (let round = 0; round < rounds; round += 1) {
+        await playRound(company, people);
+        console.log(`${count('items checked', people.length * itemsEach)} of ${items} checked`);
+      }
+      for (const { device } of people) {
+        count('shown as failed', new Set(device.failures.map(({ id }) => id)).size);
+        await device.close();
+      }
+    });
     console.table(Object.fromEntries(Object.entries(tally).sort()));
   });
 }

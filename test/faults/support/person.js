@@ -5,7 +5,7 @@ import { expect } from '@playwright/test';
 import { DEEDS } from './deeds.js';
 import { TROUBLES, UPSETS, usualDay } from './troubles.js';
 
-const LONGEST_PAUSE = 400;
+const USUAL_SPELL = SECOND;
 
 function seeded(...seed) {
   const random = new SimpleFaker();
@@ -50,7 +50,7 @@ export function createPerson({ device, member, assignee, plan, seed, count }) {
     const isSent =
       (await DEEDS[name].run(person, `${seed.at(-1)}#${labels}`).catch(unlessFull)) !== false;
     if (isSent) count(`sent ${name}`);
-    await sleep(random.number.int(LONGEST_PAUSE));
+    await sleep(random.number.int(2 * USUAL_SPELL) / plan.itemsPerSpell);
     return isSent;
   }
 

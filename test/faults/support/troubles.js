@@ -9,9 +9,10 @@ const FATES = {
     weight: 8,
     draw: (random) => ({ isUnanswered: true, heldUntil: sleep(random.number.int(3 * SECOND)) }),
   },
+  // Most stalls are short.
   stalled: {
     weight: 1,
-    draw: (random, longest) => ({ heldUntil: sleep(random.number.int(longest)) }),
+    draw: (random, longest) => ({ heldUntil: sleep(longest * random.number.float() ** 8) }),
   },
 };
 
