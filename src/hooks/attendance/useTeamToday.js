@@ -1,15 +1,16 @@
 import { openPunchAt } from '@muster/domain/attendance/punches';
 import { shiftAt } from '@muster/domain/attendance/shifts';
 import { workplaceOf, workplacesOf } from '@muster/domain/attendance/workplaces';
+import { isWorkingDay } from '@muster/domain/calendar';
 import { useMemo } from 'react';
 import { useCompany } from '../directory/usePeople';
 import { useNow } from '../useNow';
 import { useAvailability } from './useAvailability';
 import { useRecentPunches } from './useRecentPunches';
 
-function standingOf(punches, availability) {
+function standingOf(punches, availability, { isDue }) {
   if (punches.length > 0) return punches[0].late ? 'late' : 'in';
-  return availability?.endDate ? 'away' : 'notIn';
+  return isDue && !availability?.endDate ? 'notIn' : 'away';
 }
 
 /**
@@ -23,22 +24,26 @@ export function useTeamToday(members, isEveryone = false) {
   const live = useRecentPunches(isEveryone ? null : members.map(({ id }) => id));
 
   return useMemo(() => {
-    const dates = new Map(
-      workplacesOf(company).map((workplace) => [
-        workplace.id,
-        shiftAt({ at: now }, workplace).date,
-      ]),
+    const shifts = new Map(
+      workplacesOf(company).map((workplace) => {
+        const { date, startAt } = shiftAt({ at: now }, workplace);
+        return [workplace.id, { date, isDue: isWorkingDay(date, workplace) && now >= startAt }];
+      }),
     );
     const recent = new Map(members.map(({ id }) => [id, []]));
     for (const punch of live.storedRows) recent.get(punch.memberId)?.push(punch);
 
     const rows = members.map((member) => {
-      const date =
-        openPunchAt(now, recent.get(member.id))?.shiftDate ??
-        dates.get(workplaceOf(member, company).id);
+      const shift = shifts.get(workplaceOf(member, company).id);
+      const date = openPunchAt(now, recent.get(member.id))?.shiftDate ?? shift.date;
       const punches = recent.get(member.id).filter(({ shiftDate }) => shiftDate === date);
       const availability = availabilityOf(member);
-      return { id: member.id, punches, availability, standing: standingOf(punches, availability) };
+      return {
+        id: member.id,
+        punches,
+        availability,
+        standing: standingOf(punches, availability, shift),
+      };
     });
     return { ...live, rows: live.isLoaded ? rows : [] };
   }, [live, members, company, now, availabilityOf]);

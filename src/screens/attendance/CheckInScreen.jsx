@@ -99,7 +99,7 @@ export default function CheckInScreen() {
           trailing={
             worked > 0 && (
               <Text variant="small" color="muted">
-                {formatMinutes(worked)} so far
+                {formatMinutes(worked)} {shift.open ? 'so far' : 'worked'}
               </Text>
             )
           }

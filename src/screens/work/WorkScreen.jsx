@@ -38,7 +38,7 @@ export default function WorkScreen() {
             route="Notices"
             icon={mdiBellOutline}
             tone="amber"
-            title="Notices"
+            title="Notifications"
             trailing={noticeCount > 0 ? <CountBadge count={noticeCount} /> : undefined}
           />
           <RouteRow route="Alerts" icon={mdiPhoneAlertOutline} tone="red" title="Urgent alerts" />
