@@ -7,6 +7,9 @@ import { OFTEN } from './device.js';
 
 const NO_ANSWER = 'The server did not answer.';
 
+// Lists leave a row's search terms out.
+const withoutTerms = ({ terms, ...row }) => row;
+
 async function readAfresh(company, { member, chat }) {
   const tasksOfMember = company.ref.collection('tasks').where('creatorId', '==', member.id);
   const [messages, tasks, chatStates] = await Promise.all([
@@ -14,7 +17,7 @@ async function readAfresh(company, { member, chat }) {
     fetchRows(tasksOfMember),
     fetchRows(company.ref.collection('members').doc(member.id).collection('chatStates')),
   ]);
-  return { messages: messages.map(({ terms, ...message }) => message), tasks, chatStates };
+  return { messages: messages.map(withoutTerms), tasks: tasks.map(withoutTerms), chatStates };
 }
 
 /** `stored` is `{ text, writes }` for each row, where `writes` counts the items that it took. */
