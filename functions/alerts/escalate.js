@@ -61,7 +61,7 @@ const takeStep = (company, alertIds, { step, now }) =>
     const silent = people.filter(({ member }) => member.active);
 
     let toDial = [];
-    if (step === 'manager') await tellManagers(transaction, company, silent);
+    if (step === 'manager') await tellManagers(transaction, company, silent, now);
     else if (silent.length > 0) toDial = await switchChannel(transaction, company, silent, now);
 
     for (const { alert, member } of people) {

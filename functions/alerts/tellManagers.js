@@ -2,6 +2,7 @@ import { NO_NEXT_STEP } from '@muster/domain/alerts/escalation';
 import { isRollCall, overseesRollCalls } from '@muster/domain/alerts/rollCall';
 import { groupBy } from '@muster/domain/groupBy';
 import { formatCount } from '@muster/domain/text';
+import { fetchAvailability } from '../attendance/availability.js';
 import { fetchManagersAbove } from '../directory/members.js';
 import { notify } from '../notifications/notify.js';
 import { fetchRow } from '../platform/database.js';
@@ -26,17 +27,19 @@ function describeSilence(team, sender) {
     : { kind: 'alerts', title: `${who} not confirmed an urgent alert from ${sender.name}`, body };
 }
 
-/** One notice to each manager of these `{ alert, member }`. For someone with none, the sender is told. */
-export async function tellManagers(transaction, company, silent) {
+/** Tells of these `{ alert, member }`: each one's nearest manager who is not on leave, else the sender. */
+export async function tellManagers(transaction, company, silent, now) {
   if (silent.length === 0) return;
-  const [companyRow, sender] = await Promise.all([
+  const [availabilityOf, companyRow, sender] = await Promise.all([
+    fetchAvailability(company, now),
     fetchRow(company),
     fetchRow(company.collection('members').doc(silent[0].alert.senderId)),
   ]);
 
   async function tellOf(team) {
     const [first] = team;
-    const [told = sender] = await fetchManagersAbove(company, first.member);
+    const managers = await fetchManagersAbove(company, first.member);
+    const told = managers.find((manager) => availabilityOf(manager).kind !== 'leave') ?? sender;
     notify(transaction, {
       companyId: company.id,
       key: `silence/${first.alert.id}`,
