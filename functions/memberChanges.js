@@ -1,4 +1,6 @@
+import { toRow } from '@muster/domain/storedTimes';
 import { onDocumentUpdated } from 'firebase-functions/firestore';
+import { tellOfNewPhone } from './alerts/phones.js';
 import { unlinkMailboxOf } from './mail/accounts.js';
 import { forgetDevicesOf } from './notifications/devices.js';
 import { companyRef } from './platform/database.js';
@@ -7,13 +9,14 @@ import { rerouteRequests } from './requests/reroute.js';
 
 const document = 'companies/{companyId}/members/{memberId}';
 
-/** What other areas do when a member's place in the company changes. Each step reads the present state. */
+/** What other areas do when a member's record changes. Each step is safe to repeat. */
 export const onMemberUpdated = onDocumentUpdated(
   { document, retry: true },
   async ({ params, data }) => {
     const company = companyRef(params.companyId);
     const hasChanged = (field) => data.before.get(field) !== data.after.get(field);
 
+    if (hasChanged('phone')) await tellOfNewPhone(company, toRow(data.after));
     if (hasChanged('active'))
       await Promise.all(
         [forgetDevicesOf, unlinkMailboxOf].map((forget) => forget(company, params.memberId)),

@@ -4,6 +4,7 @@ import { HOUR } from '@muster/domain/time';
 import { mayDial } from '../delivery/alerter.js';
 import { fetchRow, fetchRowsById, stored } from '../platform/database.js';
 import { countUsage, fetchMonthlyAllowance, usageRef } from './allowance.js';
+import { withPhonesToDial } from './phones.js';
 
 export const OVER_HOURLY_LIMIT = `already had ${ALERTS_PER_HOUR} alerts in the last hour`;
 
@@ -21,7 +22,8 @@ function obstacleFor({ phone }, recentCount, allowanceLeft) {
  */
 export async function admit(transaction, company, { recipients, channel, now, isSecondTry }) {
   const histories = company.collection('alertHistories');
-  const [usage, allowance, pasts] = await Promise.all([
+  const [people, usage, allowance, pasts] = await Promise.all([
+    withPhonesToDial(recipients),
     fetchRow(usageRef(company, now), transaction),
     fetchMonthlyAllowance(company, transaction),
     fetchRowsById(
@@ -32,7 +34,7 @@ export async function admit(transaction, company, { recipients, channel, now, is
   ]);
 
   let count = 0;
-  const reasons = recipients.map((recipient, index) => {
+  const reasons = people.map((recipient, index) => {
     const recent = (pasts[index]?.sentAt ?? []).filter((time) => time > now - HOUR);
     const reason = obstacleFor(recipient, recent.length, allowance - totalOf(usage) - count);
     if (isSecondTry ? reason === null : reason !== OVER_HOURLY_LIMIT) {

@@ -6,6 +6,7 @@ import { companyRef, database, fetchRows, fetchRowsById } from '../platform/data
 import { scheduleJob } from '../platform/jobs.js';
 import { fetchClip } from './clip.js';
 import { attemptIdOf, recordOutcome } from './outcome.js';
+import { withPhonesToDial } from './phones.js';
 import { alertsOfSend } from './store.js';
 
 const DIALS_AT_ONCE = 25;
@@ -34,10 +35,11 @@ function dispatch(alert, { phone, active }, clip, id) {
 /** Hands alerts to the gateway. Those that an outage or the clock holds up stay for `followUpAlerts`. */
 export async function dial(company, alerts, clip) {
   const waiting = alerts.filter(isUndialled);
-  const recipients = await fetchRowsById(
+  const members = await fetchRowsById(
     company.collection('members'),
     waiting.map(({ recipientId }) => recipientId),
   );
+  const recipients = await withPhonesToDial(members);
 
   const round = AbortSignal.timeout(LONGEST_ROUND);
   await pLimit(DIALS_AT_ONCE).map(waiting, async (alert, index) => {

@@ -14,7 +14,7 @@ import { fetchRows } from '../../functions/platform/database.js';
 import { addShift } from '../support/alerts.js';
 import { runJobsOf } from '../support/jobs.js';
 import { noticesOf } from '../support/notices.js';
-import { withSettings } from '../support/server.js';
+import { newPhone, withSettings } from '../support/server.js';
 
 async function prepare() {
   const shift = await addShift();
@@ -162,4 +162,24 @@ test('with no gateway an alert fails as "not set up", and a recall takes its wor
   );
   expect(JSON.stringify(kept)).not.toContain('Dock 2');
   expect([await noticesOf(company, ben), await smsUsed()]).toEqual([[], 0]);
+});
+
+test('an admin’s new number diverts no alert from a proved one, and the member is told of it', async () => {
+  const { company, send, ann, ben, dan } = await prepare();
+  const call = await callerFor(ann);
+  const phones = [newPhone(), newPhone()];
+  for (const [index, member] of [ben, dan].entries()) {
+    const { id: memberId, name, email, title, role, departmentId, managerId } = member;
+    const kept = { memberId, name, email, title, role, departmentId, managerId };
+    await call('admin.updateMember', { ...kept, phone: phones[index] });
+  }
+  const toldOf = (body) => [
+    { title: expect.stringContaining('An admin changed'), body: expect.stringContaining(body) },
+  ];
+  await expect.poll(() => noticesOf(company, ben)).toMatchObject(toldOf('still go to'));
+  await expect.poll(() => noticesOf(company, dan)).toMatchObject(toldOf('Add your own'));
+
+  await send([ben, dan]);
+  const dials = await Promise.all([ben.phone, ...phones].map((phone) => deliveriesTo(phone)));
+  expect(dials.map(({ length }) => length)).toEqual([1, 0, 1]);
 });
