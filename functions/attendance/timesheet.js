@@ -2,7 +2,6 @@ import { describeMonth, FIGURES } from '@muster/domain/attendance/days';
 import { exportTimesheetSchema, timesheetSchema } from '@muster/domain/attendance/schemas';
 import { workplaceOf } from '@muster/domain/attendance/workplaces';
 import { endOfMonth } from '@muster/domain/calendar';
-import { LIMITS } from '@muster/domain/limits';
 import { chunk } from '@muster/domain/lists';
 import pLimit from 'p-limit';
 import { action } from '../platform/callable.js';
@@ -11,6 +10,8 @@ import { tableFile } from '../platform/tableFile.js';
 import { fetchRequestsIn } from '../requests/exportMonth.js';
 
 const GROUPS_AT_ONCE = 4;
+// A query may have 100 filters and orders, and the four on requests count once for each person.
+const PEOPLE_PER_GROUP = 24;
 
 /** Each member's totals. People are read a group at a time, so only totals pile up in memory. */
 async function fetchSheet(company, members, month) {
@@ -46,7 +47,7 @@ async function fetchSheet(company, members, month) {
       };
     });
   }
-  return (await pLimit(GROUPS_AT_ONCE).map(chunk(members, LIMITS.idsPerQuery), sheetOf)).flat();
+  return (await pLimit(GROUPS_AT_ONCE).map(chunk(members, PEOPLE_PER_GROUP), sheetOf)).flat();
 }
 
 export const timesheet = action(
