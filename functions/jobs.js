@@ -3,7 +3,7 @@ import alerts from './alerts/jobs.js';
 import media from './media/jobs.js';
 import notifications from './notifications/jobs.js';
 import { runDueJobs } from './platform/jobs.js';
-import { scheduled } from './platform/schedule.js';
+import { keepRhythm, scheduled } from './platform/schedule.js';
 import requests from './requests/jobs.js';
 import tasks from './tasks/jobs.js';
 
@@ -17,6 +17,9 @@ export const JOB_HANDLERS = {
   ...tasks,
 };
 
-export const sweepJobs = scheduled({ everyMinutes: 1, timeoutSeconds: 540 }, () =>
-  runDueJobs(JOB_HANDLERS),
+const everyMinutes = 1;
+
+// One company's long import must not hold up another's urgent alert.
+export const sweepJobs = scheduled({ everyMinutes, timeoutSeconds: 540 }, () =>
+  keepRhythm(everyMinutes, () => runDueJobs(JOB_HANDLERS)),
 );

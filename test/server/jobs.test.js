@@ -3,6 +3,7 @@ import { expect, test } from '@playwright/test';
 import { uniqueSuffix } from '../../dev/data/company.js';
 import { database, fetchRow } from '../../functions/platform/database.js';
 import { runJob, scheduleJob } from '../../functions/platform/jobs.js';
+import { keepRhythm } from '../../functions/platform/schedule.js';
 
 // Far enough ahead that no other test's sweep takes these jobs.
 const DUE = Date.now() + 400 * DAY;
@@ -29,4 +30,15 @@ test('a failed job is tried again, and one that plans its next round is kept', a
 
   await runJob(ref, { work: ({ companyId }) => addJob(DUE + HOUR, companyId) }, DUE + MINUTE);
   expect(await fetchRow(ref)).toMatchObject({ dueAt: DUE + HOUR, tries: 0 });
+});
+
+test('a sweep that outlasts its turn starts the next', async () => {
+  const events = [];
+  let endSlowSweep;
+  const sweeps = [
+    () => new Promise((resolve) => (endSlowSweep = resolve)).then(() => events.push('slow')),
+    async () => events.push('next') && endSlowSweep(),
+  ];
+  await keepRhythm(0, () => sweeps.shift()());
+  expect(events).toEqual(['next', 'slow']);
 });
