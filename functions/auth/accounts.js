@@ -43,6 +43,17 @@ async function fetchDueClaims({ id, companyId, memberId }) {
   return member?.active && member.userId === id ? { companyId, memberId, role: member.role } : null;
 }
 
+/** Auth has no user before a first sign-in or once an operator deletes it, and refuses calls about it. */
+async function ensureUser({ id: uid, claims }) {
+  try {
+    await getAuth().getUser(uid);
+  } catch (error) {
+    if (error.code !== 'auth/user-not-found') throw error;
+    await getAuth().createUser({ uid });
+    if (claims) await getAuth().setCustomUserClaims(uid, claims);
+  }
+}
+
 /**
  * Brings an account's token claims in line with its member document. The app watches the copy on
  * the account, which is written last, and renews its token when that changes.
@@ -50,7 +61,7 @@ async function fetchDueClaims({ id, companyId, memberId }) {
 export async function syncClaims(uid) {
   const account = await fetchRow(accountRef(uid));
   if (!account) return;
-  const claims = await fetchDueClaims(account);
+  const [claims] = await Promise.all([fetchDueClaims(account), ensureUser(account)]);
   if (isDeepStrictEqual(claims, account.claims)) return;
 
   await getAuth().setCustomUserClaims(uid, claims);
@@ -70,6 +81,7 @@ export async function detachAccount({ id: memberId, userId: uid }) {
   });
   if (account?.claims?.memberId !== memberId) return;
 
+  await ensureUser(account);
   await getAuth().revokeRefreshTokens(uid);
   await syncClaims(uid);
 }

@@ -7,15 +7,24 @@ import { getAuth } from 'firebase-admin/auth';
 import { Alerter, mayDial } from '../delivery/alerter.js';
 import { Mailer } from '../delivery/mailer.js';
 import { action } from '../platform/callable.js';
+import { logWarning } from '../platform/log.js';
 import { findOrCreateAccount, syncClaims } from './accounts.js';
 import { issueCode, redeemCode } from './codes.js';
 
 const smsRefusal = (cause) => new Refusal(`${cause} Use your email instead.`, { field: 'contact' });
 
+// Any other failure is shown as a lost connection, and a person would try a mistyped address again.
+function refuseBadAddress(error) {
+  if (!(error.command === 'RCPT TO' && error.responseCode >= 500)) throw error;
+  logWarning('The mail server refused an address', { error, action: 'requestCode' });
+  throw new Refusal('The mail server refused that address. Check it.', { field: 'contact' });
+}
+
 async function sendCode(contact, code) {
   const headline = `${code} is your Muster code`;
   const text = `${headline}. It works for ${SIGN_IN_CODE.lifetime / MINUTE} minutes. Never share it.`;
-  if (contact.kind === 'email') return Mailer.send(contact.value, headline, text);
+  if (contact.kind === 'email')
+    return Mailer.send(contact.value, headline, text).catch(refuseBadAddress);
 
   const { status, reason } = await Alerter.dispatch(contact.value, 'sms', text);
   if (status === 'failed') throw smsRefusal(`The SMS failed: ${reason}.`);

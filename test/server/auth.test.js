@@ -2,11 +2,13 @@ import { randomBytes, randomInt, randomUUID } from 'node:crypto';
 import { drawInviteCode } from '@muster/domain/inviteCode';
 import { MINUTE } from '@muster/domain/time';
 import { expect, test } from '@playwright/test';
+import { getAuth } from 'firebase-admin/auth';
 import { addCompany, uniqueSuffix } from '../../dev/data/company.js';
 import {
   callAsStranger,
   caller,
   callerByCode,
+  callerFor,
   catchCode,
   deliveriesTo,
   setDeliveryMode,
@@ -158,4 +160,16 @@ test('ten wrong invite codes stop an account, even with the right one', async ()
   for (let guess = 0; guess < 10; guess += 1)
     await expect(join('ZZZZZZZZ')).rejects.toThrow('does not work');
   await expect(join(inviteCode)).rejects.toThrow('Too many wrong invite codes');
+});
+
+test('a member whose Auth user was deleted can sign in again, and can be removed', async () => {
+  const { ann, ben } = (await addCompany({ ann: { role: 'admin' }, ben: {} })).people;
+  await getAuth().deleteUser(ben.userId);
+  await verify(ben.email, await newCode(ben.email));
+  expect((await getAuth().getUser(ben.userId)).customClaims).toMatchObject({ memberId: ben.id });
+
+  await getAuth().deleteUser(ben.userId);
+  const call = await callerFor(ann);
+  await call('admin.removeMember', { memberId: ben.id });
+  expect((await getAuth().getUser(ben.userId)).customClaims?.memberId).toBeUndefined();
 });

@@ -92,12 +92,13 @@ test('a refusal that quotes an address is logged by its codes, and a missing set
   });
   await once(smtp.listen(0, LOOPBACK), 'listening');
   const email = newEmail();
-  const logsWith = (settings) =>
-    logsOf(() =>
-      withSettings(settings, () => expect(askForCode(email)).rejects.toThrow('could not finish')),
-    );
+  const logsWith = (settings, message = 'could not finish') =>
+    logsOf(() => withSettings(settings, () => expect(askForCode(email)).rejects.toThrow(message)));
 
-  const logs = await logsWith({ SMTP_PORT: String(smtp.server.address().port) });
+  const logs = await logsWith(
+    { SMTP_PORT: String(smtp.server.address().port) },
+    'refused that address',
+  );
   smtp.close();
   expect(logs).toContain('"action":"requestCode"');
   expect(logs).toContain('"codes":["EENVELOPE",550]');
