@@ -1,6 +1,6 @@
 import { chunk } from '@muster/domain/lists';
 import { wordingFor } from '@muster/domain/notifications/settings';
-import { backoff, HOUR, MINUTE } from '@muster/domain/time';
+import { backoff, HOUR, MINUTE, SECOND } from '@muster/domain/time';
 import pLimit from 'p-limit';
 import { Notifier } from '../delivery/notifier.js';
 import { companyRef, database, fetchRow } from '../platform/database.js';
@@ -12,6 +12,8 @@ import { fetchBelowMembers, onlyActive } from './memberRows.js';
 
 const GROUPS_AT_ONCE = 3;
 const MOST_RETRIES = 8;
+// A message's trigger ends after a minute, and its retry would begin with the same members again.
+const LONGEST_ROUND = 40 * SECOND;
 
 /** Resolves to `{ memberId, isOutage }` for each member whose settings let the push through. */
 async function pushToGroup(company, memberIds, notification, now) {
@@ -59,14 +61,15 @@ async function retryLater(company, data, now) {
 
 /**
  * Pushes `{ id, kind, title, body, path }` to active members, as their settings allow.
- * Those whom an outage keeps it from are left to one job.
+ * Those whom an outage or the clock keeps it from are left to one job.
  */
 export async function push(company, memberIds, notification, { now = Date.now(), retry = 0 } = {}) {
   // Once a whole group has failed, the rest would only wait out the same time limit.
   let isGatewayDown = false;
+  const round = AbortSignal.timeout(LONGEST_ROUND);
   const groups = chunk(memberIds, MEMBERS_PER_QUERY);
   const missedByGroup = await pLimit(GROUPS_AT_ONCE).map(groups, async (group) => {
-    if (isGatewayDown) return group;
+    if (isGatewayDown || round.aborted) return group;
     const results = await pushToGroup(company, group, notification, now);
     const missed = results.filter(({ isOutage }) => isOutage);
     if (missed.length > 1 && missed.length === results.length) isGatewayDown = true;

@@ -3,4 +3,4 @@ import { exportMonth } from './exportMonth.js';
 import { move } from './move.js';
 import { submit } from './submit.js';
 
-export const requests = areaCallable({ submit, move, exportMonth });
+export const requests = areaCallable({ submit, move, exportMonth }, { timeoutSeconds: 300 });

@@ -17,7 +17,7 @@ const onChangeOf = (collection, fields, update) =>
     },
   );
 
-export const sales = areaCallable({ convertLead, exportList });
+export const sales = areaCallable({ convertLead, exportList }, { timeoutSeconds: 300 });
 
 // Only a handover changes an owner, and it sees to the summaries itself.
 export const onLeadWritten = onChangeOf('leads', ['stage'], recountLeads);

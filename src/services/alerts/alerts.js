@@ -1,4 +1,5 @@
 import { keepsBanner } from '@muster/domain/alerts/rollCall';
+import { MINUTE } from '@muster/domain/time';
 import { companyPath } from '../backend/paths';
 import { call } from '../backend/requests';
 import { keepWatching, watchDocument, watchQuery } from '../backend/watch';
@@ -6,9 +7,12 @@ import { newClientId, outboxItem } from '../outbox/items';
 
 const orderBy = [['createdAt', 'desc']];
 
+// The server dials before it answers, which a slow gateway draws out past the usual limit.
+const WHILE_DIALLING = { timeLimit: MINUTE };
+
 export const alertsPath = ({ companyId }) => companyPath(companyId, 'alerts');
 
-export const sendUrgent = (input) => call('alerts.sendUrgent', input);
+export const sendUrgent = (input) => call('alerts.sendUrgent', input, WHILE_DIALLING);
 
 export function watchSends({ companyId, memberId }, listener) {
   const where = [['senderId', '==', memberId]];
@@ -28,7 +32,7 @@ export function watchAlertsOfSend({ sendId, workplaceId = null, ...scope }, list
   return watchQuery({ path: alertsPath(scope), where }, listener);
 }
 
-export const startRollCall = (input) => call('alerts.startRollCall', input);
+export const startRollCall = (input) => call('alerts.startRollCall', input, WHILE_DIALLING);
 
 export const endRollCall = (sendId) => call('alerts.endRollCall', { sendId });
 
