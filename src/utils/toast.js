@@ -1,4 +1,5 @@
 import { Refusal } from '@muster/domain/refusal';
+import { SECOND } from '@muster/domain/time';
 import Toast from 'react-native-toast-message';
 import { logError } from './log';
 
@@ -9,6 +10,18 @@ export function explain(error) {
   return 'Something went wrong. Try again.';
 }
 
-export const showSuccess = (message) => Toast.show({ type: 'success', text1: message });
+let latest = null;
 
-export const showError = (error) => Toast.show({ type: 'error', text1: explain(error) });
+function show(toast) {
+  latest = { toast, at: Date.now() };
+  Toast.show(toast);
+}
+
+/** A toast goes with the modal that it is in. One that nobody could read yet is shown again below. */
+export function keepFreshToast() {
+  if (latest && Date.now() - latest.at < SECOND) Toast.show(latest.toast);
+}
+
+export const showSuccess = (message) => show({ type: 'success', text1: message });
+
+export const showError = (error) => show({ type: 'error', text1: explain(error) });

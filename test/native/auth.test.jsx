@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { BackHandler, Modal } from 'react-native';
+import { showSuccess } from '../../src/utils/toast';
 import { addAcme, fill, findText, launch, launchAsAnn, press } from './support/app';
 import { backend } from './support/backend';
 
@@ -13,6 +15,11 @@ test('a new user signs in with a code and creates a company', async () => {
   };
   launch();
   await fill('Work email or phone', 'ann@acme.test');
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await press('Send code');
+  await findText('Enter your code');
+  const [, pressBack] = listen.mock.lastCall;
+  act(() => expect(pressBack()).toBe(true));
   await press('Send code');
   await fill('6-digit code', '123 456');
   await press('Create a company', 'tab');
@@ -43,4 +50,20 @@ test('signing out leaves nothing on the phone', async () => {
 
   await findText('Everyone at work, in one place');
   await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]));
+});
+
+test('a toast shows over an open sheet, and outlives it', async () => {
+  launchAsAnn();
+  await press('Me', 'tab');
+  await press('Sign out');
+  await findText(/Drafts are deleted/);
+  act(() => showSuccess('Copied.'));
+  expect(within(screen.UNSAFE_getByType(Modal)).getByText('Copied.')).toBeOnTheScreen();
+
+  act(() => {
+    showSuccess('Saved.');
+    screen.UNSAFE_getByType(Modal).props.onRequestClose();
+  });
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+  expect(screen.getByText('Saved.')).toBeOnTheScreen();
 });

@@ -1,6 +1,9 @@
-import { ScrollView } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
 import ListRow from './ListRow';
 import Sheet from './Sheet';
+
+// iOS drops a modal that opens while another closes, and an action may open one.
+const afterClosing = (action) => (Platform.OS === 'ios' ? setTimeout(action, 100) : action());
 
 /** A menu. Each of `actions` is `{ icon, label, tone, onPress }`, or false to leave it out. */
 export default function ActionSheet({ title, actions, onClose, children }) {
@@ -15,7 +18,7 @@ export default function ActionSheet({ title, actions, onClose, children }) {
             trailing={null}
             onPress={() => {
               onClose();
-              onPress();
+              afterClosing(onPress);
             }}
             {...row}
           />

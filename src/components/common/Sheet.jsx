@@ -6,6 +6,7 @@ import { makeStyles, radius, space } from '../../theme';
 import { FloatingButtonContext } from './floatingButton';
 import { KeyboardAvoidingView } from './keyboard';
 import PanelHeader from './PanelHeader';
+import Toasts from './Toasts';
 
 const RISE = { toValue: 0, duration: 160, useNativeDriver: Platform.OS !== 'web' };
 
@@ -46,6 +47,7 @@ export default function Sheet({ title, tall = false, padded = false, onClose, ch
           </View>
         </Animated.View>
       </KeyboardAvoidingView>
+      <Toasts />
     </Modal>
   );
 }

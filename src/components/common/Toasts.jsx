@@ -1,13 +1,17 @@
 import { mdiCheckCircleOutline } from '@mdi/js';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { makeStyles, radius, space } from '../../theme';
+import { keepFreshToast } from '../../utils/toast';
 import Banner from './Banner';
 
+/** A modal covers the app's toasts, so each has its own. The latest to mount shows them. */
 export default function Toasts() {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  useEffect(() => keepFreshToast, []);
 
   function renderToast({ text1, isVisible }, look) {
     return (

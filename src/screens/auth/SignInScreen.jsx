@@ -1,5 +1,5 @@
 import { SIGN_IN_CODE } from '@muster/domain/auth/signInCode';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import CodeForm from '../../components/auth/CodeForm';
 import ContactForm from '../../components/auth/ContactForm';
 import WelcomeFrame from '../../components/auth/WelcomeFrame';
@@ -7,9 +7,13 @@ import Banner from '../../components/common/Banner';
 import Button from '../../components/common/Button';
 import Text from '../../components/common/Text';
 import { signInWithCode } from '../../services/auth/account';
+import { watchBackButton } from '../../services/device/backButton';
 
 export default function SignInScreen({ notice }) {
   const [{ contact, isSent }, setStep] = useState({ contact: '', isSent: false });
+  useEffect(() => {
+    if (isSent) return watchBackButton(() => setStep({ contact, isSent: false }));
+  }, [contact, isSent]);
 
   if (isSent) {
     return (
