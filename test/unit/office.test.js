@@ -3,6 +3,7 @@ import { newCompany } from '@muster/domain/directory/records';
 import { parseAmount, toCents } from '@muster/domain/money';
 import { periodStartOf } from '@muster/domain/reports/periods';
 import { workingDaysIn } from '@muster/domain/requests/absence';
+import { recordTerms } from '@muster/domain/search/records';
 import { isOverdue, nextStatuses } from '@muster/domain/tasks/task';
 import fc from 'fast-check';
 
@@ -97,4 +98,12 @@ test('only an unfinished task is overdue, and only its creator cancels one', () 
 test('leave counts half days, and no weekend or holiday', () => {
   const span = { startDate: '2027-01-07', startHalf: 'pm', endDate: '2027-01-12', endHalf: 'am' };
   expect(workingDaysIn(span, newCompany({ holidays: ['2027-01-11'] }))).toBe(2);
+});
+
+test('the longest report’s terms fit in both of its indexes', () => {
+  const text = String.fromCodePoint(
+    ...Array.from({ length: 10_000 }, (_, index) => 0x4e00 + index),
+  );
+  const bytesPerEntry = 290;
+  expect(recordTerms('reports', { text }).length * 2 * bytesPerEntry).toBeLessThan(8 * 1024 * 1024);
 });

@@ -1,8 +1,8 @@
 import { REQUEST_KINDS } from '../requests/kinds.js';
 import { termsOf } from './textTerms.js';
 
-// Each key of a map takes two of a document's 40,000 index entries.
-const MOST_KEYS = 15_000;
+// A record's term takes two index entries, and a document may have 40,000, of 8 MiB in all.
+const MOST_TERMS = 14_000;
 
 const REQUEST_WORDS = ['leaveType', 'category', 'destination', 'reason', 'purpose', 'note'];
 
@@ -20,9 +20,9 @@ export const recordText = (collection, record) => TEXTS[collection](record).join
 
 /** A query can look in only one list, and a task's is its assignees. So its terms are a map's keys. */
 export function recordTerms(collection, record) {
-  const terms = termsOf(recordText(collection, record));
+  const terms = termsOf(recordText(collection, record)).slice(0, MOST_TERMS);
   if (collection !== 'tasks') return terms;
-  return Object.fromEntries(terms.slice(0, MOST_KEYS).map((term) => [term, true]));
+  return Object.fromEntries(terms.map((term) => [term, true]));
 }
 
 export const termFilter = (collection, term) =>
