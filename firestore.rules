@@ -175,7 +175,7 @@ service cloud.firestore {
     }
 
     match /accounts/{uid} {
-      allow get: if request.auth != null && request.auth.uid == uid;
+      allow get: if request.auth.uid == uid;
     }
 
     match /companies/{companyId}/invites/{target} {
@@ -401,7 +401,6 @@ service cloud.firestore {
       allow create, update: if isMember(companyId)
         && memberId == me()
         && hasExactly(['silencedKinds', 'hidePreviews', 'hasQuietHours', 'quietFrom', 'quietUntil', 'timeZone'])
-        && incoming().silencedKinds is list
         && incoming().silencedKinds.join(',').matches('[a-z,]{0,200}')
         && incoming().hidePreviews is bool
         && incoming().hasQuietHours is bool

@@ -44,6 +44,7 @@ export const taskOf = (company, { from, to, createdAt = Date.now(), ...fields })
     description: '',
     dueAt: Date.now() + DAY,
     priority: 'normal',
+    revision: 1,
     status: 'open',
     history: [{ event: 'created', memberId: from.id, at: createdAt }],
     createdAt,

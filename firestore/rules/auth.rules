@@ -1,5 +1,5 @@
 match /accounts/{uid} {
-  allow get: if request.auth != null && request.auth.uid == uid;
+  allow get: if request.auth.uid == uid;
 }
 
 match /companies/{companyId}/invites/{target} {

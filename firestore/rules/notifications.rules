@@ -15,7 +15,6 @@ match /companies/{companyId}/members/{memberId}/settings/notifications {
   allow create, update: if isMember(companyId)
     && memberId == me()
     && hasExactly(['silencedKinds', 'hidePreviews', 'hasQuietHours', 'quietFrom', 'quietUntil', 'timeZone'])
-    && incoming().silencedKinds is list
     && incoming().silencedKinds.join(',').matches('[a-z,]{0,200}')
     && incoming().hidePreviews is bool
     && incoming().hasQuietHours is bool

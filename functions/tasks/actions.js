@@ -35,6 +35,8 @@ export const save = action({ schema: saveTaskSchema }, ({ input, caller, company
     ]);
     if (before && before.creatorId !== caller.id) throw denied('Only its creator can edit a task.');
     if (hasStep(before, writeId)) return;
+    if (details.revision <= before?.revision)
+      throw new Refusal('The task was changed before this version arrived.');
 
     const keptIds = details.assigneeIds.filter((id) => before?.assigneeIds.includes(id));
     const addedIds = details.assigneeIds.filter((id) => !keptIds.includes(id));

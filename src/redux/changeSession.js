@@ -1,10 +1,11 @@
-import { forgetSignIn } from '../services/auth/account';
+import { forgetSignIn, noteSignOut } from '../services/auth/account';
 import { forgetAddress } from '../services/device/page';
 import { setPushOwner } from '../services/notifications/registration';
 import { deliver } from '../services/outbox/deliver';
 import { createOutbox } from '../services/outbox/outbox';
 import { openMemberStorage } from '../services/storage/memberStorage';
 import { deviceShelf, wipeMemberShelves } from '../services/storage/shelf';
+import { logWarning } from '../utils/log';
 import { selectIsConnected, selectIsReconnecting } from './connection';
 import { draftsLoaded } from './drafts';
 import { liveApi } from './liveQuery';
@@ -73,5 +74,6 @@ export const restoreSession = () => async (dispatch) => {
 
 export const signOut = (notice) => async (dispatch) => {
   await dispatch(closeSession({ notice }));
-  await forgetSignIn();
+  await noteSignOut();
+  await forgetSignIn().catch(logWarning);
 };

@@ -1,5 +1,5 @@
 import { shallowEqual } from 'react-redux';
-import { fetchIdentity, watchAccount, watchUser } from '../services/auth/account';
+import { fetchIdentity, wasSignedOut, watchAccount, watchUser } from '../services/auth/account';
 import { reconnect } from '../services/backend/requests';
 import { watchFocus } from '../services/device/focus';
 import { watchForeground } from '../services/device/foreground';
@@ -40,7 +40,9 @@ function followDevice(dispatch, getState) {
 
 const adoptUser = (uid) => async (dispatch, getState) => {
   const identity = selectIdentity(getState());
-  if (uid && uid !== identity?.uid) {
+  if (uid && (await wasSignedOut())) {
+    await dispatch(signOut());
+  } else if (uid && uid !== identity?.uid) {
     await dispatch(openSession(await fetchIdentity({ renew: false })));
   } else if (!uid && identity) {
     await dispatch(

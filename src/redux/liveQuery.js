@@ -8,7 +8,7 @@ export const liveApi = createApi({
 });
 
 /** `status` is 'loading', 'cached', 'live', 'reconnecting' or 'denied'. */
-export const NOTHING_YET = { rows: [], hasMore: false, isLoaded: false, status: 'loading' };
+const NOTHING_YET = { rows: [], hasMore: false, isLoaded: false, status: 'loading' };
 
 /**
  * Follows one list until it is stopped. It is always a single listener, whose limit doubles for more:
@@ -100,6 +100,7 @@ export function liveQuery(name, watch, options = {}) {
     belongs: (item) => !item.merge,
     ...pending,
     endpoint,
+    keyOf,
     loadMore: (params) => followers.get(keyOf(params))?.loadMore(),
     /** Reads a list that some screen keeps live, without subscribing to it. */
     select: (state, params) => state.live.queries[keyOf(params)]?.data ?? NOTHING_YET,

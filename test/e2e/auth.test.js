@@ -97,7 +97,7 @@ test('sign-in explains an unreachable service and a wrong code, resends, and tak
 test('the dev inbox lists the demo people and shows a code as it arrives', async ({ device }) => {
   const [inbox, app] = await Promise.all([device({ viewport: COMPUTER }), device()]);
   await inbox.goto(localUrl(ports.inbox));
-  await expect(inbox.getByText('dana@harbor.example')).toBeVisible();
+  await expect(inbox.getByText('grace@harbor.example')).toBeVisible();
 
   const email = newEmail();
   await app.goto('/');

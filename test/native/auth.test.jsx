@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { BackHandler, Modal } from 'react-native';
 import { showSuccess } from '../../src/utils/toast';
+import { noteSignOut } from '../../src/services/auth/account';
 import { addAcme, fill, findText, launch, launchAsAnn, press } from './support/app';
 import { backend } from './support/backend';
 
@@ -49,7 +50,7 @@ test('signing out leaves nothing on the phone', async () => {
   await userEvent.press(screen.getByLabelText('Sign out'));
 
   await findText('Everyone at work, in one place');
-  const isPersonal = (key) => key !== 'muster.1/device/askedForNotifications';
+  const isPersonal = (key) => !/device\/(askedForNotifications|signedOut)$/.test(key);
   await waitFor(async () =>
     expect((await AsyncStorage.getAllKeys()).filter(isPersonal)).toEqual([]),
   );
@@ -69,4 +70,11 @@ test('a toast shows over an open sheet, and outlives it', async () => {
   });
   expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
   expect(screen.getByText('Saved.')).toBeOnTheScreen();
+});
+
+test('a sign-out that Firebase missed holds at the next start', async () => {
+  await noteSignOut();
+  launchAsAnn();
+  await waitFor(() => expect(backend.claims).toBeNull());
+  expect(await findText('Everyone at work, in one place')).toBeOnTheScreen();
 });

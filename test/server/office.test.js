@@ -53,7 +53,10 @@ test('only a task’s people change its status, and a late retry undoes nothing'
   const finish = change('done');
   await asEve('tasks.setStatus', finish);
   await asMax('tasks.setStatus', change('open'));
-  await asMax('tasks.save', { ...input, writeId: randomUUID(), title: 'Count again' });
+  const edit = (title) =>
+    asMax('tasks.save', { ...input, writeId: randomUUID(), revision: 2, title });
+  await edit('Count again');
+  await expect(edit('An earlier try, landing late')).rejects.toThrow('was changed before');
   await asEve('tasks.setStatus', finish);
   await asMax('tasks.save', input);
   expect(await fetchRow(company.ref.collection('tasks').doc(input.taskId))).toMatchObject({

@@ -39,7 +39,7 @@ function dueTimeOf({ dueDate, dueTime }, task) {
   throw new Refusal('That time has already passed.', { field: 'dueDate' });
 }
 
-export default function TaskForm({ id: taskId, record: task }) {
+export default function TaskForm({ id: taskId, record: task, revision }) {
   const router = useRouter();
   const send = useSendOver(task);
   const subordinates = useSubordinates();
@@ -51,7 +51,11 @@ export default function TaskForm({ id: taskId, record: task }) {
     defaults: valuesOf(task ?? { dueAt: instantOf(tomorrow, workEnd, timeZone) }),
     draftKey: task ? `task/${taskId}` : 'new-task',
     async onSubmit({ dueDate, dueTime, ...rest }) {
-      const details = { ...rest, dueAt: dueTimeOf({ dueDate, dueTime }, task) };
+      const details = {
+        ...rest,
+        revision: revision + 1,
+        dueAt: dueTimeOf({ dueDate, dueTime }, task),
+      };
       await send(savedTask, { taskId, details, status: task?.status });
       if (task) router.back();
       else router.replace('Task', { taskId });

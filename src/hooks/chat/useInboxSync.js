@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { chatStatesQuery, conversationQuery, conversationsQuery } from '../../redux/chat/queries';
 import { selectFarPinnedIds } from '../../redux/chat/inbox';
@@ -6,6 +6,9 @@ import { recountUnread, restoreUnreadCounts, selectChatsBehind } from '../../red
 import { selectScope } from '../../redux/session';
 import { logWarning } from '../../utils/log';
 import { useLive } from '../useLive';
+
+// By then an open chat has moved its read marker, and needs no count.
+const RECOUNT_AFTER = 400;
 
 /** Keeps the conversations and their badges current, whichever tab is open. */
 export function useInboxSync() {
@@ -16,14 +19,22 @@ export function useInboxSync() {
   const chatsBehind = useSelector(selectChatsBehind);
   const farPinnedIds = useSelector(selectFarPinnedIds);
   const [inFlight] = useState(() => new Set());
+  const timer = useRef(null);
+
+  const recountSoon = useCallback(() => {
+    timer.current ??= setTimeout(() => {
+      timer.current = null;
+      dispatch(recountUnread(inFlight)).catch(logWarning);
+    }, RECOUNT_AFTER);
+  }, [dispatch, inFlight]);
 
   useEffect(() => {
     dispatch(restoreUnreadCounts()).catch(logWarning);
   }, [dispatch]);
 
   useEffect(() => {
-    if (isLive) dispatch(recountUnread(inFlight)).catch(logWarning);
-  }, [dispatch, isLive, chatsBehind, inFlight]);
+    if (isLive) recountSoon();
+  }, [isLive, chatsBehind, recountSoon]);
 
   useEffect(() => {
     const subscriptions = farPinnedIds.map((conversationId) =>

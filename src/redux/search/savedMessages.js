@@ -1,6 +1,5 @@
 import { searchableTextOf } from '@muster/domain/chat/conversation';
 import { parseSearch } from '@muster/domain/search/textTerms';
-import { defaultSerializeQueryArgs } from '@reduxjs/toolkit/query/react';
 import { selectInbox } from '../chat/inbox';
 import { latestMessagesQuery } from '../chat/queries';
 import { selectScope } from '../session';
@@ -13,12 +12,7 @@ export const searchSavedMessages =
     if (terms.length === 0) return [];
 
     const readChat = (conversationId) =>
-      cache.read(
-        defaultSerializeQueryArgs({
-          endpointName: latestMessagesQuery.endpoint.name,
-          queryArgs: { ...selectScope(getState()), conversationId },
-        }),
-      );
+      cache.read(latestMessagesQuery.keyOf({ ...selectScope(getState()), conversationId }));
     const ids = onlyId ? [onlyId] : selectInbox(getState()).map(({ id }) => id);
     return (await Promise.all(ids.map(readChat)))
       .flatMap((saved) => saved?.rows ?? [])

@@ -3,13 +3,22 @@ import { getRandomValues } from 'expo-crypto';
 import { call, request } from '../backend/requests';
 import { companyPath } from '../backend/paths';
 import { keepWatching, watchDocument } from '../backend/watch';
+import { deviceShelf } from '../storage/shelf';
 
 export const requestCode = (input) => call('requestCode', input);
 
-async function signInThrough(name, input) {
-  const { token } = await call(name, input);
+// Firebase can miss a sign-out: offline it may not have loaded, and a tab that is starting stores the
+// user again. So the wish is noted on disk, and holds until the next sign-in.
+export const noteSignOut = () => deviceShelf.write('signedOut', true);
+
+export const wasSignedOut = () => deviceShelf.read('signedOut');
+
+export async function signInWithToken(token) {
+  await deviceShelf.remove('signedOut');
   await request((client) => client.signIn(token));
 }
+
+const signInThrough = async (name, input) => signInWithToken((await call(name, input)).token);
 
 export const signInWithCode = (input) => signInThrough('verifyCode', input);
 

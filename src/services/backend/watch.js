@@ -1,3 +1,4 @@
+import { indexById } from '@muster/domain/lists';
 import { backoff, SECOND } from '@muster/domain/time';
 import { connect } from './connect';
 
@@ -55,13 +56,14 @@ export const watchDocument = (path, listener) =>
  * Its documents carry the server's `updatedAt`, and are never deleted.
  */
 export function watchChanges(path, listener) {
-  const { knownRows } = listener;
-  const rowsById = new Map(knownRows.map((row) => [row.id, row]));
-  const since = knownRows.reduce((latest, row) => Math.max(latest, row.updatedAt), 0);
+  let rows = listener.knownRows;
+  const rowsById = indexById(rows);
+  const since = rows.reduce((latest, row) => Math.max(latest, row.updatedAt), 0);
 
   function onRows(changed) {
     for (const row of changed) rowsById.set(row.id, row);
-    listener.onRows(changed.length > 0 ? [...rowsById.values()] : knownRows);
+    if (changed.length > 0) rows = [...rowsById.values()];
+    listener.onRows(rows);
   }
   return watchQuery({ path, where: [['updatedAt', '>', since]] }, { ...listener, onRows });
 }

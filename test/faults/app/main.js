@@ -13,7 +13,7 @@ import { rowsWithPending, selectPendingItems } from '../../../src/redux/pendingR
 import { selectScope } from '../../../src/redux/session';
 import { createStore } from '../../../src/redux/store';
 import { tasksQuery } from '../../../src/redux/tasks/queries';
-import { request } from '../../../src/services/backend/requests';
+import { signInWithToken } from '../../../src/services/auth/account';
 import { chatStateChange } from '../../../src/services/chat/conversations';
 import { messageEdit, outgoingMessage } from '../../../src/services/chat/outgoing';
 import { createMedia } from '../../../src/services/media/local';
@@ -60,9 +60,7 @@ answer(workerData.commandPort, {
   outbox: () => selectOutbox(getState()).map(({ id, status, tries }) => ({ id, status, tries })),
   isSignedIn: () => Boolean(scoped().memberId),
   isConnected: () => selectIsConnected(getState()),
-  async signIn(token) {
-    await request((client) => client.signIn(token));
-  },
+  signIn: signInWithToken,
   signOut: () => dispatch(signOut()),
   send: (builder, input) => dispatch(send(BUILDERS[builder], input)),
   resendFailed: () => Promise.all(failedItems().map(({ id }) => dispatch(resend(id)))),

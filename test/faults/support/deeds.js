@@ -33,8 +33,8 @@ async function edit({ tab, ledger, random }, list, field, sendEdit) {
   entry.text = text;
 }
 
-const saveTask = ({ tab, assignee }, taskId, title) =>
-  tab('send', 'savedTask', { taskId, details: taskDetails(title, assignee) });
+const saveTask = ({ tab, assignee }, taskId, title, revision = 1) =>
+  tab('send', 'savedTask', { taskId, details: { ...taskDetails(title, assignee), revision } });
 
 async function sendMessage({ tab, ledger, chat }, label) {
   const input = { conversationId: chat.id, content: { body: label } };
@@ -56,7 +56,9 @@ async function createTask(person, label) {
 }
 
 const editTask = (person) =>
-  edit(person, 'tasks', 'title', ({ id }, title) => saveTask(person, id, title));
+  edit(person, 'tasks', 'title', ({ id, revision }, title) =>
+    saveTask(person, id, title, revision + 1),
+  );
 
 async function togglePin({ tab, ledger, chat }) {
   const change = { pinned: !ledger.lastPin?.fields.pinned };
