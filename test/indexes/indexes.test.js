@@ -7,7 +7,8 @@ import { assembleIndexes } from '../../scripts/firestoreFiles.js';
 
 // Firestore serves equality filters without a composite index, and the emulator lists those too.
 // A sorted field comes last, so a query that ends in one of these is sorted by nothing.
-const ONLY_COMPARED = /^((?!userId)\w+Id|status|stage|role|kind|type|active) ASCENDING$/;
+const ONLY_COMPARED =
+  /^((?!userId)\w+Id|status|stage|role|kind|type|active|email|phone) ASCENDING$/;
 
 const fieldsOf = (index) =>
   index.fields

@@ -10,7 +10,7 @@ import {
 
 const CACHE_KEY = 'unread';
 
-/** By chat, `{ id, count, isMentioned, basis }`. A badge is counted afresh when its basis changes. */
+/** By chat, `{ id, count, isMentioned, marker, basis }`. A badge is counted afresh when its basis changes. */
 export const unreadSlice = createSlice({
   name: 'unread',
   initialState: {},
@@ -46,8 +46,11 @@ export const selectChatsBehind = createSelector(
   },
 );
 
-export const selectUnreadCount = (state, id) =>
-  selectChatsBehind(state).has(id) ? (state.unread[id]?.count ?? 0) : 0;
+/** A count from before the marker last moved holds messages that have been read since. */
+export function selectUnreadCount(state, id) {
+  const last = state.unread[id];
+  return last && last.marker === selectChatsBehind(state).get(id)?.marker ? last.count : 0;
+}
 
 export const selectIsMentioned = (state, id) =>
   selectUnreadCount(state, id) > 0 && state.unread[id].isMentioned;
@@ -81,7 +84,7 @@ export const recountUnread =
       }).finally(() => inFlight.delete(request));
       if (selectChatsBehind(getState()).get(id)?.basis !== basis) return;
 
-      dispatch(counted({ id, basis, ...unread }));
+      dispatch(counted({ id, basis, marker: behind.marker, ...unread }));
       cache.write(CACHE_KEY, { rows: Object.values(getState().unread) });
     }
     return Promise.all([...selectChatsBehind(getState())].map(recount));

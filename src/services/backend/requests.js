@@ -6,7 +6,7 @@ import { connect } from './connect';
 const TIME_LIMIT = 30 * SECOND;
 
 /** The server gave no answer, so the same request may work later, or may even have worked. */
-export class Unreachable extends Error {
+class Unreachable extends Error {
   constructor(cause) {
     super('Muster could not be reached. This needs a connection. Try again.', { cause });
     this.name = 'Unreachable';
