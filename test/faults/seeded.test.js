@@ -4,7 +4,7 @@ import { expect } from '@playwright/test';
 import pLimit from 'p-limit';
 import { addChat } from '../../dev/data/chat.js';
 import { addCompany } from '../../dev/data/company.js';
-import { audit } from './support/audit.js';
+import { audit, stirLists } from './support/audit.js';
 import { test } from './support/fixtures.js';
 import { createPerson } from './support/person.js';
 
@@ -54,6 +54,7 @@ async function addClients(count) {
 async function playRound(company, group) {
   const chat = await addChat(company, { name: 'Crew', members: group.map(({ member }) => member) });
   await Promise.all(group.map((person) => person.sendIn(chat).then(person.settle)));
+  await Promise.all(group.map((person) => stirLists(company, person)));
   const faults = await Promise.all(group.map((person) => audit(company, person)));
   expect(faults.flat()).toEqual([]);
 }
