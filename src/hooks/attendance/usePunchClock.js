@@ -22,11 +22,7 @@ export function usePunchClock(workplace, recent) {
   const [attempt, setAttempt] = useState({ kind: null, failure: null });
   const fail = (error) => setAttempt((tried) => ({ ...tried, failure: explain(error) }));
 
-  async function locate() {
-    const found = (await permission.ask()) ? await fetchFix() : null;
-    setFix(found);
-    return found;
-  }
+  const locate = async () => ((await permission.ask()) ? fetchFix() : null);
 
   async function record(punch) {
     if (!isDoubleTap(punch, recent))
@@ -38,6 +34,7 @@ export function usePunchClock(workplace, recent) {
   async function start(kind) {
     setAttempt({ kind, failure: null });
     const found = await locate();
+    setFix(found);
     if (!found || !kind) return;
     if (found.accuracyM > WORST_ACCURACY_M) {
       throw new Refusal(
@@ -50,7 +47,7 @@ export function usePunchClock(workplace, recent) {
   }
   const [punch, isBusy] = useAction(start, { onError: fail });
 
-  const locateOnOpening = useEffectEvent(() => locate().catch(fail));
+  const locateOnOpening = useEffectEvent(() => locate().then(setFix, fail));
   useEffect(() => {
     locateOnOpening();
   }, []);
