@@ -1,10 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import { chunk } from '@muster/domain/lists';
 import { HOUR, MINUTE, SECOND } from '@muster/domain/time';
 import { expect } from '@playwright/test';
 import pLimit from 'p-limit';
-import { addChat } from '../../dev/data/chat.js';
-import { addCompany } from '../../dev/data/company.js';
-import { audit, stirLists } from './support/audit.js';
+import { addChat, addMessages, chatStateOf } from '../../dev/data/chat.js';
+import { addCompany, storeAll } from '../../dev/data/company.js';
+import { taskOf } from '../../dev/data/office.js';
+import { audit } from './support/audit.js';
 import { test } from './support/fixtures.js';
 import { createPerson } from './support/person.js';
 
@@ -49,6 +51,16 @@ async function addClients(count) {
   }));
   return { company, groups: chunk(everyone, PEOPLE_PER_CHAT) };
 }
+
+// The emulator can withhold a write that lands while a listener resumes, until that query next changes.
+const stirLists = (company, { member, assignee, chat }) =>
+  Promise.all([
+    addMessages(chat, [{ from: assignee, body: 'One more' }]),
+    storeAll([
+      taskOf(company, { from: member, to: [assignee] }),
+      chatStateOf(company, member, { id: randomUUID() }, { pinned: false }),
+    ]),
+  ]);
 
 // The emulator scans a whole chat for each change, so each round has a new one.
 async function playRound(company, group) {
