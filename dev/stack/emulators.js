@@ -73,8 +73,11 @@ export async function startEmulators({ ports, dataFolder, logName }) {
     detached: true,
   });
   const closed = once(child, 'close');
+  // Interrupting the whole group ends running functions, for which the CLI then waits a minute.
+  // But nothing less reaches it through npx.
+  const target = program === 'npx' ? -child.pid : child.pid;
   onShutdown(async () => {
-    if (child.exitCode === null) process.kill(-child.pid, 'SIGINT');
+    if (child.exitCode === null) process.kill(target, 'SIGINT');
     await closed;
   });
 
