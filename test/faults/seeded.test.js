@@ -7,6 +7,7 @@ import { addChat, addMessages, chatStateOf } from '../../dev/data/chat.js';
 import { addCompany, storeAll } from '../../dev/data/company.js';
 import { taskOf } from '../../dev/data/office.js';
 import { audit } from './support/audit.js';
+import { taskDetails } from './support/deeds.js';
 import { test } from './support/fixtures.js';
 import { createPerson } from './support/person.js';
 
@@ -57,7 +58,7 @@ const stirLists = (company, { member, assignee, chat }) =>
   Promise.all([
     addMessages(chat, [{ from: assignee, body: 'One more' }]),
     storeAll([
-      taskOf(company, { from: member, to: [assignee] }),
+      taskOf(company, { from: member, to: [assignee], ...taskDetails('One more', assignee) }),
       chatStateOf(company, member, { id: randomUUID() }, { pinned: false }),
     ]),
   ]);
