@@ -89,13 +89,20 @@ test('screens: someone with no manager picks a recipient, and reminds those who 
   const now = Date.now();
   const periodStart = dateAt(now, 'America/New_York');
   await storeAll([reportOf(company, { from: max, periodStart })]);
-  const page = await signedIn(ada, { path: '/write-report' });
+  const page = await signedIn(ada, { path: '/reports' });
   await page.clock.setFixedTime(now);
+  const heldDraft = new Promise((resolve) =>
+    page.route('**/us-central1/reports', resolve, { times: 1 }),
+  );
+  await button(page, 'Write a report').click();
   await button(page, 'Submit report').click();
-  await expect(page.getByRole('alert')).toHaveText([
-    /Write something/,
-    'Choose who gets this report.',
-  ]);
+  const errors = page.getByRole('alert');
+  await expect(errors).toHaveText([/Write something/, 'Choose who gets this report.']);
+
+  // A draft that arrives late answers only the error about the text.
+  await (await heldDraft).fulfill({ json: { result: { text: 'Counted aisle 7' } } });
+  await expect(field(page, 'Report')).toHaveValue('Counted aisle 7');
+  await expect(errors).toHaveText(['Choose who gets this report.']);
 
   await page.goto('/missing-reports');
   await expect(shown(page, pat.name)).toBeVisible();

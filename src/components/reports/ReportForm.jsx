@@ -38,13 +38,17 @@ export default function ReportForm({ reportId, period, live }) {
     },
   });
 
-  const { getValues, reset } = form;
+  const { getValues, reset, clearErrors } = form;
   const isNew = !report;
   useEffect(() => {
     // Whatever the author has typed meanwhile stays. A reset saves no draft, so the next look is fresh.
-    const offer = ({ text }) => getValues('text') === '' && reset({ ...getValues(), text });
+    function offer({ text }) {
+      if (text === '' || getValues('text') !== '') return;
+      reset({ ...getValues(), text }, { keepErrors: true, keepIsSubmitted: true });
+      clearErrors('text');
+    }
     if (isNew) fetchReportDraft(period).then(offer, logWarning);
-  }, [isNew, period, getValues, reset]);
+  }, [isNew, period, getValues, reset, clearErrors]);
 
   return (
     <>
