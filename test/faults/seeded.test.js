@@ -53,21 +53,23 @@ async function addClients(count) {
   return { company, groups: chunk(everyone, PEOPLE_PER_CHAT) };
 }
 
-// The emulator can withhold a write that lands while a listener resumes, until that query next changes.
-const stirLists = (company, { member, assignee, chat }) =>
-  Promise.all([
-    addMessages(chat, [{ from: assignee, body: 'One more' }]),
-    storeAll([
-      taskOf(company, { from: member, to: [assignee], ...taskDetails('One more', assignee) }),
-      chatStateOf(company, member, { id: randomUUID() }, { pinned: false }),
-    ]),
+// The emulator fails a write if the stream of a listener that it tells has just been cut.
+const untilStored = (store) => expect(store).toPass({ timeout: MINUTE });
+
+// It can also withhold a write that lands while a listener resumes, until that query next changes.
+async function stirLists(company, { member, assignee, chat }) {
+  await addMessages(chat, [{ from: assignee, body: 'One more' }]);
+  await storeAll([
+    taskOf(company, { from: member, to: [assignee], ...taskDetails('One more', assignee) }),
+    chatStateOf(company, member, { id: randomUUID() }, { pinned: false }),
   ]);
+}
 
 // The emulator scans a whole chat for each change, so each round has a new one.
 async function playRound(company, group) {
   const chat = await addChat(company, { name: 'Crew', members: group.map(({ member }) => member) });
   await Promise.all(group.map((person) => person.sendIn(chat).then(person.settle)));
-  await Promise.all(group.map((person) => stirLists(company, person)));
+  for (const person of group) await untilStored(() => stirLists(company, person));
   const faults = await Promise.all(group.map((person) => audit(company, person)));
   expect(faults.flat()).toEqual([]);
 }
