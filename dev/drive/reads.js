@@ -1,18 +1,27 @@
 /** Makes a page note each document that Firestore sends it. Call it before the page loads. */
 export const countReads = (page) =>
   page.addInitScript(() => {
-    const DOCUMENT_NAME = /"name":\s*"projects\/[^"]*\/documents\/([^"]+)"/g;
+    const DOCUMENT =
+      /"name":\s*"projects\/[^"]*\/documents\/(?<path>[^"]+)".*?"updateTime":\s*"(?<version>[^"]+)"(\s*},\s*"targetIds":\s*\[(?<listeners>[^\]]+)\])?/gs;
+    const heard = new Set();
     const plainFetch = window.fetch;
     window.documentsRead = [];
+
+    // At each change, the emulator sends a listener its whole page again. Firestore bills what changed.
+    function count({ path, version, listeners }) {
+      const key = [path, version, listeners].join();
+      if (!heard.has(key)) window.documentsRead.push(path);
+      if (listeners) heard.add(key);
+    }
 
     async function note(response) {
       let unread = '';
       for await (const text of response.body.pipeThrough(new TextDecoderStream())) {
         unread += text;
-        let end = Math.max(unread.length - 500, 0);
-        for (const match of unread.matchAll(DOCUMENT_NAME)) {
-          window.documentsRead.push(match[1]);
-          end = Math.max(end, match.index + match[0].length);
+        let end = 0;
+        for (const match of unread.matchAll(DOCUMENT)) {
+          count(match.groups);
+          end = match.index + match[0].length;
         }
         unread = unread.slice(end);
       }
