@@ -1,8 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import { METERS_PER_DEGREE } from '@muster/domain/attendance/geo';
 import { recordPunch } from '@muster/domain/attendance/punches';
 import { trackDistance, TRACKS_KEPT_FOR } from '@muster/domain/attendance/track';
 import { MAIN_WORKPLACE, workplaceNamed } from '@muster/domain/attendance/workplaces';
+import { startOfMonth } from '@muster/domain/calendar';
 import { newCompany } from '@muster/domain/directory/records';
+import { groupBy } from '@muster/domain/groupBy';
+import { timecardWrite } from '../../functions/attendance/timecards.js';
 import { recordOf } from './office.js';
 
 /** Company fields that give the main workplace a location. */
@@ -18,6 +22,23 @@ export const workplaceWith = (fields) =>
 export const fromOffice = (north, east = 0) => ({
   lat: OFFICE.officeLat + north / METERS_PER_DEGREE,
   lng: OFFICE.officeLng + east / (0.76 * METERS_PER_DEGREE),
+});
+
+/** The input that saves the main workplace, or the one that `fields` name. */
+export function workplaceInput(fields) {
+  const { id: workplaceId, ...workplace } = workplaceWith();
+  return { workplaceId, ...workplace, memberIds: [], ...fields };
+}
+
+/** The input that clocks in now, at the office. */
+export const punchInput = (fields) => ({
+  clientId: randomUUID(),
+  kind: 'in',
+  at: Date.now(),
+  ...fromOffice(0),
+  accuracyM: 10,
+  note: '',
+  ...fields,
 });
 
 /** Judges one member's `{ kind, at }` punches in order, as the server would. */
@@ -37,9 +58,17 @@ export function judged(punches, workplace) {
   return records;
 }
 
+/** Documents for `storeAll`, from `judged` punches: only what the timesheet reads. */
+export const timecardsOf = (company, member, punches) =>
+  [...groupBy(punches, ({ shiftDate }) => startOfMonth(shiftDate)).values()].map((ofMonth) =>
+    timecardWrite(company.ref, member.id, ofMonth),
+  );
+
 /** Documents for `storeAll`, from `judged` punches. */
-export const punchesOf = (company, member, punches) =>
-  punches.map((punch) => recordOf(company, 'attendance', { ...punch, memberId: member.id }));
+export const punchesOf = (company, member, punches) => [
+  ...punches.map((punch) => recordOf(company, 'attendance', { ...punch, memberId: member.id })),
+  ...timecardsOf(company, member, punches),
+];
 
 /** Documents for `storeAll`: a route, and then its `{ at, lat, lng }` points. */
 export function routeOf(company, { id: memberId }, points) {

@@ -18,12 +18,12 @@ const WRITES_PER_BATCH = 500;
 
 export const uniqueSuffix = () => randomBytes(5).toString('hex');
 
-/** Stores `[ref, fields]` pairs. Times may be given in milliseconds. */
+/** Stores each `[ref, fields, options]` as `set` would. Times may be given in milliseconds. */
 export async function storeAll(documents) {
   for (let start = 0; start < documents.length; start += WRITES_PER_BATCH) {
     const batch = database().batch();
-    for (const [ref, fields] of documents.slice(start, start + WRITES_PER_BATCH)) {
-      batch.set(ref, stored(fields));
+    for (const [ref, fields, options] of documents.slice(start, start + WRITES_PER_BATCH)) {
+      batch.set(ref, stored(fields), options);
     }
     await batch.commit();
   }
@@ -62,6 +62,15 @@ function describeMember(companyId, key, { manager, ...fields }) {
     ...fields,
   });
 }
+
+/** So many `people` for `addCompany` who have never signed in, which makes them quick to add. */
+export const unsignedStaff = (count, fieldsOf = () => ({})) =>
+  Object.fromEntries(
+    Array.from({ length: count }, (_, index) => [
+      `staff${index}`,
+      { userId: null, ...fieldsOf(index) },
+    ]),
+  );
 
 /**
  * Adds a company. `people` maps a key to the member fields that matter, where `manager` is another

@@ -78,10 +78,10 @@ export function requestOf(
   company,
   { from, timeZone = 'America/New_York', createdAt = Date.now() - HOUR, ...fields },
 ) {
-  const parties = { memberId: from.id, approverId: from.managerId, isOwnApprover: false };
   const request = newRequest(
-    { ...parties, currency: 'USD', createdAt, ...fields },
-    newCompany({ timeZone }),
+    { approverId: from.managerId, isOwnApprover: false, createdAt, ...fields },
+    from,
+    newCompany({ timeZone, currency: 'USD' }),
   );
   const history = [{ event: 'created', memberId: from.id, at: createdAt }];
   if (request.status !== 'pending')

@@ -1,9 +1,11 @@
 import { companyCodeSchema, companySchema } from '@muster/domain/admin/schemas';
+import { withVersionEnded } from '@muster/domain/attendance/pastWorkplaces';
+import { MAIN_WORKPLACE } from '@muster/domain/attendance/workplaces';
 import { phoneCountries } from '@muster/domain/auth/contact';
 import { noInput } from '@muster/domain/auth/schemas';
 import { prepareInviteCode } from '../auth/inviteCodes.js';
 import { action } from '../platform/callable.js';
-import { fetchRow } from '../platform/database.js';
+import { fetchRow, stored } from '../platform/database.js';
 import { orgAction } from './orgAction.js';
 
 const LABELS = { name: 'name', country: 'country', currency: 'currency', timeZone: 'time zone' };
@@ -12,7 +14,10 @@ export const updateCompany = orgAction(
   companySchema,
   async ({ input, company, transaction, log }) => {
     const before = await fetchRow(company, transaction);
-    transaction.update(company, input);
+    // The company's time zone is also its main workplace's.
+    const { timeZone } = input;
+    const pastWorkplaces = withVersionEnded(before, MAIN_WORKPLACE, { timeZone }, Date.now());
+    transaction.update(company, stored({ ...input, pastWorkplaces }));
     for (const [field, label] of Object.entries(LABELS)) {
       if (input[field] === before[field]) continue;
       log(`Changed the company’s ${label} from ${before[field]} to ${input[field]}`);

@@ -1,3 +1,4 @@
+import { workplaceAt } from '@muster/domain/attendance/pastWorkplaces';
 import { isDoubleTap, recordPunch } from '@muster/domain/attendance/punches';
 import { punchSchema } from '@muster/domain/attendance/schemas';
 import { lacksLocation, workplaceOf } from '@muster/domain/attendance/workplaces';
@@ -5,14 +6,21 @@ import { Refusal } from '@muster/domain/refusal';
 import { DAY } from '@muster/domain/time';
 import { action } from '../platform/callable.js';
 import { fetchRow, fetchRows, inTransaction, stored, timestamp } from '../platform/database.js';
+import { timecardWrite } from './timecards.js';
 
 const OLDEST = 31 * DAY;
+
+/** A punch that waited offline is judged as of its own time, unless there was no location to go by. */
+function workplaceFor(at, member, company) {
+  const workplace = workplaceAt(at, member, company);
+  return lacksLocation(workplace) ? workplaceOf(member, company) : workplace;
+}
 
 export const punch = action({ schema: punchSchema }, async ({ input, caller, company }) => {
   const receivedAt = Date.now();
   const at = Math.min(input.at, receivedAt);
   const punches = company.collection('attendance');
-  const workplace = workplaceOf(caller, await fetchRow(company));
+  const workplace = workplaceFor(at, caller, await fetchRow(company));
 
   await inTransaction(async (transaction) => {
     if (await fetchRow(punches.doc(input.clientId), transaction)) return;
@@ -26,14 +34,15 @@ export const punch = action({ schema: punchSchema }, async ({ input, caller, com
       .where('at', '>=', timestamp(at - DAY))
       .orderBy('at');
     const others = await fetchRows(recent, transaction);
-    const record = recordPunch({ ...input, at }, others, workplace);
+    const record = recordPunch({ ...input, at, receivedAt }, others, workplace);
     if (isDoubleTap(record, others)) return;
     if (!record.inRange && record.note === '')
       throw new Refusal('A punch outside the workplace needs a note.', { field: 'note' });
 
     transaction.create(
       punches.doc(input.clientId),
-      stored({ ...record, memberId: caller.id, workplaceId: workplace.id, receivedAt }),
+      stored({ ...record, memberId: caller.id, workplaceId: workplace.id }),
     );
+    transaction.set(...timecardWrite(company, caller.id, [record]));
   });
 });

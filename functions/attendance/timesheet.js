@@ -1,53 +1,59 @@
 import { describeMonth, FIGURES } from '@muster/domain/attendance/days';
 import { exportTimesheetSchema, timesheetSchema } from '@muster/domain/attendance/schemas';
-import { workplaceOf } from '@muster/domain/attendance/workplaces';
-import { endOfMonth } from '@muster/domain/calendar';
+import { groupBy } from '@muster/domain/groupBy';
 import { chunk } from '@muster/domain/lists';
 import pLimit from 'p-limit';
 import { action } from '../platform/callable.js';
-import { fetchRow, fetchRows, fetchRowsById } from '../platform/database.js';
+import { fetchManyRows, fetchRow, fetchRowsById } from '../platform/database.js';
 import { tableFile } from '../platform/tableFile.js';
-import { fetchRequestsIn } from '../requests/exportMonth.js';
+import { fetchRequestsInMonth } from '../requests/inMonth.js';
+import { fetchMonthPunches } from './timecards.js';
 
-const GROUPS_AT_ONCE = 4;
+const TIMECARDS_PER_READ = 100;
+const READS_AT_ONCE = 4;
 // A query may have 100 filters and orders, and the four on requests count once for each person.
-const PEOPLE_PER_GROUP = 24;
+const PEOPLE_PER_QUERY = 24;
 
-/** Each member's totals. People are read a group at a time, so only totals pile up in memory. */
+/** Past a screenful of people, one query for the whole company is quicker than many for a few. */
+async function fetchApproved(company, members, month) {
+  const approved = company.collection('requests').where('status', '==', 'approved');
+  const groups = chunk(
+    members.map(({ id }) => id),
+    PEOPLE_PER_QUERY,
+  );
+  const queries =
+    groups.length > READS_AT_ONCE
+      ? [approved]
+      : groups.map((ids) => approved.where('memberId', 'in', ids));
+  const found = await Promise.all(
+    queries.map((query) =>
+      fetchRequestsInMonth(query, month, ['fields.clock', 'fields.punchKind']),
+    ),
+  );
+  return groupBy(found.flat(), ({ memberId }) => memberId);
+}
+
+/** Each member's totals. Timecards are read a few at a time, so only totals pile up in memory. */
 async function fetchSheet(company, members, month) {
-  const settings = await fetchRow(company);
-  const span = { startDate: month, endDate: endOfMonth(month) };
+  const [companyRow, approved] = await Promise.all([
+    fetchRow(company),
+    fetchApproved(company, members, month),
+  ]);
 
   async function sheetOf(group) {
-    const theirs = (collection) =>
-      company.collection(collection).where(
-        'memberId',
-        'in',
-        group.map(({ id }) => id),
-      );
-    const inMonth = theirs('attendance')
-      .where('shiftDate', '>=', span.startDate)
-      .where('shiftDate', '<=', span.endDate);
-    const rows = await Promise.all([
-      fetchRows(
-        inMonth.select('memberId', 'kind', 'at', 'receivedAt', 'inRange', 'shiftDate', 'shift'),
-      ),
-      fetchRequestsIn(theirs('requests').where('status', '==', 'approved'), span),
-    ]);
-    return group.map((member) => {
-      const [punches, requests] = rows.map((some) =>
-        some.filter(({ memberId }) => memberId === member.id),
-      );
-      const workplace = workplaceOf(member, settings);
-      return {
+    const punches = await fetchMonthPunches(company, group, month);
+    return group.map((member, index) => {
+      const { days, totals } = describeMonth(month, {
         member,
-        workplace,
-        totals: describeMonth(month, { member, punches, requests, workplace, now: Date.now() })
-          .totals,
-      };
+        company: companyRow,
+        punches: punches[index],
+        requests: approved.get(member.id) ?? [],
+        now: Date.now(),
+      });
+      return { member, totals, lastWorkplace: days.at(-1)?.workplace };
     });
   }
-  return (await pLimit(GROUPS_AT_ONCE).map(chunk(members, PEOPLE_PER_GROUP), sheetOf)).flat();
+  return (await pLimit(READS_AT_ONCE).map(chunk(members, TIMECARDS_PER_READ), sheetOf)).flat();
 }
 
 export const timesheet = action(
@@ -62,14 +68,14 @@ export const timesheet = action(
 export const exportTimesheet = action(
   { who: 'admin', schema: exportTimesheetSchema },
   async ({ input: { month, format }, company }) => {
-    const members = await fetchRows(company.collection('members').orderBy('name'));
+    const members = await fetchManyRows(company.collection('members').orderBy('name'));
     const figures = Object.entries(FIGURES);
     const rows = (await fetchSheet(company, members, month))
       .filter(({ totals }) => Object.values(totals).some(Boolean))
-      .map(({ member, workplace, totals }) => [
+      .map(({ member, lastWorkplace, totals }) => [
         member.name,
         member.email,
-        workplace.officeName,
+        lastWorkplace.officeName,
         ...figures.map(([key, { isMinutes }]) =>
           isMinutes ? Number((totals[key] / 60).toFixed(2)) : totals[key],
         ),

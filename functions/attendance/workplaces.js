@@ -1,53 +1,60 @@
+import { movedTo, withVersionEnded } from '@muster/domain/attendance/pastWorkplaces';
 import { saveWorkplaceSchema, workplaceIdSchema } from '@muster/domain/attendance/schemas';
 import { MAIN_WORKPLACE } from '@muster/domain/attendance/workplaces';
 import { LIMITS } from '@muster/domain/limits';
 import { Refusal } from '@muster/domain/refusal';
 import { orgAction } from '../admin/orgAction.js';
 import { fetchActiveMembers, writeMember } from '../directory/members.js';
-import { fetchRow, fetchRows } from '../platform/database.js';
+import { fetchRow, fetchRows, stored } from '../platform/database.js';
 
 /** Makes `memberIds` the people of a workplace. Whoever is no longer among them goes to the main one. */
-async function staff(transaction, company, workplaceId, memberIds) {
+async function staff({ transaction, company }, workplaceId, memberIds, now) {
   const before = await fetchRows(
-    company.collection('members').where('workplaceId', '==', workplaceId).select(),
+    company.collection('members').where('workplaceId', '==', workplaceId),
     transaction,
   );
-  const arriving = new Set(memberIds);
-  const leaving = before.filter(({ id }) => !arriving.delete(id));
-  await fetchActiveMembers(company, [...arriving], { field: 'memberIds', transaction });
+  const arrivingIds = new Set(memberIds);
+  const leaving = before.filter(({ id }) => !arrivingIds.delete(id));
+  const arriving = await fetchActiveMembers(company, [...arrivingIds], {
+    field: 'memberIds',
+    transaction,
+  });
 
-  for (const id of arriving) writeMember(transaction, company, id, { workplaceId });
-  for (const { id } of leaving) writeMember(transaction, company, id, { workplaceId: null });
+  const move = (member, id) =>
+    writeMember(transaction, company, member.id, movedTo(id, member, now));
+  for (const member of arriving) move(member, workplaceId);
+  for (const member of leaving) move(member, null);
 }
 
-export const saveWorkplace = orgAction(
-  saveWorkplaceSchema,
-  async ({ input, company, transaction, log }) => {
-    const { workplaceId, memberIds, ...workplace } = input;
-    if (workplaceId === MAIN_WORKPLACE) {
-      transaction.update(company, workplace);
-    } else {
-      const workplaces = {
-        ...(await fetchRow(company, transaction)).workplaces,
-        [workplaceId]: workplace,
-      };
-      if (Object.keys(workplaces).length >= LIMITS.workplaces)
-        throw new Refusal(`A company can have ${LIMITS.workplaces} workplaces.`);
-      await staff(transaction, company, workplaceId, memberIds);
-      transaction.update(company, { workplaces });
-    }
-    log(`Saved the workplace ${workplace.officeName}`);
-  },
-);
+export const saveWorkplace = orgAction(saveWorkplaceSchema, async (context) => {
+  const { company, transaction, log } = context;
+  const { workplaceId, memberIds, ...workplace } = context.input;
+  const now = Date.now();
+  const before = await fetchRow(company, transaction);
+  const pastWorkplaces = withVersionEnded(before, workplaceId, workplace, now);
 
-export const deleteWorkplace = orgAction(
-  workplaceIdSchema,
-  async ({ input, company, transaction, log }) => {
-    const { [input.workplaceId]: deleted, ...workplaces } = (await fetchRow(company, transaction))
-      .workplaces;
-    if (!deleted?.officeName) return;
-    await staff(transaction, company, input.workplaceId, []);
-    transaction.update(company, { workplaces });
-    log(`Deleted the workplace ${deleted.officeName}`);
-  },
-);
+  if (workplaceId === MAIN_WORKPLACE) {
+    transaction.update(company, stored({ ...workplace, pastWorkplaces }));
+  } else {
+    const workplaces = { ...before.workplaces, [workplaceId]: workplace };
+    if (Object.keys(workplaces).length >= LIMITS.workplaces)
+      throw new Refusal(`A company can have ${LIMITS.workplaces} workplaces.`);
+    await staff(context, workplaceId, memberIds, now);
+    transaction.update(company, stored({ workplaces, pastWorkplaces }));
+  }
+  log(`Saved the workplace ${workplace.officeName}`);
+});
+
+export const deleteWorkplace = orgAction(workplaceIdSchema, async (context) => {
+  const { company, transaction, log } = context;
+  const { workplaceId } = context.input;
+  const now = Date.now();
+  const before = await fetchRow(company, transaction);
+  const { [workplaceId]: deleted, ...workplaces } = before.workplaces;
+  if (!deleted?.officeName) return;
+
+  await staff(context, workplaceId, [], now);
+  const pastWorkplaces = withVersionEnded(before, workplaceId, null, now);
+  transaction.update(company, stored({ workplaces, pastWorkplaces }));
+  log(`Deleted the workplace ${deleted.officeName}`);
+});

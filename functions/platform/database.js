@@ -28,6 +28,9 @@ export const fetchRow = async (ref, transaction) => rowOrNull(await read(ref, tr
 export const fetchRows = async (query, transaction) =>
   (await read(query, transaction)).docs.map(toRow);
 
+/** For thousands of rows. A snapshot takes several times its row's memory, so none is kept. */
+export const fetchManyRows = (query) => query.stream().map(toRow).toArray();
+
 /** One row for each id, in order, with null where there is none. */
 export async function fetchRowsById(collection, ids, transaction) {
   if (ids.length === 0) return [];

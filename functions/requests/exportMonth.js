@@ -1,13 +1,13 @@
-import { workplaceOf } from '@muster/domain/attendance/workplaces';
+import { workplaceAt, workplaceOn } from '@muster/domain/attendance/pastWorkplaces';
 import { dateAt, datesBetween, endOfMonth } from '@muster/domain/calendar';
 import { indexById } from '@muster/domain/lists';
-import { instantsOf, overlaps, workingDaysIn } from '@muster/domain/requests/absence';
+import { workingDaysIn } from '@muster/domain/requests/absence';
 import { REQUEST_KINDS, spanOf } from '@muster/domain/requests/kinds';
 import { exportRequestsSchema } from '@muster/domain/requests/schemas';
-import { DAY } from '@muster/domain/time';
 import { action } from '../platform/callable.js';
-import { fetchRow, fetchRows, fetchRowsById, timestamp } from '../platform/database.js';
+import { fetchRow, fetchRowsById } from '../platform/database.js';
 import { tableFile } from '../platform/tableFile.js';
+import { fetchRequestsInMonth } from './inMonth.js';
 
 const COLUMNS = [
   'Name',
@@ -24,18 +24,14 @@ const COLUMNS = [
   'Decided',
 ];
 
+const FIELDS_READ = [
+  ...['leaveType', 'category', 'destination'].map((name) => `fields.${name}`),
+  ...['amount', 'currency', 'status', 'decidedAt', 'history', 'approverId'],
+];
+
 // An approved absence gets another approver when the one who approved it leaves.
 const deciderIdOf = ({ history, approverId }) =>
   history.find(({ event }) => event === 'approved')?.memberId ?? approverId;
-
-/** The requests among `query` that touch a span of dates, whatever their requesters' time zones. */
-export async function fetchRequestsIn(query, span) {
-  const { startAt, endAt } = instantsOf(span, 'UTC');
-  const near = query
-    .where('endAt', '>', timestamp(startAt - DAY))
-    .where('startAt', '<', timestamp(endAt + DAY));
-  return (await fetchRows(near)).filter((request) => overlaps(spanOf(request), span));
-}
 
 export const exportMonth = action(
   { who: 'admin', schema: exportRequestsSchema },
@@ -44,7 +40,7 @@ export const exportMonth = action(
     const dates = datesBetween(month, endOfMonth(month));
     const [settings, requests] = await Promise.all([
       fetchRow(company),
-      fetchRequestsIn(company.collection('requests'), { startDate: month, endDate: dates.at(-1) }),
+      fetchRequestsInMonth(company.collection('requests'), month, FIELDS_READ),
     ]);
     const memberIds = new Set(
       requests.flatMap((request) => [request.memberId, deciderIdOf(request)]),
@@ -63,12 +59,12 @@ export const exportMonth = action(
         span.startDate,
         span.endDate,
         REQUEST_KINDS[kind].isAbsence
-          ? workingDaysIn(span, workplaceOf(member, settings), dates)
+          ? workingDaysIn(span, (date) => workplaceOn(date, member, settings), dates)
           : '',
         ...(amount === null ? ['', ''] : [amount, currency]),
         status,
         members.get(deciderIdOf(request)).name,
-        decidedAt ? dateAt(decidedAt, settings.timeZone) : '',
+        decidedAt ? dateAt(decidedAt, workplaceAt(decidedAt, member, settings).timeZone) : '',
       ];
     });
     rows.sort(([a], [b]) => a.localeCompare(b));

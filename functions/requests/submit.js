@@ -1,4 +1,3 @@
-import { workplaceOf } from '@muster/domain/attendance/workplaces';
 import { hasStep, withStep } from '@muster/domain/history';
 import { Refusal } from '@muster/domain/refusal';
 import { formatSpan, overlaps } from '@muster/domain/requests/absence';
@@ -39,11 +38,7 @@ export const submit = action(
   async ({ input, caller, company }) => {
     const { requestId, writeId, ...details } = input;
     const ref = company.collection('requests').doc(requestId);
-    const settings = await fetchRow(company);
-    const draft = newRequest(
-      { ...details, memberId: caller.id, currency: settings.currency },
-      workplaceOf(caller, settings),
-    );
+    const draft = newRequest(details, caller, await fetchRow(company));
     if (draft.kind === 'leave' && draft.days === 0)
       throw new Refusal('There is no working day in those dates.');
     if (draft.kind === 'correction' && draft.startAt > Date.now())

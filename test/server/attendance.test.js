@@ -1,23 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import { addDays, dateAt, instantOf, startOfMonth, startOfWeek } from '@muster/domain/calendar';
 import { DAY, MINUTE } from '@muster/domain/time';
 import { expect, test } from '@playwright/test';
-import { fromOffice, OFFICE } from '../../dev/data/attendance.js';
+import { fromOffice, OFFICE, punchInput } from '../../dev/data/attendance.js';
 import { addCompany } from '../../dev/data/company.js';
 import { callerFor } from '../../dev/drive/backend.js';
 import { punch } from '../../functions/attendance/punch.js';
 import { timesheet } from '../../functions/attendance/timesheet.js';
 import { fetchRows } from '../../functions/platform/database.js';
 
-const punchOf = (fields) => ({
-  clientId: randomUUID(),
-  kind: 'in',
-  at: Date.now(),
-  ...fromOffice(0),
-  accuracyM: 10,
-  note: '',
-  ...fields,
-});
 const storedPunches = (company) => fetchRows(company.ref.collection('attendance').orderBy('at'));
 
 for (const serverZone of ['Pacific/Kiritimati', 'America/Adak']) {
@@ -42,7 +32,7 @@ for (const serverZone of ['Pacific/Kiritimati', 'America/Adak']) {
       expect(Intl.DateTimeFormat().resolvedOptions().timeZone).toBe(serverZone);
       for (const [kind, date, clock] of made) {
         await punch.run({
-          input: punchOf({ kind, at: instantOf(date, clock, timeZone) }),
+          input: punchInput({ kind, at: instantOf(date, clock, timeZone) }),
           caller: eve,
           company: company.ref,
         });
@@ -63,8 +53,8 @@ for (const serverZone of ['Pacific/Kiritimati', 'America/Adak']) {
 test('a repeat and a double tap make one record, which a fast clock cannot put in the future', async () => {
   const company = await addCompany({ eve: {} }, OFFICE);
   const call = await callerFor(company.people.eve);
-  const first = punchOf({ at: Date.now() + 30 * MINUTE });
-  for (const input of [first, first, punchOf()]) await call('attendance.punch', input);
+  const first = punchInput({ at: Date.now() + 30 * MINUTE });
+  for (const input of [first, first, punchInput()]) await call('attendance.punch', input);
 
   const [record, ...others] = await storedPunches(company);
   expect([record.at, others]).toEqual([record.receivedAt, []]);
@@ -79,7 +69,7 @@ test('the server judges a punch itself, and refuses one that proves nothing', as
     [{ accuracyM: 201 }, 'too vague'],
     [{ at: Date.now() - 32 * DAY }, 'over a month old'],
   ]) {
-    await expect(call('attendance.punch', punchOf(fields))).rejects.toThrow(cause);
+    await expect(call('attendance.punch', punchInput(fields))).rejects.toThrow(cause);
   }
   expect(await storedPunches(company)).toEqual([]);
 });

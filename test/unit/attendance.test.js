@@ -4,7 +4,7 @@ import { distanceBetween, METERS_PER_DEGREE } from '@muster/domain/attendance/ge
 import { judgePunch, recordPunch } from '@muster/domain/attendance/punches';
 import { sampleTrack, segmentsOf, trackDistance } from '@muster/domain/attendance/track';
 import { addDays, instantOf, isWorkingDay } from '@muster/domain/calendar';
-import { newCompany } from '@muster/domain/directory/records';
+import { newCompany, newMember } from '@muster/domain/directory/records';
 import { MINUTE, SECOND } from '@muster/domain/time';
 import fc from 'fast-check';
 import { fitView, pathThrough, tilesOf } from '../../src/utils/mapView';
@@ -33,10 +33,10 @@ function monthOf(month, workplace, made, { requests = [], member = { joinedAt: 0
     );
   }
   const { days, totals } = describeMonth(month, {
-    member,
+    member: newMember(member),
+    company: workplace,
     punches,
     requests,
-    workplace,
     now: Date.UTC(2030, 0),
   });
   return { punches, days, totals, on: (date) => days.find((day) => day.date === date) };

@@ -97,7 +97,7 @@ test('only an unfinished task is overdue, and only its creator cancels one', () 
 
 test('leave counts half days, and no weekend or holiday', () => {
   const span = { startDate: '2027-01-07', startHalf: 'pm', endDate: '2027-01-12', endHalf: 'am' };
-  expect(workingDaysIn(span, newCompany({ holidays: ['2027-01-11'] }))).toBe(2);
+  expect(workingDaysIn(span, () => newCompany({ holidays: ['2027-01-11'] }))).toBe(2);
 });
 
 test('the longest report’s terms fit in both of its indexes', () => {

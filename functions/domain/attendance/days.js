@@ -1,6 +1,7 @@
 import { dateAt, datesBetween, endOfMonth, isWorkingDay } from '../calendar.js';
 import { halvesOn } from '../requests/absence.js';
 import { MINUTE } from '../time.js';
+import { workplaceAt, workplaceOn } from './pastWorkplaces.js';
 import { isLateFor, openPunchAt, wasDelayed } from './punches.js';
 import { instantInShift, shiftOn } from './shifts.js';
 
@@ -51,8 +52,9 @@ const asPunch = ({ id, fields: { date, clock, punchKind: kind } }, workplace) =>
   isCorrection: true,
 });
 
-/** One member's day: its FIGURES, and the `punches` and `absences` behind them. */
-function describeDay(date, { punches: recorded, requests, workplace, now }) {
+/** One member's day: its FIGURES, and the `workplace`, `punches` and `absences` behind them. */
+function describeDay(date, { member, company, punches: recorded, requests, now }) {
+  const workplace = workplaceOn(date, member, company);
   const corrections = requests.filter(
     ({ kind, fields }) => kind === 'correction' && fields.date === date,
   );
@@ -78,6 +80,7 @@ function describeDay(date, { punches: recorded, requests, workplace, now }) {
 
   return {
     date,
+    workplace,
     punches,
     absences,
     isIncomplete,
@@ -93,8 +96,9 @@ function describeDay(date, { punches: recorded, requests, workplace, now }) {
 }
 
 /** A member's `days` in a month and their `totals`, from their punches and approved requests. */
-export function describeMonth(month, { member, ...facts }) {
-  const dateOf = (time) => dateAt(time, facts.workplace.timeZone);
+export function describeMonth(month, facts) {
+  const { member, company } = facts;
+  const dateOf = (time) => dateAt(time, workplaceAt(time, member, company).timeZone);
   const [joined, left] = [dateOf(member.joinedAt), member.leftAt && dateOf(member.leftAt)];
   const days = datesBetween(month, endOfMonth(month))
     .map((date) => describeDay(date, facts))

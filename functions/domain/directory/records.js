@@ -9,6 +9,7 @@ export const newCompany = (fields) => ({
   holidays: [],
   expectsReports: true,
   workplaces: {},
+  pastWorkplaces: {},
   ...fields,
 });
 
@@ -23,6 +24,7 @@ export const newMember = (fields) => ({
   role: 'employee',
   avatarUrl: null,
   workplaceId: null,
+  pastStays: [],
   joinedAt: Date.now(),
   active: true,
   ...fields,
@@ -33,7 +35,11 @@ export const invitesAnotherContact = (member, { email, phone }) =>
   !member.userId && Boolean((email && email !== member.email) || (phone && phone !== member.phone));
 
 /** What a reissued record keeps, besides the fields that an admin edits. */
-export const keptOnReissue = ({ workplaceId, joinedAt }) => ({ workplaceId, joinedAt });
+export const keptOnReissue = ({ workplaceId, pastStays, joinedAt }) => ({
+  workplaceId,
+  pastStays,
+  joinedAt,
+});
 
 /** An admin who has never signed in may never do so, and cannot be the one who is left. */
 export const canRunCompany = (member) =>

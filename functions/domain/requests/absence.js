@@ -15,13 +15,14 @@ export const halvesOn = (date, span) =>
     overlaps(span, { startDate: date, startHalf: half, endDate: date, endHalf: half }),
   );
 
+/** `scheduleOn(date)` gives the workplace whose working days count on that date. */
 export const workingDaysIn = (
   span,
-  workplace,
+  scheduleOn,
   dates = datesBetween(span.startDate, span.endDate),
 ) =>
   dates
-    .filter((date) => isWorkingDay(date, workplace))
+    .filter((date) => isWorkingDay(date, scheduleOn(date)))
     .reduce((days, date) => days + halvesOn(date, span).length / 2, 0);
 
 export const instantsOf = ({ startDate, startHalf, endDate, endHalf }, timeZone) => ({

@@ -1,15 +1,22 @@
+import { workplaceOn } from '../attendance/pastWorkplaces.js';
 import { recordTerms } from '../search/records.js';
 import { instantsOf, workingDaysIn } from './absence.js';
 import { REQUEST_KINDS, spanOf } from './kinds.js';
 
-/** A pending request, with its times and working days by the requester's workplace. */
-export const newRequest = (details, workplace) => ({
-  amount: null,
-  imageUrls: [],
-  status: 'pending',
-  decidedAt: null,
-  days: REQUEST_KINDS[details.kind].isAbsence ? workingDaysIn(spanOf(details), workplace) : null,
-  ...instantsOf(spanOf(details), workplace.timeZone),
-  terms: recordTerms('requests', details),
-  ...details,
-});
+/** A member's pending request, with its times and working days by their workplace on those dates. */
+export function newRequest(details, member, company) {
+  const span = spanOf(details);
+  const scheduleOn = (date) => workplaceOn(date, member, company);
+  return {
+    memberId: member.id,
+    amount: null,
+    currency: company.currency,
+    imageUrls: [],
+    status: 'pending',
+    decidedAt: null,
+    days: REQUEST_KINDS[details.kind].isAbsence ? workingDaysIn(span, scheduleOn) : null,
+    ...instantsOf(span, scheduleOn(span.startDate).timeZone),
+    terms: recordTerms('requests', details),
+    ...details,
+  };
+}

@@ -10,7 +10,7 @@ import RequestRow from '../requests/RequestRow';
 import PunchRow from './PunchRow';
 
 /** The punches and approvals behind a day's figures. */
-export default function DayDetails({ day, workplace, mayCorrect }) {
+export default function DayDetails({ day, mayCorrect }) {
   const router = useRouter();
   const hours = (
     <Text variant="small" color="muted">
@@ -28,7 +28,7 @@ export default function DayDetails({ day, workplace, mayCorrect }) {
           <PunchRow
             key={punch.id}
             punch={punch}
-            workplace={workplace}
+            workplace={day.workplace}
             onPress={punch.isCorrection && (() => router.open('Request', { requestId: punch.id }))}
           />
         ))}

@@ -10,7 +10,7 @@ import NotLoaded from '../../components/common/NotLoaded';
 import Page from '../../components/common/Page';
 import Screen from '../../components/common/Screen';
 import { useWorkplace } from '../../hooks/attendance/useWorkplace';
-import { useMe, useMember } from '../../hooks/directory/usePeople';
+import { useCompany, useMe, useMember } from '../../hooks/directory/usePeople';
 import { useLive } from '../../hooks/useLive';
 import { useNow } from '../../hooks/useNow';
 import { monthApprovalsQuery, monthPunchesQuery } from '../../redux/attendance/queries';
@@ -18,6 +18,7 @@ import { monthApprovalsQuery, monthPunchesQuery } from '../../redux/attendance/q
 /** The user's month or, for an admin, anyone's. It lists the chosen day, or the days behind a figure. */
 export default function MonthScreen({ memberId, month: firstShown, figure }) {
   const now = useNow();
+  const company = useCompany();
   const me = useMe();
   const member = useMember(memberId) ?? me;
   const workplace = useWorkplace(member);
@@ -29,9 +30,9 @@ export default function MonthScreen({ memberId, month: firstShown, figure }) {
   const awaited = [punches, requests].find(({ isLoaded }) => !isLoaded);
   const { days, totals } = describeMonth(month, {
     member,
+    company,
     punches: punches.rows,
     requests: requests.rows,
-    workplace,
     now,
   });
 
@@ -53,7 +54,6 @@ export default function MonthScreen({ memberId, month: firstShown, figure }) {
                 <DayDetails
                   key={day.date}
                   day={day}
-                  workplace={workplace}
                   mayCorrect={member === me && day.date <= today}
                 />
               ))}

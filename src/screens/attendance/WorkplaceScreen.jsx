@@ -18,6 +18,7 @@ import SubmitButton from '../../components/common/form/SubmitButton';
 import TextField from '../../components/common/form/TextField';
 import Page from '../../components/common/Page';
 import Screen from '../../components/common/Screen';
+import Text from '../../components/common/Text';
 import { useActiveMembers, useCompany } from '../../hooks/directory/usePeople';
 import { useFetched } from '../../hooks/useFetched';
 import { useRouter } from '../../hooks/useRouter';
@@ -101,6 +102,10 @@ export default function WorkplaceScreen({ workplaceId }) {
         {!isMain && (
           <PeopleField form={form} name="memberIds" label="Who works here" people={members} />
         )}
+        <Text variant="small" color="muted">
+          Changes count from now on. Past days keep the hours, working days and holidays that they
+          had.
+        </Text>
         <SubmitButton form={form} label="Save workplace" />
         {Boolean(workplaceId) && !isMain && (
           <Card>

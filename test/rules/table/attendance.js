@@ -1,5 +1,5 @@
 import { TRACKS_KEPT_FOR } from '@muster/domain/attendance/track';
-import { MEMBERS } from '../support/rows.js';
+import { MEMBERS, serverOnly } from '../support/rows.js';
 
 const kept = { memberId: 'owner', expiresAt: 1000 + TRACKS_KEPT_FOR };
 const ownersAlone = { where: [['memberId', '==', 'owner']], read: ['owner'], create: ['owner'] };
@@ -14,6 +14,7 @@ export default [
     where: [['memberId', 'in', ['owner']]],
     read: ['owner', 'manager', 'admin'],
   },
+  serverOnly('timecards/owner_2027-01-01'),
   { name: 'who is away', path: 'away/2027-01-04', fields: { people: {} }, read: MEMBERS },
   {
     name: 'track point',

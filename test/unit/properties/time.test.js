@@ -66,7 +66,7 @@ property(
   fc.subarray([1, 2, 3, 4, 5, 6, 7]),
   (first, cut, workdays) => {
     const cost = (from, to) =>
-      workingDaysIn(spanOf(first + from, first + to), { workdays, holidays: [] });
+      workingDaysIn(spanOf(first + from, first + to), () => ({ workdays, holidays: [] }));
     expect(cost(0, cut) + cost(cut + 1, 27)).toBe(2 * workdays.length);
   },
 );

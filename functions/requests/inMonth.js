@@ -1,0 +1,23 @@
+import { endOfMonth } from '@muster/domain/calendar';
+import { instantsOf, overlaps } from '@muster/domain/requests/absence';
+import { spanOf } from '@muster/domain/requests/kinds';
+import { DAY } from '@muster/domain/time';
+import { fetchManyRows, timestamp } from '../platform/database.js';
+
+const WHEN = ['startDate', 'startHalf', 'endDate', 'endHalf', 'date'].map(
+  (name) => `fields.${name}`,
+);
+
+/**
+ * The requests among `query` that touch a month, whatever their requesters' time zones. Their texts
+ * can be long, so each has only its member, kind and dates, and the fields at `paths`.
+ */
+export async function fetchRequestsInMonth(query, month, paths) {
+  const span = { startDate: month, endDate: endOfMonth(month) };
+  const { startAt, endAt } = instantsOf(span, 'UTC');
+  const near = query
+    .where('endAt', '>', timestamp(startAt - DAY))
+    .where('startAt', '<', timestamp(endAt + DAY))
+    .select('memberId', 'kind', ...WHEN, ...paths);
+  return (await fetchManyRows(near)).filter((request) => overlaps(spanOf(request), span));
+}
