@@ -35,25 +35,25 @@ export async function catchCode(contact, ask) {
   return (await deliveriesTo(contact)).at(-1).text.match(/\d{6}/)[0];
 }
 
-/** Returns `call(name, input)`. A refusal throws an error with `status`, `message` and `field`. */
-export const caller = (headers) => async (name, input) => {
-  const [functionName, action] = name.split('.');
-  const data = action ? { action, input } : input;
-  // Each call counts as another caller, so that tests do not use up one another's rate limits.
-  const from = { 'x-forwarded-for': randomUUID(), ...headers };
-  const { result, error } = await sendJson(
-    'POST',
-    functionUrl(ports, functionName),
-    { data },
-    from,
-  );
-  if (error)
-    throw Object.assign(new Error(error.message), {
-      status: error.status,
-      field: error.details?.field,
-    });
-  return result;
-};
+/**
+ * Returns `call(name, input)`, whose third argument can name other ports than the emulators'.
+ * A refusal throws an error with `status`, `message` and `field`.
+ */
+export const caller =
+  (headers) =>
+  async (name, input, at = ports) => {
+    const [functionName, action] = name.split('.');
+    const data = action ? { action, input } : input;
+    // Each call counts as another caller, so that tests do not use up one another's rate limits.
+    const from = { 'x-forwarded-for': randomUUID(), ...headers };
+    const { result, error } = await sendJson('POST', functionUrl(at, functionName), { data }, from);
+    if (error)
+      throw Object.assign(new Error(error.message), {
+        status: error.status,
+        field: error.details?.field,
+      });
+    return result;
+  };
 
 export const callAsStranger = caller({});
 
