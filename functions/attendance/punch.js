@@ -5,8 +5,8 @@ import { lacksLocation, workplaceOf } from '@muster/domain/attendance/workplaces
 import { Refusal } from '@muster/domain/refusal';
 import { DAY } from '@muster/domain/time';
 import { action } from '../platform/callable.js';
-import { fetchRow, fetchRows, inTransaction, stored, timestamp } from '../platform/database.js';
-import { timecardWrite } from './timecards.js';
+import { fetchRow, inTransaction, stored } from '../platform/database.js';
+import { fetchPunchesAround, timecardWrite } from './timecards.js';
 
 const OLDEST = 31 * DAY;
 
@@ -29,11 +29,7 @@ export const punch = action({ schema: punchSchema }, async ({ input, caller, com
     if (lacksLocation(workplace))
       throw new Refusal('Your workplace has no location yet. An admin sets it.');
 
-    const recent = punches
-      .where('memberId', '==', caller.id)
-      .where('at', '>=', timestamp(at - DAY))
-      .orderBy('at');
-    const others = await fetchRows(recent, transaction);
+    const others = await fetchPunchesAround(company, caller.id, at, transaction);
     const record = recordPunch({ ...input, at, receivedAt }, others, workplace);
     if (isDoubleTap(record, others)) return;
     if (!record.inRange && record.note === '')
