@@ -1,9 +1,10 @@
 import { spawnSync } from 'node:child_process';
-import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
 import { uniqueSuffix } from '../../dev/data/company.js';
 import * as functions from '../../functions/index.js';
 import { SECRET_NAMES } from '../../scripts/deploySettings.js';
+import { functionsLock } from '../../scripts/functionsLock.js';
 import { fromRoot } from '../../scripts/paths.js';
 
 /** Deploys through a stand-in for the Firebase CLI, which notes a deploy and then fails it. */
@@ -62,4 +63,21 @@ test('deploy checks for every secret that a function asks for', () => {
     __endpoint.secretEnvironmentVariables.map(({ key }) => key),
   );
   expect([...new Set(asked)].sort()).toEqual(SECRET_NAMES);
+});
+
+test('the lock file that is deployed pins all that the server needs, and nothing of the app', () => {
+  const lock = functionsLock();
+  const cwd = test.info().outputPath();
+  for (const name of ['package.json', 'domain/package.json'])
+    cpSync(fromRoot('functions', name), `${cwd}/${name}`);
+  writeFileSync(`${cwd}/package-lock.json`, JSON.stringify(lock));
+
+  const listing = spawnSync(
+    'npm',
+    ['ls', '--all', '--package-lock-only', '--offline', '--no-update-notifier'],
+    { cwd },
+  );
+  expect(listing.status, String(listing.stderr)).toBe(0);
+  expect(String(listing.stdout)).toContain('libphonenumber-js@');
+  expect(Object.keys(lock.packages)).not.toContain('node_modules/react');
 });
