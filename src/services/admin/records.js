@@ -20,7 +20,7 @@ function createArchive() {
   const endEntry = () => entry?.push(new Uint8Array(), true);
 
   return {
-    isFull: () => size >= BYTES_PER_ZIP,
+    size: () => size,
 
     /** Each page is a whole CSV file. One that continues a file loses its header line. */
     addPage({ name, base64 }) {
@@ -46,7 +46,7 @@ function createArchive() {
  * Returns `advance()`, which exports one more page and resolves to the share that is done. It is 1
  * once the last zip is saved. After a failure, the next call carries on from the same place.
  */
-export function createRecordsExport(title) {
+export function createRecordsExport(title, bytesPerZip = BYTES_PER_ZIP) {
   let archive = createArchive();
   let position = { next: null, progress: 0 };
   let zipCount = 0;
@@ -59,7 +59,7 @@ export function createRecordsExport(title) {
     });
     archive.addPage(file);
     position = reached;
-    if (position.next && !archive.isFull()) return;
+    if (position.next && archive.size() < bytesPerZip) return;
 
     zipCount += 1;
     const part = position.next || zipCount > 1 ? `, part ${zipCount}` : '';
