@@ -1,6 +1,7 @@
 import { toRow } from '@muster/domain/storedTimes';
 import { onDocumentUpdated } from 'firebase-functions/firestore';
 import { tellOfNewPhone } from './alerts/phones.js';
+import { syncClaims } from './auth/accounts.js';
 import { unlinkMailboxOf } from './mail/accounts.js';
 import { forgetDevicesOf } from './notifications/devices.js';
 import { companyRef } from './platform/database.js';
@@ -16,7 +17,9 @@ export const onMemberUpdated = onDocumentUpdated(
     const company = companyRef(params.companyId);
     const hasChanged = (field) => data.before.get(field) !== data.after.get(field);
 
-    if (hasChanged('phone')) await tellOfNewPhone(company, toRow(data.after));
+    const member = toRow(data.after);
+    if (hasChanged('role') && member.userId) await syncClaims(member.userId);
+    if (hasChanged('phone')) await tellOfNewPhone(company, member);
     if (hasChanged('active'))
       await Promise.all(
         [forgetDevicesOf, unlinkMailboxOf].map((forget) => forget(company, params.memberId)),

@@ -22,6 +22,7 @@ const serverSchema = Joi.object({
   SMS_CODES_PER_DAY: count,
   ALERT_ALLOWANCE: count,
   IMAP_ALLOWED_NETWORKS: Joi.string(),
+  IMAP_STARTTLS_PORTS: Joi.string(),
   IMAP_TRUSTED_CA: Joi.string(),
   IMAP_TIME_LIMIT_SECONDS: count,
 });

@@ -1,4 +1,4 @@
-import { database, serverTime } from '../platform/database.js';
+import { inBatch, serverTime } from '../platform/database.js';
 
 /**
  * Adds a line to the audit log, through the transaction or batch that makes the change.
@@ -15,7 +15,5 @@ export function audit(writer, company, caller, summary) {
 
 /** `audit` for what changes nothing, such as an export. */
 export async function auditNow(company, caller, summary) {
-  const batch = database().batch();
-  audit(batch, company, caller, summary);
-  await batch.commit();
+  await inBatch((batch) => audit(batch, company, caller, summary));
 }

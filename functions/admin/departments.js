@@ -13,7 +13,7 @@ import { Refusal } from '@muster/domain/refusal';
 import { fold, formatCount } from '@muster/domain/text';
 import { fetchDepartment, fetchDepartments, writeDepartment } from '../directory/departments.js';
 import { activeMembersOf, writeMember } from '../directory/members.js';
-import { fetchRows } from '../platform/database.js';
+import { fetchIds } from '../platform/database.js';
 import { orgAction } from './orgAction.js';
 
 /** Refuses unless the departments, as they would be, form a tree in which each path is unique. */
@@ -82,7 +82,7 @@ export const deleteDepartment = orgAction(departmentIdSchema, async (context) =>
   if (!gone) return;
 
   const staff = activeMembersOf(company).where('departmentId', '==', gone.id);
-  const members = await fetchRows(staff.select(), transaction);
+  const memberIds = await fetchIds(staff, transaction);
   const last = nextOrder(departments);
   const lifted = departments
     .filter(({ parentId }) => parentId === gone.id)
@@ -92,7 +92,7 @@ export const deleteDepartment = orgAction(departmentIdSchema, async (context) =>
 
   writeDepartment(transaction, company, gone.id, { deleted: true });
   for (const { id, ...fields } of lifted) writeDepartment(transaction, company, id, fields);
-  for (const { id } of members)
+  for (const id of memberIds)
     writeMember(transaction, company, id, { departmentId: gone.parentId });
   log(`Deleted the department ${gone.name}`);
 });

@@ -3,14 +3,13 @@ import { memberIdSchema } from '@muster/domain/admin/schemas';
 import { fetchDefaultHeir } from '../directory/heirs.js';
 import { directReportsOf, fetchActiveMembers } from '../directory/members.js';
 import { action } from '../platform/callable.js';
+import { fetchCount } from '../platform/database.js';
 import { returnUnreadReports } from '../reports/handover.js';
 import { handOverRequests, pendingRequestsOf } from '../requests/reroute.js';
 import { handOverSales } from '../sales/handover.js';
 import { ownedBy } from '../sales/summaries.js';
 import { fetchOpenTaskIds, handOverTasks } from '../tasks/handover.js';
 import { leaveEveryGroup } from '../teams/roster.js';
-
-const countOf = async (query) => (await query.count().get()).data().count;
 
 /** Only counts, since an admin may not read other people's tasks or chats. */
 export const previewHandover = action(
@@ -28,7 +27,7 @@ export const previewHandover = action(
     const [heir, taskIds, ...counts] = await Promise.all([
       fetchDefaultHeir(company, member),
       fetchOpenTaskIds(company, memberId),
-      ...queries.map(async ([kind, query]) => [kind, await countOf(query)]),
+      ...queries.map(async ([kind, query]) => [kind, await fetchCount(query)]),
     ]);
     return {
       counts: { ...Object.fromEntries(counts), tasks: taskIds.length },

@@ -15,6 +15,7 @@ import {
   fetchActiveMembers,
   fetchContactHolders,
   fetchDirectReports,
+  fetchMember,
   writeMember,
 } from '../directory/members.js';
 import { fetchRow } from '../platform/database.js';
@@ -42,7 +43,7 @@ async function checkForm(context, before) {
 }
 
 const fetchSubject = ({ input, company, transaction }) =>
-  fetchRow(company.collection('members').doc(input.memberId), transaction);
+  fetchMember(company, input.memberId, transaction);
 
 export const addMember = orgAction(newMemberSchema, async (context) => {
   const { input, company, transaction, log } = context;

@@ -1,5 +1,5 @@
+import { noInput } from '@muster/domain/auth/schemas';
 import { FieldValue } from 'firebase-admin/firestore';
-import Joi from 'joi';
 import { action } from '../platform/callable.js';
 import { fetchRow } from '../platform/database.js';
 import { numberSetting } from '../platform/settings.js';
@@ -20,10 +20,7 @@ export function countUsage(writer, company, { channel, at, count }) {
   writer.set(usageRef(company, at), change, { merge: true });
 }
 
-export const fetchAllowance = action(
-  { who: 'admin', schema: Joi.object({}) },
-  async ({ company }) => ({
-    month: monthOf(Date.now()),
-    monthly: await fetchMonthlyAllowance(company),
-  }),
-);
+export const fetchAllowance = action({ who: 'admin', schema: noInput }, async ({ company }) => ({
+  month: monthOf(Date.now()),
+  monthly: await fetchMonthlyAllowance(company),
+}));

@@ -2,7 +2,7 @@ import { textToDial } from '@muster/domain/alerts/content';
 import { MINUTE, SECOND } from '@muster/domain/time';
 import pLimit from 'p-limit';
 import { Alerter, mayDial } from '../delivery/alerter.js';
-import { companyRef, database, fetchRows, fetchRowsById } from '../platform/database.js';
+import { companyRef, fetchRows, fetchRowsById, inBatch } from '../platform/database.js';
 import { scheduleJob } from '../platform/jobs.js';
 import { fetchClip } from './clip.js';
 import { attemptIdOf, recordOutcome } from './outcome.js';
@@ -74,9 +74,7 @@ export async function followUpAlerts(job) {
     return;
   }
   await dial(company, queued, await fetchClip(company, queued[0]));
-  const batch = database().batch();
-  planFollowUp(batch, job);
-  await batch.commit();
+  await inBatch((batch) => planFollowUp(batch, job));
 }
 
 /** One at a time, since each may give its place in the month's usage back. */

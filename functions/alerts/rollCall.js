@@ -5,12 +5,12 @@ import { LIMITS } from '@muster/domain/limits';
 import { chunk } from '@muster/domain/lists';
 import { Refusal } from '@muster/domain/refusal';
 import { audit } from '../admin/audit.js';
-import { action } from '../platform/callable.js';
+import { action, denied } from '../platform/callable.js';
 import {
-  database,
   fetchRow,
   fetchRows,
   fetchRowsById,
+  inBatch,
   inTransaction,
   serverTime,
   stored,
@@ -20,10 +20,7 @@ import { dial, failAll, isUndialled } from './dial.js';
 import { raise } from './raise.js';
 import { alertsOfSend, AT_REST, updateAlert } from './store.js';
 
-const notAllowed = () =>
-  new Refusal('Only admins and that workplace’s managers can do this.', {
-    code: 'permission-denied',
-  });
+const notAllowed = () => denied('Only admins and that workplace’s managers can do this.');
 
 /** Alerts those of `members` who have no alert yet, so a call that was cut off finishes when repeated. */
 const addToRoll = ({ company, caller }, send, members) =>
@@ -102,9 +99,9 @@ export const endRollCall = action(
     const alerts = await fetchRows(alertsOfSend(company, sendId));
     const open = alerts.filter((alert) => alert.awaitsConfirmation);
     for (const part of chunk(open, LIMITS.urgentRecipients)) {
-      const batch = database().batch();
-      for (const alert of part) updateAlert(batch, company, alert, AT_REST);
-      await batch.commit();
+      await inBatch((batch) => {
+        for (const alert of part) updateAlert(batch, company, alert, AT_REST);
+      });
     }
     await failAll(company, alerts.filter(isUndialled), () => 'the roll-call had ended');
   },

@@ -3,7 +3,7 @@ import { isRollCall, overseesRollCalls } from '@muster/domain/alerts/rollCall';
 import { groupBy } from '@muster/domain/groupBy';
 import { formatCount } from '@muster/domain/text';
 import { fetchAvailability } from '../attendance/availability.js';
-import { fetchManagersAbove } from '../directory/members.js';
+import { fetchManagersAbove, fetchMember } from '../directory/members.js';
 import { notify } from '../notifications/notify.js';
 import { fetchRow } from '../platform/database.js';
 import { updateAlert } from './store.js';
@@ -33,7 +33,7 @@ export async function tellManagers(transaction, company, silent, now) {
   const [availabilityOf, companyRow, sender] = await Promise.all([
     fetchAvailability(company, now),
     fetchRow(company),
-    fetchRow(company.collection('members').doc(silent[0].alert.senderId)),
+    fetchMember(company, silent[0].alert.senderId),
   ]);
 
   async function tellOf(team) {

@@ -1,6 +1,6 @@
 import { noticeKeyOf } from '@muster/domain/alerts/records';
 import { retractNotice } from '../notifications/notify.js';
-import { database, fetchRows } from '../platform/database.js';
+import { fetchRows, inBatch } from '../platform/database.js';
 import { failAll } from './dial.js';
 import { alertsOfSend, AT_REST, updateAlert } from './store.js';
 
@@ -21,11 +21,11 @@ export async function withdrawAlerts(company, { id, conversationId }) {
       () => 'the message was recalled',
     );
 
-    const batch = database().batch();
-    batch.update(sends.doc(send.id), RECALLED);
-    for (const alert of alerts) updateAlert(batch, company, alert, { ...RECALLED, ...AT_REST });
-    const memberIds = alerts.map((alert) => alert.recipientId);
-    retractNotice(batch, company, { key: noticeKeyOf(send.id), memberIds });
-    await batch.commit();
+    await inBatch((batch) => {
+      batch.update(sends.doc(send.id), RECALLED);
+      for (const alert of alerts) updateAlert(batch, company, alert, { ...RECALLED, ...AT_REST });
+      const memberIds = alerts.map((alert) => alert.recipientId);
+      retractNotice(batch, company, { key: noticeKeyOf(send.id), memberIds });
+    });
   }
 }

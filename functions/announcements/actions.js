@@ -2,6 +2,7 @@ import { announcementIdSchema as schema } from '@muster/domain/announcements/sch
 import { yetToRead } from '@muster/domain/announcements/readers';
 import { Refusal } from '@muster/domain/refusal';
 import { FieldValue } from 'firebase-admin/firestore';
+import { activeMembersOf } from '../directory/members.js';
 import { notifyNow, oncePerHour } from '../notifications/notifyNow.js';
 import { action } from '../platform/callable.js';
 import { database, fetchRow, fetchRows, stored } from '../platform/database.js';
@@ -47,7 +48,7 @@ export const remind = action({ who: 'admin', schema }, async ({ input, company }
   const [announcement, readers, members] = await Promise.all([
     fetchAnnouncement(company, input.announcementId),
     fetchRow(readersRef(company, input.announcementId)),
-    fetchRows(company.collection('members').where('active', '==', true).select()),
+    fetchRows(activeMembersOf(company).select()),
   ]);
   await tell(company.id, announcement, {
     key: oncePerHour(`announcement-reminder-${announcement.id}`),

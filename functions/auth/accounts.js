@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Refusal } from '@muster/domain/refusal';
 import { getAuth } from 'firebase-admin/auth';
+import { fetchMember } from '../directory/members.js';
 import { companyRef, database, fetchRow, inTransaction, serverTime } from '../platform/database.js';
 
 export const accountRef = (uid) => database().collection('accounts').doc(uid);
@@ -39,7 +40,7 @@ export const findOrCreateAccount = (contact) =>
 
 async function fetchDueClaims({ id, companyId, memberId }) {
   if (!companyId) return null;
-  const member = await fetchRow(companyRef(companyId).collection('members').doc(memberId));
+  const member = await fetchMember(companyRef(companyId), memberId);
   return member?.active && member.userId === id ? { companyId, memberId, role: member.role } : null;
 }
 

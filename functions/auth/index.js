@@ -1,6 +1,4 @@
-import { onDocumentUpdated } from 'firebase-functions/firestore';
 import { areaCallable, callable } from '../platform/callable.js';
-import { syncClaims } from './accounts.js';
 import * as contacts from './contacts.js';
 import * as invitations from './invitations.js';
 import * as leaving from './leaving.js';
@@ -14,13 +12,4 @@ export const verifyCode = callable('verifyCode', signIn.verifyCode, { secrets })
 export const auth = areaCallable(
   { createCompany, joinCompany, ...invitations, ...contacts, ...leaving },
   { secrets },
-);
-
-/** Carries a new role into the token, whether a form or an import changed it. */
-export const onRoleChanged = onDocumentUpdated(
-  { document: 'companies/{companyId}/members/{memberId}', retry: true },
-  async ({ data: { before, after } }) => {
-    const { role, userId } = after.data();
-    if (userId && role !== before.get('role')) await syncClaims(userId);
-  },
 );

@@ -3,7 +3,7 @@ import { CONTACT_KINDS, maskContact } from '@muster/domain/auth/contact';
 import { invitationSchema, noInput } from '@muster/domain/auth/schemas';
 import { Refusal } from '@muster/domain/refusal';
 import { audit } from '../admin/audit.js';
-import { writeMember } from '../directory/members.js';
+import { fetchMember, writeMember } from '../directory/members.js';
 import { action } from '../platform/callable.js';
 import { companyRef, database, fetchRow, fetchRows, inTransaction } from '../platform/database.js';
 import { accountRef, fetchAccount } from './accounts.js';
@@ -42,7 +42,7 @@ export const listInvitations = action({ who: 'account', schema: noInput }, async
 
 async function fetchOfferedRecord({ companyId, memberId }, account, transaction) {
   const company = companyRef(companyId);
-  const record = await fetchRow(company.collection('members').doc(memberId), transaction);
+  const record = await fetchMember(company, memberId, transaction);
   const isOffered =
     record?.active &&
     !record.userId &&

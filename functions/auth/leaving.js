@@ -4,7 +4,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { endMembership } from '../admin/removal.js';
 import { writeMember } from '../directory/members.js';
 import { action } from '../platform/callable.js';
-import { companyRef, database, fetchRow, fetchRows } from '../platform/database.js';
+import { companyRef, database, fetchRow, fetchRows, inBatch } from '../platform/database.js';
 import { accountRef, contactRef } from './accounts.js';
 
 const ERASED = {
@@ -31,11 +31,11 @@ export const deleteAccount = action({ who: 'account', schema: noInput }, async (
   const account = await leaveAnyCompany(uid);
   const records = await fetchRows(database().collectionGroup('members').where('userId', '==', uid));
 
-  const batch = database().batch();
-  for (const { id, companyId } of records) writeMember(batch, companyRef(companyId), id, ERASED);
-  for (const kind of CONTACT_KINDS) if (account?.[kind]) batch.delete(contactRef(account[kind]));
-  batch.delete(accountRef(uid));
-  await batch.commit();
+  await inBatch((batch) => {
+    for (const { id, companyId } of records) writeMember(batch, companyRef(companyId), id, ERASED);
+    for (const kind of CONTACT_KINDS) if (account?.[kind]) batch.delete(contactRef(account[kind]));
+    batch.delete(accountRef(uid));
+  });
 
   try {
     await getAuth().deleteUser(uid);

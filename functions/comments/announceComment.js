@@ -1,4 +1,5 @@
 import { excerpt } from '@muster/domain/text';
+import { fetchMember } from '../directory/members.js';
 import { notifyNow } from '../notifications/notifyNow.js';
 import { companyRef, fetchRow } from '../platform/database.js';
 
@@ -13,7 +14,7 @@ export async function announceComment(companyId, { id, parentType, parentId, aut
   const parents = `${parentType}s`;
   const [parent, author] = await Promise.all([
     fetchRow(company.collection(parents).doc(parentId)),
-    fetchRow(company.collection('members').doc(authorId)),
+    fetchMember(company, authorId),
   ]);
   if (!parent) return;
 

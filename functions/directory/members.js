@@ -2,7 +2,14 @@ import { CONTACT_KINDS } from '@muster/domain/auth/contact';
 import { LIMITS } from '@muster/domain/limits';
 import { Refusal } from '@muster/domain/refusal';
 import { formatCount } from '@muster/domain/text';
-import { fetchRow, fetchRows, fetchRowsById, serverTime, stored } from '../platform/database.js';
+import {
+  fetchCount,
+  fetchRow,
+  fetchRows,
+  fetchRowsById,
+  serverTime,
+  stored,
+} from '../platform/database.js';
 
 export const activeMembersOf = (company) =>
   company.collection('members').where('active', '==', true);
@@ -57,8 +64,7 @@ export async function fetchContactHolders(company, contacts, transaction) {
 }
 
 export async function checkRoomForOneMore(company) {
-  const members = await activeMembersOf(company).count().get();
-  if (members.data().count < LIMITS.companyMembers) return;
+  if ((await fetchCount(activeMembersOf(company))) < LIMITS.companyMembers) return;
   throw new Refusal(`This company has reached ${formatCount(LIMITS.companyMembers)} members.`);
 }
 

@@ -1,6 +1,6 @@
+import { noInput } from '@muster/domain/auth/schemas';
 import { linkMailboxSchema } from '@muster/domain/mail/schemas';
 import { HOUR } from '@muster/domain/time';
-import Joi from 'joi';
 import { action } from '../platform/callable.js';
 import { fetchRow, inTransaction } from '../platform/database.js';
 import { checkLimit } from '../platform/rateLimit.js';
@@ -10,8 +10,6 @@ import { syncAccount } from './sync.js';
 // Without these, Muster would guess passwords, or hammer a server, for anyone who asked.
 const LINKS = { name: 'mailLinks', most: 15, window: HOUR, message: 'Too many tries.' };
 const SYNCS = { name: 'mailSyncs', most: 120, window: HOUR, message: 'Too many syncs.' };
-
-const noInput = Joi.object({});
 
 const spend = (limit, uid) =>
   inTransaction(async (transaction) => {

@@ -5,11 +5,10 @@ import { RECENT_DAYS } from '@muster/domain/mail/items';
 import { parseServer } from '@muster/domain/mail/schemas';
 import { DAY, SECOND } from '@muster/domain/time';
 import { logWarning } from '../platform/log.js';
-import { numberSetting, optionalSetting } from '../platform/settings.js';
+import { listSetting, numberSetting, optionalSetting } from '../platform/settings.js';
 import { resolveAllowedAddress } from './allowedAddress.js';
 import { diagnose, MailProblem } from './problem.js';
 
-const STARTTLS_PORT = 143;
 const MOST_FETCHED = 50;
 const LONGEST_RESPONSE = 2 * 1024 * 1024;
 const HEADERS = { uid: true, flags: true, envelope: true, internalDate: true };
@@ -25,13 +24,15 @@ function trust() {
   return { rejectUnauthorized: true, secureContext: trustByAuthority.get(authority) };
 }
 
+const startsPlain = (port) => ['143', ...listSetting('IMAP_STARTTLS_PORTS')].includes(String(port));
+
 async function createClient({ host, port }, auth) {
   const { ImapFlow } = await import('imapflow');
   return new ImapFlow({
     host: await resolveAllowedAddress(host),
     servername: isIP(host) ? undefined : host,
     port,
-    ...(port === STARTTLS_PORT ? { secure: false, doSTARTTLS: true } : { secure: true }),
+    ...(startsPlain(port) ? { secure: false, doSTARTTLS: true } : { secure: true }),
     tls: trust(),
     auth,
     logger: false,

@@ -1,7 +1,8 @@
 import { indexById } from '@muster/domain/lists';
 import { judgeMail } from '@muster/domain/mail/items';
 import { excerpt } from '@muster/domain/text';
-import { fetchRow, stored } from '../platform/database.js';
+import { fetchMember } from '../directory/members.js';
+import { stored } from '../platform/database.js';
 import { digest } from '../platform/digest.js';
 import { fetchRecentMail } from './imap.js';
 
@@ -23,8 +24,7 @@ function toItem({ uid, envelope, flags, internalDate }, managerEmail) {
 
 /** What a member's list should hold now. */
 export async function fetchItems(company, member, account, password) {
-  const manager =
-    member.managerId && (await fetchRow(company.collection('members').doc(member.managerId)));
+  const manager = member.managerId && (await fetchMember(company, member.managerId));
   const managerEmail = manager?.active ? manager.email : null;
   const mails = await fetchRecentMail(account, password, managerEmail);
 

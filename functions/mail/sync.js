@@ -2,6 +2,7 @@ import { MAIL_PROBLEMS } from '@muster/domain/mail/problems';
 import { toRow } from '@muster/domain/storedTimes';
 import { HOUR } from '@muster/domain/time';
 import pLimit from 'p-limit';
+import { fetchMember } from '../directory/members.js';
 import { notify } from '../notifications/notify.js';
 import { database, fetchRow, inTransaction, stored } from '../platform/database.js';
 import { logFailure } from '../platform/log.js';
@@ -41,7 +42,7 @@ export async function syncAccount(company, account) {
   const { memberId } = account;
   const ref = mailAccountRef(company, memberId);
   const [member, secret] = await Promise.all([
-    fetchRow(company.collection('members').doc(memberId)),
+    fetchMember(company, memberId),
     fetchRow(secretRefOf(account)),
   ]);
   if (!member?.active) return unlinkMailboxOf(company, memberId);

@@ -1,21 +1,21 @@
 import { describeMedia } from '@muster/domain/media/reference';
 import { DAY } from '@muster/domain/time';
-import { companyRef, database } from '../platform/database.js';
+import { companyRef, inBatch } from '../platform/database.js';
 import { scheduleJob } from '../platform/jobs.js';
 import { dropMediaUnlessUsed } from './store.js';
 
 const CHECK_AFTER = 30 * DAY;
 
 export async function planMediaCheck({ companyId, url, now }) {
-  const batch = database().batch();
-  scheduleJob(batch, {
-    companyId,
-    kind: 'checkMedia',
-    key: describeMedia(url).id,
-    dueAt: now + CHECK_AFTER,
-    data: { url },
-  });
-  await batch.commit();
+  await inBatch((batch) =>
+    scheduleJob(batch, {
+      companyId,
+      kind: 'checkMedia',
+      key: describeMedia(url).id,
+      dueAt: now + CHECK_AFTER,
+      data: { url },
+    }),
+  );
 }
 
 async function checkMedia(job) {

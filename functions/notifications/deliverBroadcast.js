@@ -1,6 +1,7 @@
 import { chunk } from '@muster/domain/lists';
 import { MINUTE } from '@muster/domain/time';
-import { companyRef, fetchRow, inTransaction, stored } from '../platform/database.js';
+import { activeMembersOf } from '../directory/members.js';
+import { companyRef, fetchIds, fetchRow, inTransaction, stored } from '../platform/database.js';
 import { cancelJob, scheduleJob } from '../platform/jobs.js';
 import { fetchBelowMembers, onlyActive } from './memberRows.js';
 import { push, pushJob } from './push.js';
@@ -8,11 +9,8 @@ import { push, pushJob } from './push.js';
 const MEMBERS_PER_COMMIT = 300;
 const TIME_TO_PUSH = MINUTE;
 
-async function audienceOf(company, memberIds) {
-  if (memberIds) return onlyActive(company, [...new Set(memberIds)]);
-  const everyone = await company.collection('members').where('active', '==', true).select().get();
-  return everyone.docs.map(({ id }) => id);
-}
+const audienceOf = (company, memberIds) =>
+  memberIds ? onlyActive(company, [...new Set(memberIds)]) : fetchIds(activeMembersOf(company));
 
 /**
  * Lists the notice for those who lack it, since triggers repeat. With it goes a job that pushes to

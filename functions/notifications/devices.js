@@ -3,9 +3,6 @@ import { action } from '../platform/callable.js';
 import { database, fetchRows, serverTime } from '../platform/database.js';
 import { digest } from '../platform/digest.js';
 
-/** The most values that Firestore takes in an `in` filter. */
-export const MEMBERS_PER_QUERY = 30;
-
 const DEVICES_PER_MEMBER = 10;
 
 const devices = () => database().collection('pushDevices');

@@ -1,13 +1,14 @@
+import { LIMITS } from '@muster/domain/limits';
 import { chunk } from '@muster/domain/lists';
 import { wordingFor } from '@muster/domain/notifications/settings';
 import { backoff, HOUR, MINUTE, SECOND } from '@muster/domain/time';
 import pLimit from 'p-limit';
 import { Notifier } from '../delivery/notifier.js';
-import { companyRef, database, fetchRow } from '../platform/database.js';
+import { companyRef, database, fetchRow, inBatch } from '../platform/database.js';
 import { digest } from '../platform/digest.js';
 import { scheduleJob } from '../platform/jobs.js';
 import { logFailure } from '../platform/log.js';
-import { fetchDevices, forgetDevices, MEMBERS_PER_QUERY } from './devices.js';
+import { fetchDevices, forgetDevices } from './devices.js';
 import { fetchBelowMembers, onlyActive } from './memberRows.js';
 
 const GROUPS_AT_ONCE = 3;
@@ -53,10 +54,8 @@ async function retryLater(company, data, now) {
     logFailure('A push was given up', { companyId: company.id, members: data.memberIds.length });
     return;
   }
-  const batch = database().batch();
   const wait = backoff(data.retry, { first: MINUTE, longest: HOUR });
-  scheduleJob(batch, pushJob(company, data, now + wait));
-  await batch.commit();
+  await inBatch((batch) => scheduleJob(batch, pushJob(company, data, now + wait)));
 }
 
 /**
@@ -67,7 +66,7 @@ export async function push(company, memberIds, notification, { now = Date.now(),
   // Once a whole group has failed, the rest would only wait out the same time limit.
   let isGatewayDown = false;
   const round = AbortSignal.timeout(LONGEST_ROUND);
-  const groups = chunk(memberIds, MEMBERS_PER_QUERY);
+  const groups = chunk(memberIds, LIMITS.idsPerQuery);
   const missedByGroup = await pLimit(GROUPS_AT_ONCE).map(groups, async (group) => {
     if (isGatewayDown || round.aborted) return group;
     const results = await pushToGroup(company, group, notification, now);

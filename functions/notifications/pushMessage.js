@@ -1,13 +1,13 @@
 import { previewOf } from '@muster/domain/chat/conversation';
 import { describeMessage, kindOfMessage } from '@muster/domain/notifications/messages';
-import { fetchRow } from '../platform/database.js';
+import { fetchMember } from '../directory/members.js';
 import { fetchBelowMembers, onlyActive } from './memberRows.js';
 import { push } from './push.js';
 
 export async function pushMessage(company, conversation, message) {
   const otherIds = conversation.memberIds.filter((id) => id !== message.senderId);
   const [sender, activeIds, chatStates] = await Promise.all([
-    fetchRow(company.collection('members').doc(message.senderId)),
+    fetchMember(company, message.senderId),
     onlyActive(company, otherIds),
     fetchBelowMembers(company, otherIds, `chatStates/${conversation.id}`),
   ]);

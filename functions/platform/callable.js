@@ -11,7 +11,8 @@ const ROLE_REFUSALS = {
   admin: 'Only admins can do this.',
 };
 
-const denied = (message) => new Refusal(message, { code: 'permission-denied' });
+export const denied = (message, field) =>
+  new Refusal(message, { code: 'permission-denied', field });
 
 // Google's front end appends the true address, so only the last entry cannot be forged.
 const addressOf = (request) =>

@@ -11,6 +11,13 @@ export const companyRef = (companyId) => database().collection('companies').doc(
 
 export const inTransaction = (work) => database().runTransaction(work, { maxAttempts: 10 });
 
+/** Commits all that `write(batch)` adds, or none of it. */
+export async function inBatch(write) {
+  const batch = database().batch();
+  write(batch);
+  await batch.commit();
+}
+
 export const serverTime = () => FieldValue.serverTimestamp();
 
 /** Fields as Firestore stores them: times in milliseconds become timestamps. */
@@ -30,6 +37,11 @@ export const fetchRows = async (query, transaction) =>
 
 /** For thousands of rows. A snapshot takes several times its row's memory, so none is kept. */
 export const fetchManyRows = (query) => query.stream().map(toRow).toArray();
+
+export const fetchIds = async (query, transaction) =>
+  (await fetchRows(query.select(), transaction)).map(({ id }) => id);
+
+export const fetchCount = async (query) => (await query.count().get()).data().count;
 
 /** One row for each id, in order, with null where there is none. */
 export async function fetchRowsById(collection, ids, transaction) {

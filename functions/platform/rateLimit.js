@@ -1,15 +1,16 @@
-import { createHash } from 'node:crypto';
 import { Refusal } from '@muster/domain/refusal';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { database, fetchRow, stored } from './database.js';
+import { digest } from './digest.js';
 
 /**
  * Refuses if `subject` has used up `limit`, which is `{ name, most, window, message }`.
  * Otherwise returns a function that counts one use: call it after the transaction's last read.
  */
 export async function checkLimit(transaction, limit, subject) {
-  const digest = createHash('sha256').update(String(subject)).digest('hex');
-  const ref = database().collection('rateLimits').doc(`${limit.name}-${digest}`);
+  const ref = database()
+    .collection('rateLimits')
+    .doc(`${limit.name}-${digest(subject)}`);
   const now = Date.now();
   const saved = await fetchRow(ref, transaction);
   const { uses, expiresAt } =

@@ -1,12 +1,12 @@
-import { Refusal } from '@muster/domain/refusal';
 import { formatPeriod } from '@muster/domain/reports/periods';
 import { markReportReadSchema } from '@muster/domain/reports/schemas';
+import { fetchMember } from '../directory/members.js';
 import { notifyNow } from '../notifications/notifyNow.js';
-import { action } from '../platform/callable.js';
+import { action, denied } from '../platform/callable.js';
 import { companyRef, fetchRow, inTransaction, serverTime } from '../platform/database.js';
 
 export async function announceReport(companyId, report) {
-  const author = await fetchRow(companyRef(companyId).collection('members').doc(report.authorId));
+  const author = await fetchMember(companyRef(companyId), report.authorId);
   await notifyNow({
     companyId,
     key: `report-${report.id}-${report.revision}`,
@@ -22,8 +22,7 @@ export const markRead = action({ schema: markReportReadSchema }, ({ input, calle
   inTransaction(async (transaction) => {
     const ref = company.collection('reports').doc(input.reportId);
     const report = await fetchRow(ref, transaction);
-    if (report?.recipientId !== caller.id)
-      throw new Refusal('This report was not sent to you.', { code: 'permission-denied' });
+    if (report?.recipientId !== caller.id) throw denied('This report was not sent to you.');
     if (report.readAt === null) transaction.update(ref, { readAt: serverTime() });
   }),
 );

@@ -2,15 +2,14 @@ import { absencesIn } from '@muster/domain/attendance/availability';
 import { formatPeriod, reportIdOf } from '@muster/domain/reports/periods';
 import { periodSchema } from '@muster/domain/reports/schemas';
 import { fetchAvailability } from '../attendance/availability.js';
+import { fetchDirectReports } from '../directory/members.js';
 import { notifyNow, oncePerHour } from '../notifications/notifyNow.js';
 import { action } from '../platform/callable.js';
-import { fetchRow, fetchRows, fetchRowsById } from '../platform/database.js';
+import { fetchRow, fetchRowsById } from '../platform/database.js';
 
 // The server looks, since a report that went to someone else counts too, and the manager cannot read it.
 async function fetchMissingIds({ input: period, caller, company }) {
-  const team = await fetchRows(
-    company.collection('members').where('managerId', '==', caller.id).where('active', '==', true),
-  );
+  const team = await fetchDirectReports(company, caller.id);
   const sent = await fetchRowsById(
     company.collection('reports'),
     team.map(({ id }) => reportIdOf(id, period)),

@@ -1,6 +1,6 @@
 import { fetchSuccessor } from '../directory/heirs.js';
 import { fetchMember, peopleAbove } from '../directory/members.js';
-import { fetchRow, fetchRows, timestamp } from '../platform/database.js';
+import { fetchRows, timestamp } from '../platform/database.js';
 
 async function fetchLeaveAt(now, company, memberId, transaction) {
   const ahead = company
@@ -47,9 +47,7 @@ export async function pickApprover(
 
     const { deputyId } = leave.fields;
     const deputy =
-      deputyId &&
-      deputyId !== requester.id &&
-      (await fetchRow(company.collection('members').doc(deputyId), transaction));
+      deputyId && deputyId !== requester.id && (await fetchMember(company, deputyId, transaction));
     if (deputy?.active && !(await leaveOf(deputyId))) return picked(deputyId);
   }
   return picked(coveredIds[0] ?? requester.id);

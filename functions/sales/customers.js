@@ -1,8 +1,17 @@
-import { Refusal } from '@muster/domain/refusal';
+import { chunk } from '@muster/domain/lists';
 import { convertLeadSchema } from '@muster/domain/sales/schemas';
 import { termsOf } from '@muster/domain/sales/terms';
-import { action } from '../platform/callable.js';
-import { fetchRow, fetchRows, inTransaction, serverTime } from '../platform/database.js';
+import { action, denied } from '../platform/callable.js';
+import {
+  fetchIds,
+  fetchRow,
+  fetchRowsById,
+  inTransaction,
+  serverTime,
+} from '../platform/database.js';
+
+// A commit may change 10 MiB, which counts the index entries of each order's terms.
+const ORDERS_PER_COMMIT = 25;
 
 /** The customer takes the lead's id, so there can be only one. */
 export const convertLead = action(
@@ -11,8 +20,7 @@ export const convertLead = action(
     await inTransaction(async (transaction) => {
       const leadRef = company.collection('leads').doc(leadId);
       const lead = await fetchRow(leadRef, transaction);
-      if (lead?.ownerId !== caller.id)
-        throw new Refusal('Only its owner can convert a lead.', { code: 'permission-denied' });
+      if (lead?.ownerId !== caller.id) throw denied('Only its owner can convert a lead.');
       if (lead.stage === 'converted') return;
 
       const { ownerId, name, phone, note } = lead;
@@ -38,16 +46,21 @@ export const convertLead = action(
   },
 );
 
-/** Orders carry their customer's name, for lists and search. */
-export const renameInOrders = (company, [{ id }]) =>
+const renameIn = (company, customerId, orderIds) =>
   inTransaction(async (transaction) => {
     const orders = company.collection('orders');
-    const customer = await fetchRow(company.collection('customers').doc(id), transaction);
+    const customer = await fetchRow(company.collection('customers').doc(customerId), transaction);
     if (!customer) return;
 
-    for (const order of await fetchRows(orders.where('customerId', '==', id), transaction)) {
+    for (const order of await fetchRowsById(orders, orderIds, transaction)) {
+      if (order.customerId !== customerId || order.customerName === customer.name) continue;
       const terms = termsOf('orders', { ...order, customerName: customer.name });
-      if (order.customerName !== customer.name)
-        transaction.update(orders.doc(order.id), { customerName: customer.name, terms });
+      transaction.update(orders.doc(order.id), { customerName: customer.name, terms });
     }
   });
+
+/** Orders carry their customer's name, for lists and search. */
+export async function renameInOrders(company, [{ id }]) {
+  const orderIds = await fetchIds(company.collection('orders').where('customerId', '==', id));
+  for (const some of chunk(orderIds, ORDERS_PER_COMMIT)) await renameIn(company, id, some);
+}

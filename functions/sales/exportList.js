@@ -1,14 +1,17 @@
 import { dateAt } from '@muster/domain/calendar';
 import { chunk, indexById } from '@muster/domain/lists';
 import { LIMITS } from '@muster/domain/limits';
+import { formatBytes } from '@muster/domain/media/format';
 import { Refusal } from '@muster/domain/refusal';
 import { hasRole } from '@muster/domain/roles';
 import { SALES_KINDS } from '@muster/domain/sales/kinds';
 import { exportSalesSchema } from '@muster/domain/sales/schemas';
 import { parseSearch } from '@muster/domain/sales/terms';
+import { toRow } from '@muster/domain/storedTimes';
 import { formatCount } from '@muster/domain/text';
-import { action } from '../platform/callable.js';
-import { fetchRow, fetchRows, fetchRowsById } from '../platform/database.js';
+import { fetchIdsUnder } from '../directory/chains.js';
+import { action, denied } from '../platform/callable.js';
+import { fetchRow, fetchRowsById } from '../platform/database.js';
 import { tableFile } from '../platform/tableFile.js';
 
 const CONTACT = { name: 'Name', company: 'Company', phone: 'Phone' };
@@ -29,31 +32,36 @@ async function queriesFor({ input: { collection, whose }, caller, company }) {
   const records = company.collection(collection);
   if (whose === 'everyone') {
     if (hasRole(caller, 'admin')) return [records];
-    throw new Refusal('Only admins can export everyone’s records.', { code: 'permission-denied' });
+    throw denied('Only admins can export everyone’s records.');
   }
-  const chain =
-    whose === 'team' ? await fetchRow(company.collection('chains').doc(caller.id)) : null;
-  return chunk([caller.id, ...(chain?.memberIds ?? [])], LIMITS.idsPerQuery).map((ids) =>
+  const idsUnder = whose === 'team' ? await fetchIdsUnder(company, [caller.id]) : [];
+  return chunk([caller.id, ...idsUnder], LIMITS.idsPerQuery).map((ids) =>
     records.where('ownerId', 'in', ids),
   );
 }
+
+const tooLarge = () =>
+  new Refusal(
+    `An export can have ${formatCount(LIMITS.exportRows)} rows and ${formatBytes(LIMITS.fileBytes)}. Narrow the list first.`,
+  );
 
 async function fetchListed(call) {
   const { collection, filter, search } = call.input;
   const { term, matches } = parseSearch(collection, search);
   const records = [];
+  let bytes = 0;
   for (let query of await queriesFor(call)) {
     if (filter && SALES_KINDS[collection].filterField)
       query = query.where(SALES_KINDS[collection].filterField, '==', filter);
     if (term) query = query.where('terms', 'array-contains', term);
     const fields = [...Object.keys(COLUMNS[collection]), 'ownerId', 'createdAt', 'closedAt'];
-    records.push(
-      ...(await fetchRows(query.select(...fields).limit(LIMITS.exportRows + 1 - records.length))),
-    );
-    if (records.length > LIMITS.exportRows) {
-      throw new Refusal(
-        `An export can have ${formatCount(LIMITS.exportRows)} rows. Narrow the list first.`,
-      );
+    for await (const snapshot of query
+      .select(...fields)
+      .limit(LIMITS.exportRows + 1)
+      .stream()) {
+      records.push(toRow(snapshot));
+      bytes += Buffer.byteLength(JSON.stringify(records.at(-1)));
+      if (records.length > LIMITS.exportRows || bytes > LIMITS.fileBytes) throw tooLarge();
     }
   }
   return records.filter(matches).sort((a, b) => a.createdAt - b.createdAt);

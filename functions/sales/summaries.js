@@ -4,7 +4,13 @@ import { groupBy } from '@muster/domain/groupBy';
 import { LEAD_STAGES } from '@muster/domain/sales/kinds';
 import { centsByCurrency } from '@muster/domain/sales/summary';
 import { FieldPath } from 'firebase-admin/firestore';
-import { fetchRow, fetchRows, inTransaction, timestamp } from '../platform/database.js';
+import {
+  fetchCount,
+  fetchManyRows,
+  fetchRow,
+  inTransaction,
+  timestamp,
+} from '../platform/database.js';
 
 export const summaryRef = (company, ownerId) => company.collection('salesSummaries').doc(ownerId);
 
@@ -29,10 +35,7 @@ const rewrite = (company, ownerId, path, fetchFields) =>
 export async function recountLeads(company, leads) {
   for (const ownerId of new Set(leads.map((lead) => lead.ownerId))) {
     const owned = ownedBy(company, 'leads', ownerId);
-    const count = async (stage) => [
-      stage,
-      (await owned.where('stage', '==', stage).count().get()).data().count,
-    ];
+    const count = async (stage) => [stage, await fetchCount(owned.where('stage', '==', stage))];
     await rewrite(company, ownerId, 'stages', async () => ({
       stages: Object.fromEntries(await Promise.all(Object.keys(LEAD_STAGES).map(count))),
     }));
@@ -51,7 +54,7 @@ export async function totalWonOrders(company, orders) {
       .where('closedAt', '>=', midnight(month))
       .where('closedAt', '<', midnight(shiftDate(month, { months: 1 })));
     await rewrite(company, ownerId, new FieldPath('won', month), async () => ({
-      won: { [month]: centsByCurrency(await fetchRows(won)) },
+      won: { [month]: centsByCurrency(await fetchManyRows(won)) },
     }));
   }
 }
@@ -61,7 +64,7 @@ export async function rebuildSummary(company, ownerId) {
   const { timeZone } = await fetchRow(company);
   await recountLeads(company, [{ ownerId }]);
   await rewrite(company, ownerId, 'won', async () => {
-    const won = await fetchRows(wonBy(company, ownerId));
+    const won = await fetchManyRows(wonBy(company, ownerId));
     const months = [...groupBy(won, (order) => monthOf(order, timeZone))];
     return {
       won: Object.fromEntries(months.map(([month, orders]) => [month, centsByCurrency(orders)])),

@@ -3,14 +3,13 @@ import { Refusal } from '@muster/domain/refusal';
 import { recordTerms } from '@muster/domain/search/records';
 import { saveTaskSchema, setTaskStatusSchema } from '@muster/domain/tasks/schemas';
 import { nextStatuses, reminderTimeOf, TASK_STATUSES } from '@muster/domain/tasks/task';
+import { fetchIdsUnder } from '../directory/chains.js';
 import { notify } from '../notifications/notify.js';
-import { action } from '../platform/callable.js';
+import { action, denied } from '../platform/callable.js';
 import { fetchRow, inTransaction, serverTime, stored } from '../platform/database.js';
 import { scheduleJob } from '../platform/jobs.js';
 import { replaceFormerParties } from './handover.js';
 import { taskNotice } from './notices.js';
-
-const denied = (message, field) => new Refusal(message, { code: 'permission-denied', field });
 
 function scheduleReminder(transaction, companyId, { id: taskId, dueAt }) {
   const now = Date.now();
@@ -29,9 +28,9 @@ export const save = action({ schema: saveTaskSchema }, ({ input, caller, company
   inTransaction(async (transaction) => {
     const { taskId, writeId, ...details } = input;
     const ref = company.collection('tasks').doc(taskId);
-    const [before, chain] = await Promise.all([
+    const [before, idsUnder] = await Promise.all([
       fetchRow(ref, transaction),
-      fetchRow(company.collection('chains').doc(caller.id), transaction),
+      fetchIdsUnder(company, [caller.id], transaction),
     ]);
     if (before && before.creatorId !== caller.id) throw denied('Only its creator can edit a task.');
     if (hasStep(before, writeId)) return;
@@ -40,7 +39,7 @@ export const save = action({ schema: saveTaskSchema }, ({ input, caller, company
 
     const keptIds = details.assigneeIds.filter((id) => before?.assigneeIds.includes(id));
     const addedIds = details.assigneeIds.filter((id) => !keptIds.includes(id));
-    if (!addedIds.every((id) => chain?.memberIds.includes(id))) {
+    if (!addedIds.every((id) => idsUnder.includes(id))) {
       throw denied('You can assign tasks only to people who report to you.', 'assigneeIds');
     }
 

@@ -4,8 +4,8 @@ import pLimit from 'p-limit';
 import { fetchHeir, fetchSuccessor } from '../directory/heirs.js';
 import { notify } from '../notifications/notify.js';
 import {
+  fetchIds,
   fetchRow,
-  fetchRows,
   fetchRowsById,
   inTransaction,
   serverTime,
@@ -17,12 +17,12 @@ const TASKS_AT_ONCE = 10;
 
 /** The unfinished tasks that a member gave or was given. */
 export async function fetchOpenTaskIds(company, memberId) {
-  const open = company.collection('tasks').where('status', 'in', UNFINISHED).select();
+  const open = company.collection('tasks').where('status', 'in', UNFINISHED);
   const sides = await Promise.all([
-    fetchRows(open.where('creatorId', '==', memberId)),
-    fetchRows(open.where('assigneeIds', 'array-contains', memberId)),
+    fetchIds(open.where('creatorId', '==', memberId)),
+    fetchIds(open.where('assigneeIds', 'array-contains', memberId)),
   ]);
-  return [...new Set(sides.flat().map(({ id }) => id))];
+  return [...new Set(sides.flat())];
 }
 
 /**

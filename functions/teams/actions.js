@@ -11,12 +11,10 @@ import {
 } from '@muster/domain/teams/schemas';
 import { lookUpInviteCode, prepareInviteCode } from '../auth/inviteCodes.js';
 import { startGroup } from '../chat/groups.js';
-import { fetchActiveMembers } from '../directory/members.js';
-import { action } from '../platform/callable.js';
+import { fetchActiveMembers, fetchMember } from '../directory/members.js';
+import { action, denied } from '../platform/callable.js';
 import { fetchRow, inTransaction } from '../platform/database.js';
 import { addToRoster, changeGroup, dropFromRoster, groupRef } from './roster.js';
-
-const denied = (message) => new Refusal(message, { code: 'permission-denied' });
 
 const NOT_IN_GROUP = 'You are not in this group.';
 
@@ -84,7 +82,7 @@ export const removeMember = groupAction(
   { schema: removeFromGroupSchema, creatorOnly: true },
   async (context, { memberId }) => {
     const { transaction, company, actor } = context;
-    const member = await fetchRow(company.collection('members').doc(memberId), transaction);
+    const member = await fetchMember(company, memberId, transaction);
     if (!member) return;
     await dropFromRoster(context, memberId, { note: `${actor.name} removed ${member.name}` });
   },

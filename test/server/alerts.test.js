@@ -183,3 +183,12 @@ test('an admin’s new number diverts no alert from a proved one, and the member
   const dials = await Promise.all([ben.phone, ...phones].map((phone) => deliveriesTo(phone)));
   expect(dials.map(({ length }) => length)).toEqual([1, 0, 1]);
 });
+
+test('a large file that passes for a voice clip is refused before anyone is alerted', async () => {
+  const media = { ...hummedVoice(1), bytes: Buffer.alloc(4_000_001) };
+  const { company, chat, ann, ben } = await addShift(() => ({ media }));
+  const input = urgentInput(chat, [ben], { channel: 'call' });
+
+  await expect((await callerFor(ann))('alerts.sendUrgent', input)).rejects.toThrow('too long');
+  expect(await fetchRows(company.ref.collection('alerts'))).toEqual([]);
+});

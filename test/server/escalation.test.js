@@ -4,7 +4,7 @@ import { HOUR, MINUTE } from '@muster/domain/time';
 import { expect, test } from '@playwright/test';
 import { clockIn, rollCallInput, urgentInput } from '../../dev/data/alerts.js';
 import { workplaceWith } from '../../dev/data/attendance.js';
-import { addCompany, storeAll } from '../../dev/data/company.js';
+import { addCompany, storeAll, unsignedStaff } from '../../dev/data/company.js';
 import { callerFor, deliveriesTo } from '../../dev/drive/backend.js';
 import { confirmAlert } from '../../functions/alerts/confirmAlert.js';
 import { fetchRow, fetchRows } from '../../functions/platform/database.js';
@@ -187,4 +187,25 @@ test('a roll-call passes the hourly limit and silenced pushes, relays a call for
 
   await members.doc(eve.id).update({ workplaceId: 'depot' });
   await expect(call('alerts.endRollCall', { sendId })).rejects.toThrow('that workplace’s managers');
+});
+
+test('a roll-call reaches more people than one urgent send can, and ends for all of them', async () => {
+  const company = await addCompany({ ann: { role: 'admin' }, ...unsignedStaff(501) });
+  const [ann, ...staff] = Object.values(company.people);
+  await clockIn(company, staff);
+  const call = await callerFor(ann);
+  const input = rollCallInput();
+  const waiting = async () =>
+    (await fetchRows(company.ref.collection('alerts'))).filter((alert) => alert.awaitsConfirmation);
+
+  await call('alerts.startRollCall', input);
+  expect(await waiting()).toHaveLength(501);
+  expect(await fetchRows(company.ref.collection('rollCalls'))).toMatchObject([
+    { recipientCount: 501 },
+  ]);
+  const notices = await fetchRows(company.ref.collection('broadcasts'));
+  expect(new Set(notices.flatMap(({ memberIds }) => memberIds)).size).toBe(501);
+
+  await call('alerts.endRollCall', { sendId: input.sendId });
+  expect(await waiting()).toEqual([]);
 });

@@ -262,3 +262,21 @@ test('a provider that allows no app passwords is told apart from a wrong passwor
     diagnose({ ...refusal, serverResponseCode: 'UNAVAILABLE' }, 'mail.corp.example'),
   ]).toEqual(['noPasswords', 'noPasswords', 'password', 'unreachable']);
 });
+
+test('a port that starts plain must turn to TLS, with a trusted certificate', async () => {
+  const company = await addCompany({ ann: {} });
+  const { ann } = company.people;
+  cleanUps.push(() => unlinkMailboxOf(company.ref, ann.id));
+  async function linkTo(plugins, settings) {
+    const server = await startImapKit({ secureConnection: false, plugins });
+    cleanUps.push(server.stop);
+    return withSettings({ IMAP_STARTTLS_PORTS: String(server.port), ...settings }, () =>
+      linkMailboxOf(company.ref, ann, openMailbox(server, ann.email).login),
+    );
+  }
+
+  await expect(linkTo([])).rejects.toThrow('no encrypted connection');
+  await expect(linkTo(['STARTTLS'], { IMAP_TRUSTED_CA: '' })).rejects.toThrow('cannot be trusted');
+  await linkTo(['STARTTLS']);
+  expect(await fetchRow(mailAccountRef(company.ref, ann.id))).toMatchObject({ syncState: 'ok' });
+});

@@ -2,7 +2,9 @@ import { expect, test } from '@playwright/test';
 import { storeAll } from '../../dev/data/company.js';
 import { customerOf, leadOf, orderOf } from '../../dev/data/sales.js';
 import { callerFor } from '../../dev/drive/backend.js';
-import { fetchRow, fetchRows } from '../../functions/platform/database.js';
+import { database, fetchRow, fetchRows } from '../../functions/platform/database.js';
+import { renameInOrders } from '../../functions/sales/customers.js';
+import { exportList } from '../../functions/sales/exportList.js';
 import { addOffice } from '../support/office.js';
 
 test('converting a lead twice at once makes one customer, with its company and note', async () => {
@@ -60,4 +62,30 @@ test('an export holds only what its caller may read and asked for, and no formul
     .split('\n');
   expect(lines).toEqual([expect.stringMatching(/^"?'=SUM\(A1\)/)]);
   await expect(exportOf('everyone')).rejects.toThrow('Only admins');
+});
+
+// Outside `companies`, where storing many records sets off no trigger.
+const unwatchedCompany = () => ({ ref: database().collection('unwatched').doc() });
+const owner = { id: 'eve' };
+
+test('a new name reaches more orders than one commit takes', async () => {
+  const company = unwatchedCompany();
+  const customer = customerOf(company, { owner });
+  const orders = Array.from({ length: 60 }, () => orderOf(company, { customer, amount: 1 }));
+  await storeAll([[customer[0], { name: 'Zed' }], ...orders]);
+
+  await renameInOrders(company.ref, customer);
+  const renamed = await fetchRows(company.ref.collection('orders'));
+  expect(renamed.map(({ customerName }) => customerName)).toEqual(Array(60).fill('Zed'));
+});
+
+test('an export whose notes pass 20 MB is refused', async () => {
+  const company = unwatchedCompany();
+  for (let count = 0; count < 21; count += 1)
+    await storeAll([leadOf(company, { owner, note: 'n'.repeat(1_000_000) })]);
+
+  const input = { collection: 'leads', whose: 'mine', filter: null, search: '' };
+  await expect(exportList.run({ input, caller: owner, company: company.ref })).rejects.toThrow(
+    'An export can have 20,000 rows and 20 MB.',
+  );
 });

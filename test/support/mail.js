@@ -10,8 +10,8 @@ import {
 } from '../../dev/fakes/imap.js';
 import { LOOPBACK } from '../../dev/stack/ports.js';
 
-export async function startImapKit() {
-  const server = createImapServer();
+export async function startImapKit(options) {
+  const server = createImapServer(options);
   return {
     port: await server.start(0, LOOPBACK),
     stop: () => server.stop(),

@@ -108,12 +108,6 @@ export const REPEATS = {
     };
   },
 
-  onRoleChanged: async ({ company, ben }) => ({
-    events: await memberEvents(company, ben, { role: 'admin' }, { role: 'manager' }),
-    outcome: async () => (await getAuth().getUser(ben.userId)).customClaims.role,
-    expected: 'manager',
-  }),
-
   async onMemberUpdated({ company, ann, cat, eve }) {
     const request = requestOf(company, { from: cat, ...leaveOn('2099-01-05') });
     await eventsOf(company, request);
@@ -122,11 +116,14 @@ export const REPEATS = {
         company,
         cat,
         { managerId: null },
-        { managerId: eve.id },
-        { managerId: ann.id },
+        { managerId: eve.id, role: 'admin' },
+        { managerId: ann.id, role: 'manager' },
       ),
-      outcome: () => valuesOf(request[0].parent, 'approverId'),
-      expected: [ann.id],
+      outcome: async () => [
+        await valuesOf(request[0].parent, 'approverId'),
+        (await getAuth().getUser(cat.userId)).customClaims.role,
+      ],
+      expected: [[ann.id], 'manager'],
     };
   },
 

@@ -8,7 +8,7 @@ import { MINUTE } from '@muster/domain/time';
 import { fetchDepartments } from '../../directory/departments.js';
 import { activeMembersOf } from '../../directory/members.js';
 import { action } from '../../platform/callable.js';
-import { database, fetchRows } from '../../platform/database.js';
+import { fetchRows, inBatch } from '../../platform/database.js';
 import { scheduleJob } from '../../platform/jobs.js';
 import { tableFile } from '../../platform/tableFile.js';
 import { audit, auditNow } from '../audit.js';
@@ -41,12 +41,12 @@ async function commitToPlan({ input, caller, company }) {
 
   const total = await storeSteps(company, plan);
   if (total > 0) {
-    const batch = database().batch();
-    const dueAt = Date.now() + MINUTE;
-    batch.update(importRef(company), { total, planningEndsAt: null });
-    scheduleJob(batch, { companyId: company.id, kind: 'finishImport', key: 'staff', dueAt });
-    audit(batch, company, caller, summarize(input.fileName, plan));
-    await batch.commit();
+    await inBatch((batch) => {
+      const dueAt = Date.now() + MINUTE;
+      batch.update(importRef(company), { total, planningEndsAt: null });
+      scheduleJob(batch, { companyId: company.id, kind: 'finishImport', key: 'staff', dueAt });
+      audit(batch, company, caller, summarize(input.fileName, plan));
+    });
   }
   return countChanges(plan);
 }
