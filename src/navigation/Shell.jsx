@@ -2,7 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { StatusBar } from 'expo-status-bar';
 import { Fragment, memo, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useIsWide } from '../hooks/useIsWide';
 import { useTheme } from '../theme';
 import { laterScreen } from './laterScreen';
@@ -25,6 +25,8 @@ function Shell() {
   const screenOptions = {
     headerShown: false,
     cardStyle: styles.card,
+    // These two would hide a covered screen by `display: none`, where a list finds room for every row.
+    detachPreviousScreen: !isWide && Platform.OS !== 'web',
     ...(isWide && { animation: 'none' }),
   };
 
