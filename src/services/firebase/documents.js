@@ -48,7 +48,10 @@ const listen = (target, rowsOf, { onRows, onStale, onError }) =>
  * where the full SDK would keep a hidden queue of writes beside the outbox.
  */
 export function openDocuments(app, emulators) {
-  const liveStore = full.getFirestore(app);
+  // By default the SDK holds on to every document that it has heard, up to 40 MB.
+  const liveStore = full.initializeFirestore(app, {
+    localCache: full.memoryLocalCache({ garbageCollector: full.memoryEagerGarbageCollector() }),
+  });
   const liteStore = lite.getFirestore(app);
   if (emulators) {
     full.connectFirestoreEmulator(liveStore, emulators.host, emulators.firestore);
