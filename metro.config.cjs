@@ -9,10 +9,12 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-// Redux Toolkit and its parts would otherwise be bundled twice, as an ES module and as CommonJS.
+// These would otherwise be bundled twice, as an ES module and as CommonJS.
 config.resolver.resolveRequest = (context, name, platform) =>
   context.resolveRequest(
-    /^(@reduxjs\/|immer$|reselect$)/.test(name) ? { ...context, isESMImport: true } : context,
+    /^(@reduxjs\/|immer$|react-hook-form$|reselect$)/.test(name)
+      ? { ...context, isESMImport: true }
+      : context,
     name,
     platform,
   );
