@@ -28,18 +28,20 @@ export const saveDraft =
   };
 
 /**
- * Takes drafts off the screen at once, and off the disk only when `sending` has put them in the
+ * Takes drafts off the screen at once, and off the disk only when `send()` has put them in the
  * outbox. If it fails, they come back.
  */
-export const handOverDrafts = (keys, sending) => async (dispatch, getState) => {
-  const current = (key) => selectDraft(getState(), key);
-  const drafts = keys.filter(current).map((key) => ({ key, value: current(key) }));
-  for (const { key } of drafts) dispatch(changed({ key }));
-  try {
-    await sending;
-  } catch (error) {
-    for (const draft of drafts) dispatch(changed(draft));
-    throw error;
-  }
-  await Promise.all(drafts.map(({ key }) => current(key) ?? dispatch(saveDraft(key, null))));
-};
+export const handOverDrafts =
+  (keys, send) =>
+  async (dispatch, getState, { draftShelf }) => {
+    const current = (key) => selectDraft(getState(), key);
+    const drafts = keys.filter(current).map((key) => ({ key, value: current(key) }));
+    for (const { key } of drafts) dispatch(changed({ key }));
+
+    const result = await send().catch((error) => {
+      for (const draft of drafts) dispatch(changed(draft));
+      throw error;
+    });
+    await Promise.all(drafts.map(({ key }) => current(key) ?? draftShelf.remove(key)));
+    return result;
+  };

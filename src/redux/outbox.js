@@ -1,11 +1,14 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, prepareAutoBatched } from '@reduxjs/toolkit';
 import { selectScope } from './session';
 
 /** A mirror of the outbox's items, for screens to read. */
 export const outboxSlice = createSlice({
   name: 'outbox',
   initialState: [],
-  reducers: { outboxChanged: (state, { payload }) => payload },
+  reducers: {
+    // Batched, so that a new item's request leaves before the item is drawn.
+    outboxChanged: { reducer: (state, { payload }) => payload, prepare: prepareAutoBatched() },
+  },
 });
 
 export const { outboxChanged } = outboxSlice.actions;

@@ -30,7 +30,7 @@ export function createStore() {
         immutableCheck: false,
         serializableCheck: false,
       }).concat(liveApi.middleware),
-    // By default, cached rows would wait a frame before they show.
-    enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
+    // Changes to lists are drawn together a turn later. By default they would wait for a frame.
+    enhancers: (defaults) => defaults({ autoBatch: { type: 'timer', timeout: 0 } }),
   });
 }

@@ -1,48 +1,33 @@
-import {
-  mdiAccountOffOutline,
-  mdiDotsVertical,
-  mdiHandWaveOutline,
-  mdiInformationOutline,
-  mdiMagnify,
-} from '@mdi/js';
-import { useLayoutEffect, useMemo, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useAvailability } from '../../hooks/attendance/useAvailability';
+import { mdiAccountOffOutline, mdiDotsVertical, mdiInformationOutline, mdiMagnify } from '@mdi/js';
+import { useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { useAvailability } from '../../hooks/attendance/useAvailability';
 import { composerKeys } from '../../hooks/chat/useComposer';
 import { useChatName } from '../../hooks/chat/useConversation';
-import { useOpenChat } from '../../hooks/chat/useOpenChat';
+import { useMessage } from '../../hooks/chat/useMessage';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useRouter } from '../../hooks/useRouter';
 import { saveDraft } from '../../redux/drafts';
-import { radius, useTheme } from '../../theme';
+import { radius } from '../../theme';
 import { showError } from '../../utils/toast';
 import { withAvailability } from '../attendance/availabilityLook';
 import Banner from '../common/Banner';
-import EmptyState from '../common/EmptyState';
 import { KeyboardAvoidingView } from '../common/keyboard';
-import NotLoaded from '../common/NotLoaded';
 import Screen from '../common/Screen';
 import SidePanel from '../common/SidePanel';
 import Touchable from '../common/Touchable';
-import PhotoViewer from '../media/PhotoViewer';
 import ChatAvatar from './ChatAvatar';
-import { ChatActionsContext, ChatContext } from './chatContexts';
+import { ChatActionsContext } from './chatContexts';
+import ChatHistory from './ChatHistory';
 import Composer from './Composer';
 import ConversationMenu from './ConversationMenu';
-import MessageList from './MessageList';
-import MessageMenu from './MessageMenu';
 import MessageSearch from './MessageSearch';
 import ReadersPanel from './ReadersPanel';
 
 /** What a bubble can ask of its chat. It never changes, so it redraws no bubble. */
-function useActions(conversationId, chat, setShown) {
+function useActions(conversationId, history, setShown) {
   const dispatch = useDispatch();
-  const latest = useRef(chat);
-  useLayoutEffect(() => {
-    latest.current = chat;
-  });
-
   return useMemo(() => {
     const compose = (name, value) =>
       dispatch(saveDraft(composerKeys(conversationId)[name], value)).catch(showError);
@@ -50,27 +35,25 @@ function useActions(conversationId, chat, setShown) {
       showReaders: ({ id }) => setShown({ name: 'readers', id }),
       showMenu: ({ id }) => setShown({ name: 'messageMenu', id }),
       showPhoto: (url) => setShown({ name: 'photo', url }),
-      showMessage: (message) => latest.current.showMessage(message),
+      showMessage: (message) => history.current.showMessage(message),
       edit: (message) => compose('edit', { message, text: message.body }),
       reply: ({ id }) => Promise.all([compose('edit', null), compose('replyToId', id)]),
     };
-  }, [conversationId, dispatch, setShown]);
+  }, [conversationId, dispatch, history, setShown]);
 }
 
 export default function ChatRoom({ conversation, sought }) {
-  const { colors } = useTheme();
   const router = useRouter();
   const isWide = useIsWide();
   const { title, subtitle, partner } = useChatName(conversation);
   const availability = useAvailability()(partner);
-  const chat = useOpenChat(conversation, sought);
-  const list = useRef(null);
+  const history = useRef(null);
 
   // The one menu, panel or viewer that is open.
   const [shown, setShown] = useState({});
   const onClose = () => setShown({});
-  const actions = useActions(conversation.id, chat, setShown);
-  const message = chat.messages.find(({ id, recalled }) => id === shown.id && !recalled);
+  const actions = useActions(conversation.id, history, setShown);
+  const message = useMessage(conversation.id, shown.name === 'readers' ? shown.id : null).row;
 
   const isDirect = conversation.type === 'direct';
   const info = {
@@ -84,7 +67,7 @@ export default function ChatRoom({ conversation, sought }) {
 
   function showHit(hit) {
     if (!isWide) onClose();
-    chat.showMessage(hit);
+    history.current.showMessage(hit);
   }
 
   function renderAside() {
@@ -94,7 +77,7 @@ export default function ChatRoom({ conversation, sought }) {
           <MessageSearch conversationId={conversation.id} onPick={showHit} />
         </SidePanel>
       );
-    if (shown.name !== 'readers' || !message) return null;
+    if (!message || message.recalled) return null;
     return (
       <ReadersPanel
         key={message.id}
@@ -103,19 +86,6 @@ export default function ChatRoom({ conversation, sought }) {
         onClose={onClose}
       />
     );
-  }
-
-  function renderHistory() {
-    if (!chat.isLoaded && chat.messages.length === 0) return <NotLoaded live={chat} />;
-    if (chat.messages.length === 0)
-      return (
-        <EmptyState
-          icon={mdiHandWaveOutline}
-          title="No messages yet"
-          message="Write the first one below."
-        />
-      );
-    return <MessageList key={chat.place.key} ref={list} conversation={conversation} chat={chat} />;
   }
 
   return (
@@ -144,9 +114,13 @@ export default function ChatRoom({ conversation, sought }) {
     >
       <ChatActionsContext value={actions}>
         <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
-          <View style={[styles.fill, { backgroundColor: colors.chat }]}>
-            <ChatContext value={conversation}>{renderHistory()}</ChatContext>
-          </View>
+          <ChatHistory
+            ref={history}
+            conversation={conversation}
+            sought={sought}
+            shown={shown}
+            onClose={onClose}
+          />
           {isDirect && !partner?.active ? (
             <Banner
               fullWidth
@@ -155,23 +129,12 @@ export default function ChatRoom({ conversation, sought }) {
               message="This person is no longer in the company."
             />
           ) : (
-            <Composer conversation={conversation} onSent={() => list.current?.showLatest()} />
+            <Composer conversation={conversation} onSent={() => history.current?.showLatest()} />
           )}
         </KeyboardAvoidingView>
-        {shown.name === 'messageMenu' && Boolean(message) && (
-          <MessageMenu message={message} onClose={onClose} />
-        )}
       </ChatActionsContext>
       {shown.name === 'chatMenu' && (
         <ConversationMenu conversation={conversation} firstAction={info} onClose={onClose} />
-      )}
-      {shown.name === 'photo' && (
-        <PhotoViewer
-          key={shown.url}
-          urls={chat.messages.flatMap(({ kind, mediaUrl }) => (kind === 'image' && mediaUrl) || [])}
-          firstUrl={shown.url}
-          onClose={onClose}
-        />
       )}
     </Screen>
   );

@@ -55,34 +55,28 @@ export function useComposer(conversation) {
   const isTooLong = body.length > LIMITS.textLength;
   const sendContent = (content) =>
     send(outgoingMessage, { conversationId: conversation.id, content });
-  const handOver = (draftKeys, sending) => store.dispatch(handOverDrafts(draftKeys, sending));
+  const handOver = (draftKeys, sendThem) => store.dispatch(handOverDrafts(draftKeys, sendThem));
 
   async function sendNew(words) {
     const [first = null, ...rest] = attachments;
-    const contents = [
-      { ...words, replyToId, mediaUrl: first },
-      ...rest.map((mediaUrl) => ({ mediaUrl })),
-    ];
-    const sendings = contents.map(sendContent);
-    const outcomes = Promise.allSettled(sendings);
+    const sendFirst = () => sendContent({ ...words, replyToId, mediaUrl: first });
+    const outcomes = await handOver([keys.attachments], () =>
+      Promise.allSettled([
+        handOver([keys.text, keys.replyToId], sendFirst),
+        ...rest.map((mediaUrl) => sendContent({ mediaUrl })),
+      ]),
+    );
 
-    async function keepRefusedAttachments() {
-      await handOver([keys.attachments], outcomes);
-      const failures = (await outcomes).map(({ reason }) => reason);
-      const refused = attachments.filter((url, index) => failures[index]);
-      if (refused.length > 0) await setAttachments(refused);
-    }
-    await Promise.all([
-      handOver([keys.text, keys.replyToId], sendings[0]),
-      keepRefusedAttachments(),
-      ...sendings,
-    ]);
+    const failures = outcomes.map(({ reason }) => reason);
+    const refused = attachments.filter((url, index) => failures[index]);
+    if (refused.length > 0) await setAttachments(refused);
+    if (failures.some(Boolean)) throw failures.find(Boolean);
   }
 
   const saveEdit = (words) =>
     body === edit.message.body
       ? setEdit(null)
-      : handOver([keys.edit], send(messageEdit, { message: edit.message, ...words }));
+      : handOver([keys.edit], () => send(messageEdit, { message: edit.message, ...words }));
 
   return {
     text,

@@ -68,8 +68,8 @@ answer(workerData.commandPort, {
   type: (text) => dispatch(saveDraft(DRAFT, text)),
   draft: () => selectDraft(getState(), DRAFT),
   async sendDraft(conversationId) {
-    const sending = sendMessage(conversationId, { body: selectDraft(getState(), DRAFT) });
-    await dispatch(handOverDrafts([DRAFT], sending));
+    const body = selectDraft(getState(), DRAFT);
+    await dispatch(handOverDrafts([DRAFT], () => sendMessage(conversationId, { body })));
   },
   async sendFile(conversationId, body, bytes) {
     const file = { kind: 'file', name: 'notes.txt', mimeType: 'text/plain', bytes };
