@@ -1,3 +1,6 @@
+import { PassThrough } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+
 // CSV has no way to mark a cell as text, so one that could run as a formula gets an apostrophe.
 const FORMULA_START = /^[=+\-@\t\r\n]/;
 // Without it, Excel reads UTF-8 as the system's legacy encoding.
@@ -15,15 +18,23 @@ function widthOf(table, column) {
   return Math.min(Math.max(longest + 2, COLUMN_WIDTH.least), COLUMN_WIDTH.most);
 }
 
+/** Written a row at a time, since a whole workbook in memory takes over 1 kB for each cell. */
 async function xlsxBytes(columns, rows) {
   const { default: Excel } = await import('exceljs');
-  const workbook = new Excel.Workbook();
+  const stream = new PassThrough();
+  const workbook = new Excel.stream.xlsx.WorkbookWriter({
+    stream,
+    useStyles: true,
+    useSharedStrings: true,
+  });
   const sheet = workbook.addWorksheet('Sheet1', { views: [{ state: 'frozen', ySplit: 1 }] });
   const table = [columns, ...rows];
   sheet.columns = columns.map((_, column) => ({ width: widthOf(table, column) }));
-  sheet.addRows(table);
-  sheet.getRow(1).font = { bold: true };
-  return Buffer.from(await workbook.xlsx.writeBuffer());
+  sheet.addRow(columns).font = { bold: true };
+  for (const row of rows) sheet.addRow(row).commit();
+
+  const [bytes] = await Promise.all([buffer(stream), workbook.commit()]);
+  return bytes;
 }
 
 const FORMATS = {
