@@ -4,8 +4,10 @@ import * as departments from './departments.js';
 import { previewHandover } from './handover.js';
 import * as members from './members.js';
 import { exportRecords } from './records/exportRecords.js';
+import { listRegions } from './regions.js';
 import { removeMember } from './removal.js';
 import * as staff from './staff/actions.js';
+import { exportStaff } from './staff/exportStaff.js';
 
 export const admin = areaCallable(
   {
@@ -13,6 +15,8 @@ export const admin = areaCallable(
     ...departments,
     ...members,
     ...staff,
+    exportStaff,
+    listRegions,
     previewHandover,
     removeMember,
     exportRecords,

@@ -1,0 +1,49 @@
+import { exportStaffSchema } from '@muster/domain/admin/schemas';
+import { outlineDepartments } from '@muster/domain/directory/departments';
+import { countPeople } from '@muster/domain/directory/names';
+import { indexById } from '@muster/domain/lists';
+import { fetchDepartments } from '../../directory/departments.js';
+import { activeMembersOf } from '../../directory/members.js';
+import { action } from '../../platform/callable.js';
+import { fetchRows } from '../../platform/database.js';
+import { tableFile } from '../../platform/tableFile.js';
+import { auditNow } from '../audit.js';
+
+export const exportStaff = action(
+  { who: 'admin', schema: exportStaffSchema },
+  async ({ input, caller, company }) => {
+    const [members, departments] = await Promise.all([
+      fetchRows(activeMembersOf(company)),
+      fetchDepartments(company),
+    ]);
+    const membersById = indexById(members);
+    const departmentsById = indexById(outlineDepartments(departments));
+    const { compare } = new Intl.Collator('en');
+    const rows = members
+      .sort((a, b) => compare(a.name, b.name))
+      .map(({ name, email, phone, title, departmentId, managerId, role, userId }) => {
+        const manager = membersById.get(managerId);
+        const department = departmentsById.get(departmentId)?.path ?? '';
+        // A contact, since two managers can share a name.
+        const reportsTo = manager ? manager.email || manager.phone : '';
+        return [name, email, phone, title, department, reportsTo, role, userId ? 'yes' : 'no'];
+      });
+
+    await auditNow(company, caller, `Exported the staff list of ${countPeople(rows.length)}`);
+    return tableFile({
+      name: 'staff',
+      format: input.format,
+      columns: [
+        'Name',
+        'Email',
+        'Phone',
+        'Job title',
+        'Department',
+        'Manager',
+        'Muster role',
+        'Signed in',
+      ],
+      rows,
+    });
+  },
+);
