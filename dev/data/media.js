@@ -20,11 +20,13 @@ export async function addMedia(company, { id = randomUUID(), uploader, parent, c
 
   await storeAll([
     [ref, { uploaderId: uploader.id, parent, url, thumbnail, createdAt: serverTime() }],
-    ...chunkIndexesOf({ size }).map((index) => [
-      ref.collection('chunks').doc(String(index)),
-      { bytes: chunkAt(bytes, index) },
-    ]),
   ]);
+  // Together they can be more than one commit takes.
+  for (const index of chunkIndexesOf({ size }))
+    await ref
+      .collection('chunks')
+      .doc(String(index))
+      .set({ bytes: chunkAt(bytes, index) });
   return url;
 }
 
