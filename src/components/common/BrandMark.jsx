@@ -1,5 +1,5 @@
-import Svg, { G, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../theme';
+import { G, Path, Rect, Svg } from './svg';
 
 export default function BrandMark({ size = 72 }) {
   const { colors, tones } = useTheme();

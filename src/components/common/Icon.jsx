@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { colorOf, useTheme } from '../../theme';
+import { Path, Svg } from './svg';
 
 /** `path` comes from @mdi/js. `color` names a palette colour or a tone. */
 function Icon({ path, size = 24, color = 'muted' }) {
