@@ -9,12 +9,15 @@ function companyDoc(companyId, collection, id) {
   return get(/databases/$(database)/documents/companies/$(companyId)/$(collection)/$(id)).data;
 }
 
+function isCaller(member) {
+  return member.active && member.userId == request.auth.uid;
+}
+
 // A token outlives removal and demotion, so the live member document is checked with it.
 function isMember(companyId) {
   return request.auth != null
     && request.auth.token.get('companyId', null) == companyId
-    && companyDoc(companyId, 'members', me()).active
-    && companyDoc(companyId, 'members', me()).userId == request.auth.uid;
+    && isCaller(companyDoc(companyId, 'members', me()));
 }
 
 function isAdmin(companyId) {
