@@ -10,8 +10,6 @@ import { logWarning } from '../utils/log';
 import { laterScreen, loadLaterScreens } from './laterScreen';
 import Workspace from './Workspace';
 
-const PRELOAD_AFTER = 100;
-
 const CreateOrJoinScreen = laterScreen('CreateOrJoin');
 
 preventAutoHideAsync().catch(logWarning);
@@ -25,9 +23,12 @@ export default function Root() {
     if (!canShow) return;
     if (fontError) logWarning(fontError);
     hideSplash();
-    const timer = setTimeout(() => loadLaterScreens().catch(logWarning), PRELOAD_AFTER);
-    return () => clearTimeout(timer);
   }, [canShow, fontError]);
+
+  const isSigningIn = canShow && !identity;
+  useEffect(() => {
+    if (isSigningIn) loadLaterScreens().catch(logWarning);
+  }, [isSigningIn]);
 
   if (!canShow) return null;
   if (identity?.memberId) return <Workspace key={identity.memberId} />;

@@ -3,6 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { StatusBar } from 'expo-status-bar';
 import { Fragment, memo, useMemo } from 'react';
 import { Platform, StyleSheet } from 'react-native';
+import { useHeldFor } from '../hooks/useHeldFor';
 import { useIsWide } from '../hooks/useIsWide';
 import { useTheme } from '../theme';
 import { laterScreen } from './laterScreen';
@@ -14,7 +15,12 @@ import TabNavigator from './TabNavigator';
 
 const Stack = createStackNavigator();
 
-const Background = laterScreen('Background', Fragment);
+const BackgroundScreen = laterScreen('Background', Fragment);
+
+// It loads the later screens, which must not hold up the first one's paint.
+const BACKGROUND_AFTER = 100;
+
+const Background = () => useHeldFor(true, BACKGROUND_AFTER) && <BackgroundScreen />;
 
 const renderPanes = (props) => <Panes {...props} />;
 
