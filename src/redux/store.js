@@ -8,6 +8,15 @@ import { needsSlice } from './needs';
 import { outboxSlice } from './outbox';
 import { sessionSlice } from './session';
 
+/** Changes to lists are drawn together, in the next turn or before the next frame if that is sooner. */
+function queueNotification(notify) {
+  const frame = requestAnimationFrame(notify);
+  setTimeout(() => {
+    cancelAnimationFrame(frame);
+    notify();
+  });
+}
+
 export function createStore() {
   // The signed-in member's `cache`, `draftShelf` and `outbox`, which thunks get as their third argument.
   const extraArgument = {};
@@ -30,7 +39,6 @@ export function createStore() {
         immutableCheck: false,
         serializableCheck: false,
       }).concat(liveApi.middleware),
-    // Changes to lists are drawn together a turn later. By default they would wait for a frame.
-    enhancers: (defaults) => defaults({ autoBatch: { type: 'timer', timeout: 0 } }),
+    enhancers: (defaults) => defaults({ autoBatch: { type: 'callback', queueNotification } }),
   });
 }

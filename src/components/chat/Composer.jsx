@@ -1,9 +1,9 @@
 import { mdiCheck, mdiEmoticonOutline, mdiPaperclip, mdiSend } from '@mdi/js';
-import { mentionChoices } from '@muster/domain/chat/mentions';
 import { LIMITS } from '@muster/domain/limits';
 import { formatCount } from '@muster/domain/text';
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
+import { useCaret } from '../../hooks/chat/useCaret';
 import { useComposer } from '../../hooks/chat/useComposer';
 import { useIncomingFiles } from '../../hooks/media/useIncomingFiles';
 import { preparePhotoOrFile } from '../../services/media/prepare';
@@ -30,22 +30,18 @@ export default function Composer({ conversation, onSent }) {
   const composer = useComposer(conversation);
   const { text, setText, isEditing, subjectId, attachments } = composer;
   const input = useRef(null);
-  const [selection, setSelection] = useState(null);
   const [isFocused, setIsFocused] = useState(false);
   const [showsEmojis, setShowsEmojis] = useState(false);
   const isDragging = useIncomingFiles((sources) => composer.attach(preparePhotoOrFile, sources));
 
-  const caret = Math.min(selection?.end ?? text.length, text.length);
-  const mention = mentionChoices(text.slice(0, caret), composer.mentionable);
+  const { mention, moveCaret, withInserted } = useCaret(text, composer.mentionable);
 
   useEffect(() => {
     if (subjectId || attachments.length > 0) input.current.focus();
   }, [subjectId, attachments.length]);
 
-  function insert(piece, replacedLength = 0) {
-    const head = text.slice(0, caret - replacedLength) + piece;
-    setText(head + text.slice(caret));
-    setSelection({ end: head.length });
+  function insert(piece, replacedLength) {
+    setText(withInserted(piece, replacedLength));
     input.current.focus();
   }
   const completeMention = ({ name }) => insert(`${name} `, mention.length);
@@ -98,7 +94,7 @@ export default function Composer({ conversation, onSent }) {
               placeholderTextColor={colors.muted}
               value={text}
               onChangeText={setText}
-              onSelectionChange={({ nativeEvent }) => setSelection(nativeEvent.selection)}
+              onSelectionChange={({ nativeEvent }) => moveCaret(nativeEvent.selection.end)}
               onFocus={() => setIsFocused(true)}
               onBlur={() => setIsFocused(false)}
               onSend={() => (mention.choices[0] ? completeMention(mention.choices[0]) : submit())}

@@ -61,8 +61,10 @@ export default function MessageList({ ref, conversation, chat }) {
     if (isNearEnd) loadLater();
   }, [messages, isNearStart, isNearEnd, loadEarlier, loadLater]);
 
-  const showLatest = () =>
-    chat.isAnchored ? chat.showLatest() : list.current.scrollToEnd({ animated: false });
+  function showLatest() {
+    if (chat.isAnchored) chat.showLatest();
+    else if (!list.current.getState().isAtEnd) list.current.scrollToEnd({ animated: false });
+  }
   useImperativeHandle(ref, () => ({ showLatest }));
 
   // The list follows new arrivals, but must not jump to the end of a later page, the last included.

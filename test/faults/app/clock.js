@@ -14,3 +14,7 @@ globalThis.setTimeout = (fire, delay = 0, ...args) =>
 export function setSkew(value) {
   skew = value;
 }
+
+// With no screen, a frame is just a later turn.
+globalThis.requestAnimationFrame = setImmediate;
+globalThis.cancelAnimationFrame = clearImmediate;
