@@ -2,9 +2,13 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 // Bytes that are too large for AsyncStorage. A key is `<member id>/<shelf>/<name>`.
 
-const root = () => new Directory(Paths.document, 'muster.1');
+const rootIn = (folder) => new Directory(folder, 'muster.1');
 
-const fileAt = (key) => new File(root(), ...key.split('/'));
+// iOS backs the document folder up to iCloud, so it gets no downloads.
+function fileAt(key) {
+  const parts = key.split('/');
+  return new File(rootIn(parts[1] === 'cache' ? Paths.cache : Paths.document), ...parts);
+}
 
 const listFolder = (folder, prefix) =>
   folder
@@ -15,7 +19,10 @@ const listFolder = (folder, prefix) =>
         : { key: prefix + entry.name, size: entry.size, savedAt: entry.lastModified },
     );
 
-export const listFiles = async () => (root().exists ? listFolder(root(), '') : []);
+export const listFiles = async () =>
+  [Paths.document, Paths.cache]
+    .map(rootIn)
+    .flatMap((root) => (root.exists ? listFolder(root, '') : []));
 
 /** Resolves to a URI that images and players can load, or to null if there is no such file. */
 export async function findFile(key) {
