@@ -5,7 +5,7 @@ import IconButton from '../common/IconButton';
 import AttachSheet from '../media/AttachSheet';
 import CameraModal from '../media/CameraModal';
 
-export default function AttachButtons({ composer: { text, room, attach } }) {
+export default function AttachButtons({ composer: { hasWords, room, attach } }) {
   const [opened, setOpened] = useState(null);
   const onClose = () => setOpened(null);
 
@@ -17,7 +17,7 @@ export default function AttachButtons({ composer: { text, room, attach } }) {
   return (
     <>
       <IconButton icon={mdiPaperclip} size={22} label="Attach" onPress={() => setOpened('sheet')} />
-      {text === '' && (
+      {!hasWords && (
         <IconButton
           icon={mdiCameraOutline}
           size={22}

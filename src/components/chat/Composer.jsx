@@ -3,6 +3,7 @@ import { LIMITS } from '@muster/domain/limits';
 import { formatCount } from '@muster/domain/text';
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { useCaret } from '../../hooks/chat/useCaret';
 import { useComposer } from '../../hooks/chat/useComposer';
 import { useIncomingFiles } from '../../hooks/media/useIncomingFiles';
@@ -24,24 +25,28 @@ const SEND_CLIP = { icon: mdiSend, label: 'Send the recording' };
 const tooLong = (length) =>
   `A message can have ${formatCount(LIMITS.textLength)} characters, and this one has ${formatCount(length)}.`;
 
+function DraftInput({ composer: { selectText, setText }, ...props }) {
+  return <ComposerInput value={useSelector(selectText)} onChangeText={setText} {...props} />;
+}
+
 export default function Composer({ conversation, onSent }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const composer = useComposer(conversation);
-  const { text, setText, isEditing, subjectId, attachments } = composer;
+  const { isEditing, subjectId, attachments } = composer;
   const input = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
   const [showsEmojis, setShowsEmojis] = useState(false);
   const isDragging = useIncomingFiles((sources) => composer.attach(preparePhotoOrFile, sources));
-
-  const { mention, moveCaret, withInserted } = useCaret(text, composer.mentionable);
+  const caret = useCaret(composer);
+  const { mention } = caret;
 
   useEffect(() => {
     if (subjectId || attachments.length > 0) input.current.focus();
   }, [subjectId, attachments.length]);
 
   function insert(piece, replacedLength) {
-    setText(withInserted(piece, replacedLength));
+    caret.insert(piece, replacedLength);
     input.current.focus();
   }
   const completeMention = ({ name }) => insert(`${name} `, mention.length);
@@ -67,7 +72,9 @@ export default function Composer({ conversation, onSent }) {
   return (
     <View>
       {isDragging && <Banner fullWidth tone="brand" icon={mdiPaperclip} message="Drop to attach" />}
-      {composer.isTooLong && <Banner fullWidth message={tooLong(text.trim().length)} />}
+      {composer.excessiveLength !== null && (
+        <Banner fullWidth message={tooLong(composer.excessiveLength)} />
+      )}
       {mention.choices.length > 0 && (
         <MentionChoices choices={mention.choices} onPick={completeMention} />
       )}
@@ -87,14 +94,13 @@ export default function Composer({ conversation, onSent }) {
               color={showsEmojis ? 'brand' : 'muted'}
               onPress={() => setShowsEmojis(!showsEmojis)}
             />
-            <ComposerInput
+            <DraftInput
               ref={input}
               aria-label="Message"
               placeholder="Message"
               placeholderTextColor={colors.muted}
-              value={text}
-              onChangeText={setText}
-              onSelectionChange={({ nativeEvent }) => moveCaret(nativeEvent.selection.end)}
+              composer={composer}
+              onSelectionChange={({ nativeEvent }) => caret.move(nativeEvent.selection.end)}
               onFocus={() => setIsFocused(true)}
               onBlur={() => setIsFocused(false)}
               onSend={() => (mention.choices[0] ? completeMention(mention.choices[0]) : submit())}

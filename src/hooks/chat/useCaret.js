@@ -1,26 +1,30 @@
 import { mentionChoices } from '@muster/domain/chat/mentions';
 import { useRef, useState } from 'react';
+import { useSelector } from 'react-redux';
 
-/** The caret's place in `text`, and the `mention` that is being typed there. It starts at the end. */
-export function useCaret(text, mentionable) {
+const ifMentioning = (text) => (text.includes('@') ? text : '');
+
+/**
+ * The caret's place in a composer's text, and the `mention` that is being typed there. In a text
+ * with no `@`, neither a key nor a move redraws anything.
+ */
+export function useCaret({ selectText, readText, setText, mentionable }) {
   const caret = useRef(Infinity);
-  // Only a mention shows where the caret is, so without one a move redraws nothing.
-  const [drawnCaret, setDrawnCaret] = useState(Infinity);
+  const [mentionCaret, setMentionCaret] = useState(Infinity);
+  const mentionText = useSelector((state) => ifMentioning(selectText(state)));
 
-  function moveCaret(place) {
+  function move(place) {
     caret.current = place;
-    setDrawnCaret(text.includes('@') ? place : Infinity);
+    setMentionCaret(ifMentioning(readText()) ? place : Infinity);
   }
 
-  return {
-    mention: mentionChoices(text.slice(0, drawnCaret), mentionable),
-    moveCaret,
-    /** The text with `piece` in place of the `replacedLength` characters before the caret. */
-    withInserted(piece, replacedLength = 0) {
-      const place = Math.min(caret.current, text.length);
-      const head = text.slice(0, place - replacedLength) + piece;
-      moveCaret(head.length);
-      return head + text.slice(place);
-    },
-  };
+  function insert(piece, replacedLength = 0) {
+    const text = readText();
+    const place = Math.min(caret.current, text.length);
+    const head = text.slice(0, place - replacedLength) + piece;
+    setText(head + text.slice(place));
+    move(head.length);
+  }
+
+  return { mention: mentionChoices(mentionText.slice(0, mentionCaret), mentionable), move, insert };
 }

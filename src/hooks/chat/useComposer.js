@@ -2,11 +2,12 @@ import { mentionIdsIn } from '@muster/domain/chat/mentions';
 import { LIMITS } from '@muster/domain/limits';
 import { describeMedia } from '@muster/domain/media/reference';
 import { useMemo } from 'react';
-import { useStore } from 'react-redux';
-import { handOverDrafts, selectDraft } from '../../redux/drafts';
+import { useSelector, useStore } from 'react-redux';
+import { handOverDrafts, saveDraft, selectDraft } from '../../redux/drafts';
 import { messageEdit, outgoingMessage } from '../../services/chat/outgoing';
 import { forgetMedia } from '../../services/media/local';
 import { logWarning } from '../../utils/log';
+import { showError } from '../../utils/toast';
 import { useMe, useMembersById } from '../directory/usePeople';
 import { useAttach } from '../media/useAttach';
 import { useDraft } from '../useDraft';
@@ -31,12 +32,16 @@ function useMentionable({ type, memberIds }) {
   }, [type, memberIds, membersById, me.id]);
 }
 
-/** What is being written in a chat. An edit sets the draft aside, and gives it back afterwards. */
+const lengthIfTooLong = ({ length }) => (length > LIMITS.textLength ? length : null);
+
+/**
+ * What is being written in a chat. An edit sets the draft aside, and gives it back afterwards. The text
+ * comes as `selectText` and `readText()`, so that a key redraws only what shows it.
+ */
 export function useComposer(conversation) {
   const store = useStore();
   const send = useSend();
   const keys = composerKeys(conversation.id);
-  const [draft = '', setDraft] = useDraft(keys.text);
   const [attachments = [], storeAttachments] = useDraft(keys.attachments);
   const [replyToId = null, setReplyToId] = useDraft(keys.replyToId);
   const [edit = null, setEdit] = useDraft(keys.edit);
@@ -49,10 +54,15 @@ export function useComposer(conversation) {
     write: setAttachments,
   });
 
-  const text = edit ? edit.text : draft;
-  const body = text.trim();
+  const selectText = (state) =>
+    selectDraft(state, keys.edit)?.text ?? selectDraft(state, keys.text) ?? '';
+  const readText = () => selectText(store.getState());
+  const setText = (text) =>
+    edit ? setEdit({ ...edit, text }) : store.dispatch(saveDraft(keys.text, text)).catch(showError);
+  const hasWords = useSelector((state) => selectText(state).trim() !== '');
+  const excessiveLength = useSelector((state) => lengthIfTooLong(selectText(state).trim()));
   const hasMedia = edit ? edit.message.kind !== 'text' : attachments.length > 0;
-  const isTooLong = body.length > LIMITS.textLength;
+
   const sendContent = (content) =>
     send(outgoingMessage, { conversationId: conversation.id, content });
   const handOver = (draftKeys, sendThem) => store.dispatch(handOverDrafts(draftKeys, sendThem));
@@ -74,13 +84,20 @@ export function useComposer(conversation) {
   }
 
   const saveEdit = (words) =>
-    body === edit.message.body
+    words.body === edit.message.body
       ? setEdit(null)
       : handOver([keys.edit], () => send(messageEdit, { message: edit.message, ...words }));
 
+  function submit() {
+    const body = readText().trim();
+    return (edit ? saveEdit : sendNew)({ body, mentionIds: mentionIdsIn(body, mentionable) });
+  }
+
   return {
-    text,
-    setText: edit ? (changed) => setEdit({ ...edit, text: changed }) : setDraft,
+    selectText,
+    readText,
+    setText,
+    hasWords,
     isEditing: edit !== null,
     /** The message that is being edited or answered. */
     subjectId: edit?.message.id ?? replyToId,
@@ -94,11 +111,10 @@ export function useComposer(conversation) {
       forgetMedia(describeMedia(url).id).catch(logWarning);
     },
     mentionable,
-    isTooLong,
-    isBlank: !edit && body === '' && !hasMedia && !isAttaching,
-    canSend: (body !== '' || hasMedia) && !isTooLong && !isAttaching,
-    submit: () =>
-      (edit ? saveEdit : sendNew)({ body, mentionIds: mentionIdsIn(body, mentionable) }),
+    excessiveLength,
+    isBlank: !edit && !hasWords && !hasMedia && !isAttaching,
+    canSend: (hasWords || hasMedia) && excessiveLength === null && !isAttaching,
+    submit,
     sendClip: (mediaUrl) => Promise.all([sendContent({ mediaUrl, replyToId }), setReplyToId(null)]),
   };
 }
