@@ -29,17 +29,17 @@ export const saveDraft =
 
 /**
  * Takes drafts off the screen at once, and off the disk only when `send()` has put them in the
- * outbox. If it fails, they come back.
+ * outbox. If it fails, each comes back as `rejoin(key, value)`.
  */
 export const handOverDrafts =
-  (keys, send) =>
+  (keys, send, rejoin = (key, value) => value) =>
   async (dispatch, getState, { draftShelf }) => {
     const current = (key) => selectDraft(getState(), key);
     const drafts = keys.filter(current).map((key) => ({ key, value: current(key) }));
     for (const { key } of drafts) dispatch(changed({ key }));
 
     const result = await send().catch((error) => {
-      for (const draft of drafts) dispatch(changed(draft));
+      for (const { key, value } of drafts) dispatch(changed({ key, value: rejoin(key, value) }));
       throw error;
     });
     await Promise.all(drafts.map(({ key }) => current(key) ?? draftShelf.remove(key)));

@@ -65,14 +65,19 @@ export function useComposer(conversation) {
 
   const sendContent = (content) =>
     send(outgoingMessage, { conversationId: conversation.id, content });
-  const handOver = (draftKeys, sendThem) => store.dispatch(handOverDrafts(draftKeys, sendThem));
+  const handOver = (...args) => store.dispatch(handOverDrafts(...args));
+
+  function beforeNewText(key, draft) {
+    const typedSince = key === keys.text && selectDraft(store.getState(), key);
+    return typedSince ? `${draft}\n${typedSince}` : draft;
+  }
 
   async function sendNew(words) {
     const [first = null, ...rest] = attachments;
     const sendFirst = () => sendContent({ ...words, replyToId, mediaUrl: first });
     const outcomes = await handOver([keys.attachments], () =>
       Promise.allSettled([
-        handOver([keys.text, keys.replyToId], sendFirst),
+        handOver([keys.text, keys.replyToId], sendFirst, beforeNewText),
         ...rest.map((mediaUrl) => sendContent({ mediaUrl })),
       ]),
     );

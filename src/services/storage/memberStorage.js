@@ -14,12 +14,25 @@ export function openMemberStorage(memberId) {
 
   function preciousShelf(name) {
     const shelf = memberShelf(memberId, name);
-    const write = (key, value) =>
-      shelf
+    const newestWrites = new Map();
+
+    function write(key, value) {
+      const isNewest = () => newestWrites.get(key) === writing;
+      // The second try must not undo a write or a removal that came meanwhile.
+      const writing = shelf
         .write(key, value)
-        .catch(() => cache.clear().then(() => shelf.write(key, value)))
-        .catch(refuseAsFull);
-    return { ...shelf, write };
+        .catch(() => cache.clear().then(() => isNewest() && shelf.write(key, value)))
+        .catch(refuseAsFull)
+        .finally(() => isNewest() && newestWrites.delete(key));
+      newestWrites.set(key, writing);
+      return writing;
+    }
+
+    function remove(key) {
+      newestWrites.delete(key);
+      return shelf.remove(key);
+    }
+    return { ...shelf, write, remove };
   }
 
   return { cache, outboxShelf: preciousShelf('outbox'), draftShelf: preciousShelf('drafts') };
