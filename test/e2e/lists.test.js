@@ -29,5 +29,6 @@ test('a list that changes while covered draws no more rows, and reads no further
 
   await button(page, 'Back').click();
   await expect(row(page, 'Crew')).toContainText('You: Hello');
-  expect(await documentsRead(page, 'conversations')).toBeLessThan(210);
+  const [firstPage, changedChat] = [200, 1];
+  expect(await documentsRead(page, 'conversations')).toBe(firstPage + changedChat);
 });
