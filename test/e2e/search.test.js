@@ -4,9 +4,16 @@ import { announcementOf, leaveOn, reportOf, requestOf, taskOf } from '../../dev/
 import { customerOf, leadOf, orderOf } from '../../dev/data/sales.js';
 import { button, COMPUTER, row } from '../../dev/drive/app.js';
 import { callerFor } from '../../dev/drive/backend.js';
+import { message, sendText } from '../../dev/drive/chat.js';
 import { expect, test } from '../support/browser.js';
+import { addCrew, numbered } from '../support/chat.js';
 import { addOffice, MONDAY } from '../support/office.js';
 import { checkScreen } from '../support/screens.js';
+
+const untilChatIsSaved = (page) =>
+  expect
+    .poll(() => page.evaluate(() => Object.keys(localStorage).join()))
+    .toContain('latestMessages');
 
 /** Everything is about a harbour. Max may read all but what is also called secret. */
 async function addHarbour() {
@@ -74,9 +81,7 @@ test('workplace: one search finds people, chats, messages, apps and records, onl
   ]);
   await checkScreen(page, 'search');
   await row(main, 'Meet at the harbour').click();
-  await expect
-    .poll(() => page.evaluate(() => Object.keys(localStorage).join()))
-    .toContain('latestMessages');
+  await untilChatIsSaved(page);
   await page.keyboard.press('Escape');
 
   await button(main, 'More tasks').click();
@@ -97,4 +102,24 @@ test('workplace: one search finds people, chats, messages, apps and records, onl
   await expect(headings).toHaveText(['Apps']);
   await box.press('Enter');
   await expect(page).toHaveURL(/my-requests\/expense/);
+});
+
+test('offline, a hit among the saved messages opens its chat at that message', async ({
+  signedIn,
+}) => {
+  const { ann, path } = await addCrew((people) => [
+    { from: people.ann, body: 'Gate code' },
+    ...numbered(people.ann, 1, 30),
+  ]);
+  const page = await signedIn(ann, { path });
+  await untilChatIsSaved(page);
+  await page.goto('/search');
+  await page.getByRole('searchbox').waitFor();
+
+  await page.context().setOffline(true);
+  await page.getByRole('searchbox').fill('gate');
+  await row(page, 'Gate code').click();
+  await expect(message(page, 'Gate code')).toBeInViewport();
+  await sendText(page, 'Found it');
+  await expect(message(page, 'Found it')).toBeInViewport();
 });

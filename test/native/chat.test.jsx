@@ -1,6 +1,6 @@
 import { newConversation, newMessage } from '@muster/domain/chat/conversation';
 import { READ_AFTER } from '@muster/domain/chat/receipts';
-import { act, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { formatClock } from '../../src/utils/dates';
 import { COMPANY, fill, findText, launchAsAnn, press } from './support/app';
@@ -82,6 +82,20 @@ test('a hit opens its chat, where a reply with a mention is typed without redraw
     mentionIds: ['cat'],
     replyToId: 'first',
   });
+});
+
+test('a mention goes where the caret is, and keeps the text around it', async () => {
+  addCrew();
+  launchAsAnn({ path: 'chat/crew' });
+  await fill('Message', 'Thanks again');
+  const input = screen.getByLabelText('Message');
+  // A phone reports both at once, with no render between them.
+  await act(async () => {
+    fireEvent.changeText(input, 'Thanks @again');
+    fireEvent(input, 'selectionChange', { nativeEvent: { selection: { start: 8, end: 8 } } });
+  });
+  await press(/Cat Roy/);
+  expect(input).toHaveDisplayValue('Thanks @Cat Roy again');
 });
 
 test('a long press pins a chat', async () => {

@@ -23,7 +23,10 @@ export default function ChatHistory({ ref, conversation, sought, shown, onClose 
     shown.name === 'messageMenu' &&
     messages.find(({ id, recalled }) => id === shown.id && !recalled);
 
-  useImperativeHandle(ref, () => ({ showMessage, showLatest: () => list.current?.showLatest() }));
+  useImperativeHandle(ref, () => ({
+    showMessage,
+    showLatest: () => (list.current ?? chat).showLatest(),
+  }));
 
   function renderMessages() {
     if (messages.length > 0)

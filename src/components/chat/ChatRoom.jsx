@@ -32,7 +32,7 @@ function useActions(conversationId, history, setShown) {
     const compose = (name, value) =>
       dispatch(saveDraft(composerKeys(conversationId)[name], value)).catch(showError);
     return {
-      showReaders: ({ id }) => setShown({ name: 'readers', id }),
+      showReaders: (message) => setShown({ name: 'readers', message }),
       showMenu: ({ id }) => setShown({ name: 'messageMenu', id }),
       showPhoto: (url) => setShown({ name: 'photo', url }),
       showMessage: (message) => history.current.showMessage(message),
@@ -53,7 +53,7 @@ export default function ChatRoom({ conversation, sought }) {
   const [shown, setShown] = useState({});
   const onClose = () => setShown({});
   const actions = useActions(conversation.id, history, setShown);
-  const message = useMessage(conversation.id, shown.name === 'readers' ? shown.id : null).row;
+  const message = useMessage(conversation.id, shown.message?.id).row ?? shown.message;
 
   const isDirect = conversation.type === 'direct';
   const info = {

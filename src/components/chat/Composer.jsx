@@ -38,18 +38,12 @@ export default function Composer({ conversation, onSent }) {
   const [isFocused, setIsFocused] = useState(false);
   const [showsEmojis, setShowsEmojis] = useState(false);
   const isDragging = useIncomingFiles((sources) => composer.attach(preparePhotoOrFile, sources));
-  const caret = useCaret(composer);
-  const { mention } = caret;
+  const caret = useCaret(composer, input);
+  const { choices, completeMention } = caret;
 
   useEffect(() => {
     if (subjectId || attachments.length > 0) input.current.focus();
   }, [subjectId, attachments.length]);
-
-  function insert(piece, replacedLength) {
-    caret.insert(piece, replacedLength);
-    input.current.focus();
-  }
-  const completeMention = ({ name }) => insert(`${name} `, mention.length);
 
   function submit() {
     if (!composer.canSend) return;
@@ -75,11 +69,9 @@ export default function Composer({ conversation, onSent }) {
       {composer.excessiveLength !== null && (
         <Banner fullWidth message={tooLong(composer.excessiveLength)} />
       )}
-      {mention.choices.length > 0 && (
-        <MentionChoices choices={mention.choices} onPick={completeMention} />
-      )}
+      {choices.length > 0 && <MentionChoices choices={choices} onPick={completeMention} />}
       <ComposerTray conversationId={conversation.id} composer={composer} />
-      {showsEmojis && <EmojiRow emojis={EMOJIS} onPick={insert} />}
+      {showsEmojis && <EmojiRow emojis={EMOJIS} onPick={caret.insert} />}
       <View style={styles.bar}>
         <VoiceRecorder
           done={SEND_CLIP}
@@ -103,7 +95,7 @@ export default function Composer({ conversation, onSent }) {
               onSelectionChange={({ nativeEvent }) => caret.move(nativeEvent.selection.end)}
               onFocus={() => setIsFocused(true)}
               onBlur={() => setIsFocused(false)}
-              onSend={() => (mention.choices[0] ? completeMention(mention.choices[0]) : submit())}
+              onSend={() => (choices[0] ? completeMention(choices[0]) : submit())}
               style={styles.input}
             />
             {!isEditing && <AttachButtons composer={composer} />}

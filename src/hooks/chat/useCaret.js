@@ -5,10 +5,10 @@ import { useSelector } from 'react-redux';
 const ifMentioning = (text) => (text.includes('@') ? text : '');
 
 /**
- * The caret's place in a composer's text, and the `mention` that is being typed there. In a text
- * with no `@`, neither a key nor a move redraws anything.
+ * The caret's place in a composer's text, and the `choices` for a mention being typed there. In a
+ * text with no `@`, neither a key nor a move redraws anything.
  */
-export function useCaret({ selectText, readText, setText, mentionable }) {
+export function useCaret({ selectText, readText, setText, mentionable }, input) {
   const caret = useRef(Infinity);
   const [mentionCaret, setMentionCaret] = useState(Infinity);
   const mentionText = useSelector((state) => ifMentioning(selectText(state)));
@@ -18,13 +18,20 @@ export function useCaret({ selectText, readText, setText, mentionable }) {
     setMentionCaret(ifMentioning(readText()) ? place : Infinity);
   }
 
-  function insert(piece, replacedLength = 0) {
+  function insertAt(end, piece, replacedLength = 0) {
     const text = readText();
-    const place = Math.min(caret.current, text.length);
+    const place = Math.min(end, text.length);
     const head = text.slice(0, place - replacedLength) + piece;
     setText(head + text.slice(place));
     move(head.length);
+    input.current.focus();
   }
 
-  return { mention: mentionChoices(mentionText.slice(0, mentionCaret), mentionable), move, insert };
+  const { choices, length } = mentionChoices(mentionText.slice(0, mentionCaret), mentionable);
+  return {
+    move,
+    insert: (piece) => insertAt(caret.current, piece),
+    choices,
+    completeMention: ({ name }) => insertAt(mentionCaret, `${name} `, length),
+  };
 }

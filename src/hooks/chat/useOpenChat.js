@@ -20,9 +20,7 @@ export function useOpenChat(conversation, sought) {
   const [markerAtOpening, setMarkerAtOpening] = useState(marker);
   if (markerAtOpening === null && marker !== null) setMarkerAtOpening(marker);
 
-  const [view, setView] = useState(
-    sought ? { anchorAt: sought.sentAt, messageId: sought.id, jumps: 1 } : { anchorAt: null },
-  );
+  const [view, setView] = useState(sought ? { ...sought, jumps: 1 } : { anchorAt: null });
   const timeline = useTimeline(conversation.id, view.anchorAt);
   const { messages, status, hasEarlier } = timeline;
   const isLoaded = timeline.isLoaded && markerAtOpening !== null;

@@ -2,20 +2,17 @@ import ChatRoom from '../../components/chat/ChatRoom';
 import NotLoaded from '../../components/common/NotLoaded';
 import Screen from '../../components/common/Screen';
 import { useConversation } from '../../hooks/chat/useConversation';
-import { useLive } from '../../hooks/useLive';
-import { messageQuery } from '../../redux/chat/queries';
+import { useSought } from '../../hooks/chat/useSought';
 
 /** With `messageId`, it opens at that message. */
 export default function ChatScreen({ conversationId, messageId }) {
   const live = useConversation(conversationId);
-  const sought = useLive(messageQuery, messageId ? { conversationId, messageId } : null);
-  const isSeeking = Boolean(messageId) && sought.status === 'loading';
+  const { isSeeking, sought } = useSought(conversationId, messageId);
 
-  if (live.row && !isSeeking)
-    return <ChatRoom key={sought.row?.id} conversation={live.row} sought={sought.row} />;
+  if (live.row && !isSeeking) return <ChatRoom conversation={live.row} sought={sought} />;
   return (
     <Screen title="Chat">
-      <NotLoaded live={isSeeking ? sought : live} />
+      <NotLoaded live={isSeeking ? { status: 'loading' } : live} />
     </Screen>
   );
 }
