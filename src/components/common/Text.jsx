@@ -12,6 +12,7 @@ export default function Text({
 }) {
   const colors = useColors();
   const styling = [
+    styles.shrinkable,
     styles[variant],
     styles[weight],
     colors[color],
@@ -26,4 +27,10 @@ const useColors = makeStyles((theme) => {
   return Object.fromEntries(names.map((name) => [name, { color: colorOf(theme, name) }]));
 });
 
-const styles = StyleSheet.create({ ...typography, ...weights, centered: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  ...typography,
+  ...weights,
+  centered: { textAlign: 'center' },
+  // In a row, a browser would keep a text as wide as its longest word.
+  shrinkable: { minWidth: 0 },
+});
