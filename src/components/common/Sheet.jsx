@@ -36,7 +36,8 @@ export default function Sheet({ title, tall = false, padded = false, onClose, ch
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, isWide && styles.centered]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        {/* With any tabIndex, the scrim would take the focus as the dialog opens. */}
+        <Pressable aria-hidden tabIndex={null} onPress={onClose} style={StyleSheet.absoluteFill} />
         <Animated.View
           style={[styles.surface, shape, tall && styles.tall, { transform: [{ translateY }] }]}
         >

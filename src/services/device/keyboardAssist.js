@@ -1,0 +1,3 @@
+// A phone's own navigator and modals look after the focus.
+
+export const assistKeyboard = () => () => {};
