@@ -1,41 +1,30 @@
 import {
   mdiAccountMultipleOutline,
   mdiDomain,
-  mdiFileDelimitedOutline,
-  mdiFileExcelOutline,
   mdiFolderZipOutline,
   mdiHistory,
   mdiPhoneAlertOutline,
-  mdiQrcode,
   mdiSitemapOutline,
-  mdiTrayArrowDown,
-  mdiTrayArrowUp,
 } from '@mdi/js';
 import { countPeople } from '@muster/domain/directory/names';
 import { hasRole } from '@muster/domain/roles';
 import { formatCount } from '@muster/domain/text';
-import { useState } from 'react';
+import CompanyInviteRow from '../../components/admin/CompanyInviteRow';
+import ExportStaffRow from '../../components/admin/ExportStaffRow';
+import ImportStaffRow from '../../components/admin/ImportStaffRow';
 import { ATTENDANCE_ADMIN_ROWS } from '../../components/attendance/AttendanceLinks';
-import InviteSheet from '../../components/auth/InviteSheet';
-import ActionSheet from '../../components/common/ActionSheet';
 import Card from '../../components/common/Card';
-import ListRow from '../../components/common/ListRow';
 import Page from '../../components/common/Page';
 import RouteRow from '../../components/common/RouteRow';
 import Screen from '../../components/common/Screen';
 import Section from '../../components/common/Section';
 import Unavailable from '../../components/common/Unavailable';
 import { useActiveMembers, useCompany, useMe } from '../../hooks/directory/usePeople';
-import { useAction } from '../../hooks/useAction';
-import { replaceCompanyCode } from '../../services/admin/organisation';
-import { exportStaff } from '../../services/admin/staff';
 
 export default function ConsoleScreen() {
   const me = useMe();
   const company = useCompany();
   const members = useActiveMembers();
-  const [sheet, setSheet] = useState(null);
-  const [save, isExporting] = useAction(exportStaff);
   const waiting = members.filter(({ userId }) => !userId).length;
   const headcount = [
     countPeople(members.length),
@@ -67,26 +56,9 @@ export default function ConsoleScreen() {
               title="Departments"
               subtitle="Add, move and order"
             />
-            <RouteRow
-              route="ImportStaff"
-              icon={mdiTrayArrowUp}
-              tone="green"
-              title="Import staff"
-              subtitle="From an Excel or CSV file"
-            />
-            <ListRow
-              icon={mdiTrayArrowDown}
-              title="Export staff"
-              subtitle={isExporting ? 'Preparing the file…' : 'To edit and import again'}
-              onPress={() => setSheet('export')}
-            />
-            <ListRow
-              icon={mdiQrcode}
-              tone="indigo"
-              title="Invite code"
-              subtitle="Lets people join by themselves"
-              onPress={() => setSheet('invite')}
-            />
+            <ImportStaffRow />
+            <ExportStaffRow />
+            <CompanyInviteRow />
           </Card>
         </Section>
         <Section title="Attendance">
@@ -125,35 +97,6 @@ export default function ConsoleScreen() {
           </Card>
         </Section>
       </Page>
-      {sheet === 'invite' && (
-        <InviteSheet
-          target="company"
-          name={company.name}
-          hint="Anyone with this code can join at once. It changes whenever someone leaves."
-          onReplace={replaceCompanyCode}
-          onClose={() => setSheet(null)}
-        />
-      )}
-      {sheet === 'export' && (
-        <ActionSheet
-          title="Export staff"
-          actions={[
-            {
-              icon: mdiFileExcelOutline,
-              tone: 'green',
-              label: 'Excel workbook',
-              onPress: () => save('xlsx'),
-            },
-            {
-              icon: mdiFileDelimitedOutline,
-              tone: 'slate',
-              label: 'CSV file',
-              onPress: () => save('csv'),
-            },
-          ]}
-          onClose={() => setSheet(null)}
-        />
-      )}
     </Screen>
   );
 }

@@ -16,6 +16,7 @@ import SearchField from '../../components/common/SearchField';
 import Section from '../../components/common/Section';
 import SkeletonRows from '../../components/common/SkeletonRows';
 import StatusPill from '../../components/common/StatusPill';
+import BringColleagues from '../../components/directory/BringColleagues';
 import CloseToYou from '../../components/directory/CloseToYou';
 import DepartmentRow from '../../components/directory/DepartmentRow';
 import Indent from '../../components/directory/Indent';
@@ -32,7 +33,7 @@ const DRAWN_BEYOND_SCREEN = 100;
 
 export default function DirectoryScreen() {
   const router = useRouter();
-  const me = useMe();
+  const isAdmin = hasRole(useMe(), 'admin');
   const company = useCompany();
   const members = useActiveMembers();
   const departments = useDepartments();
@@ -62,13 +63,18 @@ export default function DirectoryScreen() {
     );
   }
 
+  function renderFooter() {
+    if (isAdmin && members.length === 1) return <BringColleagues />;
+    return departments.rows.length > 0 ? <CloseToYou /> : null;
+  }
+
   const add = {
     icon: mdiAccountPlusOutline,
     label: 'Add a member',
     onPress: () => router.open('NewMember'),
   };
   return (
-    <Screen title="Directory" actions={[hasRole(me, 'admin') && add]}>
+    <Screen title="Directory" actions={[isAdmin && add]}>
       <View style={styles.search}>
         <SearchField
           label="Search people"
@@ -92,7 +98,7 @@ export default function DirectoryScreen() {
               trailing={<StatusPill label={countPeople(matches.length)} />}
             />
           }
-          ListFooterComponent={!isSearching && departments.rows.length > 0 ? <CloseToYou /> : null}
+          ListFooterComponent={isSearching ? null : renderFooter()}
           empty={
             <EmptyState
               icon={mdiAccountSearchOutline}

@@ -1,0 +1,32 @@
+import { mdiQrcode } from '@mdi/js';
+import { useState } from 'react';
+import { useCompany } from '../../hooks/directory/usePeople';
+import { replaceCompanyCode } from '../../services/admin/organisation';
+import InviteSheet from '../auth/InviteSheet';
+import ListRow from '../common/ListRow';
+
+export default function CompanyInviteRow() {
+  const company = useCompany();
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
+      <ListRow
+        icon={mdiQrcode}
+        tone="indigo"
+        title="Invite code"
+        subtitle="Lets people join by themselves"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <InviteSheet
+          target="company"
+          name={company.name}
+          hint="Anyone with this code can join at once. It changes whenever someone leaves."
+          onReplace={replaceCompanyCode}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
