@@ -1,14 +1,10 @@
 import { mdiChatOutline } from '@mdi/js';
 import { CHANNELS } from '@muster/domain/alerts/content';
-import { wasReached } from '@muster/domain/alerts/status';
 import RecipientRow from '../../components/alerts/RecipientRow';
-import Card from '../../components/common/Card';
+import SendSummary from '../../components/alerts/SendSummary';
 import List from '../../components/common/List';
 import NotLoaded from '../../components/common/NotLoaded';
 import Screen from '../../components/common/Screen';
-import Stack from '../../components/common/Stack';
-import StatusPill from '../../components/common/StatusPill';
-import Text from '../../components/common/Text';
 import { useLive } from '../../hooks/useLive';
 import { useRouter } from '../../hooks/useRouter';
 import { alertsOfSendQuery, sendQuery } from '../../redux/alerts/queries';
@@ -21,20 +17,6 @@ const isConfirmed = (alert) => Boolean(alert.confirmedAt);
 const byConcern = (a, b) => isConfirmed(a) - isConfirmed(b) || hasFailed(b) - hasFailed(a);
 
 const renderRecipient = (alert) => <RecipientRow alert={alert} />;
-
-function Summary({ send, alerts }) {
-  const count = (matches) => alerts.filter(matches).length;
-  return (
-    <Card padded>
-      <Text selectable>{send.text}</Text>
-      <Stack row wrap gap="sm">
-        <StatusPill tone="green" label={`${count(isConfirmed)} of ${alerts.length} confirmed`} />
-        <StatusPill tone="blue" label={`${count(wasReached)} reached`} />
-        {count(hasFailed) > 0 && <StatusPill tone="red" label={`${count(hasFailed)} failed`} />}
-      </Stack>
-    </Card>
-  );
-}
 
 export default function SentAlertScreen({ sendId }) {
   const router = useRouter();
@@ -58,7 +40,7 @@ export default function SentAlertScreen({ sendId }) {
         <List
           inCard
           rows={[...alerts.rows].sort(byConcern)}
-          header={<Summary send={send} alerts={alerts.rows} />}
+          header={<SendSummary send={send} alerts={alerts.rows} />}
           renderRow={renderRecipient}
         />
       ) : (

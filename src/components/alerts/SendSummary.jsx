@@ -1,0 +1,60 @@
+import { wasReached } from '@muster/domain/alerts/status';
+import { StyleSheet, View } from 'react-native';
+import { radius, space, useTheme } from '../../theme';
+import Card from '../common/Card';
+import IconTile from '../common/IconTile';
+import Stack from '../common/Stack';
+import Text from '../common/Text';
+import { CHANNEL_ICONS } from './channels';
+
+const STAGE_TONES = { confirmed: 'green', reached: 'blue', waiting: 'slate', failed: 'red' };
+
+function stageOf(alert) {
+  if (alert.confirmedAt) return 'confirmed';
+  if (wasReached(alert)) return 'reached';
+  return alert.status === 'failed' ? 'failed' : 'waiting';
+}
+
+/** An urgent send's text, and how far it has got with its recipients. */
+export default function SendSummary({ send, alerts }) {
+  const { tones } = useTheme();
+  const count = (stage) => alerts.filter((alert) => stageOf(alert) === stage).length;
+  const stages = Object.keys(STAGE_TONES).filter((stage) => count(stage) > 0);
+  const others = stages.filter((stage) => stage !== 'confirmed');
+
+  return (
+    <Card padded>
+      <Stack row style={styles.message}>
+        <IconTile icon={CHANNEL_ICONS[send.channel]} tone="red" />
+        <Text selectable style={styles.text}>
+          {send.text}
+        </Text>
+      </Stack>
+      <Stack gap="sm">
+        <Text variant="title">{`${count('confirmed')} of ${alerts.length} confirmed`}</Text>
+        <Stack row gap="xs" aria-hidden>
+          {stages.map((stage) => (
+            <View
+              key={stage}
+              style={[
+                styles.share,
+                { flex: count(stage), backgroundColor: tones[STAGE_TONES[stage]].ink },
+              ]}
+            />
+          ))}
+        </Stack>
+        {others.length > 0 && (
+          <Text variant="caption" color="muted">
+            Not confirmed: {others.map((stage) => `${count(stage)} ${stage}`).join(', ')}
+          </Text>
+        )}
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { alignItems: 'flex-start' },
+  text: { flex: 1, alignSelf: 'center' },
+  share: { minWidth: space.sm, height: space.sm, borderRadius: radius.round },
+});
