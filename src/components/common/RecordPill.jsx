@@ -8,6 +8,6 @@ const UNSENT = {
 
 /** A record's `status` pill, unless the more pressing news is that it has not been stored. */
 export default function RecordPill({ record, status }) {
-  const pill = UNSENT[record.outbox?.status] ?? status;
+  const pill = UNSENT[record?.outbox?.status] ?? status;
   return pill ? <StatusPill label={pill.label} tone={pill.tone} icon={pill.icon} /> : null;
 }

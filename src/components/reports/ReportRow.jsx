@@ -6,14 +6,14 @@ import ListRow from '../common/ListRow';
 import PersonRow from '../common/PersonRow';
 import RecordPill from '../common/RecordPill';
 import { APP_LOOKS } from '../work/appLooks';
-import { reportStatus, reportTitle } from './reportLook';
+import { ifWrittenBy, reportStatus, reportTitle } from './reportLook';
 
 export default function ReportRow({ report }) {
   const router = useRouter();
   const me = useMe();
   const recipient = useMember(report.recipientId);
   const row = {
-    trailing: <RecordPill record={report} status={reportStatus(report)} />,
+    trailing: <RecordPill record={ifWrittenBy(me, report)} status={reportStatus(report)} />,
     onPress: () => router.open('Report', { reportId: report.id }),
   };
 

@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useMe } from '../../hooks/directory/usePeople';
 import { useSalesRecords } from '../../hooks/sales/useSalesRecords';
+import { useRouter } from '../../hooks/useRouter';
 import { space } from '../../theme';
 import EmptyState from '../common/EmptyState';
 import Field from '../common/form/Field';
@@ -17,6 +18,7 @@ import SalesRow from './SalesRow';
 /** One of the user's own customers, as `{ id, name }`. */
 export default function CustomerField({ form }) {
   const { field, fieldState } = useController({ control: form.control, name: 'customer' });
+  const router = useRouter();
   const [isOpen, setIsOpen] = useState(false);
   const [search, setSearch] = useState('');
   const live = useSalesRecords({ collection: 'customers', ownerIds: [useMe().id], search });
@@ -25,6 +27,11 @@ export default function CustomerField({ form }) {
   function choose({ id, name }) {
     field.onChange({ id, name });
     setIsOpen(false);
+  }
+
+  function addCustomer() {
+    setIsOpen(false);
+    router.open('CustomerForm');
   }
 
   return (
@@ -42,7 +49,14 @@ export default function CustomerField({ form }) {
           </View>
           <LiveList
             live={live}
-            empty={<EmptyState {...APP_LOOKS.customers} title="No customer found" message={hint} />}
+            empty={
+              <EmptyState
+                {...APP_LOOKS.customers}
+                title="No customer found"
+                message={hint}
+                action={{ label: 'New customer', onPress: addCustomer }}
+              />
+            }
             renderRow={(customer) => (
               <SalesRow collection="customers" record={customer} onPress={() => choose(customer)} />
             )}

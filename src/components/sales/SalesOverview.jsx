@@ -19,8 +19,8 @@ const MONTHS_SHOWN = 6;
 export default function SalesOverview({ ownerIds }) {
   const thisMonth = startOfMonth(useToday());
   const [chosen, setChosen] = useState(useCompany().currency);
-  const { rows: summaries, isLoaded } = useLive(salesSummariesQuery, { ownerIds });
-  if (!isLoaded) return null;
+  const { rows: summaries } = useLive(salesSummariesQuery, { ownerIds });
+  if (summaries.length === 0) return null;
 
   const months = Array.from({ length: MONTHS_SHOWN }, (_, index) =>
     shiftDate(thisMonth, { months: index + 1 - MONTHS_SHOWN }),

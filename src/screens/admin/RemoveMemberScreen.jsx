@@ -5,6 +5,7 @@ import Page from '../../components/common/Page';
 import Screen from '../../components/common/Screen';
 import SkeletonRows from '../../components/common/SkeletonRows';
 import Text from '../../components/common/Text';
+import Unavailable from '../../components/common/Unavailable';
 import { useMember } from '../../hooks/directory/usePeople';
 import { useFetched } from '../../hooks/useFetched';
 import { useRouter } from '../../hooks/useRouter';
@@ -22,15 +23,21 @@ export default function RemoveMemberScreen({ memberId }) {
     router.back();
   }
 
+  if (!member)
+    return (
+      <Screen title="Remove member">
+        <Unavailable />
+      </Screen>
+    );
   return (
-    <Screen title="Remove member" subtitle={member?.name}>
+    <Screen title="Remove member" subtitle={member.name}>
       <Page>
         <Text color="muted">
           They lose access at once, and the invite codes they knew are replaced. Their messages
           stay, as from a former member. This cannot be undone.
         </Text>
         <Banner message={failure} action={{ label: 'Try again', onPress: retry }} />
-        {preview && member ? (
+        {preview ? (
           <HandoverForm member={member} {...preview} onRemoved={finish} />
         ) : (
           !failure && <SkeletonRows />

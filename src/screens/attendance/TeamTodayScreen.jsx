@@ -30,11 +30,13 @@ export default function TeamTodayScreen({ standing = null }) {
   const header = (
     <Stack>
       {isAdmin && <Segmented options={SCOPES} value={isEveryone} onChange={setWantsEveryone} />}
-      <TeamFigures
-        rows={live.rows}
-        chosenKey={filter}
-        onPress={(key) => setFilter(key === filter ? null : key)}
-      />
+      {live.isLoaded && (
+        <TeamFigures
+          rows={live.rows}
+          chosenKey={filter}
+          onPress={(key) => setFilter(key === filter ? null : key)}
+        />
+      )}
     </Stack>
   );
   return (

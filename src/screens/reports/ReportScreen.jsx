@@ -9,7 +9,7 @@ import RecordScreen from '../../components/common/RecordScreen';
 import Text from '../../components/common/Text';
 import PhotoGrid from '../../components/media/PhotoGrid';
 import VoicePlayer from '../../components/media/VoicePlayer';
-import { reportStatus, reportTitle } from '../../components/reports/reportLook';
+import { ifWrittenBy, reportStatus, reportTitle } from '../../components/reports/reportLook';
 import { useMe, useMember } from '../../hooks/directory/usePeople';
 import { useMarkRead } from '../../hooks/useMarkRead';
 import { useRecord } from '../../hooks/useRecord';
@@ -38,7 +38,7 @@ export default function ReportScreen({ reportId }) {
       {(report) => (
         <>
           <RecordCard
-            record={report}
+            record={ifWrittenBy(me, report)}
             leading={<Avatar member={author} />}
             title={formatPeriod(report)}
             subtitle={`${nameOf(author)} to ${nameOf(recipient)}`}
