@@ -71,10 +71,11 @@ export const punchesOf = (company, member, punches) => [
 ];
 
 /** Documents for `storeAll`: a route, and then its `{ at, lat, lng }` points. */
-export function routeOf(company, { id: memberId }, points) {
+export function routeOf(company, { id: memberId }, points, id) {
   const [startedAt, endedAt] = [points[0].at, points.at(-1).at];
   const shared = { memberId, expiresAt: startedAt + TRACKS_KEPT_FOR };
   const route = recordOf(company, 'routes', {
+    id,
     ...shared,
     startedAt,
     endedAt,

@@ -37,7 +37,6 @@ test('acceptance 4: an urgent SMS is delivered, or fails with a reason; screens:
   await button(page, 'Recipients: Ben Tester, Dan Tester').click();
   await page.getByRole('checkbox', { name: 'Cat Tester' }).click();
   await button(page, 'Done (3)').click();
-  await checkScreen(page, 'urgent-send');
 
   await page.context().setOffline(true);
   await button(page, 'Send SMS to 3 people').click();
@@ -71,7 +70,6 @@ test('acceptance 4: an urgent SMS is delivered, or fails with a reason; screens:
   await page.goto('/admin/alert-usage');
   await expect(page.getByText('0 calls, 2 SMS')).toBeVisible();
   await expect(page.getByText(/of 50 used/)).toBeVisible();
-  await checkScreen(page, 'alert-usage');
 });
 
 test('workplace: an alert that keeps trying calls whoever is silent, then tells their manager', async ({
@@ -96,7 +94,6 @@ test('workplace: an alert that keeps trying calls whoever is silent, then tells 
   await runJobsOf(company, Date.now() + 6 * MINUTE);
   await expect(recipient('Cat')).toContainText('Eve Tester was told');
   await expect(recipient('Ben')).not.toContainText('Call');
-  await checkScreen(page, 'escalated-alert');
 
   await row(eves, 'Cat Tester has not confirmed an urgent alert from Ann Tester').click();
   await expect(eves).toHaveURL(/people\/cat/);
@@ -116,7 +113,6 @@ test('workplace: a roll-call shows live who is safe and who needs help; screens:
   await row(page, 'In an emergency').last().click();
   await button(page, 'Start a roll-call').click();
   await expect(field(page, 'Text')).toBeVisible();
-  await checkScreen(page, 'roll-call-new');
   await button(page, 'Alert everyone clocked in').click();
   await expect(button(page, 'No answer: 3')).toBeVisible();
   await expect(recipient('Dan')).toContainText('SMS failed: no phone number');
@@ -141,5 +137,4 @@ test('workplace: a roll-call shows live who is safe and who needs help; screens:
   await expect(page.getByText('Ended').last()).toBeVisible();
   await page.goto('/roll-calls');
   await expect(row(page, '3 people')).toContainText('Ended');
-  await checkScreen(page, 'roll-calls');
 });

@@ -61,7 +61,6 @@ test('acceptance 8: 1 km from the office a note is required, and the record is o
     'Made offline, arrived',
   );
   await expect(button(manager, 'Not in: 1')).toBeVisible();
-  await checkScreen(manager, 'team-today');
 });
 
 test('acceptance 9: with location denied, Check-in shows the banner and the other tabs work', async ({
@@ -115,7 +114,6 @@ test('screens: a route is recorded across a restart, shared in a chat, and ended
   await checkScreen(page, 'check-in');
 
   await row(page, 'Post the route').click();
-  await checkScreen(page, 'route');
   await button(page, 'Post in a chat').click();
   await page.getByRole('checkbox', { name: 'Field' }).click();
   await button(page, 'Send (1)').click();
@@ -146,7 +144,6 @@ test('screens: an admin is led to set the location, and adds a night shift', asy
   await expect(field(page, 'Location')).toHaveValue('40.70000, -74.14000');
   await page.getByLabel('Holiday').fill('2027-12-24');
   await button(page, 'Add').click();
-  await checkScreen(page, 'workplace');
   await button(page, 'Save workplace').click();
   await expect(page.getByText('In range')).toBeVisible();
 
@@ -160,7 +157,6 @@ test('screens: an admin is led to set the location, and adds a night shift', asy
   await button(page, 'Done (1)').click();
   await button(page, 'Save workplace').click();
   await expect(row(page, 'Nights')).toContainText('22:00 to 17:30, 1 person');
-  await checkScreen(page, 'workplaces');
   expect(Object.values((await fetchRow(company.ref)).workplaces)).toMatchObject([
     { workdays: [1, 2, 3, 4, 5, 6], holidays: ['2027-12-24'] },
   ]);
@@ -187,7 +183,6 @@ test('screens: a forgotten punch is corrected, and reaches the timesheet and its
 
   await button(page, 'Earlier').click();
   await button(page, `${formatDate(monday, 'd MMMM')} Late`).click();
-  await checkScreen(page, 'month');
   await button(page, 'Ask for a correction').click();
   await page.getByLabel('Time', { exact: true }).fill('17:45');
   await field(page, 'Reason').fill('My phone was flat');
@@ -200,7 +195,6 @@ test('screens: a forgotten punch is corrected, and reaches the timesheet and its
   await button(admin, 'Earlier').click();
   const worked = button(admin.getByRole('group', { name: max.name }), 'Worked: 8:30 h');
   await expect(worked).toBeVisible();
-  await checkScreen(admin, 'timesheet');
   const [download] = await Promise.all([
     admin.waitForEvent('download'),
     button(admin, 'CSV').click(),

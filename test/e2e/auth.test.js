@@ -32,14 +32,12 @@ test('acceptance 1: a new user creates a company, is its admin and is alone in t
   await expect(
     page.getByText('No conversations yet — start one from the Directory.'),
   ).toBeVisible();
-  await checkScreen(page, 'messages-empty');
   await button(page, 'Open the Directory').click();
   await expect(page.getByText('1 person')).toBeVisible();
   await expect(row(page, 'Robin Vale')).toBeVisible();
 
   await tab(page, 'Me$').click();
   await expect(page.getByText('Admin', { exact: true }).first()).toBeVisible();
-  await checkScreen(page, 'me');
   await row(page, 'Admin console').click();
   await row(page, 'Invite code').click();
   await expect(page.getByText(/^[A-Z2-9]{4} [A-Z2-9]{4}$/)).toBeVisible();

@@ -18,7 +18,6 @@ test('two people who start a direct chat at once, one offline, end up in the sam
     signedIn(ben, { path: '/new-chat' }),
   ]);
   await expect(row(a, ben.name)).toBeVisible();
-  await checkScreen(a, 'new-chat');
 
   await a.context().setOffline(true);
   await row(a, ben.name).click();

@@ -34,7 +34,6 @@ test('workplace: removing a member previews what they hold, and passes it to the
     await row(page, label).click();
     await row(page.getByRole('dialog'), `${name} Tester`).click();
   }
-  await checkScreen(page, 'handover');
   await button(page, 'Remove Max Tester').click();
   await expect(page.getByText('Max Tester was removed.')).toBeVisible();
 

@@ -37,11 +37,9 @@ test('screens: a mailbox is linked, synced, repaired and unlinked', async ({ sig
   server.changePassword(ann.email);
   await page.reload();
   await expect(button(page, 'Fix login')).toBeVisible();
-  await checkScreen(page, 'mail');
   await button(page, 'Fix login').click();
   await linkWith('another');
   await expect(button(page, 'Change login')).toBeVisible();
-  await checkScreen(page, 'linked-mailbox');
 
   await button(page, 'Unlink').click();
   await button(page.getByRole('dialog'), 'Unlink').click();

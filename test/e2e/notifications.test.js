@@ -66,7 +66,6 @@ test('screens: a browser notifies as the settings say, counts in its title, and 
   expect(await shownBy(page)).toEqual(['Muster / New notification']);
 
   await button(page, 'Back').click();
-  await checkScreen(page, 'notices');
   await row(page, 'Leave approved').click();
   await expect(message(page, 'Trucks are in')).toBeVisible();
   await expect(page).toHaveTitle('(2) Muster');

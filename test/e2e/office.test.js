@@ -40,7 +40,6 @@ test('acceptance 6: a daily report with 2 images and a clip is unread, then read
 
   await tab(manager, 'Received').click();
   await expect(row(manager, eve.name)).toContainText('Unread');
-  await checkScreen(manager, 'reports');
   await row(manager, eve.name).click();
   await expect(row(author, 'Daily report')).toContainText(/Read$/);
   await expect(button(manager, 'Photo 2').locator('img')).toHaveJSProperty('naturalWidth', 480);
@@ -135,13 +134,11 @@ test('acceptance 7: a peer cannot be picked for a task, and a subordinate carrie
   await button(manager, 'Done (1)').click();
   await manager.getByLabel('Due date').fill(MONDAY);
   await manager.getByRole('radio', { name: 'High' }).click();
-  await checkScreen(manager, 'new-task');
   await button(manager, 'Assign task').click();
 
   await expect(row(worker, 'Count aisle 7')).toContainText('5 Jan 2099, 17:30. High priority');
   await expect(row(worker, 'Sweep the yard')).toContainText('Overdue');
   await expect(button(worker, 'New task')).toBeHidden();
-  await checkScreen(worker, 'tasks');
   await worker.context().setOffline(true);
   await row(worker, 'Count aisle 7').click();
   await button(worker, 'Start').click();
@@ -151,7 +148,6 @@ test('acceptance 7: a peer cannot be picked for a task, and a subordinate carrie
 
   await expect(shown(manager, 'Finished by Eve Tester')).toBeVisible();
   await expect(manager.getByRole('article')).toContainText('412 boxes');
-  await checkScreen(manager, 'task');
   await expectNotices(company, max).toContain('Eve Tester finished a task');
 });
 
@@ -164,20 +160,17 @@ test('screens: an announcement is unread until opened, and its admin sees and re
   await button(admin, 'New announcement').click();
   await field(admin, 'Title').fill('Fire drill');
   await field(admin, 'Text').fill('Gather in the car park.');
-  await checkScreen(admin, 'new-announcement');
   await button(admin, 'Publish').click();
   await row(admin, 'Fire drill').click();
   await expect(shown(admin, 'Read by 0 of 4')).toBeVisible();
 
   await expect(row(reader, 'Fire drill')).toContainText('Unread');
   await expect(button(reader, 'New announcement')).toBeHidden();
-  await checkScreen(reader, 'announcements');
   await row(reader, 'Fire drill').click();
   await expect(row(admin, 'Not read by 3')).toContainText('Joe Tester, Max Tester, Pat Tester');
   await button(reader, 'Back').click();
   await expect(row(reader, 'Fire drill')).not.toContainText('Unread');
 
-  await checkScreen(admin, 'announcement');
   await button(admin, 'Remind 3 people').click();
   await expectNotices(company, joe).toContain('Please read this announcement');
   await expectNotices(company, eve).toEqual(['New announcement']);

@@ -139,7 +139,6 @@ test('screens: the directory counts, unfolds, searches offline and opens a chat'
   await button(page, 'Operations, 2 people').click();
   await expect(button(page, 'Warehouse, 1 person')).toBeVisible();
   await expect(button(page, 'Call Zoë O’Neil')).toBeEnabled();
-  await checkScreen(page, 'directory');
 
   await page.context().setOffline(true);
   for (const text of ['ONEIL zoe', 'pack', '555-0123']) {
@@ -150,7 +149,6 @@ test('screens: the directory counts, unfolds, searches offline and opens a chat'
   await row(page, 'Zoë O’Neil').click();
   await expect(page.getByText('+1 201 555 0123')).toBeVisible();
   await expect(row(page, 'Ben Tester')).toBeVisible();
-  await checkScreen(page, 'profile');
   await button(page, 'Chat').click();
   await expect(composer(page)).toBeVisible();
 });
@@ -163,13 +161,10 @@ test('screens: an admin runs the company from a phone, and each change is logged
     { departments: DEPARTMENTS },
   );
   const page = await signedIn(ann, { path: '/me/admin' });
-  await row(page, 'Name and region').waitFor();
-  await checkScreen(page, 'admin');
   await row(page, 'Name and region').click();
   await row(page, 'Time zone').click();
   await page.getByRole('searchbox').fill('berlin');
   await page.getByRole('radio', { name: 'Europe/Berlin' }).click();
-  await checkScreen(page, 'company');
   await button(page, 'Save').click();
 
   await row(page, /^Departments/).click();
@@ -178,7 +173,6 @@ test('screens: an admin runs the company from a phone, and each change is logged
   await field(page, 'Name').fill('Export');
   await button(page, 'Save').click();
   await expect(page.getByRole('dialog')).toBeHidden();
-  await checkScreen(page, 'departments');
   await button(page, 'Back').click();
 
   await row(page, /^Members/).click();
@@ -214,7 +208,6 @@ test('screens: an admin runs the company from a phone, and each change is logged
   ]) {
     await expect(page.getByText(line)).toBeVisible();
   }
-  await checkScreen(page, 'audit-log');
 });
 
 test('screens: a member changes their name, adds a phone and deletes their account', async ({
@@ -223,7 +216,6 @@ test('screens: a member changes their name, adds a phone and deletes their accou
   const { ben } = await addAnnsCompany({ ben: {} });
   const page = await signedIn(ben, { path: '/me/profile' });
   await field(page, 'Your name').fill(' Benjamin  Ito ');
-  await checkScreen(page, 'edit-profile');
   await button(page, 'Save').click();
   await expect(page.getByText('Benjamin Ito')).toBeVisible();
 
@@ -232,7 +224,6 @@ test('screens: a member changes their name, adds a phone and deletes their accou
   await prove(page, 'New phone number', newPhone());
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(row(page, 'Change your phone number')).toContainText('+1 201');
-  await checkScreen(page, 'account');
 
   await button(page, 'Delete account').click();
   await confirm(page, 'Delete account');

@@ -21,16 +21,12 @@ test('acceptance 10: the manager approves leave, and the requester is notified',
   await button(requester, 'Ask for leave').click();
   await requester.getByLabel('First day').fill(MONDAY);
   await expect(requester.getByLabel('Last day')).toHaveValue(MONDAY);
-  await checkScreen(requester, 'leave-form');
   await button(requester, 'Send for approval').click();
 
   await expect(button(manager, 'Approvals, 1 waiting')).toBeVisible();
-  await checkScreen(manager, 'work');
   await button(manager, 'Approvals, 1 waiting').click();
-  await checkScreen(manager, 'approvals');
   await row(manager, eve.name).click();
   await field(manager, 'Comment with your decision').fill('Enjoy it');
-  await checkScreen(manager, 'request');
   await button(manager, 'Approve').click();
 
   await expect(requester.getByText('Approved by Max Tester')).toBeVisible();
@@ -45,7 +41,6 @@ test('acceptance 10: the manager approves leave, and the requester is notified',
   await button(manager, 'Yes, cancel it').click();
   await button(requester, 'Back').click();
   await expect(row(requester, 'Annual leave')).toContainText('Cancelled');
-  await checkScreen(requester, 'requests');
 });
 
 test('screens: an expense typed the German way, with a receipt, is rejected and exported', async ({
@@ -76,7 +71,6 @@ test('screens: an expense typed the German way, with a receipt, is rejected and 
 
   await button(admin, 'Back').click();
   await button(admin, 'Export for payroll').click();
-  await checkScreen(admin, 'payroll-export');
   const [download] = await Promise.all([
     admin.waitForEvent('download'),
     button(admin, 'CSV').click(),

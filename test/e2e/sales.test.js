@@ -35,19 +35,15 @@ test('screens: a lead becomes a customer and a won order, which the manager sees
   await button(seller, 'Edit').click();
   await field(seller, 'Note').fill('Collects on Fridays');
   await button(seller, 'Save lead').click();
-  await checkScreen(seller, 'lead');
   await button(seller, 'Convert to customer').click();
 
   await button(seller, 'New order').click();
   await field(seller, 'Amount').fill('400,000');
-  await checkScreen(seller, 'order-form');
   await button(seller, 'Save order').click();
-  await checkScreen(seller, 'order');
   await button(seller, 'Mark as won').click();
   await button(seller, 'Back').click();
   await expect(row(seller, '$400,000.00')).toContainText('Won');
   await expect(seller.getByText('Collects on Fridays')).toBeVisible();
-  await checkScreen(seller, 'customer');
 
   await tab(manager, 'My team').click();
   const chart = manager.getByRole('list', { name: 'Won by month' });
@@ -55,7 +51,6 @@ test('screens: a lead becomes a customer and a won order, which the manager sees
   await expect(manager.getByRole('list', { name: 'Leads by stage' })).toContainText(
     'Qualified0Converted1',
   );
-  await checkScreen(manager, 'sales');
   await chip(manager, 'EUR').click();
   await expect(chart).toContainText('€70.00');
 

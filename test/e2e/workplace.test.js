@@ -42,7 +42,6 @@ test('workplace: Needs you lists what waits, and approving takes three taps from
   ]) {
     await expect(row(page, title)).toBeVisible();
   }
-  await checkScreen(page, 'needs-you');
   await row(page, '2 requests to approve').click();
   await button(page, 'Approve').first().click();
 

@@ -2,9 +2,11 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { COMPUTER, PHONE } from '../../dev/drive/app.js';
 
+export const SMALL_PHONE = { width: 320, height: 640 };
+
 const PICTURES = [
   ['phone', PHONE, 'light'],
-  ['dark', { width: 320, height: 640 }, 'dark'],
+  ['dark', SMALL_PHONE, 'dark'],
   ['computer', COMPUTER, 'light'],
 ];
 const REDRAW_TIME = 500;
@@ -20,7 +22,17 @@ async function savePictures(page, prefix) {
   await page.setViewportSize(viewport);
 }
 
-/** Fails on a serious accessibility fault. With SCREENSHOTS set to a folder, it also saves pictures. */
+/** Runs in the page: the texts that a long word has pushed past the side of their row. */
+const findOverflow = () =>
+  [...document.querySelectorAll('[dir=auto]')]
+    .filter(
+      (text) =>
+        /\S{20}/.test(text.textContent) && text.checkVisibility({ visibilityProperty: true }),
+    )
+    .filter(({ parentElement: row }) => row.scrollWidth > row.clientWidth + 1)
+    .map((text) => text.textContent);
+
+/** Fails on a serious accessibility fault or on overflow. With SCREENSHOTS set to a folder, it also saves pictures. */
 export async function checkScreen(page, name) {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   if (process.env.SCREENSHOTS) await savePictures(page, `${process.env.SCREENSHOTS}/${name}`);
@@ -31,4 +43,5 @@ export async function checkScreen(page, name) {
       nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`),
     );
   expect.soft(serious, `accessibility of ${name}`).toEqual([]);
+  expect.soft(await page.evaluate(findOverflow), `overflow in ${name}`).toEqual([]);
 }

@@ -65,6 +65,8 @@ async function find(query) {
 
 export const findText = (text) => find(() => screen.getByText(text));
 
+export const findTextsWith = (part) => find(() => screen.getAllByText(part, { exact: false }));
+
 export const press = async (name, role = 'button') =>
   userEvent.press(await find(() => screen.getByRole(role, { name })));
 

@@ -1,0 +1,93 @@
+const GONE = 'Not available';
+
+/**
+ * Every screen, as `[path, full, empty]`: a text that it shows with the tour's records, and one that it
+ * shows to the only member of a new company, if that differs. A route or tab without a row fails
+ * test/native/screens.test.jsx.
+ */
+const ROWS = [
+  ['', 'Gate B is shut', 'No conversations yet'],
+  ['chat/crew', 'Gate B is shut', GONE],
+  ['chat/crew/info', 'Owner', GONE],
+  ['new-chat', 'Driver', 'Colleagues show here'],
+  ['new-group', 'Group name'],
+  ['new-team', 'Team name'],
+  ['join-team', 'Anyone in the team has it'],
+  ['search', 'Search everything'],
+  ['urgent/crew/note', 'Keep trying', GONE],
+
+  ['directory', 'Your manager', 'Bring your colleagues in'],
+  ['people/:ben', 'Reports to', GONE],
+
+  ['work', '1 request to approve', 'Apps'],
+  ['notifications', 'Due soon', 'Nothing yet'],
+  ['alerts', 'Confirmed', 'No alerts received'],
+  ['alerts/sent', '1 of 1 confirmed', GONE],
+  ['roll-calls', 'Live', 'No roll-calls yet'],
+  ['roll-calls/new', 'Alert everyone clocked in'],
+  ['roll-calls/drill', '0 of 1 safe', GONE],
+  ['mail', 'Gate permit', 'IMAP server'],
+
+  ['check-in', 'Clocked in', 'No records yet'],
+  ['routes', '888 m', 'No routes yet'],
+  ['routes/round', 'Post in a chat', 'No position was recorded'],
+  ['month', 'Late'],
+  ['team-today', 'Ben', 'Ann'],
+  ['timesheet', 'Driver', 'Ann'],
+  ['workplaces', '3 people', 'No location'],
+  ['workplace/main', 'Working days'],
+
+  ['reports', 'Daily report to Cat', 'No reports yet'],
+  ['reports/received', 'Add a comment', GONE],
+  ['write-report', 'Submit report'],
+  ['missing-reports', 'Among your direct reports', 'Everyone has reported'],
+  ['tasks', 'Overdue', 'Nothing to do'],
+  ['tasks/given', 'Add a comment', GONE],
+  ['tasks/given/edit', 'Save task', GONE],
+  ['new-task', 'Assign task'],
+  ['announcements', 'Fire drill', 'No announcements yet'],
+  ['announcements/news', 'Read by', GONE],
+  ['new-announcement', 'Publish'],
+  ['my-requests/leave', 'Pending', 'No requests yet'],
+  ['my-requests/leave/new', 'First day'],
+  ['my-requests/expense/new', 'Receipts'],
+  ['my-requests/trip/new', 'Destination'],
+  ['my-requests/correction/new', 'Missing punch'],
+  ['requests/trip', 'Add a comment', GONE],
+  ['approvals', 'Albany', 'Nothing is waiting'],
+  ['approvals/export', 'XLSX'],
+
+  ['leads', 'Nadia', 'No leads yet'],
+  ['leads/nadia', 'Convert to customer', GONE],
+  ['edit-lead/nadia', 'Save lead', GONE],
+  ['customers', 'Nadia', 'No customers yet'],
+  ['customers/nadia', 'Shelving', GONE],
+  ['edit-customer', 'Save customer'],
+  ['sales', 'Lead funnel', 'No orders yet'],
+  ['orders/first', 'Mark as won', GONE],
+  ['edit-order/first', 'Save order', GONE],
+
+  ['me', 'Foreman', 'Sign out'],
+  ['me/profile', 'Yard', 'None'],
+  ['me/notifications', 'Hide previews'],
+  ['me/mailbox', 'Change login', 'IMAP server'],
+  ['me/teams', '3 members', 'No teams yet'],
+  ['me/account', 'You sign in with'],
+  ['me/admin', '3 people', '1 person'],
+
+  ['admin', '3 people', '1 person'],
+  ['admin/members', 'Driver', 'Ann'],
+  ['admin/members/:ben', 'Remove member', GONE],
+  ['admin/members/:ben/remove', 'Who takes over', GONE],
+  ['admin/new-member', 'Add member'],
+  ['admin/departments', 'Yard', 'No departments yet'],
+  ['admin/import', 'Choose file'],
+  ['admin/company', 'United States'],
+  ['admin/alert-usage', '0 calls, 0 SMS'],
+  ['admin/export', 'What you get'],
+  ['admin/audit', 'Added Ben', 'No changes yet'],
+];
+
+/** `benId` is the member whose pages are visited. */
+export const tourStops = (benId) =>
+  ROWS.map(([path, full, empty = full]) => ({ path: path.replace(':ben', benId), full, empty }));
