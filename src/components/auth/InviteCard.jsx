@@ -1,7 +1,7 @@
 import { formatInviteCode } from '@muster/domain/inviteCode';
 import { excerpt } from '@muster/domain/text';
-import QRCode from 'react-native-qrcode-svg';
 import Svg, { G, Rect, Text as SvgText } from 'react-native-svg';
+import { QRCode } from 'react-qr-code';
 import { space, typography } from '../../theme';
 import { themes } from '../../theme/themes';
 
@@ -31,8 +31,9 @@ export default function InviteCard({ ref, name, code, scanValue }) {
         <QRCode
           value={scanValue}
           size={QR_SIZE}
-          color={colors.text}
-          backgroundColor={colors.card}
+          level="M"
+          fgColor={colors.text}
+          bgColor={colors.card}
         />
       </G>
       <SvgText {...line('display', HEIGHT - 18, colors.text)}>{formatInviteCode(code)}</SvgText>
