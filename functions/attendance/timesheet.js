@@ -14,30 +14,23 @@ const READS_AT_ONCE = 4;
 // A query may have 100 filters and orders, and the four on requests count once for each person.
 const PEOPLE_PER_QUERY = 24;
 
-/** Past a screenful of people, one query for the whole company is quicker than many for a few. */
-async function fetchApproved(company, members, month) {
+/** Approved requests by member: those of `memberIds` or, with null, everyone's. */
+async function fetchApproved(company, memberIds, month) {
   const approved = company.collection('requests').where('status', '==', 'approved');
-  const groups = chunk(
-    members.map(({ id }) => id),
-    PEOPLE_PER_QUERY,
-  );
-  const queries =
-    groups.length > READS_AT_ONCE
-      ? [approved]
-      : groups.map((ids) => approved.where('memberId', 'in', ids));
-  const found = await Promise.all(
-    queries.map((query) =>
-      fetchRequestsInMonth(query, month, ['fields.clock', 'fields.punchKind']),
-    ),
+  const queries = memberIds
+    ? chunk(memberIds, PEOPLE_PER_QUERY).map((ids) => approved.where('memberId', 'in', ids))
+    : [approved];
+  const found = await pLimit(READS_AT_ONCE).map(queries, (query) =>
+    fetchRequestsInMonth(query, month, ['fields.clock', 'fields.punchKind']),
   );
   return groupBy(found.flat(), ({ memberId }) => memberId);
 }
 
 /** Each member's totals. Timecards are read a few at a time, so only totals pile up in memory. */
-async function fetchSheet(company, members, month) {
+async function fetchSheet(company, members, { month, memberIds = null }) {
   const [companyRow, approved] = await Promise.all([
     fetchRow(company),
-    fetchApproved(company, members, month),
+    fetchApproved(company, memberIds, month),
   ]);
 
   async function sheetOf(group) {
@@ -60,7 +53,7 @@ export const timesheet = action(
   { who: 'admin', schema: timesheetSchema },
   async ({ input, company }) => {
     const members = await fetchRowsById(company.collection('members'), input.memberIds);
-    const sheet = await fetchSheet(company, members.filter(Boolean), input.month);
+    const sheet = await fetchSheet(company, members.filter(Boolean), input);
     return sheet.map(({ member, totals }) => ({ id: member.id, ...totals }));
   },
 );
@@ -70,7 +63,7 @@ export const exportTimesheet = action(
   async ({ input: { month, format }, company }) => {
     const members = await fetchManyRows(company.collection('members').orderBy('name'));
     const figures = Object.entries(FIGURES);
-    const rows = (await fetchSheet(company, members, month))
+    const rows = (await fetchSheet(company, members, { month }))
       .filter(({ totals }) => Object.values(totals).some(Boolean))
       .map(({ member, lastWorkplace, totals }) => [
         member.name,
