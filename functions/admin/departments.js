@@ -12,7 +12,7 @@ import {
 import { Refusal } from '@muster/domain/refusal';
 import { fold, formatCount } from '@muster/domain/text';
 import { fetchDepartment, fetchDepartments, writeDepartment } from '../directory/departments.js';
-import { activeMembersOf, writeMember } from '../directory/members.js';
+import { activeMembersOf, checkMovedCount, writeMember } from '../directory/members.js';
 import { fetchIds } from '../platform/database.js';
 import { orgAction } from './orgAction.js';
 
@@ -83,6 +83,7 @@ export const deleteDepartment = orgAction(departmentIdSchema, async (context) =>
 
   const staff = activeMembersOf(company).where('departmentId', '==', gone.id);
   const memberIds = await fetchIds(staff, transaction);
+  checkMovedCount(memberIds.length);
   const last = nextOrder(departments);
   const lifted = departments
     .filter(({ parentId }) => parentId === gone.id)

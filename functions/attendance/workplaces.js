@@ -4,7 +4,7 @@ import { MAIN_WORKPLACE } from '@muster/domain/attendance/workplaces';
 import { LIMITS } from '@muster/domain/limits';
 import { Refusal } from '@muster/domain/refusal';
 import { orgAction } from '../admin/orgAction.js';
-import { fetchActiveMembers, writeMember } from '../directory/members.js';
+import { checkMovedCount, fetchActiveMembers, writeMember } from '../directory/members.js';
 import { fetchRow, fetchRows, stored } from '../platform/database.js';
 
 /** Makes `memberIds` the people of a workplace. Whoever is no longer among them goes to the main one. */
@@ -15,6 +15,7 @@ async function staff({ transaction, company }, workplaceId, memberIds, now) {
   );
   const arrivingIds = new Set(memberIds);
   const leaving = before.filter(({ id }) => !arrivingIds.delete(id));
+  checkMovedCount(arrivingIds.size + leaving.length);
   const arriving = await fetchActiveMembers(company, [...arrivingIds], {
     field: 'memberIds',
     transaction,

@@ -3,8 +3,8 @@ import { remindUnreadSchema } from '@muster/domain/chat/schemas';
 import { Refusal } from '@muster/domain/refusal';
 import { fetchAvailability } from '../attendance/availability.js';
 import { notify } from '../notifications/notify.js';
-import { action } from '../platform/callable.js';
-import { database, fetchRow, fetchRows, fetchRowsById, serverTime } from '../platform/database.js';
+import { action, denied } from '../platform/callable.js';
+import { fetchRow, fetchRows, fetchRowsById, inBatch, serverTime } from '../platform/database.js';
 
 /** Nudges those who have not read the caller's message and are at work. A message gets one reminder. */
 export const remindUnread = action(
@@ -14,9 +14,7 @@ export const remindUnread = action(
     const ref = conversationRef.collection('messages').doc(input.messageId);
     const [conversation, message] = await Promise.all([fetchRow(conversationRef), fetchRow(ref)]);
     if (message?.senderId !== caller.id || !conversation?.memberIds.includes(caller.id)) {
-      throw new Refusal('You can remind people only of your own messages.', {
-        code: 'permission-denied',
-      });
+      throw denied('You can remind people only of your own messages.');
     }
     if (message.remindedAt) return;
 
@@ -32,16 +30,17 @@ export const remindUnread = action(
     const atWork = unread.filter((member) => availabilityOf(member)?.kind === 'working');
     if (atWork.length === 0) throw new Refusal('Nobody who has yet to read it is at work now.');
 
-    const batch = database().batch().update(ref, { remindedAt: serverTime() });
-    notify(batch, {
-      companyId: company.id,
-      key: `unread-${ref.path}`,
-      memberIds: atWork.map(({ id }) => id),
-      kind: 'messages',
-      title: `${caller.name} asks you to read a message`,
-      body: conversation.name ?? '',
-      path: `/chat/${conversation.id}?${new URLSearchParams({ messageId: message.id })}`,
+    await inBatch((batch) => {
+      batch.update(ref, { remindedAt: serverTime() });
+      notify(batch, {
+        companyId: company.id,
+        key: `unread-${ref.path}`,
+        memberIds: atWork.map(({ id }) => id),
+        kind: 'messages',
+        title: `${caller.name} asks you to read a message`,
+        body: conversation.name ?? '',
+        path: `/chat/${conversation.id}?${new URLSearchParams({ messageId: message.id })}`,
+      });
     });
-    await batch.commit();
   },
 );

@@ -73,3 +73,10 @@ export const directReportsOf = (company, managerId) =>
 
 export const fetchDirectReports = (company, managerId, transaction) =>
   fetchRows(directReportsOf(company, managerId), transaction);
+
+export function checkMovedCount(count) {
+  if (count <= LIMITS.movedAtOnce) return;
+  throw new Refusal(
+    `This would move ${formatCount(count)} people, and one change can move ${formatCount(LIMITS.movedAtOnce)}. Move some of them first.`,
+  );
+}

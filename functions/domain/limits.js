@@ -8,6 +8,8 @@ export const LIMITS = {
   fileBytes: 20 * MEGABYTE,
   groupMembers: 2_000,
   companyMembers: 10_000,
+  // A commit holds 10 MiB with its index entries, of which moving one member takes about 1.4 kB.
+  movedAtOnce: 4_000,
   staffSheetRows: 10_000,
   staffSheetBytes: 5 * MEGABYTE,
   urgentRecipients: 500,

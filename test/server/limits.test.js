@@ -7,6 +7,7 @@ import { newMember } from '@muster/domain/directory/records';
 import { reportFormSchema } from '@muster/domain/reports/schemas';
 import { validate } from '@muster/domain/schema';
 import { expect, test } from '@playwright/test';
+import { workplaceInput } from '../../dev/data/attendance.js';
 import { addChat } from '../../dev/data/chat.js';
 import { addCompany, storeAll, uniqueSuffix } from '../../dev/data/company.js';
 import { addTeam } from '../../dev/data/teams.js';
@@ -68,6 +69,14 @@ test('an import cannot make a company’s 10,001st member', () => {
     });
   expect(plan(9999).membersAfter).toHaveLength(10_000);
   expect(() => plan(10_000)).toThrow('This would make 10,001 members. A company can have 10,000.');
+});
+
+test('one change cannot move 4,001 people', async () => {
+  const { ann } = (await addCompany({ ann: { role: 'admin' } })).people;
+  const depot = workplaceInput({ workplaceId: 'depot', memberIds: ids(4001) });
+  await expect((await callerFor(ann))('attendance.saveWorkplace', depot)).rejects.toThrow(
+    'This would move 4,001 people, and one change can move 4,000.',
+  );
 });
 
 test('an urgent send takes 500 recipients, and no more', async () => {
