@@ -4,6 +4,8 @@ import { addAnnsCompany, storedMember } from '../support/organisation.js';
 
 const MOST_TABS = 60;
 
+const SKIPPED_BY_TAB = `:is(input, textarea, button, [role=radio], [role=checkbox], [role=tab])[tabindex="-1"]:not(:disabled, [aria-disabled=true])`;
+
 /** Tabs to `target`, sees its focus ring, and presses `key`. */
 async function reach(target, key = 'Enter') {
   const { keyboard } = target.page();
@@ -57,4 +59,23 @@ test('screens: the admin console works from the keyboard alone', async ({ signed
   await reach(button(page, 'Move several'));
   await reach(page.getByRole('checkbox', { name: /^Ben Tester/ }), 'Space');
   await expect(page.getByText('1 selected')).toBeVisible();
+});
+
+test('screens: each part of the console opens from the keyboard, and Tab reaches all its controls', async ({
+  signedIn,
+}) => {
+  const { ann } = await addAnnsCompany({ ben: {} });
+  const page = await signedIn(ann, { viewport: COMPUTER, path: '/admin' });
+  const parts = page.getByRole('region', { name: 'Admin' }).getByRole('button');
+  await expect(parts).toContainText(['Members', 'Audit log']);
+
+  for (const part of await parts.all()) {
+    await reach(part);
+    const opened = page.locator('main h1, [aria-modal]').filter({ visible: true });
+    await expect(opened).toHaveCount(1);
+    await expect(page.locator(SKIPPED_BY_TAB).filter({ visible: true })).toHaveCount(0);
+    await page.keyboard.press('Escape');
+    await expect(opened).toHaveCount(0);
+    await expect(part).toBeFocused();
+  }
 });
