@@ -47,9 +47,11 @@ export function Tag({ x, y, text }) {
   );
 }
 
-export function Office({ view, office, name }) {
+export function Office({ view, office, name, fix }) {
   const { primary } = useTheme().colors;
   const { x, y } = view.project(office);
+  // The name keeps to the side where the person is not.
+  const nameY = fix && view.project(fix).y < y ? y + 28 : y - 18;
   return (
     <G>
       <Circle
@@ -62,7 +64,7 @@ export function Office({ view, office, name }) {
         strokeWidth={1.5}
       />
       <Circle cx={x} cy={y} r={5} fill={primary} />
-      <Tag x={x} y={y - 18} text={excerpt(name, 20)} />
+      <Tag x={x} y={nameY} text={excerpt(name, 20)} />
     </G>
   );
 }

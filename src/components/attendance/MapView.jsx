@@ -27,7 +27,9 @@ function MapView({ ref, workplace, points = [], fix, caption, height = 230 }) {
           <>
             {Boolean(tileUrl) &&
               tilesOf(view, tileUrl).map((tile) => <Image key={`${tile.x} ${tile.y}`} {...tile} />)}
-            {Boolean(office) && <Office view={view} office={office} name={workplace.officeName} />}
+            {Boolean(office) && (
+              <Office view={view} office={office} name={workplace.officeName} fix={fix} />
+            )}
             {points.length > 0 && <Route view={view} points={points} />}
             {Boolean(fix) && <Position view={view} fix={fix} />}
             <ScaleBar view={view} />

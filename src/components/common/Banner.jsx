@@ -20,6 +20,7 @@ export default function Banner({
   return (
     <Stack
       row
+      wrap
       gap="sm"
       role="alert"
       style={[styles.banner, !fullWidth && styles.rounded, { backgroundColor: tones[tone].tint }]}
@@ -34,7 +35,7 @@ export default function Banner({
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: space.md },
+  banner: { paddingHorizontal: space.md, rowGap: 0, justifyContent: 'flex-end' },
   rounded: { borderRadius: radius.field },
-  message: { flex: 1, paddingVertical: space.sm },
+  message: { flex: 1, minWidth: 170, paddingVertical: space.sm },
 });
