@@ -10,7 +10,7 @@ import Button from '../common/Button';
 import EmptyState from '../common/EmptyState';
 import { checkRow } from '../common/checkRow';
 import List from '../common/List';
-import SearchField from '../common/SearchField';
+import SearchBar from '../common/SearchBar';
 import Stack from '../common/Stack';
 import ChatRow from './ChatRow';
 
@@ -47,14 +47,12 @@ export default function ChatPicker({ success, sendTo, onDone }) {
 
   return (
     <>
-      <Stack style={styles.gutter}>
-        <SearchField
-          label="Search chats"
-          placeholder="Chat or colleague"
-          value={text}
-          onChangeText={setText}
-        />
-      </Stack>
+      <SearchBar
+        label="Search chats"
+        placeholder="Chat or colleague"
+        value={text}
+        onChangeText={setText}
+      />
       <List
         rows={chats}
         renderRow={renderChat}

@@ -1,13 +1,11 @@
 import { mdiCloudOffOutline, mdiMagnify } from '@mdi/js';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useMessageSearch } from '../../hooks/chat/useMessageSearch';
-import { space } from '../../theme';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
 import EmptyState from '../common/EmptyState';
 import List from '../common/List';
-import SearchField from '../common/SearchField';
+import SearchBar from '../common/SearchBar';
 import SkeletonRows from '../common/SkeletonRows';
 import MessageHit from './MessageHit';
 
@@ -38,15 +36,13 @@ export default function MessageSearch({ conversationId, onPick }) {
 
   return (
     <>
-      <View style={styles.field}>
-        <SearchField
-          autoFocus
-          label="Search messages"
-          placeholder="Search"
-          value={text}
-          onChangeText={setText}
-        />
-      </View>
+      <SearchBar
+        autoFocus
+        label="Search messages"
+        placeholder="Search"
+        value={text}
+        onChangeText={setText}
+      />
       {Boolean(search.failure) && search.hits.length > 0 && (
         <Banner
           fullWidth
@@ -73,7 +69,3 @@ export default function MessageSearch({ conversationId, onPick }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { paddingHorizontal: space.lg, paddingVertical: space.sm },
-});

@@ -1,13 +1,12 @@
 import { mdiCheck, mdiMagnify } from '@mdi/js';
 import { fold } from '@muster/domain/text';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { space } from '../../theme';
+import { ScrollView } from 'react-native';
 import EmptyState from './EmptyState';
 import Icon from './Icon';
 import List from './List';
 import ListRow from './ListRow';
-import SearchField from './SearchField';
+import SearchBar from './SearchBar';
 import Sheet from './Sheet';
 
 const MOST_WITHOUT_SEARCH = 8;
@@ -38,9 +37,7 @@ export default function OptionSheet({ title, options, value, onPick, onClose }) 
   const sought = fold(text.trim());
   return (
     <Sheet tall title={title} onClose={onClose}>
-      <View style={styles.search}>
-        <SearchField placeholder="Search" value={text} onChangeText={setText} />
-      </View>
+      <SearchBar placeholder="Search" value={text} onChangeText={setText} />
       <List
         rows={options.filter(({ label }) => fold(label).includes(sought))}
         keyExtractor={keyOf}
@@ -51,7 +48,3 @@ export default function OptionSheet({ title, options, value, onPick, onClose }) 
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: space.lg, paddingVertical: space.sm },
-});

@@ -1,14 +1,12 @@
 import { mdiAccountSearchOutline } from '@mdi/js';
-import { StyleSheet, View } from 'react-native';
 import { useAvailability } from '../../hooks/attendance/useAvailability';
 import { usePeopleSearch } from '../../hooks/directory/usePeopleSearch';
-import { space } from '../../theme';
 import { withAvailability } from '../attendance/availabilityLook';
 import { checkRow } from './checkRow';
 import EmptyState from './EmptyState';
 import List from './List';
 import PersonRow from './PersonRow';
-import SearchField from './SearchField';
+import SearchBar from './SearchBar';
 
 /** People to search and pick from. With `checkedIds`, each row is a checkbox. */
 export default function PeopleList({
@@ -24,14 +22,12 @@ export default function PeopleList({
 
   return (
     <>
-      <View style={styles.search}>
-        <SearchField
-          label="Search people"
-          placeholder="Name, title or phone"
-          value={text}
-          onChangeText={setText}
-        />
-      </View>
+      <SearchBar
+        label="Search people"
+        placeholder="Name, title or phone"
+        value={text}
+        onChangeText={setText}
+      />
       <List
         rows={matches}
         header={text === '' ? header : null}
@@ -49,7 +45,3 @@ export default function PeopleList({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: space.lg, paddingVertical: space.sm },
-});

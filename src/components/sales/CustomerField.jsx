@@ -1,15 +1,13 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { useMe } from '../../hooks/directory/usePeople';
 import { useSalesRecords } from '../../hooks/sales/useSalesRecords';
 import { useRouter } from '../../hooks/useRouter';
-import { space } from '../../theme';
 import EmptyState from '../common/EmptyState';
 import Field from '../common/form/Field';
 import PickerButton from '../common/form/PickerButton';
 import LiveList from '../common/LiveList';
-import SearchField from '../common/SearchField';
+import SearchBar from '../common/SearchBar';
 import Sheet from '../common/Sheet';
 import { APP_LOOKS } from '../work/appLooks';
 import { SALES_LOOKS } from './salesLook';
@@ -44,9 +42,7 @@ export default function CustomerField({ form }) {
       />
       {isOpen && (
         <Sheet tall title="Customer" onClose={() => setIsOpen(false)}>
-          <View style={styles.search}>
-            <SearchField placeholder={placeholder} value={search} onChangeText={setSearch} />
-          </View>
+          <SearchBar placeholder={placeholder} value={search} onChangeText={setSearch} />
           <LiveList
             live={live}
             empty={
@@ -66,7 +62,3 @@ export default function CustomerField({ form }) {
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: space.lg, paddingBottom: space.sm },
-});
