@@ -1,4 +1,5 @@
 import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 
 // These ship as ES modules or untranspiled source.
 const TO_TRANSPILE = [
@@ -36,6 +37,8 @@ const phone = (platform) => ({
 
 export default {
   testTimeout: 120_000,
+  // By default, a machine with two cores would use one.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     { ...shared, displayName: 'unit', testMatch: ['<rootDir>/test/unit/**/*.test.js'] },
     phone('ios'),
