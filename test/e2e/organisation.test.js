@@ -163,6 +163,7 @@ test('screens: an admin runs the company from a phone, and each change is logged
   const page = await signedIn(ann, { path: '/me/admin' });
   await row(page, 'Name and region').click();
   await row(page, 'Time zone').click();
+  await expect(page.getByRole('radio', { checked: true })).toBeInViewport();
   await page.getByRole('searchbox').fill('berlin');
   await page.getByRole('radio', { name: 'Europe/Berlin' }).click();
   await button(page, 'Save').click();

@@ -10,6 +10,7 @@ import SearchBar from './SearchBar';
 import Sheet from './Sheet';
 
 const MOST_WITHOUT_SEARCH = 8;
+const SHOWN_ABOVE_CHOSEN = 3;
 
 const keyOf = ({ value }) => String(value);
 
@@ -35,10 +36,13 @@ export default function OptionSheet({ title, options, value, onPick, onClose }) 
     );
   }
   const sought = fold(text.trim());
+  const chosenIndex = sought === '' ? options.findIndex((option) => option.value === value) : 0;
   return (
     <Sheet tall title={title} onClose={onClose}>
       <SearchBar placeholder="Search" value={text} onChangeText={setText} />
       <List
+        key={sought}
+        initialScrollIndex={Math.max(chosenIndex - SHOWN_ABOVE_CHOSEN, 0)}
         rows={options.filter(({ label }) => fold(label).includes(sought))}
         keyExtractor={keyOf}
         rowHeight={52}
