@@ -103,6 +103,16 @@ export default [
     rules: { 'no-restricted-imports': ['error', { patterns: [SERVICE_ONLY] }] },
   },
   {
+    files: ['functions/**'],
+    ignores: ['functions/platform/triggers.js'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: 'firebase-functions/firestore', message: 'Use platform/triggers.js.' },
+      ],
+    },
+  },
+  {
     files: ['{functions,scripts,dev,test,bench}/**/*.{js,cjs}', '*.config.{js,cjs}'],
     languageOptions: { globals: globals.node },
   },

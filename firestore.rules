@@ -328,6 +328,15 @@ service cloud.firestore {
       allow get: if isMember(companyId) && managerId == me();
     }
 
+    // No such documents exist. An app asks for them to learn whether it, or the server, is out of date.
+    match /currentFormat/{format} {
+      allow get: if int(format) == 2;
+    }
+
+    match /pastFormats/{format} {
+      allow get: if int(format) < 2;
+    }
+
     match /companies/{companyId}/mailAccounts/{memberId} {
       allow get: if isMember(companyId) && memberId == me();
 

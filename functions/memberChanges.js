@@ -1,30 +1,26 @@
 import { toRow } from '@muster/domain/storedTimes';
-import { onDocumentUpdated } from 'firebase-functions/firestore';
 import { tellOfNewPhone } from './alerts/phones.js';
 import { syncClaims } from './auth/accounts.js';
 import { unlinkMailboxOf } from './mail/accounts.js';
 import { forgetDevicesOf } from './notifications/devices.js';
 import { companyRef } from './platform/database.js';
-import './platform/options.js';
+import { onDocumentUpdated } from './platform/triggers.js';
 import { rerouteRequests } from './requests/reroute.js';
 
 const document = 'companies/{companyId}/members/{memberId}';
 
 /** What other areas do when a member's record changes. Each step is safe to repeat. */
-export const onMemberUpdated = onDocumentUpdated(
-  { document, retry: true },
-  async ({ params, data }) => {
-    const company = companyRef(params.companyId);
-    const hasChanged = (field) => data.before.get(field) !== data.after.get(field);
+export const onMemberUpdated = onDocumentUpdated({ document }, async ({ params, data }) => {
+  const company = companyRef(params.companyId);
+  const hasChanged = (field) => data.before.get(field) !== data.after.get(field);
 
-    const member = toRow(data.after);
-    if (hasChanged('role') && member.userId) await syncClaims(member.userId);
-    if (hasChanged('phone')) await tellOfNewPhone(company, member);
-    if (hasChanged('active'))
-      await Promise.all(
-        [forgetDevicesOf, unlinkMailboxOf].map((forget) => forget(company, params.memberId)),
-      );
-    if (['managerId', 'role', 'active'].some(hasChanged))
-      await rerouteRequests(company, params.memberId);
-  },
-);
+  const member = toRow(data.after);
+  if (hasChanged('role') && member.userId) await syncClaims(member.userId);
+  if (hasChanged('phone')) await tellOfNewPhone(company, member);
+  if (hasChanged('active'))
+    await Promise.all(
+      [forgetDevicesOf, unlinkMailboxOf].map((forget) => forget(company, params.memberId)),
+    );
+  if (['managerId', 'role', 'active'].some(hasChanged))
+    await rerouteRequests(company, params.memberId);
+});

@@ -7,6 +7,8 @@ import { fromRoot } from './paths.js';
 
 const [projectId] = process.argv.slice(2);
 
+const migrate = (...flags) => run(process.execPath, ['scripts/migrate.js', projectId, ...flags]);
+
 await command(async () => {
   if (!projectId)
     throw new SetupProblem('Name the Firebase project: npm run deploy -- <project-id>');
@@ -16,8 +18,12 @@ await command(async () => {
       ['Nothing was deployed. See docs/operations.md.', ...problems].join('\n- '),
     );
 
+  await migrate('--check');
+
+  // The rules go first, so that no older app stores an old shape behind the migrations.
   const [program, ...args] = firebaseCli();
   await run(program, [...args, 'deploy', '--only', 'firestore,functions', '--project', projectId]);
+  await migrate();
   await exportWeb(fromRoot('dist', 'web'));
   copyFileSync(fromRoot(appSettingsFile(projectId)), fromRoot('dist', 'web', 'settings.json'));
   console.log('Rules, indexes and functions are deployed. Put dist/web on your static host.');

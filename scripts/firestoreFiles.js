@@ -1,4 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
+import { FORMAT } from '@muster/domain/format';
 import { LIMITS } from '@muster/domain/limits';
 import { fromRoot } from './paths.js';
 
@@ -7,11 +8,12 @@ const readParts = (folder) =>
     .sort()
     .map((name) => readFileSync(fromRoot('firestore', folder, name), 'utf8'));
 
-/** Firestore takes one rules file. This joins the areas' own, with the domain's limits filled in. */
+/** Firestore takes one rules file. This joins the areas' own, with the domain's numbers filled in. */
 export function assembleRules() {
   const body = readParts('rules')
     .join('\n')
     .replace(/\$\{LIMITS\.(\w+)\}/g, (placeholder, name) => LIMITS[name] ?? placeholder)
+    .replaceAll('${FORMAT}', FORMAT)
     .replace(/^(?=.)/gm, '    ');
 
   return `// Written by \`npm run rules\` from firestore/rules/. Edit the files there.

@@ -18,6 +18,9 @@ export async function startDevelopment() {
 
   // Server code reads its environment on import, so it is loaded only now.
   const { hasDemoCompany, seedDemoCompany } = await import('../demo/index.js');
+  const { MIGRATIONS } = await import('../../functions/migrations.js');
+  const { runMigrations } = await import('../../functions/platform/migrate.js');
+  await runMigrations(MIGRATIONS);
   if (!(await hasDemoCompany())) await withoutTriggers(ports, seedDemoCompany);
   await runSchedules();
 

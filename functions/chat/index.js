@@ -1,10 +1,6 @@
 import { toRow } from '@muster/domain/storedTimes';
-import {
-  onDocumentCreated,
-  onDocumentUpdated,
-  onDocumentWritten,
-} from 'firebase-functions/firestore';
 import { areaCallable } from '../platform/callable.js';
+import { onDocumentCreated, onDocumentUpdated, onDocumentWritten } from '../platform/triggers.js';
 import { announceMessage } from './announceMessage.js';
 import { followEditOrRecall, followReaction } from './followChanges.js';
 import { createGroup } from './groups.js';
@@ -15,17 +11,16 @@ const MESSAGE_PATH = 'companies/{companyId}/conversations/{conversationId}/messa
 export const chat = areaCallable({ createGroup, remindUnread });
 
 export const onMessageCreated = onDocumentCreated(
-  { document: MESSAGE_PATH, retry: true },
+  { document: MESSAGE_PATH },
   ({ params: { companyId, conversationId, messageId } }) =>
     announceMessage(companyId, { id: messageId, conversationId }),
 );
 
-export const onMessageUpdated = onDocumentUpdated(
-  { document: MESSAGE_PATH, retry: true },
-  ({ params, data }) => followEditOrRecall(params, toRow(data.before), toRow(data.after)),
+export const onMessageUpdated = onDocumentUpdated({ document: MESSAGE_PATH }, ({ params, data }) =>
+  followEditOrRecall(params, toRow(data.before), toRow(data.after)),
 );
 
 export const onReactionWritten = onDocumentWritten(
-  { document: `${MESSAGE_PATH}/reactions/{memberId}`, retry: true },
+  { document: `${MESSAGE_PATH}/reactions/{memberId}` },
   ({ params }) => followReaction(params),
 );

@@ -1,10 +1,9 @@
 import { toRow } from '@muster/domain/storedTimes';
-import { onDocumentCreated } from 'firebase-functions/firestore';
-import '../platform/options.js';
+import { onDocumentCreated } from '../platform/triggers.js';
 import { announceComment } from './announceComment.js';
 
 const document = 'companies/{companyId}/{parents}/{parentId}/comments/{commentId}';
 
-export const onCommentCreated = onDocumentCreated({ document, retry: true }, (event) =>
+export const onCommentCreated = onDocumentCreated({ document }, (event) =>
   announceComment(event.params.companyId, toRow(event.data)),
 );

@@ -1,9 +1,8 @@
-import { onDocumentCreated } from 'firebase-functions/firestore';
-import '../platform/options.js';
+import { onDocumentCreated } from '../platform/triggers.js';
 import { planMediaCheck } from './jobs.js';
 
 export const onMediaCreated = onDocumentCreated(
-  { document: 'companies/{companyId}/media/{mediaId}', retry: true },
+  { document: 'companies/{companyId}/media/{mediaId}' },
   ({ params, data }) =>
     planMediaCheck({ companyId: params.companyId, url: data.get('url'), now: Date.now() }),
 );

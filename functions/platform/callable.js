@@ -1,3 +1,4 @@
+import { FORMAT, formatRefusal } from '@muster/domain/format';
 import { Refusal } from '@muster/domain/refusal';
 import { hasRole } from '@muster/domain/roles';
 import { validate } from '@muster/domain/schema';
@@ -41,9 +42,10 @@ async function identify(auth, who) {
  */
 export const action = ({ who = 'employee', schema }, run) => ({ who, schema, run });
 
-async function perform(name, chosen, input, request) {
+async function perform(name, chosen, { format, input }, request) {
   try {
-    if (!chosen) throw new Refusal('Update Muster to do this.', { code: 'unimplemented' });
+    if (format !== FORMAT) throw formatRefusal(!(format > FORMAT));
+    if (!chosen) throw new Refusal('The server cannot do this yet.', { code: 'unimplemented' });
     const identity = await identify(request.auth, chosen.who);
     const address = addressOf(request.rawRequest);
     return await chosen.run({ ...identity, address, input: validate(chosen.schema, input ?? {}) });
@@ -62,17 +64,20 @@ async function perform(name, chosen, input, request) {
 
 /** A Cloud Function for a single action. */
 export const callable = (name, only, options = {}) =>
-  onCall(options, (request) => perform(name, only, request.data, request));
+  onCall(options, (request) => {
+    const { format, ...input } = request.data ?? {};
+    return perform(name, only, { format, input }, request);
+  });
 
 /**
- * One Cloud Function for all of an area's actions, called with `{ action, input }`.
+ * One Cloud Function for all of an area's actions, called with `{ format, action, input }`.
  * They share warm instances, so a rarely used action meets no cold start of its own.
  */
 export function areaCallable(actions, options = {}) {
   const byName = new Map(Object.entries(actions));
   const cloudFunction = onCall(options, (request) => {
-    const { action: name, input } = request.data ?? {};
-    return perform(name, byName.get(name), input, request);
+    const { action: name, ...call } = request.data ?? {};
+    return perform(name, byName.get(name), call, request);
   });
   return Object.assign(cloudFunction, { actions });
 }

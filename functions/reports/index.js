@@ -1,6 +1,6 @@
 import { toRow } from '@muster/domain/storedTimes';
-import { onDocumentWritten } from 'firebase-functions/firestore';
 import { areaCallable } from '../platform/callable.js';
+import { onDocumentWritten } from '../platform/triggers.js';
 import { announceReport, markRead } from './delivery.js';
 import { draft } from './draft.js';
 import { listMissing, remindMissing } from './missing.js';
@@ -9,11 +9,8 @@ const document = 'companies/{companyId}/reports/{reportId}';
 
 export const reports = areaCallable({ draft, markRead, listMissing, remindMissing });
 
-export const onReportWritten = onDocumentWritten(
-  { document, retry: true },
-  async ({ params, data }) => {
-    const isNewRevision =
-      data.after.exists && data.after.get('revision') !== data.before.get('revision');
-    if (isNewRevision) await announceReport(params.companyId, toRow(data.after));
-  },
-);
+export const onReportWritten = onDocumentWritten({ document }, async ({ params, data }) => {
+  const isNewRevision =
+    data.after.exists && data.after.get('revision') !== data.before.get('revision');
+  if (isNewRevision) await announceReport(params.companyId, toRow(data.after));
+});

@@ -1,7 +1,7 @@
 import { toRow } from '@muster/domain/storedTimes';
-import { onDocumentWritten } from 'firebase-functions/firestore';
 import { areaCallable } from '../platform/callable.js';
 import { companyRef } from '../platform/database.js';
+import { onDocumentWritten } from '../platform/triggers.js';
 import { convertLead, renameInOrders } from './customers.js';
 import { exportList } from './exportList.js';
 import { recountLeads, totalWonOrders } from './summaries.js';
@@ -9,7 +9,7 @@ import { recountLeads, totalWonOrders } from './summaries.js';
 /** Calls `update(company, versions)` with a record as it was and is, when one of `fields` changes. */
 const onChangeOf = (collection, fields, update) =>
   onDocumentWritten(
-    { document: `companies/{companyId}/${collection}/{id}`, retry: true },
+    { document: `companies/{companyId}/${collection}/{id}` },
     async ({ params, data }) => {
       const versions = [data.before, data.after].filter(({ exists }) => exists).map(toRow);
       if (fields.some((field) => versions[0][field] !== versions[1]?.[field]))

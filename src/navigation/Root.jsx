@@ -3,8 +3,10 @@ import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
+import { selectOutdatedSide } from '../redux/connection';
 import { selectSession } from '../redux/session';
 import SignInScreen from '../screens/auth/SignInScreen';
+import UpdateScreen from '../screens/UpdateScreen';
 import { fontFiles } from '../theme/typography';
 import { logWarning } from '../utils/log';
 import { laterScreen, loadLaterScreens } from './laterScreen';
@@ -16,6 +18,7 @@ preventAutoHideAsync().catch(logWarning);
 
 export default function Root() {
   const { isReady, identity, notice } = useSelector(selectSession);
+  const outdatedSide = useSelector(selectOutdatedSide);
   const [areFontsLoaded, fontError] = useFonts(fontFiles);
   const canShow = isReady && (areFontsLoaded || fontError !== null);
 
@@ -31,11 +34,13 @@ export default function Root() {
   }, [isSigningIn]);
 
   if (!canShow) return null;
-  if (identity?.memberId) return <Workspace key={identity.memberId} />;
+  if (identity?.memberId && !outdatedSide) return <Workspace key={identity.memberId} />;
+
+  const wayIn = identity ? <CreateOrJoinScreen /> : <SignInScreen notice={notice} />;
   return (
     <>
       <StatusBar style="auto" />
-      {identity ? <CreateOrJoinScreen /> : <SignInScreen notice={notice} />}
+      {outdatedSide ? <UpdateScreen outdatedSide={outdatedSide} /> : wayIn}
     </>
   );
 }

@@ -6,7 +6,7 @@ import { createOutbox } from '../services/outbox/outbox';
 import { openMemberStorage } from '../services/storage/memberStorage';
 import { deviceShelf, wipeMemberShelves } from '../services/storage/shelf';
 import { logWarning } from '../utils/log';
-import { selectIsConnected, selectIsReconnecting } from './connection';
+import { compareFormats, selectIsConnected, selectIsReconnecting } from './connection';
 import { draftsLoaded } from './drafts';
 import { liveApi } from './liveQuery';
 import { outboxChanged } from './outbox';
@@ -20,6 +20,7 @@ const openMemberData = (memberId) => async (dispatch, getState, member) => {
   const outbox = createOutbox({
     shelf: outboxShelf,
     deliver,
+    isSameFormat: () => dispatch(compareFormats()),
     isConnected: () => selectIsConnected(getState()),
     areListsBehind: () => selectIsReconnecting(getState()),
     onChange: (items) => dispatch(outboxChanged(items)),

@@ -1,9 +1,13 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { fetchOutdatedSide } from '../services/backend/format';
 
-/** `isOnline` is the device's word. `isLive` is true while the server really answers. */
+/**
+ * `isOnline` is the device's word. `isLive` is true while the server really answers. `outdatedSide`
+ * is 'app' or 'server' while their formats differ.
+ */
 export const connectionSlice = createSlice({
   name: 'connection',
-  initialState: { isOnline: true, isLive: false },
+  initialState: { isOnline: true, isLive: false, outdatedSide: null },
   reducers: {
     connectionChanged(state, { payload }) {
       Object.assign(state, payload);
@@ -12,6 +16,15 @@ export const connectionSlice = createSlice({
 });
 
 export const { connectionChanged } = connectionSlice.actions;
+
+/** Resolves to whether the app and the server have the same format. */
+export const compareFormats = () => async (dispatch) => {
+  const outdatedSide = await fetchOutdatedSide();
+  dispatch(connectionChanged({ outdatedSide }));
+  return outdatedSide === null;
+};
+
+export const selectOutdatedSide = ({ connection }) => connection.outdatedSide;
 
 export const selectIsOnline = ({ connection }) => connection.isOnline;
 

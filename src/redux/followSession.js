@@ -13,7 +13,7 @@ import {
   restoreSession,
   signOut,
 } from './changeSession';
-import { connectionChanged, selectIsConnected, selectIsOnline } from './connection';
+import { compareFormats, connectionChanged, selectIsConnected, selectIsOnline } from './connection';
 import { selectIdentity } from './session';
 
 const RENEW_AGAIN_AFTER = 3000;
@@ -81,7 +81,9 @@ export const followSession = () => (dispatch, getState) => {
   function setLive(isLive) {
     const wasConnected = selectIsConnected(getState());
     dispatch(connectionChanged({ isLive }));
-    if (isLive && !wasConnected) dispatch(resumeOutbox());
+    if (!isLive || wasConnected) return;
+    dispatch(resumeOutbox());
+    dispatch(compareFormats()).catch(logWarning);
   }
 
   function onAccount(account) {

@@ -24,7 +24,7 @@ function deploy({ app, server, missingSecret = 'NONE' }) {
   };
   for (const [file, text] of Object.entries(files)) writeFileSync(file, text);
   const { stderr } = spawnSync(process.execPath, [fromRoot('scripts/deploy.js'), projectId], {
-    env: { PATH: folder },
+    env: { ...process.env, PATH: folder },
     encoding: 'utf8',
   });
   Object.keys(files).forEach((file) => rmSync(file));

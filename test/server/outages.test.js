@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { readdirSync, readFileSync } from 'node:fs';
 import { mock } from 'node:test';
 import { MINUTE } from '@muster/domain/time';
+import { FORMAT } from '@muster/domain/format';
 import { expect, test } from '@playwright/test';
 import { WriteBatch } from 'firebase-admin/firestore';
 import { SMTPServer } from 'smtp-server';
@@ -24,7 +25,7 @@ import { newEmail } from '../support/organisation.js';
 import { withSettings } from '../support/server.js';
 
 const askForCode = (contact) =>
-  requestCode.run({ data: { contact }, rawRequest: { headers: {}, ip: contact } });
+  requestCode.run({ data: { format: FORMAT, contact }, rawRequest: { headers: {}, ip: contact } });
 
 const tell = (company, { id }) =>
   deliverBroadcast(company.id, {

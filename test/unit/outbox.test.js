@@ -21,6 +21,7 @@ function setUp(shelf = memoryShelf()) {
     shelf,
     deliver: world.deliver,
     isConnected: () => world.isConnected,
+    isSameFormat: async () => !world.isOutdated,
     areListsBehind: () => world.areListsBehind,
     onChange: (items) => (world.items = items),
   });
@@ -40,6 +41,17 @@ test('an item is shown at once, and leaves the disk only when it is stored', asy
 
   await wait(MINUTE);
   expect([world.stored, world.shelf.keys(), world.items]).toEqual([['a'], [], []]);
+});
+
+test('what is refused for its format waits for the update, however long and however quiet', async () => {
+  const world = setUp();
+  world.isOutdated = true;
+  world.deliver.mockRejectedValue(new Refusal('You are not allowed to do this.'));
+  await world.outbox.add(item('a'));
+  await world.outbox.add(item('b', { lane: 'track', quiet: true }));
+  await wait(10 * MINUTE);
+  expect(world.items).toMatchObject([{ status: 'sending' }, { status: 'sending' }]);
+  expect(world.shelf.keys()).toEqual(['a', 'b']);
 });
 
 test('a stalled item holds up its own lane and no other', async () => {

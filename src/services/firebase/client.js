@@ -1,3 +1,4 @@
+import { FORMAT } from '@muster/domain/format';
 import { initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth, signInWithCustomToken } from 'firebase/auth';
 import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
@@ -21,7 +22,7 @@ export async function openClient({ firebase, emulators }) {
     ...openDocuments(app, emulators),
 
     async callFunction(name, data, options) {
-      const result = await httpsCallable(functions, name, options)(data);
+      const result = await httpsCallable(functions, name, options)({ ...data, format: FORMAT });
       return result.data;
     },
 

@@ -1,3 +1,4 @@
+import { stampOf } from '@muster/domain/format';
 import { encodeTimes, toRow } from '@muster/domain/storedTimes';
 import * as full from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
@@ -22,6 +23,12 @@ const encodeBytes = (value) =>
   value instanceof Uint8Array ? lite.Bytes.fromUint8Array(value) : value;
 
 const decodeBytes = (value) => (value instanceof lite.Bytes ? value.toUint8Array() : value);
+
+const encodeWrite = (fields, serverTimes = []) => ({
+  ...mapFields(encodeTimes(fields, lite.Timestamp), encodeBytes),
+  ...Object.fromEntries(serverTimes.map((name) => [name, lite.serverTimestamp()])),
+  writeId: stampOf(fields.writeId),
+});
 
 function rowWithout(field, doc) {
   const { [field]: unwanted, ...row } = toRow(doc);
@@ -91,9 +98,8 @@ export function openDocuments(app, emulators) {
     },
 
     /** With a `guard`, it is stored only if the document is still as it was when `guard()` passed. */
-    writeDocument({ path, fields, serverTimes = [], merge = false, guard }) {
-      const times = Object.fromEntries(serverTimes.map((name) => [name, lite.serverTimestamp()]));
-      const data = { ...mapFields(encodeTimes(fields, lite.Timestamp), encodeBytes), ...times };
+    writeDocument({ path, fields, serverTimes, merge = false, guard }) {
+      const data = encodeWrite(fields, serverTimes);
       const doc = lite.doc(liteStore, path);
       if (!guard) return lite.setDoc(doc, data, { merge });
 

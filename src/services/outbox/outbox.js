@@ -1,3 +1,4 @@
+import { isFormatRefusal } from '@muster/domain/format';
 import { Refusal } from '@muster/domain/refusal';
 import { backoff, SECOND } from '@muster/domain/time';
 import { logError, logWarning } from '../../utils/log';
@@ -16,8 +17,16 @@ const overwrites = (item, other) =>
  * Keeps each item on `shelf` until it is stored on the server or discarded. An item is 'sending',
  * 'failed' with a `reason`, or 'sent' and waiting for the server's row to take its place on screen,
  * which cannot come while `areListsBehind()`. Tries made while `isConnected()` is false use up no retries.
+ * Nothing is given up unless `isSameFormat()` resolves to true: it waits for the update instead.
  */
-export function createOutbox({ shelf, deliver, isConnected, areListsBehind, onChange }) {
+export function createOutbox({
+  shelf,
+  deliver,
+  isConnected,
+  isSameFormat,
+  areListsBehind,
+  onChange,
+}) {
   const items = new Map();
   const busy = new Set();
   const timers = new Map();
@@ -94,13 +103,17 @@ export function createOutbox({ shelf, deliver, isConnected, areListsBehind, onCh
     shelf.write(item.id, failed).catch(logError);
   }
 
-  function handleFailure(item, error, wasConnected) {
+  // The rules give no reason, so an app that is too old hears the same "no" as a wrong write.
+  const isFinal = async (error) =>
+    error instanceof Refusal && (await isSameFormat().catch(logWarning)) && !isFormatRefusal(error);
+
+  function handleFailure(item, error, { isRefused, wasConnected }) {
     logWarning(error);
-    if (error instanceof Refusal)
-      return item.quiet ? drop(item.id) : markFailed(item, error.message);
+    if (isRefused) return item.quiet ? drop(item.id) : markFailed(item, error.message);
 
     const tries = item.tries + 1;
-    const retriesUsed = item.retriesUsed + (wasConnected && isConnected() ? 1 : 0);
+    const wasUnanswered = wasConnected && isConnected() && !(error instanceof Refusal);
+    const retriesUsed = item.retriesUsed + (wasUnanswered ? 1 : 0);
     if (retriesUsed > RETRIES && !item.quiet) return markFailed(item, 'The server did not answer.');
     items.set(item.id, { ...item, tries, retriesUsed });
     startTimer(item.id, backoff(tries, BACKOFF));
@@ -135,8 +148,9 @@ export function createOutbox({ shelf, deliver, isConnected, areListsBehind, onCh
       await deliver(item, onProgress, checkWanted);
       if (isKept()) markSent(item);
     } catch (error) {
+      const isRefused = isWanted() && (await isFinal(error));
       await consultShelf().catch(logError);
-      if (isWanted()) handleFailure(item, error, wasConnected);
+      if (isWanted()) handleFailure(item, error, { isRefused, wasConnected });
     }
     busy.delete(id);
     sync();

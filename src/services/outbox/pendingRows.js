@@ -1,4 +1,7 @@
-export const isStoredIn = (row, item) => row.writeId === item.id || row.clientId === item.id;
+import { writeIdIn } from '@muster/domain/format';
+
+export const isStoredIn = (row, item) =>
+  writeIdIn(row.writeId) === item.id || row.clientId === item.id;
 
 /** Whether the server holds a row as it is shown. */
 export const isStored = ({ outbox }) => !outbox || outbox.status === 'sent';

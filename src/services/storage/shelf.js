@@ -1,36 +1,41 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { logError } from '../../utils/log';
 import { listFiles, removeFiles } from './files';
+import { KEY_PREFIX, listEntries, upgradeDevice } from './upgrade';
 
-// The version of what is stored on a device. Changing a stored shape means a new one, and a migration.
-const FORMAT = 'muster.1';
-const MEMBERS = `${FORMAT}/member/`;
+let upgrading = null;
 
-const keysUnder = async (prefix) =>
-  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+// Here and not at the app's start, because a track also goes on with no screen.
+const upgraded =
+  (work) =>
+  async (...args) => {
+    await (upgrading ??= upgradeDevice());
+    return work(...args);
+  };
 
 /** JSON values under one prefix of AsyncStorage. */
 const openShelf = (prefix) => ({
-  read: async (key) => JSON.parse(await AsyncStorage.getItem(prefix + key)),
+  read: upgraded(async (key) => JSON.parse(await AsyncStorage.getItem(prefix + key))),
 
-  write: (key, value) => AsyncStorage.setItem(prefix + key, JSON.stringify(value)),
+  write: upgraded((key, value) => AsyncStorage.setItem(prefix + key, JSON.stringify(value))),
 
-  remove: (key) => AsyncStorage.removeItem(prefix + key),
+  remove: upgraded((key) => AsyncStorage.removeItem(prefix + key)),
 
   /** Resolves to `[key, value]` pairs. */
-  async readAll() {
-    const pairs = await AsyncStorage.multiGet(await keysUnder(prefix));
-    return pairs
+  readAll: upgraded(async () => {
+    const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+    return (await AsyncStorage.multiGet(keys))
       .filter(([, text]) => text !== null)
       .map(([key, text]) => [key.slice(prefix.length), JSON.parse(text)]);
-  },
+  }),
 });
 
 /** What belongs to the device, whoever is signed in. */
-export const deviceShelf = openShelf(`${FORMAT}/device/`);
+export const deviceShelf = openShelf(`${KEY_PREFIX}device/`);
 
 /** What belongs to one member, and leaves the device with them. */
-export const memberShelf = (memberId, name) => openShelf(`${MEMBERS}${memberId}/${name}/`);
+export const memberShelf = (memberId, name) =>
+  openShelf(`${KEY_PREFIX}member/${memberId}/${name}/`);
 
 /** Removes every member's shelves and files, but those for which `keep(memberId, name)` is true. */
 export async function wipeMemberShelves(keep = () => false) {
@@ -40,6 +45,8 @@ export async function wipeMemberShelves(keep = () => false) {
     .then((files) => removeFiles(files.map(({ key }) => key).filter(isUnwanted)))
     .catch(logError);
 
-  const keys = await keysUnder(MEMBERS);
-  await AsyncStorage.multiRemove(keys.filter((key) => isUnwanted(key.slice(MEMBERS.length))));
+  const unwanted = (await listEntries()).filter(
+    ({ memberId, shelf }) => memberId && !keep(memberId, shelf),
+  );
+  await AsyncStorage.multiRemove(unwanted.map(({ storedKey }) => storedKey));
 }

@@ -1,4 +1,5 @@
 // Holds a person's ledger and screens against a fresh read that passes neither the app nor the proxy.
+import { writeIdIn } from '@muster/domain/format';
 import { isDeepStrictEqual } from 'node:util';
 import { MINUTE } from '@muster/domain/time';
 import { expect } from '@playwright/test';
@@ -85,7 +86,7 @@ export async function audit(company, person) {
   }
   for (const { label } of overtakers(person, fresh.messages))
     note('out of order', `message ${label}`);
-  if (byId(fresh.chatStates)[chat.id]?.writeId !== ledger.lastPin?.id)
+  if (writeIdIn(byId(fresh.chatStates)[chat.id]?.writeId) !== ledger.lastPin?.id)
     note('out of order', 'a pin');
   for (const { reason } of device.failures) note(reason !== NO_ANSWER && 'refused', `“${reason}”`);
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { newMember } from '@muster/domain/directory/records';
+import { stampOf } from '@muster/domain/format';
 import { encodeTimes } from '@muster/domain/storedTimes';
 import { initializeApp } from 'firebase/app';
 import * as sdk from 'firebase/firestore/lite';
@@ -25,7 +26,7 @@ const convert = (fields, change) =>
   Object.fromEntries(Object.entries(fields).map(([name, value]) => [name, change(value)]));
 
 export const forClient = (fields) =>
-  convert(encodeTimes({ writeId: randomUUID(), ...fields }, sdk.Timestamp), (value) => {
+  convert(encodeTimes({ writeId: stampOf(randomUUID()), ...fields }, sdk.Timestamp), (value) => {
     if (value === NOW) return sdk.serverTimestamp();
     return value instanceof Uint8Array ? sdk.Bytes.fromUint8Array(value) : value;
   });

@@ -1,0 +1,4 @@
+/** In the order in which they run. One that has been released is never changed or taken out. */
+export const MIGRATIONS = [
+  // To format 2.
+];

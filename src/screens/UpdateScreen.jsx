@@ -1,0 +1,53 @@
+import { mdiUpdate } from '@mdi/js';
+import { SECOND } from '@muster/domain/time';
+import { useCallback, useEffect } from 'react';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useDispatch } from 'react-redux';
+import EmptyState from '../components/common/EmptyState';
+import { useAction } from '../hooks/useAction';
+import { compareFormats } from '../redux/connection';
+import { HOW_TO_UPDATE, loadNewerBuild } from '../services/device/update';
+import { makeStyles } from '../theme';
+import { logWarning } from '../utils/log';
+
+const CHECK_EVERY = 20 * SECOND;
+
+const WORDS = {
+  app: { title: 'Update Muster', advice: HOW_TO_UPDATE },
+  server: {
+    title: 'Waiting for your company’s server',
+    advice: 'It has yet to be updated for this version of Muster.',
+  },
+};
+
+/** Stands in for the whole app while its format is not the server's, as it would misread records. */
+export default function UpdateScreen({ outdatedSide }) {
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  const check = useCallback(
+    () => Promise.all([loadNewerBuild(), dispatch(compareFormats())]),
+    [dispatch],
+  );
+  const [checkNow, isBusy] = useAction(check);
+
+  useEffect(() => {
+    const checkQuietly = () => check().catch(logWarning);
+    checkQuietly();
+    const timer = setInterval(checkQuietly, CHECK_EVERY);
+    return () => clearInterval(timer);
+  }, [check]);
+
+  const { title, advice } = WORDS[outdatedSide];
+  return (
+    <SafeAreaView style={styles.page}>
+      <EmptyState
+        icon={mdiUpdate}
+        title={title}
+        message={`${advice} Your drafts are safe, and what is unsent goes out afterwards.`}
+        action={{ label: 'Check again', isBusy, onPress: checkNow }}
+      />
+    </SafeAreaView>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({ page: { flex: 1, backgroundColor: colors.card } }));

@@ -1,0 +1,15 @@
+/** The format of what a device stores. A release that changes one of those shapes raises it. */
+export const DEVICE_FORMAT = 2;
+
+/**
+ * In order. Each brings the values on one `shelf` up to its `format`, with `change(value, key)`.
+ * Null drops the value. One that has been released is never changed or taken out.
+ */
+export const DEVICE_MIGRATIONS = [
+  {
+    // Format 1 took the newer server's "no" for a refusal of the item itself.
+    format: 2,
+    shelf: 'outbox',
+    change: (item) => ({ ...item, status: 'sending', reason: null, tries: 0, retriesUsed: 0 }),
+  },
+];
