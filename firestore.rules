@@ -69,6 +69,11 @@ service cloud.firestore {
       return value is string && value.size() >= shortest && value.size() <= longest;
     }
 
+    // Firestore holds the years 1 to 9999, of which calendars and time zones know only some.
+    function isTime(value) {
+      return value >= timestamp.date(1970, 1, 1) && value < timestamp.date(2200, 1, 1);
+    }
+
     // The outbox stamps each write with a `writeId`, to tell later whether that very write was stored.
     function hasExactly(fields) {
       return incoming().keys().hasAll(fields)
@@ -154,7 +159,7 @@ service cloud.firestore {
     }
 
     function expiresInTime(time) {
-      return time is timestamp && incoming().expiresAt <= time + duration.value(90, 'd');
+      return isTime(time) && incoming().expiresAt <= time + duration.value(90, 'd');
     }
 
     match /companies/{companyId}/trackPoints/{pointId} {
@@ -172,7 +177,7 @@ service cloud.firestore {
       allow create, update: if isOwnTrack(companyId, incoming())
         && hasExactly(['memberId', 'startedAt', 'endedAt', 'distanceM', 'expiresAt'])
         && incoming().distanceM >= 0
-        && incoming().endedAt is timestamp
+        && isTime(incoming().endedAt)
         && expiresInTime(incoming().startedAt)
         && (resource == null || (changesOnly(['endedAt', 'distanceM']) && incoming().endedAt >= resource.data.endedAt));
     }
@@ -433,6 +438,7 @@ service cloud.firestore {
         let parts = report.periodStart.split('-');
         let day = timestamp.date(int(parts[0]), int(parts[1]), int(parts[2]));
         return report.periodStart.matches('2[0-9]{3}-[0-9]{2}-[0-9]{2}')
+          && [day.month(), day.day()] == [int(parts[1]), int(parts[2])]
           && (report.type == 'daily'
             || (report.type == 'weekly' && day.dayOfWeek() == 1)
             || (report.type == 'monthly' && day.day() == 1));
@@ -556,7 +562,7 @@ service cloud.firestore {
           && order.amount < 1000000000000
           && math.round(order.amount * 100.0) / 100.0 == order.amount
           && order.currency.matches('[A-Z]{3}')
-          && (order.status == 'draft' ? order.closedAt == null : order.status in ['won', 'lost'] && order.closedAt is timestamp);
+          && (order.status == 'draft' ? order.closedAt == null : order.status in ['won', 'lost'] && isTime(order.closedAt));
       }
 
       function orderFields() {

@@ -39,6 +39,11 @@ function isText(value, shortest, longest) {
   return value is string && value.size() >= shortest && value.size() <= longest;
 }
 
+// Firestore holds the years 1 to 9999, of which calendars and time zones know only some.
+function isTime(value) {
+  return value >= timestamp.date(1970, 1, 1) && value < timestamp.date(2200, 1, 1);
+}
+
 // The outbox stamps each write with a `writeId`, to tell later whether that very write was stored.
 function hasExactly(fields) {
   return incoming().keys().hasAll(fields)

@@ -12,7 +12,7 @@ function isOwnTrack(companyId, track) {
 }
 
 function expiresInTime(time) {
-  return time is timestamp && incoming().expiresAt <= time + duration.value(${LIMITS.trackDays}, 'd');
+  return isTime(time) && incoming().expiresAt <= time + duration.value(${LIMITS.trackDays}, 'd');
 }
 
 match /companies/{companyId}/trackPoints/{pointId} {
@@ -30,7 +30,7 @@ match /companies/{companyId}/routes/{sessionId} {
   allow create, update: if isOwnTrack(companyId, incoming())
     && hasExactly(['memberId', 'startedAt', 'endedAt', 'distanceM', 'expiresAt'])
     && incoming().distanceM >= 0
-    && incoming().endedAt is timestamp
+    && isTime(incoming().endedAt)
     && expiresInTime(incoming().startedAt)
     && (resource == null || (changesOnly(['endedAt', 'distanceM']) && incoming().endedAt >= resource.data.endedAt));
 }

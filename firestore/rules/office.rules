@@ -10,6 +10,7 @@ match /companies/{companyId}/reports/{reportId} {
     let parts = report.periodStart.split('-');
     let day = timestamp.date(int(parts[0]), int(parts[1]), int(parts[2]));
     return report.periodStart.matches('2[0-9]{3}-[0-9]{2}-[0-9]{2}')
+      && [day.month(), day.day()] == [int(parts[1]), int(parts[2])]
       && (report.type == 'daily'
         || (report.type == 'weekly' && day.dayOfWeek() == 1)
         || (report.type == 'monthly' && day.day() == 1));

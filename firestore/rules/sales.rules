@@ -63,7 +63,7 @@ match /companies/{companyId}/orders/{orderId} {
       && order.amount < ${LIMITS.amount}
       && math.round(order.amount * 100.0) / 100.0 == order.amount
       && order.currency.matches('[A-Z]{3}')
-      && (order.status == 'draft' ? order.closedAt == null : order.status in ['won', 'lost'] && order.closedAt is timestamp);
+      && (order.status == 'draft' ? order.closedAt == null : order.status in ['won', 'lost'] && isTime(order.closedAt));
   }
 
   function orderFields() {

@@ -1,25 +1,12 @@
 import { dateAt } from '@muster/domain/calendar';
-import { SECOND } from '@muster/domain/time';
 import { useEffect, useState } from 'react';
-import { watchForeground } from '../services/device/foreground';
+import { watchClock } from '../services/device/clock';
 import { useWorkplace } from './attendance/useWorkplace';
-
-const TICK = 30 * SECOND;
 
 /** The time, for what changes by itself, such as a task becoming overdue. */
 export function useNow() {
   const [now, setNow] = useState(Date.now);
-
-  useEffect(() => {
-    const tick = () => setNow(Date.now());
-    const timer = setInterval(tick, TICK);
-    const stopWatching = watchForeground(tick);
-    return () => {
-      clearInterval(timer);
-      stopWatching();
-    };
-  }, []);
-
+  useEffect(() => watchClock(() => setNow(Date.now())), []);
   return now;
 }
 

@@ -3,11 +3,11 @@ import { nameOf } from '@muster/domain/directory/names';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMember } from '../../hooks/directory/usePeople';
+import { useDates } from '../../hooks/useDates';
 import { useLive } from '../../hooks/useLive';
 import { useRouter } from '../../hooks/useRouter';
 import { receivedAlertsQuery } from '../../redux/alerts/queries';
 import { makeStyles, radius, space } from '../../theme';
-import { formatMoment } from '../../utils/dates';
 import Button from '../common/Button';
 import IconTile from '../common/IconTile';
 import Stack from '../common/Stack';
@@ -22,6 +22,7 @@ const urgencyOf = (alert) => (alert.answer ? -1 : Number(isRollCall(alert)));
 
 /** Stays above every screen until the member has confirmed each alert. */
 export default function AlertBanner() {
+  const { formatMoment } = useDates();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const router = useRouter();

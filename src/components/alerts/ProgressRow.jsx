@@ -4,8 +4,8 @@ import { triesOf } from '@muster/domain/alerts/records';
 import { nameOf } from '@muster/domain/directory/names';
 import { MINUTE } from '@muster/domain/time';
 import { useMember } from '../../hooks/directory/usePeople';
+import { useDates } from '../../hooks/useDates';
 import { useNow } from '../../hooks/useNow';
-import { formatMoment } from '../../utils/dates';
 import PersonRow from '../common/PersonRow';
 
 const describeTry = ({ channel, status, reason }) =>
@@ -20,6 +20,7 @@ function describeNextStep({ channel, nextStep, nextStepAt }, now) {
 
 /** A recipient, with what has been tried to reach them and what comes next. */
 export default function ProgressRow({ alert, ...row }) {
+  const { formatMoment } = useDates();
   const now = useNow();
   const told = useMember(alert.toldId);
   const lines = [

@@ -1,8 +1,8 @@
 import { isRollCall } from '@muster/domain/alerts/rollCall';
 import { nameOf } from '@muster/domain/directory/names';
 import { useMember } from '../../hooks/directory/usePeople';
+import { useDates } from '../../hooks/useDates';
 import { useRouter } from '../../hooks/useRouter';
-import { formatRecent } from '../../utils/dates';
 import ListRow from '../common/ListRow';
 import RowCorner from '../common/RowCorner';
 import StatusPill from '../common/StatusPill';
@@ -11,6 +11,7 @@ import ConfirmButton from './ConfirmButton';
 import ReceivedRollCallRow from './ReceivedRollCallRow';
 
 export default function ReceivedAlertRow({ alert }) {
+  const { formatRecent } = useDates();
   const router = useRouter();
   const sender = useMember(alert.senderId);
   if (isRollCall(alert)) return <ReceivedRollCallRow alert={alert} />;

@@ -3,9 +3,9 @@ import { LONGEST_SHIFT } from '@muster/domain/attendance/punches';
 import { nameOf } from '@muster/domain/directory/names';
 import { StyleSheet } from 'react-native';
 import { useMember } from '../../hooks/directory/usePeople';
+import { useDates } from '../../hooks/useDates';
 import { useNow } from '../../hooks/useNow';
 import { space } from '../../theme';
-import { formatRecent } from '../../utils/dates';
 import ListRow from '../common/ListRow';
 import RowCorner from '../common/RowCorner';
 import StatusPill from '../common/StatusPill';
@@ -13,6 +13,7 @@ import { standingOf, STANDINGS } from './answers';
 import RollCallAnswer from './RollCallAnswer';
 
 export default function ReceivedRollCallRow({ alert }) {
+  const { formatRecent } = useDates();
   const caller = useMember(alert.senderId);
   const isRecent = useNow() - alert.createdAt < LONGEST_SHIFT;
   return (

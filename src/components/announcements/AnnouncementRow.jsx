@@ -1,6 +1,6 @@
 import { excerpt } from '@muster/domain/text';
+import { useDates } from '../../hooks/useDates';
 import { useRouter } from '../../hooks/useRouter';
-import { formatDay } from '../../utils/dates';
 import ListRow from '../common/ListRow';
 import RecordPill from '../common/RecordPill';
 import { APP_LOOKS } from '../work/appLooks';
@@ -8,6 +8,7 @@ import { APP_LOOKS } from '../work/appLooks';
 const UNREAD = { label: 'Unread', tone: 'amber' };
 
 export default function AnnouncementRow({ announcement, isUnread = false }) {
+  const { formatDay } = useDates();
   const router = useRouter();
   return (
     <ListRow

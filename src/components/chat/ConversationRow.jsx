@@ -3,10 +3,10 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useChatName } from '../../hooks/chat/useConversation';
+import { useDates } from '../../hooks/useDates';
 import { activityTimeOf, selectChatStates } from '../../redux/chat/inbox';
 import { selectUnreadCount } from '../../redux/chat/unread';
 import { makeStyles, space } from '../../theme';
-import { formatRecent } from '../../utils/dates';
 import CountBadge from '../common/CountBadge';
 import Icon from '../common/Icon';
 import Text from '../common/Text';
@@ -23,6 +23,7 @@ const mark = (label, icon) => (
 );
 
 function ConversationRow({ conversation, isOpen, onOpen, onMenu }) {
+  const { formatRecent } = useDates();
   const styles = useStyles();
   const { id } = conversation;
   const { title, partner } = useChatName(conversation);

@@ -3,14 +3,15 @@ import { splitAtHit } from '@muster/domain/search/textTerms';
 import { firstNameOf } from '@muster/domain/directory/names';
 import { useConversation } from '../../hooks/chat/useConversation';
 import { useMember } from '../../hooks/directory/usePeople';
+import { useDates } from '../../hooks/useDates';
 import { makeStyles } from '../../theme';
-import { formatRecent } from '../../utils/dates';
 import PersonRow from '../common/PersonRow';
 import Text from '../common/Text';
 import ChatRow from './ChatRow';
 
 /** A message that a search for `query` found: under its chat's name or, `inOneChat`, its sender's. */
 export default function MessageHit({ message, query, inOneChat = false, onPress }) {
+  const { formatRecent } = useDates();
   const styles = useStyles();
   const sender = useMember(message.senderId);
   const { row: conversation } = useConversation(message.conversationId);

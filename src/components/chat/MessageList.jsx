@@ -11,6 +11,7 @@ import { useMe } from '../../hooks/directory/usePeople';
 import { useHeldFor } from '../../hooks/useHeldFor';
 import { space } from '../../theme';
 import IconButton from '../common/IconButton';
+import RowBoundary from '../common/RowBoundary';
 import MessageRow from './MessageRow';
 
 const RUN_GAP = 5 * MINUTE;
@@ -23,7 +24,8 @@ const isSameRun = (earlier, later) =>
   later.sentAt - earlier.sentAt < RUN_GAP;
 
 const keyOf = (row) => row.message.id;
-const renderRow = ({ item }) => <MessageRow {...item} />;
+const renderMessage = (row) => <MessageRow {...row} />;
+const renderRow = ({ item }) => <RowBoundary row={item} render={renderMessage} />;
 
 /** `chat` comes from `useOpenChat`. The ref has `showLatest()`. */
 export default function MessageList({ ref, conversation, chat }) {

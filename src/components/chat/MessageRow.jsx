@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+import { useDates } from '../../hooks/useDates';
 import { makeStyles, radius, space } from '../../theme';
-import { formatDay } from '../../utils/dates';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 import Bubble from './Bubble';
@@ -9,6 +9,7 @@ import DeliveryState from './DeliveryState';
 
 /** A message, with the day pill and the "New messages" line that may stand above it. */
 function MessageRow({ message, startsDay, isFirstUnread, isHighlighted, ...bubble }) {
+  const { formatDay } = useDates();
   const styles = useStyles();
   const pill = (words) => (
     <View style={styles.pill}>

@@ -1,4 +1,4 @@
-import { formatMoment } from '../../utils/dates';
+import { useDates } from '../../hooks/useDates';
 import { describeAvailability } from '../attendance/availabilityLook';
 import PersonRow from '../common/PersonRow';
 import StatusPill from '../common/StatusPill';
@@ -6,6 +6,7 @@ import Text from '../common/Text';
 
 /** When someone read a message or, if they have not, their `availability`. */
 export default function ReaderRow({ id, readAt, availability }) {
+  const { formatMoment } = useDates();
   if (readAt)
     return (
       <PersonRow

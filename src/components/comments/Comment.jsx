@@ -1,7 +1,7 @@
 import { nameOf } from '@muster/domain/directory/names';
 import { StyleSheet, View } from 'react-native';
 import { useMember } from '../../hooks/directory/usePeople';
-import { formatMoment } from '../../utils/dates';
+import { useDates } from '../../hooks/useDates';
 import Avatar from '../common/Avatar';
 import LinkedText from '../common/LinkedText';
 import SendFailure from '../common/SendFailure';
@@ -9,6 +9,7 @@ import Stack from '../common/Stack';
 import Text from '../common/Text';
 
 export default function Comment({ comment: { authorId, text, createdAt, outbox } }) {
+  const { formatMoment } = useDates();
   const author = useMember(authorId);
   return (
     <Stack row role="article" style={styles.comment}>

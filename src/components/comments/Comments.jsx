@@ -10,8 +10,11 @@ import Button from '../common/Button';
 import Card from '../common/Card';
 import TextField from '../common/form/TextField';
 import IconButton from '../common/IconButton';
+import RowBoundary from '../common/RowBoundary';
 import Section from '../common/Section';
 import Comment from './Comment';
+
+const renderComment = (comment) => <Comment comment={comment} />;
 
 const EMPTY = { text: '' };
 
@@ -38,7 +41,7 @@ export default function Comments({ parentType, live: parent }) {
           <Button variant="text" label="Show earlier comments" onPress={comments.loadMore} />
         )}
         {[...comments.rows].reverse().map((comment) => (
-          <Comment key={comment.id} comment={comment} />
+          <RowBoundary key={comment.id} row={comment} render={renderComment} />
         ))}
         <TextField
           form={form}

@@ -2,6 +2,7 @@ import { LegendList } from '@legendapp/list/react-native';
 import { View } from 'react-native';
 import { makeStyles, radius, sizes, space } from '../../theme';
 import { useRoomForFloatingButton } from './floatingButton';
+import RowBoundary from './RowBoundary';
 
 const idOf = (row) => row.id;
 
@@ -19,9 +20,10 @@ export default function List({
   const room = useRoomForFloatingButton();
 
   function renderItem({ item, index }) {
-    if (!inCard) return renderRow(item);
+    const row = <RowBoundary row={item} render={renderRow} />;
+    if (!inCard) return row;
     const ends = [index === 0 && styles.first, index === rows.length - 1 && styles.last];
-    return <View style={[styles.cardRow, ends]}>{renderRow(item)}</View>;
+    return <View style={[styles.cardRow, ends]}>{row}</View>;
   }
 
   // A header stays mounted as rows come and go, since it may hold the focus.

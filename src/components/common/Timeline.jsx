@@ -1,8 +1,8 @@
 import { nameOf } from '@muster/domain/directory/names';
 import { View } from 'react-native';
 import { useMembersById } from '../../hooks/directory/usePeople';
+import { useDates } from '../../hooks/useDates';
 import { makeStyles, radius } from '../../theme';
-import { formatMoment } from '../../utils/dates';
 import Card from './Card';
 import Section from './Section';
 import Stack from './Stack';
@@ -10,6 +10,7 @@ import Text from './Text';
 
 /** A record's `history`. `phrases` gives the words before the member's name, by event. */
 export default function Timeline({ history, phrases }) {
+  const { formatMoment } = useDates();
   const styles = useStyles();
   const membersById = useMembersById();
   if (!history) return null;

@@ -1,11 +1,12 @@
 import { mdiEmailOutline, mdiFlag } from '@mdi/js';
 import { excerpt } from '@muster/domain/text';
-import { formatRecent } from '../../utils/dates';
+import { useDates } from '../../hooks/useDates';
 import ListRow from '../common/ListRow';
 import RowCorner from '../common/RowCorner';
 import StatusPill from '../common/StatusPill';
 
 export default function MailRow({ item }) {
+  const { formatRecent } = useDates();
   const { subject, from, fromName, flagged, isFromManager, receivedAt } = item;
   // A name can claim to be anyone, so the address always shows beside it.
   const sender = [excerpt(fromName, 30), from, isFromManager && 'your manager']

@@ -1,11 +1,12 @@
 import { MAIL_PROBLEMS } from '@muster/domain/mail/problems';
-import { formatMoment } from '../../utils/dates';
+import { useDates } from '../../hooks/useDates';
 import Banner from '../common/Banner';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 
 /** The last sync and, if the latest try failed, why. `action` is the way out. */
 export default function SyncState({ account, action }) {
+  const { formatMoment } = useDates();
   return (
     <Stack gap="sm">
       <Banner

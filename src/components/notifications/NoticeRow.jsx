@@ -1,11 +1,12 @@
 import { mdiBellOutline } from '@mdi/js';
-import { formatRecent } from '../../utils/dates';
+import { useDates } from '../../hooks/useDates';
 import ListRow from '../common/ListRow';
 import RowCorner from '../common/RowCorner';
 import StatusPill from '../common/StatusPill';
 import { NOTICE_LOOKS } from './kinds';
 
 export default function NoticeRow({ notice, onPress }) {
+  const { formatRecent } = useDates();
   const { icon = mdiBellOutline, tone } = NOTICE_LOOKS[notice.kind] ?? {};
   return (
     <ListRow

@@ -3,7 +3,10 @@ import Button from '../common/Button';
 import Card from '../common/Card';
 import ListRow from '../common/ListRow';
 import NotLoaded from '../common/NotLoaded';
+import RowBoundary from '../common/RowBoundary';
 import SalesRow from './SalesRow';
+
+const renderOrder = (order) => <SalesRow collection="orders" record={order} />;
 
 export default function CustomerOrders({ customer }) {
   const live = useSalesRecords({
@@ -17,7 +20,7 @@ export default function CustomerOrders({ customer }) {
     <Card>
       {live.rows.length === 0 && <ListRow title="No orders yet" />}
       {live.rows.map((order) => (
-        <SalesRow key={order.id} collection="orders" record={order} />
+        <RowBoundary key={order.id} row={order} render={renderOrder} />
       ))}
       {live.hasMore && <Button variant="text" label="Show more" onPress={live.loadMore} />}
     </Card>

@@ -1,6 +1,6 @@
 import { mdiFlagOutline } from '@mdi/js';
+import { useDates } from '../../hooks/useDates';
 import { useRouter } from '../../hooks/useRouter';
-import { formatMoment } from '../../utils/dates';
 import ListRow from '../common/ListRow';
 import RecordPill from '../common/RecordPill';
 import { APP_LOOKS } from '../work/appLooks';
@@ -9,6 +9,7 @@ import { taskStatus } from './taskLook';
 const HIGH_PRIORITY = { icon: mdiFlagOutline, tone: 'red' };
 
 export default function TaskRow({ task, now }) {
+  const { formatMoment } = useDates();
   const router = useRouter();
   const isHigh = task.priority === 'high';
   return (

@@ -5,23 +5,24 @@ import LiveList from '../../components/common/LiveList';
 import Screen from '../../components/common/Screen';
 import Stack from '../../components/common/Stack';
 import Text from '../../components/common/Text';
+import { useDates } from '../../hooks/useDates';
 import { useLive } from '../../hooks/useLive';
 import { auditLogQuery } from '../../redux/admin/queries';
 import { space } from '../../theme';
-import { formatMoment } from '../../utils/dates';
-
-const renderEntry = ({ summary, actorName, at }) => (
-  <Stack gap="xs" style={styles.entry}>
-    <Text variant="small" weight="medium" selectable>
-      {summary}
-    </Text>
-    <Text variant="caption" color="muted">
-      {actorName} · {formatMoment(at)}
-    </Text>
-  </Stack>
-);
 
 export default function AuditLogScreen() {
+  const { formatMoment } = useDates();
+  const renderEntry = ({ summary, actorName, at }) => (
+    <Stack gap="xs" style={styles.entry}>
+      <Text variant="small" weight="medium" selectable>
+        {summary}
+      </Text>
+      <Text variant="caption" color="muted">
+        {actorName} · {formatMoment(at)}
+      </Text>
+    </Stack>
+  );
+
   return (
     <Screen title="Audit log">
       <LiveList

@@ -14,10 +14,10 @@ import Screen from '../../components/common/Screen';
 import Segmented from '../../components/common/Segmented';
 import Stack from '../../components/common/Stack';
 import { useMe } from '../../hooks/directory/usePeople';
+import { useDates } from '../../hooks/useDates';
 import { useLive } from '../../hooks/useLive';
 import { useRouter } from '../../hooks/useRouter';
 import { receivedAlertsQuery, sendsQuery } from '../../redux/alerts/queries';
-import { formatMoment } from '../../utils/dates';
 
 const TABS = [
   { value: 'received', label: 'Received' },
@@ -38,6 +38,7 @@ const EMPTY = {
 const renderReceived = (alert) => <ReceivedAlertRow alert={alert} />;
 
 export default function AlertsScreen() {
+  const { formatMoment } = useDates();
   const router = useRouter();
   const me = useMe();
   const [tab, setTab] = useState('received');

@@ -14,11 +14,11 @@ import Stack from '../../components/common/Stack';
 import StatusPill from '../../components/common/StatusPill';
 import Text from '../../components/common/Text';
 import { useMember } from '../../hooks/directory/usePeople';
+import { useDates } from '../../hooks/useDates';
 import { useLive } from '../../hooks/useLive';
 import { useRouter } from '../../hooks/useRouter';
 import { alertsOfSendQuery, rollCallQuery } from '../../redux/alerts/queries';
 import { endRollCall } from '../../services/alerts/alerts';
-import { formatMoment } from '../../utils/dates';
 
 function Summary({ rollCall: { id, text, senderId, endedAt }, safeCount, total }) {
   const caller = useMember(senderId);
@@ -98,6 +98,7 @@ function Board({ rollCall, alerts }) {
 }
 
 export default function RollCallScreen({ sendId }) {
+  const { formatMoment } = useDates();
   const live = useLive(rollCallQuery, { sendId });
   const rollCall = live.row;
   const alerts = useLive(

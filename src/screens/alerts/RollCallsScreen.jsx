@@ -10,12 +10,13 @@ import Stack from '../../components/common/Stack';
 import StatusPill from '../../components/common/StatusPill';
 import { useWorkplace } from '../../hooks/attendance/useWorkplace';
 import { useMe } from '../../hooks/directory/usePeople';
+import { useDates } from '../../hooks/useDates';
 import { useLive } from '../../hooks/useLive';
 import { useRouter } from '../../hooks/useRouter';
 import { rollCallsQuery } from '../../redux/alerts/queries';
-import { formatMoment } from '../../utils/dates';
 
 export default function RollCallsScreen() {
+  const { formatMoment } = useDates();
   const router = useRouter();
   const me = useMe();
   const workplace = useWorkplace();

@@ -5,10 +5,10 @@ import SendSummary from '../../components/alerts/SendSummary';
 import List from '../../components/common/List';
 import NotLoaded from '../../components/common/NotLoaded';
 import Screen from '../../components/common/Screen';
+import { useDates } from '../../hooks/useDates';
 import { useLive } from '../../hooks/useLive';
 import { useRouter } from '../../hooks/useRouter';
 import { alertsOfSendQuery, sendQuery } from '../../redux/alerts/queries';
-import { formatMoment } from '../../utils/dates';
 
 const hasFailed = (alert) => alert.status === 'failed';
 
@@ -19,6 +19,7 @@ const byConcern = (a, b) => isConfirmed(a) - isConfirmed(b) || hasFailed(b) - ha
 const renderRecipient = (alert) => <RecipientRow alert={alert} />;
 
 export default function SentAlertScreen({ sendId }) {
+  const { formatMoment } = useDates();
   const router = useRouter();
   const live = useLive(sendQuery, { sendId });
   const alerts = useLive(alertsOfSendQuery, { sendId });

@@ -10,6 +10,7 @@ import RecordCard from '../../components/common/RecordCard';
 import RecordScreen from '../../components/common/RecordScreen';
 import { useIsUnread } from '../../hooks/announcements/useIsUnread';
 import { useMe, useMember } from '../../hooks/directory/usePeople';
+import { useDates } from '../../hooks/useDates';
 import { useMarkRead } from '../../hooks/useMarkRead';
 import { useRecord } from '../../hooks/useRecord';
 import { useRouter } from '../../hooks/useRouter';
@@ -17,9 +18,9 @@ import {
   announcementReadMark,
   removeAnnouncement,
 } from '../../services/announcements/announcements';
-import { formatMoment } from '../../utils/dates';
 
 export default function AnnouncementScreen({ announcementId }) {
+  const { formatMoment } = useDates();
   const router = useRouter();
   const live = useRecord('announcements', announcementId);
   const author = useMember(live.row?.authorId);

@@ -15,14 +15,16 @@ import Sheet from '../../components/common/Sheet';
 import { APP_LOOKS } from '../../components/work/appLooks';
 import { useTrackPoints } from '../../hooks/attendance/useTrack';
 import { useAction } from '../../hooks/useAction';
+import { useDates } from '../../hooks/useDates';
 import { useSend } from '../../hooks/useSend';
 import { selectScope } from '../../redux/session';
 import { outgoingMessage } from '../../services/chat/outgoing';
 import { pictureOf, shareDrawing } from '../../services/device/shareDrawing';
 import { preparePhoto } from '../../services/media/prepare';
-import { formatClock, formatMoment } from '../../utils/dates';
+import { formatClock } from '../../utils/dates';
 
 export default function RouteScreen({ sessionId }) {
+  const { formatMoment } = useDates();
   const send = useSend();
   const scope = useSelector(selectScope);
   const live = useTrackPoints(sessionId);

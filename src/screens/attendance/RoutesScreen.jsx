@@ -5,12 +5,14 @@ import ListRow from '../../components/common/ListRow';
 import LiveList from '../../components/common/LiveList';
 import Screen from '../../components/common/Screen';
 import { APP_LOOKS } from '../../components/work/appLooks';
+import { useDates } from '../../hooks/useDates';
 import { useLive } from '../../hooks/useLive';
 import { useRouter } from '../../hooks/useRouter';
 import { routesQuery } from '../../redux/attendance/queries';
-import { formatClock, formatMoment } from '../../utils/dates';
+import { formatClock } from '../../utils/dates';
 
 export default function RoutesScreen() {
+  const { formatMoment } = useDates();
   const router = useRouter();
   const renderRoute = ({ id, startedAt, endedAt, distanceM }) => (
     <ListRow

@@ -11,13 +11,14 @@ import PhotoGrid from '../../components/media/PhotoGrid';
 import VoicePlayer from '../../components/media/VoicePlayer';
 import { ifWrittenBy, reportStatus, reportTitle } from '../../components/reports/reportLook';
 import { useMe, useMember } from '../../hooks/directory/usePeople';
+import { useDates } from '../../hooks/useDates';
 import { useMarkRead } from '../../hooks/useMarkRead';
 import { useRecord } from '../../hooks/useRecord';
 import { useRouter } from '../../hooks/useRouter';
 import { reportReadMark } from '../../services/reports/reports';
-import { formatMoment } from '../../utils/dates';
 
 export default function ReportScreen({ reportId }) {
+  const { formatMoment } = useDates();
   const router = useRouter();
   const me = useMe();
   const live = useRecord('reports', reportId);

@@ -8,10 +8,10 @@ import Timeline from '../../components/common/Timeline';
 import { taskStatus } from '../../components/tasks/taskLook';
 import TaskMoves from '../../components/tasks/TaskMoves';
 import { useMe, useMembersById } from '../../hooks/directory/usePeople';
+import { useDates } from '../../hooks/useDates';
 import { useNow } from '../../hooks/useNow';
 import { useRecord } from '../../hooks/useRecord';
 import { useRouter } from '../../hooks/useRouter';
-import { formatMoment } from '../../utils/dates';
 
 const PHRASES = {
   created: 'Assigned by',
@@ -24,6 +24,7 @@ const PHRASES = {
 };
 
 export default function TaskScreen({ taskId }) {
+  const { formatMoment } = useDates();
   const router = useRouter();
   const now = useNow();
   const me = useMe();

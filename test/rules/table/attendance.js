@@ -31,7 +31,12 @@ export default [
     change: { endedAt: 3000, distanceM: 9.5 },
     ...ownersAlone,
     update: ['owner'],
-    badCreates: [...badlyKept, { distanceM: -1 }, { endedAt: 'noon' }],
+    badCreates: [
+      ...badlyKept,
+      { distanceM: -1 },
+      { endedAt: 'noon' },
+      { endedAt: Date.parse('9999-12-31') },
+    ],
     badUpdates: [{ endedAt: 1500 }],
   },
 ];

@@ -87,6 +87,11 @@ export default [
     ...reportFor('weekly', '2027-01-01'),
     update: ['owner'],
   },
+  ...['2026-02-31', '2026-13-01'].map((date) => ({
+    name: `daily report for ${date}`,
+    ...reportFor('daily', date),
+    update: ['owner'],
+  })),
   { name: 'report that has been read', ...reportFor('daily', '2027-01-01', { readAt: 1000 }) },
   serverWritten('task', ['assigneeIds', 'array-contains', 'owner'], ['owner']),
   serverWritten('request', ['approverId', '==', 'manager'], ['manager', 'admin']),

@@ -82,6 +82,8 @@ export default [
         { status: 'won' },
         { status: 'paid', closedAt: 1000 },
         { closedAt: 1000 },
+        { status: 'won', closedAt: Date.parse('0001-01-02') },
+        { status: 'won', closedAt: Date.parse('9999-12-31') },
       ],
     }),
     given: {
