@@ -24,8 +24,13 @@ service cloud.firestore {
         && incoming().updatedAt == request.time;
     }
 
+    // No term has more than six letters, and a rare letter counts as two.
+    function areTermsUpTo(value, most) {
+      return value is list && value.size() <= most && value.join('').size() <= value.size() * 12;
+    }
+
     function areTerms(value) {
-      return value is list && value.size() <= 20000;
+      return areTermsUpTo(value, 20000);
     }
 
     // A document has one owner, the only client that can write it, or only the server writes it.
@@ -224,10 +229,17 @@ service cloud.firestore {
       allow read: if isMember(companyId) && me() in resource.data.memberIds;
 
       match /messages/{messageId} {
+        function hasFitMentions(message) {
+          return message.mentionIds.size() <= 100
+            && message.mentionIds.join('').size() <= message.mentionIds.size() * 64
+            && message.mentionNames.size() == message.mentionIds.size()
+            && message.mentionNames.join('').size() <= 10000;
+        }
+
         function hasFitWords(message) {
           return isText(message.body, message.kind == 'text' ? 1 : 0, 10000)
             && areTerms(message.terms)
-            && message.mentionIds is list && message.mentionIds.size() <= 2000;
+            && hasFitMentions(message);
         }
 
         function hasFitMedia(message) {
@@ -237,22 +249,22 @@ service cloud.firestore {
 
         // The revision only rises, so a late retry of an edit cannot undo a later one.
         function isEdit(message) {
-          return changesOnly(['body', 'terms', 'mentionIds', 'revision', 'editedAt'])
+          return changesOnly(['body', 'terms', 'mentionIds', 'mentionNames', 'revision', 'editedAt'])
             && message.revision is int && message.revision > resource.data.revision
             && message.editedAt == request.time
             && hasFitWords(message);
         }
 
         function isRecall(message) {
-          return changesOnly(['recalled', 'body', 'terms', 'mentionIds', 'replyToId', 'mediaUrl', 'durationS'])
+          return changesOnly(['recalled', 'body', 'terms', 'mentionIds', 'mentionNames', 'replyToId', 'mediaUrl', 'durationS'])
             && message.recalled == true
-            && message.body == '' && message.terms == [] && message.mentionIds == []
+            && message.body == '' && message.terms == [] && message.mentionIds == [] && message.mentionNames == []
             && message.replyToId == null && message.mediaUrl == null && message.durationS == null;
         }
 
         allow read: if isInChat(companyId, conversationId);
         allow create: if maySendTo(companyId, conversationId)
-          && hasExactly(['clientId', 'conversationId', 'senderId', 'kind', 'body', 'terms', 'mentionIds', 'replyToId',
+          && hasExactly(['clientId', 'conversationId', 'senderId', 'kind', 'body', 'terms', 'mentionIds', 'mentionNames', 'replyToId',
             'mediaUrl', 'durationS', 'forwarded', 'recalled', 'revision', 'sentAt'])
           && messageId.matches('[0-9a-f-]{36}')
           && incoming().clientId == messageId
@@ -474,6 +486,7 @@ service cloud.firestore {
     match /companies/{companyId}/tasks/{taskId} {
       allow get: if isMember(companyId) && resource == null;
       allow read: if isMember(companyId) && mayReadRecord(companyId, 'tasks', resource.data);
+      allow list: if isMember(companyId) && resource.data.assigned[me()] == true;
     }
 
     match /companies/{companyId}/requests/{requestId} {
@@ -500,8 +513,7 @@ service cloud.firestore {
     function isOwnSalesRecord(companyId) {
       return isMember(companyId)
         && incoming().ownerId == me()
-        && incoming().terms is list
-        && incoming().terms.size() <= 400;
+        && areTermsUpTo(incoming().terms, 400);
     }
 
     function createsSalesRecord(fields) {

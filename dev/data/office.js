@@ -4,6 +4,7 @@ import { newCompany } from '@muster/domain/directory/records';
 import { reportIdOf } from '@muster/domain/reports/periods';
 import { newRequest } from '@muster/domain/requests/request';
 import { recordTerms } from '@muster/domain/search/records';
+import { assignedTo } from '@muster/domain/tasks/task';
 import { DAY, HOUR } from '@muster/domain/time';
 
 export const recordOf = (company, collection, { id = randomUUID(), ...fields }) => [
@@ -39,7 +40,7 @@ export const reportOf = (company, { from, type = 'daily', periodStart, createdAt
 export const taskOf = (company, { from, to, createdAt = Date.now(), ...fields }) =>
   searchable(company, 'tasks', {
     creatorId: from.id,
-    assigneeIds: to.map(({ id }) => id),
+    ...assignedTo(to.map(({ id }) => id)),
     title: 'Count aisle 7',
     description: '',
     dueAt: Date.now() + DAY,

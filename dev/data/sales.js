@@ -1,4 +1,4 @@
-import { termsOf } from '@muster/domain/sales/terms';
+import { recordTerms } from '@muster/domain/search/records';
 import { recountLeads, totalWonOrders } from '../../functions/sales/summaries.js';
 import { storeAll } from './company.js';
 import { firstRevision, recordOf } from './office.js';
@@ -9,7 +9,7 @@ const builderOf =
   (collection, defaults) =>
   (company, { owner, createdAt, ...given }) => {
     const fields = { ...defaults, ...firstRevision(createdAt), ownerId: owner.id, ...given };
-    return recordOf(company, collection, { ...fields, terms: termsOf(collection, fields) });
+    return recordOf(company, collection, { ...fields, terms: recordTerms(collection, fields) });
   };
 
 export const leadOf = builderOf('leads', { ...CONTACT, stage: 'new' });

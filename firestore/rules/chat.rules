@@ -32,10 +32,17 @@ match /companies/{companyId}/conversations/{conversationId} {
   allow read: if isMember(companyId) && me() in resource.data.memberIds;
 
   match /messages/{messageId} {
+    function hasFitMentions(message) {
+      return message.mentionIds.size() <= ${LIMITS.mentions}
+        && message.mentionIds.join('').size() <= message.mentionIds.size() * 64
+        && message.mentionNames.size() == message.mentionIds.size()
+        && message.mentionNames.join('').size() <= ${LIMITS.textLength};
+    }
+
     function hasFitWords(message) {
       return isText(message.body, message.kind == 'text' ? 1 : 0, ${LIMITS.textLength})
         && areTerms(message.terms)
-        && message.mentionIds is list && message.mentionIds.size() <= ${LIMITS.groupMembers};
+        && hasFitMentions(message);
     }
 
     function hasFitMedia(message) {
@@ -45,22 +52,22 @@ match /companies/{companyId}/conversations/{conversationId} {
 
     // The revision only rises, so a late retry of an edit cannot undo a later one.
     function isEdit(message) {
-      return changesOnly(['body', 'terms', 'mentionIds', 'revision', 'editedAt'])
+      return changesOnly(['body', 'terms', 'mentionIds', 'mentionNames', 'revision', 'editedAt'])
         && message.revision is int && message.revision > resource.data.revision
         && message.editedAt == request.time
         && hasFitWords(message);
     }
 
     function isRecall(message) {
-      return changesOnly(['recalled', 'body', 'terms', 'mentionIds', 'replyToId', 'mediaUrl', 'durationS'])
+      return changesOnly(['recalled', 'body', 'terms', 'mentionIds', 'mentionNames', 'replyToId', 'mediaUrl', 'durationS'])
         && message.recalled == true
-        && message.body == '' && message.terms == [] && message.mentionIds == []
+        && message.body == '' && message.terms == [] && message.mentionIds == [] && message.mentionNames == []
         && message.replyToId == null && message.mediaUrl == null && message.durationS == null;
     }
 
     allow read: if isInChat(companyId, conversationId);
     allow create: if maySendTo(companyId, conversationId)
-      && hasExactly(['clientId', 'conversationId', 'senderId', 'kind', 'body', 'terms', 'mentionIds', 'replyToId',
+      && hasExactly(['clientId', 'conversationId', 'senderId', 'kind', 'body', 'terms', 'mentionIds', 'mentionNames', 'replyToId',
         'mediaUrl', 'durationS', 'forwarded', 'recalled', 'revision', 'sentAt'])
       && messageId.matches('[0-9a-f-]{36}')
       && incoming().clientId == messageId

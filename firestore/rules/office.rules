@@ -46,6 +46,7 @@ match /companies/{companyId}/reports/{reportId} {
 match /companies/{companyId}/tasks/{taskId} {
   allow get: if isMember(companyId) && resource == null;
   allow read: if isMember(companyId) && mayReadRecord(companyId, 'tasks', resource.data);
+  allow list: if isMember(companyId) && resource.data.assigned[me()] == true;
 }
 
 match /companies/{companyId}/requests/{requestId} {

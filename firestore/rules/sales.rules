@@ -1,8 +1,7 @@
 function isOwnSalesRecord(companyId) {
   return isMember(companyId)
     && incoming().ownerId == me()
-    && incoming().terms is list
-    && incoming().terms.size() <= ${LIMITS.recordTerms};
+    && areTermsUpTo(incoming().terms, ${LIMITS.recordTerms});
 }
 
 function createsSalesRecord(fields) {

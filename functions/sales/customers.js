@@ -1,6 +1,6 @@
 import { chunk } from '@muster/domain/lists';
 import { convertLeadSchema } from '@muster/domain/sales/schemas';
-import { termsOf } from '@muster/domain/sales/terms';
+import { recordTerms } from '@muster/domain/search/records';
 import { action, denied } from '../platform/callable.js';
 import {
   fetchIds,
@@ -35,7 +35,7 @@ export const convertLead = action(
       };
       transaction.create(company.collection('customers').doc(leadId), {
         ...customer,
-        terms: termsOf('customers', customer),
+        terms: recordTerms('customers', customer),
         revision: 1,
         createdAt: serverTime(),
         updatedAt: serverTime(),
@@ -54,7 +54,7 @@ const renameIn = (company, customerId, orderIds) =>
 
     for (const order of await fetchRowsById(orders, orderIds, transaction)) {
       if (order.customerId !== customerId || order.customerName === customer.name) continue;
-      const terms = termsOf('orders', { ...order, customerName: customer.name });
+      const terms = recordTerms('orders', { ...order, customerName: customer.name });
       transaction.update(orders.doc(order.id), { customerName: customer.name, terms });
     }
   });

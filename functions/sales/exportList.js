@@ -6,7 +6,7 @@ import { Refusal } from '@muster/domain/refusal';
 import { hasRole } from '@muster/domain/roles';
 import { SALES_KINDS } from '@muster/domain/sales/kinds';
 import { exportSalesSchema } from '@muster/domain/sales/schemas';
-import { parseSearch } from '@muster/domain/sales/terms';
+import { parseRecordSearch } from '@muster/domain/search/records';
 import { toRow } from '@muster/domain/storedTimes';
 import { formatCount } from '@muster/domain/text';
 import { fetchIdsUnder } from '../directory/chains.js';
@@ -47,7 +47,7 @@ const tooLarge = () =>
 
 async function fetchListed(call) {
   const { collection, filter, search } = call.input;
-  const { term, matches } = parseSearch(collection, search);
+  const { term, matches } = parseRecordSearch(collection, search);
   const records = [];
   let bytes = 0;
   for (let query of await queriesFor(call)) {

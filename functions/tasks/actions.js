@@ -2,7 +2,7 @@ import { hasStep, withStep } from '@muster/domain/history';
 import { Refusal } from '@muster/domain/refusal';
 import { recordTerms } from '@muster/domain/search/records';
 import { saveTaskSchema, setTaskStatusSchema } from '@muster/domain/tasks/schemas';
-import { nextStatuses, reminderTimeOf, TASK_STATUSES } from '@muster/domain/tasks/task';
+import { assignedTo, nextStatuses, reminderTimeOf, TASK_STATUSES } from '@muster/domain/tasks/task';
 import { fetchIdsUnder } from '../directory/chains.js';
 import { notify } from '../notifications/notify.js';
 import { action, denied } from '../platform/callable.js';
@@ -52,7 +52,15 @@ export const save = action({ schema: saveTaskSchema }, ({ input, caller, company
       ? {}
       : { creatorId: caller.id, clientId: writeId, status: 'open', createdAt: serverTime() };
     const terms = recordTerms('tasks', details);
-    const fields = { ...origin, ...details, terms, history, writeId, updatedAt: serverTime() };
+    const fields = {
+      ...origin,
+      ...details,
+      ...assignedTo(details.assigneeIds),
+      terms,
+      history,
+      writeId,
+      updatedAt: serverTime(),
+    };
     transaction.set(ref, stored(fields), { mergeFields: Object.keys(fields) });
 
     const task = { id: taskId, ...details };

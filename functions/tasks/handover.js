@@ -1,5 +1,5 @@
 import { withStep } from '@muster/domain/history';
-import { UNFINISHED } from '@muster/domain/tasks/task';
+import { assignedTo, UNFINISHED } from '@muster/domain/tasks/task';
 import pLimit from 'p-limit';
 import { fetchHeir, fetchSuccessor } from '../directory/heirs.js';
 import { notify } from '../notifications/notify.js';
@@ -53,7 +53,7 @@ export async function replaceFormerParties(transaction, company, task) {
     const title = 'A task was passed to you';
     notify(transaction, taskNotice(company.id, task, { key, memberIds: [memberId], title }));
   }
-  return { creatorId, assigneeIds, history };
+  return { creatorId, ...assignedTo(assigneeIds), history };
 }
 
 const passTask = (company, taskId) =>

@@ -30,6 +30,7 @@ async function prepare() {
       kind: 'text',
       senderId: crew.ann.id,
       mentionIds: [],
+      mentionNames: [],
       body,
       ...fields,
     });
@@ -71,12 +72,12 @@ test('a push honours mute, mentions, hidden previews and removal', async () => {
   ]);
   await say('The code is 1234');
   await members.doc(cat.id).update({ active: false });
-  await say('Over to you', { mentionIds: [ben.id, cat.id] });
+  await say('@Ben @Cat', { mentionIds: [ben.id, cat.id], mentionNames: ['Ben', 'Cat'] });
 
   expect(await deliveriesTo(ben.id)).toMatchObject([
     {
       title: 'Crew',
-      text: 'Ann Tester: Over to you',
+      text: 'Ann Tester: @Ben @Cat',
       request: { data: { path: `/chat/${chat.id}` } },
     },
   ]);

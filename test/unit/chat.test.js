@@ -1,9 +1,8 @@
 import { newMessage, previewOf, RECALLED } from '@muster/domain/chat/conversation';
-import { mentionChoices, mentionIdsIn } from '@muster/domain/chat/mentions';
-import { parseSearch, splitAtHit, termsOf } from '@muster/domain/search/textTerms';
+import { EVERYONE, mentionChoices, mentionFields, mentionsIn } from '@muster/domain/chat/mentions';
 import { LIMITS } from '@muster/domain/limits';
 import { describeMedia, mediaUrlOf } from '@muster/domain/media/reference';
-import fc from 'fast-check';
+import { kindOfMessage } from '@muster/domain/notifications/messages';
 import { searchMessages } from '../../src/services/chat/search';
 import { backend, client } from '../native/support/backend';
 
@@ -13,41 +12,6 @@ jest.mock('../../src/services/backend/connect', () => ({
 }));
 
 const ID = '11111111-2222-4333-8444-555555555555';
-
-function isFound(query, text) {
-  const { terms, matches } = parseSearch(query);
-  return matches(text) && terms.every((term) => termsOf(text).includes(term));
-}
-
-test.each([
-  ['仓库', '明天去仓库盘点', true],
-  ['库', '明天去仓库盘点', true],
-  ['仓盘', '明天去仓库盘点', false],
-  ['a3', '去A3仓库', true],
-  ['cafe', 'Café', true],
-  ['PALLET 18', '18 pallets, none damaged', true],
-  ['inv-2027', 'See INV/2027/0042', true],
-  ['fire', '⚠️Fire drill', true],
-  ['склад', 'На складе', true],
-  ['창고', '내일 창고에서', true],
-  ['docker', 'dock', false],
-  ['dock 4', 'dock 42', false],
-])('a search for %s in %s: %s', (query, text, expected) => {
-  expect(isFound(query, text)).toBe(expected);
-});
-
-test('any text is found by each of its own words', () => {
-  const words = fc.array(fc.string({ unit: 'grapheme' }));
-  fc.assert(
-    fc.property(words, (some) => some.every((word) => isFound(word, some.join(' ')))),
-    { seed: 1 },
-  );
-});
-
-test('a hit is shown in its own spelling, with what surrounds it', () => {
-  expect(splitAtHit('Große Straße 5', 'strasse')).toEqual(['Große ', 'Straße', ' 5']);
-  expect(splitAtHit(`${'x'.repeat(99)} dock`, 'dock')).toEqual([`…${'x'.repeat(29)} `, 'dock', '']);
-});
 
 describe('across chats', () => {
   const search = (text) => searchMessages({ companyId: 'acme', conversationIds: ['a', 'b'], text });
@@ -78,13 +42,43 @@ describe('across chats', () => {
   });
 });
 
-test('mentions are whole names, and an email address is none', () => {
+describe('mentions', () => {
   const members = ['Ann', 'Ann Lee', 'B. (Bo) Ito'].map((name) => ({ id: name, name }));
-  expect(mentionIdsIn('@Ann Lee, ask @B. (Bo) Ito', members)).toEqual(['Ann Lee', 'B. (Bo) Ito']);
-  expect(mentionIdsIn('@Anna, write to hr@Ann.example', members)).toEqual([]);
-  expect(mentionIdsIn('请@everyone注意', members)).toHaveLength(3);
-  expect(mentionChoices('Hi @le', members)).toEqual({ choices: [members[1]], length: 2 });
-  expect(mentionChoices('hr@an', members).choices).toEqual([]);
+  const namesakes = ['one', 'two'].map((id) => ({ id, name: 'Sam Roy' }));
+  const idsIn = (...args) => mentionsIn(...args).map(({ id }) => id);
+
+  test.each([
+    ['@Ann Lee, ask @B. (Bo) Ito', ['Ann Lee', 'B. (Bo) Ito']],
+    ['@Anna, write to hr@Ann.example', []],
+    ['@Ann-Marie, @Ann.Lee, @Ann_B and @Ann’Ora', []],
+    ['It is @Ann’s. Thanks, @Ann.', ['Ann']],
+    ['请@everyone注意', ['everyone']],
+  ])('%s mentions %j', (text, ids) => {
+    expect(idsIn(text, members)).toEqual(ids);
+  });
+
+  test('are offered for a name that is begun, or that several have', () => {
+    expect(mentionChoices('Hi @le', members)).toEqual({ choices: [members[1]], length: 2 });
+    expect(mentionChoices('hr@an', members).choices).toEqual([]);
+    expect(mentionChoices('@Sam Roy', namesakes).choices).toEqual(namesakes);
+  });
+
+  test('of a name that two members have mean the one who was picked', () => {
+    expect(idsIn('@Sam Roy', namesakes, [namesakes[0]])).toEqual(['one']);
+    expect(idsIn('@Sam Roy', namesakes, namesakes)).toEqual(['two']);
+    expect(idsIn('@Sam Roy and @Sam Roy', namesakes, namesakes)).toEqual(['one', 'two']);
+    expect(() => idsIn('@Sam Roy', namesakes)).toThrow('pick the one you mean');
+  });
+
+  test('pass a mute only if the text shows them', () => {
+    const kindFor = (body, mention) =>
+      kindOfMessage(newMessage({ body, ...mentionFields([mention]) }), 'one', { muted: true });
+    expect(kindFor('Hello @Sam Roy', namesakes[0])).toBe('mentions');
+    expect(kindFor('Hello @everyone', EVERYONE)).toBe('mentions');
+    expect(kindFor('Hello @Sam Roy', namesakes[1])).toBeNull();
+    expect(kindFor('Hello', namesakes[0])).toBeNull();
+    expect(kindFor('Hello @', { id: 'one', name: '' })).toBeNull();
+  });
 });
 
 test.each([

@@ -1,11 +1,11 @@
 import { centsByCurrency, wonByCurrency } from '@muster/domain/sales/summary';
-import { parseSearch, termsOf } from '@muster/domain/sales/terms';
+import { parseRecordSearch, recordTerms } from '@muster/domain/search/records';
 
 const LEAD = { name: 'Élodie O’Marchand', company: '上海仓库公司', phone: '+442079460958' };
 
 function isFound(text) {
-  const { term, matches } = parseSearch('leads', text);
-  return termsOf('leads', LEAD).includes(term) && matches(LEAD);
+  const { term, matches } = parseRecordSearch('leads', text);
+  return recordTerms('leads', LEAD).includes(term) && matches(LEAD);
 }
 
 test.each(['elo', "O'MARCHAND élodie", '仓库', '020 7946 0958', '0958'])(

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mentionIdsIn } from '@muster/domain/chat/mentions';
+import { mentionFields, mentionsIn } from '@muster/domain/chat/mentions';
 import { MINUTE } from '@muster/domain/time';
 import { addChat, chatStateOf } from '../../data/chat.js';
 import { storeAll } from '../../data/company.js';
@@ -123,7 +123,7 @@ async function seedChat(
     return {
       body,
       media: media?.(),
-      mentionIds: mentionIdsIn(body, members),
+      ...mentionFields(mentionsIn(body, members)),
       replyToId: isReply ? ids[index - 1] : null,
       reactions: Object.fromEntries(likedBy.map((key) => [people[key].id, '👍'])),
     };

@@ -32,6 +32,7 @@ const NO_CONTENT = {
   body: '',
   terms: [],
   mentionIds: [],
+  mentionNames: [],
   replyToId: null,
   mediaUrl: null,
   durationS: null,

@@ -1,3 +1,9 @@
+// A mention is `{ id, name }`: the member who is meant, and how the text spells them. A message holds
+// its mentions as two lists, `mentionIds` and `mentionNames`, so that a query can look for an id.
+import { groupBy } from '../groupBy.js';
+import { LIMITS } from '../limits.js';
+import { indexById } from '../lists.js';
+import { Refusal } from '../refusal.js';
 import { fold } from '../text.js';
 
 /** `@everyone` mentions each member of a group. */
@@ -5,24 +11,60 @@ export const EVERYONE = { id: 'everyone', name: 'everyone' };
 
 const escaped = (text) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 
-const IN_A_WORD = '[0-9A-Za-zÀ-ɏͰ-ӿ]';
+const IN_A_WORD = '[0-9A-Za-zÀ-ɏͰ-ӿא-תء-ي]';
+
+// "@Ann’s" and "@Ann, hello" mean Ann. "@Ann-Marie" and "@Ann.Lee" do not.
+const NAME_GOES_ON = `[-_.]?${IN_A_WORD}|['’](?!s(?!${IN_A_WORD}))${IN_A_WORD}`;
 
 /** Splits a text so that each odd part is an `@name`. Where one name begins another, the longer wins. */
 export function splitAtMentions(text, names) {
   const present = names
-    .filter((name) => text.includes(`@${name}`))
+    .filter((name) => name !== '' && text.includes(`@${name}`))
     .sort((a, b) => b.length - a.length);
   if (present.length === 0) return [text];
   const anyName = present.map(escaped).join('|');
-  return text.split(new RegExp(`(?<!${IN_A_WORD})(@(?:${anyName}))(?!${IN_A_WORD})`));
+  return text.split(new RegExp(`(?<!${IN_A_WORD})(@(?:${anyName}))(?!${NAME_GOES_ON})`));
 }
 
-/** Read from the text itself, so that mentions survive a draft and follow an edit. */
-export function mentionIdsIn(text, members) {
-  const names = [EVERYONE, ...members].map(({ name }) => name);
-  const mentions = new Set(splitAtMentions(text, names).filter((_, index) => index % 2 === 1));
-  const isMentioned = ({ name }) => mentions.has(`@${name}`);
-  return (isMentioned(EVERYONE) ? members : members.filter(isMentioned)).map(({ id }) => id);
+const namesIn = (text, names) =>
+  splitAtMentions(text, names).flatMap((part, index) => (index % 2 === 1 ? part.slice(1) : []));
+
+export const mentionFields = (mentions) => ({
+  mentionIds: mentions.map(({ id }) => id),
+  mentionNames: mentions.map(({ name }) => name),
+});
+
+/** The sender writes the two lists, so a mention counts only if the text shows it. */
+export function mentionsOf({ body, mentionIds, mentionNames }) {
+  const shown = namesIn(body, mentionNames.map(String));
+  return mentionIds
+    .map((id, index) => ({ id, name: mentionNames[index] }))
+    .filter(({ name }) => shown.includes(name));
+}
+
+export const isMentionOf = (memberId) => (mention) => [memberId, EVERYONE.id].includes(mention.id);
+
+export const mentionsMember = (message, memberId) =>
+  message.senderId !== memberId && mentionsOf(message).some(isMentionOf(memberId));
+
+/**
+ * The mentions in a text that is about to be sent. A name means whoever was picked for it from the
+ * list, the latest of `picks` first, and else the one member who has it.
+ */
+export function mentionsIn(text, members, picks = []) {
+  const byName = (people) => groupBy(people, ({ name }) => name);
+  const picked = byName(picks);
+  const known = byName(members.length > 0 ? [...members, EVERYONE] : []);
+  const uses = groupBy(namesIn(text, [...picked.keys(), ...known.keys()]), (name) => name);
+
+  const meant = [...uses].flatMap(([name, { length }]) => {
+    if (picked.has(name)) return picked.get(name).slice(-length);
+    if (known.get(name).length === 1) return known.get(name);
+    throw new Refusal(`More than one member is called ${name}. Type @ and pick the one you mean.`);
+  });
+  const mentions = [...indexById(meant).values()].map(({ id, name }) => ({ id, name }));
+  if (mentions.length <= LIMITS.mentions) return mentions;
+  throw new Refusal(`A message can mention ${LIMITS.mentions} people by name. Use @everyone.`);
 }
 
 /** What follows the `@` of a mention that is being typed at the end of a text, or null. */
@@ -37,8 +79,11 @@ export function mentionChoices(text, members) {
   if (typed === null) return { choices: [], length: 0 };
 
   const start = ` ${fold(typed)}`;
-  const choices = [...members, EVERYONE].filter(
-    ({ name }) => name !== typed && ` ${fold(name)}`.includes(start),
-  );
-  return { choices: choices.slice(0, MOST_CHOICES), length: typed.length };
+  const fitting = [...members, EVERYONE].filter(({ name }) => ` ${fold(name)}`.includes(start));
+  const namesakes = fitting.filter(({ name }) => name === typed);
+  const choices =
+    namesakes.length > 1
+      ? namesakes
+      : fitting.filter(({ name }) => name !== typed).slice(0, MOST_CHOICES);
+  return { choices, length: typed.length };
 }

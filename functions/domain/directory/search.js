@@ -1,20 +1,11 @@
-import { fold } from '../text.js';
+import { createSearch } from '../search/textTerms.js';
 
-const lettersAndDigits = (text) => fold(text).replace(/[^\p{L}\p{M}\p{N}]/gu, '');
-
-const looksLikePhone = (text) => /^[\d\s()+./-]+$/.test(text);
-
-/** Returns a search by name, title or phone that ignores case, accents, punctuation and word order. */
+/** Returns a search by name, title, phone or email. */
 export function createPeopleSearch(people) {
-  const texts = people.map(({ name, title = '', phone = '' }) =>
-    [name, title, phone].map(lettersAndDigits).join(' '),
+  // Colleagues share the end of their emails, which finds nobody unless a query has the `@` too.
+  const byWords = createSearch(people, ({ name, title, phone, email }) =>
+    [name, title, phone, email?.split('@')[0]].join(' '),
   );
-
-  return (query) => {
-    // A national number starts with a 0 that its international form leaves out.
-    const words = looksLikePhone(query)
-      ? [lettersAndDigits(query).replace(/^0+(?=\d{4})/, '')]
-      : query.split(/\s+/).map(lettersAndDigits);
-    return people.filter((person, index) => words.every((word) => texts[index].includes(word)));
-  };
+  const byEmail = createSearch(people, ({ name, email }) => [name, email].join(' '));
+  return (query) => (query.includes('@') ? byEmail : byWords)(query);
 }

@@ -1,7 +1,9 @@
+import { mentionsMember } from '../chat/mentions.js';
+
 /** The kind of notification that a message is for a member, or null. A mention passes a mute. */
 export function kindOfMessage(message, memberId, chatState) {
   if (message.senderId === memberId || message.kind === 'system') return null;
-  if (message.mentionIds?.includes(memberId)) return 'mentions';
+  if (mentionsMember(message, memberId)) return 'mentions';
   return chatState?.muted ? null : 'messages';
 }
 

@@ -12,9 +12,9 @@ export const ORDER_STATUSES = {
   lost: { label: 'Lost' },
 };
 
-/** By collection: the field that its list filters by, and the fields that search looks in. */
+/** By collection: the field that its list filters by. */
 export const SALES_KINDS = {
-  leads: { filterField: 'stage', searched: ['name', 'company'] },
-  customers: { searched: ['name', 'company', 'address'] },
-  orders: { filterField: 'status', searched: ['title', 'customerName'] },
+  leads: { filterField: 'stage' },
+  customers: {},
+  orders: { filterField: 'status' },
 };

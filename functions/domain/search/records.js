@@ -1,5 +1,7 @@
+import { LIMITS } from '../limits.js';
 import { REQUEST_KINDS } from '../requests/kinds.js';
-import { termsOf } from './textTerms.js';
+import { SALES_KINDS } from '../sales/kinds.js';
+import { parseSearch, termsOf } from './textTerms.js';
 
 // A record's term takes two index entries, and a document may have 40,000, of 8 MiB in all.
 const MOST_TERMS = 14_000;
@@ -11,19 +13,26 @@ const TEXTS = {
   reports: ({ text }) => [text],
   announcements: ({ title, body }) => [title, body],
   requests: ({ kind, fields }) => [
-    REQUEST_KINDS[kind].label,
-    ...REQUEST_WORDS.map((name) => fields[name]),
+    REQUEST_KINDS[kind]?.label,
+    ...REQUEST_WORDS.map((name) => fields?.[name]),
   ],
+  leads: ({ phone, name, company }) => [phone, name, company],
+  customers: ({ phone, name, company, address }) => [phone, name, company, address],
+  orders: ({ customerName, title }) => [customerName, title],
 };
+
+export const SEARCHED_COLLECTIONS = Object.keys(TEXTS);
 
 export const recordText = (collection, record) => TEXTS[collection](record).join(' ');
 
-/** A query can look in only one list, and a task's is its assignees. So its terms are a map's keys. */
-export function recordTerms(collection, record) {
-  const terms = termsOf(recordText(collection, record)).slice(0, MOST_TERMS);
-  if (collection !== 'tasks') return terms;
-  return Object.fromEntries(terms.map((term) => [term, true]));
-}
+export const recordTerms = (collection, record) =>
+  termsOf(recordText(collection, record)).slice(
+    0,
+    collection in SALES_KINDS ? LIMITS.recordTerms : MOST_TERMS,
+  );
 
-export const termFilter = (collection, term) =>
-  collection === 'tasks' ? [`terms.${term}`, '==', true] : ['terms', 'array-contains', term];
+/** The one `term` to ask the server for, or null, and a test that narrows its answer to true matches. */
+export function parseRecordSearch(collection, query) {
+  const { terms, matches } = parseSearch(query);
+  return { term: terms[0] ?? null, matches: (record) => matches(recordText(collection, record)) };
+}

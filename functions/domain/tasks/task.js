@@ -23,6 +23,12 @@ const MOVES = {
   cancelled: ['open'],
 };
 
+/** A query can look in only one list, and search needs the terms. So assignees are also a map's keys. */
+export const assignedTo = (assigneeIds) => ({
+  assigneeIds,
+  assigned: Object.fromEntries(assigneeIds.map((id) => [id, true])),
+});
+
 export const isOverdue = (task, now) => UNFINISHED.includes(task.status) && task.dueAt < now;
 
 /** Assignees carry a task out. Only its creator cancels it, or brings it back from that. */

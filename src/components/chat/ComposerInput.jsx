@@ -1,6 +1,6 @@
-import { TextInput } from 'react-native';
+import BoundedTextInput from '../common/BoundedTextInput';
 
 /** On a phone, Return makes a new line and the button sends. */
 export default function ComposerInput({ onSend, ...props }) {
-  return <TextInput multiline {...props} />;
+  return <BoundedTextInput multiline {...props} />;
 }

@@ -1,5 +1,6 @@
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useIsWide } from '../../hooks/useIsWide';
+import BoundedTextInput from '../common/BoundedTextInput';
 
 // Safari ends the composition before this key's event, and only the code tells that it was the IME's.
 const IME_KEY_CODE = 229;
@@ -16,7 +17,7 @@ export default function ComposerInput({ onSend, style, ...props }) {
   }
 
   return (
-    <TextInput
+    <BoundedTextInput
       multiline
       rows={1}
       autoFocus={isWide}

@@ -1,7 +1,9 @@
 import { searchableTextOf } from '@muster/domain/chat/conversation';
-import { splitAtHit } from '@muster/domain/search/textTerms';
+import { parseSearch, splitAtHit } from '@muster/domain/search/textTerms';
 import { firstNameOf } from '@muster/domain/directory/names';
+import { useEffect } from 'react';
 import { useConversation } from '../../hooks/chat/useConversation';
+import { useMessage } from '../../hooks/chat/useMessage';
 import { useMember } from '../../hooks/directory/usePeople';
 import { useDates } from '../../hooks/useDates';
 import { makeStyles } from '../../theme';
@@ -9,13 +11,22 @@ import PersonRow from '../common/PersonRow';
 import Text from '../common/Text';
 import ChatRow from './ChatRow';
 
-/** A message that a search for `query` found: under its chat's name or, `inOneChat`, its sender's. */
-export default function MessageHit({ message, query, inOneChat = false, onPress }) {
+/**
+ * A message that a search for `query` found: under its chat's name or, `inOneChat`, its sender's.
+ * It is read live, and calls `onGone(id)` once a recall or an edit has taken those words away.
+ */
+export default function MessageHit({ found, query, inOneChat = false, onPress, onGone }) {
+  const message = useMessage(found.conversationId, found.id).row ?? found;
   const { formatRecent } = useDates();
   const styles = useStyles();
   const sender = useMember(message.senderId);
   const { row: conversation } = useConversation(message.conversationId);
   const [before, hit, after] = splitAtHit(searchableTextOf(message), query);
+
+  const isGone = !parseSearch(query).matches(searchableTextOf(message));
+  useEffect(() => {
+    if (isGone) onGone(found.id);
+  }, [isGone, onGone, found.id]);
 
   const row = {
     subtitle: (

@@ -54,7 +54,13 @@ export default function MessageSearch({ conversationId, onPick }) {
       <List
         rows={search.hits}
         renderRow={(message) => (
-          <MessageHit message={message} query={text} inOneChat onPress={() => onPick(message)} />
+          <MessageHit
+            found={message}
+            query={text}
+            inOneChat
+            onGone={search.dropHit}
+            onPress={() => onPick(message)}
+          />
         )}
         empty={
           search.isSearching ? (

@@ -1,17 +1,14 @@
-import { EVERYONE, splitAtMentions } from '@muster/domain/chat/mentions';
+import { isMentionOf, mentionsOf, splitAtMentions } from '@muster/domain/chat/mentions';
 import { Fragment } from 'react';
-import { useMe, useMembersById } from '../../hooks/directory/usePeople';
+import { useMe } from '../../hooks/directory/usePeople';
 import { withLinks } from '../common/LinkedText';
 import Text from '../common/Text';
 
-function WithMentions({ message: { body, mentionIds } }) {
-  const me = useMe();
-  const membersById = useMembersById();
-  const names = mentionIds.flatMap((id) => membersById.get(id)?.name ?? []);
-  const isForMe = (mention) =>
-    mentionIds.includes(me.id) && [me.name, EVERYONE.name].includes(mention.slice(1));
+function WithMentions({ message }) {
+  const mine = mentionsOf(message).filter(isMentionOf(useMe().id));
+  const isForMe = (part) => mine.some(({ name }) => part === `@${name}`);
 
-  return splitAtMentions(body, [EVERYONE.name, ...names]).map((part, index) =>
+  return splitAtMentions(message.body, message.mentionNames).map((part, index) =>
     index % 2 === 0 ? (
       <Fragment key={index}>{withLinks(part)}</Fragment>
     ) : (

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { TextInput } from 'react-native';
 import { makeStyles, radius, space, typography, useTheme } from '../../theme';
+import BoundedTextInput from './BoundedTextInput';
 import Icon from './Icon';
 import Stack from './Stack';
 
@@ -29,7 +29,7 @@ export default function Input({
       ]}
     >
       {Boolean(icon) && <Icon path={icon} size={20} />}
-      <TextInput
+      <BoundedTextInput
         aria-label={label}
         aria-invalid={isInvalid}
         placeholderTextColor={colors.muted}

@@ -33,9 +33,9 @@ export default function SearchResults({ text, results, kinds, only, onNarrow, on
 
   function renderRow({ kind, hit }) {
     const { label, render } = SEARCH_KINDS[kind];
-    if (hit) return render(hit, { text, me, now, open: () => onOpen(kind, hit) });
+    const { hits, hasMore, dropHit } = results[kind];
+    if (hit) return render(hit, { text, me, now, dropHit, open: () => onOpen(kind, hit) });
 
-    const { hits, hasMore } = results[kind];
     const more = (hits.length > HITS_PER_KIND || Boolean(hasMore)) && (
       <Button variant="text" label={`More ${kind}`} onPress={() => onNarrow(kind)} />
     );

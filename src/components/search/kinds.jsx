@@ -34,8 +34,8 @@ export const SEARCH_KINDS = {
   messages: {
     label: 'Messages',
     routeOf: ({ conversationId, id }) => ['Chat', { conversationId, messageId: id }],
-    render: (message, { text, open }) => (
-      <MessageHit message={message} query={text} onPress={open} />
+    render: (message, { text, open, dropHit }) => (
+      <MessageHit found={message} query={text} onGone={dropHit} onPress={open} />
     ),
   },
   tasks: { label: 'Tasks', render: (task, { now }) => <TaskRow task={task} now={now} /> },

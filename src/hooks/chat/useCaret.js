@@ -8,7 +8,7 @@ const ifMentioning = (text) => (text.includes('@') ? text : '');
  * The caret's place in a composer's text, and the `choices` for a mention being typed there. In a
  * text with no `@`, neither a key nor a move redraws anything.
  */
-export function useCaret({ selectText, readText, setText, mentionable }, input) {
+export function useCaret({ selectText, readText, setText, mentionable, pick }, input) {
   const caret = useRef(Infinity);
   const [mentionCaret, setMentionCaret] = useState(Infinity);
   const mentionText = useSelector((state) => ifMentioning(selectText(state)));
@@ -32,6 +32,9 @@ export function useCaret({ selectText, readText, setText, mentionable }, input) 
     move,
     insert: (piece) => insertAt(caret.current, piece),
     choices,
-    completeMention: ({ name }) => insertAt(mentionCaret, `${name} `, length),
+    completeMention({ id, name }) {
+      insertAt(mentionCaret, `${name} `, length);
+      pick({ id, name });
+    },
   };
 }

@@ -1,7 +1,7 @@
-import { mentionIdsIn } from '@muster/domain/chat/mentions';
+import { mentionFields, mentionsIn, mentionsOf } from '@muster/domain/chat/mentions';
 import { LIMITS } from '@muster/domain/limits';
 import { describeMedia } from '@muster/domain/media/reference';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { handOverDrafts, saveDraft, selectDraft } from '../../redux/drafts';
 import { messageEdit, outgoingMessage } from '../../services/chat/outgoing';
@@ -12,15 +12,20 @@ import { useMe, useMembersById } from '../directory/usePeople';
 import { useAttach } from '../media/useAttach';
 import { useDraft } from '../useDraft';
 import { useSend } from '../useSend';
+import { useMessage } from './useMessage';
 
 const MOST_ATTACHMENTS = 20;
 
-/** The drafts that make up a chat's composer. `edit` holds `{ message, text }`. */
+/**
+ * The drafts that make up a chat's composer. `edit` holds `{ message, text }`, and `picks` the mentions
+ * that were picked from the list.
+ */
 export const composerKeys = (conversationId) => ({
   text: `chat/${conversationId}`,
   attachments: `chat-attachments/${conversationId}`,
   replyToId: `chat-reply/${conversationId}`,
   edit: `chat-edit/${conversationId}`,
+  picks: `chat-picks/${conversationId}`,
 });
 
 function useMentionable({ type, memberIds }) {
@@ -47,6 +52,11 @@ export function useComposer(conversation) {
   const [edit = null, setEdit] = useDraft(keys.edit);
   const mentionable = useMentionable(conversation);
 
+  const isEditOver = useMessage(conversation.id, edit?.message.id).row?.recalled;
+  useEffect(() => {
+    if (isEditOver) setEdit(null);
+  }, [isEditOver, setEdit]);
+
   const setAttachments = (urls) => storeAttachments(urls.length > 0 ? urls : null);
   const [attach, isAttaching] = useAttach({
     most: MOST_ATTACHMENTS,
@@ -57,8 +67,21 @@ export function useComposer(conversation) {
   const selectText = (state) =>
     selectDraft(state, keys.edit)?.text ?? selectDraft(state, keys.text) ?? '';
   const readText = () => selectText(store.getState());
-  const setText = (text) =>
-    edit ? setEdit({ ...edit, text }) : store.dispatch(saveDraft(keys.text, text)).catch(showError);
+  const keep = (key, value) => store.dispatch(saveDraft(key, value)).catch(showError);
+  const readPicks = () => selectDraft(store.getState(), keys.picks) ?? [];
+
+  function dropErasedPicks() {
+    const texts = `${readText()} ${selectDraft(store.getState(), keys.text)}`;
+    const kept = readPicks().filter(({ name }) => texts.includes(`@${name}`));
+    if (kept.length < readPicks().length) keep(keys.picks, kept.length > 0 ? kept : null);
+  }
+
+  function setText(text) {
+    if (edit) setEdit({ ...edit, text });
+    else keep(keys.text, text);
+    dropErasedPicks();
+  }
+
   const hasWords = useSelector((state) => selectText(state).trim() !== '');
   const excessiveLength = useSelector((state) => lengthIfTooLong(selectText(state).trim()));
   const hasMedia = edit ? edit.message.kind !== 'text' : attachments.length > 0;
@@ -93,9 +116,12 @@ export function useComposer(conversation) {
       ? setEdit(null)
       : handOver([keys.edit], () => send(messageEdit, { message: edit.message, ...words }));
 
-  function submit() {
+  async function submit() {
     const body = readText().trim();
-    return (edit ? saveEdit : sendNew)({ body, mentionIds: mentionIdsIn(body, mentionable) });
+    const picks = [...(edit ? mentionsOf(edit.message) : []), ...readPicks()];
+    const words = { body, ...mentionFields(mentionsIn(body, mentionable, picks)) };
+    await (edit ? saveEdit : sendNew)(words);
+    dropErasedPicks();
   }
 
   return {
@@ -116,6 +142,7 @@ export function useComposer(conversation) {
       forgetMedia(describeMedia(url).id).catch(logWarning);
     },
     mentionable,
+    pick: (mention) => keep(keys.picks, [...readPicks(), mention]),
     excessiveLength,
     isBlank: !edit && !hasWords && !hasMedia && !isAttaching,
     canSend: (hasWords || hasMedia) && excessiveLength === null && !isAttaching,

@@ -1,17 +1,30 @@
-import { useSelector } from 'react-redux';
+import { useMemo } from 'react';
+import { shallowEqual, useSelector } from 'react-redux';
 import { latestMessagesQuery, messageQuery } from '../../redux/chat/queries';
+import { selectOutbox } from '../../redux/outbox';
+import { rowsWithPending } from '../../redux/pendingRows';
 import { selectScope } from '../../redux/session';
+import { messagePath } from '../../services/chat/messages';
 import { useLive } from '../useLive';
 
 /** A `useLive` result for one message. One that the open chat has loaded costs no further read. */
 export function useMessage(conversationId, messageId) {
   const scope = useSelector(selectScope);
-  const listed = useSelector(
+  const path = messagePath({ ...scope, conversationId, messageId });
+  const stored = useSelector(
     (state) =>
       messageId &&
       latestMessagesQuery
         .select(state, { ...scope, conversationId })
         .rows.find(({ id }) => id === messageId),
+  );
+  const unsent = useSelector(
+    (state) => selectOutbox(state).filter((item) => item.path === path),
+    shallowEqual,
+  );
+  const listed = useMemo(
+    () => stored && rowsWithPending(messageQuery, null, [stored], unsent)[0],
+    [stored, unsent],
   );
   const live = useLive(messageQuery, messageId && !listed ? { conversationId, messageId } : null);
   return listed ? { ...live, row: listed, isLoaded: true } : live;

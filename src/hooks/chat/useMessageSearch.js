@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'react-redux';
 import { conversationsQuery } from '../../redux/chat/queries';
 import { searchSavedMessages } from '../../redux/search/savedMessages';
@@ -17,7 +17,7 @@ function listedChatIds(state) {
 
 /**
  * Searches for `text` once typing pauses: in one chat, or with no `conversationId` in all the user's.
- * Returns `{ hits, isSearching, failure, retry, hasMore, loadMore, isLoadingMore }`.
+ * Returns `{ hits, dropHit, isSearching, failure, retry, hasMore, loadMore, isLoadingMore }`.
  * With a `failure`, the hits are those among the messages on this device.
  */
 export function useMessageSearch(text, conversationId) {
@@ -53,14 +53,24 @@ export function useMessageSearch(text, conversationId) {
     };
   }, [key]);
 
-  const { hits = [], fetchMore = null, failure = null } = outcome.key === key ? outcome : {};
+  const {
+    hits = [],
+    goneIds = [],
+    fetchMore = null,
+    failure = null,
+  } = outcome.key === key ? outcome : {};
   const [loadMore, isLoadingMore] = useAction(async () => {
     const page = await fetchMore();
-    setOutcome((current) => (current.key === key ? { key, ...page } : current));
+    setOutcome((current) => (current.key === key ? { ...current, ...page } : current));
   });
+  const dropHit = useCallback(
+    (id) => setOutcome((current) => ({ ...current, goneIds: [...(current.goneIds ?? []), id] })),
+    [],
+  );
 
   return {
-    hits,
+    hits: hits.filter(({ id }) => !goneIds.includes(id)),
+    dropHit,
     isSearching: key !== '' && outcome.key !== key,
     failure,
     retry: () => setAttempt(attempt + 1),

@@ -1,4 +1,4 @@
-import { parseSearch } from '@muster/domain/sales/terms';
+import { parseRecordSearch } from '@muster/domain/search/records';
 import { useEffect, useMemo } from 'react';
 import { salesQueries } from '../../redux/sales/queries';
 import { useLive } from '../useLive';
@@ -8,7 +8,10 @@ const SCREENFUL = 15;
 /** A live list of leads, customers or orders. Until the server answers a search, the loaded rows do. */
 export function useSalesRecords({ search = '', ...params }) {
   const { collection } = params;
-  const { term, matches } = useMemo(() => parseSearch(collection, search), [collection, search]);
+  const { term, matches } = useMemo(
+    () => parseRecordSearch(collection, search),
+    [collection, search],
+  );
   const listed = useLive(salesQueries[collection].listed, params);
   const found = useLive(salesQueries[collection].found, term && { ...params, term });
   const live = found.isLoaded ? found : listed;

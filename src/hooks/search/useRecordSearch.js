@@ -1,8 +1,5 @@
 import { indexById } from '@muster/domain/lists';
-import { SALES_KINDS } from '@muster/domain/sales/kinds';
-import { parseSearch as parseSalesSearch } from '@muster/domain/sales/terms';
-import { recordText } from '@muster/domain/search/records';
-import { parseSearch } from '@muster/domain/search/textTerms';
+import { parseRecordSearch } from '@muster/domain/search/records';
 import { useDebounce } from 'use-debounce';
 import { salesQueries } from '../../redux/sales/queries';
 import { foundQuery } from '../../redux/search/queries';
@@ -11,26 +8,24 @@ import { useOwners } from '../sales/useOwners';
 import { useLive } from '../useLive';
 import { useSavedRecords } from './useSavedRecords';
 
-function useAnswer(liveQuery, { term = null, ...params }) {
+function useAnswer(liveQuery, { term, ...params }) {
   const live = useLive(liveQuery, term && { ...params, term });
   return { ...live, isAwaited: term !== null && !live.isLoaded && live.status !== 'denied' };
 }
 
 function useFound(query, collection, side) {
-  const [term] = parseSearch(query).terms;
+  const { term } = parseRecordSearch(collection, query);
   return useAnswer(foundQuery, { collection, side, term });
 }
 
 function useFoundSales(query, collection, ownerIds) {
-  const { term } = parseSalesSearch(collection, query);
+  const { term } = parseRecordSearch(collection, query);
   return useAnswer(salesQueries[collection].found, { collection, ownerIds, term });
 }
 
 function matcherOf(collection, text) {
-  const sales = SALES_KINDS[collection] && parseSalesSearch(collection, text);
-  if (sales) return (record) => sales.term !== null && sales.matches(record);
-  const { terms, matches } = parseSearch(text);
-  return (record) => terms.length > 0 && matches(recordText(collection, record));
+  const { term, matches } = parseRecordSearch(collection, text);
+  return (record) => term !== null && matches(record);
 }
 
 const timeOf = (record) => record.updatedAt ?? record.createdAt ?? record.publishedAt ?? 0;
@@ -44,7 +39,7 @@ export function useRecordSearch(text, isOffline) {
   const { ownerIds } = useOwners().picker.options.at(-1);
   const saved = useSavedRecords(isOffline);
   const found = {
-    tasks: [useFound(query, 'tasks', 'assigneeIds'), useFound(query, 'tasks', 'creatorId')],
+    tasks: [useFound(query, 'tasks', 'assigned'), useFound(query, 'tasks', 'creatorId')],
     reports: [useFound(query, 'reports', 'authorId'), useFound(query, 'reports', 'recipientId')],
     announcements: [useFound(query, 'announcements')],
     requests: [useFound(query, 'requests', 'memberId'), useFound(query, 'requests', 'approverId')],

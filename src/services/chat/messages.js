@@ -1,9 +1,14 @@
 import { WRITTEN_KINDS } from '@muster/domain/chat/conversation';
-import { fetchCount } from '../backend/requests';
+import { EVERYONE, mentionsMember } from '@muster/domain/chat/mentions';
+import { fetchCount, fetchQuery } from '../backend/requests';
 import { watchDocument, watchQuery } from '../backend/watch';
 import { conversationPath } from './conversations';
 
-const MOST_COUNTED = 100;
+// One read counts this many, and a badge shows fewer.
+const MOST_COUNTED = 1000;
+
+// The user's own `@everyone` is among them, and so is a mention that its text does not show.
+const MENTIONS_CHECKED = 5;
 
 export const messagesPath = (params) => `${conversationPath(params)}/messages`;
 
@@ -28,17 +33,18 @@ export const watchMessage = (params, listener) => watchDocument(messagePath(para
 
 /** Resolves to `{ count, isMentioned }` for what lies past the read marker. */
 export async function fetchUnread({ marker, isDirect, ...params }) {
-  const countNew = (where, limit) =>
-    fetchCount({ ...inOrder(params, 'asc', [['sentAt', '>', marker], ...where]), limit });
-  const fromOthers = [
+  const { memberId } = params;
+  const pastMarker = (where) => inOrder(params, 'asc', [['sentAt', '>', marker], ...where]);
+  const fromOthers = pastMarker([
     ['kind', 'in', WRITTEN_KINDS],
     ['recalled', '==', false],
-    ['senderId', '!=', params.memberId],
-  ];
-
-  const [count, mentions] = await Promise.all([
-    countNew(fromOthers, MOST_COUNTED),
-    isDirect ? 0 : countNew([['mentionIds', 'array-contains', params.memberId]], 1),
+    ['senderId', '!=', memberId],
   ]);
-  return { count, isMentioned: mentions > 0 };
+  const mentioning = pastMarker([['mentionIds', 'array-contains-any', [memberId, EVERYONE.id]]]);
+
+  const [count, candidates] = await Promise.all([
+    fetchCount({ ...fromOthers, limit: MOST_COUNTED }),
+    isDirect ? [] : fetchQuery({ ...mentioning, limit: MENTIONS_CHECKED }),
+  ]);
+  return { count, isMentioned: candidates.some((message) => mentionsMember(message, memberId)) };
 }

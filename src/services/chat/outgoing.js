@@ -10,7 +10,7 @@ function fieldsForMedia(url) {
   return { clientId: id, kind, durationS: kind === 'voice' ? durationS : null };
 }
 
-/** `content` has a `body`, a new `mediaUrl` or both, and may have `mentionIds`, `replyToId` and `forwarded`. */
+/** `content` has a `body`, a new `mediaUrl` or both, and may have mentions, `replyToId` and `forwarded`. */
 export function outgoingMessage({ companyId, memberId, conversationId, content }) {
   const { mediaUrl } = content;
   const fields = newMessage({
@@ -35,12 +35,13 @@ export function outgoingMessage({ companyId, memberId, conversationId, content }
 const pathOf = ({ companyId, message }) =>
   messagePath({ companyId, conversationId: message.conversationId, messageId: message.id });
 
-export const messageEdit = ({ companyId, message, body, mentionIds }) =>
+export const messageEdit = ({ companyId, message, body, mentionIds = [], mentionNames = [] }) =>
   outboxItem({
     path: pathOf({ companyId, message }),
     fields: {
       body,
       mentionIds,
+      mentionNames,
       terms: termsOf(searchableTextOf({ ...message, body })),
       revision: message.revision + 1,
     },

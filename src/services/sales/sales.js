@@ -1,4 +1,4 @@
-import { termsOf } from '@muster/domain/sales/terms';
+import { recordTerms } from '@muster/domain/search/records';
 import { companyPath } from '../backend/paths';
 import { call } from '../backend/requests';
 import { watchForMembers } from '../backend/watchForMembers';
@@ -32,7 +32,7 @@ export const savedSalesRecord = ({ id, record, revision, content, ...params }) =
     lane: 'sales',
     revision,
     origin: { ...ORIGINS[params.collection], ownerId: params.memberId },
-    content: { ...content, terms: termsOf(params.collection, { ...record, ...content }) },
+    content: { ...content, terms: recordTerms(params.collection, { ...record, ...content }) },
     whenDenied: 'It was changed elsewhere before this arrived, or is no longer yours.',
   });
 

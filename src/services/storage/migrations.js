@@ -1,3 +1,5 @@
+import { wordsMigrations } from '../search/migrations';
+
 /** The format of what a device stores. A release that changes one of those shapes raises it. */
 export const DEVICE_FORMAT = 2;
 
@@ -12,4 +14,5 @@ export const DEVICE_MIGRATIONS = [
     shelf: 'outbox',
     change: (item) => ({ ...item, status: 'sending', reason: null, tries: 0, retriesUsed: 0 }),
   },
+  ...wordsMigrations,
 ];

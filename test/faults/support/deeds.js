@@ -48,7 +48,7 @@ async function sendFile({ tab, ledger, chat, random }, label) {
 
 const editMessage = (person) =>
   edit(person, 'messages', 'body', (message, body) =>
-    person.tab('send', 'messageEdit', { message, body, mentionIds: [] }),
+    person.tab('send', 'messageEdit', { message, body }),
   );
 
 async function createTask(person, label) {

@@ -10,6 +10,7 @@ const OPERATORS = {
   '>=': (a, b) => a >= b,
   in: (a, b) => b.includes(a),
   'array-contains': (a, b) => a?.includes(b),
+  'array-contains-any': (a, b) => b.some((item) => a?.includes(item)),
 };
 
 const documents = new Map();

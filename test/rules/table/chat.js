@@ -1,4 +1,5 @@
 import { newConversation, newMessage, RECALLED } from '@muster/domain/chat/conversation';
+import { mentionFields } from '@muster/domain/chat/mentions';
 import { LIMITS } from '@muster/domain/limits';
 import { DAY } from '@muster/domain/time';
 import { CLIENT_ID, NOW, serverOnly } from '../support/rows.js';
@@ -10,7 +11,14 @@ const DIRECT = 'conversations/colleague_owner';
 const group = (fields) => newConversation({ type: 'group', memberIds: IN_CHAT, ...fields });
 
 const VOICE = { kind: 'voice', body: '', mediaUrl: `media:${CLIENT_ID}?size=3`, durationS: 60 };
-const EDIT = { body: 'Bye', terms: ['bye'], mentionIds: ['colleague'], revision: 3, editedAt: NOW };
+const EDIT = {
+  body: 'Bye @Col',
+  terms: ['bye'],
+  mentionIds: ['colleague'],
+  mentionNames: ['Col'],
+  revision: 3,
+  editedAt: NOW,
+};
 
 const messageIn = (chatPath, fields) => ({
   path: `${chatPath}/messages/${CLIENT_ID}`,
@@ -84,7 +92,13 @@ export default [
       { forwarded: 'yes' },
       { replyToId: '../other' },
       { terms: 'hello' },
+      { terms: ['x'.repeat(900_000)] },
       { mentionIds: 'colleague' },
+      { mentionIds: ['colleague'] },
+      { mentionIds: ['x'.repeat(900_000)], mentionNames: ['Col'] },
+      { mentionIds: [{ id: 'x'.repeat(900_000) }], mentionNames: ['Col'] },
+      { mentionIds: ['colleague'], mentionNames: ['x'.repeat(900_000)] },
+      mentionFields(Array(LIMITS.mentions + 1).fill({ id: 'colleague', name: 'Col' })),
       { reactions: { colleague: '👍' } },
     ],
   },
@@ -105,7 +119,12 @@ export default [
     name: 'recalled message',
     ...changeTo(VOICE, RECALLED),
     update: ['owner'],
-    badUpdates: [{ body: 'Hello' }, { terms: ['hel'] }, { mediaUrl: VOICE.mediaUrl }],
+    badUpdates: [
+      { body: 'Hello' },
+      { terms: ['hel'] },
+      { mentionNames: ['Col'] },
+      { mediaUrl: VOICE.mediaUrl },
+    ],
   },
   { name: 'edit after a message’s recall', ...changeTo(RECALLED, EDIT) },
   { name: 'edit of a system message', ...changeTo({ kind: 'system' }, EDIT) },

@@ -44,6 +44,7 @@ const badContent = [
   { recipientId: 'nobody' },
   { text: TOO_LONG },
   { terms: 'don' },
+  { terms: ['a'.repeat(200_000)] },
   { terms: Array(LIMITS.textTerms + 1).fill('a') },
   { imageUrls: Array(10).fill(MEDIA_URL) },
   { voiceUrls: Array(4).fill(MEDIA_URL) },
@@ -52,7 +53,7 @@ const writable = { create: ['owner'], update: ['owner'] };
 
 const PARENTS = {
   report: [{ authorId: 'owner', recipientId: 'manager' }, PARTIES],
-  task: [{ creatorId: 'manager', assigneeIds: ['owner'] }, PARTIES],
+  task: [{ creatorId: 'manager', assigneeIds: ['owner'], assigned: { owner: true } }, PARTIES],
   request: [{ memberId: 'owner', approverId: 'manager' }, [...PARTIES, 'admin']],
 };
 
@@ -94,6 +95,7 @@ export default [
   })),
   { name: 'report that has been read', ...reportFor('daily', '2027-01-01', { readAt: 1000 }) },
   serverWritten('task', ['assigneeIds', 'array-contains', 'owner'], ['owner']),
+  serverWritten('task', ['assigned.owner', '==', true], ['owner']),
   serverWritten('request', ['approverId', '==', 'manager'], ['manager', 'admin']),
   ...Object.entries(PARENTS).map(([parentType, [parent, readers]]) => ({
     name: `comment on a ${parentType}`,

@@ -1,6 +1,6 @@
-import { mentionIdsIn, splitAtMentions } from '@muster/domain/chat/mentions';
+import { mentionsIn, splitAtMentions } from '@muster/domain/chat/mentions';
 import { createPeopleSearch } from '@muster/domain/directory/search';
-import * as sales from '@muster/domain/sales/terms';
+import { parseRecordSearch, recordTerms } from '@muster/domain/search/records';
 import { parseSearch, splitAtHit, termsOf } from '@muster/domain/search/textTerms';
 import { excerpt, fold, formatCount } from '@muster/domain/text';
 import fc from 'fast-check';
@@ -31,7 +31,7 @@ property(
     const named = names.slice(0, pick % names.length);
     const text = `${named.map((name) => `@${name}`).join(', ')} me@${names.at(-1)}`;
     const members = names.map((name) => ({ id: name, name }));
-    expect(mentionIdsIn(text, members)).toEqual(named);
+    expect(mentionsIn(text, members)).toEqual(members.slice(0, named.length));
     expect(splitAtMentions(text, names).join('')).toBe(text);
   },
 );
@@ -49,8 +49,8 @@ property('a message is found by the start of a word', words, between(3, 12), (al
 
 property('a lead is found by the start of a word', words, between(1, 12), (all, length) => {
   const lead = { name: all.join(' ') };
-  const { term, matches } = sales.parseSearch('leads', all.at(-1).slice(0, length).toUpperCase());
-  expect(sales.termsOf('leads', lead)).toContain(term);
+  const { term, matches } = parseRecordSearch('leads', all.at(-1).slice(0, length).toUpperCase());
+  expect(recordTerms('leads', lead)).toContain(term);
   expect([matches(lead), matches({ name: 'Xxx' })]).toEqual([true, false]);
 });
 
