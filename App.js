@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import AppFrame, { initialMetrics } from './src/components/common/AppFrame';
 import CrashNotice from './src/components/common/CrashNotice';
+import TapShield from './src/components/common/TapShield';
 import ThemeProvider from './src/components/common/ThemeProvider';
 import Toasts from './src/components/common/Toasts';
 import Root from './src/navigation/Root';
@@ -24,6 +25,7 @@ export default function App() {
               <Root />
             </ErrorBoundary>
             <Toasts />
+            <TapShield />
           </ThemeProvider>
         </AppFrame>
       </SafeAreaProvider>

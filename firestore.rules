@@ -79,17 +79,28 @@ service cloud.firestore {
       return value >= timestamp.date(1970, 1, 1) && value < timestamp.date(2200, 1, 1);
     }
 
-    // The outbox stamps each write with a `writeId`, to tell later whether that very write was stored.
-    function hasExactly(fields) {
+    function hasFields(fields) {
       return incoming().keys().hasAll(fields)
         && incoming().keys().hasOnly(fields.concat(['writeId']))
         && isText(incoming().writeId, 1, 64);
     }
 
+    // The outbox stamps each write with a `writeId`, to tell later whether that very write was stored.
+    // It starts with the app's format.
+    function isInThisFormat() {
+      return incoming().writeId.matches('2:.{1,60}');
+    }
+
+    function hasExactly(fields) {
+      return hasFields(fields) && isInThisFormat();
+    }
+
+    // An edit also keeps the ids of the last few edits.
     function changesOnly(fields) {
       let before = resource == null ? {} : resource.data;
-      return incoming().diff(before).affectedKeys().hasOnly(fields.concat(['writeId']))
-        && isText(incoming().writeId, 1, 64);
+      return incoming().diff(before).affectedKeys().hasOnly(fields.concat(['writeId', 'writeIds']))
+        && incoming().get('writeIds', []).join(' ').size() <= 400
+        && isInThisFormat();
     }
 
     match /companies/{companyId}/auditLog/{entryId} {
@@ -159,6 +170,7 @@ service cloud.firestore {
     }
 
     // Tracks are their owner's alone. Firestore deletes each document at its `expiresAt`.
+    // They are taken in any format: nobody would see one refused, and it cannot be recorded again.
     function isOwnTrack(companyId, track) {
       return isMember(companyId) && track.memberId == me();
     }
@@ -170,7 +182,7 @@ service cloud.firestore {
     match /companies/{companyId}/trackPoints/{pointId} {
       allow read: if isOwnTrack(companyId, resource.data);
       allow create: if isOwnTrack(companyId, incoming())
-        && hasExactly(['memberId', 'sessionId', 'at', 'lat', 'lng', 'expiresAt'])
+        && hasFields(['memberId', 'sessionId', 'at', 'lat', 'lng', 'expiresAt'])
         && isText(incoming().sessionId, 1, 64)
         && math.abs(incoming().lat) <= 90
         && math.abs(incoming().lng) <= 180
@@ -178,13 +190,19 @@ service cloud.firestore {
     }
 
     match /companies/{companyId}/routes/{sessionId} {
+      function extendsRoute(route) {
+        return isOwnTrack(companyId, route)
+          && incoming().diff(route).changedKeys().hasOnly(['endedAt', 'distanceM', 'writeId'])
+          && incoming().endedAt >= route.endedAt;
+      }
+
       allow read: if isOwnTrack(companyId, resource.data);
       allow create, update: if isOwnTrack(companyId, incoming())
-        && hasExactly(['memberId', 'startedAt', 'endedAt', 'distanceM', 'expiresAt'])
+        && hasFields(['memberId', 'startedAt', 'endedAt', 'distanceM', 'expiresAt'])
         && incoming().distanceM >= 0
         && isTime(incoming().endedAt)
         && expiresInTime(incoming().startedAt)
-        && (resource == null || (changesOnly(['endedAt', 'distanceM']) && incoming().endedAt >= resource.data.endedAt));
+        && (resource == null || extendsRoute(resource.data));
     }
 
     match /accounts/{uid} {
@@ -429,12 +447,12 @@ service cloud.firestore {
       allow get: if isMember(companyId) && memberId == me();
       allow create, update: if isMember(companyId)
         && memberId == me()
-        && hasExactly(['silencedKinds', 'hidePreviews', 'hasQuietHours', 'quietFrom', 'quietUntil', 'timeZone'])
-        && incoming().silencedKinds.join(',').matches('[a-z,]{0,200}')
-        && incoming().hidePreviews is bool
-        && incoming().hasQuietHours is bool
-        && isClockTime(incoming().quietFrom)
-        && isClockTime(incoming().quietUntil)
+        && changesOnly(['silencedKinds', 'hidePreviews', 'hasQuietHours', 'quietFrom', 'quietUntil', 'timeZone'])
+        && incoming().get('silencedKinds', []).join(',').matches('[a-z,]{0,200}')
+        && incoming().get('hidePreviews', false) is bool
+        && incoming().get('hasQuietHours', false) is bool
+        && isClockTime(incoming().get('quietFrom', '00:00'))
+        && isClockTime(incoming().get('quietUntil', '00:00'))
         && isText(incoming().timeZone, 1, 64);
     }
 

@@ -44,15 +44,26 @@ function isTime(value) {
   return value >= timestamp.date(1970, 1, 1) && value < timestamp.date(2200, 1, 1);
 }
 
-// The outbox stamps each write with a `writeId`, to tell later whether that very write was stored.
-function hasExactly(fields) {
+function hasFields(fields) {
   return incoming().keys().hasAll(fields)
     && incoming().keys().hasOnly(fields.concat(['writeId']))
     && isText(incoming().writeId, 1, 64);
 }
 
+// The outbox stamps each write with a `writeId`, to tell later whether that very write was stored.
+// It starts with the app's format.
+function isInThisFormat() {
+  return incoming().writeId.matches('${FORMAT}:.{1,60}');
+}
+
+function hasExactly(fields) {
+  return hasFields(fields) && isInThisFormat();
+}
+
+// An edit also keeps the ids of the last few edits.
 function changesOnly(fields) {
   let before = resource == null ? {} : resource.data;
-  return incoming().diff(before).affectedKeys().hasOnly(fields.concat(['writeId']))
-    && isText(incoming().writeId, 1, 64);
+  return incoming().diff(before).affectedKeys().hasOnly(fields.concat(['writeId', 'writeIds']))
+    && incoming().get('writeIds', []).join(' ').size() <= 400
+    && isInThisFormat();
 }

@@ -7,6 +7,7 @@ match /companies/{companyId}/away/{date} {
 }
 
 // Tracks are their owner's alone. Firestore deletes each document at its `expiresAt`.
+// They are taken in any format: nobody would see one refused, and it cannot be recorded again.
 function isOwnTrack(companyId, track) {
   return isMember(companyId) && track.memberId == me();
 }
@@ -18,7 +19,7 @@ function expiresInTime(time) {
 match /companies/{companyId}/trackPoints/{pointId} {
   allow read: if isOwnTrack(companyId, resource.data);
   allow create: if isOwnTrack(companyId, incoming())
-    && hasExactly(['memberId', 'sessionId', 'at', 'lat', 'lng', 'expiresAt'])
+    && hasFields(['memberId', 'sessionId', 'at', 'lat', 'lng', 'expiresAt'])
     && isText(incoming().sessionId, 1, 64)
     && math.abs(incoming().lat) <= 90
     && math.abs(incoming().lng) <= 180
@@ -26,11 +27,17 @@ match /companies/{companyId}/trackPoints/{pointId} {
 }
 
 match /companies/{companyId}/routes/{sessionId} {
+  function extendsRoute(route) {
+    return isOwnTrack(companyId, route)
+      && incoming().diff(route).changedKeys().hasOnly(['endedAt', 'distanceM', 'writeId'])
+      && incoming().endedAt >= route.endedAt;
+  }
+
   allow read: if isOwnTrack(companyId, resource.data);
   allow create, update: if isOwnTrack(companyId, incoming())
-    && hasExactly(['memberId', 'startedAt', 'endedAt', 'distanceM', 'expiresAt'])
+    && hasFields(['memberId', 'startedAt', 'endedAt', 'distanceM', 'expiresAt'])
     && incoming().distanceM >= 0
     && isTime(incoming().endedAt)
     && expiresInTime(incoming().startedAt)
-    && (resource == null || (changesOnly(['endedAt', 'distanceM']) && incoming().endedAt >= resource.data.endedAt));
+    && (resource == null || extendsRoute(resource.data));
 }

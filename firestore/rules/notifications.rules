@@ -14,11 +14,11 @@ match /companies/{companyId}/members/{memberId}/settings/notifications {
   allow get: if isMember(companyId) && memberId == me();
   allow create, update: if isMember(companyId)
     && memberId == me()
-    && hasExactly(['silencedKinds', 'hidePreviews', 'hasQuietHours', 'quietFrom', 'quietUntil', 'timeZone'])
-    && incoming().silencedKinds.join(',').matches('[a-z,]{0,200}')
-    && incoming().hidePreviews is bool
-    && incoming().hasQuietHours is bool
-    && isClockTime(incoming().quietFrom)
-    && isClockTime(incoming().quietUntil)
+    && changesOnly(['silencedKinds', 'hidePreviews', 'hasQuietHours', 'quietFrom', 'quietUntil', 'timeZone'])
+    && incoming().get('silencedKinds', []).join(',').matches('[a-z,]{0,200}')
+    && incoming().get('hidePreviews', false) is bool
+    && incoming().get('hasQuietHours', false) is bool
+    && isClockTime(incoming().get('quietFrom', '00:00'))
+    && isClockTime(incoming().get('quietUntil', '00:00'))
     && isText(incoming().timeZone, 1, 64);
 }

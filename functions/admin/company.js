@@ -1,23 +1,27 @@
 import { companyCodeSchema, companySchema } from '@muster/domain/admin/schemas';
 import { withVersionEnded } from '@muster/domain/attendance/pastWorkplaces';
 import { MAIN_WORKPLACE } from '@muster/domain/attendance/workplaces';
+import { resolveEdit } from '@muster/domain/edits';
 import { prepareInviteCode } from '../auth/inviteCodes.js';
 import { fetchRow, stored } from '../platform/database.js';
+import { wholeOrEdit } from '../platform/edits.js';
 import { orgAction } from './orgAction.js';
 
 const LABELS = { name: 'name', country: 'country', currency: 'currency', timeZone: 'time zone' };
 
 export const updateCompany = orgAction(
-  companySchema,
-  async ({ input, company, transaction, log }) => {
+  wholeOrEdit(companySchema),
+  async ({ input: { seen, ...changes }, company, transaction, log }) => {
     const before = await fetchRow(company, transaction);
+    const changed = resolveEdit(before, { changes, seen });
+    const after = { ...before, ...changed };
     // The company's time zone is also its main workplace's.
-    const { timeZone } = input;
+    const { timeZone } = after;
     const pastWorkplaces = withVersionEnded(before, MAIN_WORKPLACE, { timeZone }, Date.now());
-    transaction.update(company, stored({ ...input, pastWorkplaces }));
+    transaction.update(company, stored({ ...changed, pastWorkplaces }));
     for (const [field, label] of Object.entries(LABELS)) {
-      if (input[field] === before[field]) continue;
-      log(`Changed the company’s ${label} from ${before[field]} to ${input[field]}`);
+      if (after[field] === before[field]) continue;
+      log(`Changed the company’s ${label} from ${before[field]} to ${after[field]}`);
     }
   },
 );

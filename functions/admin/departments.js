@@ -9,11 +9,13 @@ import {
   nextOrder,
   outlineDepartments,
 } from '@muster/domain/directory/departments';
+import { resolveEdit } from '@muster/domain/edits';
 import { Refusal } from '@muster/domain/refusal';
 import { fold, formatCount } from '@muster/domain/text';
 import { fetchDepartment, fetchDepartments, writeDepartment } from '../directory/departments.js';
 import { activeMembersOf, checkMovedCount, writeMember } from '../directory/members.js';
 import { fetchIds } from '../platform/database.js';
+import { wholeOrEdit } from '../platform/edits.js';
 import { orgAction } from './orgAction.js';
 
 /** Refuses unless the departments, as they would be, form a tree in which each path is unique. */
@@ -41,13 +43,18 @@ function checkTree(departments) {
   }
 }
 
+const saveSchema = wholeOrEdit(departmentSchema, ['departmentId']);
+
 /** Adds, renames or moves. */
-export const saveDepartment = orgAction(departmentSchema, async (context) => {
+export const saveDepartment = orgAction(saveSchema, async (context) => {
   const { company, transaction, log } = context;
-  const { departmentId: id, name, parentId } = context.input;
-  const parent = await fetchDepartment(company, parentId, { field: 'parentId', transaction });
+  const { departmentId: id, seen, ...changes } = context.input;
   const departments = await fetchDepartments(company, transaction);
   const before = departments.find((department) => department.id === id);
+  if (seen && !before) throw new Refusal('This department has been deleted.');
+
+  const { name, parentId } = { ...before, ...resolveEdit(before ?? {}, { changes, seen }) };
+  const parent = await fetchDepartment(company, parentId, { field: 'parentId', transaction });
   const isPlaced = before?.parentId === parentId;
   if (isPlaced && before.name === name) return;
 

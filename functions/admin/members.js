@@ -1,4 +1,9 @@
-import { changedFields, describeFields, namesOf } from '@muster/domain/admin/memberChanges';
+import {
+  changedFields,
+  describeFields,
+  editableFields,
+  namesOf,
+} from '@muster/domain/admin/memberChanges';
 import {
   memberSchema,
   moveMembersSchema,
@@ -7,6 +12,7 @@ import {
 } from '@muster/domain/admin/schemas';
 import { listNames } from '@muster/domain/directory/names';
 import { invitesAnotherContact, keptOnReissue, newMember } from '@muster/domain/directory/records';
+import { resolveEdit } from '@muster/domain/edits';
 import { Refusal } from '@muster/domain/refusal';
 import { addToChains, fetchIdsUnder, removeFromChains } from '../directory/chains.js';
 import { fetchDepartment } from '../directory/departments.js';
@@ -19,6 +25,8 @@ import {
   writeMember,
 } from '../directory/members.js';
 import { fetchRow } from '../platform/database.js';
+import { wholeOrEdit } from '../platform/edits.js';
+import { isRepeat, requestMark } from '../platform/repeats.js';
 import { orgAction } from './orgAction.js';
 import { fetchIdsWithPrivateItems, retireReissued } from './reissue.js';
 import { isLastAdmin, lastAdminRefusal } from './removal.js';
@@ -27,7 +35,8 @@ import { prepareNewManager } from './reportingLines.js';
 /** Checks the member form against the company. Resolves to the record as it would be, and more. */
 async function checkForm(context, before) {
   const { company, transaction } = context;
-  const { memberId, ...typed } = context.input;
+  const { memberId, seen, ...changes } = context.input;
+  const typed = { ...editableFields(before), ...resolveEdit(before, { changes, seen }) };
   const { country } = await fetchRow(company, transaction);
   const contacts = readContacts(typed, country);
   const holders = await fetchContactHolders(company, contacts, transaction);
@@ -48,13 +57,18 @@ const fetchSubject = ({ input, company, transaction }) =>
 export const addMember = orgAction(newMemberSchema, async (context) => {
   const { input, company, transaction, log } = context;
   const { memberId, name } = input;
-  if (await fetchSubject(context)) return { memberId };
+  if (isRepeat(await fetchSubject(context), context)) return { memberId };
 
   await checkRoomForOneMore(company);
   const blank = newMember({ id: memberId, name });
   const { after, names, updateChains } = await checkForm(context, blank);
   updateChains();
-  writeMember(transaction, company, memberId, newMember({ companyId: company.id, ...after }));
+  writeMember(
+    transaction,
+    company,
+    memberId,
+    newMember({ companyId: company.id, ...after, ...requestMark(context) }),
+  );
   log(`Added ${name} (${describeFields(changedFields(blank, after), names)})`);
   return { memberId };
 });
@@ -85,12 +99,12 @@ async function needsReissue({ company, transaction }, before, after) {
   return (await fetchIdsWithPrivateItems(company, [before.id], transaction)).length > 0;
 }
 
-export const updateMember = orgAction(memberSchema, async (context) => {
+export const updateMember = orgAction(wholeOrEdit(memberSchema, ['memberId']), async (context) => {
   const { input, company, transaction, log } = context;
   const before = await fetchSubject(context);
   if (before?.replacedById) return { memberId: before.replacedById };
   if (!before?.active) throw new Refusal('This person is no longer in the company.');
-  if (input.role !== 'admin' && (await isLastAdmin(company, before, transaction))) {
+  if (input.role && input.role !== 'admin' && (await isLastAdmin(company, before, transaction))) {
     throw lastAdminRefusal('role');
   }
 

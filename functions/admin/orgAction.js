@@ -9,6 +9,6 @@ export const orgAction = (schema, change) =>
     inTransaction(async (transaction) => {
       await checkNoImportRuns(company, transaction);
       const log = (summary) => audit(transaction, company, caller, summary);
-      return change({ input, company, transaction, log });
+      return change({ input, caller, company, transaction, log });
     }),
   );

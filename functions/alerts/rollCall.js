@@ -15,6 +15,7 @@ import {
   serverTime,
   stored,
 } from '../platform/database.js';
+import { isRepeat, requestMark } from '../platform/repeats.js';
 import { fetchClockedIn } from './clockedIn.js';
 import { dial, failAll, isUndialled } from './dial.js';
 import { raise } from './raise.js';
@@ -23,8 +24,9 @@ import { alertsOfSend, AT_REST, updateAlert } from './store.js';
 const notAllowed = () => denied('Only admins and that workplace’s managers can do this.');
 
 /** Alerts those of `members` who have no alert yet, so a call that was cut off finishes when repeated. */
-const addToRoll = ({ company, caller }, send, members) =>
+const addToRoll = (request, send, members) =>
   inTransaction(async (transaction) => {
+    const { company, caller } = request;
     const { id: sendId, ...fields } = send;
     const ref = company.collection('rollCalls').doc(sendId);
     const alertIds = members.map(({ id }) => alertIdOf(sendId, id));
@@ -33,6 +35,7 @@ const addToRoll = ({ company, caller }, send, members) =>
       fetchRowsById(company.collection('alerts'), alertIds, transaction),
     ]);
     if (begun && begun.workplaceId !== send.workplaceId) throw notAllowed();
+    const hasBegun = isRepeat(begun, request);
     const recipients = members.filter((member, index) => !existing[index]);
     if (recipients.length === 0 || begun?.endedAt) return [];
 
@@ -44,10 +47,18 @@ const addToRoll = ({ company, caller }, send, members) =>
     };
     const alerts = await raise(transaction, company, { send, recipients, notice });
 
-    if (begun) {
+    if (hasBegun) {
       transaction.update(ref, { recipientCount: begun.recipientCount + alerts.length });
     } else {
-      transaction.create(ref, stored({ ...fields, recipientCount: alerts.length, endedAt: null }));
+      transaction.create(
+        ref,
+        stored({
+          ...fields,
+          ...requestMark(request),
+          recipientCount: alerts.length,
+          endedAt: null,
+        }),
+      );
       audit(transaction, company, caller, `Started a roll-call at ${send.workplaceName}`);
     }
     return alerts;

@@ -6,6 +6,7 @@ import { Refusal } from '@muster/domain/refusal';
 import { fetchActiveMembers } from '../directory/members.js';
 import { action } from '../platform/callable.js';
 import { fetchRow, inTransaction, stored } from '../platform/database.js';
+import { isRepeat, requestMark } from '../platform/repeats.js';
 import { fetchClip } from './clip.js';
 import { dial } from './dial.js';
 import { raise } from './raise.js';
@@ -29,37 +30,38 @@ async function fetchMessageToSend(company, caller, input) {
   return message;
 }
 
-export const sendUrgent = action(
-  { who: 'manager', schema: urgentSendSchema },
-  async ({ input, caller, company }) => {
-    const { sendId, recipientIds, ...content } = input;
-    const { mediaUrl } = await fetchMessageToSend(company, caller, input);
-    const recipients = await fetchActiveMembers(company, [...new Set(recipientIds)], {
-      field: 'recipientIds',
-    });
-    const send = { senderId: caller.id, ...content, mediaUrl, createdAt: Date.now() };
-    const clip = await fetchClip(company, send);
+export const sendUrgent = action({ who: 'manager', schema: urgentSendSchema }, async (request) => {
+  const { input, caller, company } = request;
+  const { sendId, recipientIds, ...content } = input;
+  const { mediaUrl } = await fetchMessageToSend(company, caller, input);
+  const recipients = await fetchActiveMembers(company, [...new Set(recipientIds)], {
+    field: 'recipientIds',
+  });
+  const send = { senderId: caller.id, ...content, mediaUrl, createdAt: Date.now() };
+  const clip = await fetchClip(company, send);
 
-    const alerts = await inTransaction(async (transaction) => {
-      const ref = company.collection('urgentSends').doc(sendId);
-      const taken = await transaction.getAll(ref, company.collection('rollCalls').doc(sendId));
-      if (taken.some(({ exists }) => exists)) return [];
+  const alerts = await inTransaction(async (transaction) => {
+    const ref = company.collection('urgentSends').doc(sendId);
+    const taken = await transaction.getAll(ref, company.collection('rollCalls').doc(sendId));
+    if (taken.some((snapshot) => isRepeat(snapshot.data(), request))) return [];
 
-      const notice = {
-        key: noticeKeyOf(sendId),
-        kind: 'alerts',
-        title: `Urgent from ${caller.name}`,
-        path: `/chat/${send.conversationId}`,
-      };
-      const raised = await raise(transaction, company, {
-        send: { id: sendId, ...send },
-        recipients,
-        notice,
-      });
-      transaction.create(ref, stored({ ...send, recipientCount: recipients.length }));
-      return raised;
+    const notice = {
+      key: noticeKeyOf(sendId),
+      kind: 'alerts',
+      title: `Urgent from ${caller.name}`,
+      path: `/chat/${send.conversationId}`,
+    };
+    const raised = await raise(transaction, company, {
+      send: { id: sendId, ...send },
+      recipients,
+      notice,
     });
-    await dial(company, alerts, clip);
-    return { sendId };
-  },
-);
+    transaction.create(
+      ref,
+      stored({ ...send, recipientCount: recipients.length, ...requestMark(request) }),
+    );
+    return raised;
+  });
+  await dial(company, alerts, clip);
+  return { sendId };
+});

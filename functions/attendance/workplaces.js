@@ -1,18 +1,20 @@
 import { movedTo, withVersionEnded } from '@muster/domain/attendance/pastWorkplaces';
 import { saveWorkplaceSchema, workplaceIdSchema } from '@muster/domain/attendance/schemas';
-import { MAIN_WORKPLACE } from '@muster/domain/attendance/workplaces';
+import { MAIN_WORKPLACE, workplacesOf } from '@muster/domain/attendance/workplaces';
+import { resolveEdit } from '@muster/domain/edits';
 import { LIMITS } from '@muster/domain/limits';
 import { Refusal } from '@muster/domain/refusal';
+import { validate } from '@muster/domain/schema';
 import { orgAction } from '../admin/orgAction.js';
 import { checkMovedCount, fetchActiveMembers, writeMember } from '../directory/members.js';
 import { fetchRow, fetchRows, stored } from '../platform/database.js';
+import { wholeOrEdit } from '../platform/edits.js';
+
+const fetchStaff = ({ company, transaction }, workplaceId) =>
+  fetchRows(company.collection('members').where('workplaceId', '==', workplaceId), transaction);
 
 /** Makes `memberIds` the people of a workplace. Whoever is no longer among them goes to the main one. */
-async function staff({ transaction, company }, workplaceId, memberIds, now) {
-  const before = await fetchRows(
-    company.collection('members').where('workplaceId', '==', workplaceId),
-    transaction,
-  );
+async function staff({ transaction, company }, { workplaceId, before, memberIds, now }) {
   const arrivingIds = new Set(memberIds);
   const leaving = before.filter(({ id }) => !arrivingIds.delete(id));
   checkMovedCount(arrivingIds.size + leaving.length);
@@ -27,11 +29,26 @@ async function staff({ transaction, company }, workplaceId, memberIds, now) {
   for (const member of leaving) move(member, null);
 }
 
-export const saveWorkplace = orgAction(saveWorkplaceSchema, async (context) => {
-  const { company, transaction, log } = context;
-  const { workplaceId, memberIds, ...workplace } = context.input;
+/** The whole workplace as an edit leaves it. It is checked again, as its fields depend on each other. */
+function withEdit({ seen, ...changes }, companyRow, people) {
+  if (!seen) return changes;
+  const { id, ...workplace } =
+    workplacesOf(companyRow).find((other) => other.id === changes.workplaceId) ?? {};
+  if (!id) throw new Refusal('This workplace has been deleted.');
+
+  const memberIds = people.filter(({ active }) => active).map((member) => member.id);
+  const before = { ...workplace, memberIds };
+  return validate(saveWorkplaceSchema, { ...before, ...resolveEdit(before, { changes, seen }) });
+}
+
+const saveSchema = wholeOrEdit(saveWorkplaceSchema, ['workplaceId']);
+
+export const saveWorkplace = orgAction(saveSchema, async (context) => {
+  const { input, company, transaction, log } = context;
   const now = Date.now();
   const before = await fetchRow(company, transaction);
+  const people = await fetchStaff(context, input.workplaceId);
+  const { workplaceId, memberIds, ...workplace } = withEdit(input, before, people);
   const pastWorkplaces = withVersionEnded(before, workplaceId, workplace, now);
 
   if (workplaceId === MAIN_WORKPLACE) {
@@ -40,7 +57,7 @@ export const saveWorkplace = orgAction(saveWorkplaceSchema, async (context) => {
     const workplaces = { ...before.workplaces, [workplaceId]: workplace };
     if (Object.keys(workplaces).length >= LIMITS.workplaces)
       throw new Refusal(`A company can have ${LIMITS.workplaces} workplaces.`);
-    await staff(context, workplaceId, memberIds, now);
+    await staff(context, { workplaceId, before: people, memberIds, now });
     transaction.update(company, stored({ workplaces, pastWorkplaces }));
   }
   log(`Saved the workplace ${workplace.officeName}`);
@@ -54,7 +71,8 @@ export const deleteWorkplace = orgAction(workplaceIdSchema, async (context) => {
   const { [workplaceId]: deleted, ...workplaces } = before.workplaces;
   if (!deleted?.officeName) return;
 
-  await staff(context, workplaceId, [], now);
+  const people = await fetchStaff(context, workplaceId);
+  await staff(context, { workplaceId, before: people, memberIds: [], now });
   const pastWorkplaces = withVersionEnded(before, workplaceId, null, now);
   transaction.update(company, stored({ workplaces, pastWorkplaces }));
   log(`Deleted the workplace ${deleted.officeName}`);

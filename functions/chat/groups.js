@@ -1,14 +1,15 @@
 import { newConversation } from '@muster/domain/chat/conversation';
 import { createGroupSchema } from '@muster/domain/chat/schemas';
-import { Refusal } from '@muster/domain/refusal';
 import { prepareInviteCode } from '../auth/inviteCodes.js';
 import { fetchActiveMembers } from '../directory/members.js';
 import { action } from '../platform/callable.js';
 import { fetchRow, inTransaction, serverTime } from '../platform/database.js';
+import { isRepeat, requestMark } from '../platform/repeats.js';
 import { postSystemMessage } from './systemMessages.js';
 
 /** With an invite `code` in its input, the group is a team. */
-export async function startGroup({ input, caller, company }) {
+export async function startGroup(request) {
+  const { input, caller, company } = request;
   const { conversationId, name, code } = input;
   const ref = company.collection('conversations').doc(conversationId);
   const type = code ? 'team' : 'group';
@@ -16,9 +17,7 @@ export async function startGroup({ input, caller, company }) {
   await fetchActiveMembers(company, memberIds, { field: 'memberIds' });
 
   await inTransaction(async (transaction) => {
-    const existing = await fetchRow(ref, transaction);
-    if (existing?.creatorId === caller.id) return;
-    if (existing) throw new Refusal(`That ${type} already exists.`, { code: 'already-exists' });
+    if (isRepeat(await fetchRow(ref, transaction), request)) return;
 
     if (code) {
       const invite = { companyId: company.id, target: conversationId, code };
@@ -35,6 +34,7 @@ export async function startGroup({ input, caller, company }) {
         memberIds,
         lastMessageAt: serverTime(),
         updatedAt: serverTime(),
+        ...requestMark(request),
       }),
     );
     postSystemMessage(transaction, ref, caller, `${caller.name} created the ${type}`);

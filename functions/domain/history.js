@@ -6,4 +6,4 @@ export const withStep = (record, step) =>
 
 /** True if this write was applied before, so that a late retry never undoes what came after it. */
 export const hasStep = (record, writeId) =>
-  record?.history.some((step) => step.writeId === writeId) ?? false;
+  record?.history?.some((step) => step.writeId === writeId) ?? false;

@@ -1,3 +1,4 @@
+import { Refusal } from '@muster/domain/refusal';
 import { formatPeriod } from '@muster/domain/reports/periods';
 import { markReportReadSchema } from '@muster/domain/reports/schemas';
 import { fetchMember } from '../directory/members.js';
@@ -23,6 +24,8 @@ export const markRead = action({ schema: markReportReadSchema }, ({ input, calle
     const ref = company.collection('reports').doc(input.reportId);
     const report = await fetchRow(ref, transaction);
     if (report?.recipientId !== caller.id) throw denied('This report was not sent to you.');
+    if (report.revision !== input.revision)
+      throw new Refusal('This report has been updated since.');
     if (report.readAt === null) transaction.update(ref, { readAt: serverTime() });
   }),
 );

@@ -1,3 +1,4 @@
+import { resolveEdit } from '@muster/domain/edits';
 import { hasStep, withStep } from '@muster/domain/history';
 import { Refusal } from '@muster/domain/refusal';
 import { recordTerms } from '@muster/domain/search/records';
@@ -7,6 +8,7 @@ import { fetchIdsUnder } from '../directory/chains.js';
 import { notify } from '../notifications/notify.js';
 import { action, denied } from '../platform/callable.js';
 import { fetchRow, inTransaction, serverTime, stored } from '../platform/database.js';
+import { wholeOrEdit } from '../platform/edits.js';
 import { scheduleJob } from '../platform/jobs.js';
 import { replaceFormerParties } from './handover.js';
 import { taskNotice } from './notices.js';
@@ -23,10 +25,12 @@ function scheduleReminder(transaction, companyId, { id: taskId, dueAt }) {
   });
 }
 
+const saveSchema = wholeOrEdit(saveTaskSchema, ['taskId', 'writeId']);
+
 /** Creates a task, or edits the caller's own. */
-export const save = action({ schema: saveTaskSchema }, ({ input, caller, company }) =>
+export const save = action({ schema: saveSchema }, ({ input, caller, company }) =>
   inTransaction(async (transaction) => {
-    const { taskId, writeId, ...details } = input;
+    const { taskId, writeId, seen, ...changes } = input;
     const ref = company.collection('tasks').doc(taskId);
     const [before, idsUnder] = await Promise.all([
       fetchRow(ref, transaction),
@@ -34,11 +38,13 @@ export const save = action({ schema: saveTaskSchema }, ({ input, caller, company
     ]);
     if (before && before.creatorId !== caller.id) throw denied('Only its creator can edit a task.');
     if (hasStep(before, writeId)) return;
-    if (details.revision <= before?.revision)
-      throw new Refusal('The task was changed before this version arrived.');
+    if (before && !seen) throw new Refusal('This task was already assigned. Edit it instead.');
+    if (!before && seen) throw new Refusal('This task has not been assigned yet.');
 
-    const keptIds = details.assigneeIds.filter((id) => before?.assigneeIds.includes(id));
-    const addedIds = details.assigneeIds.filter((id) => !keptIds.includes(id));
+    const details = resolveEdit(before ?? {}, { changes, seen });
+    const task = { ...before, ...details, id: taskId };
+    const keptIds = task.assigneeIds.filter((id) => before?.assigneeIds.includes(id));
+    const addedIds = task.assigneeIds.filter((id) => !keptIds.includes(id));
     if (!addedIds.every((id) => idsUnder.includes(id))) {
       throw denied('You can assign tasks only to people who report to you.', 'assigneeIds');
     }
@@ -51,19 +57,20 @@ export const save = action({ schema: saveTaskSchema }, ({ input, caller, company
     const origin = before
       ? {}
       : { creatorId: caller.id, clientId: writeId, status: 'open', createdAt: serverTime() };
-    const terms = recordTerms('tasks', details);
+    const terms = recordTerms('tasks', task);
+    const revision = (before?.revision ?? 0) + 1;
     const fields = {
       ...origin,
       ...details,
-      ...assignedTo(details.assigneeIds),
+      ...assignedTo(task.assigneeIds),
       terms,
+      revision,
       history,
       writeId,
       updatedAt: serverTime(),
     };
     transaction.set(ref, stored(fields), { mergeFields: Object.keys(fields) });
 
-    const task = { id: taskId, ...details };
     const tell = (key, memberIds, title) =>
       notify(transaction, taskNotice(company.id, task, { key, memberIds, title }));
     tell(`task-given-${writeId}`, addedIds, `${caller.name} assigned you a task`);

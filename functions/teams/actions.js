@@ -1,4 +1,5 @@
 import { listNames } from '@muster/domain/directory/names';
+import { resolveEdit } from '@muster/domain/edits';
 import { Refusal } from '@muster/domain/refusal';
 import {
   addToGroupSchema,
@@ -14,6 +15,7 @@ import { startGroup } from '../chat/groups.js';
 import { fetchActiveMembers, fetchMember } from '../directory/members.js';
 import { action, denied } from '../platform/callable.js';
 import { fetchRow, inTransaction } from '../platform/database.js';
+import { wholeOrEdit } from '../platform/edits.js';
 import { addToRoster, changeGroup, dropFromRoster, groupRef } from './roster.js';
 
 const NOT_IN_GROUP = 'You are not in this group.';
@@ -64,8 +66,11 @@ export const replaceCode = groupAction(
   },
 );
 
-export const rename = groupAction({ schema: renameGroupSchema }, (context, { name }) => {
+const renameSchema = wholeOrEdit(renameGroupSchema, ['conversationId']);
+
+export const rename = groupAction({ schema: renameSchema }, (context, { seen, ...changes }) => {
   const { group, actor } = context;
+  const { name = group.name } = resolveEdit(group, { changes, seen });
   if (name === group.name) return;
   changeGroup(context, { name }, `${actor.name} renamed the ${group.type} to ${name}`);
 });

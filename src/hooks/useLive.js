@@ -4,10 +4,14 @@ import { shallowEqual, useSelector } from 'react-redux';
 import { rowsWithPending, selectPendingItems } from '../redux/pendingRows';
 import { selectScope } from '../redux/session';
 
+const isOutdone = ({ status, rows: [row] }, [standIn]) =>
+  status !== 'live' && status !== 'denied' && (!row || standIn.updatedAt > row.updatedAt);
+
 /**
  * Keeps a live query going while the component is mounted. Null `params` hold it back.
  * Returns `{ rows, row, status, isLoaded, hasMore, loadMore }`, where `row` is the first row.
- * `storedRows` are the rows without the outbox's. `standInRows` serve until any have loaded.
+ * `storedRows` are the rows without the outbox's `pendingItems`. `standInRows` serve until the server
+ * answers, unless the device has newer ones.
  */
 export function useLive(query, params = {}, standInRows = null) {
   const scope = useSelector(selectScope);
@@ -21,8 +25,7 @@ export function useLive(query, params = {}, standInRows = null) {
   const list = useSelector((state) => query.select(state, scoped));
   const pending = useSelector((state) => selectPendingItems(state, query, scoped), shallowEqual);
 
-  const storedRows =
-    standInRows && !list.isLoaded && list.status !== 'denied' ? standInRows : list.rows;
+  const storedRows = standInRows && isOutdone(list, standInRows) ? standInRows : list.rows;
   const rows = useMemo(
     () => rowsWithPending(query, scoped, storedRows, pending),
     [query, scoped, storedRows, pending],
@@ -30,7 +33,7 @@ export function useLive(query, params = {}, standInRows = null) {
   const loadMore = useCallback(() => query.loadMore(scoped), [query, scoped]);
 
   return useMemo(
-    () => ({ ...list, rows, storedRows, row: rows[0], loadMore }),
-    [list, rows, storedRows, loadMore],
+    () => ({ ...list, rows, storedRows, pendingItems: pending, row: rows[0], loadMore }),
+    [list, rows, storedRows, pending, loadMore],
   );
 }

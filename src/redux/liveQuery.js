@@ -54,7 +54,7 @@ function follow({ watch, params, pageSize, knownRows, show, save }) {
  * Turns a service's `watch…(params, listener)` into a cache-first live list for `useLive`.
  *
  * - `pageSize`: how many rows to begin with. Leave it out only for what cannot grow large.
- * - `pendingIn(params)`: the collection whose outbox items show in the list.
+ * - `pendingIn(params)`: the collection, or the one document, whose outbox items show in the list.
  * - `belongs(item, params)`: whether an item for a row that is not listed adds one.
  * - `oldestFirst`: such rows go at the end.
  * - `onDisk`: false for what is not worth a place in the cache.

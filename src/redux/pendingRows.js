@@ -3,8 +3,10 @@ import { selectOutbox } from './outbox';
 
 /** The outbox items that show in a live query. Compare the result shallowly. */
 export function selectPendingItems(state, query, params) {
-  const collection = params && query.pendingIn?.(params);
-  return selectOutbox(state).filter((item) => splitPath(item.path).collection === collection);
+  const place = params && query.pendingIn?.(params);
+  return selectOutbox(state).filter(
+    ({ path }) => path === place || splitPath(path).collection === place,
+  );
 }
 
 export const rowsWithPending = ({ belongs, oldestFirst }, params, rows, items) =>

@@ -4,7 +4,7 @@ import { liveQuery } from './liveQuery';
 
 /** One document of any of the company's collections: `{ collection, id }`. */
 export const recordQuery = liveQuery('record', watchRecord, {
-  pendingIn: ({ companyId, collection }) => companyPath(companyId, collection),
+  pendingIn: ({ companyId, collection, id }) => companyPath(companyId, collection, id),
 });
 
 /** The record as some open list shows it. A list's name starts with that of its collection. */

@@ -74,7 +74,7 @@ test('a report is edited until it is read, and an edit that comes too late fails
   await edit('Too late');
   await (
     await callerFor(max)
-  )('reports.markRead', { reportId: ref.id });
+  )('reports.markRead', { reportId: ref.id, revision: 1 });
   await page.context().setOffline(false);
   await expect(page.getByText('Failed. The report was read')).toBeVisible();
   await expect(shown(page, 'Too late')).toBeVisible();

@@ -79,7 +79,7 @@ test('a token that cannot be renewed for now is no refusal', async ({ deviceOf }
   const { company, ben, device, tab } = await setUp(deviceOf);
   await device.setNetwork({ fateOf: ({ service }) => ({ isDropped: service === 'auth' }) });
   await device.setSkew(2 * HOUR);
-  await tab('send', 'savedTask', { taskId: randomUUID(), details: taskDetails('Count', ben) });
+  await tab('send', 'savedTask', { taskId: randomUUID(), content: taskDetails('Count', ben) });
   const wasTried = ({ tries, status }) => tries > 0 || status === 'failed';
   await expect.poll(async () => (await tab('outbox')).some(wasTried), OFTEN).toBe(true);
   expect(device.failures.map(({ reason }) => reason)).not.toContain('Sign in first.');

@@ -54,9 +54,16 @@ test('only a task’s people change its status, and a late retry undoes nothing'
   await asEve('tasks.setStatus', finish);
   await asMax('tasks.setStatus', change('open'));
   const edit = (title) =>
-    asMax('tasks.save', { ...input, writeId: randomUUID(), revision: 2, title });
+    asMax('tasks.save', {
+      taskId: input.taskId,
+      writeId: randomUUID(),
+      title,
+      seen: { title: 'Count' },
+    });
   await edit('Count again');
-  await expect(edit('An earlier try, landing late')).rejects.toThrow('was changed before');
+  await expect(edit('An earlier try, landing late')).rejects.toThrow(
+    'changed elsewhere to “Count again”',
+  );
   await asEve('tasks.setStatus', finish);
   await asMax('tasks.save', input);
   expect(await fetchRow(company.ref.collection('tasks').doc(input.taskId))).toMatchObject({
@@ -65,17 +72,23 @@ test('only a task’s people change its status, and a late retry undoes nothing'
   });
 });
 
-test('only the recipient marks a report read, and a report sent elsewhere still counts as made', async () => {
+test('a report is read only by its recipient and in the version seen, and counts wherever it was sent', async () => {
   const { company, max, pat, eve, joe } = await addOffice();
   const period = { type: 'daily', periodStart: '2027-01-04' };
   const [ref, fields] = reportOf(company, { from: eve, recipientId: pat.id, ...period });
   await storeAll([[ref, fields]]);
   const [asMax, asPat] = await Promise.all([max, pat].map(callerFor));
 
-  await expect(asMax('reports.markRead', { reportId: ref.id })).rejects.toThrow('not sent to you');
-  await asPat('reports.markRead', { reportId: ref.id });
+  await expect(asMax('reports.markRead', { reportId: ref.id, revision: 1 })).rejects.toThrow(
+    'not sent to you',
+  );
+  await expect(asPat('reports.markRead', { reportId: ref.id, revision: 0 })).rejects.toThrow(
+    'updated since',
+  );
+  expect((await fetchRow(ref)).readAt).toBe(null);
+  await asPat('reports.markRead', { reportId: ref.id, revision: 1 });
   const { readAt } = await fetchRow(ref);
-  await asPat('reports.markRead', { reportId: ref.id });
+  await asPat('reports.markRead', { reportId: ref.id, revision: 1 });
   expect([readAt, (await fetchRow(ref)).readAt]).toEqual([expect.any(Number), readAt]);
   expect(await asMax('reports.listMissing', period)).toEqual({ memberIds: [joe.id] });
 });

@@ -21,7 +21,10 @@ export const reportFormSchema = Joi.object({
     .when('voiceUrls', { is: hasMedia, then: Joi.allow('') }),
 });
 
-export const markReportReadSchema = Joi.object({ reportId: idField.required() });
+export const markReportReadSchema = Joi.object({
+  reportId: idField.required(),
+  revision: Joi.number().integer().required(),
+});
 
 export const periodSchema = Joi.object({
   type: keyOf(REPORT_TYPES).required(),

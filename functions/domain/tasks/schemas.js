@@ -29,7 +29,6 @@ export const taskFormSchema = details.keys({
 
 export const saveTaskSchema = details.keys({
   ...change,
-  revision: Joi.number().integer().min(1).default(1),
   dueAt: Joi.number().min(0).max(LATEST_TIME).required(),
 });
 

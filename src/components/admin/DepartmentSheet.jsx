@@ -1,22 +1,27 @@
 import { departmentSchema } from '@muster/domain/admin/schemas';
 import { ancestorsOf } from '@muster/domain/directory/tree';
+import { editInput } from '@muster/domain/edits';
 import { departmentOptions, useDepartments } from '../../hooks/directory/useDepartments';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { saveDepartment } from '../../services/admin/organisation';
 import { newClientId } from '../../services/outbox/items';
+import Form from '../common/form/Form';
 import SelectField from '../common/form/SelectField';
-import SubmitButton from '../common/form/SubmitButton';
 import TextField from '../common/form/TextField';
 import ScrollSheet from '../common/ScrollSheet';
 
 /** Adds a department or, if `department` has an id, renames or moves it. */
 export default function DepartmentSheet({ department, onClose }) {
-  const { id, name = '', parentId } = department;
   const { rows, byId } = useDepartments();
+  const { id, name = '', parentId } = byId.get(department.id) ?? department;
+  const stored = id && { departmentId: id, name, parentId };
+  const inputOf = (values) => (id ? { departmentId: id, ...editInput(stored, values) } : values);
   const form = useSchemaForm({
     schema: departmentSchema,
-    defaults: { departmentId: id ?? newClientId(), name, parentId },
-    onSubmit: (input) => saveDepartment(input).then(onClose),
+    defaults: { name, parentId },
+    stored,
+    newIds: () => ({ departmentId: id ?? newClientId() }),
+    onSubmit: (values) => saveDepartment(inputOf(values)).then(onClose),
   });
   const parentOf = (childId) => byId.get(childId).parentId;
   const parents = rows.filter(
@@ -25,14 +30,15 @@ export default function DepartmentSheet({ department, onClose }) {
 
   return (
     <ScrollSheet title={id ? 'Rename or move' : 'New department'} onClose={onClose}>
-      <TextField form={form} name="name" label="Name" autoFocus onSubmitEditing={form.submit} />
-      <SelectField
-        form={form}
-        name="parentId"
-        label="Part of"
-        options={departmentOptions(parents, 'The top level')}
-      />
-      <SubmitButton form={form} label="Save" />
+      <Form form={form} submitLabel="Save">
+        <TextField form={form} name="name" label="Name" autoFocus onSubmitEditing={form.submit} />
+        <SelectField
+          form={form}
+          name="parentId"
+          label="Part of"
+          options={departmentOptions(parents, 'The top level')}
+        />
+      </Form>
     </ScrollSheet>
   );
 }

@@ -7,8 +7,8 @@ import { useActiveMembers, useMember } from '../../hooks/directory/usePeople';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { removeMember } from '../../services/admin/organisation';
 import Card from '../common/Card';
+import Form from '../common/form/Form';
 import PeopleField from '../common/form/PeopleField';
-import SubmitButton from '../common/form/SubmitButton';
 import Section from '../common/Section';
 import Text from '../common/Text';
 
@@ -50,7 +50,7 @@ export default function HandoverForm({ member, counts, defaultHeirId, onRemoved 
   };
 
   return (
-    <>
+    <Form form={form} tone="red" submitLabel={`Remove ${member.name}`}>
       <Section title="Who takes over">
         <Card padded>
           {held.length === 0 && <Text color="muted">There is nothing to hand over.</Text>}
@@ -66,7 +66,6 @@ export default function HandoverForm({ member, counts, defaultHeirId, onRemoved 
           ))}
         </Card>
       </Section>
-      <SubmitButton form={form} tone="red" label={`Remove ${member.name}`} />
-    </>
+    </Form>
   );
 }

@@ -4,9 +4,9 @@ import { useActiveMembers } from '../../hooks/directory/usePeople';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { moveMembers } from '../../services/admin/organisation';
 import { showSuccess } from '../../utils/toast';
+import Form from '../common/form/Form';
 import PeopleField from '../common/form/PeopleField';
 import SelectField from '../common/form/SelectField';
-import SubmitButton from '../common/form/SubmitButton';
 import ScrollSheet from '../common/ScrollSheet';
 
 /** Gives several people one department or one manager, as `field` says. */
@@ -24,23 +24,24 @@ export default function MoveMembersSheet({ field, memberIds, onMoved, onClose })
 
   return (
     <ScrollSheet title={`Move ${countPeople(memberIds.length)}`} onClose={onClose}>
-      {field === 'managerId' ? (
-        <PeopleField
-          form={form}
-          name={field}
-          label="Manager"
-          noneLabel="No manager"
-          people={members}
-        />
-      ) : (
-        <SelectField
-          form={form}
-          name={field}
-          label="Department"
-          options={departmentOptions(departments.rows)}
-        />
-      )}
-      <SubmitButton form={form} label="Move" />
+      <Form form={form} submitLabel="Move">
+        {field === 'managerId' ? (
+          <PeopleField
+            form={form}
+            name={field}
+            label="Manager"
+            noneLabel="No manager"
+            people={members}
+          />
+        ) : (
+          <SelectField
+            form={form}
+            name={field}
+            label="Department"
+            options={departmentOptions(departments.rows)}
+          />
+        )}
+      </Form>
     </ScrollSheet>
   );
 }

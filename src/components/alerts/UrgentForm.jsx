@@ -19,8 +19,8 @@ import Banner from '../common/Banner';
 import Card from '../common/Card';
 import Facts from '../common/Facts';
 import ChoiceField from '../common/form/ChoiceField';
+import Form from '../common/form/Form';
 import PeopleField from '../common/form/PeopleField';
-import SubmitButton from '../common/form/SubmitButton';
 import TextField from '../common/form/TextField';
 import Page from '../common/Page';
 import SwitchRow from '../common/SwitchRow';
@@ -46,7 +46,6 @@ export default function UrgentForm({ conversation, message, unreadIds }) {
   const form = useSchemaForm({
     schema: urgentSendSchema,
     defaults: {
-      sendId: newClientId(),
       conversationId: conversation.id,
       messageId: message.id,
       channel: channels[0],
@@ -54,6 +53,7 @@ export default function UrgentForm({ conversation, message, unreadIds }) {
       recipientIds: unreadIds,
       keepTrying: false,
     },
+    newIds: () => ({ sendId: newClientId() }),
     onSubmit: async (input) => router.replace('SentAlert', await sendUrgent(input)),
   });
   const { control, trigger } = form;
@@ -69,58 +69,59 @@ export default function UrgentForm({ conversation, message, unreadIds }) {
   const withoutPhone = people.filter(({ id, phone }) => !phone && recipientIds.includes(id));
   return (
     <Page>
-      <ChoiceField
-        form={form}
-        name="channel"
-        label="Send by"
-        hint={
-          channel === 'call' &&
-          (isVoice
-            ? 'The call plays the clip. Voice cannot go by SMS.'
-            : 'The call reads the text aloud.')
-        }
-        options={channelOptions(channels)}
-      />
-      {isVoice ? (
-        <Card padded>
-          <Facts facts={{ Message: text }} />
-        </Card>
-      ) : (
-        <TextField
-          multiline
-          form={form}
-          name="text"
-          label="Text"
-          hint={`${visibleLength(text)} of ${formatCount(CHANNELS[channel].textLength)} characters`}
-        />
-      )}
-      <PeopleField
-        form={form}
-        name="recipientIds"
-        label="Recipients"
-        hint={
-          unreadIds.length > 0
-            ? 'Starts with those who have not read it.'
-            : 'Everyone has read this message.'
-        }
-        people={people}
-      />
-      <Card>
-        <SwitchRow
-          title="Keep trying"
-          subtitle={describeKeepTrying(channel)}
-          subtitleLines={5}
-          value={keepTrying}
-          onChange={(value) => form.setValue('keepTrying', value)}
-        />
-      </Card>
-      <Banner tone="amber" message={warnOfMissingPhones(withoutPhone)} />
-      <SubmitButton
+      <Form
         form={form}
         tone="red"
         icon={CHANNEL_ICONS[channel]}
-        label={channel === 'sms' ? `Send SMS to ${audience}` : `Call ${audience}`}
-      />
+        submitLabel={channel === 'sms' ? `Send SMS to ${audience}` : `Call ${audience}`}
+      >
+        <ChoiceField
+          form={form}
+          name="channel"
+          label="Send by"
+          hint={
+            channel === 'call' &&
+            (isVoice
+              ? 'The call plays the clip. Voice cannot go by SMS.'
+              : 'The call reads the text aloud.')
+          }
+          options={channelOptions(channels)}
+        />
+        {isVoice ? (
+          <Card padded>
+            <Facts facts={{ Message: text }} />
+          </Card>
+        ) : (
+          <TextField
+            multiline
+            form={form}
+            name="text"
+            label="Text"
+            hint={`${visibleLength(text)} of ${formatCount(CHANNELS[channel].textLength)} characters`}
+          />
+        )}
+        <PeopleField
+          form={form}
+          name="recipientIds"
+          label="Recipients"
+          hint={
+            unreadIds.length > 0
+              ? 'Starts with those who have not read it.'
+              : 'Everyone has read this message.'
+          }
+          people={people}
+        />
+        <Card>
+          <SwitchRow
+            title="Keep trying"
+            subtitle={describeKeepTrying(channel)}
+            subtitleLines={5}
+            value={keepTrying}
+            onChange={(value) => form.setValue('keepTrying', value)}
+          />
+        </Card>
+        <Banner tone="amber" message={warnOfMissingPhones(withoutPhone)} />
+      </Form>
       <Text variant="caption" color="muted" centered>
         {`Each person is also asked to confirm in Muster, and gets at most ${ALERTS_PER_HOUR} alerts an hour.`}
       </Text>

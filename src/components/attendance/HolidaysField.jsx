@@ -1,6 +1,5 @@
 import { formatDate } from '@muster/domain/calendar';
 import { dateField } from '@muster/domain/fields';
-import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import Button from '../common/Button';
 import Chips from '../common/Chips';
@@ -8,12 +7,17 @@ import DateInput from '../common/form/DateInput';
 import Field from '../common/form/Field';
 import Stack from '../common/Stack';
 
+export const withHoliday = (holidays, date) =>
+  date ? [...new Set([...holidays, date])].sort() : holidays;
+
+/** The date in the picker is the form's `pickedHoliday`, so that Save takes it without Add. */
 export default function HolidaysField({ form }) {
   const { field, fieldState } = useController({ control: form.control, name: 'holidays' });
-  const [date, setDate] = useState('');
+  const picked = useController({ control: form.control, name: 'pickedHoliday' });
+  const { value: date, onChange: setDate } = picked.field;
 
   function add() {
-    field.onChange([...new Set([...field.value, date])].sort());
+    field.onChange(withHoliday(field.value, date));
     setDate('');
   }
 
@@ -21,7 +25,7 @@ export default function HolidaysField({ form }) {
     <Field
       label="Holidays"
       hint={field.value.length > 0 && 'Tap one to remove it.'}
-      error={fieldState.error}
+      error={fieldState.error ?? picked.fieldState.error}
     >
       <Stack row>
         <Stack grow>

@@ -1,6 +1,6 @@
 import { punchNoteSchema } from '@muster/domain/attendance/schemas';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import SubmitButton from '../common/form/SubmitButton';
+import Form from '../common/form/Form';
 import TextField from '../common/form/TextField';
 import ScrollSheet from '../common/ScrollSheet';
 
@@ -13,15 +13,16 @@ export default function PunchNoteSheet({ onSave, onClose }) {
   });
   return (
     <ScrollSheet title="You are outside your workplace" onClose={onClose}>
-      <TextField
-        form={form}
-        name="note"
-        label="Note"
-        hint="Say why. Your managers see it with the record."
-        autoFocus
-        onSubmitEditing={form.submit}
-      />
-      <SubmitButton form={form} label="Save the record" />
+      <Form form={form} submitLabel="Save the record">
+        <TextField
+          form={form}
+          name="note"
+          label="Note"
+          hint="Say why. Your managers see it with the record."
+          autoFocus
+          onSubmitEditing={form.submit}
+        />
+      </Form>
     </ScrollSheet>
   );
 }

@@ -9,7 +9,7 @@ import { requestCode } from '../../services/auth/account';
 import { makeStyles, radius, space, typography, useTheme } from '../../theme';
 import Button from '../common/Button';
 import Field from '../common/form/Field';
-import SubmitButton from '../common/form/SubmitButton';
+import Form from '../common/form/Form';
 
 const LABEL = `${SIGN_IN_CODE.digits}-digit code`;
 
@@ -42,24 +42,25 @@ export default function CodeForm({ contact, submitLabel, onSubmit }) {
 
   return (
     <>
-      <Field label={LABEL} error={fieldState.error}>
-        <OtpInput
-          ref={boxes}
-          numberOfDigits={SIGN_IN_CODE.digits}
-          focusColor={colors.primary}
-          hideStick
-          onTextChange={field.onChange}
-          onFilled={form.submit}
-          textInputProps={{ 'aria-label': LABEL, maxLength: undefined, onChangeText }}
-          theme={{
-            containerStyle: styles.boxes,
-            pinCodeContainerStyle: styles.box,
-            focusedPinCodeContainerStyle: styles.focused,
-            pinCodeTextStyle: styles.digit,
-          }}
-        />
-      </Field>
-      <SubmitButton form={form} label={submitLabel} />
+      <Form form={form} submitLabel={submitLabel}>
+        <Field label={LABEL} error={fieldState.error}>
+          <OtpInput
+            ref={boxes}
+            numberOfDigits={SIGN_IN_CODE.digits}
+            focusColor={colors.primary}
+            hideStick
+            onTextChange={field.onChange}
+            onFilled={form.submit}
+            textInputProps={{ 'aria-label': LABEL, maxLength: undefined, onChangeText }}
+            theme={{
+              containerStyle: styles.boxes,
+              pinCodeContainerStyle: styles.box,
+              focusedPinCodeContainerStyle: styles.focused,
+              pinCodeTextStyle: styles.digit,
+            }}
+          />
+        </Field>
+      </Form>
       <Button
         variant="text"
         label={secondsLeft > 0 ? `Resend code in ${secondsLeft} s` : 'Resend code'}

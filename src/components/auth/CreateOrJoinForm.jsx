@@ -1,6 +1,6 @@
 import { createCompanySchema, joinCompanySchema } from '@muster/domain/auth/schemas';
 import { useState } from 'react';
-import SubmitButton from '../common/form/SubmitButton';
+import Form from '../common/form/Form';
 import TextField from '../common/form/TextField';
 import Segmented from '../common/Segmented';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -54,7 +54,7 @@ export default function CreateOrJoinForm() {
   const form = useSchemaForm({ schema, defaults, onSubmit });
 
   return (
-    <>
+    <Form form={form} submitLabel={submitLabel}>
       <Segmented options={PATHS} value={choice} onChange={setChoice} />
       <TextField
         form={form}
@@ -64,7 +64,6 @@ export default function CreateOrJoinForm() {
         autoCapitalize="words"
       />
       <TextField key={field.name} form={form} onSubmitEditing={form.submit} {...field} />
-      <SubmitButton form={form} label={submitLabel} />
-    </>
+    </Form>
   );
 }

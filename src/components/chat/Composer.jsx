@@ -71,7 +71,7 @@ export default function Composer({ conversation, onSent }) {
       )}
       {choices.length > 0 && <MentionChoices choices={choices} onPick={completeMention} />}
       <ComposerTray conversationId={conversation.id} composer={composer} />
-      {showsEmojis && <EmojiRow emojis={EMOJIS} onPick={caret.insert} />}
+      {showsEmojis && <EmojiRow repeatable emojis={EMOJIS} onPick={caret.insert} />}
       <View style={styles.bar}>
         <VoiceRecorder
           done={SEND_CLIP}

@@ -3,13 +3,14 @@ import { makeStyles, radius, sizes, space } from '../../theme';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 
-export default function EmojiRow({ emojis, chosen, onPick, style }) {
+export default function EmojiRow({ emojis, chosen, repeatable, onPick, style }) {
   const styles = useStyles();
   return (
     <View style={[styles.row, style]}>
       {emojis.map((emoji) => (
         <Touchable
           key={emoji}
+          repeatable={repeatable}
           label={emoji === chosen ? `Take back ${emoji}` : emoji}
           onPress={() => onPick(emoji)}
           style={[styles.emoji, emoji === chosen && styles.chosen]}

@@ -10,9 +10,7 @@ import {
   mdiUndoVariant,
 } from '@mdi/js';
 import { REACTIONS } from '@muster/domain/chat/reactions';
-import { LIMITS } from '@muster/domain/limits';
 import { hasRole } from '@muster/domain/roles';
-import { excerpt } from '@muster/domain/text';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useReactions } from '../../hooks/chat/useReactions';
@@ -20,7 +18,6 @@ import { useSendAsUrgent } from '../../hooks/chat/useSendAsUrgent';
 import { useMe } from '../../hooks/directory/usePeople';
 import { useAction } from '../../hooks/useAction';
 import { useRouter } from '../../hooks/useRouter';
-import { saveDraft } from '../../redux/drafts';
 import { discard } from '../../redux/outbox';
 import { copyText } from '../../services/device/clipboard';
 import { isStored } from '../../services/outbox/pendingRows';
@@ -56,11 +53,8 @@ export default function MessageOptions({ message, onStep, onDone }) {
     outbox.progress !== 1;
 
   const [copy] = useAction(() => copyText(body), { success: 'Copied' });
-  const [makeTask] = useAction(async () => {
-    const title = excerpt(body, LIMITS.nameLength);
-    await dispatch(saveDraft('new-task', { title, description: body }));
-    router.open('NewTask');
-  });
+  const makeTask = () =>
+    router.open('NewTask', { conversationId: message.conversationId, messageId: message.id });
 
   const closing = (work) => (choice) => {
     onDone();

@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useRecord } from '../../hooks/useRecord';
 import { newClientId } from '../../services/outbox/items';
-import { revisionOf } from '../../services/outbox/revisions';
 import NotLoaded from './NotLoaded';
 import Page from './Page';
 import Screen from './Screen';
 
-/** Shows `Form` with the `record` that `id` names or, with no id, with none and a new `id`. */
+/** Shows `Form` with the `live` record that `id` names or, with no id, with none and a new `id`. */
 export default function RecordFormScreen({ title, collection, id, Form, ...props }) {
   const live = useRecord(collection, id);
   const [newId] = useState(newClientId);
@@ -17,13 +16,7 @@ export default function RecordFormScreen({ title, collection, id, Form, ...props
         <NotLoaded live={live} />
       ) : (
         <Page>
-          <Form
-            collection={collection}
-            id={id ?? newId}
-            record={live.row}
-            revision={revisionOf(live)}
-            {...props}
-          />
+          <Form collection={collection} id={id ?? newId} live={live} {...props} />
         </Page>
       )}
     </Screen>

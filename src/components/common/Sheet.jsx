@@ -3,9 +3,11 @@ import { Animated, Modal, Platform, Pressable, StyleSheet, View } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../hooks/useIsWide';
 import { makeStyles, radius, space } from '../../theme';
+import { noteTap } from '../../utils/lastTap';
 import { FloatingButtonContext } from './floatingButton';
 import { KeyboardAvoidingView } from './keyboard';
 import PanelHeader from './PanelHeader';
+import TapShield from './TapShield';
 import Toasts from './Toasts';
 
 const RISE = { toValue: 0, duration: 160, useNativeDriver: Platform.OS !== 'web' };
@@ -26,6 +28,11 @@ export default function Sheet({ title, tall = false, padded = false, onClose, ch
     return () => rise.stop();
   }, [translateY]);
 
+  function onScrimPress(event) {
+    noteTap(event);
+    onClose();
+  }
+
   const shape = isWide ? styles.dialog : [styles.sheet, { paddingBottom: bottom + space.sm }];
   return (
     <Modal
@@ -37,7 +44,12 @@ export default function Sheet({ title, tall = false, padded = false, onClose, ch
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, isWide && styles.centered]}>
         {/* With any tabIndex, the scrim would take the focus as the dialog opens. */}
-        <Pressable aria-hidden tabIndex={null} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={null}
+          onPress={onScrimPress}
+          style={StyleSheet.absoluteFill}
+        />
         <Animated.View
           style={[styles.surface, shape, tall && styles.tall, { transform: [{ translateY }] }]}
         >
@@ -49,6 +61,7 @@ export default function Sheet({ title, tall = false, padded = false, onClose, ch
         </Animated.View>
       </KeyboardAvoidingView>
       <Toasts />
+      <TapShield />
     </Modal>
   );
 }

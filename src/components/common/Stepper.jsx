@@ -9,11 +9,12 @@ export default function Stepper({ label, isLatest = false, onStep }) {
   const styles = useStyles();
   return (
     <Stack row gap="xs" style={styles.frame}>
-      <IconButton icon={mdiChevronLeft} label="Earlier" onPress={() => onStep(-1)} />
+      <IconButton repeatable icon={mdiChevronLeft} label="Earlier" onPress={() => onStep(-1)} />
       <Text variant="label" centered aria-live="polite" style={styles.label}>
         {label}
       </Text>
       <IconButton
+        repeatable
         icon={mdiChevronRight}
         label="Later"
         disabled={isLatest}

@@ -1,9 +1,26 @@
 import { Pressable } from 'react-native';
 import { makeStyles } from '../../theme';
+import { noteTap } from '../../utils/lastTap';
 
-/** Anything that can be pressed. On a computer, a right-click does what a long press does. */
-export default function Touchable({ role = 'button', label, onLongPress, style, ...props }) {
+/**
+ * Anything that can be pressed. On a computer, a right-click does what a long press does. A double
+ * tap counts once, unless the control is `repeatable`: it stays in place, and is meant for quick taps.
+ */
+export default function Touchable({
+  role = 'button',
+  label,
+  repeatable = false,
+  onPress,
+  onLongPress,
+  style,
+  ...props
+}) {
   const styles = useStyles();
+
+  function press(event) {
+    if (!repeatable) noteTap(event);
+    onPress?.(event);
+  }
 
   function onContextMenu(event) {
     event.preventDefault();
@@ -14,6 +31,7 @@ export default function Touchable({ role = 'button', label, onLongPress, style, 
     <Pressable
       role={role}
       aria-label={label}
+      onPress={press}
       onLongPress={onLongPress}
       onContextMenu={onLongPress && onContextMenu}
       style={({ hovered, pressed }) => [

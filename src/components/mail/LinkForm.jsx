@@ -3,7 +3,7 @@ import { useMe } from '../../hooks/directory/usePeople';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { linkMailbox } from '../../services/mail/mailbox';
 import { showSuccess } from '../../utils/toast';
-import SubmitButton from '../common/form/SubmitButton';
+import Form from '../common/form/Form';
 import TextField from '../common/form/TextField';
 import Text from '../common/Text';
 
@@ -27,7 +27,7 @@ export default function LinkForm({ account, onLinked }) {
   });
 
   return (
-    <>
+    <Form form={form} submitLabel="Link mailbox">
       <Text color="muted">
         Muster reminds you of flagged mail and mail from your manager. It reads only senders,
         subjects and dates, and marks nothing as read.
@@ -51,7 +51,6 @@ export default function LinkForm({ account, onLinked }) {
         onSubmitEditing={form.submit}
         {...AS_TYPED}
       />
-      <SubmitButton form={form} label="Link mailbox" />
-    </>
+    </Form>
   );
 }

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ThemeContext } from '../../theme';
 import { themes } from '../../theme/themes';
 import PanelHeader from '../common/PanelHeader';
+import TapShield from '../common/TapShield';
 import Toasts from '../common/Toasts';
 
 /** Fills the screen, dark in either theme, for looking at a picture. */
@@ -22,6 +23,7 @@ export default function DarkModal({ title, onClose, children }) {
         </View>
       </ThemeContext>
       <Toasts />
+      <TapShield />
     </Modal>
   );
 }

@@ -2,6 +2,7 @@ import { mdiMicrophone } from '@mdi/js';
 import { useRef } from 'react';
 import { View } from 'react-native';
 import { makeStyles, radius } from '../../theme';
+import { noteTap } from '../../utils/lastTap';
 import Icon from '../common/Icon';
 
 const SLIDE = 70;
@@ -38,7 +39,8 @@ export default function RecordButton({ recorder, isHeld, onHeldChange, done }) {
     if (isCancelled || grip.current.pageY - pageY > SLIDE) letGo();
   }
 
-  function onRelease() {
+  function onRelease(event) {
+    noteTap(event);
     // With nothing recorded yet, the finger left to answer the question about the microphone.
     const wasHeld = grip.current && Date.now() - grip.current.since > LONGEST_TAP;
     if (wasHeld && recorder.seconds > 0) recorder.finish();

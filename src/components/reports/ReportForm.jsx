@@ -1,18 +1,20 @@
+import { pick } from '@muster/domain/edits';
 import { LIMITS } from '@muster/domain/limits';
 import { reportFormSchema } from '@muster/domain/reports/schemas';
 import { useEffect } from 'react';
 import { useColleagues, useMe } from '../../hooks/directory/usePeople';
 import { useRouter } from '../../hooks/useRouter';
+import { useSaveRecord } from '../../hooks/useSaveRecord';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useSendOver } from '../../hooks/useSendOver';
-import { revisionOf } from '../../services/outbox/revisions';
 import { fetchReportDraft, reportSubmission } from '../../services/reports/reports';
 import { logWarning } from '../../utils/log';
+import Form from '../common/form/Form';
 import PeopleField from '../common/form/PeopleField';
-import SubmitButton from '../common/form/SubmitButton';
 import TextField from '../common/form/TextField';
 import PhotosField from '../media/PhotosField';
 import VoiceClipsField from '../media/VoiceClipsField';
+
+export const reportDraftKey = (reportId) => `report/${reportId}`;
 
 /** `live` is the period's report, which may not exist yet. */
 export default function ReportForm({ reportId, period, live }) {
@@ -20,20 +22,16 @@ export default function ReportForm({ reportId, period, live }) {
   const router = useRouter();
   const me = useMe();
   const colleagues = useColleagues();
-  const send = useSendOver(report);
-  const revision = revisionOf(live);
+  const save = useSaveRecord(live);
 
+  const defaults = { recipientId: me.managerId, text: '', imageUrls: [], voiceUrls: [] };
   const form = useSchemaForm({
     schema: reportFormSchema,
-    defaults: {
-      recipientId: report?.recipientId ?? me.managerId,
-      text: report?.text ?? '',
-      imageUrls: report?.imageUrls ?? [],
-      voiceUrls: report?.voiceUrls ?? [],
-    },
-    draftKey: `report/${reportId}`,
-    async onSubmit(values) {
-      await send(reportSubmission, { content: values, period, revision });
+    defaults,
+    stored: report && pick(report, Object.keys(defaults)),
+    draftKey: reportDraftKey(reportId),
+    async onSubmit(content) {
+      await save(reportSubmission, { content, period });
       router.back();
     },
   });
@@ -51,7 +49,7 @@ export default function ReportForm({ reportId, period, live }) {
   }, [isNew, period, getValues, reset, clearErrors]);
 
   return (
-    <>
+    <Form form={form} submitLabel={isNew ? 'Submit report' : 'Update report'}>
       <TextField
         form={form}
         name="text"
@@ -62,7 +60,6 @@ export default function ReportForm({ reportId, period, live }) {
       <PhotosField form={form} name="imageUrls" label="Photos" most={LIMITS.recordPhotos} />
       <VoiceClipsField form={form} name="voiceUrls" label="Voice clips" most={LIMITS.reportClips} />
       <PeopleField form={form} name="recipientId" label="Send to" people={colleagues} />
-      <SubmitButton form={form} label={revision ? 'Update report' : 'Submit report'} />
-    </>
+    </Form>
   );
 }

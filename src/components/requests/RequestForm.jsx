@@ -3,17 +3,18 @@ import { requestFormSchema } from '@muster/domain/requests/schemas';
 import { useCompany } from '../../hooks/directory/usePeople';
 import { useToday } from '../../hooks/useNow';
 import { useRouter } from '../../hooks/useRouter';
+import { useSaveRecord } from '../../hooks/useSaveRecord';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useSendOver } from '../../hooks/useSendOver';
 import { deviceRegion } from '../../services/device/region';
 import { requestSubmission } from '../../services/requests/requests';
-import SubmitButton from '../common/form/SubmitButton';
+import Form from '../common/form/Form';
 import { REQUEST_FORMS } from './requestForms';
 
-/** A new request or, with `record`, one that the server refused, to mend and send again. */
-export default function RequestForm({ id: requestId, kind, date, record }) {
+/** A new request or, if `live` has one, one that the server refused, to mend and send again. */
+export default function RequestForm({ id: requestId, kind, date, live }) {
+  const record = live.row;
   const router = useRouter();
-  const send = useSendOver(record);
+  const save = useSaveRecord(live);
   const today = useToday();
   const { currency } = useCompany();
   const { Fields, blank } = REQUEST_FORMS[kind];
@@ -26,18 +27,17 @@ export default function RequestForm({ id: requestId, kind, date, record }) {
       amount: record?.amount ? typedAmount(record.amount, deviceRegion().locale) : '',
       imageUrls: record?.imageUrls ?? [],
     },
-    draftKey: `request/${record ? requestId : kind}`,
-    async onSubmit(values) {
-      await send(requestSubmission, { ...values, requestId, currency });
+    draftKey: ['request', record ? requestId : kind, date].filter(Boolean).join('/'),
+    async onSubmit(content) {
+      await save(requestSubmission, { content, requestId, currency });
       if (record) router.back();
       else router.replace('Request', { requestId });
     },
   });
 
   return (
-    <>
+    <Form form={form} submitLabel="Send for approval">
       <Fields form={form} currency={currency} />
-      <SubmitButton form={form} label="Send for approval" />
-    </>
+    </Form>
   );
 }

@@ -11,47 +11,44 @@ import { optionsOf } from '../../utils/options';
 import ChoiceField from '../common/form/ChoiceField';
 import DateField from '../common/form/DateField';
 import FieldPair from '../common/form/FieldPair';
-import SubmitButton from '../common/form/SubmitButton';
+import Form from '../common/form/Form';
 import TextField from '../common/form/TextField';
 import CustomerField from './CustomerField';
 
 export default function OrderForm({ customer = null, ...target }) {
   const company = useCompany();
   const now = useNow();
-  const {
-    customerId,
-    customerName,
-    title = '',
-    amount,
-    currency = company.currency,
-    status = 'draft',
-    closedAt,
-  } = target.record ?? {};
+  const dateOf = (time) => dateAt(time, company.timeZone);
+
+  function closingTime(closedOn) {
+    const { closedAt } = target.live.row ?? {};
+    const isUntouched = closedAt && dateOf(closedAt) === closedOn;
+    return isUntouched ? closedAt : instantOf(closedOn, '12:00', company.timeZone);
+  }
 
   const form = useSalesForm(target, {
-    collection: 'orders',
     route: 'Order',
     draftName: `for-${customer?.id}`,
     schema: orderSchema,
-    defaults: {
-      customer: customerId ? { id: customerId, name: customerName } : customer,
-      title,
-      amount: amount ? typedAmount(amount, deviceRegion().locale) : '',
-      currency,
-      status,
-      closedOn: dateAt(closedAt ?? now, company.timeZone),
-    },
+    valuesOf: (order) => ({
+      customer: order.customerId ? { id: order.customerId, name: order.customerName } : customer,
+      title: order.title ?? '',
+      amount: order.amount ? typedAmount(order.amount, deviceRegion().locale) : '',
+      currency: order.currency ?? company.currency,
+      status: order.status ?? 'draft',
+      closedOn: dateOf(order.closedAt ?? now),
+    }),
     toContent: ({ customer: { id, name }, closedOn, ...rest }) => ({
       ...rest,
       customerId: id,
       customerName: name,
-      closedAt: rest.status === 'draft' ? null : instantOf(closedOn, '12:00', company.timeZone),
+      closedAt: rest.status === 'draft' ? null : closingTime(closedOn),
     }),
   });
   const isDraft = useWatch({ control: form.control, name: 'status' }) === 'draft';
 
   return (
-    <>
+    <Form form={form} submitLabel="Save order">
       <CustomerField form={form} />
       <TextField form={form} name="title" label="Description" placeholder="What is being sold" />
       <FieldPair>
@@ -66,7 +63,6 @@ export default function OrderForm({ customer = null, ...target }) {
       </FieldPair>
       <ChoiceField form={form} name="status" label="Status" options={optionsOf(ORDER_STATUSES)} />
       {!isDraft && <DateField form={form} name="closedOn" label="Closing date" />}
-      <SubmitButton form={form} label="Save order" />
-    </>
+    </Form>
   );
 }

@@ -3,27 +3,25 @@ import { customerSchema, leadSchema } from '@muster/domain/sales/schemas';
 import { useWatch } from 'react-hook-form';
 import { useCompany } from '../../hooks/directory/usePeople';
 import { useSalesForm } from '../../hooks/sales/useSalesForm';
-import SubmitButton from '../common/form/SubmitButton';
+import Form from '../common/form/Form';
 import TextField from '../common/form/TextField';
 import KnownPhoneWarning from './KnownPhoneWarning';
 import { SALES_LOOKS } from './salesLook';
 
 /** A lead or a customer. */
-export default function SalesContactForm({ collection, ...target }) {
-  const { name = '', company = '', phone = '', note = '', address = '' } = target.record ?? {};
-  const { route, noun } = SALES_LOOKS[collection];
-  const isCustomer = collection === 'customers';
+export default function SalesContactForm(target) {
+  const { route, noun } = SALES_LOOKS[target.collection];
+  const isCustomer = target.collection === 'customers';
   const form = useSalesForm(target, {
-    collection,
     route,
     schema: isCustomer ? customerSchema : leadSchema,
-    defaults: {
+    valuesOf: ({ name = '', company = '', phone = '', note = '', address = '' }) => ({
       name,
       company,
       phone: phone && formatPhone(phone),
       note,
       ...(isCustomer && { address }),
-    },
+    }),
   });
   const typedPhone = parsePhone(
     useWatch({ control: form.control, name: 'phone' }),
@@ -31,20 +29,19 @@ export default function SalesContactForm({ collection, ...target }) {
   );
 
   return (
-    <>
+    <Form form={form} submitLabel={`Save ${noun}`}>
       <TextField
         form={form}
         name="name"
         label="Name"
         autoCapitalize="words"
-        autoFocus={!target.record}
+        autoFocus={!target.live.row}
       />
       <TextField form={form} name="company" label="Company" autoCapitalize="words" />
       <TextField form={form} name="phone" label="Phone" inputMode="tel" />
       {typedPhone !== null && <KnownPhoneWarning id={target.id} phone={typedPhone} />}
       {isCustomer && <TextField form={form} name="address" label="Address" />}
       <TextField form={form} name="note" label="Note" multiline />
-      <SubmitButton form={form} label={`Save ${noun}`} />
-    </>
+    </Form>
   );
 }

@@ -1,14 +1,16 @@
 import { addDays, clockAt, dateAt, instantOf } from '@muster/domain/calendar';
+import { LIMITS } from '@muster/domain/limits';
 import { Refusal } from '@muster/domain/refusal';
 import { taskFormSchema } from '@muster/domain/tasks/schemas';
 import { PRIORITIES } from '@muster/domain/tasks/task';
+import { excerpt } from '@muster/domain/text';
 import { useCompany } from '../../hooks/directory/usePeople';
 import { useSubordinates } from '../../hooks/directory/useSubordinates';
 import { useLeaveWarning } from '../../hooks/tasks/useLeaveWarning';
 import { useToday } from '../../hooks/useNow';
 import { useRouter } from '../../hooks/useRouter';
+import { useSaveRecord } from '../../hooks/useSaveRecord';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useSendOver } from '../../hooks/useSendOver';
 import { deviceRegion } from '../../services/device/region';
 import { savedTask } from '../../services/tasks/tasks';
 import { optionsOf } from '../../utils/options';
@@ -16,8 +18,8 @@ import Banner from '../common/Banner';
 import ChoiceField from '../common/form/ChoiceField';
 import DateField from '../common/form/DateField';
 import FieldPair from '../common/form/FieldPair';
+import Form from '../common/form/Form';
 import PeopleField from '../common/form/PeopleField';
-import SubmitButton from '../common/form/SubmitButton';
 import TextField from '../common/form/TextField';
 
 // A due time is typed and shown by the device's clock.
@@ -34,29 +36,36 @@ function valuesOf({ title = '', description = '', assigneeIds = [], priority = '
 }
 
 function dueTimeOf({ dueDate, dueTime }, task) {
+  const shown = task && valuesOf(task);
+  if (shown?.dueDate === dueDate && shown.dueTime === dueTime) return task.dueAt;
+
   const dueAt = instantOf(dueDate, dueTime, deviceRegion().timeZone);
-  if (dueAt > Date.now() || dueAt === task?.dueAt) return dueAt;
+  if (dueAt > Date.now()) return dueAt;
   throw new Refusal('That time has already passed.', { field: 'dueDate' });
 }
 
-export default function TaskForm({ id: taskId, record: task, revision }) {
+const wordsFrom = ({ body }) => ({ title: excerpt(body, LIMITS.nameLength), description: body });
+
+/** A new task can start from a chat's `message`. */
+export default function TaskForm({ id: taskId, live, message }) {
+  const task = live.row;
   const router = useRouter();
-  const send = useSendOver(task);
+  const save = useSaveRecord(live);
   const subordinates = useSubordinates();
   const { workEnd, timeZone } = useCompany();
   const tomorrow = addDays(useToday(), 1);
 
   const form = useSchemaForm({
     schema: taskFormSchema,
-    defaults: valuesOf(task ?? { dueAt: instantOf(tomorrow, workEnd, timeZone) }),
-    draftKey: task ? `task/${taskId}` : 'new-task',
+    defaults: valuesOf({
+      ...(message && wordsFrom(message)),
+      dueAt: instantOf(tomorrow, workEnd, timeZone),
+    }),
+    stored: task && valuesOf(task),
+    draftKey: task ? `task/${taskId}` : `new-task${message ? `/${message.id}` : ''}`,
     async onSubmit({ dueDate, dueTime, ...rest }) {
-      const details = {
-        ...rest,
-        revision: revision + 1,
-        dueAt: dueTimeOf({ dueDate, dueTime }, task),
-      };
-      await send(savedTask, { taskId, details, status: task?.status });
+      const content = { ...rest, dueAt: dueTimeOf({ dueDate, dueTime }, task) };
+      await save(savedTask, { taskId, content });
       if (task) router.back();
       else router.replace('Task', { taskId });
     },
@@ -65,7 +74,7 @@ export default function TaskForm({ id: taskId, record: task, revision }) {
   const verb = task ? 'Save' : 'Assign';
 
   return (
-    <>
+    <Form form={form} submitLabel={`${verb} ${leaveWarning ? 'anyway' : 'task'}`}>
       <TextField form={form} name="title" label="Title" autoFocus={!task} />
       <TextField form={form} name="description" label="Description" multiline />
       <PeopleField
@@ -82,7 +91,6 @@ export default function TaskForm({ id: taskId, record: task, revision }) {
       </FieldPair>
       <ChoiceField form={form} name="priority" label="Priority" options={optionsOf(PRIORITIES)} />
       <Banner tone="amber" message={leaveWarning} />
-      <SubmitButton form={form} label={`${verb} ${leaveWarning ? 'anyway' : 'task'}`} />
-    </>
+    </Form>
   );
 }

@@ -6,7 +6,7 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useToggledIds } from '../../hooks/useToggledIds';
 import { addToGroup } from '../../services/teams/teams';
 import { space } from '../../theme';
-import SubmitButton from '../common/form/SubmitButton';
+import Form from '../common/form/Form';
 import PeopleList from '../common/PeopleList';
 import Sheet from '../common/Sheet';
 import Stack from '../common/Stack';
@@ -32,14 +32,15 @@ export default function AddPeopleSheet({ group, onClose }) {
         onPick={toggle}
       />
       <Stack gap="sm" style={styles.footer}>
-        <Text variant="caption" color="muted" centered>
-          They can read the earlier messages too.
-        </Text>
-        <SubmitButton
+        <Form
           form={form}
-          label={memberIds.length > 0 ? `Add ${countPeople(memberIds.length)}` : 'Add'}
+          submitLabel={memberIds.length > 0 ? `Add ${countPeople(memberIds.length)}` : 'Add'}
           disabled={memberIds.length === 0}
-        />
+        >
+          <Text variant="caption" color="muted" centered>
+            They can read the earlier messages too.
+          </Text>
+        </Form>
       </Stack>
     </Sheet>
   );

@@ -1,3 +1,4 @@
+import { editOf } from '@muster/domain/edits';
 import { withDefaults } from '@muster/domain/notifications/settings';
 import { notificationSettingsQuery } from '../../redux/notifications/queries';
 import { deviceRegion } from '../../services/device/region';
@@ -14,9 +15,7 @@ export function useNotificationSettings() {
 
   function change(fields) {
     const { timeZone } = deviceRegion();
-    send(notificationSettingsChange, { settings: { ...settings, ...fields, timeZone } }).catch(
-      showError,
-    );
+    send(notificationSettingsChange, { edit: editOf(settings, fields), timeZone }).catch(showError);
   }
   return { ...live, settings, change };
 }

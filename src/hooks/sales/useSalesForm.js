@@ -1,30 +1,30 @@
 import { savedSalesRecord } from '../../services/sales/sales';
 import { useCompany } from '../directory/usePeople';
 import { useRouter } from '../useRouter';
+import { useSaveRecord } from '../useSaveRecord';
 import { useSchemaForm } from '../useSchemaForm';
-import { useSendOver } from '../useSendOver';
 
-/** The form of a RecordFormScreen for a lead, customer or order. A new record then opens as `route`. */
+/**
+ * The form of a RecordFormScreen for a lead, customer or order. `valuesOf(record)` fills it, and
+ * `toContent(values)` leads back. A new record then opens as `route`.
+ */
 export function useSalesForm(
-  { id, record, revision },
-  { collection, route, draftName = 'new', toContent = (values) => values, ...form },
+  { collection, id, live },
+  { route, schema, draftName = 'new', valuesOf, toContent = (values) => values },
 ) {
   const router = useRouter();
-  const send = useSendOver(record);
+  const save = useSaveRecord(live);
   const { country } = useCompany();
+  const record = live.row;
 
   return useSchemaForm({
-    ...form,
+    schema,
     context: { country },
+    defaults: valuesOf({}),
+    stored: record && valuesOf(record),
     draftKey: `${collection}/${record ? id : draftName}`,
     async onSubmit(values) {
-      await send(savedSalesRecord, {
-        collection,
-        id,
-        record,
-        revision,
-        content: toContent(values),
-      });
+      await save(savedSalesRecord, { collection, id, content: toContent(values) });
       if (record) router.back();
       else router.replace(route, { id });
     },

@@ -1,25 +1,22 @@
 import { mdiPencilOutline } from '@mdi/js';
 import { nameOf } from '@muster/domain/directory/names';
-import { revisionOf } from '../../services/outbox/revisions';
 import { savedSalesRecord } from '../../services/sales/sales';
 import { useMe, useMember } from '../directory/usePeople';
 import { useAction } from '../useAction';
 import { useRecord } from '../useRecord';
 import { useRouter } from '../useRouter';
-import { useSend } from '../useSend';
+import { useSaveRecord } from '../useSaveRecord';
 
 /** What the detail screens share. `formRoute` edits the record, and `change(fields)` does so at once. */
 export function useSalesRecord(collection, id, formRoute) {
   const router = useRouter();
-  const send = useSend();
   const me = useMe();
   const live = useRecord(collection, id);
   const record = live.row;
+  const save = useSaveRecord(live);
   const owner = useMember(record?.ownerId);
   const mayEdit = owner === me && record.stage !== 'converted';
-  const [change] = useAction((content) =>
-    send(savedSalesRecord, { collection, id, record, revision: revisionOf(live), content }),
-  );
+  const [change] = useAction((content) => save(savedSalesRecord, { collection, id, content }));
 
   return {
     live,

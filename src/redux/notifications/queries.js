@@ -4,7 +4,7 @@ import {
   watchUnreadNotices,
 } from '../../services/notifications/notices';
 import {
-  memberSettingsPath,
+  notificationSettingsPath,
   watchNotificationSettings,
 } from '../../services/notifications/settings';
 import { liveQuery } from '../liveQuery';
@@ -22,8 +22,5 @@ export const unreadNoticesQuery = liveQuery('unreadNotices', watchUnreadNotices,
 export const notificationSettingsQuery = liveQuery(
   'notificationSettings',
   watchNotificationSettings,
-  {
-    pendingIn: memberSettingsPath,
-    belongs: (item) => item.path.endsWith('/notifications'),
-  },
+  { pendingIn: notificationSettingsPath, belongs: () => true },
 );

@@ -1,7 +1,8 @@
 import { companySchema } from '@muster/domain/admin/schemas';
+import { editInput } from '@muster/domain/edits';
 import Banner from '../../components/common/Banner';
+import Form from '../../components/common/form/Form';
 import SelectField from '../../components/common/form/SelectField';
-import SubmitButton from '../../components/common/form/SubmitButton';
 import TextField from '../../components/common/form/TextField';
 import Page from '../../components/common/Page';
 import Screen from '../../components/common/Screen';
@@ -22,12 +23,13 @@ export default function CompanyScreen() {
   const router = useRouter();
   const { name, country, currency, timeZone } = useCompany();
   const { value: regions, failure, retry } = useFetched(fetchRegions);
-  const defaults = { name, country, currency, timeZone };
+  const stored = { name, country, currency, timeZone };
   const form = useSchemaForm({
     schema: companySchema,
-    defaults,
-    async onSubmit(input) {
-      await updateCompany(input);
+    stored,
+    draftKey: 'company',
+    async onSubmit(values) {
+      await updateCompany(editInput(stored, values));
       showSuccess('Company saved.');
       router.back();
     },
@@ -36,7 +38,7 @@ export default function CompanyScreen() {
   // The present value shows before the lists arrive, and where they spell it differently.
   function optionsFor(field) {
     const listed = regions?.[field] ?? [];
-    const value = defaults[field];
+    const value = stored[field];
     return listed.some((option) => option.value === value)
       ? listed
       : [{ value, label: value }, ...listed];
@@ -45,12 +47,13 @@ export default function CompanyScreen() {
   return (
     <Screen title="Name and region">
       <Page>
-        <Banner tone="amber" message={failure} action={{ label: 'Try again', onPress: retry }} />
-        <TextField form={form} name="name" label="Company name" />
-        {REGION_FIELDS.map((field) => (
-          <SelectField key={field.name} form={form} options={optionsFor(field.name)} {...field} />
-        ))}
-        <SubmitButton form={form} label="Save" />
+        <Form form={form} submitLabel="Save">
+          <Banner tone="amber" message={failure} action={{ label: 'Try again', onPress: retry }} />
+          <TextField form={form} name="name" label="Company name" />
+          {REGION_FIELDS.map((field) => (
+            <SelectField key={field.name} form={form} options={optionsFor(field.name)} {...field} />
+          ))}
+        </Form>
       </Page>
     </Screen>
   );

@@ -1,9 +1,10 @@
 import { mdiAccountRemoveOutline } from '@mdi/js';
 import { editableFields } from '@muster/domain/admin/memberChanges';
 import { memberSchema } from '@muster/domain/admin/schemas';
+import { editInput } from '@muster/domain/edits';
 import MemberFields from '../../components/admin/MemberFields';
 import Card from '../../components/common/Card';
-import SubmitButton from '../../components/common/form/SubmitButton';
+import Form from '../../components/common/form/Form';
 import ListRow from '../../components/common/ListRow';
 import Page from '../../components/common/Page';
 import Screen from '../../components/common/Screen';
@@ -24,11 +25,13 @@ function MemberForm({ member }) {
   const { id: memberId, userId, declined } = member;
   const router = useRouter();
   const me = useMe();
+  const stored = { memberId, ...editableFields(member) };
   const form = useSchemaForm({
     schema: memberSchema,
-    defaults: { memberId, ...editableFields(member) },
-    async onSubmit(input) {
-      const saved = await updateMember(input);
+    stored,
+    draftKey: `member/${memberId}`,
+    async onSubmit(values) {
+      const saved = await updateMember({ memberId, ...editInput(stored, values) });
       if (saved.memberId !== memberId) return router.switchTo('Profile', saved);
       showSuccess('Changes saved.');
       router.back();
@@ -37,12 +40,13 @@ function MemberForm({ member }) {
 
   return (
     <Page>
-      <MemberFields
-        form={form}
-        memberId={memberId}
-        contactHint={CONTACT_HINTS[userId ? 'joined' : 'invited']}
-      />
-      <SubmitButton form={form} label={declined ? 'Save and invite again' : 'Save'} />
+      <Form form={form} submitLabel={declined ? 'Save and invite again' : 'Save'}>
+        <MemberFields
+          form={form}
+          memberId={memberId}
+          contactHint={CONTACT_HINTS[userId ? 'joined' : 'invited']}
+        />
+      </Form>
       {memberId !== me.id && (
         <Card>
           <ListRow
@@ -61,12 +65,7 @@ export default function EditMemberScreen({ memberId }) {
   const member = useMember(memberId);
   return (
     <Screen title="Edit member">
-      {/* A form that began with a cached copy must not write that copy back. */}
-      {member?.active ? (
-        <MemberForm key={JSON.stringify(editableFields(member))} member={member} />
-      ) : (
-        <Unavailable />
-      )}
+      {member?.active ? <MemberForm member={member} /> : <Unavailable />}
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { editableFields } from '@muster/domain/admin/memberChanges';
 import { newMemberSchema } from '@muster/domain/admin/schemas';
 import { newMember } from '@muster/domain/directory/records';
 import MemberFields from '../../components/admin/MemberFields';
-import SubmitButton from '../../components/common/form/SubmitButton';
+import Form from '../../components/common/form/Form';
 import Page from '../../components/common/Page';
 import Screen from '../../components/common/Screen';
 import { useRouter } from '../../hooks/useRouter';
@@ -15,7 +15,8 @@ export default function NewMemberScreen() {
   const router = useRouter();
   const form = useSchemaForm({
     schema: newMemberSchema,
-    defaults: { memberId: newClientId(), ...editableFields(newMember({ name: '' })) },
+    defaults: editableFields(newMember({ name: '' })),
+    newIds: () => ({ memberId: newClientId() }),
     draftKey: 'new-member',
     async onSubmit(input) {
       await addMember(input);
@@ -27,11 +28,12 @@ export default function NewMemberScreen() {
   return (
     <Screen title="Add a member">
       <Page>
-        <MemberFields
-          form={form}
-          contactHint="They sign in with the email or the phone, and accept this record."
-        />
-        <SubmitButton form={form} label="Add member" />
+        <Form form={form} submitLabel="Add member">
+          <MemberFields
+            form={form}
+            contactHint="They sign in with the email or the phone, and accept this record."
+          />
+        </Form>
       </Page>
     </Screen>
   );

@@ -5,8 +5,8 @@ import { rollCallSchema } from '@muster/domain/alerts/schemas';
 import { useWatch } from 'react-hook-form';
 import { channelOptions, describeKeepTrying } from '../../components/alerts/channels';
 import ChoiceField from '../../components/common/form/ChoiceField';
+import Form from '../../components/common/form/Form';
 import SelectField from '../../components/common/form/SelectField';
-import SubmitButton from '../../components/common/form/SubmitButton';
 import TextField from '../../components/common/form/TextField';
 import Page from '../../components/common/Page';
 import Screen from '../../components/common/Screen';
@@ -25,11 +25,11 @@ export default function NewRollCallScreen() {
   const form = useSchemaForm({
     schema: rollCallSchema,
     defaults: {
-      sendId: newClientId(),
       workplaceId: own.id,
       channel: 'sms',
       text: 'Emergency roll-call. Get to a safe place, then answer in Muster.',
     },
+    newIds: () => ({ sendId: newClientId() }),
     onSubmit: async (input) => router.replace('RollCall', await startRollCall(input)),
   });
   const channel = useWatch({ control: form.control, name: 'channel' });
@@ -37,28 +37,29 @@ export default function NewRollCallScreen() {
   return (
     <Screen title="Start a roll-call" subtitle={places.length === 1 && own.officeName}>
       <Page>
-        {places.length > 1 && (
-          <SelectField
-            form={form}
-            name="workplaceId"
-            label="Workplace"
-            options={places.map(({ id, officeName }) => ({ value: id, label: officeName }))}
-          />
-        )}
-        <TextField multiline form={form} name="text" label="Text" />
-        <ChoiceField
-          form={form}
-          name="channel"
-          label="First by"
-          hint={describeKeepTrying(channel)}
-          options={channelOptions(Object.keys(CHANNELS))}
-        />
-        <SubmitButton
+        <Form
           form={form}
           tone="red"
           icon={mdiAlarmLightOutline}
-          label="Alert everyone clocked in"
-        />
+          submitLabel="Alert everyone clocked in"
+        >
+          {places.length > 1 && (
+            <SelectField
+              form={form}
+              name="workplaceId"
+              label="Workplace"
+              options={places.map(({ id, officeName }) => ({ value: id, label: officeName }))}
+            />
+          )}
+          <TextField multiline form={form} name="text" label="Text" />
+          <ChoiceField
+            form={form}
+            name="channel"
+            label="First by"
+            hint={describeKeepTrying(channel)}
+            options={channelOptions(Object.keys(CHANNELS))}
+          />
+        </Form>
         <Text variant="caption" color="muted" centered>
           The banner and push reach everyone. Calls and SMS follow where the limits allow.
         </Text>

@@ -1,5 +1,5 @@
 import { announcementFormSchema } from '@muster/domain/announcements/schemas';
-import SubmitButton from '../../components/common/form/SubmitButton';
+import Form from '../../components/common/form/Form';
 import TextField from '../../components/common/form/TextField';
 import Page from '../../components/common/Page';
 import Screen from '../../components/common/Screen';
@@ -21,15 +21,16 @@ export default function NewAnnouncementScreen() {
   return (
     <Screen title="New announcement">
       <Page>
-        <TextField form={form} name="title" label="Title" autoFocus />
-        <TextField
-          form={form}
-          name="body"
-          label="Text"
-          hint="Everyone in the company is notified."
-          multiline
-        />
-        <SubmitButton form={form} label="Publish" />
+        <Form form={form} submitLabel="Publish">
+          <TextField form={form} name="title" label="Title" autoFocus />
+          <TextField
+            form={form}
+            name="body"
+            label="Text"
+            hint="Everyone in the company is notified."
+            multiline
+          />
+        </Form>
       </Page>
     </Screen>
   );

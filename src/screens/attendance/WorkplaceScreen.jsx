@@ -1,20 +1,21 @@
 import { mdiDeleteOutline } from '@mdi/js';
-import { workplaceFormSchema } from '@muster/domain/attendance/schemas';
+import { workplaceFormSchema, workplaceIdSchema } from '@muster/domain/attendance/schemas';
 import { MAIN_WORKPLACE, workplaceNamed } from '@muster/domain/attendance/workplaces';
 import { newCompany } from '@muster/domain/directory/records';
-import { useState } from 'react';
+import { editInput } from '@muster/domain/edits';
+import { dateField } from '@muster/domain/fields';
 import { useWatch } from 'react-hook-form';
 import { WEEKDAYS } from '../../components/attendance/dayLook';
-import HolidaysField from '../../components/attendance/HolidaysField';
+import HolidaysField, { withHoliday } from '../../components/attendance/HolidaysField';
 import LocationFields from '../../components/attendance/LocationFields';
 import Card from '../../components/common/Card';
 import ConfirmRow from '../../components/common/ConfirmRow';
 import ChoiceField from '../../components/common/form/ChoiceField';
 import DateField from '../../components/common/form/DateField';
 import FieldPair from '../../components/common/form/FieldPair';
+import Form from '../../components/common/form/Form';
 import PeopleField from '../../components/common/form/PeopleField';
 import SelectField from '../../components/common/form/SelectField';
-import SubmitButton from '../../components/common/form/SubmitButton';
 import TextField from '../../components/common/form/TextField';
 import Page from '../../components/common/Page';
 import Screen from '../../components/common/Screen';
@@ -37,37 +38,48 @@ const REPORTING = [
 ];
 const DAYS = WEEKDAYS.map((label, index) => ({ value: index + 1, label }));
 
+const schema = workplaceFormSchema
+  .concat(workplaceIdSchema)
+  .keys({ pickedHoliday: dateField.allow('').label('The holiday') });
+
 const toValues = ({ id, officeLat, officeLng, radiusM, ...workplace }) => ({
   ...workplace,
+  pickedHoliday: '',
   hasCircle: radiusM !== null,
   position: officeLat === null ? '' : `${officeLat}, ${officeLng}`,
   radiusM: radiusM ?? newCompany().radiusM,
 });
 
-const toInput = ({ hasCircle, position, radiusM, ...values }) =>
-  hasCircle
-    ? { ...values, officeLat: position.lat, officeLng: position.lng, radiusM }
-    : { ...values, officeLat: null, officeLng: null, radiusM: null };
+const toInput = ({ hasCircle, position, radiusM, pickedHoliday, ...values }) => ({
+  ...values,
+  holidays: withHoliday(values.holidays, pickedHoliday),
+  ...(hasCircle
+    ? { officeLat: position.lat, officeLng: position.lng, radiusM }
+    : { officeLat: null, officeLng: null, radiusM: null }),
+});
 
 /** With no id, a new workplace that starts from the main one's hours. */
 export default function WorkplaceScreen({ workplaceId }) {
   const router = useRouter();
   const members = useActiveMembers();
   const workplace = workplaceNamed(workplaceId, useCompany());
-  const [id] = useState(() => workplaceId ?? newClientId());
-  const isMain = id === MAIN_WORKPLACE;
+  const isMain = workplaceId === MAIN_WORKPLACE;
   const zones = useFetched(fetchRegions).value?.timeZone ?? [
     { value: workplace.timeZone, label: workplace.timeZone },
   ];
 
+  const staff = members.filter((member) => workplaceId && member.workplaceId === workplaceId);
+  const before = { ...workplace, memberIds: staff.map((member) => member.id) };
+  const save = (input) =>
+    saveWorkplace(workplaceId ? { workplaceId, ...editInput(before, input) } : input);
+
   const form = useSchemaForm({
-    schema: workplaceFormSchema,
-    defaults: {
-      ...toValues(workplace),
-      ...(!workplaceId && { officeName: '' }),
-      memberIds: members.filter((member) => member.workplaceId === id).map((member) => member.id),
-    },
-    onSubmit: (values) => saveWorkplace({ ...toInput(values), workplaceId: id }).then(router.back),
+    schema,
+    defaults: { ...toValues(before), officeName: '' },
+    stored: workplace.id === workplaceId ? toValues(before) : undefined,
+    draftKey: `workplace/${workplaceId ?? 'new'}`,
+    newIds: () => ({ workplaceId: workplaceId ?? newClientId() }),
+    onSubmit: (values) => save(toInput(values)).then(router.back),
   });
   const hasCircle = useWatch({ control: form.control, name: 'hasCircle' });
 
@@ -77,36 +89,37 @@ export default function WorkplaceScreen({ workplaceId }) {
       subtitle={isMain && 'For everyone who has no other'}
     >
       <Page>
-        <TextField form={form} name="officeName" label="Name" />
-        <ChoiceField form={form} name="hasCircle" label="People clock in" options={PLACES} />
-        {hasCircle && <LocationFields form={form} />}
-        <FieldPair>
-          <DateField form={form} name="workStart" label="Start" mode="time" />
-          <DateField
+        <Form form={form} submitLabel="Save workplace">
+          <TextField form={form} name="officeName" label="Name" />
+          <ChoiceField form={form} name="hasCircle" label="People clock in" options={PLACES} />
+          {hasCircle && <LocationFields form={form} />}
+          <FieldPair>
+            <DateField form={form} name="workStart" label="Start" mode="time" />
+            <DateField
+              form={form}
+              name="workEnd"
+              label="End"
+              mode="time"
+              hint="An earlier time means the next day."
+            />
+          </FieldPair>
+          <SelectField form={form} name="timeZone" label="Time zone" options={zones} />
+          <ChoiceField form={form} name="workdays" label="Working days" options={DAYS} />
+          <HolidaysField form={form} />
+          <ChoiceField
             form={form}
-            name="workEnd"
-            label="End"
-            mode="time"
-            hint="An earlier time means the next day."
+            name="expectsReports"
+            label="A daily report is"
+            options={REPORTING}
           />
-        </FieldPair>
-        <SelectField form={form} name="timeZone" label="Time zone" options={zones} />
-        <ChoiceField form={form} name="workdays" label="Working days" options={DAYS} />
-        <HolidaysField form={form} />
-        <ChoiceField
-          form={form}
-          name="expectsReports"
-          label="A daily report is"
-          options={REPORTING}
-        />
-        {!isMain && (
-          <PeopleField form={form} name="memberIds" label="Who works here" people={members} />
-        )}
-        <Text variant="small" color="muted">
-          Changes count from now on. Past days keep the hours, working days and holidays that they
-          had.
-        </Text>
-        <SubmitButton form={form} label="Save workplace" />
+          {!isMain && (
+            <PeopleField form={form} name="memberIds" label="Who works here" people={members} />
+          )}
+          <Text variant="small" color="muted">
+            Changes count from now on. Past days keep the hours, working days and holidays that they
+            had.
+          </Text>
+        </Form>
         {Boolean(workplaceId) && !isMain && (
           <Card>
             <ConfirmRow
@@ -114,7 +127,7 @@ export default function WorkplaceScreen({ workplaceId }) {
               title="Delete workplace"
               question="Delete this workplace?"
               message="Its people move to the main workplace. Their records stay."
-              onConfirm={() => deleteWorkplace(id).then(router.back)}
+              onConfirm={() => deleteWorkplace(workplaceId).then(router.back)}
             />
           </Card>
         )}

@@ -1,6 +1,6 @@
 import { createGroupSchema } from '@muster/domain/chat/schemas';
+import Form from '../../components/common/form/Form';
 import PeopleField from '../../components/common/form/PeopleField';
-import SubmitButton from '../../components/common/form/SubmitButton';
 import TextField from '../../components/common/form/TextField';
 import Page from '../../components/common/Page';
 import Screen from '../../components/common/Screen';
@@ -15,7 +15,8 @@ export default function NewGroupScreen() {
   const colleagues = useColleagues();
   const form = useSchemaForm({
     schema: createGroupSchema,
-    defaults: { conversationId: newClientId(), name: '', memberIds: [] },
+    defaults: { name: '', memberIds: [] },
+    newIds: () => ({ conversationId: newClientId() }),
     draftKey: 'new-group',
     onSubmit: async (input) => router.switchTo('Chat', await createGroup(input)),
   });
@@ -23,9 +24,10 @@ export default function NewGroupScreen() {
   return (
     <Screen title="New group">
       <Page>
-        <TextField form={form} name="name" label="Group name" autoFocus />
-        <PeopleField form={form} name="memberIds" label="Members" people={colleagues} />
-        <SubmitButton form={form} label="Create group" />
+        <Form form={form} submitLabel="Create group">
+          <TextField form={form} name="name" label="Group name" autoFocus />
+          <PeopleField form={form} name="memberIds" label="Members" people={colleagues} />
+        </Form>
       </Page>
     </Screen>
   );

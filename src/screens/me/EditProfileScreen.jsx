@@ -1,8 +1,9 @@
 import { profileSchema } from '@muster/domain/directory/schemas';
+import { editInput } from '@muster/domain/edits';
 import { useSelector } from 'react-redux';
 import Card from '../../components/common/Card';
 import Facts from '../../components/common/Facts';
-import SubmitButton from '../../components/common/form/SubmitButton';
+import Form from '../../components/common/form/Form';
 import TextField from '../../components/common/form/TextField';
 import Page from '../../components/common/Page';
 import Screen from '../../components/common/Screen';
@@ -24,9 +25,10 @@ export default function EditProfileScreen() {
   const department = useDepartments().byId.get(me.departmentId);
   const form = useSchemaForm({
     schema: profileSchema,
-    defaults: { name: me.name },
+    stored: { name: me.name },
+    draftKey: 'profile',
     async onSubmit(fields) {
-      await saveProfile({ ...scope, ...fields });
+      await saveProfile({ ...scope, ...editInput(me, fields) });
       showSuccess('Profile saved.');
       router.back();
     },
@@ -35,16 +37,17 @@ export default function EditProfileScreen() {
   return (
     <Screen title="Edit profile">
       <Page>
-        <AvatarPicker />
-        <TextField
-          form={form}
-          name="name"
-          label="Your name"
-          autoComplete="name"
-          autoCapitalize="words"
-          onSubmitEditing={form.submit}
-        />
-        <SubmitButton form={form} label="Save" />
+        <Form form={form} submitLabel="Save">
+          <AvatarPicker />
+          <TextField
+            form={form}
+            name="name"
+            label="Your name"
+            autoComplete="name"
+            autoCapitalize="words"
+            onSubmitEditing={form.submit}
+          />
+        </Form>
         <Section title="Set by your admins">
           <Card padded>
             <Facts

@@ -24,7 +24,8 @@ export default function ReportScreen({ reportId }) {
   const live = useRecord('reports', reportId);
   const author = useMember(live.row?.authorId);
   const recipient = useMember(live.row?.recipientId);
-  useMarkRead(recipient === me && !live.row.readAt, reportReadMark, { reportId });
+  const { readAt: storedReadAt, revision } = live.storedRows[0] ?? {};
+  useMarkRead(recipient === me && !storedReadAt, reportReadMark, { reportId, revision });
 
   const actions = ({ type, periodStart, readAt }) => [
     author === me &&

@@ -1,17 +1,15 @@
-import { mdiCheckAll } from '@mdi/js';
 import { periodStartOf, reportIdOf } from '@muster/domain/reports/periods';
 import { periodSchema } from '@muster/domain/reports/schemas';
 import { useState } from 'react';
-import EmptyState from '../../components/common/EmptyState';
 import Page from '../../components/common/Page';
 import Screen from '../../components/common/Screen';
 import SkeletonRows from '../../components/common/SkeletonRows';
 import PeriodPicker from '../../components/reports/PeriodPicker';
+import ReadReportNotice from '../../components/reports/ReadReportNotice';
 import ReportForm from '../../components/reports/ReportForm';
 import { useMe } from '../../hooks/directory/usePeople';
 import { useToday } from '../../hooks/useNow';
 import { useRecord } from '../../hooks/useRecord';
-import { useRouter } from '../../hooks/useRouter';
 
 function startingPeriod(params, today) {
   const { type, periodStart } = periodSchema.validate(params).error
@@ -21,7 +19,6 @@ function startingPeriod(params, today) {
 }
 
 export default function WriteReportScreen(params) {
-  const router = useRouter();
   const today = useToday();
   const [period, setPeriod] = useState(() => startingPeriod(params, today));
   const reportId = reportIdOf(useMe().id, period);
@@ -29,16 +26,8 @@ export default function WriteReportScreen(params) {
 
   function renderEditor() {
     if (!live.row && live.status === 'loading') return <SkeletonRows />;
-    if (!live.row?.readAt)
-      return <ReportForm key={reportId} reportId={reportId} period={period} live={live} />;
-    return (
-      <EmptyState
-        icon={mdiCheckAll}
-        title="This report has been read"
-        message="It can no longer be edited. You can add a comment."
-        action={{ label: 'Open the report', onPress: () => router.replace('Report', { reportId }) }}
-      />
-    );
+    if (live.row?.readAt) return <ReadReportNotice reportId={reportId} />;
+    return <ReportForm key={reportId} reportId={reportId} period={period} live={live} />;
   }
 
   return (

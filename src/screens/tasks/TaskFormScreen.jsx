@@ -1,13 +1,20 @@
 import RecordFormScreen from '../../components/common/RecordFormScreen';
+import RecordScreen from '../../components/common/RecordScreen';
 import TaskForm from '../../components/tasks/TaskForm';
+import { useMessage } from '../../hooks/chat/useMessage';
 
-export default function TaskFormScreen({ taskId }) {
+export default function TaskFormScreen({ taskId, conversationId, messageId }) {
+  const title = taskId ? 'Edit task' : 'New task';
+  const source = useMessage(conversationId, messageId);
+  if (messageId && !source.row) return <RecordScreen title={title} live={source} />;
+
   return (
     <RecordFormScreen
-      title={taskId ? 'Edit task' : 'New task'}
+      title={title}
       collection="tasks"
       id={taskId}
       Form={TaskForm}
+      message={source.row}
     />
   );
 }

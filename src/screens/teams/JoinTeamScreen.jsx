@@ -1,5 +1,5 @@
 import { joinTeamSchema } from '@muster/domain/teams/schemas';
-import SubmitButton from '../../components/common/form/SubmitButton';
+import Form from '../../components/common/form/Form';
 import TextField from '../../components/common/form/TextField';
 import Page from '../../components/common/Page';
 import Screen from '../../components/common/Screen';
@@ -18,17 +18,18 @@ export default function JoinTeamScreen({ code = '' }) {
   return (
     <Screen title="Join a team">
       <Page>
-        <TextField
-          form={form}
-          name="inviteCode"
-          label="Invite code"
-          hint="Anyone in the team has it."
-          autoFocus
-          autoCapitalize="characters"
-          autoCorrect={false}
-          onSubmitEditing={form.submit}
-        />
-        <SubmitButton form={form} label="Join team" />
+        <Form form={form} submitLabel="Join team">
+          <TextField
+            form={form}
+            name="inviteCode"
+            label="Invite code"
+            hint="Anyone in the team has it."
+            autoFocus
+            autoCapitalize="characters"
+            autoCorrect={false}
+            onSubmitEditing={form.submit}
+          />
+        </Form>
       </Page>
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { createTeamSchema } from '@muster/domain/teams/schemas';
 import { useState } from 'react';
+import Form from '../../components/common/form/Form';
 import PeopleField from '../../components/common/form/PeopleField';
-import SubmitButton from '../../components/common/form/SubmitButton';
 import TextField from '../../components/common/form/TextField';
 import Page from '../../components/common/Page';
 import Screen from '../../components/common/Screen';
@@ -19,7 +19,8 @@ export default function NewTeamScreen() {
   const [team, setTeam] = useState(null);
   const form = useSchemaForm({
     schema: createTeamSchema,
-    defaults: { conversationId: newClientId(), code: newInviteCode(), name: '', memberIds: [] },
+    defaults: { name: '', memberIds: [] },
+    newIds: () => ({ conversationId: newClientId(), code: newInviteCode() }),
     draftKey: 'new-team',
     async onSubmit(input) {
       await createTeam(input);
@@ -30,15 +31,16 @@ export default function NewTeamScreen() {
   return (
     <Screen title="New team">
       <Page>
-        <TextField form={form} name="name" label="Team name" autoFocus />
-        <PeopleField
-          form={form}
-          name="memberIds"
-          label="Members"
-          hint="Others can join later with the team’s invite code."
-          people={colleagues}
-        />
-        <SubmitButton form={form} label="Create team" />
+        <Form form={form} submitLabel="Create team">
+          <TextField form={form} name="name" label="Team name" autoFocus />
+          <PeopleField
+            form={form}
+            name="memberIds"
+            label="Members"
+            hint="Others can join later with the team’s invite code."
+            people={colleagues}
+          />
+        </Form>
       </Page>
       {team !== null && (
         <TeamInviteSheet

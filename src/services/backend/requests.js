@@ -16,6 +16,7 @@ class Unreachable extends Error {
 export const isDenial = (error) => error.code === 'permission-denied';
 
 function classify(error) {
+  if (error instanceof Refusal) return error;
   const code = String(error.code).replace('functions/', '');
   // When a token cannot be renewed for now, the Functions SDK sends the call without one.
   if (code === 'unauthenticated') return new Unreachable(error);

@@ -1,7 +1,9 @@
 import { newMessage, RECALLED, searchableTextOf } from '@muster/domain/chat/conversation';
+import { editOf } from '@muster/domain/edits';
 import { termsOf } from '@muster/domain/search/textTerms';
 import { describeMedia } from '@muster/domain/media/reference';
 import { newClientId, outboxItem } from '../outbox/items';
+import { editItem } from '../outbox/records';
 import { messagePath, messagesPath } from './messages';
 
 // A message takes its media's id, so that a device can find its copy after a recall erases the URL.
@@ -36,18 +38,11 @@ const pathOf = ({ companyId, message }) =>
   messagePath({ companyId, conversationId: message.conversationId, messageId: message.id });
 
 export const messageEdit = ({ companyId, message, body, mentionIds = [], mentionNames = [] }) =>
-  outboxItem({
+  editItem(editOf(message, { body }), {
     path: pathOf({ companyId, message }),
-    fields: {
-      body,
-      mentionIds,
-      mentionNames,
-      terms: termsOf(searchableTextOf({ ...message, body })),
-      revision: message.revision + 1,
-    },
+    fields: { mentionIds, mentionNames, terms: termsOf(searchableTextOf({ ...message, body })) },
     serverTimes: ['editedAt'],
-    merge: true,
-    whenDenied: 'The message was changed on another device, or you have left this chat.',
+    whenDenied: 'The message was recalled, or you have left this chat.',
   });
 
 export const messageRecall = (params) =>

@@ -13,11 +13,12 @@ export const watchDepartments = ({ companyId }, listener) =>
   watchChanges(companyPath(companyId, 'departments'), listener);
 
 /** Sent at once rather than queued, so it needs a connection and says so. */
-export const saveProfile = ({ companyId, memberId, ...fields }) =>
+export const saveProfile = ({ companyId, memberId, seen, ...fields }) =>
   deliver(
     outboxItem({
       path: companyPath(companyId, 'members', memberId),
       fields,
+      seen,
       serverTimes: ['updatedAt'],
       merge: true,
     }),

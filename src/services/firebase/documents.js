@@ -97,16 +97,19 @@ export function openDocuments(app, emulators) {
       return doc.exists() ? mapFields(toRow(doc), decodeBytes) : null;
     },
 
-    /** With a `guard`, it is stored only if the document is still as it was when `guard()` passed. */
-    writeDocument({ path, fields, serverTimes, merge = false, guard }) {
-      const data = encodeWrite(fields, serverTimes);
+    /**
+     * `fields` may be a function of the stored row, or of null. What it gives is then stored only if
+     * the document is still the same, and null stores nothing.
+     */
+    writeDocument({ path, fields, serverTimes, merge = false }) {
       const doc = lite.doc(liteStore, path);
-      if (!guard) return lite.setDoc(doc, data, { merge });
+      if (typeof fields !== 'function')
+        return lite.setDoc(doc, encodeWrite(fields, serverTimes), { merge });
 
       async function setIfUnchanged(transaction) {
-        await transaction.get(doc);
-        await guard();
-        transaction.set(doc, data, { merge });
+        const snapshot = await transaction.get(doc);
+        const given = await fields(snapshot.exists() ? toRow(snapshot) : null);
+        if (given) transaction.set(doc, encodeWrite(given, serverTimes), { merge });
       }
       return lite.runTransaction(liteStore, setIfUnchanged, { maxAttempts: 1 });
     },

@@ -1,16 +1,12 @@
 import { companyPath } from '../backend/paths';
 import { watchDocument } from '../backend/watch';
-import { outboxItem } from '../outbox/items';
+import { editItem } from '../outbox/records';
 
-export const memberSettingsPath = ({ companyId, memberId }) =>
-  companyPath(companyId, 'members', memberId, 'settings');
-
-const pathOf = (scope) => `${memberSettingsPath(scope)}/notifications`;
+export const notificationSettingsPath = ({ companyId, memberId }) =>
+  companyPath(companyId, 'members', memberId, 'settings', 'notifications');
 
 export const watchNotificationSettings = (params, listener) =>
-  watchDocument(pathOf(params), listener);
+  watchDocument(notificationSettingsPath(params), listener);
 
-export function notificationSettingsChange({ settings, ...scope }) {
-  const path = pathOf(scope);
-  return outboxItem({ path, slot: path, fields: settings, quiet: true });
-}
+export const notificationSettingsChange = ({ edit, timeZone, ...scope }) =>
+  editItem(edit, { path: notificationSettingsPath(scope), fields: { timeZone } });

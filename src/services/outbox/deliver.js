@@ -2,6 +2,7 @@ import { Refusal } from '@muster/domain/refusal';
 import { call, fetchDocument, isDenial, writeDocument } from '../backend/requests';
 import { uploadMedia } from '../media/upload';
 import { isStoredIn } from './pendingRows';
+import { fieldsOver } from './records';
 
 const explained = (error, item) =>
   isDenial(error) ? new Refusal(item.whenDenied ?? error.message) : error;
@@ -16,12 +17,24 @@ async function hasLanded(item) {
   }
 }
 
+/** The fields to write, or a function that gives them from the document as it is stored. */
+function fieldsOf(item, checkWanted) {
+  const stamped = (fields) => ({ ...fields, writeId: item.id });
+  if (item.seen) {
+    return (row) => {
+      if (!row && item.isSearched) throw new Refusal('What it changes has not been stored.');
+      return row && isStoredIn(row, item) ? null : stamped(fieldsOver(row ?? {}, item));
+    };
+  }
+  // Such a document has no revision, by which the rules could refuse a write that lands late.
+  if (item.slot && !item.onlyRises) return () => checkWanted().then(() => stamped(item.fields));
+  return stamped(item.fields);
+}
+
 async function write(item, checkWanted) {
   if (item.onlyIfMissing && (await fetchDocument(item.path))) return;
-  // Such a document has no revision, by which the rules could refuse a write that lands late.
-  const guard = item.slot && !item.onlyRises ? checkWanted : null;
   try {
-    await writeDocument({ ...item, guard, fields: { ...item.fields, writeId: item.id } });
+    await writeDocument({ ...item, fields: fieldsOf(item, checkWanted) });
   } catch (error) {
     // The rules also refuse the repeat of a write whose acknowledgement was lost.
     if (!isDenial(error) || !(await hasLanded(item))) throw explained(error, item);
@@ -34,5 +47,6 @@ async function write(item, checkWanted) {
  */
 export async function deliver(item, onProgress, checkWanted) {
   if (item.media) await uploadMedia(item.media, item.path, onProgress).then(checkWanted);
-  return item.call ? call(item.call.name, item.call.input) : write(item, checkWanted);
+  if (!item.call) return write(item, checkWanted);
+  return call(item.call.name, { ...item.call.input, ...(item.seen && { seen: item.seen }) });
 }

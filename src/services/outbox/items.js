@@ -7,6 +7,8 @@ export const newClientId = () => randomUUID();
  *
  * - `path`, `fields`, `serverTimes`: the document and what it gets. Lists show these until it is stored.
  * - `merge`: change only these fields.
+ * - `seen`: makes it an edit, which is refused if one of these values has changed elsewhere.
+ * - `isSearched`: the edit also renews the record's search terms.
  * - `call`: `{ name, input }` of an action that writes the document in the client's place.
  * - `media`: `{ companyId, memberId, urls }`, uploaded first as belonging to the document.
  * - `id`: the stored document shows that this item landed by holding it as `writeId` or `clientId`.

@@ -1,3 +1,4 @@
+import { seenAfter } from '@muster/domain/edits';
 import { isFormatRefusal } from '@muster/domain/format';
 import { Refusal } from '@muster/domain/refusal';
 import { backoff, SECOND } from '@muster/domain/time';
@@ -109,7 +110,8 @@ export function createOutbox({
 
   function handleFailure(item, error, { isRefused, wasConnected }) {
     logWarning(error);
-    if (isRefused) return item.quiet ? drop(item.id) : markFailed(item, error.message);
+    if (isRefused && item.quiet) return drop(item.id);
+    if (isRefused) return markFailed({ ...item, seen: seenAfter(error, item.seen) }, error.message);
 
     const tries = item.tries + 1;
     const wasUnanswered = wasConnected && isConnected() && !(error instanceof Refusal);

@@ -1,7 +1,11 @@
 import { writeIdIn } from '@muster/domain/format';
+import { hasStep } from '@muster/domain/history';
 
-export const isStoredIn = (row, item) =>
-  writeIdIn(row.writeId) === item.id || row.clientId === item.id;
+export const isStoredIn = (row, { id }) =>
+  writeIdIn(row.writeId) === id ||
+  row.clientId === id ||
+  row.writeIds?.includes(id) ||
+  hasStep(row, id);
 
 /** Whether the server holds a row as it is shown. */
 export const isStored = ({ outbox }) => !outbox || outbox.status === 'sent';
@@ -18,7 +22,8 @@ function applyItem(row, item) {
     ...row,
     ...item.fields,
     ...Object.fromEntries(times),
-    outbox: { id, status, reason, progress },
+    // A later item must not hide that an earlier one has failed.
+    outbox: row.outbox?.status === 'failed' ? row.outbox : { id, status, reason, progress },
   };
 }
 

@@ -1,12 +1,11 @@
 import { reportIdOf } from '@muster/domain/reports/periods';
-import { recordTerms } from '@muster/domain/search/records';
 import { MINUTE } from '@muster/domain/time';
 import { companyPath } from '../backend/paths';
 import { watchByPolling } from '../backend/poll';
 import { call } from '../backend/requests';
 import { watchQuery } from '../backend/watch';
 import { outboxItem } from '../outbox/items';
-import { nextRevision } from '../outbox/revisions';
+import { recordItem } from '../outbox/records';
 
 export const reportsPath = ({ companyId }) => companyPath(companyId, 'reports');
 
@@ -25,24 +24,26 @@ export const watchReports = (params, listener) =>
     listener,
   );
 
-export const reportSubmission = ({ period, revision, content, ...scope }) =>
-  nextRevision({
+export const reportSubmission = ({ period, content, edit, ...scope }) =>
+  recordItem({
     path: `${reportsPath(scope)}/${reportIdOf(scope.memberId, period)}`,
-    revision,
-    content: { ...content, terms: recordTerms('reports', content) },
+    content,
+    edit,
     origin: { ...period, authorId: scope.memberId, readAt: null },
     media: { ...scope, urls: [...content.imageUrls, ...content.voiceUrls] },
-    whenDenied:
-      'The report was read or changed before this version arrived, or its recipient has left.',
+    whenDenied: edit
+      ? 'The report was read before this version arrived, or its recipient has left.'
+      : 'There is already a report for that period, or its recipient has left.',
   });
 
-export const reportReadMark = ({ reportId, ...scope }) =>
+/** It holds only for the `revision` that was on screen. */
+export const reportReadMark = ({ reportId, revision, ...scope }) =>
   outboxItem({
     path: `${reportsPath(scope)}/${reportId}`,
     serverTimes: ['readAt'],
     merge: true,
     quiet: true,
-    call: { name: 'reports.markRead', input: { reportId } },
+    call: { name: 'reports.markRead', input: { reportId, revision } },
   });
 
 export function watchMissingReports({ type, periodStart }, listener) {

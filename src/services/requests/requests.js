@@ -30,23 +30,14 @@ export function watchApprovals({ isDecided, ...scope }, listener) {
   );
 }
 
-export function requestSubmission({
-  requestId,
-  kind,
-  fields,
-  amount,
-  currency,
-  imageUrls,
-  ...scope
-}) {
+export function requestSubmission({ requestId, content: details, currency, ...scope }) {
   const id = newClientId();
-  const details = { kind, fields, amount, imageUrls };
   return outboxItem({
     id,
     path: `${requestsPath(scope)}/${requestId}`,
     fields: { ...details, currency, memberId: scope.memberId, status: 'pending' },
     serverTimes: ['createdAt'],
-    media: { ...scope, urls: imageUrls },
+    media: { ...scope, urls: details.imageUrls },
     call: { name: 'requests.submit', input: { ...details, requestId, writeId: id } },
   });
 }

@@ -1,8 +1,7 @@
-import { recordTerms } from '@muster/domain/search/records';
 import { companyPath } from '../backend/paths';
 import { call } from '../backend/requests';
 import { watchForMembers } from '../backend/watchForMembers';
-import { nextRevision } from '../outbox/revisions';
+import { recordItem } from '../outbox/records';
 
 export const salesPath = ({ companyId, collection }) => companyPath(companyId, collection);
 
@@ -24,16 +23,15 @@ export const watchSalesSummaries = (params, listener) =>
 
 const ORIGINS = { leads: { stage: 'new' }, customers: { fromLeadId: null } };
 
-/** Stores `content` in a new record, or over `record`. */
-export const savedSalesRecord = ({ id, record, revision, content, ...params }) =>
-  nextRevision({
+export const savedSalesRecord = ({ id, content, edit, ...params }) =>
+  recordItem({
     path: `${salesPath(params)}/${id}`,
     // An order must not arrive before its customer.
     lane: 'sales',
-    revision,
     origin: { ...ORIGINS[params.collection], ownerId: params.memberId },
-    content: { ...content, terms: recordTerms(params.collection, { ...record, ...content }) },
-    whenDenied: 'It was changed elsewhere before this arrived, or is no longer yours.',
+    content,
+    edit,
+    whenDenied: 'It was converted or passed to someone else before this arrived.',
   });
 
 export const convertLead = (leadId) => call('sales.convertLead', { leadId });

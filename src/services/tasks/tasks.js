@@ -19,19 +19,22 @@ export function watchTasks({ side, isFinished, ...scope }, listener) {
   );
 }
 
-function taskCall(name, { taskId, companyId }, change, shown) {
+function taskCall(name, { taskId, companyId }, change, item) {
   const id = newClientId();
   return outboxItem({
     id,
     path: `${tasksPath({ companyId })}/${taskId}`,
-    fields: { ...shown, ...change },
-    merge: !shown,
+    fields: change,
     call: { name, input: { ...change, taskId, writeId: id } },
+    ...item,
   });
 }
 
-export const savedTask = ({ details, status = 'open', ...params }) =>
-  taskCall('tasks.save', params, details, { creatorId: params.memberId, status });
+export function savedTask({ content, edit, ...params }) {
+  if (edit) return taskCall('tasks.save', params, edit.changes, { merge: true, seen: edit.seen });
+  const fields = { ...content, creatorId: params.memberId, status: 'open' };
+  return taskCall('tasks.save', params, content, { fields });
+}
 
 export const taskStatusChange = ({ status, ...params }) =>
-  taskCall('tasks.setStatus', params, { status });
+  taskCall('tasks.setStatus', params, { status }, { merge: true });

@@ -1,6 +1,6 @@
 // Holds a person's ledger and screens against a fresh read that passes neither the app nor the proxy.
-import { writeIdIn } from '@muster/domain/format';
 import { isDeepStrictEqual } from 'node:util';
+import { writeIdIn } from '@muster/domain/format';
 import { MINUTE } from '@muster/domain/time';
 import { expect } from '@playwright/test';
 import { fetchRows } from '../../../functions/platform/database.js';

@@ -1,6 +1,7 @@
 // What a person sends. Each deed notes in their ledger what the outbox accepted. An edit resolves to
 // false if nothing on screen can be edited.
 import { randomUUID } from 'node:crypto';
+import { editOf } from '@muster/domain/edits';
 import { CHUNK_BYTES } from '@muster/domain/media/reference';
 
 const DUE_AT = Date.UTC(2100, 0);
@@ -33,9 +34,6 @@ async function edit({ tab, ledger, random }, list, field, sendEdit) {
   entry.text = text;
 }
 
-const saveTask = ({ tab, assignee }, taskId, title, revision = 1) =>
-  tab('send', 'savedTask', { taskId, details: { ...taskDetails(title, assignee), revision } });
-
 async function sendMessage({ tab, ledger, chat }, label) {
   const input = { conversationId: chat.id, content: { body: label } };
   ledger.messages.push(entryOf(label, await tab('send', 'outgoingMessage', input)));
@@ -51,13 +49,14 @@ const editMessage = (person) =>
     person.tab('send', 'messageEdit', { message, body }),
   );
 
-async function createTask(person, label) {
-  person.ledger.tasks.push(entryOf(label, await saveTask(person, randomUUID(), label)));
+async function createTask({ tab, ledger, assignee }, label) {
+  const input = { taskId: randomUUID(), content: taskDetails(label, assignee) };
+  ledger.tasks.push(entryOf(label, await tab('send', 'savedTask', input)));
 }
 
 const editTask = (person) =>
-  edit(person, 'tasks', 'title', ({ id, revision }, title) =>
-    saveTask(person, id, title, revision + 1),
+  edit(person, 'tasks', 'title', (task, title) =>
+    person.tab('send', 'savedTask', { taskId: task.id, edit: editOf(task, { title }) }),
   );
 
 async function togglePin({ tab, ledger, chat }) {

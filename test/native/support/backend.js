@@ -82,7 +82,9 @@ export const client = {
 
   async writeDocument({ path, fields, serverTimes = [], merge }) {
     const times = Object.fromEntries(serverTimes.map((name) => [name, Date.now()]));
-    backend.put(path, { ...(merge && documents.get(path)), ...fields, ...times });
+    const row = documents.get(path) ?? null;
+    const given = typeof fields === 'function' ? await fields(row) : fields;
+    if (given) backend.put(path, { ...(merge && row), ...given, ...times });
   },
 
   callFunction: async (name, data) =>

@@ -1,6 +1,10 @@
+import { FORMAT } from '@muster/domain/format';
 import * as sdk from 'firebase/firestore/lite';
 import { fetchRow } from '../../../functions/platform/database.js';
+import { CLIENT_ID } from './rows.js';
 import { createWorld, forClient, isAllowed } from './world.js';
+
+const OTHER_STAMPS = [CLIENT_ID, `${FORMAT + 1}:${CLIENT_ID}`];
 
 const OPERATIONS = {
   get: (doc) => sdk.getDoc(doc),
@@ -72,10 +76,11 @@ export async function unprotectedFieldsOf(row) {
     create: badCreates,
     update: [...badUpdates, ...fixed.map((name) => ({ [name]: altered(fields[name]) }))],
   };
+  const otherFormats = row.takesAnyFormat ? [] : OTHER_STAMPS.map((writeId) => ({ writeId }));
 
   const passed = [];
   for (const operation of ['create', 'update'].filter((name) => row[name])) {
-    for (const overrides of [{ unlisted: true }, ...spoilers[operation]]) {
+    for (const overrides of [{ unlisted: true }, ...otherFormats, ...spoilers[operation]]) {
       if (await attempt(row[operation][0], operation, overrides))
         passed.push(`${operation} with another ${Object.keys(overrides)}`);
     }

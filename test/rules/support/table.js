@@ -12,6 +12,7 @@ const areas = await Promise.all(readdirSync(folder).map((name) => import(new URL
  * - `where`: the filters of the list query.
  * - `change`: what an update writes.
  * - `get`, `list`, `create`, `update`, `delete`: who is allowed. `read` stands for the first two.
+ * - `takesAnyFormat`: an app of another format may write it too.
  * - `badCreates`, `badUpdates`: fields that each, alone, spoil an allowed write.
  *
  * An update is also tried with each field outside `change` altered, unless it is in `alsoEditable`.

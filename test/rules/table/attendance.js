@@ -2,7 +2,12 @@ import { TRACKS_KEPT_FOR } from '@muster/domain/attendance/track';
 import { MEMBERS, serverOnly } from '../support/rows.js';
 
 const kept = { memberId: 'owner', expiresAt: 1000 + TRACKS_KEPT_FOR };
-const ownersAlone = { where: [['memberId', '==', 'owner']], read: ['owner'], create: ['owner'] };
+const ownersAlone = {
+  where: [['memberId', '==', 'owner']],
+  read: ['owner'],
+  create: ['owner'],
+  takesAnyFormat: true,
+};
 const badlyKept = [{ memberId: 'colleague' }, { expiresAt: kept.expiresAt + 1 }];
 
 export default [
