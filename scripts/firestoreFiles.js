@@ -9,11 +9,11 @@ const readParts = (folder) =>
     .map((name) => readFileSync(fromRoot('firestore', folder, name), 'utf8'));
 
 /** Firestore takes one rules file. This joins the areas' own, with the domain's numbers filled in. */
-export function assembleRules() {
+export function assembleRules(format = FORMAT) {
   const body = readParts('rules')
     .join('\n')
     .replace(/\$\{LIMITS\.(\w+)\}/g, (placeholder, name) => LIMITS[name] ?? placeholder)
-    .replaceAll('${FORMAT}', FORMAT)
+    .replaceAll('${FORMAT}', format)
     .replace(/^(?=.)/gm, '    ');
 
   return `// Written by \`npm run rules\` from firestore/rules/. Edit the files there.

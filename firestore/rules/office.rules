@@ -36,6 +36,7 @@ match /companies/{companyId}/reports/{reportId} {
     && isFirstRevision()
     && incoming().readAt == null;
   allow update: if isMember(companyId)
+    && resource.data.authorId == me()
     && changesOnly(['recipientId', 'text', 'terms', 'imageUrls', 'voiceUrls', 'revision', 'updatedAt'])
     && isSubmission(incoming())
     && resource.data.readAt == null

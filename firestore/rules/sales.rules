@@ -10,7 +10,9 @@ function createsSalesRecord(fields) {
 }
 
 function editsSalesRecord(fields) {
-  return changesOnly(fields.concat(['terms', 'revision', 'updatedAt'])) && isLaterRevision();
+  return resource.data.ownerId == me()
+    && changesOnly(fields.concat(['terms', 'revision', 'updatedAt']))
+    && isLaterRevision();
 }
 
 function isContact(record) {

@@ -1,4 +1,5 @@
 import { createSlice, prepareAutoBatched } from '@reduxjs/toolkit';
+import { selectIsConnected } from './connection';
 import { selectScope } from './session';
 
 /** A mirror of the outbox's items, for screens to read. */
@@ -15,8 +16,18 @@ export const { outboxChanged } = outboxSlice.actions;
 
 export const selectOutbox = (state) => state.outbox;
 
-export const selectUnsentCount = (state) =>
-  state.outbox.filter((item) => !item.quiet && item.status !== 'sent').length;
+/** What a person made and the server does not have. Compare the result shallowly. */
+export const selectUnsent = (state) =>
+  state.outbox.filter((item) => !item.quiet && item.status !== 'sent');
+
+export const selectUnsentCount = (state) => selectUnsent(state).length;
+
+/** The same, once anything is held up. A send that is simply under way needs nobody. */
+export function selectHeldUp(state) {
+  const unsent = selectUnsent(state);
+  const hasTrouble = unsent.some(({ status, tries }) => status === 'failed' || tries > 0);
+  return hasTrouble || !selectIsConnected(state) ? unsent : [];
+}
 
 /** Queues the item that `describe({ companyId, memberId, ...input })` returns, and resolves to it. */
 export const send =

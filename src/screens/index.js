@@ -18,3 +18,4 @@ export * from './requests';
 export * from './sales';
 export * from './attendance';
 export * from './search';
+export * from './outbox';

@@ -77,6 +77,7 @@ export default function Composer({ conversation, onSent }) {
           done={SEND_CLIP}
           button={sendButton}
           onClip={(url) => composer.sendClip(url).then(onSent)}
+          onKeep={composer.keepClip}
         >
           <View style={[styles.pill, isFocused && styles.focused]}>
             <IconButton

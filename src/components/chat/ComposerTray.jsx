@@ -5,8 +5,10 @@ import { useEscape } from '../../hooks/useEscape';
 import { space } from '../../theme';
 import IconButton from '../common/IconButton';
 import Stack from '../common/Stack';
+import { urlsOfKind } from '../media/Attachments';
 import FileCard from '../media/FileCard';
 import PhotoGrid from '../media/PhotoGrid';
+import VoicePlayer from '../media/VoicePlayer';
 import Quote from './Quote';
 
 function Subject({ conversationId, composer: { subjectId, isEditing, dropSubject } }) {
@@ -30,7 +32,7 @@ function Subject({ conversationId, composer: { subjectId, isEditing, dropSubject
 }
 
 function Attachments({ composer: { attachments, isAttaching, detach } }) {
-  const ofKind = (kind) => attachments.filter((url) => describeMedia(url).kind === kind);
+  const ofKind = (kind) => urlsOfKind(attachments, kind);
   const removal = (url) => ({
     icon: mdiClose,
     label: `Remove ${describeMedia(url).name}`,
@@ -41,6 +43,12 @@ function Attachments({ composer: { attachments, isAttaching, detach } }) {
     <ScrollView horizontal keyboardShouldPersistTaps="handled">
       <Stack row gap="sm" style={styles.gutter}>
         <PhotoGrid urls={ofKind('image')} wrap={false} onRemove={detach} />
+        {ofKind('voice').map((url) => (
+          <Stack key={url} row gap="xs">
+            <VoicePlayer url={url} />
+            <IconButton {...removal(url)} label="Discard the recording" />
+          </Stack>
+        ))}
         {ofKind('file').map((url) => (
           <FileCard key={url} url={url} action={removal(url)} />
         ))}

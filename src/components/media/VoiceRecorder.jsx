@@ -15,9 +15,9 @@ import Waveform from './Waveform';
  * `children` beside the microphone, or beside `button` if one is given. While it records, the timer
  * covers them: they stay mounted, so that a text field among them keeps the keyboard open.
  */
-export default function VoiceRecorder({ done, button, onClip, children }) {
+export default function VoiceRecorder({ done, button, onClip, onKeep = onClip, children }) {
   const styles = useStyles();
-  const recorder = useVoiceRecorder(onClip);
+  const recorder = useVoiceRecorder({ onClip, onKeep });
   const [isHeld, setIsHeld] = useState(false);
 
   return (

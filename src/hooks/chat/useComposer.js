@@ -57,10 +57,11 @@ export function useComposer(conversation) {
     if (isEditOver) setEdit(null);
   }, [isEditOver, setEdit]);
 
+  const readAttachments = () => selectDraft(store.getState(), keys.attachments) ?? [];
   const setAttachments = (urls) => storeAttachments(urls.length > 0 ? urls : null);
   const [attach, isAttaching] = useAttach({
     most: MOST_ATTACHMENTS,
-    read: () => selectDraft(store.getState(), keys.attachments) ?? [],
+    read: readAttachments,
     write: setAttachments,
   });
 
@@ -147,6 +148,7 @@ export function useComposer(conversation) {
     isBlank: !edit && !hasWords && !hasMedia && !isAttaching,
     canSend: (hasWords || hasMedia) && excessiveLength === null && !isAttaching,
     submit,
+    keepClip: (url) => setAttachments([...readAttachments(), url]),
     sendClip: (mediaUrl) => Promise.all([sendContent({ mediaUrl, replyToId }), setReplyToId(null)]),
   };
 }

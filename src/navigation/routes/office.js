@@ -1,6 +1,7 @@
 const KIND = ':kind(leave|expense|trip|correction)';
 
 export default [
+  { name: 'Unsent', path: 'unsent' },
   { name: 'Reports', path: 'reports' },
   { name: 'Report', path: 'reports/:reportId' },
   { name: 'WriteReport', path: 'write-report' },

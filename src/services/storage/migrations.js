@@ -1,3 +1,4 @@
+import { editMigrations } from '../outbox/migrations';
 import { wordsMigrations } from '../search/migrations';
 
 /** The format of what a device stores. A release that changes one of those shapes raises it. */
@@ -15,4 +16,5 @@ export const DEVICE_MIGRATIONS = [
     change: (item) => ({ ...item, status: 'sending', reason: null, tries: 0, retriesUsed: 0 }),
   },
   ...wordsMigrations,
+  ...editMigrations,
 ];

@@ -20,6 +20,7 @@ const ROWS = [
   ['people/:ben', 'Reports to', GONE],
 
   ['work', '1 request to approve', 'Apps'],
+  ['unsent', 'Everything has been sent'],
   ['notifications', 'Due soon', 'Nothing yet'],
   ['alerts', 'Confirmed', 'No alerts received'],
   ['alerts/sent', '1 of 1 confirmed', GONE],

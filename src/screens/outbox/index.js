@@ -1,0 +1,1 @@
+export { default as UnsentScreen } from './UnsentScreen';

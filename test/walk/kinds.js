@@ -1,0 +1,187 @@
+import { formatDate } from '@muster/domain/calendar';
+import { button, field, row, tab } from '../../dev/drive/app.js';
+import { chooseFromMenu } from '../../dev/drive/chat.js';
+
+async function pickPeople(page, label, ...names) {
+  await row(page, new RegExp(`^${label}:`)).click();
+  for (const name of names) await page.getByRole('checkbox', { name }).check();
+  await row(page, /^Done/).click();
+}
+
+async function clickThrough(first, ...labels) {
+  await first.click();
+  for (const label of labels) await button(first.page(), label).first().click();
+}
+
+const dayOf = ({ index }) => `2026-06-${10 + index}`;
+
+const sales = (name, collection, fields, more) => ({
+  name,
+  collection: () => collection,
+  list: () => `/${collection}`,
+  form: () => `/edit-${name}`,
+  fields,
+  submit: `Save ${name}`,
+  hasPage: true,
+  edit: (page) => button(page, 'Edit').click(),
+  ...more,
+});
+
+const chat = (name, more) => ({
+  name,
+  collection: () => 'conversations',
+  list: () => '/',
+  form: () => `/new-${name}`,
+  fields: { name: /^(Group name|Team name|Name)$/ },
+  prepare: (page) => pickPeople(page, 'Members', 'Eve', 'Joe'),
+  submit: /^(Create \w+|Save)$/,
+  edit: (page, listed) => clickThrough(listed, 'Group info', 'Rename'),
+  closeEdit: 'Close',
+  isDirect: true,
+  by: ['max'],
+  isShared: true,
+  ...more,
+});
+
+const ofAdmin = { isDirect: true, by: ['max'], edit: (page, listed) => listed.click() };
+
+/**
+ * Each kind of record that a person types. Paths are functions of `{ chatId, taskId, index }`.
+ *
+ * - `collection`, `list`, `form`: where it is stored, listed and created. `add` is the list's button
+ *   for a form that has no address, and `recordsIn` finds records that are not documents.
+ * - `fields`: the label of each text. `prepare` fills in whatever else a new one needs.
+ * - `hasPage`: its row opens a page. `rowText` tells the row, if its texts do not.
+ * - `hasOneForm`: one form, with one draft, both creates and edits it.
+ * - `edit(page, listed)`: opens its form, from its page or its row.
+ * - `closeNew`, `closeEdit`: the button that closes a form which keeps no draft.
+ * - `isInline`: its field stands in the list, where a draft needs no notice.
+ * - `isDirect`: it is a call that needs a connection, and not an outbox item.
+ * - `by`: who creates it. With `isShared`, the other person sees it too.
+ */
+export const KINDS = [
+  sales('customer', 'customers', { name: 'Name', address: 'Address', note: 'Note' }),
+  sales('lead', 'leads', { name: 'Name', note: 'Note' }),
+  sales(
+    'order',
+    'orders',
+    { title: 'Description' },
+    {
+      list: () => '/sales',
+      form: () => '/edit-order?customerId=regular',
+      prepare: (page) => field(page, 'Amount').fill('500'),
+      by: ['max'],
+    },
+  ),
+  {
+    name: 'task',
+    collection: () => 'tasks',
+    list: () => '/tasks',
+    showList: (page) => tab(page, 'Created by me').click(),
+    form: () => '/new-task',
+    fields: { title: 'Title', description: 'Description' },
+    prepare: (page) => pickPeople(page, 'Assignees', 'Joe'),
+    submit: /^(Assign|Save) task$/,
+    hasPage: true,
+    edit: (page) => button(page, 'Edit').click(),
+    by: ['max'],
+  },
+  {
+    name: 'report',
+    collection: () => 'reports',
+    list: () => '/reports',
+    showList: (page) => tab(page, 'Mine').click(),
+    form: (place) => `/write-report?type=daily&periodStart=${dayOf(place)}`,
+    hasOneForm: true,
+    rowText: (place) => formatDate(dayOf(place), 'd MMM yyyy'),
+    fields: { text: 'Report' },
+    submit: /^(Submit|Update) report$/,
+    hasPage: true,
+    edit: (page) => button(page, 'Edit').click(),
+  },
+  {
+    name: 'request',
+    collection: () => 'requests',
+    list: () => '/my-requests/expense',
+    form: () => '/my-requests/expense/new',
+    rowText: ({ index }) => `$${index + 1}.00`,
+    fields: { note: 'Note' },
+    prepare: (page, { index }) => field(page, /^Amount/).fill(String(index + 1)),
+    submit: 'Send for approval',
+    hasPage: true,
+    recordsIn: (rows) => rows.map(({ fields }) => fields),
+  },
+  {
+    name: 'announcement',
+    collection: () => 'announcements',
+    list: () => '/announcements',
+    form: () => '/new-announcement',
+    fields: { title: 'Title', body: 'Text' },
+    submit: 'Publish',
+    hasPage: true,
+    by: ['max'],
+    isShared: true,
+  },
+  {
+    name: 'message',
+    collection: ({ chatId }) => `conversations/${chatId}/messages`,
+    list: ({ chatId }) => `/chat/${chatId}`,
+    fields: { body: 'Message' },
+    submit: /^(Send|Save the edit)$/,
+    edit: (page, listed, text) =>
+      chooseFromMenu(page.getByRole('article').filter({ hasText: text }), 'Edit'),
+    closeEdit: 'Cancel the edit',
+    isInline: true,
+    isShared: true,
+  },
+  {
+    name: 'comment',
+    collection: ({ taskId }) => `tasks/${taskId}/comments`,
+    list: ({ taskId }) => `/tasks/${taskId}`,
+    fields: { text: 'Add a comment' },
+    submit: 'Post comment',
+    isInline: true,
+    isShared: true,
+  },
+  chat('group'),
+  chat('team', { closeAfterNew: 'Close' }),
+  {
+    ...ofAdmin,
+    name: 'member',
+    collection: () => 'members',
+    list: () => '/admin/members',
+    form: () => '/admin/new-member',
+    fields: { name: 'Name', title: 'Job title' },
+    prepare: (page, { chatId, index }) => field(page, 'Email').fill(`${index}-${chatId}@acme.test`),
+    submit: /^(Add member|Save)$/,
+  },
+  {
+    ...ofAdmin,
+    name: 'department',
+    collection: () => 'departments',
+    list: () => '/admin/departments',
+    add: 'New department',
+    fields: { name: 'Name' },
+    submit: 'Save',
+    edit: (page, listed) => clickThrough(listed, 'Rename or move'),
+    closeNew: 'Close',
+    closeEdit: 'Close',
+  },
+  {
+    ...ofAdmin,
+    name: 'workplace',
+    list: () => '/workplaces',
+    form: () => '/workplace',
+    fields: { officeName: 'Name' },
+    submit: 'Save workplace',
+    recordsIn: (rows, company) => Object.values(company.workplaces),
+  },
+];
+
+/** The other collections that the app reads or writes. One that is in neither list fails the walk. */
+export const NOT_WALKED = {
+  'nobody types in it':
+    'accounts alertUsage announcementsRead auditLog away chains chatStates chunks currentFormat imports invites mailItems media notices pastFormats reactions readers receipts routes salesSummaries settings trackPoints',
+  'there is only one': 'companies mailAccounts',
+  'the clock and the limits allow only a few': 'alerts attendance rollCalls urgentSends',
+};
