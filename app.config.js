@@ -7,8 +7,19 @@ const cameraPermission = 'Muster uses the camera for the photos that you take an
 const microphonePermission = 'Muster uses the microphone for the voice clips that you record.';
 const photosPermission = 'Muster sends only the photos that you choose.';
 
+const buildNumber = process.env.MUSTER_BUILD_NUMBER ?? '1';
+
 // A phone build carries its settings. The web build fetches them from its own host instead.
-const settingsFile = process.env.MUSTER_SETTINGS;
+function readSettings() {
+  const file = process.env.MUSTER_SETTINGS;
+  if (file) return JSON.parse(readFileSync(file, 'utf8'));
+
+  // This script of expo-constants is how Xcode and Gradle put the settings into the app.
+  if (!process.argv[1]?.endsWith('getAppConfig.js')) return undefined;
+  throw new Error(
+    'This build has no settings, so nobody could sign in. Xcode and Android Studio do not see your shell’s variables: write MUSTER_SETTINGS=settings.<project-id>.json in .env.local.',
+  );
+}
 
 // expo-task-manager also asks for background fetch, which Muster does not use.
 const withLocationAsOnlyBackgroundMode = (config) =>
@@ -26,11 +37,16 @@ export default {
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber,
     supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    // Lets urgent alerts and roll-calls through a Focus.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: { NSPhotoLibraryAddUsageDescription: 'Muster saves the photos that you ask it to.' },
   },
   android: {
     package: APP_ID,
+    versionCode: Number(buildNumber),
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BRAND },
     googleServicesFile: process.env.MUSTER_GOOGLE_SERVICES,
     allowBackup: false,
@@ -51,12 +67,13 @@ export default {
           'Muster uses your location when you clock in or out, and while you have Track on.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // expo-location links Core Motion, so the App Store wants this though it is never shown.
+        motionUsagePermission: 'Muster may use motion to follow your route while you have Track on.',
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
       },
     ],
-    ['expo-notifications', { icon: './assets/mark.png', color: BRAND }],
+    ['expo-notifications', { icon: './assets/mark.png', color: BRAND, defaultChannel: 'work' }],
   ],
-  extra: settingsFile ? { settings: JSON.parse(readFileSync(settingsFile, 'utf8')) } : {},
+  extra: { settings: readSettings() },
 };

@@ -10,14 +10,16 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: false, inlineRequires: true },
 });
 
-// These would otherwise be bundled twice, as an ES module and as CommonJS.
+function contextFor(name, context) {
+  // These would otherwise be bundled twice, as an ES module and as CommonJS.
+  if (/^(@reduxjs\/|immer$|react-hook-form$|reselect$)/.test(name))
+    return { ...context, isESMImport: true };
+  // Its React Native build overflows the stack on bytes of 128 KiB or more. The browser's does not.
+  if (name === '@firebase/firestore/lite') return { ...context, unstable_conditionsByPlatform: {} };
+  return context;
+}
+
 config.resolver.resolveRequest = (context, name, platform) =>
-  context.resolveRequest(
-    /^(@reduxjs\/|immer$|react-hook-form$|reselect$)/.test(name)
-      ? { ...context, isESMImport: true }
-      : context,
-    name,
-    platform,
-  );
+  context.resolveRequest(contextFor(name, context), name, platform);
 
 module.exports = config;

@@ -2,7 +2,7 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './dev/stack/chromium.js';
 
-const SUITES = ['rules', 'server', 'e2e', 'faults', 'indexes', 'loosened', 'release'];
+const SUITES = ['rules', 'server', 'e2e', 'phone', 'faults', 'indexes', 'loosened', 'release'];
 
 // Run through `npm run test:<project>`, which starts the emulators. Each test makes its own company.
 export default defineConfig({

@@ -1,4 +1,4 @@
-import { phoneCountries } from '@muster/domain/auth/contact';
+import { callingCodeOf, phoneCountries } from '@muster/domain/auth/contact';
 import { noInput } from '@muster/domain/auth/schemas';
 import { action } from '../platform/callable.js';
 
@@ -7,6 +7,8 @@ const optionsOf = (values, labelOf) =>
     .map((value) => ({ value, label: labelOf(value) }))
     .sort((a, b) => a.label.localeCompare(b.label, 'en'));
 
+const countries = new Intl.DisplayNames('en', { type: 'region' });
+
 function zoneLabel(timeZone) {
   const format = new Intl.DateTimeFormat('en', { timeZone, timeZoneName: 'longGeneric' });
   return `${timeZone.replaceAll('_', ' ')} (${format.formatToParts().at(-1).value})`;
@@ -14,7 +16,6 @@ function zoneLabel(timeZone) {
 
 /** The choices for a company's region. A phone's JavaScript engine has no such lists. */
 export const listRegions = action({ who: 'admin', schema: noInput }, () => {
-  const countries = new Intl.DisplayNames('en', { type: 'region' });
   const currencies = new Intl.DisplayNames('en', { type: 'currency' });
   return {
     country: optionsOf(phoneCountries(), (code) => countries.of(code)),
@@ -25,3 +26,8 @@ export const listRegions = action({ who: 'admin', schema: noInput }, () => {
     timeZone: optionsOf([...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC'])], zoneLabel),
   };
 });
+
+/** The choices for a phone number's country, at sign-in. */
+export const listCountries = action({ who: 'anyone', schema: noInput }, () =>
+  optionsOf(phoneCountries(), (code) => `${countries.of(code)} (${callingCodeOf(code)})`),
+);

@@ -1,3 +1,4 @@
+import { listCountries } from '../admin/regions.js';
 import { areaCallable, callable } from '../platform/callable.js';
 import * as contacts from './contacts.js';
 import * as invitations from './invitations.js';
@@ -10,6 +11,6 @@ const secrets = ['CODE_HASH_KEY', 'GATEWAY_SECRET', 'SMTP_PASSWORD'];
 export const requestCode = callable('requestCode', signIn.requestCode, { secrets });
 export const verifyCode = callable('verifyCode', signIn.verifyCode, { secrets });
 export const auth = areaCallable(
-  { createCompany, joinCompany, ...invitations, ...contacts, ...leaving },
+  { createCompany, joinCompany, listCountries, ...invitations, ...contacts, ...leaving },
   { secrets },
 );

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
-import { BackHandler, Modal } from 'react-native';
+import { BackHandler, Linking, Modal } from 'react-native';
 import { showSuccess } from '../../src/utils/toast';
 import { noteSignOut } from '../../src/services/auth/account';
 import { addAcme, fill, findText, launch, launchAsAnn, press } from './support/app';
@@ -39,6 +39,15 @@ test('a new user signs in with a code and creates a company', async () => {
   expect(backend.functions['auth.createCompany']).toHaveBeenCalledWith(
     expect.objectContaining({ personName: 'Ann Lee', companyName: 'Acme' }),
   );
+});
+
+test('the privacy policy opens from sign-in and from Me', async () => {
+  launch();
+  await press('Privacy policy', 'link');
+  screen.unmount();
+  launchAsAnn({ path: 'me' });
+  await press('Privacy policy', 'link');
+  expect(Linking.openURL.mock.calls).toEqual(Array(2).fill(['https://acme.test/privacy']));
 });
 
 test('signing out leaves nothing on the phone', async () => {

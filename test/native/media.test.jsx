@@ -3,6 +3,7 @@ import { mediaUrlsField } from '@muster/domain/media/schemas';
 import { SECOND } from '@muster/domain/time';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createAudioPlayer, requestRecordingPermissionsAsync } from 'expo-audio';
+import { holders as screenHolders } from 'expo-keep-awake';
 import Joi from 'joi';
 import SubmitButton from '../../src/components/common/form/SubmitButton';
 import AvatarPicker from '../../src/components/media/AvatarPicker';
@@ -53,12 +54,15 @@ test('the microphone is asked for at first use, and a clip ends by itself at 60 
   expect(await findText('Open settings')).toBeOnTheScreen();
 
   await holdMicrophone();
+  expect(screenHolders.size).toBe(1);
   jest.setSystemTime(Date.now() + 58 * SECOND);
   await wait(2 * SECOND);
   await press('Play');
   expect(sent()).toMatchObject([{ kind: 'voice', durationS: 60 }]);
   expect(backend.list(`${COMPANY}/media/${sent()[0].id}/chunks`)).toHaveLength(1);
+  await waitFor(() => expect(screenHolders.size).toBe(1));
   await press('Pause');
+  await waitFor(() => expect(screenHolders.size).toBe(0));
   expect(createAudioPlayer.mock.calls[0][0]).toMatch(/^file:\/\/\/document\/.*\.m4a$/);
 });
 

@@ -5,7 +5,7 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 import * as Notifications from 'expo-notifications';
 import { Platform, RefreshControl } from 'react-native';
 import { COMPANY, fill, findText, launchAsAnn, press } from './support/app';
-import { backend } from './support/backend';
+import { backend, client } from './support/backend';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 
@@ -21,7 +21,7 @@ test('a phone registers once allowed, and after an offline sign-out unregisters 
   );
   launchAsAnn({ path: 'me' });
   await waitFor(() =>
-    expect(register).toHaveBeenCalledWith({ platform: Platform.OS, token: 'token' }),
+    expect(register).toHaveBeenCalledWith({ platform: Platform.OS, token: 'token', apnsEnvironment: Platform.OS === 'ios' ? 'production' : null }),
   );
 
   await press('Sign out');
@@ -64,6 +64,28 @@ test('a tap opens its item, also from a cold start, and a denial shows the setti
   await act(async () => fireEvent(screen.getByLabelText('Quiet hours'), 'valueChange', true));
   expect(await findText('22:00')).toBeOnTheScreen();
   expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+});
+
+test('the icon’s count, which at 0 empties the tray, is not set until the lists are live', async () => {
+  Notifications.setBadgeCountAsync.mockClear();
+  const { watchQuery } = client;
+  const held = [];
+  const holding = jest
+    .spyOn(client, 'watchQuery')
+    .mockImplementation((query, listener) =>
+      query.path.endsWith('/notices')
+        ? void held.push(() => watchQuery(query, listener))
+        : watchQuery(query, listener),
+    );
+  launchAsAnn();
+  await findText(/No conversations yet/);
+  expect(Notifications.setBadgeCountAsync).not.toHaveBeenCalled();
+
+  holding.mockRestore();
+  act(() => held.forEach((release) => release()));
+  await waitFor(() => expect(Notifications.setBadgeCountAsync.mock.calls).toEqual([[0]]));
+  screen.unmount();
+  expect(Notifications.setBadgeCountAsync).toHaveBeenCalledTimes(1);
 });
 
 test('an alert is confirmed, and a voice message goes by call', async () => {

@@ -1,5 +1,4 @@
 // What `npm run build` made, and the folder that Firebase deploys as functions.
-import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join, sep } from 'node:path';
 import { expect, test } from '@playwright/test';
@@ -37,34 +36,3 @@ for (const [folder, ownText] of [
     expect(FORBIDDEN.filter((text) => bytes.includes(text))).toEqual([]);
   });
 }
-
-test('the phone projects ask for the permissions that Muster uses, in its own words, and no others', () => {
-  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-  const { ios, android } = JSON.parse(
-    execFileSync('expo', ['config', '--type', 'introspect', '--json'], { env }),
-  );
-
-  const texts = Object.entries(ios.infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
-  expect(texts.map(([key]) => key.slice(2, -'UsageDescription'.length)).sort()).toEqual([
-    'Camera',
-    'LocationWhenInUse',
-    'Microphone',
-    'PhotoLibrary',
-    'PhotoLibraryAdd',
-  ]);
-  for (const [, text] of texts) expect(text).toMatch(/^Muster /);
-  expect(ios.infoPlist.UIBackgroundModes).toEqual(['location']);
-
-  expect([...new Set(android.permissions)].map((name) => name.split('.').at(-1)).sort()).toEqual([
-    'ACCESS_COARSE_LOCATION',
-    'ACCESS_FINE_LOCATION',
-    'CAMERA',
-    'FOREGROUND_SERVICE',
-    'FOREGROUND_SERVICE_LOCATION',
-    'INTERNET',
-    'MODIFY_AUDIO_SETTINGS',
-    'READ_EXTERNAL_STORAGE',
-    'RECORD_AUDIO',
-    'WRITE_EXTERNAL_STORAGE',
-  ]);
-});

@@ -1,5 +1,5 @@
 import Joi from 'joi';
-import { getCountries, parsePhoneNumberFromString } from 'libphonenumber-js';
+import { getCountries, getCountryCallingCode, parsePhoneNumberFromString } from 'libphonenumber-js';
 import { Refusal } from '../refusal.js';
 
 export const CONTACT_KINDS = ['email', 'phone'];
@@ -34,6 +34,8 @@ export function parsePhone(text, country) {
 
 export const phoneCountries = () => getCountries();
 
+export const callingCodeOf = (country) => `+${getCountryCallingCode(country)}`;
+
 export const countryOfPhone = (phone) => parsePhoneNumberFromString(phone)?.country ?? null;
 
 export const formatPhone = (phone) => parsePhoneNumberFromString(phone).formatInternational();
@@ -46,7 +48,7 @@ export function parseContact(text, country) {
 
   const advice = {
     email: 'Enter an email address like name@company.com, or a phone number.',
-    phone: 'Check the number, and start it with its country code, like +1 201 555 0123.',
+    phone: 'Check the number and its country, or start it with its country code, like +1 201 555 0123.',
   };
   throw new Refusal(advice[kind], { code: 'invalid-argument', field: 'contact' });
 }

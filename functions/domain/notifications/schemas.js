@@ -4,4 +4,5 @@ export const deviceTokenSchema = Joi.object({ token: Joi.string().min(16).max(40
 
 export const deviceSchema = deviceTokenSchema.keys({
   platform: Joi.valid('ios', 'android').required(),
+  apnsEnvironment: Joi.valid('sandbox', 'production', null).default(null),
 });

@@ -2,14 +2,15 @@ import { officeOf } from '@muster/domain/attendance/workplaces';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Image } from 'react-native-svg';
-import { useTileUrl } from '../../hooks/attendance/useTileUrl';
+import { useAppSettings } from '../../hooks/useAppSettings';
 import { fitView, tilesOf } from '../../utils/mapView';
 import { Grid, Office, Position, Route, ScaleBar, Tag } from './MapLayers';
 
 /** A workplace's circle, a route's `points` and the user's `fix`. The ref is the drawing's. */
 function MapView({ ref, workplace, points = [], fix, caption, height = 230 }) {
   const [width, setWidth] = useState(0);
-  const tileUrl = useTileUrl();
+  // There is no default tile server, so that nobody learns where staff are.
+  const { tileUrl } = useAppSettings();
   const office = workplace && officeOf(workplace);
   const places = [office, fix, ...points].filter(Boolean);
   const view = width > 0 && places.length > 0 ? fitView(places, { width, height }) : null;

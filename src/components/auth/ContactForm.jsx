@@ -1,9 +1,13 @@
 import { mdiAccountOutline } from '@mdi/js';
+import { useWatch } from 'react-hook-form';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { requestCode } from '../../services/auth/account';
 import { deviceRegion } from '../../services/device/region';
 import SubmitButton from '../common/form/SubmitButton';
 import TextField from '../common/form/TextField';
+import CountryField from './CountryField';
+
+const NATIONAL_NUMBER = /^(?!\s*00)[^\p{L}@+＋]{4,}$/u;
 
 const PHONE_INPUT = { placeholder: '+1 201 555 0123', autoComplete: 'tel', inputMode: 'tel' };
 
@@ -13,6 +17,7 @@ export default function ContactForm({ label = 'Work email or phone', kind, conta
     defaults: { contact, country: deviceRegion().country },
     onSubmit: async (input) => onSent((await requestCode(input)).sentTo),
   });
+  const typed = useWatch({ control: form.control, name: 'contact' });
 
   return (
     <>
@@ -31,6 +36,7 @@ export default function ContactForm({ label = 'Work email or phone', kind, conta
         onSubmitEditing={form.submit}
         {...(kind === 'phone' && PHONE_INPUT)}
       />
+      {NATIONAL_NUMBER.test(typed) && <CountryField form={form} />}
       <SubmitButton form={form} label="Send code" />
     </>
   );

@@ -1,9 +1,10 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useSelector } from 'react-redux';
 import { useUnreadNoticeCount } from '../../hooks/notifications/useUnreadNoticeCount';
+import { useUnreadNotices } from '../../hooks/notifications/useUnreadNotices';
 import { usePermission } from '../../hooks/usePermission';
 import { useRouter } from '../../hooks/useRouter';
-import { selectUnreadTotal } from '../../redux/chat/unread';
+import { selectIsUnreadCurrent, selectUnreadTotal } from '../../redux/chat/unread';
 import { selectUnsentCount } from '../../redux/outbox';
 import { askOnce } from '../../services/notifications/firstUse';
 import { keepRegistered } from '../../services/notifications/registration';
@@ -16,15 +17,22 @@ import {
 import { logWarning } from '../../utils/log';
 import PageNotifications from './PageNotifications';
 
-function showCount(count) {
-  showUnreadCount(count).catch(logWarning);
+// On a phone a count of 0 also empties the tray, so it waits until it is known to be true.
+function useIconCount() {
+  const count = useSelector(selectUnreadTotal) + useUnreadNoticeCount();
+  const areNoticesLive = useUnreadNotices().status === 'live';
+  const isCurrent = useSelector(selectIsUnreadCurrent) && areNoticesLive;
+  const mayShow = count > 0 || isCurrent || showInTray !== null;
+  useEffect(() => {
+    if (mayShow) showUnreadCount(count).catch(logWarning);
+  }, [count, mayShow]);
 }
 
 /** Ties the device's notifications to the signed-in member. */
 export default function NotificationSync() {
   const router = useRouter();
   const { isGranted, ask } = usePermission(notificationPermission);
-  const count = useSelector(selectUnreadTotal) + useUnreadNoticeCount();
+  useIconCount();
 
   // A browser asks only in answer to something that the person did: here, first sending something.
   const mayAsk = useSelector(
@@ -37,8 +45,6 @@ export default function NotificationSync() {
 
   useEffect(() => (isGranted ? keepRegistered() : undefined), [isGranted]);
   useEffect(() => attendTray(router), [router]);
-  useEffect(() => showCount(count), [count]);
-  useEffect(() => () => showCount(0), []);
 
   return showInTray && <PageNotifications />;
 }

@@ -7,6 +7,7 @@ import { playClip } from '../../services/media/playback';
 import { logWarning } from '../../utils/log';
 import { showError } from '../../utils/toast';
 import { useAction } from '../useAction';
+import { useScreenOn } from '../useScreenOn';
 
 /** A clip has no player and costs no download until it is played. `position` is in seconds. */
 export function useVoicePlayback(url) {
@@ -14,6 +15,7 @@ export function useVoicePlayback(url) {
   const [playback, setPlayback] = useState(null);
   const [position, setPosition] = useState(0);
   const isMounted = useRef(false);
+  useScreenOn(playback !== null);
 
   useEffect(() => {
     isMounted.current = true;

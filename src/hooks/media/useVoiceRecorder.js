@@ -14,6 +14,7 @@ import { dropTemporary } from '../../services/storage/files';
 import { logWarning } from '../../utils/log';
 import { showError } from '../../utils/toast';
 import { usePermission } from '../usePermission';
+import { useScreenOn } from '../useScreenOn';
 
 // The low-quality preset is AMR on Android, which nothing else plays.
 const SPEECH = {
@@ -38,6 +39,7 @@ export function useVoiceRecorder(onClip) {
   const [wasTried, setWasTried] = useState(false);
   const take = useRef(null);
   const isRecording = meter !== null;
+  useScreenOn(isRecording);
 
   async function openMicrophone() {
     if (!permission.isGranted && !(await permission.ask())) return false;

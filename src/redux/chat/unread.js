@@ -7,6 +7,7 @@ import {
   selectChatStates,
   selectRecentConversations,
 } from './inbox';
+import { conversationsQuery } from './queries';
 
 const CACHE_KEY = 'unread';
 
@@ -60,6 +61,12 @@ export const selectUnreadTotal = (state) =>
   [...selectChatsBehind(state).keys()]
     .filter((id) => !selectChatStates(state).get(id)?.muted || selectIsMentioned(state, id))
     .reduce((sum, id) => sum + selectUnreadCount(state, id), 0);
+
+/** Whether the total is the server's, and not one from the cache or still being counted. */
+export const selectIsUnreadCurrent = (state) =>
+  conversationsQuery.select(state, selectScope(state)).status === 'live' &&
+  selectAreChatStatesLoaded(state) &&
+  [...selectChatsBehind(state)].every(([id, { basis }]) => state.unread[id]?.basis === basis);
 
 export const restoreUnreadCounts =
   () =>

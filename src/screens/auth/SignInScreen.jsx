@@ -2,6 +2,7 @@ import { SIGN_IN_CODE } from '@muster/domain/auth/signInCode';
 import { useEffect, useState } from 'react';
 import CodeForm from '../../components/auth/CodeForm';
 import ContactForm from '../../components/auth/ContactForm';
+import PrivacyLink from '../../components/auth/PrivacyLink';
 import WelcomeFrame from '../../components/auth/WelcomeFrame';
 import Banner from '../../components/common/Banner';
 import Button from '../../components/common/Button';
@@ -33,7 +34,7 @@ export default function SignInScreen({ notice }) {
     );
   }
   return (
-    <WelcomeFrame title="Muster" subtitle="Everyone at work, in one place">
+    <WelcomeFrame title="Muster" subtitle="Everyone at work, in one place" footer={<PrivacyLink />}>
       <Banner tone="amber" message={notice} />
       <ContactForm
         contact={contact}

@@ -7,6 +7,7 @@ import {
   mdiShieldAccountOutline,
 } from '@mdi/js';
 import { hasRole } from '@muster/domain/roles';
+import PrivacyLink from '../../components/auth/PrivacyLink';
 import Card from '../../components/common/Card';
 import Page from '../../components/common/Page';
 import RouteRow from '../../components/common/RouteRow';
@@ -68,6 +69,7 @@ export default function MeScreen() {
         <Card>
           <SignOutRow />
         </Card>
+        <PrivacyLink />
       </Page>
     </Screen>
   );

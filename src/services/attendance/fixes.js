@@ -1,5 +1,6 @@
 import { SECOND } from '@muster/domain/time';
 import * as Location from 'expo-location';
+import { isInForeground } from '../device/foreground';
 
 export const TRACK_TASK = 'muster-track';
 
@@ -10,7 +11,9 @@ const isRunning = () => Location.hasStartedLocationUpdatesAsync(TRACK_TASK);
  * Android and the blue pill on iOS, so "while using the app" is all the permission that it needs.
  */
 export async function startFixes() {
-  if (await isRunning()) return;
+  // After a kill, Android restores the task without its notification, and so gives it no fixes in the
+  // background. Starting it again brings that back, and is allowed only in front.
+  if (!isInForeground() && (await isRunning())) return;
   await Location.startLocationUpdatesAsync(TRACK_TASK, {
     accuracy: Location.Accuracy.High,
     timeInterval: 5 * SECOND,

@@ -15,3 +15,5 @@ export const addContact = (input) => call('auth.addContact', input);
 export const leaveCompany = () => call('auth.leaveCompany', {});
 
 export const deleteAccount = () => call('auth.deleteAccount', {});
+
+export const fetchCountries = () => call('auth.listCountries', {});

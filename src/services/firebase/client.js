@@ -6,10 +6,10 @@ import { openDocuments } from './documents';
 import { persistence } from './persistence';
 
 /** All that the app asks of Firebase, in plain data. */
-export async function openClient({ firebase, emulators }) {
+export async function openClient({ firebase, region, emulators }) {
   const app = initializeApp(firebase);
   const auth = initializeAuth(app, { persistence });
-  const functions = getFunctions(app);
+  const functions = getFunctions(app, region);
   if (emulators) {
     connectAuthEmulator(auth, `http://${emulators.host}:${emulators.auth}`, {
       disableWarnings: true,

@@ -1,23 +1,45 @@
 import { fitWithin } from '@muster/domain/media/fit';
+import { fromByteArray } from 'base64-js';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { Platform } from 'react-native';
 import { dropTemporary, readBytes } from '../storage/files';
+import { onWhiteGround } from './whiteGround';
+
+const decode = (uri) => ImageManipulator.manipulate(uri).renderAsync();
+
+async function encode(source, size, options) {
+  const image = await ImageManipulator.manipulate(source).resize(size).renderAsync();
+  const saved = await image.saveAsync(options);
+  image.release();
+
+  const bytes = await readBytes(saved.uri);
+  dropTemporary(saved.uri);
+  return bytes;
+}
+
+/** As a JPEG, what is transparent turns white on iOS and black on Android. The smallest size is probed. */
+async function withoutTransparency(image, sizes) {
+  const whiten = async (size) =>
+    onWhiteGround(await encode(image, size, { format: SaveFormat.PNG }));
+  const png = (await whiten(sizes.at(-1))) && (await whiten(sizes[0]));
+  if (!png) return image;
+  image.release();
+  return decode(`data:image/png;base64,${fromByteArray(png)}`);
+}
 
 /**
- * One JPEG, as `{ bytes, width, height }`, for each of `targets`. Decoding turns a photo upright, and
- * encoding it afresh leaves out its location and all other EXIF data.
+ * One JPEG, as `{ bytes, width, height }`, for each of `targets`, the largest first. Decoding turns a
+ * photo upright, and encoding it afresh leaves out its location and all other EXIF data.
  */
 export async function scalePhoto(uri, targets) {
-  const upright = await ImageManipulator.manipulate(uri).renderAsync();
+  const upright = await decode(uri);
+  const sizes = targets.map(({ longestSide }) => fitWithin(upright, longestSide));
+  const mayTurnBlack = Platform.OS === 'android' && !/\.jpe?g$/i.test(uri);
+  const photo = mayTurnBlack ? await withoutTransparency(upright, sizes) : upright;
 
-  async function encode({ longestSide, quality }) {
-    const size = fitWithin(upright, longestSide);
-    const image = await ImageManipulator.manipulate(upright).resize(size).renderAsync();
-    const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
-    image.release();
-
-    const bytes = await readBytes(saved.uri);
-    dropTemporary(saved.uri);
-    return { bytes, ...size };
-  }
-  return Promise.all(targets.map(encode)).finally(() => upright.release());
+  const scale = async ({ quality }, index) => ({
+    bytes: await encode(photo, sizes[index], { format: SaveFormat.JPEG, compress: quality }),
+    ...sizes[index],
+  });
+  return Promise.all(targets.map(scale)).finally(() => photo.release());
 }

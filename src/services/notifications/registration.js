@@ -1,5 +1,6 @@
 import { backoff, MINUTE, SECOND } from '@muster/domain/time';
 import { isRunningInExpoGo } from 'expo';
+import { getIosPushNotificationServiceEnvironmentAsync } from 'expo-application';
 import * as Notifications from 'expo-notifications';
 import pTimeout from 'p-timeout';
 import { logWarning } from '../../utils/log';
@@ -32,6 +33,13 @@ async function clearPhone() {
   ]);
 }
 
+// A build from the App Store has no provisioning profile to name its environment.
+async function apnsEnvironmentOf(platform) {
+  if (platform !== 'ios') return null;
+  const isSandbox = (await getIosPushNotificationServiceEnvironmentAsync()) === 'development';
+  return isSandbox ? 'sandbox' : 'production';
+}
+
 async function tellServer() {
   const { memberId, isAllowed } = wanted;
   const saved = await deviceShelf.read(SHELF_KEY);
@@ -47,7 +55,8 @@ async function tellServer() {
   );
   if (saved?.memberId === memberId && saved.token !== token) await unregister(saved);
   await deviceShelf.write(SHELF_KEY, { memberId, token });
-  await call('notifications.registerDevice', { platform, token });
+  const apnsEnvironment = await apnsEnvironmentOf(platform);
+  await call('notifications.registerDevice', { platform, token, apnsEnvironment });
 }
 
 /** In turns, so that one person's late goodbye cannot undo the next one's registration. */

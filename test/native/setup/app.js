@@ -20,6 +20,9 @@ jest.mock(
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('../../../src/config/settings', () => ({
+  fetchSettings: async () => ({ privacyUrl: 'https://acme.test/privacy' }),
+}));
 jest.mock('../../../src/services/backend/connect', () => ({
   connect: async () => require('../support/backend').client,
 }));

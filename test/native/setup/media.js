@@ -31,6 +31,15 @@ jest.mock('expo-audio', () => {
   };
 });
 
+jest.mock('expo-keep-awake', () => {
+  const holders = new Set();
+  return {
+    holders,
+    activateKeepAwakeAsync: async (holder) => void holders.add(holder),
+    deactivateKeepAwake: async (holder) => void holders.delete(holder),
+  };
+});
+
 jest.mock('expo-camera', () => {
   const { useEffect, useImperativeHandle } = require('react');
   const granted = async () => ({ status: 'granted' });
@@ -40,7 +49,7 @@ jest.mock('expo-camera', () => {
       requestCameraPermissionsAsync: jest.fn(granted),
     },
     CameraView({ ref, onCameraReady }) {
-      useImperativeHandle(ref, () => ({ takePictureAsync: async () => ({ uri: 'file:///shot' }) }));
+      useImperativeHandle(ref, () => ({ takePictureAsync: async () => ({ uri: 'file:///shot.jpg' }) }));
       useEffect(() => void onCameraReady?.(), [onCameraReady]);
       return null;
     },
@@ -48,7 +57,7 @@ jest.mock('expo-camera', () => {
 });
 
 jest.mock('expo-image-picker', () => ({
-  launchImageLibraryAsync: jest.fn(async () => ({ assets: [{ uri: 'file:///picked' }] })),
+  launchImageLibraryAsync: jest.fn(async () => ({ assets: [{ uri: 'file:///picked.jpeg' }] })),
 }));
 
 jest.mock('expo-image-manipulator', () => {

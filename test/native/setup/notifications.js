@@ -23,6 +23,10 @@ jest.mock('expo-notifications', () => {
   };
 });
 
+jest.mock('expo-application', () => ({
+  getIosPushNotificationServiceEnvironmentAsync: async () => null,
+}));
+
 beforeEach(() => {
   Notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied' });
   Notifications.requestPermissionsAsync.mockClear().mockResolvedValue({ status: 'denied' });

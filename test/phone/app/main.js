@@ -1,0 +1,74 @@
+// The app without its screens. Each function does what a screen would.
+import 'expo/src/winter/runtime';
+import { recordPunch } from '@muster/domain/attendance/punches';
+import * as calendar from '@muster/domain/calendar';
+import * as money from '@muster/domain/money';
+import { File, Paths } from 'expo-file-system';
+import { latestMessagesQuery } from '../../../src/redux/chat/queries';
+import { selectIsConnected } from '../../../src/redux/connection';
+import { followSession } from '../../../src/redux/followSession';
+import { send } from '../../../src/redux/outbox';
+import { rowsWithPending, selectPendingItems } from '../../../src/redux/pendingRows';
+import { selectScope } from '../../../src/redux/session';
+import { createStore } from '../../../src/redux/store';
+import { newPunch } from '../../../src/services/attendance/attendance';
+import '../../../src/services/attendance/backgroundTask';
+import { fetchFix } from '../../../src/services/attendance/location';
+import { trackWrite } from '../../../src/services/attendance/routes';
+import * as tracker from '../../../src/services/attendance/tracker';
+import { requestCode, signInWithCode } from '../../../src/services/auth/account';
+import { outgoingMessage } from '../../../src/services/chat/outgoing';
+import { loadMedia } from '../../../src/services/media/load';
+import { createMedia } from '../../../src/services/media/local';
+import { prepareFile } from '../../../src/services/media/prepare';
+import { keepRegistered } from '../../../src/services/notifications/registration';
+import { readBytes } from '../../../src/services/storage/files';
+import * as dates from '../../../src/utils/dates';
+import { disk } from '../../native/support/fileSystem';
+import { moveTo } from './nativeModules';
+
+const { hardware } = globalThis;
+for (const [uri, content] of hardware.files) disk.set(uri, structuredClone(content));
+hardware.files = disk;
+
+const { dispatch, getState } = createStore();
+const scoped = (params) => ({ ...selectScope(getState()), ...params });
+
+/** Returns a function that gives the chat's messages as they are shown, oldest first. */
+function openChat(conversationId) {
+  const [query, params] = [latestMessagesQuery, scoped({ conversationId })];
+  dispatch(query.endpoint.initiate(params));
+  return () => {
+    const pending = selectPendingItems(getState(), query, params);
+    const { rows } = query.select(getState(), params);
+    return [...rowsWithPending(query, params, rows, pending)].reverse();
+  };
+}
+
+function pickFile({ bytes, ...facts }) {
+  const file = new File(Paths.cache, 'picked');
+  file.write(new Uint8Array(bytes));
+  return prepareFile(scoped(), { ...facts, uri: file.uri, size: bytes.length });
+}
+
+async function punch(kind, workplace) {
+  const made = { ...(await fetchFix()), kind, at: Date.now(), note: '' };
+  await dispatch(send(newPunch, { punch: made, expected: recordPunch(made, [], workplace) }));
+}
+
+globalThis.app = {
+  ...{ calendar, dates, money, tracker },
+  ...{ keepRegistered, moveTo, openChat, pickFile, punch, requestCode, signInWithCode },
+  memberId: () => scoped().memberId,
+  isConnected: () => selectIsConnected(getState()),
+  say: (conversationId, content) => dispatch(send(outgoingMessage, { conversationId, content })),
+  capture: ({ bytes, thumbnail, ...facts }) =>
+    createMedia(scoped(), {
+      ...facts,
+      bytes: new Uint8Array(bytes),
+      thumbnail: thumbnail && new Uint8Array(thumbnail),
+    }),
+  open: (url, options) => loadMedia(scoped({ url, ...options })).then(readBytes),
+  sendTrack: () => tracker.handOverWaiting(Infinity, (write) => dispatch(send(trackWrite, write))),
+};
+dispatch(followSession());
