@@ -68,7 +68,8 @@ export default {
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         // expo-location links Core Motion, so the App Store wants this though it is never shown.
-        motionUsagePermission: 'Muster may use motion to follow your route while you have Track on.',
+        motionUsagePermission:
+          'Muster may use motion to follow your route while you have Track on.',
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
       },

@@ -5,7 +5,7 @@ export * from './teams/index.js';
 export * from './notifications/index.js';
 export * from './alerts/index.js';
 export * from './media/index.js';
-export { sweepJobs } from './jobs.js';
+export { sweepJobs, sweepUrgentJobs } from './jobs.js';
 export * from './mail/index.js';
 export * from './reports/index.js';
 export * from './tasks/index.js';

@@ -1,6 +1,7 @@
+import { CONTACT_KINDS } from '@muster/domain/auth/contact';
 import { toRow } from '@muster/domain/storedTimes';
-import { tellOfNewPhone } from './alerts/phones.js';
 import { syncClaims } from './auth/accounts.js';
+import { tellOfNewContact } from './directory/tellOfNewContact.js';
 import { unlinkMailboxOf } from './mail/accounts.js';
 import { forgetDevicesOf } from './notifications/devices.js';
 import { companyRef } from './platform/database.js';
@@ -16,7 +17,8 @@ export const onMemberUpdated = onDocumentUpdated({ document }, async ({ params, 
 
   const member = toRow(data.after);
   if (hasChanged('role') && member.userId) await syncClaims(member.userId);
-  if (hasChanged('phone')) await tellOfNewPhone(company, member);
+  for (const kind of CONTACT_KINDS.filter(hasChanged))
+    await tellOfNewContact(company, member, kind);
   if (hasChanged('active'))
     await Promise.all(
       [forgetDevicesOf, unlinkMailboxOf].map((forget) => forget(company, params.memberId)),

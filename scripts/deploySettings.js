@@ -9,7 +9,15 @@ export const SECRET_NAMES = ['CODE_HASH_KEY', 'GATEWAY_SECRET', 'MAILBOX_KEY', '
 
 const count = Joi.number().integer().min(0);
 
+const region = Joi.string().pattern(/^[a-z]+-[a-z]+\d+$/, 'region, like europe-west1');
+
+const httpsUrl = Joi.string().uri({ scheme: 'https' });
+
 const serverSchema = Joi.object({
+  REGION: region,
+  MAX_INSTANCES: count.min(1),
+  APP_URL: httpsUrl,
+  COMPANY_CREATORS: Joi.string(),
   SMTP_HOST: Joi.string().hostname().required(),
   SMTP_PORT: Joi.number()
     .port()
@@ -17,10 +25,11 @@ const serverSchema = Joi.object({
     .messages({ 'any.invalid': 'SMTP_PORT cannot be 25, which Google Cloud blocks' }),
   SMTP_USER: Joi.string(),
   MAIL_FROM: Joi.string().required(),
-  GATEWAY_URL: Joi.string().uri({ scheme: 'https' }),
-  DIAL_COUNTRIES: Joi.string().when('GATEWAY_URL', { is: Joi.exist(), then: Joi.required() }),
+  GATEWAY_URL: httpsUrl,
+  DIAL_COUNTRIES: Joi.string().pattern(/^[a-z]{2}([\s,]+[a-z]{2})*$/i, 'country codes, like US,CA'),
   SMS_CODES_PER_DAY: count,
   ALERT_ALLOWANCE: count,
+  ALERTS_PER_MONTH: count,
   IMAP_ALLOWED_NETWORKS: Joi.string(),
   IMAP_STARTTLS_PORTS: Joi.string(),
   IMAP_TRUSTED_CA: Joi.string(),
@@ -35,21 +44,33 @@ const appSchema = (projectId) =>
     })
       .unknown()
       .required(),
+    region,
+    privacyUrl: httpsUrl,
     tileUrl: Joi.string().pattern(/^https:/),
   });
 
 export const appSettingsFile = (projectId) => `settings.${projectId}.json`;
 
-function problemsIn(file, parse, schema) {
-  if (!existsSync(fromRoot(file))) return [`${file} is missing`];
+/** A file's `settings`, and a line for each of its `problems`. */
+function readSettings(file, parse, schema) {
+  if (!existsSync(fromRoot(file))) return { problems: [`${file} is missing`] };
   try {
-    const { error } = schema.validate(parse(readFileSync(fromRoot(file), 'utf8')), {
-      abortEarly: false,
-    });
-    return error?.details.map(({ message }) => `${file}: ${message}`) ?? [];
+    const settings = parse(readFileSync(fromRoot(file), 'utf8'));
+    const { error } = schema.validate(settings, { abortEarly: false });
+    return { settings, problems: error?.details.map(({ message }) => `${file}: ${message}`) ?? [] };
   } catch (error) {
-    return [`${file}: ${error.message}`];
+    return { problems: [`${file}: ${error.message}`] };
   }
+}
+
+function findFileProblems(projectId) {
+  const [appFile, serverFile] = [appSettingsFile(projectId), `functions/.env.${projectId}`];
+  const app = readSettings(appFile, JSON.parse, appSchema(projectId));
+  const server = readSettings(serverFile, parseEnv, serverSchema);
+  const problems = [...app.problems, ...server.problems];
+  if (app.settings?.region !== server.settings?.REGION)
+    problems.push(`"region" in ${appFile} and REGION in ${serverFile} must be the same`);
+  return problems;
 }
 
 function isSecretSet(projectId, name) {
@@ -62,8 +83,7 @@ function isSecretSet(projectId, name) {
 
 /** A line for each setting of a project that is missing or wrong. */
 export const findSettingProblems = (projectId) => [
-  ...problemsIn(appSettingsFile(projectId), JSON.parse, appSchema(projectId)),
-  ...problemsIn(`functions/.env.${projectId}`, parseEnv, serverSchema),
+  ...findFileProblems(projectId),
   ...SECRET_NAMES.filter((name) => !isSecretSet(projectId, name)).map(
     (name) =>
       `The secret ${name} was not found. After \`firebase login\`, run: firebase functions:secrets:set ${name} --project ${projectId}`,

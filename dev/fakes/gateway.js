@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import express from 'express';
-import { Webhook } from 'standardwebhooks';
+import { Webhook, WebhookVerificationError } from 'standardwebhooks';
 
 const DELIVERY_DELAY = 600;
 
@@ -27,10 +27,11 @@ function outcomesOf(type, mode) {
 
 /**
  * Stands where an operator's carrier and push service would, and checks signatures as they must.
- * Unlike them it drops no repeated request, so that a test can see one.
+ * It answers a repeated request as it did the first, and lists it too, so that a test can see one.
  */
 export function gatewayRoutes(deliveries, statusUrl) {
   const webhook = new Webhook(process.env.GATEWAY_SECRET);
+  const providerRefs = new Map();
 
   async function carry(id, delivery, mode) {
     for (const outcome of outcomesOf(delivery.type, mode)) {
@@ -58,9 +59,17 @@ export function gatewayRoutes(deliveries, statusUrl) {
       request: data,
       status: 'queued',
     });
-    carry(id, delivery, mode).catch((error) => console.error('The fake gateway:', error.message));
-    response.json({ providerRef: delivery.id, status: delivery.status });
+    if (!providerRefs.has(id)) {
+      providerRefs.set(id, delivery.id);
+      carry(id, delivery, mode).catch((error) => console.error('The fake gateway:', error.message));
+    }
+    response.json({ providerRef: providerRefs.get(id), status: delivery.status });
   }
 
-  return express.Router().post('/gateway', express.text({ type: '*/*', limit: '8mb' }), receive);
+  const refuseForgery = (error, request, response, next) =>
+    error instanceof WebhookVerificationError ? response.sendStatus(401) : next(error);
+
+  return express
+    .Router()
+    .post('/gateway', express.text({ type: '*/*', limit: '8mb' }), receive, refuseForgery);
 }

@@ -31,6 +31,7 @@ export const serverEnvironment = (ports) => ({
   MAIL_FROM: 'Muster <no-reply@muster.example>',
   GATEWAY_URL: `${localUrl(ports.inbox)}/gateway`,
   DIAL_COUNTRIES: 'US,CA,GB,DE',
+  ALERTS_PER_MONTH: '1000000',
   IMAP_ALLOWED_NETWORKS: LOOPBACK,
   IMAP_TRUSTED_CA: String(imapCredentials().cert),
   ...localSecrets(),

@@ -1,48 +1,56 @@
 import { ALERTS_PER_HOUR } from '@muster/domain/alerts/content';
-import { totalOf } from '@muster/domain/alerts/usage';
-import { HOUR } from '@muster/domain/time';
+import { MINUTES_PER_STEP } from '@muster/domain/alerts/escalation';
+import { HOUR, MINUTE } from '@muster/domain/time';
 import { mayDial } from '../delivery/alerter.js';
-import { fetchRow, fetchRowsById, stored } from '../platform/database.js';
-import { countUsage, fetchMonthlyAllowance, usageRef } from './allowance.js';
-import { withPhonesToDial } from './phones.js';
+import { fetchReach } from '../directory/reach.js';
+import { fetchRowsById, stored } from '../platform/database.js';
+import { optionalSetting } from '../platform/settings.js';
+import { countUsage, fetchDialsLeft } from './allowance.js';
 
 export const OVER_HOURLY_LIMIT = `already had ${ALERTS_PER_HOUR} alerts in the last hour`;
 
-function obstacleFor({ phone }, recentCount, allowanceLeft) {
-  if (recentCount >= ALERTS_PER_HOUR) return OVER_HOURLY_LIMIT;
+const inHourBefore = (time, sentAt) => sentAt.filter((sent) => sent > time - HOUR);
+
+function obstacleFor(phone, recent, { left, used }) {
+  if (recent.length >= ALERTS_PER_HOUR) return OVER_HOURLY_LIMIT;
   if (!phone) return 'no phone number';
+  if (!optionalSetting('GATEWAY_URL')) return 'not set up';
   if (!mayDial(phone)) return 'this number’s country cannot be dialled';
-  return allowanceLeft > 0 ? null : 'this month’s allowance is used up';
+  if (used >= left.company) return 'this month’s allowance is used up';
+  return used >= left.overall ? 'this server’s monthly limit is reached' : null;
 }
 
 /**
- * The one gate for calls and SMS. It resolves to the reason why each recipient cannot be dialled,
- * or null, and counts them against the limits. Call it after the transaction's other reads.
+ * The one gate for calls and SMS, which counts them against the limits. For each recipient it gives
+ * the `reason` why they cannot be dialled now, and the `nextObstacle` that a second try would meet,
+ * or nulls. Call it after the transaction's other reads.
  * A first try counts towards the hour for its banner alone, and a second only if it is dialled.
  */
 export async function admit(transaction, company, { recipients, channel, now, isSecondTry }) {
   const histories = company.collection('alertHistories');
-  const [people, usage, allowance, pasts] = await Promise.all([
-    withPhonesToDial(recipients),
-    fetchRow(usageRef(company, now), transaction),
-    fetchMonthlyAllowance(company, transaction),
-    fetchRowsById(
-      histories,
-      recipients.map(({ id }) => id),
-      transaction,
-    ),
+  const ids = recipients.map(({ id }) => id);
+  const [reach, left, pasts] = await Promise.all([
+    fetchReach(recipients, 'phone'),
+    fetchDialsLeft(company, now, transaction),
+    fetchRowsById(histories, ids, transaction),
   ]);
 
-  let count = 0;
-  const reasons = people.map((recipient, index) => {
-    const recent = (pasts[index]?.sentAt ?? []).filter((time) => time > now - HOUR);
-    const reason = obstacleFor(recipient, recent.length, allowance - totalOf(usage) - count);
+  let used = 0;
+  const tries = reach.map(({ address: phone }, index) => {
+    const sentAt = inHourBefore(now, pasts[index]?.sentAt ?? []);
+    const reason = obstacleFor(phone, sentAt, { left, used });
     if (isSecondTry ? reason === null : reason !== OVER_HOURLY_LIMIT) {
-      transaction.set(histories.doc(recipient.id), stored({ sentAt: [...recent, now] }));
+      sentAt.push(now);
+      transaction.set(histories.doc(ids[index]), stored({ sentAt }));
     }
-    if (reason === null) count += 1;
-    return reason;
+    if (reason === null) used += 1;
+    return { phone, sentAt, reason };
   });
-  if (count > 0) countUsage(transaction, company, { channel, at: now, count });
-  return reasons;
+  if (used > 0) countUsage(transaction, company, { channel, at: now, count: used });
+
+  const nextTryAt = now + MINUTES_PER_STEP * MINUTE;
+  return tries.map(({ phone, sentAt, reason }) => ({
+    reason,
+    nextObstacle: obstacleFor(phone, inHourBefore(nextTryAt, sentAt), { left, used }),
+  }));
 }

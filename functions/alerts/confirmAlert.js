@@ -34,7 +34,13 @@ export const confirmAlert = action({ schema: confirmAlertSchema }, (request) =>
       throw new Refusal('A roll-call needs an answer, and other alerts take none.');
     }
     // A late repeat of one answer must not undo the next.
-    if (alert.writeIds.includes(writeId) || (alert.confirmedAt && !answer)) return;
+    if (alert.writeIds.includes(writeId) || ((alert.confirmedAt || alert.endedAt) && !answer))
+      return;
+    if (alert.endedAt) {
+      throw new Refusal(
+        'The roll-call had ended, so nobody was told. If you need help, phone someone.',
+      );
+    }
 
     const notice = await transaction.get(noticeRef(company, caller.id, alert.noticeKey));
     if (notice.exists) transaction.update(notice.ref, { readAt: serverTime() });

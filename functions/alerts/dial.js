@@ -1,12 +1,14 @@
 import { textToDial } from '@muster/domain/alerts/content';
+import { isRollCall } from '@muster/domain/alerts/rollCall';
 import { MINUTE, SECOND } from '@muster/domain/time';
 import pLimit from 'p-limit';
 import { Alerter, mayDial } from '../delivery/alerter.js';
-import { companyRef, fetchRows, fetchRowsById, inBatch } from '../platform/database.js';
+import { linkTo } from '../delivery/links.js';
+import { fetchReach } from '../directory/reach.js';
+import { companyRef, fetchRow, fetchRows, fetchRowsById, inBatch } from '../platform/database.js';
 import { scheduleJob } from '../platform/jobs.js';
 import { fetchClip } from './clip.js';
 import { attemptIdOf, recordOutcome } from './outcome.js';
-import { withPhonesToDial } from './phones.js';
 import { alertsOfSend } from './store.js';
 
 const DIALS_AT_ONCE = 25;
@@ -19,33 +21,35 @@ const fetchQueued = (company, sendId) =>
 export const isUndialled = ({ status, dialledAt }) => status === 'queued' && !dialledAt;
 
 // A retry can come after the member confirmed, was removed, or got a number that was never admitted.
-function dispatch(alert, { phone, active }, clip, id) {
+function dispatch(alert, { address, isTrusted, active }, { clip, ...origin }, id) {
   if (alert.confirmedAt) return { status: 'failed', reason: 'confirmed before it was sent' };
-  if (!active || !mayDial(phone)) return { status: 'failed', reason: 'can no longer be dialled' };
-  const { channel } = alert;
-  return Alerter.dispatch(
-    phone,
-    channel,
-    textToDial(alert),
-    channel === 'call' ? clip : undefined,
-    id,
-  );
+  if (!active || !mayDial(address)) return { status: 'failed', reason: 'can no longer be dialled' };
+
+  // Admins can read a roll-call's text anyway.
+  const isWithheld = !isTrusted && !isRollCall(alert);
+  const text = textToDial(alert, { ...origin, isWithheld });
+  const playsClip = alert.channel === 'call' && !isWithheld;
+  return Alerter.dispatch(address, alert.channel, text, playsClip ? clip : undefined, id);
 }
 
-/** Hands alerts to the gateway. Those that an outage or the clock holds up stay for `followUpAlerts`. */
+/** Hands one send's alerts to the gateway. Those that are held up stay for `followUpAlerts`. */
 export async function dial(company, alerts, clip) {
   const waiting = alerts.filter(isUndialled);
-  const members = await fetchRowsById(
-    company.collection('members'),
-    waiting.map(({ recipientId }) => recipientId),
-  );
-  const recipients = await withPhonesToDial(members);
+  if (waiting.length === 0) return;
+  const ids = [waiting[0].senderId, ...waiting.map(({ recipientId }) => recipientId)];
+  const [{ name: companyName }, [sender, ...members]] = await Promise.all([
+    fetchRow(company),
+    fetchRowsById(company.collection('members'), ids),
+  ]);
+  const reach = await fetchReach(members, 'phone');
+  const recipients = members.map(({ active }, index) => ({ active, ...reach[index] }));
+  const content = { senderName: sender.name, companyName, link: linkTo('/alerts'), clip };
 
   const round = AbortSignal.timeout(LONGEST_ROUND);
   await pLimit(DIALS_AT_ONCE).map(waiting, async (alert, index) => {
     if (round.aborted) return;
     const id = attemptIdOf(company, alert);
-    const outcome = await dispatch(alert, recipients[index], clip, id);
+    const outcome = await dispatch(alert, recipients[index], content, id);
     if (!outcome.isOutage) await recordOutcome(id, outcome);
   });
 }

@@ -13,7 +13,8 @@ export function planEscalation(writer, company, { sendId, nextStep: step, nextSt
   scheduleJob(writer, {
     companyId: company.id,
     kind: 'escalateAlerts',
-    key: `${sendId}_${step}`,
+    // Those who join a roll-call late take their steps later.
+    key: `${sendId}_${step}_${dueAt}`,
     dueAt,
     data: { sendId, step },
   });
@@ -27,13 +28,14 @@ async function switchChannel(transaction, company, silent, now) {
   ] = silent;
   const channel = otherChannel(firstChannel);
   const recipients = silent.map(({ member }) => member);
-  const reasons = await admit(transaction, company, {
+  const verdicts = await admit(transaction, company, {
     recipients,
     channel,
     now,
     isSecondTry: true,
   });
 
+  const reasons = verdicts.map(({ reason }) => reason);
   const next = stepAfter(now, 'manager');
   planEscalation(transaction, company, { sendId, ...next });
   if (reasons.includes(null)) planFollowUp(transaction, { companyId: company.id, sendId, now });
@@ -72,7 +74,8 @@ const takeStep = (company, alertIds, { step, now }) =>
 
 export async function escalateAlerts(job) {
   const company = companyRef(job.companyId);
-  const due = await fetchRows(alertsOfSend(company, job.sendId).where('nextStep', '==', job.step));
+  const waiting = alertsOfSend(company, job.sendId).where('nextStep', '==', job.step);
+  const due = (await fetchRows(waiting)).filter(({ nextStepAt }) => nextStepAt <= job.now);
   // A first try that never left gives its place in the allowance to the second.
   if (job.step === 'otherChannel')
     await failAll(company, due.filter(isUndialled), () => 'gateway unreachable');

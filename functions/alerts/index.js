@@ -4,10 +4,10 @@ import { fetchAllowance } from './allowance.js';
 import { confirmAlert } from './confirmAlert.js';
 import { receiveStatus } from './receiveStatus.js';
 import { endRollCall, startRollCall } from './rollCall.js';
-import { sendUrgent } from './sendUrgent.js';
+import { checkRecipients, sendUrgent } from './sendUrgent.js';
 
 export const alerts = areaCallable(
-  { sendUrgent, confirmAlert, startRollCall, endRollCall, fetchAllowance },
+  { checkRecipients, sendUrgent, confirmAlert, startRollCall, endRollCall, fetchAllowance },
   { timeoutSeconds: 300 },
 );
 

@@ -1,9 +1,9 @@
-import { alertIdOf, newAlert, newTry } from '@muster/domain/alerts/records';
+import { alertIdOf, newAlert, newTry, noticeKeyOf } from '@muster/domain/alerts/records';
 import { isRollCall } from '@muster/domain/alerts/rollCall';
 import { notify } from '../notifications/notify.js';
 import { stored } from '../platform/database.js';
 import { admit, OVER_HOURLY_LIMIT } from './admit.js';
-import { planFollowUp } from './dial.js';
+import { isUndialled, planFollowUp } from './dial.js';
 import { planEscalation } from './escalate.js';
 
 /**
@@ -13,15 +13,17 @@ import { planEscalation } from './escalate.js';
 export async function raise(transaction, company, { send, recipients, notice }) {
   const { id: sendId, channel, createdAt: now } = send;
   const companyId = company.id;
-  const reasons = await admit(transaction, company, { recipients, channel, now });
+  const verdicts = await admit(transaction, company, { recipients, channel, now });
 
   const alerts = recipients.map(({ id: recipientId }, index) => {
     const id = alertIdOf(sendId, recipientId);
+    const { reason, nextObstacle } = verdicts[index];
     const alert = newAlert(send, {
       recipientId,
+      nextObstacle,
       noticeKey: notice.key,
-      awaitsConfirmation: isRollCall(send) || reasons[index] !== OVER_HOURLY_LIMIT,
-      ...newTry(channel, now, reasons[index]),
+      awaitsConfirmation: isRollCall(send) || reason !== OVER_HOURLY_LIMIT,
+      ...newTry(channel, now, reason),
     });
     transaction.create(company.collection('alerts').doc(id), stored(alert));
     return { id, ...alert };
@@ -30,9 +32,9 @@ export async function raise(transaction, company, { send, recipients, notice }) 
   const memberIds = alerts
     .filter((alert) => alert.awaitsConfirmation)
     .map((alert) => alert.recipientId);
-  if (memberIds.length > 0)
-    notify(transaction, { companyId, memberIds, body: send.text, ...notice });
-  if (reasons.includes(null)) planFollowUp(transaction, { companyId, sendId, now });
+  const asking = { topic: noticeKeyOf(sendId), asksToAct: true, body: send.text };
+  if (memberIds.length > 0) notify(transaction, { companyId, memberIds, ...asking, ...notice });
+  if (alerts.some(isUndialled)) planFollowUp(transaction, { companyId, sendId, now });
   if (send.keepTrying) planEscalation(transaction, company, alerts[0]);
   return alerts;
 }

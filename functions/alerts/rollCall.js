@@ -1,68 +1,14 @@
-import { alertIdOf, noticeKeyOf } from '@muster/domain/alerts/records';
+import { noticeKeyOf } from '@muster/domain/alerts/records';
 import { overseesRollCalls, rollCallPlacesOf } from '@muster/domain/alerts/rollCall';
 import { endRollCallSchema, rollCallSchema } from '@muster/domain/alerts/schemas';
-import { LIMITS } from '@muster/domain/limits';
-import { chunk } from '@muster/domain/lists';
 import { Refusal } from '@muster/domain/refusal';
 import { audit } from '../admin/audit.js';
-import { action, denied } from '../platform/callable.js';
-import {
-  fetchRow,
-  fetchRows,
-  fetchRowsById,
-  inBatch,
-  inTransaction,
-  serverTime,
-  stored,
-} from '../platform/database.js';
-import { isRepeat, requestMark } from '../platform/repeats.js';
+import { settleNotices } from '../notifications/settle.js';
+import { action } from '../platform/callable.js';
+import { fetchRow, inTransaction, serverTime } from '../platform/database.js';
 import { fetchClockedIn } from './clockedIn.js';
-import { dial, failAll, isUndialled } from './dial.js';
-import { raise } from './raise.js';
-import { alertsOfSend, AT_REST, updateAlert } from './store.js';
-
-const notAllowed = () => denied('Only admins and that workplace’s managers can do this.');
-
-/** Alerts those of `members` who have no alert yet, so a call that was cut off finishes when repeated. */
-const addToRoll = (request, send, members) =>
-  inTransaction(async (transaction) => {
-    const { company, caller } = request;
-    const { id: sendId, ...fields } = send;
-    const ref = company.collection('rollCalls').doc(sendId);
-    const alertIds = members.map(({ id }) => alertIdOf(sendId, id));
-    const [begun, existing] = await Promise.all([
-      fetchRow(ref, transaction),
-      fetchRowsById(company.collection('alerts'), alertIds, transaction),
-    ]);
-    if (begun && begun.workplaceId !== send.workplaceId) throw notAllowed();
-    const hasBegun = isRepeat(begun, request);
-    const recipients = members.filter((member, index) => !existing[index]);
-    if (recipients.length === 0 || begun?.endedAt) return [];
-
-    const notice = {
-      key: noticeKeyOf(alertIdOf(sendId, recipients[0].id)),
-      kind: 'rollCalls',
-      title: `Roll-call at ${send.workplaceName}: are you safe?`,
-      path: '/alerts',
-    };
-    const alerts = await raise(transaction, company, { send, recipients, notice });
-
-    if (hasBegun) {
-      transaction.update(ref, { recipientCount: begun.recipientCount + alerts.length });
-    } else {
-      transaction.create(
-        ref,
-        stored({
-          ...fields,
-          ...requestMark(request),
-          recipientCount: alerts.length,
-          endedAt: null,
-        }),
-      );
-      audit(transaction, company, caller, `Started a roll-call at ${send.workplaceName}`);
-    }
-    return alerts;
-  });
+import { endAlerts } from './endAlerts.js';
+import { callRoll, notAllowed } from './roll.js';
 
 export const startRollCall = action({ who: 'manager', schema: rollCallSchema }, async (request) => {
   const { input, caller, company } = request;
@@ -85,11 +31,7 @@ export const startRollCall = action({ who: 'manager', schema: rollCallSchema }, 
     keepTrying: true,
     createdAt: now,
   };
-  const alerts = [];
-  for (const part of chunk(present, LIMITS.urgentRecipients)) {
-    alerts.push(...(await addToRoll(request, send, part)));
-  }
-  await dial(company, alerts);
+  await callRoll(company, send, present, request);
   return { sendId };
 });
 
@@ -107,13 +49,7 @@ export const endRollCall = action(
       audit(transaction, company, caller, `Ended the roll-call at ${rollCall.workplaceName}`);
     });
 
-    const alerts = await fetchRows(alertsOfSend(company, sendId));
-    const open = alerts.filter((alert) => alert.awaitsConfirmation);
-    for (const part of chunk(open, LIMITS.urgentRecipients)) {
-      await inBatch((batch) => {
-        for (const alert of part) updateAlert(batch, company, alert, AT_REST);
-      });
-    }
-    await failAll(company, alerts.filter(isUndialled), () => 'the roll-call had ended');
+    await endAlerts(company, sendId, { reason: 'the roll-call had ended' });
+    await settleNotices(company, noticeKeyOf(sendId), { isClosed: true });
   },
 );

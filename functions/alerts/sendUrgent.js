@@ -1,9 +1,10 @@
 import { channelsFor } from '@muster/domain/alerts/content';
 import { noticeKeyOf } from '@muster/domain/alerts/records';
-import { urgentSendSchema } from '@muster/domain/alerts/schemas';
+import { recipientsSchema, urgentSendSchema } from '@muster/domain/alerts/schemas';
 import { directConversation } from '@muster/domain/chat/conversation';
 import { Refusal } from '@muster/domain/refusal';
 import { fetchActiveMembers } from '../directory/members.js';
+import { fetchReach } from '../directory/reach.js';
 import { action } from '../platform/callable.js';
 import { fetchRow, inTransaction, stored } from '../platform/database.js';
 import { isRepeat, requestMark } from '../platform/repeats.js';
@@ -50,6 +51,7 @@ export const sendUrgent = action({ who: 'manager', schema: urgentSendSchema }, a
       kind: 'alerts',
       title: `Urgent from ${caller.name}`,
       path: `/chat/${send.conversationId}`,
+      messagePath: `${company.path}/conversations/${send.conversationId}/messages/${send.messageId}`,
     };
     const raised = await raise(transaction, company, {
       send: { id: sendId, ...send },
@@ -58,10 +60,28 @@ export const sendUrgent = action({ who: 'manager', schema: urgentSendSchema }, a
     });
     transaction.create(
       ref,
-      stored({ ...send, recipientCount: recipients.length, ...requestMark(request) }),
+      stored({
+        ...send,
+        recipientCount: recipients.length,
+        endedAt: null,
+        ...requestMark(request),
+      }),
     );
     return raised;
   });
   await dial(company, alerts, clip);
   return { sendId };
 });
+
+/** Says beforehand who has no number to dial, and whose number would not be given the text. */
+export const checkRecipients = action(
+  { who: 'manager', schema: recipientsSchema },
+  async ({ input: { recipientIds }, company }) => {
+    const reach = await fetchReach(await fetchActiveMembers(company, recipientIds), 'phone');
+    return reach.map(({ address, isTrusted }, index) => ({
+      id: recipientIds[index],
+      hasPhone: Boolean(address),
+      isTrusted,
+    }));
+  },
+);

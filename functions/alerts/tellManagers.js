@@ -1,4 +1,5 @@
 import { NO_NEXT_STEP } from '@muster/domain/alerts/escalation';
+import { triesOf } from '@muster/domain/alerts/records';
 import { isRollCall, overseesRollCalls } from '@muster/domain/alerts/rollCall';
 import { groupBy } from '@muster/domain/groupBy';
 import { formatCount } from '@muster/domain/text';
@@ -15,16 +16,26 @@ function pathFor(told, alert, companyRow) {
   return seesBoard ? `/roll-calls/${alert.sendId}` : profile;
 }
 
+/** What a manager should know besides the silence: that the person may never have heard. */
+function describeFailure(alert) {
+  const tries = triesOf(alert);
+  if (!alert.awaitsConfirmation) return `They ${tries[0].reason}, so nothing was sent. `;
+  const hasFailed = tries.every(({ status }) => status === 'failed');
+  return hasFailed ? `No call or SMS reached them: ${alert.reason}. ` : '';
+}
+
 // The alert's text stays out, since a manager may not be in its chat.
 function describeSilence(team, sender) {
   const [{ alert, member }] = team;
   const isAlone = team.length === 1;
   const who = isAlone ? `${member.name} has` : `${formatCount(team.length)} people have`;
   const names = isAlone ? 'them' : team.map((person) => person.member.name).join(', ');
-  const body = `Please check on ${names}.`;
-  return isRollCall(alert)
-    ? { kind: 'rollCalls', title: `${who} not answered the roll-call`, body }
-    : { kind: 'alerts', title: `${who} not confirmed an urgent alert from ${sender.name}`, body };
+  const body = `${describeFailure(alert)}Please check on ${names}.`;
+  if (isRollCall(alert))
+    return { kind: 'rollCalls', title: `${who} not answered the roll-call`, body };
+
+  const verb = alert.awaitsConfirmation ? 'confirmed' : 'received';
+  return { kind: 'alerts', title: `${who} not ${verb} an urgent alert from ${sender.name}`, body };
 }
 
 /** Tells of these `{ alert, member }`: each one's nearest manager who is not on leave, else the sender. */
@@ -51,5 +62,6 @@ export async function tellManagers(transaction, company, silent, now) {
       updateAlert(transaction, company, alert, { ...NO_NEXT_STEP, toldId: told.id });
     }
   }
-  await Promise.all([...groupBy(silent, ({ member }) => member.managerId).values()].map(tellOf));
+  const teams = groupBy(silent, ({ member, alert }) => member.managerId + describeFailure(alert));
+  await Promise.all([...teams.values()].map(tellOf));
 }

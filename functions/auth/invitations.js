@@ -1,6 +1,7 @@
 // A contact that an admin typed opens nothing by itself. It only lets whoever proves it see an offer.
 import { CONTACT_KINDS, maskContact } from '@muster/domain/auth/contact';
 import { invitationSchema, noInput } from '@muster/domain/auth/schemas';
+import { contactsOf } from '@muster/domain/directory/records';
 import { Refusal } from '@muster/domain/refusal';
 import { audit } from '../admin/audit.js';
 import { fetchMember, writeMember } from '../directory/members.js';
@@ -26,12 +27,14 @@ async function fetchRecordsFor(account) {
   return [...byPath.values()].filter(({ declined, userId }) => !declined && userId !== account.id);
 }
 
-async function describeOffer({ id: memberId, companyId, name, title, userId }) {
+async function describeOffer(record) {
+  const { id: memberId, companyId, name, title, userId } = record;
   const company = await fetchRow(companyRef(companyId));
   if (company.closedAt) return [];
   const holder = userId && (await fetchRow(accountRef(userId)));
   const takenWith = holder ? maskContact(holder.email || holder.phone) : null;
-  return { companyId, memberId, companyName: company.name, name, title, takenWith };
+  const contacts = contactsOf(record).map(maskContact);
+  return { companyId, memberId, companyName: company.name, name, title, contacts, takenWith };
 }
 
 /** `takenWith` hints at the contact that already signs in to a record, which must be proved too. */

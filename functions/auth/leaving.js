@@ -12,6 +12,7 @@ const ERASED = {
   title: '',
   email: '',
   phone: '',
+  trustedContacts: [],
   avatarUrl: null,
   userId: null,
 };

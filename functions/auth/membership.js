@@ -1,11 +1,13 @@
 import { createCompanySchema, joinCompanySchema } from '@muster/domain/auth/schemas';
-import { newCompany, newMember } from '@muster/domain/directory/records';
+import { contactsOf, newCompany, newMember } from '@muster/domain/directory/records';
 import { Refusal } from '@muster/domain/refusal';
 import { audit } from '../admin/audit.js';
+import { prepareFirstAllowance } from '../alerts/allowance.js';
 import { checkRoomForOneMore, fetchContactHolders, writeMember } from '../directory/members.js';
 import { action } from '../platform/callable.js';
 import { companyRef, fetchRow, inTransaction, serverTime } from '../platform/database.js';
 import { accountRef, fetchAccount, syncClaims } from './accounts.js';
+import { checkMayCreateCompany } from './founders.js';
 import { lookUpInviteCode, prepareInviteCode } from './inviteCodes.js';
 
 /**
@@ -22,7 +24,7 @@ export async function admit({ uid, company, summary }, findPlace) {
     const { record, ...fresh } = await findPlace(transaction, account);
     const member = record ?? { id: company.collection('members').doc().id, ...fresh };
     const fields = record
-      ? { declined: false }
+      ? { declined: false, trustedContacts: contactsOf(record) }
       : newMember({ companyId: company.id, email, phone, ...fresh });
     writeMember(transaction, company, member.id, { ...fields, userId: uid });
     transaction.update(accountRef(uid), { companyId: company.id, memberId: member.id });
@@ -38,13 +40,16 @@ export const createCompany = action(
     const { companyId, companyName, personName, companyCode, ...region } = input;
     const company = companyRef(companyId);
 
-    return admit({ uid, company, summary: 'Created the company' }, async (transaction) => {
+    return admit({ uid, company, summary: 'Created the company' }, async (transaction, account) => {
+      checkMayCreateCompany(account);
       if (await fetchRow(company, transaction)) {
         throw new Refusal('That company already exists.', { code: 'already-exists' });
       }
       const invite = { companyId, target: 'company', code: companyCode };
       const reserveCode = await prepareInviteCode(transaction, invite);
+      const storeAllowance = await prepareFirstAllowance(transaction, company, account);
       reserveCode();
+      storeAllowance();
       transaction.create(
         company,
         newCompany({ name: companyName, ...region, createdAt: serverTime() }),

@@ -1,7 +1,7 @@
 // Triggers repeat and come in any order, so each of these copies what is stored now.
 import { previewOf } from '@muster/domain/chat/conversation';
 import { FieldPath, FieldValue } from 'firebase-admin/firestore';
-import { withdrawAlerts } from '../alerts/withdrawAlerts.js';
+import { withdrawAlerts } from '../alerts/endAlerts.js';
 import { dropMediaUnlessUsed } from '../media/store.js';
 import { companyRef, fetchRow, inTransaction, serverTime } from '../platform/database.js';
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { ALERT_STATUSES } from '@muster/domain/alerts/status';
 import { SECOND } from '@muster/domain/time';
 import Joi from 'joi';
-import { Webhook } from 'standardwebhooks';
+import { Webhook, WebhookVerificationError } from 'standardwebhooks';
 import { logFailure } from '../platform/log.js';
 import { optionalSetting, requiredSetting } from '../platform/settings.js';
 
@@ -15,16 +15,43 @@ export const outcomeSchema = Joi.object({
   goneTokens: Joi.array().items(Joi.string()),
 }).unknown();
 
-export const gatewaySigner = () => new Webhook(requiredSetting('GATEWAY_SECRET'));
+const reportSchema = Joi.object({
+  type: Joi.valid('status').required(),
+  data: outcomeSchema.keys({ id: Joi.string().max(500).required() }).required(),
+})
+  .unknown()
+  .required();
 
-function signedHeaders(id, body) {
-  const now = new Date();
-  return {
-    'content-type': 'application/json',
-    'webhook-id': id,
-    'webhook-timestamp': String(Math.floor(now / SECOND)),
-    'webhook-signature': gatewaySigner().sign(id, now, body),
-  };
+const gatewaySigner = () => new Webhook(requiredSetting('GATEWAY_SECRET'));
+
+/** A status report's `data`, or the `error` that it is refused with, and the HTTP `status` to answer. */
+export function readReport(rawBody, headers) {
+  try {
+    const { data } = Joi.attempt(gatewaySigner().verify(rawBody, headers), reportSchema);
+    return { status: 204, data };
+  } catch (error) {
+    if (error instanceof WebhookVerificationError) return { status: 401, error: error.message };
+    if (Joi.isError(error)) return { status: 400, error: error.details[0].message };
+    if (error instanceof SyntaxError) return { status: 400, error: 'The body is not JSON.' };
+    throw error;
+  }
+}
+
+/** Resolves to the gateway's response. */
+export function sendSigned({ type, data, id, time = new Date(), signer = gatewaySigner() }) {
+  const body = JSON.stringify({ type, data });
+  return fetch(requiredSetting('GATEWAY_URL'), {
+    method: 'POST',
+    headers: {
+      'content-type': 'application/json',
+      'webhook-id': id,
+      'webhook-timestamp': String(Math.floor(time / SECOND)),
+      'webhook-signature': signer.sign(id, time, body),
+    },
+    body,
+    signal: AbortSignal.timeout(TIME_LIMIT),
+    redirect: 'error',
+  });
 }
 
 /**
@@ -32,20 +59,12 @@ function signedHeaders(id, body) {
  * A failure adds `reason`, and `isOutage` when it is worth another try.
  */
 export async function postToGateway(type, data, id = randomUUID()) {
-  const address = optionalSetting('GATEWAY_URL');
-  if (!address) return { providerRef: null, status: 'failed', reason: 'not set up' };
+  if (!optionalSetting('GATEWAY_URL'))
+    return { providerRef: null, status: 'failed', reason: 'not set up' };
 
-  const body = JSON.stringify({ type, data });
-  const headers = signedHeaders(id, body);
+  const signer = gatewaySigner();
   try {
-    const signal = AbortSignal.timeout(TIME_LIMIT);
-    const response = await fetch(address, {
-      method: 'POST',
-      headers,
-      body,
-      signal,
-      redirect: 'error',
-    });
+    const response = await sendSigned({ type, data, id, signer });
     if (!response.ok) throw new Error('The gateway refused.', { cause: { code: response.status } });
     return Joi.attempt(await response.json(), outcomeSchema);
   } catch (error) {

@@ -3,11 +3,11 @@ import { toRow } from '@muster/domain/storedTimes';
 import { HOUR } from '@muster/domain/time';
 import pLimit from 'p-limit';
 import { fetchMember } from '../directory/members.js';
-import { notify } from '../notifications/notify.js';
 import { database, fetchRow, inTransaction, stored } from '../platform/database.js';
 import { logFailure } from '../platform/log.js';
 import { mailAccountRef, syncedAt, unlinkMailboxOf } from './accounts.js';
 import { fetchItems, storeItems } from './items.js';
+import { remindOfNew, settleStop, tellIfStopped } from './notices.js';
 import { MailProblem } from './problem.js';
 import { secretRefOf, unseal } from './secrets.js';
 
@@ -15,28 +15,6 @@ const MAILBOXES_AT_ONCE = 25;
 
 // Trying a refused password every five minutes gets some accounts locked.
 const REST_AFTER_REFUSAL = 6 * HOUR;
-
-// Mail can be dated before the sync that missed it, by a slow filter or a slow clock.
-const ARRIVAL_MARGIN = HOUR;
-
-/** Old mail that only moves up into the list, or whose sender became the manager, is no news. */
-function deservesPush(item, { listed, lastSyncAt }) {
-  const before = listed[item.id];
-  if (!item.important || before?.important) return false;
-  return before ? !item.isFromManager : item.receivedAt > lastSyncAt - ARRIVAL_MARGIN;
-}
-
-function remind(transaction, company, memberId, item) {
-  notify(transaction, {
-    companyId: company.id,
-    key: `mail/${memberId}/${item.id}`,
-    memberIds: [memberId],
-    kind: 'mail',
-    title: `Important mail from ${item.fromName || item.from}`,
-    body: item.subject,
-    path: '/mail',
-  });
-}
 
 export async function syncAccount(company, account) {
   const { memberId } = account;
@@ -60,19 +38,22 @@ export async function syncAccount(company, account) {
   try {
     const items = await fetchItems(company, member, account, unseal(secret, account));
     await unlessOutdated((transaction, current) => {
-      for (const item of items) {
-        if (deservesPush(item, current)) remind(transaction, company, memberId, item);
-      }
+      remindOfNew(transaction, company, current, items);
       return {
         ...syncedAt(startedAt),
         listed: storeItems(transaction, ref, items, current.listed),
       };
     });
+    await settleStop(company, account);
   } catch (error) {
     if (!(error instanceof MailProblem)) throw error;
     const { problem } = error;
     const { syncState } = MAIL_PROBLEMS[problem];
-    await unlessOutdated(() => ({ syncState, problem, lastTryAt: startedAt }));
+    const failure = { syncState, problem, lastTryAt: startedAt };
+    await unlessOutdated((transaction, current) => {
+      tellIfStopped(transaction, company, current, failure);
+      return failure;
+    });
   }
 }
 
@@ -81,7 +62,7 @@ export async function syncAllAccounts() {
   const { docs } = await database()
     .collectionGroup('mailAccounts')
     .orderBy('lastTryAt')
-    .select('memberId', 'imapHost', 'address', 'secretRef', 'syncState', 'lastTryAt')
+    .select('memberId', 'imapHost', 'address', 'secretRef', 'syncState', 'lastSyncAt', 'lastTryAt')
     .get();
 
   await pLimit(MAILBOXES_AT_ONCE).map(docs, async (doc) => {

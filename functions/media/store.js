@@ -19,15 +19,18 @@ export async function fetchMedia(company, url, parentRef) {
   return { bytes, mimeType };
 }
 
-/** Deletes an item unless its parent names it. Resolves to the parent's reference if it does. */
+const holds = (value, url) =>
+  value === url ||
+  (value instanceof Object && Object.values(value).some((part) => holds(part, url)));
+
+/** Deletes an item unless its parent names it, at any depth. Resolves to the parent's reference if it does. */
 export async function dropMediaUnlessUsed(company, url) {
   const ref = company.collection('media').doc(describeMedia(url).id);
   const header = await fetchRow(ref);
   if (!header) return null;
 
   const parentRef = database().doc(`${company.path}/${header.parent}`);
-  const values = Object.values((await fetchRow(parentRef)) ?? {}).flat();
-  if (values.includes(header.url)) return parentRef;
+  if (holds(await fetchRow(parentRef), header.url)) return parentRef;
 
   // The header goes last: while it stands, nobody else can claim the id and with it the chunks.
   await database().recursiveDelete(ref.collection('chunks'));

@@ -1,8 +1,11 @@
 import { chunk } from '@muster/domain/lists';
+import { isUrgent } from '@muster/domain/notifications/kinds';
 import { MINUTE } from '@muster/domain/time';
 import { activeMembersOf } from '../directory/members.js';
 import { companyRef, fetchIds, fetchRow, inTransaction, stored } from '../platform/database.js';
-import { cancelJob, scheduleJob } from '../platform/jobs.js';
+import { cancelJob, runJobNow, scheduleJob } from '../platform/jobs.js';
+import { queueUnseen } from './mailUnseen.js';
+import { mailUrgent, urgentMailJob } from './mailUrgent.js';
 import { fetchBelowMembers, onlyActive } from './memberRows.js';
 import { push, pushJob } from './push.js';
 
@@ -12,38 +15,62 @@ const TIME_TO_PUSH = MINUTE;
 const audienceOf = (company, memberIds) =>
   memberIds ? onlyActive(company, [...new Set(memberIds)]) : fetchIds(activeMembersOf(company));
 
+function jobsFor(company, memberIds, { id, kind, title, body, path, messagePath = null }) {
+  const now = Date.now();
+  const notification = { id, kind, title, body, path };
+  return {
+    pushing: pushJob(company, { memberIds, notification, retry: 0 }, now + TIME_TO_PUSH),
+    mailing:
+      isUrgent(kind) &&
+      urgentMailJob(company, { memberIds, noticeId: id, messagePath, retry: 0 }, now),
+  };
+}
+
 /**
- * Lists the notice for those who lack it, since triggers repeat. With it goes a job that pushes to
- * them, in case this run dies first. Resolves to that job, or to null when there is nobody new.
+ * Lists the notice for those who lack it, since triggers repeat. With it go the jobs that push and
+ * mail it, in case this run dies first. Resolves to those, or to null when there is nobody to tell.
  */
-const listOnce = (company, audience, { id, ...notice }) =>
+const listOnce = (company, audience, broadcast) =>
   inTransaction(async (transaction) => {
+    const { id, kind, title, body, path, createdAt, expiresAt } = broadcast;
     const below = `notices/${id}`;
     const [current, listed] = await Promise.all([
       fetchRow(company.collection('broadcasts').doc(id), transaction),
       fetchBelowMembers(company, audience, below, transaction),
     ]);
-    const memberIds = audience.filter((memberId, index) => !listed[index]);
-    const isRetracted = current?.memberIds?.length === 0;
-    if (isRetracted || memberIds.length === 0) return null;
+    // Meanwhile it may have been withdrawn or settled.
+    const lackingIds = audience.filter(
+      (memberId, index) => !listed[index] && (current?.memberIds?.includes(memberId) ?? true),
+    );
+    const isSettled = (memberId) => current?.settledIds?.includes(memberId);
 
-    for (const memberId of memberIds) {
+    for (const memberId of lackingIds) {
+      const readAt = isSettled(memberId) ? Date.now() : null;
       const ref = company.collection('members').doc(`${memberId}/${below}`);
-      transaction.create(ref, stored({ ...notice, readAt: null }));
+      transaction.create(ref, stored({ kind, title, body, path, createdAt, expiresAt, readAt }));
     }
-    const { kind, title, body, path } = notice;
-    const data = { memberIds, notification: { id, kind, title, body, path }, retry: 0 };
-    const job = pushJob(company, data, Date.now() + TIME_TO_PUSH);
-    scheduleJob(transaction, job);
-    return job;
+    const memberIds = lackingIds.filter((memberId) => !isSettled(memberId));
+    if (memberIds.length === 0) return null;
+
+    const jobs = jobsFor(company, memberIds, broadcast);
+    for (const job of Object.values(jobs).filter(Boolean)) scheduleJob(transaction, job);
+    return jobs;
   });
 
-export async function deliverBroadcast(companyId, { memberIds, ...notice }) {
+export async function deliverBroadcast(companyId, broadcast) {
   const company = companyRef(companyId);
-  for (const part of chunk(await audienceOf(company, memberIds), MEMBERS_PER_COMMIT)) {
-    const job = await listOnce(company, part, notice);
-    if (!job) continue;
-    await push(company, job.data.memberIds, job.data.notification);
-    await cancelJob(job);
+  const isApproval = broadcast.kind === 'requests' && broadcast.asksToAct;
+  const mailings = [];
+
+  for (const part of chunk(await audienceOf(company, broadcast.memberIds), MEMBERS_PER_COMMIT)) {
+    const { pushing, mailing } = (await listOnce(company, part, broadcast)) ?? {};
+    if (!pushing) continue;
+    const { memberIds, notification } = pushing.data;
+    if (isApproval) await queueUnseen(company, memberIds, notification);
+    await push(company, memberIds, notification);
+    await cancelJob(pushing);
+    if (mailing) mailings.push(mailing);
   }
+  // Last, so that a slow mail server holds up nobody's push.
+  for (const mailing of mailings) await runJobNow(mailing, mailUrgent);
 }

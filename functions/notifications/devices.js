@@ -22,7 +22,7 @@ export async function fetchDevices(company, memberIds) {
   return (memberId) =>
     rows
       .filter((row) => row.memberId === memberId)
-      .map(({ platform, token }) => ({ platform, token }));
+      .map(({ platform, token, apnsEnvironment }) => ({ platform, token, apnsEnvironment }));
 }
 
 export const registerDevice = action(

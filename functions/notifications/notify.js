@@ -1,3 +1,4 @@
+import { isUrgent, itemOf } from '@muster/domain/notifications/kinds';
 import { excerpt } from '@muster/domain/text';
 import { DAY } from '@muster/domain/time';
 import { companyRef, serverTime, stored } from '../platform/database.js';
@@ -14,27 +15,21 @@ export const noticeRef = (company, memberId, key) =>
  * Tells members of something, with one write through a transaction or batch. `memberIds: null` is
  * everyone, and `path` is what a tap opens. Only the first write of a `key` creates its document,
  * and only creation is acted on, so a repeat is harmless.
+ *
+ * Notices are settled and withdrawn by their `topic`, which is their item unless one is given. One that
+ * `asksToAct` is settled for everyone when that is closed. `messagePath` is a message that it quotes.
  */
-export function notify(writer, { companyId, key, memberIds, kind, title, body = '', path }) {
+export function notify(writer, { companyId, key, title, body = '', ...notice }) {
   writer.set(
     broadcastRef(companyRef(companyId), key),
     stored({
-      memberIds,
-      kind,
+      topic: itemOf(notice.path),
+      asksToAct: false,
+      ...notice,
       title: excerpt(title, 120),
-      body: excerpt(body, 240),
-      path,
+      body: isUrgent(notice.kind) ? body : excerpt(body, 240),
       createdAt: serverTime(),
       expiresAt: Date.now() + KEPT_FOR,
     }),
   );
-}
-
-/** Takes a notice out of these members' lists. Its key stays used. */
-export function retractNotice(writer, company, { key, memberIds }) {
-  writer.set(
-    broadcastRef(company, key),
-    stored({ memberIds: [], expiresAt: Date.now() + KEPT_FOR }),
-  );
-  for (const memberId of memberIds) writer.delete(noticeRef(company, memberId, key));
 }

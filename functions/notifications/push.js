@@ -1,6 +1,8 @@
 import { LIMITS } from '@muster/domain/limits';
 import { chunk } from '@muster/domain/lists';
+import { isUrgent } from '@muster/domain/notifications/kinds';
 import { wordingFor } from '@muster/domain/notifications/settings';
+import { excerpt } from '@muster/domain/text';
 import { backoff, HOUR, MINUTE, SECOND } from '@muster/domain/time';
 import pLimit from 'p-limit';
 import { Notifier } from '../delivery/notifier.js';
@@ -8,16 +10,21 @@ import { companyRef, database, fetchRow, inBatch } from '../platform/database.js
 import { digest } from '../platform/digest.js';
 import { scheduleJob } from '../platform/jobs.js';
 import { logFailure } from '../platform/log.js';
+import { fetchUnread } from './badge.js';
 import { fetchDevices, forgetDevices } from './devices.js';
 import { fetchBelowMembers, onlyActive } from './memberRows.js';
+import { mannerOf } from './pushManner.js';
 
 const GROUPS_AT_ONCE = 3;
 const MOST_RETRIES = 8;
+const BODY_LENGTH = 240;
+// Counting one member's badge takes up to 60 reads.
+const MOST_BADGES = 50;
 // A message's trigger ends after a minute, and its retry would begin with the same members again.
 const LONGEST_ROUND = 40 * SECOND;
 
 /** Resolves to `{ memberId, isOutage }` for each member whose settings let the push through. */
-async function pushToGroup(company, memberIds, notification, now) {
+async function pushToGroup(company, memberIds, notification, { now, countsBadges }) {
   const [settings, devicesOf] = await Promise.all([
     fetchBelowMembers(company, memberIds, 'settings/notifications'),
     fetchDevices(company, memberIds),
@@ -30,11 +37,14 @@ async function pushToGroup(company, memberIds, notification, now) {
       .map((memberId, index) => [memberId, wordingFor(notification, settings[index], now)])
       .filter(([, wording]) => wording)
       .map(async ([memberId, { title, body }]) => {
-        const options = { devices: devicesOf(memberId), id: digest(company.id, id, memberId) };
-        const answer = await Notifier.send(memberId, title, body, data, options);
-        await forgetDevices(
-          options.devices.filter(({ token }) => answer.goneTokens?.includes(token)),
-        );
+        const devices = devicesOf(memberId);
+        const isCounted = countsBadges && devices.length > 0;
+        const answer = await Notifier.send(memberId, title, excerpt(body, BODY_LENGTH), data, {
+          devices,
+          id: digest(company.id, id, memberId),
+          ...mannerOf(notification, isCounted ? await fetchUnread(company, memberId) : null),
+        });
+        await forgetDevices(devices.filter(({ token }) => answer.goneTokens?.includes(token)));
         return { memberId, isOutage: answer.isOutage };
       }),
   );
@@ -43,7 +53,7 @@ async function pushToGroup(company, memberIds, notification, now) {
 /** The job that pushes `{ memberIds, notification, retry }` later. */
 export const pushJob = (company, data, dueAt) => ({
   companyId: company.id,
-  kind: 'retryPush',
+  kind: isUrgent(data.notification.kind) ? 'retryUrgentPush' : 'retryPush',
   key: digest(data.notification.id, data.memberIds, data.retry),
   dueAt,
   data,
@@ -66,10 +76,11 @@ export async function push(company, memberIds, notification, { now = Date.now(),
   // Once a whole group has failed, the rest would only wait out the same time limit.
   let isGatewayDown = false;
   const round = AbortSignal.timeout(LONGEST_ROUND);
+  const countsBadges = memberIds.length <= MOST_BADGES;
   const groups = chunk(memberIds, LIMITS.idsPerQuery);
   const missedByGroup = await pLimit(GROUPS_AT_ONCE).map(groups, async (group) => {
     if (isGatewayDown || round.aborted) return group;
-    const results = await pushToGroup(company, group, notification, now);
+    const results = await pushToGroup(company, group, notification, { now, countsBadges });
     const missed = results.filter(({ isOutage }) => isOutage);
     if (missed.length > 1 && missed.length === results.length) isGatewayDown = true;
     return missed.map(({ memberId }) => memberId);
@@ -80,11 +91,11 @@ export async function push(company, memberIds, notification, { now = Date.now(),
   await retryLater(company, { memberIds: missedIds, notification, retry: retry + 1 }, now);
 }
 
-/** While a push waits, its message can be recalled or its notice taken back. */
+/** While a push waits, its message can be recalled or its notice read or taken back. */
 async function stillOwed(company, memberIds, { id, messagePath }) {
   if (messagePath) return (await fetchRow(database().doc(messagePath)))?.recalled ? [] : memberIds;
   const notices = await fetchBelowMembers(company, memberIds, `notices/${id}`);
-  return memberIds.filter((memberId, index) => notices[index]);
+  return memberIds.filter((memberId, index) => notices[index]?.readAt === null);
 }
 
 export async function retryPush({ companyId, memberIds, notification, retry, now }) {

@@ -1,8 +1,14 @@
 import { previewOf } from '@muster/domain/chat/conversation';
-import { describeMessage, kindOfMessage } from '@muster/domain/notifications/messages';
+import { groupBy } from '@muster/domain/groupBy';
+import { describeMessage, kindsOfMessage } from '@muster/domain/notifications/messages';
 import { fetchMember } from '../directory/members.js';
+import { queueUnseen } from './mailUnseen.js';
 import { fetchBelowMembers, onlyActive } from './memberRows.js';
 import { push } from './push.js';
+import { isPersonal } from './unseen.js';
+
+// An @everyone to more people than this is a broadcast, and is not mailed.
+const MOST_MAILED = 500;
 
 export async function pushMessage(company, conversation, message) {
   const otherIds = conversation.memberIds.filter((id) => id !== message.senderId);
@@ -11,16 +17,19 @@ export async function pushMessage(company, conversation, message) {
     onlyActive(company, otherIds),
     fetchBelowMembers(company, otherIds, `chatStates/${conversation.id}`),
   ]);
-  const kinds = new Map(
-    otherIds.map((id, index) => [id, kindOfMessage(message, id, chatStates[index])]),
+  const kindsById = new Map(
+    otherIds.map((id, index) => [id, kindsOfMessage(message, id, chatStates[index])]),
   );
   const words = describeMessage(conversation, sender.name, previewOf(message).text);
   const messagePath = `${company.path}/conversations/${conversation.id}/messages/${message.id}`;
 
-  await Promise.all(
-    ['mentions', 'messages'].map((kind) => {
-      const memberIds = activeIds.filter((id) => kinds.get(id) === kind);
-      return push(company, memberIds, { id: message.id, kind, messagePath, ...words });
-    }),
-  );
+  async function tell(memberIds) {
+    const kinds = kindsById.get(memberIds[0]);
+    if (kinds.length === 0) return;
+    const notification = { id: message.id, kind: kinds[0], kinds, messagePath, ...words };
+    await push(company, memberIds, notification);
+    if (isPersonal(conversation, kinds) && memberIds.length <= MOST_MAILED)
+      await queueUnseen(company, memberIds, notification);
+  }
+  await Promise.all([...groupBy(activeIds, (id) => kindsById.get(id).join()).values()].map(tell));
 }

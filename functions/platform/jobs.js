@@ -58,9 +58,16 @@ export async function runJob(ref, handlers, now) {
   }
 }
 
-export async function runDueJobs(handlers) {
+/** Runs a job that was just planned, with no wait for a sweep. */
+export const runJobNow = ({ companyId, kind, key }, handler) =>
+  runJob(jobRef(companyId, kind, key), { [kind]: handler }, Date.now());
+
+/** With `onlyKinds`, other jobs are left alone, however many there are. */
+export async function runDueJobs(handlers, { onlyKinds } = {}) {
   const limit = pLimit(JOBS_AT_ONCE);
-  const due = database().collection('jobs').where('dueAt', '<=', timestamp(Date.now()));
+  const all = database().collection('jobs');
+  const jobs = onlyKinds ? all.where('kind', 'in', onlyKinds) : all;
+  const due = jobs.where('dueAt', '<=', timestamp(Date.now()));
   let page;
   do {
     page = await due.orderBy('dueAt').limit(JOBS_PER_PAGE).select().get();

@@ -18,7 +18,7 @@ const passPage = (company, member, kind, query) =>
       companyId: company.id,
       key: `handover-${kind}-${member.id}-${heir.id}`,
       memberIds: [heir.id],
-      kind: 'tasks',
+      kind: 'sales',
       title: `${member.name}’s ${kind} were passed to you`,
       path: `/${kind}`,
     });

@@ -9,7 +9,6 @@ import { scalePhoto } from '../../src/services/media/scalePhoto';
 import { disk } from './support/fileSystem';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
 
 // What java.net.URI takes in a path.
 const STRICT_URI = /^file:\/\/[\w/.~!*'()%-]+$/;

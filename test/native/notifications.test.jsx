@@ -21,7 +21,11 @@ test('a phone registers once allowed, and after an offline sign-out unregisters 
   );
   launchAsAnn({ path: 'me' });
   await waitFor(() =>
-    expect(register).toHaveBeenCalledWith({ platform: Platform.OS, token: 'token', apnsEnvironment: Platform.OS === 'ios' ? 'production' : null }),
+    expect(register).toHaveBeenCalledWith({
+      platform: Platform.OS,
+      token: 'token',
+      apnsEnvironment: Platform.OS === 'ios' ? 'production' : null,
+    }),
   );
 
   await press('Sign out');
@@ -109,12 +113,14 @@ test('an alert is confirmed, and a voice message goes by call', async () => {
   backend.put(`${COMPANY}/alerts/out`, newAlert(send, { recipientId: 'ben', status: 'answered' }));
   backend.put(`${COMPANY}/alerts/in`, newAlert(send, { senderId: 'cat', recipientId: 'ann' }));
   const confirm = answer('alerts.confirmAlert');
+  answer('alerts.checkRecipients', () => [{ id: 'ben', hasPhone: true, isTrusted: false }]);
   const sendUrgent = answer('alerts.sendUrgent', () => ({ sendId: 'send' }));
 
   launchAsAnn({ path: 'urgent/crew/clip' });
   expect(await findText('Urgent from Cat Roy')).toBeOnTheScreen();
   await press('Confirm');
   expect(screen.queryByRole('radio', { name: 'SMS' })).toBeNull();
+  await findText(/^Ben Ito will be told only that something is waiting/);
   await press('Call 1 person');
 
   expect(await findText('Answered')).toBeOnTheScreen();

@@ -3,6 +3,7 @@ import { cpSync, existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } fr
 import { expect, test } from '@playwright/test';
 import { uniqueSuffix } from '../../dev/data/company.js';
 import * as functions from '../../functions/index.js';
+import { deployFunctions } from '../../scripts/deployFunctions.js';
 import { SECRET_NAMES } from '../../scripts/deploySettings.js';
 import { functionsLock } from '../../scripts/functionsLock.js';
 import { fromRoot } from '../../scripts/paths.js';
@@ -34,7 +35,8 @@ function deploy({ app, server, missingSecret = 'NONE' }) {
 test('deploy names each setting that is missing or unsafe, and deploys nothing', () => {
   const { stderr, deployed } = deploy({
     app: { emulators: {} },
-    server: 'SMTP_PORT=25\nSMTP_TLS=optional\nGATEWAY_URL=http://gateway.example',
+    server:
+      'SMTP_PORT=25\nSMTP_TLS=optional\nGATEWAY_URL=http://gateway.example\nDIAL_COUNTRIES=USA\nREGION=europe-west1\nAPP_URL=muster.example',
     missingSecret: 'MAILBOX_KEY',
   });
   for (const name of [
@@ -45,17 +47,50 @@ test('deploy names each setting that is missing or unsafe, and deploys nothing',
     'MAIL_FROM',
     'GATEWAY_URL',
     'DIAL_COUNTRIES',
+    'REGION',
+    'APP_URL',
     'MAILBOX_KEY',
   ])
     expect(stderr).toContain(name);
   expect(deployed).toBe(false);
 });
 
-test('with whole settings, deploy hands rules, indexes and functions to the CLI', () => {
+test('with whole settings, which for pushes name no country to dial, the rules are deployed first', () => {
   const { projectId, deployed } = deploy({
-    server: 'SMTP_HOST=mail.example\nMAIL_FROM=muster@mail.example',
+    app: { region: 'asia-east1', privacyUrl: 'https://muster.example/privacy' },
+    server:
+      'SMTP_HOST=mail.example\nMAIL_FROM=muster@mail.example\nGATEWAY_URL=https://gateway.example\nREGION=asia-east1',
   });
-  expect(deployed).toBe(`deploy --only firestore,functions --project ${projectId}\n`);
+  expect(deployed).toBe(`deploy --only firestore --project ${projectId}\n`);
+});
+
+test('functions go ten at a time with no question asked, and a group that fails is tried again', async () => {
+  const names = Array.from({ length: 12 }, (_, index) => `f${index}`);
+  const deploys = [];
+  async function failAtFirst(...args) {
+    if (deploys.push(args) === 1) throw new Error('Expected by this test.');
+  }
+  await deployFunctions(names, failAtFirst, { pause: 0 });
+  expect(deploys.map(([, only]) => only.split(',').length)).toEqual([10, 10, 2]);
+  expect(deploys[2]).toEqual(['--only', 'functions:f10,functions:f11', '--force']);
+
+  const fail = () => Promise.reject(new Error('Expected by this test.'));
+  await expect(deployFunctions(names, fail, { pause: 0 })).rejects.toThrow('Expected');
+});
+
+test('every function takes the project’s region and a limit of instances, when listed as the CLI does', () => {
+  const projectId = `demo-${uniqueSuffix()}`;
+  const file = fromRoot(`functions/.env.${projectId}`);
+  writeFileSync(file, 'REGION=europe-west1');
+  const list = `for (const { __endpoint: e } of Object.values(await import('./functions/index.js')))
+    console.log(e.region.join(), e.maxInstances)`;
+  const { stdout } = spawnSync(process.execPath, ['--input-type=module', '--eval', list], {
+    cwd: fromRoot(),
+    env: { GCLOUD_PROJECT: projectId, METADATA_SERVER_DETECTION: 'none' },
+    encoding: 'utf8',
+  });
+  rmSync(file);
+  expect(stdout).toBe('europe-west1 10\n'.repeat(Object.keys(functions).length));
 });
 
 test('deploy checks for every secret that a function asks for', () => {

@@ -85,6 +85,63 @@ test('keep trying moves on after 3 minutes, within the limits, until it is confi
   expect(await dialsTo(cat)).toHaveLength(3);
 });
 
+test('keep trying says what really happened to an alert that could not go', async () => {
+  const { company, chat, ann, cat, dan, eve } = await addShift();
+  await giveRecentAlerts(company, cat, 3);
+  const input = urgentInput(chat, [cat, dan], { keepTrying: true });
+  const { sendId } = await (await callerFor(ann))('alerts.sendUrgent', input);
+  expect([await alertOf(company, sendId, cat), await alertOf(company, sendId, dan)]).toMatchObject([
+    { nextObstacle: 'already had 3 alerts in the last hour' },
+    { nextObstacle: 'no phone number' },
+  ]);
+
+  await after(company, 3);
+  await after(company, 6);
+  await expect
+    .poll(() => noticesOf(company, eve))
+    .toMatchObject([
+      {
+        title: 'Cat Tester has not received an urgent alert from Ann Tester',
+        body: 'They already had 3 alerts in the last hour, so nothing was sent. Please check on them.',
+      },
+    ]);
+  await expect
+    .poll(() => noticesOf(company, ann))
+    .toMatchObject([
+      {
+        title: 'Dan Tester has not confirmed an urgent alert from Ann Tester',
+        body: 'No call or SMS reached them: no phone number. Please check on them.',
+      },
+    ]);
+});
+
+test('someone who clocks in during a roll-call is asked, and chased by their own clock', async () => {
+  const { company, ann, ben, cat, eve } = await addShift();
+  await clockIn(company, [ben]);
+  const call = await callerFor(ann);
+  const { sendId } = await call('alerts.startRollCall', rollCallInput());
+  const punchIn = async (member) =>
+    (await callerFor(member))('attendance.punch', {
+      ...{ clientId: randomUUID(), kind: 'in', at: Date.now() },
+      ...{ lat: 40.7, lng: -74, accuracyM: 5, note: 'At the gate' },
+    });
+
+  await punchIn(cat);
+  expect(await deliveriesTo(cat.phone)).toMatchObject([
+    { text: 'Roll-call from Ann Tester, Acme: Fire drill. Meet at gate B.' },
+  ]);
+  await runJobsOf(company, (await alertOf(company, sendId, ben)).nextStepAt);
+  expect([await dialsTo(ben), await dialsTo(cat)]).toEqual([['sms', 'call'], ['sms']]);
+  await after(company, 3);
+  expect(await dialsTo(cat)).toEqual(['sms', 'call']);
+
+  await call('alerts.endRollCall', { sendId });
+  await punchIn(eve);
+  expect(await fetchRows(company.ref.collection('rollCalls'))).toMatchObject([
+    { recipientCount: 2 },
+  ]);
+});
+
 test('with 40 people clocked in, 3 on leave and 5 elsewhere, a roll-call alerts exactly the 40, and 2 who stay silent reach their nearest managers at work', async () => {
   const { today, fields } = midWorkday();
   const company = await addCompany(
@@ -182,7 +239,14 @@ test('a roll-call passes the hourly limit and silenced pushes, relays a call for
 
   await call('alerts.endRollCall', { sendId });
   await after(company, 3);
-  expect(await alertOf(company, sendId, cat)).toMatchObject({ awaitsConfirmation: false });
+  for (const member of [ben, cat]) {
+    expect(await alertOf(company, sendId, member)).toMatchObject({
+      awaitsConfirmation: false,
+      endedAt: expect.any(Number),
+    });
+  }
+  await expect(confirm(company, sendId, cat, { answer: 'help' })).rejects.toThrow('had ended');
+  await expect.poll(() => noticesOf(company, cat)).toMatchObject([{ readAt: expect.any(Number) }]);
   expect([await dialsTo(ben), await dialsTo(cat)]).toEqual([[], ['sms']]);
 
   await members.doc(eve.id).update({ workplaceId: 'depot' });

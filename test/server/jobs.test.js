@@ -2,17 +2,17 @@ import { DAY, HOUR, MINUTE } from '@muster/domain/time';
 import { expect, test } from '@playwright/test';
 import { uniqueSuffix } from '../../dev/data/company.js';
 import { database, fetchRow } from '../../functions/platform/database.js';
-import { runJob, scheduleJob } from '../../functions/platform/jobs.js';
+import { runDueJobs, runJob, scheduleJob } from '../../functions/platform/jobs.js';
 import { keepRhythm } from '../../functions/platform/schedule.js';
 
 // Far enough ahead that no other test's sweep takes these jobs.
 const DUE = Date.now() + 400 * DAY;
 
-async function addJob(dueAt, companyId = uniqueSuffix()) {
+async function addJob(dueAt, companyId = uniqueSuffix(), kind = 'work') {
   const batch = database().batch();
-  scheduleJob(batch, { companyId, kind: 'work', key: 'one', dueAt, data: { size: 3 } });
+  scheduleJob(batch, { companyId, kind, key: 'one', dueAt, data: { size: 3 } });
   await batch.commit();
-  return database().doc(`jobs/${companyId}_work_one`);
+  return database().doc(`jobs/${companyId}_${kind}_one`);
 }
 
 test('a job runs when it is due, and once when two sweeps overlap', async () => {
@@ -41,4 +41,13 @@ test('a sweep that outlasts its turn starts the next', async () => {
   ];
   await keepRhythm(0, () => sweeps.shift()());
   expect(events).toEqual(['next', 'slow']);
+});
+
+test('a sweep of urgent kinds waits for no other job', async () => {
+  const [slow, urgent] = [uniqueSuffix(), uniqueSuffix()];
+  const refs = [await addJob(1, 'acme', slow), await addJob(2, 'acme', urgent)];
+  const handlers = { [slow]: () => new Promise(() => {}), [urgent]: async () => {} };
+  await runDueJobs(handlers, { onlyKinds: [urgent] });
+  expect([await fetchRow(refs[0]), await fetchRow(refs[1])]).toMatchObject([{ tries: 0 }, null]);
+  await refs[0].delete();
 });

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { mentionFields } from '@muster/domain/chat/mentions';
 import { MINUTE } from '@muster/domain/time';
 import { expect, test } from '@playwright/test';
-import { chatStateOf } from '../../dev/data/chat.js';
+import { addChat, chatStateOf } from '../../dev/data/chat.js';
 import { addCompany, storeAll } from '../../dev/data/company.js';
+import { addNotices } from '../../dev/data/notifications.js';
 import {
   callAsStranger,
   callerFor,
@@ -12,6 +14,7 @@ import {
 import { deliverBroadcast } from '../../functions/notifications/deliverBroadcast.js';
 import { forgetDevicesOf } from '../../functions/notifications/devices.js';
 import { notify } from '../../functions/notifications/notify.js';
+import { push } from '../../functions/notifications/push.js';
 import { pushMessage } from '../../functions/notifications/pushMessage.js';
 import { fetchRow, fetchRows, inTransaction } from '../../functions/platform/database.js';
 import { addCrew } from '../support/chat.js';
@@ -101,7 +104,7 @@ test('after an outage, the sweeper pushes once to those who missed it', async ()
 
 test('A signs out offline and B signs in on that phone: A’s pushes no longer name it', async () => {
   const { company, ben, cat, say } = await prepare();
-  const phone = { platform: 'ios', token: randomUUID() };
+  const phone = { platform: 'ios', token: randomUUID(), apnsEnvironment: 'sandbox' };
   const register = async (member) =>
     (await callerFor(member))('notifications.registerDevice', phone);
   async function devicesPushed() {
@@ -121,4 +124,62 @@ test('A signs out offline and B signs in on that phone: A’s pushes no longer n
   await register(ben);
   await forgetDevicesOf(company.ref, ben.id);
   expect(await devicesPushed()).toEqual([[], []]);
+});
+
+test('with Mentions off a mention is pushed as any message, and with Messages off only mentions are', async () => {
+  const { company, ben, cat, say } = await prepare();
+  const settingsOf = ({ id }) =>
+    company.ref.collection(`members/${id}/settings`).doc('notifications');
+  await storeAll([
+    [settingsOf(ben), { silencedKinds: ['mentions'] }],
+    [settingsOf(cat), { silencedKinds: ['messages'] }],
+  ]);
+  await say('Plain');
+  await say(`@${ben.name} @${cat.name}`, mentionFields([ben, cat]));
+  expect([(await pushedTo(ben)).length, (await pushedTo(cat)).length]).toEqual([2, 1]);
+});
+
+test('a push names its tag, channel and urgency, and the count for the icon', async () => {
+  const company = await addCompany({ ann: {}, ben: {} });
+  const { ann, ben } = company.people;
+  const device = { platform: 'android', token: randomUUID() };
+  await (
+    await callerFor(ben)
+  )('notifications.registerDevice', device);
+  const messages = ['One', 'Two', 'Three'].map((body) => ({ from: ann, body }));
+  const chat = await addChat(company, { members: [ann, ben], messages });
+  const muted = await addChat(company, { name: 'Noise', members: [ann, ben], messages });
+  await storeAll([
+    chatStateOf(company, ben, chat, { readAt: chat.messages[0].sentAt }),
+    chatStateOf(company, ben, muted, { muted: true }),
+  ]);
+  await addNotices(company, ben, [{ title: 'New' }, { title: 'Read', readAt: 1 }]);
+
+  async function requestFor(kind, path) {
+    const id = randomUUID();
+    await push(company.ref, [ben.id], { id, kind, path, title: 'Title', body: 'Body' });
+    return (await deliveriesTo(ben.id)).find(({ request }) => request.data.id === id).request;
+  }
+  const plain = await requestFor('messages', '/chat/a');
+  expect(plain).toMatchObject({
+    devices: [{ ...device, apnsEnvironment: null }],
+    channel: 'messages',
+    urgency: 'active',
+    badge: 3,
+  });
+  expect((await requestFor('mentions', '/chat/a?messageId=1')).tag).toBe(plain.tag);
+
+  const [otherChat, urgent] = [
+    await requestFor('messages', '/chat/b'),
+    await requestFor('alerts', '/chat/a'),
+  ];
+  expect(urgent).toMatchObject({ channel: 'alerts', urgency: 'time-sensitive' });
+  expect(new Set([plain.tag, otherChat.tag, urgent.tag]).size).toBe(3);
+
+  await addNotices(company, ben, Array(20).fill({ title: 'New' }));
+  const crowded = [
+    await requestFor('tasks', '/tasks/1'),
+    await requestFor('reports', '/reports/2'),
+  ];
+  expect(crowded).toMatchObject(Array(2).fill({ tag: 'work', channel: 'work', badge: 23 }));
 });

@@ -214,17 +214,33 @@ export const REPEATS = {
     };
   },
 
-  async sweepJobs({ company, chat, ann, cat, eve }) {
+  async sweepJobs({ company, ann, ben }) {
+    await addChat(company, { members: [ann, ben], messages: [{ from: ann, body: 'Call me' }] });
+    await expect.poll(() => fetchRows(company.ref.collection('mailQueues'))).toHaveLength(1);
+    return {
+      events: [16, 90].map((minutes) => Date.now() + minutes * MINUTE),
+      run: (now) => runJobsOf(company, now),
+      outcome: async () => (await textsTo(ben.email)).length,
+      expected: 1,
+    };
+  },
+
+  async sweepUrgentJobs({ company, chat, ann, cat, eve }) {
     const call = await callerFor(ann);
     const { sendId } = await call(
       'alerts.sendUrgent',
       urgentInput(chat, [cat], { keepTrying: true }),
     );
-    const job = { companyId: company.id, sendId, step: 'otherChannel', now: Date.now() };
+    const job = {
+      companyId: company.id,
+      sendId,
+      step: 'otherChannel',
+      now: Date.now() + 3 * MINUTE,
+    };
     // As if two sweeps had each died after the work, and left its job behind.
     await Promise.all([job, job].map(JOB_HANDLERS.escalateAlerts));
     return {
-      events: [3, 4].map((minutes) => Date.now() + minutes * MINUTE),
+      events: [7, 8].map((minutes) => Date.now() + minutes * MINUTE),
       run: (now) => runJobsOf(company, now),
       outcome: async () => [(await textsTo(cat.phone)).length, await titlesFor(company, eve)()],
       expected: [2, ['Cat Tester has not confirmed an urgent alert from Ann Tester']],

@@ -1,5 +1,6 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { excerpt, plural } from '../text.js';
+import { isRollCall } from './rollCall.js';
 
 export const ALERTS_PER_HOUR = 3;
 
@@ -28,8 +29,17 @@ export function lengthProblem(text, channel) {
 
 const POINTER = ' (open Muster)';
 
-/** What the carrier gets. An SMS that follows a long or a voice call points to the app for the rest. */
-export function textToDial({ channel, text, mediaUrl }) {
+/** An SMS that follows a long or a voice call points to the app for the rest. */
+function wordsOf({ channel, text, mediaUrl }) {
   if (channel === 'call' || !(mediaUrl || lengthProblem(text, channel))) return text;
   return excerpt(text, CHANNELS.sms.textLength - POINTER.length) + POINTER;
+}
+
+/** What the carrier gets: who sent it, their words unless these are withheld, and in an SMS any link. */
+export function textToDial(alert, { senderName, companyName, link, isWithheld }) {
+  const heading = `${isRollCall(alert) ? 'Roll-call' : 'Urgent'} from ${senderName}, ${companyName}`;
+  const text = isWithheld
+    ? `${companyName}: something is waiting in Muster.`
+    : `${heading}: ${wordsOf(alert)}`;
+  return alert.channel === 'sms' && link ? `${text}\n${link}` : text;
 }

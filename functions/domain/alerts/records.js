@@ -22,9 +22,9 @@ export const triesOf = (alert) => [alert.firstTry, alert].filter(Boolean);
 
 /**
  * One recipient's share of an urgent send or, with a `workplaceId`, of a roll-call.
- * The banner shows while it `awaitsConfirmation`.
+ * The banner shows while it `awaitsConfirmation`. It ends with its roll-call, or at its message's recall.
  */
-export const newAlert = (send, fields) => ({
+export const newAlert = (send, { nextObstacle, ...fields }) => ({
   sendId: send.id,
   senderId: send.senderId,
   conversationId: send.conversationId ?? null,
@@ -37,10 +37,11 @@ export const newAlert = (send, fields) => ({
   updatedAt: send.createdAt,
   ...newTry(send.channel, send.createdAt),
   firstTry: null,
-  ...(send.keepTrying ? stepAfter(send.createdAt, 'otherChannel') : NO_NEXT_STEP),
+  ...(send.keepTrying ? stepAfter(send.createdAt, 'otherChannel', nextObstacle) : NO_NEXT_STEP),
   toldId: null,
   awaitsConfirmation: true,
   confirmedAt: null,
+  endedAt: null,
   answer: null,
   writeIds: [],
   ...fields,

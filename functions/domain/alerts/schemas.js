@@ -23,18 +23,22 @@ export const rollCallSchema = sendSchema.keys({ workplaceId: idField.required() 
 
 export const endRollCallSchema = Joi.object({ sendId: sendIdField });
 
+const recipientIds = Joi.array()
+  .items(idField)
+  .min(1)
+  .message('Choose at least one person.')
+  .max(LIMITS.urgentRecipients)
+  .message(`One urgent send can reach at most ${LIMITS.urgentRecipients} people.`)
+  .required();
+
 export const urgentSendSchema = sendSchema.keys({
   conversationId: idField.required(),
   messageId: idField.required(),
   keepTrying: Joi.boolean().default(false),
-  recipientIds: Joi.array()
-    .items(idField)
-    .min(1)
-    .message('Choose at least one person.')
-    .max(LIMITS.urgentRecipients)
-    .message(`One urgent send can reach at most ${LIMITS.urgentRecipients} people.`)
-    .required(),
+  recipientIds,
 });
+
+export const recipientsSchema = Joi.object({ recipientIds });
 
 export const confirmAlertSchema = Joi.object({
   alertId: idField.required(),

@@ -48,7 +48,8 @@ export function parseContact(text, country) {
 
   const advice = {
     email: 'Enter an email address like name@company.com, or a phone number.',
-    phone: 'Check the number and its country, or start it with its country code, like +1 201 555 0123.',
+    phone:
+      'Check the number and its country, or start it with its country code, like +1 201 555 0123.',
   };
   throw new Refusal(advice[kind], { code: 'invalid-argument', field: 'contact' });
 }

@@ -72,3 +72,7 @@ export const previewOf = (message) => ({
   kind: message.kind,
   text: excerpt(wordsFor(message), PREVIEW_LENGTH),
 });
+
+/** Everything after this time is new to the member. */
+export const markerOf = (conversation, chatState, memberId) =>
+  Math.max(chatState?.readAt ?? 0, conversation.joinedAt[memberId] ?? 0);

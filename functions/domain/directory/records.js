@@ -13,7 +13,12 @@ export const newCompany = (fields) => ({
   ...fields,
 });
 
-/** `userId` stays null until the person has signed in and taken the record as theirs. */
+export const contactsOf = ({ email, phone }) => [email, phone].filter(Boolean);
+
+/**
+ * `userId` stays null until the person has signed in and taken the record as theirs.
+ * `trustedContacts` are those that it had when it was made or taken. No admin's edit changes them.
+ */
 export const newMember = (fields) => ({
   userId: null,
   title: '',
@@ -27,6 +32,7 @@ export const newMember = (fields) => ({
   pastStays: [],
   joinedAt: Date.now(),
   active: true,
+  trustedContacts: contactsOf(fields),
   ...fields,
 });
 

@@ -1,10 +1,10 @@
 import { mentionsMember } from '../chat/mentions.js';
 
-/** The kind of notification that a message is for a member, or null. A mention passes a mute. */
-export function kindOfMessage(message, memberId, chatState) {
-  if (message.senderId === memberId || message.kind === 'system') return null;
-  if (mentionsMember(message, memberId)) return 'mentions';
-  return chatState?.muted ? null : 'messages';
+/** The kinds of notification that a message is for a member, the closest first. A mention passes a mute. */
+export function kindsOfMessage(message, memberId, chatState) {
+  if (message.senderId === memberId || message.kind === 'system' || message.recalled) return [];
+  const kinds = [mentionsMember(message, memberId) && 'mentions', !chatState?.muted && 'messages'];
+  return kinds.filter(Boolean);
 }
 
 export const describeMessage = (conversation, senderName, text) => ({

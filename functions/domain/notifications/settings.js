@@ -1,5 +1,6 @@
 import { timeZoneField } from '../auth/schemas.js';
-import { clockAt } from '../calendar.js';
+import { addDays, clockAt, dateAt, instantOf } from '../calendar.js';
+import { MINUTE } from '../time.js';
 
 // Quiet hours are `HH:mm` in `timeZone`.
 const DEFAULTS = {
@@ -24,6 +25,15 @@ function isQuietAt(now, { hasQuietHours, quietFrom, quietUntil, timeZone }) {
     : clock >= quietFrom || clock < quietUntil;
 }
 
+/** When the quiet hours that hold now are over, or null if none do. */
+export function quietEndsAt(settings, now) {
+  if (!isQuietAt(now, settings)) return null;
+  const { quietUntil, timeZone } = settings;
+  const date = addDays(dateAt(now, timeZone), clockAt(now, timeZone) < quietUntil ? 0 : 1);
+  // When clocks go back, a time can have passed once and be still to come.
+  return Math.max(instantOf(date, quietUntil, timeZone), now + MINUTE);
+}
+
 const HIDDEN_BODIES = {
   messages: 'New message',
   mentions: 'New message',
@@ -33,12 +43,14 @@ const HIDDEN_BODIES = {
 
 /**
  * The `{ title, body }` that a member's settings allow for a notification, or null for silence.
- * Urgent alerts pass quiet hours, and nothing silences a roll-call.
+ * Urgent alerts pass quiet hours, and nothing silences a roll-call. One that is of several `kinds`
+ * is silenced only by all their switches.
  */
-export function wordingFor({ kind, title, body }, storedSettings, now) {
+export function wordingFor({ kind, kinds = [kind], title, body }, storedSettings, now) {
   const settings = withDefaults(storedSettings);
   const isSilenced =
-    settings.silencedKinds.includes(kind) || (kind !== 'alerts' && isQuietAt(now, settings));
+    kinds.every((each) => settings.silencedKinds.includes(each)) ||
+    (kind !== 'alerts' && isQuietAt(now, settings));
   if (isSilenced && kind !== 'rollCalls') return null;
   if (!settings.hidePreviews) return { title, body };
   return { title: 'Muster', body: HIDDEN_BODIES[kind] ?? 'New notification' };

@@ -1,6 +1,6 @@
 import { isRollCall } from '@muster/domain/alerts/rollCall';
 import { nameOf } from '@muster/domain/directory/names';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMember } from '../../hooks/directory/usePeople';
 import { useDates } from '../../hooks/useDates';
@@ -52,7 +52,9 @@ export default function AlertBanner() {
           </Text>
         </View>
       </Stack>
-      <Text numberOfLines={6}>{alert.text}</Text>
+      <ScrollView key={alert.id} tabIndex={0} persistentScrollbar>
+        <Text>{alert.text}</Text>
+      </ScrollView>
       {isRollCall(alert) ? (
         <RollCallAnswer alert={alert} />
       ) : (
@@ -77,6 +79,7 @@ const useStyles = makeStyles(({ colors, tones, shadows }) => ({
     alignSelf: 'center',
     width: '92%',
     maxWidth: 420,
+    maxHeight: '75%',
     // Below the header, so that Back stays in reach.
     marginTop: 64 + space.sm,
     padding: space.lg,

@@ -11,10 +11,12 @@ import PersonRow from '../common/PersonRow';
 const describeTry = ({ channel, status, reason }) =>
   `${CHANNELS[channel].label} ${status}${reason ? `: ${reason}` : ''}`;
 
-function describeNextStep({ channel, nextStep, nextStepAt }, now) {
+function describeNextStep({ channel, nextStep, nextStepAt, nextObstacle }, now) {
+  const { label } = CHANNELS[otherChannel(channel)];
+  if (nextObstacle) return `${label} cannot follow: ${nextObstacle}`;
+
   const minutes = Math.min(Math.ceil((nextStepAt - now) / MINUTE), MINUTES_PER_STEP);
-  const what =
-    nextStep === 'manager' ? 'Manager is told' : `${CHANNELS[otherChannel(channel)].label} follows`;
+  const what = nextStep === 'manager' ? 'Manager is told' : `${label} follows`;
   return `${what} ${minutes > 0 ? `in ${minutes} min` : 'shortly'}`;
 }
 

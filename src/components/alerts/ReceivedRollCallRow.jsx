@@ -1,10 +1,8 @@
 import { mdiAlarmLightOutline } from '@mdi/js';
-import { LONGEST_SHIFT } from '@muster/domain/attendance/punches';
 import { nameOf } from '@muster/domain/directory/names';
 import { StyleSheet } from 'react-native';
 import { useMember } from '../../hooks/directory/usePeople';
 import { useDates } from '../../hooks/useDates';
-import { useNow } from '../../hooks/useNow';
 import { space } from '../../theme';
 import ListRow from '../common/ListRow';
 import RowCorner from '../common/RowCorner';
@@ -15,22 +13,21 @@ import RollCallAnswer from './RollCallAnswer';
 export default function ReceivedRollCallRow({ alert }) {
   const { formatRecent } = useDates();
   const caller = useMember(alert.senderId);
-  const isRecent = useNow() - alert.createdAt < LONGEST_SHIFT;
   return (
     <>
       <ListRow
         icon={mdiAlarmLightOutline}
-        tone="red"
-        title={`Roll-call from ${nameOf(caller)}`}
+        tone={alert.endedAt ? 'slate' : 'red'}
+        title={`${alert.endedAt ? 'Ended: roll-call' : 'Roll-call'} from ${nameOf(caller)}`}
         subtitle={alert.text}
-        subtitleLines={6}
+        subtitleLines={null}
         trailing={
           <RowCorner text={formatRecent(alert.createdAt)}>
             <StatusPill {...STANDINGS[standingOf(alert)]} />
           </RowCorner>
         }
       />
-      {isRecent && !alert.awaitsConfirmation && (
+      {!alert.endedAt && !alert.awaitsConfirmation && (
         <RollCallAnswer alert={alert} style={styles.answer} />
       )}
     </>

@@ -9,6 +9,8 @@ import ConfirmButton from './ConfirmButton';
 /** Both buttons keep their places, so that a double tap cannot give the other answer. */
 export default function RollCallAnswer({ alert, style }) {
   const caller = useMember(alert.senderId);
+  if (alert.endedAt) return <SendFailure outbox={alert.outbox} />;
+
   const helpStatus = isStored(alert)
     ? `${nameOf(caller)} has been told that you need help.`
     : 'Your call for help has not been sent yet. Phone someone if you can.';

@@ -15,7 +15,6 @@ import { useRouter } from '../../hooks/useRouter';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { sendUrgent } from '../../services/alerts/alerts';
 import { newClientId } from '../../services/outbox/items';
-import Banner from '../common/Banner';
 import Card from '../common/Card';
 import Facts from '../common/Facts';
 import ChoiceField from '../common/form/ChoiceField';
@@ -26,12 +25,7 @@ import Page from '../common/Page';
 import SwitchRow from '../common/SwitchRow';
 import Text from '../common/Text';
 import { CHANNEL_ICONS, channelOptions, describeKeepTrying } from './channels';
-
-function warnOfMissingPhones(people) {
-  if (people.length === 0) return null;
-  const who = people.length === 1 ? `${people[0].name} has` : `${people.length} people have`;
-  return `${who} no phone number, and will be alerted only in Muster.`;
-}
+import ReachWarning from './ReachWarning';
 
 export default function UrgentForm({ conversation, message, unreadIds }) {
   const router = useRouter();
@@ -66,7 +60,6 @@ export default function UrgentForm({ conversation, message, unreadIds }) {
   }, [problem, trigger]);
 
   const audience = plural(recipientIds.length, 'person', 'people');
-  const withoutPhone = people.filter(({ id, phone }) => !phone && recipientIds.includes(id));
   return (
     <Page>
       <Form
@@ -120,7 +113,7 @@ export default function UrgentForm({ conversation, message, unreadIds }) {
             onChange={(value) => form.setValue('keepTrying', value)}
           />
         </Card>
-        <Banner tone="amber" message={warnOfMissingPhones(withoutPhone)} />
+        <ReachWarning recipientIds={recipientIds} />
       </Form>
       <Text variant="caption" color="muted" centered>
         {`Each person is also asked to confirm in Muster, and gets at most ${ALERTS_PER_HOUR} alerts an hour.`}

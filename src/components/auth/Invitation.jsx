@@ -13,7 +13,7 @@ import WelcomeFrame from './WelcomeFrame';
 
 /** A record that an admin made with the user's email or phone. */
 export default function Invitation({ offer, footer, onDismiss }) {
-  const { companyId, memberId, companyName, name, title, takenWith } = offer;
+  const { companyId, memberId, companyName, name, title, contacts, takenWith } = offer;
   const [accept, isAccepting] = useAction(() => acceptInvitation({ companyId, memberId }), {
     onError(error) {
       showError(error);
@@ -50,6 +50,9 @@ export default function Invitation({ offer, footer, onDismiss }) {
           )}
         </Stack>
       </Stack>
+      <Text variant="small" color="muted">
+        {`Alerts and missed messages go to ${contacts.join(' and ')}. Accept only if ${contacts.length > 1 ? 'both are' : 'that is'} yours.`}
+      </Text>
       <Button label="Accept and join" isBusy={isAccepting} onPress={accept} />
       <Button
         variant="outlined"

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useSelector } from 'react-redux';
+import { useReadOnSight } from '../../hooks/notifications/useReadOnSight';
 import { useUnreadNoticeCount } from '../../hooks/notifications/useUnreadNoticeCount';
 import { useUnreadNotices } from '../../hooks/notifications/useUnreadNotices';
 import { usePermission } from '../../hooks/usePermission';
@@ -33,6 +34,7 @@ export default function NotificationSync() {
   const router = useRouter();
   const { isGranted, ask } = usePermission(notificationPermission);
   useIconCount();
+  useReadOnSight();
 
   // A browser asks only in answer to something that the person did: here, first sending something.
   const mayAsk = useSelector(

@@ -1,5 +1,5 @@
 import { nameOf } from '@muster/domain/directory/names';
-import { describeMessage, kindOfMessage } from '@muster/domain/notifications/messages';
+import { describeMessage, kindsOfMessage } from '@muster/domain/notifications/messages';
 import { wordingFor } from '@muster/domain/notifications/settings';
 import { useSelector } from 'react-redux';
 import { useMembersById } from '../../hooks/directory/usePeople';
@@ -34,13 +34,13 @@ export default function PageNotifications() {
     const message = await fetchDocument(
       messagePath({ ...scope, conversationId, messageId: preview.id }),
     );
-    const kind =
-      !message.recalled && kindOfMessage(message, scope.memberId, chatStates.get(conversationId));
+    const kinds = kindsOfMessage(message, scope.memberId, chatStates.get(conversationId));
     const senderName = nameOf(membersById.get(message.senderId));
-    if (kind)
+    if (kinds.length > 0)
       await show({
         id: message.id,
-        kind,
+        kind: kinds[0],
+        kinds,
         ...describeMessage(conversation, senderName, preview.text),
       });
   }

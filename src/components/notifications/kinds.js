@@ -2,7 +2,7 @@ import {
   mdiAlarmLightOutline,
   mdiAt,
   mdiChatOutline,
-  mdiMapMarkerOutline,
+  mdiKeyOutline,
   mdiPhoneAlertOutline,
 } from '@mdi/js';
 import { APP_LOOKS } from '../work/appLooks';
@@ -21,8 +21,12 @@ export const KINDS = {
   tasks: { ...APP_LOOKS.tasks, title: 'Tasks' },
   requests: { ...APP_LOOKS.approvals, title: 'Requests' },
   announcements: { ...APP_LOOKS.announcements, title: 'Announcements' },
-  attendance: { title: 'Attendance', icon: mdiMapMarkerOutline, tone: 'brand' },
   mail: { ...APP_LOOKS.mail, title: 'Important mail' },
 };
 
-export const NOTICE_LOOKS = { ...KINDS, rollCalls: { icon: mdiAlarmLightOutline, tone: 'red' } };
+export const NOTICE_LOOKS = {
+  ...KINDS,
+  account: { icon: mdiKeyOutline },
+  sales: APP_LOOKS.orders,
+  rollCalls: { icon: mdiAlarmLightOutline, tone: 'red' },
+};

@@ -1,6 +1,7 @@
+import { markerOf } from '@muster/domain/chat/conversation';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { markerOf, selectAreChatStatesLoaded, selectChatStates } from '../../redux/chat/inbox';
+import { selectAreChatStatesLoaded, selectChatStates } from '../../redux/chat/inbox';
 import { useMe } from '../directory/usePeople';
 import { useTimeline } from './useTimeline';
 

@@ -3,6 +3,7 @@ import {
   watchAlertsOfSend,
   watchAlertUsage,
   watchAllowance,
+  watchReach,
   watchReceivedAlerts,
   watchRollCall,
   watchRollCalls,
@@ -29,3 +30,5 @@ export const rollCallQuery = liveQuery('rollCall', watchRollCall);
 export const alertUsageQuery = liveQuery('alertUsage', watchAlertUsage, { pageSize: 13 });
 
 export const allowanceQuery = liveQuery('alertAllowance', watchAllowance);
+
+export const reachQuery = liveQuery('alertReach', watchReach, { onDisk: false, lingerSeconds: 0 });

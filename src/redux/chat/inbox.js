@@ -48,10 +48,6 @@ const selectUnsentMessages = stableList((state) =>
   selectOutbox(state).filter((item) => item.lane.endsWith('/messages') && !item.merge),
 );
 
-/** Everything after this time is new to the member. */
-export const markerOf = (conversation, chatState, memberId) =>
-  Math.max(chatState?.readAt ?? 0, conversation.joinedAt[memberId] ?? 0);
-
 const selectConversations = createSelector(
   [selectRecentConversations, selectFarPinned, selectUnsentMessages],
   (recent, farPinned, unsent) => {

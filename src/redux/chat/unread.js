@@ -1,12 +1,8 @@
+import { markerOf } from '@muster/domain/chat/conversation';
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { fetchUnread } from '../../services/chat/messages';
 import { selectScope, sessionChanged } from '../session';
-import {
-  markerOf,
-  selectAreChatStatesLoaded,
-  selectChatStates,
-  selectRecentConversations,
-} from './inbox';
+import { selectAreChatStatesLoaded, selectChatStates, selectRecentConversations } from './inbox';
 import { conversationsQuery } from './queries';
 
 const CACHE_KEY = 'unread';

@@ -21,7 +21,7 @@ const formatMonth = (month) => format(parseISO(month), 'MMMM yyyy');
 const describeUsage = ({ call = 0, sms = 0 } = {}) =>
   `${plural(call, 'call')}, ${formatCount(sms)} SMS`;
 
-function Usage({ allowance: { month, monthly }, months }) {
+function Usage({ allowance: { month, monthly, isServerLimitReached }, months }) {
   const current = months.find((usage) => usage.month === month);
   const earlier = months.filter((usage) => usage.month < month);
   const used = totalOf(current);
@@ -46,6 +46,9 @@ function Usage({ allowance: { month, monthly }, months }) {
           </View>
           {isUsedUp && (
             <Banner message="The allowance is used up. Until next month, alerts reach people only in Muster." />
+          )}
+          {!isUsedUp && isServerLimitReached && (
+            <Banner message="The limit for all companies on this server is reached. Until next month, alerts reach people only in Muster." />
           )}
           <Text variant="caption" color="muted">
             Each call or SMS counts once. The count starts again on the 1st, at midnight UTC.

@@ -1,5 +1,6 @@
 import { mdiPhoneAlertOutline } from '@mdi/js';
 import { CHANNELS } from '@muster/domain/alerts/content';
+import { isRollCall } from '@muster/domain/alerts/rollCall';
 import { hasRole } from '@muster/domain/roles';
 import { plural } from '@muster/domain/text';
 import { useState } from 'react';
@@ -35,6 +36,9 @@ const EMPTY = {
   },
 };
 
+// An urgent alert ends only when its message is recalled.
+const isListed = (alert) => isRollCall(alert) || !alert.endedAt;
+
 const renderReceived = (alert) => <ReceivedAlertRow alert={alert} />;
 
 export default function AlertsScreen() {
@@ -61,7 +65,7 @@ export default function AlertsScreen() {
       <LiveList
         key={tab}
         inCard
-        live={isSent ? sent : received}
+        live={isSent ? sent : { ...received, rows: received.rows.filter(isListed) }}
         header={
           hasRole(me, 'manager') ? (
             <Stack>

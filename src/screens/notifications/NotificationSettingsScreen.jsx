@@ -1,4 +1,5 @@
-import { mdiEyeOffOutline } from '@mdi/js';
+import { mdiEmailFastOutline, mdiEyeOffOutline } from '@mdi/js';
+import { UNSEEN_MAIL } from '@muster/domain/notifications/kinds';
 import Card from '../../components/common/Card';
 import NotLoaded from '../../components/common/NotLoaded';
 import Page from '../../components/common/Page';
@@ -32,6 +33,15 @@ export default function NotificationSettingsScreen() {
               subtitle="Show no names or text in notifications"
               value={settings.hidePreviews}
               onChange={(hidePreviews) => change({ hidePreviews })}
+            />
+            <SwitchRow
+              icon={mdiEmailFastOutline}
+              tone="rose"
+              title="Email what I miss"
+              subtitle="Direct messages, mentions and approvals unseen for 15 minutes, if no phone gets your notifications"
+              subtitleLines={5}
+              value={!settings.silencedKinds.includes(UNSEEN_MAIL)}
+              onChange={(isOn) => switchKind(UNSEEN_MAIL, isOn)}
             />
           </Card>
           <Section title="Notify me about">

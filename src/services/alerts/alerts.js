@@ -76,3 +76,9 @@ export const watchAllowance = (params, listener) =>
   keepWatching((client, { onRows, onError }) => {
     call('alerts.fetchAllowance').then((row) => onRows([row]), onError);
   }, listener);
+
+/** A row `{ id, hasPhone, isTrusted }` for each. Only the server knows which numbers are proved. */
+export const watchReach = ({ recipientIds }, listener) =>
+  keepWatching((client, { onRows, onError }) => {
+    call('alerts.checkRecipients', { recipientIds }).then(onRows, onError);
+  }, listener);

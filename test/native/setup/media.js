@@ -49,12 +49,16 @@ jest.mock('expo-camera', () => {
       requestCameraPermissionsAsync: jest.fn(granted),
     },
     CameraView({ ref, onCameraReady }) {
-      useImperativeHandle(ref, () => ({ takePictureAsync: async () => ({ uri: 'file:///shot.jpg' }) }));
+      useImperativeHandle(ref, () => ({
+        takePictureAsync: async () => ({ uri: 'file:///shot.jpg' }),
+      }));
       useEffect(() => void onCameraReady?.(), [onCameraReady]);
       return null;
     },
   };
 });
+
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
 
 jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(async () => ({ assets: [{ uri: 'file:///picked.jpeg' }] })),

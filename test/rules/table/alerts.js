@@ -63,5 +63,7 @@ export default [
     read: ['admin'],
   },
   serverOnly('allowances/alerts'),
+  serverOnly('/alertTotals/{uid}'),
+  serverOnly('/founders/{uid}'),
   serverOnly('alertHistories/owner'),
 ];

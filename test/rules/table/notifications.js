@@ -31,5 +31,6 @@ export default [
     ],
   },
   { ...serverOnly('broadcasts/first'), fields: { memberIds: [] } },
+  serverOnly('mailQueues/owner'),
   serverOnly('/pushDevices/{uid}'),
 ];

@@ -1,0 +1,62 @@
+import { wordingFor } from '@muster/domain/notifications/settings';
+import { MINUTE, SECOND } from '@muster/domain/time';
+import pLimit from 'p-limit';
+import { companyRef, database, fetchRow, inBatch } from '../platform/database.js';
+import { digest } from '../platform/digest.js';
+import { scheduleJob } from '../platform/jobs.js';
+import { logFailure } from '../platform/log.js';
+import { fetchMailReaders, mailEntries } from './mailReaders.js';
+import { fetchBelowMembers } from './memberRows.js';
+
+const MAILS_AT_ONCE = 10;
+const LONGEST_ROUND = 30 * SECOND;
+const MOST_RETRIES = 10;
+
+/** The job that mails `{ memberIds, noticeId, messagePath, retry }`. */
+export const urgentMailJob = (company, data, dueAt) => ({
+  companyId: company.id,
+  kind: 'mailUrgent',
+  key: digest(data.noticeId, data.memberIds, data.retry),
+  dueAt,
+  data,
+});
+
+async function stillInChat(memberIds, messagePath) {
+  if (!messagePath) return memberIds;
+  const ref = database().doc(messagePath);
+  const [message, chat] = await Promise.all([fetchRow(ref), fetchRow(ref.parent.parent)]);
+  // A direct chat, which nobody can leave, gets its document a moment after its first message.
+  return message.recalled ? [] : memberIds.filter((id) => chat?.memberIds.includes(id) ?? true);
+}
+
+async function mailNotice(reader, notice, now) {
+  const wording = notice && !notice.readAt && wordingFor(notice, reader.settings, now);
+  if (!wording) return;
+  await mailEntries(reader, {
+    subject: reader.settings.hidePreviews ? `${wording.body} in Muster` : wording.title,
+    entries: [{ ...wording, path: reader.settings.hidePreviews ? '/' : notice.path }],
+    footer: 'Open Muster to answer. A reply to this mail reaches nobody.',
+  });
+}
+
+/** Mails an urgent notice to those of these members who get no push. Failures are left to a job. */
+export async function mailUrgent({ companyId, memberIds, noticeId, messagePath, retry, now }) {
+  const company = companyRef(companyId);
+  const readers = await fetchMailReaders(company, await stillInChat(memberIds, messagePath));
+  const readerIds = readers.map(({ id }) => id);
+  const notices = await fetchBelowMembers(company, readerIds, `notices/${noticeId}`);
+
+  const round = AbortSignal.timeout(LONGEST_ROUND);
+  const missedIds = new Set(readerIds);
+  await pLimit(MAILS_AT_ONCE).map(readers, async (reader, index) => {
+    if (round.aborted) return;
+    await mailNotice(reader, notices[index], now).then(
+      () => missedIds.delete(reader.id),
+      (error) => logFailure('An urgent mail failed', { error, companyId, memberId: reader.id }),
+    );
+  });
+
+  if (missedIds.size === 0 || retry >= MOST_RETRIES) return;
+  const rest = { memberIds: [...missedIds], noticeId, messagePath, retry: retry + 1 };
+  await inBatch((batch) => scheduleJob(batch, urgentMailJob(company, rest, now + MINUTE)));
+}

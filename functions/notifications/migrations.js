@@ -1,0 +1,35 @@
+import { itemOf } from '@muster/domain/notifications/kinds';
+import { FieldValue } from 'firebase-admin/firestore';
+import { fetchRow } from '../platform/database.js';
+
+const ASKS_TO_ACT = /(needs your approval|assigned you a task|is due soon|task was passed to you)$/;
+
+/** The reminders of a mailbox that has been unlinked lose their senders and subjects. */
+async function migrateReminder({ id, memberIds: [memberId] }, company, transaction) {
+  const account = await fetchRow(company.collection('mailAccounts').doc(memberId), transaction);
+  if (account) return { topic: `mail/${memberId}`, asksToAct: false };
+
+  transaction.delete(company.collection(`members/${memberId}/notices`).doc(id));
+  return { memberIds: [], title: FieldValue.delete(), body: FieldValue.delete() };
+}
+
+export default [
+  {
+    name: 'broadcasts-topic',
+    collection: 'broadcasts',
+    change(broadcast, { ref, transaction }) {
+      const { topic, path, kind, title } = broadcast;
+      if (topic || !title) return null;
+      if (kind === 'mail') return migrateReminder(broadcast, ref.parent.parent, transaction);
+      return { topic: itemOf(path), asksToAct: ASKS_TO_ACT.test(title) };
+    },
+  },
+  {
+    name: 'push-devices-environment',
+    collection: 'pushDevices',
+    change: ({ platform, apnsEnvironment }) =>
+      apnsEnvironment === undefined
+        ? { apnsEnvironment: platform === 'ios' ? 'production' : null }
+        : null,
+  },
+];

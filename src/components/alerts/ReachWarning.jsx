@@ -1,0 +1,33 @@
+import { listNames } from '@muster/domain/directory/names';
+import { LIMITS } from '@muster/domain/limits';
+import { useMembersById } from '../../hooks/directory/usePeople';
+import { useLive } from '../../hooks/useLive';
+import { reachQuery } from '../../redux/alerts/queries';
+import Banner from '../common/Banner';
+
+/** Names the recipients whom a call or SMS would not give the text. */
+export default function ReachWarning({ recipientIds }) {
+  const membersById = useMembersById();
+  const isSendable = recipientIds.length > 0 && recipientIds.length <= LIMITS.urgentRecipients;
+  const { rows } = useLive(reachQuery, isSendable ? { recipientIds } : null);
+
+  function warnOf(isConcerned, describe) {
+    const people = rows.filter(isConcerned).map(({ id }) => membersById.get(id));
+    const message = people.length > 0 ? describe(listNames(people)) : null;
+    return <Banner tone="amber" message={message} />;
+  }
+
+  return (
+    <>
+      {warnOf(
+        ({ hasPhone }) => !hasPhone,
+        (names) => `${names} will get no call or SMS, having no phone number.`,
+      )}
+      {warnOf(
+        ({ hasPhone, isTrusted }) => hasPhone && !isTrusted,
+        (names) =>
+          `${names} will be told only that something is waiting in Muster. An admin set the number, and they have not confirmed it.`,
+      )}
+    </>
+  );
+}
