@@ -32,7 +32,7 @@ function jobsFor(company, memberIds, { id, kind, title, body, path, messagePath 
  */
 const listOnce = (company, audience, broadcast) =>
   inTransaction(async (transaction) => {
-    const { id, kind, title, body, path, createdAt, expiresAt } = broadcast;
+    const { id, memberIds: toldIds, topic, asksToAct, messagePath, ...notice } = broadcast;
     const below = `notices/${id}`;
     const [current, listed] = await Promise.all([
       fetchRow(company.collection('broadcasts').doc(id), transaction),
@@ -47,7 +47,7 @@ const listOnce = (company, audience, broadcast) =>
     for (const memberId of lackingIds) {
       const readAt = isSettled(memberId) ? Date.now() : null;
       const ref = company.collection('members').doc(`${memberId}/${below}`);
-      transaction.create(ref, stored({ kind, title, body, path, createdAt, expiresAt, readAt }));
+      transaction.create(ref, stored({ ...notice, readAt }));
     }
     const memberIds = lackingIds.filter((memberId) => !isSettled(memberId));
     if (memberIds.length === 0) return null;

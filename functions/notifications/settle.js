@@ -45,18 +45,20 @@ export async function settleNotices(company, topic, { actorId, isClosed }) {
   await Promise.all(settling);
 }
 
-/** Takes a topic's notices from all but those who can still open it. Their keys stay used. */
-export async function withdrawNotices(company, topic, { keepFor = [] } = {}) {
-  for (const { id, memberIds, withdrawnIds = [], expiresAt } of await fetchBroadcasts(
-    company,
-    topic,
-  )) {
-    const ref = broadcastsOf(company).doc(id);
+/** Takes a topic's notices from these members, or with null from all. Their keys stay used. */
+export async function withdrawNotices(company, topic, fromIds = null) {
+  if (fromIds?.length === 0) return;
+  const isGone = (memberId) => fromIds?.includes(memberId) ?? true;
+
+  for (const broadcast of await fetchBroadcasts(company, topic)) {
+    // `withdrawnIds` lets a run that was cut off be finished.
+    const { id, memberIds, withdrawnIds = [], expiresAt } = broadcast;
     const toldIds = memberIds ?? (await fetchIds(company.collection('members')));
-    const keptIds = toldIds.filter((memberId) => keepFor.includes(memberId));
-    const goneIds = [...withdrawnIds, ...toldIds.filter((memberId) => !keptIds.includes(memberId))];
+    const keptIds = toldIds.filter((memberId) => !isGone(memberId));
+    const goneIds = [...withdrawnIds, ...toldIds.filter(isGone)];
     if (goneIds.length === 0) continue;
 
+    const ref = broadcastsOf(company).doc(id);
     await ref.update({ memberIds: keptIds, withdrawnIds: goneIds });
     await writeNotices(company, id, goneIds, (batch, notice) => batch.delete(notice));
     if (keptIds.length > 0) await ref.update({ withdrawnIds: FieldValue.delete() });

@@ -3,10 +3,15 @@ import { formatPeriod } from '@muster/domain/reports/periods';
 import { markReportReadSchema } from '@muster/domain/reports/schemas';
 import { fetchMember } from '../directory/members.js';
 import { notifyNow } from '../notifications/notifyNow.js';
+import { withdrawNotices } from '../notifications/settle.js';
 import { action, denied } from '../platform/callable.js';
 import { companyRef, fetchRow, inTransaction, serverTime } from '../platform/database.js';
 
-export async function announceReport(companyId, report) {
+export async function announceReport(companyId, report, earlierRecipientId) {
+  const path = `/reports/${report.id}`;
+  if (earlierRecipientId && earlierRecipientId !== report.recipientId)
+    await withdrawNotices(companyRef(companyId), path, [earlierRecipientId]);
+
   const author = await fetchMember(companyRef(companyId), report.authorId);
   await notifyNow({
     companyId,
@@ -15,7 +20,7 @@ export async function announceReport(companyId, report) {
     kind: 'reports',
     title: `${author.name} ${report.revision > 1 ? 'updated' : 'sent'} a ${report.type} report`,
     body: formatPeriod(report),
-    path: `/reports/${report.id}`,
+    path,
   });
 }
 

@@ -12,5 +12,6 @@ export const reports = areaCallable({ draft, markRead, listMissing, remindMissin
 export const onReportWritten = onDocumentWritten({ document }, async ({ params, data }) => {
   const isNewRevision =
     data.after.exists && data.after.get('revision') !== data.before.get('revision');
-  if (isNewRevision) await announceReport(params.companyId, toRow(data.after));
+  if (isNewRevision)
+    await announceReport(params.companyId, toRow(data.after), data.before.get('recipientId'));
 });

@@ -51,7 +51,10 @@ export async function replaceFormerParties(transaction, company, task) {
     history = withStep({ history }, { event: 'passed', memberId });
     const key = `task-passed-${task.id}-${partyIds.join()}-${memberId}`;
     const title = 'A task was passed to you';
-    notify(transaction, taskNotice(company.id, task, { key, memberIds: [memberId], title }));
+    notify(
+      transaction,
+      taskNotice(company.id, task, { key, memberIds: [memberId], title, asksToAct: true }),
+    );
   }
   return { creatorId, ...assignedTo(assigneeIds), history };
 }

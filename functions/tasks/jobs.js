@@ -8,7 +8,12 @@ async function remindOfTask({ companyId, taskId }) {
   if (!UNFINISHED.includes(task.status)) return;
   const key = `task-due-${taskId}-${task.dueAt}`;
   await notifyNow(
-    taskNotice(companyId, task, { key, memberIds: task.assigneeIds, title: 'A task is due soon' }),
+    taskNotice(companyId, task, {
+      key,
+      memberIds: task.assigneeIds,
+      title: 'A task is due soon',
+      asksToAct: true,
+    }),
   );
 }
 

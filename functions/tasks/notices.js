@@ -1,7 +1,9 @@
+export const taskPath = (taskId) => `/tasks/${taskId}`;
+
 export const taskNotice = (companyId, task, notice) => ({
   companyId,
   kind: 'tasks',
   body: task.title,
-  path: `/tasks/${task.id}`,
+  path: taskPath(task.id),
   ...notice,
 });

@@ -1,3 +1,4 @@
+import { RECALLED } from '@muster/domain/chat/conversation';
 import { MINUTE } from '@muster/domain/time';
 import { clockIn } from '../../dev/data/alerts.js';
 import { button, field, row, tab } from '../../dev/drive/app.js';
@@ -37,6 +38,7 @@ test('acceptance 4: an urgent SMS is delivered, or fails with a reason; screens:
   await button(page, 'Recipients: Ben Tester, Dan Tester').click();
   await page.getByRole('checkbox', { name: 'Cat Tester' }).click();
   await button(page, 'Done (3)').click();
+  await expect(page.getByText('Dan Tester will get no call or SMS')).toBeVisible();
 
   await page.context().setOffline(true);
   await button(page, 'Send SMS to 3 people').click();
@@ -47,7 +49,9 @@ test('acceptance 4: an urgent SMS is delivered, or fails with a reason; screens:
   await expect(recipient('Ben')).toContainText('Delivered');
   await expect(recipient('Cat')).toContainText('SMS failed: the phone is switched off');
   await expect(recipient('Dan')).toContainText('SMS failed: no phone number');
-  expect(await deliveriesTo(ben.phone)).toMatchObject([{ type: 'sms', text: SHORT }]);
+  expect(await deliveriesTo(ben.phone)).toMatchObject([
+    { type: 'sms', text: `Urgent from Ann Tester, Acme: ${SHORT}` },
+  ]);
 
   const banner = bens.getByRole('alert', { name: 'Urgent alert' });
   await expect(banner).toContainText(SHORT);
@@ -78,7 +82,7 @@ test('workplace: an alert that keeps trying calls whoever is silent, then tells 
   const { company, chat, ann, ben, eve } = await addShift();
   const [page, bens, eves] = await Promise.all([
     signedIn(ann, { path: `/urgent/${chat.id}/${chat.messages[0].id}` }),
-    signedIn(ben),
+    signedIn(ben, { path: '/alerts' }),
     signedIn(eve, { path: '/notifications' }),
   ]);
   const recipient = recipientsOn(page);
@@ -86,6 +90,7 @@ test('workplace: an alert that keeps trying calls whoever is silent, then tells 
   await page.getByRole('switch', { name: 'Keep trying' }).click();
   await button(page, 'Send SMS to 3 people').click();
   await expect(recipient('Cat')).toContainText('Call follows in');
+  await expect(recipient('Dan')).toContainText('Call cannot follow: no phone number');
   await button(bens, 'Confirm').click();
   await expect(recipient('Ben')).toContainText('Confirmed');
 
@@ -97,6 +102,10 @@ test('workplace: an alert that keeps trying calls whoever is silent, then tells 
 
   await row(eves, 'Cat Tester has not confirmed an urgent alert from Ann Tester').click();
   await expect(eves).toHaveURL(/people\/cat/);
+
+  await expect(row(bens, 'Dock 2 is closed')).toBeVisible();
+  await chat.ref.collection('messages').doc(chat.messages[0].id).update(RECALLED);
+  await expect(bens.getByText('No alerts received')).toBeVisible();
 });
 
 test('workplace: a roll-call shows live who is safe and who needs help; screens: roll-call', async ({
@@ -112,13 +121,18 @@ test('workplace: a roll-call shows live who is safe and who needs help; screens:
 
   await row(page, 'In an emergency').last().click();
   await button(page, 'Start a roll-call').click();
-  await expect(field(page, 'Text')).toBeVisible();
+  await page.getByRole('radio', { name: 'Call' }).click();
+  await field(page, 'Text').fill(`${LONG} ${LONG} Meet at gate B.`);
   await button(page, 'Alert everyone clocked in').click();
   await expect(button(page, 'No answer: 3')).toBeVisible();
-  await expect(recipient('Dan')).toContainText('SMS failed: no phone number');
+  await expect(recipient('Dan')).toContainText('Call failed: no phone number');
 
   const banner = bens.getByRole('alert', { name: 'Urgent alert' });
   await expect(banner).toContainText('Roll-call from Eve Tester');
+  const isCut = (texts) => texts.map((text) => text.scrollHeight > text.clientHeight + 1);
+  await expect
+    .poll(() => bens.getByText('Meet at gate B.').evaluateAll(isCut))
+    .toEqual([false, false]);
   await bens.context().setOffline(true);
   await button(banner, 'Need help').click();
   await expect(banner).toContainText('has not been sent yet');
@@ -135,6 +149,9 @@ test('workplace: a roll-call shows live who is safe and who needs help; screens:
   await button(page, 'End').click();
   await button(page, 'End roll-call').click();
   await expect(page.getByText('Ended').last()).toBeVisible();
+  await expect(bens.getByText('Ended: roll-call from Eve Tester')).toBeVisible();
+  await expect(button(bens, 'Need help')).toBeHidden();
+  await checkScreen(bens, 'roll-call-ended');
   await page.goto('/roll-calls');
   await expect(row(page, '3 people')).toContainText('Ended');
 });

@@ -16,6 +16,7 @@ import { expect, test } from '../support/browser.js';
 import { addCrew, storedMessages } from '../support/chat.js';
 import { newEmail } from '../support/organisation.js';
 import { checkScreen } from '../support/screens.js';
+import { newPhone } from '../support/server.js';
 
 test('acceptance 1: a new user creates a company, is its admin and is alone in the Directory', async ({
   device,
@@ -41,6 +42,22 @@ test('acceptance 1: a new user creates a company, is its admin and is alone in t
   await row(page, 'Admin console').click();
   await row(page, 'Invite code').click();
   await expect(page.getByText(/^[A-Z2-9]{4} [A-Z2-9]{4}$/)).toBeVisible();
+});
+
+test('a number without its code is read in the country shown, which can be changed; screens: sign-in country', async ({
+  device,
+}) => {
+  const phone = newPhone();
+  const page = await device({ locale: 'zh-CN' });
+  await page.goto('/');
+  await field(page, 'Work email or phone').fill(phone.slice(2));
+  await button(page, 'The number’s country: China (+86)').click();
+  await page.getByPlaceholder('Search').fill('united st');
+  await page.getByRole('radio', { name: 'United States (+1)' }).click();
+  await expect(page.getByRole('radio')).toHaveCount(0);
+  await checkScreen(page, 'sign-in-country');
+  await button(page, 'Send code').click();
+  await expect(page.getByText(`We sent it to ${phone}`)).toBeVisible();
 });
 
 test('a new user joins with the company code, typed loosely, after a wrong one', async ({

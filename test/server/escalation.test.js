@@ -7,6 +7,7 @@ import { workplaceWith } from '../../dev/data/attendance.js';
 import { addCompany, storeAll, unsignedStaff } from '../../dev/data/company.js';
 import { callerFor, deliveriesTo } from '../../dev/drive/backend.js';
 import { confirmAlert } from '../../functions/alerts/confirmAlert.js';
+import { joinLiveRollCalls } from '../../functions/alerts/roll.js';
 import { fetchRow, fetchRows } from '../../functions/platform/database.js';
 import { addShift } from '../support/alerts.js';
 import { runJobsOf } from '../support/jobs.js';
@@ -61,7 +62,7 @@ test('keep trying moves on after 3 minutes, within the limits, until it is confi
   expect(await dialsTo(cat)).toEqual(['call']);
   await after(company, 3);
   expect([await dialsTo(ben), await dialsTo(cat)]).toEqual([['call'], ['call', 'sms']]);
-  expect((await deliveriesTo(cat.phone))[1].text).toMatch(/^.{126} \(open Muster\)$/);
+  expect((await deliveriesTo(cat.phone))[1].text).toMatch(/^Urgent from Ann Tester, Acme: .{126} \(open Muster\)$/);
 
   await after(company, 6);
   await expect
@@ -117,6 +118,7 @@ test('keep trying says what really happened to an alert that could not go', asyn
 
 test('someone who clocks in during a roll-call is asked, and chased by their own clock', async () => {
   const { company, ann, ben, cat, eve } = await addShift();
+  await company.ref.update({ officeLat: 40.7, officeLng: -74 });
   await clockIn(company, [ben]);
   const call = await callerFor(ann);
   const { sendId } = await call('alerts.startRollCall', rollCallInput());
@@ -126,7 +128,8 @@ test('someone who clocks in during a roll-call is asked, and chased by their own
       ...{ lat: 40.7, lng: -74, accuracyM: 5, note: 'At the gate' },
     });
 
-  await punchIn(cat);
+  await clockIn(company, [cat]);
+  await joinLiveRollCalls(company.ref, cat.id);
   expect(await deliveriesTo(cat.phone)).toMatchObject([
     { text: 'Roll-call from Ann Tester, Acme: Fire drill. Meet at gate B.' },
   ]);

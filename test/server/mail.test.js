@@ -13,6 +13,7 @@ import { secretRefOf } from '../../functions/mail/secrets.js';
 import { syncAccount } from '../../functions/mail/sync.js';
 import { database, fetchRow, fetchRows } from '../../functions/platform/database.js';
 import { IMAP_SERVERS, openMailbox, startImapKit } from '../support/mail.js';
+import { noticesOf } from '../support/notices.js';
 import { withSettings } from '../support/server.js';
 
 // A poll visits every linked mailbox, so these tests take turns and each unlinks its own.
@@ -211,6 +212,43 @@ test('a changed password, a changed key and a silent server each show', async ()
   cleanUps.push(() => silent.close());
   const last = await syncWith({ IMAP_TIME_LIMIT_SECONDS: '1' });
   expect([last.syncState, await listed()]).toEqual(['unreachable', ['Kept']]);
+});
+
+test('a changed password is told once, what came meanwhile is pushed after the mend, and unlinking leaves nothing', async () => {
+  const server = await startImapKit();
+  cleanUps.push(server.stop);
+  const { company, ann, account, link, receive } = await prepare(server);
+  const pushed = async () => (await deliveriesTo(ann.id)).map(({ title }) => title);
+
+  await receive({ subject: 'Sign today', from: 'Port <port@corp.example>', isFlagged: true });
+  server.changePassword(ann.email);
+  for (let round = 0; round < 2; round += 1) await syncAccount(company.ref, await account());
+  await expect.poll(pushed).toEqual(['Mail reminders have stopped']);
+
+  await link({ password: 'another' });
+  await expect.poll(pushed).toEqual(['Mail reminders have stopped', 'Important mail from Port']);
+  expect(await noticesOf(company, ann)).toMatchObject([
+    { readAt: expect.any(Number) },
+    { body: 'Sign today', readAt: null },
+  ]);
+
+  await unlinkMailboxOf(company.ref, ann.id);
+  expect(await noticesOf(company, ann)).toEqual([]);
+  const kept = JSON.stringify(await fetchRows(company.ref.collection('broadcasts')));
+  expect(kept).not.toMatch(/Sign today|Port/);
+});
+
+test('a server that is away is told of after an hour, and not before', async () => {
+  const server = await startImapKit();
+  const { company, ann, account, reminders } = await prepare(server);
+  await server.stop();
+  await syncAccount(company.ref, await account());
+  expect(await reminders()).toEqual([]);
+
+  const earlier = new Date(Date.now() - 2 * HOUR);
+  await mailAccountRef(company.ref, ann.id).update({ lastSyncAt: earlier, lastTryAt: earlier });
+  await syncAccount(company.ref, await account());
+  expect(await reminders()).toEqual([expect.stringContaining('could not be reached')]);
 });
 
 test('removing a member deletes their mailbox and forgets their devices, with no poll', async () => {

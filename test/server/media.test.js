@@ -5,7 +5,7 @@ import { expect, test } from '@playwright/test';
 import { addCompany } from '../../dev/data/company.js';
 import { addMedia, writtenFile } from '../../dev/data/media.js';
 import { followEditOrRecall } from '../../functions/chat/followChanges.js';
-import { fetchMedia } from '../../functions/media/store.js';
+import { dropMediaUnlessUsed, fetchMedia } from '../../functions/media/store.js';
 import { fetchRows } from '../../functions/platform/database.js';
 import { addCrew } from '../support/chat.js';
 import { runJobsOf } from '../support/jobs.js';
@@ -47,4 +47,20 @@ test('media that nothing names is deleted after a month, as is a profile photo r
   await expect.poll(() => storedAfter(31)).toEqual([avatarUrl]);
   await profile.update({ avatarUrl: null });
   await expect.poll(() => storedAfter(62)).toEqual([]);
+});
+
+test('media that its parent names at any depth is kept', async () => {
+  const company = await addCompany({ ann: {} });
+  const parent = 'forms/first';
+  const url = await addMedia(company, {
+    uploader: company.people.ann,
+    parent,
+    content: writtenFile('a', 'a'),
+  });
+  await company.ref
+    .collection('forms')
+    .doc('first')
+    .set({ fields: { steps: [{ photos: [url] }] } });
+  await dropMediaUnlessUsed(company.ref, url);
+  expect(await fetchRows(company.ref.collection('media'))).toMatchObject([{ url }]);
 });

@@ -6,6 +6,7 @@ import { addMedia, hummedVoice } from '../../dev/data/media.js';
 import { announcementOf, leaveOn, reportOf, requestOf, taskOf } from '../../dev/data/office.js';
 import { customerOf, leadOf, orderOf } from '../../dev/data/sales.js';
 import { callerFor, deliveriesTo, ports } from '../../dev/drive/backend.js';
+import { untilTriggersIdle } from '../../dev/drive/triggers.js';
 import { reportStatus } from '../../dev/fakes/gateway.js';
 import { functionUrl } from '../../dev/stack/settings.js';
 import { attemptIdOf } from '../../functions/alerts/outcome.js';
@@ -215,8 +216,9 @@ export const REPEATS = {
   },
 
   async sweepJobs({ company, ann, ben }) {
-    await addChat(company, { members: [ann, ben], messages: [{ from: ann, body: 'Call me' }] });
-    await expect.poll(() => fetchRows(company.ref.collection('mailQueues'))).toHaveLength(1);
+    const messages = [{ from: ann, body: 'Call me' }];
+    await addChat(company, { members: [ann, ben], messages });
+    await untilTriggersIdle();
     return {
       events: [16, 90].map((minutes) => Date.now() + minutes * MINUTE),
       run: (now) => runJobsOf(company, now),
