@@ -494,6 +494,7 @@ service cloud.firestore {
         && isFirstRevision()
         && incoming().readAt == null;
       allow update: if isMember(companyId)
+        && resource.data.authorId == me()
         && changesOnly(['recipientId', 'text', 'terms', 'imageUrls', 'voiceUrls', 'revision', 'updatedAt'])
         && isSubmission(incoming())
         && resource.data.readAt == null
@@ -540,7 +541,9 @@ service cloud.firestore {
     }
 
     function editsSalesRecord(fields) {
-      return changesOnly(fields.concat(['terms', 'revision', 'updatedAt'])) && isLaterRevision();
+      return resource.data.ownerId == me()
+        && changesOnly(fields.concat(['terms', 'revision', 'updatedAt']))
+        && isLaterRevision();
     }
 
     function isContact(record) {

@@ -62,7 +62,9 @@ test('keep trying moves on after 3 minutes, within the limits, until it is confi
   expect(await dialsTo(cat)).toEqual(['call']);
   await after(company, 3);
   expect([await dialsTo(ben), await dialsTo(cat)]).toEqual([['call'], ['call', 'sms']]);
-  expect((await deliveriesTo(cat.phone))[1].text).toMatch(/^Urgent from Ann Tester, Acme: .{126} \(open Muster\)$/);
+  expect((await deliveriesTo(cat.phone))[1].text).toMatch(
+    /^Urgent from Ann Tester, Acme: .{126} \(open Muster\)$/,
+  );
 
   await after(company, 6);
   await expect

@@ -22,7 +22,7 @@ for (const [name, cloudFunction] of Object.entries(functions).filter(([key]) => 
 
     // The stalest has the last word. Meanwhile the emulator runs its own copy of each trigger.
     for (const event of [...events, ...events].reverse()) await run(event);
-    await cleanUp?.();
     await expect.poll(outcome).toEqual(expected);
+    await cleanUp?.();
   });
 }

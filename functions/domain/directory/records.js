@@ -19,7 +19,7 @@ export const contactsOf = ({ email, phone }) => [email, phone].filter(Boolean);
  * `userId` stays null until the person has signed in and taken the record as theirs.
  * `trustedContacts` are those that it had when it was made or taken. No admin's edit changes them.
  */
-export const newMember = (fields) => ({
+export const newMember = (fields = {}) => ({
   userId: null,
   title: '',
   phone: '',
