@@ -2,7 +2,17 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './dev/stack/chromium.js';
 
-const SUITES = ['rules', 'server', 'e2e', 'phone', 'faults', 'indexes', 'loosened', 'release'];
+const SUITES = [
+  'rules',
+  'server',
+  'e2e',
+  'walk',
+  'phone',
+  'faults',
+  'indexes',
+  'loosened',
+  'release',
+];
 
 // Run through `npm run test:<project>`, which starts the emulators. Each test makes its own company.
 export default defineConfig({
@@ -15,6 +25,8 @@ export default defineConfig({
   use: { actionTimeout: 45_000, launchOptions: launchOptions(), screenshot: 'only-on-failure' },
   projects: [
     ...SUITES.map((name) => ({ name, testDir: `test/${name}` })),
+    // These switch the triggers and the rules of the whole backend.
+    { name: 'upgrade', testDir: 'test/upgrade', workers: 1 },
     { name: 'quickFaults', testDir: 'test/faults', grepInvert: /@long/ },
   ],
 });

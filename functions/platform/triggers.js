@@ -1,7 +1,7 @@
 import * as firestore from 'firebase-functions/firestore';
 import './options.js';
 
-function isMigration({ before, after }) {
+function isMigration({ before, after } = {}) {
   const name = after?.get('migratedBy');
   return name !== undefined && name !== before.get('migratedBy');
 }

@@ -14,7 +14,9 @@ test('creating a group twice makes one, which nobody else can overwrite', async 
   const call = await callerFor(ann);
   await call('chat.createGroup', input);
   await call('chat.createGroup', input);
-  await expect((await callerFor(cat))('chat.createGroup', input)).rejects.toThrow('already exists');
+  await expect((await callerFor(cat))('chat.createGroup', input)).rejects.toThrow(
+    'with other details',
+  );
 
   const chat = { ref: ref.collection('conversations').doc(input.conversationId) };
   expect(await fetchRow(chat.ref)).toMatchObject({ name: 'Crew', memberIds: [ann.id, ben.id] });

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { requestCode } from '../../services/auth/account';
 import { deviceRegion } from '../../services/device/region';
-import SubmitButton from '../common/form/SubmitButton';
+import Form from '../common/form/Form';
 import TextField from '../common/form/TextField';
 import CountryField from './CountryField';
 
@@ -20,7 +20,7 @@ export default function ContactForm({ label = 'Work email or phone', kind, conta
   const typed = useWatch({ control: form.control, name: 'contact' });
 
   return (
-    <>
+    <Form form={form} submitLabel="Send code">
       <TextField
         form={form}
         name="contact"
@@ -37,7 +37,6 @@ export default function ContactForm({ label = 'Work email or phone', kind, conta
         {...(kind === 'phone' && PHONE_INPUT)}
       />
       {NATIONAL_NUMBER.test(typed) && <CountryField form={form} />}
-      <SubmitButton form={form} label="Send code" />
-    </>
+    </Form>
   );
 }

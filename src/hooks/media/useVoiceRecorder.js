@@ -30,8 +30,11 @@ const SILENT = { seconds: 0, waveform: '0'.repeat(WAVEFORM_BARS) };
 const allowRecording = (allowsRecording) =>
   setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
 
-/** Records a clip, and gives `onClip` its media URL at `finish()` or when the time is up. */
-export function useVoiceRecorder(onClip) {
+/**
+ * Records a clip, and gives `onClip` its media URL at `finish()`. One that the person did not finish,
+ * as its time was up or its screen was left, goes to `onKeep` instead.
+ */
+export function useVoiceRecorder({ onClip, onKeep }) {
   const scope = useSelector(selectScope);
   const recorder = useAudioRecorder(SPEECH);
   const permission = usePermission(microphonePermission);
@@ -50,15 +53,15 @@ export function useVoiceRecorder(onClip) {
     return true;
   }
 
-  async function keep(uri, seconds, levels) {
+  const handTo = (receive) => async (uri, seconds, levels) => {
     if (seconds < SHORTEST_SECONDS) {
       dropTemporary(uri);
       throw new Refusal('That was too short. Hold the button while you speak.');
     }
     const durationS = Math.min(Math.round(seconds), VOICE_SECONDS);
     const facts = { kind: 'voice', durationS, waveform: waveformOf(levels) };
-    await onClip(await createMedia(scope, { ...facts, ...(await takeRecording(uri)) }));
-  }
+    await receive(await createMedia(scope, { ...facts, ...(await takeRecording(uri)) }));
+  };
 
   async function end(handle) {
     const ending = take.current;
@@ -75,7 +78,8 @@ export function useVoiceRecorder(onClip) {
     }
   }
 
-  const finish = () => end(keep).catch(showError);
+  const finish = () => end(handTo(onClip)).catch(showError);
+  const interrupt = useEffectEvent(() => end(handTo(onKeep)).catch(showError));
   const cancel = () => end(dropTemporary).catch(logWarning);
 
   async function start() {
@@ -93,7 +97,7 @@ export function useVoiceRecorder(onClip) {
     const level = loudnessOf(metering);
     take.current.levels.push(level);
     setMeter((before) => before && { seconds, waveform: before.waveform.slice(1) + level });
-    if (durationMillis + METER_EVERY >= VOICE_SECONDS * SECOND) finish();
+    if (durationMillis + METER_EVERY >= VOICE_SECONDS * SECOND) interrupt();
   });
 
   useEffect(() => {
@@ -104,8 +108,7 @@ export function useVoiceRecorder(onClip) {
 
   // Nothing is recorded out of sight. A layout effect ends before expo-audio lets go of the recorder.
   const isFocused = useIsFocused();
-  const abandon = useEffectEvent(cancel);
-  useLayoutEffect(() => () => void abandon(), [isFocused]);
+  useLayoutEffect(() => () => void interrupt(), [isFocused]);
 
   return { ...(meter ?? SILENT), isRecording, wasTried, permission, start, finish, cancel };
 }
