@@ -165,6 +165,10 @@ service cloud.firestore {
       allow read: if isSelfOrAbove(companyId, 'memberId');
     }
 
+    match /companies/{companyId}/corrections/{requestId} {
+      allow read: if isSelfOrAbove(companyId, 'memberId');
+    }
+
     match /companies/{companyId}/away/{date} {
       allow read: if isMember(companyId);
     }

@@ -14,6 +14,7 @@ const TO_TRANSPILE = [
   'immer',
   'react-error-boundary',
   'p-timeout',
+  'dinero.js',
 ];
 
 const shared = {

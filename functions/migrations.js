@@ -1,4 +1,6 @@
+import { publishCorrections, remeasureRoutes } from './attendance/migrations.js';
 import { messageWordsMigration } from './chat/migrations.js';
+import { dropStoredDays } from './requests/migrations.js';
 import { recordTermsMigrations } from './search/migrations.js';
 import alerts from './alerts/migrations.js';
 import trustedContacts from './directory/trustedContactsMigration.js';
@@ -12,4 +14,7 @@ export const MIGRATIONS = [
   trustedContacts,
   ...alerts,
   ...notifications,
+  publishCorrections,
+  dropStoredDays,
+  remeasureRoutes,
 ];

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { METERS_PER_DEGREE } from '@muster/domain/attendance/geo';
-import { recordPunch } from '@muster/domain/attendance/punches';
+import { recordPunch } from '@muster/domain/attendance/today';
 import { trackDistance, TRACKS_KEPT_FOR } from '@muster/domain/attendance/track';
 import { MAIN_WORKPLACE, workplaceNamed } from '@muster/domain/attendance/workplaces';
 import { startOfMonth } from '@muster/domain/calendar';
-import { newCompany } from '@muster/domain/directory/records';
+import { newCompany, newMember } from '@muster/domain/directory/records';
 import { groupBy } from '@muster/domain/groupBy';
 import { timecardWrite } from '../../functions/attendance/timecards.js';
 import { recordOf } from './office.js';
@@ -43,19 +43,18 @@ export const punchInput = (fields) => ({
 
 /** Judges one member's `{ kind, at }` punches in order, as the server would. */
 export function judged(punches, workplace) {
-  const records = [];
+  const facts = {
+    member: newMember({ workplaceId: workplace.id, joinedAt: 0 }),
+    company: newCompany({ workplaces: { [workplace.id]: workplace } }),
+    punches: [],
+    corrections: [],
+    absences: [],
+  };
   for (const punch of punches) {
-    const made = {
-      ...fromOffice(20),
-      accuracyM: 10,
-      note: '',
-      receivedAt: punch.at,
-      workplaceId: workplace.id,
-      ...punch,
-    };
-    records.push(recordPunch(made, records, workplace));
+    const made = { ...fromOffice(20), accuracyM: 10, note: '', receivedAt: punch.at, ...punch };
+    facts.punches.push(recordPunch(made, { ...facts, now: punch.at }));
   }
-  return records;
+  return facts.punches;
 }
 
 /** Documents for `storeAll`, from `judged` punches: only what the timesheet reads. */

@@ -2,6 +2,10 @@ match /companies/{companyId}/attendance/{punchId} {
   allow read: if isSelfOrAbove(companyId, 'memberId');
 }
 
+match /companies/{companyId}/corrections/{requestId} {
+  allow read: if isSelfOrAbove(companyId, 'memberId');
+}
+
 match /companies/{companyId}/away/{date} {
   allow read: if isMember(companyId);
 }

@@ -1,5 +1,6 @@
 import { callingCodeOf, phoneCountries } from '@muster/domain/auth/contact';
 import { noInput } from '@muster/domain/auth/schemas';
+import { CURRENCY_CODES } from '@muster/domain/currencies';
 import { action } from '../platform/callable.js';
 
 const optionsOf = (values, labelOf) =>
@@ -19,10 +20,7 @@ export const listRegions = action({ who: 'admin', schema: noInput }, () => {
   const currencies = new Intl.DisplayNames('en', { type: 'currency' });
   return {
     country: optionsOf(phoneCountries(), (code) => countries.of(code)),
-    currency: optionsOf(
-      Intl.supportedValuesOf('currency'),
-      (code) => `${currencies.of(code)} (${code})`,
-    ),
+    currency: optionsOf(CURRENCY_CODES, (code) => `${currencies.of(code)} (${code})`),
     timeZone: optionsOf([...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC'])], zoneLabel),
   };
 });

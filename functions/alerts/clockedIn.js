@@ -1,31 +1,51 @@
-import { LONGEST_SHIFT, openPunchAt } from '@muster/domain/attendance/punches';
-import { workplaceOf } from '@muster/domain/attendance/workplaces';
+import { LONGEST_STAY } from '@muster/domain/attendance/punches';
+import { currentAccount, currentDates } from '@muster/domain/attendance/today';
+import { workplaceOf, workplacesOf } from '@muster/domain/attendance/workplaces';
 import { groupBy } from '@muster/domain/groupBy';
 import { fetchRows, fetchRowsById, timestamp } from '../platform/database.js';
 
-/** Today's members whose open clock-in was made at this workplace. */
+const byMember = (rows) => groupBy(rows, ({ memberId }) => memberId);
+
+/** Today's members whose open clock-in, punched or corrected, was at this workplace. */
 export async function fetchClockedIn(company, companyRow, workplaceId, now) {
+  const since = now - LONGEST_STAY;
   const fetchPunches = (field, value) =>
     fetchRows(
       company
         .collection('attendance')
         .where(field, '==', value)
-        .where('at', '>=', timestamp(now - LONGEST_SHIFT))
+        .where('at', '>=', timestamp(since))
         .orderBy('at')
-        .select('memberId', 'workplaceId', 'kind', 'at'),
+        .select('memberId', 'workplaceId', 'kind', 'at', 'shiftDate', 'shift'),
     );
-  const madeHere = groupBy(
-    await fetchPunches('workplaceId', workplaceId),
-    (punch) => punch.memberId,
-  );
-  const members = await fetchRowsById(company.collection('members'), [...madeHere.keys()]);
+  const corrected = company
+    .collection('corrections')
+    .where('shiftDate', '>=', currentDates(now, workplacesOf(companyRow))[0]);
+  const [madeHere, corrections] = await Promise.all([
+    fetchPunches('workplaceId', workplaceId).then(byMember),
+    fetchRows(corrected).then(byMember),
+  ]);
+  const memberIds = new Set([...madeHere.keys(), ...corrections.keys()]);
+  const members = await fetchRowsById(company.collection('members'), [...memberIds]);
 
   async function isHere(member) {
     if (!member?.active) return false;
     // Someone who was moved during their shift clocks out at the new workplace.
-    const hasMoved = workplaceOf(member, companyRow).id !== workplaceId;
-    const punches = hasMoved ? await fetchPunches('memberId', member.id) : madeHere.get(member.id);
-    return openPunchAt(now, punches)?.workplaceId === workplaceId;
+    const hasMoved =
+      workplaceOf(member, companyRow).id !== workplaceId ||
+      member.pastStays.at(-1)?.endedAt > since;
+    const { open } = currentAccount({
+      member,
+      company: companyRow,
+      punches: hasMoved
+        ? await fetchPunches('memberId', member.id)
+        : (madeHere.get(member.id) ?? []),
+      corrections: corrections.get(member.id) ?? [],
+      // Whoever is in the building is asked, on leave or not.
+      absences: [],
+      now,
+    });
+    return open?.workplaceId === workplaceId;
   }
   const verdicts = await Promise.all(members.map(isHere));
   return members.filter((member, index) => verdicts[index]);

@@ -3,7 +3,8 @@ import { yetToRead } from '@muster/domain/announcements/readers';
 import { Refusal } from '@muster/domain/refusal';
 import { FieldValue } from 'firebase-admin/firestore';
 import { activeMembersOf } from '../directory/members.js';
-import { notifyNow, oncePerHour } from '../notifications/notifyNow.js';
+import { notifyNow } from '../notifications/notifyNow.js';
+import { sendReminder } from '../notifications/reminders.js';
 import { action } from '../platform/callable.js';
 import { database, fetchRow, fetchRows, stored } from '../platform/database.js';
 
@@ -18,17 +19,16 @@ async function fetchAnnouncement(company, id) {
   return announcement;
 }
 
-const tell = (companyId, { id, title }, notice) =>
-  notifyNow({
-    companyId,
-    kind: 'announcements',
-    body: title,
-    path: `/announcements/${id}`,
-    ...notice,
-  });
+const noticeOf = (companyId, { id, title }) => ({
+  companyId,
+  kind: 'announcements',
+  body: title,
+  path: `/announcements/${id}`,
+});
 
 export const announce = (companyId, announcement) =>
-  tell(companyId, announcement, {
+  notifyNow({
+    ...noticeOf(companyId, announcement),
     key: `announcement-${announcement.id}`,
     memberIds: null,
     title: 'New announcement',
@@ -50,8 +50,9 @@ export const remind = action({ who: 'admin', schema }, async ({ input, company }
     fetchRow(readersRef(company, input.announcementId)),
     fetchRows(activeMembersOf(company).select()),
   ]);
-  await tell(company.id, announcement, {
-    key: oncePerHour(`announcement-reminder-${announcement.id}`),
+  await sendReminder({
+    ...noticeOf(company.id, announcement),
+    key: `announcement-reminder-${announcement.id}`,
     memberIds: yetToRead(announcement, readers, members).map(({ id }) => id),
     title: 'Please read this announcement',
   });

@@ -1,9 +1,14 @@
 import { availabilityAt } from '@muster/domain/attendance/availability';
+import { currentDates } from '@muster/domain/attendance/today';
+import { workplacesOf } from '@muster/domain/attendance/workplaces';
 import { fetchRow, fetchRowsById } from '../platform/database.js';
 
 /** Resolves to a function that gives any member's availability at a time. */
 export async function fetchAvailability(company, at) {
-  const { dates, readFrom } = availabilityAt(at, await fetchRow(company));
-  const days = await fetchRowsById(company.collection('away'), dates);
-  return readFrom(days.filter(Boolean));
+  const companyRow = await fetchRow(company);
+  const days = await fetchRowsById(
+    company.collection('away'),
+    currentDates(at, workplacesOf(companyRow)),
+  );
+  return availabilityAt(at, companyRow, days.filter(Boolean));
 }

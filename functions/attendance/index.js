@@ -1,9 +1,19 @@
 import { areaCallable } from '../platform/callable.js';
+import { previewCorrection } from './corrections.js';
 import { punch } from './punch.js';
+import { endRoute } from './routes.js';
 import { exportTimesheet, timesheet } from './timesheet.js';
 import { deleteWorkplace, saveWorkplace } from './workplaces.js';
 
 export const attendance = areaCallable(
-  { punch, saveWorkplace, deleteWorkplace, timesheet, exportTimesheet },
+  {
+    punch,
+    previewCorrection,
+    endRoute,
+    saveWorkplace,
+    deleteWorkplace,
+    timesheet,
+    exportTimesheet,
+  },
   { timeoutSeconds: 300 },
 );

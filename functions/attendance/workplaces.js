@@ -1,6 +1,10 @@
-import { movedTo, withVersionEnded } from '@muster/domain/attendance/pastWorkplaces';
+import {
+  movedTo,
+  obstacleToHolidays,
+  withVersionEnded,
+} from '@muster/domain/attendance/pastWorkplaces';
 import { saveWorkplaceSchema, workplaceIdSchema } from '@muster/domain/attendance/schemas';
-import { MAIN_WORKPLACE, workplacesOf } from '@muster/domain/attendance/workplaces';
+import { MAIN_WORKPLACE, workplaceNamed, workplacesOf } from '@muster/domain/attendance/workplaces';
 import { resolveEdit } from '@muster/domain/edits';
 import { LIMITS } from '@muster/domain/limits';
 import { Refusal } from '@muster/domain/refusal';
@@ -49,6 +53,8 @@ export const saveWorkplace = orgAction(saveSchema, async (context) => {
   const before = await fetchRow(company, transaction);
   const people = await fetchStaff(context, input.workplaceId);
   const { workplaceId, memberIds, ...workplace } = withEdit(input, before, people);
+  const obstacle = obstacleToHolidays(workplace.holidays, workplaceNamed(workplaceId, before), now);
+  if (obstacle) throw new Refusal(obstacle, { field: 'holidays' });
   const pastWorkplaces = withVersionEnded(before, workplaceId, workplace, now);
 
   if (workplaceId === MAIN_WORKPLACE) {

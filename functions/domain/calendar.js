@@ -3,6 +3,7 @@
 import { fromAbsolute, getDayOfWeek, parseDate, parseDateTime } from '@internationalized/date';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+import { remembered } from './remembered.js';
 
 const wallClock = (time, timeZone) => fromAbsolute(Math.floor(time), timeZone).toString();
 
@@ -19,7 +20,7 @@ export const shiftDate = (date, duration) => parseDate(date).add(duration).toStr
 export const addDays = (date, days) => shiftDate(date, { days });
 
 /** From 1 for Monday to 7 for Sunday. */
-export const weekdayOf = (date) => getDayOfWeek(parseDate(date), 'en', 'mon') + 1;
+export const weekdayOf = remembered((date) => getDayOfWeek(parseDate(date), 'en', 'mon') + 1);
 
 export const startOfWeek = (date) => addDays(date, 1 - weekdayOf(date));
 
@@ -27,12 +28,18 @@ export const startOfMonth = (date) => `${date.slice(0, 7)}-01`;
 
 export const endOfMonth = (date) => addDays(shiftDate(startOfMonth(date), { months: 1 }), -1);
 
-/** Both ends included. */
-export function datesBetween(first, last) {
+function stepsBetween(first, last, step) {
   const dates = [];
-  for (let date = first; date <= last; date = addDays(date, 1)) dates.push(date);
+  for (let date = first; date <= last; date = shiftDate(date, step)) dates.push(date);
   return dates;
 }
+
+/** Both ends included. */
+export const datesBetween = (first, last) => stepsBetween(first, last, { days: 1 });
+
+/** The first day of each month that these dates touch. */
+export const monthsBetween = (first, last) =>
+  stepsBetween(startOfMonth(first), last, { months: 1 });
 
 export const isWorkingDay = (date, { workdays, holidays }) =>
   workdays.includes(weekdayOf(date)) && !holidays.includes(date);

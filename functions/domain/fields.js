@@ -1,6 +1,7 @@
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import Joi from 'joi';
+import { isCurrency } from './currencies.js';
 import { parseAmount } from './money.js';
 
 export const dateField = Joi.string()
@@ -14,21 +15,37 @@ export const monthField = dateField.pattern(/-01$/).label('Month');
 
 export const clockField = Joi.string().pattern(/^([01]\d|2[0-3]):[0-5]\d$/);
 
-/** A form gives text in the locale of its context, and the server is given the number. */
-export const amountField = Joi.any()
-  .empty('')
-  .custom((value, { prefs }) =>
-    parseAmount(String(value), typeof value === 'string' ? prefs.context?.locale : 'en'),
-  )
-  .label('Amount');
-
-export const keyOf = (labels) => Joi.valid(...Object.keys(labels));
-
-export const fileFormatField = Joi.valid('csv', 'xlsx');
+export const timeField = Joi.number().min(0).max(Date.UTC(3000, 0));
 
 export const currencyField = Joi.string()
   .trim()
   .uppercase()
-  .pattern(/^[A-Z]{3}$/)
-  .message('A currency is three letters, such as USD.')
+  .custom((code, { message }) =>
+    isCurrency(code) ? code : message('That is no currency’s code. Use one such as USD or EUR.'),
+  )
   .label('Currency');
+
+/** A date that has come, by the `today` of the form's context. The server checks that itself. */
+export const pastDateField = dateField.custom((date, { prefs, message }) =>
+  date > prefs.context?.today ? message('That date is still to come.') : date,
+);
+
+/**
+ * A form gives text in the locale of its context, and the server is given the number. Its currency is
+ * the field beside it.
+ */
+export const amountField = Joi.any()
+  .empty('')
+  .custom((value, { prefs, state }) => {
+    const locale = typeof value === 'string' ? prefs.context?.locale : 'en';
+    const { value: currency, error } = currencyField.validate(state.ancestors[0].currency);
+    return parseAmount(String(value), locale, error ? undefined : currency);
+  })
+  .label('Amount');
+
+/** For a form that shows something as soon as a value is whole. */
+export const isFilledIn = (field, value) => !field.required().validate(value).error;
+
+export const keyOf = (labels) => Joi.valid(...Object.keys(labels));
+
+export const fileFormatField = Joi.valid('csv', 'xlsx');

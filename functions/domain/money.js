@@ -1,7 +1,11 @@
+import { hasMinorUnit, isMarkOf, CURRENCY_CODES } from './currencies.js';
 import { LIMITS } from './limits.js';
 import { Refusal } from './refusal.js';
 
-const CURRENCY_MARK = /^(\p{L}{0,2}\p{Sc}|[A-Z]{3})\s*|\s*(\p{Sc}|[A-Z]{3})$/gu;
+// A mark starts with a letter or a currency sign. A full stop is part of it only after a letter: "Rs.50".
+const MARK = String.raw`(?:\p{L}\/?\.?|\p{Sc})(?:\s?(?:\p{L}\.?|\p{Sc}))*`;
+const MARKED = new RegExp(String.raw`^(${MARK})?\s*(.*?)\s*(${MARK})?$`, 'su');
+const LONGEST_TEXT = 60;
 const THOUSANDS = /^[1-9]\d{0,2}(_\d{2,3})*_\d{3}$/;
 
 const refuse = (message) => new Refusal(message, { code: 'invalid-argument', field: 'amount' });
@@ -14,16 +18,39 @@ const decimalMarkOf = (locale) =>
 const withLatinDigits = (text) =>
   text
     .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
     .replace(/[٠-٩۰-۹]/g, (digit) => digit.charCodeAt(0) % 16)
     .replace('٫', '.');
 
 /** An amount as a person would type it, to fill a field with. */
 export const typedAmount = (amount, locale) =>
-  amount.toFixed(2).replace('.', decimalMarkOf(locale));
+  amount.toFixed(Number.isInteger(amount) ? 0 : 2).replace('.', decimalMarkOf(locale));
 
-/** Reads an amount as it is typed in `locale`. It refuses what it would have to round or guess. */
-export function parseAmount(text, locale) {
-  const plain = withLatinDigits(text).trim().replace(CURRENCY_MARK, '');
+const unclear = (locale) =>
+  refuse(`That is not a clear amount. Write it like ${typedAmount(1234.5, locale)}.`);
+
+// A lone letter is more often a short way to write thousands or millions.
+const isAnyMark = (mark) =>
+  !/^[a-z]$/i.test(mark) && CURRENCY_CODES.some((code) => isMarkOf(mark, code));
+
+function withoutMarks(text, locale, currency) {
+  if (text.length > LONGEST_TEXT) throw unclear(locale);
+  const [, before, number, after] = MARKED.exec(text);
+  for (const mark of [before, after]) {
+    if (!mark || (currency && isMarkOf(mark, currency))) continue;
+    if (!isAnyMark(mark)) throw unclear(locale);
+    if (currency)
+      throw refuse(`“${mark}” is another currency. This amount must be in ${currency}.`);
+  }
+  return number;
+}
+
+/**
+ * Reads an amount as it is typed in `locale`. It refuses what it would have to round or guess and,
+ * given its `currency`, the mark of any other.
+ */
+export function parseAmount(text, locale, currency) {
+  const plain = withoutMarks(withLatinDigits(text).trim(), locale, currency);
   if (plain === '') throw refuse('Enter an amount.');
   if (/^[-−(]/.test(plain)) throw refuse('The amount must be greater than 0.');
 
@@ -34,11 +61,13 @@ export function parseAmount(text, locale) {
     !/^\d*$/.test(fraction) ||
     !(/^\d*$/.test(whole) || THOUSANDS.test(whole))
   ) {
-    throw refuse(`That is not a clear amount. Write it like ${typedAmount(1234.5, locale)}.`);
+    throw unclear(locale);
   }
   if (fraction.length > 2) throw refuse('An amount can have 2 decimals at most.');
 
   const amount = Number(`0${whole.replaceAll('_', '')}.${fraction}`);
+  if (!hasMinorUnit(currency) && !Number.isInteger(amount))
+    throw refuse(`An amount in ${currency} has no decimals.`);
   if (amount === 0) throw refuse('The amount must be greater than 0.');
   if (amount >= LIMITS.amount) throw refuse('That amount is too large.');
   return amount;

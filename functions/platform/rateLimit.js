@@ -4,7 +4,8 @@ import { database, fetchRow, stored } from './database.js';
 import { digest } from './digest.js';
 
 /**
- * Refuses if `subject` has used up `limit`, which is `{ name, most, window, message }`.
+ * Refuses if `subject` has used up `limit`, which is `{ name, most, window, message }`, or in
+ * place of that message has `messageSince(firstUsedAt)`.
  * Otherwise returns a function that counts one use: call it after the transaction's last read.
  */
 export async function checkLimit(transaction, limit, subject) {
@@ -18,7 +19,8 @@ export async function checkLimit(transaction, limit, subject) {
 
   if (uses >= limit.most) {
     const wait = formatDistanceStrict(expiresAt, now, { roundingMethod: 'ceil' });
-    throw new Refusal(`${limit.message} Try again in ${wait}.`, { code: 'resource-exhausted' });
+    const message = limit.messageSince?.(expiresAt - limit.window) ?? limit.message;
+    throw new Refusal(`${message} Try again in ${wait}.`, { code: 'resource-exhausted' });
   }
   return () => transaction.set(ref, stored({ uses: uses + 1, expiresAt }));
 }

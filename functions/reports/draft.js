@@ -1,11 +1,20 @@
-import { minutesSoFar } from '@muster/domain/attendance/days';
+import { accountOn } from '@muster/domain/attendance/account';
 import { workplaceOf } from '@muster/domain/attendance/workplaces';
-import { instantOf } from '@muster/domain/calendar';
+import { datesBetween, instantOf } from '@muster/domain/calendar';
 import { draftReport, MOST_DRAFTED } from '@muster/domain/reports/draft';
-import { shiftPeriod } from '@muster/domain/reports/periods';
+import { shiftPeriod, spanOfPeriod } from '@muster/domain/reports/periods';
 import { periodSchema } from '@muster/domain/reports/schemas';
+import { fetchFacts } from '../attendance/facts.js';
 import { action } from '../platform/callable.js';
 import { fetchRow, fetchRows, timestamp } from '../platform/database.js';
+
+async function fetchMinutesWorked(company, member, span) {
+  const facts = await fetchFacts(company, member, span);
+  return datesBetween(span.startDate, span.endDate).reduce(
+    (minutes, date) => minutes + accountOn(date, facts).workedSoFar,
+    0,
+  );
+}
 
 /** Words for the caller's report, from what they did in the period. It stores and sends nothing. */
 export const draft = action(
@@ -25,18 +34,12 @@ export const draft = action(
           .orderBy(field)
           .limit(MOST_DRAFTED + 1),
       );
-    const [tasks, leads, orders, punches] = await Promise.all([
+    const [tasks, leads, orders, minutes] = await Promise.all([
       inPeriod(mine('tasks', 'assigneeIds', 'array-contains'), 'doneAt'),
       inPeriod(mine('leads', 'ownerId'), 'createdAt'),
       inPeriod(mine('orders', 'ownerId').where('status', '==', 'won'), 'closedAt'),
-      fetchRows(
-        mine('attendance', 'memberId')
-          .where('shiftDate', '>=', first)
-          .where('shiftDate', '<', next),
-      ),
+      fetchMinutesWorked(company, caller, spanOfPeriod(period)),
     ]);
-    return {
-      text: draftReport({ tasks, leads, orders, minutes: minutesSoFar(punches, Date.now()) }),
-    };
+    return { text: draftReport({ tasks, leads, orders, minutes }) };
   },
 );

@@ -1,11 +1,17 @@
-import { absencesIn } from '@muster/domain/attendance/availability';
-import { formatPeriod, reportIdOf } from '@muster/domain/reports/periods';
+import { accountOn } from '@muster/domain/attendance/account';
+import { datesBetween } from '@muster/domain/calendar';
+import {
+  callsForReport,
+  formatPeriod,
+  reportIdOf,
+  spanOfPeriod,
+} from '@muster/domain/reports/periods';
 import { periodSchema } from '@muster/domain/reports/schemas';
-import { fetchAvailability } from '../attendance/availability.js';
+import { mapFacts } from '../attendance/facts.js';
 import { fetchDirectReports } from '../directory/members.js';
-import { notifyNow, oncePerHour } from '../notifications/notifyNow.js';
+import { sendReminder } from '../notifications/reminders.js';
 import { action } from '../platform/callable.js';
-import { fetchRow, fetchRowsById } from '../platform/database.js';
+import { fetchRowsById } from '../platform/database.js';
 
 // The server looks, since a report that went to someone else counts too, and the manager cannot read it.
 async function fetchMissingIds({ input: period, caller, company }) {
@@ -14,14 +20,13 @@ async function fetchMissingIds({ input: period, caller, company }) {
     company.collection('reports'),
     team.map(({ id }) => reportIdOf(id, period)),
   );
-  const availabilityOf = await fetchAvailability(company, Date.now());
-  const day =
-    period.type === 'daily'
-      ? await fetchRow(company.collection('away').doc(period.periodStart))
-      : null;
-  const isExcused = (member) =>
-    [availabilityOf(member), ...absencesIn(day, member.id)].some(({ kind }) => kind === 'leave');
-  return team.filter((member, index) => !sent[index] && !isExcused(member)).map(({ id }) => id);
+  const silent = team.filter((member, index) => !sent[index]);
+  const span = spanOfPeriod(period);
+  const dates = datesBetween(span.startDate, span.endDate);
+  const owes = await mapFacts(company, silent, span, (facts) =>
+    dates.some((date) => callsForReport(period.type, accountOn(date, facts))),
+  );
+  return silent.filter((member, index) => owes[index]).map(({ id }) => id);
 }
 
 export const listMissing = action({ schema: periodSchema }, async (call) => ({
@@ -31,9 +36,9 @@ export const listMissing = action({ schema: periodSchema }, async (call) => ({
 export const remindMissing = action({ schema: periodSchema }, async (call) => {
   const { input: period, caller, company } = call;
   const memberIds = await fetchMissingIds(call);
-  await notifyNow({
+  await sendReminder({
     companyId: company.id,
-    key: oncePerHour(`report-reminder-${reportIdOf(caller.id, period)}`),
+    key: `report-reminder-${reportIdOf(caller.id, period)}`,
     memberIds,
     kind: 'reports',
     title: `${caller.name} is waiting for your ${period.type} report`,

@@ -48,7 +48,9 @@ export async function pickApprover(
     const { deputyId } = leave.fields;
     const deputy =
       deputyId && deputyId !== requester.id && (await fetchMember(company, deputyId, transaction));
-    if (deputy?.active && !(await leaveOf(deputyId))) return picked(deputyId);
+    if (!deputy?.active) continue;
+    if (!(await leaveOf(deputyId))) return picked(deputyId);
+    coveredIds.push(deputyId);
   }
   return picked(coveredIds[0] ?? requester.id);
 }

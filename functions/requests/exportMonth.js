@@ -1,13 +1,14 @@
-import { workplaceAt, workplaceOn } from '@muster/domain/attendance/pastWorkplaces';
+import { workplaceAt } from '@muster/domain/attendance/pastWorkplaces';
+import { workingDaysIn } from '@muster/domain/attendance/schedule';
 import { dateAt, datesBetween, endOfMonth } from '@muster/domain/calendar';
 import { indexById } from '@muster/domain/lists';
-import { workingDaysIn } from '@muster/domain/requests/absence';
+import { spanOfMonth } from '@muster/domain/requests/absence';
 import { REQUEST_KINDS, spanOf } from '@muster/domain/requests/kinds';
 import { exportRequestsSchema } from '@muster/domain/requests/schemas';
 import { action } from '../platform/callable.js';
 import { fetchRow, fetchRowsById } from '../platform/database.js';
 import { tableFile } from '../platform/tableFile.js';
-import { fetchRequestsInMonth } from './inMonth.js';
+import { fetchRequestsDuring } from './during.js';
 
 const COLUMNS = [
   'Name',
@@ -22,6 +23,8 @@ const COLUMNS = [
   'Status',
   'Approver',
   'Decided',
+  'Estimated cost',
+  'Staff number',
 ];
 
 const FIELDS_READ = [
@@ -40,7 +43,7 @@ export const exportMonth = action(
     const dates = datesBetween(month, endOfMonth(month));
     const [settings, requests] = await Promise.all([
       fetchRow(company),
-      fetchRequestsInMonth(company.collection('requests'), month, FIELDS_READ),
+      fetchRequestsDuring(company.collection('requests'), spanOfMonth(month), FIELDS_READ),
     ]);
     const memberIds = new Set(
       requests.flatMap((request) => [request.memberId, deciderIdOf(request)]),
@@ -51,6 +54,9 @@ export const exportMonth = action(
       const { kind, fields, amount, currency, status, decidedAt } = request;
       const member = members.get(request.memberId);
       const span = spanOf(request);
+      // An estimate is nothing to pay out, and stands only in the month in which its trip starts.
+      const claimed = kind === 'expense' ? amount : null;
+      const estimated = kind === 'trip' && span.startDate >= month ? amount : null;
       return [
         member.name,
         member.email,
@@ -59,12 +65,15 @@ export const exportMonth = action(
         span.startDate,
         span.endDate,
         REQUEST_KINDS[kind].isAbsence
-          ? workingDaysIn(span, (date) => workplaceOn(date, member, settings), dates)
+          ? workingDaysIn(span, { member, company: settings }, dates)
           : '',
-        ...(amount === null ? ['', ''] : [amount, currency]),
+        claimed,
+        (claimed ?? estimated) && currency,
         status,
         members.get(deciderIdOf(request)).name,
         decidedAt ? dateAt(decidedAt, workplaceAt(decidedAt, member, settings).timeZone) : '',
+        estimated,
+        member.staffNumber,
       ];
     });
     rows.sort(([a], [b]) => a.localeCompare(b));

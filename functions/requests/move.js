@@ -2,14 +2,15 @@ import { withStep } from '@muster/domain/history';
 import { Refusal } from '@muster/domain/refusal';
 import { moveRequestSchema } from '@muster/domain/requests/schemas';
 import { obstacleTo, REQUEST_STATUSES } from '@muster/domain/requests/statuses';
-import { publishAbsence } from '../attendance/away.js';
 import { action } from '../platform/callable.js';
 import { fetchRow, inTransaction, serverTime, stored } from '../platform/database.js';
-import { scheduleCover } from './jobs.js';
+import { prepareEffects } from './effects.js';
 import { tellOfRequest } from './notices.js';
 import { rerouteRequests } from './reroute.js';
 
-const isApprovedLeave = ({ kind, status }) => kind === 'leave' && status === 'approved';
+/** Whether it puts its requester on leave now, or brings them back. */
+const changesWhoDecides = ({ kind, status, startAt }) =>
+  ['leave', 'shorterLeave'].includes(kind) && status === 'approved' && startAt <= Date.now();
 
 async function applyMove(transaction, { input, caller, company }) {
   const { requestId, status, comment } = input;
@@ -24,9 +25,9 @@ async function applyMove(transaction, { input, caller, company }) {
 
   const history = withStep(request, { event: status, memberId: caller.id, comment });
   const moved = { ...request, status, history };
+  const takeEffect = await prepareEffects(company, moved, transaction);
   transaction.update(ref, stored({ status, history, decidedAt: serverTime() }));
-  publishAbsence(transaction, company, moved);
-  if (isApprovedLeave(moved)) scheduleCover(transaction, company, moved);
+  takeEffect();
 
   const [otherId, whose] =
     by === 'memberId' ? [request.approverId, 'a'] : [request.memberId, 'your'];
@@ -38,6 +39,5 @@ async function applyMove(transaction, { input, caller, company }) {
 /** Approves, rejects, withdraws or cancels. Of two at the same moment one wins, and the other is told. */
 export const move = action({ schema: moveRequestSchema }, async (call) => {
   const request = await inTransaction((transaction) => applyMove(transaction, call));
-  if (isApprovedLeave(request) && request.startAt <= Date.now())
-    await rerouteRequests(call.company, request.memberId);
+  if (changesWhoDecides(request)) await rerouteRequests(call.company, request.memberId);
 });

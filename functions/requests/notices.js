@@ -22,3 +22,18 @@ export const askApprover = (writer, company, request, requester) =>
     request.approverId,
     `${requester.name} needs your approval`,
   );
+
+/** A deputy cannot read the request, and learns only the dates. */
+export const tellDeputy = (writer, company, leave, { name }) =>
+  notify(writer, {
+    companyId: company.id,
+    key: `deputy-${leave.id}-${leave.history.length}`,
+    memberIds: [leave.fields.deputyId],
+    kind: 'requests',
+    title:
+      leave.status === 'approved'
+        ? `You are deputy for ${name}`
+        : `You are no longer deputy for ${name}`,
+    body: formatSpan(leave.fields),
+    path: '/approvals',
+  });

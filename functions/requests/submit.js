@@ -1,3 +1,4 @@
+import { workingDaysIn } from '@muster/domain/attendance/schedule';
 import { hasStep, withStep } from '@muster/domain/history';
 import { Refusal } from '@muster/domain/refusal';
 import { formatSpan, overlaps } from '@muster/domain/requests/absence';
@@ -5,6 +6,7 @@ import { REQUEST_KINDS, spanOf } from '@muster/domain/requests/kinds';
 import { newRequest } from '@muster/domain/requests/request';
 import { submitRequestSchema } from '@muster/domain/requests/schemas';
 import { DAY } from '@muster/domain/time';
+import { fetchActiveMembers } from '../directory/members.js';
 import { action } from '../platform/callable.js';
 import {
   fetchRow,
@@ -15,6 +17,7 @@ import {
   timestamp,
 } from '../platform/database.js';
 import { pickApprover } from './approver.js';
+import { prepareEffects } from './effects.js';
 import { askApprover } from './notices.js';
 
 async function refuseOverlap(company, request, transaction) {
@@ -33,23 +36,30 @@ async function refuseOverlap(company, request, transaction) {
     );
 }
 
+function refuseBadDates({ kind, fields, startAt }, whose) {
+  if (kind === 'leave' && workingDaysIn(fields, whose) === 0)
+    throw new Refusal('There is no working day of yours in those dates.');
+  if (kind === 'expense' && startAt > Date.now()) throw new Refusal('That date is still to come.');
+}
+
 export const submit = action(
   { schema: submitRequestSchema },
   async ({ input, caller, company }) => {
     const { requestId, writeId, ...details } = input;
     const ref = company.collection('requests').doc(requestId);
-    const draft = newRequest(details, caller, await fetchRow(company));
-    if (draft.kind === 'leave' && draft.days === 0)
-      throw new Refusal('There is no working day in those dates.');
-    if (draft.kind === 'correction' && draft.startAt > Date.now())
-      throw new Refusal('Only a shift that has begun can be corrected.');
+    const companyRow = await fetchRow(company);
+    const draft = newRequest(details, caller, companyRow);
 
     await inTransaction(async (transaction) => {
       const existing = await fetchRow(ref, transaction);
       if (hasStep(existing, writeId)) return;
       if (existing)
         throw new Refusal('This request was already sent. Withdraw it, and send a new one.');
+      refuseBadDates(draft, { member: caller, company: companyRow });
       if (REQUEST_KINDS[draft.kind].isAbsence) await refuseOverlap(company, draft, transaction);
+      if (draft.fields.deputyId) await fetchActiveMembers(company, [draft.fields.deputyId]);
+      // Only for its refusals: what could not be approved is not sent.
+      await prepareEffects(company, { ...draft, id: requestId }, transaction);
 
       const pick = await pickApprover(company, caller, transaction);
       const history = withStep(null, { event: 'created', memberId: caller.id, writeId });

@@ -35,7 +35,7 @@ export function useSchemaForm({ schema, context, defaults, stored, draftKey, new
   const isBusy = useRef(false);
   const form = useForm({
     resolver: schema && resolverOf(schema, edit),
-    context: { locale: deviceRegion().locale, ...context },
+    context: { locale: deviceRegion().numberLocale, ...context },
     defaultValues: edit.startingValues,
   });
   const { getValues, subscribe } = form;

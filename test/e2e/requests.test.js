@@ -3,7 +3,7 @@ import { storeAll } from '../../dev/data/company.js';
 import { drawnPhoto } from '../../dev/data/media.js';
 import { leaveOn, requestOf } from '../../dev/data/office.js';
 import { button, field, row } from '../../dev/drive/app.js';
-import { deliveriesTo } from '../../dev/drive/backend.js';
+import { callerFor, deliveriesTo } from '../../dev/drive/backend.js';
 import { chooseFiles } from '../../dev/drive/media.js';
 import { expect, test } from '../support/browser.js';
 import { addOffice, MONDAY } from '../support/office.js';
@@ -55,6 +55,8 @@ test('screens: an expense typed the German way, with a receipt, is rejected and 
   await field(claimant, 'Amount in USD').fill('12,505');
   await button(claimant, 'Send for approval').click();
   await expect(claimant.getByRole('alert')).toHaveText('An amount can have 2 decimals at most.');
+  await field(claimant, 'Amount in USD').fill('8000 JPY');
+  await expect(claimant.getByRole('alert')).toContainText('“JPY” is another currency.');
   await field(claimant, 'Amount in USD').fill('1.012,50');
   await claimant.getByLabel('Date', { exact: true }).fill('2027-01-04');
   await button(claimant, 'Add photos').click();
@@ -103,4 +105,39 @@ test('screens: a trip that is refused after being sent offline is mended, resent
   await button(page, 'Withdraw').click();
   await expect(page.getByText('Withdrawn by Eve Tester')).toBeVisible();
   await expect(page.getByText('A trade fair')).toBeVisible();
+});
+
+test('screens: leave shows its days as they are picked, follows a new holiday, and is shortened', async ({
+  signedIn,
+}) => {
+  const { company, eve, max } = await addOffice();
+  const [page, asMax] = await Promise.all([
+    signedIn(eve, { path: '/my-requests/leave/new' }),
+    callerFor(max),
+  ]);
+  const expectDays = (text) =>
+    expect(page.getByRole('status').filter({ hasText: 'working day' })).toHaveText(text);
+  async function sendAndApprove() {
+    await button(page, 'Send for approval').click();
+    await expect(button(page, 'Withdraw request')).toBeVisible();
+    await asMax('requests.move', { requestId: page.url().split('/').at(-1), status: 'approved' });
+  }
+
+  await page.getByLabel('First day').fill('2099-03-16');
+  await page.getByLabel('First day').fill(MONDAY);
+  await expectDays('1 working day: 5 Jan 2099');
+  await page.getByLabel('Last day').fill('2099-01-12');
+  await expectDays('6 working days: 5 Jan to 12 Jan 2099');
+  await sendAndApprove();
+  await company.ref.update({ holidays: ['2099-01-06'] });
+  await expect(page.getByText('Working days').locator('..')).toHaveText('Working days5');
+
+  await button(page, 'Shorten or cancel').click();
+  await page.getByLabel('First day').fill('2099-01-09');
+  await expectDays('2 working days: 9 Jan to 12 Jan 2099');
+  await checkScreen(page, 'shorter-leave');
+  await sendAndApprove();
+  await page.goto('/my-requests/leave');
+  await expect(row(page, 'Annual leave')).toContainText('5 Jan to 8 Jan 2099');
+  await expect(row(page, 'Give back leave days')).toContainText('Approved');
 });

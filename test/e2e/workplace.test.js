@@ -38,7 +38,7 @@ test('workplace: Needs you lists what waits, and approving takes three taps from
     'You have not clocked in',
     'Today’s report',
     'Late: 1',
-    'Not in: 1',
+    'Missing: 1',
   ]) {
     await expect(row(page, title)).toBeVisible();
   }
@@ -104,8 +104,9 @@ test('workplace: leave covers itself, and a task due during it warns first', asy
   await row(manager, 'Deputy').click();
   await row(manager, pat.name).click();
   await button(manager, 'Send for approval').click();
+  await expect(row(head, max.name)).toContainText('Deputy: Pat Tester');
   await button(head, 'Approve').click();
-  await expectNotices(company, pat).toEqual(['Eve Tester needs your approval']);
+  await expectNotices(company, pat).toContain('Eve Tester needs your approval');
   await askForLeave(joe, MONDAY);
   await expectNotices(company, pat).toContain('Joe Tester needs your approval');
 

@@ -1,4 +1,5 @@
-import { HOUR } from '@muster/domain/time';
+import { dateAt } from '@muster/domain/calendar';
+import { HOUR, MINUTE, SECOND } from '@muster/domain/time';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
@@ -16,6 +17,7 @@ const expectTracking = (isOn) =>
   waitFor(async () => expect(await Location.hasStartedLocationUpdatesAsync()).toBe(isOn));
 
 async function startTracking() {
+  backend.functions['attendance.endRoute'] = jest.fn();
   Location.getCurrentPositionAsync.mockResolvedValue(positionAt(0.001));
   launchAsAnn({ path: 'check-in', company: { officeLat: 0, officeLng: 0 } });
   await findText('111 m from the office');
@@ -56,4 +58,60 @@ test('tracking stops after 16 hours, and at sign-out', async () => {
   await act(() => client.signOut());
   await expectTracking(false);
   expect(backend.list(`${COMPANY}/trackPoints`)).toEqual([]);
+});
+
+test('a clock-out on another device ends the track, and no later point leaves the phone', async () => {
+  await startTracking();
+  const at = Date.now() + 1.5 * MINUTE;
+  const walk = [0, 1, 2, 3].map((step) => positionAt(step / 1000, step * MINUTE));
+  jest.setSystemTime(Date.now() + 3 * MINUTE);
+  await handOver(...walk);
+  await findText(/^Recording, 334 m/);
+
+  await act(() =>
+    backend.put(`${COMPANY}/attendance/elsewhere`, { memberId: 'ann', kind: 'out', at }),
+  );
+  await expectTracking(false);
+  await waitFor(() => expect(backend.functions['attendance.endRoute']).toHaveBeenCalled());
+  expect(backend.list(`${COMPANY}/trackPoints`)).toHaveLength(2);
+  expect(backend.list(`${COMPANY}/routes`)).toMatchObject([
+    { endedAt: at, distanceM: expect.closeTo(111, 0) },
+  ]);
+});
+
+test('signing out first sends the rest of the route, with its true distance', async () => {
+  await startTracking();
+  await handOver(positionAt(0), positionAt(0.002, 1));
+  await press('Back');
+  await press('Me', 'tab');
+  await press('Sign out');
+  fireEvent.press(screen.getAllByText('Sign out').at(-1));
+  await findText('Send code');
+  expect(backend.list(`${COMPANY}/routes`)).toMatchObject([{ distanceM: expect.closeTo(222, 0) }]);
+});
+
+test('a punch is timed when its note is saved, and a second clock-in asks first', async () => {
+  const punch = jest.fn();
+  backend.functions['attendance.punch'] = punch;
+  Location.getCurrentPositionAsync.mockResolvedValue(positionAt(0.01));
+  launchAsAnn({ path: 'check-in', company: { officeLat: 0, officeLng: 0 } });
+  const shift = { startAt: 0, endAt: HOUR };
+  backend.put(`${COMPANY}/attendance/first`, {
+    memberId: 'ann',
+    kind: 'in',
+    at: Date.now() - HOUR,
+    shiftDate: dateAt(Date.now(), 'America/New_York'),
+    shift,
+    inRange: true,
+  });
+  await findText(/^Clocked in at/);
+
+  await press('Clock In');
+  await press('Clock in again');
+  fireEvent.changeText(await screen.findByLabelText('Note'), 'At the depot');
+  const savedAt = Date.now() + 65 * SECOND;
+  jest.setSystemTime(savedAt);
+  await press('Save the record');
+  await waitFor(() => expect(punch).toHaveBeenCalledTimes(1));
+  expect(punch.mock.lastCall[0].at).toBeGreaterThanOrEqual(savedAt);
 });

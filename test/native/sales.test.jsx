@@ -3,6 +3,11 @@ import { Linking } from 'react-native';
 import { COMPANY, fill, findText, launchAsAnn, press } from './support/app';
 import { backend } from './support/backend';
 
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageTag: 'en-US', regionCode: 'DE', decimalSeparator: ',' }],
+  getCalendars: () => [{ timeZone: 'Europe/Berlin' }],
+}));
+
 const expectStored = (collection, fields) =>
   waitFor(() => expect(backend.list(`${COMPANY}/${collection}`)).toMatchObject([fields]));
 
@@ -19,7 +24,7 @@ test('a lead is added, called and moved on', async () => {
   await expectStored('leads', { stage: 'contacted', revision: 2 });
 });
 
-test('an order is added for a customer, and won', async () => {
+test('an order is typed on an English phone in Germany, and won', async () => {
   backend.put(`${COMPANY}/customers/one`, {
     ownerId: 'ann',
     name: 'Walter Ames',
@@ -29,10 +34,10 @@ test('an order is added for a customer, and won', async () => {
   await press('New order');
   await press(/^Customer/);
   await press(/Walter Ames/);
-  await fill('Amount', '1,200');
+  await fill('Amount', '1200,50');
   await press('Save order');
   await press('Mark as won');
-  await expectStored('orders', { customerId: 'one', amount: 1200, status: 'won' });
+  await expectStored('orders', { customerId: 'one', amount: 1200.5, status: 'won' });
 
   await press(/Walter Ames/);
   expect(await findText('Orders')).toBeOnTheScreen();

@@ -1,8 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { addDays, dateAt, instantOf, startOfMonth, startOfWeek } from '@muster/domain/calendar';
 import { DAY, MINUTE } from '@muster/domain/time';
 import { expect, test } from '@playwright/test';
-import { fromOffice, OFFICE, punchInput } from '../../dev/data/attendance.js';
-import { addCompany } from '../../dev/data/company.js';
+import { fromOffice, OFFICE, punchInput, routeOf } from '../../dev/data/attendance.js';
+import { addCompany, storeAll } from '../../dev/data/company.js';
 import { callerFor } from '../../dev/drive/backend.js';
 import { punch } from '../../functions/attendance/punch.js';
 import { timesheet } from '../../functions/attendance/timesheet.js';
@@ -72,4 +73,28 @@ test('the server judges a punch itself, and refuses one that proves nothing', as
     await expect(call('attendance.punch', punchInput(fields))).rejects.toThrow(cause);
   }
   expect(await storedPunches(company)).toEqual([]);
+});
+
+test('a route keeps nothing from after a clock-out, though its phone had sent more', async () => {
+  const company = await addCompany({ eve: {}, joe: {} }, OFFICE);
+  const [asEve, asJoe] = await Promise.all(Object.values(company.people).map(callerFor));
+  const [sessionId, startAt] = [randomUUID(), Date.now() - 10 * MINUTE];
+  const points = [0, 1, 2, 3, 4].map((step) => ({
+    at: startAt + step * MINUTE,
+    ...fromOffice(100 * step),
+  }));
+  await storeAll(routeOf(company, company.people.eve, points, sessionId));
+  const endedAt = startAt + 2.5 * MINUTE;
+
+  for (const [call, kept] of [
+    [asJoe, 5],
+    [asEve, 3],
+  ]) {
+    await call('attendance.punch', punchInput({ kind: 'out', at: endedAt }));
+    await call('attendance.endRoute', { sessionId });
+    expect(await fetchRows(company.ref.collection('trackPoints'))).toHaveLength(kept);
+  }
+  expect(await fetchRows(company.ref.collection('routes'))).toMatchObject([
+    { endedAt, distanceM: expect.closeTo(200) },
+  ]);
 });

@@ -3,7 +3,7 @@ import { expect, test } from '@playwright/test';
 import { callerFor } from '../../dev/drive/backend.js';
 import { fetchRow, fetchRows } from '../../functions/platform/database.js';
 import { runJobsOf } from '../support/jobs.js';
-import { addOffice, MONDAY } from '../support/office.js';
+import { addOffice, expectNotices, MONDAY } from '../support/office.js';
 import { askForLeave, grantLeave, midWorkday } from '../support/workday.js';
 
 const approverOf = async (company, id) =>
@@ -27,6 +27,20 @@ test('waiting requests go to the deputy when leave begins, but never the deputyâ
   }
 });
 
+test('a deputy is told, and gets the requests back after a day off of their own', async () => {
+  const { fields, today, inDays } = midWorkday();
+  const { company, ada, max, pat, eve } = await addOffice({}, fields);
+  await grantLeave(ada, max, today, { endDate: inDays(5), deputyId: pat.id });
+  await expectNotices(company, pat).toEqual(['You are deputy for Max Tester']);
+  await grantLeave(ada, pat, inDays(1));
+  const id = await askForLeave(eve, MONDAY);
+
+  for (const [days, approver] of [pat, ada, pat].entries()) {
+    await runJobsOf(company, Date.now() + days * DAY);
+    expect(await approverOf(company, id), `day ${days}`).toBe(approver.id);
+  }
+});
+
 test('colleagues can read when someone is away but not why, and nobody on leave is chased', async () => {
   const { fields, today, inDays } = midWorkday();
   const { company, max, eve, joe } = await addOffice({}, fields);
@@ -44,4 +58,7 @@ test('colleagues can read when someone is away but not why, and nobody on leave 
   expect(await call('reports.remindMissing', { type: 'daily', periodStart: today })).toEqual({
     memberIds: [joe.id],
   });
+  await expect(
+    call('reports.remindMissing', { type: 'daily', periodStart: today }),
+  ).rejects.toThrow(/They were last reminded \d+ seconds? ago. Try again in/);
 });

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { dateAt } from '@muster/domain/calendar';
 import { DAY, HOUR } from '@muster/domain/time';
 import { expect, test } from '@playwright/test';
+import { judged, punchesOf, workplaceWith } from '../../dev/data/attendance.js';
 import { storeAll } from '../../dev/data/company.js';
-import { reportOf } from '../../dev/data/office.js';
+import { leaveOn, reportOf, requestOf } from '../../dev/data/office.js';
 import { callerFor } from '../../dev/drive/backend.js';
 import { fetchRow } from '../../functions/platform/database.js';
 import { runJobsOf } from '../support/jobs.js';
@@ -91,4 +93,37 @@ test('a report is read only by its recipient and in the version seen, and counts
   await asPat('reports.markRead', { reportId: ref.id, revision: 1 });
   expect([readAt, (await fetchRow(ref)).readAt]).toEqual([expect.any(Number), readAt]);
   expect(await asMax('reports.listMissing', period)).toEqual({ memberIds: [joe.id] });
+});
+
+test('a report is missing only from those who worked in its period', async () => {
+  const { company, max, eve, joe, kim } = await addOffice({
+    kim: { manager: 'max' },
+    lee: { manager: 'max', joinedAt: Date.now() },
+  });
+  const today = dateAt(Date.now(), 'America/New_York');
+  const grant = (from, ...leave) =>
+    requestOf(company, { from, status: 'approved', ...leaveOn(...leave) });
+  await storeAll([
+    grant(eve, today),
+    grant(eve, '2026-06-01', { endHalf: 'am' }),
+    grant(joe, '2026-06-01', { endDate: '2026-06-05' }),
+    ...punchesOf(
+      company,
+      kim,
+      judged([{ kind: 'in', at: Date.parse('2026-06-07T14:00Z') }], workplaceWith()),
+    ),
+  ]);
+  const call = await callerFor(max);
+  const missing = async (type, periodStart) =>
+    (await call('reports.listMissing', { type, periodStart })).memberIds;
+
+  expect(await missing('weekly', '2026-06-01')).toEqual([eve.id, kim.id]);
+  expect(await missing('monthly', '2026-06-01')).toEqual([eve.id, joe.id, kim.id]);
+  expect(await missing('daily', '2026-06-01')).toEqual([eve.id, kim.id]);
+  expect(await missing('daily', '2026-06-07')).toEqual([kim.id]);
+  await expect(
+    call('reports.remindMissing', { type: 'daily', periodStart: '2026-06-06' }),
+  ).rejects.toThrow('Nobody is left to remind');
+  await company.ref.update({ expectsReports: false });
+  expect(await missing('daily', '2026-06-01')).toEqual([]);
 });

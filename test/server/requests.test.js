@@ -31,7 +31,6 @@ test('a morning and an afternoon fit in one day, a third half does not, and a re
   expect(morning).toMatchObject({
     approverId: max.id,
     status: 'pending',
-    days: 0.5,
     startAt: Date.parse(`${MONDAY}T05:00Z`),
   });
   await submit(company, eve, details);
@@ -62,6 +61,10 @@ test('bad dates and amounts are refused with their cause', async () => {
     [leaveOn('2099-02-30'), 'First day is not valid'],
     [leaveOn('2099-01-04'), 'no working day'],
     [expense(1.005), '2 decimals at most'],
+    [expense(5), 'still to come'],
+    [{ ...expense(1000.55), currency: 'JPY' }, 'in JPY has no decimals'],
+    [{ ...expense(5), currency: 'UDS' }, 'no currency’s code'],
+    [leaveOn(MONDAY, { deputyId: 'nobody' }), 'no longer in the company'],
     [expense(0), 'greater than 0'],
     [expense(undefined), 'Amount is required'],
   ]) {
@@ -95,7 +98,7 @@ test('approved leave can be cancelled by its approver only until it begins', asy
   ];
   for (const request of [ahead, ahead, begun]) await move(max, request, 'approved');
   await expect(move(eve, ahead, 'withdrawn')).rejects.toThrow('already approved');
-  await expect(move(max, begun, 'cancelled')).rejects.toThrow('has not begun');
+  await expect(move(max, begun, 'cancelled')).rejects.toThrow('has begun');
 
   await move(max, ahead, 'cancelled');
   const { history } = await requestIn(company, ahead.id);
@@ -120,20 +123,75 @@ test('pending requests follow a new manager, and leave a lone admin once there i
   expect(await submit(company, ada, leaveOn('2099-01-06'))).toMatchObject({ approverId: pat.id });
 });
 
-test('the payroll export holds a month’s requests, with only that month’s days', async () => {
-  const { company, ada, eve } = await addOffice();
-  const spans = [
-    leaveOn('2027-01-28', { endDate: '2027-02-02' }),
-    leaveOn('2027-02-01'),
-    leaveOn('2026-12-31'),
-  ];
-  await storeAll(spans.map((span) => requestOf(company, { from: eve, ...span })));
+test('leave that has begun is shortened or cancelled by request, and only by its own member', async () => {
+  const { company, max, eve, joe } = await addOffice();
+  const leave = await submit(company, eve, leaveOn('2026-01-05', { endDate: '2026-01-09' }));
+  await move(max, leave, 'approved');
+  const giveBack = (member, first, last) =>
+    submit(company, member, {
+      kind: 'shorterLeave',
+      fields: {
+        absenceId: leave.id,
+        startDate: `2026-01-0${first}`,
+        startHalf: 'am',
+        endDate: `2026-01-0${last}`,
+        endHalf: 'pm',
+      },
+    });
+  const shownAway = async () =>
+    (await fetchRows(company.ref.collection('away'))).flatMap(({ people }) => people[eve.id]);
 
-  const { base64 } = await (
-    await callerFor(ada)
-  )('requests.exportMonth', { month: '2027-01-01', format: 'csv' });
-  const [, ...lines] = Buffer.from(base64, 'base64').toString().trim().split(/\r?\n/);
-  expect(lines).toEqual([
-    `Eve Tester,${eve.email},Leave request,annual,2027-01-28,2027-02-02,2,,,pending,Max Tester,`,
+  await expect(giveBack(joe, 7, 9)).rejects.toThrow('no such leave');
+  await expect(giveBack(eve, 7, 7)).rejects.toThrow('the first days or the last');
+  const [first, second] = [await giveBack(eve, 7, 9), await giveBack(eve, 8, 9)];
+  expect(await shownAway()).toHaveLength(5);
+
+  await move(max, first, 'approved');
+  expect(await requestIn(company, leave.id)).toMatchObject({
+    status: 'approved',
+    fields: { endDate: '2026-01-06' },
+    endAt: Date.parse('2026-01-07T05:00Z'),
+  });
+  expect(await shownAway()).toEqual(Array(2).fill('leave 2026-01-05 am 2026-01-06 pm'));
+  await expect(move(max, second, 'approved')).rejects.toThrow('Only days within 5 Jan to 6 Jan');
+
+  await move(max, await giveBack(eve, 5, 6), 'approved');
+  expect([(await requestIn(company, leave.id)).status, await shownAway()]).toEqual([
+    'cancelled',
+    [],
   ]);
+});
+
+test('the payroll export has only a month’s own days, and a trip’s estimate once, apart from claims', async () => {
+  const { company, ada, eve } = await addOffice({}, { holidays: ['2027-02-01'] });
+  const span = { startDate: '2027-01-28', endDate: '2027-02-02' };
+  const requests = [
+    leaveOn(span.startDate, span),
+    leaveOn('2026-12-31'),
+    { kind: 'trip', amount: 900, fields: { ...span, destination: 'Albany', purpose: 'A fair' } },
+  ];
+  await storeAll(requests.map((request) => requestOf(company, { from: eve, ...request })));
+  const call = await callerFor(ada);
+  async function linesOf(month) {
+    const { base64 } = await call('requests.exportMonth', { month, format: 'csv' });
+    return String(Buffer.from(base64, 'base64'))
+      .match(/(?<=acme\.test,).*/g)
+      .sort();
+  }
+
+  expect(await linesOf('2027-01-01')).toEqual([
+    'Business trip,Albany,2027-01-28,2027-02-02,2,,USD,pending,Max Tester,,900,',
+    'Leave request,annual,2027-01-28,2027-02-02,2,,,pending,Max Tester,,,',
+  ]);
+  expect(await linesOf('2027-02-01')).toEqual([
+    'Business trip,Albany,2027-01-28,2027-02-02,1,,,pending,Max Tester,,,',
+    'Leave request,annual,2027-01-28,2027-02-02,1,,,pending,Max Tester,,,',
+  ]);
+});
+
+test('a claim keeps the currency that it was typed in, if the company’s has changed since', async () => {
+  const { company, eve } = await addOffice({}, { currency: 'EUR' });
+  const fields = { category: 'meals', date: '2026-01-05' };
+  const claim = { kind: 'expense', amount: 50, currency: 'USD', fields };
+  expect(await submit(company, eve, claim)).toMatchObject(claim);
 });

@@ -16,12 +16,15 @@ export function midWorkday() {
   };
 }
 
-export async function askForLeave(member, startDate, fields) {
+/** Sends a request, and resolves to its id. */
+export async function ask(member, details) {
   const requestId = randomUUID();
   const call = await callerFor(member);
-  await call('requests.submit', { requestId, writeId: requestId, ...leaveOn(startDate, fields) });
+  await call('requests.submit', { requestId, writeId: requestId, ...details });
   return requestId;
 }
+
+export const askForLeave = (member, startDate, fields) => ask(member, leaveOn(startDate, fields));
 
 export async function grantLeave(approver, ...request) {
   const requestId = await askForLeave(...request);

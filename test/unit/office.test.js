@@ -1,10 +1,12 @@
+import { workingDaysIn } from '@muster/domain/attendance/schedule';
 import { clockAt, dateAt, endOfMonth, instantOf } from '@muster/domain/calendar';
-import { newCompany } from '@muster/domain/directory/records';
+import { newCompany, newMember } from '@muster/domain/directory/records';
 import { parseAmount, toCents } from '@muster/domain/money';
 import { periodStartOf } from '@muster/domain/reports/periods';
-import { workingDaysIn } from '@muster/domain/requests/absence';
+import { orderSchema } from '@muster/domain/sales/schemas';
 import { recordTerms } from '@muster/domain/search/records';
 import { isOverdue, nextStatuses } from '@muster/domain/tasks/task';
+import { VALIDATION_OPTIONS } from '@muster/domain/validationOptions';
 import fc from 'fast-check';
 
 fc.configureGlobal({ seed: 1 });
@@ -36,6 +38,80 @@ describe('amounts', () => {
   ])('%j in %s is refused', (text, locale, cause) =>
     expect(() => parseAmount(text, locale)).toThrow(cause),
   );
+
+  test.each([
+    ['8000 JPY', 'USD', 'JPY'],
+    ['8000jpy', 'USD', 'jpy'],
+    ['€50', 'USD', '€'],
+    ['50 euros', 'USD', 'euros'],
+    ['£50', 'EUR', '£'],
+    ['$50', 'EUR', '$'],
+    ['CA$50', 'USD', 'CA$'],
+    ['A$ 50', 'USD', 'A$'],
+    ['R$50', 'USD', 'R$'],
+    ['US$50', 'CAD', 'US$'],
+    ['$50 MXN', 'USD', 'MXN'],
+    ['￥8000', 'USD', '¥'],
+    ['8000円', 'CNY', '円'],
+    ['Rs.500', 'USD', 'Rs.'],
+    ['50 kr.', 'EUR', 'kr.'],
+    ['50 zł', 'CZK', 'zł'],
+  ])('%j is no amount in %s', (text, currency, mark) =>
+    expect(() => parseAmount(text, 'en-US', currency)).toThrow(
+      `“${mark}” is another currency. This amount must be in ${currency}.`,
+    ),
+  );
+
+  test.each([
+    ['$50 usd', 'USD'],
+    ['US $50', 'USD'],
+    ['C$50', 'CAD'],
+    ['$50', 'SGD'],
+    ['50元', 'CNY'],
+    ['¥50.00', 'JPY'],
+    ['Rs. 50', 'INR'],
+    ['Fr. 50', 'CHF'],
+    ['S/ 50', 'PEN'],
+  ])('%j is 50 %s', (text, currency) => expect(parseAmount(text, 'en-US', currency)).toBe(50));
+
+  test.each([
+    'en-US USD',
+    'fr-CA USD',
+    'de-DE EUR',
+    'pt-BR BRL',
+    'da-DK DKK',
+    'pl-PL PLN',
+    'ja-JP JPY',
+    'en-GB CNY',
+    'ko-KR KRW',
+    'he-IL ILS',
+    'en-IN INR',
+    'de-CH CHF',
+  ])('money as it is printed in %s is read back', (pair) => {
+    const [locale, currency] = pair.split(' ');
+    const text = new Intl.NumberFormat(locale, { style: 'currency', currency }).format(12_345);
+    expect(parseAmount(text, locale, currency)).toBe(12_345);
+  });
+
+  test.each([
+    [{ currency: 'UDS' }, 'That is no currency’s code. Use one such as USD or EUR.'],
+    [{ amount: '€450' }, '“€” is another currency. This amount must be in USD.'],
+    [{ amount: '¥1,000.55', currency: 'jpy' }, 'An amount in JPY has no decimals.'],
+    [{ amount: '5k' }, 'That is not a clear amount. Write it like 1234.50.'],
+    [{ closedOn: '2027-12-01' }, 'That date is still to come.'],
+    [{ amount: '€450', currency: 'eur' }, undefined],
+  ])('an order with %j has the error %j', (typed, message) => {
+    const order = {
+      customer: { id: 'one', name: 'Ames' },
+      amount: '450',
+      currency: 'USD',
+      status: 'won',
+      closedOn: '2027-01-08',
+      ...typed,
+    };
+    const options = { ...VALIDATION_OPTIONS, context: { locale: 'en', today: '2027-01-08' } };
+    expect(orderSchema.validate(order, options).error?.message).toBe(message);
+  });
 
   test('any amount, written as its locale writes it, is read back to the cent', () => {
     const locales = fc.constantFrom(
@@ -97,7 +173,8 @@ test('only an unfinished task is overdue, and only its creator cancels one', () 
 
 test('leave counts half days, and no weekend or holiday', () => {
   const span = { startDate: '2027-01-07', startHalf: 'pm', endDate: '2027-01-12', endHalf: 'am' };
-  expect(workingDaysIn(span, () => newCompany({ holidays: ['2027-01-11'] }))).toBe(2);
+  const company = newCompany({ timeZone: 'UTC', holidays: ['2027-01-11'] });
+  expect(workingDaysIn(span, { member: newMember({ joinedAt: 0 }), company })).toBe(2);
 });
 
 test('the longest report’s terms fit in both of its indexes', () => {

@@ -16,7 +16,14 @@ const changed = (company, at, changes) => ({
 
 /** The hours scheduled from Monday 1 March to the Saturday. */
 function firstWeekOf(company, member = EVE) {
-  const facts = { member, company, punches: [], requests: [], now: Date.UTC(2030, 0) };
+  const facts = {
+    member,
+    company,
+    punches: [],
+    corrections: [],
+    absences: [],
+    now: Date.UTC(2030, 0),
+  };
   return describeMonth('2027-03-01', facts)
     .days.slice(0, 6)
     .map(({ scheduled }) => scheduled / 60);

@@ -1,5 +1,6 @@
 import { shiftOn } from '@muster/domain/attendance/shifts';
 import { datesBetween, isWorkingDay } from '@muster/domain/calendar';
+import { absencesOf } from '@muster/domain/requests/kinds';
 import { MINUTE } from '@muster/domain/time';
 import { publishAbsence } from '../../../functions/attendance/away.js';
 import { writeMember } from '../../../functions/directory/members.js';
@@ -46,7 +47,7 @@ export default async function seedAttendance(company) {
     company.ref.collection('requests').where('status', '==', 'approved'),
   );
   const batch = database().batch().update(company.ref, OFFICE);
-  approved.forEach((request) => publishAbsence(batch, company.ref, request));
+  for (const { request } of absencesOf(approved)) publishAbsence(batch, company.ref, request);
 
   const workplaceByKey = {};
   for (const [workplaceId, { staff, ...fields }] of Object.entries(OTHER_WORKPLACES)) {

@@ -1,5 +1,6 @@
 import { keyOf } from '@muster/domain/fields';
 import { idField } from '@muster/domain/schema';
+import { toRow } from '@muster/domain/storedTimes';
 import { FieldPath, Timestamp } from 'firebase-admin/firestore';
 import Joi from 'joi';
 import { action } from '../../platform/callable.js';
@@ -18,7 +19,7 @@ const NAMES = Object.keys(TABLES);
 const schema = Joi.object({
   cursor: Joi.object({
     table: keyOf(TABLES).required(),
-    after: Joi.object({ id: idField.required(), parentId: idField.required() }),
+    after: Joi.object({ id: idField.required(), parentId: idField.required(), groupId: idField }),
   }).allow(null),
 });
 
@@ -26,7 +27,11 @@ function queryFrom(company, { table, after }) {
   const id = FieldPath.documentId();
   if (table === 'companies') return company.parent.where(id, '==', company.id);
 
-  const { parent } = TABLES[table];
+  const { parent, groupedBy } = TABLES[table];
+  if (groupedBy) {
+    const rows = company.collection(table).orderBy(groupedBy).orderBy(id);
+    return after ? rows.startAfter(after.groupId ?? '', after.id) : rows;
+  }
   if (!parent) {
     const rows = company.collection(table).orderBy(id);
     return after ? rows.startAfter(after.id) : rows;
@@ -49,7 +54,7 @@ function cellOf(stored) {
 
 /** Resolves to `{ rows, after }`, with no `after` at the table's end. */
 async function fetchPage(company, { table, after: start }) {
-  const { fields, parent, rowsPerRead = ROWS_PER_READ } = TABLES[table];
+  const { fields, parent, groupedBy, fetchDerived, rowsPerRead = ROWS_PER_READ } = TABLES[table];
   const rows = [];
   let after = start;
 
@@ -59,16 +64,18 @@ async function fetchPage(company, { table, after: start }) {
       .select(...fields)
       .limit(rowsPerRead)
       .get();
-    const read = docs.map((doc) => [
+    const derived = docs.length > 0 ? await fetchDerived?.(company, docs.map(toRow)) : [];
+    const read = docs.map((doc, index) => [
       doc.id,
       ...(parent ? [doc.ref.parent.parent.id] : []),
-      ...fields.map((field) => cellOf(doc.get(field))),
+      ...fields.map((field) => cellOf(derived?.[index][field] ?? doc.get(field))),
     ]);
     rows.push(...read);
     if (docs.length < rowsPerRead) return { rows };
 
-    const { ref } = docs.at(-1);
-    after = { id: ref.id, parentId: ref.parent.parent.id };
+    const last = docs.at(-1);
+    after = { id: last.id, parentId: last.ref.parent.parent.id };
+    if (groupedBy) after.groupId = last.get(groupedBy);
     length += JSON.stringify(read).length;
   }
   return { rows, after };

@@ -1,9 +1,15 @@
 // Only what the rules let an admin read. Columns are listed, so that no new field leaves by accident.
+import { fetchLateness } from '../../attendance/lateness.js';
+import { fetchWorkingDays } from '../../requests/absences.js';
 
 const DATED = ['createdAt', 'updatedAt'];
 const CONTACT = ['ownerId', 'name', 'company', 'phone', 'note'];
 
-/** By collection, in the order of export. One with a `parent` lies under each document of that. */
+/**
+ * By collection, in the order of export. One with a `parent` lies under each document of that.
+ * `fetchDerived(company, rows)` gives each row the fields that are worked out, not read. It has less
+ * to read if the rows come in the order of the id that they are `groupedBy`.
+ */
 export const TABLES = {
   companies: {
     file: 'company',
@@ -44,6 +50,8 @@ export const TABLES = {
   },
   departments: { fields: ['name', 'parentId', 'order', 'deleted'] },
   attendance: {
+    groupedBy: 'memberId',
+    fetchDerived: fetchLateness,
     fields: [
       'memberId',
       'kind',
@@ -59,7 +67,9 @@ export const TABLES = {
       'note',
     ],
   },
+  corrections: { fields: ['memberId', 'shiftDate', 'added', 'struck'] },
   requests: {
+    fetchDerived: fetchWorkingDays,
     fields: [
       'memberId',
       'approverId',

@@ -1,7 +1,24 @@
 const NUMBER = String.raw`\d+(?:\.\d+)?`;
 const ANGLE = String.raw`([-+]?)(${NUMBER})\s*°?\s*(?:(${NUMBER})'\s*)?(?:(${NUMBER})"\s*)?([NSEW]?)`;
 const PAIR = new RegExp(String.raw`^\(?${ANGLE}[\s,;]+${ANGLE}\)?$`);
-const IN_LINK = new RegExp(String.raw`(?:^GEO:|@|[?&](?:Q|LL)=)(-?${NUMBER},-?${NUMBER})`);
+const SIGNED = `(-?${NUMBER})`;
+const IN_ADDRESS = `${SIGNED}(?:,|%2C)(?:[+ ]|%20)?${SIGNED}`;
+
+// A link often holds both a pin and the middle of the view, which can be far apart. Pins come first,
+// and of several places in one link, the last is the one that was open.
+const IN_LINKS = [
+  `^.*!3D${SIGNED}!4D${SIGNED}`,
+  `[?&]MLAT=${SIGNED}&MLON=${SIGNED}`,
+  `(?:[?&](?:Q|QUERY|COORDINATE|DESTINATION|DADDR)=|/(?:PLACE|SEARCH)/)${IN_ADDRESS}`,
+  `(?:^GEO:(?!0,0[?])|@|[?&]LL=)${IN_ADDRESS}`,
+  String.raw`#MAP=\d+/${SIGNED}/${SIGNED}`,
+].map((pattern) => new RegExp(pattern));
+
+const pairInLink = (link) =>
+  IN_LINKS.map((pattern) => pattern.exec(link))
+    .find(Boolean)
+    ?.slice(1)
+    .join();
 
 function angleOf([sign, degrees, minutes = 0, seconds = 0, side]) {
   const size =
@@ -20,7 +37,7 @@ export function parseCoordinates(text) {
     .replace(/[″”]/g, '"');
   // This could as well be one number with a decimal comma.
   if (/^-?\d+,\d+$/.test(plain)) return null;
-  plain = IN_LINK.exec(plain)?.[1] ?? plain;
+  plain = pairInLink(plain) ?? plain;
   if (!plain.includes('.') && /[ ;]/.test(plain)) plain = plain.replace(/(\d),(\d)/g, '$1.$2');
 
   const match = PAIR.exec(plain);

@@ -1,7 +1,7 @@
 // Nothing that an admin changes reaches into the past. A company's `pastWorkplaces` map each workplace's
 // id to its earlier versions, and a member's `pastStays` say where they worked before. Both lists run
 // from the oldest on, and each entry has its `endedAt`.
-import { dateAt } from '../calendar.js';
+import { dateAt, formatDate } from '../calendar.js';
 import { DAY } from '../time.js';
 import { shiftOn } from './shifts.js';
 import { MAIN_WORKPLACE, workplaceNamed } from './workplaces.js';
@@ -21,11 +21,21 @@ function workplaceThen(member, company, timeIn) {
 export const workplaceAt = (time, member, company) => workplaceThen(member, company, () => time);
 
 /** A date is settled once its shift has ended or, for a night shift, at midnight. */
+function settledAt(date, { workStart, workEnd, timeZone }) {
+  const hours = { workStart, workEnd: workEnd > workStart ? workEnd : '00:00', timeZone };
+  return shiftOn(date, hours).endAt;
+}
+
 export const workplaceOn = (date, member, company) =>
-  workplaceThen(member, company, ({ workStart, workEnd, timeZone }) => {
-    const hours = { workStart, workEnd: workEnd > workStart ? workEnd : '00:00', timeZone };
-    return shiftOn(date, hours).endAt;
-  });
+  workplaceThen(member, company, (workplace) => settledAt(date, workplace));
+
+/** Why a workplace cannot get these holidays, or null if it can. */
+export function obstacleToHolidays(holidays, workplace, now) {
+  const past = holidays.find(
+    (date) => !workplace.holidays.includes(date) && settledAt(date, workplace) <= now,
+  );
+  return past ? `${formatDate(past)} is over, and a past day cannot become a holiday.` : null;
+}
 
 /** The company's `pastWorkplaces` once a workplace gets these `changes`, or with null is deleted. */
 export function withVersionEnded(company, id, changes, endedAt) {

@@ -1,11 +1,20 @@
 import { isWorkingDay } from '../calendar.js';
 import { HOUR, MINUTE } from '../time.js';
 import { distanceBetween } from './geo.js';
-import { shiftAt, shiftOn } from './shifts.js';
+import { shiftAt } from './shifts.js';
 import { officeOf } from './workplaces.js';
 
 /** After this, a clock-in with no clock-out was forgotten, and a track is stopped. */
 export const LONGEST_SHIFT = 16 * HOUR;
+
+const OVERRUN = 4 * HOUR;
+
+/** No clock-in stays open longer, even in a shift around the clock as the clocks go back. */
+export const LONGEST_STAY = 25 * HOUR + OVERRUN;
+
+/** How long a clock-in stays open. It is more than usual only for a shift that is itself very long. */
+export const longestStayFrom = ({ shift }) =>
+  Math.max(LONGEST_SHIFT, shift.endAt - shift.startAt + OVERRUN);
 
 /** Lateness counts in whole minutes: 09:00:59 is still 09:00. */
 export const isLateFor = (startAt, at) => at >= startAt + MINUTE;
@@ -15,44 +24,25 @@ export function isInRange(position, workplace) {
   return office === null || distanceBetween(position, office) <= office.radiusM;
 }
 
-/** The verdict on a shift's first punch of its kind. */
+/** The verdict on a punch by the workplace alone. The account of its day has the last word on `late`. */
 export function judgePunch(punch, workplace) {
   const { date, startAt } = shiftAt(punch, workplace);
   const late = punch.kind === 'in' && isWorkingDay(date, workplace) && isLateFor(startAt, punch.at);
   return { shiftDate: date, inRange: isInRange(punch, workplace), late };
 }
 
-/** The clock-in that is still open at a time, among one member's punches in order. */
-export function openPunchAt(at, punches) {
-  const last = punches.findLast((punch) => punch.at <= at);
-  return last?.kind === 'in' && at - last.at < LONGEST_SHIFT ? last : null;
+/** The last of one member's punches in order, if it is a clock-in that is still open at `now`. */
+export function openPunchOf(punches, now) {
+  const last = punches.at(-1);
+  return last?.kind === 'in' && now - last.at < longestStayFrom(last) ? last : null;
 }
 
+export const inOrder = (punches) => [...punches].sort((a, b) => a.at - b.at);
+
 export const isDoubleTap = ({ kind, at }, punches) => {
-  const last = punches.findLast((punch) => punch.at < at + MINUTE);
+  const last = inOrder(punches).findLast((punch) => punch.at < at + MINUTE);
   return last?.kind === kind && at - last.at < MINUTE;
 };
 
-/** A punch as it is recorded, given the member's others. It keeps its shift's hours, which may change later. */
-export function recordPunch(punch, others, workplace) {
-  const verdict = judgePunch(punch, workplace);
-  const shiftDate =
-    (punch.kind === 'out' && openPunchAt(punch.at, others)?.shiftDate) || verdict.shiftDate;
-  const isFirst = !others.some(
-    (other) => other.kind === 'in' && other.shiftDate === shiftDate && other.at < punch.at,
-  );
-  return {
-    ...punch,
-    ...verdict,
-    shiftDate,
-    late: verdict.late && isFirst,
-    shift: shiftOn(shiftDate, workplace),
-  };
-}
-
 /** True for a punch that was made offline, or by a slow clock: only the device vouches for its time. */
 export const wasDelayed = ({ at, receivedAt }) => receivedAt - at > MINUTE;
-
-/** The shift that a member is in or nearest to. A device's clock may be a little behind the server's. */
-export const currentShiftDate = (now, punches, workplace) =>
-  openPunchAt(now + MINUTE, punches)?.shiftDate ?? shiftAt({ at: now }, workplace).date;

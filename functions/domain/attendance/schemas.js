@@ -32,6 +32,8 @@ export const punchSchema = Joi.object({
   note: note.allow(''),
 });
 
+export const endRouteSchema = Joi.object({ sessionId: clientIdField.required() });
+
 const workplace = Joi.object({
   officeName: nameField.required().label('Name'),
   expectsReports: Joi.boolean().required(),

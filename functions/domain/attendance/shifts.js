@@ -1,46 +1,45 @@
-import { addDays, dateAt, instantOf, isWorkingDay } from '../calendar.js';
+// A workplace's usual hours. `schedule.js` says which shifts are a member's.
+import { addDays, dateAt, instantOf } from '../calendar.js';
+import { remembered } from '../remembered.js';
 
-const MOST_REMEMBERED = 2000;
+// Time zone look-ups are slow, and a timesheet or a team asks the same once for each person.
+const hoursOn = remembered((date, workStart, workEnd, timeZone) => ({
+  date,
+  startAt: instantOf(date, workStart, timeZone),
+  endAt: instantOf(workEnd > workStart ? date : addDays(date, 1), workEnd, timeZone),
+}));
 
-// Time zone look-ups are slow, and a timesheet asks for the same shift once for each person.
-const remembered = new Map();
+export const datesAround = remembered((date) => [0, -1, 1].map((days) => addDays(date, days)));
+
+const datesNear = remembered((at, timeZone) => datesAround(dateAt(at, timeZone)));
 
 /** The shift that starts on a date. One that ends no later than it starts runs into the next day. */
-export function shiftOn(date, { workStart, workEnd, timeZone }) {
-  const key = [date, workStart, workEnd, timeZone].join();
-  if (!remembered.has(key)) {
-    if (remembered.size >= MOST_REMEMBERED) remembered.clear();
-    const startAt = instantOf(date, workStart, timeZone);
-    const endAt = instantOf(workEnd > workStart ? date : addDays(date, 1), workEnd, timeZone);
-    remembered.set(key, { date, startAt, middleAt: (startAt + endAt) / 2, endAt });
-  }
-  return remembered.get(key);
-}
+export const shiftOn = (date, { workStart, workEnd, timeZone }) =>
+  hoursOn(date, workStart, workEnd, timeZone);
 
 // People stay late more than they come early, so a clock-out leans to the shift before it.
 const gapTo = (shift, { kind, at }) =>
   Math.max(shift.startAt - at, (at - shift.endAt) / (kind === 'out' ? 3 : 1));
 
-const around = (date) => [0, -1, 1].map((days) => addDays(date, days));
-
 const nearest = (choices, gapOf) =>
   choices.reduce((best, choice) => (gapOf(choice) < gapOf(best) ? choice : best));
 
-/** The shift that a moment `{ at, kind }` belongs to, on a working day or not. */
+/** The one of `shifts` that a moment `{ at, kind }` belongs to. */
+export const nearestShift = (moment, shifts) => nearest(shifts, (shift) => gapTo(shift, moment));
+
+/** The workplace's shift that a moment belongs to, on a working day or not. */
 export const shiftAt = (moment, workplace) =>
-  nearest(
-    around(dateAt(moment.at, workplace.timeZone)).map((date) => shiftOn(date, workplace)),
-    (shift) => gapTo(shift, moment),
+  nearestShift(
+    moment,
+    datesNear(moment.at, workplace.timeZone).map((date) => shiftOn(date, workplace)),
   );
 
 /** The instant that a clock time means for a date's shift: 06:05 ends a night shift a day later. */
 export const instantInShift = ({ date, clock, kind }, workplace) =>
   nearest(
-    around(date).map((day) => instantOf(day, clock, workplace.timeZone)),
+    datesAround(date).map((day) => instantOf(day, clock, workplace.timeZone)),
     (at) => gapTo(shiftOn(date, workplace), { kind, at }),
   );
 
-export function isOnShift(at, workplace) {
-  const { date, startAt, endAt } = shiftAt({ at }, workplace);
-  return isWorkingDay(date, workplace) && at >= startAt && at < endAt;
-}
+/** Where a day of these shifts is halved, for leave that starts or ends at "midday". */
+export const middleOf = (shifts) => (shifts[0].startAt + shifts.at(-1).endAt) / 2;

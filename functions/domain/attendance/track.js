@@ -1,31 +1,97 @@
 import { LIMITS } from '../limits.js';
-import { DAY, MINUTE } from '../time.js';
+import { DAY, MINUTE, SECOND } from '../time.js';
 import { distanceBetween } from './geo.js';
 
 const POINT_EVERY = { time: MINUTE, meters: 50 };
 const GAP = 10 * MINUTE;
 
+// In metres a second.
+const WALKING_PACE = 1.5;
+const FASTER_THAN_ANY_TRAIN = 150;
+const LEAP_ALLOWED_M = 1000;
+const SUDDEN = 4;
+const CONFIRMED_WITHIN = 20 * SECOND;
+
+/** A fix is believed or not by up to this many after it. */
+const WITNESSES = 3;
+
 export const TRACKS_KEPT_FOR = LIMITS.trackDays * DAY;
 
-/** The fixes to keep: one every 60 s or 50 m, whichever comes first, after the `last` one kept. */
+const secondsBetween = (a, b) => (b.at - a.at) / SECOND;
+
+const paceOf = (a, b) => distanceBetween(a, b) / secondsBetween(a, b);
+
+/**
+ * Two fixes whose circles of accuracy touch may well be the same place. Over hours in one place the
+ * error wanders further than that, so it takes twice as much to leave a point that `isStill`.
+ */
+const areApart = (point, fix) =>
+  distanceBetween(point, fix) >
+  ((point.accuracyM ?? 0) + (fix.accuracyM ?? 0)) * (point.isStill ? 2 : 1);
+
+/** A stray leaps away far faster than the journey around it, which then goes on from where it was. */
+function isStray(fix, before, following) {
+  return following.slice(0, WITNESSES).some((next, index) => {
+    const onward = following[index + 1];
+    const pace = Math.max(WALKING_PACE, paceOf(before, next), onward ? paceOf(next, onward) : 0);
+    const isBack = distanceBetween(before, next) < distanceBetween(before, fix) / 2;
+    return isBack && paceOf(before, fix) > SUDDEN * pace;
+  });
+}
+
+function withoutStrays(fixes, last) {
+  const believed = [];
+  fixes.forEach((fix, index) => {
+    const before = believed.at(-1) ?? last;
+    const following = fixes.slice(index + 1, index + WITNESSES + 2);
+    if (!before || (fix.at > before.at && !isStray(fix, before, following))) believed.push(fix);
+  });
+  return believed;
+}
+
+/** A move is real if the next fix, and any others that come soon, are away from the old place too. */
+const hasMoved = (before, [fix, ...following]) =>
+  [
+    fix,
+    ...following.filter(({ at }, index) => index === 0 || at - fix.at <= CONFIRMED_WITHIN),
+  ].every((witness) => areApart(before, witness));
+
+/**
+ * The points to keep: one every 60 s or 50 m, whichever comes first, after the `last` one kept.
+ * Stray fixes are left out, and scatter within the fixes' `accuracyM` stays in one place.
+ */
 export function sampleTrack(fixes, last = null) {
   const kept = [];
-  for (const fix of fixes) {
+  withoutStrays(fixes, last).forEach((fix, index, believed) => {
     const before = kept.at(-1) ?? last;
-    const isDue =
-      !before ||
-      fix.at - before.at >= POINT_EVERY.time ||
-      (fix.at > before.at && distanceBetween(before, fix) >= POINT_EVERY.meters);
-    if (isDue) kept.push(fix);
-  }
+    if (!before) return kept.push(fix);
+
+    const isTime = fix.at - before.at >= POINT_EVERY.time;
+    if (!isTime && distanceBetween(before, fix) < POINT_EVERY.meters) return;
+    if (hasMoved(before, believed.slice(index, index + WITNESSES + 1))) kept.push(fix);
+    else if (isTime) kept.push({ ...before, at: fix.at, isStill: true });
+  });
   return kept;
 }
 
-/** A track, split wherever recording paused: nobody knows what way was taken then. */
+/** While recording: the `points` that no later fix can change, and the fixes that are still `undecided`. */
+export function settleTrack(fixes, last) {
+  // A track's very first fix is kept whatever follows.
+  const decidedUntil = fixes.at(-WITNESSES - 2)?.at ?? (last ?? fixes[0]).at;
+  const points = sampleTrack(fixes, last).filter(({ at }) => at <= decidedUntil);
+  const since = (points.at(-1) ?? last).at;
+  return { points, undecided: fixes.filter(({ at }) => at > since) };
+}
+
+const isBreak = (a, b) =>
+  b.at - a.at > GAP ||
+  distanceBetween(a, b) > LEAP_ALLOWED_M + FASTER_THAN_ANY_TRAIN * secondsBetween(a, b);
+
+/** A track, split wherever recording paused or the position leapt: nobody knows what way was taken. */
 export function segmentsOf(points) {
   const segments = [];
   points.forEach((point, index) => {
-    if (index === 0 || point.at - points[index - 1].at > GAP) segments.push([]);
+    if (index === 0 || isBreak(points[index - 1], point)) segments.push([]);
     segments.at(-1).push(point);
   });
   return segments;

@@ -1,4 +1,4 @@
-import { formatDate, shiftDate, startOfMonth, startOfWeek } from '../calendar.js';
+import { addDays, formatDate, shiftDate, startOfMonth, startOfWeek } from '../calendar.js';
 
 export const REPORT_TYPES = {
   daily: { label: 'Daily', unit: 'days', startOf: (date) => date, pattern: 'EEE d MMM yyyy' },
@@ -10,6 +10,15 @@ export const periodStartOf = (type, date) => REPORT_TYPES[type].startOf(date);
 
 export const shiftPeriod = ({ type, periodStart }, count) =>
   shiftDate(periodStart, { [REPORT_TYPES[type].unit]: count });
+
+export const spanOfPeriod = (period) => ({
+  startDate: period.periodStart,
+  endDate: addDays(shiftPeriod(period, 1), -1),
+});
+
+/** Whether the day with this account is one to report on, in a report of this type. */
+export const callsForReport = (type, { hasWorkBegun, workplace }) =>
+  hasWorkBegun && (type !== 'daily' || workplace.expectsReports);
 
 export const formatPeriod = ({ type, periodStart }) =>
   formatDate(periodStart, REPORT_TYPES[type].pattern);

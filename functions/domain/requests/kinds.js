@@ -1,4 +1,6 @@
+import { workingDaysIn } from '../attendance/schedule.js';
 import { formatDate } from '../calendar.js';
+import { nameOf } from '../directory/names.js';
 import { formatMoney } from '../money.js';
 import { formatSpan } from './absence.js';
 
@@ -22,17 +24,42 @@ const moneyOf = ({ amount, currency }) => (amount === null ? '' : formatMoney(am
 
 const onOneDay = ({ date }) => ({ startDate: date, endDate: date });
 
-/** For each kind of request: the days that its `fields` span, and the words that describe one. */
+const daysOf = ({ fields }, about) => (about.member ? String(workingDaysIn(fields, about)) : '');
+
+function describeCorrection({ fields: { struck, punchKind, clock } }) {
+  if (!struck) return `Clock-${punchKind} at ${clock}`;
+  const before = `clock-${struck.kind} at ${struck.clock}`;
+  if (!punchKind) return `Strike the ${before}`;
+  return `Clock-${punchKind} at ${clock}, in place of ${struck.kind === punchKind ? struck.clock : `the ${before}`}`;
+}
+
+const shorteningOf = (shortens) => ({
+  label: `Shorter ${shortens}`,
+  shortens,
+  spanOf: (fields) => fields,
+  titleOf: () => `Give back ${shortens} days`,
+  factsOf: (request, about) => ({
+    'Given back': formatSpan(request.fields),
+    'Working days': daysOf(request, about),
+    Reason: request.fields.reason,
+  }),
+});
+
+/**
+ * For each kind of request: the days that its `fields` span, and the words that describe one.
+ * `factsOf` also gets `{ member, deputy, company }`. One that `shortens` another kind is listed with it.
+ */
 export const REQUEST_KINDS = {
   leave: {
     label: 'Leave request',
     isAbsence: true,
     spanOf: (fields) => fields,
     titleOf: ({ fields }) => `${LEAVE_TYPES[fields.leaveType].label} leave`,
-    factsOf: ({ fields, days }) => ({
-      Dates: formatSpan(fields),
-      'Working days': String(days ?? ''),
-      Reason: fields.reason,
+    factsOf: (request, about) => ({
+      Dates: formatSpan(request.fields),
+      'Working days': daysOf(request, about),
+      Deputy: about.deputy && nameOf(about.deputy),
+      Reason: request.fields.reason,
     }),
   },
   expense: {
@@ -45,7 +72,7 @@ export const REQUEST_KINDS = {
   correction: {
     label: 'Punch correction',
     spanOf: onOneDay,
-    titleOf: ({ fields }) => `Clock-${fields.punchKind} at ${fields.clock}`,
+    titleOf: describeCorrection,
     factsOf: ({ fields }) => ({ Shift: formatDate(fields.date), Reason: fields.reason }),
   },
   trip: {
@@ -59,7 +86,20 @@ export const REQUEST_KINDS = {
       'Estimated cost': moneyOf(request),
     }),
   },
+  shorterLeave: shorteningOf('leave'),
+  shorterTrip: shorteningOf('trip'),
 };
+
+export const kindThatShortens = (kind) =>
+  Object.keys(REQUEST_KINDS).find((other) => REQUEST_KINDS[other].shortens === kind);
+
+export const kindsListedWith = (kind) => [kind, kindThatShortens(kind)].filter(Boolean);
+
+/** The leave and trips among approved requests, as the account of a day takes them. */
+export const absencesOf = (requests) =>
+  requests
+    .filter(({ kind }) => REQUEST_KINDS[kind]?.isAbsence)
+    .map((request) => ({ ...request.fields, kind: request.kind, request }));
 
 export const spanOf = ({ kind, fields }) => REQUEST_KINDS[kind].spanOf(fields);
 

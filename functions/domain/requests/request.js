@@ -1,12 +1,14 @@
 import { workplaceOn } from '../attendance/pastWorkplaces.js';
 import { recordTerms } from '../search/records.js';
-import { instantsOf, workingDaysIn } from './absence.js';
-import { REQUEST_KINDS, spanOf } from './kinds.js';
+import { instantsOf } from './absence.js';
+import { spanOf } from './kinds.js';
 
-/** A member's pending request, with its times and working days by their workplace on those dates. */
+/** When a span of dates starts and ends where the member works. */
+export const timesOf = (span, member, company) =>
+  instantsOf(span, workplaceOn(span.startDate, member, company).timeZone);
+
+/** A member's pending request. */
 export function newRequest(details, member, company) {
-  const span = spanOf(details);
-  const scheduleOn = (date) => workplaceOn(date, member, company);
   return {
     memberId: member.id,
     amount: null,
@@ -14,8 +16,7 @@ export function newRequest(details, member, company) {
     imageUrls: [],
     status: 'pending',
     decidedAt: null,
-    days: REQUEST_KINDS[details.kind].isAbsence ? workingDaysIn(span, scheduleOn) : null,
-    ...instantsOf(span, scheduleOn(span.startDate).timeZone),
+    ...timesOf(spanOf(details), member, company),
     terms: recordTerms('requests', details),
     ...details,
   };

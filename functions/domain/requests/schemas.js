@@ -3,10 +3,13 @@ import { addDays } from '../calendar.js';
 import {
   amountField,
   clockField,
+  currencyField,
   dateField,
   fileFormatField,
   keyOf,
   monthField,
+  pastDateField,
+  timeField,
 } from '../fields.js';
 import { LIMITS } from '../limits.js';
 import { mediaUrlsField } from '../media/schemas.js';
@@ -30,6 +33,17 @@ const dates = {
   endDate: dateField.custom(checkEnd).required().label('Last day'),
 };
 
+export const spanSchema = Joi.object(dates).unknown();
+
+const punchKind = Joi.valid('in', 'out');
+const shortening = {
+  absenceId: idField.required(),
+  startHalf: half,
+  endHalf: half,
+  ...dates,
+  reason: optionalText.label('Reason'),
+};
+
 const FIELDS = {
   leave: {
     leaveType: keyOf(LEAVE_TYPES).required(),
@@ -41,13 +55,27 @@ const FIELDS = {
   },
   expense: {
     category: keyOf(EXPENSE_CATEGORIES).required(),
-    date: dateField.required().label('Date'),
+    date: pastDateField.required().label('Date'),
     note: optionalText.label('Note'),
   },
   correction: {
-    date: dateField.required().label('Date'),
-    punchKind: Joi.valid('in', 'out').required(),
-    clock: clockField.required().label('Time'),
+    date: pastDateField.required().label('Date'),
+    struck: Joi.object({
+      kind: punchKind.required(),
+      at: timeField.required(),
+      clock: clockField.required(),
+    })
+      .allow(null)
+      .default(null),
+    punchKind: punchKind
+      .required()
+      .when('struck', { not: null, then: Joi.valid(null) })
+      .messages({ 'any.only': 'Choose clock-in or clock-out.' }),
+    clock: Joi.when('punchKind', {
+      is: null,
+      then: Joi.any().empty(Joi.any()).default(''),
+      otherwise: clockField.required(),
+    }).label('Time'),
     reason: textField.required().label('Reason'),
   },
   trip: {
@@ -55,6 +83,8 @@ const FIELDS = {
     ...dates,
     purpose: textField.required().label('Purpose'),
   },
+  shorterLeave: shortening,
+  shorterTrip: shortening,
 };
 
 export const requestFormSchema = Joi.object({
@@ -63,6 +93,7 @@ export const requestFormSchema = Joi.object({
   fields: Joi.when('kind', {
     switch: Object.entries(FIELDS).map(([is, keys]) => ({ is, then: Joi.object(keys).required() })),
   }),
+  currency: currencyField,
   amount: Joi.when('kind', {
     switch: [
       { is: 'expense', then: amountField.required() },
@@ -81,8 +112,9 @@ export const decisionFormSchema = Joi.object({
   comment: optionalText.max(LIMITS.remarkLength).label('Comment'),
 });
 
-export const moveRequestSchema = decisionFormSchema.keys({
-  requestId: idField.required(),
+export const requestIdSchema = Joi.object({ requestId: idField.required() });
+
+export const moveRequestSchema = decisionFormSchema.concat(requestIdSchema).keys({
   status: Joi.valid('approved', 'rejected', 'withdrawn', 'cancelled').required(),
 });
 

@@ -23,8 +23,9 @@ export function obstacleTo(status, request, memberId, now) {
       ? 'This request is still pending.'
       : `This request was already ${request.status}.`;
   }
-  const isAhead = REQUEST_KINDS[request.kind].isAbsence && request.startAt > now;
-  return status === 'cancelled' && !isAhead
-    ? 'Only leave or a trip that has not begun can be cancelled.'
-    : null;
+  if (status !== 'cancelled' || request.kind === 'correction') return null;
+  if (!REQUEST_KINDS[request.kind].isAbsence) return 'This approval cannot be cancelled.';
+  return request.startAt > now
+    ? null
+    : 'This has begun, so only its requester can ask to shorten or cancel it.';
 }

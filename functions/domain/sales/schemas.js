@@ -1,6 +1,6 @@
 import Joi from 'joi';
 import { parsePhone } from '../auth/contact.js';
-import { amountField, currencyField, dateField, keyOf } from '../fields.js';
+import { amountField, currencyField, keyOf, pastDateField } from '../fields.js';
 import { LIMITS } from '../limits.js';
 import { idField, nameField, textField } from '../schema.js';
 import { ORDER_STATUSES, SALES_KINDS } from './kinds.js';
@@ -31,7 +31,7 @@ export const orderSchema = Joi.object({
   amount: amountField.required(),
   currency: currencyField.required(),
   status: keyOf(ORDER_STATUSES).required(),
-  closedOn: Joi.when('status', { is: 'draft', otherwise: dateField.required() }).label(
+  closedOn: Joi.when('status', { is: 'draft', otherwise: pastDateField.required() }).label(
     'Closing date',
   ),
 });

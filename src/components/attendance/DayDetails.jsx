@@ -1,6 +1,9 @@
+import { DOUBTS } from '@muster/domain/attendance/account';
 import { formatMinutes } from '@muster/domain/attendance/days';
+import { inOrder } from '@muster/domain/attendance/punches';
 import { formatDate } from '@muster/domain/calendar';
 import { useRouter } from '../../hooks/useRouter';
+import Banner from '../common/Banner';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import ListRow from '../common/ListRow';
@@ -9,33 +12,42 @@ import Text from '../common/Text';
 import RequestRow from '../requests/RequestRow';
 import PunchRow from './PunchRow';
 
-/** The punches and approvals behind a day's figures. */
-export default function DayDetails({ day, mayCorrect }) {
+function describeHours({ open, worked, workedSoFar, scheduled }) {
+  if (open) return `${formatMinutes(workedSoFar)} so far`;
+  return scheduled > 0
+    ? `${formatMinutes(worked)} of ${formatMinutes(scheduled)}`
+    : `${formatMinutes(worked)}, no shift`;
+}
+
+/** The punches and approvals behind the account of a `day`. `unsent` punches are listed with them. */
+export default function DayDetails({ day, title, unsent = [], mayCorrect }) {
   const router = useRouter();
+  const requests = day.absences.flatMap(({ request }) => request ?? []);
+  const punches = inOrder([
+    ...day.struck.map((punch) => ({ ...punch, isStruck: true })),
+    ...day.punches,
+    ...unsent,
+  ]);
   const hours = (
     <Text variant="small" color="muted">
-      {formatMinutes(day.worked)} of {formatMinutes(day.scheduled)}
+      {describeHours(day)}
     </Text>
   );
 
   return (
-    <Section title={formatDate(day.date, 'EEE d MMM')} trailing={hours}>
+    <Section title={title ?? formatDate(day.date, 'EEE d MMM')} trailing={hours}>
+      <Banner
+        tone="amber"
+        message={day.doubts.map((doubt) => `To check: ${DOUBTS[doubt]}`).join('\n')}
+      />
       <Card>
-        {day.absences.map((request) => (
+        {requests.map((request) => (
           <RequestRow key={request.id} request={request} />
         ))}
-        {day.punches.map((punch) => (
-          <PunchRow
-            key={punch.id}
-            punch={punch}
-            workplace={day.workplace}
-            onPress={punch.isCorrection && (() => router.open('Request', { requestId: punch.id }))}
-          />
+        {punches.map((punch) => (
+          <PunchRow key={punch.id} punch={punch} workplace={day.workplace} />
         ))}
-        {day.punches.length + day.absences.length === 0 && <ListRow title="No punches" />}
-        {day.isIncomplete && (
-          <ListRow title="A punch is missing" subtitle="Time without both punches is not counted" />
-        )}
+        {punches.length + requests.length === 0 && <ListRow title="No punches" />}
         {mayCorrect && (
           <Button
             variant="text"

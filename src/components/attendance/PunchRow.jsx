@@ -1,33 +1,42 @@
 import { mdiLogin, mdiLogout } from '@mdi/js';
 import { StyleSheet, View } from 'react-native';
+import { useRouter } from '../../hooks/useRouter';
 import { space } from '../../theme';
 import ListRow from '../common/ListRow';
 import RecordPill from '../common/RecordPill';
 import SendFailure from '../common/SendFailure';
 import { punchRemarks, punchTitle } from './punchLook';
 
-function statusOf({ kind, late, inRange, isCorrection }) {
-  if (isCorrection) return { label: 'Corrected', tone: 'blue' };
+function statusOf({ isStruck, late, isCorrection, inRange, isArrival }) {
+  if (isStruck) return { label: 'Struck', tone: 'slate' };
   if (late) return { label: 'Late', tone: 'amber' };
+  if (isCorrection) return { label: 'Corrected', tone: 'blue' };
   if (!inRange) return { label: 'Out of range', tone: 'red' };
-  return kind === 'in' ? { label: 'On time', tone: 'green' } : null;
+  return isArrival ? { label: 'On time', tone: 'green' } : null;
 }
 
-export default function PunchRow({ punch, workplace, onPress }) {
-  const look =
-    punch.kind === 'in' ? { icon: mdiLogin, tone: 'green' } : { icon: mdiLogout, tone: 'slate' };
+function subtitleOf(punch, workplace) {
+  if (punch.isStruck) return 'No longer counts';
+  if (punch.isCorrection) return 'By an approved correction';
+  return punchRemarks(punch, workplace).join('\n') || workplace.officeName;
+}
+
+export default function PunchRow({ punch, workplace }) {
+  const router = useRouter();
+  const { id, kind, isStruck, isCorrection, outbox } = punch;
   return (
     <View>
       <ListRow
-        {...look}
+        icon={kind === 'in' ? mdiLogin : mdiLogout}
+        tone={kind === 'in' && !isStruck ? 'green' : 'slate'}
         title={punchTitle(punch, workplace)}
-        subtitle={punchRemarks(punch, workplace).join('\n') || workplace.officeName}
+        subtitle={subtitleOf(punch, workplace)}
         subtitleLines={0}
         trailing={<RecordPill record={punch} status={statusOf(punch)} />}
-        onPress={onPress}
+        onPress={isCorrection && (() => router.open('Request', { requestId: id }))}
       />
       <View style={styles.failure}>
-        <SendFailure outbox={punch.outbox} />
+        <SendFailure outbox={outbox} />
       </View>
     </View>
   );

@@ -2,30 +2,30 @@ import { useEffect } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { useTrack } from '../../hooks/attendance/useTrack';
 import { useSend } from '../../hooks/useSend';
-import { selectOutbox } from '../../redux/outbox';
+import { selectIsTrackSending } from '../../redux/attendance/queries';
 import { selectIdentity } from '../../redux/session';
-import { stopFixes } from '../../services/attendance/fixes';
-import { TRACK_LANE, trackWrite } from '../../services/attendance/routes';
-import { handOverWaiting, resumeTracking } from '../../services/attendance/tracker';
+import { trackWrite } from '../../services/attendance/routes';
+import {
+  handOverWaiting,
+  resumeTracking,
+  suspendTracking,
+} from '../../services/attendance/tracker';
 import { logError, logWarning } from '../../utils/log';
 
 // A day's drive offline is thousands of points, which would slow everything else in the outbox.
 const BATCH = 20;
-
-const selectIsLaneBusy = (state) =>
-  selectOutbox(state).some((item) => item.lane === TRACK_LANE && item.status === 'sending');
 
 /** Keeps a recording going across restarts, feeds it to the outbox, and stops it at sign-out. */
 export default function TrackSync() {
   const store = useStore();
   const send = useSend();
   const { waiting } = useTrack();
-  const isLaneBusy = useSelector(selectIsLaneBusy);
+  const isLaneBusy = useSelector(selectIsTrackSending);
 
   useEffect(() => {
     resumeTracking().catch(logWarning);
     return () => {
-      if (!selectIdentity(store.getState())) stopFixes().catch(logError);
+      if (!selectIdentity(store.getState())) suspendTracking().catch(logError);
     };
   }, [store]);
 

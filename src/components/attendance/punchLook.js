@@ -8,12 +8,14 @@ export const punchRemarks = (punch, { timeZone }) =>
   [
     punch.inRange === false && `Out of range: ${punch.note}`,
     wasDelayed(punch) &&
-      `Made offline, arrived ${formatDate(dateAt(punch.receivedAt, timeZone), 'd MMM')} at ${clockAt(punch.receivedAt, timeZone)}`,
+      `Made offline or on a slow clock, arrived ${formatDate(dateAt(punch.receivedAt, timeZone), 'd MMM')} at ${clockAt(punch.receivedAt, timeZone)}`,
   ].filter(Boolean);
 
 export const STANDINGS = {
-  in: { label: 'In', tone: 'green' },
+  here: { label: 'Here', tone: 'green' },
   late: { label: 'Late', tone: 'amber' },
+  missing: { label: 'Missing', tone: 'red' },
+  left: { label: 'Left', tone: 'blue' },
   away: { label: 'Away', tone: 'violet' },
-  notIn: { label: 'Not in', tone: 'red' },
+  off: { label: 'Off shift', tone: 'slate' },
 };

@@ -1,4 +1,5 @@
 import { createCompanySchema, joinCompanySchema } from '@muster/domain/auth/schemas';
+import { isCurrency } from '@muster/domain/currencies';
 import { useState } from 'react';
 import Form from '../common/form/Form';
 import TextField from '../common/form/TextField';
@@ -42,7 +43,7 @@ function startingValues() {
     companyId: newClientId(),
     companyCode: newInviteCode(),
     country: country ?? 'US',
-    currency: currency ?? 'USD',
+    currency: isCurrency(currency) ? currency : 'USD',
     timeZone,
   };
 }

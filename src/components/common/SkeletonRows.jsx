@@ -4,11 +4,11 @@ import Stack from './Stack';
 
 const WIDTHS = ['45%', '60%', '35%', '55%', '40%', '50%'];
 
-export default function SkeletonRows() {
+export default function SkeletonRows({ count = WIDTHS.length }) {
   const styles = useStyles();
   return (
     <Stack gap="xl" role="progressbar" aria-label="Loading" style={styles.frame}>
-      {WIDTHS.map((width) => (
+      {WIDTHS.slice(0, count).map((width) => (
         <Stack key={width} row>
           <View style={styles.disc} />
           <Stack gap="sm" grow>

@@ -1,13 +1,21 @@
 import { mdiLogout } from '@mdi/js';
 import { plural } from '@muster/domain/text';
 import { useDispatch, useSelector } from 'react-redux';
+import { useEndTrack } from '../../hooks/attendance/useEndTrack';
+import { useTrack } from '../../hooks/attendance/useTrack';
 import { signOut } from '../../redux/changeSession';
+import { selectIsConnected } from '../../redux/connection';
 import { selectUnsentCount } from '../../redux/outbox';
+import { logWarning } from '../../utils/log';
 import ConfirmRow from '../common/ConfirmRow';
 
 export default function SignOutRow() {
   const dispatch = useDispatch();
+  const endTrack = useEndTrack();
   const unsentCount = useSelector(selectUnsentCount);
+  const { recording, waiting } = useTrack();
+  const isRouteUnsent =
+    !useSelector(selectIsConnected) && (recording !== null || waiting.length > 0);
   const message =
     unsentCount > 0
       ? `You have ${plural(unsentCount, 'unsent item')}. Signing out now deletes what is unsent, and your drafts.`
@@ -18,8 +26,12 @@ export default function SignOutRow() {
       icon={mdiLogout}
       title="Sign out"
       question="Sign out?"
-      message={message}
-      onConfirm={() => dispatch(signOut())}
+      message={message + (isRouteUnsent ? ' What is not yet sent of your route is lost.' : '')}
+      onConfirm={() =>
+        endTrack()
+          .catch(logWarning)
+          .then(() => dispatch(signOut()))
+      }
     />
   );
 }

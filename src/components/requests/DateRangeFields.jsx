@@ -1,20 +1,56 @@
-import { useEffect } from 'react';
+import { workingDaysIn } from '@muster/domain/attendance/schedule';
+import { isFilledIn } from '@muster/domain/fields';
+import { formatSpan } from '@muster/domain/requests/absence';
+import { spanSchema } from '@muster/domain/requests/schemas';
+import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useCompany, useMe } from '../../hooks/directory/usePeople';
+import ChoiceField from '../common/form/ChoiceField';
 import DateField from '../common/form/DateField';
 import FieldPair from '../common/form/FieldPair';
+import Text from '../common/Text';
 
-export default function DateRangeFields({ form }) {
-  const { control, getValues, setValue } = form;
-  const startDate = useWatch({ control, name: 'fields.startDate' });
+const START_HALVES = [
+  { value: 'am', label: 'Morning' },
+  { value: 'pm', label: 'Midday' },
+];
+const END_HALVES = [
+  { value: 'am', label: 'Midday' },
+  { value: 'pm', label: 'Evening' },
+];
 
-  useEffect(() => {
-    if (getValues('fields.endDate') < startDate) setValue('fields.endDate', startDate);
-  }, [startDate, getValues, setValue]);
+/** The last day follows the first, but for a later one that the person picked themselves. */
+export default function DateRangeFields({ form, hasHalves = false }) {
+  const whose = { member: useMe(), company: useCompany() };
+  const span = useWatch({ control: form.control, name: 'fields' });
+  const pickedEnd = useRef(span.endDate > span.startDate ? span.endDate : '');
+  const days = isFilledIn(spanSchema, span) ? workingDaysIn(span, whose) : null;
+
+  function pickStart(startDate) {
+    const endDate = pickedEnd.current > startDate ? pickedEnd.current : startDate;
+    form.setValue('fields.endDate', endDate, { shouldDirty: true });
+  }
+  function pickEnd(endDate) {
+    pickedEnd.current = endDate;
+  }
 
   return (
-    <FieldPair>
-      <DateField form={form} name="fields.startDate" label="First day" />
-      <DateField form={form} name="fields.endDate" label="Last day" />
-    </FieldPair>
+    <>
+      <FieldPair>
+        <DateField form={form} name="fields.startDate" label="First day" onPick={pickStart} />
+        <DateField form={form} name="fields.endDate" label="Last day" onPick={pickEnd} />
+      </FieldPair>
+      {hasHalves && (
+        <FieldPair>
+          <ChoiceField form={form} name="fields.startHalf" label="From" options={START_HALVES} />
+          <ChoiceField form={form} name="fields.endHalf" label="Until" options={END_HALVES} />
+        </FieldPair>
+      )}
+      {days !== null && (
+        <Text role="status" variant="label" color={days > 0 ? 'brand' : 'amber'}>
+          {`${days} working ${days === 1 ? 'day' : 'days'}: ${formatSpan(span)}`}
+        </Text>
+      )}
+    </>
   );
 }

@@ -11,25 +11,28 @@ import Form from '../common/form/Form';
 import { REQUEST_FORMS } from './requestForms';
 
 /** A new request or, if `live` has one, one that the server refused, to mend and send again. */
-export default function RequestForm({ id: requestId, kind, date, live }) {
+export default function RequestForm({ id: requestId, kind, date, absence, live }) {
   const record = live.row;
   const router = useRouter();
   const save = useSaveRecord(live);
   const today = useToday();
-  const { currency } = useCompany();
+  const company = useCompany();
+  const { currency } = record ?? company;
   const { Fields, blank } = REQUEST_FORMS[kind];
 
   const form = useSchemaForm({
     schema: requestFormSchema,
+    context: { today },
     defaults: {
       kind,
-      fields: record?.fields ?? blank(date ?? today),
-      amount: record?.amount ? typedAmount(record.amount, deviceRegion().locale) : '',
+      currency,
+      fields: record?.fields ?? blank(date ?? today, absence),
+      amount: record?.amount ? typedAmount(record.amount, deviceRegion().numberLocale) : '',
       imageUrls: record?.imageUrls ?? [],
     },
-    draftKey: ['request', record ? requestId : kind, date].filter(Boolean).join('/'),
+    draftKey: ['request', record ? requestId : kind, date, absence?.id].filter(Boolean).join('/'),
     async onSubmit(content) {
-      await save(requestSubmission, { content, requestId, currency });
+      await save(requestSubmission, { content, requestId });
       if (record) router.back();
       else router.replace('Request', { requestId });
     },

@@ -1,9 +1,11 @@
 import { mdiCheck, mdiClose } from '@mdi/js';
+import { kindThatShortens } from '@muster/domain/requests/kinds';
 import { decisionFormSchema } from '@muster/domain/requests/schemas';
 import { obstacleTo } from '@muster/domain/requests/statuses';
 import { useState } from 'react';
 import { useMe } from '../../hooks/directory/usePeople';
 import { useNow } from '../../hooks/useNow';
+import { useRouter } from '../../hooks/useRouter';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { moveRequest } from '../../services/requests/requests';
 import Banner from '../common/Banner';
@@ -32,10 +34,15 @@ const QUESTIONS = {
 
 /** What the user can do with a stored request. A refusal stays in view after the buttons have gone. */
 export default function RequestMoves({ request }) {
+  const router = useRouter();
   const me = useMe();
   const now = useNow();
   const [asking, setAsking] = useState(null);
   const may = (status) => obstacleTo(status, request, me.id, now) === null;
+  const mayShorten =
+    request.memberId === me.id &&
+    request.status === 'approved' &&
+    Boolean(kindThatShortens(request.kind));
   const moveTo = (status, values) => moveRequest({ ...values, requestId: request.id, status });
   const form = useSchemaForm({
     schema: decisionFormSchema,
@@ -82,6 +89,18 @@ export default function RequestMoves({ request }) {
           tone="red"
           label="Cancel approval"
           onPress={() => setAsking('cancelled')}
+        />
+      )}
+      {mayShorten && (
+        <Button
+          variant="outlined"
+          label="Shorten or cancel"
+          onPress={() =>
+            router.open('RequestForm', {
+              kind: kindThatShortens(request.kind),
+              absenceId: request.id,
+            })
+          }
         />
       )}
       {asking !== null && (

@@ -1,5 +1,7 @@
+import { nameOf } from '@muster/domain/directory/names';
 import { formatSpan } from '@muster/domain/requests/absence';
 import { spanOf, titleOf } from '@muster/domain/requests/kinds';
+import { useMember } from '../../hooks/directory/usePeople';
 import { useAction } from '../../hooks/useAction';
 import { useRouter } from '../../hooks/useRouter';
 import { moveRequest } from '../../services/requests/requests';
@@ -17,8 +19,10 @@ export default function RequestRow({ request, showsRequester = false }) {
     () => moveRequest({ requestId: request.id, status: 'approved' }),
     { success: 'Approved.' },
   );
+  const deputy = useMember(request.fields.deputyId);
+  // A correction is decided on its own screen, which shows what it does to the day.
   const ending =
-    showsRequester && request.status === 'pending'
+    showsRequester && request.status === 'pending' && request.kind !== 'correction'
       ? {
           buttons: (
             <Button variant="outlined" label="Approve" isBusy={isApproving} onPress={approve} />
@@ -26,12 +30,14 @@ export default function RequestRow({ request, showsRequester = false }) {
         }
       : { trailing: <RecordPill record={request} status={requestStatus(request)} /> };
   const row = {
-    subtitleLines: 3,
+    subtitleLines: 4,
     ...ending,
     onPress: () => router.open('Request', { requestId: request.id }),
   };
 
-  if (showsRequester)
-    return <PersonRow memberId={request.memberId} subtitle={`${title}\n${dates}`} {...row} />;
+  if (showsRequester) {
+    const lines = [title, dates, deputy && `Deputy: ${nameOf(deputy)}`].filter(Boolean);
+    return <PersonRow memberId={request.memberId} subtitle={lines.join('\n')} {...row} />;
+  }
   return <ListRow {...APP_LOOKS[request.kind]} title={title} subtitle={dates} {...row} />;
 }

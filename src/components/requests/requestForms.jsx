@@ -4,27 +4,15 @@ import { hasRole } from '@muster/domain/roles';
 import { useColleagues, useMe } from '../../hooks/directory/usePeople';
 import { useSubordinates } from '../../hooks/directory/useSubordinates';
 import { optionsOf } from '../../utils/options';
+import CorrectionFields from '../attendance/CorrectionFields';
 import ChoiceField from '../common/form/ChoiceField';
 import DateField from '../common/form/DateField';
 import FieldPair from '../common/form/FieldPair';
 import PeopleField from '../common/form/PeopleField';
 import TextField from '../common/form/TextField';
+import Text from '../common/Text';
 import PhotosField from '../media/PhotosField';
 import DateRangeFields from './DateRangeFields';
-
-const START_HALVES = [
-  { value: 'am', label: 'Morning' },
-  { value: 'pm', label: 'Midday' },
-];
-const END_HALVES = [
-  { value: 'am', label: 'Midday' },
-  { value: 'pm', label: 'Evening' },
-];
-
-const PUNCH_KINDS = [
-  { value: 'in', label: 'Clock-in' },
-  { value: 'out', label: 'Clock-out' },
-];
 
 function LeaveFields({ form }) {
   const colleagues = useColleagues();
@@ -39,11 +27,7 @@ function LeaveFields({ form }) {
         label="Type"
         options={optionsOf(LEAVE_TYPES)}
       />
-      <DateRangeFields form={form} />
-      <FieldPair>
-        <ChoiceField form={form} name="fields.startHalf" label="From" options={START_HALVES} />
-        <ChoiceField form={form} name="fields.endHalf" label="Until" options={END_HALVES} />
-      </FieldPair>
+      <DateRangeFields hasHalves form={form} />
       {isApprover && (
         <PeopleField
           form={form}
@@ -101,28 +85,27 @@ function TripFields({ form, currency }) {
   );
 }
 
-function CorrectionFields({ form }) {
+function ShorteningFields({ form }) {
   return (
     <>
-      <ChoiceField
-        form={form}
-        name="fields.punchKind"
-        label="Missing punch"
-        options={PUNCH_KINDS}
-      />
-      <FieldPair>
-        <DateField
-          form={form}
-          name="fields.date"
-          label="Shift date"
-          hint="The day on which the shift began."
-        />
-        <DateField form={form} name="fields.clock" label="Time" mode="time" />
-      </FieldPair>
-      <TextField form={form} name="fields.reason" label="Reason" multiline />
+      <Text color="muted">
+        Choose the days that you give back: the first ones, the last ones, or all of them to cancel
+        it.
+      </Text>
+      <DateRangeFields hasHalves form={form} />
+      <TextField form={form} name="fields.reason" label="Reason" hint="Optional." multiline />
     </>
   );
 }
+
+const SHORTENING = {
+  Fields: ShorteningFields,
+  blank(today, { id, fields: { startDate, startHalf = 'am', endDate, endHalf = 'pm' } }) {
+    const isUnderWay = startDate < today && today <= endDate;
+    const start = isUnderWay ? { startDate: today, startHalf: 'am' } : { startDate, startHalf };
+    return { absenceId: id, ...start, endDate, endHalf, reason: '' };
+  },
+};
 
 /** For each kind of request: its form's fields, their starting values, and its list's words. */
 export const REQUEST_FORMS = {
@@ -148,9 +131,9 @@ export const REQUEST_FORMS = {
   },
   correction: {
     Fields: CorrectionFields,
-    blank: (date) => ({ punchKind: 'out', date, clock: '', reason: '' }),
+    blank: (date) => ({ date, struck: null, punchKind: 'out', clock: '', reason: '' }),
     listTitle: 'Corrections',
-    invitation: 'Mend a forgotten punch',
+    invitation: 'Mend a punch',
   },
   trip: {
     Fields: TripFields,
@@ -158,4 +141,6 @@ export const REQUEST_FORMS = {
     listTitle: 'Trips',
     invitation: 'Plan a trip',
   },
+  shorterLeave: SHORTENING,
+  shorterTrip: SHORTENING,
 };

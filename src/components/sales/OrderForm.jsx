@@ -30,10 +30,11 @@ export default function OrderForm({ customer = null, ...target }) {
     route: 'Order',
     draftName: `for-${customer?.id}`,
     schema: orderSchema,
+    context: { today: dateOf(now) },
     valuesOf: (order) => ({
       customer: order.customerId ? { id: order.customerId, name: order.customerName } : customer,
       title: order.title ?? '',
-      amount: order.amount ? typedAmount(order.amount, deviceRegion().locale) : '',
+      amount: order.amount ? typedAmount(order.amount, deviceRegion().numberLocale) : '',
       currency: order.currency ?? company.currency,
       status: order.status ?? 'draft',
       closedOn: dateOf(order.closedAt ?? now),

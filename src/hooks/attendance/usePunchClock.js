@@ -1,5 +1,6 @@
 import { formatDistance, WORST_ACCURACY_M } from '@muster/domain/attendance/geo';
-import { isDoubleTap, isInRange, recordPunch } from '@muster/domain/attendance/punches';
+import { isDoubleTap, isInRange } from '@muster/domain/attendance/punches';
+import { recordPunch } from '@muster/domain/attendance/today';
 import { Refusal } from '@muster/domain/refusal';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { newPunch } from '../../services/attendance/attendance';
@@ -14,7 +15,7 @@ import { useSend } from '../useSend';
  * Finds the user, and punches. One that is out of range waits as `needsNote` for `finish(note)`.
  * `problem` is `{ message, retry }` when no good position was found.
  */
-export function usePunchClock(workplace, recent) {
+export function usePunchClock(workplace, facts) {
   const send = useSend();
   const permission = usePermission(locationPermission);
   const [fix, setFix] = useState(null);
@@ -24,9 +25,11 @@ export function usePunchClock(workplace, recent) {
 
   const locate = async () => ((await permission.ask()) ? fetchFix() : null);
 
-  async function record(punch) {
-    if (!isDoubleTap(punch, recent))
-      await send(newPunch, { punch, expected: recordPunch(punch, recent, workplace) });
+  async function record(found) {
+    // Timed as it is saved: one that left long after its time would look as if made offline.
+    const punch = { ...found, at: Date.now() };
+    if (!isDoubleTap(punch, facts.punches))
+      await send(newPunch, { punch, expected: recordPunch(punch, facts) });
     setNeedsNote(null);
     if (punch.kind === 'out') await stopTracking();
   }
@@ -41,7 +44,7 @@ export function usePunchClock(workplace, recent) {
         `Your location is only known to ${formatDistance(found.accuracyM)}. Move into the open or near a window.`,
       );
     }
-    const punch = { ...found, kind, at: Date.now(), note: '' };
+    const punch = { ...found, kind, note: '' };
     if (isInRange(punch, workplace)) await record(punch);
     else setNeedsNote(punch);
   }

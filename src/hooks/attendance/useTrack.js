@@ -12,13 +12,14 @@ export function useTrack() {
 /** A `useLive` result for a route's points, with those that have not yet entered the outbox. */
 export function useTrackPoints(sessionId) {
   const live = useLive(trackPointsQuery, sessionId ? { sessionId } : null);
-  const { waiting } = useTrack();
+  const { recording, waiting } = useTrack();
 
   return useMemo(() => {
     const unsent = waiting
       .map(({ fields }) => fields)
       .filter((fields) => sessionId && fields.sessionId === sessionId);
-    const byTime = new Map([...live.rows, ...unsent].map((point) => [point.at, point]));
+    const newest = sessionId && recording?.sessionId === sessionId ? recording.newest : [];
+    const byTime = new Map([...live.rows, ...unsent, ...newest].map((point) => [point.at, point]));
     return { ...live, rows: [...byTime.values()].sort((a, b) => a.at - b.at) };
-  }, [live, waiting, sessionId]);
+  }, [live, recording, waiting, sessionId]);
 }

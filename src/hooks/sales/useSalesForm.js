@@ -10,7 +10,7 @@ import { useSchemaForm } from '../useSchemaForm';
  */
 export function useSalesForm(
   { collection, id, live },
-  { route, schema, draftName = 'new', valuesOf, toContent = (values) => values },
+  { route, schema, context, draftName = 'new', valuesOf, toContent = (values) => values },
 ) {
   const router = useRouter();
   const save = useSaveRecord(live);
@@ -19,7 +19,7 @@ export function useSalesForm(
 
   return useSchemaForm({
     schema,
-    context: { country },
+    context: { country, ...context },
     defaults: valuesOf({}),
     stored: record && valuesOf(record),
     draftKey: `${collection}/${record ? id : draftName}`,

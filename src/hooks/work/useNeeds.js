@@ -82,6 +82,6 @@ export function useNeeds() {
       one: ['Announcement', 'announcementId'],
       many: ['Announcements'],
     }),
-    ...useOwedToday(now).map((need) => ({ ...need, count: 1 })),
+    ...useOwedToday().map((need) => ({ ...need, count: 1 })),
   ].filter(Boolean);
 }

@@ -1,4 +1,4 @@
-const KIND = ':kind(leave|expense|trip|correction)';
+const LISTED_KINDS = 'leave|expense|trip|correction';
 
 export default [
   { name: 'Unsent', path: 'unsent' },
@@ -13,8 +13,8 @@ export default [
   { name: 'Announcements', path: 'announcements' },
   { name: 'Announcement', path: 'announcements/:announcementId' },
   { name: 'NewAnnouncement', path: 'new-announcement', role: 'admin' },
-  { name: 'Requests', path: `my-requests/${KIND}` },
-  { name: 'RequestForm', path: `my-requests/${KIND}/new` },
+  { name: 'Requests', path: `my-requests/:kind(${LISTED_KINDS})` },
+  { name: 'RequestForm', path: `my-requests/:kind(${LISTED_KINDS}|shorterLeave|shorterTrip)/new` },
   { name: 'Request', path: 'requests/:requestId' },
   { name: 'Approvals', path: 'approvals' },
   { name: 'ExportRequests', path: 'approvals/export', role: 'admin' },

@@ -2,24 +2,35 @@ import {
   punchesPath,
   watchAwayDays,
   watchMonthApprovals,
+  watchMonthCorrections,
   watchMonthPunches,
+  watchRecentCorrections,
   watchRecentPunches,
   watchTimesheet,
 } from '../../services/attendance/attendance';
 import {
   routesPath,
+  TRACK_LANE,
   trackPointsPath,
   watchRoutes,
   watchTrackPoints,
 } from '../../services/attendance/routes';
 import { liveQuery } from '../liveQuery';
+import { selectOutbox } from '../outbox';
 
 export const recentPunchesQuery = liveQuery('recentPunches', watchRecentPunches, {
   pendingIn: punchesPath,
   oldestFirst: true,
 });
 
-export const monthPunchesQuery = liveQuery('monthPunches', watchMonthPunches);
+export const recentCorrectionsQuery = liveQuery('recentCorrections', watchRecentCorrections);
+
+export const monthPunchesQuery = liveQuery('monthPunches', watchMonthPunches, {
+  pendingIn: punchesPath,
+  belongs: ({ fields }, { whoseId }) => fields.memberId === whoseId,
+});
+
+export const monthCorrectionsQuery = liveQuery('monthCorrections', watchMonthCorrections);
 
 export const monthApprovalsQuery = liveQuery('requestsInMonth', watchMonthApprovals);
 
@@ -42,3 +53,6 @@ export const trackPointsQuery = liveQuery('trackPoints', watchTrackPoints, {
   oldestFirst: true,
   onDisk: false,
 });
+
+export const selectIsTrackSending = (state) =>
+  selectOutbox(state).some((item) => item.lane === TRACK_LANE && item.status === 'sending');

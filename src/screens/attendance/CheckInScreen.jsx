@@ -1,29 +1,28 @@
 import { mdiCalendarMonthOutline, mdiLogin, mdiLogout, mdiMapMarkerOffOutline } from '@mdi/js';
-import { formatMinutes, minutesSoFar } from '@muster/domain/attendance/days';
+import { isDoubleTap } from '@muster/domain/attendance/punches';
 import { lacksLocation } from '@muster/domain/attendance/workplaces';
 import { hasRole } from '@muster/domain/roles';
+import { useState } from 'react';
 import AttendanceLinks from '../../components/attendance/AttendanceLinks';
+import DayDetails from '../../components/attendance/DayDetails';
 import MapView from '../../components/attendance/MapView';
 import PositionLine from '../../components/attendance/PositionLine';
+import { punchTitle } from '../../components/attendance/punchLook';
 import PunchNoteSheet from '../../components/attendance/PunchNoteSheet';
-import PunchRow from '../../components/attendance/PunchRow';
 import TrackSection from '../../components/attendance/TrackSection';
 import Banner from '../../components/common/Banner';
 import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
-import ListRow from '../../components/common/ListRow';
+import ConfirmSheet from '../../components/common/ConfirmSheet';
 import Page from '../../components/common/Page';
 import PermissionBanner from '../../components/common/PermissionBanner';
 import Screen from '../../components/common/Screen';
-import Section from '../../components/common/Section';
 import Stack from '../../components/common/Stack';
-import Text from '../../components/common/Text';
+import { useMyDay } from '../../hooks/attendance/useMyDay';
 import { usePunchClock } from '../../hooks/attendance/usePunchClock';
-import { useMyShift } from '../../hooks/attendance/useRecentPunches';
 import { useTrack, useTrackPoints } from '../../hooks/attendance/useTrack';
 import { useWorkplace } from '../../hooks/attendance/useWorkplace';
 import { useMe } from '../../hooks/directory/usePeople';
-import { useNow } from '../../hooks/useNow';
 import { useRouter } from '../../hooks/useRouter';
 
 const BUTTONS = [
@@ -33,21 +32,27 @@ const BUTTONS = [
 
 export default function CheckInScreen() {
   const router = useRouter();
-  const now = useNow();
   const isAdmin = hasRole(useMe(), 'admin');
   const workplace = useWorkplace();
-  const shift = useMyShift(now);
-  const clock = usePunchClock(workplace, shift.recent);
+  const { account, facts, unsent } = useMyDay();
+  const clock = usePunchClock(workplace, facts);
+  const [repeated, setRepeated] = useState(null);
   const { recording } = useTrack();
   const { rows: points } = useTrackPoints(recording?.sessionId);
 
   const fix = recording?.last?.at > clock.fix?.at ? { ...clock.fix, ...recording.last } : clock.fix;
   const isBlocked = clock.permission.isDenied || lacksLocation(workplace);
-  const worked = minutesSoFar(shift.punches, now);
   const setLocation = {
     label: 'Set it',
     onPress: () => router.open('Workplace', { workplaceId: workplace.id }),
   };
+
+  function punch(kind) {
+    const last = account.punches.at(-1);
+    const isRepeat = last?.kind === kind && !isDoubleTap({ kind, at: facts.now }, [last]);
+    if (isRepeat) setRepeated(last);
+    else clock.punch(kind);
+  }
 
   return (
     <Screen
@@ -87,34 +92,28 @@ export default function CheckInScreen() {
               key={kind}
               grow
               {...button}
-              variant={kind === (shift.open ? 'out' : 'in') ? 'filled' : 'outlined'}
+              variant={kind === (account.open ? 'out' : 'in') ? 'filled' : 'outlined'}
               disabled={isBlocked}
               isBusy={clock.busyKind === kind}
-              onPress={() => clock.punch(kind)}
+              onPress={() => punch(kind)}
             />
           ))}
         </Stack>
-        <Section
-          title="Today"
-          trailing={
-            worked > 0 && (
-              <Text variant="small" color="muted">
-                {formatMinutes(worked)} {shift.open ? 'so far' : 'worked'}
-              </Text>
-            )
-          }
-        >
-          <Card>
-            {shift.punches.length === 0 && <ListRow title="No records yet" />}
-            {shift.punches.map((punch) => (
-              <PunchRow key={punch.id} punch={punch} workplace={workplace} />
-            ))}
-          </Card>
-        </Section>
+        <DayDetails title="Today" day={account} unsent={unsent} mayCorrect />
         <TrackSection recording={recording} permission={clock.permission} />
         <AttendanceLinks />
       </Page>
       {clock.needsNote !== null && <PunchNoteSheet onSave={clock.finish} onClose={clock.cancel} />}
+      {repeated !== null && (
+        <ConfirmSheet
+          title={`Clock ${repeated.kind} again?`}
+          message={`${punchTitle(repeated, workplace)} already. Two in a row leave the day to check, and the time between them does not count until it is corrected.`}
+          confirmLabel={`Clock ${repeated.kind} again`}
+          tone="amber"
+          onConfirm={() => clock.punch(repeated.kind)}
+          onClose={() => setRepeated(null)}
+        />
+      )}
     </Screen>
   );
 }

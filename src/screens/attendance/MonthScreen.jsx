@@ -9,32 +9,22 @@ import MonthStepper from '../../components/common/MonthStepper';
 import NotLoaded from '../../components/common/NotLoaded';
 import Page from '../../components/common/Page';
 import Screen from '../../components/common/Screen';
+import { useMonthFacts } from '../../hooks/attendance/useFacts';
 import { useWorkplace } from '../../hooks/attendance/useWorkplace';
-import { useCompany, useMe, useMember } from '../../hooks/directory/usePeople';
-import { useLive } from '../../hooks/useLive';
+import { useMe, useMember } from '../../hooks/directory/usePeople';
 import { useNow } from '../../hooks/useNow';
-import { monthApprovalsQuery, monthPunchesQuery } from '../../redux/attendance/queries';
 
 /** The user's month or, for an admin, anyone's. It lists the chosen day, or the days behind a figure. */
 export default function MonthScreen({ memberId, month: firstShown, figure }) {
   const now = useNow();
-  const company = useCompany();
   const me = useMe();
   const member = useMember(memberId) ?? me;
   const workplace = useWorkplace(member);
   const today = dateAt(now, workplace.timeZone);
   const [month, setMonth] = useState(startOfMonth(firstShown ?? today));
   const [chosen, setChosen] = useState(figure ?? today);
-  const punches = useLive(monthPunchesQuery, { whoseId: member.id, month });
-  const requests = useLive(monthApprovalsQuery, { whoseId: member.id, month });
-  const awaited = [punches, requests].find(({ isLoaded }) => !isLoaded);
-  const { days, totals } = describeMonth(month, {
-    member,
-    company,
-    punches: punches.rows,
-    requests: requests.rows,
-    now,
-  });
+  const { facts, awaited } = useMonthFacts(member, month);
+  const { days, totals } = describeMonth(month, facts);
 
   return (
     <Screen title={member === me ? 'My month' : member.name} subtitle={workplace.officeName}>

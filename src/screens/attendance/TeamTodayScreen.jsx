@@ -17,7 +17,7 @@ const SCOPES = [
   { value: true, label: 'Everyone' },
 ];
 
-const renderMember = (row) => <TeamMemberRow {...row} />;
+const renderMember = (account) => <TeamMemberRow account={account} />;
 
 export default function TeamTodayScreen({ standing = null }) {
   const isAdmin = hasRole(useMe(), 'admin');

@@ -32,7 +32,13 @@ export default function MissingReportsScreen() {
         live={live}
         header={header}
         renderRow={renderPerson}
-        empty={<EmptyState icon={mdiCheckAll} title="Everyone has reported" />}
+        empty={
+          <EmptyState
+            icon={mdiCheckAll}
+            title="No report is missing"
+            message="Everyone who has worked in this period has reported."
+          />
+        }
       />
     </Screen>
   );

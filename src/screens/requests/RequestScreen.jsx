@@ -1,6 +1,7 @@
 import { mdiPencilOutline } from '@mdi/js';
 import { nameOf } from '@muster/domain/directory/names';
 import { REQUEST_KINDS, titleOf } from '@muster/domain/requests/kinds';
+import CorrectionPreview from '../../components/attendance/CorrectionPreview';
 import Comments from '../../components/comments/Comments';
 import Avatar from '../../components/common/Avatar';
 import Button from '../../components/common/Button';
@@ -10,7 +11,7 @@ import Timeline from '../../components/common/Timeline';
 import PhotoGrid from '../../components/media/PhotoGrid';
 import { requestStatus } from '../../components/requests/requestLook';
 import RequestMoves from '../../components/requests/RequestMoves';
-import { useMember } from '../../hooks/directory/usePeople';
+import { useCompany, useMember } from '../../hooks/directory/usePeople';
 import { useRecord } from '../../hooks/useRecord';
 import { useRouter } from '../../hooks/useRouter';
 
@@ -20,6 +21,7 @@ const PHRASES = {
   approved: 'Approved by',
   rejected: 'Rejected by',
   withdrawn: 'Withdrawn by',
+  shortened: 'Shortened by',
   cancelled: 'Cancelled by',
 };
 
@@ -35,6 +37,8 @@ export default function RequestScreen({ requestId }) {
   const live = useRecord('requests', requestId);
   const requester = useMember(live.row?.memberId);
   const approver = useMember(live.row?.approverId);
+  const deputy = useMember(live.row?.fields.deputyId);
+  const about = { member: requester, deputy, company: useCompany() };
   const kind = REQUEST_KINDS[live.row?.kind];
 
   return (
@@ -47,7 +51,10 @@ export default function RequestScreen({ requestId }) {
             title={titleOf(request)}
             subtitle={nameOf(requester)}
             status={requestStatus(request)}
-            facts={{ ...kind.factsOf(request), Approver: describeApprover(request, approver) }}
+            facts={{
+              ...kind.factsOf(request, about),
+              Approver: describeApprover(request, approver),
+            }}
           >
             <PhotoGrid urls={request.imageUrls} />
           </RecordCard>
@@ -57,6 +64,9 @@ export default function RequestScreen({ requestId }) {
               label="Edit and resend"
               onPress={() => router.open('RequestForm', { kind: request.kind, requestId })}
             />
+          )}
+          {!request.outbox && request.kind === 'correction' && (
+            <CorrectionPreview requestId={requestId} />
           )}
           {!request.outbox && <RequestMoves request={request} />}
           <Timeline history={request.history} phrases={PHRASES} />

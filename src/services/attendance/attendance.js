@@ -1,6 +1,8 @@
+import { currentDates } from '@muster/domain/attendance/today';
 import { endOfMonth } from '@muster/domain/calendar';
 import { instantsOf } from '@muster/domain/requests/absence';
 import { DAY, MINUTE } from '@muster/domain/time';
+import { logWarning } from '../../utils/log';
 import { companyPath } from '../backend/paths';
 import { watchByPolling } from '../backend/poll';
 import { call } from '../backend/requests';
@@ -10,26 +12,52 @@ import { newClientId, outboxItem } from '../outbox/items';
 
 export const punchesPath = ({ companyId }) => companyPath(companyId, 'attendance');
 
-export const watchRecentPunches = ({ memberIds, ...scope }, listener) =>
-  watchForMembers(
-    {
-      path: punchesPath(scope),
-      field: 'memberId',
-      memberIds,
-      where: [['at', '>=', Date.now() - DAY]],
-      orderBy: [['at', 'asc']],
-    },
-    listener,
-  );
+// It takes the workplaces' `hours` and not dates, so that its cached rows outlast midnight.
+const watchRecentOf =
+  (collection) =>
+  ({ companyId, memberIds, hours }, listener) => {
+    const [since] = currentDates(Date.now(), hours);
+    const path = companyPath(companyId, collection);
+    return watchForMembers(
+      { path, field: 'memberId', memberIds, where: [['shiftDate', '>=', since]] },
+      listener,
+    );
+  };
 
-export function watchMonthPunches({ whoseId, month, ...scope }, listener) {
+export const watchRecentPunches = watchRecentOf('attendance');
+
+export const watchRecentCorrections = watchRecentOf('corrections');
+
+/** Calls back with the time of the member's first clock-out `after` a time, once there is one. */
+export function watchClockOut({ after, ...scope }, onClockOut) {
   const where = [
-    ['memberId', '==', whoseId],
-    ['shiftDate', '>=', month],
-    ['shiftDate', '<=', endOfMonth(month)],
+    ['memberId', '==', scope.memberId],
+    ['at', '>', after],
   ];
-  return watchQuery({ path: punchesPath(scope), where }, listener);
+  function onRows(punches) {
+    const clockOut = punches.find(({ kind }) => kind === 'out');
+    if (clockOut) onClockOut(clockOut.at);
+  }
+  return watchQuery(
+    { path: punchesPath(scope), where, orderBy: [['at', 'asc']] },
+    { onRows, onStale() {}, onError: logWarning },
+  );
 }
+
+const watchMonthOf =
+  (collection) =>
+  ({ companyId, whoseId, month }, listener) => {
+    const where = [
+      ['memberId', '==', whoseId],
+      ['shiftDate', '>=', month],
+      ['shiftDate', '<=', endOfMonth(month)],
+    ];
+    return watchQuery({ path: companyPath(companyId, collection), where }, listener);
+  };
+
+export const watchMonthPunches = watchMonthOf('attendance');
+
+export const watchMonthCorrections = watchMonthOf('corrections');
 
 export function watchMonthApprovals({ companyId, whoseId, month }, listener) {
   const { startAt } = instantsOf({ startDate: month, endDate: month }, 'UTC');
@@ -62,6 +90,9 @@ export function newPunch({ punch, expected, ...scope }) {
     call: { name: 'attendance.punch', input: { ...punch, clientId: id } },
   });
 }
+
+export const fetchCorrectionPreview = (requestId) =>
+  call('attendance.previewCorrection', { requestId });
 
 export const saveWorkplace = (input) => call('attendance.saveWorkplace', input);
 

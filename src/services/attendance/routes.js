@@ -29,8 +29,9 @@ export function watchTrackPoints(params, listener) {
   return watchQuery({ path: trackPointsPath(params), where, orderBy: [['at', 'asc']] }, listener);
 }
 
-export const trackWrite = ({ companyId, memberId, collection, id, fields }) =>
+export const trackWrite = ({ companyId, memberId, collection, id, fields, ...rest }) =>
   outboxItem({
+    ...rest,
     path: companyPath(companyId, collection, id),
     lane: TRACK_LANE,
     fields: { ...fields, memberId },

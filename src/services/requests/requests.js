@@ -1,3 +1,4 @@
+import { kindsListedWith } from '@muster/domain/requests/kinds';
 import { companyPath } from '../backend/paths';
 import { call } from '../backend/requests';
 import { watchQuery } from '../backend/watch';
@@ -8,7 +9,7 @@ export const requestsPath = ({ companyId }) => companyPath(companyId, 'requests'
 export function watchMyRequests({ kind, ...scope }, listener) {
   const where = [
     ['memberId', '==', scope.memberId],
-    ['kind', '==', kind],
+    ['kind', 'in', kindsListedWith(kind)],
   ];
   return watchQuery(
     { path: requestsPath(scope), where, orderBy: [['createdAt', 'desc']], without: 'terms' },
@@ -30,12 +31,12 @@ export function watchApprovals({ isDecided, ...scope }, listener) {
   );
 }
 
-export function requestSubmission({ requestId, content: details, currency, ...scope }) {
+export function requestSubmission({ requestId, content: details, ...scope }) {
   const id = newClientId();
   return outboxItem({
     id,
     path: `${requestsPath(scope)}/${requestId}`,
-    fields: { ...details, currency, memberId: scope.memberId, status: 'pending' },
+    fields: { ...details, memberId: scope.memberId, status: 'pending' },
     serverTimes: ['createdAt'],
     media: { ...scope, urls: details.imageUrls },
     call: { name: 'requests.submit', input: { ...details, requestId, writeId: id } },

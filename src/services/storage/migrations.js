@@ -1,4 +1,6 @@
 import { editMigrations } from '../outbox/migrations';
+import { recordingMigration } from '../attendance/migrations';
+import { requestCurrencyMigration } from '../requests/migrations';
 import { wordsMigrations } from '../search/migrations';
 
 /** The format of what a device stores. A release that changes one of those shapes raises it. */
@@ -17,4 +19,6 @@ export const DEVICE_MIGRATIONS = [
   },
   ...wordsMigrations,
   ...editMigrations,
+  recordingMigration,
+  requestCurrencyMigration,
 ];

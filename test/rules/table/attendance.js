@@ -19,6 +19,14 @@ export default [
     where: [['memberId', 'in', ['owner']]],
     read: ['owner', 'manager', 'admin'],
   },
+  {
+    name: 'correction',
+    path: 'corrections/one',
+    fields: { memberId: 'owner', shiftDate: '2027-01-04' },
+    change: { shiftDate: '2027-01-05' },
+    where: [['memberId', 'in', ['owner']]],
+    read: ['owner', 'manager', 'admin'],
+  },
   serverOnly('timecards/owner_2027-01-01'),
   { name: 'who is away', path: 'away/2027-01-04', fields: { people: {} }, read: MEMBERS },
   {

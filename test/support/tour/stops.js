@@ -29,7 +29,7 @@ const ROWS = [
   ['roll-calls/drill', '0 of 1 safe', GONE],
   ['mail', 'Gate permit', 'IMAP server'],
 
-  ['check-in', 'Clocked in', 'No records yet'],
+  ['check-in', 'Clocked in', 'No punches'],
   ['routes', '888 m', 'No routes yet'],
   ['routes/round', 'Post in a chat', 'No position was recorded'],
   ['month', 'Late'],
@@ -41,7 +41,7 @@ const ROWS = [
   ['reports', 'Daily report to Cat', 'No reports yet'],
   ['reports/received', 'Add a comment', GONE],
   ['write-report', 'Submit report'],
-  ['missing-reports', 'Among your direct reports', 'Everyone has reported'],
+  ['missing-reports', 'Among your direct reports', 'No report is missing'],
   ['tasks', 'Overdue', 'Nothing to do'],
   ['tasks/given', 'Add a comment', GONE],
   ['tasks/given/edit', 'Save task', GONE],

@@ -1,8 +1,15 @@
+import { workingDaysIn } from '@muster/domain/attendance/schedule';
 import { shiftAt, shiftOn } from '@muster/domain/attendance/shifts';
 import { addDays, datesBetween, endOfMonth, weekdayOf } from '@muster/domain/calendar';
+import { newCompany, newMember } from '@muster/domain/directory/records';
 import { wordingFor } from '@muster/domain/notifications/settings';
 import { periodStartOf, REPORT_TYPES, shiftPeriod } from '@muster/domain/reports/periods';
-import { instantsOf, overlaps, workingDaysIn } from '@muster/domain/requests/absence';
+import {
+  instantsOf,
+  obstacleToShortening,
+  overlaps,
+  shortenedBy,
+} from '@muster/domain/requests/absence';
 import { DAY } from '@muster/domain/time';
 import fc from 'fast-check';
 import { between, clock, date, instant, property, timeZone } from '../support/properties';
@@ -65,9 +72,29 @@ property(
   between(0, 26),
   fc.subarray([1, 2, 3, 4, 5, 6, 7]),
   (first, cut, workdays) => {
-    const cost = (from, to) =>
-      workingDaysIn(spanOf(first + from, first + to), () => ({ workdays, holidays: [] }));
+    const whose = {
+      member: newMember({ joinedAt: 0 }),
+      company: newCompany({ timeZone: 'UTC', workdays }),
+    };
+    const cost = (from, to) => workingDaysIn(spanOf(first + from, first + to), whose);
     expect(cost(0, cut) + cost(cut + 1, 27)).toBe(2 * workdays.length);
+  },
+);
+
+property(
+  'leave loses exactly the halves that are given back, from either end and never from between',
+  between(0, 5),
+  between(0, 6),
+  between(0, 8),
+  between(0, 6),
+  (first, length, from, more) => {
+    const [last, to] = [first + length, from + more];
+    const [whole, part] = [spanOf(first, last), spanOf(from, to)];
+    const isAnEnd = from >= first && to <= last && (from === first || to === last);
+    expect(obstacleToShortening(whole, part) === null).toBe(isAnEnd);
+    if (!isAnEnd) return;
+    const rest = from > first ? spanOf(first, from - 1) : spanOf(to + 1, last);
+    expect(shortenedBy(part, whole)).toEqual(more === length ? null : rest);
   },
 );
 

@@ -1,4 +1,3 @@
-import { endOfMonth } from '@muster/domain/calendar';
 import { instantsOf, overlaps } from '@muster/domain/requests/absence';
 import { spanOf } from '@muster/domain/requests/kinds';
 import { DAY } from '@muster/domain/time';
@@ -9,11 +8,10 @@ const WHEN = ['startDate', 'startHalf', 'endDate', 'endHalf', 'date'].map(
 );
 
 /**
- * The requests among `query` that touch a month, whatever their requesters' time zones. Their texts
+ * The requests among `query` that touch a span of dates, whatever their requesters' time zones. Their texts
  * can be long, so each has only its member, kind and dates, and the fields at `paths`.
  */
-export async function fetchRequestsInMonth(query, month, paths) {
-  const span = { startDate: month, endDate: endOfMonth(month) };
+export async function fetchRequestsDuring(query, span, paths = []) {
   const { startAt, endAt } = instantsOf(span, 'UTC');
   const near = query
     .where('endAt', '>', timestamp(startAt - DAY))

@@ -1,0 +1,24 @@
+import { Refusal } from '@muster/domain/refusal';
+import { HOUR } from '@muster/domain/time';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { inTransaction } from '../platform/database.js';
+import { checkLimit } from '../platform/rateLimit.js';
+import { notify } from './notify.js';
+
+const ONCE_AN_HOUR = {
+  name: 'reminder',
+  most: 1,
+  window: HOUR,
+  messageSince: (usedAt) =>
+    `They were last reminded ${formatDistanceStrict(usedAt, Date.now())} ago.`,
+};
+
+/** `notify` for a reminder that a person sends. It refuses, and says why, whenever it sends nothing. */
+export function sendReminder({ key, ...notice }) {
+  if (notice.memberIds.length === 0) throw new Refusal('Nobody is left to remind.');
+  return inTransaction(async (transaction) => {
+    const countUse = await checkLimit(transaction, ONCE_AN_HOUR, `${notice.companyId} ${key}`);
+    countUse();
+    notify(transaction, { ...notice, key: `${key}-${Date.now()}` });
+  });
+}

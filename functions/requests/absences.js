@@ -1,0 +1,72 @@
+// What leave and trips change elsewhere. Each `prepare…` reads and may refuse, and resolves to a
+// function that makes the writes for the request's new status.
+import { workingDaysIn } from '@muster/domain/attendance/schedule';
+import { withStep } from '@muster/domain/history';
+import { indexById } from '@muster/domain/lists';
+import { Refusal } from '@muster/domain/refusal';
+import { obstacleToShortening, shortenedBy } from '@muster/domain/requests/absence';
+import { REQUEST_KINDS } from '@muster/domain/requests/kinds';
+import { timesOf } from '@muster/domain/requests/request';
+import { publishAbsence, withdrawAbsence } from '../attendance/away.js';
+import { fetchMember } from '../directory/members.js';
+import { fetchRow, fetchRowsById, stored } from '../platform/database.js';
+import { scheduleCover } from './jobs.js';
+import { tellDeputy } from './notices.js';
+
+export async function prepareAbsence(company, absence, transaction) {
+  const member = await fetchMember(company, absence.memberId, transaction);
+  const isApproved = absence.status === 'approved';
+  return () => {
+    (isApproved ? publishAbsence : withdrawAbsence)(transaction, company, absence);
+    if (absence.kind === 'leave' && isApproved) scheduleCover(transaction, company, absence);
+    if (absence.fields.deputyId) tellDeputy(transaction, company, absence, member);
+  };
+}
+
+export async function prepareShortening(company, request, transaction) {
+  const { absenceId, ...givenBack } = request.fields;
+  const { shortens } = REQUEST_KINDS[request.kind];
+  const ref = company.collection('requests').doc(absenceId);
+  const absence = await fetchRow(ref, transaction);
+  if (absence?.memberId !== request.memberId || absence.kind !== shortens)
+    throw new Refusal(`You have no such ${shortens}.`);
+  if (absence.status !== 'approved') throw new Refusal(`That ${shortens} is ${absence.status}.`);
+  const obstacle = obstacleToShortening(absence.fields, givenBack);
+  if (obstacle) throw new Refusal(obstacle);
+
+  const member = await fetchMember(company, absence.memberId, transaction);
+  const fields = shortenedBy(givenBack, absence.fields);
+  const changes = {
+    ...(fields
+      ? { fields, ...timesOf(fields, member, await fetchRow(company)) }
+      : { status: 'cancelled' }),
+    history: withStep(absence, {
+      event: fields ? 'shortened' : 'cancelled',
+      memberId: request.approverId,
+    }),
+  };
+  const publish = await prepareAbsence(company, { ...absence, ...changes }, transaction);
+  return () => {
+    transaction.update(ref, stored(changes));
+    if (fields) withdrawAbsence(transaction, company, absence);
+    publish();
+  };
+}
+
+/** `{ days }` for each request. They are counted when asked for, so they follow a later holiday. */
+export async function fetchWorkingDays(company, requests) {
+  const isAbsence = ({ kind }) => REQUEST_KINDS[kind].isAbsence;
+  const memberIds = new Set(requests.filter(isAbsence).map(({ memberId }) => memberId));
+  const [companyRow, members] = await Promise.all([
+    fetchRow(company),
+    fetchRowsById(company.collection('members'), [...memberIds]).then(indexById),
+  ]);
+  return requests.map((request) => ({
+    days: isAbsence(request)
+      ? workingDaysIn(request.fields, {
+          member: members.get(request.memberId),
+          company: companyRow,
+        })
+      : null,
+  }));
+}
