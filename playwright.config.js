@@ -11,6 +11,7 @@ const SUITES = [
   'faults',
   'indexes',
   'loosened',
+  'launcher',
   'release',
 ];
 

@@ -2,14 +2,16 @@ import { writeFileSync } from 'node:fs';
 import { connect, createServer } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { pipeline } from 'node:stream';
+import getPort from 'get-port';
 import { command, SetupProblem } from '../scripts/command.js';
 import { fromState } from '../scripts/paths.js';
 import { startDevelopment } from './stack/development.js';
 import { runExpo } from '../scripts/expo.js';
-import { isFree, listen, LOOPBACK, USUAL_PORTS as ports } from './stack/ports.js';
+import { findRunningPorts } from './stack/lastRun.js';
+import { listen, LOOPBACK } from './stack/ports.js';
 import { appSettings } from './stack/settings.js';
 
-const METRO_PORT = '8082';
+const METRO_PORT = 8082;
 
 function findLanAddress() {
   const addresses = Object.values(networkInterfaces()).flat();
@@ -28,7 +30,7 @@ function relay(host, port) {
 
 await command(async () => {
   const host = process.env.MUSTER_LAN_HOST ?? findLanAddress();
-  if (await isFree(ports.inbox)) await startDevelopment();
+  const ports = (await findRunningPorts()) ?? (await startDevelopment());
   await Promise.all(
     [ports.auth, ports.firestore, ports.functions].map((port) => relay(host, port)),
   );
@@ -39,7 +41,8 @@ await command(async () => {
 Listening on the local network at ${host}.
 Anyone on this network can read and change the development data until you press Ctrl-C.
 `);
-  await runExpo(['start', '--port', METRO_PORT], {
+  const metroPort = await getPort({ port: METRO_PORT });
+  await runExpo(['start', '--port', String(metroPort)], {
     MUSTER_SETTINGS: settingsFile,
     REACT_NATIVE_PACKAGER_HOSTNAME: host,
   });

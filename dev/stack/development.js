@@ -1,18 +1,43 @@
-import { onShutdown } from '../../scripts/command.js';
+import { relative } from 'node:path';
+import { SECOND } from '@muster/domain/time';
+import { onShutdown, SetupProblem } from '../../scripts/command.js';
 import { DEMO_PEOPLE } from '../demo/people.js';
-import { fromState } from '../../scripts/paths.js';
 import { startBackend } from './backend.js';
-import { withoutTriggers } from './emulators.js';
-import { localUrl, requireFree, USUAL_PORTS as ports } from './ports.js';
+import { restoreSignIns, saveData, withoutTriggers } from './emulators.js';
+import { DATA_FOLDER, findRunningPorts, noteRun, untilLastRunHasSaved } from './lastRun.js';
+import { findUsualPorts, localUrl } from './ports.js';
 import { runSchedules } from './schedules.js';
 import { serveWeb } from './web.js';
 
-/** Everything behind `npm start`: emulators that keep their data, fakes, demo company and web app. */
+const SAVE_EVERY = 30 * SECOND;
+
+function keepSaving(ports) {
+  let saving = Promise.resolve();
+  const save = () =>
+    saveData(ports, DATA_FOLDER).catch((error) => console.error('The data was not saved:', error));
+  const timer = setInterval(() => (saving = saving.then(save)), SAVE_EVERY);
+  onShutdown(() => {
+    clearInterval(timer);
+    return saving;
+  });
+}
+
+/**
+ * Everything behind `npm start`: emulators that keep their data, fakes, demo company and web app.
+ * Resolves to their ports.
+ */
 export async function startDevelopment() {
-  await requireFree(ports);
+  const running = await findRunningPorts();
+  if (running) throw new SetupProblem(`Muster is already running at ${localUrl(running.web)}.`);
+
   console.log('Starting Muster…');
+  await untilLastRunHasSaved();
+  const ports = await findUsualPorts();
+  noteRun(ports);
   const [, webUrl] = await Promise.all([
-    startBackend({ ports, dataFolder: fromState('data'), logName: 'emulators.log' }),
+    startBackend({ ports, dataFolder: DATA_FOLDER, logName: 'emulators.log' }).then(() =>
+      restoreSignIns(ports, DATA_FOLDER),
+    ),
     serveWeb(ports),
   ]);
 
@@ -23,6 +48,7 @@ export async function startDevelopment() {
   await runMigrations(MIGRATIONS);
   if (!(await hasDemoCompany())) await withoutTriggers(ports, seedDemoCompany);
   await runSchedules();
+  keepSaving(ports);
 
   onShutdown(() => console.log('\nSaving data and stopping…'));
   console.log(`
@@ -32,5 +58,6 @@ Muster is running.
   Dev inbox  ${localUrl(ports.inbox)}
 
 Sign in as ${DEMO_PEOPLE.dana.email}, or as anyone in the dev inbox. Your code arrives there.
-Press Ctrl-C to stop. Data is kept in .muster/data.`);
+Press Ctrl-C to stop. Data is kept in ${relative('.', DATA_FOLDER)}.`);
+  return ports;
 }

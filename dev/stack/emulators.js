@@ -1,10 +1,12 @@
-import { spawn, spawnSync } from 'node:child_process';
+import { fork, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import {
   createWriteStream,
+  existsSync,
   mkdirSync,
   mkdtempSync,
   readFileSync,
+  renameSync,
   rmSync,
   writeFileSync,
 } from 'node:fs';
@@ -58,26 +60,22 @@ export async function startEmulators({ ports, dataFolder, logName }) {
     );
   }
   const folder = mkdtempSync(join(tmpdir(), 'muster-'));
-  onShutdown(() => rmSync(folder, { recursive: true, force: true }));
   writeConfig(folder, ports);
   mkdirSync(dataFolder ?? fromState(), { recursive: true });
 
-  const [program, ...args] = firebaseCli();
+  const args = firebaseCli();
   args.push('emulators:start', '--only', 'auth,firestore,functions', '--project', PROJECT_ID);
   if (dataFolder) args.push('--import', dataFolder, '--export-on-exit');
 
-  // In its own process group it gets exactly one interrupt. A second would abort the export.
-  const child = spawn(program, args, {
+  const child = fork(join(import.meta.dirname, 'tether.js'), args, {
     cwd: folder,
     env: isolatedEnvironment(folder),
     detached: true,
+    silent: true,
   });
-  const closed = once(child, 'close');
-  // Interrupting the whole group ends running functions, for which the CLI then waits a minute.
-  // But nothing less reaches it through npx.
-  const target = program === 'npx' ? -child.pid : child.pid;
+  const closed = once(child, 'exit');
   onShutdown(async () => {
-    if (child.exitCode === null) process.kill(target, 'SIGINT');
+    if (child.connected) child.disconnect();
     await closed;
   });
 
@@ -98,9 +96,31 @@ export async function startEmulators({ ports, dataFolder, logName }) {
   });
 }
 
-async function put(url, body) {
-  const response = await fetch(url, { method: 'PUT', body: JSON.stringify(body) });
+async function send(method, url, body) {
+  const headers = { 'content-type': 'application/json', authorization: 'Bearer owner' };
+  const response = await fetch(url, { method, headers, body: JSON.stringify(body) });
   if (!response.ok) throw new SetupProblem(await response.text());
+}
+
+const put = (url, body) => send('PUT', url, body);
+
+/** Written aside, so that a kill half way leaves the last copy whole. */
+export async function saveData(ports, dataFolder) {
+  const [newer, older] = [`${dataFolder}-newer`, `${dataFolder}-older`];
+  await send('POST', `${localUrl(ports.hub)}/_admin/export`, { path: newer });
+  rmSync(older, { recursive: true, force: true });
+  renameSync(dataFolder, older);
+  renameSync(newer, dataFolder);
+  rmSync(older, { recursive: true });
+}
+
+/** Importing an account revokes its tokens. This gives each the date that it had before. */
+export async function restoreSignIns(ports, dataFolder) {
+  const file = join(dataFolder, 'auth_export', 'accounts.json');
+  if (!existsSync(file)) return;
+  const url = `${localUrl(ports.auth)}/identitytoolkit.googleapis.com/v1/projects/${PROJECT_ID}/accounts:update`;
+  for (const { localId, validSince = '1' } of JSON.parse(readFileSync(file, 'utf8')).users)
+    await send('POST', url, { localId, validSince });
 }
 
 export const loadRules = (ports, content = assembleRules()) =>

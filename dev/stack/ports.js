@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import getPort, { clearLockedPorts, portNumbers } from 'get-port';
-import { onShutdown, SetupProblem } from '../../scripts/command.js';
+import { onShutdown } from '../../scripts/command.js';
 import { fromRoot } from '../../scripts/paths.js';
 
 export const LOOPBACK = '127.0.0.1';
@@ -30,24 +30,26 @@ export async function isFree(port) {
   return (await getPort({ port, host: LOOPBACK })) === port;
 }
 
-export async function requireFree(ports) {
-  for (const [name, port] of Object.entries(ports)) {
-    if (await isFree(port)) continue;
-    throw new SetupProblem(`Port ${port} (${name}) is in use. Stop what holds it, then try again.`);
+async function findPorts(firstFor) {
+  clearLockedPorts();
+  const ports = {};
+  for (const name of Object.keys(USUAL_PORTS)) {
+    const first = firstFor(name);
+    ports[name] = await getPort({ port: portNumbers(first, first + 200), host: LOOPBACK });
   }
+  return ports;
 }
+
+/** The usual ports or, for one that is taken, the next that is free. */
+export const findUsualPorts = () => findPorts((name) => USUAL_PORTS[name]);
 
 /**
  * Ports that leave `npm start` and other checkouts alone. They lie below the range that the system
  * gives to outgoing connections, which could otherwise take one before its emulator starts.
  */
-export async function findSparePorts() {
+export function findSparePorts() {
   const first = 12_000 + 20 * Math.floor(Math.random() * 1000);
-  const ports = {};
-  for (const name of Object.keys(USUAL_PORTS)) {
-    ports[name] = await getPort({ port: portNumbers(first, first + 200), host: LOOPBACK });
-  }
-  return ports;
+  return findPorts(() => first);
 }
 
 /** Starts an Express app or a server, and closes it at shutdown. */
