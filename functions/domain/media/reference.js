@@ -8,8 +8,8 @@ export const MEDIA_URL = /^media:([0-9a-f-]{36})\?(\S{1,3000})$/;
 
 /**
  * A media URL names an item and describes it, so that it can be laid out without a read.
- * `facts` are `kind` ('image', 'voice' or 'file'), `mimeType` and `size`, and by kind `width` and
- * `height`, `durationS` and `waveform`, or `name`.
+ * `facts` are `kind` ('image', 'voice' or 'file'), `mimeType` and `size`, and by kind `width`, `height`
+ * and `isMoving`, `durationS` and `waveform`, or `name`.
  */
 export const mediaUrlOf = (id, facts) => `media:${id}?${new URLSearchParams(facts)}`;
 
@@ -25,8 +25,9 @@ export function describeMedia(url) {
     mimeType: facts.get('mimeType') ?? 'application/octet-stream',
     name: facts.get('name') ?? 'File',
     size: number('size', LIMITS.fileBytes),
-    width: number('width', 10_000),
-    height: number('height', 10_000),
+    width: number('width', 16_384),
+    height: number('height', 16_384),
+    isMoving: facts.get('isMoving') === 'true',
     durationS: number('durationS', VOICE_SECONDS),
     waveform: facts.get('waveform')?.match(/^\d{1,64}$/)?.[0] ?? '0',
   };

@@ -1,6 +1,7 @@
 import { mdiCameraOutline, mdiFileOutline, mdiImageOutline } from '@mdi/js';
 import { useState } from 'react';
-import { pickFiles, pickPhotos } from '../../services/media/pickers';
+import { pickFiles } from '../../services/media/pickers';
+import { pickPhotos } from '../../services/media/pickPhotos';
 import { prepareFile, preparePhoto } from '../../services/media/prepare';
 import { showError } from '../../utils/toast';
 import ListRow from '../common/ListRow';

@@ -25,6 +25,9 @@ export default function PhotoViewer({ urls, firstUrl, onClose }) {
 
   const { width, height } = describeMedia(url);
   const scale = Math.min(stage.width / width, stage.height / height);
+  // A long screenshot is read at the width of the screen, or at its own if that is less.
+  const readingZoom =
+    Math.min(Math.max(stage.width / width, stage.height / height), 1) / scale || 1;
   const uri = full.uri ?? small.uri;
   const step = (by) => setUrl(urls[index + by] ?? url);
   const stepButton = (by, icon, label) =>
@@ -39,12 +42,18 @@ export default function PhotoViewer({ urls, firstUrl, onClose }) {
     >
       <Banner fullWidth message={full.error?.message} />
       <View style={styles.stage} onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}>
-        <Zoomable key={url} size={{ width: width * scale, height: height * scale }} onStep={step}>
+        <Zoomable
+          key={url}
+          size={{ width: width * scale, height: height * scale }}
+          readingZoom={readingZoom}
+          onStep={step}
+        >
           {Boolean(uri) && (
             <Image
               source={{ uri }}
               accessibilityLabel={full.uri ? 'The photo in full' : 'A preview of the photo'}
               cachePolicy="memory"
+              allowDownscaling={false}
               style={StyleSheet.absoluteFill}
             />
           )}

@@ -5,11 +5,15 @@ import { ResumableZoom } from 'react-native-zoom-toolkit';
 const STEPS = { left: 1, right: -1 };
 
 /** Pinch or double-tap to zoom `children`, which start at `size`. A swipe calls `onStep(±1)`. */
-export default function Zoomable({ size, onStep, children }) {
+export default function Zoomable({ size, readingZoom, onStep, children }) {
   // A modal lies outside the app's own gesture root on Android.
   return (
     <GestureHandlerRootView>
-      <ResumableZoom extendGestures maxScale={6} onSwipe={(side) => onStep(STEPS[side] ?? 0)}>
+      <ResumableZoom
+        extendGestures
+        maxScale={Math.max(6, 2 * readingZoom)}
+        onSwipe={(side) => onStep(STEPS[side] ?? 0)}
+      >
         <View style={size}>{children}</View>
       </ResumableZoom>
     </GestureHandlerRootView>

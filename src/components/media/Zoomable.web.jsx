@@ -12,10 +12,10 @@ const PICTURE = {
 };
 
 /** A click zooms in on that spot, and scrolling moves about. The arrow keys call `onStep(±1)`. */
-export default function Zoomable({ size, onStep, children }) {
+export default function Zoomable({ size, readingZoom, onStep, children }) {
   const frame = useRef(null);
   const [spot, setSpot] = useState(null);
-  const scale = spot ? SCALE : 1;
+  const scale = spot ? Math.max(SCALE, readingZoom) : 1;
 
   useLayoutEffect(() => {
     if (!spot) return;

@@ -1,3 +1,4 @@
+import { savedNameOf } from '@muster/domain/media/pictures';
 import { describeMedia } from '@muster/domain/media/reference';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
@@ -14,9 +15,9 @@ export function useMediaFile(url) {
   const [progress, setProgress] = useState(0);
 
   const [handTo, isBusy] = useAction(async (receive) => {
-    const { name, mimeType } = describeMedia(url);
+    const { mimeType } = describeMedia(url);
     const bytes = await readBytes(await loadMedia({ ...scope, url }, setProgress));
-    await receive({ name, mimeType, bytes });
+    await receive({ name: savedNameOf(url), mimeType, bytes });
   });
 
   return {

@@ -1,6 +1,7 @@
 import { describeMedia, mediaUrlOf } from '@muster/domain/media/reference';
 import { logWarning } from '../../utils/log';
 import { newClientId } from '../outbox/items';
+import { isCachedList } from '../storage/cache';
 import { findFile, listFiles, removeFiles, writeFile } from '../storage/files';
 import { refuseAsFull } from '../storage/memberStorage';
 import { memberShelf } from '../storage/shelf';
@@ -15,6 +16,8 @@ const TRIM_EVERY_BYTES = BUDGET_BYTES / 10;
 const EXTENSIONS = new Map([
   ['image/jpeg', 'jpg'],
   ['image/png', 'png'],
+  ['image/gif', 'gif'],
+  ['image/webp', 'webp'],
   ['audio/mp4', 'm4a'],
   ['audio/wav', 'wav'],
 ]);
@@ -35,7 +38,7 @@ async function trim(memberId) {
   const unsent = JSON.stringify(await Promise.all(shelves));
   let total = 0;
   const excess = (await listFiles())
-    .filter(({ key }) => !unsent.includes(mediaIdIn(key)))
+    .filter(({ key }) => !isCachedList(key) && !unsent.includes(mediaIdIn(key)))
     .sort((a, b) => b.savedAt - a.savedAt)
     .filter(({ size }) => (total += size) > BUDGET_BYTES);
   await removeFiles(excess.map(({ key }) => key));

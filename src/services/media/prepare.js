@@ -1,7 +1,9 @@
 import { LIMITS } from '@muster/domain/limits';
 import { formatBytes } from '@muster/domain/media/format';
 import { describeMedia } from '@muster/domain/media/reference';
+import { mayMove, movingTypeOf } from '@muster/domain/media/pictures';
 import { Refusal } from '@muster/domain/refusal';
+import { format } from 'date-fns/format';
 import { logWarning } from '../../utils/log';
 import { dropTemporary, readBytes } from '../storage/files';
 import { loadMedia } from './load';
@@ -15,14 +17,32 @@ const PHOTO = { longestSide: 2048, quality: 0.8 };
 const THUMBNAIL = { longestSide: 520, quality: 0.7 };
 const NAME_LENGTH = 150;
 
-export async function preparePhoto(scope, { uri, name = 'That photo' }) {
-  const [photo, thumbnail] = await scalePhoto(uri, [PHOTO, THUMBNAIL]).catch((error) => {
+const scale = ({ uri, name }, targets) =>
+  scalePhoto(uri, targets).catch((error) => {
     logWarning(error);
-    throw new Refusal(`${name} cannot be read as a picture. Use a JPEG or PNG.`);
+    throw error instanceof Refusal
+      ? error
+      : new Refusal(`${name} cannot be read as a picture. Use a JPEG or PNG.`);
   });
+
+async function encodePhoto(source) {
+  const original = mayMove(source.mimeType) && (await readBytes(source.uri));
+  const mimeType = original && movingTypeOf(original);
+  if (!mimeType) {
+    const [photo, thumbnail] = await scale(source, [PHOTO, THUMBNAIL]);
+    return { ...photo, mimeType: 'image/jpeg', thumbnail: thumbnail.bytes };
+  }
+  checkSize(source.name, original.length);
+  const [{ bytes: thumbnail, ...size }] = await scale(source, [THUMBNAIL]);
+  return { ...size, mimeType, isMoving: true, bytes: original, thumbnail };
+}
+
+export async function preparePhoto(scope, { uri, mimeType, name = 'That photo' }) {
+  const photo = await encodePhoto({ uri, mimeType, name });
   dropTemporary(uri);
-  const facts = { kind: 'image', mimeType: 'image/jpeg', name: 'Photo.jpg' };
-  return createMedia(scope, { ...facts, ...photo, thumbnail: thumbnail.bytes });
+  const extension = photo.mimeType.replace('image/', '').replace('jpeg', 'jpg');
+  const today = format(Date.now(), 'yyyy-MM-dd');
+  return createMedia(scope, { kind: 'image', name: `Photo ${today}.${extension}`, ...photo });
 }
 
 function checkSize(name, size) {
@@ -48,9 +68,13 @@ export async function prepareFile(scope, { uri, name, mimeType, size }) {
   });
 }
 
+// Windows and Linux give a HEIC file no type.
+const isPicture = ({ mimeType, name }) =>
+  /^image\/(jpeg|png|webp|gif|avif)$/.test(mimeType) || /\.hei[cf]$/i.test(name);
+
 /** For what is pasted or dropped, where nobody said which of the two it is. */
 export const preparePhotoOrFile = (scope, source) =>
-  (/^image\/(jpeg|png|webp)$/.test(source.mimeType) ? preparePhoto : prepareFile)(scope, source);
+  (isPicture(source) ? preparePhoto : prepareFile)(scope, source);
 
 /** An item belongs to one document, so another document needs a copy. */
 export async function copyMedia(scope, url) {

@@ -1,8 +1,24 @@
 import { fitWithin } from '@muster/domain/media/fit';
+import { Refusal } from '@muster/domain/refusal';
+import { reloadIfRedeployed } from '../device/redeploy';
+
+const HEIC_BRAND = /^ftyp(hei|hev|mif1|msf1)/;
+
+function refuseWithoutDecoder() {
+  throw new Refusal('A HEIC photo needs a connection in this browser. Try again.');
+}
+
+/** Only Safari reads what an iPhone saves. The decoder for the others is large, and loads on demand. */
+async function decodeHeic(blob, failure) {
+  if (!HEIC_BRAND.test(await blob.slice(4, 12).text())) throw failure;
+  const { heicTo } = await import('heic-to').catch(reloadIfRedeployed).catch(refuseWithoutDecoder);
+  return heicTo({ blob, type: 'bitmap' });
+}
 
 // expo-image-manipulator resamples in JavaScript here, which takes seconds for a camera's photo.
 export async function scalePhoto(uri, targets) {
-  const upright = await createImageBitmap(await (await fetch(uri)).blob());
+  const file = await (await fetch(uri)).blob();
+  const upright = await createImageBitmap(file).catch((error) => decodeHeic(file, error));
 
   async function encode({ longestSide, quality }) {
     const { width, height } = fitWithin(upright, longestSide);

@@ -89,12 +89,19 @@ property(
   },
 );
 
-property('a scaled photo keeps its shape', between(1, 9000), between(1, 9000), (width, height) => {
-  const fitted = fitWithin({ width, height }, 1600);
-  const longest = Math.max(width, height);
-  expect(Math.max(fitted.width, fitted.height)).toBe(Math.min(longest, 1600));
-  expect(Math.abs(fitted.width * height - fitted.height * width)).toBeLessThanOrEqual(longest);
-});
+property(
+  'a scaled photo keeps its shape, and a strip its width',
+  between(1, 9000),
+  between(1, 9000),
+  (width, height) => {
+    const fitted = fitWithin({ width, height }, 1600);
+    const longest = Math.max(width, height);
+    const [shorter, longer] = [fitted.width, fitted.height].sort((a, b) => a - b);
+    if (longest <= 2 * Math.min(width, height)) expect(longer).toBe(Math.min(longest, 1600));
+    else expect(shorter).toBe(Math.min(width, height, 800));
+    expect(Math.abs(fitted.width * height - fitted.height * width)).toBeLessThanOrEqual(longest);
+  },
+);
 
 property('a waveform keeps the peak', fc.array(between(0, 9), { size: 'medium' }), (levels) => {
   expect(waveformOf(levels)).toHaveLength(WAVEFORM_BARS);
