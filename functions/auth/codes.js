@@ -3,8 +3,8 @@ import { SIGN_IN_CODE } from '@muster/domain/auth/signInCode';
 import { Refusal } from '@muster/domain/refusal';
 import { plural } from '@muster/domain/text';
 import { DAY, HOUR } from '@muster/domain/time';
-import { database, fetchRow, inTransaction, stored } from '../platform/database.js';
-import { checkLimit } from '../platform/rateLimit.js';
+import { database, fetchRow, inBatch, inTransaction, stored } from '../platform/database.js';
+import { checkLimit, refundUse } from '../platform/rateLimit.js';
 import { numberSetting, requiredSetting } from '../platform/settings.js';
 
 const SENDS = {
@@ -34,30 +34,41 @@ const codeRef = (contact) => database().collection('signInCodes').doc(keyedHash(
 
 const hashOf = (contact, code) => keyedHash(`${contact.value}\n${code}`);
 
-function sendLimits(contact, address) {
-  const perContact = [SENDS, contact.value];
-  if (contact.kind === 'email') return [perContact];
-  return [perContact, [SMS_PER_CALLER, address], [smsPerDay(), 'all']];
-}
-
-/** Stores a new code for the contact, in place of any earlier one, and returns it. */
-export function issueCode(contact, address) {
+/**
+ * Stores a new code for the contact, in place of any earlier one, hands it to `send` and returns it.
+ * If that fails, the earlier code holds again, and the try counts only against the operator's daily
+ * cap: a gateway that did not answer may still charge for it.
+ */
+export async function issueCode(contact, address, send) {
   const code = String(randomInt(10 ** SIGN_IN_CODE.digits)).padStart(SIGN_IN_CODE.digits, '0');
+  const ref = codeRef(contact);
+  const isSms = contact.kind === 'phone';
+  const callersLimits = [[SENDS, contact.value], ...(isSms ? [[SMS_PER_CALLER, address]] : [])];
+  const limits = [...callersLimits, ...(isSms ? [[smsPerDay(), 'all']] : [])];
 
-  return inTransaction(async (transaction) => {
-    const counters = await Promise.all(
-      sendLimits(contact, address).map(([limit, subject]) =>
-        checkLimit(transaction, limit, subject),
-      ),
-    );
+  const earlier = await inTransaction(async (transaction) => {
+    const [snapshot, ...counters] = await Promise.all([
+      transaction.get(ref),
+      ...limits.map(([limit, subject]) => checkLimit(transaction, limit, subject)),
+    ]);
     counters.forEach((count) => count());
     const expiresAt = Date.now() + SIGN_IN_CODE.lifetime;
     transaction.set(
-      codeRef(contact),
+      ref,
       stored({ hash: hashOf(contact, code), triesLeft: SIGN_IN_CODE.tries, expiresAt }),
     );
-    return code;
+    return snapshot.data();
   });
+
+  await send?.(code).catch(async (error) => {
+    await inBatch((batch) => {
+      for (const [limit, subject] of callersLimits) refundUse(batch, limit, subject);
+      if (earlier) batch.set(ref, earlier);
+      else batch.delete(ref);
+    });
+    throw error;
+  });
+  return code;
 }
 
 /** Uses up the contact's code, or refuses. */

@@ -7,24 +7,28 @@ import { getAuth } from 'firebase-admin/auth';
 import { Alerter, mayDial } from '../delivery/alerter.js';
 import { Mailer } from '../delivery/mailer.js';
 import { action } from '../platform/callable.js';
-import { logWarning } from '../platform/log.js';
+import { logFailure, logWarning } from '../platform/log.js';
 import { findOrCreateAccount, syncClaims } from './accounts.js';
 import { issueCode, redeemCode } from './codes.js';
 
 const smsRefusal = (cause) => new Refusal(`${cause} Use your email instead.`, { field: 'contact' });
 
-// Any other failure is shown as a lost connection, and a person would try a mistyped address again.
-function refuseBadAddress(error) {
-  if (!(error.command === 'RCPT TO' && error.responseCode >= 500)) throw error;
-  logWarning('The mail server refused an address', { error, action: 'requestCode' });
-  throw new Refusal('The mail server refused that address. Check it.', { field: 'contact' });
+function refuseUnsentMail(error) {
+  if (error.command === 'RCPT TO' && error.responseCode >= 500) {
+    logWarning('The mail server refused an address', { error, action: 'requestCode' });
+    throw new Refusal('The mail server refused that address. Check it.', { field: 'contact' });
+  }
+  logFailure('A sign-in code could not be mailed', { error, action: 'requestCode' });
+  throw new Refusal('Muster’s mail server is down, so no code was sent. Try again in a while.', {
+    code: 'unavailable',
+  });
 }
 
 async function sendCode(contact, code) {
   const headline = `${code} is your Muster code`;
   const text = `${headline}. It works for ${SIGN_IN_CODE.lifetime / MINUTE} minutes. Never share it.`;
   if (contact.kind === 'email')
-    return Mailer.send(contact.value, headline, text).catch(refuseBadAddress);
+    return Mailer.send(contact.value, headline, text).catch(refuseUnsentMail);
 
   const { status, reason } = await Alerter.dispatch(contact.value, 'sms', text);
   if (status === 'failed') throw smsRefusal(`The SMS failed: ${reason}.`);
@@ -38,7 +42,7 @@ export const requestCode = action(
     if (contact.kind === 'phone' && !mayDial(contact.value)) {
       throw smsRefusal('Codes cannot be sent by SMS to that number’s country.');
     }
-    await sendCode(contact, await issueCode(contact, address));
+    await issueCode(contact, address, (code) => sendCode(contact, code));
     return { sentTo: contact.value };
   },
 );

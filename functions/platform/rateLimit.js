@@ -1,7 +1,13 @@
 import { Refusal } from '@muster/domain/refusal';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { FieldValue } from 'firebase-admin/firestore';
 import { database, fetchRow, stored } from './database.js';
 import { digest } from './digest.js';
+
+const counterRef = (limit, subject) =>
+  database()
+    .collection('rateLimits')
+    .doc(`${limit.name}-${digest(subject)}`);
 
 /**
  * Refuses if `subject` has used up `limit`, which is `{ name, most, window, message }`, or in
@@ -9,9 +15,7 @@ import { digest } from './digest.js';
  * Otherwise returns a function that counts one use: call it after the transaction's last read.
  */
 export async function checkLimit(transaction, limit, subject) {
-  const ref = database()
-    .collection('rateLimits')
-    .doc(`${limit.name}-${digest(subject)}`);
+  const ref = counterRef(limit, subject);
   const now = Date.now();
   const saved = await fetchRow(ref, transaction);
   const { uses, expiresAt } =
@@ -24,3 +28,7 @@ export async function checkLimit(transaction, limit, subject) {
   }
   return () => transaction.set(ref, stored({ uses: uses + 1, expiresAt }));
 }
+
+/** Takes back a use that was counted and came to nothing. */
+export const refundUse = (batch, limit, subject) =>
+  batch.update(counterRef(limit, subject), { uses: FieldValue.increment(-1) });

@@ -5,7 +5,7 @@ import { logError } from './log';
 
 /** The words to show for a failure. One that was not written for people is logged too. */
 export function explain(error) {
-  if (error instanceof Refusal || error.name === 'Unreachable') return error.message;
+  if (error instanceof Refusal || error.name === 'Setback') return error.message;
   logError(error);
   return 'Something went wrong. Try again.';
 }

@@ -109,11 +109,15 @@ test('codes by SMS meet the country list, a limit per caller and a daily cap', a
   await expect(capped).rejects.toThrow('No more codes can be sent by SMS today');
 });
 
-test('a code that could not be sent is never reported as sent', async () => {
+test('a code that could not be sent says why, and does not count', async () => {
   const [email, phone] = [newEmail(), newPhone()];
+  const earlier = await newCode(email);
   await Promise.all([setDeliveryMode(email, 'fail'), setDeliveryMode(phone, 'outage')]);
-  await expect(requestCode(email)).rejects.toMatchObject({ status: 'INTERNAL' });
-  await expect(requestCode(phone)).rejects.toThrow('The SMS failed: gateway unreachable.');
+  for (let tries = 0; tries < 9; tries += 1) {
+    await expect(requestCode(email)).rejects.toThrow('mail server is down');
+    await expect(requestCode(phone)).rejects.toThrow('The SMS failed: gateway unreachable.');
+  }
+  expect(await verify(email, earlier)).toHaveProperty('token');
 });
 
 test('without its hash key the server issues no code', async () => {

@@ -55,7 +55,7 @@ for (const [fault, onConnection] of Object.entries(FAULTS)) {
         { SMTP_PORT: String(port), GATEWAY_URL: localUrl(port), IMAP_TIME_LIMIT_SECONDS: '5' },
         () =>
           Promise.all([
-            expect(askForCode(cat.email)).rejects.toMatchObject({ code: 'internal' }),
+            expect(askForCode(cat.email)).rejects.toThrow('mail server is down'),
             expect(askForCode(cat.phone)).rejects.toThrow('gateway unreachable'),
             expect(
               linkMailboxOf(company.ref, cat, mailboxLogin(port, cat.email)),
@@ -67,7 +67,7 @@ for (const [fault, onConnection] of Object.entries(FAULTS)) {
     );
     server.close();
     for (const summary of [
-      'A call failed',
+      'A sign-in code could not be mailed',
       'A gateway request failed',
       'A mailbox could not be read',
     ])
@@ -93,7 +93,7 @@ test('a refusal that quotes an address is logged by its codes, and a missing set
   });
   await once(smtp.listen(0, LOOPBACK), 'listening');
   const email = newEmail();
-  const logsWith = (settings, message = 'could not finish') =>
+  const logsWith = (settings, message = 'mail server is down') =>
     logsOf(() => withSettings(settings, () => expect(askForCode(email)).rejects.toThrow(message)));
 
   const logs = await logsWith(

@@ -1,33 +1,13 @@
-import { Refusal } from '@muster/domain/refusal';
 import { SECOND } from '@muster/domain/time';
 import pTimeout from 'p-timeout';
 import { connect } from './connect';
+import { classify } from './failures';
 
 const TIME_LIMIT = 30 * SECOND;
 
-/** The server gave no answer, so the same request may work later, or may even have worked. */
-class Unreachable extends Error {
-  constructor(cause) {
-    super('Muster could not be reached. This needs a connection. Try again.', { cause });
-    this.name = 'Unreachable';
-  }
-}
-
 export const isDenial = (error) => error.code === 'permission-denied';
 
-function classify(error) {
-  if (error instanceof Refusal) return error;
-  const code = String(error.code).replace('functions/', '');
-  // When a token cannot be renewed for now, the Functions SDK sends the call without one.
-  if (code === 'unauthenticated') return new Unreachable(error);
-  if (error.details?.reason)
-    return new Refusal(error.details.reason, { code, field: error.details.field });
-  if (code === 'permission-denied') return new Refusal('You are not allowed to do this.', { code });
-  if (code === 'invalid-argument') return new Refusal('The server cannot store this.', { code });
-  return new Unreachable(error);
-}
-
-/** Runs `work` with the Firebase client. It fails only with a Refusal or as Unreachable. */
+/** Runs `work` with the Firebase client. It fails only with a Refusal or a Setback. */
 export async function request(work, timeLimit = TIME_LIMIT) {
   try {
     return await pTimeout(connect().then(work), { milliseconds: timeLimit });
@@ -47,6 +27,7 @@ export function call(name, input, { timeLimit = TIME_LIMIT } = {}) {
 }
 
 // A query is `{ path, where: [[field, operator, value]], orderBy: [[field, direction]], limit }`.
+// With `after`, a value for each order, it starts behind those.
 
 export const fetchQuery = (query) => request((client) => client.fetchQuery(query));
 

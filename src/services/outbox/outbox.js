@@ -116,7 +116,8 @@ export function createOutbox({
     const tries = item.tries + 1;
     const wasUnanswered = wasConnected && isConnected() && !(error instanceof Refusal);
     const retriesUsed = item.retriesUsed + (wasUnanswered ? 1 : 0);
-    if (retriesUsed > RETRIES && !item.quiet) return markFailed(item, 'The server did not answer.');
+    if (retriesUsed > RETRIES && !item.quiet)
+      return markFailed(item, error.summary ?? 'This device could not send it.');
     items.set(item.id, { ...item, tries, retriesUsed });
     startTimer(item.id, backoff(tries, BACKOFF));
   }
