@@ -33,6 +33,12 @@ const SERVICE_ONLY = {
   message: 'Only src/services talks to Firebase, storage and the device.',
 };
 
+const BOUNDED_ONLY = {
+  name: 'react-native',
+  importNames: ['TextInput'],
+  message: 'Use Input or BoundedTextInput, which refuse a paste that would freeze the app.',
+};
+
 const THEME_ONLY = [
   {
     selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
@@ -99,8 +105,10 @@ export default [
   },
   {
     files: ['src/**'],
-    ignores: ['src/services/**'],
-    rules: { 'no-restricted-imports': ['error', { patterns: [SERVICE_ONLY] }] },
+    ignores: ['src/services/**', 'src/components/common/BoundedTextInput.jsx'],
+    rules: {
+      'no-restricted-imports': ['error', { paths: [BOUNDED_ONLY], patterns: [SERVICE_ONLY] }],
+    },
   },
   {
     files: ['functions/**'],

@@ -6,12 +6,15 @@ import { activeMembersOf } from '../directory/members.js';
 import { notifyNow } from '../notifications/notifyNow.js';
 import { sendReminder } from '../notifications/reminders.js';
 import { action } from '../platform/callable.js';
-import { database, fetchRow, fetchRows, stored } from '../platform/database.js';
+import { database, fetchRow, fetchRows, inBatch, stored } from '../platform/database.js';
 
 const announcementRef = (company, id) => company.collection('announcements').doc(id);
 
 // Apart from the announcement, whose every change would cost each member a read.
 const readersRef = (company, id) => announcementRef(company, id).collection('readers').doc('all');
+
+const markRef = (company, memberId, id) =>
+  company.collection('members').doc(memberId).collection('announcementsRead').doc(id);
 
 async function fetchAnnouncement(company, id) {
   const announcement = await fetchRow(announcementRef(company, id));
@@ -36,7 +39,7 @@ export const announce = (companyId, announcement) =>
 
 export const markRead = action({ schema }, async ({ input, caller, company }) => {
   const { id, publishedAt } = await fetchAnnouncement(company, input.announcementId);
-  const mark = company.collection('members').doc(caller.id).collection('announcementsRead').doc(id);
+  const mark = markRef(company, caller.id, id);
   await database()
     .batch()
     .set(mark, stored({ publishedAt }))
@@ -58,6 +61,14 @@ export const remind = action({ who: 'admin', schema }, async ({ input, company }
   });
 });
 
-export const remove = action({ who: 'admin', schema }, ({ input, company }) =>
-  database().recursiveDelete(announcementRef(company, input.announcementId)),
+/** Its readers' marks go first, since they count against what each has yet to open. */
+export const remove = action(
+  { who: 'admin', schema },
+  async ({ input: { announcementId: id }, company }) => {
+    const { readBy = [] } = (await fetchRow(readersRef(company, id))) ?? {};
+    await inBatch((batch) =>
+      readBy.forEach((memberId) => batch.delete(markRef(company, memberId, id))),
+    );
+    await database().recursiveDelete(announcementRef(company, id));
+  },
 );

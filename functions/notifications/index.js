@@ -3,8 +3,9 @@ import { areaCallable } from '../platform/callable.js';
 import { onDocumentCreated } from '../platform/triggers.js';
 import { deliverBroadcast } from './deliverBroadcast.js';
 import { registerDevice, unregisterDevice } from './devices.js';
+import { markReadUntil } from './markReadUntil.js';
 
-export const notifications = areaCallable({ registerDevice, unregisterDevice });
+export const notifications = areaCallable({ markReadUntil, registerDevice, unregisterDevice });
 
 export const onBroadcastCreated = onDocumentCreated(
   { document: 'companies/{companyId}/broadcasts/{id}', timeoutSeconds: 540 },

@@ -1,12 +1,13 @@
 import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import SkeletonRows from '../components/common/SkeletonRows';
+import { reloadIfRedeployed } from '../services/device/redeploy';
 
 let loadedScreens = null;
 
 // One bundle for all of them: Metro would load what several bundles share before the first paint.
 export async function loadLaterScreens() {
-  loadedScreens ??= await import('../screens');
+  loadedScreens ??= await import('../screens').catch(reloadIfRedeployed);
   return loadedScreens;
 }
 

@@ -71,6 +71,8 @@ export const restoreSession = () => async (dispatch) => {
   const identity = await deviceShelf.read('identity');
   if (!identity) setPushOwner(null);
   await dispatch(identity ? openSession(identity) : sessionChanged({}));
+  // A sign-out that was cut short may have left some.
+  if (!identity) await wipeMemberShelves((owner, name) => name !== 'cache');
 };
 
 export const signOut = (notice) => async (dispatch) => {

@@ -1,4 +1,5 @@
 import { createApi, defaultSerializeQueryArgs, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
+import { isServerFault } from '../services/backend/failures';
 import { logWarning } from '../utils/log';
 
 export const liveApi = createApi({
@@ -7,36 +8,61 @@ export const liveApi = createApi({
   endpoints: () => ({}),
 });
 
-/** `status` is 'loading', 'cached', 'live', 'reconnecting' or 'denied'. */
-const NOTHING_YET = { rows: [], hasMore: false, isLoaded: false, status: 'loading' };
+/**
+ * `status` is 'loading', 'cached', 'live', 'reconnecting' or 'denied'. While it is reconnecting,
+ * `hasServerFault` says that the connection is not to blame.
+ */
+const NOTHING_YET = { rows: [], hasMore: false, unlisted: 0, isLoaded: false, status: 'loading' };
 
 /**
  * Follows one list until it is stopped. It is always a single listener, whose limit doubles for more:
  * so it can have no hole, and reads stay proportional to what was asked for.
  */
-function follow({ watch, params, pageSize, knownRows, show, save }) {
+function follow({ watch, params, pageSize, isCounted, known, show, save }) {
+  let { rows, unlisted } = known;
   let limit = pageSize;
   let hasMore = false;
   let stop;
 
-  function onRows(rows) {
+  function saveFirstPage() {
+    const page = rows.slice(0, pageSize);
+    const beyond = rows.length - page.length;
+    save({
+      rows: page,
+      hasMore: rows.length >= pageSize,
+      unlisted: isCounted ? unlisted + beyond : 0,
+    });
+  }
+
+  function onRows(heard) {
+    rows = heard;
     hasMore = rows.length >= limit;
-    show({ rows, hasMore, isLoaded: true, status: 'live' });
-    save({ rows: rows.slice(0, pageSize), hasMore: rows.length >= pageSize });
+    if (!hasMore) unlisted = 0;
+    show({ rows, hasMore, unlisted, isLoaded: true, status: 'live' });
+    if (rows !== known.rows || !known.isLoaded) saveFirstPage();
+  }
+
+  function onUnlisted(count) {
+    if (count === unlisted) return;
+    unlisted = count;
+    show({ unlisted });
+    saveFirstPage();
   }
 
   const onStale = () => show({ status: 'reconnecting' });
 
   function onError(error) {
     logWarning(error);
-    if (error.code !== 'permission-denied') return onStale();
+    if (error.code !== 'permission-denied')
+      return show({ status: 'reconnecting', hasServerFault: isServerFault(error) });
     show({ ...NOTHING_YET, status: 'denied' });
     save(null);
   }
 
   function listen() {
     stop?.();
-    stop = watch(params, { limit, knownRows, onRows, onStale, onError });
+    const events = { onRows, onStale, onError, ...(isCounted && { onUnlisted }) };
+    stop = watch(params, { limit, knownRows: rows, ...events });
   }
 
   function loadMore() {
@@ -54,6 +80,7 @@ function follow({ watch, params, pageSize, knownRows, show, save }) {
  * Turns a service's `watch…(params, listener)` into a cache-first live list for `useLive`.
  *
  * - `pageSize`: how many rows to begin with. Leave it out only for what cannot grow large.
+ * - `isCounted(params)`: whether the list also has `unlisted`, the number of rows beyond its pages.
  * - `pendingIn(params)`: the collection, or the one document, whose outbox items show in the list.
  * - `belongs(item, params)`: whether an item for a row that is not listed adds one.
  * - `oldestFirst`: such rows go at the end.
@@ -61,18 +88,21 @@ function follow({ watch, params, pageSize, knownRows, show, save }) {
  * - `lingerSeconds`: how long the listener outlives its last screen.
  */
 export function liveQuery(name, watch, options = {}) {
-  const { pageSize, onDisk = true, lingerSeconds = 30, ...pending } = options;
+  const { pageSize, isCounted, onDisk = true, lingerSeconds = 30, ...pending } = options;
   const followers = new Map();
   const keyOf = (params) => defaultSerializeQueryArgs({ endpointName: name, queryArgs: params });
 
   async function queryFn(params, { extra }) {
     const saved = onDisk && (await extra.cache.read(keyOf(params)).catch(logWarning));
-    return { data: saved ? { ...saved, isLoaded: true, status: 'cached' } : NOTHING_YET };
+    return {
+      data: saved ? { ...NOTHING_YET, ...saved, isLoaded: true, status: 'cached' } : NOTHING_YET,
+    };
   }
 
   async function onCacheEntryAdded(params, lifecycle) {
     const { cache, outbox } = lifecycle.extra;
     const key = keyOf(params);
+    const release = cache.hold(key);
     let { data: shown } = await lifecycle.cacheDataLoaded;
 
     function show(change) {
@@ -82,11 +112,20 @@ export function liveQuery(name, watch, options = {}) {
     }
     const save = (list) => onDisk && cache.write(key, list);
 
-    const follower = follow({ watch, params, pageSize, knownRows: shown.rows, show, save });
+    const follower = follow({
+      watch,
+      params,
+      pageSize,
+      isCounted: isCounted?.(params),
+      known: shown,
+      show,
+      save,
+    });
     followers.set(key, follower);
     await lifecycle.cacheEntryRemoved;
     follower.stop();
     followers.delete(key);
+    release();
   }
 
   const { endpoints } = liveApi.injectEndpoints({

@@ -11,6 +11,7 @@ import {
 } from '../../dev/drive/app.js';
 import { catchCode, ports } from '../../dev/drive/backend.js';
 import { composer, message, sendText } from '../../dev/drive/chat.js';
+import { storedOnDevice } from '../../dev/drive/storage.js';
 import { localUrl } from '../../dev/stack/ports.js';
 import { expect, test } from '../support/browser.js';
 import { addCrew, storedMessages } from '../support/chat.js';
@@ -143,7 +144,7 @@ test('signing out offline asks about unsent items, and leaves nothing for the ne
   await button(page.getByRole('dialog'), 'Sign out').click();
 
   await expect(field(page, 'Work email or phone')).toBeVisible();
-  const storage = () => page.evaluate(() => JSON.stringify(localStorage));
+  const storage = () => storedOnDevice(page);
   await expect.poll(storage).not.toMatch(new RegExp(`Secret|${ann.id}`));
 
   await page.context().setOffline(false);

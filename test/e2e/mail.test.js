@@ -1,6 +1,7 @@
 import { HOUR } from '@muster/domain/time';
 import { addCompany } from '../../dev/data/company.js';
 import { button, field } from '../../dev/drive/app.js';
+import { storedOnDevice } from '../../dev/drive/storage.js';
 import { expect, test } from '../support/browser.js';
 import { openMailbox, startImapKit } from '../support/mail.js';
 import { checkScreen } from '../support/screens.js';
@@ -28,7 +29,7 @@ test('screens: a mailbox is linked, synced, repaired and unlinked', async ({ sig
   await checkScreen(page, 'link-mailbox');
   await linkWith(login.password);
   await expect(items).toHaveText([/Diesel prices ease/]);
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(login.password);
+  expect(await storedOnDevice(page)).not.toContain(login.password);
 
   await receive({ subject: 'Figures for the board', from: boss.email, at: Date.now() - HOUR });
   await button(page, 'Sync now').click();

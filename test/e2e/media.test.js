@@ -6,6 +6,7 @@ import { writtenFile } from '../../dev/data/media.js';
 import { button, COMPUTER, row, tab } from '../../dev/drive/app.js';
 import { chooseFromMenu, composer, message, sendText } from '../../dev/drive/chat.js';
 import { cameraPhoto, chooseFiles, recordClip } from '../../dev/drive/media.js';
+import { countMediaFiles, untilCached } from '../../dev/drive/storage.js';
 import { fetchMedia } from '../../functions/media/store.js';
 import { expect, test } from '../support/browser.js';
 import { addCrew, storedMessages } from '../support/chat.js';
@@ -23,14 +24,6 @@ const lookAt = (image) =>
     context.drawImage(node, 0, 0);
     const [red, , blue] = context.getImageData(width - 5, 5, 1, 1).data;
     return { width, height, isUpright: red > blue };
-  });
-
-const filesOnDevice = (page) =>
-  page.evaluate(async () => {
-    const result = (request) =>
-      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const database = await result(indexedDB.open('muster.1'));
-    return result(database.transaction('files').objectStore('files').count());
   });
 
 const bringFile = (page, how, name, size) =>
@@ -97,11 +90,7 @@ test('screens: text and a turned photo sent offline survive a restart, arrive on
     signedIn(ben, { path, viewport: COMPUTER }),
   ]);
   await a.evaluate(() => navigator.serviceWorker.ready);
-  await a.waitForFunction(() =>
-    ['members', 'conversations', 'chatStates'].every((name) =>
-      Object.keys(localStorage).join().includes(`cache/${name}`),
-    ),
-  );
+  await untilCached(a, 'members', 'conversations', 'chatStates');
   await a.context().setOffline(true);
   await sendText(a, 'Look at this');
   await button(a, 'Attach').click();
@@ -128,11 +117,11 @@ test('screens: text and a turned photo sent offline survive a restart, arrive on
   expect(messages.map(({ kind }) => kind)).toEqual(['text', 'image']);
   expect((await mediaOf(crew, messages[1])).bytes.includes('Exif\0\0')).toBe(false);
 
-  expect(await filesOnDevice(b)).toBe(2);
+  expect(await countMediaFiles(b)).toBe(2);
   await tab(b, 'Me$').click();
   await row(b, 'Sign out').click();
   await button(b.getByRole('dialog'), 'Sign out').click();
-  await expect.poll(() => filesOnDevice(b)).toBe(0);
+  await expect.poll(() => countMediaFiles(b)).toBe(0);
 });
 
 test('screens: a file arrives byte for byte after a broken upload, is forwarded as a copy, and is gone when recalled', async ({
@@ -179,5 +168,5 @@ test('screens: a file arrives byte for byte after a broken upload, is forwarded 
     (await company.ref.collection('media').get()).docs.map((doc) => doc.get('uploaderId'));
   await expect.poll(uploaders).toEqual([ben.id]);
   expect(await company.ref.collection('media').listDocuments()).toHaveLength(1);
-  await expect.poll(() => Promise.all([a, b].map(filesOnDevice))).toEqual([0, 1]);
+  await expect.poll(() => Promise.all([a, b].map(countMediaFiles))).toEqual([0, 1]);
 });

@@ -2,6 +2,7 @@ import { addChat } from '../../dev/data/chat.js';
 import { button, COMPUTER, enterContactAndCode, field, row, tab } from '../../dev/drive/app.js';
 import { catchCode } from '../../dev/drive/backend.js';
 import { composer, history, message } from '../../dev/drive/chat.js';
+import { storedOnDevice } from '../../dev/drive/storage.js';
 import { expect, test } from '../support/browser.js';
 import { addAnnsCompany, newEmail } from '../support/organisation.js';
 import { checkScreen } from '../support/screens.js';
@@ -103,7 +104,7 @@ test('a role change and a removal reach an open app at once', async ({ signedIn 
   await tab(benPage, 'Messages').click();
   await row(benPage, 'Crew').click();
   await expect(message(benPage, 'Secret plans')).toBeVisible();
-  const storage = () => benPage.evaluate(() => JSON.stringify(localStorage));
+  const storage = () => storedOnDevice(benPage);
   await expect.poll(storage).toContain('Secret');
 
   await row(annPage, 'Ben Tester').click();

@@ -3,6 +3,7 @@ import { addMessages } from '../../dev/data/chat.js';
 import { button, row, tab } from '../../dev/drive/app.js';
 import { deliveriesTo } from '../../dev/drive/backend.js';
 import { composer, drawnTexts, history, message, sendText } from '../../dev/drive/chat.js';
+import { untilCached } from '../../dev/drive/storage.js';
 import { expect, test } from '../support/browser.js';
 import { addCrew, numbered, storedMessages } from '../support/chat.js';
 
@@ -126,11 +127,7 @@ test('a restart while offline shows cached chats, and keeps the outbox and the d
   const page = await signedIn(ann, { path, serviceWorkers: 'allow' });
   await expect(message(page, 'Earlier')).toBeVisible();
   await page.evaluate(() => navigator.serviceWorker.ready);
-  await page.waitForFunction(() =>
-    ['latestMessages', 'conversations', 'chatStates'].every((name) =>
-      Object.keys(localStorage).join().includes(name),
-    ),
-  );
+  await untilCached(page, 'latestMessages', 'conversations', 'chatStates');
 
   await page.context().setOffline(true);
   await sendText(page, 'Queued');

@@ -5,15 +5,11 @@ import { customerOf, leadOf, orderOf } from '../../dev/data/sales.js';
 import { button, COMPUTER, row } from '../../dev/drive/app.js';
 import { callerFor } from '../../dev/drive/backend.js';
 import { message, sendText } from '../../dev/drive/chat.js';
+import { untilCached } from '../../dev/drive/storage.js';
 import { expect, test } from '../support/browser.js';
 import { addCrew, numbered } from '../support/chat.js';
 import { addOffice, MONDAY } from '../support/office.js';
 import { checkScreen } from '../support/screens.js';
-
-const untilChatIsSaved = (page) =>
-  expect
-    .poll(() => page.evaluate(() => Object.keys(localStorage).join()))
-    .toContain('latestMessages');
 
 /** Everything is about a harbour. Max may read all but what is also called secret. */
 async function addHarbour() {
@@ -81,7 +77,7 @@ test('workplace: one search finds people, chats, messages, apps and records, onl
   ]);
   await checkScreen(page, 'search');
   await row(main, 'Meet at the harbour').click();
-  await untilChatIsSaved(page);
+  await untilCached(page, 'latestMessages');
   await page.keyboard.press('Escape');
 
   await button(main, 'More tasks').click();
@@ -112,7 +108,7 @@ test('offline, a hit among the saved messages opens its chat at that message', a
     ...numbered(people.ann, 1, 30),
   ]);
   const page = await signedIn(ann, { path });
-  await untilChatIsSaved(page);
+  await untilCached(page, 'latestMessages');
   await page.goto('/search');
   await page.getByRole('searchbox').waitFor();
 

@@ -5,6 +5,7 @@ import { storeAll } from '../../dev/data/company.js';
 import { announcementOf, leaveOn, reportOf, requestOf, taskOf } from '../../dev/data/office.js';
 import { customerOf, leadOf, orderOf } from '../../dev/data/sales.js';
 import { button, field, row, tab } from '../../dev/drive/app.js';
+import { storedOnDevice } from '../../dev/drive/storage.js';
 import { fetchRows } from '../../functions/platform/database.js';
 import { expect, test } from '../support/browser.js';
 import { addOffice, expectNotices, MONDAY } from '../support/office.js';
@@ -84,9 +85,7 @@ test('workplace: the unread list says who is away, and Remind reaches only those
   await row(page, 'On leave until').click();
   await expect(field(page, 'Message')).toBeVisible();
   await expect(page.getByText('On leave until')).toBeVisible();
-  expect(
-    await page.evaluate(() => document.body.textContent + JSON.stringify(localStorage)),
-  ).not.toMatch(/\bsick\b/i);
+  expect((await page.textContent('body')) + (await storedOnDevice(page))).not.toMatch(/\bsick\b/i);
 });
 
 test('workplace: leave covers itself, and a task due during it warns first', async ({

@@ -6,7 +6,7 @@ import pLimit from 'p-limit';
 import { addChat, addMessages, chatStateOf } from '../../dev/data/chat.js';
 import { addCompany, storeAll } from '../../dev/data/company.js';
 import { taskOf } from '../../dev/data/office.js';
-import { audit } from './support/audit.js';
+import { audit, expectListsToShowWhatWasHeard } from './support/audit.js';
 import { taskDetails } from './support/deeds.js';
 import { test } from './support/fixtures.js';
 import { createPerson } from './support/person.js';
@@ -69,6 +69,8 @@ async function stirLists(company, { member, assignee, chat }) {
 async function playRound(company, group) {
   const chat = await addChat(company, { name: 'Crew', members: group.map(({ member }) => member) });
   await Promise.all(group.map((person) => person.sendIn(chat).then(person.settle)));
+  // The extra rows would also refresh a list that the app itself had left stale.
+  await Promise.all(group.map(expectListsToShowWhatWasHeard));
   for (const person of group) await untilStored(() => stirLists(company, person));
   const faults = await Promise.all(group.map((person) => audit(company, person)));
   expect(faults.flat()).toEqual([]);

@@ -5,6 +5,7 @@ import { showSuccess } from '../../src/utils/toast';
 import { noteSignOut } from '../../src/services/auth/account';
 import { addAcme, fill, findText, launch, launchAsAnn, press } from './support/app';
 import { backend } from './support/backend';
+import { disk } from './support/fileSystem';
 
 test('a new user signs in with a code and creates a company', async () => {
   backend.functions = {
@@ -55,7 +56,7 @@ test('signing out leaves nothing on the phone', async () => {
   await press('Me', 'tab');
   await press('Sign out');
   await findText(/Drafts are deleted/);
-  expect((await AsyncStorage.getAllKeys()).join()).toContain('/cache/members');
+  expect([...disk.values()].join()).toContain('Ben Ito');
   await userEvent.press(screen.getByLabelText('Sign out'));
 
   await findText('Everyone at work, in one place');
@@ -63,6 +64,7 @@ test('signing out leaves nothing on the phone', async () => {
   await waitFor(async () =>
     expect((await AsyncStorage.getAllKeys()).filter(isPersonal)).toEqual([]),
   );
+  expect([...disk.keys()]).toEqual([]);
 });
 
 test('a toast shows over an open sheet, and outlives it', async () => {

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { radius, useTheme } from '../../theme';
 import Text from './Text';
 
-const MOST_SHOWN = 99;
+const MOST_SHOWN = 999;
 
 export default function CountBadge({ count, tone = 'brand', style }) {
   const { tones } = useTheme();

@@ -5,18 +5,26 @@ import EmptyState from './EmptyState';
 import SkeletonRows from './SkeletonRows';
 import Unavailable from './Unavailable';
 
+const OFFLINE = {
+  title: 'Not on this device yet',
+  message: 'It will load by itself when you are back online.',
+};
+const SERVER_FAULT = {
+  title: 'The server could not load this',
+  message: 'Muster keeps trying.',
+};
+
 /** Stands in for a live query's result while there is none: loading, offline, missing or denied. */
 export default function NotLoaded({ live }) {
-  const isOffline = useHeldFor(live.status === 'reconnecting', SECOND);
+  const isStuck = useHeldFor(live.status === 'reconnecting', SECOND);
 
   if (live.status === 'denied' || live.status === 'live') return <Unavailable />;
-  if (!isOffline) return <SkeletonRows />;
+  if (!isStuck) return <SkeletonRows />;
   return (
     <EmptyState
       icon={mdiCloudOffOutline}
       tone="slate"
-      title="Not on this device yet"
-      message="It will load by itself when you are back online."
+      {...(live.hasServerFault ? SERVER_FAULT : OFFLINE)}
     />
   );
 }

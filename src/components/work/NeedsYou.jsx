@@ -1,19 +1,33 @@
-import { mdiCheckAll } from '@mdi/js';
+import { mdiCheckAll, mdiCloudOffOutline, mdiSync } from '@mdi/js';
+import { useSelector } from 'react-redux';
 import { useRouter } from '../../hooks/useRouter';
+import { selectIsOnline } from '../../redux/connection';
 import Card from '../common/Card';
 import ListRow from '../common/ListRow';
 import Section from '../common/Section';
 import StatusPill from '../common/StatusPill';
 import { APP_LOOKS } from './appLooks';
 
-export default function NeedsYou({ needs }) {
+const UP_TO_DATE = {
+  icon: mdiCheckAll,
+  title: 'Nothing right now',
+  subtitle: 'You are up to date',
+};
+const CHECKING = { icon: mdiSync, tone: 'slate', title: 'Checking…', subtitle: 'One moment' };
+const OFFLINE = {
+  icon: mdiCloudOffOutline,
+  tone: 'slate',
+  title: 'Nothing on this device',
+  subtitle: 'There may be more when you are back online',
+};
+
+export default function NeedsYou({ needs, isCurrent }) {
   const router = useRouter();
+  const unsure = useSelector(selectIsOnline) ? CHECKING : OFFLINE;
   return (
     <Section title="Needs you">
       <Card>
-        {needs.length === 0 && (
-          <ListRow icon={mdiCheckAll} title="Nothing right now" subtitle="You are up to date" />
-        )}
+        {needs.length === 0 && <ListRow {...(isCurrent ? UP_TO_DATE : unsure)} />}
         {needs.map(({ app, title, subtitle, route, isOverdue }) => (
           <ListRow
             key={title}

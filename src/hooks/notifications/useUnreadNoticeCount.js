@@ -1,3 +1,3 @@
 import { useUnreadNotices } from './useUnreadNotices';
 
-export const useUnreadNoticeCount = () => useUnreadNotices().rows.length;
+export const useUnreadNoticeCount = () => useUnreadNotices().count;

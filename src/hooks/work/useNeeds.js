@@ -1,53 +1,44 @@
-import { dateAt } from '@muster/domain/calendar';
 import { nameOf } from '@muster/domain/directory/names';
-import { isOverdue, UNFINISHED } from '@muster/domain/tasks/task';
+import { isOverdue } from '@muster/domain/tasks/task';
 import { plural } from '@muster/domain/text';
-import { announcementsQuery } from '../../redux/announcements/queries';
-import { reportsQuery } from '../../redux/reports/queries';
 import { approvalsQuery } from '../../redux/requests/queries';
-import { tasksQuery } from '../../redux/tasks/queries';
-import { useIsUnread } from '../announcements/useIsUnread';
-import { useWorkplace } from '../attendance/useWorkplace';
-import { useMe, useMembersById } from '../directory/usePeople';
+import { useMembersById } from '../directory/usePeople';
 import { useLive } from '../useLive';
 import { useNow } from '../useNow';
 import { useOwedToday } from './useOwedToday';
+import { useDueTasks, useUnreadNews, useUnreadReports } from './useWaiting';
 
-/** One row for some `items`. It opens the item if there is only one, and else their list. */
-function needFor(items, { noun, suffix = '', describe, one: [route, param], many, ...row }) {
+/** One row for a list of waiting items. It opens the item if there is only one, and else their list. */
+function needFor(
+  { rows, unlisted },
+  { noun, suffix = '', describe, one: [route, param], many, ...row },
+) {
+  const count = rows.length + unlisted;
   return (
-    items.length > 0 && {
-      count: items.length,
-      title: plural(items.length, noun) + suffix,
-      subtitle: [...new Set(items.map(describe))].join(', '),
-      route: items.length === 1 ? [route, { [param]: items[0].id }] : many,
+    count > 0 && {
+      count,
+      title: plural(count, noun) + suffix,
+      subtitle: [...new Set(rows.map(describe))].join(', '),
+      route: count === 1 && unlisted === 0 ? [route, { [param]: rows[0].id }] : many,
       ...row,
     }
   );
 }
 
-/** What waits for the user, as `{ app, title, subtitle, route, count, isOverdue }`. */
+/**
+ * What waits for the user: `needs`, each as `{ app, title, subtitle, route, count, isOverdue }`, and
+ * `isCurrent` once the server has answered.
+ */
 export function useNeeds() {
   const now = useNow();
-  const me = useMe();
   const membersById = useMembersById();
-  const { timeZone } = useWorkplace();
-  const requests = useLive(approvalsQuery, { isDecided: false }).rows;
-  const tasks = useLive(tasksQuery, { side: 'assigned', isFinished: false }).rows;
-  const reports = useLive(reportsQuery, { side: 'recipientId', isUnread: true }).rows;
-  const announcements = useLive(announcementsQuery).rows;
-  const isUnread = useIsUnread(announcements);
-
+  const requests = useLive(approvalsQuery, { isDecided: false });
+  const due = useDueTasks(now);
+  const reports = useUnreadReports();
+  const news = useUnreadNews();
   const nameIn = (field) => (item) => nameOf(membersById.get(item[field]));
-  const today = dateAt(now, timeZone);
-  const due = tasks.filter(
-    ({ status, dueAt }) => UNFINISHED.includes(status) && dateAt(dueAt, timeZone) <= today,
-  );
-  const news = announcements.filter(
-    (announcement) => announcement.publishedAt > me.joinedAt && isUnread(announcement),
-  );
 
-  return [
+  const needs = [
     needFor(requests, {
       app: 'approvals',
       noun: 'request',
@@ -63,18 +54,15 @@ export function useNeeds() {
       describe: ({ title }) => title,
       one: ['Task', 'taskId'],
       many: ['Tasks'],
-      isOverdue: due.some((task) => isOverdue(task, now)),
+      isOverdue: due.rows.some((task) => isOverdue(task, now)),
     }),
-    needFor(
-      reports.filter(({ readAt }) => !readAt),
-      {
-        app: 'reports',
-        noun: 'unread report',
-        describe: nameIn('authorId'),
-        one: ['Report', 'reportId'],
-        many: ['Reports', { show: 'received' }],
-      },
-    ),
+    needFor(reports, {
+      app: 'reports',
+      noun: 'unread report',
+      describe: nameIn('authorId'),
+      one: ['Report', 'reportId'],
+      many: ['Reports', { show: 'received' }],
+    }),
     needFor(news, {
       app: 'announcements',
       noun: 'unread announcement',
@@ -84,4 +72,6 @@ export function useNeeds() {
     }),
     ...useOwedToday().map((need) => ({ ...need, count: 1 })),
   ].filter(Boolean);
+  const isCurrent = [requests, due, reports, news].every(({ status }) => status === 'live');
+  return { needs, isCurrent };
 }

@@ -4,6 +4,7 @@ import {
   watchAnnouncementReaders,
   watchAnnouncements,
   watchReadMarks,
+  watchUnreadBetween,
 } from '../../services/announcements/announcements';
 import { liveQuery } from '../liveQuery';
 
@@ -13,5 +14,7 @@ export const announcementsQuery = liveQuery('announcements', watchAnnouncements,
 });
 
 export const readMarksQuery = liveQuery('readMarks', watchReadMarks, { pendingIn: readMarksPath });
+
+export const unreadBetweenQuery = liveQuery('unreadBetween', watchUnreadBetween);
 
 export const readersQuery = liveQuery('announcementReaders', watchAnnouncementReaders);

@@ -16,6 +16,7 @@ export const noticesQuery = liveQuery('notices', watchNotices, {
 
 export const unreadNoticesQuery = liveQuery('unreadNotices', watchUnreadNotices, {
   pageSize: 100,
+  isCounted: () => true,
   pendingIn: noticesPath,
 });
 

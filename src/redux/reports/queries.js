@@ -3,6 +3,7 @@ import { liveQuery } from '../liveQuery';
 
 export const reportsQuery = liveQuery('reports', watchReports, {
   pageSize: 30,
+  isCounted: ({ isUnread }) => isUnread,
   pendingIn: reportsPath,
   belongs: ({ fields, merge }, { side, memberId }) => !merge && fields[side] === memberId,
 });

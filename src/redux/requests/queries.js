@@ -8,4 +8,7 @@ export const myRequestsQuery = liveQuery('requestsOfMine', watchMyRequests, {
   belongs: ({ fields }, { kind }) => kindsListedWith(kind).includes(fields.kind),
 });
 
-export const approvalsQuery = liveQuery('requestsToDecide', watchApprovals, { pageSize: 30 });
+export const approvalsQuery = liveQuery('requestsToDecide', watchApprovals, {
+  pageSize: 30,
+  isCounted: ({ isDecided }) => !isDecided,
+});

@@ -9,16 +9,23 @@ import { useLive } from '../../hooks/useLive';
 import { useRouter } from '../../hooks/useRouter';
 import { useSend } from '../../hooks/useSend';
 import { noticesQuery } from '../../redux/notifications/queries';
-import { noticeRead } from '../../services/notifications/notices';
+import { noticeRead, olderNoticesRead } from '../../services/notifications/notices';
 import { showError } from '../../utils/toast';
 
 export default function NoticesScreen() {
   const router = useRouter();
   const send = useSend();
   const notices = useLive(noticesQuery);
-  const { rows: unread } = useUnreadNotices();
+  const unread = useUnreadNotices();
 
   const markRead = ({ id }) => send(noticeRead, { noticeId: id }).catch(showError);
+
+  function markAllRead() {
+    unread.rows.forEach(markRead);
+    if (unread.hasMore)
+      send(olderNoticesRead, { until: unread.storedRows.at(-1).createdAt }).catch(showError);
+  }
+
   function openNotice(notice) {
     if (!notice.readAt) markRead(notice);
     router.openPath(notice.path);
@@ -28,10 +35,10 @@ export default function NoticesScreen() {
     <Screen
       title="Notifications"
       actions={[
-        unread.length > 0 && {
+        unread.count > 0 && {
           icon: mdiCheckAll,
           label: 'Mark all as read',
-          onPress: () => unread.forEach(markRead),
+          onPress: markAllRead,
         },
         {
           icon: mdiCogOutline,

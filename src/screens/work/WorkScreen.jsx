@@ -18,7 +18,7 @@ import { useNeeds } from '../../hooks/work/useNeeds';
 export default function WorkScreen() {
   const router = useRouter();
   const isManager = hasRole(useMe(), 'manager');
-  const needs = useNeeds();
+  const { needs, isCurrent } = useNeeds();
   const noticeCount = useUnreadNoticeCount();
   const approvals = needs.find(({ app }) => app === 'approvals')?.count;
 
@@ -28,7 +28,7 @@ export default function WorkScreen() {
       actions={[{ icon: mdiMagnify, label: 'Search', onPress: () => router.open('Search') }]}
     >
       <Page>
-        <NeedsYou needs={needs} />
+        <NeedsYou needs={needs} isCurrent={isCurrent} />
         <MyTeamToday />
         <Section title="Apps">
           <AppGrid counts={{ approvals }} />

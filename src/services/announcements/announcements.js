@@ -1,6 +1,8 @@
 import { recordTerms } from '@muster/domain/search/records';
+import { MINUTE } from '@muster/domain/time';
 import { companyPath } from '../backend/paths';
-import { call } from '../backend/requests';
+import { watchByPolling } from '../backend/poll';
+import { call, fetchCount } from '../backend/requests';
 import { watchDocument, watchQuery } from '../backend/watch';
 import { newClientId, outboxItem } from '../outbox/items';
 
@@ -20,6 +22,25 @@ export const watchReadMarks = (params, listener) =>
     { path: readMarksPath(params), where: [['publishedAt', '>=', params.since]] },
     listener,
   );
+
+/** One row, `{ count }`: how many of those published between two times the user has yet to open. */
+export function watchUnreadBetween({ after, before, ...scope }, listener) {
+  const where = [
+    ['publishedAt', '>', after],
+    ['publishedAt', '<', before],
+  ];
+  const path = announcementsPath(scope);
+
+  async function count() {
+    const [all, own, opened] = await Promise.all([
+      fetchCount({ path, where }),
+      fetchCount({ path, where: [['authorId', '==', scope.memberId], ...where] }),
+      fetchCount({ path: readMarksPath(scope), where }),
+    ]);
+    return [{ count: Math.max(all - own - opened, 0) }];
+  }
+  return watchByPolling(count, 30 * MINUTE, listener);
+}
 
 export const watchAnnouncementReaders = (params, listener) =>
   watchDocument(`${announcementsPath(params)}/${params.announcementId}/readers/all`, listener);

@@ -1,4 +1,5 @@
 import { fetchSettings } from '../../config/settings';
+import { reloadIfRedeployed } from '../device/redeploy';
 
 let opening = null;
 
@@ -6,7 +7,7 @@ async function open() {
   // Firebase is half of the app's code, so it loads after the cached screens have painted.
   const [settings, { openClient }] = await Promise.all([
     fetchSettings(),
-    import('../firebase/client'),
+    import('../firebase/client').catch(reloadIfRedeployed),
   ]);
   return openClient(settings);
 }

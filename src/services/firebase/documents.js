@@ -3,17 +3,18 @@ import { encodeTimes, toRow } from '@muster/domain/storedTimes';
 import * as full from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
 
-function buildQuery(sdk, store, { path, where = [], orderBy = [], limit }) {
+function buildQuery(sdk, store, { path, where = [], orderBy = [], after, limit }) {
+  const pathOf = (field) => (field === 'id' ? sdk.documentId() : field);
+  const encode = (value, field) => encodeTimes(value, sdk.Timestamp, field);
   const filters = where.map(([field, operator, value]) =>
-    sdk.where(
-      field === 'id' ? sdk.documentId() : field,
-      operator,
-      encodeTimes(value, sdk.Timestamp, field),
-    ),
+    sdk.where(pathOf(field), operator, encode(value, field)),
   );
-  const orders = orderBy.map(([field, direction]) => sdk.orderBy(field, direction));
+  const orders = orderBy.map(([field, direction]) => sdk.orderBy(pathOf(field), direction));
+  const starts = after
+    ? [sdk.startAfter(...orderBy.map(([field], index) => encode(after[index], field)))]
+    : [];
   const limits = limit ? [sdk.limit(limit)] : [];
-  return sdk.query(sdk.collection(store, path), ...filters, ...orders, ...limits);
+  return sdk.query(sdk.collection(store, path), ...filters, ...orders, ...starts, ...limits);
 }
 
 const mapFields = (fields, convert) =>

@@ -20,3 +20,12 @@ export const noticeRead = ({ noticeId, ...scope }) =>
     merge: true,
     quiet: true,
   });
+
+/** For the unread notices that lie beyond the device's page: all up to a time. */
+export const olderNoticesRead = ({ until, ...scope }) =>
+  outboxItem({
+    path: `${noticesPath(scope)}/older`,
+    merge: true,
+    quiet: true,
+    call: { name: 'notifications.markReadUntil', input: { until } },
+  });

@@ -1,74 +1,60 @@
+import hash from '@emotion/hash';
 import { logWarning } from '../../utils/log';
+import { listFiles, readText, removeFiles, writeFile } from './files';
+import { DEVICE_FORMAT } from './migrations';
 
-// AsyncStorage holds about 5 MB in all and 2 MB in a row. The rest is left for the outbox and drafts.
-const BUDGET_BYTES = 3_500_000;
-const PART_BYTES = 1_500_000;
-const ROWS_PER_PART = 500;
+const BUDGET = { bytes: 40_000_000, lists: 500 };
 const SAVE_DELAY = 200;
 
-const sizeOf = (value) => new TextEncoder().encode(JSON.stringify(value)).length;
+export const isCachedList = (fileKey) => fileKey.includes('/cache/lists.');
 
-const partKey = (key, index) => `${key}#${index}`;
-
-/** Copies of server rows. Anything here may be dropped, the longest unsaved first. */
-export function createCache(shelf, budget = BUDGET_BYTES) {
+/** Copies of server rows, a file for each list. Past the budget, the longest unsaved go first. */
+export function createCache(memberId, budget = BUDGET) {
+  const folder = `${memberId}/cache/lists.${DEVICE_FORMAT}/`;
+  const fileOf = (key) => `${folder}${key.match(/^\w+/)}-${hash(key)}.json`;
   const waiting = new Map();
+  const held = new Set();
   let sizes = null;
   let queue = Promise.resolve();
   let timer = null;
   let isClosed = false;
 
+  async function takeStock() {
+    const lists = (await listFiles()).filter(({ key }) => isCachedList(key));
+    const isCurrent = ({ key }) => key.startsWith(folder);
+    await removeFiles(lists.filter((file) => !isCurrent(file)).map(({ key }) => key));
+    const oldestFirst = lists.filter(isCurrent).sort((a, b) => a.savedAt - b.savedAt);
+    return new Map(oldestFirst.map(({ key, size }) => [key, size]));
+  }
+
   function inTurn(work) {
     queue = queue
       .then(async () => {
-        if (!sizes) {
-          const saved = (await shelf.readAll()).sort(([, a], [, b]) => a.savedAt - b.savedAt);
-          sizes = new Map(saved.map(([key, part]) => [key, sizeOf(part)]));
-        }
+        sizes ??= await takeStock();
         if (!isClosed) await work();
       })
       .catch(logWarning);
     return queue;
   }
 
-  async function evict(isUnwanted) {
-    for (const [key, size] of [...sizes]) {
-      if (!isUnwanted(key, size)) continue;
-      sizes.delete(key);
-      await shelf.remove(key);
+  function trimTo({ bytes, lists }) {
+    let total = [...sizes.values()].reduce((sum, size) => sum + size, 0);
+    const dropped = [];
+    for (const [file, size] of sizes) {
+      if (held.has(file) || (total <= bytes && sizes.size <= lists)) continue;
+      total -= size;
+      sizes.delete(file);
+      dropped.push(file);
     }
-  }
-
-  function makeRoom(needed) {
-    let excess = [...sizes.values()].reduce((sum, size) => sum + size, needed - budget);
-    return evict((key, size) => {
-      const isOver = excess > 0;
-      excess -= size;
-      return isOver;
-    });
+    return removeFiles(dropped);
   }
 
   async function save(key, list) {
-    await evict((other) => other.startsWith(partKey(key, '')));
-    if (!list) return;
-
-    const { rows, hasMore } = list;
-    const head = {
-      savedAt: Date.now(),
-      parts: Math.ceil(rows.length / ROWS_PER_PART) || 1,
-      hasMore,
-    };
-    for (let index = 0; index < head.parts; index += 1) {
-      const part = {
-        ...head,
-        rows: rows.slice(index * ROWS_PER_PART, (index + 1) * ROWS_PER_PART),
-      };
-      const size = sizeOf(part);
-      if (size > Math.min(PART_BYTES, budget)) return;
-      await makeRoom(size);
-      await shelf.write(partKey(key, index), part);
-      sizes.set(partKey(key, index), size);
-    }
+    const file = fileOf(key);
+    const text = list && JSON.stringify({ key, list });
+    await (text ? writeFile(file, text) : removeFiles([file]));
+    sizes.delete(file);
+    if (text) sizes.set(file, text.length);
   }
 
   async function saveWaiting() {
@@ -77,29 +63,35 @@ export function createCache(shelf, budget = BUDGET_BYTES) {
       await save(key, list).catch(logWarning);
       if (waiting.get(key) === list) waiting.delete(key);
     }
+    await trimTo(budget);
   }
 
   return {
-    /** Resolves to `{ rows, hasMore }`, or null. */
+    /** Resolves to what was written under the key, or null. */
     async read(key) {
       if (waiting.has(key)) return waiting.get(key);
-      const first = await shelf.read(partKey(key, 0));
-      if (!first) return null;
-
-      const rest = await Promise.all(
-        Array.from({ length: first.parts - 1 }, (_, index) => shelf.read(partKey(key, index + 1))),
-      );
-      if (rest.some((part) => part?.savedAt !== first.savedAt)) return null;
-      return { rows: [first, ...rest].flatMap((part) => part.rows), hasMore: first.hasMore };
+      const saved = JSON.parse(await readText(fileOf(key)));
+      // Two keys can have one hash.
+      return saved?.key === key ? saved.list : null;
     },
 
-    /** Saves `{ rows, hasMore }` shortly, or with null forgets the key. */
+    /** Saves a list shortly, or with null forgets the key. */
     write(key, list) {
       waiting.set(key, list);
       timer ??= setTimeout(() => inTurn(saveWaiting), SAVE_DELAY);
     },
 
-    clear: () => inTurn(() => evict(() => true)),
+    /**
+     * Spares a list that is in use, until the function that it returns is called. What the app needs
+     * to start is always in use, and so is never dropped.
+     */
+    hold(key) {
+      held.add(fileOf(key));
+      return () => held.delete(fileOf(key));
+    },
+
+    /** Drops all that is not in use. */
+    giveWay: () => inTurn(() => trimTo({ bytes: 0, lists: 0 })),
 
     /** Resolves once nothing more will be written. */
     close() {

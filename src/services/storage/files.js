@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-// Bytes that are too large for AsyncStorage. A key is `<member id>/<shelf>/<name>`.
+// What is too large for AsyncStorage. A key is `<member id>/<shelf>/<name>`.
 
 const rootIn = (folder) => new Directory(folder, 'muster.1');
 
@@ -32,16 +32,23 @@ export async function findFile(key) {
 
 export const readBytes = (uri) => new File(uri).bytes();
 
+/** Resolves to null if there is no such file. */
+export async function readText(key) {
+  const file = fileAt(key);
+  return file.exists ? file.text() : null;
+}
+
 /** Drops the copy that a picker, the camera or the recorder left in the app's cache. */
 export function dropTemporary(uri) {
   if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
 }
 
-export async function writeFile(key, bytes) {
+/** `content` is bytes or a text. */
+export async function writeFile(key, content) {
   // Written aside, so that half a file is never taken for a whole one.
   const unfinished = fileAt(`${key}.part`);
   unfinished.create({ intermediates: true, overwrite: true });
-  unfinished.write(bytes);
+  unfinished.write(content);
   unfinished.moveSync(fileAt(key), { overwrite: true });
 }
 

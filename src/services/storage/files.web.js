@@ -18,9 +18,12 @@ export async function findFile(key) {
 
 export const readBytes = async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer());
 
+export const readText = async (key) => (await get(key, store))?.text() ?? null;
+
 export const dropTemporary = (uri) => URL.revokeObjectURL(uri);
 
-export const writeFile = (key, bytes, type) => set(key, new File([bytes], key, { type }), store);
+export const writeFile = (key, content, type) =>
+  set(key, new File([content], key, { type }), store);
 
 export async function removeFiles(keys) {
   for (const key of keys) {

@@ -10,7 +10,7 @@ export function refuseAsFull(error) {
 
 /** A member's three kinds of storage. What they wrote themselves outranks the cache. */
 export function openMemberStorage(memberId) {
-  const cache = createCache(memberShelf(memberId, 'cache'));
+  const cache = createCache(memberId);
 
   function preciousShelf(name) {
     const shelf = memberShelf(memberId, name);
@@ -21,7 +21,7 @@ export function openMemberStorage(memberId) {
       // The second try must not undo a write or a removal that came meanwhile.
       const writing = shelf
         .write(key, value)
-        .catch(() => cache.clear().then(() => isNewest() && shelf.write(key, value)))
+        .catch(() => cache.giveWay().then(() => isNewest() && shelf.write(key, value)))
         .catch(refuseAsFull)
         .finally(() => isNewest() && newestWrites.delete(key));
       newestWrites.set(key, writing);

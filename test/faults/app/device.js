@@ -67,6 +67,11 @@ export const findFile = async (key) =>
 export const readBytes = async (uri) =>
   new Uint8Array(Buffer.from(await askStorage('getItem', uri), 'base64'));
 
+export async function readText(key) {
+  const saved = await askStorage('getItem', FILES + key);
+  return saved && Buffer.from(saved, 'base64').toString();
+}
+
 export const writeFile = (key, bytes) =>
   askStorage('setItem', FILES + key, Buffer.from(bytes).toString('base64'));
 

@@ -20,6 +20,7 @@ import { createMedia } from '../../../src/services/media/local';
 import { savedTask } from '../../../src/services/tasks/tasks';
 import { answer } from '../support/messages.js';
 import { bringToFront, setOnline } from './device.js';
+import { rowsHeardIn } from './firestore.js';
 
 const DRAFT = 'composer';
 const BUILDERS = { chatStateChange, messageEdit, outgoingMessage, savedTask };
@@ -47,7 +48,8 @@ function openLists(conversationId) {
 function showList({ name, query, params }) {
   const { rows, ...list } = query.select(getState(), params);
   const pending = selectPendingItems(getState(), query, params);
-  return [name, { ...list, rows: rowsWithPending(query, params, rows, pending) }];
+  const heard = rowsHeardIn(query.pendingIn(params));
+  return [name, { ...list, heard, rows: rowsWithPending(query, params, rows, pending) }];
 }
 
 answer(workerData.commandPort, {

@@ -6,7 +6,7 @@ import { expect } from '@playwright/test';
 import { fetchRows } from '../../../functions/platform/database.js';
 import { labelIn } from './deeds.js';
 
-const NO_ANSWER = 'The server did not answer.';
+const NO_ANSWER = ['The server did not answer.', 'The server was busy.'];
 
 // The emulator sometimes garbles a stream, and each time the SDK waits about a minute.
 const CATCH_UP_WITHIN = 5 * MINUTE;
@@ -48,6 +48,25 @@ function overtakers({ ledger, device }, messages) {
 
 const byId = (rows) => Object.fromEntries(rows.map((row) => [row.id, row]));
 
+/** What is wrong with a tab's lists, by what the SDK has told it. */
+const ownFaultsIn = (lists) =>
+  Object.entries(lists).flatMap(([name, { status, rows, heard }]) => {
+    if (status !== 'live') return `${name} are ${status}`;
+    const shown = byId(rows);
+    const isShown = (row) => isDeepStrictEqual(shown[row.id], withoutTerms(row));
+    return heard.filter((row) => !isShown(row)).map(({ id }) => `${name}/${id} is stale`);
+  });
+
+/** Fails unless each list is live, and shows all that its listener was told. */
+export async function expectListsToShowWhatWasHeard({ device }) {
+  for (const tab of device.tabs) {
+    await tab('bringToFront');
+    await expect
+      .poll(() => tab('lists').then(ownFaultsIn), { timeout: CATCH_UP_WITHIN, intervals: [250] })
+      .toEqual([]);
+  }
+}
+
 async function expectScreensToShow(device, fresh) {
   const wanted = { ...fresh, chatStates: byId(fresh.chatStates) };
   for (const tab of device.tabs) {
@@ -88,7 +107,8 @@ export async function audit(company, person) {
     note('out of order', `message ${label}`);
   if (writeIdIn(byId(fresh.chatStates)[chat.id]?.writeId) !== ledger.lastPin?.id)
     note('out of order', 'a pin');
-  for (const { reason } of device.failures) note(reason !== NO_ANSWER && 'refused', `“${reason}”`);
+  for (const { reason } of device.failures)
+    note(!NO_ANSWER.includes(reason) && 'refused', `“${reason}”`);
 
   await expectScreensToShow(device, fresh);
   return faults;

@@ -12,6 +12,16 @@ const swapDevice = {
     })),
 };
 
+const witnessListeners = {
+  name: 'witness',
+  setup: (bundler) =>
+    bundler.onResolve({ filter: /^firebase\/firestore$/ }, ({ importer }) =>
+      importer.startsWith(fromRoot('src'))
+        ? { path: fromRoot('test/faults/app/firestore.js') }
+        : null,
+    ),
+};
+
 /** Bundles the phone's code and its build of Firebase Auth. Node loads the other libraries itself. */
 export const bundleApp = (outfile) =>
   build({
@@ -29,5 +39,5 @@ export const bundleApp = (outfile) =>
       ...['app', 'firestore', 'functions'].map((name) => `firebase/${name}`),
       ...['app', 'component', 'logger', 'util'].map((name) => `@firebase/${name}`),
     ],
-    plugins: [swapDevice],
+    plugins: [swapDevice, witnessListeners],
   });

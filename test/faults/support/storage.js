@@ -3,16 +3,15 @@ export function createStorage() {
   const texts = new Map();
   let quota = Infinity;
 
-  const sizeOf = (isCounted = () => true) =>
-    [...texts].reduce((sum, [key, text]) => sum + (isCounted(key) ? text.length : 0), 0);
+  const sizeOf = () => [...texts.values()].reduce((sum, text) => sum + text.length, 0);
   const getItem = (key) => texts.get(key) ?? null;
 
   return {
     keys: (part) => [...texts.keys()].filter((key) => key.includes(part)),
 
-    /** Leaves room for so many more characters, if the app gives up its cache. */
+    /** Leaves room for so many more characters, and for what the cache gives up. */
     leaveRoom(room) {
-      quota = sizeOf((key) => !key.includes('/cache/')) + room;
+      quota = sizeOf() + room;
     },
 
     calls: {

@@ -23,7 +23,7 @@ function watch(watcher) {
   return () => watchers.delete(watcher);
 }
 
-function runQuery({ path, where = [], orderBy = [], limit }) {
+function runQuery({ path, where = [], orderBy = [], after, limit }) {
   const rows = [...documents]
     .filter(([key, row]) => key === `${path}/${row.id}`)
     .map(([, row]) => row)
@@ -35,7 +35,11 @@ function runQuery({ path, where = [], orderBy = [], limit }) {
       (a, b) => ((a[name] > b[name]) - (a[name] < b[name])) * (direction === 'desc' ? -1 : 1),
     );
   }
-  return rows.slice(0, limit);
+  const isPastStart = (row) => {
+    const index = orderBy.findIndex(([name], place) => row[name] !== after[place]);
+    return index >= 0 && row[orderBy[index][0]] > after[index];
+  };
+  return (after ? rows.filter(isPastStart) : rows).slice(0, limit);
 }
 
 export const backend = {

@@ -3,6 +3,8 @@
 /** Bytes by URI. */
 export const disk = new Map();
 
+const writeTimes = new Map();
+
 export const Paths = { document: { uri: 'file:///document' }, cache: { uri: 'file:///cache' } };
 
 class Entry {
@@ -31,12 +33,21 @@ export class File extends Entry {
     return disk.get(this.uri).length;
   }
 
+  get lastModified() {
+    return writeTimes.get(this.uri);
+  }
+
   async bytes() {
+    return disk.get(this.uri);
+  }
+
+  async text() {
     return disk.get(this.uri);
   }
 
   write(bytes) {
     disk.set(this.uri, bytes);
+    writeTimes.set(this.uri, Date.now());
   }
 
   moveSync(target) {
