@@ -1,3 +1,4 @@
+const { dirname, join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
@@ -10,16 +11,20 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: false, inlineRequires: true },
 });
 
-function contextFor(name, context) {
-  // These would otherwise be bundled twice, as an ES module and as CommonJS.
-  if (/^(@reduxjs\/|immer$|react-hook-form$|reselect$)/.test(name))
-    return { ...context, isESMImport: true };
-  // Its React Native build overflows the stack on bytes of 128 KiB or more. The browser's does not.
-  if (name === '@firebase/firestore/lite') return { ...context, unstable_conditionsByPlatform: {} };
-  return context;
-}
+// These would otherwise be bundled twice, as an ES module and as CommonJS.
+const ONLY_AS_ES_MODULE = /^(@reduxjs\/|immer$|react-hook-form$|reselect$)/;
 
-config.resolver.resolveRequest = (context, name, platform) =>
-  context.resolveRequest(contextFor(name, context), name, platform);
+// Its React Native build overflows the stack on bytes of 128 KiB or more, so phones get this one too.
+const FIRESTORE_LITE_FOR_BROWSERS = join(
+  dirname(require.resolve('@firebase/firestore/package.json')),
+  require('@firebase/firestore/package.json').exports['./lite'].default,
+);
+
+config.resolver.resolveRequest = (context, name, platform) => {
+  if (name === '@firebase/firestore/lite')
+    return { type: 'sourceFile', filePath: FIRESTORE_LITE_FOR_BROWSERS };
+  const asked = ONLY_AS_ES_MODULE.test(name) ? { ...context, isESMImport: true } : context;
+  return context.resolveRequest(asked, name, platform);
+};
 
 module.exports = config;

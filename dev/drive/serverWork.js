@@ -1,7 +1,14 @@
 import { mock } from 'node:test';
-import { Firestore, Query, Transaction, WriteBatch } from 'firebase-admin/firestore';
+import {
+  AggregateQuery,
+  Firestore,
+  Query,
+  Transaction,
+  WriteBatch,
+} from 'firebase-admin/firestore';
 
 const READERS = [
+  [AggregateQuery, 'get'],
   [Firestore, 'getAll'],
   [Query, 'get'],
   [Transaction, 'get'],

@@ -14,7 +14,7 @@ const monthOf = (time) => new Date(time).toISOString().slice(0, 7);
 const usageRef = (company, time) => company.collection('alertUsage').doc(monthOf(time));
 
 /** The usage of all companies together. */
-export const totalsRef = (month) => database().collection('alertTotals').doc(month);
+const totalsRef = (month) => database().collection('alertTotals').doc(month);
 
 export const allowanceRef = (company) => company.collection('allowances').doc('alerts');
 

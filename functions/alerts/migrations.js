@@ -1,7 +1,7 @@
+import { noticeKeyOf } from '@muster/domain/alerts/records';
 import { isRollCall } from '@muster/domain/alerts/rollCall';
-import { FieldValue } from 'firebase-admin/firestore';
+import { broadcastRef } from '../notifications/notify.js';
 import { fetchRow } from '../platform/database.js';
-import { totalsRef } from './allowance.js';
 
 async function fetchEnd(alert, company, transaction) {
   const { sendId, conversationId, messageId, createdAt } = alert;
@@ -13,24 +13,22 @@ async function fetchEnd(alert, company, transaction) {
   return (await fetchRow(messageRef, transaction))?.recalled ? createdAt : null;
 }
 
-const withEnd =
-  (fields) =>
-  async (row, { ref, transaction }) =>
-    'endedAt' in row
-      ? null
-      : { ...fields, endedAt: await fetchEnd(row, ref.parent.parent, transaction) };
-
-export default [
-  { name: 'alerts-end', collection: 'alerts', change: withEnd({ nextObstacle: null }) },
-  { name: 'urgent-sends-end', collection: 'urgentSends', change: withEnd() },
-  {
-    name: 'alert-usage-totals',
-    collection: 'alertUsage',
-    // The empty change marks the month as added, in the same transaction.
-    change({ month, call = 0, sms = 0 }, { transaction }) {
-      const sums = { month, call: FieldValue.increment(call), sms: FieldValue.increment(sms) };
-      transaction.set(totalsRef(month), sums, { merge: true });
-      return {};
-    },
+/** A notice is keyed by its urgent send, or by the first alert of its part of a roll-call. */
+const migrationOf = (collection, fields) => ({
+  name: `${collection}-end`,
+  collection,
+  async change(row, { ref, transaction }) {
+    if ('endedAt' in row) return null;
+    const company = ref.parent.parent;
+    const noticeRef = broadcastRef(company, noticeKeyOf(row.id));
+    const [endedAt, notice] = await Promise.all([
+      fetchEnd(row, company, transaction),
+      fetchRow(noticeRef, transaction),
+    ]);
+    if (notice)
+      transaction.update(noticeRef, { topic: noticeKeyOf(row.sendId ?? row.id), asksToAct: true });
+    return { ...fields, endedAt };
   },
-];
+});
+
+export default [migrationOf('alerts', { nextObstacle: null }), migrationOf('urgentSends')];

@@ -1,21 +1,44 @@
+// Counted from read markers, as the app does. To keep that cheap, a member's `unreadChats` remembers
+// which chats were behind at an earlier count: no other can be, unless it has had a message since.
 import { markerOf, WRITTEN_KINDS } from '@muster/domain/chat/conversation';
+import { EVERYONE } from '@muster/domain/chat/mentions';
+import { indexById } from '@muster/domain/lists';
+import { MINUTE } from '@muster/domain/time';
 import { FieldPath } from 'firebase-admin/firestore';
-import { fetchCount, fetchRows, fetchRowsById, timestamp } from '../platform/database.js';
+import {
+  fetchCount,
+  fetchRow,
+  fetchRows,
+  fetchRowsById,
+  stored,
+  timestamp,
+} from '../platform/database.js';
 
-const CHATS_COUNTED = 20;
+const MOST_CHATS = 100;
 const MOST_COUNTED = 100;
+const REMEMBER_EVERY = 30 * MINUTE;
+// A trigger moves a chat's `lastMessageAt` some time after the message.
+const TRIGGER_DELAY = 5 * MINUTE;
 
-/** As the app counts: a muted chat counts only while it mentions the member. */
-async function countInChat(company, memberId, chat, state) {
-  const marker = markerOf({ joinedAt: {}, ...chat }, state, memberId);
-  if (chat.lastMessageAt <= marker) return 0;
+const fetchChatsSince = (company, memberId, time) =>
+  fetchRows(
+    company
+      .collection('conversations')
+      .where('memberIds', 'array-contains', memberId)
+      .where('lastMessageAt', '>', timestamp(time))
+      .orderBy('lastMessageAt', 'desc')
+      .limit(MOST_CHATS)
+      .select('lastMessageAt', new FieldPath('joinedAt', memberId)),
+  );
 
+/** A muted chat counts only while it mentions the member. */
+async function countInChat(company, memberId, { chat, state, marker }) {
   const unread = company
     .collection(`conversations/${chat.id}/messages`)
     .where('sentAt', '>', timestamp(marker))
     .orderBy('sentAt')
     .limit(MOST_COUNTED);
-  const mentions = unread.where('mentionIds', 'array-contains', memberId);
+  const mentions = unread.where('mentionIds', 'array-contains-any', [memberId, EVERYONE.id]);
   if (state?.muted && (await fetchCount(mentions)) === 0) return 0;
   return fetchCount(
     unread
@@ -25,30 +48,33 @@ async function countInChat(company, memberId, chat, state) {
   );
 }
 
-/**
- * The `badge` of a member's icon: unread notices, and unread messages in their latest chats.
- * `itemCount` is how many notices and chats those are.
- */
-export async function fetchUnread(company, memberId) {
-  const member = company.collection('members').doc(memberId);
-  const [notices, chats] = await Promise.all([
-    fetchCount(member.collection('notices').where('readAt', '==', null)),
-    fetchRows(
-      company
-        .collection('conversations')
-        .where('memberIds', 'array-contains', memberId)
-        .orderBy('lastMessageAt', 'desc')
-        .limit(CHATS_COUNTED)
-        .select('lastMessageAt', new FieldPath('joinedAt', memberId)),
-    ),
+async function countByChat(company, memberId) {
+  const now = Date.now();
+  const ref = company.collection('unreadChats').doc(memberId);
+  const { chats: known = [], knownAt = 0 } = (await fetchRow(ref)) ?? {};
+  const chats = indexById([...known, ...(await fetchChatsSince(company, memberId, knownAt))]);
+  const states = await fetchRowsById(company.collection(`members/${memberId}/chatStates`), [
+    ...chats.keys(),
   ]);
-  const states = await fetchRowsById(
-    member.collection('chatStates'),
-    chats.map(({ id }) => id),
-  );
-  const counts = await Promise.all(
-    chats.map((chat, index) => countInChat(company, memberId, chat, states[index])),
-  );
+
+  const behind = [...chats.values()]
+    .map((chat, index) => {
+      const state = states[index];
+      return { chat, state, marker: markerOf({ joinedAt: {}, ...chat }, state, memberId) };
+    })
+    .filter(({ chat, marker }) => chat.lastMessageAt > marker)
+    .slice(-MOST_CHATS);
+  if (now - knownAt > REMEMBER_EVERY)
+    await ref.set(stored({ chats: behind.map(({ chat }) => chat), knownAt: now - TRIGGER_DELAY }));
+  return Promise.all(behind.map((each) => countInChat(company, memberId, each)));
+}
+
+/** The `badge` of a member's icon, and the `itemCount` of unread notices and chats behind it. */
+export async function fetchUnread(company, memberId) {
+  const [notices, counts] = await Promise.all([
+    fetchCount(company.collection(`members/${memberId}/notices`).where('readAt', '==', null)),
+    countByChat(company, memberId),
+  ]);
   return {
     badge: counts.reduce((sum, count) => sum + count, notices),
     itemCount: notices + counts.filter(Boolean).length,

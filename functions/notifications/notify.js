@@ -6,7 +6,7 @@ import { digest } from '../platform/digest.js';
 
 const KEPT_FOR = 365 * DAY;
 
-const broadcastRef = (company, key) => company.collection('broadcasts').doc(digest(key));
+export const broadcastRef = (company, key) => company.collection('broadcasts').doc(digest(key));
 
 export const noticeRef = (company, memberId, key) =>
   company.collection('members').doc(memberId).collection('notices').doc(digest(key));

@@ -18,7 +18,7 @@ import { mannerOf } from './pushManner.js';
 const GROUPS_AT_ONCE = 3;
 const MOST_RETRIES = 8;
 const BODY_LENGTH = 240;
-// Counting one member's badge takes up to 60 reads.
+// Counting a badge takes about 10 reads, which would hold up a push to thousands.
 const MOST_BADGES = 50;
 // A message's trigger ends after a minute, and its retry would begin with the same members again.
 const LONGEST_ROUND = 40 * SECOND;

@@ -91,7 +91,7 @@ test('workplace: an alert that keeps trying calls whoever is silent, then tells 
   await button(page, 'Send SMS to 3 people').click();
   await expect(recipient('Cat')).toContainText('Call follows in');
   await expect(recipient('Dan')).toContainText('Call cannot follow: no phone number');
-  await button(bens, 'Confirm').click();
+  await button(bens.getByRole('alert', { name: 'Urgent alert' }), 'Confirm').click();
   await expect(recipient('Ben')).toContainText('Confirmed');
 
   await runJobsOf(company, Date.now() + 3 * MINUTE);

@@ -13,7 +13,16 @@ const OFFICE = { officeLat: 40.7, officeLng: -74 };
 
 const hashOf = (bytes) => createHash('sha256').update(bytes).digest('hex');
 
-const bodiesOf = (messages) => () => Array.from(messages(), ({ body }) => body);
+async function openLive(app, chat) {
+  const opened = app.openChat(chat.id);
+  await expect.poll(opened.status).toBe('live');
+  return opened;
+}
+
+const bodiesOf =
+  ({ messages }) =>
+  () =>
+    Array.from(messages(), ({ body }) => body);
 
 async function addPair() {
   const company = await addCompany({ ann: {}, ben: {} }, OFFICE);
@@ -31,9 +40,10 @@ for (const platform of ['android', 'ios']) {
     }) => {
       const { chat, ann, ben } = await addPair();
       const [{ phone, app }, other] = [await signIn(platform, ann), await signIn(platform, ben)];
-      const seenByBen = bodiesOf(other.app.openChat(chat.id));
+      const seenByBen = bodiesOf(await openLive(other.app, chat));
+      const seenAtFirst = bodiesOf(await openLive(app, chat));
       await other.app.say(chat.id, { body: '码头 2 🚚' });
-      await expect.poll(bodiesOf(app.openChat(chat.id))).toEqual(['码头 2 🚚']);
+      await expect.poll(seenAtFirst).toEqual(['码头 2 🚚']);
       await expect.poll(() => phone.hasStored('码头')).toBe(true);
 
       phone.setOnline(false);
@@ -53,7 +63,7 @@ for (const platform of ['android', 'ios']) {
     test('a photo, a 60 s clip and a 20 MB file arrive byte for byte', async ({ signIn }) => {
       const { chat, ann, ben } = await addPair();
       const [{ app }, { app: other }] = [await signIn(platform, ann), await signIn(platform, ben)];
-      const received = other.openChat(chat.id);
+      const { messages: received } = await openLive(other, chat);
 
       async function expectToArrive(prepare, content) {
         const mediaUrl = await prepare(content);

@@ -6,8 +6,13 @@ import { join } from 'node:path';
 import { expect, test } from '@playwright/test';
 import { fromRoot } from '../../scripts/paths.js';
 
-const { MUSTER_SETTINGS, ...shell } = process.env;
-const env = { ...shell, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
+const env = {
+  ...process.env,
+  MUSTER_SETTINGS: undefined,
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  CI: '1',
+};
 
 let root;
 

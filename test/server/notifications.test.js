@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { mentionFields } from '@muster/domain/chat/mentions';
-import { MINUTE } from '@muster/domain/time';
+import { DAY, MINUTE } from '@muster/domain/time';
 import { expect, test } from '@playwright/test';
 import { addChat, chatStateOf } from '../../dev/data/chat.js';
 import { addCompany, storeAll } from '../../dev/data/company.js';
@@ -11,6 +11,8 @@ import {
   deliveriesTo,
   setDeliveryMode,
 } from '../../dev/drive/backend.js';
+import { countServerWork } from '../../dev/drive/serverWork.js';
+import { fetchUnread } from '../../functions/notifications/badge.js';
 import { deliverBroadcast } from '../../functions/notifications/deliverBroadcast.js';
 import { forgetDevicesOf } from '../../functions/notifications/devices.js';
 import { notify } from '../../functions/notifications/notify.js';
@@ -182,4 +184,20 @@ test('a push names its tag, channel and urgency, and the count for the icon', as
     await requestFor('reports', '/reports/2'),
   ];
   expect(crowded).toMatchObject(Array(2).fill({ tag: 'work', channel: 'work', badge: 23 }));
+});
+
+test('a badge keeps an old unread chat, follows its marker, and reads no chat that is quiet and read', async () => {
+  const company = await addCompany({ ann: {}, ben: {} });
+  const { ann, ben } = company.people;
+  const messages = [{ from: ann, body: 'Old', sentAt: Date.now() - DAY }];
+  const members = [ann, ben];
+  const chat = await addChat(company, { name: 'Unread', members, messages });
+  for (let index = 0; index < 8; index += 1)
+    await addChat(company, { name: 'Quiet', members, lastMessageAt: 0 });
+  const count = async () => (await fetchUnread(company.ref, ben.id)).badge;
+
+  expect([await count(), await count()]).toEqual([1, 1]);
+  expect(await countServerWork(count)).toEqual({ reads: 5, writes: 0 });
+  await storeAll([chatStateOf(company, ben, chat, { readAt: Date.now() })]);
+  expect(await count()).toBe(0);
 });

@@ -34,14 +34,15 @@ hardware.files = disk;
 const { dispatch, getState } = createStore();
 const scoped = (params) => ({ ...selectScope(getState()), ...params });
 
-/** Returns a function that gives the chat's messages as they are shown, oldest first. */
+/** `messages()` gives them as they are shown, oldest first. */
 function openChat(conversationId) {
   const [query, params] = [latestMessagesQuery, scoped({ conversationId })];
   dispatch(query.endpoint.initiate(params));
-  return () => {
-    const pending = selectPendingItems(getState(), query, params);
-    const { rows } = query.select(getState(), params);
-    return [...rowsWithPending(query, params, rows, pending)].reverse();
+  const list = () => query.select(getState(), params);
+  const pending = () => selectPendingItems(getState(), query, params);
+  return {
+    status: () => list().status,
+    messages: () => [...rowsWithPending(query, params, list().rows, pending())].reverse(),
   };
 }
 

@@ -32,5 +32,6 @@ export default [
   },
   { ...serverOnly('broadcasts/first'), fields: { memberIds: [] } },
   serverOnly('mailQueues/owner'),
+  serverOnly('unreadChats/owner'),
   serverOnly('/pushDevices/{uid}'),
 ];
