@@ -1,14 +1,8 @@
 import { mock } from 'node:test';
-import {
-  AggregateQuery,
-  Firestore,
-  Query,
-  Transaction,
-  WriteBatch,
-} from 'firebase-admin/firestore';
+import { Firestore, Query, Transaction, WriteBatch } from 'firebase-admin/firestore';
 
 const READERS = [
-  [AggregateQuery, 'get'],
+  [Query, 'count'],
   [Firestore, 'getAll'],
   [Query, 'get'],
   [Transaction, 'get'],
