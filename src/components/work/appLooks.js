@@ -7,6 +7,7 @@ import {
   mdiChartLine,
   mdiCheckboxMarkedCircleOutline,
   mdiClockEditOutline,
+  mdiCloudAlertOutline,
   mdiEmailOutline,
   mdiMapMarkerPath,
   mdiMapMarkerRadiusOutline,
@@ -33,5 +34,6 @@ export const APP_LOOKS = {
   customers: { icon: mdiStorefrontOutline, tone: 'blue' },
   announcements: { icon: mdiBullhornOutline, tone: 'amber' },
   orders: { icon: mdiChartLine, tone: 'green' },
+  unsent: { icon: mdiCloudAlertOutline, tone: 'red' },
   approvals: { icon: mdiStamper, tone: 'indigo' },
 };

@@ -6,6 +6,7 @@ import { useMembersById } from '../directory/usePeople';
 import { useLive } from '../useLive';
 import { useNow } from '../useNow';
 import { useOwedToday } from './useOwedToday';
+import { useUnsentNeed } from './useUnsentNeed';
 import { useDueTasks, useUnreadNews, useUnreadReports } from './useWaiting';
 
 /** One row for a list of waiting items. It opens the item if there is only one, and else their list. */
@@ -39,6 +40,7 @@ export function useNeeds() {
   const nameIn = (field) => (item) => nameOf(membersById.get(item[field]));
 
   const needs = [
+    useUnsentNeed(),
     needFor(requests, {
       app: 'approvals',
       noun: 'request',
