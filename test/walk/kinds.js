@@ -53,7 +53,7 @@ const ofAdmin = { isDirect: true, by: ['max'], edit: (page, listed) => listed.cl
  * - `fields`: the label of each text. `prepare` fills in whatever else a new one needs.
  * - `hasPage`: its row opens a page. `rowText` tells the row, if its texts do not.
  * - `hasOneForm`: one form, with one draft, both creates and edits it.
- * - `edit(page, listed)`: opens its form, from its page or its row.
+ * - `edit(page, listed)`: opens its form, from its page or its row. With `editsOnlyStored`, not while it is unsent.
  * - `closeNew`, `closeEdit`: the button that closes a form which keeps no draft.
  * - `isInline`: its field stands in the list, where a draft needs no notice.
  * - `isDirect`: it is a call that needs a connection, and not an outbox item.
@@ -131,6 +131,7 @@ export const KINDS = [
     edit: (page, listed, text) =>
       chooseFromMenu(page.getByRole('article').filter({ hasText: text }), 'Edit'),
     closeEdit: 'Cancel the edit',
+    editsOnlyStored: true,
     isInline: true,
     isShared: true,
   },

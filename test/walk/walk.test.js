@@ -17,7 +17,8 @@ import { setOnline, STEPS } from './support/steps.js';
 
 const [FIRST_SEED, LAST_SEED = FIRST_SEED] = (process.env.WALK_SEED ?? '1').split('-').map(Number);
 const LENGTH = Number(process.env.WALK_STEPS ?? 50);
-const STEPS_PER_KIND = Math.max(8, Math.floor(LENGTH / KINDS.length));
+const WALKED = KINDS.filter(({ name }) => process.env.WALK_KINDS?.includes(name) ?? true);
+const STEPS_PER_KIND = Math.max(8, Math.floor(LENGTH / WALKED.length));
 
 test('every collection that the app can reach is walked, or is known not to be', () => {
   const paths = [...assembleRules().matchAll(/match (?!\/databases)(\S+)/g)];
@@ -63,11 +64,11 @@ async function setOut(signedIn, seed) {
     await page.waitForTimeout(SECOND);
     return newDevice({ name, person, page });
   }
-  const devices = await Promise.all([
-    open('Max’s phone', 'max', PHONE),
-    open('Max’s computer', 'max', COMPUTER),
-    open('Eve’s phone', 'eve', PHONE),
-  ]);
+  const devices = [
+    await open('Max’s phone', 'max', PHONE),
+    await open('Max’s computer', 'max', COMPUTER),
+    await open('Eve’s phone', 'eve', PHONE),
+  ];
   const random = new Faker({ locale: en, seed });
   return { company, place, devices, random, records: [], texts: 0 };
 }
@@ -103,7 +104,7 @@ for (let seed = FIRST_SEED; seed <= LAST_SEED; seed += 1) {
   test(`a walk of ${LENGTH} steps from seed ${seed}`, async ({ signedIn }) => {
     test.setTimeout(3 * MINUTE + LENGTH * 10 * SECOND);
     const walk = await setOut(signedIn, seed);
-    const kinds = walk.random.helpers.shuffle(KINDS);
+    const kinds = walk.random.helpers.shuffle(WALKED);
     const taken = [];
 
     for (let index = 0; index < LENGTH; index += 1) {

@@ -42,15 +42,14 @@ export default function ReadReportNotice({ reportId }) {
           <Card padded>
             {hasText && <Text selectable>{text}</Text>}
             <Attachments urls={urls} />
-            <Stack row>
+            <Stack>
               <Button
-                grow
                 variant="outlined"
                 tone="slate"
                 label="Discard them"
                 onPress={() => setDraft(null)}
               />
-              {hasText && <Button grow label="Post as a comment" onPress={postComment} />}
+              {hasText && <Button label="Post as a comment" onPress={postComment} />}
             </Stack>
           </Card>
         </Section>

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { button, field } from '../../../dev/drive/app.js';
 import { doubleTap, loseAnswerTo } from '../../../dev/drive/mishaps.js';
-import { findClash, store } from './model.js';
+import { findClash, queuedFor, store } from './model.js';
 import { expectForm, goTo, listedRow, openList, openRecord, outboxOf } from './screen.js';
 
 const NO_ANSWER = /could not be reached|did not answer|connection/i;
@@ -49,7 +49,7 @@ export async function openNewForm(walk, device, record) {
 export async function openEditForm(walk, device, record) {
   const { kind, token } = record;
   const base = await openRecord(device, record, walk.place);
-  if (!base) return null;
+  if (!base || (kind.editsOnlyStored && queuedFor(device, record).length > 0)) return null;
   await kind.edit(device.page, listedRow(device.page, record), token);
   return takeUpForm(walk, { device, record, base, draftKey: token, close: kind.closeEdit });
 }

@@ -38,7 +38,8 @@ export function flush(device) {
   device.failed.push(...device.queue.splice(0).filter((write) => !store(write)));
 }
 
-const queuedFor = (device, record) => device.queue.filter((write) => write.record === record);
+export const queuedFor = (device, record) =>
+  device.queue.filter((write) => write.record === record);
 
 export const mayKnow = (device, record) =>
   record.stored !== null || queuedFor(device, record).length > 0;
