@@ -21,7 +21,7 @@ const fetchQueued = (company, sendId) =>
 export const isUndialled = ({ status, dialledAt }) => status === 'queued' && !dialledAt;
 
 // A retry can come after the member confirmed, was removed, or got a number that was never admitted.
-function dispatch(alert, { address, isTrusted, active }, { clip, ...origin }, id) {
+async function dispatch(alert, { address, isTrusted, active }, { clip, ...origin }, id) {
   if (alert.confirmedAt) return { status: 'failed', reason: 'confirmed before it was sent' };
   if (!active || !mayDial(address)) return { status: 'failed', reason: 'can no longer be dialled' };
 
@@ -29,7 +29,14 @@ function dispatch(alert, { address, isTrusted, active }, { clip, ...origin }, id
   const isWithheld = !isTrusted && !isRollCall(alert);
   const text = textToDial(alert, { ...origin, isWithheld });
   const playsClip = alert.channel === 'call' && !isWithheld;
-  return Alerter.dispatch(address, alert.channel, text, playsClip ? clip : undefined, id);
+  const outcome = await Alerter.dispatch(
+    address,
+    alert.channel,
+    text,
+    playsClip ? clip : undefined,
+    id,
+  );
+  return { ...outcome, isWithheld };
 }
 
 /** Hands one send's alerts to the gateway. Those that are held up stay for `followUpAlerts`. */

@@ -31,4 +31,7 @@ const migrationOf = (collection, fields) => ({
   },
 });
 
-export default [migrationOf('alerts', { nextObstacle: null }), migrationOf('urgentSends')];
+export default [
+  migrationOf('alerts', { nextObstacle: null, isWithheld: false }),
+  migrationOf('urgentSends'),
+];

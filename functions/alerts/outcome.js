@@ -13,7 +13,7 @@ export const attemptIdOf = (company, alert) => `alert:${company.id}:${alert.id}:
 const costOf = ({ status, dialledAt }) => (status === 'failed' && !dialledAt ? 0 : 1);
 
 /** Stores what became of an attempt. Any other id, such as a sign-in code's, is of no interest. */
-export async function recordOutcome(attemptId, { status, reason, providerRef = null }) {
+export async function recordOutcome(attemptId, { status, reason, providerRef = null, isWithheld }) {
   const { companyId, alertId, channel } = ATTEMPT_ID.exec(attemptId)?.groups ?? {};
   if (!alertId) return;
   const company = companyRef(companyId);
@@ -30,6 +30,7 @@ export async function recordOutcome(attemptId, { status, reason, providerRef = n
       ...(isNews && { status, reason: status === 'failed' ? (reason ?? 'no reason given') : null }),
       ...(isFirstDial && { dialledAt: serverTime() }),
       ...(providerRef && !attempt.providerRef && { providerRef }),
+      ...(isWithheld && { isWithheld }),
     };
     if (Object.keys(change).length === 0) return;
     const changed = { ...attempt, ...change };

@@ -5,6 +5,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { activeMembersOf } from '../directory/members.js';
 import { notifyNow } from '../notifications/notifyNow.js';
 import { sendReminder } from '../notifications/reminders.js';
+import { withdrawNotices } from '../notifications/settle.js';
 import { action } from '../platform/callable.js';
 import { database, fetchRow, fetchRows, inBatch, stored } from '../platform/database.js';
 
@@ -69,6 +70,7 @@ export const remove = action(
     await inBatch((batch) =>
       readBy.forEach((memberId) => batch.delete(markRef(company, memberId, id))),
     );
+    await withdrawNotices(company, noticeOf(company.id, { id }).path);
     await database().recursiveDelete(announcementRef(company, id));
   },
 );

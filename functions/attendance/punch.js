@@ -5,6 +5,7 @@ import { lacksLocation } from '@muster/domain/attendance/workplaces';
 import { dateAt } from '@muster/domain/calendar';
 import { Refusal } from '@muster/domain/refusal';
 import { DAY } from '@muster/domain/time';
+import { joinLiveRollCalls } from '../alerts/roll.js';
 import { action } from '../platform/callable.js';
 import { fetchRow, inTransaction, stored } from '../platform/database.js';
 import { fetchFacts } from './facts.js';
@@ -38,4 +39,5 @@ export const punch = action({ schema: punchSchema }, async ({ input, caller, com
     transaction.create(ref, stored({ ...record, memberId: caller.id }));
     transaction.set(...timecardWrite(company, caller.id, [record]));
   });
+  if (input.kind === 'in') await joinLiveRollCalls(company, caller.id);
 });

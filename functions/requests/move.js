@@ -2,10 +2,12 @@ import { withStep } from '@muster/domain/history';
 import { Refusal } from '@muster/domain/refusal';
 import { moveRequestSchema } from '@muster/domain/requests/schemas';
 import { obstacleTo, REQUEST_STATUSES } from '@muster/domain/requests/statuses';
+import { joinLiveRollCalls } from '../alerts/roll.js';
+import { settleNotices } from '../notifications/settle.js';
 import { action } from '../platform/callable.js';
 import { fetchRow, inTransaction, serverTime, stored } from '../platform/database.js';
 import { prepareEffects } from './effects.js';
-import { tellOfRequest } from './notices.js';
+import { requestPath, tellOfRequest } from './notices.js';
 import { rerouteRequests } from './reroute.js';
 
 /** Whether it puts its requester on leave now, or brings them back. */
@@ -39,5 +41,8 @@ async function applyMove(transaction, { input, caller, company }) {
 /** Approves, rejects, withdraws or cancels. Of two at the same moment one wins, and the other is told. */
 export const move = action({ schema: moveRequestSchema }, async (call) => {
   const request = await inTransaction((transaction) => applyMove(transaction, call));
-  if (changesWhoDecides(request)) await rerouteRequests(call.company, request.memberId);
+  const { company, caller } = call;
+  await settleNotices(company, requestPath(request), { actorId: caller.id, isClosed: true });
+  if (request.kind === 'correction') await joinLiveRollCalls(company, request.memberId);
+  if (changesWhoDecides(request)) await rerouteRequests(company, request.memberId);
 });

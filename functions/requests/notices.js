@@ -2,6 +2,8 @@ import { formatSpan } from '@muster/domain/requests/absence';
 import { REQUEST_KINDS, spanOf } from '@muster/domain/requests/kinds';
 import { notify } from '../notifications/notify.js';
 
+export const requestPath = ({ id }) => `/requests/${id}`;
+
 /** Tells a member of a request's latest step. A lock screen may show it, so it names no kind of leave. */
 export const tellOfRequest = (writer, company, request, memberId, title) =>
   notify(writer, {
@@ -11,7 +13,8 @@ export const tellOfRequest = (writer, company, request, memberId, title) =>
     kind: 'requests',
     title,
     body: `${REQUEST_KINDS[request.kind].label}, ${formatSpan(spanOf(request))}`,
-    path: `/requests/${request.id}`,
+    path: requestPath(request),
+    asksToAct: request.status === 'pending',
   });
 
 export const askApprover = (writer, company, request, requester) =>

@@ -1,6 +1,7 @@
 import { withStep } from '@muster/domain/history';
 import { obstacleTo } from '@muster/domain/requests/statuses';
 import { fetchSuccessor } from '../directory/heirs.js';
+import { settleNotices, withdrawNotices } from '../notifications/settle.js';
 import {
   fetchRow,
   fetchRowsById,
@@ -10,11 +11,12 @@ import {
   timestamp,
 } from '../platform/database.js';
 import { pickApprover } from './approver.js';
-import { askApprover } from './notices.js';
+import { askApprover, requestPath } from './notices.js';
 
 export const pendingRequestsOf = (company) =>
   company.collection('requests').where('status', '==', 'pending');
 
+/** Resolves to `{ isWithdrawn }` or `{ formerApproverId }` if the request left its approver. */
 const reroute = (company, ref, now) =>
   inTransaction(async (transaction) => {
     const request = await fetchRow(ref, transaction);
@@ -31,7 +33,7 @@ const reroute = (company, ref, now) =>
     if (isPending && !requester.active) {
       const history = withStep(request, { event: 'withdrawn', memberId: requester.id });
       transaction.update(ref, stored({ status: 'withdrawn', decidedAt: serverTime(), history }));
-      return;
+      return { isWithdrawn: true };
     }
     if (!isPending && !isOrphaned) return;
 
@@ -48,11 +50,16 @@ const reroute = (company, ref, now) =>
     const history = withStep(request, { event: 'passed', memberId: pick.approverId });
     transaction.update(ref, stored({ ...pick, history }));
     if (isPending) askApprover(transaction, company, { ...request, ...pick, history }, requester);
+    return { formerApproverId: approver.id };
   });
 
 async function rerouteAll(company, query, now) {
   const { docs } = await query.select().get();
-  for (const { ref } of docs) await reroute(company, ref, now);
+  for (const { ref } of docs) {
+    const { isWithdrawn, formerApproverId } = (await reroute(company, ref, now)) ?? {};
+    if (isWithdrawn) await settleNotices(company, requestPath(ref), { isClosed: true });
+    if (formerApproverId) await withdrawNotices(company, requestPath(ref), [formerApproverId]);
+  }
 }
 
 /** Passes each pending request that a change to this member bears on to whoever should now decide it. */

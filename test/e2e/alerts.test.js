@@ -39,6 +39,8 @@ test('acceptance 4: an urgent SMS is delivered, or fails with a reason; screens:
   await page.getByRole('checkbox', { name: 'Cat Tester' }).click();
   await button(page, 'Done (3)').click();
   await expect(page.getByText('Dan Tester will get no call or SMS')).toBeVisible();
+  await expect(page.getByRole('checkbox')).toHaveCount(0);
+  await checkScreen(page, 'urgent-form');
 
   await page.context().setOffline(true);
   await button(page, 'Send SMS to 3 people').click();

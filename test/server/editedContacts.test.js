@@ -6,6 +6,7 @@ import { addCompany, uniqueSuffix } from '../../dev/data/company.js';
 import { hummedVoice } from '../../dev/data/media.js';
 import { callAsStranger, callerFor, catchCode, deliveriesTo } from '../../dev/drive/backend.js';
 import { untilTriggersIdle } from '../../dev/drive/triggers.js';
+import { fetchRows } from '../../functions/platform/database.js';
 import { runJobsOf } from '../support/jobs.js';
 import { noticesOf } from '../support/notices.js';
 import { newPhone } from '../support/server.js';
@@ -50,6 +51,9 @@ test('a number that an admin set is alerted without the text, until the member c
   expect(await deliveriesTo(phone)).toMatchObject([
     { type: 'sms', text: WAITING },
     { type: 'call', text: WAITING },
+  ]);
+  expect(await fetchRows(company.ref.collection('alerts'))).toMatchObject([
+    { isWithheld: true, firstTry: { isWithheld: true } },
   ]);
 
   const code = await catchCode(phone, () => callAsStranger('requestCode', { contact: phone }));

@@ -7,7 +7,6 @@ import { workplaceWith } from '../../dev/data/attendance.js';
 import { addCompany, storeAll, unsignedStaff } from '../../dev/data/company.js';
 import { callerFor, deliveriesTo } from '../../dev/drive/backend.js';
 import { confirmAlert } from '../../functions/alerts/confirmAlert.js';
-import { joinLiveRollCalls } from '../../functions/alerts/roll.js';
 import { fetchRow, fetchRows } from '../../functions/platform/database.js';
 import { addShift } from '../support/alerts.js';
 import { runJobsOf } from '../support/jobs.js';
@@ -130,8 +129,7 @@ test('someone who clocks in during a roll-call is asked, and chased by their own
       ...{ lat: 40.7, lng: -74, accuracyM: 5, note: 'At the gate' },
     });
 
-  await clockIn(company, [cat]);
-  await joinLiveRollCalls(company.ref, cat.id);
+  await punchIn(cat);
   expect(await deliveriesTo(cat.phone)).toMatchObject([
     { text: 'Roll-call from Ann Tester, Acme: Fire drill. Meet at gate B.' },
   ]);

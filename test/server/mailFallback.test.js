@@ -11,7 +11,9 @@ import { callerFor, deliveriesTo, setDeliveryMode } from '../../dev/drive/backen
 import { fetchRow } from '../../functions/platform/database.js';
 import { addShift } from '../support/alerts.js';
 import { runJobsOf } from '../support/jobs.js';
+import { addOffice, MONDAY } from '../support/office.js';
 import { withSettings } from '../support/server.js';
+import { askForLeave } from '../support/workday.js';
 
 const after = (company, minutes) => runJobsOf(company, Date.now() + minutes * MINUTE);
 
@@ -122,6 +124,22 @@ test('a recalled message is not mailed, and with no gateway a phone is no reason
   expect(await mailsTo(ben)).toMatchObject([
     { text: expect.stringMatching(/^Ann Tester\nCall me\n\nOpen/) },
   ]);
+});
+
+test('an approval is mailed while it waits, and not once it is decided', async () => {
+  const { company, max, eve, joe } = await addOffice();
+  const requestId = await askForLeave(joe, MONDAY);
+  await askForLeave(eve, MONDAY);
+  await untilQueued(company, [max], 2);
+  await (
+    await callerFor(max)
+  )('requests.move', { requestId, status: 'approved' });
+
+  await after(company, 15);
+  expect(await mailsTo(max)).toMatchObject([
+    { text: expect.stringMatching(/^Eve Tester needs your approval\nLeave, .*\n\nOpen Muster/) },
+  ]);
+  expect(await mailsTo(joe)).toEqual([]);
 });
 
 test('an urgent alert and a whole roll-call are mailed at once to those with no phone, also after an outage', async () => {

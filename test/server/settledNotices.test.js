@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { addDays } from '@muster/domain/calendar';
 import { DAY } from '@muster/domain/time';
 import { expect, test } from '@playwright/test';
+import { storeAll } from '../../dev/data/company.js';
+import { announcementOf, reportOf } from '../../dev/data/office.js';
 import { callerFor } from '../../dev/drive/backend.js';
 import { noticesOf } from '../support/notices.js';
-import { addOffice } from '../support/office.js';
+import { addOffice, MONDAY } from '../support/office.js';
+import { askForLeave } from '../support/workday.js';
 
 /** Waits for a member's notices, each as its title with "New: " before it until it is read. */
 const expectList = (company, member) =>
@@ -29,4 +33,40 @@ test('a finished task’s notices are settled for all its assignees, and one who
   await expectList(company, joe).toEqual([...settled, 'New: Eve Tester finished a task']);
   await expectList(company, eve).toEqual(settled);
   await expectList(company, kim).toEqual([]);
+});
+
+test('a request’s notice is settled by a decision or a withdrawal, and goes when the request moves on', async () => {
+  const { company, max, pat, eve } = await addOffice();
+  const asked = 'Eve Tester needs your approval';
+  const move = async (member, days, status) => {
+    const requestId = await askForLeave(eve, addDays(MONDAY, days));
+    await (
+      await callerFor(member)
+    )('requests.move', { requestId, status });
+  };
+  await move(max, 0, 'approved');
+  await move(eve, 1, 'withdrawn');
+  await askForLeave(eve, addDays(MONDAY, 2));
+  const earlier = [asked, asked, 'New: Eve Tester withdrew a request'];
+  await expectList(company, max).toEqual([...earlier, `New: ${asked}`]);
+  await expectList(company, eve).toEqual(['New: Max Tester approved your request']);
+
+  await company.ref.collection('members').doc(eve.id).update({ managerId: pat.id });
+  await expectList(company, pat).toEqual([`New: ${asked}`]);
+  await expectList(company, max).toEqual(earlier);
+});
+
+test('a deleted announcement, and a report that goes to someone else, leave no notice behind', async () => {
+  const { company, ada, max, pat, eve } = await addOffice();
+  const announcement = announcementOf(company, { from: ada });
+  const report = reportOf(company, { from: eve, to: max });
+  await storeAll([announcement, report]);
+  await expectList(company, max).toHaveLength(2);
+
+  await (
+    await callerFor(ada)
+  )('announcements.remove', { announcementId: announcement[0].id });
+  await report[0].update({ recipientId: pat.id, revision: 2 });
+  await expectList(company, pat).toEqual([expect.stringContaining('report')]);
+  await expectList(company, max).toEqual([]);
 });

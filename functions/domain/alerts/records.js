@@ -4,7 +4,7 @@ export const alertIdOf = (sendId, recipientId) => `${sendId}_${recipientId}`;
 
 export const noticeKeyOf = (sendId) => `alert/${sendId}`;
 
-/** One call or SMS. With a `reason`, it was never let through. */
+/** One call or SMS. With a `reason`, it was never let through. If `isWithheld`, it had no text. */
 export const newTry = (channel, triedAt, reason = null) => ({
   channel,
   triedAt,
@@ -12,6 +12,7 @@ export const newTry = (channel, triedAt, reason = null) => ({
   reason,
   providerRef: null,
   dialledAt: null,
+  isWithheld: false,
 });
 
 export const latestTryOf = (alert) =>

@@ -8,8 +8,11 @@ import { useDates } from '../../hooks/useDates';
 import { useNow } from '../../hooks/useNow';
 import PersonRow from '../common/PersonRow';
 
-const describeTry = ({ channel, status, reason }) =>
-  `${CHANNELS[channel].label} ${status}${reason ? `: ${reason}` : ''}`;
+function describeTry({ channel, status, reason, isWithheld }) {
+  const outcome = `${CHANNELS[channel].label} ${status}`;
+  if (reason) return `${outcome}: ${reason}`;
+  return isWithheld ? `${outcome}, without the text` : outcome;
+}
 
 function describeNextStep({ channel, nextStep, nextStepAt, nextObstacle }, now) {
   const { label } = CHANNELS[otherChannel(channel)];

@@ -22,7 +22,7 @@ export default function ReceivedAlertRow({ alert }) {
       tone="red"
       title={nameOf(sender)}
       subtitle={alert.text}
-      subtitleLines={null}
+      subtitleLines={0}
       trailing={
         Boolean(alert.confirmedAt) && (
           <RowCorner text={formatRecent(alert.createdAt)}>

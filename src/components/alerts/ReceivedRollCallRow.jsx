@@ -20,7 +20,7 @@ export default function ReceivedRollCallRow({ alert }) {
         tone={alert.endedAt ? 'slate' : 'red'}
         title={`${alert.endedAt ? 'Ended: roll-call' : 'Roll-call'} from ${nameOf(caller)}`}
         subtitle={alert.text}
-        subtitleLines={null}
+        subtitleLines={0}
         trailing={
           <RowCorner text={formatRecent(alert.createdAt)}>
             <StatusPill {...STANDINGS[standingOf(alert)]} />

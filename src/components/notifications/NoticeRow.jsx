@@ -14,7 +14,7 @@ export default function NoticeRow({ notice, onPress }) {
       tone={tone}
       title={notice.title}
       subtitle={notice.body}
-      subtitleLines={2}
+      subtitleLines={0}
       trailing={
         <RowCorner text={formatRecent(notice.createdAt)}>
           {!notice.readAt && <StatusPill label="New" tone="brand" />}

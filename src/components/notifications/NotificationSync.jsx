@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useSelector } from 'react-redux';
 import { useReadOnSight } from '../../hooks/notifications/useReadOnSight';
-import { useUnreadNoticeCount } from '../../hooks/notifications/useUnreadNoticeCount';
 import { useUnreadNotices } from '../../hooks/notifications/useUnreadNotices';
 import { usePermission } from '../../hooks/usePermission';
 import { useRouter } from '../../hooks/useRouter';
@@ -20,9 +19,9 @@ import PageNotifications from './PageNotifications';
 
 // On a phone a count of 0 also empties the tray, so it waits until it is known to be true.
 function useIconCount() {
-  const count = useSelector(selectUnreadTotal) + useUnreadNoticeCount();
-  const areNoticesLive = useUnreadNotices().status === 'live';
-  const isCurrent = useSelector(selectIsUnreadCurrent) && areNoticesLive;
+  const notices = useUnreadNotices();
+  const count = useSelector(selectUnreadTotal) + notices.count;
+  const isCurrent = useSelector(selectIsUnreadCurrent) && notices.status === 'live';
   const mayShow = count > 0 || isCurrent || showInTray !== null;
   useEffect(() => {
     if (mayShow) showUnreadCount(count).catch(logWarning);
