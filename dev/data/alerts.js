@@ -28,13 +28,16 @@ export const rollCallInput = (fields) => ({
 });
 
 /** Stores a clock-in, an hour ago, for each of these members. */
-export const clockIn = (company, members, fields) =>
+export const clockIn = (company, members, { workplaceId = MAIN_WORKPLACE, ...fields } = {}) =>
   storeAll(
     members.flatMap((member) =>
       punchesOf(
         company,
         member,
-        judged([{ kind: 'in', at: Date.now() - HOUR, ...fields }], workplaceWith()),
+        judged(
+          [{ kind: 'in', at: Date.now() - HOUR, ...fields }],
+          workplaceWith({ id: workplaceId }),
+        ),
       ),
     ),
   );

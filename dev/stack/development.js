@@ -34,6 +34,7 @@ export async function startDevelopment() {
   await untilLastRunHasSaved();
   const ports = await findUsualPorts();
   noteRun(ports);
+  process.env.APP_URL = localUrl(ports.web);
   const [, webUrl] = await Promise.all([
     startBackend({ ports, dataFolder: DATA_FOLDER, logName: 'emulators.log' }).then(() =>
       restoreSignIns(ports, DATA_FOLDER),

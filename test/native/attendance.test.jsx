@@ -115,3 +115,11 @@ test('a punch is timed when its note is saved, and a second clock-in asks first'
   await waitFor(() => expect(punch).toHaveBeenCalledTimes(1));
   expect(punch.mock.lastCall[0].at).toBeGreaterThanOrEqual(savedAt);
 });
+
+test('after a restart the task is started again, which brings Android’s notification back', async () => {
+  await startTracking();
+  screen.unmount();
+  Location.startLocationUpdatesAsync.mockClear();
+  launchAsAnn();
+  await waitFor(() => expect(Location.startLocationUpdatesAsync).toHaveBeenCalledTimes(1));
+});

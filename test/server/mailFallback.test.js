@@ -137,7 +137,11 @@ test('an approval is mailed while it waits, and not once it is decided', async (
 
   await after(company, 15);
   expect(await mailsTo(max)).toMatchObject([
-    { text: expect.stringMatching(/^Eve Tester needs your approval\nLeave, .*\n\nOpen Muster/) },
+    {
+      text: expect.stringMatching(
+        /^Eve Tester needs your approval\nLeave request, 5 Jan 2099\n\nOpen Muster/,
+      ),
+    },
   ]);
   expect(await mailsTo(joe)).toEqual([]);
 });

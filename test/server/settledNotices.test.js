@@ -59,7 +59,7 @@ test('a request’s notice is settled by a decision or a withdrawal, and goes wh
 test('a deleted announcement, and a report that goes to someone else, leave no notice behind', async () => {
   const { company, ada, max, pat, eve } = await addOffice();
   const announcement = announcementOf(company, { from: ada });
-  const report = reportOf(company, { from: eve, to: max });
+  const report = reportOf(company, { from: eve, to: max, periodStart: MONDAY });
   await storeAll([announcement, report]);
   await expectList(company, max).toHaveLength(2);
 

@@ -1,8 +1,10 @@
+import NetInfo from '@react-native-community/netinfo';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { PNG } from 'pngjs';
 import { Platform } from 'react-native';
+import { watchNetwork } from '../../src/services/device/network';
 import { saveFile } from '../../src/services/device/saveFile';
 import { openFile } from '../../src/services/media/openFile';
 import { scalePhoto } from '../../src/services/media/scalePhoto';
@@ -62,4 +64,12 @@ test('what is transparent in a picture gets a white ground where a JPEG would ma
   expect([...PNG.sync.read(Buffer.from(bytes)).data]).toEqual(
     Platform.OS === 'android' ? [255, 255, 255, 255, 204, 204, 255, 255, 9, 9, 9, 255] : [...data],
   );
+});
+
+test('a network of an unknown type is not taken for none', () => {
+  const onChange = jest.fn();
+  watchNetwork(onChange);
+  const [report] = NetInfo.addEventListener.mock.lastCall;
+  for (const type of ['unknown', 'none']) report({ type, isConnected: false });
+  expect(onChange.mock.calls).toEqual([[true], [false]]);
 });
