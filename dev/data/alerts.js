@@ -34,10 +34,10 @@ export const clockIn = (company, members, { workplaceId = MAIN_WORKPLACE, ...fie
       punchesOf(
         company,
         member,
-        judged(
-          [{ kind: 'in', at: Date.now() - HOUR, ...fields }],
-          workplaceWith({ id: workplaceId }),
-        ),
+        judged([{ kind: 'in', at: Date.now() - HOUR, ...fields }], {
+          ...workplaceWith(),
+          id: workplaceId,
+        }),
       ),
     ),
   );
