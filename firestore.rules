@@ -356,6 +356,9 @@ service cloud.firestore {
         && incoming().updatedAt == request.time
         && isText(incoming().name, 1, 80)
         && incoming().name.matches('\\S+( \\S+)*')
+        && incoming().name.matches('.*[^\\p{Z}\\p{C}\\p{M}\\x{115f}\\x{1160}\\x{2800}\\x{3164}\\x{ffa0}].*')
+        // The audit log tells a member's own rename by its new `writeId`.
+        && incoming().writeId != resource.data.get('writeId', '')
         && (incoming().avatarUrl == null || isText(incoming().avatarUrl, 1, 200));
     }
 
@@ -589,6 +592,15 @@ service cloud.firestore {
     }
 
     match /companies/{companyId}/orders/{orderId} {
+      function keeps(field) {
+        return resource != null && incoming()[field] == resource.data[field];
+      }
+
+      // With room for time zones, and for a device's clock.
+      function hasClosed(order) {
+        return isTime(order.closedAt) && (keeps('closedAt') || order.closedAt < request.time + duration.value(2, 'd'));
+      }
+
       function isOrder(order) {
         return isOwnSalesRecord(companyId)
           && companyDoc(companyId, 'customers', order.customerId).ownerId == me()
@@ -598,8 +610,8 @@ service cloud.firestore {
           && order.amount > 0
           && order.amount < 1000000000000
           && math.round(order.amount * 100.0) / 100.0 == order.amount
-          && order.currency.matches('[A-Z]{3}')
-          && (order.status == 'draft' ? order.closedAt == null : order.status in ['won', 'lost'] && isTime(order.closedAt));
+          && (keeps('currency') || order.currency.matches('AED|AFN|ALL|AMD|AOA|ARS|AUD|AWG|AZN|BAM|BBD|BDT|BGN|BHD|BIF|BMD|BND|BOB|BOV|BRL|BSD|BTN|BWP|BYN|BZD|CAD|CDF|CHE|CHF|CHW|CLF|CLP|CNY|COP|COU|CRC|CUP|CVE|CZK|DJF|DKK|DOP|DZD|EGP|ERN|ETB|EUR|FJD|FKP|GBP|GEL|GHS|GIP|GMD|GNF|GTQ|GYD|HKD|HNL|HTG|HUF|IDR|ILS|INR|IQD|IRR|ISK|JMD|JOD|JPY|KES|KGS|KHR|KMF|KPW|KRW|KWD|KYD|KZT|LAK|LBP|LKR|LRD|LSL|LYD|MAD|MDL|MGA|MKD|MMK|MNT|MOP|MRU|MUR|MVR|MWK|MXN|MXV|MYR|MZN|NAD|NGN|NIO|NOK|NPR|NZD|OMR|PAB|PEN|PGK|PHP|PKR|PLN|PYG|QAR|RON|RSD|RUB|RWF|SAR|SBD|SCR|SDG|SEK|SGD|SHP|SLE|SOS|SRD|SSP|STN|SVC|SYP|SZL|THB|TJS|TMT|TND|TOP|TRY|TTD|TWD|TZS|UAH|UGX|USD|USN|UYI|UYU|UYW|UZS|VED|VES|VND|VUV|WST|XAD|XAF|XCD|XCG|XOF|XPF|YER|ZAR|ZMW|ZWG'))
+          && (order.status == 'draft' ? order.closedAt == null : order.status in ['won', 'lost'] && hasClosed(order));
       }
 
       function orderFields() {

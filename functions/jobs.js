@@ -5,6 +5,7 @@ import notifications, { urgentNoticeJobs } from './notifications/jobs.js';
 import { runDueJobs } from './platform/jobs.js';
 import { keepRhythm, scheduled } from './platform/schedule.js';
 import requests from './requests/jobs.js';
+import sales from './sales/jobs.js';
 import tasks from './tasks/jobs.js';
 
 const URGENT_HANDLERS = { ...alerts, ...urgentNoticeJobs };
@@ -16,6 +17,7 @@ export const JOB_HANDLERS = {
   ...media,
   ...notifications,
   ...requests,
+  ...sales,
   ...tasks,
 };
 

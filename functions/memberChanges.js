@@ -1,5 +1,6 @@
 import { CONTACT_KINDS } from '@muster/domain/auth/contact';
 import { toRow } from '@muster/domain/storedTimes';
+import { auditRename } from './admin/audit.js';
 import { syncClaims } from './auth/accounts.js';
 import { tellOfNewContact } from './directory/tellOfNewContact.js';
 import { unlinkMailboxOf } from './mail/accounts.js';
@@ -16,6 +17,8 @@ export const onMemberUpdated = onDocumentUpdated({ document }, async ({ params, 
   const hasChanged = (field) => data.before.get(field) !== data.after.get(field);
 
   const member = toRow(data.after);
+  if (hasChanged('name') && hasChanged('writeId'))
+    await auditRename(company, member, data.before.get('name'));
   if (hasChanged('role') && member.userId) await syncClaims(member.userId);
   for (const kind of CONTACT_KINDS.filter(hasChanged))
     await tellOfNewContact(company, member, kind);

@@ -1,3 +1,4 @@
+import { addStaffNumbers } from './admin/migrations.js';
 import { publishCorrections, remeasureRoutes } from './attendance/migrations.js';
 import { messageWordsMigration } from './chat/migrations.js';
 import { dropStoredDays } from './requests/migrations.js';
@@ -17,4 +18,5 @@ export const MIGRATIONS = [
   publishCorrections,
   dropStoredDays,
   remeasureRoutes,
+  addStaffNumbers,
 ];

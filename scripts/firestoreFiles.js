@@ -1,4 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
+import { CURRENCY_CODES } from '@muster/domain/currencies';
 import { FORMAT } from '@muster/domain/format';
 import { LIMITS } from '@muster/domain/limits';
 import { fromRoot } from './paths.js';
@@ -13,6 +14,7 @@ export function assembleRules(format = FORMAT) {
   const body = readParts('rules')
     .join('\n')
     .replace(/\$\{LIMITS\.(\w+)\}/g, (placeholder, name) => LIMITS[name] ?? placeholder)
+    .replaceAll('${CURRENCIES}', CURRENCY_CODES.join('|'))
     .replaceAll('${FORMAT}', format)
     .replace(/^(?=.)/gm, '    ');
 

@@ -66,9 +66,21 @@ export const DEMO_PEOPLE = Object.fromEntries(
     const [key] = fold(name).split(' ');
     const phone = key === WITHOUT_PHONE ? '' : `+1201555${String(100 + index).padStart(4, '0')}`;
     const email = `${key}@harbor.example`;
+    const staffNumber = String(1001 + index);
     return [
       key,
-      { id: `harbor-${key}`, name, title, departmentId, manager, role, email, phone, joinedAt },
+      {
+        id: `harbor-${key}`,
+        name,
+        title,
+        staffNumber,
+        departmentId,
+        manager,
+        role,
+        email,
+        phone,
+        joinedAt,
+      },
     ];
   }),
 );

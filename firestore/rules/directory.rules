@@ -10,6 +10,9 @@ match /companies/{companyId}/members/{memberId} {
     && incoming().updatedAt == request.time
     && isText(incoming().name, 1, ${LIMITS.nameLength})
     && incoming().name.matches('\\S+( \\S+)*')
+    && incoming().name.matches('.*[^\\p{Z}\\p{C}\\p{M}\\x{115f}\\x{1160}\\x{2800}\\x{3164}\\x{ffa0}].*')
+    // The audit log tells a member's own rename by its new `writeId`.
+    && incoming().writeId != resource.data.get('writeId', '')
     && (incoming().avatarUrl == null || isText(incoming().avatarUrl, 1, 200));
 }
 

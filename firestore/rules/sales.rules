@@ -54,6 +54,15 @@ match /companies/{companyId}/customers/{customerId} {
 }
 
 match /companies/{companyId}/orders/{orderId} {
+  function keeps(field) {
+    return resource != null && incoming()[field] == resource.data[field];
+  }
+
+  // With room for time zones, and for a device's clock.
+  function hasClosed(order) {
+    return isTime(order.closedAt) && (keeps('closedAt') || order.closedAt < request.time + duration.value(2, 'd'));
+  }
+
   function isOrder(order) {
     return isOwnSalesRecord(companyId)
       && companyDoc(companyId, 'customers', order.customerId).ownerId == me()
@@ -63,8 +72,8 @@ match /companies/{companyId}/orders/{orderId} {
       && order.amount > 0
       && order.amount < ${LIMITS.amount}
       && math.round(order.amount * 100.0) / 100.0 == order.amount
-      && order.currency.matches('[A-Z]{3}')
-      && (order.status == 'draft' ? order.closedAt == null : order.status in ['won', 'lost'] && isTime(order.closedAt));
+      && (keeps('currency') || order.currency.matches('${CURRENCIES}'))
+      && (order.status == 'draft' ? order.closedAt == null : order.status in ['won', 'lost'] && hasClosed(order));
   }
 
   function orderFields() {

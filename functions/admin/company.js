@@ -5,6 +5,7 @@ import { resolveEdit } from '@muster/domain/edits';
 import { prepareInviteCode } from '../auth/inviteCodes.js';
 import { fetchRow, stored } from '../platform/database.js';
 import { wholeOrEdit } from '../platform/edits.js';
+import { followTimeZone } from '../sales/jobs.js';
 import { orgAction } from './orgAction.js';
 
 const LABELS = { name: 'name', country: 'country', currency: 'currency', timeZone: 'time zone' };
@@ -19,6 +20,7 @@ export const updateCompany = orgAction(
     const { timeZone } = after;
     const pastWorkplaces = withVersionEnded(before, MAIN_WORKPLACE, { timeZone }, Date.now());
     transaction.update(company, stored({ ...changed, pastWorkplaces }));
+    followTimeZone(transaction, company, { before, after });
     for (const [field, label] of Object.entries(LABELS)) {
       if (after[field] === before[field]) continue;
       log(`Changed the company’s ${label} from ${before[field]} to ${after[field]}`);

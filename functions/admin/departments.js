@@ -14,7 +14,7 @@ import { Refusal } from '@muster/domain/refusal';
 import { fold, formatCount } from '@muster/domain/text';
 import { fetchDepartment, fetchDepartments, writeDepartment } from '../directory/departments.js';
 import { activeMembersOf, checkMovedCount, writeMember } from '../directory/members.js';
-import { fetchIds } from '../platform/database.js';
+import { fetchIds, fetchRow } from '../platform/database.js';
 import { wholeOrEdit } from '../platform/edits.js';
 import { orgAction } from './orgAction.js';
 
@@ -51,7 +51,9 @@ export const saveDepartment = orgAction(saveSchema, async (context) => {
   const { departmentId: id, seen, ...changes } = context.input;
   const departments = await fetchDepartments(company, transaction);
   const before = departments.find((department) => department.id === id);
-  if (seen && !before) throw new Refusal('This department has been deleted.');
+  const isGone =
+    !before && (seen || (await fetchRow(company.collection('departments').doc(id), transaction)));
+  if (isGone) throw new Refusal('This department has been deleted.');
 
   const { name, parentId } = { ...before, ...resolveEdit(before ?? {}, { changes, seen }) };
   const parent = await fetchDepartment(company, parentId, { field: 'parentId', transaction });
@@ -64,7 +66,7 @@ export const saveDepartment = orgAction(saveSchema, async (context) => {
 
   if (!before) return log(`Added the department ${name}`);
   if (before.name !== name) log(`Renamed the department ${before.name} to ${name}`);
-  if (!isPlaced) log(`Moved the department ${name} to ${parent?.name ?? 'the top level'}`);
+  if (!isPlaced) log(`Moved the department ${name} to ${parent?.path ?? 'the top level'}`);
 });
 
 /** Puts a department at `position` among those with the same parent. */

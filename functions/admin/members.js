@@ -10,27 +10,39 @@ import {
   newMemberSchema,
   readContacts,
 } from '@muster/domain/admin/schemas';
+import {
+  invitesAnotherContact,
+  needsReissue,
+  withContactsChanged,
+} from '@muster/domain/directory/contactChanges';
 import { listNames } from '@muster/domain/directory/names';
-import { invitesAnotherContact, keptOnReissue, newMember } from '@muster/domain/directory/records';
+import { newMember } from '@muster/domain/directory/records';
 import { resolveEdit } from '@muster/domain/edits';
 import { Refusal } from '@muster/domain/refusal';
-import { addToChains, fetchIdsUnder, removeFromChains } from '../directory/chains.js';
 import { fetchDepartment } from '../directory/departments.js';
 import {
+  activeMembersOf,
   checkRoomForOneMore,
   fetchActiveMembers,
   fetchContactHolders,
-  fetchDirectReports,
   fetchMember,
   writeMember,
 } from '../directory/members.js';
-import { fetchRow } from '../platform/database.js';
+import { fetchRow, fetchRows } from '../platform/database.js';
 import { wholeOrEdit } from '../platform/edits.js';
 import { isRepeat, requestMark } from '../platform/repeats.js';
 import { orgAction } from './orgAction.js';
-import { fetchIdsWithPrivateItems, retireReissued } from './reissue.js';
+import { fetchIdsWithPrivateItems, reissue } from './reissue.js';
 import { isLastAdmin, lastAdminRefusal } from './removal.js';
 import { prepareNewManager } from './reportingLines.js';
+
+async function checkNumberIsFree({ company, transaction }, staffNumber) {
+  if (!staffNumber) return;
+  const holders = activeMembersOf(company).where('staffNumber', '==', staffNumber);
+  const [other] = await fetchRows(holders, transaction);
+  if (other)
+    throw new Refusal(`${other.name} already has this staff number.`, { field: 'staffNumber' });
+}
 
 /** Checks the member form against the company. Resolves to the record as it would be, and more. */
 async function checkForm(context, before) {
@@ -43,6 +55,7 @@ async function checkForm(context, before) {
   const other = holders.find(({ id }) => id !== memberId);
   if (other)
     throw new Refusal(`${other.name} already has this ${other.kind}.`, { field: other.kind });
+  if (typed.staffNumber !== before.staffNumber) await checkNumberIsFree(context, typed.staffNumber);
 
   const field = 'departmentId';
   const department = await fetchDepartment(company, typed.departmentId, { field, transaction });
@@ -73,32 +86,6 @@ export const addMember = orgAction(newMemberSchema, async (context) => {
   return { memberId };
 });
 
-/** Puts a new record in the place of `before`, and resolves to its id. */
-async function reissue({ company, transaction }, before, { after, managers, updateChains }) {
-  const reports = await fetchDirectReports(company, before.id, transaction);
-  const idsUnder = await fetchIdsUnder(company, [before.id], transaction);
-  const { id } = company.collection('members').doc();
-
-  updateChains();
-  removeFromChains(transaction, company, managers, [before.id]);
-  addToChains(transaction, company, managers, [id]);
-  addToChains(transaction, company, [{ id }], idsUnder);
-  retireReissued(transaction, company, before.id, id);
-  writeMember(
-    transaction,
-    company,
-    id,
-    newMember({ companyId: company.id, ...keptOnReissue(before), ...after }),
-  );
-  for (const report of reports) writeMember(transaction, company, report.id, { managerId: id });
-  return id;
-}
-
-async function needsReissue({ company, transaction }, before, after) {
-  if (!invitesAnotherContact(before, after)) return false;
-  return (await fetchIdsWithPrivateItems(company, [before.id], transaction)).length > 0;
-}
-
 export const updateMember = orgAction(wholeOrEdit(memberSchema, ['memberId']), async (context) => {
   const { input, company, transaction, log } = context;
   const before = await fetchSubject(context);
@@ -111,7 +98,10 @@ export const updateMember = orgAction(wholeOrEdit(memberSchema, ['memberId']), a
   const form = await checkForm(context, before);
   const changes = changedFields(before, form.after);
   const details = describeFields(changes, form.names);
-  if (await needsReissue(context, before, form.after)) {
+  const hasPrivateItems =
+    invitesAnotherContact(before, form.after) &&
+    (await fetchIdsWithPrivateItems(company, [before.id], transaction)).length > 0;
+  if (needsReissue(before, form.after, hasPrivateItems)) {
     const memberId = await reissue(context, before, form);
     log(`Invited ${before.name} afresh (${details})`);
     return { memberId };
@@ -120,7 +110,8 @@ export const updateMember = orgAction(wholeOrEdit(memberSchema, ['memberId']), a
   if (details || before.declined) {
     form.updateChains();
     const reinvited = before.declined && { declined: false };
-    writeMember(transaction, company, before.id, { ...changes, ...reinvited });
+    const contactFields = withContactsChanged(before, form.after, hasPrivateItems);
+    writeMember(transaction, company, before.id, { ...changes, ...contactFields, ...reinvited });
     log(details ? `Changed ${before.name} (${details})` : `Invited ${before.name} again`);
   }
   return { memberId: before.id };
@@ -140,7 +131,7 @@ export const moveMembers = orgAction(moveMembersSchema, async (context) => {
     log(`Set the manager of ${listNames(members)} to ${managers[0]?.name ?? 'nobody'}`);
   } else {
     const department = await fetchDepartment(company, targetId, { field, transaction });
-    log(`Moved ${listNames(members)} to ${department?.name ?? 'no department'}`);
+    log(`Moved ${listNames(members)} to ${department?.path ?? 'no department'}`);
   }
   for (const { id } of members) writeMember(transaction, company, id, change);
 });

@@ -1,7 +1,11 @@
-// Whoever proves a contact on an untaken record gets that record, with all that was sent to it. So
-// when an admin gives such a record another contact, the person starts afresh under a new id.
+// What was sent to an untaken record must not reach a contact that an admin gave it later. Someone who
+// can only come in by such a contact starts afresh, under a new id.
+import { keptOnReissue } from '@muster/domain/directory/contactChanges';
+import { newMember } from '@muster/domain/directory/records';
 import { LIMITS } from '@muster/domain/limits';
 import { chunk } from '@muster/domain/lists';
+import { addToChains, fetchIdsUnder, removeFromChains } from '../directory/chains.js';
+import { fetchDirectReports, writeMember } from '../directory/members.js';
 import { fetchRows } from '../platform/database.js';
 import { retire } from './removal.js';
 
@@ -45,3 +49,24 @@ export const retireReissued = (writer, company, memberId, replacedById) =>
     replacedById,
     heirIds: { approvals: replacedById, leads: replacedById, customers: replacedById },
   });
+
+/** Puts a new record in the place of `before`, and resolves to its id. */
+export async function reissue({ company, transaction }, before, { after, managers, updateChains }) {
+  const reports = await fetchDirectReports(company, before.id, transaction);
+  const idsUnder = await fetchIdsUnder(company, [before.id], transaction);
+  const { id } = company.collection('members').doc();
+
+  updateChains();
+  removeFromChains(transaction, company, managers, [before.id]);
+  addToChains(transaction, company, managers, [id]);
+  addToChains(transaction, company, [{ id }], idsUnder);
+  retireReissued(transaction, company, before.id, id);
+  writeMember(
+    transaction,
+    company,
+    id,
+    newMember({ companyId: company.id, ...keptOnReissue(before, after), ...after }),
+  );
+  for (const report of reports) writeMember(transaction, company, report.id, { managerId: id });
+  return id;
+}

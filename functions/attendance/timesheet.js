@@ -32,9 +32,9 @@ export const timesheet = action(
   },
 );
 
-/** Null for someone who had no part in the month. */
+/** Null for someone who had no part in the month, and for a record that another has replaced. */
 function rowOf(member, { days, totals }) {
-  if (!Object.values(totals).some(Boolean)) return null;
+  if (member.replacedById || !Object.values(totals).some(Boolean)) return null;
   return [
     member.name,
     member.email,

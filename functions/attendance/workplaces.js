@@ -13,6 +13,7 @@ import { orgAction } from '../admin/orgAction.js';
 import { checkMovedCount, fetchActiveMembers, writeMember } from '../directory/members.js';
 import { fetchRow, fetchRows, stored } from '../platform/database.js';
 import { wholeOrEdit } from '../platform/edits.js';
+import { followTimeZone } from '../sales/jobs.js';
 
 const fetchStaff = ({ company, transaction }, workplaceId) =>
   fetchRows(company.collection('members').where('workplaceId', '==', workplaceId), transaction);
@@ -59,6 +60,7 @@ export const saveWorkplace = orgAction(saveSchema, async (context) => {
 
   if (workplaceId === MAIN_WORKPLACE) {
     transaction.update(company, stored({ ...workplace, pastWorkplaces }));
+    followTimeZone(transaction, company, { before, after: workplace });
   } else {
     const workplaces = { ...before.workplaces, [workplaceId]: workplace };
     if (Object.keys(workplaces).length >= LIMITS.workplaces)

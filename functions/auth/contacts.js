@@ -1,6 +1,7 @@
 // An account has at most one email and one phone. A newly proved one takes the place of the old.
 import { CONTACT_KINDS, parseContact } from '@muster/domain/auth/contact';
 import { verifyCodeSchema } from '@muster/domain/auth/schemas';
+import { withContactsChanged } from '@muster/domain/directory/contactChanges';
 import { Refusal } from '@muster/domain/refusal';
 import { getAuth } from 'firebase-admin/auth';
 import { fetchContactHolders, writeMember } from '../directory/members.js';
@@ -58,7 +59,10 @@ export const addContact = action(
 
       if (isAnothers) release(transaction, owner, contact);
       attach(transaction, account, contact);
-      writeMember(transaction, company, caller.id, field);
+      writeMember(transaction, company, caller.id, {
+        ...field,
+        ...withContactsChanged(caller, { ...caller, ...field }),
+      });
     });
   },
 );

@@ -1,6 +1,7 @@
 // A contact that an admin typed opens nothing by itself. It only lets whoever proves it see an offer.
 import { CONTACT_KINDS, maskContact } from '@muster/domain/auth/contact';
 import { invitationSchema, noInput } from '@muster/domain/auth/schemas';
+import { addresseesOf, isAddressee } from '@muster/domain/directory/contactChanges';
 import { contactsOf } from '@muster/domain/directory/records';
 import { Refusal } from '@muster/domain/refusal';
 import { audit } from '../admin/audit.js';
@@ -27,20 +28,35 @@ async function fetchRecordsFor(account) {
   return [...byPath.values()].filter(({ declined, userId }) => !declined && userId !== account.id);
 }
 
-async function describeOffer(record) {
+async function describeOffer(record, account) {
   const { id: memberId, companyId, name, title, userId } = record;
   const company = await fetchRow(companyRef(companyId));
   if (company.closedAt) return [];
   const holder = userId && (await fetchRow(accountRef(userId)));
   const takenWith = holder ? maskContact(holder.email || holder.phone) : null;
   const contacts = contactsOf(record).map(maskContact);
-  return { companyId, memberId, companyName: company.name, name, title, contacts, takenWith };
+  const [addressee] = isAddressee(account, record) ? [] : addresseesOf(record);
+  const sentTo = addressee ? maskContact(addressee) : null;
+  return {
+    companyId,
+    memberId,
+    companyName: company.name,
+    name,
+    title,
+    contacts,
+    takenWith,
+    sentTo,
+  };
 }
 
-/** `takenWith` hints at the contact that already signs in to a record, which must be proved too. */
+/**
+ * `takenWith` hints at the contact that already signs in to a record, which must be proved too.
+ * `sentTo` hints at the one that alone opens what was sent to it so far.
+ */
 export const listInvitations = action({ who: 'account', schema: noInput }, async ({ uid }) => {
-  const records = await fetchRecordsFor(await fetchAccount(uid));
-  return (await Promise.all(records.map(describeOffer))).flat();
+  const account = await fetchAccount(uid);
+  const records = await fetchRecordsFor(account);
+  return (await Promise.all(records.map((record) => describeOffer(record, account)))).flat();
 });
 
 async function fetchOfferedRecord({ companyId, memberId }, account, transaction) {

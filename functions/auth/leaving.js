@@ -13,6 +13,7 @@ const ERASED = {
   email: '',
   phone: '',
   trustedContacts: [],
+  pastContacts: [],
   avatarUrl: null,
   userId: null,
 };

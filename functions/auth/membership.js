@@ -1,7 +1,12 @@
+import { editableFields } from '@muster/domain/admin/memberChanges';
 import { createCompanySchema, joinCompanySchema } from '@muster/domain/auth/schemas';
+import { isAddressee } from '@muster/domain/directory/contactChanges';
 import { contactsOf, newCompany, newMember } from '@muster/domain/directory/records';
 import { Refusal } from '@muster/domain/refusal';
 import { audit } from '../admin/audit.js';
+import { reissue } from '../admin/reissue.js';
+import { prepareNewManager } from '../admin/reportingLines.js';
+import { checkNoImportRuns } from '../admin/staff/importState.js';
 import { prepareFirstAllowance } from '../alerts/allowance.js';
 import { checkRoomForOneMore, fetchContactHolders, writeMember } from '../directory/members.js';
 import { action } from '../platform/callable.js';
@@ -9,6 +14,14 @@ import { companyRef, fetchRow, inTransaction, serverTime } from '../platform/dat
 import { accountRef, fetchAccount, syncClaims } from './accounts.js';
 import { checkMayCreateCompany } from './founders.js';
 import { lookUpInviteCode, prepareInviteCode } from './inviteCodes.js';
+
+/** Resolves to the id that the account gets: a new one, if what the record holds was sent to others. */
+async function claimRecord(context, record, account) {
+  if (isAddressee(account, record)) return record.id;
+  await checkNoImportRuns(context.company, context.transaction);
+  const line = await prepareNewManager(context, [record], record.managerId);
+  return reissue(context, record, { after: editableFields(record), ...line });
+}
 
 /**
  * Makes an account a member. `findPlace(transaction, account)` resolves to `{ record }`, one that an
@@ -22,9 +35,11 @@ export async function admit({ uid, company, summary }, findPlace) {
     if (companyId) throw new Refusal('You are already in a company. Leave it first.');
 
     const { record, ...fresh } = await findPlace(transaction, account);
-    const member = record ?? { id: company.collection('members').doc().id, ...fresh };
+    const member = record
+      ? { ...record, id: await claimRecord({ company, transaction }, record, account) }
+      : { id: company.collection('members').doc().id, ...fresh };
     const fields = record
-      ? { declined: false, trustedContacts: contactsOf(record) }
+      ? { declined: false, laterContacts: [], trustedContacts: contactsOf(record) }
       : newMember({ companyId: company.id, email, phone, ...fresh });
     writeMember(transaction, company, member.id, { ...fields, userId: uid });
     transaction.update(accountRef(uid), { companyId: company.id, memberId: member.id });

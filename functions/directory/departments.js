@@ -6,12 +6,14 @@ import { fetchRow, fetchRows, serverTime } from '../platform/database.js';
 export const fetchDepartments = async (company, transaction) =>
   (await fetchRows(company.collection('departments'), transaction)).filter((row) => !row.deleted);
 
-/** Null for no id. Refuses, beside `field`, if the department is gone. */
+/** With its `path`, or null for no id. Refuses, beside `field`, if the department is gone. */
 export async function fetchDepartment(company, id, { field, transaction }) {
   if (!id) return null;
   const department = await fetchRow(company.collection('departments').doc(id), transaction);
-  if (department && !department.deleted) return department;
-  throw new Refusal('That department no longer exists.', { field });
+  if (!department || department.deleted)
+    throw new Refusal('That department no longer exists.', { field });
+  const parent = await fetchDepartment(company, department.parentId, { field, transaction });
+  return { ...department, path: parent ? `${parent.path} > ${department.name}` : department.name };
 }
 
 export function writeDepartment(writer, company, id, fields) {

@@ -17,13 +17,16 @@ export const clockField = Joi.string().pattern(/^([01]\d|2[0-3]):[0-5]\d$/);
 
 export const timeField = Joi.number().min(0).max(Date.UTC(3000, 0));
 
-export const currencyField = Joi.string()
-  .trim()
-  .uppercase()
-  .custom((code, { message }) =>
-    isCurrency(code) ? code : message('That is no currency’s code. Use one such as USD or EUR.'),
-  )
-  .label('Currency');
+const NO_CURRENCY = 'That is no currency’s code. Use one such as USD or EUR.';
+
+const capitals = Joi.string().trim().uppercase().label('Currency');
+
+/** For a currency that nobody typed. A company's own may have been withdrawn since it was chosen. */
+export const currencyCodeField = capitals.pattern(/^[A-Z]{3}$/);
+
+export const currencyField = capitals.custom((code, { message }) =>
+  isCurrency(code) ? code : message(NO_CURRENCY),
+);
 
 /** A date that has come, by the `today` of the form's context. The server checks that itself. */
 export const pastDateField = dateField.custom((date, { prefs, message }) =>
@@ -38,7 +41,7 @@ export const amountField = Joi.any()
   .empty('')
   .custom((value, { prefs, state }) => {
     const locale = typeof value === 'string' ? prefs.context?.locale : 'en';
-    const { value: currency, error } = currencyField.validate(state.ancestors[0].currency);
+    const { value: currency, error } = currencyCodeField.validate(state.ancestors[0].currency);
     return parseAmount(String(value), locale, error ? undefined : currency);
   })
   .label('Amount');

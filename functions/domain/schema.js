@@ -9,7 +9,14 @@ export const idField = Joi.string().pattern(/^[A-Za-z0-9][\w-]{0,199}$/);
 /** The id that the app gives a new record, which makes creating it safe to repeat. */
 export const clientIdField = Joi.string().pattern(/^[0-9a-f-]{36}$/);
 
-export const nameField = Joi.string().replace(/\s+/g, ' ').trim().max(LIMITS.nameLength);
+// Joiners stay inside a name, where some scripts need them.
+const NOTHING_TO_SEE = /^[\s\p{C}\p{M}\u115f\u1160\u2800\u3164\uffa0]+$|[\u200b\u2060]/gu;
+
+export const nameField = Joi.string()
+  .replace(NOTHING_TO_SEE, '')
+  .replace(/\s+/g, ' ')
+  .replace(/^ | $/g, '')
+  .max(LIMITS.nameLength);
 
 export const textField = Joi.string().trim().max(LIMITS.textLength);
 

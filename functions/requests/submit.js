@@ -1,10 +1,12 @@
 import { workingDaysIn } from '@muster/domain/attendance/schedule';
+import { currencyField } from '@muster/domain/fields';
 import { hasStep, withStep } from '@muster/domain/history';
 import { Refusal } from '@muster/domain/refusal';
 import { formatSpan, overlaps } from '@muster/domain/requests/absence';
 import { REQUEST_KINDS, spanOf } from '@muster/domain/requests/kinds';
 import { newRequest } from '@muster/domain/requests/request';
 import { submitRequestSchema } from '@muster/domain/requests/schemas';
+import { validate } from '@muster/domain/schema';
 import { DAY } from '@muster/domain/time';
 import { fetchActiveMembers } from '../directory/members.js';
 import { action } from '../platform/callable.js';
@@ -55,6 +57,7 @@ export const submit = action(
       if (hasStep(existing, writeId)) return;
       if (existing)
         throw new Refusal('This request was already sent. Withdraw it, and send a new one.');
+      if (draft.currency !== companyRow.currency) validate(currencyField, draft.currency);
       refuseBadDates(draft, { member: caller, company: companyRow });
       if (REQUEST_KINDS[draft.kind].isAbsence) await refuseOverlap(company, draft, transaction);
       if (draft.fields.deputyId) await fetchActiveMembers(company, [draft.fields.deputyId]);

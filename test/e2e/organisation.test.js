@@ -4,7 +4,7 @@ import { catchCode } from '../../dev/drive/backend.js';
 import { composer, history, message } from '../../dev/drive/chat.js';
 import { storedOnDevice } from '../../dev/drive/storage.js';
 import { expect, test } from '../support/browser.js';
-import { addAnnsCompany, newEmail } from '../support/organisation.js';
+import { addAnnsCompany, auditLines, newEmail } from '../support/organisation.js';
 import { checkScreen } from '../support/screens.js';
 import { newPhone } from '../support/server.js';
 
@@ -53,7 +53,7 @@ test('screens: a sheet is imported, its person accepts, and their phone leads to
   await tab(page, 'Columns').click();
   await row(page, /^Who/).click();
   await option(page, 'Name').click();
-  await tab(page, 'Changes 2').click();
+  await tab(page, 'Changes 4').click();
   await expect(page.getByText('2 new, 2 new departments')).toBeVisible();
   await checkScreen(page, 'import-preview');
   await button(page, 'Import').click();
@@ -74,6 +74,29 @@ test('screens: a sheet is imported, its person accepts, and their phone leads to
   await checkScreen(mobile, 'link-account');
   await prove(mobile, 'The email or phone you joined with', email);
   await expect(mobile.getByText('Buyer, Acme')).toBeVisible();
+});
+
+test('screens: an import asks who a namesake is, and lists what it skips', async ({ signedIn }) => {
+  const { ann } = await addAnnsCompany({ ben: { title: 'Driver' } });
+  const page = await signedIn(ann, { path: '/admin/import' });
+  await chooseFile(page, 'hr.csv', [
+    'Employee #,Name,Email,Department,Status',
+    `1,Ben Tester,${newEmail()},Sales > Suport,Active`,
+    `2,Tom Becker,${newEmail()},,Inactive`,
+    'Total,2',
+  ]);
+  await expect(button(page, 'Import')).toBeDisabled();
+  await checkScreen(page, 'import-question');
+  await row(page, 'Row 2: Ben Tester').click();
+  await checkScreen(page, 'import-choices');
+  await page.getByRole('radio', { name: 'The same person' }).click();
+  await expect(page.getByText('Sales > Suport', { exact: true })).toBeVisible();
+  await checkScreen(page, 'import-answered');
+  await page.getByText('Skipped 2').click();
+  await expect(page.getByText('Their status is “Inactive”.')).toBeVisible();
+  await checkScreen(page, 'import-skipped');
+  await button(page, 'Import').click();
+  await expect(page.getByText('1 changed, 2 skipped, 2 new departments. Tell')).toBeVisible();
 });
 
 test('a role change and a removal reach an open app at once', async ({ signedIn }) => {
@@ -191,7 +214,9 @@ test('screens: an admin runs the company from a phone, and each change is logged
     await page.getByRole('checkbox', { name }).click();
   await checkScreen(page, 'members');
   await button(page, 'Department').click();
-  await row(page, 'Department: No department').click();
+  await button(page, 'Move').click();
+  await expect(page.getByText('Choose where they move to.')).toBeVisible();
+  await row(page, 'Department: Choose').click();
   await option(page, 'Sales > Export').click();
   await button(page, 'Move').click();
   await button(page, 'Back').click();
@@ -206,7 +231,7 @@ test('screens: an admin runs the company from a phone, and each change is logged
   for (const line of [
     'to Europe/Berlin',
     'Added the department Export',
-    'Moved Ben Tester, Cat Roy to Export',
+    'Moved Ben Tester, Cat Roy to Sales > Export',
   ]) {
     await expect(page.getByText(line)).toBeVisible();
   }
@@ -215,11 +240,17 @@ test('screens: an admin runs the company from a phone, and each change is logged
 test('screens: a member changes their name, adds a phone and deletes their account', async ({
   signedIn,
 }) => {
-  const { ben } = await addAnnsCompany({ ben: {} });
+  const { company, ben } = await addAnnsCompany({ ben: {} });
   const page = await signedIn(ben, { path: '/me/profile' });
+  await field(page, 'Your name').fill('\u200b');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('is required');
   await field(page, 'Your name').fill(' Benjamin  Ito ');
   await button(page, 'Save').click();
   await expect(page.getByText('Benjamin Ito')).toBeVisible();
+  await expect
+    .poll(() => auditLines(company))
+    .toEqual(['Changed their name from Ben Tester to Benjamin Ito']);
 
   await row(page, 'Account and sign-in').click();
   await row(page, 'Add your phone number').click();

@@ -45,6 +45,7 @@ test('a colleague is found, called, edited and removed', async () => {
   await press('Remove member');
   await press('Leads (2): Ann Lee');
   await press(/Cat Roy/);
+  await findText(/^Cat Roy has never signed in/);
   await press('Remove Ben Ito');
   expect(remove).toHaveBeenCalledWith({ memberId: 'ben', leads: 'cat' });
 });
@@ -55,6 +56,8 @@ test('the admin console imports a sheet and opens each of its screens', async ()
     counts,
     columns: [],
     problems: [],
+    questions: [],
+    skipped: [],
     changes: [{ kind: 'added', name: 'Dan', details: '' }],
   });
   answer('admin.listRegions', { country: [{ value: 'US', label: 'United States' }] });
@@ -163,4 +166,16 @@ test('the company’s records are zipped page by page and shared', async () => {
 
   const files = unzipSync(await new File(shareAsync.mock.lastCall[0]).bytes());
   expect(strFromU8(files['leads.csv'])).toBe('id\r\na\r\nb\r\n');
+});
+
+test('the account refuses an email as a phone number, and says when leaving closes the company', async () => {
+  launchAsAnn({ path: 'me/account' });
+  await press(/Add your phone number/);
+  await fill('New phone number', 'other@acme.test');
+  await press('Send code');
+  await findText('That is an email address. Enter a phone number here.');
+  await press('Close');
+
+  await press('Leave company');
+  expect(await findText(/this closes Acme for good/)).toBeOnTheScreen();
 });

@@ -73,31 +73,69 @@ test('a contact that an admin gives a member who has signed in opens nothing', a
 });
 
 const EDITS = {
-  form: (ben, email) => ['admin.updateMember', { memberId: ben.id, ...editableFields(ben), email }],
-  sheet: (ben, email) => [
+  form: (ben) => ['admin.updateMember', { memberId: ben.id, ...editableFields(ben) }],
+  sheet: ({ name, email, phone }) => [
     'admin.importStaff',
-    staffSheetOf(['Name,Email,Phone', `${ben.name},${email},${ben.phone}`]),
+    staffSheetOf(['ID,Name,Email,Phone', `7,${name},${email},${phone}`]),
   ],
 };
 
 for (const [way, edit] of Object.entries(EDITS)) {
-  test(`chats sent before a first sign-in do not pass to a contact changed by ${way}`, async () => {
-    const { company, ben, cat, asAnn } = await addAnnsCompany({
-      ben: { userId: null, phone: newPhone(), manager: 'ann' },
+  /** Ben has been sent a chat and has not signed in, when an admin gives him these contacts. */
+  async function editBen(contacts) {
+    const people = await addAnnsCompany({
+      ben: { userId: null, staffNumber: '7', manager: 'ann' },
       cat: { manager: 'ben' },
     });
+    const { company, ben, cat, asAnn } = people;
     await addChat(company, { members: [ben, cat] });
-    const email = newEmail();
-    await asAnn(...edit(ben, email));
-    await asAnn(...edit(ben, email));
+    await asAnn(...edit({ ...ben, ...contacts }));
+    await asAnn(...edit({ ...ben, ...contacts }));
+    return people;
+  }
 
-    const other = await callerByCode(email);
-    await expect(other('auth.acceptInvitation', offerOf(ben))).rejects.toThrow('no longer open');
-    const [{ memberId }] = await other('auth.listInvitations');
+  async function expectFreshStart({ company, ben, cat, asAnn }, contact) {
+    const { memberId } = (await callerByCode(contact)).claims;
     expect(memberId).not.toBe(ben.id);
     expect(await storedMember(company, cat)).toMatchObject({ managerId: memberId });
     expect(await storedMembers(company)).toHaveLength(3);
     await expectChainsInStep(company);
+    const { base64 } = await asAnn('attendance.exportTimesheet', {
+      month: '2026-06-01',
+      format: 'csv',
+    });
+    expect(String(Buffer.from(base64, 'base64')).match(/^Ben/gm)).toHaveLength(1);
+  }
+
+  test(`chats sent before a first sign-in are kept for their contact, if another is added by ${way}`, async () => {
+    const { ben } = await editBen({ phone: newPhone() });
+    await (
+      await callerByCode(ben.email)
+    )('auth.acceptInvitation', offerOf(ben));
+    expect((await callerByCode(ben.email)).claims.memberId).toBe(ben.id);
+  });
+
+  test(`they do not pass to a contact added by ${way}, whose owner is told so first`, async () => {
+    const phone = newPhone();
+    const people = await editBen({ phone });
+    const other = await callerByCode(phone);
+    expect(await other('auth.listInvitations')).toMatchObject([{ sentTo: 'b•••@acme.test' }]);
+    const { inviteCode } = people.company;
+    if (way === 'form') await other('auth.acceptInvitation', offerOf(people.ben));
+    else await other('auth.joinCompany', { personName: 'Ben', inviteCode });
+    await expectFreshStart(people, phone);
+  });
+
+  test(`nor to one that replaces the only contact by ${way}`, async () => {
+    const email = newEmail();
+    const people = await editBen({ email });
+    const other = await callerByCode(email);
+    await expect(other('auth.acceptInvitation', offerOf(people.ben))).rejects.toThrow(
+      'no longer open',
+    );
+    const [{ companyId, memberId }] = await other('auth.listInvitations');
+    await other('auth.acceptInvitation', { companyId, memberId });
+    await expectFreshStart(people, email);
   });
 }
 

@@ -61,10 +61,19 @@ test('a company takes its 10,000th member, and no more by code or from an admin'
 test('an import cannot make a company’s 10,001st member', () => {
   const plan = (memberCount) =>
     planImport({
-      people: [{ row: 2, name: 'Eve', email: 'eve@acme.test', department: [], matches: [] }],
+      people: [
+        {
+          row: 2,
+          name: 'Eve',
+          email: 'eve@acme.test',
+          department: [],
+          staffNumber: '',
+          member: null,
+        },
+      ],
       members: ids(memberCount).map((id) => newMember({ id, name: id })),
       departments: [],
-      reissuedIds: [],
+      addressedIds: [],
       newId: randomUUID,
     });
   expect(plan(9999).membersAfter).toHaveLength(10_000);

@@ -1,10 +1,11 @@
 import { expect, test } from '@playwright/test';
 import { storeAll } from '../../dev/data/company.js';
-import { customerOf, leadOf, orderOf } from '../../dev/data/sales.js';
+import { customerOf, leadOf, orderOf, storeSales } from '../../dev/data/sales.js';
 import { callerFor } from '../../dev/drive/backend.js';
 import { database, fetchRow, fetchRows } from '../../functions/platform/database.js';
 import { renameInOrders } from '../../functions/sales/customers.js';
 import { exportList } from '../../functions/sales/exportList.js';
+import { runJobsOf } from '../support/jobs.js';
 import { addOffice } from '../support/office.js';
 
 test('converting a lead twice at once makes one customer, with its company and note', async () => {
@@ -38,6 +39,21 @@ test('the summary follows orders by the company’s months, and orders follow th
   await expect
     .poll(() => fetchRow(dollars[0]))
     .toMatchObject({ customerName: 'Zed', terms: ['z', 'ze', 'zed'] });
+});
+
+test('after a change of time zone, an order at a month’s end is in one month’s total', async () => {
+  const { company, ada, eve } = await addOffice();
+  const customer = customerOf(company, { owner: eve });
+  const closedAt = Date.parse('2026-07-01T02:00Z');
+  await storeSales(company, [customer, orderOf(company, { customer, amount: 5, closedAt })]);
+  const region = { name: 'Acme', country: 'US', currency: 'USD', timeZone: 'Europe/Berlin' };
+  await (
+    await callerFor(ada)
+  )('admin.updateCompany', region);
+  await runJobsOf(company, Date.now());
+
+  const { won } = await fetchRow(company.ref.collection('salesSummaries').doc(eve.id));
+  expect(won).toEqual({ '2026-07-01': { USD: 500 } });
 });
 
 test('an export holds only what its caller may read and asked for, and no formula', async () => {

@@ -1,5 +1,5 @@
 import { shiftOn } from '@muster/domain/attendance/shifts';
-import { datesBetween, isWorkingDay } from '@muster/domain/calendar';
+import { dateAt, datesBetween, isWorkingDay } from '@muster/domain/calendar';
 import { absencesOf } from '@muster/domain/requests/kinds';
 import { MINUTE } from '@muster/domain/time';
 import { publishAbsence } from '../../../functions/attendance/away.js';
@@ -15,6 +15,7 @@ import {
   workplaceWith,
 } from '../../data/attendance.js';
 import { storeAll } from '../../data/company.js';
+import { requestOf } from '../../data/office.js';
 import { inDays, timeOn, timeZone } from '../calendar.js';
 
 const OTHER_WORKPLACES = {
@@ -40,6 +41,23 @@ function punchesIn({ startAt, endAt }, luck) {
     { kind: 'in', at: startAt + arrival * MINUTE, ...elsewhere },
     { kind: 'out', at: endAt + (luck % 23) * MINUTE },
   ].filter(({ at }) => at < Date.now());
+}
+
+/** Moves the last of a member's clock-outs to the late evening, and returns their request to mend it. */
+function forgetClockOut(company, member, punches) {
+  const punch = punches.findLast(
+    ({ kind, at }) => kind === 'out' && at < timeOn(inDays(0), '00:00'),
+  );
+  const date = dateAt(punch.at, timeZone);
+  punch.at = timeOn(date, '22:10');
+  const fields = {
+    date,
+    struck: { ...punch, clock: '22:10' },
+    punchKind: 'out',
+    clock: '17:35',
+    reason: 'I only remembered to clock out when I came back for my keys.',
+  };
+  return requestOf(company, { from: member, timeZone, kind: 'correction', fields });
 }
 
 export default async function seedAttendance(company) {
@@ -72,7 +90,8 @@ export default async function seedAttendance(company) {
       .flatMap((date, day) =>
         punchesIn(shiftOn(date, workplace), (person * 37 + day * 61 + 11) % 100),
       );
-    return punchesOf(company, member, judged(made, workplace));
+    const asked = key === 'priya' ? [forgetClockOut(company, member, made)] : [];
+    return [...punchesOf(company, member, judged(made, workplace)), ...asked];
   });
   await storeAll([
     ...punches,

@@ -46,6 +46,7 @@ export const TABLES = {
       'active',
       'joinedAt',
       'leftAt',
+      'staffNumber',
     ],
   },
   departments: { fields: ['name', 'parentId', 'order', 'deleted'] },

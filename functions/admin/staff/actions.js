@@ -1,4 +1,5 @@
 import { staffSheetSchema } from '@muster/domain/admin/schemas';
+import { byRow } from '@muster/domain/admin/staffRows';
 import { listNames } from '@muster/domain/directory/names';
 import { Refusal } from '@muster/domain/refusal';
 import { formatCount } from '@muster/domain/text';
@@ -15,8 +16,15 @@ export const previewImport = action(
   { who: 'admin', schema: staffSheetSchema },
   async ({ input, company }) => {
     const plan = await fetchPlan(company, input);
-    const { columns, problems } = plan;
-    return { columns, problems, counts: countChanges(plan), changes: describeChanges(plan) };
+    const { columns, problems, questions } = plan;
+    return {
+      columns,
+      problems,
+      questions,
+      skipped: byRow([...plan.skipped, ...plan.skippedCells]),
+      counts: countChanges(plan),
+      changes: describeChanges(plan),
+    };
   },
 );
 
@@ -31,7 +39,7 @@ function summarize(fileName, plan) {
 
 async function commitToPlan({ input, caller, company }) {
   const plan = await fetchPlan(company, input);
-  const [problem] = plan.problems;
+  const problem = plan.problems[0] ?? plan.questions.find(({ answer }) => !answer);
   if (problem) throw new Refusal(`Nothing was imported. Row ${problem.row}: ${problem.message}`);
 
   const total = await storeSteps(company, plan);

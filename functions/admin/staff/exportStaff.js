@@ -21,12 +21,22 @@ export const exportStaff = action(
     const { compare } = new Intl.Collator('en');
     const rows = members
       .sort((a, b) => compare(a.name, b.name))
-      .map(({ name, email, phone, title, departmentId, managerId, role, userId }) => {
+      .map(({ name, email, phone, title, departmentId, managerId, role, userId, staffNumber }) => {
         const manager = membersById.get(managerId);
         const department = departmentsById.get(departmentId)?.path ?? '';
         // A contact, since two managers can share a name.
         const reportsTo = manager ? manager.email || manager.phone : '';
-        return [name, email, phone, title, department, reportsTo, role, userId ? 'yes' : 'no'];
+        return [
+          name,
+          email,
+          phone,
+          title,
+          department,
+          reportsTo,
+          role,
+          userId ? 'yes' : 'no',
+          staffNumber,
+        ];
       });
 
     await auditNow(company, caller, `Exported the staff list of ${countPeople(rows.length)}`);
@@ -42,6 +52,7 @@ export const exportStaff = action(
         'Manager',
         'Muster role',
         'Signed in',
+        'Staff number',
       ],
       rows,
     });

@@ -3,7 +3,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { changedFields } from '@muster/domain/admin/memberChanges';
 import { chainsOf } from '@muster/domain/directory/chain';
-import { invitesAnotherContact, keptOnReissue, newMember } from '@muster/domain/directory/records';
+import { invitesAnotherContact, keptOnReissue } from '@muster/domain/directory/contactChanges';
+import { newMember } from '@muster/domain/directory/records';
 import { DAY } from '@muster/domain/time';
 import { chainRef } from '../../directory/chains.js';
 import { writeDepartment } from '../../directory/departments.js';
@@ -23,14 +24,16 @@ const WRITERS = {
 
 const stepRef = (company, index) => importRef(company).collection('importSteps').doc(String(index));
 
-function memberWrites(company, { before, after }) {
+function memberWrites(company, { before, after, contactFields }) {
   if (before?.id === after.id) {
     const reinvited = invitesAnotherContact(before, after) && { declined: false };
-    return [['member', after.id, { ...changedFields(before, after), ...reinvited }]];
+    return [
+      ['member', after.id, { ...changedFields(before, after), ...contactFields, ...reinvited }],
+    ];
   }
   const record = newMember({
     companyId: company.id,
-    ...(before && keptOnReissue(before)),
+    ...(before && keptOnReissue(before, after)),
     ...changedFields(null, after),
   });
   return [['member', after.id, record], ...(before ? [['reissued', before.id, after.id]] : [])];

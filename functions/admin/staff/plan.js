@@ -1,71 +1,78 @@
-import { matchMembers, planImport } from '@muster/domain/admin/importPlan';
+import { planImport } from '@muster/domain/admin/importPlan';
 import { changedFields, describeFields, namesOf } from '@muster/domain/admin/memberChanges';
-import { invitesAnotherContact } from '@muster/domain/directory/records';
+import { matchMembers } from '@muster/domain/admin/memberMatches';
+import { byRow } from '@muster/domain/admin/staffRows';
+import { invitesAnotherContact } from '@muster/domain/directory/contactChanges';
+import { outlineDepartments } from '@muster/domain/directory/departments';
 import { fetchDepartments } from '../../directory/departments.js';
 import { fetchRow, fetchRows } from '../../platform/database.js';
 import { fetchIdsWithPrivateItems } from '../reissue.js';
 import { readStaffSheet } from './readStaffSheet.js';
 
+const NOTHING = {
+  people: [],
+  questions: [],
+  skipped: [],
+  skippedCells: [],
+  changes: [],
+  newDepartments: [],
+  membersAfter: [],
+  departments: [],
+};
+
 /** Reads an uploaded sheet against the company as it stands. With any problem, nothing is planned. */
-export async function fetchPlan(company, { base64, fileName, mapping }) {
+export async function fetchPlan(company, { base64, fileName, mapping, answers }) {
   const { country } = await fetchRow(company);
   const sheet = await readStaffSheet(Buffer.from(base64, 'base64'), { fileName, country, mapping });
-  const nothing = {
-    ...sheet,
-    changes: [],
-    newDepartments: [],
-    membersAfter: [],
-    former: [],
-    departments: [],
-  };
-  if (sheet.problems.length > 0) return nothing;
+  const { columns } = sheet;
+  if (sheet.problems.length > 0) return { ...NOTHING, columns, problems: sheet.problems };
 
   const [everyone, departments] = await Promise.all([
     fetchRows(company.collection('members')),
     fetchDepartments(company),
   ]);
-  const members = everyone.filter(({ active }) => active);
-  const people = matchMembers(sheet.people, members);
-  const reinvitedIds = people
-    .filter((person) => person.matches[0] && invitesAnotherContact(person.matches[0], person))
-    .map(({ matches }) => matches[0].id);
+  const matched = matchMembers(sheet, everyone, answers);
+  const reinvitedIds = matched.people
+    .filter((person) => person.member && invitesAnotherContact(person.member, person))
+    .map(({ member }) => member.id);
 
   const plan = planImport({
-    people,
-    members,
+    people: matched.people,
+    members: everyone.filter(({ active }) => active),
     departments,
     country,
-    reissuedIds: await fetchIdsWithPrivateItems(company, reinvitedIds),
+    addressedIds: await fetchIdsWithPrivateItems(company, reinvitedIds),
     newId: () => company.collection('members').doc().id,
   });
-  if (plan.problems.length > 0) return { ...nothing, problems: plan.problems };
-  return { ...sheet, ...plan, departments, former: everyone.filter(({ active }) => !active) };
+  const problems = byRow([...matched.problems, ...plan.problems]);
+  // Two answers can clash, so the questions stay open to change.
+  if (problems.length > 0) return { ...NOTHING, columns, problems, questions: matched.questions };
+  return { ...matched, ...plan, departments, columns };
 }
 
-export function countChanges({ people, changes, newDepartments }) {
+export function countChanges({ people, changes, newDepartments, skipped, questions }) {
   const added = changes.filter(({ before }) => !before).length;
   return {
     added,
     updated: changes.length - added,
     unchanged: people.length - changes.filter(({ person }) => person).length,
+    skipped: skipped.length + questions.filter(({ answer }) => answer === 'skip').length,
     departments: newDepartments.length,
   };
 }
 
-/** Each change in words. Its `kind` is 'added', 'returning', 'updated' or 'reissued'. */
-export function describeChanges({ changes, membersAfter, departments, newDepartments, former }) {
+function kindOf(before, after) {
+  if (!before) return 'added';
+  return before.id === after.id ? 'updated' : 'reissued';
+}
+
+/** Each change in words. Its `kind` is 'department', 'added', 'updated' or 'reissued'. */
+export function describeChanges({ changes, membersAfter, departments, newDepartments }) {
   const membersBefore = changes.flatMap(({ before }) => before ?? []);
-  const names = namesOf([...membersBefore, ...membersAfter, ...departments, ...newDepartments]);
-  const formerContacts = new Set(
-    former.flatMap(({ email, phone }) => [email, phone]).filter(Boolean),
-  );
+  const outline = outlineDepartments([...departments, ...newDepartments]);
+  const names = namesOf([...membersBefore, ...membersAfter, ...outline]);
 
-  function kindOf(before, { id, email, phone }) {
-    if (before) return before.id === id ? 'updated' : 'reissued';
-    return formerContacts.has(email) || formerContacts.has(phone) ? 'returning' : 'added';
-  }
-
-  return changes.map(({ before, after }) => {
+  function describe({ before, after }) {
     const fields = changedFields(before, after);
     const { name, ...details } = fields;
     return {
@@ -73,5 +80,9 @@ export function describeChanges({ changes, membersAfter, departments, newDepartm
       name: before?.name ?? name,
       details: describeFields(before ? fields : details, names, before),
     };
-  });
+  }
+  return [
+    ...newDepartments.map(({ id }) => ({ kind: 'department', name: names.get(id), details: '' })),
+    ...changes.map(describe),
+  ];
 }

@@ -1,34 +1,54 @@
 import { checkSheetSize, recogniseColumns } from '@muster/domain/admin/staffColumns';
-import { readStaffRows } from '@muster/domain/admin/staffRows';
-import { parseEmail, parsePhone } from '@muster/domain/auth/contact';
+import { holdsContact, NAME_FIELDS, readStaffRows } from '@muster/domain/admin/staffRows';
 import { LIMITS } from '@muster/domain/limits';
 import { Refusal } from '@muster/domain/refusal';
-import { formatCount } from '@muster/domain/text';
+import { excerpt, formatCount } from '@muster/domain/text';
 import { readTable } from './readTable.js';
 
 const NEEDED = [
-  { fields: ['name', 'firstName', 'lastName'], what: 'names' },
-  { fields: ['email', 'phone'], what: 'emails or phone numbers' },
+  { fields: NAME_FIELDS, what: 'names' },
+  {
+    fields: ['email', 'phone', 'secondPhone', 'spareEmail', 'sparePhone'],
+    what: 'emails or phone numbers',
+  },
 ];
 
-function splitHeader(table, country) {
-  const [{ cells }] = table;
-  const isPerson = cells.some((text) => parseEmail(text) || parsePhone(text, country));
+function splitHeader({ rows, headerIndex }, country) {
+  const { row, cells } = rows[headerIndex];
+  const isPerson = holdsContact(cells, country);
+  const start = isPerson
+    ? rows.findIndex((line) => holdsContact(line.cells, country))
+    : headerIndex;
   return {
+    headerRow: row,
     headers: cells.map((text, column) => (!isPerson && text) || `Column ${column + 1}`),
-    rows: isPerson ? table : table.slice(1),
+    above: rows.slice(0, start),
+    rows: rows.slice(isPerson ? start : start + 1),
   };
 }
 
+const leftUnread = (otherSheets, above) => [
+  ...otherSheets.map((name) => ({
+    row: null,
+    name: `Worksheet “${name}”`,
+    message: 'Only one worksheet is read.',
+  })),
+  ...above.map(({ row, cells }) => ({
+    row,
+    name: excerpt(cells.join(' '), LIMITS.nameLength),
+    message: 'It stands above the header.',
+  })),
+];
+
 /**
- * Reads a CSV or XLSX file as `{ people, problems, columns }`. A problem is `{ row, message }`, and a
- * column `{ header, example, field }`. `mapping` overrides the fields that the headers suggest.
- * A file that cannot be read at all is refused.
+ * Reads a CSV or XLSX file as `{ people, skipped, problems, columns }`. A skipped row and a problem
+ * have a `row` and a `message`, and a column is `{ header, example, field }`. `mapping` overrides the
+ * fields that the headers suggest. A file that cannot be read at all is refused.
  */
 export async function readStaffSheet(bytes, { fileName, country, mapping: chosen }) {
   checkSheetSize(bytes.byteLength);
   const table = await readTable(bytes, fileName);
-  const { headers, rows } = splitHeader(table, country);
+  const { headerRow, headers, above, rows } = splitHeader(table, country);
   if (rows.length === 0) throw new Refusal('This file lists nobody below its header.');
   if (rows.length > LIMITS.staffSheetRows) {
     throw new Refusal(`A staff sheet can have at most ${formatCount(LIMITS.staffSheetRows)} rows.`);
@@ -43,9 +63,11 @@ export async function readStaffSheet(bytes, { fileName, country, mapping: chosen
   const problems = NEEDED.filter(
     ({ fields }) => !fields.some((each) => mapping.includes(each)),
   ).map(({ what }) => ({
-    row: table[0].row,
+    row: headerRow,
     message: `No column of ${what} was recognised. Choose it under Columns.`,
   }));
-  if (problems.length > 0) return { columns, people: [], problems };
-  return { columns, ...readStaffRows(rows, { headers, mapping, country }) };
+  if (problems.length > 0) return { columns, people: [], skipped: [], problems };
+
+  const read = readStaffRows(rows, { headers, mapping, country });
+  return { columns, ...read, skipped: [...leftUnread(table.otherSheets, above), ...read.skipped] };
 }

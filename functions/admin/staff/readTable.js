@@ -57,7 +57,7 @@ async function readCsv(bytes) {
   const broken = rows.find(({ isBroken }) => isBroken);
   if (broken)
     throw new Refusal(`Row ${broken.row} has a quotation mark that is not closed properly.`);
-  return rows.slice(found.headerIndex);
+  return { rows, headerIndex: found.headerIndex, otherSheets: [] };
 }
 
 /** A workbook is a zip file, and a small one can unpack to more than the server can hold. */
@@ -105,21 +105,27 @@ function readWorksheet(sheet) {
     const texts = Array.from({ length }, (_, column) => textOf(values[column + 1]));
     addRow(rows, row, texts);
   });
-  return { rows };
+  return { name: sheet.name, rows };
 }
 
 async function readXlsx(bytes) {
   const { worksheets } = await openWorkbook(bytes);
   const shown = worksheets.filter(({ state }) => !/hidden/i.test(state));
-  const found = findStaffTable(shown.map(readWorksheet));
-  return found?.table.rows.slice(found.headerIndex);
+  const tables = shown.map(readWorksheet).filter(({ rows }) => rows.length > 0);
+  const found = findStaffTable(tables);
+  if (!found) return null;
+  const otherSheets = tables.filter((table) => table !== found.table).map(({ name }) => name);
+  return { rows: found.table.rows, headerIndex: found.headerIndex, otherSheets };
 }
 
-/** A file's staff list from its header on, as `{ row, cells }`, without empty rows. */
+/**
+ * A file's staff list: its `rows` as `{ row, cells }` without the empty ones, the `headerIndex` among
+ * them, and the names of a workbook's `otherSheets`.
+ */
 export async function readTable(bytes, fileName) {
   if (!/\.(xlsx|csv|tsv|txt)$/i.test(fileName))
     throw unreadable('This kind of file cannot be read.');
-  const rows = await (/\.xlsx$/i.test(fileName) ? readXlsx(bytes) : readCsv(bytes));
-  if (!rows) throw new Refusal('This file is empty.');
-  return rows;
+  const table = await (/\.xlsx$/i.test(fileName) ? readXlsx(bytes) : readCsv(bytes));
+  if (!table) throw new Refusal('This file is empty.');
+  return table;
 }

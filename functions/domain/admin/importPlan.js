@@ -1,7 +1,7 @@
 import { CONTACT_KINDS } from '../auth/contact.js';
-import { canRunCompany, newMember } from '../directory/records.js';
+import { needsReissue, withContactsChanged } from '../directory/contactChanges.js';
+import { canRunCompany, newMember, staffNumberKey } from '../directory/records.js';
 import { idsInLoops } from '../directory/tree.js';
-import { groupBy } from '../groupBy.js';
 import { LIMITS } from '../limits.js';
 import { Refusal } from '../refusal.js';
 import { formatCount } from '../text.js';
@@ -10,68 +10,82 @@ import { changedFields } from './memberChanges.js';
 import { createPersonFinder, managerLoop, unclearManager } from './personFinder.js';
 import { byRow } from './staffRows.js';
 
-/** Gives each person of a sheet their `matches`: the members who have their email or phone. */
-export function matchMembers(people, members) {
-  const holders = new Map(
-    members.flatMap((member) => CONTACT_KINDS.map((kind) => [member[kind], member])),
-  );
-  holders.delete('');
-  return people.map((person) => {
-    const found = CONTACT_KINDS.map((kind) => holders.get(person[kind]));
-    return { ...person, matches: [...new Set(found.filter(Boolean))] };
-  });
-}
-
-function unclearMatches(people) {
-  const rowsByMember = groupBy(people, ({ matches }) => matches[0]);
-  return people.flatMap(({ row, matches: [member, other] }) => {
-    if (other) {
-      return { row, message: `The email is ${member.name}’s, but the phone is ${other.name}’s.` };
-    }
-    const twin = member && rowsByMember.get(member).find((person) => person.row !== row);
-    return twin ? { row, message: `This row and row ${twin.row} are both ${member.name}.` } : [];
-  });
-}
-
 const withoutBlanks = (fields) =>
   Object.fromEntries(Object.entries(fields).filter(([, value]) => value));
 
-/** One `{ before, after, person }` for everyone who is in the company or the sheet. */
-function draftEntries({ people, members, departmentIds, reissuedIds, newId }) {
-  const newIds = new Map(reissuedIds.map((id) => [id, newId()]));
-  const current = (id) => newIds.get(id) ?? id;
-  const carry = (member) => ({
-    ...member,
-    id: current(member.id),
-    managerId: current(member.managerId),
-  });
+const staleContactsOf = ({ member, ...person }) =>
+  CONTACT_KINDS.filter((kind) => member?.userId && member.pastContacts.includes(person[kind]));
 
-  const listed = people.map((person) => {
-    const { row, name, title, email, phone, role, matches } = person;
-    const [before = null] = matches;
-    const cells = { name, title, email, phone, role, departmentId: departmentIds.get(row) };
-    const start = before ? carry(before) : newMember({ id: newId() });
-    return { person, before, after: { ...start, ...withoutBlanks(cells) } };
-  });
-  const matched = new Set(listed.map(({ before }) => before));
-  const others = members.filter((member) => !matched.has(member));
-  return [...listed, ...others.map((before) => ({ person: null, before, after: carry(before) }))];
+/** What a row sets. HR's sheet may lag behind a member, and does not bring back an earlier contact. */
+function fieldsOf(person) {
+  const { name, title, staffNumber, email, phone, role, member } = person;
+  const fields = { name, title, staffNumber, email, phone, role };
+  for (const kind of staleContactsOf(person)) fields[kind] = '';
+  if (member && staffNumberKey(member.staffNumber) === staffNumberKey(staffNumber))
+    fields.staffNumber = '';
+  return withoutBlanks(fields);
 }
 
-/** Sets managers on the drafts, and returns the problems. */
+const staleContacts = (people) =>
+  people.flatMap((person) =>
+    staleContactsOf(person).map((kind) => ({
+      row: person.row,
+      name: person.name,
+      message: `Only the ${kind} ${person[kind]} is skipped: it has been changed in Muster since.`,
+    })),
+  );
+
+/**
+ * One `{ before, after, person }` for everyone who is in the company or the sheet. A member's
+ * `contactFields` change along with their contacts.
+ */
+function draftEntries({ people, members, departmentIds, addressedIds, newId }) {
+  const addressed = new Set(addressedIds);
+  const newIds = new Map();
+  const listed = people.map((person) => {
+    const { row, member: before } = person;
+    const placed = withoutBlanks({ departmentId: departmentIds.get(row) });
+    const after = { ...(before ?? newMember({ id: newId() })), ...fieldsOf(person), ...placed };
+    if (!before) return { person, before, after };
+
+    const change = [before, after, addressed.has(before.id)];
+    if (needsReissue(...change)) newIds.set(before.id, newId());
+    return { person, before, after, contactFields: withContactsChanged(...change) };
+  });
+
+  const matched = new Set(listed.map(({ before }) => before));
+  const others = members.filter((member) => !matched.has(member));
+  const entries = [
+    ...listed,
+    ...others.map((before) => ({ person: null, before, after: { ...before } })),
+  ];
+  const givenNumbers = new Set(people.map(({ staffNumber }) => staffNumberKey(staffNumber)));
+  for (const { person, after } of entries) {
+    for (const field of ['id', 'managerId'])
+      after[field] = newIds.get(after[field]) ?? after[field];
+    if (!person?.staffNumber && givenNumbers.has(staffNumberKey(after.staffNumber)))
+      after.staffNumber = '';
+  }
+  return entries;
+}
+
+/** Sets managers on the drafts, and returns `{ problems, skippedCells }`. */
 function assignManagers(entries, members, country) {
   const findMember = createPersonFinder(members, country);
   const onRow = new Map(entries.map((entry) => [entry.person?.row, entry]));
   const ofMember = new Map(entries.map((entry) => [entry.before, entry]));
   const managed = entries.filter(({ person }) => person?.manager);
-  const problems = [];
+  const [problems, skippedCells] = [[], []];
 
   for (const { person, after } of managed) {
-    const matches = person.managerRow
+    const matches = onRow.has(person.managerRow)
       ? [onRow.get(person.managerRow)]
       : findMember(person.manager).map((member) => ofMember.get(member));
     const [manager] = matches;
-    if (matches.length !== 1) {
+    if (matches.length === 0 && person.managerRow) {
+      const message = `Only the manager “${person.manager}” is skipped, as their own row is.`;
+      skippedCells.push({ row: person.row, name: person.name, message });
+    } else if (matches.length !== 1) {
       problems.push(unclearManager(person, matches));
     } else if (after.managerId !== manager.after.id) {
       after.managerId = manager.after.id;
@@ -83,7 +97,10 @@ function assignManagers(entries, members, country) {
   const managerIds = new Map(entries.map(({ after }) => [after.id, after.managerId]));
   const looping = idsInLoops(managerIds.keys(), (id) => managerIds.get(id));
   const loops = managed.filter(({ after }) => looping.has(after.id));
-  return [...problems, ...loops.map(({ person }) => managerLoop(person))];
+  return {
+    problems: [...problems, ...loops.map(({ person }) => managerLoop(person))],
+    skippedCells,
+  };
 }
 
 function lostAdmins(entries) {
@@ -98,28 +115,25 @@ function lostAdmins(entries) {
 
 /**
  * Works out what a sheet would do to today's `members` and `departments`. An empty cell changes
- * nothing. `people` come from `matchMembers`, and the members in `reissuedIds` get a new record.
- * Returns `{ problems, changes, membersAfter, newDepartments }`.
+ * nothing. `people` come from `matchMembers`, and `addressedIds` have been sent something private.
+ * Returns `{ problems, skippedCells, changes, membersAfter, newDepartments }`.
  */
-export function planImport({ people, members, departments, reissuedIds, country, newId }) {
+export function planImport({ people, members, departments, addressedIds, country, newId }) {
   const placed = planDepartments(people, departments, newId);
   const departmentIds = placed.idsByRow;
-  const entries = draftEntries({ people, members, departmentIds, reissuedIds, newId });
+  const entries = draftEntries({ people, members, departmentIds, addressedIds, newId });
   if (entries.length > LIMITS.companyMembers) {
     throw new Refusal(
       `This would make ${formatCount(entries.length)} members. A company can have ${formatCount(LIMITS.companyMembers)}.`,
     );
   }
 
-  const problems = byRow([
-    ...unclearMatches(people),
-    ...placed.problems,
-    ...assignManagers(entries, members, country),
-    ...lostAdmins(entries),
-  ]);
+  const managers = assignManagers(entries, members, country);
+  const problems = byRow([...placed.problems, ...managers.problems, ...lostAdmins(entries)]);
   const isChanged = ({ before, after }) => Object.keys(changedFields(before, after)).length > 0;
   return {
     problems,
+    skippedCells: [...staleContacts(people), ...managers.skippedCells],
     changes: entries.filter(isChanged),
     membersAfter: entries.map(({ after }) => after),
     newDepartments: placed.added,

@@ -3,6 +3,7 @@ import { newMember } from '../directory/records.js';
 const LABELS = {
   name: 'name',
   title: 'title',
+  staffNumber: 'staff number',
   role: 'role',
   departmentId: 'department',
   managerId: 'manager',
@@ -35,4 +36,5 @@ export const describeFields = (fields, namesById, before) =>
     })
     .join(', ');
 
-export const namesOf = (rows) => new Map(rows.map(({ id, name }) => [id, name]));
+/** Two departments can share a name, so an outlined one goes by its path. */
+export const namesOf = (rows) => new Map(rows.map(({ id, name, path = name }) => [id, path]));

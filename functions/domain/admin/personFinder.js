@@ -1,9 +1,13 @@
 import { parseEmail, parsePhone } from '../auth/contact.js';
+import { staffNumberKey } from '../directory/records.js';
 import { groupBy } from '../groupBy.js';
 import { fold } from '../text.js';
 
+// "Dana Reyes (1042)", or "Dana Reyes 1042".
+const NAME_AND_NUMBER = /^(\p{L}[^\d(]*) \(?([a-z-]*\d[\w-]*)\)?$/iu;
+
 // Sorted, so that "Reyes, Dana" is "Dana Reyes".
-const nameKey = (name) =>
+export const nameKey = (name) =>
   fold(name)
     .match(/[\p{L}\p{M}\p{N}]+/gu)
     ?.sort()
@@ -13,15 +17,19 @@ const nameKey = (name) =>
 export function createPersonFinder(people, country) {
   const byEmail = groupBy(people, ({ email }) => email);
   const byPhone = groupBy(people, ({ phone }) => phone);
-  const byNumber = groupBy(people, ({ staffNumber }) => staffNumber);
+  const byNumber = groupBy(people, ({ staffNumber }) => staffNumberKey(staffNumber));
   const byName = groupBy(people, ({ name }) => nameKey(name));
 
-  return (text) =>
+  const find = (text) =>
     byEmail.get(parseEmail(text)) ??
-    byNumber.get(text) ??
+    byNumber.get(staffNumberKey(text)) ??
     byName.get(nameKey(text)) ??
-    byPhone.get(parsePhone(text, country)) ??
-    [];
+    byPhone.get(parsePhone(text, country));
+
+  return (text) => {
+    const [, name, number] = NAME_AND_NUMBER.exec(text) ?? [];
+    return find(text) ?? (number && (find(number) ?? find(name))) ?? [];
+  };
 }
 
 export const unclearManager = ({ row, manager }, matches) => ({

@@ -7,7 +7,7 @@ import { Refusal } from '../refusal.js';
 import { ROLES } from '../roles.js';
 import { clientIdField, idField, nameField } from '../schema.js';
 import { HANDOVER_KINDS } from './handover.js';
-import { STAFF_FIELDS } from './staffColumns.js';
+import { STAFF_FIELDS } from './staffFields.js';
 
 const MOST_MOVED_AT_ONCE = 500;
 
@@ -38,9 +38,12 @@ export const departmentPlaceSchema = departmentIdSchema.keys({
 
 export const memberIdSchema = Joi.object({ memberId: idField.required() });
 
+export const staffNumberField = nameField.allow('').default('').label('Staff number');
+
 export const memberSchema = memberIdSchema.keys({
   name: nameField.required().label('Name'),
   title: nameField.allow('').default('').label('Job title'),
+  staffNumber: staffNumberField,
   email: typedContact.label('Email'),
   phone: typedContact.label('Phone'),
   role: Joi.valid(...ROLES).default('employee'),
@@ -65,11 +68,12 @@ export const moveMembersSchema = Joi.object({
   managerId: idOrNone,
 }).xor('departmentId', 'managerId');
 
-/** `mapping` gives the field of each column, or null to leave the column out. */
+/** `mapping` gives each column's field, or null to leave it out. `answers` are to the rows' questions. */
 export const staffSheetSchema = Joi.object({
   fileName: Joi.string().max(255).required(),
   base64: Joi.string().allow('').required(),
   mapping: Joi.array().items(Joi.valid(null, ...Object.keys(STAFF_FIELDS))),
+  answers: Joi.object().pattern(/^\d+$/, idField),
 });
 
 export const exportStaffSchema = Joi.object({ format: fileFormatField.required() });

@@ -2,69 +2,14 @@ import { LIMITS } from '../limits.js';
 import { Refusal } from '../refusal.js';
 import { ROLES } from '../roles.js';
 import { fold } from '../text.js';
+import { isStatus, saysLeft } from './leavers.js';
+import { STAFF_FIELDS } from './staffFields.js';
 
 /** How far down a sheet its header may stand, not counting empty rows. */
 export const HEADER_SEARCH_ROWS = 30;
 
-const MANAGER = '((line|direct|reporting)?(manager|supervisor)s?|reportsto|superior|boss)';
-const OWN = '(work|business|company|office|employee|primary|contact)?';
-const NUMBER = '(number|no|nr)?';
-
-/** What a column can hold, with the patterns of its usual names, the most telling first. */
-export const STAFF_FIELDS = {
-  name: {
-    label: 'Name',
-    names: [
-      '(full|employee|employeefull|staff|display|legal|member)?name',
-      'employee|person|worker|staffmember|nomcomplet|nombrecompleto|姓名',
-    ],
-  },
-  firstName: {
-    label: 'First name',
-    names: ['(legal|employee)?(first|given|fore)names?|first|vorname|prenom'],
-  },
-  lastName: {
-    label: 'Last name',
-    names: ['(legal|employee)?(last|family|sur)name|last|nachname|nom'],
-  },
-  email: { label: 'Email', names: [`${OWN}e?mail(address|adresse|id|work)?|courriel|correo|邮箱`] },
-  phone: {
-    label: 'Phone',
-    names: [
-      `${OWN}(mobile|cell)(phone)?${NUMBER}|handy|portable|movil|手机号?`,
-      `${OWN}(phone|telephone|tel)${NUMBER}|contact(number|no)|telefono?|电话`,
-    ],
-  },
-  role: { label: 'Role in Muster', names: ['(muster|user|access)role|accesslevel', 'role'] },
-  title: {
-    label: 'Job title',
-    names: [
-      '(job|business|position)title|jobrole',
-      'position|designation|job|poste|职位',
-      'title',
-      'role',
-    ],
-  },
-  department: {
-    label: 'Department',
-    names: [
-      '(department|dept)(name|path)?|abteilung|departement|departamento|部门',
-      'team|division|(org|business)?unit',
-    ],
-  },
-  manager: {
-    label: 'Manager',
-    names: [
-      `${MANAGER}e?mail(address)?`,
-      `${MANAGER}(name)?|vorgesetzter|上级`,
-      `${MANAGER}(employee)?(id|number|no)`,
-    ],
-  },
-  staffNumber: {
-    label: 'Staff number',
-    names: ['(employee|staff|emp|personnel)(id|number|no)', 'id'],
-  },
-};
+const HONORIFIC = /^(mr|mrs|ms|miss|mx|dr|prof|rev|sir|sra?|srta|m|mme|mlle|herr|frau)\.?$/i;
+const LAST_NAME_FIRST = /^[^,]+, ?(?!(Jr|Sr|I+|IV|PhD|MD|MBA|CPA|RN|Esq)\b)\p{Lu}[^,]*$/u;
 
 const PATTERNS = Object.entries(STAFF_FIELDS).flatMap(([field, { names }]) =>
   names.map((name) => [field, new RegExp(`^(${name})$`)]),
@@ -73,22 +18,46 @@ const PATTERNS = Object.entries(STAFF_FIELDS).flatMap(([field, { names }]) =>
 export const readRole = (text) =>
   ROLES.find((role) => role === fold(text).replace('administrator', 'admin'));
 
-// In many HR sheets, "Role" is the job title.
-function holdsRoles(column, rows) {
-  const values = rows.map(({ cells }) => cells[column]).filter(Boolean);
-  return values.filter(readRole).length >= values.length * 0.75;
-}
+const keyOf = (header) =>
+  fold(header)
+    .replaceAll('#', 'no')
+    .replace(/\((?!last)[^()]*\)|\P{L}/gu, '');
+
+const mostly = (values, test) => values.filter(test).length >= values.length * 0.75;
+
+const isCode = (text) => /^\S*\d\S*$/.test(text);
+
+// Some headers mean one thing in one HR system and another in the next, so the values decide.
+const FITS = {
+  role: (values, key) => !/^role?$/.test(key) || mostly(values, readRole),
+  name: (values, key) => key.includes('name') || !mostly(values, isCode),
+  staffNumber: (values, key) => !/^(employee|empleado)$/.test(key) || mostly(values, isCode),
+  title: (values, key) => key !== 'title' || !mostly(values, (text) => HONORIFIC.test(text)),
+  status: (values) => values.some(isStatus),
+  secondStatus: (values) => values.some(saysLeft),
+};
 
 /** The field that each header names, or null. */
 export function recogniseColumns(headers, rows = []) {
-  const keys = headers.map((header) => fold(header).replace(/\([^()]*\)|\P{L}/gu, ''));
+  const keys = headers.map(keyOf);
+  const valuesIn = (column) => rows.map(({ cells }) => cells[column]).filter(Boolean);
+  function fits(field, column) {
+    const values = FITS[field] ? valuesIn(column) : [];
+    return values.length === 0 || FITS[field](values, keys[column]);
+  }
+
   const mapping = headers.map(() => null);
   for (const [field, pattern] of PATTERNS) {
-    const column = keys.findIndex((key, index) => !mapping[index] && pattern.test(key));
-    if (column < 0 || mapping.includes(field)) continue;
-    if (field !== 'role' || keys[column] !== 'role' || holdsRoles(column, rows))
-      mapping[column] = field;
+    if (mapping.includes(field)) continue;
+    const column = keys.findIndex(
+      (key, index) => !mapping[index] && pattern.test(key) && fits(field, index),
+    );
+    if (column >= 0) mapping[column] = field;
   }
+
+  const names = valuesIn(mapping.indexOf('name'));
+  if (names.length > 0 && mostly(names, (text) => LAST_NAME_FIRST.test(text)))
+    mapping[mapping.indexOf('name')] = 'reversedName';
 
   // Beside one half of a name, "Name" is the other half.
   const missing = ['firstName', 'lastName'].filter((field) => !mapping.includes(field));

@@ -1,20 +1,16 @@
-import { CONTACT_KINDS } from '../auth/contact.js';
-import { DEEPEST_DEPARTMENT, PATH_SEPARATOR } from '../directory/departments.js';
+import { CONTACT_KINDS, parseEmail, parsePhone } from '../auth/contact.js';
+import { staffNumberKey } from '../directory/records.js';
 import { idsInLoops } from '../directory/tree.js';
 import { groupBy } from '../groupBy.js';
 import { Refusal } from '../refusal.js';
-import { nameField, validate } from '../schema.js';
+import { signOfLeaving } from './leavers.js';
 import { createPersonFinder, managerLoop, unclearManager } from './personFinder.js';
-import { readContacts } from './schemas.js';
-import { readRole } from './staffColumns.js';
+import { readIdentity, readPerson } from './staffPerson.js';
 
-const MEANS_EMPTY = /^([-–—?]+|#?n\/a|none|null)$/i;
-const TOTAL_LINE = /^(grand |sub)?totals?\b/i;
-const ROUNDED_NUMBER = /^\d([.,]\d+)?e\+?\d+$/i;
+const MEANS_EMPTY = /^([-–—?]+|#?n\/a|#[\w/]+[!?]|none|null)$/i;
+const TOTAL_LINE = /^((grand |sub)?totals?|summe|gesamt)\b|^[合总]计/i;
 
-const NAME = nameField.label('The name');
-const TITLE = nameField.allow('').label('The job title');
-const DEPARTMENT = nameField.label('A department’s name');
+export const NAME_FIELDS = ['name', 'reversedName', 'firstName', 'lastName'];
 
 /** A cell's text, without what spreadsheets add to keep it from being read as a number or formula. */
 export const cleanCell = (text) =>
@@ -29,55 +25,33 @@ export const cleanCell = (text) =>
 const withoutPlaceholder = (field, text) =>
   field === 'lastName' && text === 'Null' ? text : text.replace(MEANS_EMPTY, '');
 
-function readDepartment(text) {
-  const names = text.split(PATH_SEPARATOR).filter((name) => name.trim());
-  if (names.length <= DEEPEST_DEPARTMENT) return names.map((name) => validate(DEPARTMENT, name));
-  throw new Refusal(`A department can have at most ${DEEPEST_DEPARTMENT} levels.`);
-}
+const UNIQUE = [
+  ...CONTACT_KINDS.map((kind) => ({ noun: kind, field: kind, keyOf: String })),
+  { noun: 'staff number', field: 'staffNumber', keyOf: staffNumberKey },
+];
 
-function readPerson(cell, country) {
-  const name = validate(NAME, cell('name') || `${cell('firstName')} ${cell('lastName')}`);
-  const phone = cell('phone').replace(/^(\d+)[.,]0+$/, '$1');
-  if (ROUNDED_NUMBER.test(phone)) {
-    throw new Refusal(
-      `The spreadsheet rounded the phone number to ${phone}. Format the column as text and type it again.`,
-    );
-  }
-  const role = cell('role') && readRole(cell('role'));
-  if (role === undefined) {
-    throw new Refusal(`The role “${cell('role')}” is not employee, manager or admin.`);
-  }
-  return {
-    name,
-    ...readContacts({ email: cell('email'), phone }, country),
-    title: validate(TITLE, cell('title')),
-    department: readDepartment(cell('department')),
-    manager: cell('manager'),
-    staffNumber: cell('staffNumber'),
-    role,
-  };
-}
-
-const sharedContacts = (people) =>
-  CONTACT_KINDS.flatMap((kind) =>
-    [...groupBy(people, (person) => person[kind])]
+const sharedValues = (people) =>
+  UNIQUE.flatMap(({ noun, field, keyOf }) =>
+    [...groupBy(people, (person) => keyOf(person[field]))]
       .filter(([value, holders]) => value && holders.length > 1)
-      .flatMap(([value, holders]) =>
-        holders.map(({ row }, index) => ({
-          row,
-          message: `The ${kind} ${value} is also on row ${holders[index === 0 ? 1 : 0].row}. Each person needs their own.`,
+      .flatMap(([, holders]) =>
+        holders.map((person, index) => ({
+          row: person.row,
+          message: `The ${noun} ${person[field]} is also on row ${holders[index === 0 ? 1 : 0].row}. Each person needs their own.`,
         })),
       ),
   );
 
 /** Gives each person the `managerRow` of a manager who is in the sheet. Others may be in the company. */
-function linkManagers(unlinked, country) {
-  const find = createPersonFinder(unlinked, country);
+function linkManagers(unlinked, leavers, country) {
+  const [find, findLeaver] = [unlinked, leavers].map((some) => createPersonFinder(some, country));
   const problems = [];
   const people = unlinked.map((person) => {
-    const matches = person.manager ? find(person.manager) : [];
+    if (!person.manager) return { ...person, managerRow: null };
+    const matches = find(person.manager);
     if (matches.length > 1) problems.push(unclearManager(person, matches));
-    return { ...person, managerRow: matches.length === 1 ? matches[0].row : null };
+    const [manager, other] = matches.length > 0 ? matches : findLeaver(person.manager);
+    return { ...person, managerRow: manager && !other ? manager.row : null };
   });
 
   const managerRows = new Map(people.map(({ row, managerRow }) => [row, managerRow]));
@@ -86,35 +60,72 @@ function linkManagers(unlinked, country) {
   return { people, problems: [...problems, ...loops] };
 }
 
-function isFurniture({ cells }, headers) {
-  const filled = cells.filter(Boolean);
-  const isTotal = TOTAL_LINE.test(filled[0]) && !/@|\d{3}\D?\d{4}/.test(filled.join('; '));
-  return isTotal || cells.join() === headers.join();
+export const holdsContact = (cells, country) =>
+  cells.some((text) => parseEmail(text) || parsePhone(text, country));
+
+/** A department can be called "Total Rewards", so a row with a name or a contact is never a total. */
+function isTotal(cells, cell, country) {
+  const label = cells.find(Boolean);
+  const isName = (text) => text !== label && /\p{L}/u.test(text) && !/^\d/.test(text);
+  return (
+    TOTAL_LINE.test(label) &&
+    !NAME_FIELDS.map(cell).some(isName) &&
+    !holdsContact(CONTACT_KINDS.map(cell), country)
+  );
 }
 
-/** Reads `{ row, cells }` rows as `{ people, problems }`. `mapping` gives each column's field. */
+/** A second phone column often holds a switchboard or an extension, which is nobody's own number. */
+function createOwnNumberTest(rows, column, country) {
+  const uses = groupBy(rows, ({ cells }) => cells[column]);
+  return (text) => uses.get(text)?.length === 1 && parsePhone(text, country) !== null;
+}
+
+/**
+ * Reads `{ row, cells }` rows as `{ people, skipped, problems }`, and each row is in one of them.
+ * `mapping` gives each column's field. A leaver's skipped row has their `person`.
+ */
 export function readStaffRows(rows, { headers, mapping, country }) {
-  const people = [];
-  const problems = [];
-  for (const { row, cells } of rows.filter((line) => !isFurniture(line, headers))) {
-    const cell = (field) => withoutPlaceholder(field, cells[mapping.indexOf(field)] ?? '');
+  const isOwnNumber = createOwnNumberTest(rows, mapping.indexOf('secondPhone'), country);
+  const [people, skipped, problems] = [[], [], []];
+
+  function readRow({ row, cells }) {
+    function cell(field) {
+      const text = withoutPlaceholder(field, cells[mapping.indexOf(field)] ?? '');
+      return field !== 'secondPhone' || isOwnNumber(text) ? text : '';
+    }
+    if (cells.join() === headers.join())
+      return skipped.push({ row, message: 'It repeats the header.' });
+    if (isTotal(cells, cell, country)) return skipped.push({ row, message: 'It is a total.' });
+    if (cells.slice(headers.length).some(Boolean)) {
+      throw new Refusal(
+        'This row has more cells than the header. Put quotes around text that holds the separator.',
+      );
+    }
+
+    const message = signOfLeaving(cell);
+    if (!message) return people.push({ row, ...readPerson(cell, country) });
+    const person = { row, ...readIdentity(cell, country) };
+    skipped.push({ row, name: person.name, message, person });
+  }
+
+  for (const line of rows) {
     try {
-      if (cells.slice(headers.length).some(Boolean)) {
-        throw new Refusal(
-          'This row has more cells than the header. Put quotes around text that holds the separator.',
-        );
-      }
-      people.push({ row, ...readPerson(cell, country) });
+      readRow(line);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
-      problems.push({ row, message: error.message });
+      problems.push({ row: line.row, message: error.message });
     }
   }
 
-  const linked = linkManagers(people, country);
+  const linked = linkManagers(
+    people,
+    skipped.flatMap(({ person }) => person ?? []),
+    country,
+  );
   return {
     people: linked.people,
-    problems: byRow([...problems, ...sharedContacts(people), ...linked.problems]),
+    skipped,
+    problems: byRow([...problems, ...sharedValues(people), ...linked.problems]),
   };
 }
 

@@ -15,13 +15,29 @@ export const newCompany = (fields) => ({
 
 export const contactsOf = ({ email, phone }) => [email, phone].filter(Boolean);
 
+/** A staff number without what a spreadsheet adds to a number: `1,001.00` is `1001`. */
+export const plainStaffNumber = (text) =>
+  text
+    .normalize('NFKC')
+    .replace(/^(\d+|\d{1,3}(?:[ ,.'’]\d{3})+)(?:[.,]00?)?$/, (all, whole) =>
+      whole.replace(/\D/g, ''),
+    );
+
+/** A spreadsheet also drops leading zeros. */
+export const staffNumberKey = (text) =>
+  plainStaffNumber(text)
+    .toLowerCase()
+    .replace(/^0+(?=.)/, '');
+
 /**
  * `userId` stays null until the person has signed in and taken the record as theirs.
  * `trustedContacts` are those that it had when it was made or taken. No admin's edit changes them.
+ * An import also knows the person by their `pastContacts`. For `laterContacts`, see contactChanges.js.
  */
 export const newMember = (fields = {}) => ({
   userId: null,
   title: '',
+  staffNumber: '',
   phone: '',
   email: '',
   departmentId: null,
@@ -33,20 +49,15 @@ export const newMember = (fields = {}) => ({
   joinedAt: Date.now(),
   active: true,
   trustedContacts: contactsOf(fields),
+  pastContacts: [],
+  laterContacts: [],
   ...fields,
-});
-
-/** Whether a change would offer a record that nobody has taken to another address or number. */
-export const invitesAnotherContact = (member, { email, phone }) =>
-  !member.userId && Boolean((email && email !== member.email) || (phone && phone !== member.phone));
-
-/** What a reissued record keeps, besides the fields that an admin edits. */
-export const keptOnReissue = ({ workplaceId, pastStays, joinedAt }) => ({
-  workplaceId,
-  pastStays,
-  joinedAt,
 });
 
 /** An admin who has never signed in may never do so, and cannot be the one who is left. */
 export const canRunCompany = (member) =>
   member.active && member.role === 'admin' && Boolean(member.userId);
+
+/** Whether the company ends when this member leaves it. */
+export const closesWithout = (member, members) =>
+  canRunCompany(member) && members.every(({ id, userId }) => id === member.id || !userId);

@@ -3,7 +3,7 @@ import { addDays } from '../calendar.js';
 import {
   amountField,
   clockField,
-  currencyField,
+  currencyCodeField,
   dateField,
   fileFormatField,
   keyOf,
@@ -93,7 +93,7 @@ export const requestFormSchema = Joi.object({
   fields: Joi.when('kind', {
     switch: Object.entries(FIELDS).map(([is, keys]) => ({ is, then: Joi.object(keys).required() })),
   }),
-  currency: currencyField,
+  currency: currencyCodeField,
   amount: Joi.when('kind', {
     switch: [
       { is: 'expense', then: amountField.required() },

@@ -3,9 +3,11 @@ import { removalSchema } from '@muster/domain/admin/schemas';
 import { listNames } from '@muster/domain/directory/names';
 import { formatCount, plural } from '@muster/domain/text';
 import { useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useActiveMembers, useMember } from '../../hooks/directory/usePeople';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { removeMember } from '../../services/admin/organisation';
+import Banner from '../common/Banner';
 import Card from '../common/Card';
 import Form from '../common/form/Form';
 import PeopleField from '../common/form/PeopleField';
@@ -26,6 +28,16 @@ export default function HandoverForm({ member, counts, defaultHeirId, onRemoved 
     defaults: { memberId: member.id, ...Object.fromEntries(held.map((kind) => [kind, null])) },
     onSubmit: (input) => removeMember(input).then(onRemoved),
   });
+
+  const chosen = useWatch({ control: form.control });
+  const byDefault = {
+    directReports: manager,
+    approvals: manager,
+    leads: defaultHeir,
+    customers: defaultHeir,
+  };
+  const heirIds = held.map((kind) => chosen[kind] ?? byDefault[kind]?.id);
+  const absentHeirs = others.filter(({ id, userId }) => !userId && heirIds.includes(id));
 
   // `noneLabel` says what happens if nobody is chosen.
   const fields = {
@@ -66,6 +78,13 @@ export default function HandoverForm({ member, counts, defaultHeirId, onRemoved 
           ))}
         </Card>
       </Section>
+      <Banner
+        tone="amber"
+        message={
+          absentHeirs.length > 0 &&
+          `${listNames(absentHeirs)} ${absentHeirs.length > 1 ? 'have' : 'has'} never signed in. What they take over waits until they do.`
+        }
+      />
     </Form>
   );
 }

@@ -1,5 +1,5 @@
-import { mdiAlertCircleOutline, mdiCheck } from '@mdi/js';
-import { STAFF_FIELDS } from '@muster/domain/admin/staffColumns';
+import { mdiCheck } from '@mdi/js';
+import { STAFF_FIELDS } from '@muster/domain/admin/staffFields';
 import { formatCount, plural } from '@muster/domain/text';
 import { useMemo, useState } from 'react';
 import Banner from '../common/Banner';
@@ -14,62 +14,44 @@ import Stack from '../common/Stack';
 import StatusPill from '../common/StatusPill';
 import Text from '../common/Text';
 import { describeCounts } from './describeCounts';
+import { ChangeRow, ProblemRow, QuestionRow, SkippedRow, titleOfRow } from './importRows';
 
 const FIELD_OPTIONS = [
   { value: null, label: 'Not imported' },
   ...Object.entries(STAFF_FIELDS).map(([value, { label }]) => ({ value, label })),
 ];
 
-const KINDS = {
-  added: { label: 'New', tone: 'green' },
-  updated: { label: 'Changed', tone: 'blue' },
-  returning: {
-    label: 'Left before',
-    tone: 'amber',
-    note: 'A former member, who could join again. ',
-  },
-  reissued: {
-    label: 'Reinvited',
-    tone: 'amber',
-    note: 'What was sent so far does not pass to the new contact. ',
-  },
+const NOTHING_TO_SHOW = {
+  rows: { title: 'Nothing to change', message: 'Muster already matches this sheet.' },
+  skipped: { title: 'Nothing is skipped' },
 };
 
-function renderChange({ name, kind, details }) {
-  const { note = '', ...pill } = KINDS[kind];
-  return (
-    <ListRow
-      title={name}
-      subtitle={note + details}
-      subtitleLines={0}
-      trailing={<StatusPill {...pill} />}
-    />
-  );
-}
+const membersOffered = ({ choices }) =>
+  choices.filter(({ value }) => !['new', 'skip'].includes(value));
 
-const renderProblem = ({ row, message }) => (
-  <ListRow
-    icon={mdiAlertCircleOutline}
-    tone="red"
-    title={`Row ${row}`}
-    subtitle={message}
-    subtitleLines={0}
-  />
-);
-
-/** What a sheet would change or, if it has any, its problems. And its columns, to remap. */
+/** What a sheet would change and skip or, if it has any, its problems. And its columns, to remap. */
 export default function ImportPreview({ staffImport }) {
-  const { sheet, preview, failure, isReading, choose, remap, start } = staffImport;
-  const { columns, problems, changes, counts } = preview;
+  const { sheet, preview, failure, isReading, choose, remap, answer, start } = staffImport;
+  const { columns, problems, questions, changes, skipped, counts } = preview;
   const [tab, setTab] = useState('rows');
   const [remapping, setRemapping] = useState(null);
+  const [asked, setAsked] = useState(null);
   const hasProblems = problems.length > 0;
-  const [found, renderFound] = hasProblems ? [problems, renderProblem] : [changes, renderChange];
-  const shown = tab === 'columns' ? columns : found;
-  const rows = useMemo(
-    () => shown.map((row, index) => ({ ...row, index, id: `${tab}${index}` })),
-    [shown, tab],
-  );
+  const unanswered = questions.filter((question) => !question.answer);
+  const likelySame = unanswered.filter((question) => membersOffered(question).length === 1);
+  const rows = useMemo(() => {
+    const shown = { rows: [...problems, ...questions, ...changes], skipped, columns }[tab];
+    return shown.map((row, index) => ({ ...row, index, id: `${tab}${index}` }));
+  }, [problems, questions, changes, skipped, columns, tab]);
+
+  const answerAllSame = () =>
+    answer(Object.fromEntries(likelySame.map((each) => [each.row, membersOffered(each)[0].value])));
+
+  function renderRow(row) {
+    if (tab === 'skipped') return <SkippedRow {...row} />;
+    if (!row.choices) return hasProblems ? <ProblemRow {...row} /> : <ChangeRow {...row} />;
+    return <QuestionRow question={row} disabled={isReading} onPress={() => setAsked(row)} />;
+  }
 
   const renderColumn = (column) => (
     <ListRow
@@ -99,6 +81,16 @@ export default function ImportPreview({ staffImport }) {
             `${plural(problems.length, 'problem')} to fix first. Correct the file and choose it again, or check its columns.`
           }
         />
+        <Banner
+          tone="amber"
+          message={
+            unanswered.length > 0 &&
+            `Say who is meant in ${plural(unanswered.length, 'row')} first.`
+          }
+          action={
+            likelySame.length > 1 && { label: 'All are the same people', onPress: answerAllSame }
+          }
+        />
         <Banner message={failure} />
         <Stack row>
           <Button
@@ -112,7 +104,7 @@ export default function ImportPreview({ staffImport }) {
             grow
             label="Import"
             isBusy={isReading}
-            disabled={changes.length === 0}
+            disabled={changes.length === 0 || unanswered.length > 0}
             onPress={start}
           />
         </Stack>
@@ -121,8 +113,9 @@ export default function ImportPreview({ staffImport }) {
         options={[
           {
             value: 'rows',
-            label: `${hasProblems ? 'Problems' : 'Changes'} ${formatCount(found.length)}`,
+            label: `${hasProblems ? 'Problems' : 'Changes'} ${formatCount(problems.length + changes.length)}`,
           },
+          { value: 'skipped', label: `Skipped ${formatCount(skipped.length)}` },
           { value: 'columns', label: 'Columns' },
         ]}
         value={tab}
@@ -137,16 +130,21 @@ export default function ImportPreview({ staffImport }) {
         inCard
         rows={rows}
         header={header}
-        renderRow={tab === 'columns' ? renderColumn : renderFound}
-        empty={
-          <EmptyState
-            icon={mdiCheck}
-            tone="green"
-            title="Nothing to change"
-            message="Muster already matches this sheet."
-          />
-        }
+        renderRow={tab === 'columns' ? renderColumn : renderRow}
+        empty={<EmptyState icon={mdiCheck} tone="green" {...NOTHING_TO_SHOW[tab]} />}
       />
+      {asked !== null && (
+        <OptionSheet
+          title={titleOfRow(asked)}
+          options={asked.choices}
+          value={asked.answer}
+          onPick={(value) => {
+            setAsked(null);
+            answer({ [asked.row]: value });
+          }}
+          onClose={() => setAsked(null)}
+        />
+      )}
       {remapping !== null && (
         <OptionSheet
           title={remapping.header}

@@ -23,6 +23,7 @@ export default function MemberFields({ form, memberId, contactHint }) {
     <>
       <TextField form={form} name="name" label="Name" autoCapitalize="words" />
       <TextField form={form} name="title" label="Job title" />
+      <TextField form={form} name="staffNumber" label="Staff number" autoCorrect={false} />
       <TextField
         form={form}
         name="email"

@@ -1,4 +1,5 @@
 import { countPeople } from '@muster/domain/directory/names';
+import { Refusal } from '@muster/domain/refusal';
 import { departmentOptions, useDepartments } from '../../hooks/directory/useDepartments';
 import { useActiveMembers } from '../../hooks/directory/usePeople';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -9,13 +10,17 @@ import PeopleField from '../common/form/PeopleField';
 import SelectField from '../common/form/SelectField';
 import ScrollSheet from '../common/ScrollSheet';
 
+// Null is a choice: no department, or no manager.
+const UNCHOSEN = '';
+
 /** Gives several people one department or one manager, as `field` says. */
 export default function MoveMembersSheet({ field, memberIds, onMoved, onClose }) {
   const members = useActiveMembers();
   const departments = useDepartments();
   const form = useSchemaForm({
-    defaults: { [field]: null },
+    defaults: { [field]: UNCHOSEN },
     async onSubmit(change) {
+      if (change[field] === UNCHOSEN) throw new Refusal('Choose where they move to.', { field });
       await moveMembers({ memberIds, ...change });
       onMoved();
       showSuccess(`${countPeople(memberIds.length)} moved.`);

@@ -1,4 +1,5 @@
 import { mdiAccountOutline } from '@mdi/js';
+import { Refusal } from '@muster/domain/refusal';
 import { useWatch } from 'react-hook-form';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { requestCode } from '../../services/auth/account';
@@ -11,11 +12,20 @@ const NATIONAL_NUMBER = /^(?!\s*00)[^\p{L}@+＋]{4,}$/u;
 
 const PHONE_INPUT = { placeholder: '+1 201 555 0123', autoComplete: 'tel', inputMode: 'tel' };
 
-/** Sends a code, and tells `onSent` where it went. With `kind` 'phone', it shows a number pad. */
+const WRONG_KIND = {
+  email: 'Enter an email address, like name@company.com.',
+  phone: 'That is an email address. Enter a phone number here.',
+};
+
+/** Sends a code, and tells `onSent` where it went. A `kind` of contact admits no other. */
 export default function ContactForm({ label = 'Work email or phone', kind, contact = '', onSent }) {
   const form = useSchemaForm({
     defaults: { contact, country: deviceRegion().country },
-    onSubmit: async (input) => onSent((await requestCode(input)).sentTo),
+    async onSubmit(input) {
+      if (kind && input.contact.normalize('NFKC').includes('@') !== (kind === 'email'))
+        throw new Refusal(WRONG_KIND[kind], { field: 'contact' });
+      onSent((await requestCode(input)).sentTo);
+    },
   });
   const typed = useWatch({ control: form.control, name: 'contact' });
 

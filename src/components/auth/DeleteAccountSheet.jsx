@@ -3,7 +3,7 @@ import { signOut } from '../../redux/changeSession';
 import { deleteAccount } from '../../services/auth/membership';
 import ConfirmSheet from '../common/ConfirmSheet';
 
-export default function DeleteAccountSheet({ onClose }) {
+export default function DeleteAccountSheet({ warning, onClose }) {
   const dispatch = useDispatch();
 
   async function erase() {
@@ -14,7 +14,7 @@ export default function DeleteAccountSheet({ onClose }) {
   return (
     <ConfirmSheet
       title="Delete your account?"
-      message="Your sign-in and your profile are erased for good. What you wrote stays with its company, as from a former member."
+      message={`Your sign-in and your profile are erased for good. ${warning || 'What you wrote stays with its company, as from a former member.'}`}
       confirmLabel="Delete account"
       onConfirm={erase}
       onClose={onClose}

@@ -4,6 +4,7 @@ import { linkAccount } from '../../services/auth/account';
 import { acceptInvitation, declineInvitation } from '../../services/auth/membership';
 import { showError } from '../../utils/toast';
 import Avatar from '../common/Avatar';
+import Banner from '../common/Banner';
 import Button from '../common/Button';
 import ConfirmSheet from '../common/ConfirmSheet';
 import Stack from '../common/Stack';
@@ -13,7 +14,7 @@ import WelcomeFrame from './WelcomeFrame';
 
 /** A record that an admin made with the user's email or phone. */
 export default function Invitation({ offer, footer, onDismiss }) {
-  const { companyId, memberId, companyName, name, title, contacts, takenWith } = offer;
+  const { companyId, memberId, companyName, name, title, contacts, takenWith, sentTo } = offer;
   const [accept, isAccepting] = useAction(() => acceptInvitation({ companyId, memberId }), {
     onError(error) {
       showError(error);
@@ -53,6 +54,13 @@ export default function Invitation({ offer, footer, onDismiss }) {
       <Text variant="small" color="muted">
         {`Alerts and missed messages go to ${contacts.join(' and ')}. Accept only if ${contacts.length > 1 ? 'both are' : 'that is'} yours.`}
       </Text>
+      <Banner
+        tone="amber"
+        message={
+          sentTo &&
+          `Chats and tasks are waiting for ${sentTo}. To get them, sign out and sign in with that. If you join now, you start without them.`
+        }
+      />
       <Button label="Accept and join" isBusy={isAccepting} onPress={accept} />
       <Button
         variant="outlined"

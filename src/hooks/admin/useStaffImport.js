@@ -31,6 +31,7 @@ export function useStaffImport() {
     read({ ...sheet, mapping });
   }
 
+  const answer = (byRow) => read({ ...sheet, answers: { ...sheet.answers, ...byRow } });
   const choose = () => pickStaffSheet().then(open, onError);
-  return { ...state, isReading, isImporting, choose, remap, start };
+  return { ...state, isReading, isImporting, choose, remap, answer, start };
 }

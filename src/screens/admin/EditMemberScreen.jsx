@@ -17,8 +17,7 @@ import { showSuccess } from '../../utils/toast';
 
 const CONTACT_HINTS = {
   joined: 'These show in the Directory. Only the member can change what they sign in with.',
-  invited:
-    'A new email or phone is a new invitation: chats, reports and tasks sent so far do not pass to it.',
+  invited: 'Chats, reports and tasks sent so far open only with a contact that stays as it is.',
 };
 
 function MemberForm({ member }) {

@@ -20,9 +20,9 @@ import { useRouter } from '../../hooks/useRouter';
 const SHEET_RULES = {
   'Each row needs': 'A name, and an email or a phone number.',
   'It can also have':
-    'A job title, a department such as “Operations > Warehouse”, a manager’s name or email, and a role.',
+    'A staff number, a job title, a department such as “Operations > Warehouse”, a manager’s name or email, a role, and a status that marks leavers.',
   'Importing again':
-    'Updates people by their email or phone. An empty cell changes nothing, and nobody is removed.',
+    'Updates people by their staff number, email or phone. An empty cell changes nothing, and nobody is removed.',
 };
 
 function ImportSteps() {

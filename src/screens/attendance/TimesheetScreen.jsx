@@ -21,7 +21,9 @@ export default function TimesheetScreen() {
   const membersById = useMembersById();
   const monthStart = instantOf(month, '00:00', useCompany().timeZone);
   // Payroll also owes those who have left since the month began.
-  const leavers = [...membersById.values()].filter(({ leftAt }) => leftAt > monthStart);
+  const leavers = [...membersById.values()].filter(
+    ({ leftAt, replacedById }) => leftAt > monthStart && !replacedById,
+  );
   const live = useLive(timesheetQuery, {
     month,
     memberIds: [...useActiveMembers(), ...leavers].map(({ id }) => id),

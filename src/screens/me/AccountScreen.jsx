@@ -1,4 +1,5 @@
 import { mdiDeleteOutline, mdiExitRun } from '@mdi/js';
+import { closesWithout } from '@muster/domain/directory/records';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import DeleteAccountSheet from '../../components/auth/DeleteAccountSheet';
@@ -9,15 +10,20 @@ import NotLoaded from '../../components/common/NotLoaded';
 import Page from '../../components/common/Page';
 import Screen from '../../components/common/Screen';
 import SignInContacts from '../../components/me/SignInContacts';
-import { useCompany } from '../../hooks/directory/usePeople';
+import { useActiveMembers, useCompany, useMe } from '../../hooks/directory/usePeople';
 import { useLive } from '../../hooks/useLive';
 import { accountQuery } from '../../redux/auth/queries';
 import { selectIdentity } from '../../redux/session';
 import { leaveCompany } from '../../services/auth/membership';
 
+const LEAVING =
+  'You lose your chats and records there at once, with anything still unsent. Your messages stay, as from a former member.';
+
 export default function AccountScreen() {
   const company = useCompany();
   const account = useLive(accountQuery, { uid: useSelector(selectIdentity)?.uid });
+  const isClosing = closesWithout(useMe(), useActiveMembers());
+  const closing = `You are the only one who has signed in, so this closes ${company.name} for good. Nobody can join it or open its records again.`;
   const [isDeleting, setIsDeleting] = useState(false);
 
   return (
@@ -29,8 +35,8 @@ export default function AccountScreen() {
             <ConfirmRow
               icon={mdiExitRun}
               title="Leave company"
-              question={`Leave ${company.name}?`}
-              message="You lose your chats and records there at once, with anything still unsent. Your messages stay, as from a former member."
+              question={`${isClosing ? 'Leave and close' : 'Leave'} ${company.name}?`}
+              message={isClosing ? closing : LEAVING}
               onConfirm={leaveCompany}
             />
             <ListRow
@@ -45,7 +51,9 @@ export default function AccountScreen() {
       ) : (
         <NotLoaded live={account} />
       )}
-      {isDeleting && <DeleteAccountSheet onClose={() => setIsDeleting(false)} />}
+      {isDeleting && (
+        <DeleteAccountSheet warning={isClosing && closing} onClose={() => setIsDeleting(false)} />
+      )}
     </Screen>
   );
 }

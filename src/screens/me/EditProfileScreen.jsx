@@ -53,6 +53,7 @@ export default function EditProfileScreen() {
             <Facts
               facts={{
                 'Job title': me.title || 'None',
+                'Staff number': me.staffNumber,
                 Department: department?.path ?? 'None',
                 Manager: manager?.name ?? 'None',
               }}

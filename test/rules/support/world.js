@@ -69,6 +69,7 @@ export async function createWorld() {
       userId: uidOf(kind),
       role: claim.role,
       managerId,
+      writeId: stampOf('earlier'),
       updatedAt: NOW,
     });
     await store({ [`/companies/${claim.companyId}/members/${claim.memberId}`]: member });

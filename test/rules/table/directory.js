@@ -1,3 +1,4 @@
+import { stampOf } from '@muster/domain/format';
 import { MEMBERS, NOW } from '../support/rows.js';
 
 export default [
@@ -8,13 +9,17 @@ export default [
     change: { name: 'Zoë O’Neil', avatarUrl: 'media/portrait', updatedAt: NOW },
     read: MEMBERS,
     update: ['owner'],
+    alsoEditable: ['writeId'],
     badUpdates: [
       { role: 'admin' },
       { name: '' },
       { name: ' ' },
+      { name: '\u200b' },
+      { name: '\u3164' },
       { name: 'x'.repeat(81) },
       { avatarUrl: 'x'.repeat(201) },
       { avatarUrl: 7 },
+      { writeId: stampOf('earlier') },
       { updatedAt: 1 },
     ],
   },

@@ -31,7 +31,7 @@ export default function PeopleField({ form, name, label, hint, people, noneLabel
       <PickerButton
         label={label}
         value={listNames(ids.map((id) => membersById.get(id)))}
-        placeholder={noneLabel}
+        placeholder={field.value === '' ? undefined : noneLabel}
         isInvalid={fieldState.invalid}
         onPress={() => setIsOpen(true)}
       />

@@ -1,0 +1,45 @@
+import { isValid } from 'date-fns/isValid';
+import { parse } from 'date-fns/parse';
+import { Refusal } from '../refusal.js';
+import { fold } from '../text.js';
+import { DAY } from '../time.js';
+
+const LEFT =
+  /^(no?|false|0|i|t)$|\b(in|de|not |non-?)a[ck]?ti[fv]|terminat|left|leaver|former|resigned|retired|dismissed|deceased|separated|exited|offboarded|archived|disabled|suspended|^(de )?baja$|desligad|ausgetreten|ausgeschieden|sorti|(^|已)离职/;
+const CURRENT =
+  /^(y|yes|true|1|a|l|si|ja|oui)$|\ba[ck]?ti[fv]|current|employe[de]|leave\b|probation|notice|onboarding|hired|(full|part).?time|permanent|temporary|seasonal|casual|contract|intern|alta|baja (medica|por)|在职|试用|正式/;
+const NO = /^(no?|false|0|0000-00-00)$/i;
+const DATE_PATTERNS = ['y M d', 'd M y', 'M d y', 'd MMM y', 'MMM d y', 'd MMMM y', 'MMMM d y'];
+// A date that has lost its format is a count of days from here.
+const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
+
+export const saysLeft = (status) => LEFT.test(fold(status));
+
+export const isStatus = (text) => saysLeft(text) || CURRENT.test(fold(text));
+
+/** True only if every way to read the date puts it ahead. */
+function isAhead(text, now) {
+  if (/^\d{5,7}$/.test(text)) return SPREADSHEET_EPOCH + text * DAY > now;
+  const parts = text
+    .replace(/[ T]\d\d?:.*/, '')
+    .split(/[-/., ]+/)
+    .join(' ');
+  const readings = DATE_PATTERNS.map((pattern) => parse(parts, pattern, now)).filter(isValid);
+  return readings.length > 0 && readings.every((date) => date > now);
+}
+
+/** What in a row says that the person has left, or null if nothing does. */
+export function signOfLeaving(cell) {
+  const [status, leftOn] = [cell('status'), cell('leftOn')];
+  const telling = [status, cell('secondStatus')].find(saysLeft);
+  if (telling) return `Their status is “${telling}”.`;
+  if (status && !isStatus(status)) {
+    throw new Refusal(
+      `The status “${status}” does not say whether they still work here. Write Active or Inactive.`,
+    );
+  }
+  // Someone who was hired again is active, and still has their old leaving date.
+  const hasLeft =
+    leftOn && !NO.test(leftOn) && !/^a[ck]?ti/i.test(status) && !isAhead(leftOn, Date.now());
+  return hasLeft ? `Their leaving date is “${leftOn}”.` : null;
+}

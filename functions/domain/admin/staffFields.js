@@ -1,0 +1,94 @@
+// A header is compared in lower case, with its letters alone. See `keyOf` in staffColumns.js.
+
+const MANAGER = [
+  '(line|direct|reporting|immediate)?(manager|supervisor)s?|report(s|ing)?to|superior|boss',
+  'jefe(directo|inmediato)?|reportaa|gerente|gestor|responsable(hierarchique)?|vorgesetzter?|(直属)?(上级|主管)',
+].join('|');
+const OWN = '(work|business|company|office|employee|primary|contact)?';
+const PRIVATE = '(home|personal|private|other|secondary|alternate|alternative)';
+const AT_WORK = '(work|(de|del)?(trabajo|empresa)|laboral|corporativo|professionnel(le)?)?';
+const NUMBER = '(id|number|num|no|nr|code)';
+const STAFF = '(employee|staff|emp|personnel|worker|associate|payroll|file)';
+const EMAIL =
+  'e?mail(address|adresse|id)?|adresse(e?mail)|courriel|correo(electronico)?|(电子)?邮箱';
+const MOBILE = `(mobile|cell)(phone)?${NUMBER}?|handy|(telephone)?portable|(telefono)?(movil|celular)|手机(号码?)?`;
+const PHONE = `(phone|telephone|tel)${NUMBER}?|contact(number|no)|telefon(e|o(fijo)?|nummer)?|(联系)?电话`;
+const STATUS = `(${STAFF}|employment|position|account)?status|(is)?active|(estado|situacion)(laboral)?|activo|statut|(员工|在职)?状态`;
+
+const own = (name) => `${OWN}(${name})${AT_WORK}`;
+const personal = (name) => `${PRIVATE}(${name})|(${name})(personal|personnel(le)?|privat)`;
+
+/** What a column can hold, with the patterns of its usual names, the most telling first. */
+export const STAFF_FIELDS = {
+  reversedName: {
+    label: 'Last name, first name',
+    names: [
+      '(employee|full)?(name)?(last|family|sur)(name)?(first|given|fore)(name)?|apellidosy?nombres?',
+    ],
+  },
+  name: {
+    label: 'Name',
+    names: [
+      '(full|employee|employeefull|staff|display|legal|member|payroll)?name|firstnamelastname',
+      'employee|person|worker|staffmember|nomcomplet|nom(bre|e)completo|nombres?yapellidos?|empleado|姓名',
+    ],
+  },
+  firstName: {
+    label: 'First name',
+    names: ['(legal|employee)?(first|given|fore)names?|first|vorname|prenom|nombres?|nome'],
+  },
+  lastName: {
+    label: 'Last name',
+    names: [
+      '(legal|employee)?(last|family|sur)name|last|nachname|nom(defamille)?|sobrenome',
+      '(primer)?apellidos?(paterno)?',
+    ],
+  },
+  secondLastName: { label: 'Second last name', names: ['(segundo)?apellido(materno)?'] },
+  email: { label: 'Email', names: [own(EMAIL)] },
+  phone: { label: 'Phone', names: [own(MOBILE), own(PHONE)] },
+  secondPhone: { label: 'Phone, if that is empty', names: [own(MOBILE), own(PHONE)] },
+  spareEmail: { label: 'Email, as a last resort', names: [own(EMAIL), personal(EMAIL)] },
+  sparePhone: { label: 'Phone, as a last resort', names: [personal(MOBILE), personal(PHONE)] },
+  role: { label: 'Role in Muster', names: ['(muster|user|access)role|accesslevel', 'role?'] },
+  title: {
+    label: 'Job title',
+    names: [
+      '(job|business|position)title(description)?|jobrole',
+      'position|designation|job|poste|fonction|puesto(detrabajo)?|cargo|职位|职务|岗位',
+      'title',
+      'role?',
+    ],
+  },
+  department: {
+    label: 'Department',
+    names: [
+      '(home)?(department|dept)(name|path|description)?|abteilung|departement|departamento|部门',
+      'team|division|(org|business)?unit|area|equipo|service',
+    ],
+  },
+  manager: {
+    label: 'Manager',
+    names: [
+      `(${MANAGER})e?mail(address)?`,
+      `(${MANAGER})(name)?`,
+      `(${MANAGER})${STAFF}?${NUMBER}`,
+    ],
+  },
+  staffNumber: {
+    label: 'Staff number',
+    names: [
+      `${STAFF}${NUMBER}|(no?|num|numero|id|codigo)(del?)?empleado|legajo|matricul[ae]|personal(nummer|nr)|工号`,
+      'id|employee|empleado',
+    ],
+  },
+  status: { label: 'Status', names: [STATUS] },
+  secondStatus: { label: 'A second status', names: [STATUS] },
+  leftOn: {
+    label: 'Leaving date',
+    names: [
+      '(termination|leaving|exit|separation)date|date(left|of(termination|leaving|exit))|last(working)?day|terminated|inactive',
+      'fecha(de)?(baja|salida)|datede(sortie|depart)|austritt(sdatum)?|离职日期',
+    ],
+  },
+};

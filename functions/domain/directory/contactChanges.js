@@ -1,0 +1,46 @@
+// Whoever proves a contact on a record that nobody has taken gets that record. But what was privately
+// sent to it is only for the contacts that it had then. The others are its `laterContacts`.
+import { contactsOf } from './records.js';
+
+const MOST_PAST_CONTACTS = 10;
+
+const without = (unwanted, contacts) => contacts.filter((contact) => !unwanted.includes(contact));
+
+/** Whether a change would offer a record that nobody has taken to another address or number. */
+export const invitesAnotherContact = (member, after) =>
+  !member.userId && without(contactsOf(member), contactsOf(after)).length > 0;
+
+/** The contacts that open a record with all that was sent to it. */
+export const addresseesOf = (member) => without(member.laterContacts, contactsOf(member));
+
+export const isAddressee = (account, member) =>
+  addresseesOf(member).some((contact) => contactsOf(account).includes(contact));
+
+function laterContactsOf(before, after, hasPrivateItems) {
+  if (!invitesAnotherContact(before, after)) return before.laterContacts;
+  return hasPrivateItems ? without(addresseesOf(before), contactsOf(after)) : [];
+}
+
+/** What else changes on a record when it gets the contacts of `after`. */
+export function withContactsChanged(before, after, hasPrivateItems = false) {
+  if (before.email === after.email && before.phone === after.phone) return {};
+  const past = without(contactsOf(after), [...before.pastContacts, ...contactsOf(before)]);
+  return {
+    pastContacts: past.slice(-MOST_PAST_CONTACTS),
+    laterContacts: laterContactsOf(before, after, hasPrivateItems),
+  };
+}
+
+/** True if no contact would be left to open the record, so that the person needs a new one. */
+export const needsReissue = (before, after, hasPrivateItems) =>
+  invitesAnotherContact(before, after) &&
+  addresseesOf({ ...after, ...withContactsChanged(before, after, hasPrivateItems) }).length === 0;
+
+/** What a reissued record keeps, besides the fields that an admin edits. */
+export function keptOnReissue(before, after) {
+  const { workplaceId, pastStays, joinedAt, pastContacts } = {
+    ...before,
+    ...withContactsChanged(before, after),
+  };
+  return { workplaceId, pastStays, joinedAt, pastContacts };
+}
