@@ -1,15 +1,11 @@
 import { parseCoordinates } from '@muster/domain/attendance/coordinates';
 import { METERS_PER_DEGREE } from '@muster/domain/attendance/geo';
-import {
-  sampleTrack,
-  segmentsOf,
-  settleTrack,
-  trackDistance,
-} from '@muster/domain/attendance/track';
+import { sampleTrack, segmentsOf, trackDistance } from '@muster/domain/attendance/track';
 import { chunk } from '@muster/domain/lists';
 import { MINUTE, SECOND } from '@muster/domain/time';
 import fc from 'fast-check';
 import { fitView, pathThrough, tilesOf } from '../../src/utils/mapView';
+import { recordInBatches } from './support/tracks';
 
 const north = (meters, at) => ({ at, lat: meters / METERS_PER_DEGREE, lng: 0 });
 
@@ -31,18 +27,6 @@ function fixesAlong(way, { seconds, every = 5, scatter = 0, drift = 0, accuracyM
     const [lat, lng] = way(index * every).map((at, axis) => (at + error[axis]) / METERS_PER_DEGREE);
     return { at: index * every * SECOND, lat, lng, accuracyM };
   });
-}
-
-/** As the recorder does it: a few fixes at a time. */
-function recorded(fixes) {
-  const kept = [];
-  let undecided = [];
-  for (const batch of chunk(fixes, 3)) {
-    const settled = settleTrack([...undecided, ...batch], kept.at(-1));
-    kept.push(...settled.points);
-    ({ undecided } = settled);
-  }
-  return [...kept, ...sampleTrack(undecided, kept.at(-1))];
 }
 
 const going = (pace) => (second) => [pace * second, 0];
@@ -93,7 +77,7 @@ test.each([
 ])('%s measures what was travelled', (name, way, reception, least, most) => {
   for (const seed of [1, 2]) {
     const fixes = fixesAlong(way, reception, seed);
-    for (const meters of [sampleTrack(fixes), recorded(fixes)].map(trackDistance)) {
+    for (const meters of [sampleTrack(fixes), recordInBatches(fixes, 3)].map(trackDistance)) {
       expect(meters).toBeGreaterThanOrEqual(least);
       expect(meters).toBeLessThan(most);
     }

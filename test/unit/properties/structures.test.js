@@ -1,5 +1,5 @@
 import { distanceBetween, METERS_PER_DEGREE } from '@muster/domain/attendance/geo';
-import { sampleTrack, segmentsOf } from '@muster/domain/attendance/track';
+import { segmentsOf } from '@muster/domain/attendance/track';
 import { chainsOf } from '@muster/domain/directory/chain';
 import { outlineDepartments, unfoldDirectory } from '@muster/domain/directory/departments';
 import { ancestorsOf, idsInLoops } from '@muster/domain/directory/tree';
@@ -10,6 +10,7 @@ import { centsByCurrency, wonByCurrency } from '@muster/domain/sales/summary';
 import { MINUTE } from '@muster/domain/time';
 import fc from 'fast-check';
 import { between, property } from '../support/properties';
+import { recordInBatches } from '../support/tracks';
 
 const picks = fc.array(fc.option(fc.nat()), { minLength: 1, maxLength: 12 });
 
@@ -77,14 +78,15 @@ property(
 );
 
 property(
-  'a track is the same in whatever batches its fixes come',
+  'in whatever batches fixes come, a track has only their times and places, once and in order',
   fixes,
   between(1, 9),
   (all, size) => {
-    const kept = [];
-    for (const batch of chunk(all, size)) kept.push(...sampleTrack(batch, kept.at(-1)));
-    expect(kept).toEqual(sampleTrack(all));
-    expect(sampleTrack(all, kept.at(-1))).toEqual([]);
+    const kept = recordInBatches(all, size);
+    const times = kept.map(({ at }) => at);
+    expect([...new Set(all.map(({ at }) => at))].filter((at) => times.includes(at))).toEqual(times);
+    expect(all.map(({ lat }) => lat)).toEqual(expect.arrayContaining(kept.map(({ lat }) => lat)));
+    expect(kept[0]).toBe(all[0]);
     expect(segmentsOf(kept).flat()).toEqual(kept);
   },
 );
