@@ -76,9 +76,11 @@ export const acceptInvitation = action(
   ({ input, uid }) =>
     admit(
       { uid, company: companyRef(input.companyId), summary: 'Accepted the invitation' },
-      async (transaction, account) => ({
-        record: await fetchOfferedRecord(input, account, transaction),
-      }),
+      async (transaction, account) => {
+        const record = await fetchOfferedRecord(input, account, transaction);
+        // The invitation showed these contacts, which joining by invite code does not.
+        return { record, trustedContacts: contactsOf(record) };
+      },
     ),
 );
 

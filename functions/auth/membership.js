@@ -1,7 +1,7 @@
 import { editableFields } from '@muster/domain/admin/memberChanges';
 import { createCompanySchema, joinCompanySchema } from '@muster/domain/auth/schemas';
 import { isAddressee } from '@muster/domain/directory/contactChanges';
-import { contactsOf, newCompany, newMember } from '@muster/domain/directory/records';
+import { newCompany, newMember } from '@muster/domain/directory/records';
 import { Refusal } from '@muster/domain/refusal';
 import { audit } from '../admin/audit.js';
 import { reissue } from '../admin/reissue.js';
@@ -25,7 +25,8 @@ async function claimRecord(context, record, account) {
 
 /**
  * Makes an account a member. `findPlace(transaction, account)` resolves to `{ record }`, one that an
- * admin made for this person, or to the `{ name, role }` of a new one. `summary` is for the audit log.
+ * admin made for this person, with any fields to change, or to the `{ name, role }` of a new one.
+ * `summary` is for the audit log.
  */
 export async function admit({ uid, company, summary }, findPlace) {
   await inTransaction(async (transaction) => {
@@ -39,7 +40,7 @@ export async function admit({ uid, company, summary }, findPlace) {
       ? { ...record, id: await claimRecord({ company, transaction }, record, account) }
       : { id: company.collection('members').doc().id, ...fresh };
     const fields = record
-      ? { declined: false, laterContacts: [], trustedContacts: contactsOf(record) }
+      ? { declined: false, laterContacts: [], ...fresh }
       : newMember({ companyId: company.id, email, phone, ...fresh });
     writeMember(transaction, company, member.id, { ...fields, userId: uid });
     transaction.update(accountRef(uid), { companyId: company.id, memberId: member.id });

@@ -5,7 +5,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createAudioPlayer, requestRecordingPermissionsAsync } from 'expo-audio';
 import { holders as screenHolders } from 'expo-keep-awake';
 import Joi from 'joi';
-import SubmitButton from '../../src/components/common/form/SubmitButton';
+import Form from '../../src/components/common/form/Form';
 import AvatarPicker from '../../src/components/media/AvatarPicker';
 import PhotosField from '../../src/components/media/PhotosField';
 import VoiceClipsField from '../../src/components/media/VoiceClipsField';
@@ -24,14 +24,18 @@ const schema = Joi.object({ imageUrls: mediaUrlsField(2), voiceUrls: mediaUrlsFi
 const onSubmit = jest.fn();
 
 function KitScreen() {
-  const form = useSchemaForm({ schema, draftKey: 'kit', onSubmit });
+  const form = useSchemaForm({
+    schema,
+    defaults: { imageUrls: [], voiceUrls: [] },
+    draftKey: 'kit',
+    onSubmit,
+  });
   return (
-    <>
+    <Form form={form} submitLabel="Submit">
       <AvatarPicker />
       <PhotosField form={form} name="imageUrls" label="Photos" most={2} />
       <VoiceClipsField form={form} name="voiceUrls" label="Clips" most={1} />
-      <SubmitButton form={form} label="Submit" />
-    </>
+    </Form>
   );
 }
 
@@ -57,8 +61,10 @@ test('the microphone is asked for at first use, and a clip ends by itself at 60 
   expect(screenHolders.size).toBe(1);
   jest.setSystemTime(Date.now() + 58 * SECOND);
   await wait(2 * SECOND);
+  expect(sent()).toEqual([]);
+  await press('Send');
+  await waitFor(() => expect(sent()).toMatchObject([{ kind: 'voice', durationS: 60 }]));
   await press('Play');
-  expect(sent()).toMatchObject([{ kind: 'voice', durationS: 60 }]);
   expect(backend.list(`${COMPANY}/media/${sent()[0].id}/chunks`)).toHaveLength(1);
   await waitFor(() => expect(screenHolders.size).toBe(1));
   await press('Pause');

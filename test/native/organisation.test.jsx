@@ -131,7 +131,14 @@ test('a team shows its invite card, takes people, and can be joined from a link'
 
 test('an invited person accepts, and looks through Me', async () => {
   answer('auth.listInvitations', [
-    { companyId: 'acme', memberId: 'ann', companyName: 'Acme', name: 'Ann Lee', title: '' },
+    {
+      companyId: 'acme',
+      memberId: 'ann',
+      contacts: ['a•••@acme.test'],
+      companyName: 'Acme',
+      name: 'Ann Lee',
+      title: '',
+    },
   ]);
   backend.functions['auth.acceptInvitation'] = () => {
     backend.claims = addAcme();

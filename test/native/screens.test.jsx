@@ -17,6 +17,7 @@ const STOPS = tourStops('ben');
 const ANSWERS = {
   'admin.listRegions': { country: [{ value: 'US', label: 'United States' }] },
   'admin.previewHandover': { counts: { tasks: 1, customers: 0, orders: 0 }, defaultHeirId: 'ann' },
+  'alerts.checkRecipients': [],
   'alerts.fetchAllowance': { month: '2027-01', monthly: 5 },
   'attendance.timesheet': [
     { id: 'ben', ...Object.fromEntries(Object.keys(FIGURES).map((key) => [key, 0])) },

@@ -3,10 +3,9 @@ import { LIMITS } from '@muster/domain/limits';
 import { waveformOf } from '@muster/domain/media/waveform';
 import { MINUTE } from '@muster/domain/time';
 import { expect } from '@playwright/test';
-import { workplaceWith } from '../../dev/data/attendance.js';
 import { addChat } from '../../dev/data/chat.js';
 import { addCompany } from '../../dev/data/company.js';
-import { database, fetchRows } from '../../functions/platform/database.js';
+import { database, fetchRow, fetchRows } from '../../functions/platform/database.js';
 import { test } from './support/fixtures.js';
 
 const OFFICE = { officeLat: 40.7, officeLng: -74 };
@@ -104,7 +103,7 @@ for (const platform of ['android', 'ios']) {
       const stored = (name) => () => fetchRows(company.ref.collection(name));
 
       await app.moveTo({ lat: 40.7, lng: -74 });
-      await app.punch('in', workplaceWith(OFFICE));
+      await app.punch('in', { member: ann, company: await fetchRow(company.ref) });
       await expect
         .poll(stored('attendance'))
         .toMatchObject([{ memberId: ann.id, kind: 'in', inRange: true, accuracyM: 5 }]);

@@ -4,7 +4,13 @@ import { urgentInput } from '../../dev/data/alerts.js';
 import { addChat } from '../../dev/data/chat.js';
 import { addCompany, uniqueSuffix } from '../../dev/data/company.js';
 import { hummedVoice } from '../../dev/data/media.js';
-import { callAsStranger, callerFor, catchCode, deliveriesTo } from '../../dev/drive/backend.js';
+import {
+  callAsStranger,
+  callerByCode,
+  callerFor,
+  catchCode,
+  deliveriesTo,
+} from '../../dev/drive/backend.js';
 import { untilTriggersIdle } from '../../dev/drive/triggers.js';
 import { fetchRows } from '../../functions/platform/database.js';
 import { runJobsOf } from '../support/jobs.js';
@@ -105,4 +111,17 @@ test('contacts that the member has proved get everything, and those that an admi
       .toMatchObject([{ text: expect.stringContaining('Your raise is 9%') }]);
   }
   expect([await deliveriesTo(change.phone), await deliveriesTo(change.email)]).toEqual([[], []]);
+});
+
+test('a number added before the first sign-in is trusted by accepting the invitation that shows it, and not by an invite code', async () => {
+  async function isTrustedAfter(join) {
+    const { company, ben, check } = await editBen({ userId: null }, { phone: newPhone() });
+    await join(await callerByCode(ben.email), company, ben);
+    return (await check())[0].isTrusted;
+  }
+  const accept = (call, company, ben) =>
+    call('auth.acceptInvitation', { companyId: company.id, memberId: ben.id });
+  const enterCode = (call, { inviteCode }) =>
+    call('auth.joinCompany', { personName: 'Ben', inviteCode });
+  expect([await isTrustedAfter(accept), await isTrustedAfter(enterCode)]).toEqual([true, false]);
 });

@@ -1,6 +1,6 @@
 // The app without its screens. Each function does what a screen would.
 import 'expo/src/winter/runtime';
-import { recordPunch } from '@muster/domain/attendance/punches';
+import { recordPunch } from '@muster/domain/attendance/today';
 import * as calendar from '@muster/domain/calendar';
 import * as money from '@muster/domain/money';
 import { File, Paths } from 'expo-file-system';
@@ -52,9 +52,10 @@ function pickFile({ bytes, ...facts }) {
   return prepareFile(scoped(), { ...facts, uri: file.uri, size: bytes.length });
 }
 
-async function punch(kind, workplace) {
+async function punch(kind, whose) {
   const made = { ...(await fetchFix()), kind, at: Date.now(), note: '' };
-  await dispatch(send(newPunch, { punch: made, expected: recordPunch(made, [], workplace) }));
+  const facts = { ...whose, punches: [], corrections: [], absences: [], now: made.at };
+  await dispatch(send(newPunch, { punch: made, expected: recordPunch(made, facts) }));
 }
 
 globalThis.app = {
