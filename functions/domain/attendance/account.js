@@ -85,8 +85,9 @@ function planOf(date, made, { member, company, absences: all }) {
 
 /**
  * One day: the figures that a month adds up, and what lies behind them. `duties` are the parts of its
- * `shifts` that no absence excuses. `punches` are those that count, and only one that `isArrival` can be `late`.
- * `open` is a clock-in that still awaits its clock-out, and `workedSoFar` counts it up to now.
+ * `shifts` that no absence excuses. `punches` are those that count, and only one that `isArrival` can
+ * be `late`. `open` is a clock-in that still awaits its clock-out, and `workedSoFar` counts it up to
+ * now. `hasWorkBegun` once there is a punch, or a shift has started that is not taken by leave.
  */
 export function accountOn(date, facts) {
   const { member, company, now } = facts;

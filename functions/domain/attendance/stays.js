@@ -26,8 +26,9 @@ export function staysOf(punches, open) {
   }
 
   return stays.map((stay, index) => {
-    if (open && stay.start === open) return { ...stay, doubt: null, minutes: 0 };
+    const { start, end } = stay;
+    if (open && start === open) return { start, end, doubt: null, minutes: 0 };
     const doubt = doubtAbout(stay, { isFirst: index === 0, isLast: index === stays.length - 1 });
-    return { ...stay, doubt, minutes: doubt ? 0 : minutesBetween(stay.start.at, stay.end.at) };
+    return { start, end, doubt, minutes: doubt ? 0 : minutesBetween(start.at, end.at) };
   });
 }

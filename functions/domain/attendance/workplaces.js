@@ -15,9 +15,16 @@ const FIELDS = [
   'expectsReports',
 ];
 
+// A timesheet asks for it several times for each person and day.
+const mainWorkplaces = new WeakMap();
+
 export function workplaceNamed(id, company) {
   if (Object.hasOwn(company.workplaces, id)) return { ...company.workplaces[id], id };
-  return { id: MAIN_WORKPLACE, ...Object.fromEntries(FIELDS.map((name) => [name, company[name]])) };
+  if (!mainWorkplaces.has(company)) {
+    const fields = Object.fromEntries(FIELDS.map((name) => [name, company[name]]));
+    mainWorkplaces.set(company, { id: MAIN_WORKPLACE, ...fields });
+  }
+  return mainWorkplaces.get(company);
 }
 
 export const workplaceOf = (member, company) => workplaceNamed(member.workplaceId, company);
