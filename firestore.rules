@@ -336,10 +336,11 @@ service cloud.firestore {
       allow read: if isMember(companyId) && memberId == me();
       allow create, update: if isMember(companyId)
         && memberId == me()
-        && changesOnly(['pinned', 'muted', 'readAt', 'updatedAt'])
+        && changesOnly(['pinned', 'muted', 'markedUnread', 'readAt', 'updatedAt'])
         && incoming().updatedAt == request.time
         && incoming().get('pinned', false) is bool
         && incoming().get('muted', false) is bool
+        && incoming().get('markedUnread', false) is bool
         && markerOf(incoming()) <= request.time
         && (resource == null || markerOf(incoming()) >= markerOf(resource.data));
     }
@@ -539,7 +540,7 @@ service cloud.firestore {
     function isOwnSalesRecord(companyId) {
       return isMember(companyId)
         && incoming().ownerId == me()
-        && areTermsUpTo(incoming().terms, 400);
+        && areTermsUpTo(incoming().terms, 2000);
     }
 
     function createsSalesRecord(fields) {

@@ -55,3 +55,10 @@ export async function signIn(page, member, path = '/') {
   await enterContactAndCode(page, member.email);
   await page.locator('[aria-label="Sections"]').waitFor({ state: 'attached' });
 }
+
+/** `state` is 'hidden' for the background, or 'visible'. */
+export const setVisibility = (page, state) =>
+  page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, state);

@@ -117,10 +117,11 @@ match /companies/{companyId}/members/{memberId}/chatStates/{conversationId} {
   allow read: if isMember(companyId) && memberId == me();
   allow create, update: if isMember(companyId)
     && memberId == me()
-    && changesOnly(['pinned', 'muted', 'readAt', 'updatedAt'])
+    && changesOnly(['pinned', 'muted', 'markedUnread', 'readAt', 'updatedAt'])
     && incoming().updatedAt == request.time
     && incoming().get('pinned', false) is bool
     && incoming().get('muted', false) is bool
+    && incoming().get('markedUnread', false) is bool
     && markerOf(incoming()) <= request.time
     && (resource == null || markerOf(incoming()) >= markerOf(resource.data));
 }

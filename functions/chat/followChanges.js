@@ -1,5 +1,5 @@
 // Triggers repeat and come in any order, so each of these copies what is stored now.
-import { previewOf } from '@muster/domain/chat/conversation';
+import { previewOf, RECALLS_LISTED } from '@muster/domain/chat/conversation';
 import { FieldPath, FieldValue } from 'firebase-admin/firestore';
 import { withdrawAlerts } from '../alerts/endAlerts.js';
 import { dropMediaUnlessUsed } from '../media/store.js';
@@ -21,9 +21,13 @@ const refreshPreview = (ref) =>
     ]);
     if (!conversation) return;
 
+    const { recalledIds = [] } = conversation;
+    const isNewRecall = message.recalled && !recalledIds.includes(message.id);
+
     // A new `updatedAt` also makes each member count their badge again.
     transaction.update(conversationRef, {
       ...(conversation.lastMessage?.id === message.id && { lastMessage: previewOf(message) }),
+      ...(isNewRecall && { recalledIds: [...recalledIds, message.id].slice(-RECALLS_LISTED) }),
       updatedAt: serverTime(),
     });
   });

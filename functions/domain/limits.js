@@ -19,7 +19,8 @@ export const LIMITS = {
   taskAssignees: 200,
   absenceDays: 366,
   amount: 1e12,
-  recordTerms: 400,
+  // Five for each character that a sales record is searched by.
+  recordTerms: 2_000,
   // Half of the index entries that Firestore allows a document.
   textTerms: 20_000,
   exportRows: 20_000,

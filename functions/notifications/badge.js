@@ -15,7 +15,7 @@ import {
 } from '../platform/database.js';
 
 const MOST_CHATS = 100;
-const MOST_COUNTED = 100;
+const MOST_COUNTED = 1000;
 const REMEMBER_EVERY = 30 * MINUTE;
 // A trigger moves a chat's `lastMessageAt` some time after the message.
 const TRIGGER_DELAY = 5 * MINUTE;

@@ -1,5 +1,6 @@
 import { forgetSignIn, noteSignOut } from '../services/auth/account';
 import { forgetAddress } from '../services/device/page';
+import { shelveSentMedia } from '../services/media/local';
 import { setPushOwner } from '../services/notifications/registration';
 import { deliver } from '../services/outbox/deliver';
 import { createOutbox } from '../services/outbox/outbox';
@@ -27,7 +28,11 @@ const openMemberData = (memberId) => async (dispatch, getState, member) => {
   });
   Object.assign(member, { cache, draftShelf, outbox });
 
-  const [drafts] = await Promise.all([draftShelf.readAll(), outbox.resume()]);
+  const [drafts] = await Promise.all([
+    draftShelf.readAll(),
+    outbox.resume(),
+    shelveSentMedia(memberId).catch(logWarning),
+  ]);
   dispatch(draftsLoaded(Object.fromEntries(drafts)));
 };
 

@@ -1,5 +1,6 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { appearanceSlice } from './appearance';
+import { olderChatsSlice } from './chat/olderChats';
 import { unreadSlice } from './chat/unread';
 import { connectionSlice } from './connection';
 import { draftsSlice } from './drafts';
@@ -28,6 +29,7 @@ export function createStore() {
       draftsSlice,
       liveApi,
       needsSlice,
+      olderChatsSlice,
       outboxSlice,
       sessionSlice,
       unreadSlice,

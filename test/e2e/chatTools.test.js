@@ -1,7 +1,9 @@
-import { addChat } from '../../dev/data/chat.js';
-import { addCompany } from '../../dev/data/company.js';
+import { RECALLED } from '@muster/domain/chat/conversation';
+import { addChat, chatStateOf } from '../../dev/data/chat.js';
+import { addCompany, storeAll } from '../../dev/data/company.js';
 import { button, COMPUTER, field, row, tab } from '../../dev/drive/app.js';
 import { chooseFromMenu, composer, message, sendText } from '../../dev/drive/chat.js';
+import { fetchRow, serverTime } from '../../functions/platform/database.js';
 import { expect, test } from '../support/browser.js';
 import { addCrew, numbered, storedMessages } from '../support/chat.js';
 import { checkScreen } from '../support/screens.js';
@@ -126,4 +128,67 @@ test('screens: search finds old messages in the user’s own chats and opens at 
   await searchFor(page, 'note 17');
   await row(page.getByRole('dialog'), 'Note 17').click();
   await expect(message(page, 'Note 17')).toBeInViewport();
+});
+
+test('a mention reaches the namesake who was picked, and outlasts their new name', async ({
+  signedIn,
+}) => {
+  const company = await addCompany({
+    ann: {},
+    driver: { name: 'Sam Roy', title: 'Driver' },
+    packer: { name: 'Sam Roy', title: 'Packer' },
+  });
+  const { ann, packer } = company.people;
+  const chat = await addChat(company, { name: 'Crew', members: Object.values(company.people) });
+  const page = await signedIn(ann, { path: `/chat/${chat.id}` });
+
+  await sendText(page, '@Sam Roy hello');
+  await expect(page.getByText('More than one member is called Sam Roy')).toBeVisible();
+  await composer(page).fill('@Sam');
+  await row(page, 'Packer').click();
+  await expect(composer(page)).toHaveValue('@Sam Roy ');
+  await company.ref
+    .collection('members')
+    .doc(packer.id)
+    .update({ name: 'Sam Ito', updatedAt: serverTime() });
+  await page.reload();
+  await composer(page).press('Enter');
+  await expect.poll(() => storedMessages(chat)).toMatchObject([{ mentionIds: [packer.id] }]);
+
+  await expect(button(page, '2 unread')).toBeVisible();
+  await chooseFromMenu(page.getByRole('article'), 'Edit');
+  await sendText(page, '@Sam Roy hello');
+  await expect
+    .poll(() => storedMessages(chat))
+    .toMatchObject([{ body: '@Sam Roy hello', mentionIds: [packer.id] }]);
+});
+
+test('a recall ends its edit and leaves open search results, and offline a far quote leaves the chat up', async ({
+  signedIn,
+}) => {
+  const [quoted, recalled] = [crypto.randomUUID(), crypto.randomUUID()];
+  const { company, ann, chat, path } = await addCrew((people) => [
+    { id: quoted, from: people.ann, body: 'Long ago' },
+    ...numbered(people.ann, 1, 40),
+    { id: recalled, from: people.ann, body: 'Gate code 4711' },
+    { from: people.ann, body: 'Still on?', replyToId: quoted },
+  ]);
+  await storeAll([chatStateOf(company, ann, chat, { readAt: chat.messages.at(-1).sentAt })]);
+  const page = await signedIn(ann, { path, viewport: COMPUTER });
+  await chooseFromMenu(message(page, 'Gate code 4711'), 'Edit');
+  await button(page, 'Search this chat').click();
+  await searchFor(page, '4711');
+  await expect(row(page.getByRole('dialog'), 'Gate code')).toBeVisible();
+
+  await chat.ref.collection('messages').doc(recalled).update(RECALLED);
+  await expect(page.getByText('No messages found')).toBeVisible();
+  await expect(composer(page)).toHaveValue('');
+  await expect(button(page, 'Cancel the edit')).toBeHidden();
+  await expect.poll(() => fetchRow(chat.ref)).toMatchObject({ recalledIds: [recalled] });
+
+  await page.context().setOffline(true);
+  await expect(page.getByText('You are offline')).toBeVisible();
+  await row(message(page, 'Still on?'), 'Long ago').click();
+  await expect(page.getByText('That part of the chat is not on this device')).toBeVisible();
+  await expect(message(page, 'Still on?')).toBeInViewport();
 });

@@ -29,6 +29,8 @@ test('a list that changes while covered draws no more rows, and reads no further
 
   await button(page, 'Back').click();
   await expect(row(page, 'Crew')).toContainText('You: Hello');
-  const [firstPage, changedChat] = [200, 1];
-  expect(await documentsRead(page, 'conversations')).toBe(firstPage + changedChat);
+  const [firstPage, changedChat, checkedForUnread] = [200, 1, 12];
+  expect(await documentsRead(page, 'conversations')).toBe(
+    firstPage + changedChat + checkedForUnread,
+  );
 });

@@ -154,7 +154,8 @@ test('120 messages that arrive while offline all show, once, with no hole', asyn
   await page.context().setOffline(true);
   await addMessages(chat, numbered(ben, 1, 120));
   await page.context().setOffline(false);
-  await expect(message(page, 'Note 120')).toBeInViewport();
+  await expect(page.getByText('New messages')).toBeInViewport();
+  await expect(message(page, 'Note 1')).toBeInViewport();
 
   const seen = new Set();
   await history(page).hover();
@@ -162,7 +163,7 @@ test('120 messages that arrive while offline all show, once, with no hole', asyn
     const numbers = (await drawnTexts(page)).map((text) => Number(text.split(' ')[1]));
     expect(numbers).toEqual(numbers.map((_, index) => numbers[0] + index));
     numbers.forEach((number) => seen.add(number));
-    await page.mouse.wheel(0, -400);
+    await page.mouse.wheel(0, 400);
     await page.evaluate(
       () => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))),
     );

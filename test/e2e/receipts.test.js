@@ -1,21 +1,12 @@
 import { READ_AFTER } from '@muster/domain/chat/receipts';
 import { addChat, chatStateOf } from '../../dev/data/chat.js';
 import { addCompany, storeAll } from '../../dev/data/company.js';
-import { button, COMPUTER, row, tab } from '../../dev/drive/app.js';
+import { button, COMPUTER, row, setVisibility, tab } from '../../dev/drive/app.js';
 import { message, sendText } from '../../dev/drive/chat.js';
-import { fetchRows, serverTime } from '../../functions/platform/database.js';
+import { serverTime } from '../../functions/platform/database.js';
 import { expect, test } from '../support/browser.js';
-import { addCrew, numbered } from '../support/chat.js';
+import { addCrew, numbered, receiptsOf } from '../support/chat.js';
 import { checkScreen } from '../support/screens.js';
-
-const receiptsOf = (chat, { id }) =>
-  fetchRows(chat.ref.collection('messages').doc(id).collection('receipts'));
-
-const setVisibility = (page, state) =>
-  page.evaluate((value) => {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, state);
 
 test('acceptance 2: the sender sees "1 unread", and who has and has not read', async ({
   signedIn,
@@ -129,7 +120,7 @@ for (const [where, total] of [
     await expect(page.getByText('New messages')).toBeInViewport();
     await expect.poll(() => receiptsOf(chat, chat.messages[3])).toHaveLength(1);
 
-    await button(page, 'Go to the latest').click();
+    await row(page, 'Go to the latest').click();
     await expect(message(page, `Note ${total}`)).toBeInViewport();
     await expect.poll(() => receiptsOf(chat, chat.messages.at(-1))).toHaveLength(1);
     expect(await receiptsOf(chat, chat.messages[18])).toEqual([]);

@@ -1,10 +1,12 @@
 import { newConversation, newMessage } from '@muster/domain/chat/conversation';
 import { READ_AFTER } from '@muster/domain/chat/receipts';
+import { MINUTE } from '@muster/domain/time';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { formatClock } from '../../src/utils/dates';
 import { COMPANY, fill, findText, launchAsAnn, press } from './support/app';
 import { backend } from './support/backend';
+import { disk } from './support/fileSystem';
 
 // Every bubble formats its time, which tells when one is drawn.
 jest.mock('../../src/utils/dates', () => {
@@ -57,6 +59,59 @@ test('a message gets its receipt after a second on screen, and its link opens', 
 
   await act(() => jest.advanceTimersByTimeAsync(READ_AFTER));
   await waitFor(() => expect(receipts()).toMatchObject([{ memberId: 'ann' }]));
+});
+
+test('a chat that was open for less than a second keeps its badge, as it has no receipt', async () => {
+  addCrew();
+  launchAsAnn({ path: 'chat/crew' });
+  await findText('example.com');
+  await act(() => jest.advanceTimersByTimeAsync(0.4 * READ_AFTER));
+  await press('Back');
+  await act(() => jest.advanceTimersByTimeAsync(3 * READ_AFTER));
+
+  expect(screen.getByLabelText('1 new')).toBeOnTheScreen();
+  expect(backend.list(`${CREW}/messages/first/receipts`)).toEqual([]);
+});
+
+test('a recall erases the cached text of a chat that is not opened again', async () => {
+  addCrew();
+  launchAsAnn({ path: 'chat/crew' });
+  await findText('example.com');
+  await press('Back');
+  await act(() => jest.advanceTimersByTimeAsync(MINUTE));
+  await act(() => jest.advanceTimersByTimeAsync(MINUTE));
+  const cached = () => [...disk.values()].join();
+  expect(cached()).toContain('example.com');
+
+  const [crew] = backend.list(`${COMPANY}/conversations`);
+  await act(async () => backend.put(CREW, { ...crew, recalledIds: ['first'] }));
+  await waitFor(() => expect(cached()).not.toContain('example.com'));
+});
+
+test('an unread mention in the 300th chat has its badge', async () => {
+  const sentAt = Date.now() - 1000;
+  for (let place = 1; place <= 300; place += 1) {
+    const lastMessageAt = sentAt - place;
+    const group = {
+      type: 'group',
+      name: `Chat ${place}`,
+      memberIds: ['ann', 'ben'],
+      lastMessage: { senderId: 'ben', kind: 'text', text: 'Hello' },
+      lastMessageAt,
+    };
+    backend.put(`${COMPANY}/conversations/${place}`, newConversation(group));
+    if (place < 300)
+      backend.put(`${COMPANY}/members/ann/chatStates/${place}`, { readAt: lastMessageAt });
+  }
+  const mention = { body: '@Ann Lee', mentionIds: ['ann'], mentionNames: ['Ann Lee'] };
+  backend.put(
+    `${COMPANY}/conversations/300/messages/old`,
+    newMessage({ senderId: 'ben', sentAt: sentAt - 300, ...mention }),
+  );
+  launchAsAnn();
+  await press('Messages, 1 new', 'tab');
+  await press('Mentions', 'radio');
+  expect(await findText('Chat 300')).toBeOnTheScreen();
 });
 
 test('a hit opens its chat, where a reply with a mention is typed without redrawing a bubble', async () => {

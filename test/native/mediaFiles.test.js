@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { mediaUrlOf } from '@muster/domain/media/reference';
-import { findLocally, keepLocally } from '../../src/services/media/local';
+import { findLocally, keepLocally, shelveSentMedia } from '../../src/services/media/local';
 import { memberShelf, wipeMemberShelves } from '../../src/services/storage/shelf';
 import { disk } from './support/fileSystem';
 
@@ -20,6 +20,15 @@ test('downloads stay out of the folder that is backed up, and all files leave wi
   await wipeMemberShelves();
   await jest.advanceTimersByTimeAsync(0);
   expect([...disk.keys()]).toEqual([]);
+});
+
+test('what was sent leaves the folder that is backed up, and what a draft names stays safe there', async () => {
+  const draftedId = randomUUID();
+  await memberShelf('ann', 'drafts').write('attachments', [draftedId]);
+  const [drafted, sent] = [await keep('media', 1, draftedId), await keep('media', 1)];
+  await shelveSentMedia('ann');
+  expect(await findLocally(drafted)).toMatch(/^file:\/\/\/document\//);
+  expect(await findLocally(sent)).toMatch(/^file:\/\/\/cache\//);
 });
 
 test('past the budget files are dropped, but never one that a draft names', async () => {

@@ -19,3 +19,6 @@ export const storedMessages = (chat) =>
 
 export const numbered = (from, first, last) =>
   Array.from({ length: last - first + 1 }, (_, index) => ({ from, body: `Note ${first + index}` }));
+
+export const receiptsOf = (chat, { id }) =>
+  fetchRows(chat.ref.collection('messages').doc(id).collection('receipts'));

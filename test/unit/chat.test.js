@@ -1,8 +1,9 @@
 import { newMessage, previewOf, RECALLED } from '@muster/domain/chat/conversation';
 import { EVERYONE, mentionChoices, mentionFields, mentionsIn } from '@muster/domain/chat/mentions';
+import { readInOrder } from '@muster/domain/chat/reading';
 import { LIMITS } from '@muster/domain/limits';
 import { describeMedia, mediaUrlOf } from '@muster/domain/media/reference';
-import { kindOfMessage } from '@muster/domain/notifications/messages';
+import { kindsOfMessage } from '@muster/domain/notifications/messages';
 import { searchMessages } from '../../src/services/chat/search';
 import { backend, client } from '../native/support/backend';
 
@@ -42,6 +43,23 @@ describe('across chats', () => {
   });
 });
 
+test.each([
+  ['passes what was read in order', [2, 3], false, [2, 3]],
+  ['stops at the first that was skipped', [2, 5], false, [2, 3]],
+  ['passes the reader’s own message unseen', [2, 4], false, [2, 3, 4]],
+  ['stays when only later ones were read', [4, 5], false, []],
+  ['stays while unread ones may lie before the run', [2, 3, 4, 5], true, []],
+])('the read marker %s', (title, read, hasEarlier, expected) => {
+  const messages = [2, 3, 4, 5].map((id) =>
+    newMessage({ id, sentAt: id, senderId: id === 3 ? 'me' : 'ben' }),
+  );
+  const passed = readInOrder(
+    { messages, hasEarlier },
+    { memberId: 'me', marker: 1, readIds: new Set(read) },
+  );
+  expect(passed.map(({ id }) => id)).toEqual(expected);
+});
+
 describe('mentions', () => {
   const members = ['Ann', 'Ann Lee', 'B. (Bo) Ito'].map((name) => ({ id: name, name }));
   const namesakes = ['one', 'two'].map((id) => ({ id, name: 'Sam Roy' }));
@@ -71,13 +89,13 @@ describe('mentions', () => {
   });
 
   test('pass a mute only if the text shows them', () => {
-    const kindFor = (body, mention) =>
-      kindOfMessage(newMessage({ body, ...mentionFields([mention]) }), 'one', { muted: true });
-    expect(kindFor('Hello @Sam Roy', namesakes[0])).toBe('mentions');
-    expect(kindFor('Hello @everyone', EVERYONE)).toBe('mentions');
-    expect(kindFor('Hello @Sam Roy', namesakes[1])).toBeNull();
-    expect(kindFor('Hello', namesakes[0])).toBeNull();
-    expect(kindFor('Hello @', { id: 'one', name: '' })).toBeNull();
+    const kindsFor = (body, mention) =>
+      kindsOfMessage(newMessage({ body, ...mentionFields([mention]) }), 'one', { muted: true });
+    expect(kindsFor('Hello @Sam Roy', namesakes[0])).toEqual(['mentions']);
+    expect(kindsFor('Hello @everyone', EVERYONE)).toEqual(['mentions']);
+    expect(kindsFor('Hello @Sam Roy', namesakes[1])).toEqual([]);
+    expect(kindsFor('Hello', namesakes[0])).toEqual([]);
+    expect(kindsFor('Hello @', { id: 'one', name: '' })).toEqual([]);
   });
 });
 

@@ -41,6 +41,9 @@ const NO_CONTENT = {
 /** What a recall writes over a message. */
 export const RECALLED = { ...NO_CONTENT, recalled: true };
 
+/** A conversation lists this many `recalledIds`, so that devices erase their copies. */
+export const RECALLS_LISTED = 20;
+
 /** What search looks in: a message's words, and its file's name. */
 export const searchableTextOf = ({ kind, body, mediaUrl }) =>
   kind === 'file' && mediaUrl ? `${describeMedia(mediaUrl).name} ${body}` : body;

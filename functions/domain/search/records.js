@@ -1,6 +1,4 @@
-import { LIMITS } from '../limits.js';
 import { REQUEST_KINDS } from '../requests/kinds.js';
-import { SALES_KINDS } from '../sales/kinds.js';
 import { parseSearch, termsOf } from './textTerms.js';
 
 // A record's term takes two index entries, and a document may have 40,000, of 8 MiB in all.
@@ -26,10 +24,7 @@ export const SEARCHED_COLLECTIONS = Object.keys(TEXTS);
 export const recordText = (collection, record) => TEXTS[collection](record).join(' ');
 
 export const recordTerms = (collection, record) =>
-  termsOf(recordText(collection, record)).slice(
-    0,
-    collection in SALES_KINDS ? LIMITS.recordTerms : MOST_TERMS,
-  );
+  termsOf(recordText(collection, record)).slice(0, MOST_TERMS);
 
 /** The one `term` to ask the server for, or null, and a test that narrows its answer to true matches. */
 export function parseRecordSearch(collection, query) {

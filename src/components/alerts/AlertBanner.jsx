@@ -26,12 +26,13 @@ export default function AlertBanner() {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const router = useRouter();
-  const { rows } = useLive(receivedAlertsQuery, { onlyUnconfirmed: true });
+  const { rows, unlisted } = useLive(receivedAlertsQuery, { onlyUnconfirmed: true });
   const [alert, ...others] = rows.filter(isShown).sort((a, b) => urgencyOf(b) - urgencyOf(a));
   const sender = useMember(alert?.senderId);
   if (!alert) return null;
 
-  const more = others.length > 0 ? ` · ${others.length} more waiting` : '';
+  const waiting = others.length + unlisted;
+  const more = waiting > 0 ? ` · ${waiting} more waiting` : '';
   return (
     <View
       role="alert"

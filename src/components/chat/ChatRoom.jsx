@@ -134,7 +134,12 @@ export default function ChatRoom({ conversation, sought }) {
         </KeyboardAvoidingView>
       </ChatActionsContext>
       {shown.name === 'chatMenu' && (
-        <ConversationMenu conversation={conversation} firstAction={info} onClose={onClose} />
+        <ConversationMenu
+          conversation={conversation}
+          firstAction={info}
+          onMarkedUnread={router.back}
+          onClose={onClose}
+        />
       )}
     </Screen>
   );

@@ -1,22 +1,45 @@
-import { mdiBellOffOutline, mdiBellOutline, mdiPinOffOutline, mdiPinOutline } from '@mdi/js';
-import { useSelector } from 'react-redux';
+import {
+  mdiBellOffOutline,
+  mdiBellOutline,
+  mdiCheckAll,
+  mdiMessageBadgeOutline,
+  mdiPinOffOutline,
+  mdiPinOutline,
+} from '@mdi/js';
+import { useDispatch, useSelector } from 'react-redux';
 import { useChatName } from '../../hooks/chat/useConversation';
 import { useSend } from '../../hooks/useSend';
 import { selectChatStates } from '../../redux/chat/inbox';
+import { markAsRead, setMarkedUnread } from '../../redux/chat/marker';
+import { selectIsUnread } from '../../redux/chat/unread';
 import { chatStateChange } from '../../services/chat/conversations';
 import { showError } from '../../utils/toast';
 import ActionSheet from '../common/ActionSheet';
 
-export default function ConversationMenu({ conversation, firstAction, onClose }) {
+export default function ConversationMenu({ conversation, firstAction, onMarkedUnread, onClose }) {
+  const dispatch = useDispatch();
   const send = useSend();
   const { title } = useChatName(conversation);
   const { pinned, muted } = useSelector(selectChatStates).get(conversation.id) ?? {};
+  const isUnread = useSelector((state) => selectIsUnread(state, conversation.id));
 
   const changeState = (change) =>
     send(chatStateChange, { conversationId: conversation.id, change }).catch(showError);
 
   const actions = [
     firstAction,
+    isUnread && {
+      icon: mdiCheckAll,
+      label: 'Mark as read',
+      onPress: () => dispatch(markAsRead(conversation)).catch(showError),
+    },
+    !isUnread &&
+      conversation.lastMessage && {
+        icon: mdiMessageBadgeOutline,
+        label: 'Mark as unread',
+        onPress: () =>
+          dispatch(setMarkedUnread(conversation.id, true)).then(onMarkedUnread, showError),
+      },
     {
       icon: pinned ? mdiPinOffOutline : mdiPinOutline,
       label: pinned ? 'Unpin' : 'Pin to top',

@@ -1,11 +1,11 @@
-import { mdiBellOffOutline, mdiPin } from '@mdi/js';
+import { mdiBellOffOutline, mdiCircle, mdiPin } from '@mdi/js';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useChatName } from '../../hooks/chat/useConversation';
 import { useDates } from '../../hooks/useDates';
 import { activityTimeOf, selectChatStates } from '../../redux/chat/inbox';
-import { selectUnreadCount } from '../../redux/chat/unread';
+import { selectIsUnread, selectUnreadCount } from '../../redux/chat/unread';
 import { makeStyles, space } from '../../theme';
 import CountBadge from '../common/CountBadge';
 import Icon from '../common/Icon';
@@ -16,9 +16,9 @@ import ConversationPreview from './ConversationPreview';
 
 export const CONVERSATION_ROW_HEIGHT = 72;
 
-const mark = (label, icon) => (
+const mark = (label, icon, color) => (
   <View role="img" aria-label={label}>
-    <Icon path={icon} size={16} />
+    <Icon path={icon} size={16} color={color} />
   </View>
 );
 
@@ -30,7 +30,7 @@ function ConversationRow({ conversation, isOpen, onOpen, onMenu }) {
   const unreadCount = useSelector((state) => selectUnreadCount(state, id));
   const isPinned = useSelector((state) => selectChatStates(state).get(id)?.pinned === true);
   const isMuted = useSelector((state) => selectChatStates(state).get(id)?.muted === true);
-  const isUnread = unreadCount > 0;
+  const isUnread = useSelector((state) => selectIsUnread(state, id));
 
   return (
     <Touchable
@@ -57,7 +57,10 @@ function ConversationRow({ conversation, isOpen, onOpen, onMenu }) {
           <ConversationPreview conversation={conversation} isUnread={isUnread} isOpen={isOpen} />
           {isMuted && mark('Muted', mdiBellOffOutline)}
           {isPinned && mark('Pinned', mdiPin)}
-          {isUnread && (
+          {isUnread &&
+            unreadCount === 0 &&
+            mark('Marked as unread', mdiCircle, isMuted ? 'slate' : 'brand')}
+          {unreadCount > 0 && (
             <View role="img" aria-label={`${unreadCount} new`}>
               <CountBadge count={unreadCount} tone={isMuted ? 'slate' : 'brand'} />
             </View>

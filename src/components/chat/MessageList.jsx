@@ -1,5 +1,4 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { mdiChevronDown } from '@mdi/js';
 import { MINUTE, SECOND } from '@muster/domain/time';
 import { isSameDay } from 'date-fns/isSameDay';
 import { useDeferredValue, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
@@ -7,12 +6,14 @@ import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { useIdsOnScreen } from '../../hooks/chat/useIdsOnScreen';
 import { useReading } from '../../hooks/chat/useReading';
+import { useUnreadPlace } from '../../hooks/chat/useUnreadPlace';
 import { useMe } from '../../hooks/directory/usePeople';
 import { useHeldFor } from '../../hooks/useHeldFor';
 import { space } from '../../theme';
-import IconButton from '../common/IconButton';
 import RowBoundary from '../common/RowBoundary';
 import MessageRow from './MessageRow';
+import ToLatestButton from './ToLatestButton';
+import UnreadAbove from './UnreadAbove';
 
 const RUN_GAP = 5 * MINUTE;
 const HIGHLIGHT_FOR = 3 * SECOND;
@@ -53,7 +54,7 @@ export default function MessageList({ ref, conversation, chat }) {
   );
 
   const messagesOnScreen = messages.filter(({ id }) => idsOnScreen.has(id));
-  useReading({ ...chat, conversation, messagesOnScreen });
+  useReading(conversation, chat, messagesOnScreen);
 
   // Asked again whenever the rows change, since an end may be reached before the server has answered.
   const isNear = (some) => some.some(({ id }) => idsOnScreen.has(id));
@@ -62,6 +63,9 @@ export default function MessageList({ ref, conversation, chat }) {
     if (isNearStart) loadEarlier();
     if (isNearEnd) loadLater();
   }, [messages, isNearStart, isNearEnd, loadEarlier, loadLater]);
+
+  const isAtEnd = isNearEnd && !hasLater;
+  const { isPaused, hasUnreadAbove } = useUnreadPlace(chat, { idsOnScreen, isAtEnd });
 
   function showLatest() {
     if (chat.isAnchored) chat.showLatest();
@@ -85,7 +89,7 @@ export default function MessageList({ ref, conversation, chat }) {
         estimatedItemSize={76}
         alignItemsAtEnd
         maintainVisibleContentPosition
-        maintainScrollAtEnd={!isPaging}
+        maintainScrollAtEnd={!isPaging && !isPaused}
         {...(startIndex >= 0 ? { initialScrollIndex: startIndex } : { initialScrollAtEnd: true })}
         {...viewability}
         keyboardShouldPersistTaps="handled"
@@ -93,15 +97,9 @@ export default function MessageList({ ref, conversation, chat }) {
         style={styles.fill}
         contentContainerStyle={styles.content}
       />
-      {idsOnScreen.size > 0 && (hasLater || !isNearEnd) && (
-        <View style={styles.toLatest}>
-          <IconButton
-            variant="filled"
-            icon={mdiChevronDown}
-            label="Go to the latest"
-            onPress={showLatest}
-          />
-        </View>
+      {hasUnreadAbove && <UnreadAbove conversation={conversation} onShow={chat.showFirstUnread} />}
+      {idsOnScreen.size > 0 && !isAtEnd && (
+        <ToLatestButton conversation={conversation} onPress={showLatest} />
       )}
     </View>
   );
@@ -111,5 +109,4 @@ const styles = StyleSheet.create({
   // A window that narrows squeezes this pane for a moment, and at no width a browser scrolls to the top.
   fill: { flex: 1, minWidth: 200 },
   content: { paddingBottom: space.sm },
-  toLatest: { position: 'absolute', right: space.md, bottom: space.md },
 });

@@ -1,9 +1,12 @@
 import { directConversation, directConversationId } from '@muster/domain/chat/conversation';
 import { createPeopleSearch } from '@muster/domain/directory/search';
-import { useMemo, useState } from 'react';
+import { indexById } from '@muster/domain/lists';
+import { useEffect, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectInbox } from '../../redux/chat/inbox';
+import { conversationsQuery } from '../../redux/chat/queries';
 import { useColleagues, useMe } from '../directory/usePeople';
+import { useLive } from '../useLive';
 
 /**
  * The chats that the user can write to whose name matches `text`: recent ones, then other colleagues.
@@ -14,7 +17,14 @@ export function useChatSearch(text) {
   const colleagues = useColleagues();
   const inbox = useSelector(selectInbox);
   const [recent, setRecent] = useState(inbox);
-  if (recent.length === 0 && inbox.length > 0) setRecent(inbox);
+  if (inbox.length > recent.length) setRecent([...indexById([...recent, ...inbox]).values()]);
+
+  // A name may belong to a chat beyond the list's pages.
+  const listed = useLive(conversationsQuery);
+  const isSearching = text.trim() !== '';
+  useEffect(() => {
+    if (isSearching) listed.loadMore();
+  }, [isSearching, listed]);
 
   const search = useMemo(() => {
     const entries = new Map(recent.map((chat) => [chat.id, { chat, name: chat.name }]));

@@ -1,61 +1,90 @@
-import { markerOf } from '@muster/domain/chat/conversation';
+import { awaitsReading, reachesMarker } from '@muster/domain/chat/reading';
+import { Refusal } from '@muster/domain/refusal';
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
-import { selectAreChatStatesLoaded, selectChatStates } from '../../redux/chat/inbox';
+import { useSelector, useStore } from 'react-redux';
+import { selectMarker } from '../../redux/chat/marker';
+import { selectIsConnected } from '../../redux/connection';
+import { showError } from '../../utils/toast';
 import { useMe } from '../directory/usePeople';
 import { useTimeline } from './useTimeline';
 
-const LATEST = { anchorAt: null, messageId: null };
+const NOT_ON_DEVICE = 'That part of the chat is not on this device. This needs a connection.';
 
 /**
  * A chat's timeline, and the place in it to show: at first, `sought` or else the first unread message.
  * `place` is `{ key, messageId, isSought }`. A new key starts the list afresh, and no message means the end.
+ * `readIds` gathers the messages that have been on screen for long enough.
  */
 export function useOpenChat(conversation, sought) {
+  const store = useStore();
   const me = useMe();
-  const marker = useSelector((state) =>
-    selectAreChatStatesLoaded(state)
-      ? markerOf(conversation, selectChatStates(state).get(conversation.id), me.id)
-      : null,
-  );
+  const [readIds] = useState(() => new Set());
+  const marker = useSelector((state) => selectMarker(state, conversation));
   const [markerAtOpening, setMarkerAtOpening] = useState(marker);
   if (markerAtOpening === null && marker !== null) setMarkerAtOpening(marker);
 
-  const [view, setView] = useState(sought ? { ...sought, jumps: 1 } : { anchorAt: null });
+  const [view, setView] = useState({
+    anchorAt: null,
+    moves: 0,
+    ...sought,
+    isSought: Boolean(sought),
+  });
+  const moveTo = (place) => setView({ anchorAt: null, ...place, moves: view.moves + 1 });
   const timeline = useTimeline(conversation.id, view.anchorAt);
-  const { messages, status, hasEarlier } = timeline;
+  const { messages, status } = timeline;
   const isLoaded = timeline.isLoaded && markerAtOpening !== null;
+
+  // What is on screen stays there until the place of a far jump has loaded.
+  const ahead = useTimeline(conversation.id, view.next?.anchorAt ?? null);
+  if (view.next && ahead.isLoaded) moveTo(view.next);
 
   // The "New messages" line is fixed by the server's first answer, and later arrivals leave it be.
   const [settled, setSettled] = useState(sought ? { firstUnreadId: null } : null);
-  const isNew = ({ senderId, sentAt, kind }) =>
-    senderId !== me.id && kind !== 'system' && sentAt > markerAtOpening;
+  const isNew = (message) => awaitsReading(message, me.id, markerAtOpening);
   const firstUnreadId = settled ? settled.firstUnreadId : (messages.find(isNew)?.id ?? null);
   if (!settled && isLoaded && status === 'live') {
-    const isFurtherBack =
-      view.anchorAt === null && hasEarlier && messages[0].sentAt > markerAtOpening;
-    if (isFurtherBack) setView({ anchorAt: markerAtOpening });
+    const isFurtherBack = view.anchorAt === null && !reachesMarker(timeline, markerAtOpening);
+    if (isFurtherBack) moveTo({ anchorAt: markerAtOpening });
     else setSettled({ firstUnreadId });
   }
 
-  const { anchorAt, messageId = firstUnreadId, jumps = 0 } = view;
+  function canReach(isAtHand) {
+    if (isAtHand || selectIsConnected(store.getState())) return true;
+    showError(new Refusal(NOT_ON_DEVICE));
+    return false;
+  }
+
+  const { anchorAt, messageId = firstUnreadId, moves, isSought = false } = view;
   return {
     ...timeline,
     isLoaded,
     status: isLoaded || status !== 'live' ? status : 'loading',
     marker,
     markerAtOpening,
+    readIds,
     firstUnreadId,
-    place: { key: `${anchorAt}/${messageId}/${jumps}`, messageId, isSought: jumps > 0 },
+    place: { key: `${messageId}/${moves}`, messageId, isSought },
     isAnchored: anchorAt !== null,
+
     showMessage({ id, sentAt }) {
       const isAtHand = messages.some((message) => message.id === id);
+      if (!canReach(isAtHand)) return;
+      const place = { messageId: id, isSought: true };
       setSettled({ firstUnreadId });
-      setView({ anchorAt: isAtHand ? anchorAt : sentAt, messageId: id, jumps: jumps + 1 });
+      if (isAtHand) moveTo({ ...place, anchorAt });
+      else setView({ ...view, next: { ...place, anchorAt: sentAt } });
     },
+
+    showFirstUnread() {
+      if (!canReach(status === 'live' || reachesMarker(timeline, marker))) return;
+      setMarkerAtOpening(marker);
+      setSettled(null);
+      moveTo({});
+    },
+
     showLatest() {
       setSettled({ firstUnreadId });
-      setView(LATEST);
+      moveTo({ messageId: null });
     },
   };
 }

@@ -1,26 +1,39 @@
 import { READ_AFTER, wasMemberAt } from '@muster/domain/chat/receipts';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { useDebouncedCallback } from 'use-debounce';
+import { readOn, setMarkedUnread } from '../../redux/chat/marker';
 import { sendReceipt } from '../../redux/chat/receipts';
-import { chatStateChange } from '../../services/chat/conversations';
 import { logWarning } from '../../utils/log';
 import { useMe } from '../directory/usePeople';
 import { useIsInView } from '../useIsInView';
-import { useSend } from '../useSend';
 
-// The marker waits for scrolling to pause, so that a long scroll costs one write.
+// So that a screenful costs one write.
 const MOVE_MARKER_AFTER = 200;
 
-/** Writes a receipt for each message that stays on screen, and moves the read marker to the newest. */
-export function useReading({ conversation, marker, markerAtOpening, messagesOnScreen }) {
+const isOnServer = ({ id, outbox }) => outbox?.id !== id;
+
+/** A message that stays on screen is read: it gets a receipt, and the marker may pass it. */
+export function useReading(conversation, chat, messagesOnScreen) {
+  const { messages, hasEarlier, markerAtOpening, readIds } = chat;
   const dispatch = useDispatch();
-  const send = useSend();
   const me = useMe();
   const isInView = useIsInView();
   const [timers] = useState(() => new Map());
-  const seen = isInView ? messagesOnScreen.filter((message) => !message.outbox) : [];
+  const seen = isInView ? messagesOnScreen.filter(isOnServer) : [];
+
+  const moveMarker = useDebouncedCallback(
+    () => {
+      const run = { messages: messages.filter(isOnServer), hasEarlier };
+      dispatch(readOn(conversation, run, readIds)).catch(logWarning);
+    },
+    MOVE_MARKER_AFTER,
+    { maxWait: READ_AFTER, flushOnExit: true },
+  );
 
   const confirmRead = useEffectEvent(({ id: messageId, senderId, kind, sentAt }) => {
+    readIds.add(messageId);
+    moveMarker();
     if (senderId === me.id || kind === 'system' || !wasMemberAt(conversation, me.id, sentAt))
       return;
     const mayExist = sentAt <= markerAtOpening;
@@ -46,18 +59,15 @@ export function useReading({ conversation, marker, markerAtOpening, messagesOnSc
 
   useEffect(() => () => timers.forEach((timer) => clearTimeout(timer)), [timers]);
 
-  const readAt = Math.max(0, ...seen.map((message) => message.sentAt));
-  const moveMarker = useEffectEvent(() => {
-    if (readAt <= marker) return;
-    send(chatStateChange, { conversationId: conversation.id, change: { readAt } }).catch(
-      logWarning,
-    );
-  });
+  // The user's own messages need no reading, and a page may have closed a gap.
+  useEffect(() => {
+    if (isInView) moveMarker();
+  }, [isInView, messages, chat.marker, moveMarker]);
 
   useEffect(() => {
-    const timer = setTimeout(() => moveMarker(), MOVE_MARKER_AFTER);
+    if (!isInView) return;
+    const unmark = () => dispatch(setMarkedUnread(conversation.id, false)).catch(logWarning);
+    const timer = setTimeout(unmark, READ_AFTER);
     return () => clearTimeout(timer);
-  }, [readAt]);
-
-  useEffect(() => () => moveMarker(), []);
+  }, [dispatch, conversation.id, isInView]);
 }

@@ -20,6 +20,7 @@ export const alertsOfSendQuery = liveQuery('alertsOfSend', watchAlertsOfSend);
 
 export const receivedAlertsQuery = liveQuery('receivedAlerts', watchReceivedAlerts, {
   pageSize: 30,
+  isCounted: ({ onlyUnconfirmed }) => onlyUnconfirmed,
   pendingIn: alertsPath,
 });
 

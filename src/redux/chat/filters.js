@@ -1,9 +1,9 @@
 import { selectInbox } from './inbox';
-import { selectIsMentioned, selectUnreadCount } from './unread';
+import { selectIsMentioned, selectIsUnread } from './unread';
 
 const PASSES = {
   all: () => true,
-  unread: (state, { id }) => selectUnreadCount(state, id) > 0,
+  unread: (state, { id }) => selectIsUnread(state, id),
   mentions: (state, { id }) => selectIsMentioned(state, id),
   teams: (state, { type }) => type === 'team',
 };

@@ -29,19 +29,41 @@ export const selectRecentConversations = createSelector(
   indexById,
 );
 
-/** Pinned chats that have been quiet for so long that the list's pages have not reached them. */
-export const selectFarPinnedIds = stableList((state) => {
-  if (!conversationsQuery.select(state, selectScope(state)).hasMore) return [];
-  const recent = selectRecentConversations(state);
-  const states = [...selectChatStates(state).values()];
-  return states.filter(({ id, pinned }) => pinned && !recent.has(id)).map(({ id }) => id);
-});
-
-const selectFarPinned = stableList((state) =>
-  selectFarPinnedIds(state).flatMap(
-    (conversationId) =>
-      conversationQuery.select(state, { ...selectScope(state), conversationId }).rows,
+/** Pinned or unread chats that have been quiet for so long that the list's pages have not reached them. */
+export const selectFarIds = stableList(
+  createSelector(
+    [
+      (state) =>
+        conversationsQuery.select(state, selectScope(state)).hasMore &&
+        selectAreChatStatesLoaded(state),
+      selectRecentConversations,
+      selectChatStates,
+      (state) => state.olderChats,
+    ],
+    (hasMore, recent, states, olderChats) => {
+      if (!hasMore) return [];
+      const flagged = [...states.values()].filter((state) => state.pinned || state.markedUnread);
+      const behind = olderChats.filter(
+        ({ id, lastMessageAt }) => lastMessageAt > (states.get(id)?.readAt ?? 0),
+      );
+      return [...indexById([...flagged, ...behind]).keys()].filter((id) => !recent.has(id));
+    },
   ),
+);
+
+const selectFarList = (state, conversationId) =>
+  conversationQuery.select(state, { ...selectScope(state), conversationId });
+
+export const selectLeftFarIds = stableList((state) =>
+  selectFarIds(state).filter((id) => selectFarList(state, id).status === 'denied'),
+);
+
+export const selectListedConversations = createSelector(
+  [
+    selectRecentConversations,
+    stableList((state) => selectFarIds(state).flatMap((id) => selectFarList(state, id).rows)),
+  ],
+  (recent, far) => new Map([...recent, ...indexById(far)]),
 );
 
 const selectUnsentMessages = stableList((state) =>
@@ -49,9 +71,9 @@ const selectUnsentMessages = stableList((state) =>
 );
 
 const selectConversations = createSelector(
-  [selectRecentConversations, selectFarPinned, selectUnsentMessages],
-  (recent, farPinned, unsent) => {
-    const byId = new Map([...recent, ...indexById(farPinned)]);
+  [selectListedConversations, selectUnsentMessages],
+  (listed, unsent) => {
+    const byId = new Map(listed);
     for (const { id, fields, status, queuedAt } of unsent) {
       const conversation =
         byId.get(fields.conversationId) ?? directConversation(fields.conversationId);

@@ -1,19 +1,25 @@
 import { markerOf } from '@muster/domain/chat/conversation';
+import { READ_AFTER } from '@muster/domain/chat/receipts';
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { fetchUnread } from '../../services/chat/messages';
 import { selectScope, sessionChanged } from '../session';
-import { selectAreChatStatesLoaded, selectChatStates, selectRecentConversations } from './inbox';
-import { conversationsQuery } from './queries';
+import { selectAreChatStatesLoaded, selectChatStates, selectListedConversations } from './inbox';
+import { conversationsQuery, latestMessagesQuery } from './queries';
 
 const CACHE_KEY = 'unread';
 
-/** By chat, `{ id, count, isMentioned, marker, basis }`. A badge is counted afresh when its basis changes. */
+/** By chat, `{ id, count, isMentioned, marker, updatedAt, basis }`. A badge is counted afresh when its basis changes. */
 export const unreadSlice = createSlice({
   name: 'unread',
   initialState: {},
   reducers: {
     counted(state, { payload: row }) {
       state[row.id] = row;
+    },
+    passed(state, { payload: { id, from, marker, count } }) {
+      const row = state[id];
+      if (row?.marker === from)
+        Object.assign(row, { marker, count: Math.max(row.count - count, 0) });
     },
     restored(state, { payload: rows }) {
       for (const row of rows) state[row.id] ??= row;
@@ -23,11 +29,11 @@ export const unreadSlice = createSlice({
     builder.addCase(sessionChanged, (state, { payload }) => (payload.identity ? state : {})),
 });
 
-const { counted, restored } = unreadSlice.actions;
+const { counted, passed, restored } = unreadSlice.actions;
 
 /** The chats that have something past the read marker, by id. No other chat costs a read. */
 export const selectChatsBehind = createSelector(
-  [selectAreChatStatesLoaded, selectRecentConversations, selectChatStates, selectScope],
+  [selectAreChatStatesLoaded, selectListedConversations, selectChatStates, selectScope],
   (isLoaded, conversations, states, { memberId }) => {
     const behind = new Map();
     for (const [id, conversation] of isLoaded ? conversations : []) {
@@ -35,6 +41,7 @@ export const selectChatsBehind = createSelector(
       if (conversation.lastMessageAt > marker)
         behind.set(id, {
           marker,
+          updatedAt: conversation.updatedAt,
           isDirect: conversation.type === 'direct',
           basis: `${marker}/${conversation.updatedAt}`,
         });
@@ -52,11 +59,26 @@ export function selectUnreadCount(state, id) {
 export const selectIsMentioned = (state, id) =>
   selectUnreadCount(state, id) > 0 && state.unread[id].isMentioned;
 
-/** A muted chat counts only while it mentions the member. */
+export const selectIsMarkedUnread = (state, id) =>
+  selectChatStates(state).get(id)?.markedUnread === true;
+
+export const selectIsUnread = (state, id) =>
+  selectUnreadCount(state, id) > 0 || selectIsMarkedUnread(state, id);
+
+const selectIdsToTotal = createSelector(
+  [selectListedConversations, selectChatsBehind, selectChatStates],
+  (listed, behind, states) =>
+    [...listed.keys()].filter((id) => behind.has(id) || states.get(id)?.markedUnread),
+);
+
+/** A muted chat counts only while it mentions the member, and one marked as unread at least once. */
 export const selectUnreadTotal = (state) =>
-  [...selectChatsBehind(state).keys()]
+  selectIdsToTotal(state)
     .filter((id) => !selectChatStates(state).get(id)?.muted || selectIsMentioned(state, id))
-    .reduce((sum, id) => sum + selectUnreadCount(state, id), 0);
+    .reduce(
+      (sum, id) => sum + (selectUnreadCount(state, id) || Number(selectIsMarkedUnread(state, id))),
+      0,
+    );
 
 /** Whether the total is the server's, and not one from the cache or still being counted. */
 export const selectIsUnreadCurrent = (state) =>
@@ -71,24 +93,41 @@ export const restoreUnreadCounts =
     if (saved) dispatch(restored(saved.rows));
   };
 
+const saveCounts =
+  () =>
+  (dispatch, getState, { cache }) =>
+    cache.write(CACHE_KEY, { rows: Object.values(getState().unread) });
+
+/** The marker has moved `from` a time over `count` unread messages. The badge follows, offline too. */
+export const countAsRead = (move) => (dispatch) => {
+  dispatch(passed(move));
+  dispatch(saveCounts());
+};
+
 /** `inFlight` is a set that the caller keeps, so that no count is asked for twice. */
-export const recountUnread =
-  (inFlight) =>
-  (dispatch, getState, { cache }) => {
-    async function recount([id, { basis, ...behind }]) {
-      const request = `${id}/${basis}`;
-      if (getState().unread[id]?.basis === basis || inFlight.has(request)) return;
+export const recountUnread = (inFlight) => (dispatch, getState) => {
+  async function recount(id, { marker, updatedAt, basis, isDirect }) {
+    const params = { ...selectScope(getState()), conversationId: id };
+    const isWanted = () =>
+      selectChatsBehind(getState()).get(id)?.marker === marker &&
+      !(getState().unread[id]?.updatedAt > updatedAt);
 
-      inFlight.add(request);
-      const unread = await fetchUnread({
-        ...selectScope(getState()),
-        conversationId: id,
-        ...behind,
-      }).finally(() => inFlight.delete(request));
-      if (selectChatsBehind(getState()).get(id)?.basis !== basis) return;
+    // An open chat is about to move its marker, and then needs no count.
+    if (latestMessagesQuery.select(getState(), params).status === 'live')
+      await new Promise((resolve) => setTimeout(resolve, READ_AFTER));
+    if (!isWanted()) return;
 
-      dispatch(counted({ id, basis, marker: behind.marker, ...unread }));
-      cache.write(CACHE_KEY, { rows: Object.values(getState().unread) });
-    }
-    return Promise.all([...selectChatsBehind(getState())].map(recount));
-  };
+    const unread = await fetchUnread({ ...params, marker, isDirect });
+    if (!isWanted()) return;
+    dispatch(counted({ id, basis, marker, updatedAt, ...unread }));
+    dispatch(saveCounts());
+  }
+
+  async function recountOnce([id, behind]) {
+    const request = `${id}/${behind.basis}`;
+    if (getState().unread[id]?.basis === behind.basis || inFlight.has(request)) return;
+    inFlight.add(request);
+    await recount(id, behind).finally(() => inFlight.delete(request));
+  }
+  return Promise.all([...selectChatsBehind(getState())].map(recountOnce));
+};

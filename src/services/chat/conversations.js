@@ -3,6 +3,8 @@ import { call, fetchQuery } from '../backend/requests';
 import { watchChanges, watchDocument, watchQuery } from '../backend/watch';
 import { outboxItem } from '../outbox/items';
 
+const LATEST_FIRST = [['lastMessageAt', 'desc']];
+
 export const conversationPath = ({ companyId, conversationId }) =>
   companyPath(companyId, 'conversations', conversationId);
 
@@ -12,9 +14,18 @@ const myConversations = ({ companyId, memberId }) => ({
 });
 
 export const watchConversations = (params, listener) =>
-  watchQuery({ ...myConversations(params), orderBy: [['lastMessageAt', 'desc']] }, listener);
+  watchQuery({ ...myConversations(params), orderBy: LATEST_FIRST }, listener);
 
 export const fetchAllConversations = (params) => fetchQuery(myConversations(params));
+
+export function fetchConversationsBetween({ after, until, ...scope }) {
+  const { path, where } = myConversations(scope);
+  return fetchQuery({
+    path,
+    where: [...where, ['lastMessageAt', '>', after], ['lastMessageAt', '<=', until]],
+    orderBy: LATEST_FIRST,
+  });
+}
 
 export const watchConversation = (params, listener) =>
   watchDocument(conversationPath(params), listener);
@@ -26,7 +37,7 @@ export const chatStatesPath = ({ companyId, memberId }) =>
 
 export const watchChatStates = (params, listener) => watchChanges(chatStatesPath(params), listener);
 
-/** Changes the member's own state for a chat: `pinned`, `muted`, or the read marker `readAt`. */
+/** Changes the member's own state for a chat: `pinned`, `muted`, `markedUnread` or the read marker `readAt`. */
 export function chatStateChange({ conversationId, change, ...session }) {
   const path = `${chatStatesPath(session)}/${conversationId}`;
   const slot = `${path}:${Object.keys(change)}`;

@@ -2,7 +2,7 @@ import { describeMedia, mediaUrlOf } from '@muster/domain/media/reference';
 import { logWarning } from '../../utils/log';
 import { newClientId } from '../outbox/items';
 import { isCachedList } from '../storage/cache';
-import { findFile, listFiles, removeFiles, writeFile } from '../storage/files';
+import { findFile, leaveBackups, listFiles, removeFiles, writeFile } from '../storage/files';
 import { refuseAsFull } from '../storage/memberStorage';
 import { memberShelf } from '../storage/shelf';
 
@@ -32,17 +32,26 @@ function keyOf({ memberId, url, isThumbnail }, shelf) {
 
 const mediaIdIn = (key) => key.split('/').at(-1).split('.')[0];
 
-/** Past the budget, drops the oldest files that no draft or unsent item names. */
+/** The files that no draft or unsent item names, and that can therefore be downloaded again. */
+async function listSpareFiles(memberId) {
+  const files = (await listFiles()).filter(({ key }) => !isCachedList(key));
+  // In this order, since an item passes from a draft to the outbox.
+  const drafts = await memberShelf(memberId, 'drafts').readAll();
+  const unsent = JSON.stringify([drafts, await memberShelf(memberId, 'outbox').readAll()]);
+  return files.filter(({ key }) => !unsent.includes(mediaIdIn(key)));
+}
+
+/** Past the budget, drops the oldest. */
 async function trim(memberId) {
-  const shelves = ['outbox', 'drafts'].map((name) => memberShelf(memberId, name).readAll());
-  const unsent = JSON.stringify(await Promise.all(shelves));
   let total = 0;
-  const excess = (await listFiles())
-    .filter(({ key }) => !isCachedList(key) && !unsent.includes(mediaIdIn(key)))
+  const excess = (await listSpareFiles(memberId))
     .sort((a, b) => b.savedAt - a.savedAt)
     .filter(({ size }) => (total += size) > BUDGET_BYTES);
   await removeFiles(excess.map(({ key }) => key));
 }
+
+/** What a member has sent is the company's, and has no place in their phone's backup. */
+export const shelveSentMedia = (memberId) => leaveBackups(() => listSpareFiles(memberId));
 
 export async function keepLocally(part, shelf, bytes) {
   const { mimeType } = describeMedia(part.url);
@@ -68,7 +77,7 @@ export async function createMedia({ memberId }, { bytes, thumbnail, ...facts }) 
   return url;
 }
 
-export async function forgetMedia(id) {
+export async function forgetMedia(...ids) {
   const keys = (await listFiles()).map(({ key }) => key);
-  await removeFiles(keys.filter((key) => mediaIdIn(key) === id));
+  await removeFiles(keys.filter((key) => ids.includes(mediaIdIn(key))));
 }

@@ -55,3 +55,14 @@ export async function writeFile(key, content) {
 export async function removeFiles(keys) {
   for (const file of keys.map(fileAt)) if (file.exists) file.delete();
 }
+
+/** Moves the files that `listThem()` resolves to onto their member's 'cache' shelf. */
+export async function leaveBackups(listThem) {
+  for (const { key } of await listThem()) {
+    const [memberId, shelf, name] = key.split('/');
+    if (shelf === 'cache') continue;
+    const target = fileAt(`${memberId}/cache/${name}`);
+    target.create({ intermediates: true, overwrite: true });
+    fileAt(key).moveSync(target, { overwrite: true });
+  }
+}

@@ -32,3 +32,6 @@ export async function removeFiles(keys) {
   }
   if (keys.length > 0) await delMany(keys, store);
 }
+
+/** A browser has one place for all of them. */
+export const leaveBackups = async () => {};

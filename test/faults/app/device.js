@@ -80,3 +80,5 @@ export const removeFiles = (keys) =>
     'multiRemove',
     keys.map((key) => FILES + key),
   );
+
+export const leaveBackups = async () => {};

@@ -1,0 +1,37 @@
+import { mdiChevronDown } from '@mdi/js';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { markAsRead } from '../../redux/chat/marker';
+import { selectUnreadCount } from '../../redux/chat/unread';
+import { space } from '../../theme';
+import { showError } from '../../utils/toast';
+import CountBadge from '../common/CountBadge';
+import IconButton from '../common/IconButton';
+
+/** It shows how many are unread, since going to the latest skips them. */
+export default function ToLatestButton({ conversation, onPress }) {
+  const dispatch = useDispatch();
+  const count = useSelector((state) => selectUnreadCount(state, conversation.id));
+
+  function skip() {
+    dispatch(markAsRead(conversation)).catch(showError);
+    onPress();
+  }
+
+  return (
+    <View style={styles.corner}>
+      <IconButton
+        variant="filled"
+        icon={mdiChevronDown}
+        label={count > 0 ? `Go to the latest, past ${count} unread` : 'Go to the latest'}
+        onPress={skip}
+      />
+      <CountBadge count={count} tone="red" style={styles.count} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  corner: { position: 'absolute', right: space.md, bottom: space.md },
+  count: { position: 'absolute', top: -14, alignSelf: 'center', pointerEvents: 'none' },
+});

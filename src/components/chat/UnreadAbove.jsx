@@ -1,0 +1,45 @@
+import { mdiArrowUp, mdiCheckAll } from '@mdi/js';
+import { READ_AFTER } from '@muster/domain/chat/receipts';
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { useHeldFor } from '../../hooks/useHeldFor';
+import { markAsRead } from '../../redux/chat/marker';
+import { selectUnreadCount } from '../../redux/chat/unread';
+import { makeStyles, radius, space } from '../../theme';
+import { showError } from '../../utils/toast';
+import Button from '../common/Button';
+import IconButton from '../common/IconButton';
+
+/** For a reader who has passed unread messages: the way back to them, and the way to skip them. */
+export default function UnreadAbove({ conversation, onShow }) {
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  const hasUnread = useSelector((state) => selectUnreadCount(state, conversation.id) > 0);
+  if (!useHeldFor(hasUnread, READ_AFTER)) return null;
+
+  return (
+    <View style={styles.pill}>
+      <Button variant="text" icon={mdiArrowUp} label="Go to the first unread" onPress={onShow} />
+      <IconButton
+        icon={mdiCheckAll}
+        label="Mark as read"
+        onPress={() => dispatch(markAsRead(conversation)).catch(showError)}
+      />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  pill: {
+    position: 'absolute',
+    top: space.sm,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.raised,
+  },
+}));
