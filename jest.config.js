@@ -24,6 +24,7 @@ const shared = {
     '/@react-native/babel-preset/',
   ],
   modulePathIgnorePatterns: ['<rootDir>/.muster', '<rootDir>/dist'],
+  setupFilesAfterEnv: ['<rootDir>/test/unit/support/warnings.js'],
 };
 
 const phone = (platform) => ({
@@ -31,9 +32,10 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/native/**/*.test.{js,jsx}'],
-  setupFilesAfterEnv: readdirSync('test/native/setup').map(
-    (name) => `<rootDir>/test/native/setup/${name}`,
-  ),
+  setupFilesAfterEnv: [
+    ...shared.setupFilesAfterEnv,
+    ...readdirSync('test/native/setup').map((name) => `<rootDir>/test/native/setup/${name}`),
+  ],
 });
 
 export default {

@@ -20,7 +20,7 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
   workers: availableParallelism() > 2 ? 3 : 2,
-  reporter: 'list',
+  reporter: [['./test/support/noStrayOutput.js'], ['list']],
   timeout: 240_000,
   expect: { timeout: 45_000 },
   use: { actionTimeout: 45_000, launchOptions: launchOptions(), screenshot: 'only-on-failure' },

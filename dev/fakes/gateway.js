@@ -25,11 +25,13 @@ function outcomesOf(type, mode) {
   return [{ status: 'delivered' }, ...(type === 'call' ? [{ status: 'answered' }] : [])];
 }
 
+const logUnreported = (error) => console.error('The fake gateway:', error.message);
+
 /**
  * Stands where an operator's carrier and push service would, and checks signatures as they must.
  * It answers a repeated request as it did the first, and lists it too, so that a test can see one.
  */
-export function gatewayRoutes(deliveries, statusUrl) {
+export function gatewayRoutes(deliveries, statusUrl, onUnreported = logUnreported) {
   const webhook = new Webhook(process.env.GATEWAY_SECRET);
   const providerRefs = new Map();
 
@@ -61,7 +63,7 @@ export function gatewayRoutes(deliveries, statusUrl) {
     });
     if (!providerRefs.has(id)) {
       providerRefs.set(id, delivery.id);
-      carry(id, delivery, mode).catch((error) => console.error('The fake gateway:', error.message));
+      carry(id, delivery, mode).catch(onUnreported);
     }
     response.json({ providerRef: providerRefs.get(id), status: delivery.status });
   }

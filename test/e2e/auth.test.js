@@ -13,7 +13,7 @@ import { catchCode, ports } from '../../dev/drive/backend.js';
 import { composer, message, sendText } from '../../dev/drive/chat.js';
 import { storedOnDevice } from '../../dev/drive/storage.js';
 import { localUrl } from '../../dev/stack/ports.js';
-import { expect, test } from '../support/browser.js';
+import { expect, expectRefusals, test } from '../support/browser.js';
 import { addCrew, storedMessages } from '../support/chat.js';
 import { newEmail } from '../support/organisation.js';
 import { checkScreen } from '../support/screens.js';
@@ -66,6 +66,7 @@ test('a new user joins with the company code, typed loosely, after a wrong one',
 }) => {
   const company = await addCompany({ ann: { role: 'admin' } });
   const page = await device({ viewport: COMPUTER });
+  expectRefusals(page, 'auth');
   await page.goto('/');
   await enterContactAndCode(page, newEmail());
   await field(page, 'Your name').fill('Robin Vale');
@@ -86,6 +87,7 @@ test('sign-in explains an unreachable service and a wrong code, resends, and tak
   const { ann } = (await addCompany({ ann: {} })).people;
   const typed = ` ${ann.email.toUpperCase()}`;
   const page = await device();
+  expectRefusals(page, 'verifyCode');
   await page.clock.install();
   await page.goto('/');
   await field(page, 'Work email or phone').fill(typed);

@@ -2,7 +2,7 @@ import { HOUR } from '@muster/domain/time';
 import { addCompany } from '../../dev/data/company.js';
 import { button, field } from '../../dev/drive/app.js';
 import { storedOnDevice } from '../../dev/drive/storage.js';
-import { expect, test } from '../support/browser.js';
+import { expect, expectRefusals, test } from '../support/browser.js';
 import { openMailbox, startImapKit } from '../support/mail.js';
 import { checkScreen } from '../support/screens.js';
 
@@ -17,6 +17,7 @@ test('screens: a mailbox is linked, synced, repaired and unlinked', async ({ sig
   const { login, receive } = openMailbox(server, ann.email);
   await receive({ subject: 'Diesel prices ease', from: 'Freight Weekly <news@freight.example>' });
   const page = await signedIn(ann, { path: '/mail' });
+  expectRefusals(page, 'mail');
   const items = page.getByTestId('mail-item');
   async function linkWith(password) {
     await page.getByLabel('App password').fill(password);

@@ -3,7 +3,7 @@ import { button, COMPUTER, enterContactAndCode, field, row, tab } from '../../de
 import { catchCode } from '../../dev/drive/backend.js';
 import { composer, history, message } from '../../dev/drive/chat.js';
 import { storedOnDevice } from '../../dev/drive/storage.js';
-import { expect, test } from '../support/browser.js';
+import { expect, expectRefusals, test } from '../support/browser.js';
 import { addAnnsCompany, auditLines, newEmail } from '../support/organisation.js';
 import { checkScreen } from '../support/screens.js';
 import { newPhone } from '../support/server.js';
@@ -39,6 +39,7 @@ test('screens: a sheet is imported, its person accepts, and their phone leads to
   const { ann } = await addAnnsCompany();
   const [email, phone] = [newEmail(), newPhone()];
   const page = await signedIn(ann, { path: '/admin/import' });
+  expectRefusals(page, 'admin');
   await chooseFile(page, 'staff.pdf', ['Not a sheet']);
   await expect(page.getByRole('alert')).toContainText('cannot be read');
   await checkScreen(page, 'import');
@@ -110,6 +111,7 @@ test('a role change and a removal reach an open app at once', async ({ signedIn 
     signedIn(ann, { path: '/admin/members', viewport: COMPUTER }),
     signedIn(ben, { path: `/chat/${chat.id}`, viewport: COMPUTER }),
   ]);
+  expectRefusals(benPage, 'rules');
   async function makeBen(role) {
     await row(annPage, 'Ben Tester').click();
     await option(annPage, role).click();
@@ -185,6 +187,7 @@ test('screens: an admin runs the company from a phone, and each change is logged
     { departments: DEPARTMENTS },
   );
   const page = await signedIn(ann, { path: '/me/admin' });
+  expectRefusals(page, 'admin');
   await row(page, 'Name and region').click();
   await row(page, 'Time zone').click();
   await expect(page.getByRole('radio', { checked: true })).toBeInViewport();

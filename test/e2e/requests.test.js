@@ -5,7 +5,7 @@ import { leaveOn, requestOf } from '../../dev/data/office.js';
 import { button, field, row } from '../../dev/drive/app.js';
 import { callerFor, deliveriesTo } from '../../dev/drive/backend.js';
 import { chooseFiles } from '../../dev/drive/media.js';
-import { expect, test } from '../support/browser.js';
+import { expect, expectRefusals, test } from '../support/browser.js';
 import { addOffice, MONDAY } from '../support/office.js';
 import { checkScreen } from '../support/screens.js';
 
@@ -88,6 +88,7 @@ test('screens: a trip that is refused after being sent offline is mended, resent
   const { company, eve } = await addOffice();
   await storeAll([requestOf(company, { from: eve, status: 'approved', ...leaveOn(MONDAY) })]);
   const page = await signedIn(eve, { path: '/my-requests/trip/new' });
+  expectRefusals(page, 'requests');
   await field(page, 'Destination').fill('Albany');
   await field(page, 'Purpose').fill('A trade fair');
   await page.getByLabel('First day').fill(MONDAY);

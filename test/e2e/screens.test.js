@@ -1,6 +1,6 @@
 import { addCompany, storeAll } from '../../dev/data/company.js';
 import { COMPUTER } from '../../dev/drive/app.js';
-import { expect, test } from '../support/browser.js';
+import { expect, expectRefusals, test } from '../support/browser.js';
 import { checkScreen, SMALL_PHONE } from '../support/screens.js';
 import { TOUR_COMPANY, TOUR_PEOPLE, tourRecords } from '../support/tour/records.js';
 import { tourStops } from '../support/tour/stops.js';
@@ -59,5 +59,6 @@ test('screens: in a new company, each one says that it is empty or its record is
 }) => {
   const { people } = await addCompany({ ann: { role: 'admin' } });
   const page = await signedIn(people.ann);
+  expectRefusals(page, 'admin');
   await tour(page, 'nobody', ({ empty }) => expect(shown(page, empty)).toBeVisible());
 });

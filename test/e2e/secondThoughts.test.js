@@ -10,7 +10,7 @@ import { callerFor } from '../../dev/drive/backend.js';
 import { composer, message, sendText } from '../../dev/drive/chat.js';
 import { doubleTap } from '../../dev/drive/mishaps.js';
 import { fetchRow, fetchRows } from '../../functions/platform/database.js';
-import { expect, test } from '../support/browser.js';
+import { expect, expectRefusals, test } from '../support/browser.js';
 import { addCrew, storedMessages } from '../support/chat.js';
 import { addOffice, MONDAY } from '../support/office.js';
 import { checkScreen } from '../support/screens.js';
@@ -99,6 +99,7 @@ test('screens: a report is read only in the version seen, and an edit that it cu
     signedIn(eve, { path: `/reports/${ref.id}` }),
     signedIn(max, { path: '/reports?show=received' }),
   ]);
+  expectRefusals(manager, 'reports');
   await expect(row(manager, 'Eve Tester')).toBeVisible();
   await manager.context().setOffline(true);
   await row(manager, 'Eve Tester').click();
@@ -209,6 +210,7 @@ test('screens: all that is unsent or refused is in one list, to copy, edit, rese
     path: `/chat/${chat.id}`,
     permissions: ['clipboard-read', 'clipboard-write'],
   });
+  expectRefusals(page, 'rules', 'requests');
   const item = (name) => page.getByRole('article', { name });
 
   await expect(composer(page)).toBeVisible();

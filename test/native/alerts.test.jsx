@@ -21,6 +21,7 @@ test('an alert that keeps trying says what follows', async () => {
     `${chat}/messages/note`,
     newMessage({ body: 'Come now', senderId: 'ann', sentAt: 0 }),
   );
+  answer('checkRecipients', () => []);
   answer('sendUrgent', raiseIn('urgentSends'));
 
   launchAsAnn({ path: 'urgent/crew/note' });

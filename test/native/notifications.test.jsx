@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { Platform, RefreshControl } from 'react-native';
+import { expectWarnings } from '../unit/support/warnings';
 import { COMPANY, fill, findText, launchAsAnn, press } from './support/app';
 import { backend, client } from './support/backend';
 
@@ -14,6 +15,7 @@ const pushFor = (path) => ({ request: { content: { data: { path } } } });
 const answer = (name, run) => (backend.functions[name] = jest.fn(run));
 
 test('a phone registers once allowed, and after an offline sign-out unregisters when it can', async () => {
+  expectWarnings(/could not be reached/);
   Notifications.requestPermissionsAsync.mockResolvedValue({ status: 'granted' });
   const register = answer('notifications.registerDevice');
   const unregister = answer('notifications.unregisterDevice').mockRejectedValueOnce(

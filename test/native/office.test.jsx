@@ -22,6 +22,7 @@ async function pickDate(label, date) {
 }
 
 test('a report is written, opened and commented on', async () => {
+  backend.functions['reports.draft'] = () => ({ text: '' });
   launchAsAnn({ path: 'work' });
   await press('Reports');
   await press('Write a report');

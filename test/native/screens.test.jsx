@@ -19,11 +19,13 @@ const ANSWERS = {
   'admin.previewHandover': { counts: { tasks: 1, customers: 0, orders: 0 }, defaultHeirId: 'ann' },
   'alerts.checkRecipients': [],
   'alerts.fetchAllowance': { month: '2027-01', monthly: 5 },
+  'announcements.markRead': {},
   'attendance.timesheet': [
     { id: 'ben', ...Object.fromEntries(Object.keys(FIGURES).map((key) => [key, 0])) },
   ],
   'mail.sync': {},
   'reports.draft': { text: '' },
+  'reports.markRead': {},
   'reports.listMissing': { memberIds: ['ben'] },
 };
 

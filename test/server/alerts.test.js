@@ -13,6 +13,7 @@ import { withdrawAlerts } from '../../functions/alerts/endAlerts.js';
 import { fetchRows } from '../../functions/platform/database.js';
 import { addShift } from '../support/alerts.js';
 import { runJobsOf } from '../support/jobs.js';
+import { expectLogs } from '../support/logs.js';
 import { noticesOf } from '../support/notices.js';
 import { withSettings } from '../support/server.js';
 
@@ -136,6 +137,7 @@ test('statuses must be signed, and may repeat or come out of order', async () =>
 });
 
 test('an outage is retried, and one that lasts fails with the reason and costs nothing', async () => {
+  expectLogs(/A gateway request failed/);
   const { company, ben, cat, send, alertsTo, smsUsed } = await prepare();
   await Promise.all([ben, cat].map(({ phone }) => setDeliveryMode(phone, 'outage')));
   await send([ben, cat]);

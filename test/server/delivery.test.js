@@ -4,6 +4,7 @@ import { uniqueSuffix } from '../../dev/data/company.js';
 import { deliveriesTo } from '../../dev/drive/backend.js';
 import { Alerter } from '../../functions/delivery/alerter.js';
 import { Mailer } from '../../functions/delivery/mailer.js';
+import { expectLogs } from '../support/logs.js';
 import { newPhone, withSettings } from '../support/server.js';
 
 test('with no gateway set, the result is "failed: not set up"', async () => {
@@ -14,6 +15,7 @@ test('with no gateway set, the result is "failed: not set up"', async () => {
 });
 
 test('the gateway takes a request only when it is signed with the shared secret', async () => {
+  expectLogs(/A gateway request failed/);
   const phone = newPhone();
   const dispatch = (text) => Alerter.dispatch(phone, 'call', text);
   const otherSecret = { GATEWAY_SECRET: randomBytes(32).toString('base64') };

@@ -7,6 +7,7 @@ import { deployFunctions } from '../../scripts/deployFunctions.js';
 import { SECRET_NAMES } from '../../scripts/deploySettings.js';
 import { functionsLock } from '../../scripts/functionsLock.js';
 import { fromRoot } from '../../scripts/paths.js';
+import { expectLogs } from '../support/logs.js';
 
 /** Deploys through a stand-in for the Firebase CLI, which notes a deploy and then fails it. */
 function deploy({ app, server, missingSecret = 'NONE' }) {
@@ -65,6 +66,7 @@ test('with whole settings, which for pushes name no country to dial, the rules a
 });
 
 test('functions go ten at a time with no question asked, and a group that fails is tried again', async () => {
+  expectLogs(/Expected by this test/);
   const names = Array.from({ length: 12 }, (_, index) => `f${index}`);
   const deploys = [];
   async function failAtFirst(...args) {

@@ -4,6 +4,7 @@ import { uniqueSuffix } from '../../dev/data/company.js';
 import { database, fetchRow } from '../../functions/platform/database.js';
 import { runDueJobs, runJob, scheduleJob } from '../../functions/platform/jobs.js';
 import { keepRhythm } from '../../functions/platform/schedule.js';
+import { expectLogs } from '../support/logs.js';
 
 // Far enough ahead that no other test's sweep takes these jobs.
 const DUE = Date.now() + 400 * DAY;
@@ -24,6 +25,7 @@ test('a job runs when it is due, and once when two sweeps overlap', async () => 
 });
 
 test('a failed job is tried again, and one that plans its next round is kept', async () => {
+  expectLogs(/A job failed/);
   const ref = await addJob(DUE);
   await runJob(ref, { work: () => Promise.reject(new Error('Expected by this test.')) }, DUE);
   expect(await fetchRow(ref)).toMatchObject({ dueAt: DUE + MINUTE, tries: 1 });

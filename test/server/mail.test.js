@@ -10,6 +10,7 @@ import { pollMailboxes } from '../../functions/mail/index.js';
 import { secretRefOf } from '../../functions/mail/secrets.js';
 import { syncAccount } from '../../functions/mail/sync.js';
 import { database, fetchRow, fetchRows } from '../../functions/platform/database.js';
+import { expectLogs } from '../support/logs.js';
 import { IMAP_SERVERS, openMailbox, startImapKit } from '../support/mail.js';
 import { noticesOf } from '../support/notices.js';
 import { withSettings } from '../support/server.js';
@@ -164,6 +165,7 @@ for (const [name, start] of Object.entries(IMAP_SERVERS)) {
     });
 
     test('a failed login names its cause and saves nothing, and no password is stored or logged', async () => {
+      expectLogs(/A mailbox could not be read/);
       const { ann, login, link, account } = await prepare(server);
       const call = await callerFor(ann);
       const first = await account();
@@ -194,6 +196,7 @@ for (const [name, start] of Object.entries(IMAP_SERVERS)) {
 }
 
 test('a changed password, a changed key and a silent server each show', async () => {
+  expectLogs(/A mailbox could not be read/);
   const server = await startImapKit();
   const { company, ann, account, listed } = await prepare(server, lastHours('Kept'));
   async function syncWith(settings) {
@@ -213,6 +216,7 @@ test('a changed password, a changed key and a silent server each show', async ()
 });
 
 test('a changed password is told once, what came meanwhile is pushed after the mend, and unlinking leaves nothing', async () => {
+  expectLogs(/A mailbox could not be read/);
   const server = await startImapKit();
   cleanUps.push(server.stop);
   const { company, ann, account, link, receive } = await prepare(server);
@@ -237,6 +241,7 @@ test('a changed password is told once, what came meanwhile is pushed after the m
 });
 
 test('a server that is away is told of after an hour, and not before', async () => {
+  expectLogs(/A mailbox could not be read/);
   const server = await startImapKit();
   const { company, ann, account, reminders } = await prepare(server);
   await server.stop();
@@ -268,6 +273,7 @@ test('removing a member deletes their mailbox and forgets their devices, with no
 });
 
 test('a port that starts plain must turn to TLS, with a trusted certificate', async () => {
+  expectLogs(/A mailbox could not be read/);
   const company = await addCompany({ ann: {} });
   const { ann } = company.people;
   cleanUps.push(() => unlinkMailboxOf(company.ref, ann.id));

@@ -11,6 +11,7 @@ import { callerFor, deliveriesTo, setDeliveryMode } from '../../dev/drive/backen
 import { fetchRow } from '../../functions/platform/database.js';
 import { addShift } from '../support/alerts.js';
 import { runJobsOf } from '../support/jobs.js';
+import { expectLogs } from '../support/logs.js';
 import { addOffice, MONDAY } from '../support/office.js';
 import { withSettings } from '../support/server.js';
 import { askForLeave } from '../support/workday.js';
@@ -81,6 +82,7 @@ test('what is unseen for 15 minutes comes in one mail with links, and the next w
 });
 
 test('the mail follows reading, membership, the switches, hidden previews, quiet hours and a new phone', async () => {
+  expectLogs(/A mail about unseen things failed/);
   const keys = ['ann', 'read', 'left', 'gone', 'off', 'mute', 'phone', 'shy', 'quiet', 'down'];
   const company = await addCompany(Object.fromEntries(keys.map((key) => [key, { name: key }])));
   const { ann, read, left, gone, off, mute, phone, shy, quiet, down } = company.people;

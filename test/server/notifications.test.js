@@ -21,6 +21,7 @@ import { pushMessage } from '../../functions/notifications/pushMessage.js';
 import { fetchRow, fetchRows, inTransaction } from '../../functions/platform/database.js';
 import { addCrew } from '../support/chat.js';
 import { runJobsOf } from '../support/jobs.js';
+import { expectLogs } from '../support/logs.js';
 import { noticesOf } from '../support/notices.js';
 
 const pushedTo = async ({ id }) => (await deliveriesTo(id)).map(({ text }) => text);
@@ -90,6 +91,7 @@ test('a push honours mute, mentions, hidden previews and removal', async () => {
 });
 
 test('after an outage, the sweeper pushes once to those who missed it', async () => {
+  expectLogs(/A gateway request failed/);
   const { company, ben, cat, say } = await prepare();
   await setDeliveryMode(ben.id, 'outage');
   await say('Hello');

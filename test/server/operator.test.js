@@ -43,7 +43,11 @@ async function checkGateway(routesFor) {
 }
 
 test('the fake gateway keeps the contract', async () => {
-  const { stdout } = await checkGateway((statusUrl) => gatewayRoutes(new Deliveries(), statusUrl));
+  // The check stops listening once a call is delivered, and so misses that it is answered.
+  const onUnreported = (error) => expect(error.message).toBe('fetch failed');
+  const { stdout } = await checkGateway((statusUrl) =>
+    gatewayRoutes(new Deliveries(), statusUrl, onUnreported),
+  );
   expect(stdout.match(/^ok /gm)).toHaveLength(9);
 });
 

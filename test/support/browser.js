@@ -1,15 +1,14 @@
 import { test as base, expect } from '@playwright/test';
 import { openDevice, signIn } from '../../dev/drive/app.js';
+import { watchErrors } from './consoleErrors.js';
 
 export { expect };
-
-// The browser itself logs each request that is refused or finds no network, which tests bring about.
-const isNetworkNoise = (text) =>
-  text.startsWith('Failed to load resource') || text.includes('@firebase/firestore');
+export { expectErrors, expectRefusals } from './consoleErrors.js';
 
 /**
  * `device(options)` opens a signed-out page, and `signedIn(member, { path, ...options })` a member's.
- * The options are those of a browser context. Any error in a page's console fails the test.
+ * The options are those of a browser context. An error in a page's console fails the test, unless the
+ * test has cut that device's connection or said that it expects the error.
  */
 export const test = base.extend({
   async device({ browser }, provide) {
@@ -19,10 +18,7 @@ export const test = base.extend({
     await provide(async (options) => {
       const device = await openDevice(browser, options);
       devices.push(device);
-      device.page.on('pageerror', (error) => errors.push(error.stack));
-      device.page.on('console', (entry) => {
-        if (entry.type() === 'error' && !isNetworkNoise(entry.text())) errors.push(entry.text());
-      });
+      watchErrors(device.page.context(), (text) => errors.push(text));
       return device.page;
     });
 

@@ -5,7 +5,7 @@ import { composer, message, sendText } from '../../dev/drive/chat.js';
 import { loadRules } from '../../dev/stack/emulators.js';
 import { fetchRows } from '../../functions/platform/database.js';
 import { assembleRules } from '../../scripts/firestoreFiles.js';
-import { expect, test } from '../support/browser.js';
+import { expect, expectRefusals, test } from '../support/browser.js';
 import { addCrew, storedMessages } from '../support/chat.js';
 import { checkScreen } from '../support/screens.js';
 import { loadFixture, migrate, putOnDevice } from './support/fixture.js';
@@ -70,6 +70,7 @@ test('an app that is too old keeps what it has, and a browser reloads once the n
 }) => {
   const { ann, chat, path } = await addCrew();
   const page = await signedIn(ann, { path });
+  expectRefusals(page, 'rules');
   await expect(page.getByText('Write the first one below.')).toBeVisible();
   await page.context().setOffline(true);
   await sendText(page, 'Written before the upgrade');

@@ -9,7 +9,7 @@ import { customerOf } from '../../dev/data/sales.js';
 import { COMPUTER, field, PHONE } from '../../dev/drive/app.js';
 import { fetchRow, fetchRows } from '../../functions/platform/database.js';
 import { assembleRules } from '../../scripts/firestoreFiles.js';
-import { expect, test } from '../support/browser.js';
+import { expect, expectErrors, test } from '../support/browser.js';
 import { KINDS, NOT_WALKED } from './kinds.js';
 import { newDevice } from './support/model.js';
 import { goTo } from './support/screen.js';
@@ -54,6 +54,8 @@ async function setOut(signedIn, seed) {
       permissions: ['microphone'],
       path: `/tasks/${place.taskId}`,
     });
+    // Edits that cross, and repeats after a lost answer.
+    expectErrors(page, /status of 40[039] /);
     // What a comment and an order hang on must be on the device before it first goes offline.
     await expect(field(page, 'Add a comment')).toBeVisible();
     if (person === 'max') {

@@ -7,7 +7,10 @@ jest.mock('expo-location', () => {
     Accuracy: { High: 4 },
     getForegroundPermissionsAsync: permission,
     requestForegroundPermissionsAsync: permission,
-    getCurrentPositionAsync: jest.fn(),
+    getCurrentPositionAsync: jest.fn(async () => ({
+      coords: { latitude: 0, longitude: 0, accuracy: 10 },
+      timestamp: Date.now(),
+    })),
     hasStartedLocationUpdatesAsync: async () => isTracking,
     startLocationUpdatesAsync: jest.fn(async () => (isTracking = true)),
     stopLocationUpdatesAsync: async () => (isTracking = false),

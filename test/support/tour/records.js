@@ -115,7 +115,12 @@ export function tourRecords(company, people) {
   const notice = { kind: 'tasks', title: longer('Due soon'), body: longer('Count'), path: '/work' };
   const mail = { subject: longer('Gate permit'), fromName: long('Port'), from: 'desk@port.test' };
   // With no stored password, a sync connects to nothing.
-  const mailbox = { address: ann.email, imapHost: 'imap.acme.test', secretRef: 'none' };
+  const mailbox = {
+    memberId: ann.id,
+    address: ann.email,
+    imapHost: 'imap.acme.test',
+    secretRef: 'none',
+  };
 
   return [
     ...chatAndAlerts(record, people),
