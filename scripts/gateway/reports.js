@@ -11,8 +11,7 @@ export async function listenForReports({ host, port }) {
     const { data, status, error } = readReport(await text(request), request.headers);
     if (data) reports.taken.push(data);
     else reports.refused.push(error);
-    response.writeHead(status).end();
-    reports.emit('change');
+    response.writeHead(status).end(() => reports.emit('change'));
   });
   await once(server.listen(port, host), 'listening');
   return Object.assign(reports, { close: () => server.close().closeAllConnections() });
