@@ -86,7 +86,7 @@ async function expectOneMonth(company, staff, month) {
   ]);
 
   for (const { id, name } of staff) {
-    const { totals } = describeMonth(month, (await readAsApp(company, id)).month);
+    const { days, totals } = describeMonth(month, (await readAsApp(company, id)).month);
     expect(sheet).toContainEqual({ id, ...totals });
 
     const cells = Object.entries(FIGURES).map(([key, { label, isMinutes }]) =>
@@ -97,13 +97,18 @@ async function expectOneMonth(company, staff, month) {
 
     const daysAway = requests
       .filter(({ Name, Status }) => Name === name && Status === 'approved')
-      .reduce((days, row) => days + row['Working days in month'], 0);
+      .reduce((sum, row) => sum + row['Working days in month'], 0);
     expect(daysAway).toBe(totals.leave + totals.trip);
+
+    // A punch that a correction added is exported with the corrections.
+    const madeLate = days
+      .flatMap((day) => day.punches)
+      .filter(({ late, isCorrection }) => late && !isCorrection);
     expect(
       punches.filter(
         (row) => row.memberId === id && row.late && row.shiftDate.startsWith(month.slice(0, 7)),
       ),
-    ).toHaveLength(totals.late);
+    ).toHaveLength(madeLate.length);
   }
 }
 
