@@ -182,7 +182,7 @@ export const KINDS = [
 /** The other collections that the app reads or writes. One that is in neither list fails the walk. */
 export const NOT_WALKED = {
   'nobody types in it':
-    'accounts alertUsage announcementsRead auditLog away chains chatStates chunks currentFormat imports invites mailItems media notices pastFormats reactions readers receipts routes salesSummaries settings trackPoints',
+    'accounts alertUsage announcementsRead auditLog away chains chatStates chunks corrections currentFormat imports invites mailItems media notices pastFormats reactions readers receipts routes salesSummaries settings trackPoints',
   'there is only one': 'companies mailAccounts',
   'the clock and the limits allow only a few': 'alerts attendance rollCalls urgentSends',
 };
