@@ -7,16 +7,18 @@ async function open() {
   // Firebase is half of the app's code, so it loads after the cached screens have painted.
   const [settings, { openClient }] = await Promise.all([
     fetchSettings(),
-    import('../firebase/client').catch(reloadIfRedeployed),
+    import('../firebase/client'),
   ]);
   return openClient(settings);
 }
 
 /** Resolves to the Firebase client. After a failure, the next call starts afresh. */
 export function connect() {
-  opening ??= open().catch((error) => {
-    opening = null;
-    throw error;
-  });
+  opening ??= open()
+    .catch(reloadIfRedeployed)
+    .catch((error) => {
+      opening = null;
+      throw error;
+    });
   return opening;
 }
