@@ -24,6 +24,9 @@ const wonBy = (company, ownerId) =>
 
 const monthOf = ({ closedAt }, timeZone) => startOfMonth(dateAt(closedAt, timeZone));
 
+// The first and last months that Firestore can hold have bounds that it cannot.
+const hasQueryableMonth = (time) => time >= 0 && time < Date.parse('9999-01-01');
+
 /** Reading the summary first makes two recounts of it take turns. */
 const rewrite = (company, ownerId, path, fetchFields) =>
   inTransaction(async (transaction) => {
@@ -46,7 +49,7 @@ export async function totalWonOrders(company, orders) {
   const { timeZone } = await fetchRow(company);
   const midnight = (date) => timestamp(instantOf(date, '00:00', timeZone));
   const touched = orders
-    .filter(({ status }) => status === 'won')
+    .filter(({ status, closedAt }) => status === 'won' && hasQueryableMonth(closedAt))
     .map((order) => `${order.ownerId} ${monthOf(order, timeZone)}`);
 
   for (const [ownerId, month] of [...new Set(touched)].map((pair) => pair.split(' '))) {

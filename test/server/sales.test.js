@@ -5,6 +5,7 @@ import { callerFor } from '../../dev/drive/backend.js';
 import { database, fetchRow, fetchRows } from '../../functions/platform/database.js';
 import { renameInOrders } from '../../functions/sales/customers.js';
 import { exportList } from '../../functions/sales/exportList.js';
+import { totalWonOrders } from '../../functions/sales/summaries.js';
 import { runJobsOf } from '../support/jobs.js';
 import { addOffice } from '../support/office.js';
 
@@ -20,6 +21,17 @@ test('converting a lead twice at once makes one customer, with its company and n
     { company: 'Bayside', note: 'Fridays', fromLeadId: 'one' },
   ]);
   expect(await fetchRows(company.ref.collection('leads'))).toMatchObject([{ stage: 'converted' }]);
+});
+
+test('an order that is moved out of the year 1 is counted in its new month', async () => {
+  const { company, eve } = await addOffice();
+  const customer = customerOf(company, { owner: eve });
+  const order = orderOf(company, { customer, amount: 5, closedAt: Date.parse('2026-03-15') });
+  await storeAll([customer, order]);
+  const [, mended] = order;
+  await totalWonOrders(company.ref, [{ ...mended, closedAt: Date.parse('0001-01-01') }, mended]);
+  const summary = await fetchRow(company.ref.collection('salesSummaries').doc(eve.id));
+  expect(Object.keys(summary.won)).toEqual(['2026-03-01']);
 });
 
 test('the summary follows orders by the company’s months, and orders follow their customer’s name', async () => {
