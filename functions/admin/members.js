@@ -19,6 +19,7 @@ import { listNames } from '@muster/domain/directory/names';
 import { newMember } from '@muster/domain/directory/records';
 import { resolveEdit } from '@muster/domain/edits';
 import { Refusal } from '@muster/domain/refusal';
+import { fetchWithHistory } from '../directory/contactHistory.js';
 import { fetchDepartment } from '../directory/departments.js';
 import {
   activeMembersOf,
@@ -88,9 +89,10 @@ export const addMember = orgAction(newMemberSchema, async (context) => {
 
 export const updateMember = orgAction(wholeOrEdit(memberSchema, ['memberId']), async (context) => {
   const { input, company, transaction, log } = context;
-  const before = await fetchSubject(context);
-  if (before?.replacedById) return { memberId: before.replacedById };
-  if (!before?.active) throw new Refusal('This person is no longer in the company.');
+  const subject = await fetchSubject(context);
+  if (subject?.replacedById) return { memberId: subject.replacedById };
+  if (!subject?.active) throw new Refusal('This person is no longer in the company.');
+  const before = await fetchWithHistory(company, subject, transaction);
   if (input.role && input.role !== 'admin' && (await isLastAdmin(company, before, transaction))) {
     throw lastAdminRefusal('role');
   }

@@ -50,7 +50,7 @@ export const retireReissued = (writer, company, memberId, replacedById) =>
     heirIds: { approvals: replacedById, leads: replacedById, customers: replacedById },
   });
 
-/** Puts a new record in the place of `before`, and resolves to its id. */
+/** Puts a new record in the place of `before`, read with its history, and resolves to its id. */
 export async function reissue({ company, transaction }, before, { after, managers, updateChains }) {
   const reports = await fetchDirectReports(company, before.id, transaction);
   const idsUnder = await fetchIdsUnder(company, [before.id], transaction);

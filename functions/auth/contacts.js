@@ -4,6 +4,7 @@ import { verifyCodeSchema } from '@muster/domain/auth/schemas';
 import { withContactsChanged } from '@muster/domain/directory/contactChanges';
 import { Refusal } from '@muster/domain/refusal';
 import { getAuth } from 'firebase-admin/auth';
+import { fetchWithHistory } from '../directory/contactHistory.js';
 import { fetchContactHolders, writeMember } from '../directory/members.js';
 import { action } from '../platform/callable.js';
 import { fetchRow, inTransaction } from '../platform/database.js';
@@ -56,12 +57,13 @@ export const addContact = action(
           `That ${contact.kind} is on a colleague’s record. Ask an admin to correct it.`,
         );
       }
+      const before = await fetchWithHistory(company, caller, transaction);
 
       if (isAnothers) release(transaction, owner, contact);
       attach(transaction, account, contact);
       writeMember(transaction, company, caller.id, {
         ...field,
-        ...withContactsChanged(caller, { ...caller, ...field }),
+        ...withContactsChanged(before, { ...before, ...field }),
       });
     });
   },

@@ -79,7 +79,7 @@ export const acceptInvitation = action(
       async (transaction, account) => {
         const record = await fetchOfferedRecord(input, account, transaction);
         // The invitation showed these contacts, which joining by invite code does not.
-        return { record, trustedContacts: contactsOf(record) };
+        return { record, trustedContacts: contactsOf(record), history: { trusted: [] } };
       },
     ),
 );

@@ -13,7 +13,7 @@ const ERASED = {
   email: '',
   phone: '',
   trustedContacts: [],
-  pastContacts: [],
+  history: { past: [], trusted: [] },
   avatarUrl: null,
   userId: null,
 };

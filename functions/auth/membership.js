@@ -8,6 +8,7 @@ import { reissue } from '../admin/reissue.js';
 import { prepareNewManager } from '../admin/reportingLines.js';
 import { checkNoImportRuns } from '../admin/staff/importState.js';
 import { prepareFirstAllowance } from '../alerts/allowance.js';
+import { fetchWithHistory } from '../directory/contactHistory.js';
 import { checkRoomForOneMore, fetchContactHolders, writeMember } from '../directory/members.js';
 import { action } from '../platform/callable.js';
 import { companyRef, fetchRow, inTransaction, serverTime } from '../platform/database.js';
@@ -20,7 +21,8 @@ async function claimRecord(context, record, account) {
   if (isAddressee(account, record)) return record.id;
   await checkNoImportRuns(context.company, context.transaction);
   const line = await prepareNewManager(context, [record], record.managerId);
-  return reissue(context, record, { after: editableFields(record), ...line });
+  const before = await fetchWithHistory(context.company, record, context.transaction);
+  return reissue(context, before, { after: editableFields(record), ...line });
 }
 
 /**

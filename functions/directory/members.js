@@ -10,14 +10,16 @@ import {
   serverTime,
   stored,
 } from '../platform/database.js';
+import { writeHistory } from './contactHistory.js';
 
 export const activeMembersOf = (company) =>
   company.collection('members').where('active', '==', true);
 
 /** Devices sync the directory by `updatedAt`, so every change to a member goes through here. */
-export function writeMember(writer, company, memberId, fields) {
+export function writeMember(writer, company, memberId, { history, ...fields }) {
   const ref = company.collection('members').doc(memberId);
   writer.set(ref, stored({ ...fields, updatedAt: serverTime() }), { merge: true });
+  if (history) writeHistory(writer, company, memberId, history);
 }
 
 export const fetchMember = (company, memberId, transaction) =>

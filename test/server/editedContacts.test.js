@@ -15,6 +15,7 @@ import { untilTriggersIdle } from '../../dev/drive/triggers.js';
 import { fetchRows } from '../../functions/platform/database.js';
 import { runJobsOf } from '../support/jobs.js';
 import { noticesOf } from '../support/notices.js';
+import { storedMember } from '../support/organisation.js';
 import { newPhone } from '../support/server.js';
 
 const WAITING = 'Acme: something is waiting in Muster.';
@@ -29,9 +30,9 @@ async function editBen(fields, change, message) {
   const { ann, max, ben } = company.people;
   const { id: memberId, name, email, phone, title, role, departmentId, managerId } = ben;
   const kept = { memberId, name, email, phone, title, role, departmentId, managerId };
-  await (
-    await callerFor(ann)
-  )('admin.updateMember', { ...kept, ...change });
+  const asAnn = await callerFor(ann);
+  const edit = (changed) => asAnn('admin.updateMember', { ...kept, ...changed });
+  await edit(change);
 
   const messages = [{ from: max, body: 'Your raise is 9%', ...message }];
   const chat = await addChat(company, { members: [max, ben], messages });
@@ -39,6 +40,7 @@ async function editBen(fields, change, message) {
   return {
     company,
     ben,
+    edit,
     check: () => call('alerts.checkRecipients', { recipientIds: [ben.id] }),
     alert: (options) => call('alerts.sendUrgent', urgentInput(chat, [ben], options)),
   };
@@ -124,4 +126,32 @@ test('a number added before the first sign-in is trusted by accepting the invita
   const enterCode = (call, { inviteCode }) =>
     call('auth.joinCompany', { personName: 'Ben', inviteCode });
   expect([await isTrustedAfter(accept), await isTrustedAfter(enterCode)]).toEqual([true, false]);
+});
+
+test('an earlier number is not on the record that colleagues read, and is trusted when put back', async () => {
+  const [phone, mistyped] = [newPhone(), newPhone()];
+  const { company, ben, edit, check } = await editBen({ userId: null, phone }, { phone: mistyped });
+  const shown = async () => JSON.stringify(await storedMember(company, ben));
+  expect(await shown()).not.toContain(phone);
+
+  await edit({ phone });
+  expect(await shown()).not.toContain(mistyped);
+  expect(await check()).toMatchObject([{ isTrusted: true }]);
+});
+
+test('a number that was gone when the member accepted is not trusted again, and goes with their account', async () => {
+  const phone = newPhone();
+  const { company, ben, edit, check } = await editBen(
+    { userId: null, phone },
+    { phone: newPhone() },
+  );
+  const asBen = await callerByCode(ben.email);
+  await asBen('auth.acceptInvitation', { companyId: company.id, memberId: ben.id });
+  await edit({ phone });
+  expect(await check()).toMatchObject([{ isTrusted: false }]);
+
+  await asBen('auth.deleteAccount', {});
+  expect(await fetchRows(company.ref.collection('contactHistories'))).toEqual([
+    { id: ben.id, past: [], trusted: [] },
+  ]);
 });

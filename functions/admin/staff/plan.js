@@ -4,8 +4,9 @@ import { matchMembers } from '@muster/domain/admin/memberMatches';
 import { byRow } from '@muster/domain/admin/staffRows';
 import { invitesAnotherContact } from '@muster/domain/directory/contactChanges';
 import { outlineDepartments } from '@muster/domain/directory/departments';
+import { fetchEveryoneWithHistory } from '../../directory/contactHistory.js';
 import { fetchDepartments } from '../../directory/departments.js';
-import { fetchRow, fetchRows } from '../../platform/database.js';
+import { fetchRow } from '../../platform/database.js';
 import { fetchIdsWithPrivateItems } from '../reissue.js';
 import { readStaffSheet } from './readStaffSheet.js';
 
@@ -28,7 +29,7 @@ export async function fetchPlan(company, { base64, fileName, mapping, answers })
   if (sheet.problems.length > 0) return { ...NOTHING, columns, problems: sheet.problems };
 
   const [everyone, departments] = await Promise.all([
-    fetchRows(company.collection('members')),
+    fetchEveryoneWithHistory(company),
     fetchDepartments(company),
   ]);
   const matched = matchMembers(sheet, everyone, answers);

@@ -14,7 +14,7 @@ const withoutBlanks = (fields) =>
   Object.fromEntries(Object.entries(fields).filter(([, value]) => value));
 
 const staleContactsOf = ({ member, ...person }) =>
-  CONTACT_KINDS.filter((kind) => member?.userId && member.pastContacts.includes(person[kind]));
+  CONTACT_KINDS.filter((kind) => member?.userId && member.history.past.includes(person[kind]));
 
 /** What a row sets. HR's sheet may lag behind a member, and does not bring back an earlier contact. */
 function fieldsOf(person) {

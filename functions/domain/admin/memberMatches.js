@@ -30,7 +30,7 @@ function createLookUp(members) {
   }
   const withNumber = indexBy(({ staffNumber }) => [staffNumberKey(staffNumber)]);
   const withContact = indexBy(contactsOf);
-  const withPastContact = indexBy(({ pastContacts }) => pastContacts);
+  const withPastContact = indexBy(({ history }) => history.past);
   const withName = indexBy(({ name }) => [nameKey(name)]);
 
   return (person) => ({

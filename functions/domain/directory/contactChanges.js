@@ -21,12 +21,18 @@ function laterContactsOf(before, after, hasPrivateItems) {
   return hasPrivateItems ? without(addresseesOf(before), contactsOf(after)) : [];
 }
 
-/** What else changes on a record when it gets the contacts of `after`. */
+/** What else changes when a record, read with its contact `history`, gets the contacts of `after`. */
 export function withContactsChanged(before, after, hasPrivateItems = false) {
   if (before.email === after.email && before.phone === after.phone) return {};
-  const past = without(contactsOf(after), [...before.pastContacts, ...contactsOf(before)]);
+  const { history, trustedContacts } = before;
+  const current = contactsOf(after);
+  const past = without(current, [...history.past, ...contactsOf(before)]).slice(
+    -MOST_PAST_CONTACTS,
+  );
+  const isTrusted = (contact) => [...trustedContacts, ...history.trusted].includes(contact);
   return {
-    pastContacts: past.slice(-MOST_PAST_CONTACTS),
+    history: { past, trusted: past.filter(isTrusted) },
+    trustedContacts: current.filter(isTrusted),
     laterContacts: laterContactsOf(before, after, hasPrivateItems),
   };
 }
@@ -38,9 +44,9 @@ export const needsReissue = (before, after, hasPrivateItems) =>
 
 /** What a reissued record keeps, besides the fields that an admin edits. */
 export function keptOnReissue(before, after) {
-  const { workplaceId, pastStays, joinedAt, pastContacts } = {
+  const { workplaceId, pastStays, joinedAt, history } = {
     ...before,
     ...withContactsChanged(before, after),
   };
-  return { workplaceId, pastStays, joinedAt, pastContacts };
+  return { workplaceId, pastStays, joinedAt, history: { past: history.past } };
 }

@@ -31,8 +31,8 @@ export const staffNumberKey = (text) =>
 
 /**
  * `userId` stays null until the person has signed in and taken the record as theirs.
- * `trustedContacts` are those that it had when it was made or taken. No admin's edit changes them.
- * An import also knows the person by their `pastContacts`. For `laterContacts`, see contactChanges.js.
+ * `trustedContacts` are those of its contacts that it had when it was made or taken. For
+ * `laterContacts`, see contactChanges.js.
  */
 export const newMember = (fields = {}) => ({
   userId: null,
@@ -49,7 +49,6 @@ export const newMember = (fields = {}) => ({
   joinedAt: Date.now(),
   active: true,
   trustedContacts: contactsOf(fields),
-  pastContacts: [],
   laterContacts: [],
   ...fields,
 });

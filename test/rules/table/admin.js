@@ -16,4 +16,5 @@ export default [
     get: ['admin'],
   },
   serverOnly('imports/staff/importSteps/0'),
+  serverOnly('contactHistories/owner'),
 ];
