@@ -102,3 +102,44 @@ test('every row that is not imported is named, with its cause', async () => {
     '6 The status “Code 7” does not say whether they still work here. Write Active or Inactive.',
   ]);
 });
+
+test('no leaver is invited, whatever the column or the status is called', async () => {
+  const gone = [
+    'Ex-employee',
+    'No longer employed',
+    'Contract ended',
+    'Internship completed',
+    'Probation failed',
+    'Laid off',
+    'No activo',
+    'Nicht aktiv',
+  ];
+  const dates = [
+    'End Date',
+    'Employment End Date',
+    'Last Day of Work',
+    'Term Date',
+    'Dismissal date',
+  ];
+  const columns = [
+    ...gone.map((status) => ['Status', 'Probation completed', status]),
+    ...dates.map((header) => [header, '2099-01-01', '2024-03-01']),
+    ['Lifecycle status', 'Employed', 'Terminated'],
+    ['Status [READ ONLY]', 'Active', 'Archived'],
+    ['Active Status', 'Yes', 'No'],
+    ['Account Enabled', 'True', 'False'],
+    ['Leaver', 'No', 'Yes'],
+  ];
+  for (const [header, stays, left] of columns) {
+    const lines = [
+      `Name,Work Contact: Work Email,${header}`,
+      `Al,al@a.test,${stays}`,
+      `Bo,bo@a.test,${left}`,
+    ];
+    expect(await read(lines), `${header}: ${left}`).toMatchObject({
+      people: [{ name: 'Al' }],
+      skipped: [{ name: 'Bo' }],
+      problems: [],
+    });
+  }
+});

@@ -111,3 +111,16 @@ test('a file that cannot be read is refused with the cause', async () => {
   for (const [content, fileName, cause] of files)
     await expect(read(content, fileName)).rejects.toThrow(cause);
 });
+
+test('a worksheet that is not read is named', async () => {
+  const workbook = new Excel.Workbook();
+  for (const site of ['North', 'South'])
+    workbook.addWorksheet(site).addRows([
+      ['Name', 'Email'],
+      [`Al ${site}`, `${site}@acme.test`],
+    ]);
+  expect(await read(await workbook.xlsx.writeBuffer(), 'staff.xlsx')).toMatchObject({
+    people: [{ name: 'Al North' }],
+    skipped: [{ name: 'Worksheet “South”', message: 'Only one worksheet is read.' }],
+  });
+});

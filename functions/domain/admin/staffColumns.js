@@ -21,7 +21,7 @@ export const readRole = (text) =>
 const keyOf = (header) =>
   fold(header)
     .replaceAll('#', 'no')
-    .replace(/\((?!last)[^()]*\)|\P{L}/gu, '');
+    .replace(/\((?!last)[^()]*\)|(?<=.)\[[^[\]]*\]|\P{L}/gu, '');
 
 const mostly = (values, test) => values.filter(test).length >= values.length * 0.75;
 

@@ -1,19 +1,20 @@
 // A header is compared in lower case, with its letters alone. See `keyOf` in staffColumns.js.
 
 const MANAGER = [
-  '(line|direct|reporting|immediate)?(manager|supervisor)s?|report(s|ing)?to|superior|boss',
+  '(line|direct|reporting|immediate|workers)?(manager|supervisor)s?|report(s|ing)?to|superior|boss',
   'jefe(directo|inmediato)?|reportaa|gerente|gestor|responsable(hierarchique)?|vorgesetzter?|(直属)?(上级|主管)',
 ].join('|');
-const OWN = '(work|business|company|office|employee|primary|contact)?';
+const OWN = '(work|business|company|office|employee|primary|contact){0,3}';
 const PRIVATE = '(home|personal|private|other|secondary|alternate|alternative)';
-const AT_WORK = '(work|(de|del)?(trabajo|empresa)|laboral|corporativo|professionnel(le)?)?';
+const AT_WORK =
+  '((primary)?work|(de|del)?(trabajo|empresa)|laboral|corporativo|professionnel(le)?)?';
 const NUMBER = '(id|number|num|no|nr|code)';
-const STAFF = '(employee|staff|emp|personnel|worker|associate|payroll|file)';
+const STAFF = '(employee|staff|emp|personnel|person|worker|associate|payroll|file)';
 const EMAIL =
   'e?mail(address|adresse|id)?|adresse(e?mail)|courriel|correo(electronico)?|(电子)?邮箱';
 const MOBILE = `(mobile|cell)(phone)?${NUMBER}?|handy|(telephone)?portable|(telefono)?(movil|celular)|手机(号码?)?`;
 const PHONE = `(phone|telephone|tel)${NUMBER}?|contact(number|no)|telefon(e|o(fijo)?|nummer)?|(联系)?电话`;
-const STATUS = `(${STAFF}|employment|position|account)?status|(is)?active|(estado|situacion)(laboral)?|activo|statut|(员工|在职)?状态`;
+const STATUS = `(${STAFF}|employment|position|account|user|assignment|lifecycle|active|current|work|job|hr)?status(description|code|type)?|(is)?active|(account)?enabled|(estado|situacion)(laboral)?|activo|statut|(员工|在职)?状态`;
 
 const own = (name) => `${OWN}(${name})${AT_WORK}`;
 const personal = (name) => `${PRIVATE}(${name})|(${name})(personal|personnel(le)?|privat)`;
@@ -87,8 +88,10 @@ export const STAFF_FIELDS = {
   leftOn: {
     label: 'Leaving date',
     names: [
-      '(termination|leaving|exit|separation)date|date(left|of(termination|leaving|exit))|last(working)?day|terminated|inactive',
+      '(termination|term|leaving|leave|exit|separation|dismissal|employmentend)date|date(left|terminated|of(termination|leaving|exit))',
+      'last(working)?day(worked|of(work|employment))?|(is)?(terminated|inactive|leaver)',
       'fecha(de)?(baja|salida)|datede(sortie|depart)|austritt(sdatum)?|离职日期',
+      '(end|resignation)date',
     ],
   },
 };
