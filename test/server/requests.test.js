@@ -195,3 +195,37 @@ test('a claim keeps the currency that it was typed in, if the company’s has ch
   const claim = { kind: 'expense', amount: 50, currency: 'USD', fields };
   expect(await submit(company, eve, claim)).toMatchObject(claim);
 });
+
+test('a trip gives back its first days, keeps its estimate, and is not shortened as leave', async () => {
+  const { company, max, eve } = await addOffice();
+  const fields = {
+    startDate: '2026-01-05',
+    endDate: '2026-01-08',
+    destination: 'Albany',
+    purpose: 'A fair',
+  };
+  const trip = await submit(company, eve, { kind: 'trip', amount: 900, currency: 'USD', fields });
+  await move(max, trip, 'approved');
+  const days = {
+    absenceId: trip.id,
+    startDate: '2026-01-05',
+    startHalf: 'am',
+    endDate: '2026-01-06',
+    endHalf: 'pm',
+  };
+
+  await expect(submit(company, eve, { kind: 'shorterLeave', fields: days })).rejects.toThrow(
+    'no such leave',
+  );
+  await move(max, await submit(company, eve, { kind: 'shorterTrip', fields: days }), 'approved');
+  expect(await requestIn(company, trip.id)).toMatchObject({
+    status: 'approved',
+    amount: 900,
+    fields: { ...fields, startDate: '2026-01-07' },
+  });
+  const away = await fetchRows(company.ref.collection('away'));
+  expect(away.filter(({ people }) => people[eve.id].length > 0).map(({ id }) => id)).toEqual([
+    '2026-01-07',
+    '2026-01-08',
+  ]);
+});
