@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 import { parsePhone } from '@muster/domain/auth/contact';
 import { SECOND } from '@muster/domain/time';
+import Joi from 'joi';
 import { command, onShutdown, SetupProblem } from './command.js';
 import { checkGateway } from './gateway/checks.js';
 import { listenForReports } from './gateway/reports.js';
@@ -15,11 +16,21 @@ const OPTIONS = {
   wait: { type: 'string', default: '120' },
 };
 
+const settingsSchema = Joi.object({
+  GATEWAY_SECRET: Joi.string()
+    .replace(/^whsec_/, '')
+    .base64(),
+  port: Joi.number().port(),
+  wait: Joi.number().integer().positive(),
+}).unknown();
+
 await command(async () => {
   const { values, positionals } = parseArgs({ options: OPTIONS, allowPositionals: true });
   const phone = values.phone && parsePhone(values.phone);
   if (!URL.canParse(positionals[0]) || !process.env.GATEWAY_SECRET || phone === null)
     throw new SetupProblem(USAGE);
+  const { error } = settingsSchema.validate({ ...process.env, ...values });
+  if (error) throw new SetupProblem(`${error.message}.\n${USAGE}`);
   [process.env.GATEWAY_URL] = positionals;
 
   const reports = phone && (await listenForReports({ ...values, port: Number(values.port) }));

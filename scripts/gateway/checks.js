@@ -20,15 +20,24 @@ const PUSH = {
 
 async function fetchAnswer(request) {
   const response = await sendSigned(request);
+  if (response.status === 401)
+    throw new Error('It refused a true signature. Do both sides have the same GATEWAY_SECRET?');
   if (!response.ok) throw new Error(`It answered with the status ${response.status}.`);
-  const { value, error } = outcomeSchema.required().validate(await response.json());
+  const answer = await response.json().catch((cause) => {
+    throw new Error('Its answer is not JSON.', { cause });
+  });
+  const { value, error } = outcomeSchema.required().validate(answer);
   if (error) throw new Error(`In its answer, ${error.message}.`);
   return value;
 }
 
+const newPush = () => ({ type: 'push', data: PUSH, id: randomUUID() });
+
 async function expectRefusal(forgery) {
-  const response = await sendSigned({ type: 'push', data: PUSH, id: randomUUID(), ...forgery });
+  const response = await sendSigned({ ...newPush(), ...forgery });
   if (response.ok) throw new Error(`It answered ${response.status}. Answer 401, and send nothing.`);
+  if (!(await sendSigned(newPush())).ok)
+    throw new Error('This cannot be told while it refuses a true request too.');
 }
 
 async function expectReport(reports, { id, providerRef }, patience) {
@@ -73,7 +82,7 @@ function dialChecks(type, { phone, reports, patience }) {
 /** Runs each check against `GATEWAY_URL`, and yields its `name` with its `problem` or null. */
 export async function* checkGateway(options) {
   const checks = {
-    'push: it is taken': () => fetchAnswer({ type: 'push', data: PUSH, id: randomUUID() }),
+    'push: it is taken': () => fetchAnswer(newPush()),
     'a wrong signature is refused': () =>
       expectRefusal({ signer: new Webhook(randomBytes(32).toString('base64')) }),
     'a signature that is 10 minutes old is refused': () =>

@@ -75,6 +75,13 @@ test('the gateway check says what a careless gateway does wrong', async () => {
     expect(stdout).toContain(line);
 });
 
+test('a gateway that refuses everything passes no check, and the secret is named', async () => {
+  const closed = () => (request, response) => response.sendStatus(401);
+  const { stdout } = await checkGateway(closed).catch((failure) => failure);
+  expect(stdout).toContain('Do both sides have the same GATEWAY_SECRET?');
+  expect(stdout).not.toMatch(/^ok /m);
+});
+
 test('a command sets a company’s allowance, and puts the default back', async () => {
   const { company, ann } = await addShift();
   const call = await callerFor(ann);
