@@ -23,7 +23,7 @@ const shared = {
     '/react-native-reanimated/plugin/',
     '/@react-native/babel-preset/',
   ],
-  modulePathIgnorePatterns: ['<rootDir>/.muster', '<rootDir>/dist'],
+  modulePathIgnorePatterns: ['<rootDir>/.muster', '<rootDir>/dist', '<rootDir>/test-results'],
   setupFilesAfterEnv: ['<rootDir>/test/unit/support/warnings.js'],
 };
 

@@ -1,10 +1,11 @@
 import { instantOf, startOfMonth } from '@muster/domain/calendar';
 import { expect, test } from '@playwright/test';
+import { clockIn, rollCallInput } from '../../dev/data/alerts.js';
 import { judged, punchesOf, punchInput, workplaceWith } from '../../dev/data/attendance.js';
 import { storeAll } from '../../dev/data/company.js';
 import { callerFor } from '../../dev/drive/backend.js';
 import { fetchClockedIn } from '../../functions/alerts/clockedIn.js';
-import { fetchRow } from '../../functions/platform/database.js';
+import { fetchRow, fetchRows } from '../../functions/platform/database.js';
 import { addOffice } from '../support/office.js';
 import { ask, midWorkday } from '../support/workday.js';
 
@@ -53,6 +54,23 @@ test('a wrong clock-out is replaced, and a mistyped correction is corrected or c
   await expect(hoursAfter(mistyped, 'cancelled')).rejects.toThrow('Cancel that one first');
   expect(await hoursAfter(mended, 'cancelled')).toBe(6.5);
   expect(await hoursAfter(mistyped, 'cancelled')).toBe(13);
+});
+
+test('a clock-in that is approved during a roll-call joins it, and one that is rejected does not', async () => {
+  const { fields, today } = midWorkday();
+  const { company, ada, max, eve, joe } = await addOffice({}, fields);
+  const [asAda, asMax] = await Promise.all([ada, max].map(callerFor));
+  await clockIn(company, [joe]);
+  await asAda('alerts.startRollCall', rollCallInput());
+
+  async function askedAfter(status) {
+    const requestId = await ask(eve, correction(today, { punchKind: 'in', clock: '09:00' }));
+    await asMax('requests.move', { requestId, status, comment: 'Checked at the gate' });
+    const alerts = await fetchRows(company.ref.collection('alerts'));
+    return new Set(alerts.map(({ recipientId }) => recipientId));
+  }
+  expect(await askedAfter('rejected')).toEqual(new Set([joe.id]));
+  expect(await askedAfter('approved')).toEqual(new Set([joe.id, eve.id]));
 });
 
 test('a corrected clock-in puts its member on the roll until they clock out, and none lies ahead', async () => {

@@ -23,7 +23,7 @@ export default function PhotoViewer({ urls, firstUrl, onClose }) {
   const index = urls.indexOf(url);
   if (index < 0) return null;
 
-  const { width, height } = describeMedia(url);
+  const { width, height, isMoving } = describeMedia(url);
   const scale = Math.min(stage.width / width, stage.height / height);
   // A long screenshot is read at the width of the screen, or at its own if that is less.
   const readingZoom =
@@ -53,7 +53,8 @@ export default function PhotoViewer({ urls, firstUrl, onClose }) {
               source={{ uri }}
               accessibilityLabel={full.uri ? 'The photo in full' : 'A preview of the photo'}
               cachePolicy="memory"
-              allowDownscaling={false}
+              // A moving picture was not scaled when sent, and Android cannot draw one over 100 MB.
+              allowDownscaling={Boolean(isMoving)}
               style={StyleSheet.absoluteFill}
             />
           )}
