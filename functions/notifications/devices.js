@@ -19,10 +19,7 @@ export const forgetDevices = (rows) =>
 /** Resolves to a function that lists one of these members' devices. */
 export async function fetchDevices(company, memberIds) {
   const rows = await fetchDeviceRows(company, memberIds);
-  return (memberId) =>
-    rows
-      .filter((row) => row.memberId === memberId)
-      .map(({ platform, token, apnsEnvironment }) => ({ platform, token, apnsEnvironment }));
+  return (memberId) => rows.filter((row) => row.memberId === memberId);
 }
 
 export const registerDevice = action(

@@ -1,12 +1,12 @@
 import { wordingFor } from '@muster/domain/notifications/settings';
 import { MINUTE, SECOND } from '@muster/domain/time';
 import pLimit from 'p-limit';
-import { companyRef, database, fetchRow, inBatch } from '../platform/database.js';
+import { companyRef, inBatch } from '../platform/database.js';
 import { digest } from '../platform/digest.js';
 import { scheduleJob } from '../platform/jobs.js';
 import { logFailure } from '../platform/log.js';
 import { fetchMailReaders, mailEntries } from './mailReaders.js';
-import { fetchBelowMembers } from './memberRows.js';
+import { fetchBelowMembers, onlyReaders } from './memberRows.js';
 
 const MAILS_AT_ONCE = 10;
 const LONGEST_ROUND = 30 * SECOND;
@@ -21,14 +21,6 @@ export const urgentMailJob = (company, data, dueAt) => ({
   data,
 });
 
-async function stillInChat(memberIds, messagePath) {
-  if (!messagePath) return memberIds;
-  const ref = database().doc(messagePath);
-  const [message, chat] = await Promise.all([fetchRow(ref), fetchRow(ref.parent.parent)]);
-  // A direct chat, which nobody can leave, gets its document a moment after its first message.
-  return message.recalled ? [] : memberIds.filter((id) => chat?.memberIds.includes(id) ?? true);
-}
-
 async function mailNotice(reader, notice, now) {
   const wording = notice && !notice.readAt && wordingFor(notice, reader.settings, now);
   if (!wording) return;
@@ -42,7 +34,8 @@ async function mailNotice(reader, notice, now) {
 /** Mails an urgent notice to those of these members who get no push. Failures are left to a job. */
 export async function mailUrgent({ companyId, memberIds, noticeId, messagePath, retry, now }) {
   const company = companyRef(companyId);
-  const readers = await fetchMailReaders(company, await stillInChat(memberIds, messagePath));
+  const owedIds = messagePath ? await onlyReaders(memberIds, messagePath) : memberIds;
+  const readers = await fetchMailReaders(company, owedIds);
   const readerIds = readers.map(({ id }) => id);
   const notices = await fetchBelowMembers(company, readerIds, `notices/${noticeId}`);
 

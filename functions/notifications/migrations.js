@@ -29,7 +29,7 @@ export default [
     collection: 'pushDevices',
     change: ({ platform, apnsEnvironment }) =>
       apnsEnvironment === undefined
-        ? { apnsEnvironment: platform === 'ios' ? 'production' : null }
+        ? { apnsEnvironment: platform === 'ios' ? 'production' : null, channelSet: 0 }
         : null,
   },
 ];

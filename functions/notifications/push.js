@@ -6,14 +6,14 @@ import { excerpt } from '@muster/domain/text';
 import { backoff, HOUR, MINUTE, SECOND } from '@muster/domain/time';
 import pLimit from 'p-limit';
 import { Notifier } from '../delivery/notifier.js';
-import { companyRef, database, fetchRow, inBatch } from '../platform/database.js';
+import { companyRef, inBatch } from '../platform/database.js';
 import { digest } from '../platform/digest.js';
 import { scheduleJob } from '../platform/jobs.js';
 import { logFailure } from '../platform/log.js';
 import { fetchUnread } from './badge.js';
 import { fetchDevices, forgetDevices } from './devices.js';
-import { fetchBelowMembers, onlyActive } from './memberRows.js';
-import { mannerOf } from './pushManner.js';
+import { fetchBelowMembers, onlyActive, onlyReaders } from './memberRows.js';
+import { addressOf, mannerOf } from './pushManner.js';
 
 const GROUPS_AT_ONCE = 3;
 const MOST_RETRIES = 8;
@@ -40,7 +40,7 @@ async function pushToGroup(company, memberIds, notification, { now, countsBadges
         const devices = devicesOf(memberId);
         const isCounted = countsBadges && devices.length > 0;
         const answer = await Notifier.send(memberId, title, excerpt(body, BODY_LENGTH), data, {
-          devices,
+          devices: devices.map((device) => addressOf(device, notification)),
           id: digest(company.id, id, memberId),
           ...mannerOf(notification, isCounted ? await fetchUnread(company, memberId) : null),
         });
@@ -91,9 +91,9 @@ export async function push(company, memberIds, notification, { now = Date.now(),
   await retryLater(company, { memberIds: missedIds, notification, retry: retry + 1 }, now);
 }
 
-/** While a push waits, its message can be recalled or its notice read or taken back. */
+/** While a push waits, its message can be recalled or its chat left, or its notice read or taken back. */
 async function stillOwed(company, memberIds, { id, messagePath }) {
-  if (messagePath) return (await fetchRow(database().doc(messagePath)))?.recalled ? [] : memberIds;
+  if (messagePath) return onlyReaders(memberIds, messagePath);
   const notices = await fetchBelowMembers(company, memberIds, `notices/${id}`);
   return memberIds.filter((memberId, index) => notices[index]?.readAt === null);
 }

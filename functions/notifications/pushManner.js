@@ -1,4 +1,4 @@
-import { channelOf, isUrgent, itemOf } from '@muster/domain/notifications/kinds';
+import { androidChannelId, channelOf, isUrgent, itemOf } from '@muster/domain/notifications/kinds';
 import { digest } from '../platform/digest.js';
 
 // Android drops every new notification, a roll-call's too, once 25 to 50 lie in the tray.
@@ -16,4 +16,12 @@ export const mannerOf = (notification, unread) => ({
   channel: channelOf(notification.kind),
   urgency: isUrgent(notification.kind) ? 'time-sensitive' : 'active',
   badge: unread?.badge ?? null,
+});
+
+/** What the gateway is told of a stored device. */
+export const addressOf = ({ platform, token, apnsEnvironment, channelSet }, { kind }) => ({
+  platform,
+  token,
+  apnsEnvironment,
+  channelId: platform === 'android' ? androidChannelId(channelOf(kind), channelSet) : null,
 });

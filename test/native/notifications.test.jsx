@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { Platform, RefreshControl } from 'react-native';
+import { keepRegistered, setPushOwner } from '../../src/services/notifications/registration';
 import { expectWarnings } from '../unit/support/warnings';
 import { COMPANY, fill, findText, launchAsAnn, press } from './support/app';
 import { backend, client } from './support/backend';
@@ -14,7 +15,7 @@ const pushFor = (path) => ({ request: { content: { data: { path } } } });
 
 const answer = (name, run) => (backend.functions[name] = jest.fn(run));
 
-test('a phone registers once allowed, and after an offline sign-out unregisters when it can', async () => {
+test('a phone registers once allowed, and after an offline sign-out shows no push and unregisters when it can', async () => {
   expectWarnings(/could not be reached/);
   Notifications.requestPermissionsAsync.mockResolvedValue({ status: 'granted' });
   const register = answer('notifications.registerDevice');
@@ -27,6 +28,7 @@ test('a phone registers once allowed, and after an offline sign-out unregisters 
       platform: Platform.OS,
       token: 'token',
       apnsEnvironment: Platform.OS === 'ios' ? 'production' : null,
+      channelSet: 0,
     }),
   );
 
@@ -41,6 +43,23 @@ test('a phone registers once allowed, and after an offline sign-out unregisters 
   expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toMatch(
     /\bann\b/i,
   );
+
+  const isAndroid = Platform.OS === 'android';
+  const firstSet = isAndroid ? ['messages', 'alerts', 'work'] : [];
+  const channelsSetTo = (level) =>
+    Notifications.setNotificationChannelAsync.mock.calls
+      .filter(([, { importance }]) => importance === Notifications.AndroidImportance[level])
+      .map(([id]) => id);
+  expect(channelsSetTo('NONE')).toEqual(firstSet);
+  expect(Notifications.deleteNotificationChannelAsync).not.toHaveBeenCalled();
+
+  register.mockClear();
+  setPushOwner('ann');
+  keepRegistered();
+  await waitFor(() => expect(register).toHaveBeenCalled());
+  expect(register.mock.lastCall[0].channelSet).toBe(isAndroid ? 1 : 0);
+  expect(Notifications.deleteNotificationChannelAsync.mock.calls.flat()).toEqual(firstSet);
+  expect(channelsSetTo('MAX').includes('alerts-1')).toBe(isAndroid);
 });
 
 test('a tap opens its item, also from a cold start, and a denial shows the settings banner', async () => {

@@ -6,6 +6,7 @@ import pTimeout from 'p-timeout';
 import { logWarning } from '../../utils/log';
 import { call } from '../backend/requests';
 import { deviceShelf } from '../storage/shelf';
+import { blockChannels, openChannels } from './channels';
 
 // What the server may hold for this phone. It outlives a sign-out, which can happen offline.
 const SHELF_KEY = 'pushDevice';
@@ -23,7 +24,7 @@ async function unregister({ token }) {
   await deviceShelf.remove(SHELF_KEY);
 }
 
-/** Needs no connection. On iOS it also stops pushes at once. */
+/** On iOS this stops pushes at once. Android needs a connection to give its token up. */
 async function clearPhone() {
   Notifications.clearLastNotificationResponse();
   await Promise.all([
@@ -31,6 +32,18 @@ async function clearPhone() {
     Notifications.setBadgeCountAsync(0),
     Notifications.unregisterForNotificationsAsync(),
   ]);
+}
+
+async function stopPushes(saved) {
+  const clearing = pTimeout(clearPhone(), PATIENCE).catch(logWarning);
+  try {
+    await unregister(saved);
+  } catch (error) {
+    await blockChannels();
+    throw error;
+  } finally {
+    await clearing;
+  }
 }
 
 // A build from the App Store has no provisioning profile to name its environment.
@@ -43,10 +56,7 @@ async function apnsEnvironmentOf(platform) {
 async function tellServer() {
   const { memberId, isAllowed } = wanted;
   const saved = await deviceShelf.read(SHELF_KEY);
-  if (saved && saved.memberId !== memberId) {
-    await pTimeout(clearPhone(), PATIENCE).catch(logWarning);
-    await unregister(saved);
-  }
+  if (saved && saved.memberId !== memberId) await stopPushes(saved);
   if (!isAllowed) return;
 
   const { type: platform, data: token } = await pTimeout(
@@ -56,7 +66,8 @@ async function tellServer() {
   if (saved?.memberId === memberId && saved.token !== token) await unregister(saved);
   await deviceShelf.write(SHELF_KEY, { memberId, token });
   const apnsEnvironment = await apnsEnvironmentOf(platform);
-  await call('notifications.registerDevice', { platform, token, apnsEnvironment });
+  const channelSet = await openChannels();
+  await call('notifications.registerDevice', { platform, token, apnsEnvironment, channelSet });
 }
 
 /** In turns, so that one person's late goodbye cannot undo the next one's registration. */

@@ -1,20 +1,7 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { createChannels } from './channels';
 
-const ANDROID_CHANNELS = {
-  messages: { name: 'Messages', importance: Notifications.AndroidImportance.HIGH },
-  alerts: { name: 'Urgent alerts', importance: Notifications.AndroidImportance.MAX },
-  work: { name: 'Work and mail', importance: Notifications.AndroidImportance.DEFAULT },
-};
-
-/** Android asks for the permission only once the app has a channel. */
-async function createChannels() {
-  if (Platform.OS !== 'android') return;
-  for (const [id, channel] of Object.entries(ANDROID_CHANNELS)) {
-    await Notifications.setNotificationChannelAsync(id, channel);
-  }
-}
-
+// Android asks for the permission only once the app has a channel.
 export const notificationPermission = {
   check: () => createChannels().then(() => Notifications.getPermissionsAsync()),
   request: () => createChannels().then(() => Notifications.requestPermissionsAsync()),

@@ -4,10 +4,11 @@ jest.mock('expo-notifications', () => {
   const listen = () => jest.fn(() => ({ remove: jest.fn() }));
   const succeed = () => jest.fn(async () => {});
   return {
-    AndroidImportance: {},
+    AndroidImportance: { NONE: 2, DEFAULT: 5, HIGH: 6, MAX: 7 },
     addNotificationResponseReceivedListener: listen(),
     addPushTokenListener: listen(),
     clearLastNotificationResponse: jest.fn(),
+    deleteNotificationChannelAsync: succeed(),
     dismissAllNotificationsAsync: succeed(),
     getDevicePushTokenAsync: async () => ({
       type: require('react-native').Platform.OS,

@@ -26,6 +26,7 @@ export const getRandomValues = (bytes) => hardware.crypto.getRandomValues(bytes)
 const pushToken = { type: hardware.platform, data: randomUUID() };
 export const getDevicePushTokenAsync = async () => pushToken;
 export const addPushTokenListener = listen;
+export const AndroidImportance = {};
 
 // expo-location and expo-task-manager
 const tasks = new Map();
