@@ -1,5 +1,6 @@
 import { MINUTE } from '@muster/domain/time';
 import { expect, test } from '@playwright/test';
+import { staffSheetOf } from '../../dev/data/admin.js';
 import { urgentInput } from '../../dev/data/alerts.js';
 import { addChat } from '../../dev/data/chat.js';
 import { addCompany, uniqueSuffix } from '../../dev/data/company.js';
@@ -13,6 +14,7 @@ import {
 } from '../../dev/drive/backend.js';
 import { untilTriggersIdle } from '../../dev/drive/triggers.js';
 import { fetchRows } from '../../functions/platform/database.js';
+import { addShift } from '../support/alerts.js';
 import { runJobsOf } from '../support/jobs.js';
 import { noticesOf } from '../support/notices.js';
 import { storedMember } from '../support/organisation.js';
@@ -70,6 +72,15 @@ test('a number that an admin set is alerted without the text, until the member c
   )('auth.addContact', { contact: phone, code });
   await alert();
   expect((await deliveriesTo(phone)).at(-1).text).toContain('Your raise is 9%');
+});
+
+test('a number that an import set gets no text either', async () => {
+  const { chat, ann, dan } = await addShift();
+  const [asAnn, phone] = [await callerFor(ann), newPhone()];
+  const sheet = staffSheetOf(['Name,Email,Phone', `${dan.name},${dan.email},${phone}`]);
+  await asAnn('admin.importStaff', sheet);
+  await asAnn('alerts.sendUrgent', urgentInput(chat, [dan]));
+  expect(await deliveriesTo(phone)).toMatchObject([{ type: 'sms', text: WAITING }]);
 });
 
 test('a call to such a number plays no clip, also for someone who has never signed in', async () => {
