@@ -4,7 +4,7 @@ import { catchCode } from '../../dev/drive/backend.js';
 import { composer, history, message } from '../../dev/drive/chat.js';
 import { storedOnDevice } from '../../dev/drive/storage.js';
 import { expect, expectRefusals, test } from '../support/browser.js';
-import { addAnnsCompany, auditLines, newEmail } from '../support/organisation.js';
+import { addAnnsCompany, auditLines, newEmail, storedMembers } from '../support/organisation.js';
 import { checkScreen } from '../support/screens.js';
 import { newPhone } from '../support/server.js';
 
@@ -98,6 +98,51 @@ test('screens: an import asks who a namesake is, and lists what it skips', async
   await checkScreen(page, 'import-skipped');
   await button(page, 'Import').click();
   await expect(page.getByText('1 changed, 2 skipped, 2 new departments. Tell')).toBeVisible();
+});
+
+test('screens: all namesakes are matched at once, and the same sheet then changes nothing', async ({
+  signedIn,
+}) => {
+  const { company, ann } = await addAnnsCompany({ ben: {}, cat: {} });
+  const page = await signedIn(ann, { path: '/admin/import' });
+  const sheet = ['Name,Email', `Ben Tester,${newEmail()}`, `Cat Tester,${newEmail()}`];
+  await chooseFile(page, 'hr.csv', sheet);
+  await expect(page.getByText('Say who is meant in 2 rows')).toBeVisible();
+  await checkScreen(page, 'import-namesakes');
+  await button(page, 'All are the same people').click();
+  await button(page, 'Import').click();
+  await expect(button(page, 'See the members')).toBeVisible();
+  expect(await storedMembers(company)).toHaveLength(3);
+
+  await page.reload();
+  await chooseFile(page, 'hr.csv', sheet);
+  await expect(page.getByText('Muster already matches this sheet.')).toBeVisible();
+});
+
+test('screens: an heir who never signed in, a closing company and chats left behind are warned of', async ({
+  signedIn,
+  device,
+}) => {
+  const phone = newPhone();
+  const { ann } = await addAnnsCompany({
+    ben: { userId: null, phone, laterContacts: [phone] },
+    cat: { userId: null, manager: 'ben' },
+    dan: { userId: null, manager: 'cat' },
+  });
+  const [page, mobile] = await Promise.all([signedIn(ann, { path: '/admin/members' }), device()]);
+  await row(page, 'Cat Tester').click();
+  await button(page, 'Remove member').click();
+  await expect(page.getByText('Ben Tester has never signed in.')).toBeVisible();
+  await checkScreen(page, 'absent-heir');
+  await page.goto('/me/account');
+  await button(page, 'Leave company').click();
+  await expect(page.getByRole('dialog')).toContainText('this closes Acme for good');
+  await checkScreen(page, 'closing-company');
+
+  await mobile.goto('/');
+  await enterContactAndCode(mobile, phone);
+  await expect(mobile.getByText('Chats and tasks are waiting for b•••@acme.test')).toBeVisible();
+  await checkScreen(mobile, 'invitation-later-contact');
 });
 
 test('a role change and a removal reach an open app at once', async ({ signedIn }) => {
