@@ -98,17 +98,17 @@ test('screens: a route is recorded across a restart, shared in a chat, and ended
     signedIn(eve, checkInAt(spot(0))),
     signedIn(max, { path: `/chat/${chat.id}` }),
   ]);
-  const expectPoints = (count) =>
-    expect.poll(() => stored(company, 'trackPoints')).toHaveLength(count);
   async function moveTo(position, distance) {
-    await page.context().setGeolocation(position);
+    // A leap is believed once a second fix confirms it.
+    for (const accuracy of [9, 10]) await page.context().setGeolocation({ ...position, accuracy });
     await expect(page.getByText(`Recording, ${distance}.`)).toBeVisible();
   }
 
   await button(page, 'Clock In').dblclick();
   await expect(page.getByText('Clocked in at')).toBeVisible();
   await page.getByRole('switch').click();
-  await expectPoints(1);
+  await expect(page.getByText('Recording, 0 m.')).toBeVisible();
+  await moveTo(spot(0), '0 m');
   await moveTo(spot(400), '400 m');
   await page.reload();
   await expect(page.getByRole('switch')).toBeChecked();
@@ -135,7 +135,7 @@ test('screens: a route is recorded across a restart, shared in a chat, and ended
   await expect
     .poll(async () => (await stored(company, 'attendance')).map(({ kind }) => kind).sort())
     .toEqual(['in', 'out']);
-  await expectPoints(4);
+  await expect.poll(() => stored(company, 'trackPoints')).toHaveLength(4);
 });
 
 test('screens: an admin is led to set the location, and adds a night shift', async ({

@@ -32,7 +32,9 @@ test('the background task records a route, with a visible indicator, until Clock
     showsBackgroundLocationIndicator: true,
     foregroundService: {},
   });
-  await handOver(positionAt(0), positionAt(0.0001, 1), positionAt(0.002, 2));
+  const walk = [positionAt(0), positionAt(0.0001, 10 * SECOND), positionAt(0.002, 2 * MINUTE)];
+  jest.setSystemTime(Date.now() + 2 * MINUTE);
+  await handOver(...walk);
   await findText(/^Recording, 222 m/);
 
   await press('Clock Out');

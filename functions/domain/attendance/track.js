@@ -7,6 +7,7 @@ const GAP = 10 * MINUTE;
 
 // In metres a second.
 const WALKING_PACE = 1.5;
+const TOWN_PACE = 8;
 const FASTER_THAN_ANY_TRAIN = 150;
 const LEAP_ALLOWED_M = 1000;
 const SUDDEN = 4;
@@ -19,7 +20,7 @@ export const TRACKS_KEPT_FOR = LIMITS.trackDays * DAY;
 
 const secondsBetween = (a, b) => (b.at - a.at) / SECOND;
 
-const paceOf = (a, b) => distanceBetween(a, b) / secondsBetween(a, b);
+const paceOf = (a, b) => distanceBetween(a, b) / Math.abs(secondsBetween(a, b));
 
 /**
  * Two fixes whose circles of accuracy touch may well be the same place. Over hours in one place the
@@ -39,6 +40,10 @@ function isStray(fix, before, following) {
   });
 }
 
+/** A track's first or last fix has witnesses on one side only, so it takes a greater leap to doubt it. */
+const isStrayEnd = ([end, next, onward]) =>
+  Boolean(onward) && paceOf(end, next) > SUDDEN * Math.max(TOWN_PACE, paceOf(next, onward));
+
 function withoutStrays(fixes, last) {
   const believed = [];
   fixes.forEach((fix, index) => {
@@ -46,6 +51,8 @@ function withoutStrays(fixes, last) {
     const following = fixes.slice(index + 1, index + WITNESSES + 2);
     if (!before || (fix.at > before.at && !isStray(fix, before, following))) believed.push(fix);
   });
+  if (!last && isStrayEnd(believed)) believed.shift();
+  if (isStrayEnd(believed.slice(-3).reverse())) believed.pop();
   return believed;
 }
 
@@ -76,10 +83,9 @@ export function sampleTrack(fixes, last = null) {
 
 /** While recording: the `points` that no later fix can change, and the fixes that are still `undecided`. */
 export function settleTrack(fixes, last) {
-  // A track's very first fix is kept whatever follows.
-  const decidedUntil = fixes.at(-WITNESSES - 2)?.at ?? (last ?? fixes[0]).at;
+  const decidedUntil = fixes.at(-WITNESSES - 2)?.at ?? -Infinity;
   const points = sampleTrack(fixes, last).filter(({ at }) => at <= decidedUntil);
-  const since = (points.at(-1) ?? last).at;
+  const since = (points.at(-1) ?? last)?.at ?? -Infinity;
   return { points, undecided: fixes.filter(({ at }) => at > since) };
 }
 

@@ -1,7 +1,7 @@
 import { mdiLogout } from '@mdi/js';
 import { plural } from '@muster/domain/text';
 import { useDispatch, useSelector } from 'react-redux';
-import { useEndTrack } from '../../hooks/attendance/useEndTrack';
+import { MOST_WRITES, useEndTrack } from '../../hooks/attendance/useEndTrack';
 import { useTrack } from '../../hooks/attendance/useTrack';
 import { signOut } from '../../redux/changeSession';
 import { selectIsConnected } from '../../redux/connection';
@@ -14,8 +14,10 @@ export default function SignOutRow() {
   const endTrack = useEndTrack();
   const unsentCount = useSelector(selectUnsentCount);
   const { recording, waiting } = useTrack();
-  const isRouteUnsent =
-    !useSelector(selectIsConnected) && (recording !== null || waiting.length > 0);
+  const isConnected = useSelector(selectIsConnected);
+  const isRouteUnsent = isConnected
+    ? waiting.length > MOST_WRITES
+    : recording !== null || waiting.length > 0;
   const message =
     unsentCount > 0
       ? `You have ${plural(unsentCount, 'unsent item')}. Signing out now deletes what is unsent, and your drafts.`

@@ -9,7 +9,7 @@ import { useSend } from '../useSend';
 
 const LONGEST_WAIT = 10 * SECOND;
 // More could not be sent in that time.
-const MOST_WRITES = 200;
+export const MOST_WRITES = 200;
 
 /** Returns a function that ends any track and gives the rest of it a moment to arrive, before a sign-out. */
 export function useEndTrack() {

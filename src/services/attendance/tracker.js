@@ -136,7 +136,7 @@ export const recordFixes = (fixes) =>
     const { points, undecided } = settleTrack([...recording.undecided, ...usable], recording.last);
     const advanced = { ...advancedBy(points, recording), undecided };
     await savePoints(shelf, recording, points);
-    if (isRouteDue(advanced)) {
+    if (points.length > 0 && isRouteDue(advanced)) {
       await saveRoute(shelf, advanced, advanced.last.at);
       Object.assign(advanced, { savedAt: advanced.last.at, savedM: advanced.distanceM });
     }
