@@ -51,6 +51,20 @@ test.each([
     0,
     200,
   ],
+  [
+    'a desk from which the position hops 300 m for 2 minutes in every 10',
+    (second) => straying(going(0), 300, 200, 320)(second % 600),
+    DESK,
+    0,
+    200,
+  ],
+  [
+    'a drive of 2 km there and back',
+    (second) => [Math.max(0, 1000 - 12.5 * Math.abs(second - 300)), 0],
+    WALK,
+    1700,
+    2050,
+  ],
   ['a walk with one fix 30 km off', straying(walk, 30_000, 300), WALK, 740, 840],
   [
     'the same, with a fix each minute',

@@ -11,6 +11,7 @@ const TOWN_PACE = 8;
 const FASTER_THAN_ANY_TRAIN = 150;
 const LEAP_ALLOWED_M = 1000;
 const SUDDEN = 4;
+const LONGEST_HOP = 5 * MINUTE;
 const CONFIRMED_WITHIN = 20 * SECOND;
 
 /** A fix is believed or not by up to this many after it. */
@@ -30,19 +31,40 @@ const areApart = (point, fix) =>
   distanceBetween(point, fix) >
   ((point.accuracyM ?? 0) + (fix.accuracyM ?? 0)) * (point.isStill ? 2 : 1);
 
+const comesBack = (start, away, next) =>
+  distanceBetween(start, next) < distanceBetween(start, away) / 2;
+
 /** A stray leaps away far faster than the journey around it, which then goes on from where it was. */
 function isStray(fix, before, following) {
   return following.slice(0, WITNESSES).some((next, index) => {
     const onward = following[index + 1];
     const pace = Math.max(WALKING_PACE, paceOf(before, next), onward ? paceOf(next, onward) : 0);
-    const isBack = distanceBetween(before, next) < distanceBetween(before, fix) / 2;
-    return isBack && paceOf(before, fix) > SUDDEN * pace;
+    return comesBack(before, fix, next) && paceOf(before, fix) > SUDDEN * pace;
   });
 }
 
-/** A track's first or last fix has witnesses on one side only, so it takes a greater leap to doubt it. */
-const isStrayEnd = ([end, next, onward]) =>
-  Boolean(onward) && paceOf(end, next) > SUDDEN * Math.max(TOWN_PACE, paceOf(next, onward));
+/** Whether the step between the first two fixes is far too fast for the step beside it. */
+const startsWithLeap = ([first, next, onward]) =>
+  Boolean(onward) && paceOf(first, next) > SUDDEN * Math.max(TOWN_PACE, paceOf(next, onward));
+
+const leapsIn = (fixes, last) =>
+  fixes.flatMap((to, index) => {
+    const from = fixes[index - 1] ?? last;
+    return from && startsWithLeap([from, to, fixes[index + 1]]) ? { from, to } : [];
+  });
+
+/** Indoors, a position hops to that of another Wi-Fi or mast, stays there a while, and leaps back. */
+function withoutHops(fixes, last) {
+  const hops = [];
+  let away = null;
+  for (const leap of leapsIn(fixes, last)) {
+    const isBack =
+      away && leap.to.at - away.to.at <= LONGEST_HOP && comesBack(away.from, away.to, leap.to);
+    if (isBack) hops.push([away.to.at, leap.to.at]);
+    away = isBack ? null : leap;
+  }
+  return fixes.filter(({ at }) => !hops.some(([start, end]) => start <= at && at < end));
+}
 
 function withoutStrays(fixes, last) {
   const believed = [];
@@ -51,8 +73,8 @@ function withoutStrays(fixes, last) {
     const following = fixes.slice(index + 1, index + WITNESSES + 2);
     if (!before || (fix.at > before.at && !isStray(fix, before, following))) believed.push(fix);
   });
-  if (!last && isStrayEnd(believed)) believed.shift();
-  if (isStrayEnd(believed.slice(-3).reverse())) believed.pop();
+  if (!last && startsWithLeap(believed)) believed.shift();
+  if (startsWithLeap(believed.slice(-3).reverse())) believed.pop();
   return believed;
 }
 
@@ -69,7 +91,7 @@ const hasMoved = (before, [fix, ...following]) =>
  */
 export function sampleTrack(fixes, last = null) {
   const kept = [];
-  withoutStrays(fixes, last).forEach((fix, index, believed) => {
+  withoutStrays(withoutHops(fixes, last), last).forEach((fix, index, believed) => {
     const before = kept.at(-1) ?? last;
     if (!before) return kept.push(fix);
 
@@ -83,7 +105,9 @@ export function sampleTrack(fixes, last = null) {
 
 /** While recording: the `points` that no later fix can change, and the fixes that are still `undecided`. */
 export function settleTrack(fixes, last) {
-  const decidedUntil = fixes.at(-WITNESSES - 2)?.at ?? -Infinity;
+  const mayBeHop = leapsIn(fixes, last).find(({ to }) => fixes.at(-2).at - to.at <= LONGEST_HOP);
+  const witnessedUntil = fixes.at(-WITNESSES - 2)?.at ?? -Infinity;
+  const decidedUntil = Math.min(witnessedUntil, mayBeHop?.from.at ?? Infinity);
   const points = sampleTrack(fixes, last).filter(({ at }) => at <= decidedUntil);
   const since = (points.at(-1) ?? last)?.at ?? -Infinity;
   return { points, undecided: fixes.filter(({ at }) => at > since) };
