@@ -2,6 +2,7 @@ import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import reactNative from 'eslint-plugin-react-native';
 import globals from 'globals';
+import { AREA_BORDERS } from './scripts/areaBorders.js';
 
 // Imports run from left to right, never back.
 const LAYERS = [
@@ -17,6 +18,7 @@ const LAYERS = [
 ];
 
 const zones = [
+  ...AREA_BORDERS,
   ...LAYERS.slice(1).map((layer, index) => ({
     target: `src/${layer}`,
     from: LAYERS.slice(0, index + 1).map((above) => `src/${above}`),
@@ -61,13 +63,21 @@ export default [
   ...expo,
   {
     languageOptions: { ecmaVersion: 'latest' },
-    settings: { 'import/ignore': ['node_modules'] },
+    // The domain package is a link, which is followed so that its names and borders are checked too.
+    settings: {
+      'import/ignore': ['node_modules'],
+      'import/resolver': { node: { preserveSymlinks: false } },
+    },
     rules: {
       eqeqeq: 'error',
       'prefer-const': 'error',
       'no-restricted-syntax': ['error', SWALLOWED_ERROR],
       'max-lines': ['error', 300],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/named': 'error',
+      'import/no-cycle': [
+        'error',
+        { ignoreExternal: true, allowUnsafeDynamicCyclicDependency: true },
+      ],
       'import/no-restricted-paths': ['error', { zones }],
       // The resolver knows no `exports` maps. Knip checks the imports of packages.
       'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],

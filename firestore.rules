@@ -246,6 +246,10 @@ service cloud.firestore {
           || companyDoc(companyId, 'conversations', conversationId).joinedAt.get(me(), message.sentAt) <= message.sentAt);
     }
 
+    function sharesMediaInConversations(companyId, id, parent, media) {
+      return parent.senderId == media.uploaderId && media.url == parent.mediaUrl && isInChat(companyId, id);
+    }
+
     match /companies/{companyId}/conversations/{conversationId} {
       allow get: if isMember(companyId) && isMyDirectChat(conversationId);
       allow read: if isMember(companyId) && me() in resource.data.memberIds;
@@ -345,8 +349,34 @@ service cloud.firestore {
         && (resource == null || markerOf(incoming()) >= markerOf(resource.data));
     }
 
+    function mayReadRecord(companyId, collection, record) {
+      return (collection == 'reports' && readsRecordInReports(companyId, record))
+        || (collection == 'requests' && readsRecordInRequests(companyId, record))
+        || (collection == 'tasks' && readsRecordInTasks(companyId, record));
+    }
+
+    match /companies/{companyId}/{parents}/{parentId}/comments/{commentId} {
+      function readsParent() {
+        return isMember(companyId) && mayReadRecord(companyId, parents, companyDoc(companyId, parents, parentId));
+      }
+
+      allow read: if readsParent();
+      allow create: if readsParent()
+        && hasExactly(['parentType', 'parentId', 'authorId', 'text', 'createdAt'])
+        && commentId.matches('[0-9a-f-]{36}')
+        && incoming().parentType + 's' == parents
+        && incoming().parentId == parentId
+        && incoming().authorId == me()
+        && isText(incoming().text, 1, 10000)
+        && incoming().createdAt == request.time;
+    }
+
     match /companies/{companyId} {
       allow get: if isMember(companyId);
+    }
+
+    function sharesMediaInMembers(companyId, id, parent, media) {
+      return id == media.uploaderId && media.url == parent.avatarUrl;
     }
 
     match /companies/{companyId}/members/{memberId} {
@@ -400,12 +430,12 @@ service cloud.firestore {
             && values.join(' ').matches('(media:[0-9a-f-]{36}[?][!-~]+ ?)+')));
     }
 
-    // One line for each kind of parent: the uploader wrote it, it names the item, and I may read it.
-    function isSharedWithMe(companyId, collection, id, parent, uploaderId, url) {
-      return (collection == 'conversations' && parent.senderId == uploaderId && url == parent.mediaUrl && isInChat(companyId, id))
-        || (collection == 'members' && id == uploaderId && url == parent.avatarUrl)
-        || (collection == 'reports' && parent.authorId == uploaderId && url in parent.imageUrls.concat(parent.voiceUrls) && me() == parent.recipientId)
-        || (collection == 'requests' && parent.memberId == uploaderId && url in parent.imageUrls && (me() == parent.approverId || isAdmin(companyId)));
+    // Each kind of parent says whether the uploader wrote it, it names the item, and I may read it.
+    function isSharedWithMe(companyId, collection, id, parent, media) {
+      return (collection == 'conversations' && sharesMediaInConversations(companyId, id, parent, media))
+        || (collection == 'members' && sharesMediaInMembers(companyId, id, parent, media))
+        || (collection == 'reports' && sharesMediaInReports(companyId, id, parent, media))
+        || (collection == 'requests' && sharesMediaInRequests(companyId, id, parent, media));
     }
 
     function mayReadMedia(companyId, media) {
@@ -413,7 +443,7 @@ service cloud.firestore {
       return media.uploaderId == me()
         || isSharedWithMe(companyId, segments[0], segments[1],
           segments.size() == 2 ? companyDoc(companyId, segments[0], segments[1]) : messageDoc(companyId, segments[1], segments[3]),
-          media.uploaderId, media.url);
+          media);
     }
 
     match /companies/{companyId}/media/{mediaId} {
@@ -464,11 +494,12 @@ service cloud.firestore {
         && isText(incoming().timeZone, 1, 64);
     }
 
-    // `record` is a document of reports, tasks or requests.
-    function mayReadRecord(companyId, collection, record) {
-      return (collection == 'reports' && (record.authorId == me() || record.recipientId == me()))
-        || (collection == 'tasks' && (record.creatorId == me() || me() in record.assigneeIds))
-        || (collection == 'requests' && (record.memberId == me() || record.approverId == me() || isAdmin(companyId)));
+    function readsRecordInReports(companyId, record) {
+      return record.authorId == me() || record.recipientId == me();
+    }
+
+    function sharesMediaInReports(companyId, id, parent, media) {
+      return parent.authorId == media.uploaderId && media.url in parent.imageUrls.concat(parent.voiceUrls) && me() == parent.recipientId;
     }
 
     match /companies/{companyId}/reports/{reportId} {
@@ -493,7 +524,7 @@ service cloud.firestore {
       }
 
       allow get: if isMember(companyId) && reportId.split('_')[0] == me();
-      allow read: if isMember(companyId) && mayReadRecord(companyId, 'reports', resource.data);
+      allow read: if isMember(companyId) && readsRecordInReports(companyId, resource.data);
       allow create: if isMember(companyId)
         && hasExactly(['clientId', 'authorId', 'recipientId', 'type', 'periodStart', 'text', 'terms', 'imageUrls', 'voiceUrls', 'revision', 'readAt', 'createdAt', 'updatedAt'])
         && isSubmission(incoming())
@@ -509,32 +540,18 @@ service cloud.firestore {
         && isLaterRevision();
     }
 
-    // A task or request can be opened while it is still in the outbox. Its id is random, and tells nothing.
-    match /companies/{companyId}/tasks/{taskId} {
-      allow get: if isMember(companyId) && resource == null;
-      allow read: if isMember(companyId) && mayReadRecord(companyId, 'tasks', resource.data);
-      allow list: if isMember(companyId) && resource.data.assigned[me()] == true;
+    function readsRecordInRequests(companyId, record) {
+      return record.memberId == me() || record.approverId == me() || isAdmin(companyId);
     }
 
+    function sharesMediaInRequests(companyId, id, parent, media) {
+      return parent.memberId == media.uploaderId && media.url in parent.imageUrls && (me() == parent.approverId || isAdmin(companyId));
+    }
+
+    // It can be opened while it is still in the outbox. Its id is random, and tells nothing.
     match /companies/{companyId}/requests/{requestId} {
       allow get: if isMember(companyId) && resource == null;
-      allow read: if isMember(companyId) && mayReadRecord(companyId, 'requests', resource.data);
-    }
-
-    match /companies/{companyId}/{parents}/{parentId}/comments/{commentId} {
-      function readsParent() {
-        return isMember(companyId) && mayReadRecord(companyId, parents, companyDoc(companyId, parents, parentId));
-      }
-
-      allow read: if readsParent();
-      allow create: if readsParent()
-        && hasExactly(['parentType', 'parentId', 'authorId', 'text', 'createdAt'])
-        && commentId.matches('[0-9a-f-]{36}')
-        && incoming().parentType + 's' == parents
-        && incoming().parentId == parentId
-        && incoming().authorId == me()
-        && isText(incoming().text, 1, 10000)
-        && incoming().createdAt == request.time;
+      allow read: if isMember(companyId) && readsRecordInRequests(companyId, resource.data);
     }
 
     function isOwnSalesRecord(companyId) {
@@ -627,6 +644,17 @@ service cloud.firestore {
 
     match /companies/{companyId}/salesSummaries/{ownerId} {
       allow read: if isSelfOrAbove(companyId, 'ownerId');
+    }
+
+    function readsRecordInTasks(companyId, record) {
+      return record.creatorId == me() || me() in record.assigneeIds;
+    }
+
+    // It can be opened while it is still in the outbox. Its id is random, and tells nothing.
+    match /companies/{companyId}/tasks/{taskId} {
+      allow get: if isMember(companyId) && resource == null;
+      allow read: if isMember(companyId) && readsRecordInTasks(companyId, resource.data);
+      allow list: if isMember(companyId) && resource.data.assigned[me()] == true;
     }
   }
 }

@@ -6,12 +6,14 @@ import { recordTermsMigrations } from './search/migrations.js';
 import alerts from './alerts/migrations.js';
 import trustedContacts from './directory/trustedContactsMigration.js';
 import notifications from './notifications/migrations.js';
+import { mapAssignees } from './tasks/migrations.js';
 
 /** In the order in which they run. One that has been released is never changed or taken out. */
 export const MIGRATIONS = [
   // To format 2.
   messageWordsMigration,
   ...recordTermsMigrations,
+  mapAssignees,
   trustedContacts,
   ...alerts,
   ...notifications,

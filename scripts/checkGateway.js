@@ -1,5 +1,5 @@
 import { parseArgs } from 'node:util';
-import { parsePhone } from '@muster/domain/auth/contact';
+import { parsePhone } from '@muster/domain/directory/contact';
 import { SECOND } from '@muster/domain/time';
 import Joi from 'joi';
 import { command, onShutdown, SetupProblem } from './command.js';

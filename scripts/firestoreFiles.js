@@ -9,10 +9,20 @@ const readParts = (folder) =>
     .sort()
     .map((name) => readFileSync(fromRoot('firestore', folder, name), 'utf8'));
 
+/** `${check…(a)}` calls whichever of `checkNotes(a)`, `checkBooks(a)`… is named after `collection`. */
+const withChoices = (text) =>
+  text.replace(/\$\{(\w+)…(\(.*\))\}/g, (placeholder, start, args) =>
+    [...text.matchAll(new RegExp(`function (${start}(\\w)(\\w*))`, 'g'))]
+      .map(
+        ([, name, first, rest]) =>
+          `(collection == '${first.toLowerCase()}${rest}' && ${name}${args})`,
+      )
+      .join('\n    || '),
+  );
+
 /** Firestore takes one rules file. This joins the areas' own, with the domain's numbers filled in. */
 export function assembleRules(format = FORMAT) {
-  const body = readParts('rules')
-    .join('\n')
+  const body = withChoices(readParts('rules').join('\n'))
     .replace(/\$\{LIMITS\.(\w+)\}/g, (placeholder, name) => LIMITS[name] ?? placeholder)
     .replaceAll('${CURRENCIES}', CURRENCY_CODES.join('|'))
     .replaceAll('${FORMAT}', format)

@@ -10,7 +10,7 @@ await command(async () => {
   if (!/^(\d{1,9}|default)$/.test(amount)) throw new SetupProblem(USAGE);
   await openProject(projectId);
   const { allowanceRef } = await import('../functions/alerts/allowance.js');
-  const { accountRef, contactRef } = await import('../functions/auth/accounts.js');
+  const { accountRef, contactRef } = await import('../functions/directory/accounts.js');
   const { companyRef, fetchRow } = await import('../functions/platform/database.js');
 
   const contact = await fetchRow(contactRef(which.toLowerCase()));

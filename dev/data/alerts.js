@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { alertIdOf, newAlert, newTry } from '@muster/domain/alerts/records';
-import { MAIN_WORKPLACE } from '@muster/domain/attendance/workplaces';
+import { MAIN_WORKPLACE } from '@muster/domain/directory/workplaces';
 import { HOUR } from '@muster/domain/time';
 import { judged, punchesOf, workplaceWith } from './attendance.js';
 import { storeAll } from './company.js';

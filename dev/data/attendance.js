@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { METERS_PER_DEGREE } from '@muster/domain/attendance/geo';
 import { recordPunch } from '@muster/domain/attendance/today';
 import { trackDistance, TRACKS_KEPT_FOR } from '@muster/domain/attendance/track';
-import { MAIN_WORKPLACE, workplaceNamed } from '@muster/domain/attendance/workplaces';
+import { MAIN_WORKPLACE, workplaceNamed } from '@muster/domain/directory/workplaces';
 import { startOfMonth } from '@muster/domain/calendar';
 import { newCompany, newMember } from '@muster/domain/directory/records';
 import { groupBy } from '@muster/domain/groupBy';

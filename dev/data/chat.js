@@ -1,10 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import {
-  directConversationId,
-  newConversation,
-  newMessage,
-  previewOf,
-} from '@muster/domain/chat/conversation';
+import { newConversation, newMessage, previewOf } from '@muster/domain/chat/conversation';
+import { directConversationId } from '@muster/domain/directory/records';
 import { SECOND } from '@muster/domain/time';
 import { serverTime } from '../../functions/platform/database.js';
 import { storeAll } from './company.js';

@@ -4,8 +4,8 @@ import { chainsOf } from '@muster/domain/directory/chain';
 import { newCompany, newMember } from '@muster/domain/directory/records';
 import { drawInviteCode } from '@muster/domain/inviteCode';
 import { getAuth } from 'firebase-admin/auth';
-import { accountRef, contactRef, newAccount } from '../../functions/auth/accounts.js';
-import { prepareInviteCode } from '../../functions/auth/inviteCodes.js';
+import { accountRef, contactRef, newAccount } from '../../functions/directory/accounts.js';
+import { prepareInviteCode } from '../../functions/directory/inviteCodes.js';
 import {
   companyRef,
   database,

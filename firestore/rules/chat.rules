@@ -27,6 +27,10 @@ function isInAudience(companyId, conversationId, messageId) {
       || companyDoc(companyId, 'conversations', conversationId).joinedAt.get(me(), message.sentAt) <= message.sentAt);
 }
 
+function sharesMediaInConversations(companyId, id, parent, media) {
+  return parent.senderId == media.uploaderId && media.url == parent.mediaUrl && isInChat(companyId, id);
+}
+
 match /companies/{companyId}/conversations/{conversationId} {
   allow get: if isMember(companyId) && isMyDirectChat(conversationId);
   allow read: if isMember(companyId) && me() in resource.data.memberIds;

@@ -2,6 +2,10 @@ match /companies/{companyId} {
   allow get: if isMember(companyId);
 }
 
+function sharesMediaInMembers(companyId, id, parent, media) {
+  return id == media.uploaderId && media.url == parent.avatarUrl;
+}
+
 match /companies/{companyId}/members/{memberId} {
   allow read: if isMember(companyId);
   allow update: if isMember(companyId)

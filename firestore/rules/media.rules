@@ -10,12 +10,9 @@ function areMediaUrls(values, most) {
         && values.join(' ').matches('(media:[0-9a-f-]{36}[?][!-~]+ ?)+')));
 }
 
-// One line for each kind of parent: the uploader wrote it, it names the item, and I may read it.
-function isSharedWithMe(companyId, collection, id, parent, uploaderId, url) {
-  return (collection == 'conversations' && parent.senderId == uploaderId && url == parent.mediaUrl && isInChat(companyId, id))
-    || (collection == 'members' && id == uploaderId && url == parent.avatarUrl)
-    || (collection == 'reports' && parent.authorId == uploaderId && url in parent.imageUrls.concat(parent.voiceUrls) && me() == parent.recipientId)
-    || (collection == 'requests' && parent.memberId == uploaderId && url in parent.imageUrls && (me() == parent.approverId || isAdmin(companyId)));
+// Each kind of parent says whether the uploader wrote it, it names the item, and I may read it.
+function isSharedWithMe(companyId, collection, id, parent, media) {
+  return ${sharesMediaIn…(companyId, id, parent, media)};
 }
 
 function mayReadMedia(companyId, media) {
@@ -23,7 +20,7 @@ function mayReadMedia(companyId, media) {
   return media.uploaderId == me()
     || isSharedWithMe(companyId, segments[0], segments[1],
       segments.size() == 2 ? companyDoc(companyId, segments[0], segments[1]) : messageDoc(companyId, segments[1], segments[3]),
-      media.uploaderId, media.url);
+      media);
 }
 
 match /companies/{companyId}/media/{mediaId} {

@@ -1,12 +1,12 @@
 import { companyCodeSchema, companySchema } from '@muster/domain/admin/schemas';
 import { withVersionEnded } from '@muster/domain/attendance/pastWorkplaces';
-import { MAIN_WORKPLACE } from '@muster/domain/attendance/workplaces';
+import { MAIN_WORKPLACE } from '@muster/domain/directory/workplaces';
 import { resolveEdit } from '@muster/domain/edits';
-import { prepareInviteCode } from '../auth/inviteCodes.js';
+import { prepareInviteCode } from '../directory/inviteCodes.js';
+import { askAreas } from '../platform/areas.js';
 import { fetchRow, stored } from '../platform/database.js';
 import { wholeOrEdit } from '../platform/edits.js';
-import { followTimeZone } from '../sales/jobs.js';
-import { orgAction } from './orgAction.js';
+import { orgAction } from '../directory/orgAction.js';
 
 const LABELS = { name: 'name', country: 'country', currency: 'currency', timeZone: 'time zone' };
 
@@ -20,7 +20,7 @@ export const updateCompany = orgAction(
     const { timeZone } = after;
     const pastWorkplaces = withVersionEnded(before, MAIN_WORKPLACE, { timeZone }, Date.now());
     transaction.update(company, stored({ ...changed, pastWorkplaces }));
-    followTimeZone(transaction, company, { before, after });
+    await askAreas('onCompanyChange', transaction, company, { before, after });
     for (const [field, label] of Object.entries(LABELS)) {
       if (after[field] === before[field]) continue;
       log(`Changed the company’s ${label} from ${before[field]} to ${after[field]}`);

@@ -16,7 +16,7 @@ import { fetchDepartment, fetchDepartments, writeDepartment } from '../directory
 import { activeMembersOf, checkMovedCount, writeMember } from '../directory/members.js';
 import { fetchIds, fetchRow } from '../platform/database.js';
 import { wholeOrEdit } from '../platform/edits.js';
-import { orgAction } from './orgAction.js';
+import { orgAction } from '../directory/orgAction.js';
 
 /** Refuses unless the departments, as they would be, form a tree in which each path is unique. */
 function checkTree(departments) {

@@ -1,13 +1,15 @@
+import { finishRemoval } from '../directory/removal.js';
+import { declareArea } from '../platform/areas.js';
 import { areaCallable } from '../platform/callable.js';
 import * as company from './company.js';
 import * as departments from './departments.js';
-import { previewHandover } from './handover.js';
+import { previewHandover, removeMember } from './removal.js';
 import * as members from './members.js';
-import { exportRecords } from './records/exportRecords.js';
-import { listRegions } from './regions.js';
-import { removeMember } from './removal.js';
+import { exportRecords } from './exportRecords.js';
+import { listRegions } from '../directory/regions.js';
 import * as staff from './staff/actions.js';
 import { exportStaff } from './staff/exportStaff.js';
+import { finishImport } from './staff/importSteps.js';
 
 export const admin = areaCallable(
   {
@@ -23,3 +25,5 @@ export const admin = areaCallable(
   },
   { memory: '2GiB', timeoutSeconds: 540 },
 );
+
+declareArea({ jobs: { finishImport, finishRemoval } });

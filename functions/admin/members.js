@@ -3,7 +3,7 @@ import {
   describeFields,
   editableFields,
   namesOf,
-} from '@muster/domain/admin/memberChanges';
+} from '@muster/domain/directory/memberChanges';
 import {
   memberSchema,
   moveMembersSchema,
@@ -32,10 +32,10 @@ import {
 import { fetchRow, fetchRows } from '../platform/database.js';
 import { wholeOrEdit } from '../platform/edits.js';
 import { isRepeat, requestMark } from '../platform/repeats.js';
-import { orgAction } from './orgAction.js';
-import { fetchIdsWithPrivateItems, reissue } from './reissue.js';
-import { isLastAdmin, lastAdminRefusal } from './removal.js';
-import { prepareNewManager } from './reportingLines.js';
+import { orgAction } from '../directory/orgAction.js';
+import { fetchIdsWithPrivateItems, reissue } from '../directory/reissue.js';
+import { isLastAdmin, lastAdminRefusal } from '../directory/removal.js';
+import { prepareNewManager } from '../directory/reportingLines.js';
 
 async function checkNumberIsFree({ company, transaction }, staffNumber) {
   if (!staffNumber) return;

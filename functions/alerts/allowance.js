@@ -1,5 +1,5 @@
 import { totalOf } from '@muster/domain/alerts/usage';
-import { noInput } from '@muster/domain/auth/schemas';
+import { noInput } from '@muster/domain/schema';
 import { contactsOf } from '@muster/domain/directory/records';
 import { DAY } from '@muster/domain/time';
 import { FieldValue } from 'firebase-admin/firestore';

@@ -1,6 +1,6 @@
 import { LONGEST_STAY } from '@muster/domain/attendance/punches';
 import { currentAccount, currentDates } from '@muster/domain/attendance/today';
-import { workplaceOf, workplacesOf } from '@muster/domain/attendance/workplaces';
+import { workplaceOf, workplacesOf } from '@muster/domain/directory/workplaces';
 import { groupBy } from '@muster/domain/groupBy';
 import { fetchRows, fetchRowsById, timestamp } from '../platform/database.js';
 

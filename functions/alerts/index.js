@@ -1,8 +1,13 @@
 import { onRequest } from 'firebase-functions/https';
+import { declareArea } from '../platform/areas.js';
 import { areaCallable } from '../platform/callable.js';
-import { fetchAllowance } from './allowance.js';
+import { fetchAllowance, prepareFirstAllowance } from './allowance.js';
 import { confirmAlert } from './confirmAlert.js';
+import { followUpAlerts } from './dial.js';
+import { withdrawAlerts } from './endAlerts.js';
+import { escalateAlerts } from './escalate.js';
 import { receiveStatus } from './receiveStatus.js';
+import { joinLiveRollCalls } from './roll.js';
 import { endRollCall, startRollCall } from './rollCall.js';
 import { checkRecipients, sendUrgent } from './sendUrgent.js';
 
@@ -12,3 +17,13 @@ export const alerts = areaCallable(
 );
 
 export const gatewayStatus = onRequest({ invoker: 'public' }, receiveStatus);
+
+declareArea({
+  urgentJobs: { escalateAlerts, followUpAlerts },
+  tables: {
+    alertUsage: { file: 'calls-and-sms', fields: ['call', 'sms'] },
+  },
+  prepareCompany: prepareFirstAllowance,
+  onArrival: joinLiveRollCalls,
+  onRecall: withdrawAlerts,
+});

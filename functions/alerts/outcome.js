@@ -1,5 +1,5 @@
 import { triesOf } from '@muster/domain/alerts/records';
-import { outranks } from '@muster/domain/alerts/status';
+import { outranks } from '@muster/domain/dialStatus';
 import { companyRef, fetchRow, inTransaction, serverTime } from '../platform/database.js';
 import { countUsage } from './allowance.js';
 import { updateAlert } from './store.js';

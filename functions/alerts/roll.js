@@ -2,7 +2,7 @@ import { alertIdOf, noticeKeyOf } from '@muster/domain/alerts/records';
 import { LIMITS } from '@muster/domain/limits';
 import { chunk } from '@muster/domain/lists';
 import { HOUR } from '@muster/domain/time';
-import { audit } from '../admin/audit.js';
+import { audit } from '../directory/audit.js';
 import { denied } from '../platform/callable.js';
 import { fetchRow, fetchRows, fetchRowsById, inTransaction, stored } from '../platform/database.js';
 import { isRepeat, requestMark } from '../platform/repeats.js';

@@ -2,7 +2,7 @@ import { noticeKeyOf } from '@muster/domain/alerts/records';
 import { overseesRollCalls, rollCallPlacesOf } from '@muster/domain/alerts/rollCall';
 import { endRollCallSchema, rollCallSchema } from '@muster/domain/alerts/schemas';
 import { Refusal } from '@muster/domain/refusal';
-import { audit } from '../admin/audit.js';
+import { audit } from '../directory/audit.js';
 import { settleNotices } from '../notifications/settle.js';
 import { action } from '../platform/callable.js';
 import { fetchRow, inTransaction, serverTime } from '../platform/database.js';

@@ -1,6 +1,6 @@
 import { availabilityAt } from '@muster/domain/attendance/availability';
 import { currentDates } from '@muster/domain/attendance/today';
-import { workplacesOf } from '@muster/domain/attendance/workplaces';
+import { workplacesOf } from '@muster/domain/directory/workplaces';
 import { fetchRow, fetchRowsById } from '../platform/database.js';
 
 /** Resolves to a function that gives any member's availability at a time. */

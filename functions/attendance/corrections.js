@@ -7,9 +7,10 @@ import {
   obstacleToCorrection,
 } from '@muster/domain/attendance/corrections';
 import { Refusal } from '@muster/domain/refusal';
-import { spanOf } from '@muster/domain/requests/kinds';
-import { requestIdSchema } from '@muster/domain/requests/schemas';
+import { idField } from '@muster/domain/schema';
+import { spanOf } from '@muster/domain/spans';
 import { hasRole } from '@muster/domain/roles';
+import Joi from 'joi';
 import { fetchMember } from '../directory/members.js';
 import { action, denied } from '../platform/callable.js';
 import { fetchRow, stored } from '../platform/database.js';
@@ -45,7 +46,7 @@ export async function prepareCorrection(company, request, transaction) {
 
 /** A correction's day before and after it. An approver need not be someone who may read the punches. */
 export const previewCorrection = action(
-  { schema: requestIdSchema },
+  { schema: Joi.object({ requestId: idField.required() }) },
   async ({ input, caller, company }) => {
     const request = await fetchRow(company.collection('requests').doc(input.requestId));
     const mayRead =

@@ -1,9 +1,9 @@
 import { groupBy } from '@muster/domain/groupBy';
 import { chunk } from '@muster/domain/lists';
-import { absencesOf } from '@muster/domain/requests/kinds';
+import { absencesOf } from '@muster/domain/attendance/absences';
 import pLimit from 'p-limit';
 import { fetchRow, fetchRows } from '../platform/database.js';
-import { fetchRequestsDuring } from '../requests/during.js';
+import { fetchRequestsDuring } from './requestsDuring.js';
 import { fetchPunchesDuring } from './timecards.js';
 
 const TIMECARDS_PER_READ = 100;

@@ -1,7 +1,9 @@
+import { declareArea } from '../platform/areas.js';
 import { areaCallable } from '../platform/callable.js';
 import { previewCorrection } from './corrections.js';
 import { punch } from './punch.js';
 import { endRoute } from './routes.js';
+import tables from './tables.js';
 import { exportTimesheet, timesheet } from './timesheet.js';
 import { deleteWorkplace, saveWorkplace } from './workplaces.js';
 
@@ -17,3 +19,5 @@ export const attendance = areaCallable(
   },
   { timeoutSeconds: 300 },
 );
+
+declareArea({ tables });

@@ -1,11 +1,11 @@
 import { isDoubleTap } from '@muster/domain/attendance/punches';
 import { punchSchema } from '@muster/domain/attendance/schemas';
 import { recordPunch, workplaceFor } from '@muster/domain/attendance/today';
-import { lacksLocation } from '@muster/domain/attendance/workplaces';
+import { lacksLocation } from '@muster/domain/directory/workplaces';
 import { dateAt } from '@muster/domain/calendar';
 import { Refusal } from '@muster/domain/refusal';
 import { DAY } from '@muster/domain/time';
-import { joinLiveRollCalls } from '../alerts/roll.js';
+import { askAreas } from '../platform/areas.js';
 import { action } from '../platform/callable.js';
 import { fetchRow, inTransaction, stored } from '../platform/database.js';
 import { fetchFacts } from './facts.js';
@@ -39,5 +39,5 @@ export const punch = action({ schema: punchSchema }, async ({ input, caller, com
     transaction.create(ref, stored({ ...record, memberId: caller.id }));
     transaction.set(...timecardWrite(company, caller.id, [record]));
   });
-  if (input.kind === 'in') await joinLiveRollCalls(company, caller.id);
+  if (input.kind === 'in') await askAreas('onArrival', company, caller.id);
 });

@@ -1,7 +1,7 @@
 import { DOUBTS } from '@muster/domain/attendance/account';
 import { describeMonth, FIGURES } from '@muster/domain/attendance/days';
 import { exportTimesheetSchema, timesheetSchema } from '@muster/domain/attendance/schemas';
-import { spanOfMonth } from '@muster/domain/requests/absence';
+import { spanOfMonth } from '@muster/domain/spans';
 import { action } from '../platform/callable.js';
 import { fetchManyRows, fetchRowsById } from '../platform/database.js';
 import { tableFile } from '../platform/tableFile.js';

@@ -4,16 +4,16 @@ import {
   withVersionEnded,
 } from '@muster/domain/attendance/pastWorkplaces';
 import { saveWorkplaceSchema, workplaceIdSchema } from '@muster/domain/attendance/schemas';
-import { MAIN_WORKPLACE, workplaceNamed, workplacesOf } from '@muster/domain/attendance/workplaces';
+import { MAIN_WORKPLACE, workplaceNamed, workplacesOf } from '@muster/domain/directory/workplaces';
 import { resolveEdit } from '@muster/domain/edits';
 import { LIMITS } from '@muster/domain/limits';
 import { Refusal } from '@muster/domain/refusal';
 import { validate } from '@muster/domain/schema';
-import { orgAction } from '../admin/orgAction.js';
+import { orgAction } from '../directory/orgAction.js';
 import { checkMovedCount, fetchActiveMembers, writeMember } from '../directory/members.js';
+import { askAreas } from '../platform/areas.js';
 import { fetchRow, fetchRows, stored } from '../platform/database.js';
 import { wholeOrEdit } from '../platform/edits.js';
-import { followTimeZone } from '../sales/jobs.js';
 
 const fetchStaff = ({ company, transaction }, workplaceId) =>
   fetchRows(company.collection('members').where('workplaceId', '==', workplaceId), transaction);
@@ -60,7 +60,7 @@ export const saveWorkplace = orgAction(saveSchema, async (context) => {
 
   if (workplaceId === MAIN_WORKPLACE) {
     transaction.update(company, stored({ ...workplace, pastWorkplaces }));
-    followTimeZone(transaction, company, { before, after: workplace });
+    await askAreas('onCompanyChange', transaction, company, { before, after: workplace });
   } else {
     const workplaces = { ...before.workplaces, [workplaceId]: workplace };
     if (Object.keys(workplaces).length >= LIMITS.workplaces)

@@ -1,5 +1,5 @@
 // An account has at most one email and one phone. A newly proved one takes the place of the old.
-import { CONTACT_KINDS, parseContact } from '@muster/domain/auth/contact';
+import { CONTACT_KINDS, parseContact } from '@muster/domain/directory/contact';
 import { verifyCodeSchema } from '@muster/domain/auth/schemas';
 import { withContactsChanged } from '@muster/domain/directory/contactChanges';
 import { Refusal } from '@muster/domain/refusal';
@@ -8,7 +8,7 @@ import { fetchWithHistory } from '../directory/contactHistory.js';
 import { fetchContactHolders, writeMember } from '../directory/members.js';
 import { action } from '../platform/callable.js';
 import { fetchRow, inTransaction } from '../platform/database.js';
-import { accountRef, contactRef, fetchAccount } from './accounts.js';
+import { accountRef, contactRef, fetchAccount } from '../directory/accounts.js';
 import { redeemCode } from './codes.js';
 
 async function prove(input) {

@@ -1,10 +1,13 @@
-import { listCountries } from '../admin/regions.js';
+import { CONTACT_KINDS } from '@muster/domain/directory/contact';
+import { listCountries } from '../directory/regions.js';
+import { declareArea } from '../platform/areas.js';
 import { areaCallable, callable } from '../platform/callable.js';
 import * as contacts from './contacts.js';
 import * as invitations from './invitations.js';
 import * as leaving from './leaving.js';
 import { createCompany, joinCompany } from './membership.js';
 import * as signIn from './signIn.js';
+import { tellOfNewContact } from './tellOfNewContact.js';
 
 const secrets = ['CODE_HASH_KEY', 'GATEWAY_SECRET', 'SMTP_PASSWORD'];
 
@@ -14,3 +17,10 @@ export const auth = areaCallable(
   { createCompany, joinCompany, listCountries, ...invitations, ...contacts, ...leaving },
   { secrets },
 );
+
+declareArea({
+  async onMemberChange(company, member, { hasChanged }) {
+    for (const kind of CONTACT_KINDS.filter(hasChanged))
+      await tellOfNewContact(company, member, kind);
+  },
+});

@@ -1,14 +1,15 @@
 // A contact that an admin typed opens nothing by itself. It only lets whoever proves it see an offer.
-import { CONTACT_KINDS, maskContact } from '@muster/domain/auth/contact';
-import { invitationSchema, noInput } from '@muster/domain/auth/schemas';
+import { CONTACT_KINDS, maskContact } from '@muster/domain/directory/contact';
+import { invitationSchema } from '@muster/domain/auth/schemas';
+import { noInput } from '@muster/domain/schema';
 import { addresseesOf, isAddressee } from '@muster/domain/directory/contactChanges';
 import { contactsOf } from '@muster/domain/directory/records';
 import { Refusal } from '@muster/domain/refusal';
-import { audit } from '../admin/audit.js';
+import { audit } from '../directory/audit.js';
 import { fetchMember, writeMember } from '../directory/members.js';
 import { action } from '../platform/callable.js';
 import { companyRef, database, fetchRow, fetchRows, inTransaction } from '../platform/database.js';
-import { accountRef, fetchAccount } from './accounts.js';
+import { accountRef, fetchAccount } from '../directory/accounts.js';
 import { admit } from './membership.js';
 
 const MOST_PER_CONTACT = 50;

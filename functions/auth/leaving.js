@@ -1,11 +1,11 @@
-import { CONTACT_KINDS } from '@muster/domain/auth/contact';
-import { noInput } from '@muster/domain/auth/schemas';
+import { CONTACT_KINDS } from '@muster/domain/directory/contact';
+import { noInput } from '@muster/domain/schema';
 import { getAuth } from 'firebase-admin/auth';
-import { endMembership } from '../admin/removal.js';
+import { endMembership } from '../directory/removal.js';
 import { writeMember } from '../directory/members.js';
 import { action } from '../platform/callable.js';
 import { companyRef, database, fetchRow, fetchRows, inBatch } from '../platform/database.js';
-import { accountRef, contactRef } from './accounts.js';
+import { accountRef, contactRef } from '../directory/accounts.js';
 
 const ERASED = {
   name: 'Former member',

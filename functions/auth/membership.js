@@ -1,20 +1,20 @@
-import { editableFields } from '@muster/domain/admin/memberChanges';
+import { editableFields } from '@muster/domain/directory/memberChanges';
 import { createCompanySchema, joinCompanySchema } from '@muster/domain/auth/schemas';
 import { isAddressee } from '@muster/domain/directory/contactChanges';
 import { newCompany, newMember } from '@muster/domain/directory/records';
 import { Refusal } from '@muster/domain/refusal';
-import { audit } from '../admin/audit.js';
-import { reissue } from '../admin/reissue.js';
-import { prepareNewManager } from '../admin/reportingLines.js';
-import { checkNoImportRuns } from '../admin/staff/importState.js';
-import { prepareFirstAllowance } from '../alerts/allowance.js';
+import { audit } from '../directory/audit.js';
 import { fetchWithHistory } from '../directory/contactHistory.js';
+import { reissue } from '../directory/reissue.js';
+import { prepareNewManager } from '../directory/reportingLines.js';
+import { checkNoImportRuns } from '../directory/importState.js';
 import { checkRoomForOneMore, fetchContactHolders, writeMember } from '../directory/members.js';
+import { askAreas } from '../platform/areas.js';
 import { action } from '../platform/callable.js';
 import { companyRef, fetchRow, inTransaction, serverTime } from '../platform/database.js';
-import { accountRef, fetchAccount, syncClaims } from './accounts.js';
+import { accountRef, fetchAccount, syncClaims } from '../directory/accounts.js';
 import { checkMayCreateCompany } from './founders.js';
-import { lookUpInviteCode, prepareInviteCode } from './inviteCodes.js';
+import { lookUpInviteCode, prepareInviteCode } from '../directory/inviteCodes.js';
 
 /** Resolves to the id that the account gets: a new one, if what the record holds was sent to others. */
 async function claimRecord(context, record, account) {
@@ -65,9 +65,9 @@ export const createCompany = action(
       }
       const invite = { companyId, target: 'company', code: companyCode };
       const reserveCode = await prepareInviteCode(transaction, invite);
-      const storeAllowance = await prepareFirstAllowance(transaction, company, account);
+      const firstWrites = await askAreas('prepareCompany', transaction, company, account);
       reserveCode();
-      storeAllowance();
+      for (const write of firstWrites) write();
       transaction.create(
         company,
         newCompany({ name: companyName, ...region, createdAt: serverTime() }),

@@ -1,4 +1,4 @@
-import { parseContact } from '@muster/domain/auth/contact';
+import { parseContact } from '@muster/domain/directory/contact';
 import { requestCodeSchema, verifyCodeSchema } from '@muster/domain/auth/schemas';
 import { SIGN_IN_CODE } from '@muster/domain/auth/signInCode';
 import { Refusal } from '@muster/domain/refusal';
@@ -8,7 +8,7 @@ import { Alerter, mayDial } from '../delivery/alerter.js';
 import { Mailer } from '../delivery/mailer.js';
 import { action } from '../platform/callable.js';
 import { logFailure, logWarning } from '../platform/log.js';
-import { findOrCreateAccount, syncClaims } from './accounts.js';
+import { findOrCreateAccount, syncClaims } from '../directory/accounts.js';
 import { issueCode, redeemCode } from './codes.js';
 
 const smsRefusal = (cause) => new Refusal(`${cause} Use your email instead.`, { field: 'contact' });

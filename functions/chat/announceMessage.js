@@ -2,7 +2,7 @@
 // claims the message's push, and a mark is stored once the push has gone.
 import { directConversation, previewOf } from '@muster/domain/chat/conversation';
 import { DAY, MINUTE } from '@muster/domain/time';
-import { pushMessage } from '../notifications/pushMessage.js';
+import { pushMessage } from './pushMessage.js';
 import {
   companyRef,
   fetchRowsById,

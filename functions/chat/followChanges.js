@@ -1,8 +1,8 @@
 // Triggers repeat and come in any order, so each of these copies what is stored now.
 import { previewOf, RECALLS_LISTED } from '@muster/domain/chat/conversation';
 import { FieldPath, FieldValue } from 'firebase-admin/firestore';
-import { withdrawAlerts } from '../alerts/endAlerts.js';
 import { dropMediaUnlessUsed } from '../media/store.js';
+import { askAreas } from '../platform/areas.js';
 import { companyRef, fetchRow, inTransaction, serverTime } from '../platform/database.js';
 
 const messageRef = ({ companyId, conversationId, messageId }) =>
@@ -38,7 +38,7 @@ export async function followEditOrRecall(params, before, after) {
   if (!after.recalled) return;
 
   const company = companyRef(params.companyId);
-  await withdrawAlerts(company, after);
+  await askAreas('onRecall', company, after);
   if (before.mediaUrl) await dropMediaUnlessUsed(company, before.mediaUrl);
 }
 

@@ -1,6 +1,6 @@
 import { newConversation } from '@muster/domain/chat/conversation';
 import { createGroupSchema } from '@muster/domain/chat/schemas';
-import { prepareInviteCode } from '../auth/inviteCodes.js';
+import { prepareInviteCode } from '../directory/inviteCodes.js';
 import { fetchActiveMembers } from '../directory/members.js';
 import { action } from '../platform/callable.js';
 import { fetchRow, inTransaction, serverTime } from '../platform/database.js';

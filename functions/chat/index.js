@@ -1,10 +1,13 @@
 import { toRow } from '@muster/domain/storedTimes';
+import { declareArea } from '../platform/areas.js';
 import { areaCallable } from '../platform/callable.js';
 import { onDocumentCreated, onDocumentUpdated, onDocumentWritten } from '../platform/triggers.js';
-import { announceMessage } from './announceMessage.js';
+import { announceMessage, announceAgain } from './announceMessage.js';
 import { followEditOrRecall, followReaction } from './followChanges.js';
 import { createGroup } from './groups.js';
 import { remindUnread } from './remindUnread.js';
+import { countByChat } from './unread.js';
+import { describeUnseenMessage } from './unseen.js';
 
 const MESSAGE_PATH = 'companies/{companyId}/conversations/{conversationId}/messages/{messageId}';
 
@@ -24,3 +27,9 @@ export const onReactionWritten = onDocumentWritten(
   { document: `${MESSAGE_PATH}/reactions/{memberId}` },
   ({ params }) => followReaction(params),
 );
+
+declareArea({
+  jobs: { announceAgain },
+  countUnread: countByChat,
+  describeUnseen: describeUnseenMessage,
+});

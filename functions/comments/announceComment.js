@@ -1,13 +1,8 @@
+import { partiesOf } from '@muster/domain/recordKinds';
 import { excerpt } from '@muster/domain/text';
 import { fetchMember } from '../directory/members.js';
 import { notifyNow } from '../notifications/notifyNow.js';
 import { companyRef, fetchRow } from '../platform/database.js';
-
-const PARTIES = {
-  report: ({ authorId, recipientId }) => [authorId, recipientId],
-  task: ({ creatorId, assigneeIds }) => [creatorId, ...assigneeIds],
-  request: ({ memberId, approverId }) => [memberId, approverId],
-};
 
 export async function announceComment(companyId, { id, parentType, parentId, authorId, text }) {
   const company = companyRef(companyId);
@@ -21,7 +16,7 @@ export async function announceComment(companyId, { id, parentType, parentId, aut
   await notifyNow({
     companyId,
     key: `comment-${id}`,
-    memberIds: PARTIES[parentType](parent).filter((memberId) => memberId !== authorId),
+    memberIds: partiesOf(parents, parent).filter((memberId) => memberId !== authorId),
     kind: parents,
     title: `${author.name} commented on a ${parentType}`,
     body: excerpt(text, 120),

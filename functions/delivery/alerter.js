@@ -1,4 +1,4 @@
-import { countryOfPhone } from '@muster/domain/auth/contact';
+import { countryOfPhone } from '@muster/domain/directory/contact';
 import { listSetting } from '../platform/settings.js';
 import { postToGateway } from './gateway.js';
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { ALERT_STATUSES } from '@muster/domain/alerts/status';
+import { ALERT_STATUSES } from '@muster/domain/dialStatus';
 import { SECOND } from '@muster/domain/time';
 import Joi from 'joi';
 import { Webhook, WebhookVerificationError } from 'standardwebhooks';

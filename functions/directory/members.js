@@ -1,4 +1,4 @@
-import { CONTACT_KINDS } from '@muster/domain/auth/contact';
+import { CONTACT_KINDS } from '@muster/domain/directory/contact';
 import { LIMITS } from '@muster/domain/limits';
 import { Refusal } from '@muster/domain/refusal';
 import { formatCount } from '@muster/domain/text';

@@ -2,6 +2,7 @@ import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import Joi from 'joi';
 import { isCurrency } from './currencies.js';
+import { INVITE_CODE_LENGTH, INVITE_CODE_PATTERN } from './inviteCode.js';
 import { parseAmount } from './money.js';
 
 export const dateField = Joi.string()
@@ -52,3 +53,25 @@ export const isFilledIn = (field, value) => !field.required().validate(value).er
 export const keyOf = (labels) => Joi.valid(...Object.keys(labels));
 
 export const fileFormatField = Joi.valid('csv', 'xlsx');
+
+export const countryField = Joi.string()
+  .uppercase()
+  .pattern(/^[A-Z]{2}$/)
+  .label('Country');
+
+export const timeZoneField = Joi.string()
+  .custom((timeZone) => new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone)
+  .label('Time zone');
+
+export const regionFields = {
+  country: countryField.required(),
+  currency: currencyField.required(),
+  timeZone: timeZoneField.required(),
+};
+
+export const inviteCodeField = Joi.string()
+  .replace(/[\s-]/g, '')
+  .uppercase()
+  .pattern(INVITE_CODE_PATTERN)
+  .message(`An invite code has ${INVITE_CODE_LENGTH} letters and digits, with no 0, O, 1 or I.`)
+  .label('Invite code');

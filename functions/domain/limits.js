@@ -16,7 +16,6 @@ export const LIMITS = {
   urgentRecipients: 500,
   recordPhotos: 9,
   reportClips: 3,
-  taskAssignees: 200,
   absenceDays: 366,
   amount: 1e12,
   // Five for each character that a sales record is searched by.

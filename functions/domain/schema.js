@@ -20,6 +20,8 @@ export const nameField = Joi.string()
 
 export const textField = Joi.string().trim().max(LIMITS.textLength);
 
+export const noInput = Joi.object({});
+
 /** Returns the cleaned value, or throws a Refusal that names the first bad field. */
 export function validate(schema, input) {
   const { value, error } = schema.validate(input, VALIDATION_OPTIONS);

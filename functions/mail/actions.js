@@ -1,4 +1,4 @@
-import { noInput } from '@muster/domain/auth/schemas';
+import { noInput } from '@muster/domain/schema';
 import { linkMailboxSchema } from '@muster/domain/mail/schemas';
 import { HOUR } from '@muster/domain/time';
 import { action } from '../platform/callable.js';

@@ -1,5 +1,7 @@
+import { declareArea } from '../platform/areas.js';
 import { areaCallable } from '../platform/callable.js';
 import { scheduled } from '../platform/schedule.js';
+import { unlinkMailboxOf } from './accounts.js';
 import { link, sync, unlink } from './actions.js';
 import { syncAllAccounts } from './sync.js';
 
@@ -11,3 +13,8 @@ export const pollMailboxes = scheduled(
   { everyMinutes: 5, timeoutSeconds: 290, secrets },
   syncAllAccounts,
 );
+
+declareArea({
+  onMemberChange: (company, { id }, { hasChanged }) =>
+    hasChanged('active') && unlinkMailboxOf(company, id),
+});

@@ -1,12 +1,15 @@
 import { accountOn } from '@muster/domain/attendance/account';
-import { workplaceOf } from '@muster/domain/attendance/workplaces';
+import { formatMinutes } from '@muster/domain/attendance/days';
+import { workplaceOf } from '@muster/domain/directory/workplaces';
 import { datesBetween, instantOf } from '@muster/domain/calendar';
-import { draftReport, MOST_DRAFTED } from '@muster/domain/reports/draft';
 import { shiftPeriod, spanOfPeriod } from '@muster/domain/reports/periods';
 import { periodSchema } from '@muster/domain/reports/schemas';
 import { fetchFacts } from '../attendance/facts.js';
+import { declared } from '../platform/areas.js';
 import { action } from '../platform/callable.js';
 import { fetchRow, fetchRows, timestamp } from '../platform/database.js';
+
+const MOST_DRAFTED = 12;
 
 async function fetchMinutesWorked(company, member, span) {
   const facts = await fetchFacts(company, member, span);
@@ -24,22 +27,21 @@ export const draft = action(
     const [first, next] = [period.periodStart, shiftPeriod(period, 1)];
     const [start, end] = [first, next].map((date) => timestamp(instantOf(date, '00:00', timeZone)));
 
-    const mine = (collection, field, operator = '==') =>
-      company.collection(collection).where(field, operator, caller.id);
-    const inPeriod = (query, field) =>
-      fetchRows(
-        query
-          .where(field, '>=', start)
-          .where(field, '<', end)
-          .orderBy(field)
-          .limit(MOST_DRAFTED + 1),
+    async function listOf({ heading, queryOf, timeField, lineOf }) {
+      const inPeriod = queryOf(company, caller.id)
+        .where(timeField, '>=', start)
+        .where(timeField, '<', end);
+      const rows = await fetchRows(inPeriod.orderBy(timeField).limit(MOST_DRAFTED + 1));
+      const lines = rows.map(
+        (row, index) => `- ${index < MOST_DRAFTED ? lineOf(row) : 'and more'}`,
       );
-    const [tasks, leads, orders, minutes] = await Promise.all([
-      inPeriod(mine('tasks', 'assigneeIds', 'array-contains'), 'doneAt'),
-      inPeriod(mine('leads', 'ownerId'), 'createdAt'),
-      inPeriod(mine('orders', 'ownerId').where('status', '==', 'won'), 'closedAt'),
+      return rows.length > 0 && [`${heading}:`, ...lines].join('\n');
+    }
+    const [minutes, ...lists] = await Promise.all([
       fetchMinutesWorked(company, caller, spanOfPeriod(period)),
+      ...(await declared('achievements')).map(listOf),
     ]);
-    return { text: draftReport({ tasks, leads, orders, minutes }) };
+    const parts = [...lists, minutes > 0 && `Worked ${formatMinutes(minutes)}.`];
+    return { text: parts.filter(Boolean).join('\n\n') };
   },
 );

@@ -1,8 +1,10 @@
 import { toRow } from '@muster/domain/storedTimes';
+import { declareArea } from '../platform/areas.js';
 import { areaCallable } from '../platform/callable.js';
 import { onDocumentWritten } from '../platform/triggers.js';
 import { announceReport, markRead } from './delivery.js';
 import { draft } from './draft.js';
+import { returnUnreadReports } from './handover.js';
 import { listMissing, remindMissing } from './missing.js';
 
 const document = 'companies/{companyId}/reports/{reportId}';
@@ -15,3 +17,5 @@ export const onReportWritten = onDocumentWritten({ document }, async ({ params, 
   if (isNewRevision)
     await announceReport(params.companyId, toRow(data.after), data.before.get('recipientId'));
 });
+
+declareArea({ handover: { pass: returnUnreadReports } });

@@ -1,10 +1,11 @@
 // What leave and trips change elsewhere. Each `prepare…` reads and may refuse, and resolves to a
 // function that makes the writes for the request's new status.
+import { isAbsence } from '@muster/domain/attendance/absences';
 import { workingDaysIn } from '@muster/domain/attendance/schedule';
 import { withStep } from '@muster/domain/history';
 import { indexById } from '@muster/domain/lists';
 import { Refusal } from '@muster/domain/refusal';
-import { obstacleToShortening, shortenedBy } from '@muster/domain/requests/absence';
+import { obstacleToShortening, shortenedBy } from '@muster/domain/spans';
 import { REQUEST_KINDS } from '@muster/domain/requests/kinds';
 import { timesOf } from '@muster/domain/requests/request';
 import { publishAbsence, withdrawAbsence } from '../attendance/away.js';
@@ -55,7 +56,6 @@ export async function prepareShortening(company, request, transaction) {
 
 /** `{ days }` for each request. They are counted when asked for, so they follow a later holiday. */
 export async function fetchWorkingDays(company, requests) {
-  const isAbsence = ({ kind }) => REQUEST_KINDS[kind].isAbsence;
   const memberIds = new Set(requests.filter(isAbsence).map(({ memberId }) => memberId));
   const [companyRow, members] = await Promise.all([
     fetchRow(company),

@@ -1,14 +1,15 @@
+import { isAbsence } from '@muster/domain/attendance/absences';
 import { workplaceAt } from '@muster/domain/attendance/pastWorkplaces';
 import { workingDaysIn } from '@muster/domain/attendance/schedule';
 import { dateAt, datesBetween, endOfMonth } from '@muster/domain/calendar';
 import { indexById } from '@muster/domain/lists';
-import { spanOfMonth } from '@muster/domain/requests/absence';
-import { REQUEST_KINDS, spanOf } from '@muster/domain/requests/kinds';
+import { spanOfMonth, spanOf } from '@muster/domain/spans';
+import { REQUEST_KINDS } from '@muster/domain/requests/kinds';
 import { exportRequestsSchema } from '@muster/domain/requests/schemas';
 import { action } from '../platform/callable.js';
 import { fetchRow, fetchRowsById } from '../platform/database.js';
 import { tableFile } from '../platform/tableFile.js';
-import { fetchRequestsDuring } from './during.js';
+import { fetchRequestsDuring } from '../attendance/requestsDuring.js';
 
 const COLUMNS = [
   'Name',
@@ -64,9 +65,7 @@ export const exportMonth = action(
         fields.leaveType ?? fields.category ?? fields.destination ?? '',
         span.startDate,
         span.endDate,
-        REQUEST_KINDS[kind].isAbsence
-          ? workingDaysIn(span, { member, company: settings }, dates)
-          : '',
+        isAbsence({ kind }) ? workingDaysIn(span, { member, company: settings }, dates) : '',
         claimed,
         (claimed ?? estimated) && currency,
         status,

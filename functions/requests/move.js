@@ -2,8 +2,8 @@ import { withStep } from '@muster/domain/history';
 import { Refusal } from '@muster/domain/refusal';
 import { moveRequestSchema } from '@muster/domain/requests/schemas';
 import { obstacleTo, REQUEST_STATUSES } from '@muster/domain/requests/statuses';
-import { joinLiveRollCalls } from '../alerts/roll.js';
 import { settleNotices } from '../notifications/settle.js';
+import { askAreas } from '../platform/areas.js';
 import { action } from '../platform/callable.js';
 import { fetchRow, inTransaction, serverTime, stored } from '../platform/database.js';
 import { prepareEffects } from './effects.js';
@@ -43,6 +43,6 @@ export const move = action({ schema: moveRequestSchema }, async (call) => {
   const request = await inTransaction((transaction) => applyMove(transaction, call));
   const { company, caller } = call;
   await settleNotices(company, requestPath(request), { actorId: caller.id, isClosed: true });
-  if (request.kind === 'correction') await joinLiveRollCalls(company, request.memberId);
+  if (request.kind === 'correction') await askAreas('onArrival', company, request.memberId);
   if (changesWhoDecides(request)) await rerouteRequests(company, request.memberId);
 });

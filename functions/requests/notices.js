@@ -1,5 +1,5 @@
-import { formatSpan } from '@muster/domain/requests/absence';
-import { REQUEST_KINDS, spanOf } from '@muster/domain/requests/kinds';
+import { formatSpan, spanOf } from '@muster/domain/spans';
+import { REQUEST_KINDS } from '@muster/domain/requests/kinds';
 import { notify } from '../notifications/notify.js';
 
 export const requestPath = ({ id }) => `/requests/${id}`;

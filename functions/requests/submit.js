@@ -1,9 +1,9 @@
+import { isAbsence } from '@muster/domain/attendance/absences';
 import { workingDaysIn } from '@muster/domain/attendance/schedule';
 import { currencyField } from '@muster/domain/fields';
 import { hasStep, withStep } from '@muster/domain/history';
 import { Refusal } from '@muster/domain/refusal';
-import { formatSpan, overlaps } from '@muster/domain/requests/absence';
-import { REQUEST_KINDS, spanOf } from '@muster/domain/requests/kinds';
+import { formatSpan, overlaps, spanOf } from '@muster/domain/spans';
 import { newRequest } from '@muster/domain/requests/request';
 import { submitRequestSchema } from '@muster/domain/requests/schemas';
 import { validate } from '@muster/domain/schema';
@@ -30,7 +30,7 @@ async function refuseOverlap(company, request, transaction) {
     .where('status', 'in', ['pending', 'approved'])
     .where('endAt', '>', timestamp(request.startAt - DAY));
   const clash = (await fetchRows(nearby, transaction)).find(
-    (other) => REQUEST_KINDS[other.kind].isAbsence && overlaps(spanOf(other), spanOf(request)),
+    (other) => isAbsence(other) && overlaps(spanOf(other), spanOf(request)),
   );
   if (clash)
     throw new Refusal(
@@ -59,7 +59,7 @@ export const submit = action(
         throw new Refusal('This request was already sent. Withdraw it, and send a new one.');
       if (draft.currency !== companyRow.currency) validate(currencyField, draft.currency);
       refuseBadDates(draft, { member: caller, company: companyRow });
-      if (REQUEST_KINDS[draft.kind].isAbsence) await refuseOverlap(company, draft, transaction);
+      if (isAbsence(draft)) await refuseOverlap(company, draft, transaction);
       if (draft.fields.deputyId) await fetchActiveMembers(company, [draft.fields.deputyId]);
       // Only for its refusals: what could not be approved is not sent.
       await prepareEffects(company, { ...draft, id: requestId }, transaction);

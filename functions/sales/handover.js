@@ -1,9 +1,14 @@
 import { fetchHeir } from '../directory/heirs.js';
 import { notify } from '../notifications/notify.js';
-import { fetchRow, inTransaction } from '../platform/database.js';
+import { fetchCount, fetchRow, inTransaction } from '../platform/database.js';
 import { ownedBy, rebuildSummary, summaryRef } from './summaries.js';
 
 const RECORDS_PER_COMMIT = 400;
+
+export async function countSales(company, memberId) {
+  const count = async (name) => [name, await fetchCount(ownedBy(company, name, memberId))];
+  return Object.fromEntries(await Promise.all(['leads', 'customers', 'orders'].map(count)));
+}
 
 /** Resolves to whether more may be left. */
 const passPage = (company, member, kind, query) =>

@@ -1,10 +1,15 @@
+import { formatMoney } from '@muster/domain/money';
 import { toRow } from '@muster/domain/storedTimes';
+import { declareArea } from '../platform/areas.js';
 import { areaCallable } from '../platform/callable.js';
 import { companyRef } from '../platform/database.js';
 import { onDocumentWritten } from '../platform/triggers.js';
 import { convertLead, renameInOrders } from './customers.js';
 import { exportList } from './exportList.js';
-import { recountLeads, totalWonOrders } from './summaries.js';
+import { countSales, handOverSales } from './handover.js';
+import jobs, { followTimeZone } from './jobs.js';
+import { recountLeads, totalWonOrders, ownedBy } from './summaries.js';
+import tables from './tables.js';
 
 /** Calls `update(company, versions)` with a record as it was and is, when one of `fields` changes. */
 const onChangeOf = (collection, fields, update) =>
@@ -29,3 +34,26 @@ export const onOrderWritten = onChangeOf(
   ['status', 'amount', 'currency', 'closedAt'],
   totalWonOrders,
 );
+
+declareArea({
+  jobs,
+  tables,
+  handover: { count: countSales, pass: handOverSales },
+  onCompanyChange: followTimeZone,
+  achievements: [
+    {
+      heading: 'New leads',
+      queryOf: (company, memberId) => ownedBy(company, 'leads', memberId),
+      timeField: 'createdAt',
+      lineOf: ({ name, company }) => [name, company].filter(Boolean).join(', '),
+    },
+    {
+      heading: 'Won',
+      queryOf: (company, memberId) =>
+        ownedBy(company, 'orders', memberId).where('status', '==', 'won'),
+      timeField: 'closedAt',
+      lineOf: ({ customerName, amount, currency }) =>
+        `${customerName}, ${formatMoney(amount, currency)}`,
+    },
+  ],
+});

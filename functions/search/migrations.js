@@ -1,12 +1,11 @@
-import { recordTerms, SEARCHED_COLLECTIONS } from '@muster/domain/search/records';
-import { assignedTo } from '@muster/domain/tasks/task';
+import { RECORD_KINDS } from '@muster/domain/recordKinds';
+import { recordTerms } from '@muster/domain/search/records';
 
-/** Format 1 had other terms for sales than for the office, and kept a task's as the keys of a map. */
-export const recordTermsMigrations = SEARCHED_COLLECTIONS.map((collection) => ({
-  name: `${collection}-terms`,
-  collection,
-  change: (record) => ({
-    terms: recordTerms(collection, record),
-    ...(collection === 'tasks' && assignedTo(record.assigneeIds)),
-  }),
-}));
+/** Format 1 had two search engines, and three shapes of terms. */
+export const recordTermsMigrations = Object.keys(RECORD_KINDS)
+  .filter((collection) => RECORD_KINDS[collection].textsOf)
+  .map((collection) => ({
+    name: `${collection}-terms`,
+    collection,
+    change: (record) => ({ terms: recordTerms(collection, record) }),
+  }));

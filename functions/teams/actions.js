@@ -10,7 +10,7 @@ import {
   renameGroupSchema,
   teamCodeSchema,
 } from '@muster/domain/teams/schemas';
-import { lookUpInviteCode, prepareInviteCode } from '../auth/inviteCodes.js';
+import { lookUpInviteCode, prepareInviteCode } from '../directory/inviteCodes.js';
 import { startGroup } from '../chat/groups.js';
 import { fetchActiveMembers, fetchMember } from '../directory/members.js';
 import { action, denied } from '../platform/callable.js';

@@ -2,7 +2,7 @@ import { LIMITS } from '@muster/domain/limits';
 import { chunk } from '@muster/domain/lists';
 import { Refusal } from '@muster/domain/refusal';
 import { formatCount } from '@muster/domain/text';
-import { prepareFreshCode } from '../auth/inviteCodes.js';
+import { prepareFreshCode } from '../directory/inviteCodes.js';
 import { postSystemMessage } from '../chat/systemMessages.js';
 import { fetchSuccessor } from '../directory/heirs.js';
 import {

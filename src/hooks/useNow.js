@@ -1,9 +1,9 @@
 import { dateAt } from '@muster/domain/calendar';
 import { useEffect, useState } from 'react';
 import { watchClock } from '../services/device/clock';
-import { useWorkplace } from './attendance/useWorkplace';
+import { useWorkplace } from './directory/useWorkplace';
 
-/** The time, for what changes by itself, such as a task becoming overdue. */
+/** The time, for what changes by itself, such as what becomes overdue. */
 export function useNow() {
   const [now, setNow] = useState(Date.now);
   useEffect(() => watchClock(() => setNow(Date.now())), []);

@@ -7,7 +7,7 @@ let loadedScreens = null;
 
 // One bundle for all of them: Metro would load what several bundles share before the first paint.
 export async function loadLaterScreens() {
-  loadedScreens ??= await import('../screens').catch(reloadIfRedeployed);
+  loadedScreens ??= await import('./laterScreens').catch(reloadIfRedeployed);
   return loadedScreens;
 }
 
@@ -23,11 +23,11 @@ export function laterScreen(name, Fallback = SkeletonRows) {
 
     if (!screens) return <Fallback />;
 
-    const { PaperTheme, [`${name}Screen`]: Screen } = screens;
+    const Screen = screens.SCREENS[name];
     return (
-      <PaperTheme>
+      <screens.LaterFrame>
         <Screen {...props} />
-      </PaperTheme>
+      </screens.LaterFrame>
     );
   };
 }

@@ -1,21 +1,33 @@
-// Screens that load after the first paint. A route named `Name` shows `NameScreen`.
-export { default as PaperTheme } from '../components/common/PaperTheme';
-export * from './auth';
-export * from './chat';
-export * from './directory';
-export * from './me';
-export * from './work';
-export * from './admin';
-export * from './teams';
-export * from './notifications';
-export * from './alerts';
-export { default as BackgroundScreen } from './BackgroundScreen';
-export * from './mail';
-export * from './reports';
-export * from './tasks';
-export * from './announcements';
-export * from './requests';
-export * from './sales';
-export * from './attendance';
-export * from './search';
-export * from './outbox';
+// What each area adds to the app. It loads after the first paint. Every part is optional.
+//
+// - `screens`: by the name of their route.
+// - `order`: its place among the areas, wherever their parts are listed.
+// - `tiles`: its mini apps, as `{ id, name, icon, tone, route, order, isFor(me, company) }`.
+// - `useNeeds()`: `{ needs, status }`, its rows in Needs you. See hooks/work/useNeeds.js.
+// - `TodayCard`: what it shows below them.
+// - `records`: by collection, `{ label, render(record, { me, now }), useSources() }` for search. The
+//   sources are the params of the queries that are `asked`, and the lists that the device has `kept`.
+// - `unsent`: by collection, `(item, id)` gives the props of an UnsentItem, or a `Row` of its own.
+// - `noticeKinds`: by kind, `{ icon, tone }`. One with a `title` can be silenced.
+// - `messageOffers`: entries in a message's menu, as `{ icon, title, tone, route, isFor(me, message) }`.
+// - `Background`: runs, or shows above the panes, whichever screen is open.
+//
+// One area each supplies `availability`, `unread`, `PostInChats` and `BringColleagues` to those below it.
+export { default as admin } from './admin';
+export { default as alerts } from './alerts';
+export { default as announcements } from './announcements';
+export { default as attendance } from './attendance';
+export { default as auth } from './auth';
+export { default as chat } from './chat';
+export { default as comments } from './comments';
+export { default as directory } from './directory';
+export { default as mail } from './mail';
+export { default as me } from './me';
+export { default as notifications } from './notifications';
+export { default as reports } from './reports';
+export { default as requests } from './requests';
+export { default as sales } from './sales';
+export { default as search } from './search';
+export { default as tasks } from './tasks';
+export { default as teams } from './teams';
+export { default as work } from './work';

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { editableFields } from '@muster/domain/admin/memberChanges';
+import { editableFields } from '@muster/domain/directory/memberChanges';
 import { outlineDepartments } from '@muster/domain/directory/departments';
 import { expect, test } from '@playwright/test';
 import { getAuth } from 'firebase-admin/auth';
 import { addTeam } from '../../dev/data/teams.js';
-import { retire } from '../../functions/admin/removal.js';
+import { retire } from '../../functions/directory/removal.js';
 import { fetchDepartments } from '../../functions/directory/departments.js';
 import { fetchRow, inTransaction } from '../../functions/platform/database.js';
 import { runJobsOf } from '../support/jobs.js';

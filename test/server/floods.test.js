@@ -4,7 +4,7 @@ import { uniqueSuffix } from '../../dev/data/company.js';
 import { deliveriesTo } from '../../dev/drive/backend.js';
 import { sendUrgent } from '../../functions/alerts/sendUrgent.js';
 import { issueCode, redeemCode } from '../../functions/auth/codes.js';
-import { lookUpInviteCode } from '../../functions/auth/inviteCodes.js';
+import { lookUpInviteCode } from '../../functions/directory/inviteCodes.js';
 import { requestCode } from '../../functions/auth/signIn.js';
 import { addShift } from '../support/alerts.js';
 import { newEmail } from '../support/organisation.js';

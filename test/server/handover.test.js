@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { HANDOVER_KINDS } from '@muster/domain/admin/handover';
-import { editableFields } from '@muster/domain/admin/memberChanges';
+import { HANDOVER_KINDS } from '@muster/domain/recordKinds';
+import { editableFields } from '@muster/domain/directory/memberChanges';
 import { expect, test } from '@playwright/test';
 import { storeAll } from '../../dev/data/company.js';
 import { taskOf } from '../../dev/data/office.js';
 import { leadOf } from '../../dev/data/sales.js';
 import { callerFor } from '../../dev/drive/backend.js';
-import { fetchIdsWithPrivateItems } from '../../functions/admin/reissue.js';
-import { retire } from '../../functions/admin/removal.js';
+import { fetchIdsWithPrivateItems } from '../../functions/directory/reissue.js';
+import { retire } from '../../functions/directory/removal.js';
 import { fetchRow, fetchRows, inTransaction } from '../../functions/platform/database.js';
 import { rerouteRequests } from '../../functions/requests/reroute.js';
 import { summaryRef } from '../../functions/sales/summaries.js';

@@ -1,4 +1,4 @@
-import { editableFields } from '@muster/domain/admin/memberChanges';
+import { editableFields } from '@muster/domain/directory/memberChanges';
 import { expect, test } from '@playwright/test';
 import { staffSheetOf } from '../../dev/data/admin.js';
 import { addChat } from '../../dev/data/chat.js';

@@ -18,7 +18,7 @@ import { deliverBroadcast } from '../../functions/notifications/deliverBroadcast
 import { forgetDevicesOf } from '../../functions/notifications/devices.js';
 import { notify } from '../../functions/notifications/notify.js';
 import { push } from '../../functions/notifications/push.js';
-import { pushMessage } from '../../functions/notifications/pushMessage.js';
+import { pushMessage } from '../../functions/chat/pushMessage.js';
 import { fetchRow, fetchRows, inTransaction } from '../../functions/platform/database.js';
 import { addCrew } from '../support/chat.js';
 import { runJobsOf } from '../support/jobs.js';

@@ -3,9 +3,8 @@ import { createPeopleSearch } from '@muster/domain/directory/search';
 import { expect, test } from '@playwright/test';
 import { staffSheetOf } from '../../dev/data/admin.js';
 import { callAsStranger, callerByCode, catchCode } from '../../dev/drive/backend.js';
-import jobs from '../../functions/admin/jobs.js';
-import { importRef } from '../../functions/admin/staff/importState.js';
-import { storeSteps } from '../../functions/admin/staff/importSteps.js';
+import { finishImport, storeSteps } from '../../functions/admin/staff/importSteps.js';
+import { importRef } from '../../functions/directory/importState.js';
 import { fetchPlan } from '../../functions/admin/staff/plan.js';
 import {
   addAnnsCompany,
@@ -191,8 +190,8 @@ test('an import that was cut off holds other changes back until its job has fini
   await expect(addSales()).rejects.toThrow('import is running');
 
   const job = { companyId: company.id };
-  await jobs.finishImport(job);
-  await jobs.finishImport(job);
+  await finishImport(job);
+  await finishImport(job);
   expect(await storedMembers(company)).toHaveLength(2);
   await addSales();
 });

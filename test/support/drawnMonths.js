@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { accountOn } from '@muster/domain/attendance/account';
 import { shiftOn } from '@muster/domain/attendance/shifts';
-import { workplaceNamed, workplaceOf } from '@muster/domain/attendance/workplaces';
+import { workplaceNamed, workplaceOf } from '@muster/domain/directory/workplaces';
 import { addDays, clockAt, dateAt, instantOf, startOfMonth } from '@muster/domain/calendar';
 import { Refusal } from '@muster/domain/refusal';
 import { kindThatShortens } from '@muster/domain/requests/kinds';

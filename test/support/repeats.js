@@ -10,7 +10,7 @@ import { untilTriggersIdle } from '../../dev/drive/triggers.js';
 import { reportStatus } from '../../dev/fakes/gateway.js';
 import { functionUrl } from '../../dev/stack/settings.js';
 import { attemptIdOf } from '../../functions/alerts/outcome.js';
-import { JOB_HANDLERS } from '../../functions/jobs.js';
+import { loadJobHandlers } from '../../functions/platform/sweep.js';
 import { linkMailboxOf, mailAccountRef, unlinkMailboxOf } from '../../functions/mail/accounts.js';
 import { syncAccount } from '../../functions/mail/sync.js';
 import { database, fetchRow, fetchRows, stored } from '../../functions/platform/database.js';
@@ -240,7 +240,7 @@ export const REPEATS = {
       now: Date.now() + 3 * MINUTE,
     };
     // As if two sweeps had each died after the work, and left its job behind.
-    await Promise.all([job, job].map(JOB_HANDLERS.escalateAlerts));
+    await Promise.all([job, job].map((await loadJobHandlers()).escalateAlerts));
     return {
       events: [7, 8].map((minutes) => Date.now() + minutes * MINUTE),
       run: (now) => runJobsOf(company, now),

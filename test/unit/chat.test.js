@@ -3,7 +3,7 @@ import { EVERYONE, mentionChoices, mentionFields, mentionsIn } from '@muster/dom
 import { readInOrder } from '@muster/domain/chat/reading';
 import { LIMITS } from '@muster/domain/limits';
 import { describeMedia, mediaUrlOf } from '@muster/domain/media/reference';
-import { kindsOfMessage } from '@muster/domain/notifications/messages';
+import { kindsOfMessage } from '@muster/domain/chat/notifications';
 import { searchMessages } from '../../src/services/chat/search';
 import { backend, client } from '../native/support/backend';
 

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { parseContact } from '@muster/domain/auth/contact';
-import { inviteCodeField } from '@muster/domain/auth/schemas';
+import { parseContact } from '@muster/domain/directory/contact';
+import { inviteCodeField } from '@muster/domain/fields';
 import { newConversation } from '@muster/domain/chat/conversation';
 import { audienceOf, departedReadersOf, splitByReceipt } from '@muster/domain/chat/receipts';
 import { drawInviteCode, formatInviteCode } from '@muster/domain/inviteCode';

@@ -4,7 +4,7 @@ import { sampleTrack, segmentsOf, trackDistance } from '@muster/domain/attendanc
 import { chunk } from '@muster/domain/lists';
 import { MINUTE, SECOND } from '@muster/domain/time';
 import fc from 'fast-check';
-import { fitView, pathThrough, tilesOf } from '../../src/utils/mapView';
+import { fitView, pathThrough, tilesOf } from '../../src/components/attendance/mapGeometry';
 import { recordInBatches } from './support/tracks';
 
 const north = (meters, at) => ({ at, lat: meters / METERS_PER_DEGREE, lng: 0 });

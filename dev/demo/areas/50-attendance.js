@@ -1,6 +1,6 @@
 import { shiftOn } from '@muster/domain/attendance/shifts';
 import { dateAt, datesBetween, isWorkingDay } from '@muster/domain/calendar';
-import { absencesOf } from '@muster/domain/requests/kinds';
+import { absencesOf } from '@muster/domain/attendance/absences';
 import { MINUTE } from '@muster/domain/time';
 import { publishAbsence } from '../../../functions/attendance/away.js';
 import { writeMember } from '../../../functions/directory/members.js';

@@ -7,8 +7,8 @@ import { MINUTE } from '@muster/domain/time';
 import { action } from '../../platform/callable.js';
 import { inBatch } from '../../platform/database.js';
 import { scheduleJob } from '../../platform/jobs.js';
-import { audit } from '../audit.js';
-import { beginImport, importRef } from './importState.js';
+import { audit } from '../../directory/audit.js';
+import { beginImport, importRef } from '../../directory/importState.js';
 import { finishImport, storeSteps } from './importSteps.js';
 import { countChanges, describeChanges, fetchPlan } from './plan.js';
 

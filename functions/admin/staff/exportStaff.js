@@ -7,7 +7,7 @@ import { activeMembersOf } from '../../directory/members.js';
 import { action } from '../../platform/callable.js';
 import { fetchRows } from '../../platform/database.js';
 import { tableFile } from '../../platform/tableFile.js';
-import { auditNow } from '../audit.js';
+import { auditNow } from '../../directory/audit.js';
 
 export const exportStaff = action(
   { who: 'admin', schema: exportStaffSchema },

@@ -1,7 +1,7 @@
 // A large import does not fit in one transaction. So its writes are stored as numbered steps first,
 // and once they all are, a job sees to it that each is applied exactly once.
 import { isDeepStrictEqual } from 'node:util';
-import { changedFields } from '@muster/domain/admin/memberChanges';
+import { changedFields } from '@muster/domain/directory/memberChanges';
 import { chainsOf } from '@muster/domain/directory/chain';
 import { invitesAnotherContact, keptOnReissue } from '@muster/domain/directory/contactChanges';
 import { newMember } from '@muster/domain/directory/records';
@@ -10,8 +10,8 @@ import { chainRef } from '../../directory/chains.js';
 import { writeDepartment } from '../../directory/departments.js';
 import { writeMember } from '../../directory/members.js';
 import { companyRef, fetchRow, fetchRows, inTransaction, stored } from '../../platform/database.js';
-import { retireReissued } from '../reissue.js';
-import { importRef } from './importState.js';
+import { retireReissued } from '../../directory/reissue.js';
+import { importRef } from '../../directory/importState.js';
 
 const STEP_LENGTH = 100_000;
 

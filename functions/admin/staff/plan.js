@@ -1,5 +1,5 @@
 import { planImport } from '@muster/domain/admin/importPlan';
-import { changedFields, describeFields, namesOf } from '@muster/domain/admin/memberChanges';
+import { changedFields, describeFields, namesOf } from '@muster/domain/directory/memberChanges';
 import { matchMembers } from '@muster/domain/admin/memberMatches';
 import { byRow } from '@muster/domain/admin/staffRows';
 import { invitesAnotherContact } from '@muster/domain/directory/contactChanges';
@@ -7,7 +7,7 @@ import { outlineDepartments } from '@muster/domain/directory/departments';
 import { fetchEveryoneWithHistory } from '../../directory/contactHistory.js';
 import { fetchDepartments } from '../../directory/departments.js';
 import { fetchRow } from '../../platform/database.js';
-import { fetchIdsWithPrivateItems } from '../reissue.js';
+import { fetchIdsWithPrivateItems } from '../../directory/reissue.js';
 import { readStaffSheet } from './readStaffSheet.js';
 
 const NOTHING = {

@@ -1,4 +1,4 @@
-import { CONTACT_KINDS } from '../auth/contact.js';
+import { CONTACT_KINDS } from '../directory/contact.js';
 import { needsReissue, withContactsChanged } from '../directory/contactChanges.js';
 import { canRunCompany, newMember, staffNumberKey } from '../directory/records.js';
 import { idsInLoops } from '../directory/tree.js';
@@ -6,7 +6,7 @@ import { LIMITS } from '../limits.js';
 import { Refusal } from '../refusal.js';
 import { formatCount } from '../text.js';
 import { planDepartments } from './departmentPlan.js';
-import { changedFields } from './memberChanges.js';
+import { changedFields } from '../directory/memberChanges.js';
 import { createPersonFinder, managerLoop, unclearManager } from './personFinder.js';
 import { byRow } from './staffRows.js';
 

@@ -1,6 +1,6 @@
 // Which member a row of a staff sheet is. Where that is in doubt the row gets a `question`, which is
 // `{ message, choices, answer }`. An answer is a member's id, 'new' or 'skip'.
-import { CONTACT_KINDS } from '../auth/contact.js';
+import { CONTACT_KINDS } from '../directory/contact.js';
 import { contactsOf, staffNumberKey } from '../directory/records.js';
 import { groupBy } from '../groupBy.js';
 import { nameKey } from './personFinder.js';

@@ -1,4 +1,4 @@
-import { parseEmail, parsePhone } from '../auth/contact.js';
+import { parseEmail, parsePhone } from '../directory/contact.js';
 import { staffNumberKey } from '../directory/records.js';
 import { groupBy } from '../groupBy.js';
 import { fold } from '../text.js';

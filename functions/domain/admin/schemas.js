@@ -1,12 +1,11 @@
 import Joi from 'joi';
-import { CONTACT_KINDS, parseEmail, parsePhone } from '../auth/contact.js';
-import { inviteCodeField, regionFields } from '../auth/schemas.js';
+import { CONTACT_KINDS, parseEmail, parsePhone } from '../directory/contact.js';
+import { inviteCodeField, regionFields, fileFormatField } from '../fields.js';
 import { MOST_DEPARTMENTS, PATH_SEPARATOR } from '../directory/departments.js';
-import { fileFormatField } from '../fields.js';
 import { Refusal } from '../refusal.js';
 import { ROLES } from '../roles.js';
 import { clientIdField, idField, nameField } from '../schema.js';
-import { HANDOVER_KINDS } from './handover.js';
+import { HANDOVER_KINDS } from '../recordKinds.js';
 import { STAFF_FIELDS } from './staffFields.js';
 
 const MOST_MOVED_AT_ONCE = 500;

@@ -1,5 +1,5 @@
 // One row of a staff sheet. `cell(field)` gives the text in that field's column.
-import { parseEmail, parsePhone } from '../auth/contact.js';
+import { parseEmail, parsePhone } from '../directory/contact.js';
 import { DEEPEST_DEPARTMENT, PATH_SEPARATOR } from '../directory/departments.js';
 import { plainStaffNumber } from '../directory/records.js';
 import { Refusal } from '../refusal.js';

@@ -1,4 +1,4 @@
-import { CONTACT_KINDS, parseEmail, parsePhone } from '../auth/contact.js';
+import { CONTACT_KINDS, parseEmail, parsePhone } from '../directory/contact.js';
 import { staffNumberKey } from '../directory/records.js';
 import { idsInLoops } from '../directory/tree.js';
 import { groupBy } from '../groupBy.js';

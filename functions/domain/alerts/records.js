@@ -1,3 +1,4 @@
+import { outranks } from '../dialStatus.js';
 import { NO_NEXT_STEP, stepAfter } from './escalation.js';
 
 export const alertIdOf = (sendId, recipientId) => `${sendId}_${recipientId}`;
@@ -47,3 +48,6 @@ export const newAlert = (send, { nextObstacle, ...fields }) => ({
   writeIds: [],
   ...fields,
 });
+
+export const wasReached = (alert) =>
+  triesOf(alert).some(({ status }) => outranks(status, 'failed'));

@@ -1,4 +1,4 @@
-import { workplaceOf, workplacesOf } from '../attendance/workplaces.js';
+import { workplaceOf, workplacesOf } from '../directory/workplaces.js';
 import { hasRole } from '../roles.js';
 
 export const ANSWERS = ['safe', 'help'];

@@ -1,7 +1,7 @@
 // The account of a member's day. Every screen, roll-call and export shows what it says, and works out
 // nothing itself. Its `facts` are `{ member, company, punches, corrections, absences, now }`, where an
 // absence is approved leave or a trip: its `kind` with its span.
-import { halvesOn } from '../requests/absence.js';
+import { halvesOn } from '../spans.js';
 import { applyCorrections, isSamePunch } from './corrections.js';
 import { workplaceOn } from './pastWorkplaces.js';
 import { inOrder, isLateFor, openPunchOf, wasDelayed } from './punches.js';

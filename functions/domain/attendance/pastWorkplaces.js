@@ -4,7 +4,7 @@
 import { dateAt, formatDate } from '../calendar.js';
 import { DAY } from '../time.js';
 import { shiftOn } from './shifts.js';
-import { MAIN_WORKPLACE, workplaceNamed } from './workplaces.js';
+import { MAIN_WORKPLACE, workplaceNamed } from '../directory/workplaces.js';
 
 /** A member's workplace as it was at `timeIn(workplace)`. */
 function workplaceThen(member, company, timeIn) {

@@ -2,7 +2,7 @@ import { isWorkingDay } from '../calendar.js';
 import { HOUR, MINUTE } from '../time.js';
 import { distanceBetween } from './geo.js';
 import { shiftAt } from './shifts.js';
-import { officeOf } from './workplaces.js';
+import { officeOf } from '../directory/workplaces.js';
 
 /** After this, a clock-in with no clock-out was forgotten, and a track is stopped. */
 export const LONGEST_SHIFT = 16 * HOUR;

@@ -1,5 +1,5 @@
 import { datesBetween, isWorkingDay } from '../calendar.js';
-import { halvesOn } from '../requests/absence.js';
+import { halvesOn } from '../spans.js';
 import { workplaceOn } from './pastWorkplaces.js';
 import { shiftOn } from './shifts.js';
 

@@ -1,6 +1,5 @@
 import Joi from 'joi';
-import { timeZoneField } from '../auth/schemas.js';
-import { clockField, dateField, fileFormatField, monthField } from '../fields.js';
+import { timeZoneField, clockField, dateField, fileFormatField, monthField } from '../fields.js';
 import { LIMITS } from '../limits.js';
 import { clientIdField, idField, nameField, textField } from '../schema.js';
 import { parseCoordinates } from './coordinates.js';

@@ -1,10 +1,10 @@
-import { halvesOn } from '../requests/absence.js';
+import { halvesOn } from '../spans.js';
 import { accountOn, isLate } from './account.js';
 import { applyCorrections } from './corrections.js';
 import { workplaceAt } from './pastWorkplaces.js';
 import { judgePunch, openPunchOf } from './punches.js';
 import { datesAround, middleOf, shiftAt, shiftOn } from './shifts.js';
-import { lacksLocation, workplaceOf } from './workplaces.js';
+import { lacksLocation, workplaceOf } from '../directory/workplaces.js';
 
 /** In order, the dates that anyone's current day can have, at workplaces with these hours. */
 export function currentDates(now, workplaces) {

@@ -1,30 +1,7 @@
 import Joi from 'joi';
-import { currencyField } from '../fields.js';
-import { INVITE_CODE_LENGTH, INVITE_CODE_PATTERN } from '../inviteCode.js';
+import { countryField, inviteCodeField, regionFields } from '../fields.js';
 import { clientIdField, idField, nameField } from '../schema.js';
 import { SIGN_IN_CODE } from './signInCode.js';
-
-const countryField = Joi.string()
-  .uppercase()
-  .pattern(/^[A-Z]{2}$/)
-  .label('Country');
-
-export const timeZoneField = Joi.string()
-  .custom((timeZone) => new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone)
-  .label('Time zone');
-
-export const regionFields = {
-  country: countryField.required(),
-  currency: currencyField.required(),
-  timeZone: timeZoneField.required(),
-};
-
-export const inviteCodeField = Joi.string()
-  .replace(/[\s-]/g, '')
-  .uppercase()
-  .pattern(INVITE_CODE_PATTERN)
-  .message(`An invite code has ${INVITE_CODE_LENGTH} letters and digits, with no 0, O, 1 or I.`)
-  .label('Invite code');
 
 export const requestCodeSchema = Joi.object({
   contact: Joi.string().trim().max(320).required().label('Email or phone'),
@@ -59,5 +36,3 @@ export const invitationSchema = Joi.object({
   companyId: idField.required(),
   memberId: idField.required(),
 });
-
-export const noInput = Joi.object({});

@@ -8,9 +8,6 @@ const PREVIEW_LENGTH = 120;
 /** The kinds of message that people write. The server writes the one other kind, 'system'. */
 export const WRITTEN_KINDS = ['text', 'image', 'voice', 'file'];
 
-/** Two people have one direct chat, and its id says who they are. No other id has an underscore. */
-export const directConversationId = (memberId, otherId) => [memberId, otherId].sort().join('_');
-
 /** A direct chat as it stands before its first message, or null for any other id. */
 export function directConversation(id) {
   const memberIds = id.split('_');

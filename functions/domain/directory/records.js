@@ -60,3 +60,6 @@ export const canRunCompany = (member) =>
 /** Whether the company ends when this member leaves it. */
 export const closesWithout = (member, members) =>
   canRunCompany(member) && members.every(({ id, userId }) => id === member.id || !userId);
+
+/** Two people have one direct chat, and its id says who they are. No other id has an underscore. */
+export const directConversationId = (memberId, otherId) => [memberId, otherId].sort().join('_');

@@ -1,5 +1,5 @@
 import Joi from 'joi';
-import { parseEmail } from '../auth/contact.js';
+import { parseEmail } from '../directory/contact.js';
 
 const IMAP_PORT = 993;
 

@@ -1,4 +1,4 @@
-import { timeZoneField } from '../auth/schemas.js';
+import { timeZoneField } from '../fields.js';
 import { addDays, clockAt, dateAt, instantOf } from '../calendar.js';
 import { MINUTE } from '../time.js';
 

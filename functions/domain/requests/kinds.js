@@ -2,7 +2,7 @@ import { workingDaysIn } from '../attendance/schedule.js';
 import { formatDate } from '../calendar.js';
 import { nameOf } from '../directory/names.js';
 import { formatMoney } from '../money.js';
-import { formatSpan } from './absence.js';
+import { formatSpan } from '../spans.js';
 
 export const LEAVE_TYPES = {
   annual: { label: 'Annual' },
@@ -22,8 +22,6 @@ export const EXPENSE_CATEGORIES = {
 
 const moneyOf = ({ amount, currency }) => (amount === null ? '' : formatMoney(amount, currency));
 
-const onOneDay = ({ date }) => ({ startDate: date, endDate: date });
-
 const daysOf = ({ fields }, about) => (about.member ? String(workingDaysIn(fields, about)) : '');
 
 function describeCorrection({ fields: { struck, punchKind, clock } }) {
@@ -36,7 +34,6 @@ function describeCorrection({ fields: { struck, punchKind, clock } }) {
 const shorteningOf = (shortens) => ({
   label: `Shorter ${shortens}`,
   shortens,
-  spanOf: (fields) => fields,
   titleOf: () => `Give back ${shortens} days`,
   factsOf: (request, about) => ({
     'Given back': formatSpan(request.fields),
@@ -46,14 +43,12 @@ const shorteningOf = (shortens) => ({
 });
 
 /**
- * For each kind of request: the days that its `fields` span, and the words that describe one.
+ * For each kind of request: the words that describe one.
  * `factsOf` also gets `{ member, deputy, company }`. One that `shortens` another kind is listed with it.
  */
 export const REQUEST_KINDS = {
   leave: {
     label: 'Leave request',
-    isAbsence: true,
-    spanOf: (fields) => fields,
     titleOf: ({ fields }) => `${LEAVE_TYPES[fields.leaveType].label} leave`,
     factsOf: (request, about) => ({
       Dates: formatSpan(request.fields),
@@ -64,21 +59,17 @@ export const REQUEST_KINDS = {
   },
   expense: {
     label: 'Expense claim',
-    spanOf: onOneDay,
     titleOf: (request) =>
       `${EXPENSE_CATEGORIES[request.fields.category].label}, ${moneyOf(request)}`,
     factsOf: ({ fields }) => ({ Date: formatDate(fields.date), Note: fields.note }),
   },
   correction: {
     label: 'Punch correction',
-    spanOf: onOneDay,
     titleOf: describeCorrection,
     factsOf: ({ fields }) => ({ Shift: formatDate(fields.date), Reason: fields.reason }),
   },
   trip: {
     label: 'Business trip',
-    isAbsence: true,
-    spanOf: (fields) => fields,
     titleOf: ({ fields }) => `Trip to ${fields.destination}`,
     factsOf: ({ fields, ...request }) => ({
       Dates: formatSpan(fields),
@@ -94,13 +85,5 @@ export const kindThatShortens = (kind) =>
   Object.keys(REQUEST_KINDS).find((other) => REQUEST_KINDS[other].shortens === kind);
 
 export const kindsListedWith = (kind) => [kind, kindThatShortens(kind)].filter(Boolean);
-
-/** The leave and trips among approved requests, as the account of a day takes them. */
-export const absencesOf = (requests) =>
-  requests
-    .filter(({ kind }) => REQUEST_KINDS[kind]?.isAbsence)
-    .map((request) => ({ ...request.fields, kind: request.kind, request }));
-
-export const spanOf = ({ kind, fields }) => REQUEST_KINDS[kind].spanOf(fields);
 
 export const titleOf = (request) => REQUEST_KINDS[request.kind].titleOf(request);

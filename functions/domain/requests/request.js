@@ -1,7 +1,6 @@
 import { workplaceOn } from '../attendance/pastWorkplaces.js';
 import { recordTerms } from '../search/records.js';
-import { instantsOf } from './absence.js';
-import { spanOf } from './kinds.js';
+import { instantsOf, spanOf } from '../spans.js';
 
 /** When a span of dates starts and ends where the member works. */
 export const timesOf = (span, member, company) =>

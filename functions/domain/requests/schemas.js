@@ -14,7 +14,7 @@ import {
 import { LIMITS } from '../limits.js';
 import { mediaUrlsField } from '../media/schemas.js';
 import { clientIdField, idField, nameField, textField } from '../schema.js';
-import { endsBeforeItStarts } from './absence.js';
+import { endsBeforeItStarts } from '../spans.js';
 import { EXPENSE_CATEGORIES, LEAVE_TYPES, REQUEST_KINDS } from './kinds.js';
 
 function checkEnd(endDate, helpers) {
@@ -112,7 +112,7 @@ export const decisionFormSchema = Joi.object({
   comment: optionalText.max(LIMITS.remarkLength).label('Comment'),
 });
 
-export const requestIdSchema = Joi.object({ requestId: idField.required() });
+const requestIdSchema = Joi.object({ requestId: idField.required() });
 
 export const moveRequestSchema = decisionFormSchema.concat(requestIdSchema).keys({
   status: Joi.valid('approved', 'rejected', 'withdrawn', 'cancelled').required(),

@@ -1,4 +1,4 @@
-import { REQUEST_KINDS } from './kinds.js';
+import { isAbsence } from '../attendance/absences.js';
 
 /** `by` names the field of the one person who can move a request to that status, `from` another. */
 export const REQUEST_STATUSES = {
@@ -24,7 +24,7 @@ export function obstacleTo(status, request, memberId, now) {
       : `This request was already ${request.status}.`;
   }
   if (status !== 'cancelled' || request.kind === 'correction') return null;
-  if (!REQUEST_KINDS[request.kind].isAbsence) return 'This approval cannot be cancelled.';
+  if (!isAbsence(request)) return 'This approval cannot be cancelled.';
   return request.startAt > now
     ? null
     : 'This has begun, so only its requester can ask to shorten or cancel it.';

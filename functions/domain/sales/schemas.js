@@ -1,5 +1,5 @@
 import Joi from 'joi';
-import { parsePhone } from '../auth/contact.js';
+import { parsePhone } from '../directory/contact.js';
 import { amountField, currencyField, keyOf, pastDateField } from '../fields.js';
 import { LIMITS } from '../limits.js';
 import { idField, nameField, textField } from '../schema.js';

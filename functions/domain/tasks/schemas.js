@@ -2,7 +2,7 @@ import Joi from 'joi';
 import { clockField, dateField, keyOf } from '../fields.js';
 import { LIMITS } from '../limits.js';
 import { clientIdField, idField, nameField, textField } from '../schema.js';
-import { PRIORITIES, TASK_STATUSES } from './task.js';
+import { MOST_ASSIGNEES, PRIORITIES, TASK_STATUSES } from './task.js';
 
 const LATEST_TIME = Date.UTC(3000, 0);
 
@@ -14,7 +14,7 @@ const details = Joi.object({
     .unique()
     .min(1)
     .message('Choose at least one assignee.')
-    .max(LIMITS.taskAssignees)
+    .max(MOST_ASSIGNEES)
     .required()
     .label('Assignees'),
   priority: keyOf(PRIORITIES).required(),

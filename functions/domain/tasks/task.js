@@ -1,5 +1,7 @@
 import { HOUR } from '../time.js';
 
+export const MOST_ASSIGNEES = 200;
+
 export const PRIORITIES = {
   low: { label: 'Low' },
   normal: { label: 'Normal' },

@@ -1,5 +1,5 @@
 import Joi from 'joi';
-import { inviteCodeField } from '../auth/schemas.js';
+import { inviteCodeField } from '../fields.js';
 import { LIMITS } from '../limits.js';
 import { clientIdField, idField, nameField } from '../schema.js';
 

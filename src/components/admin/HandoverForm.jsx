@@ -1,7 +1,7 @@
-import { HANDOVER_KINDS } from '@muster/domain/admin/handover';
+import { HANDOVER_KINDS } from '@muster/domain/recordKinds';
 import { removalSchema } from '@muster/domain/admin/schemas';
 import { listNames } from '@muster/domain/directory/names';
-import { formatCount, plural } from '@muster/domain/text';
+import { formatCount } from '@muster/domain/text';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useActiveMembers, useMember } from '../../hooks/directory/usePeople';
@@ -14,7 +14,7 @@ import PeopleField from '../common/form/PeopleField';
 import Section from '../common/Section';
 import Text from '../common/Text';
 
-const KINDS = Object.keys(HANDOVER_KINDS);
+const KINDS = Object.keys(HANDOVER_KINDS).sort();
 
 /** Asks who takes over each kind of thing that `member` holds, and removes them. */
 export default function HandoverForm({ member, counts, defaultHeirId, onRemoved }) {
@@ -30,36 +30,10 @@ export default function HandoverForm({ member, counts, defaultHeirId, onRemoved 
   });
 
   const chosen = useWatch({ control: form.control });
-  const byDefault = {
-    directReports: manager,
-    approvals: manager,
-    leads: defaultHeir,
-    customers: defaultHeir,
-  };
-  const heirIds = held.map((kind) => chosen[kind] ?? byDefault[kind]?.id);
+  const byDefault = (kind) => ({ manager, defaultHeir })[HANDOVER_KINDS[kind].goesTo];
+  const heirIds = held.map((kind) => chosen[kind] ?? byDefault(kind)?.id);
   const absentHeirs = others.filter(({ id, userId }) => !userId && heirIds.includes(id));
-
-  // `noneLabel` says what happens if nobody is chosen.
-  const fields = {
-    directReports: {
-      noneLabel: manager?.name ?? 'No manager',
-      hint: listNames(members.filter(({ managerId }) => managerId === member.id)),
-    },
-    approvals: { noneLabel: 'Each requester’s manager' },
-    tasks: {
-      noneLabel: 'Whoever assigned each',
-      hint: `Unless you choose someone, tasks that they gave to others pass to ${defaultHeir?.name}.`,
-    },
-    teams: {
-      noneLabel: 'Longest-standing member',
-      hint: 'Someone you choose takes over only those that they are already in.',
-    },
-    leads: { noneLabel: defaultHeir?.name },
-    customers: {
-      noneLabel: defaultHeir?.name,
-      hint: `${plural(counts.customers, 'customer')} with ${plural(counts.orders, 'order')}.`,
-    },
-  };
+  const directReports = members.filter(({ managerId }) => managerId === member.id);
 
   return (
     <Form form={form} tone="red" submitLabel={`Remove ${member.name}`}>
@@ -73,7 +47,8 @@ export default function HandoverForm({ member, counts, defaultHeirId, onRemoved 
               name={kind}
               label={`${HANDOVER_KINDS[kind].label} (${formatCount(counts[kind])})`}
               people={others}
-              {...fields[kind]}
+              noneLabel={HANDOVER_KINDS[kind].noneLabel ?? byDefault(kind)?.name ?? 'No manager'}
+              hint={HANDOVER_KINDS[kind].hintOf?.({ counts, defaultHeir, directReports })}
             />
           ))}
         </Card>

@@ -50,7 +50,7 @@ export default function MemberFields({ form, memberId, contactHint }) {
         form={form}
         name="role"
         label="Role"
-        hint="Managers assign tasks and send urgent alerts. Admins also run the company."
+        hint="Managers assign work and send urgent alerts. Admins also run the company."
         options={ROLE_OPTIONS}
       />
     </>

@@ -1,4 +1,4 @@
-import { wasReached } from '@muster/domain/alerts/status';
+import { wasReached } from '@muster/domain/alerts/records';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, useTheme } from '../../theme';
 import Card from '../common/Card';

@@ -3,7 +3,7 @@ import { useDates } from '../../hooks/useDates';
 import { useRouter } from '../../hooks/useRouter';
 import ListRow from '../common/ListRow';
 import RecordPill from '../common/RecordPill';
-import { APP_LOOKS } from '../work/appLooks';
+import { APP_LOOK } from './appLooks';
 
 const UNREAD = { label: 'Unread', tone: 'amber' };
 
@@ -12,7 +12,7 @@ export default function AnnouncementRow({ announcement, isUnread = false }) {
   const router = useRouter();
   return (
     <ListRow
-      {...APP_LOOKS.announcements}
+      {...APP_LOOK}
       title={announcement.title}
       subtitle={`${formatDay(announcement.publishedAt)}. ${excerpt(announcement.body, 120)}`}
       trailing={<RecordPill record={announcement} status={isUnread ? UNREAD : null} />}

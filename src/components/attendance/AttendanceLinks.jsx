@@ -12,7 +12,7 @@ import Card from '../common/Card';
 import ListRow from '../common/ListRow';
 import RouteRow from '../common/RouteRow';
 import Section from '../common/Section';
-import { APP_LOOKS } from '../work/appLooks';
+import { APP_LOOKS } from './appLooks';
 
 export const ATTENDANCE_ADMIN_ROWS = [
   {

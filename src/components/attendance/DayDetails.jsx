@@ -2,6 +2,8 @@ import { DOUBTS } from '@muster/domain/attendance/account';
 import { formatMinutes } from '@muster/domain/attendance/days';
 import { inOrder } from '@muster/domain/attendance/punches';
 import { formatDate } from '@muster/domain/calendar';
+import { Fragment } from 'react';
+import { useDeclaredMap } from '../../hooks/useDeclared';
 import { useRouter } from '../../hooks/useRouter';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
@@ -9,7 +11,6 @@ import Card from '../common/Card';
 import ListRow from '../common/ListRow';
 import Section from '../common/Section';
 import Text from '../common/Text';
-import RequestRow from '../requests/RequestRow';
 import PunchRow from './PunchRow';
 
 function describeHours({ open, worked, workedSoFar, scheduled }) {
@@ -22,6 +23,7 @@ function describeHours({ open, worked, workedSoFar, scheduled }) {
 /** The punches and approvals behind the account of a `day`. `unsent` punches are listed with them. */
 export default function DayDetails({ day, title, unsent = [], mayCorrect }) {
   const router = useRouter();
+  const records = useDeclaredMap('records');
   const requests = day.absences.flatMap(({ request }) => request ?? []);
   const punches = inOrder([
     ...day.struck.map((punch) => ({ ...punch, isStruck: true })),
@@ -42,7 +44,7 @@ export default function DayDetails({ day, title, unsent = [], mayCorrect }) {
       />
       <Card>
         {requests.map((request) => (
-          <RequestRow key={request.id} request={request} />
+          <Fragment key={request.id}>{records.requests.render(request, {})}</Fragment>
         ))}
         {punches.map((punch) => (
           <PunchRow key={punch.id} punch={punch} workplace={day.workplace} />

@@ -3,7 +3,7 @@ import { segmentsOf } from '@muster/domain/attendance/track';
 import { excerpt } from '@muster/domain/text';
 import { Circle, G, Path, Rect, Text as SvgText } from 'react-native-svg';
 import { typography, useTheme, weights } from '../../theme';
-import { pathThrough, scaleMeters } from '../../utils/mapView';
+import { pathThrough, scaleMeters } from './mapGeometry';
 
 const GRID_STEP = 32;
 const LETTER_WIDTH = 7;

@@ -1,9 +1,9 @@
-import { officeOf } from '@muster/domain/attendance/workplaces';
+import { officeOf } from '@muster/domain/directory/workplaces';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Image } from 'react-native-svg';
 import { useAppSettings } from '../../hooks/useAppSettings';
-import { fitView, tilesOf } from '../../utils/mapView';
+import { fitView, tilesOf } from './mapGeometry';
 import { Grid, Office, Position, Route, ScaleBar, Tag } from './MapLayers';
 
 /** A workplace's circle, a route's `points` and the user's `fix`. The ref is the drawing's. */

@@ -1,7 +1,7 @@
 import { mdiCheck } from '@mdi/js';
 import { distanceBetween, formatDistance } from '@muster/domain/attendance/geo';
 import { isInRange } from '@muster/domain/attendance/punches';
-import { officeOf } from '@muster/domain/attendance/workplaces';
+import { officeOf } from '@muster/domain/directory/workplaces';
 import ListRow from '../common/ListRow';
 import StatusPill from '../common/StatusPill';
 

@@ -8,7 +8,7 @@ import ListRow from '../common/ListRow';
 import RouteRow from '../common/RouteRow';
 import Section from '../common/Section';
 import SwitchRow from '../common/SwitchRow';
-import { APP_LOOKS } from '../work/appLooks';
+import { APP_LOOKS } from './appLooks';
 
 export default function TrackSection({ recording, permission }) {
   const router = useRouter();

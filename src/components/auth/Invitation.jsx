@@ -58,7 +58,7 @@ export default function Invitation({ offer, footer, onDismiss }) {
         tone="amber"
         message={
           sentTo &&
-          `Chats and tasks are waiting for ${sentTo}. To get them, sign out and sign in with that. If you join now, you start without them.`
+          `Chats and work are waiting for ${sentTo}. To get them, sign out and sign in with that. If you join now, you start without them.`
         }
       />
       <Button label="Accept and join" isBusy={isAccepting} onPress={accept} />

@@ -1,18 +1,14 @@
 import { useSelector } from 'react-redux';
-import { useSend } from '../../hooks/useSend';
 import { selectScope } from '../../redux/session';
-import { outgoingMessage } from '../../services/chat/outgoing';
 import { copyMedia } from '../../services/media/prepare';
-import ChatPicker from './ChatPicker';
+import PostInChats from './PostInChats';
 
 export default function ForwardPicker({ message, onDone }) {
   const scope = useSelector(selectScope);
-  const send = useSend();
 
-  async function forwardTo(conversationId) {
+  async function makeContent() {
     const mediaUrl = message.mediaUrl && (await copyMedia(scope, message.mediaUrl));
-    const content = { body: message.body, mediaUrl, forwarded: true };
-    await send(outgoingMessage, { conversationId, content });
+    return { body: message.body, mediaUrl, forwarded: true };
   }
-  return <ChatPicker success="Forwarded" sendTo={forwardTo} onDone={onDone} />;
+  return <PostInChats success="Forwarded" makeContent={makeContent} onDone={onDone} />;
 }

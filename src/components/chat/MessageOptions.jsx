@@ -1,23 +1,19 @@
 import {
-  mdiCheckboxMarkedCirclePlusOutline,
   mdiClose,
   mdiContentCopy,
   mdiEmoticonOutline,
   mdiPencilOutline,
-  mdiPhoneAlertOutline,
   mdiReplyOutline,
   mdiShareOutline,
   mdiUndoVariant,
 } from '@mdi/js';
 import { REACTIONS } from '@muster/domain/chat/reactions';
-import { hasRole } from '@muster/domain/roles';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { useMessageOffers } from '../../hooks/chat/useMessageOffers';
 import { useReactions } from '../../hooks/chat/useReactions';
-import { useSendAsUrgent } from '../../hooks/chat/useSendAsUrgent';
 import { useMe } from '../../hooks/directory/usePeople';
 import { useAction } from '../../hooks/useAction';
-import { useRouter } from '../../hooks/useRouter';
 import { discard } from '../../redux/outbox';
 import { copyText } from '../../services/device/clipboard';
 import { isStored } from '../../services/outbox/pendingRows';
@@ -28,6 +24,7 @@ import EmojiRow from './EmojiRow';
 
 const option = (icon, title, onPress, color = 'slate') => (
   <ListRow
+    key={title}
     leading={<Icon path={icon} color={color} />}
     title={title}
     trailing={null}
@@ -37,11 +34,10 @@ const option = (icon, title, onPress, color = 'slate') => (
 
 export default function MessageOptions({ message, onStep, onDone }) {
   const dispatch = useDispatch();
-  const router = useRouter();
   const me = useMe();
   const { reply, edit } = useChatActions();
   const reactions = useReactions(message);
-  const sendAsUrgent = useSendAsUrgent(message);
+  const offers = useMessageOffers(message);
 
   const { body, outbox } = message;
   const isSettled = isStored(message);
@@ -53,8 +49,6 @@ export default function MessageOptions({ message, onStep, onDone }) {
     outbox.progress !== 1;
 
   const [copy] = useAction(() => copyText(body), { success: 'Copied' });
-  const makeTask = () =>
-    router.open('NewTask', { conversationId: message.conversationId, messageId: message.id });
 
   const closing = (work) => (choice) => {
     onDone();
@@ -88,11 +82,7 @@ export default function MessageOptions({ message, onStep, onDone }) {
           'Edit',
           closing(() => edit(message)),
         )}
-      {body !== '' &&
-        hasRole(me, 'manager') &&
-        option(mdiCheckboxMarkedCirclePlusOutline, 'Make a task', closing(makeTask))}
-      {sendAsUrgent !== null &&
-        option(mdiPhoneAlertOutline, 'Send as urgent', closing(sendAsUrgent), 'red')}
+      {offers.map(({ icon, title, tone, open }) => option(icon, title, closing(open), tone))}
       {mayChange && option(mdiUndoVariant, 'Recall', () => onStep('recall'), 'red')}
       {isUploading &&
         option(

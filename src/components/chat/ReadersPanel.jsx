@@ -1,10 +1,10 @@
-import { mdiCheckAll, mdiEyeOffOutline, mdiPhoneAlertOutline } from '@mdi/js';
+import { mdiCheckAll, mdiEyeOffOutline } from '@mdi/js';
 import { formatCount } from '@muster/domain/text';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAvailability } from '../../hooks/attendance/useAvailability';
+import { useMessageOffers } from '../../hooks/chat/useMessageOffers';
 import { useReaders } from '../../hooks/chat/useReadState';
-import { useSendAsUrgent } from '../../hooks/chat/useSendAsUrgent';
 import { useMembersById } from '../../hooks/directory/usePeople';
 import { space } from '../../theme';
 import Button from '../common/Button';
@@ -31,7 +31,7 @@ export default function ReadersPanel({ message, conversation, onClose }) {
   const availabilityOf = useAvailability();
   const unread = unreadIds.map((id) => ({ id, availability: availabilityOf(membersById.get(id)) }));
   const atWork = unread.filter(({ availability }) => availability?.kind === 'working');
-  const sendAsUrgent = useSendAsUrgent(message);
+  const chases = useMessageOffers(message).filter(({ chasesReaders }) => chasesReaders);
   const [tab, setTab] = useState(null);
   if (tab === null && readers.isLoaded) setTab(unreadIds.length > 0 ? 'unread' : 'read');
 
@@ -56,18 +56,19 @@ export default function ReadersPanel({ message, conversation, onClose }) {
       )}
       <Stack gap="sm" style={styles.foot}>
         {readers.isLoaded && <RemindUnreadButton message={message} atWorkCount={atWork.length} />}
-        {sendAsUrgent !== null && (
+        {chases.map(({ icon, title, tone, open }) => (
           <Button
+            key={title}
             variant="outlined"
-            tone="red"
-            icon={mdiPhoneAlertOutline}
-            label="Send as urgent"
+            tone={tone}
+            icon={icon}
+            label={title}
             onPress={() => {
               onClose();
-              sendAsUrgent();
+              open();
             }}
           />
-        )}
+        ))}
       </Stack>
     </SidePanel>
   );

@@ -18,7 +18,7 @@ const renderComment = (comment) => <Comment comment={comment} />;
 
 const EMPTY = { text: '' };
 
-/** The thread under a report, task or request. `live` is the parent's `useRecord` result. */
+/** The thread under a record. `live` is the parent's `useRecord` result. */
 export default function Comments({ parentType, live: parent }) {
   const send = useSend();
   const params = { parentType, parentId: parent.row.id };

@@ -1,7 +1,6 @@
 import { mdiAccountSearchOutline } from '@mdi/js';
-import { useAvailability } from '../../hooks/attendance/useAvailability';
 import { usePeopleSearch } from '../../hooks/directory/usePeopleSearch';
-import { withAvailability } from '../attendance/availabilityLook';
+import { useDeclared } from '../../hooks/useDeclared';
 import { checkRow } from './checkRow';
 import EmptyState from './EmptyState';
 import List from './List';
@@ -17,6 +16,7 @@ export default function PeopleList({
   onPick,
 }) {
   const { text, setText, matches } = usePeopleSearch(people);
+  const [{ useAvailability, withAvailability }] = useDeclared('availability');
   const availabilityOf = useAvailability();
   const message = people.length > 0 ? 'Try another name, title or number.' : emptyMessage;
 

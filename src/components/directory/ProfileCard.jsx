@@ -1,5 +1,4 @@
-import { useAvailability } from '../../hooks/attendance/useAvailability';
-import { describeAvailability } from '../attendance/availabilityLook';
+import { useDeclared } from '../../hooks/useDeclared';
 import Avatar from '../common/Avatar';
 import Card from '../common/Card';
 import Stack from '../common/Stack';
@@ -9,6 +8,7 @@ import { invitationPill, ROLE_PILLS } from './roles';
 
 export default function ProfileCard({ member, place, children }) {
   const invitation = invitationPill(member);
+  const [{ useAvailability, describeAvailability }] = useDeclared('availability');
   const availability = useAvailability()(member);
   const whereabouts = availability && describeAvailability(availability);
 

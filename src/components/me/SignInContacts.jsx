@@ -1,5 +1,5 @@
 import { mdiEmailOutline, mdiPhoneOutline } from '@mdi/js';
-import { formatPhone } from '@muster/domain/auth/contact';
+import { formatPhone } from '@muster/domain/directory/contact';
 import { useState } from 'react';
 import { useMe } from '../../hooks/directory/usePeople';
 import { addContact } from '../../services/auth/membership';

@@ -1,13 +1,13 @@
 import { mdiBellOutline } from '@mdi/js';
 import { useDates } from '../../hooks/useDates';
+import { useDeclaredMap } from '../../hooks/useDeclared';
 import ListRow from '../common/ListRow';
 import RowCorner from '../common/RowCorner';
 import StatusPill from '../common/StatusPill';
-import { NOTICE_LOOKS } from './kinds';
 
 export default function NoticeRow({ notice, onPress }) {
   const { formatRecent } = useDates();
-  const { icon = mdiBellOutline, tone } = NOTICE_LOOKS[notice.kind] ?? {};
+  const { icon = mdiBellOutline, tone } = useDeclaredMap('noticeKinds')[notice.kind] ?? {};
   return (
     <ListRow
       icon={icon}

@@ -1,10 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useSelector } from 'react-redux';
+import { useArrivals } from '../../hooks/notifications/useArrivals';
 import { useReadOnSight } from '../../hooks/notifications/useReadOnSight';
+import { useTray } from '../../hooks/notifications/useTray';
 import { useUnreadNotices } from '../../hooks/notifications/useUnreadNotices';
+import { useDeclared } from '../../hooks/useDeclared';
 import { usePermission } from '../../hooks/usePermission';
 import { useRouter } from '../../hooks/useRouter';
-import { selectIsUnreadCurrent, selectUnreadTotal } from '../../redux/chat/unread';
 import { selectUnsentCount } from '../../redux/outbox';
 import { askOnce } from '../../services/notifications/firstUse';
 import { keepRegistered } from '../../services/notifications/registration';
@@ -15,17 +17,29 @@ import {
   showUnreadCount,
 } from '../../services/notifications/tray';
 import { logWarning } from '../../utils/log';
-import PageNotifications from './PageNotifications';
 
 // On a phone a count of 0 also empties the tray, so it waits until it is known to be true.
 function useIconCount() {
   const notices = useUnreadNotices();
-  const count = useSelector(selectUnreadTotal) + notices.count;
-  const isCurrent = useSelector(selectIsUnreadCurrent) && notices.status === 'live';
+  const others = useDeclared('unread');
+  const count = useSelector((state) =>
+    others.reduce((sum, { selectCount }) => sum + selectCount(state), notices.count),
+  );
+  const isCurrent =
+    useSelector((state) => others.every(({ selectIsCurrent }) => selectIsCurrent(state))) &&
+    notices.status === 'live';
   const mayShow = count > 0 || isCurrent || showInTray !== null;
   useEffect(() => {
     if (mayShow) showUnreadCount(count).catch(logWarning);
   }, [count, mayShow]);
+}
+
+/** A browser gets no pushes, so it notifies from the live lists. */
+function PageNotifications() {
+  const show = useTray();
+  useArrivals(useUnreadNotices(), 'createdAt', (row) => show(row).catch(logWarning));
+  for (const other of useDeclared('unread')) other.useArrivals(show);
+  return null;
 }
 
 /** Ties the device's notifications to the signed-in member. */

@@ -5,7 +5,7 @@ import { useRouter } from '../../hooks/useRouter';
 import ListRow from '../common/ListRow';
 import PersonRow from '../common/PersonRow';
 import RecordPill from '../common/RecordPill';
-import { APP_LOOKS } from '../work/appLooks';
+import { APP_LOOK } from './appLooks';
 import { ifWrittenBy, reportStatus, reportTitle } from './reportLook';
 
 export default function ReportRow({ report }) {
@@ -20,7 +20,7 @@ export default function ReportRow({ report }) {
   if (report.authorId === me.id) {
     return (
       <ListRow
-        {...APP_LOOKS.reports}
+        {...APP_LOOK}
         title={formatPeriod(report)}
         subtitle={`${reportTitle(report)} to ${nameOf(recipient)}`}
         {...row}

@@ -1,6 +1,6 @@
 import { workingDaysIn } from '@muster/domain/attendance/schedule';
 import { isFilledIn } from '@muster/domain/fields';
-import { formatSpan } from '@muster/domain/requests/absence';
+import { formatSpan } from '@muster/domain/spans';
 import { spanSchema } from '@muster/domain/requests/schemas';
 import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';

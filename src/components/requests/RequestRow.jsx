@@ -1,6 +1,6 @@
 import { nameOf } from '@muster/domain/directory/names';
-import { formatSpan } from '@muster/domain/requests/absence';
-import { spanOf, titleOf } from '@muster/domain/requests/kinds';
+import { formatSpan, spanOf } from '@muster/domain/spans';
+import { titleOf } from '@muster/domain/requests/kinds';
 import { useMember } from '../../hooks/directory/usePeople';
 import { useAction } from '../../hooks/useAction';
 import { useRouter } from '../../hooks/useRouter';
@@ -9,7 +9,7 @@ import Button from '../common/Button';
 import ListRow from '../common/ListRow';
 import PersonRow from '../common/PersonRow';
 import RecordPill from '../common/RecordPill';
-import { APP_LOOKS } from '../work/appLooks';
+import { APP_LOOKS } from './appLooks';
 import { requestStatus } from './requestLook';
 
 export default function RequestRow({ request, showsRequester = false }) {

@@ -9,7 +9,7 @@ import PickerButton from '../common/form/PickerButton';
 import LiveList from '../common/LiveList';
 import SearchBar from '../common/SearchBar';
 import Sheet from '../common/Sheet';
-import { APP_LOOKS } from '../work/appLooks';
+import { APP_LOOKS } from './appLooks';
 import { SALES_LOOKS } from './salesLook';
 import SalesRow from './SalesRow';
 

@@ -1,4 +1,4 @@
-import { formatPhone, parsePhone } from '@muster/domain/auth/contact';
+import { formatPhone, parsePhone } from '@muster/domain/directory/contact';
 import { customerSchema, leadSchema } from '@muster/domain/sales/schemas';
 import { useWatch } from 'react-hook-form';
 import { useCompany } from '../../hooks/directory/usePeople';

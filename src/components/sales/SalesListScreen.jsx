@@ -14,7 +14,7 @@ import Screen from '../common/Screen';
 import SearchField from '../common/SearchField';
 import Segmented from '../common/Segmented';
 import Stack from '../common/Stack';
-import { APP_LOOKS } from '../work/appLooks';
+import { APP_LOOKS } from './appLooks';
 import { SALES_LOOKS } from './salesLook';
 import SalesRow from './SalesRow';
 

@@ -3,7 +3,7 @@ import { useMe, useMember } from '../../hooks/directory/usePeople';
 import { useRouter } from '../../hooks/useRouter';
 import ListRow from '../common/ListRow';
 import RecordPill from '../common/RecordPill';
-import { APP_LOOKS } from '../work/appLooks';
+import { APP_LOOKS } from './appLooks';
 import { SALES_LOOKS } from './salesLook';
 
 export default function SalesRow({ collection, record, ...props }) {

@@ -1,4 +1,4 @@
-import { formatPhone } from '@muster/domain/auth/contact';
+import { formatPhone } from '@muster/domain/directory/contact';
 import { formatMoney } from '@muster/domain/money';
 import { LEAD_STAGES, ORDER_STATUSES } from '@muster/domain/sales/kinds';
 

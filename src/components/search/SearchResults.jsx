@@ -8,7 +8,7 @@ import EmptyState from '../common/EmptyState';
 import List from '../common/List';
 import Section from '../common/Section';
 import SkeletonRows from '../common/SkeletonRows';
-import { SEARCH_KINDS } from './kinds';
+import { useSearchKinds } from './kinds';
 
 const HITS_PER_KIND = 3;
 
@@ -17,6 +17,7 @@ const rowsOf = (kind, hits) => hits.map((hit) => ({ id: `${kind}/${hit.id}`, kin
 /** The first few hits of each of `kinds` under a heading, or all the hits of the `only` kind. */
 export default function SearchResults({ text, results, kinds, only, onNarrow, onOpen }) {
   const me = useMe();
+  const searchKinds = useSearchKinds();
   const now = useNow();
   const shown = only ? [results[only]] : Object.values(results);
   const rows = only
@@ -32,7 +33,7 @@ export default function SearchResults({ text, results, kinds, only, onNarrow, on
   };
 
   function renderRow({ kind, hit }) {
-    const { label, render } = SEARCH_KINDS[kind];
+    const { label, render } = searchKinds[kind];
     const { hits, hasMore, dropHit } = results[kind];
     if (hit) return render(hit, { text, me, now, dropHit, open: () => onOpen(kind, hit) });
 

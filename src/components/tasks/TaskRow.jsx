@@ -3,7 +3,7 @@ import { useDates } from '../../hooks/useDates';
 import { useRouter } from '../../hooks/useRouter';
 import ListRow from '../common/ListRow';
 import RecordPill from '../common/RecordPill';
-import { APP_LOOKS } from '../work/appLooks';
+import { APP_LOOK } from './appLooks';
 import { taskStatus } from './taskLook';
 
 const HIGH_PRIORITY = { icon: mdiFlagOutline, tone: 'red' };
@@ -14,7 +14,7 @@ export default function TaskRow({ task, now }) {
   const isHigh = task.priority === 'high';
   return (
     <ListRow
-      {...(isHigh ? HIGH_PRIORITY : APP_LOOKS.tasks)}
+      {...(isHigh ? HIGH_PRIORITY : APP_LOOK)}
       title={task.title}
       subtitle={`Due: ${formatMoment(task.dueAt)}${isHigh ? '. High priority' : ''}`}
       subtitleLines={2}

@@ -1,20 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 import { useRouter } from '../../hooks/useRouter';
+import { useTiles } from '../../hooks/useTiles';
 import { radius, space } from '../../theme';
 import Card from '../common/Card';
 import CountBadge from '../common/CountBadge';
 import IconTile from '../common/IconTile';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
-import { APP_LOOKS } from './appLooks';
-import { APPS } from './apps';
 
 /** `counts` holds the badges, by app. */
 export default function AppGrid({ counts }) {
   const router = useRouter();
+  const tiles = useTiles();
   return (
     <Card padded style={styles.grid}>
-      {APPS.map(({ id, name, route }) => (
+      {tiles.map(({ id, name, icon, tone, route }) => (
         <Touchable
           key={id}
           label={counts[id] ? `${name}, ${counts[id]} waiting` : name}
@@ -22,7 +22,7 @@ export default function AppGrid({ counts }) {
           style={styles.tile}
         >
           <View>
-            <IconTile {...APP_LOOKS[id]} size={46} />
+            <IconTile icon={icon} tone={tone} size={46} />
             <CountBadge count={counts[id]} tone="red" style={styles.badge} />
           </View>
           <Text
@@ -43,9 +43,9 @@ export default function AppGrid({ counts }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: space.xs },
   tile: {
-    flexGrow: 1,
     width: '25%',
     minWidth: 78,
+    flexGrow: 1,
     alignItems: 'center',
     gap: space.xs,
     paddingVertical: space.sm,

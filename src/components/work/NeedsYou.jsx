@@ -1,12 +1,13 @@
 import { mdiCheckAll, mdiCloudOffOutline, mdiSync } from '@mdi/js';
+import { indexById } from '@muster/domain/lists';
 import { useSelector } from 'react-redux';
 import { useRouter } from '../../hooks/useRouter';
+import { useTiles } from '../../hooks/useTiles';
 import { selectIsOnline } from '../../redux/connection';
 import Card from '../common/Card';
 import ListRow from '../common/ListRow';
 import Section from '../common/Section';
 import StatusPill from '../common/StatusPill';
-import { APP_LOOKS } from './appLooks';
 
 const UP_TO_DATE = {
   icon: mdiCheckAll,
@@ -23,15 +24,18 @@ const OFFLINE = {
 
 export default function NeedsYou({ needs, isCurrent }) {
   const router = useRouter();
+  const tiles = indexById(useTiles());
+  const rows = needs.map((need) => ({ ...tiles.get(need.app), ...need }));
   const unsure = useSelector(selectIsOnline) ? CHECKING : OFFLINE;
   return (
     <Section title="Needs you">
       <Card>
         {needs.length === 0 && <ListRow {...(isCurrent ? UP_TO_DATE : unsure)} />}
-        {needs.map(({ app, title, subtitle, route, isOverdue }) => (
+        {rows.map(({ icon, tone, title, subtitle, route, isOverdue }) => (
           <ListRow
             key={title}
-            {...APP_LOOKS[app]}
+            icon={icon}
+            tone={tone}
             title={title}
             subtitle={subtitle}
             trailing={isOverdue ? <StatusPill label="Overdue" tone="red" /> : undefined}

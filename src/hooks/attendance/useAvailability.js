@@ -1,6 +1,6 @@
 import { availabilityAt } from '@muster/domain/attendance/availability';
 import { currentDates } from '@muster/domain/attendance/today';
-import { workplacesOf } from '@muster/domain/attendance/workplaces';
+import { workplacesOf } from '@muster/domain/directory/workplaces';
 import { useMemo } from 'react';
 import { awayDaysQuery } from '../../redux/attendance/queries';
 import { useCompany } from '../directory/usePeople';

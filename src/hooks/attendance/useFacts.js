@@ -1,8 +1,8 @@
 // The facts that the account of a day is made from, kept live.
 import { absencesIn } from '@muster/domain/attendance/availability';
-import { workplacesOf } from '@muster/domain/attendance/workplaces';
+import { workplacesOf } from '@muster/domain/directory/workplaces';
 import { groupBy } from '@muster/domain/groupBy';
-import { absencesOf } from '@muster/domain/requests/kinds';
+import { absencesOf } from '@muster/domain/attendance/absences';
 import { useMemo } from 'react';
 import {
   monthApprovalsQuery,

@@ -1,4 +1,5 @@
-import { directConversation, directConversationId } from '@muster/domain/chat/conversation';
+import { directConversation } from '@muster/domain/chat/conversation';
+import { directConversationId } from '@muster/domain/directory/records';
 import { createPeopleSearch } from '@muster/domain/directory/search';
 import { indexById } from '@muster/domain/lists';
 import { useEffect, useMemo, useState } from 'react';

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'react-redux';
 import { conversationsQuery } from '../../redux/chat/queries';
-import { searchSavedMessages } from '../../redux/search/savedMessages';
+import { searchSavedMessages } from '../../redux/chat/savedMessages';
 import { selectScope } from '../../redux/session';
 import { searchMessages } from '../../services/chat/search';
 import { logWarning } from '../../utils/log';

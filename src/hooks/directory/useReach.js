@@ -1,4 +1,4 @@
-import { directConversationId } from '@muster/domain/chat/conversation';
+import { directConversationId } from '@muster/domain/directory/records';
 import { dialNumber } from '../../services/device/dial';
 import { showError } from '../../utils/toast';
 import { useRouter } from '../useRouter';

@@ -1,66 +1,48 @@
 import { indexById } from '@muster/domain/lists';
 import { parseRecordSearch } from '@muster/domain/search/records';
 import { useDebounce } from 'use-debounce';
-import { salesQueries } from '../../redux/sales/queries';
-import { foundQuery } from '../../redux/search/queries';
+import { foundQuery } from '../../redux/foundQuery';
 import { TYPING_PAUSE } from '../chat/useMessageSearch';
-import { useOwners } from '../sales/useOwners';
+import { useDeclaredMap } from '../useDeclared';
 import { useLive } from '../useLive';
-import { useSavedRecords } from './useSavedRecords';
 
-function useAnswer(liveQuery, { term, ...params }) {
-  const live = useLive(liveQuery, term && { ...params, term });
-  return { ...live, isAwaited: term !== null && !live.isLoaded && live.status !== 'denied' };
-}
-
-function useFound(query, collection, side) {
-  const { term } = parseRecordSearch(collection, query);
-  return useAnswer(foundQuery, { collection, side, term });
-}
-
-function useFoundSales(query, collection, ownerIds) {
-  const { term } = parseRecordSearch(collection, query);
-  return useAnswer(salesQueries[collection].found, { collection, ownerIds, term });
-}
-
-function matcherOf(collection, text) {
-  const { term, matches } = parseRecordSearch(collection, text);
-  return (record) => term !== null && matches(record);
-}
+/** Declarations never change, so their hooks always run in the same order. */
+const useEach = (declared, hook) => declared.map((item) => hook(item));
 
 const timeOf = (record) => record.updatedAt ?? record.createdAt ?? record.publishedAt ?? 0;
 
-/**
- * `{ hits, isSearching, hasMore, loadMore }` for each mini app's collection. The server gives a page of
- * the records that have one term, under the usual rules, and the whole text is checked here.
- */
+/** The server gives a page of the records that have one term, and the whole text is checked here. */
+function useHits(collection, kind, { text, query, isOffline }) {
+  const { asked, kept } = kind.useSources();
+  const { term } = parseRecordSearch(collection, query);
+  const answers = useEach(asked, function useAnswer({ query: found = foundQuery, ...params }) {
+    return useLive(found, term && { ...params, collection, term });
+  });
+  // Offline, a list comes from the disk and costs no reads.
+  const lists = useEach(kept, function useList({ query: list, isAlwaysLive, ...params }) {
+    return useLive(list, isOffline || isAlwaysLive ? params : null);
+  });
+
+  const typed = parseRecordSearch(collection, text);
+  const records = indexById([...answers, ...lists].flatMap(({ rows }) => rows));
+  const isAwaited = ({ isLoaded, status }) => term !== null && !isLoaded && status !== 'denied';
+  return {
+    hits: [...records.values()]
+      .filter((record) => typed.term !== null && typed.matches(record))
+      .sort((a, b) => timeOf(b) - timeOf(a)),
+    isSearching: !isOffline && (query !== text || answers.some(isAwaited)),
+    hasMore: answers.some(({ hasMore }) => hasMore),
+    loadMore: () => answers.forEach(({ loadMore }) => loadMore()),
+  };
+}
+
+/** `{ hits, isSearching, hasMore, loadMore }` for each collection that an area declares. */
 export function useRecordSearch(text, isOffline) {
   const [query] = useDebounce(text, TYPING_PAUSE);
-  const { ownerIds } = useOwners().picker.options.at(-1);
-  const saved = useSavedRecords(isOffline);
-  const found = {
-    tasks: [useFound(query, 'tasks', 'assigned'), useFound(query, 'tasks', 'creatorId')],
-    reports: [useFound(query, 'reports', 'authorId'), useFound(query, 'reports', 'recipientId')],
-    announcements: [useFound(query, 'announcements')],
-    requests: [useFound(query, 'requests', 'memberId'), useFound(query, 'requests', 'approverId')],
-    leads: [useFoundSales(query, 'leads', ownerIds)],
-    customers: [useFoundSales(query, 'customers', ownerIds)],
-    orders: [useFoundSales(query, 'orders', ownerIds)],
-  };
-
-  function resultOf(collection) {
-    const answers = found[collection];
-    const records = indexById([...answers, ...saved[collection]].flatMap(({ rows }) => rows));
-    return {
-      hits: [...records.values()]
-        .filter(matcherOf(collection, text))
-        .sort((a, b) => timeOf(b) - timeOf(a)),
-      isSearching: !isOffline && (query !== text || answers.some(({ isAwaited }) => isAwaited)),
-      hasMore: answers.some(({ hasMore }) => hasMore),
-      loadMore: () => answers.forEach(({ loadMore }) => loadMore()),
-    };
-  }
+  const kinds = Object.entries(useDeclaredMap('records'));
   return Object.fromEntries(
-    Object.keys(found).map((collection) => [collection, resultOf(collection)]),
+    useEach(kinds, function useEntry([collection, kind]) {
+      return [collection, useHits(collection, kind, { text, query, isOffline })];
+    }),
   );
 }

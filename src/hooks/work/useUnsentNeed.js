@@ -1,3 +1,4 @@
+import { mdiCloudAlertOutline } from '@mdi/js';
 import { plural } from '@muster/domain/text';
 import { shallowEqual, useSelector } from 'react-redux';
 import { selectHeldUp } from '../../redux/outbox';
@@ -11,7 +12,8 @@ export function useUnsentNeed() {
   const [count, failed] = useSelector(selectCounts, shallowEqual);
   return (
     count > 0 && {
-      app: 'unsent',
+      icon: mdiCloudAlertOutline,
+      tone: 'red',
       count,
       title: `${plural(count, 'item')} not sent`,
       subtitle: failed > 0 ? `${failed} failed` : 'Waiting for a connection',

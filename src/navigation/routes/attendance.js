@@ -7,4 +7,4 @@ export default [
   { name: 'Timesheet', path: 'timesheet', role: 'admin' },
   { name: 'Workplaces', path: 'workplaces', role: 'admin' },
   { name: 'Workplace', path: 'workplace/:workplaceId?', role: 'admin' },
-].map((route) => ({ ...route, tab: 'Work' }));
+];

@@ -1,4 +1,4 @@
 export default [
-  { name: 'Mail', path: 'mail', tab: 'Work' },
+  { name: 'Mail', path: 'mail' },
   { name: 'LinkedMailbox', path: 'me/mailbox', tab: 'Me' },
 ];

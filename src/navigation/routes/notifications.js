@@ -1,4 +1,4 @@
 export default [
-  { name: 'Notices', path: 'notifications', tab: 'Work' },
+  { name: 'Notices', path: 'notifications' },
   { name: 'NotificationSettings', path: 'me/notifications', tab: 'Me' },
 ];

@@ -8,4 +8,4 @@ export default [
   { name: 'Sales', path: 'sales' },
   { name: 'Order', path: 'orders/:id' },
   { name: 'OrderForm', path: 'edit-order/:id?' },
-].map((route) => ({ ...route, tab: 'Work' }));
+];

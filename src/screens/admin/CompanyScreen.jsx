@@ -10,7 +10,8 @@ import { useCompany } from '../../hooks/directory/usePeople';
 import { useFetched } from '../../hooks/useFetched';
 import { useRouter } from '../../hooks/useRouter';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { fetchRegions, updateCompany } from '../../services/admin/organisation';
+import { updateCompany } from '../../services/admin/organisation';
+import { fetchRegions } from '../../services/directory/people';
 import { showSuccess } from '../../utils/toast';
 
 const REGION_FIELDS = [

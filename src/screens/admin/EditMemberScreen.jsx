@@ -1,5 +1,5 @@
 import { mdiAccountRemoveOutline } from '@mdi/js';
-import { editableFields } from '@muster/domain/admin/memberChanges';
+import { editableFields } from '@muster/domain/directory/memberChanges';
 import { memberSchema } from '@muster/domain/admin/schemas';
 import { editInput } from '@muster/domain/edits';
 import MemberFields from '../../components/admin/MemberFields';
@@ -17,7 +17,7 @@ import { showSuccess } from '../../utils/toast';
 
 const CONTACT_HINTS = {
   joined: 'These show in the Directory. Only the member can change what they sign in with.',
-  invited: 'Chats, reports and tasks sent so far open only with a contact that stays as it is.',
+  invited: 'Chats and work sent so far open only with a contact that stays as it is.',
 };
 
 function MemberForm({ member }) {

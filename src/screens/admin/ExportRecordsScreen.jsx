@@ -14,7 +14,7 @@ const FACTS = {
   Included:
     'Company settings, members, departments, punches, requests, announcements, leads, customers, orders, call and SMS usage, and the audit log.',
   'Left out':
-    'Chats, mail, reports, tasks, alerts and routes, which are private. Photos and files.',
+    'All that an admin cannot open, such as chats, mail, reports and routes. Photos and files.',
 };
 
 export default function ExportRecordsScreen() {

@@ -1,4 +1,4 @@
-import { editableFields } from '@muster/domain/admin/memberChanges';
+import { editableFields } from '@muster/domain/directory/memberChanges';
 import { newMemberSchema } from '@muster/domain/admin/schemas';
 import { newMember } from '@muster/domain/directory/records';
 import MemberFields from '../../components/admin/MemberFields';

@@ -1,10 +1,27 @@
-export { default as AuditLogScreen } from './AuditLogScreen';
-export { default as CompanyScreen } from './CompanyScreen';
-export { default as ConsoleScreen } from './ConsoleScreen';
-export { default as DepartmentsScreen } from './DepartmentsScreen';
-export { default as EditMemberScreen } from './EditMemberScreen';
-export { default as ExportRecordsScreen } from './ExportRecordsScreen';
-export { default as ImportStaffScreen } from './ImportStaffScreen';
-export { default as MembersScreen } from './MembersScreen';
-export { default as NewMemberScreen } from './NewMemberScreen';
-export { default as RemoveMemberScreen } from './RemoveMemberScreen';
+import BringColleagues from '../../components/admin/BringColleagues';
+import AuditLogScreen from './AuditLogScreen';
+import CompanyScreen from './CompanyScreen';
+import ConsoleScreen from './ConsoleScreen';
+import DepartmentsScreen from './DepartmentsScreen';
+import EditMemberScreen from './EditMemberScreen';
+import ExportRecordsScreen from './ExportRecordsScreen';
+import ImportStaffScreen from './ImportStaffScreen';
+import MembersScreen from './MembersScreen';
+import NewMemberScreen from './NewMemberScreen';
+import RemoveMemberScreen from './RemoveMemberScreen';
+
+export default {
+  screens: {
+    AuditLog: AuditLogScreen,
+    Company: CompanyScreen,
+    Console: ConsoleScreen,
+    Departments: DepartmentsScreen,
+    EditMember: EditMemberScreen,
+    ExportRecords: ExportRecordsScreen,
+    ImportStaff: ImportStaffScreen,
+    Members: MembersScreen,
+    NewMember: NewMemberScreen,
+    RemoveMember: RemoveMemberScreen,
+  },
+  BringColleagues,
+};

@@ -11,7 +11,7 @@ import TextField from '../../components/common/form/TextField';
 import Page from '../../components/common/Page';
 import Screen from '../../components/common/Screen';
 import Text from '../../components/common/Text';
-import { useWorkplace } from '../../hooks/attendance/useWorkplace';
+import { useWorkplace } from '../../hooks/directory/useWorkplace';
 import { useCompany, useMe } from '../../hooks/directory/usePeople';
 import { useRouter } from '../../hooks/useRouter';
 import { useSchemaForm } from '../../hooks/useSchemaForm';

@@ -8,7 +8,7 @@ import LiveList from '../../components/common/LiveList';
 import Screen from '../../components/common/Screen';
 import Stack from '../../components/common/Stack';
 import StatusPill from '../../components/common/StatusPill';
-import { useWorkplace } from '../../hooks/attendance/useWorkplace';
+import { useWorkplace } from '../../hooks/directory/useWorkplace';
 import { useMe } from '../../hooks/directory/usePeople';
 import { useDates } from '../../hooks/useDates';
 import { useLive } from '../../hooks/useLive';

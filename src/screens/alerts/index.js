@@ -1,7 +1,60 @@
-export { default as AlertsScreen } from './AlertsScreen';
-export { default as AlertUsageScreen } from './AlertUsageScreen';
-export { default as NewRollCallScreen } from './NewRollCallScreen';
-export { default as RollCallScreen } from './RollCallScreen';
-export { default as RollCallsScreen } from './RollCallsScreen';
-export { default as SentAlertScreen } from './SentAlertScreen';
-export { default as UrgentSendScreen } from './UrgentSendScreen';
+import { mdiAlarmLightOutline, mdiPhoneAlertOutline } from '@mdi/js';
+import { rollCallPlacesOf } from '@muster/domain/alerts/rollCall';
+import { hasRole } from '@muster/domain/roles';
+import AlertBanner from '../../components/alerts/AlertBanner';
+import { isStored } from '../../services/outbox/pendingRows';
+import AlertsScreen from './AlertsScreen';
+import AlertUsageScreen from './AlertUsageScreen';
+import NewRollCallScreen from './NewRollCallScreen';
+import RollCallScreen from './RollCallScreen';
+import RollCallsScreen from './RollCallsScreen';
+import SentAlertScreen from './SentAlertScreen';
+import UrgentSendScreen from './UrgentSendScreen';
+
+const ALERT = { icon: mdiPhoneAlertOutline, tone: 'red' };
+const ROLL_CALL = { icon: mdiAlarmLightOutline, tone: 'red' };
+
+export default {
+  order: 2,
+  screens: {
+    Alerts: AlertsScreen,
+    AlertUsage: AlertUsageScreen,
+    NewRollCall: NewRollCallScreen,
+    RollCall: RollCallScreen,
+    RollCalls: RollCallsScreen,
+    SentAlert: SentAlertScreen,
+    UrgentSend: UrgentSendScreen,
+  },
+  tiles: [
+    { id: 'alerts', name: 'Urgent alerts', ...ALERT, route: ['Alerts'], order: 130 },
+    {
+      id: 'rollCalls',
+      name: 'Roll-call',
+      ...ROLL_CALL,
+      route: ['RollCalls'],
+      order: 140,
+      isFor: (me, company) => hasRole(me, 'manager') && rollCallPlacesOf(me, company).length > 0,
+    },
+  ],
+  noticeKinds: {
+    alerts: {
+      ...ALERT,
+      title: 'Urgent alerts',
+      subtitle: 'Calls, SMS and the banner always reach you',
+    },
+    rollCalls: ROLL_CALL,
+  },
+  unsent: { alerts: () => ({ ...ROLL_CALL, title: 'Answer to a roll-call' }) },
+  messageOffers: {
+    ...ALERT,
+    title: 'Send as urgent',
+    route: 'UrgentSend',
+    chasesReaders: true,
+    isFor: (me, message) =>
+      hasRole(me, 'manager') &&
+      ['text', 'voice'].includes(message.kind) &&
+      !message.recalled &&
+      isStored(message),
+  },
+  Background: AlertBanner,
+};

@@ -4,7 +4,7 @@ import AnnouncementRow from '../../components/announcements/AnnouncementRow';
 import EmptyState from '../../components/common/EmptyState';
 import LiveList from '../../components/common/LiveList';
 import Screen from '../../components/common/Screen';
-import { APP_LOOKS } from '../../components/work/appLooks';
+import { APP_LOOK } from '../../components/announcements/appLooks';
 import { useIsUnread } from '../../hooks/announcements/useIsUnread';
 import { useMe } from '../../hooks/directory/usePeople';
 import { useLive } from '../../hooks/useLive';
@@ -33,7 +33,7 @@ export default function AnnouncementsScreen() {
         renderRow={renderRow}
         empty={
           <EmptyState
-            {...APP_LOOKS.announcements}
+            {...APP_LOOK}
             title="No announcements yet"
             message="News for the whole company shows here."
             action={compose && { ...compose, label: 'Write the first' }}

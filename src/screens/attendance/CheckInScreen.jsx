@@ -1,6 +1,6 @@
 import { mdiCalendarMonthOutline, mdiLogin, mdiLogout, mdiMapMarkerOffOutline } from '@mdi/js';
 import { isDoubleTap } from '@muster/domain/attendance/punches';
-import { lacksLocation } from '@muster/domain/attendance/workplaces';
+import { lacksLocation } from '@muster/domain/directory/workplaces';
 import { hasRole } from '@muster/domain/roles';
 import { useState } from 'react';
 import AttendanceLinks from '../../components/attendance/AttendanceLinks';
@@ -21,7 +21,7 @@ import Stack from '../../components/common/Stack';
 import { useMyDay } from '../../hooks/attendance/useMyDay';
 import { usePunchClock } from '../../hooks/attendance/usePunchClock';
 import { useTrack, useTrackPoints } from '../../hooks/attendance/useTrack';
-import { useWorkplace } from '../../hooks/attendance/useWorkplace';
+import { useWorkplace } from '../../hooks/directory/useWorkplace';
 import { useMe } from '../../hooks/directory/usePeople';
 import { useRouter } from '../../hooks/useRouter';
 

@@ -10,7 +10,7 @@ import NotLoaded from '../../components/common/NotLoaded';
 import Page from '../../components/common/Page';
 import Screen from '../../components/common/Screen';
 import { useMonthFacts } from '../../hooks/attendance/useFacts';
-import { useWorkplace } from '../../hooks/attendance/useWorkplace';
+import { useWorkplace } from '../../hooks/directory/useWorkplace';
 import { useMe, useMember } from '../../hooks/directory/usePeople';
 import { useNow } from '../../hooks/useNow';
 

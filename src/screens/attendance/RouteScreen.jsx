@@ -4,7 +4,6 @@ import { trackDistance } from '@muster/domain/attendance/track';
 import { useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import MapView from '../../components/attendance/MapView';
-import ChatPicker from '../../components/chat/ChatPicker';
 import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
 import EmptyState from '../../components/common/EmptyState';
@@ -12,20 +11,19 @@ import NotLoaded from '../../components/common/NotLoaded';
 import Page from '../../components/common/Page';
 import Screen from '../../components/common/Screen';
 import Sheet from '../../components/common/Sheet';
-import { APP_LOOKS } from '../../components/work/appLooks';
+import { APP_LOOKS } from '../../components/attendance/appLooks';
 import { useTrackPoints } from '../../hooks/attendance/useTrack';
 import { useAction } from '../../hooks/useAction';
 import { useDates } from '../../hooks/useDates';
-import { useSend } from '../../hooks/useSend';
+import { useDeclared } from '../../hooks/useDeclared';
 import { selectScope } from '../../redux/session';
-import { outgoingMessage } from '../../services/chat/outgoing';
 import { pictureOf, shareDrawing } from '../../services/device/shareDrawing';
 import { preparePhoto } from '../../services/media/prepare';
 import { formatClock } from '../../utils/dates';
 
 export default function RouteScreen({ sessionId }) {
   const { formatMoment } = useDates();
-  const send = useSend();
+  const [PostInChats] = useDeclared('PostInChats');
   const scope = useSelector(selectScope);
   const live = useTrackPoints(sessionId);
   const drawing = useRef(null);
@@ -34,11 +32,11 @@ export default function RouteScreen({ sessionId }) {
   const points = live.rows;
   const caption = `Route, ${formatDistance(trackDistance(points))}`;
 
-  async function postTo(conversationId) {
+  async function makeContent() {
     const mediaUrl = await preparePhoto(scope, {
       uri: `data:image/png;base64,${await pictureOf(drawing.current)}`,
     });
-    await send(outgoingMessage, { conversationId, content: { body: caption, mediaUrl } });
+    return { body: caption, mediaUrl };
   }
 
   if (points.length === 0) {
@@ -71,7 +69,11 @@ export default function RouteScreen({ sessionId }) {
       </Page>
       {isPicking && (
         <Sheet tall title="Post the route in" onClose={() => setIsPicking(false)}>
-          <ChatPicker success="Route posted" sendTo={postTo} onDone={() => setIsPicking(false)} />
+          <PostInChats
+            success="Route posted"
+            makeContent={makeContent}
+            onDone={() => setIsPicking(false)}
+          />
         </Sheet>
       )}
     </Screen>

@@ -1,6 +1,6 @@
 import { mdiDeleteOutline } from '@mdi/js';
 import { workplaceFormSchema, workplaceIdSchema } from '@muster/domain/attendance/schemas';
-import { MAIN_WORKPLACE, workplaceNamed } from '@muster/domain/attendance/workplaces';
+import { MAIN_WORKPLACE, workplaceNamed } from '@muster/domain/directory/workplaces';
 import { newCompany } from '@muster/domain/directory/records';
 import { editInput } from '@muster/domain/edits';
 import { dateField } from '@muster/domain/fields';
@@ -24,7 +24,7 @@ import { useActiveMembers, useCompany } from '../../hooks/directory/usePeople';
 import { useFetched } from '../../hooks/useFetched';
 import { useRouter } from '../../hooks/useRouter';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { fetchRegions } from '../../services/admin/organisation';
+import { fetchRegions } from '../../services/directory/people';
 import { deleteWorkplace, saveWorkplace } from '../../services/attendance/attendance';
 import { newClientId } from '../../services/outbox/items';
 

@@ -1,11 +1,11 @@
 import { mdiPlus } from '@mdi/js';
-import { lacksLocation, workplaceOf, workplacesOf } from '@muster/domain/attendance/workplaces';
+import { lacksLocation, workplaceOf, workplacesOf } from '@muster/domain/directory/workplaces';
 import { countPeople } from '@muster/domain/directory/names';
 import List from '../../components/common/List';
 import ListRow from '../../components/common/ListRow';
 import Screen from '../../components/common/Screen';
 import StatusPill from '../../components/common/StatusPill';
-import { APP_LOOKS } from '../../components/work/appLooks';
+import { APP_LOOKS } from '../../components/attendance/appLooks';
 import { useActiveMembers, useCompany } from '../../hooks/directory/usePeople';
 import { useRouter } from '../../hooks/useRouter';
 

@@ -1,8 +1,43 @@
-export { default as CheckInScreen } from './CheckInScreen';
-export { default as MonthScreen } from './MonthScreen';
-export { default as RouteScreen } from './RouteScreen';
-export { default as RoutesScreen } from './RoutesScreen';
-export { default as TeamTodayScreen } from './TeamTodayScreen';
-export { default as TimesheetScreen } from './TimesheetScreen';
-export { default as WorkplaceScreen } from './WorkplaceScreen';
-export { default as WorkplacesScreen } from './WorkplacesScreen';
+import { APP_LOOKS } from '../../components/attendance/appLooks';
+import {
+  describeAvailability,
+  withAvailability,
+} from '../../components/attendance/availabilityLook';
+import MyTeamToday from '../../components/attendance/MyTeamToday';
+import TrackSync from '../../components/attendance/TrackSync';
+import { useAvailability } from '../../hooks/attendance/useAvailability';
+import { useClockInNeeds } from '../../hooks/attendance/useClockInNeeds';
+import CheckInScreen from './CheckInScreen';
+import MonthScreen from './MonthScreen';
+import RouteScreen from './RouteScreen';
+import RoutesScreen from './RoutesScreen';
+import TeamTodayScreen from './TeamTodayScreen';
+import TimesheetScreen from './TimesheetScreen';
+import WorkplaceScreen from './WorkplaceScreen';
+import WorkplacesScreen from './WorkplacesScreen';
+
+export default {
+  order: 50,
+  screens: {
+    CheckIn: CheckInScreen,
+    Month: MonthScreen,
+    Route: RouteScreen,
+    Routes: RoutesScreen,
+    TeamToday: TeamTodayScreen,
+    Timesheet: TimesheetScreen,
+    Workplace: WorkplaceScreen,
+    Workplaces: WorkplacesScreen,
+  },
+  tiles: { id: 'checkIn', name: 'Check-in', ...APP_LOOKS.checkIn, route: ['CheckIn'], order: 30 },
+  useNeeds: useClockInNeeds,
+  TodayCard: MyTeamToday,
+  unsent: {
+    attendance: ({ fields }) => ({
+      ...APP_LOOKS.checkIn,
+      title: fields.kind === 'in' ? 'Clock-in' : 'Clock-out',
+      texts: [fields.note],
+    }),
+  },
+  availability: { useAvailability, describeAvailability, withAvailability },
+  Background: TrackSync,
+};

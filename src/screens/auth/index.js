@@ -1,1 +1,5 @@
-export { default as CreateOrJoinScreen } from './CreateOrJoinScreen';
+import CreateOrJoinScreen from './CreateOrJoinScreen';
+
+export default {
+  screens: { CreateOrJoin: CreateOrJoinScreen },
+};

@@ -1,5 +1,5 @@
 import { mdiAccountGroupOutline, mdiAccountMultiplePlusOutline, mdiKeyOutline } from '@mdi/js';
-import { directConversationId } from '@muster/domain/chat/conversation';
+import { directConversationId } from '@muster/domain/directory/records';
 import ListRow from '../../components/common/ListRow';
 import PeopleList from '../../components/common/PeopleList';
 import Screen from '../../components/common/Screen';

@@ -1,3 +1,24 @@
-export { default as ChatScreen } from './ChatScreen';
-export { default as NewChatScreen } from './NewChatScreen';
-export { default as NewGroupScreen } from './NewGroupScreen';
+import { mdiAt, mdiChatOutline } from '@mdi/js';
+import PostInChats from '../../components/chat/PostInChats';
+import UnsentMessage from '../../components/chat/UnsentMessage';
+import { useMessageArrivals } from '../../hooks/chat/useMessageArrivals';
+import { selectIsUnreadCurrent, selectUnreadTotal } from '../../redux/chat/unread';
+import ChatScreen from './ChatScreen';
+import NewChatScreen from './NewChatScreen';
+import NewGroupScreen from './NewGroupScreen';
+
+export default {
+  order: 1,
+  screens: { Chat: ChatScreen, NewChat: NewChatScreen, NewGroup: NewGroupScreen },
+  noticeKinds: {
+    messages: { title: 'Messages', icon: mdiChatOutline, tone: 'brand' },
+    mentions: { title: 'Mentions', subtitle: 'Also in muted chats', icon: mdiAt, tone: 'brand' },
+  },
+  unsent: { messages: () => ({ Row: UnsentMessage }) },
+  unread: {
+    selectCount: selectUnreadTotal,
+    selectIsCurrent: selectIsUnreadCurrent,
+    useArrivals: useMessageArrivals,
+  },
+  PostInChats,
+};

@@ -16,7 +16,6 @@ import SearchField from '../../components/common/SearchField';
 import Section from '../../components/common/Section';
 import SkeletonRows from '../../components/common/SkeletonRows';
 import StatusPill from '../../components/common/StatusPill';
-import BringColleagues from '../../components/directory/BringColleagues';
 import CloseToYou from '../../components/directory/CloseToYou';
 import DepartmentRow from '../../components/directory/DepartmentRow';
 import Indent from '../../components/directory/Indent';
@@ -24,6 +23,7 @@ import ProfileRow from '../../components/directory/ProfileRow';
 import { useDepartments } from '../../hooks/directory/useDepartments';
 import { useActiveMembers, useCompany, useMe } from '../../hooks/directory/usePeople';
 import { usePeopleSearch } from '../../hooks/directory/usePeopleSearch';
+import { useDeclared } from '../../hooks/useDeclared';
 import { useRouter } from '../../hooks/useRouter';
 import { useToggledIds } from '../../hooks/useToggledIds';
 import { sizes, space } from '../../theme';
@@ -32,6 +32,7 @@ import { sizes, space } from '../../theme';
 const DRAWN_BEYOND_SCREEN = 100;
 
 export default function DirectoryScreen() {
+  const [BringColleagues] = useDeclared('BringColleagues');
   const router = useRouter();
   const isAdmin = hasRole(useMe(), 'admin');
   const company = useCompany();

@@ -1,5 +1,5 @@
 import { mdiAccountOffOutline, mdiChatOutline, mdiPencilOutline, mdiPhoneOutline } from '@mdi/js';
-import { formatPhone } from '@muster/domain/auth/contact';
+import { formatPhone } from '@muster/domain/directory/contact';
 import { countPeople } from '@muster/domain/directory/names';
 import { hasRole } from '@muster/domain/roles';
 import Button from '../../components/common/Button';

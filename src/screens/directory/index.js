@@ -1,2 +1,6 @@
-export { default as DirectoryScreen } from './DirectoryScreen';
-export { default as ProfileScreen } from './ProfileScreen';
+import DirectoryScreen from './DirectoryScreen';
+import ProfileScreen from './ProfileScreen';
+
+export default {
+  screens: { Directory: DirectoryScreen, Profile: ProfileScreen },
+};

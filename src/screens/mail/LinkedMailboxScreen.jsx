@@ -8,7 +8,7 @@ import Page from '../../components/common/Page';
 import Screen from '../../components/common/Screen';
 import LinkForm from '../../components/mail/LinkForm';
 import SyncState from '../../components/mail/SyncState';
-import { APP_LOOKS } from '../../components/work/appLooks';
+import { APP_LOOK } from '../../components/mail/appLooks';
 import { useLive } from '../../hooks/useLive';
 import { mailAccountQuery } from '../../redux/mail/queries';
 import { unlinkMailbox } from '../../services/mail/mailbox';
@@ -22,9 +22,7 @@ function LinkedAccount({ account }) {
       <SyncState account={account} />
       {hasForm && <LinkForm account={account} onLinked={() => setIsChanging(false)} />}
       <Card>
-        {!hasForm && (
-          <ListRow {...APP_LOOKS.mail} title={account.address} subtitle={account.imapHost} />
-        )}
+        {!hasForm && <ListRow {...APP_LOOK} title={account.address} subtitle={account.imapHost} />}
         {!hasForm && (
           <ListRow
             icon={mdiKeyOutline}

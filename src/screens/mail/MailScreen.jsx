@@ -9,7 +9,7 @@ import Screen from '../../components/common/Screen';
 import LinkForm from '../../components/mail/LinkForm';
 import MailRow from '../../components/mail/MailRow';
 import SyncState from '../../components/mail/SyncState';
-import { APP_LOOKS } from '../../components/work/appLooks';
+import { APP_LOOK } from '../../components/mail/appLooks';
 import { useAction } from '../../hooks/useAction';
 import { useIsInView } from '../../hooks/useIsInView';
 import { useLive } from '../../hooks/useLive';
@@ -53,7 +53,7 @@ function Mailbox({ account }) {
         onRefresh={sync}
         empty={
           <EmptyState
-            {...APP_LOOKS.mail}
+            {...APP_LOOK}
             title="No recent mail"
             message={`Your inbox has nothing from the last ${RECENT_DAYS} days.`}
           />

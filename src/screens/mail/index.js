@@ -1,2 +1,10 @@
-export { default as LinkedMailboxScreen } from './LinkedMailboxScreen';
-export { default as MailScreen } from './MailScreen';
+import { APP_LOOK } from '../../components/mail/appLooks';
+import LinkedMailboxScreen from './LinkedMailboxScreen';
+import MailScreen from './MailScreen';
+
+export default {
+  order: 60,
+  screens: { LinkedMailbox: LinkedMailboxScreen, Mail: MailScreen },
+  tiles: { id: 'mail', name: 'Mail', ...APP_LOOK, route: ['Mail'], order: 40 },
+  noticeKinds: { mail: { ...APP_LOOK, title: 'Important mail' } },
+};

@@ -1,3 +1,7 @@
-export { default as AccountScreen } from './AccountScreen';
-export { default as EditProfileScreen } from './EditProfileScreen';
-export { default as MeScreen } from './MeScreen';
+import AccountScreen from './AccountScreen';
+import EditProfileScreen from './EditProfileScreen';
+import MeScreen from './MeScreen';
+
+export default {
+  screens: { Account: AccountScreen, EditProfile: EditProfileScreen, Me: MeScreen },
+};

@@ -56,7 +56,7 @@ export default function NoticesScreen() {
           <EmptyState
             icon={mdiBellOutline}
             title="Nothing yet"
-            message="Tasks, reports, decisions, announcements and important mail will show here."
+            message="New work, decisions, announcements and important mail will show here."
           />
         }
       />

@@ -6,13 +6,14 @@ import Page from '../../components/common/Page';
 import Screen from '../../components/common/Screen';
 import Section from '../../components/common/Section';
 import SwitchRow from '../../components/common/SwitchRow';
-import { KINDS } from '../../components/notifications/kinds';
 import NotificationPermission from '../../components/notifications/NotificationPermission';
 import QuietHours from '../../components/notifications/QuietHours';
 import { useNotificationSettings } from '../../hooks/notifications/useNotificationSettings';
+import { useDeclaredMap } from '../../hooks/useDeclared';
 
 export default function NotificationSettingsScreen() {
   const { settings, change, ...live } = useNotificationSettings();
+  const switches = Object.entries(useDeclaredMap('noticeKinds')).filter(([, { title }]) => title);
 
   function switchKind(kind, isOn) {
     const others = settings.silencedKinds.filter((other) => other !== kind);
@@ -46,7 +47,7 @@ export default function NotificationSettingsScreen() {
           </Card>
           <Section title="Notify me about">
             <Card>
-              {Object.entries(KINDS).map(([kind, row]) => (
+              {switches.map(([kind, row]) => (
                 <SwitchRow
                   key={kind}
                   value={!settings.silencedKinds.includes(kind)}

@@ -8,7 +8,7 @@ import Screen from '../../components/common/Screen';
 import Segmented from '../../components/common/Segmented';
 import Stack from '../../components/common/Stack';
 import ReportRow from '../../components/reports/ReportRow';
-import { APP_LOOKS } from '../../components/work/appLooks';
+import { APP_LOOK } from '../../components/reports/appLooks';
 import { useSubordinates } from '../../hooks/directory/useSubordinates';
 import { useLive } from '../../hooks/useLive';
 import { useRouter } from '../../hooks/useRouter';
@@ -57,7 +57,7 @@ export default function ReportsScreen({ show }) {
         renderRow={renderReport}
         empty={
           <EmptyState
-            {...APP_LOOKS.reports}
+            {...APP_LOOK}
             title="No reports yet"
             message={SIDES[side].hint}
             action={side === 'authorId' && { ...write, label: 'Write your first' }}

@@ -6,7 +6,7 @@ import LiveList from '../../components/common/LiveList';
 import Screen from '../../components/common/Screen';
 import Segmented from '../../components/common/Segmented';
 import RequestRow from '../../components/requests/RequestRow';
-import { APP_LOOKS } from '../../components/work/appLooks';
+import { APP_LOOKS } from '../../components/requests/appLooks';
 import { useMe } from '../../hooks/directory/usePeople';
 import { useLive } from '../../hooks/useLive';
 import { useRouter } from '../../hooks/useRouter';

@@ -4,7 +4,7 @@ import LiveList from '../../components/common/LiveList';
 import Screen from '../../components/common/Screen';
 import { REQUEST_FORMS } from '../../components/requests/requestForms';
 import RequestRow from '../../components/requests/RequestRow';
-import { APP_LOOKS } from '../../components/work/appLooks';
+import { APP_LOOKS } from '../../components/requests/appLooks';
 import { useLive } from '../../hooks/useLive';
 import { useRouter } from '../../hooks/useRouter';
 import { myRequestsQuery } from '../../redux/requests/queries';

@@ -8,7 +8,7 @@ import Section from '../../components/common/Section';
 import CallButton from '../../components/sales/CallButton';
 import CustomerOrders from '../../components/sales/CustomerOrders';
 import { contactFacts } from '../../components/sales/salesLook';
-import { APP_LOOKS } from '../../components/work/appLooks';
+import { APP_LOOKS } from '../../components/sales/appLooks';
 import { useSalesRecord } from '../../hooks/sales/useSalesRecord';
 import { useRouter } from '../../hooks/useRouter';
 

@@ -7,7 +7,7 @@ import RecordCard from '../../components/common/RecordCard';
 import RecordScreen from '../../components/common/RecordScreen';
 import Stack from '../../components/common/Stack';
 import { salesPill } from '../../components/sales/salesLook';
-import { APP_LOOKS } from '../../components/work/appLooks';
+import { APP_LOOKS } from '../../components/sales/appLooks';
 import { useCompany } from '../../hooks/directory/usePeople';
 import { useSalesRecord } from '../../hooks/sales/useSalesRecord';
 import { useRouter } from '../../hooks/useRouter';

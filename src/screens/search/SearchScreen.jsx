@@ -10,9 +10,8 @@ import EmptyState from '../../components/common/EmptyState';
 import Screen from '../../components/common/Screen';
 import SearchField from '../../components/common/SearchField';
 import Stack from '../../components/common/Stack';
-import { SEARCH_KINDS } from '../../components/search/kinds';
+import { useSearchKinds } from '../../components/search/kinds';
 import SearchResults from '../../components/search/SearchResults';
-import { APPS } from '../../components/work/apps';
 import { useChatSearch } from '../../hooks/chat/useChatSearch';
 import { useMessageSearch } from '../../hooks/chat/useMessageSearch';
 import { useColleagues } from '../../hooks/directory/usePeople';
@@ -20,6 +19,7 @@ import { usePeopleSearch } from '../../hooks/directory/usePeopleSearch';
 import { useRecordSearch } from '../../hooks/search/useRecordSearch';
 import { useHeldFor } from '../../hooks/useHeldFor';
 import { useRouter } from '../../hooks/useRouter';
+import { useTiles } from '../../hooks/useTiles';
 import { selectIsConnected } from '../../redux/connection';
 import { watchSearchKey } from '../../services/device/page';
 import { space } from '../../theme';
@@ -27,33 +27,32 @@ import { optionsOf } from '../../utils/options';
 
 const ALL = { value: null, label: 'All' };
 
-const searchApps = createPeopleSearch(APPS);
-
 export default function SearchScreen() {
   const router = useRouter();
+  const searchKinds = useSearchKinds();
   const field = useRef(null);
   const isOffline = useHeldFor(!useSelector(selectIsConnected), SECOND);
   const [only, setOnly] = useState(null);
   const { text, setText, matches: people } = usePeopleSearch(useColleagues());
   const results = {
-    apps: { hits: searchApps(text) },
+    apps: { hits: createPeopleSearch(useTiles())(text) },
     people: { hits: people },
     chats: { hits: useChatSearch(text).filter(({ type }) => type !== 'direct') },
     messages: useMessageSearch(text),
     ...useRecordSearch(text, isOffline),
   };
   const isBlank = text.trim() === '';
-  const kinds = Object.keys(SEARCH_KINDS).filter(
+  const kinds = Object.keys(searchKinds).filter(
     (kind) => !isBlank && (results[kind].hits.length > 0 || results[kind].hasMore),
   );
-  const choices = optionsOf(SEARCH_KINDS).filter(
+  const choices = optionsOf(searchKinds).filter(
     ({ value }) => value === only || kinds.includes(value),
   );
 
   useEffect(() => watchSearchKey(() => field.current.focus()), []);
 
   function open(kind, hit) {
-    const route = hit && SEARCH_KINDS[kind].routeOf?.(hit);
+    const route = hit && searchKinds[kind].routeOf?.(hit);
     if (route) router.open(...route);
   }
   const topKind = only ?? kinds[0];
@@ -65,7 +64,7 @@ export default function SearchScreen() {
           ref={field}
           autoFocus
           label="Search Muster"
-          placeholder="People, chats, tasks…"
+          placeholder="People, chats, records…"
           value={text}
           onChangeText={setText}
           onSubmitEditing={() => open(topKind, results[topKind]?.hits[0])}
@@ -98,7 +97,7 @@ export default function SearchScreen() {
         <EmptyState
           icon={mdiMagnify}
           title="Search everything"
-          message="People, chats, messages, apps, tasks, reports, announcements, requests and sales."
+          message="People, chats, messages, apps and all their records."
         />
       ) : (
         <SearchResults

@@ -8,7 +8,7 @@ import Screen from '../../components/common/Screen';
 import Segmented from '../../components/common/Segmented';
 import Stack from '../../components/common/Stack';
 import TaskRow from '../../components/tasks/TaskRow';
-import { APP_LOOKS } from '../../components/work/appLooks';
+import { APP_LOOK } from '../../components/tasks/appLooks';
 import { useMe } from '../../hooks/directory/usePeople';
 import { useSubordinates } from '../../hooks/directory/useSubordinates';
 import { useLive } from '../../hooks/useLive';
@@ -49,7 +49,7 @@ export default function TasksScreen() {
   );
   const empty = (
     <EmptyState
-      {...APP_LOOKS.tasks}
+      {...APP_LOOK}
       title={isFinished ? 'Nothing finished yet' : 'Nothing to do'}
       message={SIDES[side].hint}
       action={side === 'created' && create && { ...create, label: 'Assign a task' }}

@@ -1,4 +1,13 @@
-export { default as GroupInfoScreen } from './GroupInfoScreen';
-export { default as JoinTeamScreen } from './JoinTeamScreen';
-export { default as NewTeamScreen } from './NewTeamScreen';
-export { default as TeamInvitesScreen } from './TeamInvitesScreen';
+import GroupInfoScreen from './GroupInfoScreen';
+import JoinTeamScreen from './JoinTeamScreen';
+import NewTeamScreen from './NewTeamScreen';
+import TeamInvitesScreen from './TeamInvitesScreen';
+
+export default {
+  screens: {
+    GroupInfo: GroupInfoScreen,
+    JoinTeam: JoinTeamScreen,
+    NewTeam: NewTeamScreen,
+    TeamInvites: TeamInvitesScreen,
+  },
+};

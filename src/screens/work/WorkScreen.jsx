@@ -1,6 +1,4 @@
-import { mdiBellOutline, mdiMagnify, mdiPhoneAlertOutline } from '@mdi/js';
-import { hasRole } from '@muster/domain/roles';
-import RollCallRow from '../../components/alerts/RollCallRow';
+import { mdiBellOutline, mdiMagnify } from '@mdi/js';
 import Card from '../../components/common/Card';
 import CountBadge from '../../components/common/CountBadge';
 import Page from '../../components/common/Page';
@@ -8,17 +6,16 @@ import RouteRow from '../../components/common/RouteRow';
 import Screen from '../../components/common/Screen';
 import Section from '../../components/common/Section';
 import AppGrid from '../../components/work/AppGrid';
-import MyTeamToday from '../../components/work/MyTeamToday';
 import NeedsYou from '../../components/work/NeedsYou';
-import { useMe } from '../../hooks/directory/usePeople';
 import { useUnreadNoticeCount } from '../../hooks/notifications/useUnreadNoticeCount';
+import { useDeclared } from '../../hooks/useDeclared';
 import { useRouter } from '../../hooks/useRouter';
 import { useNeeds } from '../../hooks/work/useNeeds';
 
 export default function WorkScreen() {
   const router = useRouter();
-  const isManager = hasRole(useMe(), 'manager');
   const { needs, isCurrent } = useNeeds();
+  const cards = useDeclared('TodayCard');
   const noticeCount = useUnreadNoticeCount();
   const approvals = needs.find(({ app }) => app === 'approvals')?.count;
 
@@ -29,7 +26,9 @@ export default function WorkScreen() {
     >
       <Page>
         <NeedsYou needs={needs} isCurrent={isCurrent} />
-        <MyTeamToday />
+        {cards.map((TodayCard, index) => (
+          <TodayCard key={index} />
+        ))}
         <Section title="Apps">
           <AppGrid counts={{ approvals }} />
         </Section>
@@ -41,8 +40,6 @@ export default function WorkScreen() {
             title="Notifications"
             trailing={noticeCount > 0 ? <CountBadge count={noticeCount} /> : undefined}
           />
-          <RouteRow route="Alerts" icon={mdiPhoneAlertOutline} tone="red" title="Urgent alerts" />
-          {isManager && <RollCallRow />}
         </Card>
       </Page>
     </Screen>

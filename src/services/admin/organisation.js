@@ -4,8 +4,6 @@ import { companyPath } from '../backend/paths';
 import { call } from '../backend/requests';
 import { watchQuery } from '../backend/watch';
 
-export const fetchRegions = () => call('admin.listRegions', {});
-
 export const replaceCompanyCode = () => call('admin.replaceCompanyCode', { code: newInviteCode() });
 
 export const updateCompany = (input) => call('admin.updateCompany', input);

@@ -1,6 +1,6 @@
 import { currentDates } from '@muster/domain/attendance/today';
 import { endOfMonth } from '@muster/domain/calendar';
-import { instantsOf } from '@muster/domain/requests/absence';
+import { instantsOf } from '@muster/domain/spans';
 import { DAY, MINUTE } from '@muster/domain/time';
 import { logWarning } from '../../utils/log';
 import { companyPath } from '../backend/paths';

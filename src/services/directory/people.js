@@ -1,4 +1,5 @@
 import { companyPath } from '../backend/paths';
+import { call } from '../backend/requests';
 import { watchChanges, watchDocument } from '../backend/watch';
 import { deliver } from '../outbox/deliver';
 import { outboxItem } from '../outbox/items';
@@ -23,3 +24,5 @@ export const saveProfile = ({ companyId, memberId, seen, ...fields }) =>
       merge: true,
     }),
   );
+
+export const fetchRegions = () => call('admin.listRegions', {});

@@ -1,7 +1,8 @@
-import { editMigrations } from '../outbox/migrations';
 import { recordingMigration } from '../attendance/migrations';
+import { readMarkMigration } from '../reports/migrations';
 import { requestCurrencyMigration } from '../requests/migrations';
 import { wordsMigrations } from '../search/migrations';
+import { taskEditMigration } from '../tasks/migrations';
 
 /** The format of what a device stores. A release that changes one of those shapes raises it. */
 export const DEVICE_FORMAT = 2;
@@ -18,7 +19,14 @@ export const DEVICE_MIGRATIONS = [
     change: (item) => ({ ...item, status: 'sending', reason: null, tries: 0, retriesUsed: 0 }),
   },
   ...wordsMigrations,
-  ...editMigrations,
+  taskEditMigration,
+  readMarkMigration,
+  {
+    // A form's draft held all its values. Only a chat's drafts are not a form's.
+    format: 2,
+    shelf: 'drafts',
+    change: (draft, key) => (key.startsWith('chat') ? draft : { changes: draft, seen: {} }),
+  },
   recordingMigration,
   requestCurrencyMigration,
 ];

@@ -26,6 +26,12 @@ jest.mock('../../../src/config/settings', () => ({
 jest.mock('../../../src/services/backend/connect', () => ({
   connect: async () => require('../support/backend').client,
 }));
+// Only Metro has `require.context`.
+jest.mock('../../../src/navigation/routeFiles', () => ({
+  ROUTE_FILES: require('node:fs')
+    .readdirSync('src/navigation/routes')
+    .map((name) => require(`../../../src/navigation/routes/${name}`)),
+}));
 
 const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 

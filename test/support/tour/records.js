@@ -1,6 +1,6 @@
 // One record of each kind for the tours of every screen, with names as long as the app allows.
 import { alertIdOf, newAlert } from '@muster/domain/alerts/records';
-import { MAIN_WORKPLACE } from '@muster/domain/attendance/workplaces';
+import { MAIN_WORKPLACE } from '@muster/domain/directory/workplaces';
 import { newConversation, newMessage, previewOf } from '@muster/domain/chat/conversation';
 import { LIMITS } from '@muster/domain/limits';
 import { DAY, MINUTE } from '@muster/domain/time';

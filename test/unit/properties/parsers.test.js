@@ -1,7 +1,6 @@
 import { parseCoordinates } from '@muster/domain/attendance/coordinates';
-import { formatPhone, parseContact } from '@muster/domain/auth/contact';
-import { inviteCodeField } from '@muster/domain/auth/schemas';
-import { clockField, dateField } from '@muster/domain/fields';
+import { formatPhone, parseContact } from '@muster/domain/directory/contact';
+import { inviteCodeField, clockField, dateField } from '@muster/domain/fields';
 import { drawInviteCode, formatInviteCode } from '@muster/domain/inviteCode';
 import { LIMITS } from '@muster/domain/limits';
 import { parseServer } from '@muster/domain/mail/schemas';

@@ -4,12 +4,7 @@ import { addDays, datesBetween, endOfMonth, weekdayOf } from '@muster/domain/cal
 import { newCompany, newMember } from '@muster/domain/directory/records';
 import { wordingFor } from '@muster/domain/notifications/settings';
 import { periodStartOf, REPORT_TYPES, shiftPeriod } from '@muster/domain/reports/periods';
-import {
-  instantsOf,
-  obstacleToShortening,
-  overlaps,
-  shortenedBy,
-} from '@muster/domain/requests/absence';
+import { instantsOf, obstacleToShortening, overlaps, shortenedBy } from '@muster/domain/spans';
 import { DAY } from '@muster/domain/time';
 import fc from 'fast-check';
 import { between, clock, date, instant, property, timeZone } from '../support/properties';

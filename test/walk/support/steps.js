@@ -16,7 +16,7 @@ async function expectUnsentList({ page }, count) {
 }
 
 /** Waits for an online device to send all it has. Each refusal must be shown, and is resent or deleted. */
-export async function settle({ random }, device) {
+async function settle({ random }, device) {
   const { page, queue, failed } = device;
   while (device.isOnline) {
     flush(device);

@@ -1,0 +1,23 @@
+import { fetchLateness } from './lateness.js';
+
+export default {
+  attendance: {
+    groupedBy: 'memberId',
+    fetchDerived: fetchLateness,
+    fields: [
+      'memberId',
+      'kind',
+      'at',
+      'receivedAt',
+      'shiftDate',
+      'workplaceId',
+      'lat',
+      'lng',
+      'accuracyM',
+      'inRange',
+      'late',
+      'note',
+    ],
+  },
+  corrections: { fields: ['memberId', 'shiftDate', 'added', 'struck'] },
+};

@@ -1,0 +1,35 @@
+import { previewOf } from '@muster/domain/chat/conversation';
+import { groupBy } from '@muster/domain/groupBy';
+import { describeMessage, kindsOfMessage } from '@muster/domain/chat/notifications';
+import { fetchMember } from '../directory/members.js';
+import { queueUnseen } from '../notifications/mailUnseen.js';
+import { fetchBelowMembers, onlyActive } from '../notifications/memberRows.js';
+import { push } from '../notifications/push.js';
+import { isPersonal } from './unseen.js';
+
+// An @everyone to more people than this is a broadcast, and is not mailed.
+const MOST_MAILED = 500;
+
+export async function pushMessage(company, conversation, message) {
+  const otherIds = conversation.memberIds.filter((id) => id !== message.senderId);
+  const [sender, activeIds, chatStates] = await Promise.all([
+    fetchMember(company, message.senderId),
+    onlyActive(company, otherIds),
+    fetchBelowMembers(company, otherIds, `chatStates/${conversation.id}`),
+  ]);
+  const kindsById = new Map(
+    otherIds.map((id, index) => [id, kindsOfMessage(message, id, chatStates[index])]),
+  );
+  const words = describeMessage(conversation, sender.name, previewOf(message).text);
+  const messagePath = `${company.path}/conversations/${conversation.id}/messages/${message.id}`;
+
+  async function tell(memberIds) {
+    const kinds = kindsById.get(memberIds[0]);
+    if (kinds.length === 0) return;
+    const notification = { id: message.id, kind: kinds[0], kinds, messagePath, ...words };
+    await push(company, memberIds, notification);
+    if (isPersonal(conversation, kinds) && memberIds.length <= MOST_MAILED)
+      await queueUnseen(company, memberIds, notification);
+  }
+  await Promise.all([...groupBy(activeIds, (id) => kindsById.get(id).join()).values()].map(tell));
+}

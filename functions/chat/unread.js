@@ -1,0 +1,70 @@
+// Counted from read markers, as the app does. To keep that cheap, a member's `unreadChats` remembers
+// which chats were behind at an earlier count: no other can be, unless it has had a message since.
+import { markerOf, WRITTEN_KINDS } from '@muster/domain/chat/conversation';
+import { EVERYONE } from '@muster/domain/chat/mentions';
+import { indexById } from '@muster/domain/lists';
+import { MINUTE } from '@muster/domain/time';
+import { FieldPath } from 'firebase-admin/firestore';
+import {
+  fetchCount,
+  fetchRow,
+  fetchRows,
+  fetchRowsById,
+  stored,
+  timestamp,
+} from '../platform/database.js';
+
+const MOST_CHATS = 100;
+const MOST_COUNTED = 1000;
+const REMEMBER_EVERY = 30 * MINUTE;
+// A trigger moves a chat's `lastMessageAt` some time after the message.
+const TRIGGER_DELAY = 5 * MINUTE;
+
+const fetchChatsSince = (company, memberId, time) =>
+  fetchRows(
+    company
+      .collection('conversations')
+      .where('memberIds', 'array-contains', memberId)
+      .where('lastMessageAt', '>', timestamp(time))
+      .orderBy('lastMessageAt', 'desc')
+      .limit(MOST_CHATS)
+      .select('lastMessageAt', new FieldPath('joinedAt', memberId)),
+  );
+
+/** A muted chat counts only while it mentions the member. */
+async function countInChat(company, memberId, { chat, state, marker }) {
+  const unread = company
+    .collection(`conversations/${chat.id}/messages`)
+    .where('sentAt', '>', timestamp(marker))
+    .orderBy('sentAt')
+    .limit(MOST_COUNTED);
+  const mentions = unread.where('mentionIds', 'array-contains-any', [memberId, EVERYONE.id]);
+  if (state?.muted && (await fetchCount(mentions)) === 0) return 0;
+  return fetchCount(
+    unread
+      .where('kind', 'in', WRITTEN_KINDS)
+      .where('recalled', '==', false)
+      .where('senderId', '!=', memberId),
+  );
+}
+
+export async function countByChat(company, memberId) {
+  const now = Date.now();
+  const ref = company.collection('unreadChats').doc(memberId);
+  const { chats: known = [], knownAt = 0 } = (await fetchRow(ref)) ?? {};
+  const chats = indexById([...known, ...(await fetchChatsSince(company, memberId, knownAt))]);
+  const states = await fetchRowsById(company.collection(`members/${memberId}/chatStates`), [
+    ...chats.keys(),
+  ]);
+
+  const behind = [...chats.values()]
+    .map((chat, index) => {
+      const state = states[index];
+      return { chat, state, marker: markerOf({ joinedAt: {}, ...chat }, state, memberId) };
+    })
+    .filter(({ chat, marker }) => chat.lastMessageAt > marker)
+    .slice(-MOST_CHATS);
+  if (now - knownAt > REMEMBER_EVERY)
+    await ref.set(stored({ chats: behind.map(({ chat }) => chat), knownAt: now - TRIGGER_DELAY }));
+  return Promise.all(behind.map((each) => countInChat(company, memberId, each)));
+}

@@ -1,0 +1,1 @@
+export default { records: { alerts: { parties: { recipientId: 'one' }, isPrivate: true } } };

@@ -1,0 +1,5 @@
+export default {
+  records: {
+    announcements: { textsOf: ({ title, body }) => [title, body], timeField: 'publishedAt' },
+  },
+};

@@ -1,0 +1,1 @@
+export default { records: { conversations: { parties: { memberIds: 'many' }, isPrivate: true } } };

@@ -1,0 +1,31 @@
+const areas = [];
+
+/**
+ * An area's index.js says here what it adds to shared work. Every part is optional.
+ *
+ * - `jobs`, `urgentJobs`: handlers, by kind. Urgent ones have a sweep of their own.
+ * - `tables`: its files in the export of records. See admin/exportRecords.js.
+ * - `handover`: `{ count(company, memberId), pass(company, member) }`, for what a leaver holds.
+ * - `achievements`: what a drafted report lists. See reports/draft.js.
+ * - `countUnread(company, memberId)`, `describeUnseen(company, memberId, path)`: for the icon's badge
+ *   and for mail, where it has more than notices.
+ * - `prepareCompany(transaction, company, founder)`: reads, and resolves to a function that writes.
+ * - What it follows: `onMemberChange(company, member, { before, hasChanged })`,
+ *   `onCompanyChange(transaction, company, { before, after })`, `onArrival(company, memberId)` and
+ *   `onRecall(company, message)`. Each must be safe to repeat.
+ */
+export const declareArea = (area) => areas.push(area);
+
+/** One part of all the declarations, as a list. */
+export async function declared(part) {
+  // A script or a test may have loaded only the area that it calls.
+  await import('../index.js');
+  return areas.flatMap((area) => area[part] ?? []);
+}
+
+/** Calls that part of each area in turn, and resolves to their results. */
+export async function askAreas(part, ...args) {
+  const results = [];
+  for (const ask of await declared(part)) results.push(await ask(...args));
+  return results;
+}

@@ -1,0 +1,27 @@
+import { fetchWorkingDays } from './absences.js';
+
+export default {
+  requests: {
+    fetchDerived: fetchWorkingDays,
+    fields: [
+      'memberId',
+      'approverId',
+      'kind',
+      'status',
+      'startAt',
+      'endAt',
+      'days',
+      'amount',
+      'currency',
+      'fields',
+      'history',
+      'createdAt',
+      'decidedAt',
+    ],
+  },
+  comments: {
+    file: 'request-comments',
+    parent: 'requests',
+    fields: ['authorId', 'text', 'createdAt'],
+  },
+};

@@ -1,0 +1,11 @@
+import { workplaceNamed } from '@muster/domain/directory/workplaces';
+import { useMemo } from 'react';
+import { useCompany, useMe } from './usePeople';
+
+/** Where a member works. By default, the user. */
+export function useWorkplace(member) {
+  const company = useCompany();
+  const me = useMe();
+  const { workplaceId } = member ?? me;
+  return useMemo(() => workplaceNamed(workplaceId, company), [workplaceId, company]);
+}

@@ -1,0 +1,38 @@
+import { dateAt } from '@muster/domain/calendar';
+import { isOverdue, UNFINISHED } from '@muster/domain/tasks/task';
+import { plural } from '@muster/domain/text';
+import { useEffect } from 'react';
+import { tasksQuery } from '../../redux/tasks/queries';
+import { needFor } from '../../utils/needs';
+import { useWorkplace } from '../directory/useWorkplace';
+import { useLive } from '../useLive';
+import { useNow } from '../useNow';
+
+function useDueTasks(now) {
+  const { timeZone } = useWorkplace();
+  const live = useLive(tasksQuery, { side: 'assigned', isFinished: false });
+  const today = dateAt(now, timeZone);
+  const due = live.rows.filter(({ dueAt }) => dateAt(dueAt, timeZone) <= today);
+
+  // They come by due time.
+  const mayGoOn = live.hasMore && due.length === live.rows.length;
+  useEffect(() => {
+    if (mayGoOn) live.loadMore();
+  }, [mayGoOn, live]);
+
+  return { ...live, rows: due.filter(({ status }) => UNFINISHED.includes(status)) };
+}
+
+export function useTaskNeeds() {
+  const now = useNow();
+  const due = useDueTasks(now);
+  const need = needFor(due, {
+    app: 'tasks',
+    titleOf: (count) => `${plural(count, 'task')} due`,
+    describe: ({ title }) => title,
+    one: ['Task', 'taskId'],
+    many: ['Tasks'],
+    isOverdue: due.rows.some((task) => isOverdue(task, now)),
+  });
+  return { needs: [need], status: due.status };
+}

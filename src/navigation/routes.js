@@ -1,0 +1,13 @@
+import { laterScreen } from './laterScreen';
+import { ROUTE_FILES } from './routeFiles';
+
+/**
+ * Every screen that opens over or beside the tabs, from the areas' files in routes/, as
+ * `{ name, path, tab, role }`. `tab` is the list that a link to it opens beside, and `role` the lowest
+ * that may see it. Params arrive as props.
+ */
+export const ROUTES = ROUTE_FILES.flatMap((file) => file.default).map((route) => ({
+  tab: 'Work',
+  ...route,
+  Screen: laterScreen(route.name),
+}));

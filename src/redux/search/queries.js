@@ -1,8 +1,0 @@
-import { watchFound } from '../../services/search/records';
-import { liveQuery } from '../liveQuery';
-
-export const foundQuery = liveQuery('found', watchFound, {
-  pageSize: 20,
-  onDisk: false,
-  lingerSeconds: 5,
-});

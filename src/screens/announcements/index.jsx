@@ -1,0 +1,42 @@
+import AnnouncementRow from '../../components/announcements/AnnouncementRow';
+import { APP_LOOK } from '../../components/announcements/appLooks';
+import { useAnnouncementNeeds } from '../../hooks/announcements/useAnnouncementNeeds';
+import { announcementsQuery } from '../../redux/announcements/queries';
+import AnnouncementScreen from './AnnouncementScreen';
+import AnnouncementsScreen from './AnnouncementsScreen';
+import NewAnnouncementScreen from './NewAnnouncementScreen';
+
+export default {
+  order: 40,
+  screens: {
+    Announcement: AnnouncementScreen,
+    Announcements: AnnouncementsScreen,
+    NewAnnouncement: NewAnnouncementScreen,
+  },
+  tiles: {
+    id: 'announcements',
+    name: 'Announcements',
+    ...APP_LOOK,
+    route: ['Announcements'],
+    order: 100,
+  },
+  useNeeds: useAnnouncementNeeds,
+  records: {
+    announcements: {
+      label: 'Announcements',
+      render: (announcement) => <AnnouncementRow announcement={announcement} />,
+      useSources: () => ({
+        asked: [{}],
+        kept: [{ query: announcementsQuery, isAlwaysLive: true }],
+      }),
+    },
+  },
+  unsent: {
+    announcements: ({ fields }) => ({
+      ...APP_LOOK,
+      title: 'Announcement',
+      texts: [fields.title, fields.body],
+    }),
+  },
+  noticeKinds: { announcements: { ...APP_LOOK, title: 'Announcements' } },
+};

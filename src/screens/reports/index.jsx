@@ -1,0 +1,46 @@
+import { APP_LOOK } from '../../components/reports/appLooks';
+import ReportRow from '../../components/reports/ReportRow';
+import { useReportNeeds } from '../../hooks/reports/useReportNeeds';
+import { reportsQuery } from '../../redux/reports/queries';
+import MissingReportsScreen from './MissingReportsScreen';
+import ReportScreen from './ReportScreen';
+import ReportsScreen from './ReportsScreen';
+import WriteReportScreen from './WriteReportScreen';
+
+export default {
+  order: 30,
+  screens: {
+    MissingReports: MissingReportsScreen,
+    Report: ReportScreen,
+    Reports: ReportsScreen,
+    WriteReport: WriteReportScreen,
+  },
+  tiles: { id: 'reports', name: 'Reports', ...APP_LOOK, route: ['Reports'], order: 10 },
+  useNeeds: useReportNeeds,
+  records: {
+    reports: {
+      label: 'Reports',
+      render: (report) => <ReportRow report={report} />,
+      useSources: () => ({
+        asked: [{ side: 'authorId' }, { side: 'recipientId' }],
+        kept: [
+          { query: reportsQuery, side: 'recipientId', isUnread: true, isAlwaysLive: true },
+          { query: reportsQuery, side: 'recipientId' },
+          { query: reportsQuery, side: 'authorId' },
+        ],
+      }),
+    },
+  },
+  unsent: {
+    reports({ merge, fields }, id) {
+      const [type, periodStart] = id.split('_').slice(-2);
+      return {
+        ...APP_LOOK,
+        title: merge ? 'Changed report' : 'New report',
+        texts: [fields.text],
+        form: ['WriteReport', { type, periodStart }],
+      };
+    },
+  },
+  noticeKinds: { reports: { ...APP_LOOK, title: 'Reports' } },
+};

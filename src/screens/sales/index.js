@@ -1,9 +1,0 @@
-export { default as CustomerFormScreen } from './CustomerFormScreen';
-export { default as CustomerScreen } from './CustomerScreen';
-export { default as CustomersScreen } from './CustomersScreen';
-export { default as LeadFormScreen } from './LeadFormScreen';
-export { default as LeadScreen } from './LeadScreen';
-export { default as LeadsScreen } from './LeadsScreen';
-export { default as OrderFormScreen } from './OrderFormScreen';
-export { default as OrderScreen } from './OrderScreen';
-export { default as SalesScreen } from './SalesScreen';

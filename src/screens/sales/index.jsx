@@ -1,0 +1,69 @@
+import { APP_LOOKS } from '../../components/sales/appLooks';
+import SalesRow from '../../components/sales/SalesRow';
+import { useMe } from '../../hooks/directory/usePeople';
+import { useOwners } from '../../hooks/sales/useOwners';
+import { salesQueries } from '../../redux/sales/queries';
+import CustomerFormScreen from './CustomerFormScreen';
+import CustomerScreen from './CustomerScreen';
+import CustomersScreen from './CustomersScreen';
+import LeadFormScreen from './LeadFormScreen';
+import LeadScreen from './LeadScreen';
+import LeadsScreen from './LeadsScreen';
+import OrderFormScreen from './OrderFormScreen';
+import OrderScreen from './OrderScreen';
+import SalesScreen from './SalesScreen';
+
+const searchedAs = (collection, label) => ({
+  label,
+  render: (record) => <SalesRow collection={collection} record={record} />,
+  useSources() {
+    const { found, listed } = salesQueries[collection];
+    const { ownerIds } = useOwners().picker.options.at(-1);
+    return {
+      asked: [{ query: found, ownerIds }],
+      kept: [{ query: listed, collection, ownerIds: [useMe().id] }],
+    };
+  },
+});
+
+const unsentAs =
+  (collection, formRoute, [asNew, asChanged]) =>
+  ({ merge, fields }, id) => ({
+    ...APP_LOOKS[collection],
+    title: merge ? asChanged : asNew,
+    texts: ['name', 'company', 'title', 'amount', 'phone', 'address', 'note'].map(
+      (name) => fields[name],
+    ),
+    form: [formRoute, { id }],
+  });
+
+export default {
+  order: 70,
+  screens: {
+    CustomerForm: CustomerFormScreen,
+    Customer: CustomerScreen,
+    Customers: CustomersScreen,
+    LeadForm: LeadFormScreen,
+    Lead: LeadScreen,
+    Leads: LeadsScreen,
+    OrderForm: OrderFormScreen,
+    Order: OrderScreen,
+    Sales: SalesScreen,
+  },
+  tiles: [
+    { id: 'leads', name: 'Leads', ...APP_LOOKS.leads, route: ['Leads'], order: 80 },
+    { id: 'customers', name: 'Customers', ...APP_LOOKS.customers, route: ['Customers'], order: 90 },
+    { id: 'orders', name: 'Sales', ...APP_LOOKS.orders, route: ['Sales'], order: 110 },
+  ],
+  records: {
+    leads: searchedAs('leads', 'Leads'),
+    customers: searchedAs('customers', 'Customers'),
+    orders: searchedAs('orders', 'Orders'),
+  },
+  unsent: {
+    leads: unsentAs('leads', 'LeadForm', ['New lead', 'Changed lead']),
+    customers: unsentAs('customers', 'CustomerForm', ['New customer', 'Changed customer']),
+    orders: unsentAs('orders', 'OrderForm', ['New order', 'Changed order']),
+  },
+  noticeKinds: { sales: APP_LOOKS.orders },
+};
