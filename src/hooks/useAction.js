@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
-import { showError, showSuccess } from '../utils/toast';
+import { tellFailure, tellDone } from '../utils/feedback';
 
 /** For a button that is not in a form: `[run, isBusy]`. It runs once at a time, and toasts the outcome. */
-export function useAction(work, { success, onError = showError } = {}) {
+export function useAction(work, { success, onError = tellFailure } = {}) {
   const [isBusy, setIsBusy] = useState(false);
   const isRunning = useRef(false);
 
@@ -12,7 +12,7 @@ export function useAction(work, { success, onError = showError } = {}) {
     setIsBusy(true);
     try {
       await work(...args);
-      if (success) showSuccess(success);
+      if (success) tellDone(success);
     } catch (error) {
       onError(error);
     }

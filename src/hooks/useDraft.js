@@ -1,14 +1,14 @@
 import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { saveDraft, selectDraft } from '../redux/drafts';
-import { showError } from '../utils/toast';
+import { tellFailure } from '../utils/feedback';
 
 /** Like `useState`, for a value that outlives the screen and a restart. */
 export function useDraft(key) {
   const dispatch = useDispatch();
   const draft = useSelector((state) => selectDraft(state, key));
   const setDraft = useCallback(
-    (value) => dispatch(saveDraft(key, value)).catch(showError),
+    (value) => dispatch(saveDraft(key, value)).catch(tellFailure),
     [dispatch, key],
   );
   return [draft, setDraft];

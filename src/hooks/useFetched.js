@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
-import { explain } from '../utils/toast';
+import { explain } from '../utils/feedback';
 
 /** Asks once, on mounting: `{ value, failure, retry }`. `fetchValue` must keep its identity. */
 export function useFetched(fetchValue) {

@@ -7,7 +7,7 @@ import { useStore } from 'react-redux';
 import { saveDraft, selectDraft } from '../redux/drafts';
 import { deviceRegion } from '../services/device/region';
 import { trackFormEdit } from '../utils/formEdit';
-import { explain, showError } from '../utils/toast';
+import { explain, tellFailure } from '../utils/feedback';
 
 const resolverOf =
   (schema, edit) =>
@@ -43,7 +43,7 @@ export function useSchemaForm({ schema, context, defaults, stored, draftKey, new
   const keepDraft = async () =>
     draftKey && store.dispatch(saveDraft(draftKey, edit.draftOf(getValues())));
 
-  const onChange = useEffectEvent(({ name }) => name && keepDraft().catch(showError));
+  const onChange = useEffectEvent(({ name }) => name && keepDraft().catch(tellFailure));
   useEffect(
     () => subscribe({ formState: { values: true }, callback: (change) => onChange(change) }),
     [subscribe],
@@ -88,7 +88,7 @@ export function useSchemaForm({ schema, context, defaults, stored, draftKey, new
   function discardDraft() {
     form.reset(edit.startAfresh());
     setIsRestored(false);
-    keepDraft().catch(showError);
+    keepDraft().catch(tellFailure);
   }
 
   const { isSubmitting } = form.formState;

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import EmptyState from '../components/common/EmptyState';
+import BlankSlate from '../components/common/BlankSlate';
 import { useIsWide } from '../hooks/useIsWide';
 import TabBar from './TabBar';
 import { tabNamed, TABS } from './tabs';
@@ -13,7 +13,7 @@ function TabScene({ route }) {
   const isWide = useIsWide();
   return (
     <WhileFocused>
-      {isWide ? <EmptyState icon={icon} tone={tone} title={name} message={hint} /> : <Screen />}
+      {isWide ? <BlankSlate icon={icon} tone={tone} title={name} message={hint} /> : <Screen />}
     </WhileFocused>
   );
 }

@@ -72,7 +72,7 @@ export const openSession = (identity) => async (dispatch, getState) => {
 };
 
 /** Opens the last session from disk, with no need for Firebase or a connection. */
-export const restoreSession = () => async (dispatch) => {
+export const reopenLastSession = () => async (dispatch) => {
   const identity = await deviceShelf.read('identity');
   if (!identity) setPushOwner(null);
   await dispatch(identity ? openSession(identity) : sessionChanged({}));

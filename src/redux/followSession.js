@@ -10,7 +10,7 @@ import {
   closeMemberData,
   closeSession,
   openSession,
-  restoreSession,
+  reopenLastSession,
   signOut,
 } from './changeSession';
 import { compareFormats, connectionChanged, selectIsConnected, selectIsOnline } from './connection';
@@ -111,7 +111,7 @@ export const followSession = () => (dispatch, getState) => {
   }
 
   inTurn(loadAppearance());
-  inTurn(restoreSession());
+  inTurn(reopenLastSession());
   const stops = [...followDevice(dispatch, getState), watchUser(onUid, onError)];
 
   return () => {

@@ -3,7 +3,7 @@ import { SECOND } from '@muster/domain/time';
 import { useCallback, useEffect } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
-import EmptyState from '../components/common/EmptyState';
+import BlankSlate from '../components/common/BlankSlate';
 import { useAction } from '../hooks/useAction';
 import { compareFormats } from '../redux/connection';
 import { HOW_TO_UPDATE, loadNewerBuild } from '../services/device/update';
@@ -40,7 +40,7 @@ export default function UpdateScreen({ outdatedSide }) {
   const { title, advice } = WORDS[outdatedSide];
   return (
     <SafeAreaView style={styles.page}>
-      <EmptyState
+      <BlankSlate
         icon={mdiUpdate}
         title={title}
         message={`${advice} Your drafts are safe, and what is unsent goes out afterwards.`}

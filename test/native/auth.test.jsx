@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { BackHandler, Linking, Modal } from 'react-native';
-import { showSuccess } from '../../src/utils/toast';
+import { tellDone } from '../../src/utils/feedback';
 import { noteSignOut } from '../../src/services/auth/account';
 import { addAcme, fill, findText, launch, launchAsAnn, press } from './support/app';
 import { backend } from './support/backend';
@@ -72,11 +72,11 @@ test('a toast shows over an open sheet, and outlives it', async () => {
   await press('Me', 'tab');
   await press('Sign out');
   await findText(/Drafts are deleted/);
-  act(() => showSuccess('Copied.'));
+  act(() => tellDone('Copied.'));
   expect(within(screen.UNSAFE_getByType(Modal)).getByText('Copied.')).toBeOnTheScreen();
 
   act(() => {
-    showSuccess('Saved.');
+    tellDone('Saved.');
     screen.UNSAFE_getByType(Modal).props.onRequestClose();
   });
   expect(screen.UNSAFE_queryByType(Modal)).toBeNull();

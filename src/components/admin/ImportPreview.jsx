@@ -5,7 +5,7 @@ import { useMemo, useState } from 'react';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
 import Card from '../common/Card';
-import EmptyState from '../common/EmptyState';
+import BlankSlate from '../common/BlankSlate';
 import List from '../common/List';
 import ListRow from '../common/ListRow';
 import OptionSheet from '../common/OptionSheet';
@@ -131,7 +131,7 @@ export default function ImportPreview({ staffImport }) {
         rows={rows}
         header={header}
         renderRow={tab === 'columns' ? renderColumn : renderRow}
-        empty={<EmptyState icon={mdiCheck} tone="green" {...NOTHING_TO_SHOW[tab]} />}
+        empty={<BlankSlate icon={mdiCheck} tone="green" {...NOTHING_TO_SHOW[tab]} />}
       />
       {asked !== null && (
         <OptionSheet

@@ -4,7 +4,7 @@ import { departmentOptions, useDepartments } from '../../hooks/directory/useDepa
 import { useActiveMembers } from '../../hooks/directory/usePeople';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { moveMembers } from '../../services/admin/organisation';
-import { showSuccess } from '../../utils/toast';
+import { tellDone } from '../../utils/feedback';
 import Form from '../common/form/Form';
 import PeopleField from '../common/form/PeopleField';
 import SelectField from '../common/form/SelectField';
@@ -23,7 +23,7 @@ export default function MoveMembersSheet({ field, memberIds, onMoved, onClose })
       if (change[field] === UNCHOSEN) throw new Refusal('Choose where they move to.', { field });
       await moveMembers({ memberIds, ...change });
       onMoved();
-      showSuccess(`${countPeople(memberIds.length)} moved.`);
+      tellDone(`${countPeople(memberIds.length)} moved.`);
     },
   });
 

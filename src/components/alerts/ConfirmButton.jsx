@@ -1,10 +1,10 @@
 import { useSend } from '../../hooks/useSend';
 import { alertConfirmation } from '../../services/alerts/alerts';
-import { showError } from '../../utils/toast';
+import { tellFailure } from '../../utils/feedback';
 import Button from '../common/Button';
 
 export default function ConfirmButton({ alert, answer, ...props }) {
   const send = useSend();
-  const confirm = () => send(alertConfirmation, { alertId: alert.id, answer }).catch(showError);
+  const confirm = () => send(alertConfirmation, { alertId: alert.id, answer }).catch(tellFailure);
   return <Button tone="red" label="Confirm" onPress={confirm} {...props} />;
 }

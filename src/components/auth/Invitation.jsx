@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { linkAccount } from '../../services/auth/account';
 import { acceptInvitation, declineInvitation } from '../../services/auth/membership';
-import { showError } from '../../utils/toast';
+import { tellFailure } from '../../utils/feedback';
 import Avatar from '../common/Avatar';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
@@ -17,7 +17,7 @@ export default function Invitation({ offer, footer, onDismiss }) {
   const { companyId, memberId, companyName, name, title, contacts, takenWith, sentTo } = offer;
   const [accept, isAccepting] = useAction(() => acceptInvitation({ companyId, memberId }), {
     onError(error) {
-      showError(error);
+      tellFailure(error);
       if (error.code === 'not-found') onDismiss();
     },
   });

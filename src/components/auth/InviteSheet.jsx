@@ -8,7 +8,7 @@ import { inviteQuery } from '../../redux/auth/queries';
 import { copyText } from '../../services/device/clipboard';
 import { shareDrawing } from '../../services/device/shareDrawing';
 import { makeStyles, radius } from '../../theme';
-import { explain } from '../../utils/toast';
+import { explain } from '../../utils/feedback';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
 import ConfirmSheet from '../common/ConfirmSheet';

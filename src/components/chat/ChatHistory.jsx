@@ -3,7 +3,7 @@ import { useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
 import { useOpenChat } from '../../hooks/chat/useOpenChat';
 import { makeStyles } from '../../theme';
-import EmptyState from '../common/EmptyState';
+import BlankSlate from '../common/BlankSlate';
 import NotLoaded from '../common/NotLoaded';
 import PhotoViewer from '../media/PhotoViewer';
 import { ChatContext } from './chatContexts';
@@ -35,7 +35,7 @@ export default function ChatHistory({ ref, conversation, sought, shown, onClose 
       );
     if (!chat.isLoaded) return <NotLoaded live={chat} />;
     return (
-      <EmptyState
+      <BlankSlate
         icon={mdiHandWaveOutline}
         title="No messages yet"
         message="Write the first one below."

@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 import { useChatSearch } from '../../hooks/chat/useChatSearch';
 import { useAction } from '../../hooks/useAction';
 import { space } from '../../theme';
-import { explain } from '../../utils/toast';
+import { explain } from '../../utils/feedback';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
-import EmptyState from '../common/EmptyState';
+import BlankSlate from '../common/BlankSlate';
 import { checkRow } from '../common/checkRow';
 import List from '../common/List';
 import SearchBar from '../common/SearchBar';
@@ -56,7 +56,7 @@ export default function ChatPicker({ success, sendTo, onDone }) {
       <List
         rows={chats}
         renderRow={renderChat}
-        empty={<EmptyState icon={mdiMagnify} title="No chat found" message="Try another name." />}
+        empty={<BlankSlate icon={mdiMagnify} title="No chat found" message="Try another name." />}
       />
       <Stack gap="sm" style={styles.gutter}>
         <Banner message={failure} />

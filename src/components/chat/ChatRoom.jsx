@@ -10,7 +10,7 @@ import { useIsWide } from '../../hooks/useIsWide';
 import { useRouter } from '../../hooks/useRouter';
 import { saveDraft } from '../../redux/drafts';
 import { radius } from '../../theme';
-import { showError } from '../../utils/toast';
+import { tellFailure } from '../../utils/feedback';
 import { withAvailability } from '../attendance/availabilityLook';
 import Banner from '../common/Banner';
 import { KeyboardAvoidingView } from '../common/keyboard';
@@ -30,7 +30,7 @@ function useActions(conversationId, history, setShown) {
   const dispatch = useDispatch();
   return useMemo(() => {
     const compose = (name, value) =>
-      dispatch(saveDraft(composerKeys(conversationId)[name], value)).catch(showError);
+      dispatch(saveDraft(composerKeys(conversationId)[name], value)).catch(tellFailure);
     return {
       showReaders: (message) => setShown({ name: 'readers', message }),
       showMenu: ({ id }) => setShown({ name: 'messageMenu', id }),

@@ -9,10 +9,10 @@ import { useComposer } from '../../hooks/chat/useComposer';
 import { useIncomingFiles } from '../../hooks/media/useIncomingFiles';
 import { preparePhotoOrFile } from '../../services/media/prepare';
 import { makeStyles, radius, space, typography, useTheme } from '../../theme';
-import { showError } from '../../utils/toast';
+import { tellFailure } from '../../utils/feedback';
 import Banner from '../common/Banner';
 import IconButton from '../common/IconButton';
-import VoiceRecorder from '../media/VoiceRecorder';
+import ClipRecorder from '../media/ClipRecorder';
 import AttachButtons from './AttachButtons';
 import ComposerInput from './ComposerInput';
 import ComposerTray from './ComposerTray';
@@ -49,7 +49,7 @@ export default function Composer({ conversation, onSent }) {
     if (!composer.canSend) return;
     input.current.focus();
     setShowsEmojis(false);
-    composer.submit().then(() => isEditing || onSent(), showError);
+    composer.submit().then(() => isEditing || onSent(), tellFailure);
   }
 
   const sendButton = !composer.isBlank && (
@@ -73,7 +73,7 @@ export default function Composer({ conversation, onSent }) {
       <ComposerTray conversationId={conversation.id} composer={composer} />
       {showsEmojis && <EmojiRow repeatable emojis={EMOJIS} onPick={caret.insert} />}
       <View style={styles.bar}>
-        <VoiceRecorder
+        <ClipRecorder
           done={SEND_CLIP}
           button={sendButton}
           onClip={(url) => composer.sendClip(url).then(onSent)}
@@ -101,7 +101,7 @@ export default function Composer({ conversation, onSent }) {
             />
             {!isEditing && <AttachButtons composer={composer} />}
           </View>
-        </VoiceRecorder>
+        </ClipRecorder>
       </View>
     </View>
   );

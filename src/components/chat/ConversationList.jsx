@@ -5,7 +5,7 @@ import { useLive } from '../../hooks/useLive';
 import { OpenRouteContext, useRouter } from '../../hooks/useRouter';
 import { selectFilteredInbox } from '../../redux/chat/filters';
 import { conversationsQuery } from '../../redux/chat/queries';
-import EmptyState from '../common/EmptyState';
+import BlankSlate from '../common/BlankSlate';
 import LiveList from '../common/LiveList';
 import ConversationRow, { CONVERSATION_ROW_HEIGHT } from './ConversationRow';
 
@@ -18,7 +18,7 @@ const Rows = memo(function Rows({ live, rows, openId, emptiness, ...handlers }) 
       renderRow={(row) => (
         <ConversationRow conversation={row} isOpen={row.id === openId} {...handlers} />
       )}
-      empty={<EmptyState icon={mdiChatOutline} {...emptiness} />}
+      empty={<BlankSlate icon={mdiChatOutline} {...emptiness} />}
     />
   );
 });

@@ -13,7 +13,7 @@ import { selectChatStates } from '../../redux/chat/inbox';
 import { markAsRead, setMarkedUnread } from '../../redux/chat/marker';
 import { selectIsUnread } from '../../redux/chat/unread';
 import { chatStateChange } from '../../services/chat/conversations';
-import { showError } from '../../utils/toast';
+import { tellFailure } from '../../utils/feedback';
 import ActionSheet from '../common/ActionSheet';
 
 export default function ConversationMenu({ conversation, firstAction, onMarkedUnread, onClose }) {
@@ -24,21 +24,21 @@ export default function ConversationMenu({ conversation, firstAction, onMarkedUn
   const isUnread = useSelector((state) => selectIsUnread(state, conversation.id));
 
   const changeState = (change) =>
-    send(chatStateChange, { conversationId: conversation.id, change }).catch(showError);
+    send(chatStateChange, { conversationId: conversation.id, change }).catch(tellFailure);
 
   const actions = [
     firstAction,
     isUnread && {
       icon: mdiCheckAll,
       label: 'Mark as read',
-      onPress: () => dispatch(markAsRead(conversation)).catch(showError),
+      onPress: () => dispatch(markAsRead(conversation)).catch(tellFailure),
     },
     !isUnread &&
       conversation.lastMessage && {
         icon: mdiMessageBadgeOutline,
         label: 'Mark as unread',
         onPress: () =>
-          dispatch(setMarkedUnread(conversation.id, true)).then(onMarkedUnread, showError),
+          dispatch(setMarkedUnread(conversation.id, true)).then(onMarkedUnread, tellFailure),
       },
     {
       icon: pinned ? mdiPinOffOutline : mdiPinOutline,

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useMessageSearch } from '../../hooks/chat/useMessageSearch';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
-import EmptyState from '../common/EmptyState';
+import BlankSlate from '../common/BlankSlate';
 import List from '../common/List';
 import SearchBar from '../common/SearchBar';
 import SkeletonRows from '../common/SkeletonRows';
@@ -66,7 +66,7 @@ export default function MessageSearch({ conversationId, onPick }) {
           search.isSearching ? (
             <SkeletonRows />
           ) : (
-            <EmptyState icon={mdiMagnify} {...describeEmpty()} />
+            <BlankSlate icon={mdiMagnify} {...describeEmpty()} />
           )
         }
         ListFooterComponent={more ? <Button variant="text" {...more} /> : null}

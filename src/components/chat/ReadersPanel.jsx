@@ -8,7 +8,7 @@ import { useReaders } from '../../hooks/chat/useReadState';
 import { useMembersById } from '../../hooks/directory/usePeople';
 import { space } from '../../theme';
 import Button from '../common/Button';
-import EmptyState from '../common/EmptyState';
+import BlankSlate from '../common/BlankSlate';
 import List from '../common/List';
 import NotLoaded from '../common/NotLoaded';
 import Segmented from '../common/Segmented';
@@ -50,7 +50,7 @@ export default function ReadersPanel({ message, conversation, onClose }) {
             key={tab}
             rows={tab === 'read' ? read : unread}
             renderRow={renderReader}
-            empty={<EmptyState {...EMPTY[tab]} />}
+            empty={<BlankSlate {...EMPTY[tab]} />}
           />
         </>
       )}

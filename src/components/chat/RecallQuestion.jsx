@@ -1,6 +1,6 @@
 import { useSend } from '../../hooks/useSend';
 import { messageRecall } from '../../services/chat/outgoing';
-import { showError } from '../../utils/toast';
+import { tellFailure } from '../../utils/feedback';
 import Button from '../common/Button';
 import Text from '../common/Text';
 
@@ -9,7 +9,7 @@ export default function RecallQuestion({ message, onDone }) {
 
   function recall() {
     onDone();
-    send(messageRecall, { message }).catch(showError);
+    send(messageRecall, { message }).catch(tellFailure);
   }
 
   return (

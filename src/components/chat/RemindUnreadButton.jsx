@@ -3,7 +3,7 @@ import { formatCount } from '@muster/domain/text';
 import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { remindUnread } from '../../services/chat/receipts';
-import { explain } from '../../utils/toast';
+import { explain } from '../../utils/feedback';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
 

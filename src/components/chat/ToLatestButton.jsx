@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { markAsRead } from '../../redux/chat/marker';
 import { selectUnreadCount } from '../../redux/chat/unread';
 import { space } from '../../theme';
-import { showError } from '../../utils/toast';
+import { tellFailure } from '../../utils/feedback';
 import CountBadge from '../common/CountBadge';
 import IconButton from '../common/IconButton';
 
@@ -14,7 +14,7 @@ export default function ToLatestButton({ conversation, onPress }) {
   const count = useSelector((state) => selectUnreadCount(state, conversation.id));
 
   function skip() {
-    dispatch(markAsRead(conversation)).catch(showError);
+    dispatch(markAsRead(conversation)).catch(tellFailure);
     onPress();
   }
 

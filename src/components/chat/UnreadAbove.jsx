@@ -6,7 +6,7 @@ import { useHeldFor } from '../../hooks/useHeldFor';
 import { markAsRead } from '../../redux/chat/marker';
 import { selectUnreadCount } from '../../redux/chat/unread';
 import { makeStyles, radius, space } from '../../theme';
-import { showError } from '../../utils/toast';
+import { tellFailure } from '../../utils/feedback';
 import Button from '../common/Button';
 import IconButton from '../common/IconButton';
 
@@ -23,7 +23,7 @@ export default function UnreadAbove({ conversation, onShow }) {
       <IconButton
         icon={mdiCheckAll}
         label="Mark as read"
-        onPress={() => dispatch(markAsRead(conversation)).catch(showError)}
+        onPress={() => dispatch(markAsRead(conversation)).catch(tellFailure)}
       />
     </View>
   );

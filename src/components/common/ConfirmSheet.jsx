@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
-import { explain } from '../../utils/toast';
+import { explain } from '../../utils/feedback';
 import Banner from './Banner';
 import Button from './Button';
 import Sheet from './Sheet';

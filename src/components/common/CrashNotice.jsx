@@ -1,13 +1,13 @@
 import { mdiAlertOutline } from '@mdi/js';
 import { View } from 'react-native';
 import { makeStyles } from '../../theme';
-import EmptyState from './EmptyState';
+import BlankSlate from './BlankSlate';
 
 export default function CrashNotice({ resetErrorBoundary }) {
   const styles = useStyles();
   return (
     <View style={styles.page}>
-      <EmptyState
+      <BlankSlate
         icon={mdiAlertOutline}
         tone="red"
         title="Something went wrong"

@@ -1,7 +1,7 @@
 import { mdiCloudOffOutline } from '@mdi/js';
 import { SECOND } from '@muster/domain/time';
 import { useHeldFor } from '../../hooks/useHeldFor';
-import EmptyState from './EmptyState';
+import BlankSlate from './BlankSlate';
 import SkeletonRows from './SkeletonRows';
 import Unavailable from './Unavailable';
 
@@ -21,7 +21,7 @@ export default function NotLoaded({ live }) {
   if (live.status === 'denied' || live.status === 'live') return <Unavailable />;
   if (!isStuck) return <SkeletonRows />;
   return (
-    <EmptyState
+    <BlankSlate
       icon={mdiCloudOffOutline}
       tone="slate"
       {...(live.hasServerFault ? SERVER_FAULT : OFFLINE)}

@@ -2,7 +2,7 @@ import { mdiCheck, mdiMagnify } from '@mdi/js';
 import { fold } from '@muster/domain/text';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
-import EmptyState from './EmptyState';
+import BlankSlate from './BlankSlate';
 import Icon from './Icon';
 import List from './List';
 import ListRow from './ListRow';
@@ -47,7 +47,7 @@ export default function OptionSheet({ title, options, value, onPick, onClose }) 
         keyExtractor={keyOf}
         rowHeight={52}
         renderRow={renderOption}
-        empty={<EmptyState icon={mdiMagnify} title="Nothing found" message="Try another word." />}
+        empty={<BlankSlate icon={mdiMagnify} title="Nothing found" message="Try another word." />}
       />
     </Sheet>
   );

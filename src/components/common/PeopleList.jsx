@@ -2,7 +2,7 @@ import { mdiAccountSearchOutline } from '@mdi/js';
 import { usePeopleSearch } from '../../hooks/directory/usePeopleSearch';
 import { useDeclared } from '../../hooks/useDeclared';
 import { checkRow } from './checkRow';
-import EmptyState from './EmptyState';
+import BlankSlate from './BlankSlate';
 import List from './List';
 import PersonRow from './PersonRow';
 import SearchBar from './SearchBar';
@@ -31,7 +31,7 @@ export default function PeopleList({
       <List
         rows={matches}
         header={text === '' ? header : null}
-        empty={<EmptyState icon={mdiAccountSearchOutline} title="Nobody found" message={message} />}
+        empty={<BlankSlate icon={mdiAccountSearchOutline} title="Nobody found" message={message} />}
         renderRow={({ id, ...person }) => (
           <PersonRow
             memberId={id}

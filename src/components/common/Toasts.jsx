@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { makeStyles, radius, space } from '../../theme';
-import { keepFreshToast } from '../../utils/toast';
+import { keepFreshToast } from '../../utils/feedback';
 import Banner from './Banner';
 
 /** A modal covers the app's toasts, so each has its own. The latest to mount shows them. */

@@ -1,9 +1,9 @@
 import { mdiLockOutline } from '@mdi/js';
-import EmptyState from './EmptyState';
+import BlankSlate from './BlankSlate';
 
 export default function Unavailable() {
   return (
-    <EmptyState
+    <BlankSlate
       icon={mdiLockOutline}
       tone="slate"
       title="Not available"

@@ -2,7 +2,7 @@ import { linkMailboxSchema } from '@muster/domain/mail/schemas';
 import { useMe } from '../../hooks/directory/usePeople';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { linkMailbox } from '../../services/mail/mailbox';
-import { showSuccess } from '../../utils/toast';
+import { tellDone } from '../../utils/feedback';
 import Form from '../common/form/Form';
 import TextField from '../common/form/TextField';
 import Text from '../common/Text';
@@ -21,7 +21,7 @@ export default function LinkForm({ account, onLinked }) {
     },
     async onSubmit(input) {
       await linkMailbox(input);
-      showSuccess('Mailbox linked');
+      tellDone('Mailbox linked');
       onLinked?.();
     },
   });

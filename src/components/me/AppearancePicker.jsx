@@ -1,6 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { chooseAppearance, selectAppearance } from '../../redux/appearance';
-import { showError } from '../../utils/toast';
+import { tellFailure } from '../../utils/feedback';
 import Section from '../common/Section';
 import Segmented from '../common/Segmented';
 
@@ -13,7 +13,7 @@ const OPTIONS = [
 export default function AppearancePicker() {
   const dispatch = useDispatch();
   const appearance = useSelector(selectAppearance);
-  const choose = (value) => dispatch(chooseAppearance(value)).catch(showError);
+  const choose = (value) => dispatch(chooseAppearance(value)).catch(tellFailure);
 
   return (
     <Section title="Appearance">

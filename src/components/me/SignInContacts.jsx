@@ -3,7 +3,7 @@ import { formatPhone } from '@muster/domain/directory/contact';
 import { useState } from 'react';
 import { useMe } from '../../hooks/directory/usePeople';
 import { addContact } from '../../services/auth/membership';
-import { showSuccess } from '../../utils/toast';
+import { tellDone } from '../../utils/feedback';
 import ProveContact from '../auth/ProveContact';
 import Card from '../common/Card';
 import ListRow from '../common/ListRow';
@@ -23,7 +23,7 @@ export default function SignInContacts({ account }) {
   async function add(proof) {
     await addContact(proof);
     setAdding(null);
-    showSuccess(`You can now sign in with ${proof.contact}.`);
+    tellDone(`You can now sign in with ${proof.contact}.`);
   }
 
   return (

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { pickFiles } from '../../services/media/pickers';
 import { pickPhotos } from '../../services/media/pickPhotos';
 import { prepareFile, preparePhoto } from '../../services/media/prepare';
-import { showError } from '../../utils/toast';
+import { tellFailure } from '../../utils/feedback';
 import ListRow from '../common/ListRow';
 import Sheet from '../common/Sheet';
 import CameraModal from './CameraModal';
@@ -24,7 +24,7 @@ export default function AttachSheet({
   const [isCameraOpen, setIsCameraOpen] = useState(false);
 
   async function choose(pick, prepare) {
-    const sources = await pick(room).catch(showError);
+    const sources = await pick(room).catch(tellFailure);
     onClose();
     if (sources?.length > 0) onPick(prepare, sources);
   }

@@ -6,7 +6,7 @@ import IconButton from '../common/IconButton';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 import VoicePlayer from './VoicePlayer';
-import VoiceRecorder from './VoiceRecorder';
+import ClipRecorder from './ClipRecorder';
 
 const DONE = { icon: mdiCheck, label: 'Keep the recording' };
 
@@ -31,11 +31,11 @@ export default function VoiceClipsField({ form, name, label, most }) {
         </Stack>
       ))}
       {urls.length < most && (
-        <VoiceRecorder done={DONE} onClip={add}>
+        <ClipRecorder done={DONE} onClip={add}>
           <Text variant="small" color="muted">
             Hold the microphone to record up to {VOICE_SECONDS} seconds.
           </Text>
-        </VoiceRecorder>
+        </ClipRecorder>
       )}
     </Field>
   );

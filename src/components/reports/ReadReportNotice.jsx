@@ -6,7 +6,7 @@ import { useSend } from '../../hooks/useSend';
 import { newComment } from '../../services/comments/comments';
 import Button from '../common/Button';
 import Card from '../common/Card';
-import EmptyState from '../common/EmptyState';
+import BlankSlate from '../common/BlankSlate';
 import Section from '../common/Section';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
@@ -31,7 +31,7 @@ export default function ReadReportNotice({ reportId }) {
 
   return (
     <>
-      <EmptyState
+      <BlankSlate
         icon={mdiCheckAll}
         title="This report has been read"
         message="It can no longer be edited. You can add a comment."

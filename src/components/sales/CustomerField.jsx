@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { useMe } from '../../hooks/directory/usePeople';
 import { useSalesRecords } from '../../hooks/sales/useSalesRecords';
 import { useRouter } from '../../hooks/useRouter';
-import EmptyState from '../common/EmptyState';
+import BlankSlate from '../common/BlankSlate';
 import Field from '../common/form/Field';
 import PickerButton from '../common/form/PickerButton';
 import LiveList from '../common/LiveList';
@@ -46,7 +46,7 @@ export default function CustomerField({ form }) {
           <LiveList
             live={live}
             empty={
-              <EmptyState
+              <BlankSlate
                 {...APP_LOOKS.customers}
                 title="No customer found"
                 message={hint}

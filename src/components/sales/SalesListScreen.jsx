@@ -8,7 +8,7 @@ import { useRouter } from '../../hooks/useRouter';
 import { download } from '../../services/backend/download';
 import { optionsOf } from '../../utils/options';
 import Chips from '../common/Chips';
-import EmptyState from '../common/EmptyState';
+import BlankSlate from '../common/BlankSlate';
 import LiveList from '../common/LiveList';
 import Screen from '../common/Screen';
 import SearchField from '../common/SearchField';
@@ -85,7 +85,7 @@ export default function SalesListScreen({ title, collection, Overview }) {
         inCard
         live={live}
         header={header}
-        empty={<EmptyState {...empty} />}
+        empty={<BlankSlate {...empty} />}
         renderRow={(record) => <SalesRow collection={collection} record={record} />}
       />
     </Screen>

@@ -4,7 +4,7 @@ import { useMe } from '../../hooks/directory/usePeople';
 import { useNow } from '../../hooks/useNow';
 import { space } from '../../theme';
 import Button from '../common/Button';
-import EmptyState from '../common/EmptyState';
+import BlankSlate from '../common/BlankSlate';
 import List from '../common/List';
 import Section from '../common/Section';
 import SkeletonRows from '../common/SkeletonRows';
@@ -55,7 +55,7 @@ export default function SearchResults({ text, results, kinds, only, onNarrow, on
         shown.some(({ isSearching }) => isSearching) ? (
           <SkeletonRows />
         ) : (
-          <EmptyState
+          <BlankSlate
             icon={mdiMagnify}
             title="Nothing found"
             message="Try other words, or fewer."

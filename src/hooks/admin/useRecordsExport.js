@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { createRecordsExport } from '../../services/admin/records';
-import { explain, showSuccess } from '../../utils/toast';
+import { explain, tellDone } from '../../utils/feedback';
 import { useAction } from '../useAction';
 import { useToday } from '../useNow';
 
@@ -29,7 +29,7 @@ export function useRecordsExport() {
       }
       advance.current = null;
       setProgress(0);
-      showSuccess('Records exported.');
+      tellDone('Records exported.');
     },
     { onError: (error) => setFailure(explain(error)) },
   );

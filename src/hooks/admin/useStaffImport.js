@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { importStaff, pickStaffSheet, previewImport } from '../../services/admin/staff';
-import { explain } from '../../utils/toast';
+import { explain } from '../../utils/feedback';
 import { useAction } from '../useAction';
 
 /** The steps of an import. `preview` is the server's reading of `sheet`, and `result` its last word. */

@@ -6,7 +6,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { newPunch } from '../../services/attendance/attendance';
 import { fetchFix, locationPermission } from '../../services/attendance/location';
 import { stopTracking } from '../../services/attendance/tracker';
-import { explain } from '../../utils/toast';
+import { explain } from '../../utils/feedback';
 import { useAction } from '../useAction';
 import { usePermission } from '../usePermission';
 import { useSend } from '../useSend';

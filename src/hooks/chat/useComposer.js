@@ -7,7 +7,7 @@ import { handOverDrafts, saveDraft, selectDraft } from '../../redux/drafts';
 import { messageEdit, outgoingMessage } from '../../services/chat/outgoing';
 import { forgetMedia } from '../../services/media/local';
 import { logWarning } from '../../utils/log';
-import { showError } from '../../utils/toast';
+import { tellFailure } from '../../utils/feedback';
 import { useMe, useMembersById } from '../directory/usePeople';
 import { useAttach } from '../media/useAttach';
 import { useDraft } from '../useDraft';
@@ -68,7 +68,7 @@ export function useComposer(conversation) {
   const selectText = (state) =>
     selectDraft(state, keys.edit)?.text ?? selectDraft(state, keys.text) ?? '';
   const readText = () => selectText(store.getState());
-  const keep = (key, value) => store.dispatch(saveDraft(key, value)).catch(showError);
+  const keep = (key, value) => store.dispatch(saveDraft(key, value)).catch(tellFailure);
   const readPicks = () => selectDraft(store.getState(), keys.picks) ?? [];
 
   function dropErasedPicks() {

@@ -5,7 +5,7 @@ import { searchSavedMessages } from '../../redux/chat/savedMessages';
 import { selectScope } from '../../redux/session';
 import { searchMessages } from '../../services/chat/search';
 import { logWarning } from '../../utils/log';
-import { explain } from '../../utils/toast';
+import { explain } from '../../utils/feedback';
 import { useAction } from '../useAction';
 
 export const TYPING_PAUSE = 250;

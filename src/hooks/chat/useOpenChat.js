@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { selectMarker } from '../../redux/chat/marker';
 import { selectIsConnected } from '../../redux/connection';
-import { showError } from '../../utils/toast';
+import { tellFailure } from '../../utils/feedback';
 import { useMe } from '../directory/usePeople';
 import { useTimeline } from './useTimeline';
 
@@ -50,7 +50,7 @@ export function useOpenChat(conversation, sought) {
 
   function canReach(isAtHand) {
     if (isAtHand || selectIsConnected(store.getState())) return true;
-    showError(new Refusal(NOT_ON_DEVICE));
+    tellFailure(new Refusal(NOT_ON_DEVICE));
     return false;
   }
 

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { selectOutbox } from '../../redux/outbox';
 import { selectScope } from '../../redux/session';
 import { reaction, reactionPath } from '../../services/chat/outgoing';
-import { showError } from '../../utils/toast';
+import { tellFailure } from '../../utils/feedback';
 import { useSend } from '../useSend';
 
 /** A message's reactions as `groups`, with the user's `own` shown before the server has copied it. */
@@ -18,6 +18,6 @@ export function useReactions(message) {
     own,
     groups: groupReactions({ ...message.reactions, [scope.memberId]: own }),
     toggle: (emoji) =>
-      send(reaction, { message, emoji: emoji === own ? null : emoji }).catch(showError),
+      send(reaction, { message, emoji: emoji === own ? null : emoji }).catch(tellFailure),
   };
 }

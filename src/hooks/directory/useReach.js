@@ -1,6 +1,6 @@
 import { directConversationId } from '@muster/domain/directory/records';
 import { dialNumber } from '../../services/device/dial';
-import { showError } from '../../utils/toast';
+import { tellFailure } from '../../utils/feedback';
 import { useRouter } from '../useRouter';
 import { useMe } from './usePeople';
 
@@ -10,6 +10,6 @@ export function useReach(member) {
   const me = useMe();
   return {
     chat: () => router.open('Chat', { conversationId: directConversationId(me.id, member.id) }),
-    call: () => dialNumber(member.phone).catch(showError),
+    call: () => dialNumber(member.phone).catch(tellFailure),
   };
 }

@@ -2,7 +2,7 @@ import { Refusal } from '@muster/domain/refusal';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectScope } from '../../redux/session';
-import { showError } from '../../utils/toast';
+import { tellFailure } from '../../utils/feedback';
 
 /**
  * `[attach, isBusy]`, where `attach(prepare, sources)` adds each source to a list of at most `most`
@@ -16,12 +16,12 @@ export function useAttach({ most, read, write }) {
     setRunning((count) => count + 1);
     const room = most - read().length;
     if (sources.length > room)
-      showError(new Refusal(`Only ${most} can be added, so the rest were left out.`));
+      tellFailure(new Refusal(`Only ${most} can be added, so the rest were left out.`));
 
     for (const source of sources.slice(0, room)) {
       await prepare(scope, source)
         .then((url) => write([...read(), url]))
-        .catch(showError);
+        .catch(tellFailure);
     }
     setRunning((count) => count - 1);
   }

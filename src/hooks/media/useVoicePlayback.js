@@ -5,7 +5,7 @@ import { selectScope } from '../../redux/session';
 import { loadMedia } from '../../services/media/load';
 import { playClip } from '../../services/media/playback';
 import { logWarning } from '../../utils/log';
-import { showError } from '../../utils/toast';
+import { tellFailure } from '../../utils/feedback';
 import { useAction } from '../useAction';
 import { useScreenOn } from '../useScreenOn';
 
@@ -30,7 +30,7 @@ export function useVoicePlayback(url) {
     if (isFinished) setPosition(0);
     if (!error) return;
     logWarning(error);
-    showError(new Refusal('This clip cannot be played.'));
+    tellFailure(new Refusal('This clip cannot be played.'));
   }
 
   const [play, isLoading] = useAction(async () => {

@@ -3,7 +3,7 @@ import { withDefaults } from '@muster/domain/notifications/settings';
 import { notificationSettingsQuery } from '../../redux/notifications/queries';
 import { deviceRegion } from '../../services/device/region';
 import { notificationSettingsChange } from '../../services/notifications/settings';
-import { showError } from '../../utils/toast';
+import { tellFailure } from '../../utils/feedback';
 import { useLive } from '../useLive';
 import { useSend } from '../useSend';
 
@@ -15,7 +15,9 @@ export function useNotificationSettings() {
 
   function change(fields) {
     const { timeZone } = deviceRegion();
-    send(notificationSettingsChange, { edit: editOf(settings, fields), timeZone }).catch(showError);
+    send(notificationSettingsChange, { edit: editOf(settings, fields), timeZone }).catch(
+      tellFailure,
+    );
   }
   return { ...live, settings, change };
 }

@@ -1,6 +1,6 @@
 import { mdiHistory } from '@mdi/js';
 import { StyleSheet } from 'react-native';
-import EmptyState from '../../components/common/EmptyState';
+import BlankSlate from '../../components/common/BlankSlate';
 import LiveList from '../../components/common/LiveList';
 import Screen from '../../components/common/Screen';
 import Stack from '../../components/common/Stack';
@@ -31,7 +31,7 @@ export default function AuditLogScreen() {
         live={useLive(auditLogQuery)}
         renderRow={renderEntry}
         empty={
-          <EmptyState
+          <BlankSlate
             icon={mdiHistory}
             tone="slate"
             title="No changes yet"

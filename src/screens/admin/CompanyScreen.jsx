@@ -12,7 +12,7 @@ import { useRouter } from '../../hooks/useRouter';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { updateCompany } from '../../services/admin/organisation';
 import { fetchRegions } from '../../services/directory/people';
-import { showSuccess } from '../../utils/toast';
+import { tellDone } from '../../utils/feedback';
 
 const REGION_FIELDS = [
   { name: 'country', label: 'Country', hint: 'For phone numbers without a country code.' },
@@ -31,7 +31,7 @@ export default function CompanyScreen() {
     draftKey: 'company',
     async onSubmit(values) {
       await updateCompany(editInput(stored, values));
-      showSuccess('Company saved.');
+      tellDone('Company saved.');
       router.back();
     },
   });

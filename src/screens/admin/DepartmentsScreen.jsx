@@ -11,7 +11,7 @@ import { useState } from 'react';
 import DepartmentSheet from '../../components/admin/DepartmentSheet';
 import ActionSheet from '../../components/common/ActionSheet';
 import ConfirmSheet from '../../components/common/ConfirmSheet';
-import EmptyState from '../../components/common/EmptyState';
+import BlankSlate from '../../components/common/BlankSlate';
 import LiveList from '../../components/common/LiveList';
 import Screen from '../../components/common/Screen';
 import DepartmentRow from '../../components/directory/DepartmentRow';
@@ -67,7 +67,7 @@ export default function DepartmentsScreen() {
           <DepartmentRow department={row} mark={mdiDotsVertical} onPress={() => setMenuFor(row)} />
         )}
         empty={
-          <EmptyState
+          <BlankSlate
             icon={mdiSitemapOutline}
             tone="amber"
             title="No departments yet"

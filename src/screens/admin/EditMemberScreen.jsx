@@ -13,7 +13,7 @@ import { useMe, useMember } from '../../hooks/directory/usePeople';
 import { useRouter } from '../../hooks/useRouter';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { updateMember } from '../../services/admin/organisation';
-import { showSuccess } from '../../utils/toast';
+import { tellDone } from '../../utils/feedback';
 
 const CONTACT_HINTS = {
   joined: 'These show in the Directory. Only the member can change what they sign in with.',
@@ -32,7 +32,7 @@ function MemberForm({ member }) {
     async onSubmit(values) {
       const saved = await updateMember({ memberId, ...editInput(stored, values) });
       if (saved.memberId !== memberId) return router.switchTo('Profile', saved);
-      showSuccess('Changes saved.');
+      tellDone('Changes saved.');
       router.back();
     },
   });

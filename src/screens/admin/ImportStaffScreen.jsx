@@ -7,7 +7,7 @@ import ImportProgress from '../../components/admin/ImportProgress';
 import Banner from '../../components/common/Banner';
 import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
-import EmptyState from '../../components/common/EmptyState';
+import BlankSlate from '../../components/common/BlankSlate';
 import Facts from '../../components/common/Facts';
 import IconTile from '../../components/common/IconTile';
 import Page from '../../components/common/Page';
@@ -34,7 +34,7 @@ function ImportSteps() {
   if (preview) return <ImportPreview staffImport={staffImport} />;
   if (result) {
     return (
-      <EmptyState
+      <BlankSlate
         icon={mdiCheck}
         tone="green"
         title="Import finished"

@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import MemberRow, { MemberTableHead } from '../../components/admin/MemberRow';
 import SelectionBar from '../../components/admin/SelectionBar';
 import Chips from '../../components/common/Chips';
-import EmptyState from '../../components/common/EmptyState';
+import BlankSlate from '../../components/common/BlankSlate';
 import List from '../../components/common/List';
 import Screen from '../../components/common/Screen';
 import SearchField from '../../components/common/SearchField';
@@ -82,7 +82,7 @@ export default function MembersScreen() {
           />
         )}
         empty={
-          <EmptyState
+          <BlankSlate
             icon={mdiAccountSearchOutline}
             tone="blue"
             title="Nobody here"

@@ -9,7 +9,7 @@ import { useRouter } from '../../hooks/useRouter';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { addMember } from '../../services/admin/organisation';
 import { newClientId } from '../../services/outbox/items';
-import { showSuccess } from '../../utils/toast';
+import { tellDone } from '../../utils/feedback';
 
 export default function NewMemberScreen() {
   const router = useRouter();
@@ -20,7 +20,7 @@ export default function NewMemberScreen() {
     draftKey: 'new-member',
     async onSubmit(input) {
       await addMember(input);
-      showSuccess(`${input.name} can now sign in.`);
+      tellDone(`${input.name} can now sign in.`);
       router.back();
     },
   });

@@ -10,7 +10,7 @@ import { useMember } from '../../hooks/directory/usePeople';
 import { useFetched } from '../../hooks/useFetched';
 import { useRouter } from '../../hooks/useRouter';
 import { previewHandover } from '../../services/admin/organisation';
-import { showSuccess } from '../../utils/toast';
+import { tellDone } from '../../utils/feedback';
 
 export default function RemoveMemberScreen({ memberId }) {
   const router = useRouter();
@@ -19,7 +19,7 @@ export default function RemoveMemberScreen({ memberId }) {
   const { value: preview, failure, retry } = useFetched(fetchPreview);
 
   function finish() {
-    showSuccess(`${member.name} was removed.`);
+    tellDone(`${member.name} was removed.`);
     router.back();
   }
 

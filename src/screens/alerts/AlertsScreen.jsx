@@ -8,7 +8,7 @@ import { CHANNEL_ICONS } from '../../components/alerts/channels';
 import ReceivedAlertRow from '../../components/alerts/ReceivedAlertRow';
 import RollCallRow from '../../components/alerts/RollCallRow';
 import Card from '../../components/common/Card';
-import EmptyState from '../../components/common/EmptyState';
+import BlankSlate from '../../components/common/BlankSlate';
 import ListRow from '../../components/common/ListRow';
 import LiveList from '../../components/common/LiveList';
 import Screen from '../../components/common/Screen';
@@ -77,7 +77,7 @@ export default function AlertsScreen() {
           ) : null
         }
         renderRow={isSent ? renderSent : renderReceived}
-        empty={<EmptyState icon={mdiPhoneAlertOutline} tone="red" {...EMPTY[tab]} />}
+        empty={<BlankSlate icon={mdiPhoneAlertOutline} tone="red" {...EMPTY[tab]} />}
       />
     </Screen>
   );

@@ -2,7 +2,7 @@ import { mdiAlarmLightOutline } from '@mdi/js';
 import { hasRole } from '@muster/domain/roles';
 import { plural } from '@muster/domain/text';
 import Button from '../../components/common/Button';
-import EmptyState from '../../components/common/EmptyState';
+import BlankSlate from '../../components/common/BlankSlate';
 import ListRow from '../../components/common/ListRow';
 import LiveList from '../../components/common/LiveList';
 import Screen from '../../components/common/Screen';
@@ -51,7 +51,7 @@ export default function RollCallsScreen() {
         }
         renderRow={renderRollCall}
         empty={
-          <EmptyState
+          <BlankSlate
             icon={mdiAlarmLightOutline}
             tone="red"
             title="No roll-calls yet"

@@ -1,7 +1,7 @@
 import { mdiPhoneOffOutline } from '@mdi/js';
 import { channelsFor } from '@muster/domain/alerts/content';
 import UrgentForm from '../../components/alerts/UrgentForm';
-import EmptyState from '../../components/common/EmptyState';
+import BlankSlate from '../../components/common/BlankSlate';
 import NotLoaded from '../../components/common/NotLoaded';
 import Screen from '../../components/common/Screen';
 import { useConversation } from '../../hooks/chat/useConversation';
@@ -28,7 +28,7 @@ export default function UrgentSendScreen({ conversationId, messageId }) {
     if (!message.row) return <NotLoaded live={message} />;
     if (channelsFor(message.row).length === 0) {
       return (
-        <EmptyState
+        <BlankSlate
           icon={mdiPhoneOffOutline}
           tone="slate"
           title="This cannot go by call or SMS"

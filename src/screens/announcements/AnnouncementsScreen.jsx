@@ -1,7 +1,7 @@
 import { mdiPlus } from '@mdi/js';
 import { hasRole } from '@muster/domain/roles';
 import AnnouncementRow from '../../components/announcements/AnnouncementRow';
-import EmptyState from '../../components/common/EmptyState';
+import BlankSlate from '../../components/common/BlankSlate';
 import LiveList from '../../components/common/LiveList';
 import Screen from '../../components/common/Screen';
 import { APP_LOOK } from '../../components/announcements/appLooks';
@@ -32,7 +32,7 @@ export default function AnnouncementsScreen() {
         live={live}
         renderRow={renderRow}
         empty={
-          <EmptyState
+          <BlankSlate
             {...APP_LOOK}
             title="No announcements yet"
             message="News for the whole company shows here."

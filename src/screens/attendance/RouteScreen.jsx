@@ -6,7 +6,7 @@ import { useSelector } from 'react-redux';
 import MapView from '../../components/attendance/MapView';
 import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
-import EmptyState from '../../components/common/EmptyState';
+import BlankSlate from '../../components/common/BlankSlate';
 import NotLoaded from '../../components/common/NotLoaded';
 import Page from '../../components/common/Page';
 import Screen from '../../components/common/Screen';
@@ -43,7 +43,7 @@ export default function RouteScreen({ sessionId }) {
     return (
       <Screen title="Route">
         {live.isLoaded ? (
-          <EmptyState {...APP_LOOKS.routes} title="No position was recorded" />
+          <BlankSlate {...APP_LOOKS.routes} title="No position was recorded" />
         ) : (
           <NotLoaded live={live} />
         )}

@@ -1,6 +1,6 @@
 import { formatDistance } from '@muster/domain/attendance/geo';
 import { LIMITS } from '@muster/domain/limits';
-import EmptyState from '../../components/common/EmptyState';
+import BlankSlate from '../../components/common/BlankSlate';
 import ListRow from '../../components/common/ListRow';
 import LiveList from '../../components/common/LiveList';
 import Screen from '../../components/common/Screen';
@@ -30,7 +30,7 @@ export default function RoutesScreen() {
         live={useLive(routesQuery)}
         renderRow={renderRoute}
         empty={
-          <EmptyState
+          <BlankSlate
             {...APP_LOOKS.routes}
             title="No routes yet"
             message="Turn on Track in Check-in to record one."

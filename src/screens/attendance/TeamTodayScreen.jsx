@@ -3,7 +3,7 @@ import { hasRole } from '@muster/domain/roles';
 import { useState } from 'react';
 import TeamFigures from '../../components/attendance/TeamFigures';
 import TeamMemberRow from '../../components/attendance/TeamMemberRow';
-import EmptyState from '../../components/common/EmptyState';
+import BlankSlate from '../../components/common/BlankSlate';
 import LiveList from '../../components/common/LiveList';
 import Screen from '../../components/common/Screen';
 import Segmented from '../../components/common/Segmented';
@@ -47,7 +47,7 @@ export default function TeamTodayScreen({ standing = null }) {
         rows={live.rows.filter((row) => !filter || row.standing === filter)}
         header={header}
         renderRow={renderMember}
-        empty={<EmptyState icon={mdiAccountGroupOutline} title="Nobody here" />}
+        empty={<BlankSlate icon={mdiAccountGroupOutline} title="Nobody here" />}
       />
     </Screen>
   );

@@ -9,7 +9,7 @@ import { countPeople } from '@muster/domain/directory/names';
 import { hasRole } from '@muster/domain/roles';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import EmptyState from '../../components/common/EmptyState';
+import BlankSlate from '../../components/common/BlankSlate';
 import List from '../../components/common/List';
 import Screen from '../../components/common/Screen';
 import SearchField from '../../components/common/SearchField';
@@ -101,7 +101,7 @@ export default function DirectoryScreen() {
           }
           ListFooterComponent={isSearching ? null : renderFooter()}
           empty={
-            <EmptyState
+            <BlankSlate
               icon={mdiAccountSearchOutline}
               tone="amber"
               title="Nobody found"

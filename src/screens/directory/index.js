@@ -1,6 +1,6 @@
 import DirectoryScreen from './DirectoryScreen';
-import ProfileScreen from './ProfileScreen';
+import ColleagueScreen from './ColleagueScreen';
 
 export default {
-  screens: { Directory: DirectoryScreen, Profile: ProfileScreen },
+  screens: { Directory: DirectoryScreen, Profile: ColleagueScreen },
 };

@@ -1,7 +1,7 @@
 import { mdiCogOutline, mdiRefresh } from '@mdi/js';
 import { RECENT_DAYS } from '@muster/domain/mail/items';
 import { useEffect } from 'react';
-import EmptyState from '../../components/common/EmptyState';
+import BlankSlate from '../../components/common/BlankSlate';
 import LiveList from '../../components/common/LiveList';
 import NotLoaded from '../../components/common/NotLoaded';
 import Page from '../../components/common/Page';
@@ -52,7 +52,7 @@ function Mailbox({ account }) {
         refreshing={isSyncing}
         onRefresh={sync}
         empty={
-          <EmptyState
+          <BlankSlate
             {...APP_LOOK}
             title="No recent mail"
             message={`Your inbox has nothing from the last ${RECENT_DAYS} days.`}

@@ -15,7 +15,7 @@ import { useRouter } from '../../hooks/useRouter';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { selectScope } from '../../redux/session';
 import { saveProfile } from '../../services/directory/people';
-import { showSuccess } from '../../utils/toast';
+import { tellDone } from '../../utils/feedback';
 
 export default function EditProfileScreen() {
   const router = useRouter();
@@ -29,7 +29,7 @@ export default function EditProfileScreen() {
     draftKey: 'profile',
     async onSubmit(fields) {
       await saveProfile({ ...scope, ...editInput(me, fields) });
-      showSuccess('Profile saved.');
+      tellDone('Profile saved.');
       router.back();
     },
   });

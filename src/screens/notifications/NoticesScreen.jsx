@@ -1,5 +1,5 @@
 import { mdiBellOutline, mdiCheckAll, mdiCogOutline } from '@mdi/js';
-import EmptyState from '../../components/common/EmptyState';
+import BlankSlate from '../../components/common/BlankSlate';
 import LiveList from '../../components/common/LiveList';
 import Screen from '../../components/common/Screen';
 import NoticeRow from '../../components/notifications/NoticeRow';
@@ -10,7 +10,7 @@ import { useRouter } from '../../hooks/useRouter';
 import { useSend } from '../../hooks/useSend';
 import { noticesQuery } from '../../redux/notifications/queries';
 import { noticeRead, olderNoticesRead } from '../../services/notifications/notices';
-import { showError } from '../../utils/toast';
+import { tellFailure } from '../../utils/feedback';
 
 export default function NoticesScreen() {
   const router = useRouter();
@@ -18,12 +18,12 @@ export default function NoticesScreen() {
   const notices = useLive(noticesQuery);
   const unread = useUnreadNotices();
 
-  const markRead = ({ id }) => send(noticeRead, { noticeId: id }).catch(showError);
+  const markRead = ({ id }) => send(noticeRead, { noticeId: id }).catch(tellFailure);
 
   function markAllRead() {
     unread.rows.forEach(markRead);
     if (unread.hasMore)
-      send(olderNoticesRead, { until: unread.storedRows.at(-1).createdAt }).catch(showError);
+      send(olderNoticesRead, { until: unread.storedRows.at(-1).createdAt }).catch(tellFailure);
   }
 
   function openNotice(notice) {
@@ -53,7 +53,7 @@ export default function NoticesScreen() {
         header={<NotificationPermission />}
         renderRow={(notice) => <NoticeRow notice={notice} onPress={() => openNotice(notice)} />}
         empty={
-          <EmptyState
+          <BlankSlate
             icon={mdiBellOutline}
             title="Nothing yet"
             message="New work, decisions, announcements and important mail will show here."

@@ -1,6 +1,6 @@
 import { mdiCheckAll } from '@mdi/js';
 import { useState } from 'react';
-import EmptyState from '../../components/common/EmptyState';
+import BlankSlate from '../../components/common/BlankSlate';
 import LiveList from '../../components/common/LiveList';
 import PersonRow from '../../components/common/PersonRow';
 import RemindButton from '../../components/common/RemindButton';
@@ -33,7 +33,7 @@ export default function MissingReportsScreen() {
         header={header}
         renderRow={renderPerson}
         empty={
-          <EmptyState
+          <BlankSlate
             icon={mdiCheckAll}
             title="No report is missing"
             message="Everyone who has worked in this period has reported."

@@ -1,7 +1,7 @@
 import { mdiAccountClockOutline, mdiPlus } from '@mdi/js';
 import { useState } from 'react';
 import Card from '../../components/common/Card';
-import EmptyState from '../../components/common/EmptyState';
+import BlankSlate from '../../components/common/BlankSlate';
 import ListRow from '../../components/common/ListRow';
 import LiveList from '../../components/common/LiveList';
 import Screen from '../../components/common/Screen';
@@ -56,7 +56,7 @@ export default function ReportsScreen({ show }) {
         header={header}
         renderRow={renderReport}
         empty={
-          <EmptyState
+          <BlankSlate
             {...APP_LOOK}
             title="No reports yet"
             message={SIDES[side].hint}

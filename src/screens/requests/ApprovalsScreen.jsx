@@ -1,7 +1,7 @@
 import { mdiDownloadOutline } from '@mdi/js';
 import { hasRole } from '@muster/domain/roles';
 import { useState } from 'react';
-import EmptyState from '../../components/common/EmptyState';
+import BlankSlate from '../../components/common/BlankSlate';
 import LiveList from '../../components/common/LiveList';
 import Screen from '../../components/common/Screen';
 import Segmented from '../../components/common/Segmented';
@@ -39,7 +39,7 @@ export default function ApprovalsScreen() {
         header={<Segmented options={STAGES} value={isDecided} onChange={setIsDecided} />}
         renderRow={renderRequest}
         empty={
-          <EmptyState
+          <BlankSlate
             {...APP_LOOKS.approvals}
             title={isDecided ? 'Nothing decided yet' : 'Nothing is waiting'}
             message="Requests that are yours to decide show here."

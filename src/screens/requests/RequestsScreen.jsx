@@ -1,5 +1,5 @@
 import { mdiPlus } from '@mdi/js';
-import EmptyState from '../../components/common/EmptyState';
+import BlankSlate from '../../components/common/BlankSlate';
 import LiveList from '../../components/common/LiveList';
 import Screen from '../../components/common/Screen';
 import { REQUEST_FORMS } from '../../components/requests/requestForms';
@@ -28,7 +28,7 @@ export default function RequestsScreen({ kind }) {
         live={live}
         renderRow={renderRequest}
         empty={
-          <EmptyState
+          <BlankSlate
             {...APP_LOOKS[kind]}
             title="No requests yet"
             message="Your requests and their answers show here."

@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import Banner from '../../components/common/Banner';
 import Chips from '../../components/common/Chips';
-import EmptyState from '../../components/common/EmptyState';
+import BlankSlate from '../../components/common/BlankSlate';
 import Screen from '../../components/common/Screen';
 import SearchField from '../../components/common/SearchField';
 import Stack from '../../components/common/Stack';
@@ -94,7 +94,7 @@ export default function SearchScreen() {
         )}
       </Stack>
       {isBlank ? (
-        <EmptyState
+        <BlankSlate
           icon={mdiMagnify}
           title="Search everything"
           message="People, chats, messages, apps and all their records."

@@ -2,7 +2,7 @@ import { mdiPlus } from '@mdi/js';
 import { hasRole } from '@muster/domain/roles';
 import { useState } from 'react';
 import Chips from '../../components/common/Chips';
-import EmptyState from '../../components/common/EmptyState';
+import BlankSlate from '../../components/common/BlankSlate';
 import LiveList from '../../components/common/LiveList';
 import Screen from '../../components/common/Screen';
 import Segmented from '../../components/common/Segmented';
@@ -48,7 +48,7 @@ export default function TasksScreen() {
     </Stack>
   );
   const empty = (
-    <EmptyState
+    <BlankSlate
       {...APP_LOOK}
       title={isFinished ? 'Nothing finished yet' : 'Nothing to do'}
       message={SIDES[side].hint}

@@ -3,7 +3,7 @@ import { plural } from '@muster/domain/text';
 import { useState } from 'react';
 import ChatAvatar from '../../components/chat/ChatAvatar';
 import Button from '../../components/common/Button';
-import EmptyState from '../../components/common/EmptyState';
+import BlankSlate from '../../components/common/BlankSlate';
 import Icon from '../../components/common/Icon';
 import ListRow from '../../components/common/ListRow';
 import LiveList from '../../components/common/LiveList';
@@ -46,7 +46,7 @@ export default function TeamInvitesScreen() {
           />
         )}
         empty={
-          <EmptyState
+          <BlankSlate
             icon={mdiAccountGroupOutline}
             tone="indigo"
             title="No teams yet"

@@ -1,6 +1,6 @@
 import { mdiCloudCheckOutline } from '@mdi/js';
 import { shallowEqual, useSelector } from 'react-redux';
-import EmptyState from '../../components/common/EmptyState';
+import BlankSlate from '../../components/common/BlankSlate';
 import List from '../../components/common/List';
 import Screen from '../../components/common/Screen';
 import UnsentItem from '../../components/common/UnsentItem';
@@ -25,7 +25,7 @@ export default function UnsentScreen() {
         rowHeight={140}
         renderRow={renderItem}
         empty={
-          <EmptyState
+          <BlankSlate
             icon={mdiCloudCheckOutline}
             title="Everything has been sent"
             message="What waits for a connection, or was refused, shows here."

@@ -1,7 +1,7 @@
 import { Linking } from 'react-native';
-import { showError } from '../../utils/toast';
+import { tellFailure } from '../../utils/feedback';
 
 /** The props that make a Text or Touchable open an address outside the app. */
 export const linkProps = (address) => ({
-  onPress: () => Linking.openURL(address).catch(showError),
+  onPress: () => Linking.openURL(address).catch(tellFailure),
 });

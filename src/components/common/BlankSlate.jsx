@@ -6,7 +6,7 @@ import Stack from './Stack';
 import Text from './Text';
 
 /** `action` holds the props of the button that fills the emptiness. */
-export default function EmptyState({ icon, tone = 'brand', title, message, action }) {
+export default function BlankSlate({ icon, tone = 'brand', title, message, action }) {
   return (
     <Stack gap="lg" style={styles.frame}>
       <IconTile icon={icon} tone={tone} size={80} round />

@@ -2,7 +2,7 @@ import { mdiDeleteOutline } from '@mdi/js';
 import { formatSeconds } from '@muster/domain/media/format';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useVoiceRecorder } from '../../hooks/media/useVoiceRecorder';
+import { useClipRecorder } from '../../hooks/media/useClipRecorder';
 import { makeStyles, radius, space } from '../../theme';
 import IconButton from '../common/IconButton';
 import PermissionBanner from '../common/PermissionBanner';
@@ -15,9 +15,9 @@ import Waveform from './Waveform';
  * `children` beside the microphone, or beside `button` if one is given. While it records, the timer
  * covers them: they stay mounted, so that a text field among them keeps the keyboard open.
  */
-export default function VoiceRecorder({ done, button, onClip, onKeep = onClip, children }) {
+export default function ClipRecorder({ done, button, onClip, onKeep = onClip, children }) {
   const styles = useStyles();
-  const recorder = useVoiceRecorder({ onClip, onKeep });
+  const recorder = useClipRecorder({ onClip, onKeep });
   const [isHeld, setIsHeld] = useState(false);
 
   return (

@@ -22,6 +22,6 @@ export function keepFreshToast() {
   if (latest && Date.now() - latest.at < SECOND) Toast.show(latest.toast);
 }
 
-export const showSuccess = (message) => show({ type: 'success', text1: message });
+export const tellDone = (message) => show({ type: 'success', text1: message });
 
-export const showError = (error) => show({ type: 'error', text1: explain(error) });
+export const tellFailure = (error) => show({ type: 'error', text1: explain(error) });

@@ -12,7 +12,7 @@ import { microphonePermission, takeRecording } from '../../services/media/microp
 import { stopPlayback } from '../../services/media/playback';
 import { dropTemporary } from '../../services/storage/files';
 import { logWarning } from '../../utils/log';
-import { showError } from '../../utils/toast';
+import { tellFailure } from '../../utils/feedback';
 import { usePermission } from '../usePermission';
 import { useScreenOn } from '../useScreenOn';
 
@@ -34,7 +34,7 @@ const allowRecording = (allowsRecording) =>
  * Records a clip, and gives `onClip` its media URL at `finish()`. One that the person did not finish,
  * as its time was up or its screen was left, goes to `onKeep` instead.
  */
-export function useVoiceRecorder({ onClip, onKeep }) {
+export function useClipRecorder({ onClip, onKeep }) {
   const scope = useSelector(selectScope);
   const recorder = useAudioRecorder(SPEECH);
   const permission = usePermission(microphonePermission);
@@ -78,13 +78,13 @@ export function useVoiceRecorder({ onClip, onKeep }) {
     }
   }
 
-  const finish = () => end(handTo(onClip)).catch(showError);
-  const interrupt = useEffectEvent(() => end(handTo(onKeep)).catch(showError));
+  const finish = () => end(handTo(onClip)).catch(tellFailure);
+  const interrupt = useEffectEvent(() => end(handTo(onKeep)).catch(tellFailure));
   const cancel = () => end(dropTemporary).catch(logWarning);
 
   async function start() {
     if (take.current) return;
-    take.current = { levels: [], opening: openMicrophone().catch(showError) };
+    take.current = { levels: [], opening: openMicrophone().catch(tellFailure) };
     setMeter(SILENT);
     setWasTried(true);
     if (!(await take.current.opening)) await cancel();

@@ -4,7 +4,7 @@ import { countPeople } from '@muster/domain/directory/names';
 import { hasRole } from '@muster/domain/roles';
 import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
-import EmptyState from '../../components/common/EmptyState';
+import BlankSlate from '../../components/common/BlankSlate';
 import Facts from '../../components/common/Facts';
 import List from '../../components/common/List';
 import Page from '../../components/common/Page';
@@ -70,7 +70,7 @@ function Details({ member, reportCount }) {
   );
 }
 
-export default function ProfileScreen({ memberId }) {
+export default function ColleagueScreen({ memberId }) {
   const router = useRouter();
   const me = useMe();
   const member = useMember(memberId);
@@ -80,7 +80,7 @@ export default function ProfileScreen({ memberId }) {
     return (
       <Screen title="Profile">
         {member ? (
-          <EmptyState
+          <BlankSlate
             icon={mdiAccountOffOutline}
             tone="slate"
             title="Former member"
