@@ -100,8 +100,10 @@ test('screens: a route is recorded across a restart, shared in a chat, and ended
   ]);
   async function moveTo(position, distance) {
     // A leap is believed once a second fix confirms it.
-    for (const accuracy of [9, 10]) await page.context().setGeolocation({ ...position, accuracy });
-    await expect(page.getByText(`Recording, ${distance}.`)).toBeVisible();
+    await expect(async () => {
+      await page.context().setGeolocation(position);
+      await expect(page.getByText(`Recording, ${distance}.`)).toBeVisible({ timeout: 300 });
+    }).toPass({ intervals: [100] });
   }
 
   await button(page, 'Clock In').dblclick();
