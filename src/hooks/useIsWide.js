@@ -7,7 +7,11 @@ function subscribe(onChange) {
   return () => subscription.remove();
 }
 
-const isWide = () => Dimensions.get('window').width >= sizes.wideFrom;
+const useIsAtLeast = (width) =>
+  useSyncExternalStore(subscribe, () => Dimensions.get('window').width >= width);
 
 /** True where the rail, list and detail fit side by side. */
-export const useIsWide = () => useSyncExternalStore(subscribe, isWide);
+export const useIsWide = () => useIsAtLeast(sizes.wideFrom);
+
+/** True where a table fits, or a list between the column of apps and its record. */
+export const useIsRoomy = () => useIsAtLeast(sizes.roomyFrom);

@@ -9,25 +9,37 @@ import {
 import { createContext, use, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 
-/** Where a screen is shown: 'tab', 'list' (beside the detail), 'detail' (first in it) or 'stacked'. */
+/**
+ * Where a screen is shown: 'tab', 'list' (beside the detail), 'records' (a mini app's list, beside
+ * its record), 'home' (the detail while nothing is open), 'detail' (first in it) or 'stacked'.
+ */
 export const PaneContext = createContext('tab');
 
 /** The route that the list pane has open beside it. */
 export const OpenRouteContext = createContext(null);
+
+/** The route of the list in the 'records' pane. */
+export const ListRouteContext = createContext(null);
 
 /** Navigation that means the same in both shells. */
 export function useRouter() {
   const root = use(NavigationContainerRefContext);
   const screen = useNavigation();
   const pane = use(PaneContext);
+  const listRoute = use(ListRouteContext);
   const { options: linking } = use(LinkingContext);
 
   return useMemo(() => {
-    function switchTo(name, params) {
+    function showOnly(...opened) {
       const state = root.getRootState();
-      const routes = [state.routes[0], { name, params }];
-      root.dispatch({ ...CommonActions.reset({ ...state, index: 1, routes }), target: state.key });
+      const routes = [state.routes[0], ...opened];
+      root.dispatch({
+        ...CommonActions.reset({ ...state, index: opened.length, routes }),
+        target: state.key,
+      });
     }
+    const switchTo = (name, params) => showOnly({ name, params });
+    const openBeside = (name, params) => showOnly(listRoute, { name, params });
     const push = (name, params) => root.dispatch(StackActions.push(name, params));
     // A slow submit may finish after its screen was left, and a double tap may open a screen twice.
     const ifOnTop =
@@ -35,7 +47,7 @@ export function useRouter() {
       (...args) =>
         screen.isFocused() && move(...args);
 
-    const openScreen = pane === 'list' ? switchTo : ifOnTop(push);
+    const openScreen = { list: switchTo, records: openBeside }[pane] ?? ifOnTop(push);
     const openTab = (name) => root.dispatch(StackActions.popTo('Tabs', { screen: name }));
 
     const stateAt = (path) => linking.getStateFromPath(path, linking.config);
@@ -65,7 +77,7 @@ export function useRouter() {
       switchTo,
       replace: ifOnTop((name, params) => root.dispatch(StackActions.replace(name, params))),
       openTab,
-      back: ifOnTop(() => root.goBack()),
+      back: ifOnTop(() => pane !== 'home' && root.goBack()),
     };
-  }, [root, screen, pane, linking]);
+  }, [root, screen, pane, listRoute, linking]);
 }

@@ -1,20 +1,33 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import BlankSlate from '../components/common/BlankSlate';
+import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import { useIsWide } from '../hooks/useIsWide';
+import { PaneContext } from '../hooks/useRouter';
 import TabBar from './TabBar';
 import { tabNamed, TABS } from './tabs';
 import WhileFocused from './WhileFocused';
 
 const Tab = createBottomTabNavigator();
 
-/** On a wide screen the tab's own screen is in the list pane, and this is the empty detail pane. */
+/** On a wide screen the tab's own screen is in the list pane, and this is the detail pane. */
 function TabScene({ route }) {
-  const { name, icon, tone, hint, Screen } = tabNamed(route.name);
+  const { Home, Screen } = tabNamed(route.name);
   const isWide = useIsWide();
+  const isFocused = useIsFocused();
+  if (!isWide)
+    return (
+      <WhileFocused>
+        <Screen />
+      </WhileFocused>
+    );
   return (
-    <WhileFocused>
-      {isWide ? <BlankSlate icon={icon} tone={tone} title={name} message={hint} /> : <Screen />}
-    </WhileFocused>
+    isFocused && (
+      <PaneContext value="home">
+        <View testID="home" style={StyleSheet.absoluteFill}>
+          <Home />
+        </View>
+      </PaneContext>
+    )
   );
 }
 

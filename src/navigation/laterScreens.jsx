@@ -1,4 +1,3 @@
-import PaperTheme from '../components/common/PaperTheme';
 import { AreasContext } from '../hooks/useDeclared';
 import * as declarations from '../screens';
 
@@ -6,8 +5,4 @@ const AREAS = Object.values(declarations).sort((a, b) => (a.order ?? 100) - (b.o
 
 export const SCREENS = Object.assign({}, ...AREAS.map(({ screens }) => screens));
 
-export const LaterFrame = ({ children }) => (
-  <AreasContext value={AREAS}>
-    <PaperTheme>{children}</PaperTheme>
-  </AreasContext>
-);
+export const LaterFrame = ({ children }) => <AreasContext value={AREAS}>{children}</AreasContext>;

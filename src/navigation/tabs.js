@@ -16,7 +16,8 @@ import MessagesScreen from '../screens/chat/MessagesScreen';
 import { laterScreen } from './laterScreen';
 
 /**
- * `hint` fills the detail pane of a wide screen while nothing is open. `role` is the lowest that sees
+ * On a wide screen `Home` fills the detail pane while nothing is open, and a narrow `Column` can take
+ * the place of the tab's `Screen`. `role` is the lowest that sees
  * the tab. One that is `under` another has a button on the rail only.
  */
 export const TABS = [
@@ -26,7 +27,7 @@ export const TABS = [
     tone: 'brand',
     icon: mdiChatOutline,
     activeIcon: mdiChat,
-    hint: 'Choose a conversation, or start a new one.',
+    Home: laterScreen('NewChat'),
     selectCount: selectUnreadTotal,
     Screen: MessagesScreen,
   },
@@ -36,7 +37,7 @@ export const TABS = [
     tone: 'amber',
     icon: mdiAccountGroupOutline,
     activeIcon: mdiAccountGroup,
-    hint: 'Find a colleague by name, title or phone.',
+    Home: laterScreen('OwnProfile'),
     Screen: laterScreen('Directory'),
   },
   {
@@ -45,7 +46,8 @@ export const TABS = [
     tone: 'indigo',
     icon: mdiViewGridOutline,
     activeIcon: mdiViewGrid,
-    hint: 'Choose what to work on.',
+    Column: laterScreen('WorkColumn'),
+    Home: laterScreen('Work'),
     selectCount: selectNeedsCount,
     Screen: laterScreen('Work'),
   },
@@ -55,7 +57,7 @@ export const TABS = [
     tone: 'violet',
     icon: mdiAccountCircleOutline,
     activeIcon: mdiAccountCircle,
-    hint: 'Your profile and settings.',
+    Home: laterScreen('EditProfile'),
     Screen: laterScreen('Me'),
   },
   {
@@ -66,7 +68,7 @@ export const TABS = [
     tone: 'blue',
     icon: mdiShieldAccountOutline,
     activeIcon: mdiShieldAccount,
-    hint: 'Manage people, departments and company settings.',
+    Home: laterScreen('Members'),
     Screen: laterScreen('Console'),
   },
 ];

@@ -2,9 +2,10 @@
 //
 // - `screens`: by the name of their route.
 // - `order`: its place among the areas, wherever their parts are listed.
-// - `tiles`: its mini apps, as `{ id, name, icon, tone, route, order, isFor(me, company) }`.
+// - `tiles`: its mini apps, as `{ id, name, icon, tone, route, order, group, isFor(me, company) }`.
+//   One that `isColumnOnly` is left out of a phone's grid.
 // - `useNeeds()`: `{ needs, status }`, its rows in Needs you. See hooks/work/useNeeds.js.
-// - `TodayCard`: what it shows below them.
+// - `TodayCard`: what it shows below them. On a computer, the top of its `todayList` stands beside.
 // - `records`: by collection, `{ label, render(record, { me, now }), useSources() }` for search. The
 //   sources are the params of the queries that are `asked`, and the lists that the device has `kept`.
 // - `unsent`: by collection, `(item, id)` gives the props of an UnsentItem, or a `Row` of its own.

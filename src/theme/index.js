@@ -8,7 +8,15 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 
 export const radius = { field: 12, card: 16, sheet: 24, round: 999 };
 
-export const sizes = { target: 44, wideFrom: 900, rail: 84, pane: 380, page: 720 };
+export const sizes = {
+  target: 44,
+  wideFrom: 900,
+  roomyFrom: 1200,
+  rail: 84,
+  column: 216,
+  pane: 380,
+  page: 720,
+};
 
 export const ThemeContext = createContext(themes.light);
 

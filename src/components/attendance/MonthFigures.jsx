@@ -1,5 +1,4 @@
 import { FIGURES } from '@muster/domain/attendance/days';
-import { useIsWide } from '../../hooks/useIsWide';
 import FigureGrid from '../common/FigureGrid';
 
 const TONES = {
@@ -14,12 +13,15 @@ const TONES = {
 const asHours = (minutes) =>
   `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')} h`;
 
+/** One of a month's totals, as a FigureGrid takes it. */
+export const figureOf = (key, total) => ({
+  key,
+  label: FIGURES[key].label,
+  value: FIGURES[key].isMinutes ? asHours(total) : total,
+  tone: total > 0 ? TONES[key] : 'muted',
+});
+
 export default function MonthFigures({ totals, ...props }) {
-  const figures = Object.entries(FIGURES).map(([key, { label, isMinutes }]) => ({
-    key,
-    label,
-    value: isMinutes ? asHours(totals[key]) : totals[key],
-    tone: totals[key] > 0 ? TONES[key] : 'muted',
-  }));
-  return <FigureGrid figures={figures} columns={useIsWide() ? 8 : 4} variant="label" {...props} />;
+  const figures = Object.keys(FIGURES).map((key) => figureOf(key, totals[key]));
+  return <FigureGrid figures={figures} variant="label" {...props} />;
 }

@@ -2,6 +2,7 @@ import { DOUBTS } from '@muster/domain/attendance/account';
 import { clockAt } from '@muster/domain/calendar';
 import PersonRow from '../common/PersonRow';
 import StatusPill from '../common/StatusPill';
+import { PersonCell } from '../common/table/TableCells';
 import { describeAvailability } from './availabilityLook';
 import { punchRemarks, punchTitle, STANDINGS } from './punchLook';
 
@@ -17,8 +18,8 @@ function describePlan({ standing, availability, punches, absent, scheduled, duti
     : 'No shift today';
 }
 
-export default function TeamMemberRow({ account }) {
-  const { id, standing, punches, doubts, workplace } = account;
+function describeDay(account) {
+  const { punches, doubts, workplace } = account;
   const lines = [
     describePlan(account),
     ...punches.flatMap((punch) => [
@@ -29,11 +30,33 @@ export default function TeamMemberRow({ account }) {
     ]),
     ...doubts.map((doubt) => !TOLD_BY_PUNCHES.includes(doubt) && `To check: ${DOUBTS[doubt]}`),
   ];
+  return lines.filter(Boolean).join('\n');
+}
 
+export const teamColumns = (membersById) => [
+  {
+    title: 'Name',
+    flex: 1.4,
+    valueIn: ({ id }) => membersById.get(id).name,
+    render: ({ id }) => <PersonCell member={membersById.get(id)} />,
+  },
+  { title: 'Job title', valueIn: ({ id }) => membersById.get(id).title },
+  { title: 'Workplace', valueIn: ({ workplace }) => workplace.officeName },
+  {
+    title: 'Status',
+    flex: 0.7,
+    valueIn: ({ standing }) => STANDINGS[standing].label,
+    render: ({ standing }) => <StatusPill {...STANDINGS[standing]} />,
+  },
+  { title: 'Today', flex: 2, lines: 0, valueIn: describeDay },
+];
+
+export default function TeamMemberRow({ account }) {
+  const { id, standing } = account;
   return (
     <PersonRow
       memberId={id}
-      subtitle={lines.filter(Boolean).join('\n')}
+      subtitle={describeDay(account)}
       subtitleLines={0}
       trailing={<StatusPill {...STANDINGS[standing]} />}
     />

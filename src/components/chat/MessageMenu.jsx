@@ -9,7 +9,7 @@ import RecallQuestion from './RecallQuestion';
 
 // They take turns in one sheet, since iOS cannot close one modal while it opens another.
 const STEPS = {
-  options: { Step: MessageOptions },
+  options: { Step: MessageOptions, menu: true },
   forward: { Step: ForwardPicker, title: 'Forward to', tall: true },
   reactors: { Step: ReactorList, title: 'Who reacted', tall: true },
   recall: { Step: RecallQuestion, title: 'Recall this message?', padded: true },

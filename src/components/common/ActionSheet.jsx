@@ -8,7 +8,7 @@ const afterClosing = (action) => (Platform.OS === 'ios' ? setTimeout(action, 100
 /** A menu. Each of `actions` is `{ icon, label, tone, onPress }`, or false to leave it out. */
 export default function ActionSheet({ title, actions, onClose, children }) {
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet menu title={title} onClose={onClose}>
       <ScrollView>
         {children}
         {actions.filter(Boolean).map(({ label, onPress, ...row }) => (

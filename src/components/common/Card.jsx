@@ -1,5 +1,6 @@
 import { Children, Fragment } from 'react';
 import { View } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { makeStyles, radius, space } from '../../theme';
 
 /** Rows with a line between each two or, when `padded`, any content. */
@@ -11,7 +12,7 @@ export default function Card({ padded = false, style, children }) {
     <View style={[styles.card, styles.rows, style]}>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={row.key}>
-          {index > 0 && <View style={styles.line} />}
+          {index > 0 && <Divider bold />}
           {row}
         </Fragment>
       ))}
@@ -27,6 +28,5 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.line,
   },
   padded: { padding: space.lg, gap: space.lg },
-  line: { height: 1, backgroundColor: colors.line },
   rows: { overflow: 'hidden' },
 }));

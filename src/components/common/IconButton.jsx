@@ -1,41 +1,36 @@
 import { StyleSheet } from 'react-native';
+import { IconButton as PaperIconButton } from 'react-native-paper';
 import { radius, sizes, useTheme } from '../../theme';
 import Icon from './Icon';
-import Touchable from './Touchable';
+import { withPressHandlers } from './pressHandlers';
 
 /** `variant` is 'plain', 'tinted' or 'filled'. The last two take a tone as their `color`. */
 export default function IconButton({
   icon,
+  label,
   variant = 'plain',
   color = variant === 'plain' ? 'muted' : 'brand',
   size = 24,
-  disabled = false,
   ...props
 }) {
-  const tone = useTheme().tones[color];
-  const fill = {
-    tinted: { backgroundColor: tone?.tint, borderRadius: radius.field },
-    filled: { backgroundColor: tone?.ink },
-  };
+  const { tones, colors } = useTheme();
+  const fills = { tinted: tones[color]?.tint, filled: tones[color]?.ink };
+  const shape = { borderRadius: variant === 'tinted' ? radius.field : radius.round };
 
   return (
-    <Touchable
-      disabled={disabled}
-      style={[styles.button, fill[variant], disabled && styles.disabled]}
-      {...props}
-    >
-      <Icon path={icon} size={size} color={variant === 'filled' ? 'onBrand' : color} />
-    </Touchable>
+    <PaperIconButton
+      accessibilityLabel={label}
+      icon={() => <Icon path={icon} size={size} color={variant === 'filled' ? 'onBrand' : color} />}
+      rippleColor={colors.pressed}
+      hitSlop={0}
+      style={[styles.button, shape, { backgroundColor: fills[variant] ?? 'transparent' }]}
+      contentStyle={[styles.content, shape]}
+      {...withPressHandlers(props)}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
-    width: sizes.target,
-    height: sizes.target,
-    borderRadius: radius.round,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  disabled: { opacity: 0.4 },
+  button: { width: sizes.target, height: sizes.target, margin: 0 },
+  content: { outlineOffset: -2 },
 });

@@ -1,6 +1,8 @@
 import { LegendList } from '@legendapp/list/react-native';
+import { use } from 'react';
 import { View } from 'react-native';
-import { makeStyles, radius, sizes, space } from '../../theme';
+import { OpenRouteContext, PaneContext } from '../../hooks/useRouter';
+import { makeStyles, radius, space } from '../../theme';
 import { useRoomForFloatingButton } from './floatingButton';
 import RowBoundary from './RowBoundary';
 
@@ -18,12 +20,23 @@ export default function List({
 }) {
   const styles = useStyles();
   const room = useRoomForFloatingButton();
+  const openRoute = use(OpenRouteContext);
+  const openIds = use(PaneContext) === 'records' ? Object.values(openRoute?.params ?? {}) : [];
 
   function renderItem({ item, index }) {
     const row = <RowBoundary row={item} render={renderRow} />;
     if (!inCard) return row;
     const ends = [index === 0 && styles.first, index === rows.length - 1 && styles.last];
-    return <View style={[styles.cardRow, ends]}>{row}</View>;
+    const isOpen = openIds.includes(item.id);
+    return (
+      <View
+        aria-current={isOpen}
+        dataSet={{ row: index }}
+        style={[styles.cardRow, ends, isOpen && styles.open]}
+      >
+        {row}
+      </View>
+    );
   }
 
   // A header stays mounted as rows come and go, since it may hold the focus.
@@ -47,16 +60,9 @@ export default function List({
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, tones }) => ({
   fill: { flex: 1 },
-  page: {
-    width: '100%',
-    maxWidth: sizes.page,
-    marginLeft: 'auto',
-    marginRight: 'auto',
-    boxSizing: 'border-box',
-    padding: space.lg,
-  },
+  page: { boxSizing: 'border-box', padding: space.lg },
   empty: { paddingVertical: space.xl },
   header: { paddingBottom: space.md },
   cardRow: {
@@ -66,6 +72,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderTopWidth: 0,
     overflow: 'hidden',
   },
+  open: { backgroundColor: tones.brand.tint },
   first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
 }));

@@ -1,5 +1,6 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
+import { DefaultTheme, ThemeProvider as PaperTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { selectAppearance } from '../../redux/appearance';
 import { applyAppearance } from '../../services/device/appearance';
@@ -10,8 +11,21 @@ export default function ThemeProvider({ children }) {
   const appearance = useSelector(selectAppearance);
   const systemScheme = useColorScheme();
   const theme = themes[appearance] ?? themes[systemScheme] ?? themes.light;
+  // Importing Paper's dark theme would bundle all of Paper.
+  const forPaper = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: theme.dark,
+      colors: { ...DefaultTheme.colors, ...theme.colors },
+    }),
+    [theme],
+  );
 
   useEffect(() => applyAppearance(appearance), [appearance]);
 
-  return <ThemeContext value={theme}>{children}</ThemeContext>;
+  return (
+    <ThemeContext value={theme}>
+      <PaperTheme theme={forPaper}>{children}</PaperTheme>
+    </ThemeContext>
+  );
 }

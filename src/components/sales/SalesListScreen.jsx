@@ -1,10 +1,11 @@
 import { mdiDownloadOutline, mdiMagnify, mdiPlus } from '@mdi/js';
 import { SALES_KINDS } from '@muster/domain/sales/kinds';
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { useOwners } from '../../hooks/sales/useOwners';
 import { useSalesRecords } from '../../hooks/sales/useSalesRecords';
 import { useAction } from '../../hooks/useAction';
-import { useRouter } from '../../hooks/useRouter';
+import { useIsRoomy } from '../../hooks/useIsWide';
+import { OpenRouteContext, useRouter } from '../../hooks/useRouter';
 import { download } from '../../services/backend/download';
 import { optionsOf } from '../../utils/options';
 import Chips from '../common/Chips';
@@ -17,6 +18,7 @@ import Stack from '../common/Stack';
 import { APP_LOOKS } from './appLooks';
 import { SALES_LOOKS } from './salesLook';
 import SalesRow from './SalesRow';
+import SalesTable from './SalesTable';
 
 const NO_FILTER = { value: null, label: 'All' };
 
@@ -24,6 +26,8 @@ const NO_FILTER = { value: null, label: 'All' };
 export default function SalesListScreen({ title, collection, Overview }) {
   const { noun, route, hint, placeholder, filters } = SALES_LOOKS[collection];
   const router = useRouter();
+  const openRoute = use(OpenRouteContext);
+  const isTable = useIsRoomy() && openRoute === null;
   const { ownerIds, picker } = useOwners();
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState(null);
@@ -38,20 +42,19 @@ export default function SalesListScreen({ title, collection, Overview }) {
     onPress: () => router.open(`${route}Form`),
   };
 
-  const header = (
-    <Stack>
-      {picker.options.length > 1 && <Segmented {...picker} />}
-      {Boolean(Overview) && <Overview ownerIds={ownerIds} />}
-      <SearchField placeholder={placeholder} value={search} onChangeText={setSearch} />
-      {Boolean(filters) && (
-        <Chips
-          label="Show"
-          options={[NO_FILTER, ...optionsOf(filters)]}
-          value={filter}
-          onChange={setFilter}
-        />
-      )}
-    </Stack>
+  const owners = picker.options.length > 1 && <Segmented {...picker} />;
+  // Beside a record, the rows matter more.
+  const overview = Boolean(Overview) && openRoute === null && <Overview ownerIds={ownerIds} />;
+  const searchField = (
+    <SearchField placeholder={placeholder} value={search} onChangeText={setSearch} />
+  );
+  const chips = Boolean(filters) && (
+    <Chips
+      label="Show"
+      options={[NO_FILTER, ...optionsOf(filters)]}
+      value={filter}
+      onChange={setFilter}
+    />
   );
   const empty =
     search || filter
@@ -81,13 +84,33 @@ export default function SalesListScreen({ title, collection, Overview }) {
         },
       ]}
     >
-      <LiveList
-        inCard
-        live={live}
-        header={header}
-        empty={<BlankSlate {...empty} />}
-        renderRow={(record) => <SalesRow collection={collection} record={record} />}
-      />
+      {isTable ? (
+        <SalesTable
+          collection={collection}
+          live={live}
+          overview={overview}
+          empty={<BlankSlate {...empty} />}
+        >
+          {owners}
+          {searchField}
+          {chips}
+        </SalesTable>
+      ) : (
+        <LiveList
+          inCard
+          live={live}
+          header={
+            <Stack>
+              {owners}
+              {overview}
+              {searchField}
+              {chips}
+            </Stack>
+          }
+          empty={<BlankSlate {...empty} />}
+          renderRow={(record) => <SalesRow collection={collection} record={record} />}
+        />
+      )}
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { useToday } from '../../hooks/useNow';
 import { salesSummariesQuery } from '../../redux/sales/queries';
 import Card from '../common/Card';
 import Chips from '../common/Chips';
+import Columns from '../common/Columns';
 import Section from '../common/Section';
 import Text from '../common/Text';
 import BarChart from './BarChart';
@@ -48,25 +49,30 @@ export default function SalesOverview({ ownerIds }) {
 
   return (
     <>
-      <Section title={`Won in ${MONTHS_SHOWN} months`}>
-        <Card padded>
-          <Text variant="display">{formatMoney(total, currency)}</Text>
-          <BarChart label="Won by month" bars={won} />
-          {series.length > 1 && (
-            <Chips
-              label="Currency"
-              options={series.map((one) => ({ value: one.currency, label: one.currency }))}
-              value={currency}
-              onChange={setChosen}
-            />
-          )}
-        </Card>
-      </Section>
-      <Section title="Lead funnel">
-        <Card padded>
-          <BarChart label="Leads by stage" bars={funnel} />
-        </Card>
-      </Section>
+      <Columns
+        second={
+          <Section title="Lead funnel">
+            <Card padded>
+              <BarChart label="Leads by stage" bars={funnel} />
+            </Card>
+          </Section>
+        }
+      >
+        <Section title={`Won in ${MONTHS_SHOWN} months`}>
+          <Card padded>
+            <Text variant="display">{formatMoney(total, currency)}</Text>
+            <BarChart label="Won by month" bars={won} />
+            {series.length > 1 && (
+              <Chips
+                label="Currency"
+                options={series.map((one) => ({ value: one.currency, label: one.currency }))}
+                value={currency}
+                onChange={setChosen}
+              />
+            )}
+          </Card>
+        </Section>
+      </Columns>
       <Section title="Orders" />
     </>
   );

@@ -1,6 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useRouter } from '../../hooks/useRouter';
-import { useTiles } from '../../hooks/useTiles';
 import { radius, space } from '../../theme';
 import Card from '../common/Card';
 import CountBadge from '../common/CountBadge';
@@ -8,22 +7,25 @@ import IconTile from '../common/IconTile';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 
-/** `counts` holds the badges, by app. */
-export default function AppGrid({ counts }) {
+const FOUR_ACROSS_FROM = 360;
+
+export const tileLabel = ({ name, count }) => (count ? `${name}, ${count} waiting` : name);
+
+export default function AppGrid({ tiles }) {
   const router = useRouter();
-  const tiles = useTiles();
+  const width = useWindowDimensions().width < FOUR_ACROSS_FROM ? '33.3%' : '25%';
   return (
     <Card padded style={styles.grid}>
-      {tiles.map(({ id, name, icon, tone, route }) => (
+      {tiles.map(({ id, name, icon, tone, route, count }) => (
         <Touchable
           key={id}
-          label={counts[id] ? `${name}, ${counts[id]} waiting` : name}
+          label={tileLabel({ name, count })}
           onPress={() => router.open(...route)}
-          style={styles.tile}
+          style={[styles.tile, { width }]}
         >
           <View>
             <IconTile icon={icon} tone={tone} size={46} />
-            <CountBadge count={counts[id]} tone="red" style={styles.badge} />
+            <CountBadge count={count} tone="red" style={styles.badge} />
           </View>
           <Text
             variant="tiny"
@@ -43,9 +45,6 @@ export default function AppGrid({ counts }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: space.xs },
   tile: {
-    width: '25%',
-    minWidth: 78,
-    flexGrow: 1,
     alignItems: 'center',
     gap: space.xs,
     paddingVertical: space.sm,

@@ -5,7 +5,7 @@ import { needsCounted } from '../../redux/needs';
 
 export default function NeedsCounter() {
   const dispatch = useDispatch();
-  const total = useNeeds().needs.reduce((sum, { count }) => sum + count, 0);
+  const total = useNeeds().count;
 
   useEffect(() => {
     dispatch(needsCounted(total));

@@ -10,6 +10,7 @@ export function useClockInNeeds() {
     !lacksLocation(workplace) && {
       app: 'checkIn',
       count: 1,
+      isOwed: true,
       title: 'You have not clocked in',
       subtitle: `You were due at ${clockAt(duties[0].startAt, workplace.timeZone)}`,
       route: ['CheckIn'],

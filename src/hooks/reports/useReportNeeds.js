@@ -21,6 +21,7 @@ function useOwedReport() {
     !report.row && {
       app: 'reports',
       count: 1,
+      isOwed: true,
       title: 'Today’s report',
       subtitle: 'It starts as a draft from your day',
       route: ['WriteReport', period],

@@ -1,5 +1,9 @@
+import { useUnreadNotices } from '../notifications/useUnreadNotices';
 import { useDeclared } from '../useDeclared';
+import { useTiles } from '../useTiles';
 import { useUnsentNeed } from './useUnsentNeed';
+
+const totalOf = (needs) => needs.reduce((sum, { count }) => sum + count, 0);
 
 /**
  * What waits for the user: `needs`, each as `{ app, title, subtitle, route, count, isOverdue }`, and
@@ -7,8 +11,23 @@ import { useUnsentNeed } from './useUnsentNeed';
  */
 export function useNeeds() {
   const answers = useDeclared('useNeeds').map((ask) => ask());
+  const needs = [useUnsentNeed(), ...answers.flatMap((answer) => answer.needs)].filter(Boolean);
   return {
-    needs: [useUnsentNeed(), ...answers.flatMap(({ needs }) => needs)].filter(Boolean),
+    needs,
+    count: totalOf(needs),
     isCurrent: answers.every(({ status = 'live' }) => status === 'live'),
   };
+}
+
+/** The user's tiles, each with the `count` of what others have sent there. */
+export function useCountedTiles(needs) {
+  const notices = useUnreadNotices();
+  const waiting = [
+    { app: 'notices', count: notices.count },
+    ...needs.filter(({ isOwed }) => !isOwed),
+  ];
+  return useTiles().map((tile) => ({
+    ...tile,
+    count: totalOf(waiting.filter(({ app }) => app === tile.id)),
+  }));
 }

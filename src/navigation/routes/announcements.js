@@ -1,5 +1,5 @@
 export default [
-  { name: 'Announcements', path: 'announcements' },
-  { name: 'Announcement', path: 'announcements/:announcementId' },
-  { name: 'NewAnnouncement', path: 'new-announcement', role: 'admin' },
+  { name: 'Announcements', path: 'announcements', isList: true },
+  { name: 'Announcement', path: 'announcements/:announcementId', list: 'Announcements' },
+  { name: 'NewAnnouncement', path: 'new-announcement', role: 'admin', list: 'Announcements' },
 ];

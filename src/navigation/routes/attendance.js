@@ -1,10 +1,10 @@
 export default [
   { name: 'CheckIn', path: 'check-in' },
-  { name: 'Routes', path: 'routes' },
-  { name: 'Route', path: 'routes/:sessionId' },
+  { name: 'Routes', path: 'routes', isList: true },
+  { name: 'Route', path: 'routes/:sessionId', list: 'Routes' },
   { name: 'Month', path: 'month' },
   { name: 'TeamToday', path: 'team-today' },
   { name: 'Timesheet', path: 'timesheet', role: 'admin' },
-  { name: 'Workplaces', path: 'workplaces', role: 'admin' },
-  { name: 'Workplace', path: 'workplace/:workplaceId?', role: 'admin' },
+  { name: 'Workplaces', path: 'workplaces', role: 'admin', isList: true },
+  { name: 'Workplace', path: 'workplace/:workplaceId?', role: 'admin', list: 'Workplaces' },
 ];

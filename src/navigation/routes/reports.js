@@ -1,6 +1,6 @@
 export default [
-  { name: 'Reports', path: 'reports' },
-  { name: 'Report', path: 'reports/:reportId' },
-  { name: 'WriteReport', path: 'write-report' },
-  { name: 'MissingReports', path: 'missing-reports' },
+  { name: 'Reports', path: 'reports', isList: true },
+  { name: 'Report', path: 'reports/:reportId', list: 'Reports' },
+  { name: 'WriteReport', path: 'write-report', list: 'Reports' },
+  { name: 'MissingReports', path: 'missing-reports', list: 'Reports' },
 ];

@@ -1,9 +1,29 @@
+import { REQUEST_KINDS } from '@muster/domain/requests/kinds';
+import { recordQuery } from '../../redux/recordQuery';
+import { selectScope } from '../../redux/session';
+
 const LISTED_KINDS = 'leave|expense|trip|correction';
 
+const ownList = ({ kind }) => ({
+  name: 'Requests',
+  params: { kind: REQUEST_KINDS[kind].shortens ?? kind },
+});
+
+function selectListOf({ requestId: id }, state) {
+  const scope = selectScope(state);
+  const [request] = recordQuery.select(state, { ...scope, collection: 'requests', id }).rows;
+  const isOwn = request?.memberId === scope.memberId && request.kind in REQUEST_KINDS;
+  return isOwn ? ownList(request) : { name: 'Approvals' };
+}
+
 export default [
-  { name: 'Requests', path: `my-requests/:kind(${LISTED_KINDS})` },
-  { name: 'RequestForm', path: `my-requests/:kind(${LISTED_KINDS}|shorterLeave|shorterTrip)/new` },
-  { name: 'Request', path: 'requests/:requestId' },
-  { name: 'Approvals', path: 'approvals' },
-  { name: 'ExportRequests', path: 'approvals/export', role: 'admin' },
+  { name: 'Requests', path: `my-requests/:kind(${LISTED_KINDS})`, isList: true },
+  {
+    name: 'RequestForm',
+    path: `my-requests/:kind(${LISTED_KINDS}|shorterLeave|shorterTrip)/new`,
+    list: ownList,
+  },
+  { name: 'Request', path: 'requests/:requestId', list: selectListOf },
+  { name: 'Approvals', path: 'approvals', isList: true },
+  { name: 'ExportRequests', path: 'approvals/export', role: 'admin', list: 'Approvals' },
 ];

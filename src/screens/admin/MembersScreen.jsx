@@ -1,23 +1,16 @@
 import { mdiAccountSearchOutline, mdiCheckboxMultipleMarkedOutline, mdiPlus } from '@mdi/js';
 import { countPeople } from '@muster/domain/directory/names';
-import { useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import MemberRow, { MemberTableHead } from '../../components/admin/MemberRow';
+import { useCallback, useMemo, useState } from 'react';
+import MemberList from '../../components/admin/MemberList';
 import SelectionBar from '../../components/admin/SelectionBar';
 import Chips from '../../components/common/Chips';
 import BlankSlate from '../../components/common/BlankSlate';
-import List from '../../components/common/List';
 import Screen from '../../components/common/Screen';
 import SearchField from '../../components/common/SearchField';
-import Stack from '../../components/common/Stack';
-import { useDepartments } from '../../hooks/directory/useDepartments';
 import { useActiveMembers } from '../../hooks/directory/usePeople';
 import { usePeopleSearch } from '../../hooks/directory/usePeopleSearch';
 import { useRouter } from '../../hooks/useRouter';
 import { useToggledIds } from '../../hooks/useToggledIds';
-import { space } from '../../theme';
-
-const TABLE_FROM_WIDTH = 1200;
 
 const FILTERS = [
   { value: 'all', label: 'All', test: () => true },
@@ -28,8 +21,6 @@ const FILTERS = [
 export default function MembersScreen() {
   const router = useRouter();
   const members = useActiveMembers();
-  const departments = useDepartments();
-  const inTable = useWindowDimensions().width >= TABLE_FROM_WIDTH;
   const { text, setText, matches } = usePeopleSearch(members);
   const [filter, setFilter] = useState('all');
   const [isSelecting, setIsSelecting] = useState(false);
@@ -38,6 +29,7 @@ export default function MembersScreen() {
     () => matches.filter(FILTERS.find(({ value }) => value === filter).test),
     [matches, filter],
   );
+  const edit = useCallback((memberId) => router.open('EditMember', { memberId }), [router]);
 
   function stopSelecting() {
     setIsSelecting(false);
@@ -58,29 +50,10 @@ export default function MembersScreen() {
       actions={[!isSelecting && select]}
       mainAction={isSelecting ? null : add}
     >
-      <Stack gap="xs" style={styles.filters}>
-        <SearchField
-          label="Search members"
-          placeholder="Name, title or phone"
-          value={text}
-          onChangeText={setText}
-        />
-        <Chips label="Show" options={FILTERS} value={filter} onChange={setFilter} />
-      </Stack>
-      {inTable && <MemberTableHead />}
-      <List
+      <MemberList
         rows={rows}
-        renderRow={(member) => (
-          <MemberRow
-            member={member}
-            department={departments.byId.get(member.departmentId)}
-            inTable={inTable}
-            isChecked={isSelecting ? checkedIds.includes(member.id) : undefined}
-            onPress={() =>
-              isSelecting ? toggle(member.id) : router.open('EditMember', { memberId: member.id })
-            }
-          />
-        )}
+        checkedIds={isSelecting ? checkedIds : undefined}
+        onPress={isSelecting ? toggle : edit}
         empty={
           <BlankSlate
             icon={mdiAccountSearchOutline}
@@ -89,7 +62,15 @@ export default function MembersScreen() {
             message="Try another search or filter."
           />
         }
-      />
+      >
+        <SearchField
+          label="Search members"
+          placeholder="Name, title or phone"
+          value={text}
+          onChangeText={setText}
+        />
+        <Chips label="Show" options={FILTERS} value={filter} onChange={setFilter} />
+      </MemberList>
       {isSelecting && (
         <SelectionBar
           memberIds={checkedIds}
@@ -100,7 +81,3 @@ export default function MembersScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  filters: { paddingHorizontal: space.lg, paddingTop: space.md },
-});

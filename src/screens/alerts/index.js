@@ -26,12 +26,20 @@ export default {
     UrgentSend: UrgentSendScreen,
   },
   tiles: [
-    { id: 'alerts', name: 'Urgent alerts', ...ALERT, route: ['Alerts'], order: 130 },
+    {
+      id: 'alerts',
+      name: 'Urgent alerts',
+      ...ALERT,
+      route: ['Alerts'],
+      group: 'urgent',
+      order: 130,
+    },
     {
       id: 'rollCalls',
       name: 'Roll-call',
       ...ROLL_CALL,
       route: ['RollCalls'],
+      group: 'urgent',
       order: 140,
       isFor: (me, company) => hasRole(me, 'manager') && rollCallPlacesOf(me, company).length > 0,
     },

@@ -21,6 +21,12 @@ export default {
     order: 100,
   },
   useNeeds: useAnnouncementNeeds,
+  todayList: {
+    title: 'Latest announcements',
+    collection: 'announcements',
+    query: announcementsQuery,
+    whenEmpty: 'No announcements yet',
+  },
   records: {
     announcements: {
       label: 'Announcements',

@@ -13,6 +13,7 @@ import TrackSection from '../../components/attendance/TrackSection';
 import Banner from '../../components/common/Banner';
 import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
+import Columns from '../../components/common/Columns';
 import ConfirmSheet from '../../components/common/ConfirmSheet';
 import Page from '../../components/common/Page';
 import PermissionBanner from '../../components/common/PermissionBanner';
@@ -75,33 +76,40 @@ export default function CheckInScreen() {
             action={isAdmin && setLocation}
           />
         )}
-        <Card>
-          <MapView workplace={workplace} points={points} fix={fix} />
-          <PositionLine fix={fix} workplace={workplace} />
-        </Card>
-        {Boolean(clock.problem) && (
-          <Banner
-            tone="amber"
-            message={clock.problem.message}
-            action={{ label: 'Retry', onPress: clock.problem.retry }}
-          />
-        )}
-        <Stack row>
-          {BUTTONS.map(({ kind, ...button }) => (
-            <Button
-              key={kind}
-              grow
-              {...button}
-              variant={kind === (account.open ? 'out' : 'in') ? 'filled' : 'outlined'}
-              disabled={isBlocked}
-              isBusy={clock.busyKind === kind}
-              onPress={() => punch(kind)}
+        <Columns
+          second={
+            <>
+              <DayDetails title="Today" day={account} unsent={unsent} mayCorrect />
+              <TrackSection recording={recording} permission={clock.permission} />
+              <AttendanceLinks />
+            </>
+          }
+        >
+          <Card>
+            <MapView workplace={workplace} points={points} fix={fix} />
+            <PositionLine fix={fix} workplace={workplace} />
+          </Card>
+          {Boolean(clock.problem) && (
+            <Banner
+              tone="amber"
+              message={clock.problem.message}
+              action={{ label: 'Retry', onPress: clock.problem.retry }}
             />
-          ))}
-        </Stack>
-        <DayDetails title="Today" day={account} unsent={unsent} mayCorrect />
-        <TrackSection recording={recording} permission={clock.permission} />
-        <AttendanceLinks />
+          )}
+          <Stack row>
+            {BUTTONS.map(({ kind, ...button }) => (
+              <Button
+                key={kind}
+                grow
+                {...button}
+                variant={kind === (account.open ? 'out' : 'in') ? 'filled' : 'outlined'}
+                disabled={isBlocked}
+                isBusy={clock.busyKind === kind}
+                onPress={() => punch(kind)}
+              />
+            ))}
+          </Stack>
+        </Columns>
       </Page>
       {clock.needsNote !== null && <PunchNoteSheet onSave={clock.finish} onClose={clock.cancel} />}
       {repeated !== null && (

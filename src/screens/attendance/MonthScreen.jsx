@@ -5,6 +5,7 @@ import DayDetails from '../../components/attendance/DayDetails';
 import MonthCalendar from '../../components/attendance/MonthCalendar';
 import MonthFigures from '../../components/attendance/MonthFigures';
 import Card from '../../components/common/Card';
+import Columns from '../../components/common/Columns';
 import MonthStepper from '../../components/common/MonthStepper';
 import NotLoaded from '../../components/common/NotLoaded';
 import Page from '../../components/common/Page';
@@ -33,12 +34,8 @@ export default function MonthScreen({ memberId, month: firstShown, figure }) {
         {awaited ? (
           <NotLoaded live={awaited} />
         ) : (
-          <>
-            <Card>
-              <MonthFigures totals={totals} chosenKey={chosen} onPress={setChosen} />
-            </Card>
-            <MonthCalendar month={month} days={days} chosenDate={chosen} onPress={setChosen} />
-            {days
+          <Columns
+            second={days
               .filter((day) => day.date === chosen || day[chosen] > 0)
               .map((day) => (
                 <DayDetails
@@ -47,7 +44,12 @@ export default function MonthScreen({ memberId, month: firstShown, figure }) {
                   mayCorrect={member === me && day.date <= today}
                 />
               ))}
-          </>
+          >
+            <Card>
+              <MonthFigures totals={totals} chosenKey={chosen} onPress={setChosen} />
+            </Card>
+            <MonthCalendar month={month} days={days} chosenDate={chosen} onPress={setChosen} />
+          </Columns>
         )}
       </Page>
     </Screen>

@@ -1,16 +1,18 @@
 import { mdiAccountGroupOutline } from '@mdi/js';
 import { hasRole } from '@muster/domain/roles';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import TeamFigures from '../../components/attendance/TeamFigures';
-import TeamMemberRow from '../../components/attendance/TeamMemberRow';
+import TeamMemberRow, { teamColumns } from '../../components/attendance/TeamMemberRow';
 import BlankSlate from '../../components/common/BlankSlate';
 import LiveList from '../../components/common/LiveList';
 import Screen from '../../components/common/Screen';
 import Segmented from '../../components/common/Segmented';
 import Stack from '../../components/common/Stack';
+import Table from '../../components/common/table/Table';
 import { useTeamToday } from '../../hooks/attendance/useTeamToday';
-import { useActiveMembers, useMe } from '../../hooks/directory/usePeople';
+import { useActiveMembers, useMe, useMembersById } from '../../hooks/directory/usePeople';
 import { useSubordinates } from '../../hooks/directory/useSubordinates';
+import { useIsRoomy } from '../../hooks/useIsWide';
 
 const SCOPES = [
   { value: false, label: 'My team' },
@@ -26,29 +28,53 @@ export default function TeamTodayScreen({ standing = null }) {
   const [filter, setFilter] = useState(standing);
   const isEveryone = isAdmin && wantsEveryone;
   const live = useTeamToday(isEveryone ? everyone : team, isEveryone);
-
-  const header = (
-    <Stack>
-      {isAdmin && <Segmented options={SCOPES} value={isEveryone} onChange={setWantsEveryone} />}
-      {live.isLoaded && (
-        <TeamFigures
-          rows={live.rows}
-          chosenKey={filter}
-          onPress={(key) => setFilter(key === filter ? null : key)}
-        />
-      )}
-    </Stack>
+  const rows = useMemo(
+    () => live.rows.filter((row) => !filter || row.standing === filter),
+    [live.rows, filter],
   );
+  const membersById = useMembersById();
+  const columns = useMemo(() => teamColumns(membersById), [membersById]);
+  const isRoomy = useIsRoomy();
+
+  const scopes = isAdmin && (
+    <Segmented options={SCOPES} value={isEveryone} onChange={setWantsEveryone} />
+  );
+  const figures = live.isLoaded && (
+    <TeamFigures
+      rows={live.rows}
+      chosenKey={filter}
+      onPress={(key) => setFilter(key === filter ? null : key)}
+    />
+  );
+  const list = {
+    live,
+    rows,
+    empty: <BlankSlate icon={mdiAccountGroupOutline} title="Nobody here" />,
+  };
   return (
     <Screen title="Team today">
-      <LiveList
-        inCard
-        live={live}
-        rows={live.rows.filter((row) => !filter || row.standing === filter)}
-        header={header}
-        renderRow={renderMember}
-        empty={<BlankSlate icon={mdiAccountGroupOutline} title="Nobody here" />}
-      />
+      {isRoomy ? (
+        <Table
+          {...list}
+          columns={columns}
+          overview={figures}
+          filterLabel="Name, title or workplace"
+        >
+          {scopes}
+        </Table>
+      ) : (
+        <LiveList
+          inCard
+          {...list}
+          header={
+            <Stack>
+              {scopes}
+              {figures}
+            </Stack>
+          }
+          renderRow={renderMember}
+        />
+      )}
     </Screen>
   );
 }

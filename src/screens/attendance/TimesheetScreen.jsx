@@ -2,6 +2,7 @@ import { instantOf, startOfMonth } from '@muster/domain/calendar';
 import { useState } from 'react';
 import { View } from 'react-native';
 import MonthFigures from '../../components/attendance/MonthFigures';
+import TimesheetTable from '../../components/attendance/TimesheetTable';
 import ExportButtons from '../../components/common/ExportButtons';
 import LiveList from '../../components/common/LiveList';
 import MonthStepper from '../../components/common/MonthStepper';
@@ -9,6 +10,7 @@ import PersonRow from '../../components/common/PersonRow';
 import Screen from '../../components/common/Screen';
 import Stack from '../../components/common/Stack';
 import { useActiveMembers, useCompany, useMembersById } from '../../hooks/directory/usePeople';
+import { useIsRoomy } from '../../hooks/useIsWide';
 import { useLive } from '../../hooks/useLive';
 import { useToday } from '../../hooks/useNow';
 import { useRouter } from '../../hooks/useRouter';
@@ -16,6 +18,7 @@ import { timesheetQuery } from '../../redux/attendance/queries';
 
 export default function TimesheetScreen() {
   const router = useRouter();
+  const isRoomy = useIsRoomy();
   const thisMonth = startOfMonth(useToday());
   const [month, setMonth] = useState(thisMonth);
   const membersById = useMembersById();
@@ -42,15 +45,25 @@ export default function TimesheetScreen() {
     );
   }
 
-  const header = (
-    <Stack>
-      <MonthStepper month={month} latest={thisMonth} onChange={setMonth} />
-      <ExportButtons action="attendance.exportTimesheet" input={{ month }} />
-    </Stack>
-  );
+  const tools = [
+    <MonthStepper key="month" month={month} latest={thisMonth} onChange={setMonth} />,
+    <ExportButtons key="export" action="attendance.exportTimesheet" input={{ month }} />,
+  ];
   return (
     <Screen title="Timesheet">
-      <LiveList inCard live={live} rowHeight={150} header={header} renderRow={renderPerson} />
+      {isRoomy ? (
+        <TimesheetTable live={live} month={month}>
+          {tools}
+        </TimesheetTable>
+      ) : (
+        <LiveList
+          inCard
+          live={live}
+          rowHeight={150}
+          header={<Stack>{tools}</Stack>}
+          renderRow={renderPerson}
+        />
+      )}
     </Screen>
   );
 }

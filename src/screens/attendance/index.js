@@ -1,3 +1,5 @@
+import { mdiTableClock } from '@mdi/js';
+import { hasRole } from '@muster/domain/roles';
 import { APP_LOOKS } from '../../components/attendance/appLooks';
 import {
   describeAvailability,
@@ -28,7 +30,27 @@ export default {
     Workplace: WorkplaceScreen,
     Workplaces: WorkplacesScreen,
   },
-  tiles: { id: 'checkIn', name: 'Check-in', ...APP_LOOKS.checkIn, route: ['CheckIn'], order: 30 },
+  tiles: [
+    {
+      id: 'checkIn',
+      name: 'Check-in',
+      ...APP_LOOKS.checkIn,
+      route: ['CheckIn'],
+      group: 'time',
+      order: 30,
+    },
+    {
+      id: 'timesheet',
+      name: 'Timesheet',
+      icon: mdiTableClock,
+      tone: 'green',
+      route: ['Timesheet'],
+      group: 'time',
+      order: 35,
+      isColumnOnly: true,
+      isFor: (me) => hasRole(me, 'admin'),
+    },
+  ],
   useNeeds: useClockInNeeds,
   TodayCard: MyTeamToday,
   unsent: {

@@ -1,6 +1,7 @@
 import DirectoryScreen from './DirectoryScreen';
 import ColleagueScreen from './ColleagueScreen';
+import OwnProfileScreen from './OwnProfileScreen';
 
 export default {
-  screens: { Directory: DirectoryScreen, Profile: ColleagueScreen },
+  screens: { OwnProfile: OwnProfileScreen, Directory: DirectoryScreen, Profile: ColleagueScreen },
 };

@@ -5,6 +5,15 @@ import NotificationSettingsScreen from './NotificationSettingsScreen';
 
 export default {
   screens: { Notices: NoticesScreen, NotificationSettings: NotificationSettingsScreen },
+  tiles: {
+    id: 'notices',
+    name: 'Notifications',
+    icon: mdiBellOutline,
+    tone: 'amber',
+    route: ['Notices'],
+    order: 125,
+    isColumnOnly: true,
+  },
   noticeKinds: { account: { icon: mdiKeyOutline } },
   unsent: {
     settings: () => ({ icon: mdiBellOutline, tone: 'amber', title: 'Notification settings' }),

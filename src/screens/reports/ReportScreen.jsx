@@ -3,6 +3,7 @@ import { nameOf } from '@muster/domain/directory/names';
 import { formatPeriod } from '@muster/domain/reports/periods';
 import Comments from '../../components/comments/Comments';
 import Avatar from '../../components/common/Avatar';
+import Columns from '../../components/common/Columns';
 import LinkedText from '../../components/common/LinkedText';
 import RecordCard from '../../components/common/RecordCard';
 import RecordScreen from '../../components/common/RecordScreen';
@@ -38,7 +39,7 @@ export default function ReportScreen({ reportId }) {
   return (
     <RecordScreen title={live.row ? reportTitle(live.row) : 'Report'} live={live} actions={actions}>
       {(report) => (
-        <>
+        <Columns second={<Comments parentType="report" live={live} />}>
           <RecordCard
             record={ifWrittenBy(me, report)}
             leading={<Avatar member={author} />}
@@ -56,8 +57,7 @@ export default function ReportScreen({ reportId }) {
               {Boolean(report.readAt) && `\nOpened: ${formatMoment(report.readAt)}`}
             </Text>
           </RecordCard>
-          <Comments parentType="report" live={live} />
-        </>
+        </Columns>
       )}
     </RecordScreen>
   );

@@ -17,6 +17,12 @@ export default {
   },
   tiles: { id: 'reports', name: 'Reports', ...APP_LOOK, route: ['Reports'], order: 10 },
   useNeeds: useReportNeeds,
+  todayList: {
+    title: 'Reports to read',
+    collection: 'reports',
+    query: reportsQuery,
+    params: { side: 'recipientId', isUnread: true },
+  },
   records: {
     reports: {
       label: 'Reports',

@@ -5,6 +5,7 @@ import CorrectionPreview from '../../components/attendance/CorrectionPreview';
 import Comments from '../../components/comments/Comments';
 import Avatar from '../../components/common/Avatar';
 import Button from '../../components/common/Button';
+import Columns from '../../components/common/Columns';
 import RecordCard from '../../components/common/RecordCard';
 import RecordScreen from '../../components/common/RecordScreen';
 import Timeline from '../../components/common/Timeline';
@@ -44,7 +45,14 @@ export default function RequestScreen({ requestId }) {
   return (
     <RecordScreen title={kind?.label ?? 'Request'} live={live}>
       {(request) => (
-        <>
+        <Columns
+          second={
+            <>
+              <Timeline history={request.history} phrases={PHRASES} />
+              <Comments parentType="request" live={live} />
+            </>
+          }
+        >
           <RecordCard
             record={request}
             leading={<Avatar member={requester} />}
@@ -69,9 +77,7 @@ export default function RequestScreen({ requestId }) {
             <CorrectionPreview requestId={requestId} />
           )}
           {!request.outbox && <RequestMoves request={request} />}
-          <Timeline history={request.history} phrases={PHRASES} />
-          <Comments parentType="request" live={live} />
-        </>
+        </Columns>
       )}
     </RecordScreen>
   );

@@ -15,6 +15,7 @@ const tileOf = (kind, name, order) => ({
   name,
   ...APP_LOOKS[kind],
   route: ['Requests', { kind }],
+  group: 'time',
   order,
 });
 

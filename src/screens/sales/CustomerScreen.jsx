@@ -1,6 +1,7 @@
 import { mdiPlus } from '@mdi/js';
 import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
+import Columns from '../../components/common/Columns';
 import ListRow from '../../components/common/ListRow';
 import RecordCard from '../../components/common/RecordCard';
 import RecordScreen from '../../components/common/RecordScreen';
@@ -27,7 +28,13 @@ export default function CustomerScreen({ id }) {
   return (
     <RecordScreen title="Customer" live={live} actions={actions}>
       {(customer) => (
-        <>
+        <Columns
+          second={
+            <Section title="Orders" trailing={mayChange && addOrder}>
+              <CustomerOrders customer={customer} />
+            </Section>
+          }
+        >
           <RecordCard
             record={customer}
             title={customer.name}
@@ -45,10 +52,7 @@ export default function CustomerScreen({ id }) {
               />
             </Card>
           )}
-          <Section title="Orders" trailing={mayChange && addOrder}>
-            <CustomerOrders customer={customer} />
-          </Section>
-        </>
+        </Columns>
       )}
     </RecordScreen>
   );

@@ -51,9 +51,30 @@ export default {
     Sales: SalesScreen,
   },
   tiles: [
-    { id: 'leads', name: 'Leads', ...APP_LOOKS.leads, route: ['Leads'], order: 80 },
-    { id: 'customers', name: 'Customers', ...APP_LOOKS.customers, route: ['Customers'], order: 90 },
-    { id: 'orders', name: 'Sales', ...APP_LOOKS.orders, route: ['Sales'], order: 110 },
+    {
+      id: 'leads',
+      name: 'Leads',
+      ...APP_LOOKS.leads,
+      route: ['Leads'],
+      group: 'selling',
+      order: 80,
+    },
+    {
+      id: 'customers',
+      name: 'Customers',
+      ...APP_LOOKS.customers,
+      route: ['Customers'],
+      group: 'selling',
+      order: 90,
+    },
+    {
+      id: 'orders',
+      name: 'Sales',
+      ...APP_LOOKS.orders,
+      route: ['Sales'],
+      group: 'selling',
+      order: 110,
+    },
   ],
   records: {
     leads: searchedAs('leads', 'Leads'),

@@ -2,6 +2,7 @@ import { mdiPencilOutline } from '@mdi/js';
 import { nameOf } from '@muster/domain/directory/names';
 import { PRIORITIES } from '@muster/domain/tasks/task';
 import Comments from '../../components/comments/Comments';
+import Columns from '../../components/common/Columns';
 import RecordCard from '../../components/common/RecordCard';
 import RecordScreen from '../../components/common/RecordScreen';
 import Timeline from '../../components/common/Timeline';
@@ -48,7 +49,14 @@ export default function TaskScreen({ taskId }) {
   return (
     <RecordScreen title="Task" live={live} actions={actions}>
       {(task) => (
-        <>
+        <Columns
+          second={
+            <>
+              <Comments parentType="task" live={live} />
+              <Timeline history={task.history} phrases={PHRASES} />
+            </>
+          }
+        >
           <RecordCard
             record={task}
             title={task.title}
@@ -57,9 +65,7 @@ export default function TaskScreen({ taskId }) {
             facts={factsOf(task)}
           />
           <TaskMoves task={task} />
-          <Comments parentType="task" live={live} />
-          <Timeline history={task.history} phrases={PHRASES} />
-        </>
+        </Columns>
       )}
     </RecordScreen>
   );

@@ -18,6 +18,13 @@ export default {
   },
   tiles: { id: 'tasks', name: 'Tasks', ...APP_LOOK, route: ['Tasks'], order: 20 },
   useNeeds: useTaskNeeds,
+  todayList: {
+    title: 'My tasks',
+    collection: 'tasks',
+    query: tasksQuery,
+    params: { side: 'assigned', isFinished: false },
+    whenEmpty: 'Nothing to do',
+  },
   records: {
     tasks: {
       label: 'Tasks',

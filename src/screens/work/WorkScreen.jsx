@@ -1,5 +1,6 @@
-import { mdiBellOutline, mdiMagnify } from '@mdi/js';
+import { mdiMagnify } from '@mdi/js';
 import Card from '../../components/common/Card';
+import Columns from '../../components/common/Columns';
 import CountBadge from '../../components/common/CountBadge';
 import Page from '../../components/common/Page';
 import RouteRow from '../../components/common/RouteRow';
@@ -7,40 +8,61 @@ import Screen from '../../components/common/Screen';
 import Section from '../../components/common/Section';
 import AppGrid from '../../components/work/AppGrid';
 import NeedsYou from '../../components/work/NeedsYou';
-import { useUnreadNoticeCount } from '../../hooks/notifications/useUnreadNoticeCount';
+import TodayList from '../../components/work/TodayList';
 import { useDeclared } from '../../hooks/useDeclared';
+import { useIsWide } from '../../hooks/useIsWide';
 import { useRouter } from '../../hooks/useRouter';
-import { useNeeds } from '../../hooks/work/useNeeds';
+import { useCountedTiles, useNeeds } from '../../hooks/work/useNeeds';
 
+function PhoneApps({ needs }) {
+  const tiles = useCountedTiles(needs);
+  const { name, icon, tone, count } = tiles.find(({ id }) => id === 'notices');
+  return (
+    <>
+      <Section title="Apps">
+        <AppGrid tiles={tiles.filter(({ isColumnOnly }) => !isColumnOnly)} />
+      </Section>
+      <Card>
+        <RouteRow
+          route="Notices"
+          icon={icon}
+          tone={tone}
+          title={name}
+          trailing={count > 0 ? <CountBadge count={count} /> : undefined}
+        />
+      </Card>
+    </>
+  );
+}
+
+/** On a computer the apps have a column of their own, and this is Today. */
 export default function WorkScreen() {
   const router = useRouter();
+  const isWide = useIsWide();
   const { needs, isCurrent } = useNeeds();
   const cards = useDeclared('TodayCard');
-  const noticeCount = useUnreadNoticeCount();
-  const approvals = needs.find(({ app }) => app === 'approvals')?.count;
+  const lists = useDeclared('todayList');
 
   return (
     <Screen
-      title="Work"
+      title={isWide ? 'Today' : 'Work'}
       actions={[{ icon: mdiMagnify, label: 'Search', onPress: () => router.open('Search') }]}
     >
       <Page>
-        <NeedsYou needs={needs} isCurrent={isCurrent} />
-        {cards.map((TodayCard, index) => (
-          <TodayCard key={index} />
-        ))}
-        <Section title="Apps">
-          <AppGrid counts={{ approvals }} />
-        </Section>
-        <Card>
-          <RouteRow
-            route="Notices"
-            icon={mdiBellOutline}
-            tone="amber"
-            title="Notifications"
-            trailing={noticeCount > 0 ? <CountBadge count={noticeCount} /> : undefined}
-          />
-        </Card>
+        <Columns
+          second={
+            isWide ? (
+              lists.map((list) => <TodayList key={list.collection} {...list} />)
+            ) : (
+              <PhoneApps needs={needs} />
+            )
+          }
+        >
+          <NeedsYou needs={needs} isCurrent={isCurrent} />
+          {cards.map((TodayCard, index) => (
+            <TodayCard key={index} />
+          ))}
+        </Columns>
       </Page>
     </Screen>
   );

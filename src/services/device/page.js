@@ -1,4 +1,4 @@
-// What only a browser has: an address bar, shortcut keys and a service worker.
+// What only a browser has: an address bar, shortcut keys, a pointer and a service worker.
 
 export const forgetAddress = () => {};
 
@@ -9,3 +9,5 @@ export const SEARCH_KEY = '';
 export const watchSearchKey = () => () => {};
 
 export const keepAppOffline = async () => {};
+
+export const readPointer = () => null;

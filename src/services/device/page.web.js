@@ -27,3 +27,10 @@ export const watchSearchKey = (onPress) =>
   );
 
 export const keepAppOffline = async () => navigator.serviceWorker?.register('/service-worker.js');
+
+let pointer = null;
+window.addEventListener('pointerdown', ({ x, y }) => (pointer = { x, y }), { capture: true });
+window.addEventListener('keydown', () => (pointer = null), { capture: true });
+
+/** Where the pointer was last pressed, or null if a key has been since. */
+export const readPointer = () => pointer;

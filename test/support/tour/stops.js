@@ -34,7 +34,7 @@ const ROWS = [
   ['routes/round', 'Post in a chat', 'No position was recorded'],
   ['month', 'Late'],
   ['team-today', 'Ben', 'Ann'],
-  ['timesheet', 'Driver', 'Ann'],
+  ['timesheet', 'Ben', 'Ann'],
   ['workplaces', '3 people', 'No location'],
   ['workplace/main', 'Working days'],
 

@@ -28,7 +28,7 @@ export const outboxOf = (page) =>
 
 async function shownValues(page, { kind, token }) {
   const text = await (
-    kind.hasPage || kind.isInline ? page.getByRole('main') : page.locator('body')
+    kind.hasPage || kind.isInline ? page.getByTestId('detail') : page.locator('body')
   ).innerText();
   const valuesOf = (name) =>
     [...new Set(text.match(new RegExp(`${token}${name}\\d+`, 'g')))].join();

@@ -1,0 +1,93 @@
+import { mdiCheck, mdiCheckboxBlankCircleOutline } from '@mdi/js';
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDepartments } from '../../hooks/directory/useDepartments';
+import { useMembersById } from '../../hooks/directory/usePeople';
+import { useIsRoomy } from '../../hooks/useIsWide';
+import { space } from '../../theme';
+import IconTile from '../common/IconTile';
+import List from '../common/List';
+import PersonRow from '../common/PersonRow';
+import Stack from '../common/Stack';
+import StatusPill from '../common/StatusPill';
+import Table from '../common/table/Table';
+import { PersonCell } from '../common/table/TableCells';
+import { invitationPill, ROLE_PILLS } from '../directory/roles';
+
+const pillOf = (member) => invitationPill(member) ?? ROLE_PILLS[member.role];
+
+const renderPill = (member) => <StatusPill {...pillOf(member)} />;
+
+const renderTick = (isChecked, size) => (
+  <IconTile
+    round
+    size={size}
+    solid={isChecked}
+    tone={isChecked ? 'brand' : 'slate'}
+    icon={isChecked ? mdiCheck : mdiCheckboxBlankCircleOutline}
+  />
+);
+
+const controlOf = (member, checkedIds, onPress) => ({
+  onPress: () => onPress(member.id),
+  ...(checkedIds && { role: 'checkbox', 'aria-checked': checkedIds.includes(member.id) }),
+});
+
+/** A table where there is room, below its tools. With `checkedIds`, each row is a checkbox. */
+export default function MemberList({ rows, checkedIds, empty, onPress, children }) {
+  const membersById = useMembersById();
+  const { byId: departmentsById } = useDepartments();
+  const columns = useMemo(
+    () => [
+      {
+        title: 'Name',
+        flex: 1.5,
+        valueIn: ({ name }) => name,
+        render: (member) => (
+          <PersonCell
+            member={member}
+            leading={checkedIds && renderTick(checkedIds.includes(member.id), 28)}
+          />
+        ),
+        controlOf: (member) => controlOf(member, checkedIds, onPress),
+      },
+      { title: 'Job title', valueIn: ({ title }) => title },
+      { title: 'Contact', flex: 1.5, valueIn: ({ email, phone }) => email || phone },
+      {
+        title: 'Department',
+        valueIn: ({ departmentId }) => departmentsById.get(departmentId)?.name,
+      },
+      { title: 'Manager', valueIn: ({ managerId }) => membersById.get(managerId)?.name },
+      { title: 'Status', valueIn: (member) => pillOf(member).label, render: renderPill },
+    ],
+    [membersById, departmentsById, checkedIds, onPress],
+  );
+  if (useIsRoomy())
+    return (
+      <Table rows={rows} columns={columns} empty={empty}>
+        {children}
+      </Table>
+    );
+
+  return (
+    <>
+      <Stack gap="xs" style={styles.tools}>
+        {children}
+      </Stack>
+      <List
+        rows={rows}
+        empty={empty}
+        renderRow={(member) => (
+          <PersonRow
+            memberId={member.id}
+            trailing={renderPill(member)}
+            {...controlOf(member, checkedIds, onPress)}
+            {...(checkedIds && { leading: renderTick(checkedIds.includes(member.id)) })}
+          />
+        )}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ tools: { paddingHorizontal: space.lg, paddingTop: space.md } });

@@ -1,0 +1,168 @@
+import { plural } from '@muster/domain/text';
+import { Children, useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { DataTable } from 'react-native-paper';
+import { makeStyles, radius, sizes, space } from '../../../theme';
+import { filterRows, indexRows, sortRows } from '../../../utils/tableRows';
+import Button from '../Button';
+import List from '../List';
+import NotLoaded from '../NotLoaded';
+import { withPressHandlers } from '../pressHandlers';
+import SearchField from '../SearchField';
+import Stack from '../Stack';
+import Text from '../Text';
+import { Cell, Heading } from './TableCells';
+
+const WHOLE = { isLoaded: true, hasMore: false };
+
+/**
+ * Many rows with figures, for a computer. `columns` must keep their identity. Each is
+ * `{ title, valueIn(row), render(row), totalOf(rows), controlOf(row), flex, lines, isNumeric }`, and needs only
+ * the first two. The first column's `controlOf` also says what a press on the row does.
+ *
+ * `children` are tools between it and any `overview`, and `filterLabel` adds a field that filters by any text. If the rows are a
+ * page of a `live` list, it loads the rest before it sorts, filters or totals.
+ */
+export default function Table({
+  rows,
+  columns,
+  live = WHOLE,
+  overview,
+  filterLabel,
+  empty,
+  children,
+}) {
+  const styles = useStyles();
+  const [filter, setFilter] = useState('');
+  const [order, setOrder] = useState({});
+  const [wantsTotals, setWantsTotals] = useState(false);
+
+  const needsAll = wantsTotals || filter !== '' || 'index' in order;
+  const { hasMore, loadMore } = live;
+  useEffect(() => {
+    if (needsAll && hasMore) loadMore();
+  }, [needsAll, hasMore, loadMore, rows]);
+
+  const sorted = useMemo(
+    () =>
+      'index' in order
+        ? sortRows(rows, columns[order.index], order.direction === 'descending')
+        : rows,
+    [rows, columns, order],
+  );
+  const typed = useDeferredValue(filter);
+  const isFiltered = typed !== '';
+  const indexed = useMemo(
+    () => isFiltered && indexRows(sorted, columns),
+    [isFiltered, sorted, columns],
+  );
+  const shown = useMemo(
+    () => (indexed ? filterRows(indexed, typed) : sorted),
+    [indexed, typed, sorted],
+  );
+  const totals = useMemo(() => columns.map(({ totalOf }) => totalOf?.(shown)), [columns, shown]);
+
+  function sortBy(index) {
+    const isReversal = order.index === index && order.direction === 'ascending';
+    setOrder({ index, direction: isReversal ? 'descending' : 'ascending' });
+  }
+
+  const renderRow = (row) => (
+    <DataTable.Row
+      role="row"
+      tabIndex={-1}
+      style={styles.row}
+      {...withPressHandlers({ onPress: columns[0].controlOf?.(row).onPress })}
+    >
+      {columns.map((column) => (
+        <Cell key={column.title} column={column} control={column.controlOf?.(row)}>
+          {(column.render ?? column.valueIn)(row)}
+        </Cell>
+      ))}
+    </DataTable.Row>
+  );
+
+  return (
+    <Stack style={styles.page}>
+      {overview}
+      <Stack row wrap>
+        {Children.map(children, (tool) => tool && <View style={styles.tool}>{tool}</View>)}
+        {Boolean(filterLabel) && (
+          <View style={styles.filter}>
+            <SearchField
+              placeholder={filterLabel}
+              label={filterLabel}
+              value={filter}
+              onChangeText={setFilter}
+            />
+          </View>
+        )}
+      </Stack>
+      {shown.length === 0 ? (
+        <View style={styles.table}>{live.isLoaded ? empty : <NotLoaded live={live} />}</View>
+      ) : (
+        <DataTable role="table" style={styles.table}>
+          <DataTable.Header role="row" style={styles.row}>
+            {columns.map((column, index) => (
+              <Heading
+                key={column.title}
+                column={column}
+                direction={order.index === index ? order.direction : undefined}
+                onPress={() => sortBy(index)}
+              />
+            ))}
+          </DataTable.Header>
+          <List
+            rows={shown}
+            rowHeight={sizes.target}
+            renderRow={renderRow}
+            onEndReached={loadMore}
+          />
+          {!hasMore && (
+            <DataTable.Header role="row" aria-label="Totals" style={[styles.row, styles.totals]}>
+              {columns.map((column, index) => (
+                <Cell key={column.title} column={{ ...column, lines: 0 }} weight="semibold">
+                  {index === 0 ? plural(shown.length, 'row') : totals[index]}
+                </Cell>
+              ))}
+            </DataTable.Header>
+          )}
+        </DataTable>
+      )}
+      {hasMore && (
+        <Stack row>
+          <Text variant="small" color="muted">
+            There are more rows than these.
+          </Text>
+          <Button
+            variant="text"
+            label="Load all, with totals"
+            isBusy={needsAll}
+            onPress={() => setWantsTotals(true)}
+          />
+        </Stack>
+      )}
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  page: { flex: 1, padding: space.lg },
+  tool: { minWidth: 260 },
+  filter: { width: 260, marginLeft: 'auto' },
+  table: {
+    flex: 1,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+    overflow: 'hidden',
+  },
+  row: {
+    minHeight: sizes.target,
+    paddingHorizontal: space.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.line,
+  },
+  totals: { borderBottomWidth: 0, borderTopWidth: 1, borderTopColor: colors.line },
+}));

@@ -1,0 +1,92 @@
+import { dateAt, formatDate } from '@muster/domain/calendar';
+import { nameOf } from '@muster/domain/directory/names';
+import { groupBy } from '@muster/domain/groupBy';
+import { formatMoney } from '@muster/domain/money';
+import { useMemo } from 'react';
+import { useCompany, useMembersById } from '../../hooks/directory/usePeople';
+import { useRouter } from '../../hooks/useRouter';
+import { sumOf } from '../../utils/tableRows';
+import RecordPill from '../common/RecordPill';
+import Table from '../common/table/Table';
+import Text from '../common/Text';
+import { contactFacts, SALES_LOOKS, salesPill } from './salesLook';
+
+const textColumn = (title, field, flex) => ({ title, flex, valueIn: (record) => record[field] });
+
+const pillColumn = (title, field) => ({
+  title,
+  valueIn: (record) => record[field] && salesPill(record[field]).label,
+  render: (record) => (
+    <RecordPill record={record} status={record[field] && salesPill(record[field])} />
+  ),
+});
+
+/** A line for each currency, added up in cents. */
+const totalAmounts = (orders) =>
+  [...groupBy(orders, ({ currency }) => currency)]
+    .map(([currency, own]) =>
+      formatMoney(sumOf(own, ({ amount }) => Math.round(amount * 100)) / 100, currency),
+    )
+    .join('\n');
+
+const CONTACT = [
+  textColumn('Company', 'company', 1.5),
+  { title: 'Phone', flex: 1.2, valueIn: (record) => contactFacts(record).Phone },
+];
+
+function columnsFor(collection, { membersById, timeZone, open }) {
+  const dateColumn = (title, field) => ({
+    ...textColumn(title, field),
+    render: (record) => (record[field] ? formatDate(dateAt(record[field], timeZone)) : ''),
+  });
+  const firstColumn = (title, field) => ({
+    ...textColumn(title, field, 1.5),
+    render: (record) => (
+      <Text variant="label" numberOfLines={1}>
+        {record[field]}
+      </Text>
+    ),
+    controlOf: ({ id }) => ({ onPress: () => open(id) }),
+  });
+  const owner = { title: 'Owner', valueIn: ({ ownerId }) => nameOf(membersById.get(ownerId)) };
+  const added = dateColumn('Added', 'createdAt');
+
+  return {
+    leads: [firstColumn('Name', 'name'), ...CONTACT, owner, added, pillColumn('Stage', 'stage')],
+    customers: [
+      firstColumn('Name', 'name'),
+      ...CONTACT,
+      textColumn('Address', 'address', 2),
+      owner,
+      {
+        ...added,
+        render: (record) => (record.outbox ? <RecordPill record={record} /> : added.render(record)),
+      },
+    ],
+    orders: [
+      firstColumn('Customer', 'customerName'),
+      textColumn('Description', 'title', 2),
+      owner,
+      dateColumn('Closed', 'closedAt'),
+      pillColumn('Status', 'status'),
+      {
+        ...textColumn('Amount', 'amount', 1.3),
+        isNumeric: true,
+        render: ({ amount, currency }) => formatMoney(amount, currency),
+        totalOf: totalAmounts,
+      },
+    ],
+  }[collection];
+}
+
+export default function SalesTable({ collection, live, ...table }) {
+  const router = useRouter();
+  const membersById = useMembersById();
+  const { timeZone } = useCompany();
+  const columns = useMemo(() => {
+    const open = (id) => router.open(SALES_LOOKS[collection].route, { id });
+    return columnsFor(collection, { membersById, timeZone, open });
+  }, [collection, membersById, timeZone, router]);
+
+  return <Table rows={live.rows} columns={columns} live={live} {...table} />;
+}

@@ -1,3 +1,0 @@
-import { useUnreadNotices } from './useUnreadNotices';
-
-export const useUnreadNoticeCount = () => useUnreadNotices().count;

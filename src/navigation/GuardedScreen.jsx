@@ -1,0 +1,32 @@
+import { hasRole } from '@muster/domain/roles';
+import { ErrorBoundary } from 'react-error-boundary';
+import CrashNotice from '../components/common/CrashNotice';
+import Screen from '../components/common/Screen';
+import Unavailable from '../components/common/Unavailable';
+import { useMe } from '../hooks/directory/usePeople';
+import { routeNamed } from './routes';
+
+const renderCrash = (props) => (
+  <Screen title="Muster">
+    <CrashNotice {...props} />
+  </Screen>
+);
+
+/** A route's screen, for those who may see it. */
+export default function GuardedScreen({ route }) {
+  const { Screen: RouteScreen, role = 'employee' } = routeNamed(route.name);
+  const me = useMe();
+
+  // A link can change the params of an open screen, which then starts afresh.
+  return (
+    <ErrorBoundary key={JSON.stringify([route.name, route.params])} fallbackRender={renderCrash}>
+      {hasRole(me, role) ? (
+        <RouteScreen {...route.params} />
+      ) : (
+        <Screen title="Muster">
+          <Unavailable />
+        </Screen>
+      )}
+    </ErrorBoundary>
+  );
+}

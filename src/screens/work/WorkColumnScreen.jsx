@@ -1,0 +1,83 @@
+import { mdiHomeOutline } from '@mdi/js';
+import { use } from 'react';
+import { ScrollView, View } from 'react-native';
+import CountBadge from '../../components/common/CountBadge';
+import IconTile from '../../components/common/IconTile';
+import Screen from '../../components/common/Screen';
+import Text from '../../components/common/Text';
+import Touchable from '../../components/common/Touchable';
+import { tileLabel } from '../../components/work/AppGrid';
+import { OpenRouteContext, useRouter } from '../../hooks/useRouter';
+import { useCountedTiles, useNeeds } from '../../hooks/work/useNeeds';
+import { makeStyles, radius, sizes, space } from '../../theme';
+
+const GROUPS = { daily: '', time: 'Time', selling: 'Selling', urgent: 'Urgent' };
+
+const isOpenAt = (route, [name, params = {}]) =>
+  route?.name === name && Object.keys(params).every((key) => route.params[key] === params[key]);
+
+/** The mini apps of a computer, beside the open one. */
+export default function WorkColumnScreen() {
+  const styles = useStyles();
+  const router = useRouter();
+  const openRoute = use(OpenRouteContext);
+  const { needs, count: total } = useNeeds();
+  const tiles = useCountedTiles(needs);
+
+  const renderEntry = ({ name, icon, tone, count }, isOpen, onPress) => (
+    <Touchable
+      key={name}
+      label={tileLabel({ name, count })}
+      aria-current={isOpen}
+      onPress={onPress}
+      style={[styles.entry, isOpen && styles.open]}
+    >
+      <IconTile icon={icon} tone={tone} size={28} />
+      <Text variant="label" weight={isOpen ? 'bold' : 'regular'} style={styles.name}>
+        {name}
+      </Text>
+      <CountBadge count={count} />
+    </Touchable>
+  );
+
+  function renderGroup([group, title]) {
+    const own = tiles.filter((tile) => (tile.group ?? 'daily') === group);
+    return (
+      <View key={group}>
+        {title !== '' && own.length > 0 && (
+          <Text variant="caption" weight="semibold" color="muted" style={styles.heading}>
+            {title}
+          </Text>
+        )}
+        {own.map((tile) =>
+          renderEntry(tile, isOpenAt(openRoute, tile.route), () => router.open(...tile.route)),
+        )}
+      </View>
+    );
+  }
+
+  const today = { name: 'Today', icon: mdiHomeOutline, count: total };
+  return (
+    <Screen title="Work" background="card">
+      <ScrollView contentContainerStyle={styles.entries}>
+        {renderEntry(today, openRoute === null, () => router.openTab('Work'))}
+        {Object.entries(GROUPS).map(renderGroup)}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ tones }) => ({
+  entries: { paddingHorizontal: space.sm, paddingBottom: space.sm },
+  entry: {
+    minHeight: sizes.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 10,
+    borderRadius: radius.field,
+  },
+  open: { backgroundColor: tones.brand.tint },
+  name: { flex: 1 },
+  heading: { paddingHorizontal: 10, paddingTop: space.md, paddingBottom: space.xs },
+}));

@@ -1,0 +1,63 @@
+import { addChat } from '../../dev/data/chat.js';
+import { storeAll } from '../../dev/data/company.js';
+import { leaveOn, requestOf, taskOf } from '../../dev/data/office.js';
+import { customerOf, orderOf } from '../../dev/data/sales.js';
+import { button, COMPUTER, row, tab } from '../../dev/drive/app.js';
+import { message } from '../../dev/drive/chat.js';
+import { expect, test } from '../support/browser.js';
+import { addOffice, MONDAY } from '../support/office.js';
+
+test('on a computer a list stands beside its record, with arrow keys and real addresses', async ({
+  signedIn,
+}) => {
+  const { company, max, eve } = await addOffice();
+  const tasks = ['First', 'Second', 'Third'].map((title, index) =>
+    taskOf(company, { from: max, to: [eve], title, dueAt: Date.UTC(2099, index) }),
+  );
+  const leave = requestOf(company, { from: eve, ...leaveOn(MONDAY) });
+  await storeAll([...tasks, leave]);
+  await addChat(company, { members: [max, eve], messages: [{ from: max, body: 'Hello' }] });
+  const page = await signedIn(eve, { viewport: COMPUTER, path: '/work' });
+  const [list, detail] = [page.getByTestId('records'), page.getByTestId('detail')];
+
+  await expect(detail.getByRole('heading', { name: 'Today', exact: true })).toBeVisible();
+  await button(page, 'Tasks').click();
+  await row(list, 'First').click();
+  await page.keyboard.press('ArrowDown');
+  await expect(detail.getByRole('heading', { name: 'Second' })).toBeVisible();
+  await expect(page).toHaveURL(`/tasks/${tasks[1][0].id}`);
+
+  await page.reload();
+  await expect(list.locator('[aria-current=true]')).toContainText('Second');
+  await page.keyboard.press('ArrowUp');
+  await expect(detail.getByRole('heading', { name: 'First' })).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(page).toHaveURL('/tasks');
+
+  await page.goto(`/requests/${leave[0].id}`);
+  await expect(button(page, 'Leave')).toHaveAttribute('aria-current', 'true');
+
+  await tab(page, 'Messages').click();
+  await row(page, 'Hello').click();
+  const { x, y } = await message(page, 'Hello').getByTestId('message-body').boundingBox();
+  await page.mouse.click(x + 2, y + 2, { button: 'right' });
+  const reply = await button(page, 'Reply').boundingBox();
+  expect(Math.abs(reply.x - x)).toBeLessThan(10);
+});
+
+test('a table sorts and totals all its rows, not only the first page', async ({ signedIn }) => {
+  const { company, eve } = await addOffice();
+  const customer = customerOf(company, { owner: eve });
+  const orders = Array.from({ length: 35 }, (_, index) =>
+    orderOf(company, { customer, amount: index + 0.1, createdAt: 1000 + index }),
+  );
+  await storeAll([...orders, orderOf(company, { customer, amount: 7, currency: 'EUR' })]);
+  const page = await signedIn(eve, { viewport: COMPUTER, path: '/sales' });
+  const totals = page.getByRole('row', { name: 'Totals' });
+
+  await expect(button(page, 'Load all, with totals')).toBeVisible();
+  await expect(totals).toBeHidden();
+  await button(page, 'Amount').click();
+  await expect(totals).toHaveText(/36 rows.*\$598\.50\s+€7\.00/);
+  await expect(page.getByText('$0.10')).toBeInViewport();
+});
