@@ -109,6 +109,29 @@ test('a huge paste is refused, dates follow the clock, and a typed time is saved
   await expect(row(page, 'Good night').first()).not.toContainText(/\d\d:\d\d/);
 });
 
+test('screens: a huge draft from the first release is not drawn, and stays whole until it is deleted', async ({
+  signedIn,
+}) => {
+  const { ann, chat, path } = await addCrew();
+  const page = await signedIn(ann, { permissions: ['clipboard-read', 'clipboard-write'] });
+  const draft = 'pasted '.repeat(150_000);
+  await page.evaluate(
+    (entry) => localStorage.setItem(...entry),
+    [`muster.1/member/${ann.id}/drafts/chat/${chat.id}`, JSON.stringify(draft)],
+  );
+
+  await page.goto(path);
+  await expect(composer(page)).toHaveValue(/^pasted .{1,60}…$/);
+  await checkScreen(page, 'huge-draft');
+  await button(page, 'Copy all').click();
+  await expect
+    .poll(() => page.evaluate(async () => (await navigator.clipboard.readText()).length))
+    .toBe(draft.length);
+  await button(page, 'Delete').click();
+  await expect(composer(page)).toBeEditable();
+  expect(await storedOnDevice(page)).not.toContain('pasted');
+});
+
 test('a tab whose other bundles a deploy has taken away reloads itself', async ({ device }) => {
   const page = await device();
   const fresh = await (await page.request.get('/')).text();
