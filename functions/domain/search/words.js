@@ -44,11 +44,11 @@ export const lettersOf = (plain) =>
 const PHONE_NUMBER = /(?<!\S)[+(]*\d[\d\s()./-]{3,}\d(?!\S)/g;
 const TWO_NUMBERS = /^[1-9]\d*\s+\d+$/;
 const COUNTRY_CODE = /^\(?(?:\+|00)(?:[17]|\d{2,3})(?=(?:\D*\d){6})/;
-const TRUNK_ZERO = /^0(?=[1-9]\d{3})/;
+const TRUNK_DIGIT = /^(?:0(?=[1-9]\d{3})|1(?=\d{10}$))/;
 
 /** The digits that a phone number's national and international spellings share. */
 const sharedDigitsOf = (number) =>
-  number.replace(COUNTRY_CODE, '').replace(/\D/g, '').replace(TRUNK_ZERO, '');
+  number.replace(COUNTRY_CODE, '').replace(/\D/g, '').replace(TRUNK_DIGIT, '');
 
 /** The plain words that a query asks for. A phone number is one word, however it is grouped. */
 export const soughtWordsOf = (query) =>
