@@ -102,3 +102,32 @@ test('what arrives in the background waits at its first message, and is skipped 
   await row(page, 'Crew').click();
   await expect.poll(() => stateOf(crew)).toMatchObject({ markedUnread: false });
 });
+
+test('nothing is read behind a sheet, and offline the arrow skips only what the device has', async ({
+  signedIn,
+}) => {
+  const crew = await addCrew(({ ben }) => numbered(ben, 1, 30));
+  const { ann, ben, chat, path } = crew;
+  const page = await signedIn(ben, { path });
+  await expect.poll(() => countPassed(crew)).toBe(30);
+
+  await button(page, 'Search this chat').click();
+  await addMessages(chat, numbered(ann, 31, 31));
+  await expect(page.getByTestId('message-body').getByText('Note 31')).toBeAttached();
+  await page.waitForTimeout(2 * READ_AFTER);
+  expect(await countPassed(crew)).toBe(30);
+  await button(page, 'Close').click();
+  await expect.poll(() => countPassed(crew)).toBe(31);
+
+  await untilCached(page, 'latestMessages');
+  await page.goto('/');
+  await addMessages(chat, numbered(ann, 32, 33));
+  await expect(row(page, '2 new')).toContainText('Note 33');
+  await page.context().setOffline(true);
+  await row(page, '2 new').click();
+  await message(page, 'Note 31').hover();
+  await page.mouse.wheel(0, -900);
+  await row(page, 'Go to the latest').click();
+  await button(page, 'Back').click();
+  await expect(row(page, '2 new')).toBeVisible();
+});

@@ -14,7 +14,7 @@ import MessageMenu from './MessageMenu';
  * A chat's messages, and the menu or photo of one if that is `shown`. It holds the timeline, so a new
  * message redraws neither header nor composer. The ref has `showMessage(message)` and `showLatest()`.
  */
-export default function ChatHistory({ ref, conversation, sought, shown, onClose }) {
+export default function ChatHistory({ ref, conversation, sought, shown, isCovered, onClose }) {
   const styles = useStyles();
   const chat = useOpenChat(conversation, sought);
   const { messages, showMessage } = chat;
@@ -31,7 +31,13 @@ export default function ChatHistory({ ref, conversation, sought, shown, onClose 
   function renderMessages() {
     if (messages.length > 0)
       return (
-        <MessageList key={chat.place.key} ref={list} conversation={conversation} chat={chat} />
+        <MessageList
+          key={chat.place.key}
+          ref={list}
+          conversation={conversation}
+          chat={chat}
+          isCovered={isCovered || Boolean(chosen)}
+        />
       );
     if (!chat.isLoaded) return <NotLoaded live={chat} />;
     return (

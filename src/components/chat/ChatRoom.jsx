@@ -88,6 +88,9 @@ export default function ChatRoom({ conversation, sought }) {
     );
   }
 
+  const aside = renderAside();
+  const isCovered = aside ? !isWide : ['photo', 'chatMenu'].includes(shown.name);
+
   return (
     <Screen
       title={title}
@@ -110,7 +113,7 @@ export default function ChatRoom({ conversation, sought }) {
           onPress: () => setShown({ name: 'chatMenu' }),
         },
       ]}
-      aside={renderAside()}
+      aside={aside}
     >
       <ChatActionsContext value={actions}>
         <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
@@ -119,6 +122,7 @@ export default function ChatRoom({ conversation, sought }) {
             conversation={conversation}
             sought={sought}
             shown={shown}
+            isCovered={isCovered}
             onClose={onClose}
           />
           {isDirect && !partner?.active ? (

@@ -28,8 +28,8 @@ const keyOf = (row) => row.message.id;
 const renderMessage = (row) => <MessageRow {...row} />;
 const renderRow = ({ item }) => <RowBoundary row={item} render={renderMessage} />;
 
-/** `chat` comes from `useOpenChat`. The ref has `showLatest()`. */
-export default function MessageList({ ref, conversation, chat }) {
+/** `chat` comes from `useOpenChat`. Nothing is read while the list `isCovered`. The ref has `showLatest()`. */
+export default function MessageList({ ref, conversation, chat, isCovered }) {
   const { messages, firstUnreadId, place, hasLater, loadEarlier, loadLater } = chat;
   const list = useRef(null);
   const me = useMe();
@@ -53,7 +53,7 @@ export default function MessageList({ ref, conversation, chat }) {
     [messages, me.id, isGroup, firstUnreadId, highlightedId],
   );
 
-  const messagesOnScreen = messages.filter(({ id }) => idsOnScreen.has(id));
+  const messagesOnScreen = isCovered ? [] : messages.filter(({ id }) => idsOnScreen.has(id));
   useReading(conversation, chat, messagesOnScreen);
 
   // Asked again whenever the rows change, since an end may be reached before the server has answered.

@@ -1,7 +1,7 @@
 import { mdiChevronDown } from '@mdi/js';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { markAsRead } from '../../redux/chat/marker';
+import { skipToLatest } from '../../redux/chat/marker';
 import { selectUnreadCount } from '../../redux/chat/unread';
 import { space } from '../../theme';
 import { tellFailure } from '../../utils/feedback';
@@ -14,7 +14,7 @@ export default function ToLatestButton({ conversation, onPress }) {
   const count = useSelector((state) => selectUnreadCount(state, conversation.id));
 
   function skip() {
-    dispatch(markAsRead(conversation)).catch(tellFailure);
+    dispatch(skipToLatest(conversation)).catch(tellFailure);
     onPress();
   }
 

@@ -38,17 +38,22 @@ export const setMarkedUnread = (conversationId, markedUnread) => async (dispatch
     await dispatch(changeState(conversationId, { markedUnread }));
 };
 
-/** Skips all that is unread, which writes no receipts. */
-export const markAsRead = (conversation) => async (dispatch, getState) => {
-  const { id: conversationId, lastMessageAt } = conversation;
-  const [latest] = latestMessagesQuery.select(getState(), {
-    ...selectScope(getState()),
-    conversationId,
-  }).rows;
-  const readAt = Math.max(lastMessageAt, latest?.sentAt ?? 0);
-  await Promise.all([
-    readAt > selectMarker(getState(), conversation) &&
-      dispatch(changeState(conversationId, { readAt })),
-    dispatch(setMarkedUnread(conversationId, false)),
+/** Skips to the latest message on this device, or to a later `time`. It writes no receipts. */
+export const skipToLatest =
+  (conversation, time = 0) =>
+  async (dispatch, getState) => {
+    const [latest] = latestMessagesQuery.select(getState(), {
+      ...selectScope(getState()),
+      conversationId: conversation.id,
+    }).rows;
+    const readAt = Math.max(time, latest?.sentAt ?? 0);
+    if (readAt > selectMarker(getState(), conversation))
+      await dispatch(changeState(conversation.id, { readAt }));
+  };
+
+/** Skips all that is unread, also what the device has not fetched. */
+export const markAsRead = (conversation) => (dispatch) =>
+  Promise.all([
+    dispatch(skipToLatest(conversation, conversation.lastMessageAt)),
+    dispatch(setMarkedUnread(conversation.id, false)),
   ]);
-};
