@@ -36,8 +36,8 @@ const hashOf = (contact, code) => keyedHash(`${contact.value}\n${code}`);
 
 /**
  * Stores a new code for the contact, in place of any earlier one, hands it to `send` and returns it.
- * If that fails, the earlier code holds again, and the try counts only against the operator's daily
- * cap: a gateway that did not answer may still charge for it.
+ * If that fails, the earlier code holds again, and the try does not count. One that `mayHaveGone`
+ * still counts against the operator's daily cap, since it may be charged for.
  */
 export async function issueCode(contact, address, send) {
   const code = String(randomInt(10 ** SIGN_IN_CODE.digits)).padStart(SIGN_IN_CODE.digits, '0');
@@ -61,8 +61,9 @@ export async function issueCode(contact, address, send) {
   });
 
   await send?.(code).catch(async (error) => {
+    const unused = error.mayHaveGone ? callersLimits : limits;
     await inBatch((batch) => {
-      for (const [limit, subject] of callersLimits) refundUse(batch, limit, subject);
+      for (const [limit, subject] of unused) refundUse(batch, limit, subject);
       if (earlier) batch.set(ref, earlier);
       else batch.delete(ref);
     });

@@ -30,8 +30,9 @@ async function sendCode(contact, code) {
   if (contact.kind === 'email')
     return Mailer.send(contact.value, headline, text).catch(refuseUnsentMail);
 
-  const { status, reason } = await Alerter.dispatch(contact.value, 'sms', text);
-  if (status === 'failed') throw smsRefusal(`The SMS failed: ${reason}.`);
+  const { status, reason, mayHaveGone } = await Alerter.dispatch(contact.value, 'sms', text);
+  if (status === 'failed')
+    throw Object.assign(smsRefusal(`The SMS failed: ${reason}.`), { mayHaveGone });
 }
 
 // It never looks for an account, so neither its answer nor its timing shows who has one.

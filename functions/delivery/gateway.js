@@ -56,7 +56,8 @@ export function sendSigned({ type, data, id, time = new Date(), signer = gateway
 
 /**
  * Posts a signed request to the operator's gateway and resolves to `{ providerRef, status }`.
- * A failure adds `reason`, and `isOutage` when it is worth another try.
+ * A failure adds `reason`, and `isOutage` when it is worth another try. With `mayHaveGone`, the gateway
+ * may have taken the request: its answer was late or unreadable.
  */
 export async function postToGateway(type, data, id = randomUUID()) {
   if (!optionalSetting('GATEWAY_URL'))
@@ -69,6 +70,13 @@ export async function postToGateway(type, data, id = randomUUID()) {
     return Joi.attempt(await response.json(), outcomeSchema);
   } catch (error) {
     logFailure('A gateway request failed', { error, type, id });
-    return { providerRef: null, status: 'failed', reason: 'gateway unreachable', isOutage: true };
+    const doubt = !error.cause && { mayHaveGone: true };
+    return {
+      providerRef: null,
+      status: 'failed',
+      reason: 'gateway unreachable',
+      isOutage: true,
+      ...doubt,
+    };
   }
 }

@@ -107,6 +107,17 @@ test('codes by SMS meet the country list, a limit per caller and a daily cap', a
     issueCode({ kind: 'phone', value: newPhone() }, 'other'),
   );
   await expect(capped).rejects.toThrow('No more codes can be sent by SMS today');
+
+  // Other tests send a few codes meanwhile.
+  const countToday = async () =>
+    (await fetchRows(database().collection('rateLimits'))).find(({ id }) =>
+      id.startsWith('sms-day'),
+    ).uses;
+  const [before, unreachable] = [await countToday(), newPhone()];
+  await setDeliveryMode(unreachable, 'outage');
+  for (let tries = 0; tries < 20; tries += 1)
+    await expect(requestCode(unreachable)).rejects.toThrow('The SMS failed');
+  expect(await countToday()).toBeLessThan(before + 15);
 });
 
 test('a code that could not be sent says why, and does not count', async () => {
