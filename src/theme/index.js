@@ -13,7 +13,7 @@ export const sizes = {
   wideFrom: 900,
   roomyFrom: 1200,
   rail: 84,
-  column: 216,
+  column: 236,
   pane: 380,
   page: 720,
 };

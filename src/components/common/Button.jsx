@@ -1,6 +1,8 @@
+import { use } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { colorOf, makeStyles, radius, sizes, space, useTheme } from '../../theme';
 import Icon from './Icon';
+import { LayoutContext } from './layout';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -17,6 +19,7 @@ export default function Button({
 }) {
   const styles = useStyles();
   const theme = useTheme();
+  const isOnWidePage = use(LayoutContext) === 'page';
   const isFilled = variant === 'filled';
   const color = isFilled ? 'onBrand' : tone;
   const fill = isFilled && { backgroundColor: theme.tones[tone].ink };
@@ -31,6 +34,7 @@ export default function Button({
         styles.button,
         styles[variant],
         fill,
+        isOnWidePage && styles.capped,
         grow && styles.grow,
         disabled && styles.disabled,
       ]}
@@ -65,6 +69,7 @@ const useStyles = makeStyles(({ colors }) => ({
   outlined: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
   text: { minHeight: sizes.target, paddingHorizontal: space.md },
   label: { flexShrink: 1 },
+  capped: { maxWidth: 400 },
   grow: { flex: 1 },
   disabled: { opacity: 0.4 },
 }));

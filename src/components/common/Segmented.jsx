@@ -36,7 +36,12 @@ export default function Segmented({ options, value, onChange, style }) {
 }
 
 const useStyles = makeStyles(({ colors, tones, shadows }) => ({
-  track: { flexDirection: 'row', borderRadius: radius.field, backgroundColor: tones.slate.tint },
+  track: {
+    maxWidth: 480,
+    flexDirection: 'row',
+    borderRadius: radius.field,
+    backgroundColor: tones.slate.tint,
+  },
   segment: { flex: 1, minHeight: sizes.target, padding: 3, borderRadius: radius.field },
   face: {
     flexGrow: 1,
