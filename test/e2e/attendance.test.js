@@ -203,7 +203,7 @@ test('screens: a wrong punch is corrected, and reaches the timesheet and its exp
 
   await admin.goto('/timesheet');
   await button(admin, 'Earlier').click();
-  const worked = button(admin.getByRole('group', { name: max.name }), 'Worked: 8:30 h');
+  const worked = button(admin.getByRole('row', { name: max.name }), 'Worked: 8:30 h');
   await expect(worked).toBeVisible();
   const [download] = await Promise.all([
     admin.waitForEvent('download'),
@@ -263,7 +263,7 @@ test('after drawn months, every screen gives each person the same day and the sa
     const page = await signedIn(member, checkInAt(spot(0)));
     await expectPunches(page, titlesOf(accounts[index]));
     await button(page, 'Calendar').click();
-    for (const scope of [page, admin.getByRole('group', { name: member.name })])
+    for (const scope of [page, admin.getByRole('row', { name: member.name })])
       await expectFigures(scope, accounts[index].totals);
   }
 });

@@ -93,7 +93,8 @@ test('screens: a computer has list and chat side by side, with URLs, Back, Esc, 
   ]);
   await addChat(company, { members: [ann, ben], messages: [{ from: ben, body: 'Latest' }] });
   const page = await signedIn(ann, { viewport: COMPUTER });
-  const topOf = async (name) => (await row(page, name).boundingBox()).y;
+  const chats = page.getByRole('region', { name: 'Messages' });
+  const topOf = async (name) => (await row(chats, name).boundingBox()).y;
   const isCrewFirst = async () => (await topOf('Crew')) < (await topOf(ben.name));
 
   await expect.poll(isCrewFirst).toBe(false);

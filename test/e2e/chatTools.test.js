@@ -26,7 +26,7 @@ test('acceptance 5: a long press offers "Send as urgent" to a manager, and not t
     return page.getByRole('dialog');
   }
   const [managers, employees] = await Promise.all([ann, ben].map(menuOf));
-  await expect(managers).toContainText(/Make a task.*Send as urgent/);
+  await expect(managers).toContainText(/Send as urgent.*Make a task/);
   await expect(employees).not.toContainText(/Make a task|Send as urgent/);
 
   const page = managers.page();

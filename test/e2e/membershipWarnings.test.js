@@ -26,6 +26,6 @@ test('screens: an heir who never signed in, a closing company and chats left beh
 
   await mobile.goto('/');
   await enterContactAndCode(mobile, phone);
-  await expect(mobile.getByText('Chats and tasks are waiting for b•••@acme.test')).toBeVisible();
+  await expect(mobile.getByText('Chats and work are waiting for b•••@acme.test')).toBeVisible();
   await checkScreen(mobile, 'invitation-later-contact');
 });
