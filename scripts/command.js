@@ -5,6 +5,9 @@ import { fromRoot } from './paths.js';
 /** Something the developer can put right, shown as one line with no stack trace. */
 export class SetupProblem extends Error {}
 
+const isMistake = (error) =>
+  error instanceof SetupProblem || String(error.code).startsWith('ERR_PARSE_ARGS');
+
 const cleanUps = [];
 
 /** Registers work to do when the command ends, however it ends. The last registered runs first. */
@@ -28,7 +31,7 @@ export async function command(work) {
   try {
     process.exitCode = await Promise.race([work().then(() => 0), interrupted]);
   } catch (error) {
-    console.error(error instanceof SetupProblem ? error.message : error);
+    console.error(isMistake(error) ? error.message : error);
     process.exitCode = 1;
   }
   while (cleanUps.length > 0) await cleanUps.shift()();

@@ -95,6 +95,12 @@ test('a command sets a company’s allowance, and puts the default back', async 
   await expect(set(company.id, '-5')).rejects.toThrow('Usage');
 });
 
+test('a mistyped option is named, with no stack trace', async () => {
+  await expect(runScript('checkGateway.js', '--fone')).rejects.toMatchObject({
+    stderr: expect.stringMatching(/^Unknown option '--fone'.*\n$/),
+  });
+});
+
 test('one monthly limit covers the calls and SMS of all companies', async () => {
   const [first, second] = [await addShift(), await addShift()];
   const send = ({ company, chat, ann, ben }) =>
