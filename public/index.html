@@ -19,6 +19,10 @@
       #root {
         display: flex;
       }
+      /* A card's corners would cut a square focus ring. */
+      [data-row] > * > :focus-visible {
+        border-radius: 15px;
+      }
     </style>
   </head>
   <body>

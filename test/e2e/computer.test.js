@@ -21,6 +21,7 @@ test('on a computer a list stands beside its record, with arrow keys and real ad
   const [list, detail] = [page.getByTestId('records'), page.getByTestId('detail')];
 
   await expect(detail.getByRole('heading', { name: 'Today', exact: true })).toBeVisible();
+  await expect(detail.getByTitle('Search')).toBeVisible();
   await button(page, 'Tasks').click();
   await row(list, 'First').click();
   await page.keyboard.press('ArrowDown');

@@ -46,7 +46,7 @@ export default function MemberList({ rows, checkedIds, empty, onPress, children 
         render: (member) => (
           <PersonCell
             member={member}
-            leading={checkedIds && renderTick(checkedIds.includes(member.id), 28)}
+            leading={checkedIds && renderTick(checkedIds.includes(member.id), 30)}
           />
         ),
         controlOf: (member) => controlOf(member, checkedIds, onPress),

@@ -40,7 +40,7 @@ export const teamColumns = (membersById) => [
     valueIn: ({ id }) => membersById.get(id).name,
     render: ({ id }) => <PersonCell member={membersById.get(id)} />,
   },
-  { title: 'Job title', valueIn: ({ id }) => membersById.get(id).title },
+  { title: 'Job title', flex: 1.5, valueIn: ({ id }) => membersById.get(id).title },
   { title: 'Workplace', valueIn: ({ workplace }) => workplace.officeName },
   {
     title: 'Status',

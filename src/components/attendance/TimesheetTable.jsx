@@ -11,8 +11,9 @@ import Text from '../common/Text';
 import { figureOf } from './MonthFigures';
 
 function columnsFor(membersById, open) {
-  const figureColumn = ([key, { label }]) => ({
+  const figureColumn = ([key, { label, isMinutes }]) => ({
     title: label,
+    flex: isMinutes ? 1.4 : 1,
     isNumeric: true,
     valueIn: (row) => row[key],
     render(row) {

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { IconButton as PaperIconButton } from 'react-native-paper';
+import { setTooltip } from '../../services/device/page';
 import { radius, sizes, useTheme } from '../../theme';
 import Icon from './Icon';
 import { withPressHandlers } from './pressHandlers';
@@ -19,6 +20,7 @@ export default function IconButton({
 
   return (
     <PaperIconButton
+      ref={(node) => setTooltip(node, label)}
       accessibilityLabel={label}
       icon={() => <Icon path={icon} size={size} color={variant === 'filled' ? 'onBrand' : color} />}
       rippleColor={colors.pressed}

@@ -3,6 +3,7 @@ import { hasRole } from '@muster/domain/roles';
 import { plural } from '@muster/domain/text';
 import Button from '../../components/common/Button';
 import BlankSlate from '../../components/common/BlankSlate';
+import { LayoutContext } from '../../components/common/layout';
 import ListRow from '../../components/common/ListRow';
 import LiveList from '../../components/common/LiveList';
 import Screen from '../../components/common/Screen';
@@ -40,14 +41,16 @@ export default function RollCallsScreen() {
         inCard
         live={live}
         header={
-          <Stack>
-            <Button
-              tone="red"
-              icon={mdiAlarmLightOutline}
-              label="Start a roll-call"
-              onPress={() => router.open('NewRollCall')}
-            />
-          </Stack>
+          <LayoutContext value="page">
+            <Stack>
+              <Button
+                tone="red"
+                icon={mdiAlarmLightOutline}
+                label="Start a roll-call"
+                onPress={() => router.open('NewRollCall')}
+              />
+            </Stack>
+          </LayoutContext>
         }
         renderRow={renderRollCall}
         empty={

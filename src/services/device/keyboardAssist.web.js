@@ -32,9 +32,10 @@ function stepThroughRecords(event) {
 
   const index = Number(list.querySelector('[data-row][aria-current=true]')?.dataset.row ?? -step);
   const next = list.querySelector(`[data-row="${index + step}"] [tabindex="0"]`);
+  if (!next) return;
   event.preventDefault();
-  next?.focus();
-  next?.click();
+  next.focus();
+  next.click();
 }
 
 /**

@@ -2,6 +2,8 @@
 
 export const forgetAddress = () => {};
 
+export const setTooltip = () => {};
+
 export const watchEscape = () => () => {};
 
 export const SEARCH_KEY = '';

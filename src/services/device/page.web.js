@@ -1,6 +1,9 @@
 /** So that the next person to sign in does not land on the last one's screen. */
 export const forgetAddress = () => window.history.replaceState(null, '', '/');
 
+/** react-native-web passes no `title` on. */
+export const setTooltip = (node, text) => node?.setAttribute('title', text);
+
 /** An open dialog takes the key for itself. */
 function watchKey(isWanted, onPress) {
   const onKeyDown = (event) => {

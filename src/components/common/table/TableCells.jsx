@@ -34,17 +34,24 @@ export const Heading = ({ column, direction, onPress }) => (
     control={{ repeatable: true, onPress }}
   >
     <>
-      <Text variant="caption" weight="semibold" color={direction ? 'text' : 'muted'}>
+      <Text
+        variant="caption"
+        weight="semibold"
+        color={direction ? 'text' : 'muted'}
+        style={column.isNumeric && styles.right}
+      >
         {column.title}
       </Text>
       {Boolean(direction) && (
-        <Icon path={direction === 'ascending' ? mdiArrowUp : mdiArrowDown} size={16} />
+        <View style={styles.arrow}>
+          <Icon path={direction === 'ascending' ? mdiArrowUp : mdiArrowDown} size={16} />
+        </View>
       )}
     </>
   </Cell>
 );
 
-export const PersonCell = ({ member, leading = <Avatar member={member} size={28} /> }) => (
+export const PersonCell = ({ member, leading = <Avatar member={member} size={30} /> }) => (
   <>
     {leading}
     <Text variant="label" numberOfLines={1}>
@@ -63,5 +70,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
   },
+  // It takes the cell's padding, so that a narrow heading does not break when it is sorted by.
+  arrow: { marginLeft: -6, marginRight: -space.sm },
+  right: { textAlign: 'right' },
   numeric: { justifyContent: 'flex-end' },
 });
