@@ -61,4 +61,7 @@ test('a table sorts and totals all its rows, not only the first page', async ({ 
   await button(page, 'Amount').click();
   await expect(totals).toHaveText(/36 rows.*\$598\.50\s+€7\.00/);
   await expect(page.getByText('$0.10')).toBeInViewport();
+
+  for (const key of ['ArrowDown', 'ArrowDown', 'Enter']) await page.keyboard.press(key);
+  await expect(page).toHaveURL(new RegExp(orders[1][0].id));
 });

@@ -18,30 +18,25 @@ function placeFocus(trail) {
   }
 }
 
-/** Opens the row above or below the open one, in a list that stands beside its record. */
-function stepThroughRecords(event) {
-  const list = document.querySelector('[data-testid=records]');
+/** Moves to the row above or below in a table, and opens that row in a list beside its record. */
+function stepThroughRows(event) {
   const step = ARROW_STEPS[event.key];
-  if (
-    !list ||
-    !step ||
-    event.target.matches(TAKES_ARROWS) ||
-    document.querySelector('[aria-modal]')
-  )
-    return;
+  if (!step || event.target.matches(TAKES_ARROWS) || document.querySelector('[aria-modal]')) return;
 
-  const index = Number(list.querySelector('[data-row][aria-current=true]')?.dataset.row ?? -step);
-  const next = list.querySelector(`[data-row="${index + step}"] [tabindex="0"]`);
+  const table = [...document.querySelectorAll('[role=table]')].find(isShown);
+  const list = table ?? document.querySelector('[data-testid=records]');
+  const from = list?.querySelector(`[data-row]${table ? ':focus-within' : '[aria-current=true]'}`);
+  const index = from ? Number(from.dataset.row) + step : 0;
+  const next = list?.querySelector(`[data-row="${index}"] [tabindex="0"]`);
   if (!next) return;
   event.preventDefault();
   next.focus();
-  next.click();
+  if (!table) next.click();
 }
 
 /**
- * What react-native-web leaves out for someone without a mouse: Space picks a choice, arrows
- * step through records, and the focus
- * follows screens and dialogs as they open and close. Returns the function that stops it.
+ * What react-native-web leaves out for someone without a mouse: Space picks a choice, arrows step
+ * through rows, and the focus follows screens and dialogs. Returns the function that stops it.
  */
 export function assistKeyboard(watchNavigation) {
   let trail = [];
@@ -49,7 +44,7 @@ export function assistKeyboard(watchNavigation) {
 
   function onKeyDown(event) {
     isByKeyboard = true;
-    stepThroughRecords(event);
+    stepThroughRows(event);
     if (event.key !== ' ' || !event.target.matches(CHOICES)) return;
     event.preventDefault();
     if (!event.repeat) event.target.click();

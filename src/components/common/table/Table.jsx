@@ -71,6 +71,7 @@ export default function Table({
     <DataTable.Row
       role="row"
       tabIndex={-1}
+      dataSet={{ row: shown.indexOf(row) }}
       style={styles.row}
       {...withPressHandlers({ onPress: columns[0].controlOf?.(row).onPress })}
     >
