@@ -10,6 +10,7 @@ export function needFor(
       title: titleOf(count),
       subtitle: [...new Set(rows.map(describe))].join(', '),
       route: count === 1 && unlisted === 0 ? [route, { [param]: rows[0].id }] : many,
+      listRoute: many,
       ...row,
     }
   );

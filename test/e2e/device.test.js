@@ -50,7 +50,7 @@ test('a row that cannot be drawn spoils only itself, in its list and in search',
   expectErrors(page, /^(Range|Type)Error/);
   const spoilt = page.getByText('This item cannot be shown').filter({ visible: true });
   await tab(page, 'Work').click();
-  await row(page, '2 unread reports').click();
+  await row(page, 'Reports, 2 waiting').click();
   await expect(spoilt).toHaveCount(1);
   await expect(row(page, 'Daily, Mon')).toHaveCount(1);
   await checkScreen(page, 'spoilt-row');

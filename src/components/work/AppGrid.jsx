@@ -16,11 +16,11 @@ export default function AppGrid({ tiles }) {
   const width = useWindowDimensions().width < FOUR_ACROSS_FROM ? '33.3%' : '25%';
   return (
     <Card padded style={styles.grid}>
-      {tiles.map(({ id, name, icon, tone, route, count }) => (
+      {tiles.map(({ id, name, icon, tone, target, count }) => (
         <Touchable
           key={id}
           label={tileLabel({ name, count })}
-          onPress={() => router.open(...route)}
+          onPress={() => router.open(...target)}
           style={[styles.tile, { width }]}
         >
           <View>

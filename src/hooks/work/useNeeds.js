@@ -19,15 +19,15 @@ export function useNeeds() {
   };
 }
 
-/** The user's tiles, each with the `count` of what others have sent there. */
+/** The user's tiles, each with the `count` of what others have sent there, and a `target` that lists it. */
 export function useCountedTiles(needs) {
   const notices = useUnreadNotices();
   const waiting = [
     { app: 'notices', count: notices.count },
     ...needs.filter(({ isOwed }) => !isOwed),
   ];
-  return useTiles().map((tile) => ({
-    ...tile,
-    count: totalOf(waiting.filter(({ app }) => app === tile.id)),
-  }));
+  return useTiles().map((tile) => {
+    const own = waiting.filter(({ app }) => app === tile.id);
+    return { ...tile, count: totalOf(own), target: own[0]?.listRoute ?? tile.route };
+  });
 }

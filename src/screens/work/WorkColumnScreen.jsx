@@ -50,7 +50,7 @@ export default function WorkColumnScreen() {
           </Text>
         )}
         {own.map((tile) =>
-          renderEntry(tile, isOpenAt(openRoute, tile.route), () => router.open(...tile.route)),
+          renderEntry(tile, isOpenAt(openRoute, tile.route), () => router.open(...tile.target)),
         )}
       </View>
     );
