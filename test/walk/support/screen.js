@@ -37,7 +37,8 @@ async function shownValues(page, { kind, token }) {
 
 export function listedRow(page, { kind, token, index }) {
   const within = kind.hasPage ? page.getByRole('main') : page;
-  return row(within, kind.rowText?.({ index }) ?? token).first();
+  const name = kind.rowText?.({ index }) ?? token;
+  return row(within, name).or(within.getByRole('cell', { name })).first();
 }
 
 export async function openList(page, kind, place) {
