@@ -66,7 +66,7 @@ export default [
     // The domain package is a link, which is followed so that its names and borders are checked too.
     settings: {
       'import/ignore': ['node_modules'],
-      'import/resolver': { node: { preserveSymlinks: false } },
+      'import/resolver': { node: { preserveSymlinks: false, extensions: ['.js', '.jsx'] } },
     },
     rules: {
       eqeqeq: 'error',
