@@ -30,6 +30,22 @@ function setUp(shelf = memoryShelf()) {
 
 afterEach(() => jest.clearAllTimers());
 
+test('of two failed changes to a field, resending the older keeps the newer, but not the reverse', async () => {
+  async function leftAfterResending(id) {
+    const world = setUp();
+    for (const title of ['older', 'newer']) {
+      world.deliver.mockRejectedValueOnce(new Refusal('No.'));
+      await world.outbox.add(item(title, { path: 'notes/a', fields: { title } }));
+      await wait();
+    }
+    await world.outbox.resend(id);
+    await wait(MINUTE);
+    return world.shelf.keys();
+  }
+  expect(await leftAfterResending('older')).toEqual(['newer']);
+  expect(await leftAfterResending('newer')).toEqual([]);
+});
+
 test('an item is shown at once, and leaves the disk only when it is stored', async () => {
   const world = setUp();
   world.deliver.mockImplementationOnce(unreachable);

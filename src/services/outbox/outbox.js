@@ -9,7 +9,10 @@ const RETRIES = 5;
 const BACKOFF = { first: SECOND / 2, longest: 15 * SECOND };
 const SHOWN_AFTER_SENT = 10 * SECOND;
 
+const madeAt = ({ firstQueuedAt, queuedAt }) => firstQueuedAt ?? queuedAt;
+
 const overwrites = (item, other) =>
+  madeAt(other) < madeAt(item) &&
   other.path === item.path &&
   other.call?.name === item.call?.name &&
   Object.keys(other.fields).every((name) => name in item.fields);
@@ -221,7 +224,8 @@ export function createOutbox({
     },
 
     async resend(id) {
-      if (items.get(id)?.status === 'failed') await add(items.get(id));
+      const item = items.get(id);
+      if (item?.status === 'failed') await add({ ...item, firstQueuedAt: madeAt(item) });
     },
 
     discard(id) {
