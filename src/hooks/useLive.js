@@ -21,9 +21,9 @@ export function useLive(query, params = {}, standInRows = null) {
     return given && scope.memberId ? { ...scope, ...given } : null;
   }, [scope, paramsText]);
 
-  query.endpoint.useQuerySubscription(scoped ?? skipToken);
   const list = useSelector((state) => query.select(state, scoped));
   const pending = useSelector((state) => selectPendingItems(state, query, scoped), shallowEqual);
+  query.endpoint.useQuerySubscription(scoped && !pending.some(query.waitsFor) ? scoped : skipToken);
 
   const storedRows = standInRows && isOutdone(list, standInRows) ? standInRows : list.rows;
   const rows = useMemo(

@@ -5,6 +5,8 @@ import { liveQuery } from './liveQuery';
 /** One document of any of the company's collections: `{ collection, id }`. */
 export const recordQuery = liveQuery('record', watchRecord, {
   pendingIn: ({ companyId, collection, id }) => companyPath(companyId, collection, id),
+  // Nothing is there to hear yet, and a listener that races the write can be told last that it is missing.
+  waitsFor: ({ merge, status }) => !merge && status === 'sending',
 });
 
 /** The record as some open list shows it. A list's name starts with that of its collection. */

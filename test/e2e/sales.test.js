@@ -67,3 +67,25 @@ test('screens: a lead becomes a customer and a won order, which the manager sees
     'Élodie Marchand,,400000,USD,won',
   );
 });
+
+test('a new record is shown at once, and listened to only when it is stored', async ({
+  signedIn,
+}) => {
+  const { eve } = await addOffice();
+  const page = await signedIn(eve, { path: '/edit-lead' });
+  const events = [];
+  page.on('request', (request) => {
+    if (request.url().includes('/Listen/') && request.postData()?.includes('%2Fleads%2F'))
+      events.push('listened');
+  });
+  await page.route(/documents:commit/, async (route) => {
+    if (route.request().postData().includes('/leads/')) {
+      await expect(page.getByRole('heading', { name: 'Iris' })).toBeVisible();
+      events.push('stored');
+    }
+    await route.fallback();
+  });
+  await field(page, 'Name').fill('Iris');
+  await button(page, 'Save lead').click();
+  await expect.poll(() => events).toEqual(['stored', 'listened']);
+});
