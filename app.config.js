@@ -32,7 +32,7 @@ export default {
   name: 'Muster',
   slug: 'muster',
   scheme: 'muster',
-  version: '0.1.0',
+  version: '0.2.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: {
