@@ -1,11 +1,36 @@
 import { readFileSync } from 'node:fs';
+import { LANGUAGES, t } from '@muster/domain/words';
 import configPlugins from 'expo/config-plugins.js';
+import { inLocale } from './functions/platform/languages.js';
 
 const BRAND = '#0B6B5F';
 const APP_ID = process.env.MUSTER_APP_ID ?? 'com.muster.app';
-const cameraPermission = 'Muster uses the camera for the photos that you take and send.';
-const microphonePermission = 'Muster uses the microphone for the voice clips that you record.';
-const photosPermission = 'Muster sends only the photos that you choose.';
+
+// Android words its own prompts.
+const promptsIn = (language) =>
+  inLocale(language, () => ({
+    NSCameraUsageDescription: t('Muster uses the camera for the photos that you take and send.'),
+    NSMicrophoneUsageDescription: t(
+      'Muster uses the microphone for the voice clips that you record.',
+    ),
+    NSPhotoLibraryUsageDescription: t('Muster sends only the photos that you choose.'),
+    NSPhotoLibraryAddUsageDescription: t('Muster saves the photos that you ask it to.'),
+    NSLocationWhenInUseUsageDescription: t(
+      'Muster uses your location when you clock in or out, and while you have Track on.',
+    ),
+    // expo-location links Core Motion, so the App Store wants this though it is never shown.
+    NSMotionUsageDescription: t(
+      'Muster may use motion to follow your route while you have Track on.',
+    ),
+  }));
+
+// Phones name Chinese by its script.
+const locales = Object.fromEntries(
+  Object.keys(LANGUAGES).map((language) => [
+    language === 'zh' ? 'zh-Hans' : language,
+    { ios: promptsIn(language) },
+  ]),
+);
 
 const buildNumber = process.env.MUSTER_BUILD_NUMBER ?? '1';
 
@@ -35,6 +60,7 @@ export default {
   version: '0.2.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
+  locales,
   ios: {
     bundleIdentifier: APP_ID,
     buildNumber,
@@ -42,7 +68,7 @@ export default {
     config: { usesNonExemptEncryption: false },
     // Lets urgent alerts and roll-calls through a Focus.
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
-    infoPlist: { NSPhotoLibraryAddUsageDescription: 'Muster saves the photos that you ask it to.' },
+    infoPlist: promptsIn('en'),
   },
   android: {
     package: APP_ID,
@@ -56,20 +82,15 @@ export default {
   plugins: [
     withLocationAsOnlyBackgroundMode,
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BRAND }],
-    'expo-localization',
-    ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
-    ['expo-camera', { cameraPermission, microphonePermission }],
-    ['expo-image-picker', { cameraPermission, microphonePermission, photosPermission }],
+    ['expo-localization', { supportedLocales: Object.keys(locales) }],
+    ['expo-audio', { enableBackgroundPlayback: false }],
+    'expo-camera',
+    'expo-image-picker',
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'Muster uses your location when you clock in or out, and while you have Track on.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        // expo-location links Core Motion, so the App Store wants this though it is never shown.
-        motionUsagePermission:
-          'Muster may use motion to follow your route while you have Track on.',
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
       },

@@ -57,6 +57,21 @@ const SWALLOWED_ERROR = {
   message: 'Handle the error, or log it.',
 };
 
+const WORDED =
+  'CallExpression[callee.name=/^(t|msg|log(Failure|Warning))$/], CallExpression[callee.property.name="label"], NewExpression[callee.name=/Error$/]';
+const SHOWN =
+  '/^(aria-label|title|subtitle|label|message|hint|placeholder|question|success|\\w+Label)$/';
+const EXPORT_HEADER = 'VariableDeclarator[id.name=/COLUMNS$/] *';
+const SENTENCE = '/(^|[ .])[A-Z]?[a-z’]{2,},? [a-z]{2}/';
+
+const BARE_TEXT = [
+  'JSXText[value=/[A-Za-z]{2}/]',
+  `:matches(JSXAttribute[name.name=${SHOWN}], Property[key.name=${SHOWN}]) > Literal[value=/^(?!Muster$)[A-Z][a-z]+$/]:not(${EXPORT_HEADER})`,
+  `JSXAttribute[name.name=${SHOWN}] > * > :matches(ConditionalExpression, LogicalExpression) > Literal[value=/^[A-Z][a-z]+$/]`,
+  `Literal[value=${SENTENCE}]:not(:matches(${WORDED}) > *, ${EXPORT_HEADER})`,
+  `TemplateElement[value.raw=${SENTENCE}]:not(:matches(${WORDED}) > * > *)`,
+].map((selector) => ({ selector, message: 'Put what people read in t() or msg().' }));
+
 export default [
   { ignores: ['.muster', '.expo', 'dist', 'android', 'ios', 'test-results'] },
   js.configs.recommended,
@@ -90,7 +105,7 @@ export default [
     rules: {
       // Text outside <Text> passes in a browser, and crashes a phone.
       'react-native/no-raw-text': ['error', { skip: ['SvgText'] }],
-      'no-restricted-syntax': ['error', SWALLOWED_ERROR, ...THEME_ONLY],
+      'no-restricted-syntax': ['error', SWALLOWED_ERROR, ...THEME_ONLY, ...BARE_TEXT],
     },
   },
   {
@@ -124,6 +139,7 @@ export default [
     files: ['functions/**'],
     ignores: ['functions/platform/triggers.js'],
     rules: {
+      'no-restricted-syntax': ['error', SWALLOWED_ERROR, ...BARE_TEXT],
       'no-restricted-imports': [
         'error',
         { name: 'firebase-functions/firestore', message: 'Use platform/triggers.js.' },

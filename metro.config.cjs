@@ -5,6 +5,9 @@ const config = getDefaultConfig(__dirname);
 
 config.resolver.blockList = [config.resolver.blockList, /[\\/]\.muster[\\/]/].flat();
 
+config.resolver.sourceExts.push('po');
+config.transformer.babelTransformerPath = require.resolve('@lingui/metro-transformer/expo');
+
 // A module runs when it is first used, which keeps start-up to what the first screen needs.
 // Expo's own import support makes a getter of every export, at half a megabyte of bytecode.
 config.transformer.getTransformOptions = async () => ({

@@ -1,15 +1,22 @@
 // Uses the web app as a person does, for tests and benchmarks.
+import { t } from '@muster/domain/words';
+import { inLocale } from '../../functions/platform/languages.js';
 import { catchCode } from './backend.js';
 
 export const PHONE = { width: 390, height: 844 };
 export const COMPUTER = { width: 1440, height: 900 };
+
+const LOCALE = 'en-US';
+
+/** The text that `format` gives on such a device. Unlike Chromium, Node puts a narrow space before PM. */
+export const asShown = (format) => inLocale(LOCALE, format).replaceAll('\u202f', ' ');
 
 /** One person's device: a browser context of its own, with one page. */
 export async function openDevice(browser, options = {}) {
   const context = await browser.newContext({
     baseURL: process.env.MUSTER_WEB_URL,
     viewport: PHONE,
-    locale: 'en-US',
+    locale: LOCALE,
     timezoneId: 'America/New_York',
     serviceWorkers: 'block',
     ...options,
@@ -44,16 +51,16 @@ export const row = (within, name) => within.getByRole('button', { name });
 export const tab = (within, name) => within.getByRole('tab', { name: new RegExp(`^${name}`) });
 
 export async function enterContactAndCode(page, contact) {
-  await field(page, 'Work email or phone').fill(contact);
-  const code = await catchCode(contact, () => button(page, 'Send code').click());
-  await field(page, '6-digit code').fill(code);
+  await field(page, t('Work email or phone')).fill(contact);
+  const code = await catchCode(contact, () => button(page, t('Send code')).click());
+  await field(page, t('{digits}-digit code', { digits: 6 })).fill(code);
 }
 
 /** Opens `path` and signs in there as a member. */
 export async function signIn(page, member, path = '/') {
   await page.goto(path);
   await enterContactAndCode(page, member.email);
-  await page.locator('[aria-label="Sections"]').waitFor({ state: 'attached' });
+  await page.locator(`[aria-label="${t('Sections')}"]`).waitFor({ state: 'attached' });
 }
 
 /** `state` is 'hidden' for the background, or 'visible'. */

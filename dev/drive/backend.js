@@ -1,6 +1,7 @@
 // Reaches a running backend as its clients do, for tests and benchmarks.
 import { randomUUID } from 'node:crypto';
 import { FORMAT } from '@muster/domain/format';
+import { currentLocale } from '@muster/domain/words';
 import { expect } from '@playwright/test';
 import { getAuth } from 'firebase-admin/auth';
 import '../../functions/platform/database.js';
@@ -44,7 +45,11 @@ export const caller =
   (headers) =>
   async (name, input, at = ports) => {
     const [functionName, action] = name.split('.');
-    const data = { format: FORMAT, ...(action ? { action, input } : input) };
+    const data = {
+      format: FORMAT,
+      locale: currentLocale(),
+      ...(action ? { action, input } : input),
+    };
     // Each call counts as another caller, so that tests do not use up one another's rate limits.
     const from = { 'x-forwarded-for': randomUUID(), ...headers };
     const { result, error } = await sendJson('POST', functionUrl(at, functionName), { data }, from);

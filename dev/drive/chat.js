@@ -23,7 +23,7 @@ export const drawnTexts = (page) =>
 /** Opens a bubble's menu with a right-click on its time, and presses each of `labels` in turn. */
 export async function chooseFromMenu(bubble, ...labels) {
   await bubble
-    .getByText(/\d\d:\d\d$/)
+    .getByText(/\d:\d\d\s[AP]M$/)
     .last()
     .click({ button: 'right' });
   for (const label of labels) await button(bubble.page(), label).last().click();

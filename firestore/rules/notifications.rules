@@ -14,11 +14,12 @@ match /companies/{companyId}/members/{memberId}/settings/notifications {
   allow get: if isMember(companyId) && memberId == me();
   allow create, update: if isMember(companyId)
     && memberId == me()
-    && changesOnly(['silencedKinds', 'hidePreviews', 'hasQuietHours', 'quietFrom', 'quietUntil', 'timeZone'])
+    && changesOnly(['silencedKinds', 'hidePreviews', 'hasQuietHours', 'quietFrom', 'quietUntil', 'timeZone', 'locale'])
     && incoming().get('silencedKinds', []).join(',').matches('[a-z,]{0,200}')
     && incoming().get('hidePreviews', false) is bool
     && incoming().get('hasQuietHours', false) is bool
     && isClockTime(incoming().get('quietFrom', '00:00'))
     && isClockTime(incoming().get('quietUntil', '00:00'))
-    && isText(incoming().timeZone, 1, 64);
+    && isText(incoming().get('timeZone', 'UTC'), 1, 64)
+    && isText(incoming().get('locale', 'en'), 1, 16);
 }

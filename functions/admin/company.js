@@ -2,13 +2,19 @@ import { companyCodeSchema, companySchema } from '@muster/domain/admin/schemas';
 import { withVersionEnded } from '@muster/domain/attendance/pastWorkplaces';
 import { MAIN_WORKPLACE } from '@muster/domain/directory/workplaces';
 import { resolveEdit } from '@muster/domain/edits';
+import { msg } from '@muster/domain/words';
 import { prepareInviteCode } from '../directory/inviteCodes.js';
 import { askAreas } from '../platform/areas.js';
 import { fetchRow, stored } from '../platform/database.js';
 import { wholeOrEdit } from '../platform/edits.js';
 import { orgAction } from '../directory/orgAction.js';
 
-const LABELS = { name: 'name', country: 'country', currency: 'currency', timeZone: 'time zone' };
+const ENTRIES = {
+  name: (values) => msg('Changed the company’s name from {before} to {after}', values),
+  country: (values) => msg('Changed the company’s country from {before} to {after}', values),
+  currency: (values) => msg('Changed the company’s currency from {before} to {after}', values),
+  timeZone: (values) => msg('Changed the company’s time zone from {before} to {after}', values),
+};
 
 export const updateCompany = orgAction(
   wholeOrEdit(companySchema),
@@ -21,9 +27,9 @@ export const updateCompany = orgAction(
     const pastWorkplaces = withVersionEnded(before, MAIN_WORKPLACE, { timeZone }, Date.now());
     transaction.update(company, stored({ ...changed, pastWorkplaces }));
     await askAreas('onCompanyChange', transaction, company, { before, after });
-    for (const [field, label] of Object.entries(LABELS)) {
+    for (const [field, entryOf] of Object.entries(ENTRIES)) {
       if (after[field] === before[field]) continue;
-      log(`Changed the company’s ${label} from ${before[field]} to ${after[field]}`);
+      log(entryOf({ before: before[field], after: after[field] }));
     }
   },
 );
@@ -32,5 +38,5 @@ export const replaceCompanyCode = orgAction(companyCodeSchema, async (context) =
   const { input, company, transaction, log } = context;
   const invite = { companyId: company.id, target: 'company', code: input.code };
   const reserveCode = await prepareInviteCode(transaction, invite);
-  if (reserveCode()) log('Replaced the invite code');
+  if (reserveCode()) log(msg('Replaced the invite code'));
 });

@@ -11,7 +11,8 @@ import {
 } from '@muster/domain/directory/departments';
 import { resolveEdit } from '@muster/domain/edits';
 import { Refusal } from '@muster/domain/refusal';
-import { fold, formatCount } from '@muster/domain/text';
+import { fold } from '@muster/domain/text';
+import { msg, t } from '@muster/domain/words';
 import { fetchDepartment, fetchDepartments, writeDepartment } from '../directory/departments.js';
 import { activeMembersOf, checkMovedCount, writeMember } from '../directory/members.js';
 import { fetchIds, fetchRow } from '../platform/database.js';
@@ -21,23 +22,27 @@ import { orgAction } from '../directory/orgAction.js';
 /** Refuses unless the departments, as they would be, form a tree in which each path is unique. */
 function checkTree(departments) {
   if (departments.length > MOST_DEPARTMENTS) {
-    throw new Refusal(`A company can have at most ${formatCount(MOST_DEPARTMENTS)} departments.`);
+    throw new Refusal(
+      t('A company can have at most {most, number} departments.', { most: MOST_DEPARTMENTS }),
+    );
   }
   const outline = outlineDepartments(departments);
   // A loop cannot be reached from the top.
   if (outline.length < departments.length) {
-    throw new Refusal('A department cannot be inside itself.', { field: 'parentId' });
+    throw new Refusal(t('A department cannot be inside itself.'), { field: 'parentId' });
   }
 
   const paths = new Set();
   for (const { path, depth } of outline) {
     if (depth >= DEEPEST_DEPARTMENT) {
-      throw new Refusal(`Departments can have ${DEEPEST_DEPARTMENT} levels.`, {
+      throw new Refusal(t('Departments can have {most} levels.', { most: DEEPEST_DEPARTMENT }), {
         field: 'parentId',
       });
     }
     if (paths.has(fold(path))) {
-      throw new Refusal(`There would be two departments called ${path}.`, { field: 'name' });
+      throw new Refusal(t('There would be two departments called {path}.', { path }), {
+        field: 'name',
+      });
     }
     paths.add(fold(path));
   }
@@ -53,7 +58,7 @@ export const saveDepartment = orgAction(saveSchema, async (context) => {
   const before = departments.find((department) => department.id === id);
   const isGone =
     !before && (seen || (await fetchRow(company.collection('departments').doc(id), transaction)));
-  if (isGone) throw new Refusal('This department has been deleted.');
+  if (isGone) throw new Refusal(t('This department has been deleted.'));
 
   const { name, parentId } = { ...before, ...resolveEdit(before ?? {}, { changes, seen }) };
   const parent = await fetchDepartment(company, parentId, { field: 'parentId', transaction });
@@ -64,9 +69,15 @@ export const saveDepartment = orgAction(saveSchema, async (context) => {
   checkTree([...departments.filter((department) => department !== before), { id, ...fields }]);
   writeDepartment(transaction, company, id, { ...fields, deleted: false });
 
-  if (!before) return log(`Added the department ${name}`);
-  if (before.name !== name) log(`Renamed the department ${before.name} to ${name}`);
-  if (!isPlaced) log(`Moved the department ${name} to ${parent?.path ?? 'the top level'}`);
+  if (!before) return log(msg('Added the department {name}', { name }));
+  if (before.name !== name)
+    log(msg('Renamed the department {before} to {name}', { before: before.name, name }));
+  if (!isPlaced)
+    log(
+      parent
+        ? msg('Moved the department {name} to {parent}', { name, parent: parent.path })
+        : msg('Moved the department {name} to the top level', { name }),
+    );
 });
 
 /** Puts a department at `position` among those with the same parent. */
@@ -80,7 +91,12 @@ export const placeDepartment = orgAction(departmentPlaceSchema, async (context) 
   if (placed.indexOf(moved.id) === siblings.indexOf(moved.id)) return;
 
   placed.forEach((id, order) => writeDepartment(transaction, company, id, { order }));
-  log(`Moved the department ${moved.name} to place ${placed.indexOf(moved.id) + 1}`);
+  log(
+    msg('Moved the department {name} to place {place}', {
+      name: moved.name,
+      place: placed.indexOf(moved.id) + 1,
+    }),
+  );
 });
 
 /** Its people and sub-departments move up a level. */
@@ -104,5 +120,5 @@ export const deleteDepartment = orgAction(departmentIdSchema, async (context) =>
   for (const { id, ...fields } of lifted) writeDepartment(transaction, company, id, fields);
   for (const id of memberIds)
     writeMember(transaction, company, id, { departmentId: gone.parentId });
-  log(`Deleted the department ${gone.name}`);
+  log(msg('Deleted the department {name}', { name: gone.name }));
 });

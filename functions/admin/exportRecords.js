@@ -1,6 +1,7 @@
 import { Refusal } from '@muster/domain/refusal';
 import { idField } from '@muster/domain/schema';
 import { toRow } from '@muster/domain/storedTimes';
+import { msg, t } from '@muster/domain/words';
 import { FieldPath, Timestamp } from 'firebase-admin/firestore';
 import Joi from 'joi';
 import { declared } from '../platform/areas.js';
@@ -90,14 +91,14 @@ async function fetchPage(company, { table, after: start }, layout) {
 export const exportRecords = action(
   { who: 'admin', schema },
   async ({ input, caller, company }) => {
-    if (!input.cursor) await auditNow(company, caller, 'Exported the company’s records');
+    if (!input.cursor) await auditNow(company, caller, msg('Exported the company’s records'));
 
     const tables = await loadTables();
     const names = Object.keys(tables);
     const cursor = input.cursor ?? { table: names[0] };
     const { table } = cursor;
     if (!names.includes(table))
-      throw new Refusal('There is no such table.', { code: 'invalid-argument' });
+      throw new Refusal(t('There is no such table.'), { code: 'invalid-argument' });
 
     const { file: name = table, parent, fields } = tables[table];
     const { rows, after } = await fetchPage(company, cursor, tables[table]);

@@ -15,10 +15,11 @@ import {
   needsReissue,
   withContactsChanged,
 } from '@muster/domain/directory/contactChanges';
-import { listNames } from '@muster/domain/directory/names';
+import { nameList } from '@muster/domain/directory/names';
 import { newMember } from '@muster/domain/directory/records';
 import { resolveEdit } from '@muster/domain/edits';
 import { Refusal } from '@muster/domain/refusal';
+import { msg, t } from '@muster/domain/words';
 import { fetchWithHistory } from '../directory/contactHistory.js';
 import { fetchDepartment } from '../directory/departments.js';
 import {
@@ -42,7 +43,9 @@ async function checkNumberIsFree({ company, transaction }, staffNumber) {
   const holders = activeMembersOf(company).where('staffNumber', '==', staffNumber);
   const [other] = await fetchRows(holders, transaction);
   if (other)
-    throw new Refusal(`${other.name} already has this staff number.`, { field: 'staffNumber' });
+    throw new Refusal(t('{name} already has this staff number.', { name: other.name }), {
+      field: 'staffNumber',
+    });
 }
 
 /** Checks the member form against the company. Resolves to the record as it would be, and more. */
@@ -55,7 +58,13 @@ async function checkForm(context, before) {
   const holders = await fetchContactHolders(company, contacts, transaction);
   const other = holders.find(({ id }) => id !== memberId);
   if (other)
-    throw new Refusal(`${other.name} already has this ${other.kind}.`, { field: other.kind });
+    throw new Refusal(
+      t(
+        '{kind, select, email {{name} already has this email.} other {{name} already has this phone.}}',
+        { kind: other.kind, name: other.name },
+      ),
+      { field: other.kind },
+    );
   if (typed.staffNumber !== before.staffNumber) await checkNumberIsFree(context, typed.staffNumber);
 
   const field = 'departmentId';
@@ -83,7 +92,12 @@ export const addMember = orgAction(newMemberSchema, async (context) => {
     memberId,
     newMember({ companyId: company.id, ...after, ...requestMark(context) }),
   );
-  log(`Added ${name} (${describeFields(changedFields(blank, after), names)})`);
+  log(
+    msg('Added {name} ({details})', {
+      name,
+      details: describeFields(changedFields(blank, after), names),
+    }),
+  );
   return { memberId };
 });
 
@@ -91,7 +105,7 @@ export const updateMember = orgAction(wholeOrEdit(memberSchema, ['memberId']), a
   const { input, company, transaction, log } = context;
   const subject = await fetchSubject(context);
   if (subject?.replacedById) return { memberId: subject.replacedById };
-  if (!subject?.active) throw new Refusal('This person is no longer in the company.');
+  if (!subject?.active) throw new Refusal(t('This person is no longer in the company.'));
   const before = await fetchWithHistory(company, subject, transaction);
   if (input.role && input.role !== 'admin' && (await isLastAdmin(company, before, transaction))) {
     throw lastAdminRefusal('role');
@@ -105,16 +119,20 @@ export const updateMember = orgAction(wholeOrEdit(memberSchema, ['memberId']), a
     (await fetchIdsWithPrivateItems(company, [before.id], transaction)).length > 0;
   if (needsReissue(before, form.after, hasPrivateItems)) {
     const memberId = await reissue(context, before, form);
-    log(`Invited ${before.name} afresh (${details})`);
+    log(msg('Invited {name} afresh ({details})', { name: before.name, details }));
     return { memberId };
   }
 
-  if (details || before.declined) {
+  if (details.length > 0 || before.declined) {
     form.updateChains();
     const reinvited = before.declined && { declined: false };
     const contactFields = withContactsChanged(before, form.after, hasPrivateItems);
     writeMember(transaction, company, before.id, { ...changes, ...contactFields, ...reinvited });
-    log(details ? `Changed ${before.name} (${details})` : `Invited ${before.name} again`);
+    log(
+      details.length > 0
+        ? msg('Changed {name} ({details})', { name: before.name, details })
+        : msg('Invited {name} again', { name: before.name }),
+    );
   }
   return { memberId: before.id };
 });
@@ -127,13 +145,22 @@ export const moveMembers = orgAction(moveMembersSchema, async (context) => {
   const members = chosen.filter((member) => member[field] !== targetId);
   if (members.length === 0) return;
 
+  const names = nameList(members);
   if (field === 'managerId') {
     const { managers, updateChains } = await prepareNewManager(context, members, targetId);
     updateChains();
-    log(`Set the manager of ${listNames(members)} to ${managers[0]?.name ?? 'nobody'}`);
+    log(
+      managers[0]
+        ? msg('Set the manager of {names} to {manager}', { names, manager: managers[0].name })
+        : msg('Set the manager of {names} to nobody', { names }),
+    );
   } else {
     const department = await fetchDepartment(company, targetId, { field, transaction });
-    log(`Moved ${listNames(members)} to ${department?.path ?? 'no department'}`);
+    log(
+      department
+        ? msg('Moved {names} to {department}', { names, department: department.path })
+        : msg('Moved {names} to no department', { names }),
+    );
   }
   for (const { id } of members) writeMember(transaction, company, id, change);
 });

@@ -1,5 +1,6 @@
 import { ALERTS_PER_HOUR } from '@muster/domain/alerts/content';
 import { MINUTES_PER_STEP } from '@muster/domain/alerts/escalation';
+import { REASONS } from '@muster/domain/dialStatus';
 import { HOUR, MINUTE } from '@muster/domain/time';
 import { mayDial } from '../delivery/alerter.js';
 import { fetchReach } from '../directory/reach.js';
@@ -7,17 +8,15 @@ import { fetchRowsById, stored } from '../platform/database.js';
 import { optionalSetting } from '../platform/settings.js';
 import { countUsage, fetchDialsLeft } from './allowance.js';
 
-export const OVER_HOURLY_LIMIT = `already had ${ALERTS_PER_HOUR} alerts in the last hour`;
-
 const inHourBefore = (time, sentAt) => sentAt.filter((sent) => sent > time - HOUR);
 
 function obstacleFor(phone, recent, { left, used }) {
-  if (recent.length >= ALERTS_PER_HOUR) return OVER_HOURLY_LIMIT;
-  if (!phone) return 'no phone number';
-  if (!optionalSetting('GATEWAY_URL')) return 'not set up';
-  if (!mayDial(phone)) return 'this number’s country cannot be dialled';
-  if (used >= left.company) return 'this month’s allowance is used up';
-  return used >= left.overall ? 'this server’s monthly limit is reached' : null;
+  if (recent.length >= ALERTS_PER_HOUR) return REASONS.hourlyLimit;
+  if (!phone) return REASONS.noPhone;
+  if (!optionalSetting('GATEWAY_URL')) return REASONS.notSetUp;
+  if (!mayDial(phone)) return REASONS.country;
+  if (used >= left.company) return REASONS.allowance;
+  return used >= left.overall ? REASONS.serverLimit : null;
 }
 
 /**
@@ -39,7 +38,7 @@ export async function admit(transaction, company, { recipients, channel, now, is
   const tries = reach.map(({ address: phone }, index) => {
     const sentAt = inHourBefore(now, pasts[index]?.sentAt ?? []);
     const reason = obstacleFor(phone, sentAt, { left, used });
-    if (isSecondTry ? reason === null : reason !== OVER_HOURLY_LIMIT) {
+    if (isSecondTry ? reason === null : reason !== REASONS.hourlyLimit) {
       sentAt.push(now);
       transaction.set(histories.doc(ids[index]), stored({ sentAt }));
     }

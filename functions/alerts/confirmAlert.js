@@ -1,6 +1,7 @@
 import { isRollCall, keepsBanner } from '@muster/domain/alerts/rollCall';
 import { confirmAlertSchema } from '@muster/domain/alerts/schemas';
 import { Refusal } from '@muster/domain/refusal';
+import { msg, t } from '@muster/domain/words';
 import { noticeRef, notify } from '../notifications/notify.js';
 import { action } from '../platform/callable.js';
 import { fetchRow, inTransaction, serverTime } from '../platform/database.js';
@@ -15,8 +16,11 @@ function tellOfHelp(transaction, { input: { answer, writeId }, caller, company }
     key: `answer/${alert.id}/${writeId}`,
     memberIds: [alert.senderId],
     kind: 'rollCalls',
-    title: `${caller.name} ${answer === 'help' ? 'needs help' : 'is safe now'}`,
-    body: 'Open the roll-call board.',
+    title:
+      answer === 'help'
+        ? msg('{name} needs help', { name: caller.name })
+        : msg('{name} is safe now', { name: caller.name }),
+    body: msg('Open the roll-call board.'),
     path: `/roll-calls/${alert.sendId}`,
   });
 }
@@ -28,17 +32,17 @@ export const confirmAlert = action({ schema: confirmAlertSchema }, (request) =>
     const { alertId, answer, writeId } = input;
     const alert = await fetchRow(company.collection('alerts').doc(alertId), transaction);
     if (alert?.recipientId !== caller.id) {
-      throw new Refusal('That alert was not sent to you.', { code: 'not-found' });
+      throw new Refusal(t('That alert was not sent to you.'), { code: 'not-found' });
     }
     if (isRollCall(alert) !== Boolean(answer)) {
-      throw new Refusal('A roll-call needs an answer, and other alerts take none.');
+      throw new Refusal(t('A roll-call needs an answer, and other alerts take none.'));
     }
     // A late repeat of one answer must not undo the next.
     if (alert.writeIds.includes(writeId) || ((alert.confirmedAt || alert.endedAt) && !answer))
       return;
     if (alert.endedAt) {
       throw new Refusal(
-        'The roll-call had ended, so nobody was told. If you need help, phone someone.',
+        t('The roll-call had ended, so nobody was told. If you need help, phone someone.'),
       );
     }
 

@@ -1,12 +1,15 @@
 import { textToDial } from '@muster/domain/alerts/content';
 import { isRollCall } from '@muster/domain/alerts/rollCall';
+import { REASONS } from '@muster/domain/dialStatus';
 import { MINUTE, SECOND } from '@muster/domain/time';
 import pLimit from 'p-limit';
 import { Alerter, mayDial } from '../delivery/alerter.js';
 import { linkTo } from '../delivery/links.js';
 import { fetchReach } from '../directory/reach.js';
+import { fetchBelowMembers } from '../notifications/memberRows.js';
 import { companyRef, fetchRow, fetchRows, fetchRowsById, inBatch } from '../platform/database.js';
 import { scheduleJob } from '../platform/jobs.js';
+import { inLocale } from '../platform/languages.js';
 import { fetchClip } from './clip.js';
 import { attemptIdOf, recordOutcome } from './outcome.js';
 import { alertsOfSend } from './store.js';
@@ -21,13 +24,13 @@ const fetchQueued = (company, sendId) =>
 export const isUndialled = ({ status, dialledAt }) => status === 'queued' && !dialledAt;
 
 // A retry can come after the member confirmed, was removed, or got a number that was never admitted.
-async function dispatch(alert, { address, isTrusted, active }, { clip, ...origin }, id) {
-  if (alert.confirmedAt) return { status: 'failed', reason: 'confirmed before it was sent' };
-  if (!active || !mayDial(address)) return { status: 'failed', reason: 'can no longer be dialled' };
+async function dispatch(alert, { address, isTrusted, active, locale }, { clip, ...origin }, id) {
+  if (alert.confirmedAt) return { status: 'failed', reason: REASONS.confirmed };
+  if (!active || !mayDial(address)) return { status: 'failed', reason: REASONS.undiallable };
 
   // Admins can read a roll-call's text anyway.
   const isWithheld = !isTrusted && !isRollCall(alert);
-  const text = textToDial(alert, { ...origin, isWithheld });
+  const text = inLocale(locale, () => textToDial(alert, { ...origin, isWithheld }));
   const playsClip = alert.channel === 'call' && !isWithheld;
   const outcome = await Alerter.dispatch(
     address,
@@ -48,8 +51,15 @@ export async function dial(company, alerts, clip) {
     fetchRow(company),
     fetchRowsById(company.collection('members'), ids),
   ]);
-  const reach = await fetchReach(members, 'phone');
-  const recipients = members.map(({ active }, index) => ({ active, ...reach[index] }));
+  const [reach, settings] = await Promise.all([
+    fetchReach(members, 'phone'),
+    fetchBelowMembers(company, ids.slice(1), 'settings/notifications'),
+  ]);
+  const recipients = members.map(({ active }, index) => ({
+    active,
+    locale: settings[index]?.locale,
+    ...reach[index],
+  }));
   const content = { senderName: sender.name, companyName, link: linkTo('/alerts'), clip };
 
   const round = AbortSignal.timeout(LONGEST_ROUND);
@@ -80,7 +90,7 @@ export async function followUpAlerts(job) {
 
   if (job.now >= job.giveUpAt) {
     await failAll(company, queued, ({ dialledAt }) =>
-      dialledAt ? 'no report from the carrier' : 'gateway unreachable',
+      dialledAt ? REASONS.noReport : REASONS.unreachable,
     );
     return;
   }

@@ -1,5 +1,6 @@
 import { NO_NEXT_STEP, otherChannel, stepAfter } from '@muster/domain/alerts/escalation';
 import { latestTryOf, newTry } from '@muster/domain/alerts/records';
+import { REASONS } from '@muster/domain/dialStatus';
 import { LIMITS } from '@muster/domain/limits';
 import { chunk } from '@muster/domain/lists';
 import { companyRef, fetchRows, fetchRowsById, inTransaction } from '../platform/database.js';
@@ -78,7 +79,7 @@ export async function escalateAlerts(job) {
   const due = (await fetchRows(waiting)).filter(({ nextStepAt }) => nextStepAt <= job.now);
   // A first try that never left gives its place in the allowance to the second.
   if (job.step === 'otherChannel')
-    await failAll(company, due.filter(isUndialled), () => 'gateway unreachable');
+    await failAll(company, due.filter(isUndialled), () => REASONS.unreachable);
 
   const toDial = [];
   for (const part of chunk(

@@ -1,5 +1,5 @@
 import { triesOf } from '@muster/domain/alerts/records';
-import { outranks } from '@muster/domain/dialStatus';
+import { outranks, REASONS } from '@muster/domain/dialStatus';
 import { companyRef, fetchRow, inTransaction, serverTime } from '../platform/database.js';
 import { countUsage } from './allowance.js';
 import { updateAlert } from './store.js';
@@ -27,7 +27,7 @@ export async function recordOutcome(attemptId, { status, reason, providerRef = n
     const isNews = outranks(status, attempt.status);
     const isFirstDial = !attempt.dialledAt && (status !== 'failed' || providerRef !== null);
     const change = {
-      ...(isNews && { status, reason: status === 'failed' ? (reason ?? 'no reason given') : null }),
+      ...(isNews && { status, reason: status === 'failed' ? (reason ?? REASONS.unknown) : null }),
       ...(isFirstDial && { dialledAt: serverTime() }),
       ...(providerRef && !attempt.providerRef && { providerRef }),
       ...(isWithheld && { isWithheld }),

@@ -1,8 +1,9 @@
 import { alertIdOf, newAlert, newTry, noticeKeyOf } from '@muster/domain/alerts/records';
 import { isRollCall } from '@muster/domain/alerts/rollCall';
+import { REASONS } from '@muster/domain/dialStatus';
 import { notify } from '../notifications/notify.js';
 import { stored } from '../platform/database.js';
-import { admit, OVER_HOURLY_LIMIT } from './admit.js';
+import { admit } from './admit.js';
 import { isUndialled, planFollowUp } from './dial.js';
 import { planEscalation } from './escalate.js';
 
@@ -22,7 +23,7 @@ export async function raise(transaction, company, { send, recipients, notice }) 
       recipientId,
       nextObstacle,
       noticeKey: notice.key,
-      awaitsConfirmation: isRollCall(send) || reason !== OVER_HOURLY_LIMIT,
+      awaitsConfirmation: isRollCall(send) || reason !== REASONS.hourlyLimit,
       ...newTry(channel, now, reason),
     });
     transaction.create(company.collection('alerts').doc(id), stored(alert));

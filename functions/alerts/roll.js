@@ -2,6 +2,7 @@ import { alertIdOf, noticeKeyOf } from '@muster/domain/alerts/records';
 import { LIMITS } from '@muster/domain/limits';
 import { chunk } from '@muster/domain/lists';
 import { HOUR } from '@muster/domain/time';
+import { msg, t } from '@muster/domain/words';
 import { audit } from '../directory/audit.js';
 import { denied } from '../platform/callable.js';
 import { fetchRow, fetchRows, fetchRowsById, inTransaction, stored } from '../platform/database.js';
@@ -13,7 +14,7 @@ import { raise } from './raise.js';
 // One that nobody ended must not alarm the next day's shift.
 const ASKS_NEWCOMERS_FOR = 12 * HOUR;
 
-export const notAllowed = () => denied('Only admins and that workplace’s managers can do this.');
+export const notAllowed = () => denied(t('Only admins and that workplace’s managers can do this.'));
 
 /** Alerts those of `members` who have no alert yet, so a call that was cut off finishes when repeated. */
 const addToRoll = (company, send, members, start) =>
@@ -33,7 +34,9 @@ const addToRoll = (company, send, members, start) =>
     const notice = {
       key: noticeKeyOf(alertIdOf(sendId, recipients[0].id)),
       kind: 'rollCalls',
-      title: `Roll-call at ${send.workplaceName}: are you safe?`,
+      title: msg('Roll-call at {workplaceName}: are you safe?', {
+        workplaceName: send.workplaceName,
+      }),
       path: '/alerts',
     };
     const alerts = await raise(transaction, company, { send, recipients, notice });
@@ -45,7 +48,12 @@ const addToRoll = (company, send, members, start) =>
         ref,
         stored({ ...fields, ...requestMark(start), recipientCount: alerts.length, endedAt: null }),
       );
-      audit(transaction, company, start.caller, `Started a roll-call at ${send.workplaceName}`);
+      audit(
+        transaction,
+        company,
+        start.caller,
+        msg('Started a roll-call at {workplaceName}', { workplaceName: send.workplaceName }),
+      );
     }
     return alerts;
   });

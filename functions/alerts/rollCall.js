@@ -1,7 +1,9 @@
 import { noticeKeyOf } from '@muster/domain/alerts/records';
 import { overseesRollCalls, rollCallPlacesOf } from '@muster/domain/alerts/rollCall';
 import { endRollCallSchema, rollCallSchema } from '@muster/domain/alerts/schemas';
+import { REASONS } from '@muster/domain/dialStatus';
 import { Refusal } from '@muster/domain/refusal';
+import { msg, t } from '@muster/domain/words';
 import { audit } from '../directory/audit.js';
 import { settleNotices } from '../notifications/settle.js';
 import { action } from '../platform/callable.js';
@@ -21,7 +23,10 @@ export const startRollCall = action({ who: 'manager', schema: rollCallSchema }, 
 
   const now = Date.now();
   const present = await fetchClockedIn(company, companyRow, workplace.id, now);
-  if (present.length === 0) throw new Refusal(`Nobody is clocked in at ${workplace.officeName}.`);
+  if (present.length === 0)
+    throw new Refusal(
+      t('Nobody is clocked in at {officeName}.', { officeName: workplace.officeName }),
+    );
 
   const send = {
     id: sendId,
@@ -46,10 +51,15 @@ export const endRollCall = action(
         throw notAllowed();
       if (rollCall.endedAt) return;
       transaction.update(ref, { endedAt: serverTime() });
-      audit(transaction, company, caller, `Ended the roll-call at ${rollCall.workplaceName}`);
+      audit(
+        transaction,
+        company,
+        caller,
+        msg('Ended the roll-call at {workplaceName}', { workplaceName: rollCall.workplaceName }),
+      );
     });
 
-    await endAlerts(company, sendId, { reason: 'the roll-call had ended' });
+    await endAlerts(company, sendId, { reason: REASONS.ended });
     await settleNotices(company, noticeKeyOf(sendId), { isClosed: true });
   },
 );

@@ -3,6 +3,7 @@ import { noticeKeyOf } from '@muster/domain/alerts/records';
 import { recipientsSchema, urgentSendSchema } from '@muster/domain/alerts/schemas';
 import { directConversation } from '@muster/domain/chat/conversation';
 import { Refusal } from '@muster/domain/refusal';
+import { msg, t } from '@muster/domain/words';
 import { fetchActiveMembers } from '../directory/members.js';
 import { fetchReach } from '../directory/reach.js';
 import { action } from '../platform/callable.js';
@@ -20,13 +21,15 @@ async function fetchMessageToSend(company, caller, input) {
   ]);
   const others = new Set(conversation?.memberIds);
   if (!others.delete(caller.id) || !message || message.recalled) {
-    throw new Refusal('That message is no longer available.', { code: 'not-found' });
+    throw new Refusal(t('That message is no longer available.'), { code: 'not-found' });
   }
   if (!channelsFor(message).includes(input.channel)) {
-    throw new Refusal('Text can go by SMS or call, and voice only by call.', { field: 'channel' });
+    throw new Refusal(t('Text can go by SMS or call, and voice only by call.'), {
+      field: 'channel',
+    });
   }
   if (!input.recipientIds.every((id) => others.has(id))) {
-    throw new Refusal('Choose only other people in this chat.', { field: 'recipientIds' });
+    throw new Refusal(t('Choose only other people in this chat.'), { field: 'recipientIds' });
   }
   return message;
 }
@@ -49,7 +52,7 @@ export const sendUrgent = action({ who: 'manager', schema: urgentSendSchema }, a
     const notice = {
       key: noticeKeyOf(sendId),
       kind: 'alerts',
-      title: `Urgent from ${caller.name}`,
+      title: msg('Urgent from {name}', { name: caller.name }),
       path: `/chat/${send.conversationId}`,
       messagePath: `${company.path}/conversations/${send.conversationId}/messages/${send.messageId}`,
     };

@@ -1,8 +1,11 @@
+import { ALERTS_PER_HOUR } from '@muster/domain/alerts/content';
 import { NO_NEXT_STEP } from '@muster/domain/alerts/escalation';
 import { triesOf } from '@muster/domain/alerts/records';
 import { isRollCall, overseesRollCalls } from '@muster/domain/alerts/rollCall';
+import { reasonWords } from '@muster/domain/dialStatus';
 import { groupBy } from '@muster/domain/groupBy';
-import { formatCount } from '@muster/domain/text';
+import { listOf } from '@muster/domain/text';
+import { msg } from '@muster/domain/words';
 import { fetchAvailability } from '../attendance/availability.js';
 import { fetchManagersAbove, fetchMember } from '../directory/members.js';
 import { notify } from '../notifications/notify.js';
@@ -17,25 +20,47 @@ function pathFor(told, alert, companyRow) {
 }
 
 /** What a manager should know besides the silence: that the person may never have heard. */
-function describeFailure(alert) {
+/** Why nothing reached them, or null if something may have. */
+function failureOf(alert) {
   const tries = triesOf(alert);
-  if (!alert.awaitsConfirmation) return `They ${tries[0].reason}, so nothing was sent. `;
-  const hasFailed = tries.every(({ status }) => status === 'failed');
-  return hasFailed ? `No call or SMS reached them: ${alert.reason}. ` : '';
+  if (!alert.awaitsConfirmation) return tries[0].reason;
+  return tries.every(({ status }) => status === 'failed') ? alert.reason : null;
 }
 
-// The alert's text stays out, since a manager may not be in its chat.
-function describeSilence(team, sender) {
-  const [{ alert, member }] = team;
-  const isAlone = team.length === 1;
-  const who = isAlone ? `${member.name} has` : `${formatCount(team.length)} people have`;
-  const names = isAlone ? 'them' : team.map((person) => person.member.name).join(', ');
-  const body = `${describeFailure(alert)}Please check on ${names}.`;
-  if (isRollCall(alert))
-    return { kind: 'rollCalls', title: `${who} not answered the roll-call`, body };
+function askToCheck(team) {
+  const [{ alert }] = team;
+  const request =
+    team.length === 1
+      ? msg('Please check on them.')
+      : msg('Please check on {names}.', { names: listOf(team.map(({ member }) => member.name)) });
+  if (!alert.awaitsConfirmation)
+    return msg('They already had {count} alerts in the last hour, so nothing was sent. {request}', {
+      count: ALERTS_PER_HOUR,
+      request,
+    });
+  const reason = reasonWords(failureOf(alert));
+  return reason
+    ? msg('No call or SMS reached them: {reason}. {request}', { reason, request })
+    : request;
+}
 
-  const verb = alert.awaitsConfirmation ? 'confirmed' : 'received';
-  return { kind: 'alerts', title: `${who} not ${verb} an urgent alert from ${sender.name}`, body };
+function titleOf(team, sender) {
+  const [{ alert, member }] = team;
+  const values = { count: team.length, name: member.name, sender: sender.name };
+  if (isRollCall(alert))
+    return msg(
+      '{count, plural, =1 {{name} has not answered the roll-call} other {# people have not answered the roll-call}}',
+      values,
+    );
+  return alert.awaitsConfirmation
+    ? msg(
+        '{count, plural, =1 {{name} has not confirmed an urgent alert from {sender}} other {# people have not confirmed an urgent alert from {sender}}}',
+        values,
+      )
+    : msg(
+        '{count, plural, =1 {{name} has not received an urgent alert from {sender}} other {# people have not received an urgent alert from {sender}}}',
+        values,
+      );
 }
 
 /** Tells of these `{ alert, member }`: each one's nearest manager who is not on leave, else the sender. */
@@ -56,12 +81,16 @@ export async function tellManagers(transaction, company, silent, now) {
       key: `silence/${first.alert.id}`,
       memberIds: [told.id],
       path: pathFor(told, first.alert, companyRow),
-      ...describeSilence(team, sender),
+      kind: isRollCall(first.alert) ? 'rollCalls' : 'alerts',
+      title: titleOf(team, sender),
+      body: askToCheck(team),
     });
     for (const { alert } of team) {
       updateAlert(transaction, company, alert, { ...NO_NEXT_STEP, toldId: told.id });
     }
   }
-  const teams = groupBy(silent, ({ member, alert }) => member.managerId + describeFailure(alert));
+  const teams = groupBy(silent, ({ member, alert }) =>
+    [member.managerId, alert.awaitsConfirmation, failureOf(alert)].join(),
+  );
   await Promise.all([...teams.values()].map(tellOf));
 }

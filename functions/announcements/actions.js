@@ -1,6 +1,7 @@
 import { announcementIdSchema as schema } from '@muster/domain/announcements/schemas';
 import { yetToRead } from '@muster/domain/announcements/readers';
 import { Refusal } from '@muster/domain/refusal';
+import { msg, t } from '@muster/domain/words';
 import { FieldValue } from 'firebase-admin/firestore';
 import { activeMembersOf } from '../directory/members.js';
 import { notifyNow } from '../notifications/notifyNow.js';
@@ -19,7 +20,7 @@ const markRef = (company, memberId, id) =>
 
 async function fetchAnnouncement(company, id) {
   const announcement = await fetchRow(announcementRef(company, id));
-  if (!announcement) throw new Refusal('This announcement was deleted.', { code: 'not-found' });
+  if (!announcement) throw new Refusal(t('This announcement was deleted.'), { code: 'not-found' });
   return announcement;
 }
 
@@ -35,7 +36,7 @@ export const announce = (companyId, announcement) =>
     ...noticeOf(companyId, announcement),
     key: `announcement-${announcement.id}`,
     memberIds: null,
-    title: 'New announcement',
+    title: msg('New announcement'),
   });
 
 export const markRead = action({ schema }, async ({ input, caller, company }) => {
@@ -58,7 +59,7 @@ export const remind = action({ who: 'admin', schema }, async ({ input, company }
     ...noticeOf(company.id, announcement),
     key: `announcement-reminder-${announcement.id}`,
     memberIds: yetToRead(announcement, readers, members).map(({ id }) => id),
-    title: 'Please read this announcement',
+    title: msg('Please read this announcement'),
   });
 });
 

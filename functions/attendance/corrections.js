@@ -10,6 +10,7 @@ import { Refusal } from '@muster/domain/refusal';
 import { idField } from '@muster/domain/schema';
 import { spanOf } from '@muster/domain/spans';
 import { hasRole } from '@muster/domain/roles';
+import { t } from '@muster/domain/words';
 import Joi from 'joi';
 import { fetchMember } from '../directory/members.js';
 import { action, denied } from '../platform/callable.js';
@@ -35,7 +36,7 @@ export async function prepareCorrection(company, request, transaction) {
 
   if (request.status === 'cancelled') {
     if (fields.added && !punches.some((punch) => isSamePunch(punch, fields.added)))
-      throw new Refusal('A later correction changed this punch. Cancel that one first.');
+      throw new Refusal(t('A later correction changed this punch. Cancel that one first.'));
     return () => transaction.delete(ref);
   }
 
@@ -52,7 +53,7 @@ export const previewCorrection = action(
     const mayRead =
       hasRole(caller, 'admin') || [request?.memberId, request?.approverId].includes(caller.id);
     if (!mayRead || request?.kind !== 'correction')
-      throw denied('This correction is not yours to see.');
+      throw denied(t('This correction is not yours to see.'));
 
     const { facts, correction } = await fetchCorrection(company, request);
     return compareAccounts(correction, facts);

@@ -5,6 +5,7 @@ import { lacksLocation } from '@muster/domain/directory/workplaces';
 import { dateAt } from '@muster/domain/calendar';
 import { Refusal } from '@muster/domain/refusal';
 import { DAY } from '@muster/domain/time';
+import { t } from '@muster/domain/words';
 import { askAreas } from '../platform/areas.js';
 import { action } from '../platform/callable.js';
 import { fetchRow, inTransaction, stored } from '../platform/database.js';
@@ -24,17 +25,17 @@ export const punch = action({ schema: punchSchema }, async ({ input, caller, com
   await inTransaction(async (transaction) => {
     if (await fetchRow(ref, transaction)) return;
     if (receivedAt - at > OLDEST)
-      throw new Refusal('This punch is over a month old. Ask for a correction.');
+      throw new Refusal(t('This punch is over a month old. Ask for a correction.'));
 
     const span = { startDate: dateAt(at - REACH, 'UTC'), endDate: dateAt(at + REACH, 'UTC') };
     const facts = await fetchFacts(company, caller, span, transaction);
     if (lacksLocation(workplaceFor({ at }, facts)))
-      throw new Refusal('Your workplace has no location yet. An admin sets it.');
+      throw new Refusal(t('Your workplace has no location yet. An admin sets it.'));
 
     const record = recordPunch({ ...input, at, receivedAt }, facts);
     if (isDoubleTap(record, facts.punches)) return;
     if (!record.inRange && record.note === '')
-      throw new Refusal('A punch outside the workplace needs a note.', { field: 'note' });
+      throw new Refusal(t('A punch outside the workplace needs a note.'), { field: 'note' });
 
     transaction.create(ref, stored({ ...record, memberId: caller.id }));
     transaction.set(...timecardWrite(company, caller.id, [record]));

@@ -2,6 +2,7 @@ import { DOUBTS } from '@muster/domain/attendance/account';
 import { describeMonth, FIGURES } from '@muster/domain/attendance/days';
 import { exportTimesheetSchema, timesheetSchema } from '@muster/domain/attendance/schemas';
 import { spanOfMonth } from '@muster/domain/spans';
+import { inEnglish } from '@muster/domain/words';
 import { action } from '../platform/callable.js';
 import { fetchManyRows, fetchRowsById } from '../platform/database.js';
 import { tableFile } from '../platform/tableFile.js';
@@ -11,7 +12,9 @@ const COLUMNS = [
   'Name',
   'Email',
   'Workplace',
-  ...Object.values(FIGURES).map(({ label, isMinutes }) => (isMinutes ? `${label} hours` : label)),
+  ...Object.values(FIGURES).map(
+    ({ label, isMinutes }) => inEnglish(label) + (isMinutes ? ' hours' : ''),
+  ),
   'Staff number',
   'What to check',
 ];
@@ -44,7 +47,7 @@ function rowOf(member, { days, totals }) {
     ),
     member.staffNumber,
     days
-      .flatMap(({ date, doubts }) => doubts.map((doubt) => `${date}: ${DOUBTS[doubt]}`))
+      .flatMap(({ date, doubts }) => doubts.map((doubt) => `${date}: ${inEnglish(DOUBTS[doubt])}`))
       .join('; '),
   ];
 }

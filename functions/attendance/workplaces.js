@@ -9,6 +9,7 @@ import { resolveEdit } from '@muster/domain/edits';
 import { LIMITS } from '@muster/domain/limits';
 import { Refusal } from '@muster/domain/refusal';
 import { validate } from '@muster/domain/schema';
+import { msg, t } from '@muster/domain/words';
 import { orgAction } from '../directory/orgAction.js';
 import { checkMovedCount, fetchActiveMembers, writeMember } from '../directory/members.js';
 import { askAreas } from '../platform/areas.js';
@@ -39,7 +40,7 @@ function withEdit({ seen, ...changes }, companyRow, people) {
   if (!seen) return changes;
   const { id, ...workplace } =
     workplacesOf(companyRow).find((other) => other.id === changes.workplaceId) ?? {};
-  if (!id) throw new Refusal('This workplace has been deleted.');
+  if (!id) throw new Refusal(t('This workplace has been deleted.'));
 
   const memberIds = people.filter(({ active }) => active).map((member) => member.id);
   const before = { ...workplace, memberIds };
@@ -64,11 +65,11 @@ export const saveWorkplace = orgAction(saveSchema, async (context) => {
   } else {
     const workplaces = { ...before.workplaces, [workplaceId]: workplace };
     if (Object.keys(workplaces).length >= LIMITS.workplaces)
-      throw new Refusal(`A company can have ${LIMITS.workplaces} workplaces.`);
+      throw new Refusal(t('A company can have {most} workplaces.', { most: LIMITS.workplaces }));
     await staff(context, { workplaceId, before: people, memberIds, now });
     transaction.update(company, stored({ workplaces, pastWorkplaces }));
   }
-  log(`Saved the workplace ${workplace.officeName}`);
+  log(msg('Saved the workplace {officeName}', { officeName: workplace.officeName }));
 });
 
 export const deleteWorkplace = orgAction(workplaceIdSchema, async (context) => {
@@ -83,5 +84,5 @@ export const deleteWorkplace = orgAction(workplaceIdSchema, async (context) => {
   await staff(context, { workplaceId, before: people, memberIds: [], now });
   const pastWorkplaces = withVersionEnded(before, workplaceId, null, now);
   transaction.update(company, stored({ workplaces, pastWorkplaces }));
-  log(`Deleted the workplace ${deleted.officeName}`);
+  log(msg('Deleted the workplace {officeName}', { officeName: deleted.officeName }));
 });

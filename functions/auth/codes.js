@@ -1,8 +1,8 @@
 import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
 import { SIGN_IN_CODE } from '@muster/domain/auth/signInCode';
 import { Refusal } from '@muster/domain/refusal';
-import { plural } from '@muster/domain/text';
 import { DAY, HOUR } from '@muster/domain/time';
+import { msg, t } from '@muster/domain/words';
 import { database, fetchRow, inBatch, inTransaction, stored } from '../platform/database.js';
 import { checkLimit, refundUse } from '../platform/rateLimit.js';
 import { numberSetting, requiredSetting } from '../platform/settings.js';
@@ -11,20 +11,27 @@ const SENDS = {
   name: 'code-sends',
   most: 8,
   window: HOUR,
-  message: 'Too many codes were asked for.',
+  message: msg('Too many codes were asked for.'),
 };
-const WRONG_TRIES = { name: 'code-tries', most: 15, window: DAY, message: 'Too many wrong codes.' };
+const WRONG_TRIES = {
+  name: 'code-tries',
+  most: 15,
+  window: DAY,
+  message: msg('Too many wrong codes.'),
+};
 const SMS_PER_CALLER = {
   name: 'sms-caller',
   most: 20,
   window: HOUR,
-  message: 'Too many codes were sent by SMS from this network. You can use your email instead.',
+  message: msg(
+    'Too many codes were sent by SMS from this network. You can use your email instead.',
+  ),
 };
 const smsPerDay = () => ({
   name: 'sms-day',
   most: numberSetting('SMS_CODES_PER_DAY', 500),
   window: DAY,
-  message: 'No more codes can be sent by SMS today. You can use your email instead.',
+  message: t('No more codes can be sent by SMS today. You can use your email instead.'),
 });
 
 const keyedHash = (text) =>
@@ -81,7 +88,7 @@ export async function redeemCode(contact, code, now = Date.now()) {
     const countWrongTry = await checkLimit(transaction, WRONG_TRIES, contact.value);
     const issued = await fetchRow(ref, transaction);
     if (!issued || issued.expiresAt <= now || issued.triesLeft === 0) {
-      return 'That code is no longer valid. Ask for a new one.';
+      return t('That code is no longer valid. Ask for a new one.');
     }
     if (timingSafeEqual(Buffer.from(issued.hash), Buffer.from(hashOf(contact, code)))) {
       transaction.delete(ref);
@@ -92,8 +99,11 @@ export async function redeemCode(contact, code, now = Date.now()) {
     transaction.update(ref, { triesLeft });
     countWrongTry();
     return triesLeft > 0
-      ? `That code is not right. Try again: ${plural(triesLeft, 'try', 'tries')} left.`
-      : 'That code is not right, and has no tries left. Ask for a new one.';
+      ? t(
+          'That code is not right. Try again: {triesLeft, plural, one {# try} other {# tries}} left.',
+          { triesLeft },
+        )
+      : t('That code is not right, and has no tries left. Ask for a new one.');
   });
 
   if (problem) throw new Refusal(problem, { code: 'invalid-argument', field: 'code' });

@@ -3,6 +3,7 @@ import { CONTACT_KINDS, parseContact } from '@muster/domain/directory/contact';
 import { verifyCodeSchema } from '@muster/domain/auth/schemas';
 import { withContactsChanged } from '@muster/domain/directory/contactChanges';
 import { Refusal } from '@muster/domain/refusal';
+import { t } from '@muster/domain/words';
 import { getAuth } from 'firebase-admin/auth';
 import { fetchWithHistory } from '../directory/contactHistory.js';
 import { fetchContactHolders, writeMember } from '../directory/members.js';
@@ -48,13 +49,19 @@ export const addContact = action(
       const isAnothers = owner && owner.id !== uid;
       if (isAnothers && owner.companyId) {
         throw new Refusal(
-          `That ${contact.kind} signs in to another account. Sign in with it and leave its company first.`,
+          t(
+            '{kind, select, email {That email signs in to another account.} other {That phone signs in to another account.}} Sign in with it and leave its company first.',
+            { kind: contact.kind },
+          ),
         );
       }
       const holders = await fetchContactHolders(company, field, transaction);
       if (holders.some(({ id }) => id !== caller.id)) {
         throw new Refusal(
-          `That ${contact.kind} is on a colleague’s record. Ask an admin to correct it.`,
+          t(
+            '{kind, select, email {That email is on a colleague’s record.} other {That phone is on a colleague’s record.}} Ask an admin to correct it.',
+            { kind: contact.kind },
+          ),
         );
       }
       const before = await fetchWithHistory(company, caller, transaction);
@@ -81,9 +88,14 @@ export const linkAccount = action(
     const keptUid = await inTransaction(async (transaction) => {
       const fresh = await fetchAccount(uid, transaction);
       const kept = await fetchOwner(contact, transaction);
-      if (fresh.companyId) throw new Refusal('You are already in a company. Leave it first.');
+      if (fresh.companyId) throw new Refusal(t('You are already in a company. Leave it first.'));
       if (!kept?.companyId) {
-        throw new Refusal(`That is not the ${contact.kind} that you joined your company with.`);
+        throw new Refusal(
+          t(
+            '{kind, select, email {That is not the email that you joined your company with.} other {That is not the phone that you joined your company with.}}',
+            { kind: contact.kind },
+          ),
+        );
       }
       for (const kind of CONTACT_KINDS.filter((each) => fresh[each])) {
         attach(transaction, kept, { kind, value: fresh[kind] });

@@ -1,4 +1,5 @@
 import { contactsOf } from '@muster/domain/directory/records';
+import { t } from '@muster/domain/words';
 import { denied } from '../platform/callable.js';
 import { listSetting } from '../platform/settings.js';
 
@@ -8,6 +9,8 @@ export function checkMayCreateCompany(account) {
   const names = contactsOf(account).flatMap((contact) => [contact, contact.replace(/^.*@/, '@')]);
   if (allowed.length === 0 || names.some((name) => allowed.includes(name))) return;
   throw denied(
-    'You cannot create a company here. Join yours with its invite code, or ask whoever runs Muster.',
+    t(
+      'You cannot create a company here. Join yours with its invite code, or ask whoever runs Muster.',
+    ),
   );
 }

@@ -5,6 +5,7 @@ import { noInput } from '@muster/domain/schema';
 import { addresseesOf, isAddressee } from '@muster/domain/directory/contactChanges';
 import { contactsOf } from '@muster/domain/directory/records';
 import { Refusal } from '@muster/domain/refusal';
+import { msg, t } from '@muster/domain/words';
 import { audit } from '../directory/audit.js';
 import { fetchMember, writeMember } from '../directory/members.js';
 import { action } from '../platform/callable.js';
@@ -69,14 +70,14 @@ async function fetchOfferedRecord({ companyId, memberId }, account, transaction)
     provedKinds(account).some((kind) => record[kind] === account[kind]) &&
     !(await fetchRow(company, transaction)).closedAt;
   if (isOffered) return record;
-  throw new Refusal('This invitation is no longer open.', { code: 'not-found' });
+  throw new Refusal(t('This invitation is no longer open.'), { code: 'not-found' });
 }
 
 export const acceptInvitation = action(
   { who: 'account', schema: invitationSchema },
   ({ input, uid }) =>
     admit(
-      { uid, company: companyRef(input.companyId), summary: 'Accepted the invitation' },
+      { uid, company: companyRef(input.companyId), summary: msg('Accepted the invitation') },
       async (transaction, account) => {
         const record = await fetchOfferedRecord(input, account, transaction);
         // The invitation showed these contacts, which joining by invite code does not.
@@ -94,6 +95,6 @@ export const declineInvitation = action(
       const record = await fetchOfferedRecord(input, account, transaction);
       if (record.declined) return;
       writeMember(transaction, company, record.id, { declined: true });
-      audit(transaction, company, record, 'Declined the invitation');
+      audit(transaction, company, record, msg('Declined the invitation'));
     }),
 );

@@ -1,5 +1,6 @@
 import { CONTACT_KINDS } from '@muster/domain/directory/contact';
 import { noInput } from '@muster/domain/schema';
+import { inEnglish, msg } from '@muster/domain/words';
 import { getAuth } from 'firebase-admin/auth';
 import { endMembership } from '../directory/removal.js';
 import { writeMember } from '../directory/members.js';
@@ -8,7 +9,7 @@ import { companyRef, database, fetchRow, fetchRows, inBatch } from '../platform/
 import { accountRef, contactRef } from '../directory/accounts.js';
 
 const ERASED = {
-  name: 'Former member',
+  name: inEnglish(msg('Former member')),
   title: '',
   email: '',
   phone: '',

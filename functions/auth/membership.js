@@ -3,6 +3,7 @@ import { createCompanySchema, joinCompanySchema } from '@muster/domain/auth/sche
 import { isAddressee } from '@muster/domain/directory/contactChanges';
 import { newCompany, newMember } from '@muster/domain/directory/records';
 import { Refusal } from '@muster/domain/refusal';
+import { msg, t } from '@muster/domain/words';
 import { audit } from '../directory/audit.js';
 import { fetchWithHistory } from '../directory/contactHistory.js';
 import { reissue } from '../directory/reissue.js';
@@ -35,7 +36,7 @@ export async function admit({ uid, company, summary }, findPlace) {
     const account = await fetchAccount(uid, transaction);
     const { companyId, email, phone } = account;
     if (companyId === company.id) return;
-    if (companyId) throw new Refusal('You are already in a company. Leave it first.');
+    if (companyId) throw new Refusal(t('You are already in a company. Leave it first.'));
 
     const { record, ...fresh } = await findPlace(transaction, account);
     const member = record
@@ -58,22 +59,25 @@ export const createCompany = action(
     const { companyId, companyName, personName, companyCode, ...region } = input;
     const company = companyRef(companyId);
 
-    return admit({ uid, company, summary: 'Created the company' }, async (transaction, account) => {
-      checkMayCreateCompany(account);
-      if (await fetchRow(company, transaction)) {
-        throw new Refusal('That company already exists.', { code: 'already-exists' });
-      }
-      const invite = { companyId, target: 'company', code: companyCode };
-      const reserveCode = await prepareInviteCode(transaction, invite);
-      const firstWrites = await askAreas('prepareCompany', transaction, company, account);
-      reserveCode();
-      for (const write of firstWrites) write();
-      transaction.create(
-        company,
-        newCompany({ name: companyName, ...region, createdAt: serverTime() }),
-      );
-      return { name: personName, role: 'admin' };
-    });
+    return admit(
+      { uid, company, summary: msg('Created the company') },
+      async (transaction, account) => {
+        checkMayCreateCompany(account);
+        if (await fetchRow(company, transaction)) {
+          throw new Refusal(t('That company already exists.'), { code: 'already-exists' });
+        }
+        const invite = { companyId, target: 'company', code: companyCode };
+        const reserveCode = await prepareInviteCode(transaction, invite);
+        const firstWrites = await askAreas('prepareCompany', transaction, company, account);
+        reserveCode();
+        for (const write of firstWrites) write();
+        transaction.create(
+          company,
+          newCompany({ name: companyName, ...region, createdAt: serverTime() }),
+        );
+        return { name: personName, role: 'admin' };
+      },
+    );
   },
 );
 
@@ -83,7 +87,7 @@ export const joinCompany = action(
     const guess = { code: input.inviteCode, uid, address };
     const invite = await lookUpInviteCode(guess, ({ target }) => target === 'company');
     const company = companyRef(invite.companyId);
-    const summary = 'Joined with the invite code';
+    const summary = msg('Joined with the invite code');
 
     return admit({ uid, company, summary }, async (transaction, account) => {
       const holders = await fetchContactHolders(company, account, transaction);
@@ -91,7 +95,10 @@ export const joinCompany = action(
       if (record) return { record };
       if (holders.length > 0) {
         throw new Refusal(
-          `Your ${holders[0].kind} is on the record of someone who has already joined. If that is not you, ask an admin to correct it.`,
+          t(
+            '{kind, select, email {Your email is on the record of someone who has already joined.} other {Your phone is on the record of someone who has already joined.}} If that is not you, ask an admin to correct it.',
+            { kind: holders[0].kind },
+          ),
         );
       }
       await checkRoomForOneMore(company);

@@ -1,8 +1,10 @@
+import { reasonWords } from '@muster/domain/dialStatus';
 import { parseContact } from '@muster/domain/directory/contact';
 import { requestCodeSchema, verifyCodeSchema } from '@muster/domain/auth/schemas';
 import { SIGN_IN_CODE } from '@muster/domain/auth/signInCode';
 import { Refusal } from '@muster/domain/refusal';
 import { MINUTE } from '@muster/domain/time';
+import { t } from '@muster/domain/words';
 import { getAuth } from 'firebase-admin/auth';
 import { Alerter, mayDial } from '../delivery/alerter.js';
 import { Mailer } from '../delivery/mailer.js';
@@ -11,28 +13,35 @@ import { logFailure, logWarning } from '../platform/log.js';
 import { findOrCreateAccount, syncClaims } from '../directory/accounts.js';
 import { issueCode, redeemCode } from './codes.js';
 
-const smsRefusal = (cause) => new Refusal(`${cause} Use your email instead.`, { field: 'contact' });
+const smsRefusal = (cause) =>
+  new Refusal(t('{cause} Use your email instead.', { cause }), { field: 'contact' });
 
 function refuseUnsentMail(error) {
   if (error.command === 'RCPT TO' && error.responseCode >= 500) {
     logWarning('The mail server refused an address', { error, action: 'requestCode' });
-    throw new Refusal('The mail server refused that address. Check it.', { field: 'contact' });
+    throw new Refusal(t('The mail server refused that address. Check it.'), { field: 'contact' });
   }
   logFailure('A sign-in code could not be mailed', { error, action: 'requestCode' });
-  throw new Refusal('Muster’s mail server is down, so no code was sent. Try again in a while.', {
+  throw new Refusal(t('Muster’s mail server is down, so no code was sent. Try again in a while.'), {
     code: 'unavailable',
   });
 }
 
 async function sendCode(contact, code) {
-  const headline = `${code} is your Muster code`;
-  const text = `${headline}. It works for ${SIGN_IN_CODE.lifetime / MINUTE} minutes. Never share it.`;
+  const headline = t('{code} is your Muster code', { code });
+  const text = t('{code} is your Muster code. It works for {minutes} minutes. Never share it.', {
+    code,
+    minutes: SIGN_IN_CODE.lifetime / MINUTE,
+  });
   if (contact.kind === 'email')
     return Mailer.send(contact.value, headline, text).catch(refuseUnsentMail);
 
   const { status, reason, mayHaveGone } = await Alerter.dispatch(contact.value, 'sms', text);
   if (status === 'failed')
-    throw Object.assign(smsRefusal(`The SMS failed: ${reason}.`), { mayHaveGone });
+    throw Object.assign(
+      smsRefusal(t('The SMS failed: {reason}.', { reason: reasonWords(reason) })),
+      { mayHaveGone },
+    );
 }
 
 // It never looks for an account, so neither its answer nor its timing shows who has one.
@@ -41,7 +50,7 @@ export const requestCode = action(
   async ({ input, address }) => {
     const contact = parseContact(input.contact, input.country);
     if (contact.kind === 'phone' && !mayDial(contact.value)) {
-      throw smsRefusal('Codes cannot be sent by SMS to that number’s country.');
+      throw smsRefusal(t('Codes cannot be sent by SMS to that number’s country.'));
     }
     await issueCode(contact, address, (code) => sendCode(contact, code));
     return { sentTo: contact.value };

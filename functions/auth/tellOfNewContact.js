@@ -1,19 +1,31 @@
 import { formatPhone } from '@muster/domain/directory/contact';
+import { msg } from '@muster/domain/words';
 import { accountRef } from '../directory/accounts.js';
 import { notifyNow } from '../notifications/notifyNow.js';
 import { fetchRow } from '../platform/database.js';
 
-const WORDS = {
-  phone: { noun: 'phone number', sent: 'Urgent alerts', format: formatPhone },
-  email: { noun: 'email address', sent: 'Mails from Muster', format: String },
-};
+const FORMATS = { phone: formatPhone, email: String };
 
 function adviceOn(kind, member, account) {
-  const { noun, sent, format } = WORDS[kind];
-  if (account[kind]) return `${sent} still go to ${format(account[kind])}.`;
-  if (!member[kind]) return `${sent} cannot reach you until you add your own ${noun}.`;
-  if (member.trustedContacts?.includes(member[kind])) return `${sent} go there again.`;
-  return `${sent} go there without their text, until you confirm it or add your own ${noun}.`;
+  if (account[kind])
+    return msg(
+      '{kind, select, phone {Urgent alerts still go to {contact}.} other {Mails from Muster still go to {contact}.}}',
+      { kind, contact: FORMATS[kind](account[kind]) },
+    );
+  if (!member[kind])
+    return msg(
+      '{kind, select, phone {Urgent alerts cannot reach you until you add your own phone number.} other {Mails from Muster cannot reach you until you add your own email address.}}',
+      { kind },
+    );
+  if (member.trustedContacts?.includes(member[kind]))
+    return msg(
+      '{kind, select, phone {Urgent alerts go there again.} other {Mails from Muster go there again.}}',
+      { kind },
+    );
+  return msg(
+    '{kind, select, phone {Urgent alerts go there without their text, until you confirm it or add your own phone number.} other {Mails from Muster go there without their text, until you confirm it or add your own email address.}}',
+    { kind },
+  );
 }
 
 /** Tells a signed-in member that a contact on their record has changed, unless to the one they proved. */
@@ -22,15 +34,20 @@ export async function tellOfNewContact(company, member, kind) {
   const account = userId && (await fetchRow(accountRef(userId)));
   if (!account || (contact && contact === account[kind])) return;
 
-  const { noun, format } = WORDS[kind];
   await notifyNow({
     companyId: company.id,
     key: `${kind}/${id}/${contact}/${updatedAt}`,
     memberIds: [id],
     kind: 'account',
     title: contact
-      ? `An admin changed your ${noun} to ${format(contact)}`
-      : `An admin removed your ${noun}`,
+      ? msg(
+          '{kind, select, phone {An admin changed your phone number to {contact}} other {An admin changed your email address to {contact}}}',
+          { kind, contact: FORMATS[kind](contact) },
+        )
+      : msg(
+          '{kind, select, phone {An admin removed your phone number} other {An admin removed your email address}}',
+          { kind },
+        ),
     body: adviceOn(kind, member, account),
     path: '/me/account',
   });

@@ -1,5 +1,6 @@
 import { newConversation } from '@muster/domain/chat/conversation';
 import { createGroupSchema } from '@muster/domain/chat/schemas';
+import { msg } from '@muster/domain/words';
 import { prepareInviteCode } from '../directory/inviteCodes.js';
 import { fetchActiveMembers } from '../directory/members.js';
 import { action } from '../platform/callable.js';
@@ -37,7 +38,14 @@ export async function startGroup(request) {
         ...requestMark(request),
       }),
     );
-    postSystemMessage(transaction, ref, caller, `${caller.name} created the ${type}`);
+    postSystemMessage(
+      transaction,
+      ref,
+      caller,
+      code
+        ? msg('{name} created the team', { name: caller.name })
+        : msg('{name} created the group', { name: caller.name }),
+    );
   });
   return { conversationId };
 }

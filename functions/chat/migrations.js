@@ -10,6 +10,7 @@ export const messageWordsMigration = {
     const members = ref.parent.parent.parent.parent.collection('members');
     const { mentionIds } = spellMentions(message);
     const named = (await fetchRowsById(members, mentionIds)).filter(Boolean);
-    return { terms: newMessage(message).terms, ...spellMentions(message, named) };
+    const words = message.kind === 'system' && { words: message.body };
+    return { terms: newMessage(message).terms, ...words, ...spellMentions(message, named) };
   },
 };

@@ -1,6 +1,7 @@
 import { audienceOf, splitByReceipt } from '@muster/domain/chat/receipts';
 import { remindUnreadSchema } from '@muster/domain/chat/schemas';
 import { Refusal } from '@muster/domain/refusal';
+import { msg, t } from '@muster/domain/words';
 import { fetchAvailability } from '../attendance/availability.js';
 import { notify } from '../notifications/notify.js';
 import { action, denied } from '../platform/callable.js';
@@ -14,7 +15,7 @@ export const remindUnread = action(
     const ref = conversationRef.collection('messages').doc(input.messageId);
     const [conversation, message] = await Promise.all([fetchRow(conversationRef), fetchRow(ref)]);
     if (message?.senderId !== caller.id || !conversation?.memberIds.includes(caller.id)) {
-      throw denied('You can remind people only of your own messages.');
+      throw denied(t('You can remind people only of your own messages.'));
     }
     if (message.remindedAt) return;
 
@@ -28,7 +29,7 @@ export const remindUnread = action(
     );
     const unread = await fetchRowsById(company.collection('members'), unreadIds);
     const atWork = unread.filter((member) => availabilityOf(member)?.kind === 'working');
-    if (atWork.length === 0) throw new Refusal('Nobody who has yet to read it is at work now.');
+    if (atWork.length === 0) throw new Refusal(t('Nobody who has yet to read it is at work now.'));
 
     await inBatch((batch) => {
       batch.update(ref, { remindedAt: serverTime() });
@@ -37,7 +38,7 @@ export const remindUnread = action(
         key: `unread-${ref.path}`,
         memberIds: atWork.map(({ id }) => id),
         kind: 'messages',
-        title: `${caller.name} asks you to read a message`,
+        title: msg('{name} asks you to read a message', { name: caller.name }),
         body: conversation.name ?? '',
         path: `/chat/${conversation.id}?${new URLSearchParams({ messageId: message.id })}`,
       });

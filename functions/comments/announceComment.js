@@ -1,5 +1,6 @@
 import { partiesOf } from '@muster/domain/recordKinds';
 import { excerpt } from '@muster/domain/text';
+import { msg } from '@muster/domain/words';
 import { fetchMember } from '../directory/members.js';
 import { notifyNow } from '../notifications/notifyNow.js';
 import { companyRef, fetchRow } from '../platform/database.js';
@@ -18,7 +19,10 @@ export async function announceComment(companyId, { id, parentType, parentId, aut
     key: `comment-${id}`,
     memberIds: partiesOf(parents, parent).filter((memberId) => memberId !== authorId),
     kind: parents,
-    title: `${author.name} commented on a ${parentType}`,
+    title: msg(
+      '{parentType, select, task {{name} commented on a task} report {{name} commented on a report} request {{name} commented on a request} other {{name} commented}}',
+      { parentType, name: author.name },
+    ),
     body: excerpt(text, 120),
     path: `/${parents}/${parentId}`,
   });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { ALERT_STATUSES } from '@muster/domain/dialStatus';
+import { ALERT_STATUSES, REASONS } from '@muster/domain/dialStatus';
 import { SECOND } from '@muster/domain/time';
 import Joi from 'joi';
 import { Webhook, WebhookVerificationError } from 'standardwebhooks';
@@ -61,7 +61,7 @@ export function sendSigned({ type, data, id, time = new Date(), signer = gateway
  */
 export async function postToGateway(type, data, id = randomUUID()) {
   if (!optionalSetting('GATEWAY_URL'))
-    return { providerRef: null, status: 'failed', reason: 'not set up' };
+    return { providerRef: null, status: 'failed', reason: REASONS.notSetUp };
 
   const signer = gatewaySigner();
   try {
@@ -74,7 +74,7 @@ export async function postToGateway(type, data, id = randomUUID()) {
     return {
       providerRef: null,
       status: 'failed',
-      reason: 'gateway unreachable',
+      reason: REASONS.unreachable,
       isOutage: true,
       ...doubt,
     };

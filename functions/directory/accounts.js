@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Refusal } from '@muster/domain/refusal';
+import { t } from '@muster/domain/words';
 import { getAuth } from 'firebase-admin/auth';
 import { fetchMember } from './members.js';
 import { companyRef, database, fetchRow, inTransaction, serverTime } from '../platform/database.js';
@@ -24,7 +25,7 @@ export const newAccount = (fields) => ({
 export async function fetchAccount(uid, transaction) {
   const account = await fetchRow(accountRef(uid), transaction);
   if (account) return account;
-  throw new Refusal('This account no longer exists. Sign out, and sign in again.');
+  throw new Refusal(t('This account no longer exists. Sign out, and sign in again.'));
 }
 
 export const findOrCreateAccount = (contact) =>

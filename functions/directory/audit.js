@@ -1,3 +1,4 @@
+import { msg } from '@muster/domain/words';
 import { inBatch, serverTime } from '../platform/database.js';
 import { digest } from '../platform/digest.js';
 
@@ -26,4 +27,12 @@ export const auditRename = (company, member, nameBefore) =>
   company
     .collection('auditLog')
     .doc(digest(`rename ${member.id} ${member.updatedAt}`))
-    .set(entryOf(member, `Changed their name from ${nameBefore} to ${member.name}`));
+    .set(
+      entryOf(
+        member,
+        msg('Changed their name from {before} to {name}', {
+          before: nameBefore,
+          name: member.name,
+        }),
+      ),
+    );

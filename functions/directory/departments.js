@@ -1,4 +1,5 @@
 import { Refusal } from '@muster/domain/refusal';
+import { t } from '@muster/domain/words';
 import { fetchRow, fetchRows, serverTime } from '../platform/database.js';
 
 // Devices sync departments by `updatedAt`, so a deleted one stays, marked `deleted`.
@@ -11,7 +12,7 @@ export async function fetchDepartment(company, id, { field, transaction }) {
   if (!id) return null;
   const department = await fetchRow(company.collection('departments').doc(id), transaction);
   if (!department || department.deleted)
-    throw new Refusal('That department no longer exists.', { field });
+    throw new Refusal(t('That department no longer exists.'), { field });
   const parent = await fetchDepartment(company, department.parentId, { field, transaction });
   return { ...department, path: parent ? `${parent.path} > ${department.name}` : department.name };
 }

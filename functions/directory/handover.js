@@ -1,4 +1,5 @@
 import { HANDOVER_KINDS } from '@muster/domain/recordKinds';
+import { msg } from '@muster/domain/words';
 import { declared } from '../platform/areas.js';
 import { fetchActiveMembers } from './members.js';
 
@@ -7,9 +8,9 @@ export async function checkHeirs(company, heirIds, transaction) {
   const chosen = Object.keys(HANDOVER_KINDS).filter((kind) => heirIds[kind]);
   const phrases = chosen.map(async (field) => {
     const [heir] = await fetchActiveMembers(company, [heirIds[field]], { field, transaction });
-    return `${HANDOVER_KINDS[field].label.toLowerCase()} to ${heir.name}`;
+    return msg('{work} to {name}', { work: HANDOVER_KINDS[field].label, name: heir.name });
   });
-  return (await Promise.all(phrases)).join(', ');
+  return Promise.all(phrases);
 }
 
 /** Passes on what a former member still holds. Each step does only what is still undone. */

@@ -2,6 +2,7 @@
 // form a loop of managers with the rows that are still to come.
 import { Refusal } from '@muster/domain/refusal';
 import { MINUTE } from '@muster/domain/time';
+import { t } from '@muster/domain/words';
 import { fetchRow, inTransaction, stored } from '../platform/database.js';
 
 // Longer than the function that plans an import can live.
@@ -12,7 +13,7 @@ export const importRef = (company) => company.collection('imports').doc('staff')
 export async function checkNoImportRuns(company, transaction) {
   const state = await fetchRow(importRef(company), transaction);
   if (state && (state.done < state.total || state.planningEndsAt > Date.now())) {
-    throw new Refusal('A staff import is running. Try again when it has finished.');
+    throw new Refusal(t('A staff import is running. Try again when it has finished.'));
   }
 }
 

@@ -2,10 +2,11 @@ import { randomBytes } from 'node:crypto';
 import { drawInviteCode } from '@muster/domain/inviteCode';
 import { Refusal } from '@muster/domain/refusal';
 import { HOUR } from '@muster/domain/time';
+import { msg, t } from '@muster/domain/words';
 import { companyRef, database, fetchRow, inTransaction } from '../platform/database.js';
 import { checkLimit } from '../platform/rateLimit.js';
 
-const message = 'Too many wrong invite codes.';
+const message = msg('Too many wrong invite codes.');
 const GUESSES_PER_ACCOUNT = { name: 'invite-account', most: 10, window: HOUR, message };
 const GUESSES_PER_ADDRESS = { name: 'invite-address', most: 100, window: HOUR, message };
 
@@ -22,7 +23,7 @@ export async function prepareInviteCode(transaction, { companyId, target, code }
     fetchRow(inviteRef, transaction),
     fetchRow(codeRef(code), transaction),
   ]);
-  if (taken && current?.code !== code) throw new Refusal('That did not go through. Try again.');
+  if (taken && current?.code !== code) throw new Refusal(t('That did not go through. Try again.'));
 
   return () => {
     if (current?.code === code) return false;
@@ -51,7 +52,7 @@ export async function lookUpInviteCode({ code, uid, address }, isUsable) {
   });
   if (invite) return invite;
 
-  throw new Refusal('That invite code does not work. Check it, or ask for the current one.', {
+  throw new Refusal(t('That invite code does not work. Check it, or ask for the current one.'), {
     code: 'not-found',
     field: 'inviteCode',
   });

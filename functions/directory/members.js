@@ -1,7 +1,7 @@
 import { CONTACT_KINDS } from '@muster/domain/directory/contact';
 import { LIMITS } from '@muster/domain/limits';
 import { Refusal } from '@muster/domain/refusal';
-import { formatCount } from '@muster/domain/text';
+import { t } from '@muster/domain/words';
 import {
   fetchCount,
   fetchRow,
@@ -29,7 +29,7 @@ export const fetchMember = (company, memberId, transaction) =>
 export async function fetchActiveMembers(company, ids, { field, transaction } = {}) {
   const members = await fetchRowsById(company.collection('members'), ids, transaction);
   if (members.every((member) => member?.active)) return members;
-  throw new Refusal('Someone you chose is no longer in the company.', { field });
+  throw new Refusal(t('Someone you chose is no longer in the company.'), { field });
 }
 
 /** A member's managers as rows, nearest first. */
@@ -67,7 +67,9 @@ export async function fetchContactHolders(company, contacts, transaction) {
 
 export async function checkRoomForOneMore(company) {
   if ((await fetchCount(activeMembersOf(company))) < LIMITS.companyMembers) return;
-  throw new Refusal(`This company has reached ${formatCount(LIMITS.companyMembers)} members.`);
+  throw new Refusal(
+    t('This company has reached {most, number} members.', { most: LIMITS.companyMembers }),
+  );
 }
 
 export const directReportsOf = (company, managerId) =>
@@ -79,6 +81,9 @@ export const fetchDirectReports = (company, managerId, transaction) =>
 export function checkMovedCount(count) {
   if (count <= LIMITS.movedAtOnce) return;
   throw new Refusal(
-    `This would move ${formatCount(count)} people, and one change can move ${formatCount(LIMITS.movedAtOnce)}. Move some of them first.`,
+    t(
+      'This would move {count, number} people, and one change can move {most, number}. Move some of them first.',
+      { count, most: LIMITS.movedAtOnce },
+    ),
   );
 }

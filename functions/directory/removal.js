@@ -1,5 +1,6 @@
 import { canRunCompany } from '@muster/domain/directory/records';
 import { Refusal } from '@muster/domain/refusal';
+import { msg, t } from '@muster/domain/words';
 import { detachAccount } from './accounts.js';
 import { prepareFreshCode } from './inviteCodes.js';
 import { chainRef } from './chains.js';
@@ -18,7 +19,7 @@ export async function isLastAdmin(company, member, transaction) {
 }
 
 export const lastAdminRefusal = (field) =>
-  new Refusal('A company needs an admin. First make someone who has signed in an admin.', {
+  new Refusal(t('A company needs an admin. First make someone who has signed in an admin.'), {
     field,
   });
 
@@ -52,7 +53,7 @@ export async function finishRemoval({ companyId, memberId }) {
 export async function endMembership(company, memberId, { remover, heirIds = {} } = {}) {
   await inTransaction(async (transaction) => {
     const member = await fetchMember(company, memberId, transaction);
-    if (!member) throw new Refusal('That person is not in the company.', { code: 'not-found' });
+    if (!member) throw new Refusal(t('That person is not in the company.'), { code: 'not-found' });
     if (!member.active) return;
 
     await checkNoImportRuns(company, transaction);
@@ -69,9 +70,12 @@ export async function endMembership(company, memberId, { remover, heirIds = {} }
     passReports();
     retire(transaction, company, memberId, { heirIds });
     if (isClosing) transaction.update(company, { closedAt: serverTime() });
-    const summary = remover
-      ? `Removed ${member.name}${heirs && ` (${heirs})`}`
-      : 'Left the company';
+    const { name } = member;
+    const removal =
+      heirs.length > 0
+        ? msg('Removed {name} ({heirs})', { name, heirs })
+        : msg('Removed {name}', { name });
+    const summary = remover ? removal : msg('Left the company');
     audit(transaction, company, remover ?? member, summary);
   });
   await finishRemoval({ companyId: company.id, memberId });

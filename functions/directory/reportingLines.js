@@ -1,5 +1,6 @@
 import { groupBy } from '@muster/domain/groupBy';
 import { Refusal } from '@muster/domain/refusal';
+import { t } from '@muster/domain/words';
 import { addToChains, fetchIdsUnder, removeFromChains } from './chains.js';
 import {
   fetchActiveMembers,
@@ -20,7 +21,10 @@ export async function prepareNewManager({ company, transaction }, members, manag
   const looping = members.find((member) => managers.some(({ id }) => id === member.id));
   if (looping) {
     throw new Refusal(
-      `${looping.name} cannot report to ${managers[0].name}: the managers would form a loop.`,
+      t('{name} cannot report to {manager}: the managers would form a loop.', {
+        name: looping.name,
+        manager: managers[0].name,
+      }),
       { field },
     );
   }

@@ -1,3 +1,5 @@
+import { inEnglish } from '@muster/domain/words';
+
 export default {
   companies: {
     file: 'company',
@@ -38,5 +40,10 @@ export default {
     ],
   },
   departments: { fields: ['name', 'parentId', 'order', 'deleted'] },
-  auditLog: { file: 'audit-log', fields: ['at', 'actorId', 'actorName', 'summary'] },
+  auditLog: {
+    file: 'audit-log',
+    fields: ['at', 'actorId', 'actorName', 'summary'],
+    fetchDerived: (company, entries) =>
+      entries.map(({ summary }) => ({ summary: inEnglish(summary) })),
+  },
 };

@@ -1,9 +1,9 @@
 // A date is `YYYY-MM-DD` and a clock time `HH:mm`. Both sort as text, and belong to no time zone.
 // Zones go through @internationalized/date, which needs only the parts of Intl that Hermes has.
 import { fromAbsolute, getDayOfWeek, parseDate, parseDateTime } from '@internationalized/date';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
+
 import { remembered } from './remembered.js';
+import { msg, say } from './words.js';
 
 const wallClock = (time, timeZone) => fromAbsolute(Math.floor(time), timeZone).toString();
 
@@ -44,10 +44,22 @@ export const monthsBetween = (first, last) =>
 export const isWorkingDay = (date, { workdays, holidays }) =>
   workdays.includes(weekdayOf(date)) && !holidays.includes(date);
 
-export const formatDate = (date, pattern = 'd MMM yyyy') => format(parseISO(date), pattern);
+/** `style` is one of the date formats in words.js. */
+export const dateWords = (date, style = 'yMMMd') => ({
+  id: `{date, date, ${style}}`,
+  values: { date },
+});
 
-export function formatDates(first, last) {
-  if (first === last) return formatDate(first);
+export const formatDate = (date, style) => say(dateWords(date, style));
+
+export const formatTime = (clock) =>
+  say({ id: '{time, time, clock}', values: { time: `2000-01-01T${clock}:00Z` } });
+
+export function datesWords(first, last) {
+  if (first === last) return dateWords(first);
   const isSameYear = first.slice(0, 4) === last.slice(0, 4);
-  return `${isSameYear ? formatDate(first, 'd MMM') : formatDate(first)} to ${formatDate(last)}`;
+  return msg('{start} to {end}', {
+    start: dateWords(first, isSameYear ? 'MMMd' : 'yMMMd'),
+    end: dateWords(last),
+  });
 }

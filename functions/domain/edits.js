@@ -2,6 +2,7 @@
 import isEqual from 'fast-deep-equal';
 import { Refusal } from './refusal.js';
 import { excerpt } from './text.js';
+import { t } from './words.js';
 
 const CLASH = 'aborted';
 const QUOTED_LENGTH = 120;
@@ -53,11 +54,12 @@ export function resolveEdit(stored, { changes, seen = {} }) {
   const value = stored[field];
   const isReadable =
     value && typeof value !== 'object' && field in changes && !/(Id|At)$/.test(field);
-  const outcome = isReadable ? ` to “${excerpt(String(value), QUOTED_LENGTH)}”` : '';
-  throw new Refusal(`This was changed elsewhere${outcome}. Send yours again to replace that.`, {
-    code: CLASH,
-    field,
-  });
+  const message = isReadable
+    ? t('This was changed elsewhere to “{value}”. Send yours again to replace that.', {
+        value: excerpt(String(value), QUOTED_LENGTH),
+      })
+    : t('This was changed elsewhere. Send yours again to replace that.');
+  throw new Refusal(message, { code: CLASH, field });
 }
 
 /** What an edit has `seen` after `error`. Once the person is told of a clash, it stops them no more. */

@@ -4,6 +4,8 @@ import Joi from 'joi';
 import { isCurrency } from './currencies.js';
 import { INVITE_CODE_LENGTH, INVITE_CODE_PATTERN } from './inviteCode.js';
 import { parseAmount } from './money.js';
+import { advice } from './validationOptions.js';
+import { msg, say, t } from './words.js';
 
 export const dateField = Joi.string()
   .pattern(/^2\d{3}-\d\d-\d\d$/)
@@ -18,7 +20,7 @@ export const clockField = Joi.string().pattern(/^([01]\d|2[0-3]):[0-5]\d$/);
 
 export const timeField = Joi.number().min(0).max(Date.UTC(3000, 0));
 
-const NO_CURRENCY = 'That is no currency’s code. Use one such as USD or EUR.';
+const NO_CURRENCY = msg('That is no currency’s code. Use one such as USD or EUR.');
 
 const capitals = Joi.string().trim().uppercase().label('Currency');
 
@@ -26,12 +28,12 @@ const capitals = Joi.string().trim().uppercase().label('Currency');
 export const currencyCodeField = capitals.pattern(/^[A-Z]{3}$/);
 
 export const currencyField = capitals.custom((code, { message }) =>
-  isCurrency(code) ? code : message(NO_CURRENCY),
+  isCurrency(code) ? code : message(say(NO_CURRENCY)),
 );
 
 /** A date that has come, by the `today` of the form's context. The server checks that itself. */
 export const pastDateField = dateField.custom((date, { prefs, message }) =>
-  date > prefs.context?.today ? message('That date is still to come.') : date,
+  date > prefs.context?.today ? message(t('That date is still to come.')) : date,
 );
 
 /**
@@ -73,5 +75,11 @@ export const inviteCodeField = Joi.string()
   .replace(/[\s-]/g, '')
   .uppercase()
   .pattern(INVITE_CODE_PATTERN)
-  .message(`An invite code has ${INVITE_CODE_LENGTH} letters and digits, with no 0, O, 1 or I.`)
+  .message(
+    advice(
+      msg('An invite code has {count} letters and digits, with no 0, O, 1 or I.', {
+        count: INVITE_CODE_LENGTH,
+      }),
+    ),
+  )
   .label('Invite code');

@@ -1,4 +1,5 @@
 import { Refusal } from './refusal.js';
+import { t } from './words.js';
 
 /** The database's format. A release that changes a stored shape, or a call's input, raises it. */
 export const FORMAT = 2;
@@ -14,8 +15,8 @@ export const writeIdIn = (stamp) => stamp?.split(':').at(-1);
 export const formatRefusal = (isAppOlder) =>
   new Refusal(
     isAppOlder
-      ? 'Update Muster to go on.'
-      : 'Your company’s server has yet to be updated for this version of Muster.',
+      ? t('Update Muster to go on.')
+      : t('Your company’s server has yet to be updated for this version of Muster.'),
     { code: OTHER_FORMAT },
   );
 

@@ -1,6 +1,8 @@
 import { hasMinorUnit, isMarkOf, CURRENCY_CODES } from './currencies.js';
 import { LIMITS } from './limits.js';
 import { Refusal } from './refusal.js';
+import { remembered } from './remembered.js';
+import { currentLocale, t } from './words.js';
 
 // A mark starts with a letter or a currency sign. A full stop is part of it only after a letter: "Rs.50".
 const MARK = String.raw`(?:\p{L}\/?\.?|\p{Sc})(?:\s?(?:\p{L}\.?|\p{Sc}))*`;
@@ -27,7 +29,11 @@ export const typedAmount = (amount, locale) =>
   amount.toFixed(Number.isInteger(amount) ? 0 : 2).replace('.', decimalMarkOf(locale));
 
 const unclear = (locale) =>
-  refuse(`That is not a clear amount. Write it like ${typedAmount(1234.5, locale)}.`);
+  refuse(
+    t('That is not a clear amount. Write it like {example}.', {
+      example: typedAmount(1234.5, locale),
+    }),
+  );
 
 // A lone letter is more often a short way to write thousands or millions.
 const isAnyMark = (mark) =>
@@ -40,7 +46,9 @@ function withoutMarks(text, locale, currency) {
     if (!mark || (currency && isMarkOf(mark, currency))) continue;
     if (!isAnyMark(mark)) throw unclear(locale);
     if (currency)
-      throw refuse(`“${mark}” is another currency. This amount must be in ${currency}.`);
+      throw refuse(
+        t('“{mark}” is another currency. This amount must be in {currency}.', { mark, currency }),
+      );
   }
   return number;
 }
@@ -51,8 +59,8 @@ function withoutMarks(text, locale, currency) {
  */
 export function parseAmount(text, locale, currency) {
   const plain = withoutMarks(withLatinDigits(text).trim(), locale, currency);
-  if (plain === '') throw refuse('Enter an amount.');
-  if (/^[-−(]/.test(plain)) throw refuse('The amount must be greater than 0.');
+  if (plain === '') throw refuse(t('Enter an amount.'));
+  if (/^[-−(]/.test(plain)) throw refuse(t('The amount must be greater than 0.'));
 
   const [typedWhole, fraction = '', ...rest] = plain.split(decimalMarkOf(locale));
   const whole = typedWhole.replace(/[.,٬'’\s]/g, '_');
@@ -63,26 +71,23 @@ export function parseAmount(text, locale, currency) {
   ) {
     throw unclear(locale);
   }
-  if (fraction.length > 2) throw refuse('An amount can have 2 decimals at most.');
+  if (fraction.length > 2) throw refuse(t('An amount can have 2 decimals at most.'));
 
   const amount = Number(`0${whole.replaceAll('_', '')}.${fraction}`);
   if (!hasMinorUnit(currency) && !Number.isInteger(amount))
-    throw refuse(`An amount in ${currency} has no decimals.`);
-  if (amount === 0) throw refuse('The amount must be greater than 0.');
-  if (amount >= LIMITS.amount) throw refuse('That amount is too large.');
+    throw refuse(t('An amount in {currency} has no decimals.', { currency }));
+  if (amount === 0) throw refuse(t('The amount must be greater than 0.'));
+  if (amount >= LIMITS.amount) throw refuse(t('That amount is too large.'));
   return amount;
 }
 
 export const toCents = (amount) => Math.round(amount * 100);
 
-const formatters = new Map();
+const moneyFormat = remembered(
+  (locale, currency) =>
+    new Intl.NumberFormat(locale, { style: 'currency', currency, maximumFractionDigits: 3 }),
+);
 
 export function formatMoney(amount, currency) {
-  if (!formatters.has(currency)) {
-    formatters.set(
-      currency,
-      new Intl.NumberFormat(undefined, { style: 'currency', currency, maximumFractionDigits: 3 }),
-    );
-  }
-  return formatters.get(currency).format(amount);
+  return moneyFormat(currentLocale(), currency).format(amount);
 }

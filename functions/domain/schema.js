@@ -1,7 +1,7 @@
 import Joi from 'joi';
 import { LIMITS } from './limits.js';
 import { Refusal } from './refusal.js';
-import { VALIDATION_OPTIONS } from './validationOptions.js';
+import { inPlainWords, VALIDATION_OPTIONS } from './validationOptions.js';
 
 /** A document id. It can hold no slash, so it cannot reach outside its collection. */
 export const idField = Joi.string().pattern(/^[A-Za-z0-9][\w-]{0,199}$/);
@@ -24,7 +24,7 @@ export const noInput = Joi.object({});
 
 /** Returns the cleaned value, or throws a Refusal that names the first bad field. */
 export function validate(schema, input) {
-  const { value, error } = schema.validate(input, VALIDATION_OPTIONS);
+  const { value, error } = inPlainWords(schema).validate(input, VALIDATION_OPTIONS);
   if (!error) return value;
 
   const [{ message, path }] = error.details;

@@ -1,5 +1,6 @@
 // Leave and trips span `{ startDate, startHalf, endDate, endHalf }`, where a half is 'am' or 'pm'.
-import { addDays, endOfMonth, formatDates, instantOf } from './calendar.js';
+import { addDays, datesWords, endOfMonth, instantOf } from './calendar.js';
+import { msg, say, t } from './words.js';
 
 const firstHalfOf = ({ startDate, startHalf = 'am' }) => `${startDate} ${startHalf}`;
 const lastHalfOf = ({ endDate, endHalf = 'pm' }) => `${endDate} ${endHalf}`;
@@ -25,17 +26,24 @@ export const instantsOf = ({ startDate, startHalf, endDate, endHalf }, timeZone)
       : instantOf(addDays(endDate, 1), '00:00', timeZone),
 });
 
-export function formatSpan({ startDate, startHalf, endDate, endHalf }) {
-  const halves = [startHalf === 'pm' && 'from midday', endHalf === 'am' && 'until midday'];
-  return [formatDates(startDate, endDate), ...halves].filter(Boolean).join(', ');
+export function spanWords({ startDate, startHalf, endDate, endHalf }) {
+  const dates = datesWords(startDate, endDate);
+  if (startHalf !== 'pm') return endHalf === 'am' ? msg('{dates}, until midday', { dates }) : dates;
+  return endHalf === 'am'
+    ? msg('{dates}, from midday, until midday', { dates })
+    : msg('{dates}, from midday', { dates });
 }
+
+export const formatSpan = (span) => say(spanWords(span));
 
 /** Why the `part` of a span cannot be given back, or null if it can. */
 export function obstacleToShortening(span, part) {
   if (firstHalfOf(part) < firstHalfOf(span) || lastHalfOf(part) > lastHalfOf(span))
-    return `Only days within ${formatSpan(span)} can be given back.`;
+    return t('Only days within {dates} can be given back.', { dates: formatSpan(span) });
   if (firstHalfOf(part) > firstHalfOf(span) && lastHalfOf(part) < lastHalfOf(span))
-    return 'Give back the first days or the last. For a day between, give back all from there on, and ask for the rest again.';
+    return t(
+      'Give back the first days or the last. For a day between, give back all from there on, and ask for the rest again.',
+    );
   return null;
 }
 

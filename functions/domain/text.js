@@ -1,3 +1,5 @@
+import { currentLocale, msg, say } from './words.js';
+
 // Letters that Unicode does not split into a base letter and an accent.
 const PLAIN_LETTERS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', đ: 'd', ð: 'd', ł: 'l', ı: 'i', ς: 'σ' };
 
@@ -22,7 +24,17 @@ export function excerpt(text, length) {
   return `${characters.slice(0, length - 1).join('')}…`;
 }
 
-export const formatCount = (count) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+export const formatCount = (count) => say({ id: '{count, number}', values: { count } });
 
-export const plural = (count, one, many = `${one}s`) =>
-  `${formatCount(count)} ${count === 1 ? one : many}`;
+/** Words for "a, b and c". Hermes has no `Intl.ListFormat`, and Spanish picks its "and" by the sound after it. */
+export function listOf(texts) {
+  const last = texts.at(-1) ?? '';
+  if (texts.length < 2) return last;
+  const [sound = ''] = fold(last).replace(/^h(?!i[ae])/, '');
+  return msg('{others} and {last}', { others: texts.slice(0, -1), last, sound });
+}
+
+export const formatList = (texts) => say(listOf(texts));
+
+/** A function that orders texts as the language does. */
+export const textOrder = (options) => new Intl.Collator(currentLocale(), options).compare;

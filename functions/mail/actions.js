@@ -1,6 +1,7 @@
 import { noInput } from '@muster/domain/schema';
 import { linkMailboxSchema } from '@muster/domain/mail/schemas';
 import { HOUR } from '@muster/domain/time';
+import { msg } from '@muster/domain/words';
 import { action } from '../platform/callable.js';
 import { fetchRow, inTransaction } from '../platform/database.js';
 import { checkLimit } from '../platform/rateLimit.js';
@@ -8,8 +9,8 @@ import { linkMailboxOf, mailAccountRef, unlinkMailboxOf } from './accounts.js';
 import { syncAccount } from './sync.js';
 
 // Without these, Muster would guess passwords, or hammer a server, for anyone who asked.
-const LINKS = { name: 'mailLinks', most: 15, window: HOUR, message: 'Too many tries.' };
-const SYNCS = { name: 'mailSyncs', most: 120, window: HOUR, message: 'Too many syncs.' };
+const LINKS = { name: 'mailLinks', most: 15, window: HOUR, message: msg('Too many tries.') };
+const SYNCS = { name: 'mailSyncs', most: 120, window: HOUR, message: msg('Too many syncs.') };
 
 const spend = (limit, uid) =>
   inTransaction(async (transaction) => {

@@ -1,5 +1,6 @@
 import { MAIL_PROBLEMS } from '@muster/domain/mail/problems';
 import { HOUR } from '@muster/domain/time';
+import { msg } from '@muster/domain/words';
 import { notify } from '../notifications/notify.js';
 import { settleNotices, withdrawNotices } from '../notifications/settle.js';
 
@@ -33,7 +34,7 @@ function deservesPush(item, { listed, lastSyncAt }) {
 /** Tells of the `items` that have become important since `account` was last synced. */
 export function remindOfNew(writer, company, account, items) {
   for (const item of items.filter((each) => deservesPush(each, account))) {
-    const title = `Important mail from ${item.fromName || item.from}`;
+    const title = msg('Important mail from {name}', { name: item.fromName || item.from });
     tell(writer, company, account, { key: item.id, title, body: item.subject });
   }
 }
@@ -45,7 +46,7 @@ export function tellIfStopped(writer, company, before, failure) {
   if (hasStopped(before) || !hasStopped({ ...before, ...failure })) return;
   tell(writer, company, before, {
     key: `stopped/${before.lastSyncAt}`,
-    title: 'Mail reminders have stopped',
+    title: msg('Mail reminders have stopped'),
     body: MAIL_PROBLEMS[failure.problem].message,
     asksToAct: true,
   });

@@ -1,5 +1,6 @@
 import { describeMedia } from '@muster/domain/media/reference';
 import { Refusal } from '@muster/domain/refusal';
+import { t } from '@muster/domain/words';
 import { database, fetchRow, fetchRows } from '../platform/database.js';
 
 /**
@@ -15,7 +16,7 @@ export async function fetchMedia(company, url, parentRef) {
 
   const bytes = Buffer.concat(chunks.sort((a, b) => a.id - b.id).map((chunk) => chunk.bytes));
   if (bytes.length !== size)
-    throw new Refusal('That attachment is no longer available.', { code: 'not-found' });
+    throw new Refusal(t('That attachment is no longer available.'), { code: 'not-found' });
   return { bytes, mimeType };
 }
 

@@ -1,6 +1,7 @@
 import { LIMITS } from '@muster/domain/limits';
 import { chunk } from '@muster/domain/lists';
 import { withDefaults } from '@muster/domain/notifications/settings';
+import { t } from '@muster/domain/words';
 import { linkTo } from '../delivery/links.js';
 import { Mailer } from '../delivery/mailer.js';
 import { fetchReach } from '../directory/reach.js';
@@ -8,8 +9,6 @@ import { fetchRowsById } from '../platform/database.js';
 import { optionalSetting } from '../platform/settings.js';
 import { fetchDevices } from './devices.js';
 import { fetchBelowMembers } from './memberRows.js';
-
-const WAITING = 'Something is waiting in Muster';
 
 /** With no gateway, a registered phone gets no push either. */
 export async function withoutPush(company, memberIds) {
@@ -40,10 +39,10 @@ export async function fetchMailReaders(company, memberIds) {
 
 /** Mails `entries`, each `{ title, body, path }`. An address that an admin typed learns none of them. */
 export function mailEntries({ address, isTrusted }, { subject, entries, footer }) {
-  const shown = isTrusted ? entries : [{ title: `${WAITING}.`, path: '/' }];
+  const shown = isTrusted ? entries : [{ title: t('Something is waiting in Muster.'), path: '/' }];
   const paragraphs = shown.map(({ title, body, path }) =>
     [title, body, linkTo(path)].filter(Boolean).join('\n'),
   );
   const text = [...new Set(paragraphs), isTrusted && footer].filter(Boolean).join('\n\n');
-  return Mailer.send(address, isTrusted ? subject : WAITING, text);
+  return Mailer.send(address, isTrusted ? subject : t('Something is waiting in Muster'), text);
 }

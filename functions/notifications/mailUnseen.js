@@ -1,11 +1,12 @@
 // A member's queue holds ids and no text, and has a job for as long as it holds anything.
 import { UNSEEN_MAIL } from '@muster/domain/notifications/kinds';
 import { quietEndsAt, wordingFor } from '@muster/domain/notifications/settings';
-import { plural } from '@muster/domain/text';
 import { HOUR, MINUTE } from '@muster/domain/time';
+import { t } from '@muster/domain/words';
 import pLimit from 'p-limit';
 import { companyRef, fetchRow, inTransaction, stored } from '../platform/database.js';
 import { scheduleJob } from '../platform/jobs.js';
+import { inLocale } from '../platform/languages.js';
 import { logFailure } from '../platform/log.js';
 import { fetchMailReaders, mailEntries, withoutPush } from './mailReaders.js';
 import { describeUnseen } from './unseen.js';
@@ -56,9 +57,12 @@ async function mailItems(company, reader, items, now) {
   if (entries.length === 0) return false;
 
   await mailEntries(reader, {
-    subject: `${plural(entries.length, 'thing')} that you have not seen in Muster`,
+    subject: t(
+      '{count, plural, one {# thing that you have not seen in Muster} other {# things that you have not seen in Muster}}',
+      { count: entries.length },
+    ),
     entries,
-    footer: 'Open Muster to answer. You can turn these mails off under Me → Notifications.',
+    footer: t('Open Muster to answer. You can turn these mails off under Me → Notifications.'),
   });
   return true;
 }
@@ -81,7 +85,9 @@ export async function mailUnseen({ companyId, memberId, now }) {
 
   try {
     const due = queue.items.filter(({ at }) => at <= now - UNSEEN_FOR);
-    const isMailed = await mailItems(company, reader, due, now);
+    const isMailed = await inLocale(reader.settings.locale, () =>
+      mailItems(company, reader, due, now),
+    );
     return keep(now - UNSEEN_FOR, isMailed ? now + HOUR : 0);
   } catch (error) {
     // A job that failed for good would leave the queue with none.

@@ -1,9 +1,11 @@
 import { wordingFor } from '@muster/domain/notifications/settings';
 import { MINUTE, SECOND } from '@muster/domain/time';
+import { t } from '@muster/domain/words';
 import pLimit from 'p-limit';
 import { companyRef, inBatch } from '../platform/database.js';
 import { digest } from '../platform/digest.js';
 import { scheduleJob } from '../platform/jobs.js';
+import { inLocale } from '../platform/languages.js';
 import { logFailure } from '../platform/log.js';
 import { fetchMailReaders, mailEntries } from './mailReaders.js';
 import { fetchBelowMembers, onlyReaders } from './memberRows.js';
@@ -25,9 +27,11 @@ async function mailNotice(reader, notice, now) {
   const wording = notice && !notice.readAt && wordingFor(notice, reader.settings, now);
   if (!wording) return;
   await mailEntries(reader, {
-    subject: reader.settings.hidePreviews ? `${wording.body} in Muster` : wording.title,
+    subject: reader.settings.hidePreviews
+      ? t('{subject} in Muster', { subject: wording.body })
+      : wording.title,
     entries: [{ ...wording, path: reader.settings.hidePreviews ? '/' : notice.path }],
-    footer: 'Open Muster to answer. A reply to this mail reaches nobody.',
+    footer: t('Open Muster to answer. A reply to this mail reaches nobody.'),
   });
 }
 
@@ -43,7 +47,7 @@ export async function mailUrgent({ companyId, memberIds, noticeId, messagePath, 
   const missedIds = new Set(readerIds);
   await pLimit(MAILS_AT_ONCE).map(readers, async (reader, index) => {
     if (round.aborted) return;
-    await mailNotice(reader, notices[index], now).then(
+    await inLocale(reader.settings.locale, () => mailNotice(reader, notices[index], now)).then(
       () => missedIds.delete(reader.id),
       (error) => logFailure('An urgent mail failed', { error, companyId, memberId: reader.id }),
     );

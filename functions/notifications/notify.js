@@ -6,6 +6,8 @@ import { digest } from '../platform/digest.js';
 
 const KEPT_FOR = 365 * DAY;
 
+const shortened = (words, length) => (typeof words === 'string' ? excerpt(words, length) : words);
+
 export const broadcastRef = (company, key) => company.collection('broadcasts').doc(digest(key));
 
 export const noticeRef = (company, memberId, key) =>
@@ -26,8 +28,8 @@ export function notify(writer, { companyId, key, title, body = '', ...notice }) 
       topic: itemOf(notice.path),
       asksToAct: false,
       ...notice,
-      title: excerpt(title, 120),
-      body: isUrgent(notice.kind) ? body : excerpt(body, 240),
+      title: shortened(title, 120),
+      body: isUrgent(notice.kind) ? body : shortened(body, 240),
       createdAt: serverTime(),
       expiresAt: Date.now() + KEPT_FOR,
     }),

@@ -9,6 +9,7 @@ import { Notifier } from '../delivery/notifier.js';
 import { companyRef, inBatch } from '../platform/database.js';
 import { digest } from '../platform/digest.js';
 import { scheduleJob } from '../platform/jobs.js';
+import { inLocale } from '../platform/languages.js';
 import { logFailure } from '../platform/log.js';
 import { fetchUnread } from './badge.js';
 import { fetchDevices, forgetDevices } from './devices.js';
@@ -18,6 +19,7 @@ import { addressOf, mannerOf } from './pushManner.js';
 const GROUPS_AT_ONCE = 3;
 const MOST_RETRIES = 8;
 const BODY_LENGTH = 240;
+const TITLE_LENGTH = 120;
 // Counting a badge takes about 10 reads, which would hold up a push to thousands.
 const MOST_BADGES = 50;
 // A message's trigger ends after a minute, and its retry would begin with the same members again.
@@ -34,16 +36,25 @@ async function pushToGroup(company, memberIds, notification, { now, countsBadges
 
   return Promise.all(
     memberIds
-      .map((memberId, index) => [memberId, wordingFor(notification, settings[index], now)])
+      .map((memberId, index) => [
+        memberId,
+        inLocale(settings[index]?.locale, () => wordingFor(notification, settings[index], now)),
+      ])
       .filter(([, wording]) => wording)
       .map(async ([memberId, { title, body }]) => {
         const devices = devicesOf(memberId);
         const isCounted = countsBadges && devices.length > 0;
-        const answer = await Notifier.send(memberId, title, excerpt(body, BODY_LENGTH), data, {
-          devices: devices.map((device) => addressOf(device, notification)),
-          id: digest(company.id, id, memberId),
-          ...mannerOf(notification, isCounted ? await fetchUnread(company, memberId) : null),
-        });
+        const answer = await Notifier.send(
+          memberId,
+          excerpt(title, TITLE_LENGTH),
+          excerpt(body, BODY_LENGTH),
+          data,
+          {
+            devices: devices.map((device) => addressOf(device, notification)),
+            id: digest(company.id, id, memberId),
+            ...mannerOf(notification, isCounted ? await fetchUnread(company, memberId) : null),
+          },
+        );
         await forgetDevices(devices.filter(({ token }) => answer.goneTokens?.includes(token)));
         return { memberId, isOutage: answer.isOutage };
       }),

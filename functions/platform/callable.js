@@ -2,14 +2,16 @@ import { FORMAT, formatRefusal } from '@muster/domain/format';
 import { Refusal } from '@muster/domain/refusal';
 import { hasRole } from '@muster/domain/roles';
 import { validate } from '@muster/domain/schema';
+import { msg, t } from '@muster/domain/words';
 import { HttpsError, onCall } from 'firebase-functions/https';
 import { companyRef, fetchRow } from './database.js';
+import { inLocale } from './languages.js';
 import { logFailure } from './log.js';
 import './options.js';
 
 const ROLE_REFUSALS = {
-  manager: 'Only managers and admins can do this.',
-  admin: 'Only admins can do this.',
+  manager: msg('Only managers and admins can do this.'),
+  admin: msg('Only admins can do this.'),
 };
 
 export const denied = (message, field) =>
@@ -21,7 +23,7 @@ const addressOf = (request) =>
 
 async function identify(auth, who) {
   if (who === 'anyone') return { uid: auth?.uid ?? null };
-  if (!auth) throw new Refusal('Sign in first.', { code: 'unauthenticated' });
+  if (!auth) throw new Refusal(t('Sign in first.'), { code: 'unauthenticated' });
   if (who === 'account') return { uid: auth.uid };
 
   // A token outlives removal and demotion, so the member document has the last word.
@@ -29,7 +31,7 @@ async function identify(auth, who) {
   const company = companyId && companyRef(companyId);
   const caller = company && (await fetchRow(company.collection('members').doc(memberId)));
   if (!caller?.active || caller.userId !== auth.uid) {
-    throw denied('You are not a member of this company.');
+    throw denied(t('You are not a member of this company.'));
   }
   if (!hasRole(caller, who)) throw denied(ROLE_REFUSALS[who]);
   return { uid: auth.uid, caller, company };
@@ -45,7 +47,7 @@ export const action = ({ who = 'employee', schema }, run) => ({ who, schema, run
 async function perform(name, chosen, { format, input }, request) {
   try {
     if (format !== FORMAT) throw formatRefusal(!(format > FORMAT));
-    if (!chosen) throw new Refusal('The server cannot do this yet.', { code: 'unimplemented' });
+    if (!chosen) throw new Refusal(t('The server cannot do this yet.'), { code: 'unimplemented' });
     const identity = await identify(request.auth, chosen.who);
     const address = addressOf(request.rawRequest);
     return await chosen.run({ ...identity, address, input: validate(chosen.schema, input ?? {}) });
@@ -65,19 +67,19 @@ async function perform(name, chosen, { format, input }, request) {
 /** A Cloud Function for a single action. */
 export const callable = (name, only, options = {}) =>
   onCall(options, (request) => {
-    const { format, ...input } = request.data ?? {};
-    return perform(name, only, { format, input }, request);
+    const { format, locale, ...input } = request.data ?? {};
+    return inLocale(locale, () => perform(name, only, { format, input }, request));
   });
 
 /**
- * One Cloud Function for all of an area's actions, called with `{ format, action, input }`.
+ * One Cloud Function for all of an area's actions, called with `{ format, locale, action, input }`.
  * They share warm instances, so a rarely used action meets no cold start of its own.
  */
 export function areaCallable(actions, options = {}) {
   const byName = new Map(Object.entries(actions));
   const cloudFunction = onCall(options, (request) => {
-    const { action: name, ...call } = request.data ?? {};
-    return perform(name, byName.get(name), call, request);
+    const { action: name, locale, ...call } = request.data ?? {};
+    return inLocale(locale, () => perform(name, byName.get(name), call, request));
   });
   return Object.assign(cloudFunction, { actions });
 }

@@ -1,8 +1,22 @@
 import { Refusal } from '@muster/domain/refusal';
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { HOUR, MINUTE, SECOND } from '@muster/domain/time';
+import { t } from '@muster/domain/words';
 import { FieldValue } from 'firebase-admin/firestore';
 import { database, fetchRow, stored } from './database.js';
 import { digest } from './digest.js';
+
+/** In the largest unit that fits. */
+export function formatDuration(length, round = Math.round) {
+  if (length < MINUTE)
+    return t('{count, plural, one {# second} other {# seconds}}', {
+      count: round(length / SECOND),
+    });
+  if (length < HOUR)
+    return t('{count, plural, one {# minute} other {# minutes}}', {
+      count: round(length / MINUTE),
+    });
+  return t('{count, plural, one {# hour} other {# hours}}', { count: round(length / HOUR) });
+}
 
 const counterRef = (limit, subject) =>
   database()
@@ -22,9 +36,11 @@ export async function checkLimit(transaction, limit, subject) {
     saved?.expiresAt > now ? saved : { uses: 0, expiresAt: now + limit.window };
 
   if (uses >= limit.most) {
-    const wait = formatDistanceStrict(expiresAt, now, { roundingMethod: 'ceil' });
+    const wait = formatDuration(expiresAt - now, Math.ceil);
     const message = limit.messageSince?.(expiresAt - limit.window) ?? limit.message;
-    throw new Refusal(`${message} Try again in ${wait}.`, { code: 'resource-exhausted' });
+    throw new Refusal(t('{message} Try again in {wait}.', { message, wait }), {
+      code: 'resource-exhausted',
+    });
   }
   return () => transaction.set(ref, stored({ uses: uses + 1, expiresAt }));
 }

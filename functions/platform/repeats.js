@@ -1,4 +1,5 @@
 import { Refusal } from '@muster/domain/refusal';
+import { t } from '@muster/domain/words';
 import { digest } from './digest.js';
 
 /** Goes into a record that an action creates under the app's id, to tell later what was asked for. */
@@ -13,7 +14,7 @@ export const requestMark = ({ input, caller }) => ({
 export function isRepeat(existing, request) {
   if (!existing) return false;
   if (existing.requestDigest === requestMark(request).requestDigest) return true;
-  throw new Refusal('This was already saved with other details. Open a new form for another.', {
+  throw new Refusal(t('This was already saved with other details. Open a new form for another.'), {
     code: 'already-exists',
   });
 }

@@ -1,6 +1,7 @@
 import { Refusal } from '@muster/domain/refusal';
-import { formatPeriod } from '@muster/domain/reports/periods';
+import { periodWords } from '@muster/domain/reports/periods';
 import { markReportReadSchema } from '@muster/domain/reports/schemas';
+import { msg, t } from '@muster/domain/words';
 import { fetchMember } from '../directory/members.js';
 import { notifyNow } from '../notifications/notifyNow.js';
 import { withdrawNotices } from '../notifications/settle.js';
@@ -13,13 +14,23 @@ export async function announceReport(companyId, report, earlierRecipientId) {
     await withdrawNotices(companyRef(companyId), path, [earlierRecipientId]);
 
   const author = await fetchMember(companyRef(companyId), report.authorId);
+  const values = { name: author.name, type: report.type };
   await notifyNow({
     companyId,
     key: `report-${report.id}-${report.revision}`,
     memberIds: [report.recipientId],
     kind: 'reports',
-    title: `${author.name} ${report.revision > 1 ? 'updated' : 'sent'} a ${report.type} report`,
-    body: formatPeriod(report),
+    title:
+      report.revision > 1
+        ? msg(
+            '{type, select, daily {{name} updated a daily report} weekly {{name} updated a weekly report} other {{name} updated a monthly report}}',
+            values,
+          )
+        : msg(
+            '{type, select, daily {{name} sent a daily report} weekly {{name} sent a weekly report} other {{name} sent a monthly report}}',
+            values,
+          ),
+    body: periodWords(report),
     path,
   });
 }
@@ -28,9 +39,9 @@ export const markRead = action({ schema: markReportReadSchema }, ({ input, calle
   inTransaction(async (transaction) => {
     const ref = company.collection('reports').doc(input.reportId);
     const report = await fetchRow(ref, transaction);
-    if (report?.recipientId !== caller.id) throw denied('This report was not sent to you.');
+    if (report?.recipientId !== caller.id) throw denied(t('This report was not sent to you.'));
     if (report.revision !== input.revision)
-      throw new Refusal('This report has been updated since.');
+      throw new Refusal(t('This report has been updated since.'));
     if (report.readAt === null) transaction.update(ref, { readAt: serverTime() });
   }),
 );

@@ -4,6 +4,7 @@ import { workplaceOf } from '@muster/domain/directory/workplaces';
 import { datesBetween, instantOf } from '@muster/domain/calendar';
 import { shiftPeriod, spanOfPeriod } from '@muster/domain/reports/periods';
 import { periodSchema } from '@muster/domain/reports/schemas';
+import { say, t } from '@muster/domain/words';
 import { fetchFacts } from '../attendance/facts.js';
 import { declared } from '../platform/areas.js';
 import { action } from '../platform/callable.js';
@@ -33,15 +34,18 @@ export const draft = action(
         .where(timeField, '<', end);
       const rows = await fetchRows(inPeriod.orderBy(timeField).limit(MOST_DRAFTED + 1));
       const lines = rows.map(
-        (row, index) => `- ${index < MOST_DRAFTED ? lineOf(row) : 'and more'}`,
+        (row, index) => `- ${index < MOST_DRAFTED ? lineOf(row) : t('and more')}`,
       );
-      return rows.length > 0 && [`${heading}:`, ...lines].join('\n');
+      return rows.length > 0 && [say(heading), ...lines].join('\n');
     }
     const [minutes, ...lists] = await Promise.all([
       fetchMinutesWorked(company, caller, spanOfPeriod(period)),
       ...(await declared('achievements')).map(listOf),
     ]);
-    const parts = [...lists, minutes > 0 && `Worked ${formatMinutes(minutes)}.`];
+    const parts = [
+      ...lists,
+      minutes > 0 && t('Worked {duration}.', { duration: formatMinutes(minutes) }),
+    ];
     return { text: parts.filter(Boolean).join('\n\n') };
   },
 );

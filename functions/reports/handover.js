@@ -1,5 +1,6 @@
 import { groupBy } from '@muster/domain/groupBy';
-import { formatPeriod } from '@muster/domain/reports/periods';
+import { periodWords } from '@muster/domain/reports/periods';
+import { msg } from '@muster/domain/words';
 import { notifyNow } from '../notifications/notifyNow.js';
 import { fetchRows } from '../platform/database.js';
 
@@ -21,8 +22,11 @@ export async function returnUnreadReports(company, member) {
       key: `report-returned-${member.id}-${authorId}`,
       memberIds: [authorId],
       kind: 'reports',
-      title: 'Your report needs another recipient',
-      body: `${formatPeriod(latest)}. ${member.name} can no longer read it.`,
+      title: msg('Your report needs another recipient'),
+      body: msg('{period}. {name} can no longer read it.', {
+        period: periodWords(latest),
+        name: member.name,
+      }),
       path: `/reports/${latest.id}`,
     });
   }

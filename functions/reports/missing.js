@@ -2,11 +2,12 @@ import { accountOn } from '@muster/domain/attendance/account';
 import { datesBetween } from '@muster/domain/calendar';
 import {
   callsForReport,
-  formatPeriod,
+  periodWords,
   reportIdOf,
   spanOfPeriod,
 } from '@muster/domain/reports/periods';
 import { periodSchema } from '@muster/domain/reports/schemas';
+import { msg } from '@muster/domain/words';
 import { mapFacts } from '../attendance/facts.js';
 import { fetchDirectReports } from '../directory/members.js';
 import { sendReminder } from '../notifications/reminders.js';
@@ -41,8 +42,11 @@ export const remindMissing = action({ schema: periodSchema }, async (call) => {
     key: `report-reminder-${reportIdOf(caller.id, period)}`,
     memberIds,
     kind: 'reports',
-    title: `${caller.name} is waiting for your ${period.type} report`,
-    body: formatPeriod(period),
+    title: msg(
+      '{type, select, daily {{name} is waiting for your daily report} weekly {{name} is waiting for your weekly report} other {{name} is waiting for your monthly report}}',
+      { name: caller.name, type: period.type },
+    ),
+    body: periodWords(period),
     path: `/write-report?${new URLSearchParams(period)}`,
   });
   return { memberIds };

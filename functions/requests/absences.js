@@ -8,6 +8,7 @@ import { Refusal } from '@muster/domain/refusal';
 import { obstacleToShortening, shortenedBy } from '@muster/domain/spans';
 import { REQUEST_KINDS } from '@muster/domain/requests/kinds';
 import { timesOf } from '@muster/domain/requests/request';
+import { t } from '@muster/domain/words';
 import { publishAbsence, withdrawAbsence } from '../attendance/away.js';
 import { fetchMember } from '../directory/members.js';
 import { fetchRow, fetchRowsById, stored } from '../platform/database.js';
@@ -30,8 +31,21 @@ export async function prepareShortening(company, request, transaction) {
   const ref = company.collection('requests').doc(absenceId);
   const absence = await fetchRow(ref, transaction);
   if (absence?.memberId !== request.memberId || absence.kind !== shortens)
-    throw new Refusal(`You have no such ${shortens}.`);
-  if (absence.status !== 'approved') throw new Refusal(`That ${shortens} is ${absence.status}.`);
+    throw new Refusal(
+      shortens === 'leave' ? t('You have no such leave.') : t('You have no such trip.'),
+    );
+  if (absence.status !== 'approved')
+    throw new Refusal(
+      shortens === 'leave'
+        ? t(
+            '{status, select, pending {That leave is pending.} rejected {That leave is rejected.} withdrawn {That leave is withdrawn.} other {That leave is cancelled.}}',
+            { status: absence.status },
+          )
+        : t(
+            '{status, select, pending {That trip is pending.} rejected {That trip is rejected.} withdrawn {That trip is withdrawn.} other {That trip is cancelled.}}',
+            { status: absence.status },
+          ),
+    );
   const obstacle = obstacleToShortening(absence.fields, givenBack);
   if (obstacle) throw new Refusal(obstacle);
 

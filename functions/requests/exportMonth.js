@@ -6,6 +6,8 @@ import { indexById } from '@muster/domain/lists';
 import { spanOfMonth, spanOf } from '@muster/domain/spans';
 import { REQUEST_KINDS } from '@muster/domain/requests/kinds';
 import { exportRequestsSchema } from '@muster/domain/requests/schemas';
+import { textOrder } from '@muster/domain/text';
+import { inEnglish } from '@muster/domain/words';
 import { action } from '../platform/callable.js';
 import { fetchRow, fetchRowsById } from '../platform/database.js';
 import { tableFile } from '../platform/tableFile.js';
@@ -61,7 +63,7 @@ export const exportMonth = action(
       return [
         member.name,
         member.email,
-        REQUEST_KINDS[kind].label,
+        inEnglish(REQUEST_KINDS[kind].label),
         fields.leaveType ?? fields.category ?? fields.destination ?? '',
         span.startDate,
         span.endDate,
@@ -75,7 +77,8 @@ export const exportMonth = action(
         member.staffNumber,
       ];
     });
-    rows.sort(([a], [b]) => a.localeCompare(b));
+    const compare = textOrder();
+    rows.sort(([a], [b]) => compare(a, b));
     return tableFile({ name: `Requests ${month.slice(0, 7)}`, format, columns: COLUMNS, rows });
   },
 );

@@ -2,6 +2,7 @@ import { withStep } from '@muster/domain/history';
 import { Refusal } from '@muster/domain/refusal';
 import { moveRequestSchema } from '@muster/domain/requests/schemas';
 import { obstacleTo, REQUEST_STATUSES } from '@muster/domain/requests/statuses';
+import { msg, t } from '@muster/domain/words';
 import { settleNotices } from '../notifications/settle.js';
 import { askAreas } from '../platform/areas.js';
 import { action } from '../platform/callable.js';
@@ -16,10 +17,10 @@ const changesWhoDecides = ({ kind, status, startAt }) =>
 
 async function applyMove(transaction, { input, caller, company }) {
   const { requestId, status, comment } = input;
-  const { by, past } = REQUEST_STATUSES[status];
+  const { by } = REQUEST_STATUSES[status];
   const ref = company.collection('requests').doc(requestId);
   const request = await fetchRow(ref, transaction);
-  if (!request) throw new Refusal('This request does not exist.', { code: 'not-found' });
+  if (!request) throw new Refusal(t('This request does not exist.'), { code: 'not-found' });
   if (request.status === status && request[by] === caller.id) return request;
 
   const obstacle = obstacleTo(status, request, caller.id, Date.now());
@@ -31,10 +32,18 @@ async function applyMove(transaction, { input, caller, company }) {
   transaction.update(ref, stored({ status, history, decidedAt: serverTime() }));
   takeEffect();
 
-  const [otherId, whose] =
-    by === 'memberId' ? [request.approverId, 'a'] : [request.memberId, 'your'];
+  const otherId = by === 'memberId' ? request.approverId : request.memberId;
   if (otherId !== caller.id)
-    tellOfRequest(transaction, company, moved, otherId, `${caller.name} ${past} ${whose} request`);
+    tellOfRequest(
+      transaction,
+      company,
+      moved,
+      otherId,
+      msg(
+        '{status, select, approved {{name} approved your request} rejected {{name} rejected your request} cancelled {{name} cancelled your request} other {{name} withdrew a request}}',
+        { status, name: caller.name },
+      ),
+    );
   return moved;
 }
 

@@ -1,5 +1,6 @@
-import { formatSpan, spanOf } from '@muster/domain/spans';
+import { spanWords, spanOf } from '@muster/domain/spans';
 import { REQUEST_KINDS } from '@muster/domain/requests/kinds';
+import { msg } from '@muster/domain/words';
 import { notify } from '../notifications/notify.js';
 
 export const requestPath = ({ id }) => `/requests/${id}`;
@@ -12,7 +13,7 @@ export const tellOfRequest = (writer, company, request, memberId, title) =>
     memberIds: [memberId],
     kind: 'requests',
     title,
-    body: `${REQUEST_KINDS[request.kind].label}, ${formatSpan(spanOf(request))}`,
+    body: [REQUEST_KINDS[request.kind].label, spanWords(spanOf(request))],
     path: requestPath(request),
     asksToAct: request.status === 'pending',
   });
@@ -23,7 +24,7 @@ export const askApprover = (writer, company, request, requester) =>
     company,
     request,
     request.approverId,
-    `${requester.name} needs your approval`,
+    msg('{name} needs your approval', { name: requester.name }),
   );
 
 /** A deputy cannot read the request, and learns only the dates. */
@@ -35,8 +36,8 @@ export const tellDeputy = (writer, company, leave, { name }) =>
     kind: 'requests',
     title:
       leave.status === 'approved'
-        ? `You are deputy for ${name}`
-        : `You are no longer deputy for ${name}`,
-    body: formatSpan(leave.fields),
+        ? msg('You are deputy for {name}', { name })
+        : msg('You are no longer deputy for {name}', { name }),
+    body: spanWords(leave.fields),
     path: '/approvals',
   });

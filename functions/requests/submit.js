@@ -8,6 +8,7 @@ import { newRequest } from '@muster/domain/requests/request';
 import { submitRequestSchema } from '@muster/domain/requests/schemas';
 import { validate } from '@muster/domain/schema';
 import { DAY } from '@muster/domain/time';
+import { t } from '@muster/domain/words';
 import { fetchActiveMembers } from '../directory/members.js';
 import { action } from '../platform/callable.js';
 import {
@@ -32,16 +33,26 @@ async function refuseOverlap(company, request, transaction) {
   const clash = (await fetchRows(nearby, transaction)).find(
     (other) => isAbsence(other) && overlaps(spanOf(other), spanOf(request)),
   );
-  if (clash)
-    throw new Refusal(
-      `This overlaps your ${clash.status} ${clash.kind} of ${formatSpan(spanOf(clash))}.`,
-    );
+  if (!clash) return;
+  const values = { status: clash.status, dates: formatSpan(spanOf(clash)) };
+  throw new Refusal(
+    clash.kind === 'leave'
+      ? t(
+          '{status, select, pending {This overlaps your pending leave of {dates}.} other {This overlaps your approved leave of {dates}.}}',
+          values,
+        )
+      : t(
+          '{status, select, pending {This overlaps your pending trip of {dates}.} other {This overlaps your approved trip of {dates}.}}',
+          values,
+        ),
+  );
 }
 
 function refuseBadDates({ kind, fields, startAt }, whose) {
   if (kind === 'leave' && workingDaysIn(fields, whose) === 0)
-    throw new Refusal('There is no working day of yours in those dates.');
-  if (kind === 'expense' && startAt > Date.now()) throw new Refusal('That date is still to come.');
+    throw new Refusal(t('There is no working day of yours in those dates.'));
+  if (kind === 'expense' && startAt > Date.now())
+    throw new Refusal(t('That date is still to come.'));
 }
 
 export const submit = action(
@@ -56,7 +67,7 @@ export const submit = action(
       const existing = await fetchRow(ref, transaction);
       if (hasStep(existing, writeId)) return;
       if (existing)
-        throw new Refusal('This request was already sent. Withdraw it, and send a new one.');
+        throw new Refusal(t('This request was already sent. Withdraw it, and send a new one.'));
       if (draft.currency !== companyRow.currency) validate(currencyField, draft.currency);
       refuseBadDates(draft, { member: caller, company: companyRow });
       if (isAbsence(draft)) await refuseOverlap(company, draft, transaction);

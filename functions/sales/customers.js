@@ -1,6 +1,7 @@
 import { chunk } from '@muster/domain/lists';
 import { convertLeadSchema } from '@muster/domain/sales/schemas';
 import { recordTerms } from '@muster/domain/search/records';
+import { t } from '@muster/domain/words';
 import { action, denied } from '../platform/callable.js';
 import {
   fetchIds,
@@ -20,7 +21,7 @@ export const convertLead = action(
     await inTransaction(async (transaction) => {
       const leadRef = company.collection('leads').doc(leadId);
       const lead = await fetchRow(leadRef, transaction);
-      if (lead?.ownerId !== caller.id) throw denied('Only its owner can convert a lead.');
+      if (lead?.ownerId !== caller.id) throw denied(t('Only its owner can convert a lead.'));
       if (lead.stage === 'converted') return;
 
       const { ownerId, name, phone, note } = lead;

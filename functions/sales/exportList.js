@@ -8,16 +8,17 @@ import { SALES_KINDS } from '@muster/domain/sales/kinds';
 import { exportSalesSchema } from '@muster/domain/sales/schemas';
 import { parseRecordSearch } from '@muster/domain/search/records';
 import { toRow } from '@muster/domain/storedTimes';
-import { formatCount } from '@muster/domain/text';
+import { t } from '@muster/domain/words';
 import { fetchIdsUnder } from '../directory/chains.js';
 import { action, denied } from '../platform/callable.js';
 import { fetchRow, fetchRowsById } from '../platform/database.js';
 import { tableFile } from '../platform/tableFile.js';
 
-const CONTACT = { name: 'Name', company: 'Company', phone: 'Phone' };
+const CONTACT_COLUMNS = { name: 'Name', company: 'Company', phone: 'Phone' };
+const LAST_COLUMNS = { owner: 'Owner', createdOn: 'Created' };
 const COLUMNS = {
-  leads: { ...CONTACT, stage: 'Stage', note: 'Note' },
-  customers: { ...CONTACT, address: 'Address', note: 'Note' },
+  leads: { ...CONTACT_COLUMNS, stage: 'Stage', note: 'Note' },
+  customers: { ...CONTACT_COLUMNS, address: 'Address', note: 'Note' },
   orders: {
     customerName: 'Customer',
     title: 'Description',
@@ -32,7 +33,7 @@ async function queriesFor({ input: { collection, whose }, caller, company }) {
   const records = company.collection(collection);
   if (whose === 'everyone') {
     if (hasRole(caller, 'admin')) return [records];
-    throw denied('Only admins can export everyone’s records.');
+    throw denied(t('Only admins can export everyone’s records.'));
   }
   const idsUnder = whose === 'team' ? await fetchIdsUnder(company, [caller.id]) : [];
   return chunk([caller.id, ...idsUnder], LIMITS.idsPerQuery).map((ids) =>
@@ -42,7 +43,10 @@ async function queriesFor({ input: { collection, whose }, caller, company }) {
 
 const tooLarge = () =>
   new Refusal(
-    `An export can have ${formatCount(LIMITS.exportRows)} rows and ${formatBytes(LIMITS.fileBytes)}. Narrow the list first.`,
+    t('An export can have {most, number} rows and {size}. Narrow the list first.', {
+      most: LIMITS.exportRows,
+      size: formatBytes(LIMITS.fileBytes),
+    }),
   );
 
 async function fetchListed(call) {
@@ -80,7 +84,7 @@ export const exportList = action({ schema: exportSalesSchema }, async (call) => 
     ]),
   );
 
-  const columns = { ...COLUMNS[collection], owner: 'Owner', createdOn: 'Created' };
+  const columns = { ...COLUMNS[collection], ...LAST_COLUMNS };
   const rows = records.map((record) => {
     const cells = {
       ...record,

@@ -1,3 +1,4 @@
+import { msg } from '@muster/domain/words';
 import { fetchHeir } from '../directory/heirs.js';
 import { notify } from '../notifications/notify.js';
 import { fetchCount, fetchRow, inTransaction } from '../platform/database.js';
@@ -24,7 +25,10 @@ const passPage = (company, member, kind, query) =>
       key: `handover-${kind}-${member.id}-${heir.id}`,
       memberIds: [heir.id],
       kind: 'sales',
-      title: `${member.name}’s ${kind} were passed to you`,
+      title:
+        kind === 'leads'
+          ? msg('{name}’s leads were passed to you', { name: member.name })
+          : msg('{name}’s customers were passed to you', { name: member.name }),
       path: `/${kind}`,
     });
     return docs.length === RECORDS_PER_COMMIT;

@@ -1,5 +1,6 @@
 import { formatMoney } from '@muster/domain/money';
 import { toRow } from '@muster/domain/storedTimes';
+import { msg } from '@muster/domain/words';
 import { declareArea } from '../platform/areas.js';
 import { areaCallable } from '../platform/callable.js';
 import { companyRef } from '../platform/database.js';
@@ -42,13 +43,13 @@ declareArea({
   onCompanyChange: followTimeZone,
   achievements: [
     {
-      heading: 'New leads',
+      heading: msg('New leads:'),
       queryOf: (company, memberId) => ownedBy(company, 'leads', memberId),
       timeField: 'createdAt',
       lineOf: ({ name, company }) => [name, company].filter(Boolean).join(', '),
     },
     {
-      heading: 'Won',
+      heading: msg('Won:'),
       queryOf: (company, memberId) =>
         ownedBy(company, 'orders', memberId).where('status', '==', 'won'),
       timeField: 'closedAt',

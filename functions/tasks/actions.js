@@ -10,6 +10,7 @@ import {
   TASK_STATUSES,
   UNFINISHED,
 } from '@muster/domain/tasks/task';
+import { msg, say, t } from '@muster/domain/words';
 import { fetchIdsUnder } from '../directory/chains.js';
 import { notify } from '../notifications/notify.js';
 import { settleNotices, withdrawNotices } from '../notifications/settle.js';
@@ -42,17 +43,18 @@ async function applySave(transaction, { input, caller, company }) {
     fetchRow(ref, transaction),
     fetchIdsUnder(company, [caller.id], transaction),
   ]);
-  if (before && before.creatorId !== caller.id) throw denied('Only its creator can edit a task.');
+  if (before && before.creatorId !== caller.id)
+    throw denied(t('Only its creator can edit a task.'));
   if (hasStep(before, writeId)) return;
-  if (before && !seen) throw new Refusal('This task was already assigned. Edit it instead.');
-  if (!before && seen) throw new Refusal('This task has not been assigned yet.');
+  if (before && !seen) throw new Refusal(t('This task was already assigned. Edit it instead.'));
+  if (!before && seen) throw new Refusal(t('This task has not been assigned yet.'));
 
   const details = resolveEdit(before ?? {}, { changes, seen });
   const task = { ...before, ...details, id: taskId };
   const keptIds = task.assigneeIds.filter((id) => before?.assigneeIds.includes(id));
   const addedIds = task.assigneeIds.filter((id) => !keptIds.includes(id));
   if (!addedIds.every((id) => idsUnder.includes(id))) {
-    throw denied('You can assign tasks only to people who report to you.', 'assigneeIds');
+    throw denied(t('You can assign tasks only to people who report to you.'), 'assigneeIds');
   }
 
   const history = withStep(before, {
@@ -79,8 +81,8 @@ async function applySave(transaction, { input, caller, company }) {
 
   const tell = (key, memberIds, title) =>
     notify(transaction, taskNotice(company.id, task, { key, memberIds, title, asksToAct: true }));
-  tell(`task-given-${writeId}`, addedIds, `${caller.name} assigned you a task`);
-  tell(`task-edited-${writeId}`, keptIds, `${caller.name} changed a task`);
+  tell(`task-given-${writeId}`, addedIds, msg('{name} assigned you a task', { name: caller.name }));
+  tell(`task-edited-${writeId}`, keptIds, msg('{name} changed a task', { name: caller.name }));
   scheduleReminder(transaction, company.id, task);
   return before?.assigneeIds.filter((id) => id !== caller.id && !keptIds.includes(id));
 }
@@ -96,11 +98,13 @@ async function applyStatus(transaction, { input, caller, company }) {
   const ref = company.collection('tasks').doc(taskId);
   const task = await fetchRow(ref, transaction);
   const parties = task ? [task.creatorId, ...task.assigneeIds] : [];
-  if (!parties.includes(caller.id)) throw denied('This task is not yours.');
+  if (!parties.includes(caller.id)) throw denied(t('This task is not yours.'));
   if (hasStep(task, writeId) || task.status === status) return;
   if (!nextStatuses(task, caller.id).includes(status)) {
-    const [from, to] = [task.status, status].map((key) => TASK_STATUSES[key].label.toLowerCase());
-    throw new Refusal(`This task is ${from}, and you cannot mark it ${to}.`);
+    const [from, to] = [task.status, status].map((key) =>
+      say(TASK_STATUSES[key].label).toLowerCase(),
+    );
+    throw new Refusal(t('This task is {from}, and you cannot mark it {to}.', { from, to }));
   }
 
   const history = withStep(task, { event: status, memberId: caller.id, writeId });
@@ -123,7 +127,10 @@ async function applyStatus(transaction, { input, caller, company }) {
     taskNotice(company.id, task, {
       key: `task-status-${writeId}`,
       memberIds: parties.filter((id) => id !== caller.id),
-      title: `${caller.name} ${TASK_STATUSES[status].past} a task`,
+      title: msg(
+        '{status, select, open {{name} reopened a task} in_progress {{name} started a task} done {{name} finished a task} other {{name} cancelled a task}}',
+        { status, name: caller.name },
+      ),
     }),
   );
 }

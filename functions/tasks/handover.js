@@ -1,5 +1,6 @@
 import { withStep } from '@muster/domain/history';
 import { assignedTo, UNFINISHED } from '@muster/domain/tasks/task';
+import { msg } from '@muster/domain/words';
 import pLimit from 'p-limit';
 import { fetchHeir, fetchSuccessor } from '../directory/heirs.js';
 import { notify } from '../notifications/notify.js';
@@ -50,7 +51,7 @@ export async function replaceFormerParties(transaction, company, task) {
   for (const memberId of heirIds) {
     history = withStep({ history }, { event: 'passed', memberId });
     const key = `task-passed-${task.id}-${partyIds.join()}-${memberId}`;
-    const title = 'A task was passed to you';
+    const title = msg('A task was passed to you');
     notify(
       transaction,
       taskNotice(company.id, task, { key, memberIds: [memberId], title, asksToAct: true }),

@@ -1,3 +1,4 @@
+import { msg } from '@muster/domain/words';
 import { declareArea } from '../platform/areas.js';
 import { areaCallable } from '../platform/callable.js';
 import { save, setStatus } from './actions.js';
@@ -15,7 +16,7 @@ declareArea({
     pass: handOverTasks,
   },
   achievements: {
-    heading: 'Finished',
+    heading: msg('Finished:'),
     queryOf: (company, memberId) =>
       company.collection('tasks').where('assigneeIds', 'array-contains', memberId),
     timeField: 'doneAt',

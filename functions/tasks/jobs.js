@@ -1,4 +1,5 @@
 import { UNFINISHED } from '@muster/domain/tasks/task';
+import { msg } from '@muster/domain/words';
 import { notifyNow } from '../notifications/notifyNow.js';
 import { companyRef, fetchRow } from '../platform/database.js';
 import { taskNotice } from './notices.js';
@@ -11,7 +12,7 @@ async function remindOfTask({ companyId, taskId }) {
     taskNotice(companyId, task, {
       key,
       memberIds: task.assigneeIds,
-      title: 'A task is due soon',
+      title: msg('A task is due soon'),
       asksToAct: true,
     }),
   );

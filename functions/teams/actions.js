@@ -1,4 +1,4 @@
-import { listNames } from '@muster/domain/directory/names';
+import { nameList } from '@muster/domain/directory/names';
 import { resolveEdit } from '@muster/domain/edits';
 import { Refusal } from '@muster/domain/refusal';
 import {
@@ -10,6 +10,7 @@ import {
   renameGroupSchema,
   teamCodeSchema,
 } from '@muster/domain/teams/schemas';
+import { msg, t } from '@muster/domain/words';
 import { lookUpInviteCode, prepareInviteCode } from '../directory/inviteCodes.js';
 import { startGroup } from '../chat/groups.js';
 import { fetchActiveMembers, fetchMember } from '../directory/members.js';
@@ -18,7 +19,7 @@ import { fetchRow, inTransaction } from '../platform/database.js';
 import { wholeOrEdit } from '../platform/edits.js';
 import { addToRoster, changeGroup, dropFromRoster, groupRef } from './roster.js';
 
-const NOT_IN_GROUP = 'You are not in this group.';
+const NOT_IN_GROUP = msg('You are not in this group.');
 
 const withGroup = ({ input, caller, company }, work) =>
   inTransaction(async (transaction) => {
@@ -34,7 +35,11 @@ const groupAction = ({ schema, creatorOnly = false }, work) =>
       const { group, actor } = context;
       if (!group.memberIds.includes(actor.id)) throw denied(NOT_IN_GROUP);
       if (creatorOnly && group.creatorId !== actor.id) {
-        throw denied(`Only the ${group.type}’s owner can do this.`);
+        throw denied(
+          group.type === 'team'
+            ? t('Only the team’s owner can do this.')
+            : t('Only the group’s owner can do this.'),
+        );
       }
       return work(context, input);
     }),
@@ -50,7 +55,11 @@ export const joinTeam = action({ schema: joinTeamSchema }, async (request) => {
   );
   await withGroup({ ...request, input: { conversationId } }, (context) => {
     if (context.group.memberIds.includes(caller.id)) return;
-    addToRoster(context, [caller.id], `${caller.name} joined with the invite code`);
+    addToRoster(
+      context,
+      [caller.id],
+      msg('{name} joined with the invite code', { name: caller.name }),
+    );
   });
   return { conversationId };
 });
@@ -59,10 +68,11 @@ export const replaceCode = groupAction(
   { schema: teamCodeSchema, creatorOnly: true },
   async (context, { code }) => {
     const { transaction, company, group, actor } = context;
-    if (group.type !== 'team') throw new Refusal('Only a team has an invite code.');
+    if (group.type !== 'team') throw new Refusal(t('Only a team has an invite code.'));
     const invite = { companyId: company.id, target: group.id, code };
     const reserveCode = await prepareInviteCode(transaction, invite);
-    if (reserveCode()) changeGroup(context, {}, `${actor.name} replaced the invite code`);
+    if (reserveCode())
+      changeGroup(context, {}, msg('{name} replaced the invite code', { name: actor.name }));
   },
 );
 
@@ -72,7 +82,14 @@ export const rename = groupAction({ schema: renameSchema }, (context, { seen, ..
   const { group, actor } = context;
   const { name = group.name } = resolveEdit(group, { changes, seen });
   if (name === group.name) return;
-  changeGroup(context, { name }, `${actor.name} renamed the ${group.type} to ${name}`);
+  changeGroup(
+    context,
+    { name },
+    msg(
+      '{type, select, team {{name} renamed the team to {title}} other {{name} renamed the group to {title}}}',
+      { type: group.type, name: actor.name, title: name },
+    ),
+  );
 });
 
 export const addMembers = groupAction({ schema: addToGroupSchema }, async (context, input) => {
@@ -80,7 +97,11 @@ export const addMembers = groupAction({ schema: addToGroupSchema }, async (conte
   const ids = [...new Set(input.memberIds)].filter((id) => !group.memberIds.includes(id));
   if (ids.length === 0) return;
   const members = await fetchActiveMembers(company, ids, { field: 'memberIds', transaction });
-  addToRoster(context, ids, `${actor.name} added ${listNames(members)}`);
+  addToRoster(
+    context,
+    ids,
+    msg('{name} added {names}', { name: actor.name, names: nameList(members) }),
+  );
 });
 
 export const removeMember = groupAction(
@@ -89,13 +110,15 @@ export const removeMember = groupAction(
     const { transaction, company, actor } = context;
     const member = await fetchMember(company, memberId, transaction);
     if (!member) return;
-    await dropFromRoster(context, memberId, { note: `${actor.name} removed ${member.name}` });
+    await dropFromRoster(context, memberId, {
+      note: msg('{name} removed {member}', { name: actor.name, member: member.name }),
+    });
   },
 );
 
 export const leave = action({ schema: groupSchema }, (request) => {
   const { id, name } = request.caller;
   return withGroup(request, (context) =>
-    dropFromRoster(context, id, { note: `${name} left`, mayReturn: true }),
+    dropFromRoster(context, id, { note: msg('{name} left', { name }), mayReturn: true }),
   );
 });

@@ -1,7 +1,7 @@
 import { LIMITS } from '@muster/domain/limits';
 import { chunk } from '@muster/domain/lists';
 import { Refusal } from '@muster/domain/refusal';
-import { formatCount } from '@muster/domain/text';
+import { msg, t } from '@muster/domain/words';
 import { prepareFreshCode } from '../directory/inviteCodes.js';
 import { postSystemMessage } from '../chat/systemMessages.js';
 import { fetchSuccessor } from '../directory/heirs.js';
@@ -29,7 +29,11 @@ export function addToRoster(context, newIds, note) {
   const { type, memberIds: currentIds } = context.group;
   const memberIds = [...currentIds, ...newIds];
   if (memberIds.length > LIMITS.groupMembers) {
-    throw new Refusal(`A ${type} can have at most ${formatCount(LIMITS.groupMembers)} members.`);
+    throw new Refusal(
+      type === 'team'
+        ? t('A team can have at most {most, number} members.', { most: LIMITS.groupMembers })
+        : t('A group can have at most {most, number} members.', { most: LIMITS.groupMembers }),
+    );
   }
   const joinedAt = Object.fromEntries(newIds.map((id) => [id, serverTime()]));
   changeGroup(context, { memberIds, joinedAt }, note);
@@ -66,8 +70,10 @@ export async function dropFromRoster(context, memberId, { note, mayReturn = fals
 
 export async function leaveEveryGroup(company, member) {
   const note = member.replacedById
-    ? `${member.name} was invited with another email or phone. Add them again to include them.`
-    : `${member.name} left the company`;
+    ? msg('{name} was invited with another email or phone. Add them again to include them.', {
+        name: member.name,
+      })
+    : msg('{name} left the company', { name: member.name });
   const theirs = company
     .collection('conversations')
     .where('memberIds', 'array-contains', member.id);

@@ -1,6 +1,6 @@
 import { joiResolver } from '@hookform/resolvers/joi';
 import { editOf } from '@muster/domain/edits';
-import { VALIDATION_OPTIONS } from '@muster/domain/validationOptions';
+import { inPlainWords, VALIDATION_OPTIONS } from '@muster/domain/validationOptions';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useStore } from 'react-redux';
@@ -12,7 +12,10 @@ import { explain, tellFailure } from '../utils/feedback';
 const resolverOf =
   (schema, edit) =>
   (values, ...rest) =>
-    joiResolver(schema, VALIDATION_OPTIONS)({ ...values, ...edit.attemptIds() }, ...rest);
+    joiResolver(inPlainWords(schema), VALIDATION_OPTIONS)(
+      { ...values, ...edit.attemptIds() },
+      ...rest,
+    );
 
 /**
  * react-hook-form with a domain schema, for a `Form`. It adds `submit`, `isSubmitting` and `failure`,

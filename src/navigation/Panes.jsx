@@ -34,7 +34,7 @@ export default function Panes({ state, children }) {
       {isWide && (
         <View
           role="region"
-          aria-label={tab.name}
+          aria-label={tab.title}
           style={[styles.list, tab.Column && styles.column]}
         >
           <PaneContext value="list">

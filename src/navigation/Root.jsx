@@ -1,5 +1,5 @@
 import { useFonts } from 'expo-font';
-import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
+import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
@@ -13,8 +13,6 @@ import { laterScreen, loadLaterScreens } from './laterScreen';
 import Workspace from './Workspace';
 
 const CreateOrJoinScreen = laterScreen('CreateOrJoin');
-
-preventAutoHideAsync().catch(logWarning);
 
 export default function Root() {
   const { isReady, identity, notice } = useSelector(selectSession);

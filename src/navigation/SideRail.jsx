@@ -1,4 +1,5 @@
 import { hasRole } from '@muster/domain/roles';
+import { t } from '@muster/domain/words';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import Avatar from '../components/common/Avatar';
@@ -17,7 +18,12 @@ export default function SideRail({ activeTab }) {
   return (
     <SafeAreaView role="navigation" edges={['top', 'bottom']} style={styles.rail}>
       <BrandMark size={40} />
-      <View role="tablist" aria-label="Sections" aria-orientation="vertical" style={styles.tabs}>
+      <View
+        role="tablist"
+        aria-label={t('Sections')}
+        aria-orientation="vertical"
+        style={styles.tabs}
+      >
         {TABS.filter(({ role = 'employee' }) => hasRole(me, role)).map((tab) => (
           <TabButton
             key={tab.name}

@@ -1,3 +1,4 @@
+import { t } from '@muster/domain/words';
 import { View } from 'react-native';
 import { makeStyles, space } from '../theme';
 import TabButton from './TabButton';
@@ -11,7 +12,7 @@ export default function TabBar({ state, navigation, insets }) {
   return (
     <View
       role="tablist"
-      aria-label="Sections"
+      aria-label={t('Sections')}
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, space.xs) }]}
     >
       {TABS.filter((tab) => !tab.under).map((tab) => (

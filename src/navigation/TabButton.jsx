@@ -1,3 +1,4 @@
+import { t } from '@muster/domain/words';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import CountBadge from '../components/common/CountBadge';
@@ -15,7 +16,7 @@ export default function TabButton({ tab, isActive, style, onPress }) {
   return (
     <Touchable
       role="tab"
-      label={count > 0 ? `${tab.name}, ${count} new` : tab.name}
+      label={count > 0 ? t('{title}, {count} new', { title: tab.title, count }) : tab.title}
       aria-selected={isActive}
       onPress={onPress}
       style={[styles.button, style]}
@@ -31,7 +32,7 @@ export default function TabButton({ tab, isActive, style, onPress }) {
         numberOfLines={1}
         maxFontSizeMultiplier={1.2}
       >
-        {tab.name}
+        {tab.title}
       </Text>
     </Touchable>
   );

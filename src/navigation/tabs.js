@@ -10,6 +10,7 @@ import {
   mdiViewGrid,
   mdiViewGridOutline,
 } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { selectUnreadTotal } from '../redux/chat/unread';
 import { selectNeedsCount } from '../redux/needs';
 import MessagesScreen from '../screens/chat/MessagesScreen';
@@ -23,6 +24,7 @@ import { laterScreen } from './laterScreen';
 export const TABS = [
   {
     name: 'Messages',
+    title: t('Messages'),
     path: '',
     tone: 'brand',
     icon: mdiChatOutline,
@@ -33,6 +35,7 @@ export const TABS = [
   },
   {
     name: 'Directory',
+    title: t('Directory'),
     path: 'directory',
     tone: 'amber',
     icon: mdiAccountGroupOutline,
@@ -42,6 +45,7 @@ export const TABS = [
   },
   {
     name: 'Work',
+    title: t('Work'),
     path: 'work',
     tone: 'indigo',
     icon: mdiViewGridOutline,
@@ -53,6 +57,7 @@ export const TABS = [
   },
   {
     name: 'Me',
+    title: t('Me'),
     path: 'me',
     tone: 'violet',
     icon: mdiAccountCircleOutline,
@@ -62,6 +67,7 @@ export const TABS = [
   },
   {
     name: 'Admin',
+    title: t('section|Admin'),
     path: 'admin',
     role: 'admin',
     under: 'Me',

@@ -1,3 +1,4 @@
+import { t } from '@muster/domain/words';
 import { shallowEqual } from 'react-redux';
 import { fetchIdentity, wasSignedOut, watchAccount, watchUser } from '../services/auth/account';
 import { reconnect } from '../services/backend/requests';
@@ -46,7 +47,7 @@ const adoptUser = (uid) => async (dispatch, getState) => {
     await dispatch(openSession(await fetchIdentity({ renew: false })));
   } else if (!uid && identity) {
     await dispatch(
-      closeSession({ notice: 'You were signed out. Sign in again.', keepUnsent: true }),
+      closeSession({ notice: t('You were signed out. Sign in again.'), keepUnsent: true }),
     );
   }
 };
@@ -60,7 +61,7 @@ const adoptClaims =
     if (claims && !shallowEqual(identity, { uid, ...claims })) {
       await dispatch(openSession(await fetchIdentity({ renew: true })));
     } else if (!claims && identity.companyId) {
-      await dispatch(signOut('You are no longer a member of that company.'));
+      await dispatch(signOut(t('You are no longer a member of that company.')));
     }
   };
 

@@ -1,5 +1,6 @@
 import { mdiUpdate } from '@mdi/js';
 import { SECOND } from '@muster/domain/time';
+import { say, t } from '@muster/domain/words';
 import { useCallback, useEffect } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
@@ -13,10 +14,10 @@ import { logWarning } from '../utils/log';
 const CHECK_EVERY = 20 * SECOND;
 
 const WORDS = {
-  app: { title: 'Update Muster', advice: HOW_TO_UPDATE },
+  app: { title: t('Update Muster'), advice: say(HOW_TO_UPDATE) },
   server: {
-    title: 'Waiting for your company’s server',
-    advice: 'It has yet to be updated for this version of Muster.',
+    title: t('Waiting for your company’s server'),
+    advice: t('It has yet to be updated for this version of Muster.'),
   },
 };
 
@@ -43,8 +44,10 @@ export default function UpdateScreen({ outdatedSide }) {
       <BlankSlate
         icon={mdiUpdate}
         title={title}
-        message={`${advice} Your drafts are safe, and what is unsent goes out afterwards.`}
-        action={{ label: 'Check again', isBusy, onPress: checkNow }}
+        message={t('{advice} Your drafts are safe, and what is unsent goes out afterwards.', {
+          advice,
+        })}
+        action={{ label: t('Check again'), isBusy, onPress: checkNow }}
       />
     </SafeAreaView>
   );

@@ -1,30 +1,36 @@
+import { formatDate, formatTime } from '@muster/domain/calendar';
+import { t } from '@muster/domain/words';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 
-export const formatClock = (time) => format(time, 'HH:mm');
+export const formatClock = (time) => formatTime(format(time, 'HH:mm'));
 
 /** Screens get these from `useDates`. */
 export function datesSeenFrom(now) {
-  function describeDay(time, { today, weekday, date }) {
+  function describeDay(time, { today, weekday, style }) {
     const daysAgo = differenceInCalendarDays(now, time);
     if (daysAgo === 0) return today;
-    if (daysAgo === 1) return 'Yesterday';
-    if (daysAgo === -1) return 'Tomorrow';
-    if (daysAgo > 0 && daysAgo < 7) return format(time, weekday);
-    return format(time, isSameYear(now, time) ? date : `${date} yyyy`);
+    if (daysAgo === 1) return t('Yesterday');
+    if (daysAgo === -1) return t('Tomorrow');
+    const date = format(time, 'yyyy-MM-dd');
+    if (daysAgo > 0 && daysAgo < 7) return formatDate(date, weekday);
+    return formatDate(date, isSameYear(now, time) ? style : `y${style}`);
   }
 
   return {
     /** "Today", "Monday" or "4 March". */
-    formatDay: (time) => describeDay(time, { today: 'Today', weekday: 'EEEE', date: 'd MMMM' }),
+    formatDay: (time) => describeDay(time, { today: t('Today'), weekday: 'EEEE', style: 'MMMMd' }),
 
     /** For the corner of a row: "10:42", "Mon" or "4 Mar". */
     formatRecent: (time) =>
-      describeDay(time, { today: formatClock(time), weekday: 'EEE', date: 'd MMM' }),
+      describeDay(time, { today: formatClock(time), weekday: 'E', style: 'MMMd' }),
 
     /** "Today, 10:42". */
     formatMoment: (time) =>
-      `${describeDay(time, { today: 'Today', weekday: 'EEE', date: 'd MMM' })}, ${formatClock(time)}`,
+      t('{day}, {time}', {
+        day: describeDay(time, { today: t('Today'), weekday: 'E', style: 'MMMd' }),
+        time: formatClock(time),
+      }),
   };
 }

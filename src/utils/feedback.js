@@ -1,5 +1,6 @@
 import { Refusal } from '@muster/domain/refusal';
 import { SECOND } from '@muster/domain/time';
+import { t } from '@muster/domain/words';
 import Toast from 'react-native-toast-message';
 import { logError } from './log';
 
@@ -7,7 +8,7 @@ import { logError } from './log';
 export function explain(error) {
   if (error instanceof Refusal || error.name === 'Setback') return error.message;
   logError(error);
-  return 'Something went wrong. Try again.';
+  return t('Something went wrong. Try again.');
 }
 
 let latest = null;

@@ -1,3 +1,5 @@
+import { say } from '@muster/domain/words';
+
 /** One row of "Needs you" for a list of waiting items. It opens the item if there is only one, and else their list. */
 export function needFor(
   { rows, unlisted },
@@ -8,7 +10,7 @@ export function needFor(
     count > 0 && {
       count,
       title: titleOf(count),
-      subtitle: [...new Set(rows.map(describe))].join(', '),
+      subtitle: say([...new Set(rows.map(describe))]),
       route: count === 1 && unlisted === 0 ? [route, { [param]: rows[0].id }] : many,
       listRoute: many,
       ...row,

@@ -1,4 +1,4 @@
-import { fold } from '@muster/domain/text';
+import { fold, textOrder } from '@muster/domain/text';
 
 /** Each row with the folded text of its cells, worked out once so that a key costs only a scan. */
 export const indexRows = (rows, columns) =>
@@ -21,8 +21,8 @@ export function filterRows(indexed, filter) {
 
 /** Empty cells come last either way. */
 export function sortRows(rows, { valueIn }, isDescending) {
-  const collator = new Intl.Collator(undefined, { numeric: true });
-  const compare = (a, b) => (typeof a === 'string' ? collator.compare(a, b) : a - b);
+  const compareTexts = textOrder({ numeric: true });
+  const compare = (a, b) => (typeof a === 'string' ? compareTexts(a, b) : a - b);
   const isEmpty = (value) => Number((value ?? '') === '');
   return rows
     .map((row) => [valueIn(row), row])

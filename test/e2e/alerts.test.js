@@ -35,7 +35,7 @@ test('acceptance 4: an urgent SMS is delivered, or fails with a reason; screens:
   ).toBeVisible();
   await field(page, 'Text').fill(SHORT);
   await expect(page.getByText('41 of 140 characters')).toBeVisible();
-  await button(page, 'Recipients: Ben Tester, Dan Tester').click();
+  await button(page, 'Recipients: Ben Tester and Dan Tester').click();
   await page.getByRole('checkbox', { name: 'Cat Tester' }).click();
   await button(page, 'Done (3)').click();
   await expect(page.getByText('Dan Tester will get no call or SMS')).toBeVisible();

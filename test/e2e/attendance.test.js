@@ -7,6 +7,7 @@ import {
   dateAt,
   endOfMonth,
   formatDate,
+  formatTime,
   instantOf,
   shiftDate,
   startOfMonth,
@@ -17,7 +18,7 @@ import fc from 'fast-check';
 import { fromOffice, judged, OFFICE, punchesOf, workplaceWith } from '../../dev/data/attendance.js';
 import { addChat } from '../../dev/data/chat.js';
 import { storeAll } from '../../dev/data/company.js';
-import { button, COMPUTER, field, row, tab } from '../../dev/drive/app.js';
+import { asShown, button, COMPUTER, field, row, tab } from '../../dev/drive/app.js';
 import { mapFacts } from '../../functions/attendance/facts.js';
 import { fetchRow, fetchRows, fetchRowsById } from '../../functions/platform/database.js';
 import { expect, test } from '../support/browser.js';
@@ -163,7 +164,7 @@ test('screens: an admin is led to set the location, and adds a night shift', asy
   await page.getByRole('checkbox', { name: eve.name }).click();
   await button(page, 'Done (1)').click();
   await button(page, 'Save workplace').click();
-  await expect(row(page, 'Nights')).toContainText('22:00 to 17:30, 1 person');
+  await expect(row(page, 'Nights')).toContainText('10:00 PM to 5:30 PM, 1 person');
   expect(Object.values((await fetchRow(company.ref)).workplaces)).toMatchObject([
     { workdays: [1, 2, 3, 4, 5, 6], holidays: ['2099-12-24'] },
   ]);
@@ -187,14 +188,14 @@ test('screens: a wrong punch is corrected, and reaches the timesheet and its exp
   ]);
 
   await button(page, 'Earlier').click();
-  await button(page, `${formatDate(monday, 'd MMMM')} Late`).click();
+  await button(page, `${asShown(() => formatDate(monday, 'MMMMd'))} Late`).click();
   await button(page, 'Ask for a correction').click();
-  await page.getByRole('radio', { name: 'Out at 22:00' }).click();
+  await page.getByRole('radio', { name: 'Out at 10:00 PM' }).click();
   await page.getByLabel('Time', { exact: true }).fill('17:45');
   await field(page, 'Reason').fill('I clocked out from home');
   await checkScreen(page, 'correction-form');
   await button(page, 'Send for approval').click();
-  await row(admin, 'Clock-out at 17:45, in place of 22:00').click();
+  await row(admin, 'Clock-out at 5:45 PM, in place of 10:00 PM').click();
   await expect(admin.getByRole('group', { name: 'Before' })).toContainText('12 h 45 min');
   await expect(admin.getByRole('group', { name: 'After' })).toContainText('8 h 30 min');
   await checkScreen(admin, 'correction');
@@ -211,8 +212,8 @@ test('screens: a wrong punch is corrected, and reaches the timesheet and its exp
   ]);
   expect(await readText(await download.createReadStream())).toMatch(/Max Tester,.*,8\.5,1,0,/);
   await worked.click();
-  await expect(admin.getByText('Clocked in at 09:15')).toBeVisible();
-  await expect(row(admin, 'Clocked out at 17:45')).toContainText('Corrected');
+  await expect(admin.getByText('Clocked in at 9:15 AM')).toBeVisible();
+  await expect(row(admin, 'Clocked out at 5:45 PM')).toContainText('Corrected');
   await expect(admin.getByText('Struck')).toBeVisible();
   await checkScreen(admin, 'corrected-month');
 });
@@ -230,7 +231,8 @@ test('after drawn months, every screen gives each person the same day and the sa
     Date.now(),
   );
   const admin = await signedIn(company.people.ada, { path: '/team-today', viewport: COMPUTER });
-  const punchesIn = (text) => text.match(/Clocked (in|out) at \d\d:\d\d(?!\s*No longer)/g) ?? [];
+  const punchesIn = (text) =>
+    text.match(/Clocked (in|out) at \d+:\d\d [AP]M(?!\s*No longer)/g) ?? [];
   const accounts = await mapFacts(
     company.ref,
     await fetchRowsById(
@@ -241,7 +243,10 @@ test('after drawn months, every screen gives each person the same day and the sa
     (facts) => ({ day: currentAccount(facts), ...describeMonth(months.at(-1), facts) }),
   );
   const titlesOf = ({ day: { punches, workplace } }) =>
-    punches.map(({ kind, at }) => `Clocked ${kind} at ${clockAt(at, workplace.timeZone)}`);
+    punches.map(
+      ({ kind, at }) =>
+        `Clocked ${kind} at ${asShown(() => formatTime(clockAt(at, workplace.timeZone)))}`,
+    );
   const expectPunches = (page, titles) =>
     expect.poll(async () => punchesIn(await page.locator('body').innerText())).toEqual(titles);
   async function expectFigures(scope, { worked, late, absent, leave, flagged }) {

@@ -49,7 +49,7 @@ test('a number without its code is read in the country shown, which can be chang
   device,
 }) => {
   const phone = newPhone();
-  const page = await device({ locale: 'zh-CN' });
+  const page = await device({ locale: 'en-CN' });
   await page.goto('/');
   await field(page, 'Work email or phone').fill(phone.slice(2));
   await button(page, 'The number’s country: China (+86)').click();

@@ -106,7 +106,7 @@ test('a huge paste is refused, dates follow the clock, and a typed time is saved
   await page.clock.setSystemTime(Date.now() + 3 * DAY);
   await setVisibility(page, 'visible');
   await expect(history(page).getByText(/^(?!Today|Yesterday)\w+day$/)).toBeVisible();
-  await expect(row(page, 'Good night').first()).not.toContainText(/\d\d:\d\d/);
+  await expect(row(page, 'Good night').first()).not.toContainText(/\d:\d\d/);
 });
 
 test('screens: a huge draft from the first release is not drawn, and stays whole until it is deleted', async ({

@@ -18,7 +18,7 @@ test('workplace: removing a member previews what they hold, and passes it to the
   const { company, ada, max, holders } = await addLeaver();
   const page = await signedIn(ada, { path: `/admin/members/${max.id}` });
   await button(page, 'Remove member').click();
-  await expect(page.getByText('Eve Tester, Joe Tester')).toBeVisible();
+  await expect(page.getByText('Eve Tester and Joe Tester')).toBeVisible();
   await expect(page.getByText('1 customer with 1 order.')).toBeVisible();
   await expect(button(page, 'Leads (1): Ada Tester')).toBeVisible();
 

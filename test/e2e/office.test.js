@@ -137,7 +137,7 @@ test('acceptance 7: a peer cannot be picked for a task, and a subordinate carrie
   await manager.getByRole('radio', { name: 'High' }).click();
   await button(manager, 'Assign task').click();
 
-  await expect(row(worker, 'Count aisle 7')).toContainText('5 Jan 2099, 17:30. High priority');
+  await expect(row(worker, 'Count aisle 7')).toContainText('Jan 5, 2099, 5:30 PM. High priority');
   await expect(row(worker, 'Sweep the yard')).toContainText('Overdue');
   await expect(button(worker, 'New task')).toBeHidden();
   await worker.context().setOffline(true);

@@ -253,7 +253,7 @@ test('screens: an admin runs the company from a phone, and each change is logged
   for (const line of [
     'to Europe/Berlin',
     'Added the department Export',
-    'Moved Ben Tester, Cat Roy to Sales > Export',
+    'Moved Ben Tester and Cat Roy to Sales > Export',
   ]) {
     await expect(page.getByText(line)).toBeVisible();
   }

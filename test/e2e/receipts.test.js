@@ -35,7 +35,7 @@ test('acceptance 2: the sender sees "1 unread", and who has and has not read', a
   await expect(readers).toContainText(cat.name);
   await expect(readers).not.toContainText(ben.name);
   await tab(readers, 'Read 1').click();
-  await expect(readers).toContainText(/Ben Tester\w+, \d\d:\d\d/);
+  await expect(readers).toContainText(/Ben Tester\w+, \d+:\d\d/);
   await expect(readers).not.toContainText(cat.name);
 
   await button(b, 'Back').click();

@@ -126,19 +126,19 @@ test('screens: leave shows its days as they are picked, follows a new holiday, a
 
   await page.getByLabel('First day').fill('2099-03-16');
   await page.getByLabel('First day').fill(MONDAY);
-  await expectDays('1 working day: 5 Jan 2099');
+  await expectDays('1 working day: Jan 5, 2099');
   await page.getByLabel('Last day').fill('2099-01-12');
-  await expectDays('6 working days: 5 Jan to 12 Jan 2099');
+  await expectDays('6 working days: Jan 5 to Jan 12, 2099');
   await sendAndApprove();
   await company.ref.update({ holidays: ['2099-01-06'] });
   await expect(page.getByText('Working days').locator('..')).toHaveText('Working days5');
 
   await button(page, 'Shorten or cancel').click();
   await page.getByLabel('First day').fill('2099-01-09');
-  await expectDays('2 working days: 9 Jan to 12 Jan 2099');
+  await expectDays('2 working days: Jan 9 to Jan 12, 2099');
   await checkScreen(page, 'shorter-leave');
   await sendAndApprove();
   await page.goto('/my-requests/leave');
-  await expect(row(page, 'Annual leave')).toContainText('5 Jan to 8 Jan 2099');
+  await expect(row(page, 'Annual leave')).toContainText('Jan 5 to Jan 8, 2099');
   await expect(row(page, 'Give back leave days')).toContainText('Approved');
 });

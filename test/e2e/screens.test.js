@@ -1,7 +1,10 @@
+import { t } from '@muster/domain/words';
 import { addCompany, storeAll } from '../../dev/data/company.js';
 import { COMPUTER } from '../../dev/drive/app.js';
+import { inLocale } from '../../functions/platform/languages.js';
 import { expect, expectRefusals, test } from '../support/browser.js';
-import { checkScreen, SMALL_PHONE } from '../support/screens.js';
+import { onlyEnglishWords, wordsIn } from '../support/catalogues.js';
+import { checkScreen, readLabels, SMALL_PHONE } from '../support/screens.js';
 import { TOUR_COMPANY, TOUR_PEOPLE, tourRecords } from '../support/tour/records.js';
 import { tourStops } from '../support/tour/stops.js';
 
@@ -62,3 +65,33 @@ test('screens: in a new company, each one says that it is empty or its record is
   expectRefusals(page, 'admin');
   await tour(page, 'nobody', ({ empty }) => expect(shown(page, empty)).toBeVisible());
 });
+
+// What the tour's people wrote ends in a long word. Addresses and time zones are the same everywhere.
+const NOT_OURS = /[A-Z][\w ]* Wolfe\w+|\S+[@./]\w\S+/g;
+
+for (const locale of ['es-ES', 'zh-CN']) {
+  test(`screens: in ${locale} on a small phone, no label is cut or left in English`, async ({
+    signedIn,
+  }) => {
+    const company = await addCompany(TOUR_PEOPLE, TOUR_COMPANY);
+    const { ann, ben } = company.people;
+    await storeAll(tourRecords(company, company.people));
+    const page = await inLocale(locale, () => signedIn(ann, { viewport: SMALL_PHONE, locale }));
+    const english = onlyEnglishWords(locale.slice(0, 2));
+    const isEnglish = (text) =>
+      wordsIn(text.replace(NOT_OURS, '')).some((word) => english.has(word)) ||
+      text.includes('[object');
+    const loading = page.getByRole('progressbar', { name: inLocale(locale, () => t('Loading')) });
+
+    await tour(page, ben.id, async ({ path }) => {
+      await expect(loading).toHaveCount(0);
+      const { all, cut } = await page.evaluate(readLabels);
+      expect.soft(all.filter(isEnglish), `English in /${path}`).toEqual([]);
+      expect.soft(cut, `cut in /${path}`).toEqual([]);
+      if (process.env.SCREENSHOTS)
+        await page.screenshot({
+          path: `${process.env.SCREENSHOTS}/${path.replaceAll('/', '-')}-${locale}.png`,
+        });
+    });
+  });
+}

@@ -4,6 +4,7 @@ import { describeMonth, FIGURES } from '@muster/domain/attendance/days';
 import { currentAccount, currentDates } from '@muster/domain/attendance/today';
 import { workplacesOf } from '@muster/domain/directory/workplaces';
 import { absencesOf } from '@muster/domain/attendance/absences';
+import { say } from '@muster/domain/words';
 import { expect, test } from '@playwright/test';
 import Excel from 'exceljs';
 import fc from 'fast-check';
@@ -90,7 +91,9 @@ async function expectOneMonth(company, staff, month) {
     expect(sheet).toContainEqual({ id, ...totals });
 
     const cells = Object.entries(FIGURES).map(([key, { label, isMinutes }]) =>
-      isMinutes ? [`${label} hours`, expect.closeTo(totals[key] / 60)] : [label, totals[key]],
+      isMinutes
+        ? [`${say(label)} hours`, expect.closeTo(totals[key] / 60)]
+        : [say(label), totals[key]],
     );
     for (const rows of [csv, xlsx])
       expect(rows.find(({ Name }) => Name === name)).toMatchObject(Object.fromEntries(cells));

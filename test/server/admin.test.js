@@ -43,7 +43,7 @@ test('members are added, edited and moved with their chains, and loops are refus
   await expectChainsInStep(company);
   expect(await auditLines(company)).toEqual([
     `Added Eve (manager: Cat Tester, email: ${eve.email})`,
-    'Set the manager of Ben Tester, Cat Tester to Dan Tester',
+    'Set the manager of Ben Tester and Cat Tester to Dan Tester',
     'Changed Eve (manager: Ben Tester)',
   ]);
 });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { alertIdOf } from '@muster/domain/alerts/records';
 import { HOUR, MINUTE } from '@muster/domain/time';
+import { msg } from '@muster/domain/words';
 import { expect, test } from '@playwright/test';
 import { clockIn, rollCallInput, urgentInput } from '../../dev/data/alerts.js';
 import { workplaceWith } from '../../dev/data/attendance.js';
@@ -203,7 +204,10 @@ test('with 40 people clocked in, 3 on leave and 5 elsewhere, a roll-call alerts 
       );
   }
   expect(await fetchRows(company.ref.collection('auditLog'))).toMatchObject([
-    { actorId: ann.id, summary: 'Started a roll-call at Head office' },
+    {
+      actorId: ann.id,
+      summary: msg('Started a roll-call at {workplaceName}', { workplaceName: 'Head office' }),
+    },
   ]);
 });
 

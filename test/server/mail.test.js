@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { DAY, HOUR } from '@muster/domain/time';
+import { say } from '@muster/domain/words';
 import { expect, test } from '@playwright/test';
 import { addCompany } from '../../dev/data/company.js';
 import { callerFor, deliveriesTo } from '../../dev/drive/backend.js';
@@ -52,7 +53,7 @@ async function prepare(server, mails = []) {
     listed: async () =>
       (await fetchRows(items)).map(({ subject, flagged }) => (flagged ? `⚑ ${subject}` : subject)),
     reminders: async () =>
-      (await fetchRows(company.ref.collection('broadcasts'))).map(({ body }) => body).sort(),
+      (await fetchRows(company.ref.collection('broadcasts'))).map(({ body }) => say(body)).sort(),
   };
 }
 

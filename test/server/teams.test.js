@@ -42,7 +42,7 @@ test('each change to a team is noted once, and only its owner removes people or 
     leftAt: { [ben.id]: expect.any(Number), [cat.id]: expect.any(Number) },
   });
   expect((await storedMessages(team)).map(({ body }) => body)).toEqual([
-    'Ben Tester added Ann Tester, Cat Tester',
+    'Ben Tester added Ann Tester and Cat Tester',
     'Ben Tester renamed the team to Night crew',
     'Ben Tester replaced the invite code',
     'Ben Tester removed Cat Tester',

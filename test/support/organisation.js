@@ -1,4 +1,5 @@
 import { chainsOf } from '@muster/domain/directory/chain';
+import { say } from '@muster/domain/words';
 import { expect } from '@playwright/test';
 import { addCompany, uniqueSuffix } from '../../dev/data/company.js';
 import { callerFor } from '../../dev/drive/backend.js';
@@ -22,7 +23,9 @@ export const storedCode = async (company, target) =>
   (await fetchRow(company.ref.collection('invites').doc(target))).code;
 
 export const auditLines = async (company) =>
-  (await fetchRows(company.ref.collection('auditLog').orderBy('at'))).map(({ summary }) => summary);
+  (await fetchRows(company.ref.collection('auditLog').orderBy('at'))).map(({ summary }) =>
+    say(summary),
+  );
 
 /** The lists that the rules trust must say what the members' own documents say. */
 export async function expectChainsInStep(company) {

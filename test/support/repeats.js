@@ -1,4 +1,5 @@
 import { MINUTE } from '@muster/domain/time';
+import { say } from '@muster/domain/words';
 import { getAuth } from 'firebase-admin/auth';
 import { addUrgentSend, urgentInput } from '../../dev/data/alerts.js';
 import { addChat } from '../../dev/data/chat.js';
@@ -46,7 +47,7 @@ const titlesFor = (company, member) => async () =>
 
 const textsTo = async (to) => (await deliveriesTo(to)).map(({ text }) => text).sort();
 
-const previewIn = async (chat) => (await fetchRow(chat.ref)).lastMessage.text;
+const previewIn = async (chat) => say((await fetchRow(chat.ref)).lastMessage.text);
 
 function firstMessageOf(chat) {
   const [{ id: messageId }] = chat.messages;

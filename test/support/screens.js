@@ -45,3 +45,24 @@ export async function checkScreen(page, name) {
   expect.soft(serious, `accessibility of ${name}`).toEqual([]);
   expect.soft(await page.evaluate(findOverflow), `overflow in ${name}`).toEqual([]);
 }
+
+/** Runs in the page: its texts and labels, and those of its texts that do not fit, people's long names aside. */
+export function readLabels() {
+  const shown = (selector) =>
+    [...document.querySelectorAll(selector)].filter((element) =>
+      element.checkVisibility({ visibilityProperty: true }),
+    );
+  const texts = shown('[dir=auto]:not(input, textarea)');
+  const isCut = (text) =>
+    text.scrollWidth > text.clientWidth + 1 || text.scrollHeight > text.clientHeight + 4;
+  return {
+    all: [
+      ...texts.map((text) => text.textContent),
+      ...shown('[aria-label]').map((element) => element.ariaLabel),
+      ...shown('[placeholder]').map((input) => input.placeholder),
+    ],
+    cut: texts
+      .filter((text) => !/[a-z]{20}|@/.test(text.textContent) && isCut(text))
+      .map((text) => text.textContent),
+  };
+}

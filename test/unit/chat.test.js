@@ -4,6 +4,7 @@ import { readInOrder } from '@muster/domain/chat/reading';
 import { LIMITS } from '@muster/domain/limits';
 import { describeMedia, mediaUrlOf } from '@muster/domain/media/reference';
 import { kindsOfMessage } from '@muster/domain/chat/notifications';
+import { say } from '@muster/domain/words';
 import { searchMessages } from '../../src/services/chat/search';
 import { backend, client } from '../native/support/backend';
 
@@ -106,7 +107,7 @@ test.each([
   [{ kind: 'file', mediaUrl: mediaUrlOf(ID, { name: 'Q1 & Q2.pdf' }) }, 'Q1 & Q2.pdf'],
   [{ kind: 'file', ...RECALLED }, 'Message recalled'],
 ])('the preview of %j', (fields, text) => {
-  expect(previewOf(newMessage(fields)).text).toBe(text);
+  expect(say(previewOf(newMessage(fields)).text)).toBe(text);
 });
 
 test('a media URL that lies stays within bounds', () => {

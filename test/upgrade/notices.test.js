@@ -1,4 +1,5 @@
 import { alertIdOf, noticeKeyOf } from '@muster/domain/alerts/records';
+import { say } from '@muster/domain/words';
 import { expect, test } from '@playwright/test';
 import { storeAll } from '../../dev/data/company.js';
 import { callerFor, ports } from '../../dev/drive/backend.js';
@@ -8,6 +9,7 @@ import { fetchReach } from '../../functions/directory/reach.js';
 import { fetchDevices } from '../../functions/notifications/devices.js';
 import { broadcastRef, noticeRef } from '../../functions/notifications/notify.js';
 import { fetchRow, fetchRows } from '../../functions/platform/database.js';
+import { inLocale } from '../../functions/platform/languages.js';
 import { noticesOf } from '../support/notices.js';
 import { loadFixture, migrate } from './support/fixture.js';
 import { FIXTURE_TOKEN } from './support/fixtureFile.js';
@@ -79,4 +81,24 @@ test('released members keep their addresses for mail, and their phones for pushe
   expect((await fetchDevices(company.ref, [eve.id]))(eve.id)).toMatchObject([
     { apnsEnvironment: 'production', channelSet: 0 },
   ]);
+});
+
+test('notices, system messages and audit entries that a release stored read as they did, in any language', async () => {
+  const fixture = await loadFixture();
+  const { company, documents } = fixture;
+  await migrate(fixture);
+
+  const kinds = [
+    ['notices', 'title', 'title'],
+    ['messages', 'body', 'words'],
+    ['auditLog', 'summary', 'summary'],
+  ];
+  for (const [collection, before, after] of kinds) {
+    const [path, released] = documents.find(
+      ([place, { kind }]) =>
+        place.split('/').at(-2) === collection && (collection !== 'messages' || kind === 'system'),
+    );
+    const row = await fetchRow(company.ref.firestore.doc(path));
+    expect(inLocale('es-ES', () => say(row[after]))).toBe(released[before]);
+  }
 });

@@ -1,5 +1,5 @@
 import { formatDate } from '@muster/domain/calendar';
-import { button, field, row, tab } from '../../dev/drive/app.js';
+import { asShown, button, field, row, tab } from '../../dev/drive/app.js';
 import { chooseFromMenu } from '../../dev/drive/chat.js';
 
 async function pickPeople(page, label, ...names) {
@@ -93,7 +93,7 @@ export const KINDS = [
     showList: (page) => tab(page, 'Mine').click(),
     form: (place) => `/write-report?type=daily&periodStart=${dayOf(place)}`,
     hasOneForm: true,
-    rowText: (place) => formatDate(dayOf(place), 'd MMM yyyy'),
+    rowText: (place) => asShown(() => formatDate(dayOf(place))),
     fields: { text: 'Report' },
     submit: /^(Submit|Update) report$/,
     hasPage: true,

@@ -1,9 +1,9 @@
 import { staffSheetSchema } from '@muster/domain/admin/schemas';
 import { byRow } from '@muster/domain/admin/staffRows';
-import { listNames } from '@muster/domain/directory/names';
+import { nameList } from '@muster/domain/directory/names';
 import { Refusal } from '@muster/domain/refusal';
-import { formatCount } from '@muster/domain/text';
 import { MINUTE } from '@muster/domain/time';
+import { msg, t } from '@muster/domain/words';
 import { action } from '../../platform/callable.js';
 import { inBatch } from '../../platform/database.js';
 import { scheduleJob } from '../../platform/jobs.js';
@@ -33,14 +33,26 @@ function summarize(fileName, plan) {
   const newAdmins = plan.changes
     .filter(({ before, after }) => after.role === 'admin' && before?.role !== 'admin')
     .map(({ after }) => after);
-  const admins = newAdmins.length > 0 ? `. Made admin: ${listNames(newAdmins)}` : '';
-  return `Imported ${fileName}: ${formatCount(added)} added, ${formatCount(updated)} updated${admins}`;
+  const summary = msg('Imported {fileName}: {added, number} added, {updated, number} updated', {
+    fileName,
+    added,
+    updated,
+  });
+  return newAdmins.length > 0
+    ? msg('{summary}. Made admin: {names}', { summary, names: nameList(newAdmins) })
+    : summary;
 }
 
 async function commitToPlan({ input, caller, company }) {
   const plan = await fetchPlan(company, input);
   const problem = plan.problems[0] ?? plan.questions.find(({ answer }) => !answer);
-  if (problem) throw new Refusal(`Nothing was imported. Row ${problem.row}: ${problem.message}`);
+  if (problem)
+    throw new Refusal(
+      t('Nothing was imported. Row {row}: {message}', {
+        row: problem.row,
+        message: problem.message,
+      }),
+    );
 
   const total = await storeSteps(company, plan);
   if (total > 0) {

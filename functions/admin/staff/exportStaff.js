@@ -1,13 +1,26 @@
 import { exportStaffSchema } from '@muster/domain/admin/schemas';
 import { outlineDepartments } from '@muster/domain/directory/departments';
-import { countPeople } from '@muster/domain/directory/names';
 import { indexById } from '@muster/domain/lists';
+import { textOrder } from '@muster/domain/text';
+import { msg } from '@muster/domain/words';
 import { fetchDepartments } from '../../directory/departments.js';
 import { activeMembersOf } from '../../directory/members.js';
 import { action } from '../../platform/callable.js';
 import { fetchRows } from '../../platform/database.js';
 import { tableFile } from '../../platform/tableFile.js';
 import { auditNow } from '../../directory/audit.js';
+
+const COLUMNS = [
+  'Name',
+  'Email',
+  'Phone',
+  'Job title',
+  'Department',
+  'Manager',
+  'Muster role',
+  'Signed in',
+  'Staff number',
+];
 
 export const exportStaff = action(
   { who: 'admin', schema: exportStaffSchema },
@@ -18,7 +31,7 @@ export const exportStaff = action(
     ]);
     const membersById = indexById(members);
     const departmentsById = indexById(outlineDepartments(departments));
-    const { compare } = new Intl.Collator('en');
+    const compare = textOrder();
     const rows = members
       .sort((a, b) => compare(a.name, b.name))
       .map(({ name, email, phone, title, departmentId, managerId, role, userId, staffNumber }) => {
@@ -39,21 +52,17 @@ export const exportStaff = action(
         ];
       });
 
-    await auditNow(company, caller, `Exported the staff list of ${countPeople(rows.length)}`);
+    await auditNow(
+      company,
+      caller,
+      msg('Exported the staff list of {count, plural, one {# person} other {# people}}', {
+        count: rows.length,
+      }),
+    );
     return tableFile({
       name: 'staff',
       format: input.format,
-      columns: [
-        'Name',
-        'Email',
-        'Phone',
-        'Job title',
-        'Department',
-        'Manager',
-        'Muster role',
-        'Signed in',
-        'Staff number',
-      ],
+      columns: COLUMNS,
       rows,
     });
   },

@@ -4,6 +4,7 @@ import { matchMembers } from '@muster/domain/admin/memberMatches';
 import { byRow } from '@muster/domain/admin/staffRows';
 import { invitesAnotherContact } from '@muster/domain/directory/contactChanges';
 import { outlineDepartments } from '@muster/domain/directory/departments';
+import { say } from '@muster/domain/words';
 import { fetchEveryoneWithHistory } from '../../directory/contactHistory.js';
 import { fetchDepartments } from '../../directory/departments.js';
 import { fetchRow } from '../../platform/database.js';
@@ -79,7 +80,7 @@ export function describeChanges({ changes, membersAfter, departments, newDepartm
     return {
       kind: kindOf(before, after),
       name: before?.name ?? name,
-      details: describeFields(before ? fields : details, names, before),
+      details: say(describeFields(before ? fields : details, names, before)),
     };
   }
   return [

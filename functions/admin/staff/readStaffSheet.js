@@ -2,14 +2,18 @@ import { checkSheetSize, recogniseColumns } from '@muster/domain/admin/staffColu
 import { holdsContact, NAME_FIELDS, readStaffRows } from '@muster/domain/admin/staffRows';
 import { LIMITS } from '@muster/domain/limits';
 import { Refusal } from '@muster/domain/refusal';
-import { excerpt, formatCount } from '@muster/domain/text';
+import { excerpt } from '@muster/domain/text';
+import { msg, say, t } from '@muster/domain/words';
 import { readTable } from './readTable.js';
 
 const NEEDED = [
-  { fields: NAME_FIELDS, what: 'names' },
+  {
+    fields: NAME_FIELDS,
+    problem: msg('No column of names was recognised. Choose it under Columns.'),
+  },
   {
     fields: ['email', 'phone', 'secondPhone', 'spareEmail', 'sparePhone'],
-    what: 'emails or phone numbers',
+    problem: msg('No column of emails or phone numbers was recognised. Choose it under Columns.'),
   },
 ];
 
@@ -21,7 +25,9 @@ function splitHeader({ rows, headerIndex }, country) {
     : headerIndex;
   return {
     headerRow: row,
-    headers: cells.map((text, column) => (!isPerson && text) || `Column ${column + 1}`),
+    headers: cells.map(
+      (text, column) => (!isPerson && text) || t('Column {number}', { number: column + 1 }),
+    ),
     above: rows.slice(0, start),
     rows: rows.slice(isPerson ? start : start + 1),
   };
@@ -30,13 +36,13 @@ function splitHeader({ rows, headerIndex }, country) {
 const leftUnread = (otherSheets, above) => [
   ...otherSheets.map((name) => ({
     row: null,
-    name: `Worksheet “${name}”`,
-    message: 'Only one worksheet is read.',
+    name: t('Worksheet “{name}”', { name }),
+    message: t('Only one worksheet is read.'),
   })),
   ...above.map(({ row, cells }) => ({
     row,
     name: excerpt(cells.join(' '), LIMITS.nameLength),
-    message: 'It stands above the header.',
+    message: t('It stands above the header.'),
   })),
 ];
 
@@ -49,9 +55,11 @@ export async function readStaffSheet(bytes, { fileName, country, mapping: chosen
   checkSheetSize(bytes.byteLength);
   const table = await readTable(bytes, fileName);
   const { headerRow, headers, above, rows } = splitHeader(table, country);
-  if (rows.length === 0) throw new Refusal('This file lists nobody below its header.');
+  if (rows.length === 0) throw new Refusal(t('This file lists nobody below its header.'));
   if (rows.length > LIMITS.staffSheetRows) {
-    throw new Refusal(`A staff sheet can have at most ${formatCount(LIMITS.staffSheetRows)} rows.`);
+    throw new Refusal(
+      t('A staff sheet can have at most {most, number} rows.', { most: LIMITS.staffSheetRows }),
+    );
   }
 
   const mapping = chosen ?? recogniseColumns(headers, rows);
@@ -62,9 +70,9 @@ export async function readStaffSheet(bytes, { fileName, country, mapping: chosen
   }));
   const problems = NEEDED.filter(
     ({ fields }) => !fields.some((each) => mapping.includes(each)),
-  ).map(({ what }) => ({
+  ).map(({ problem }) => ({
     row: headerRow,
-    message: `No column of ${what} was recognised. Choose it under Columns.`,
+    message: say(problem),
   }));
   if (problems.length > 0) return { columns, people: [], skipped: [], problems };
 

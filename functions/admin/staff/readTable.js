@@ -2,6 +2,7 @@ import { findStaffTable, HEADER_SEARCH_ROWS } from '@muster/domain/admin/staffCo
 import { cleanCell } from '@muster/domain/admin/staffRows';
 import { LIMITS } from '@muster/domain/limits';
 import { Refusal } from '@muster/domain/refusal';
+import { t } from '@muster/domain/words';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const MOST_UNPACKED_BYTES = 10 * LIMITS.staffSheetBytes;
@@ -14,10 +15,15 @@ const MOST_ROWS_READ = HEADER_SEARCH_ROWS + LIMITS.staffSheetRows + 1;
 // A ruled line counts as an empty row.
 const HAS_WORDS = /[\p{L}\p{N}]/u;
 
-const SAVE_AGAIN = 'Save it as “Excel Workbook (.xlsx)” or “CSV UTF-8”, and choose it again.';
-
 const unreadable = (problem, cause) =>
-  Object.assign(new Refusal(`${problem} ${SAVE_AGAIN}`), { cause });
+  Object.assign(
+    new Refusal(
+      t('{problem} Save it as “Excel Workbook (.xlsx)” or “CSV UTF-8”, and choose it again.', {
+        problem,
+      }),
+    ),
+    { cause },
+  );
 
 function addRow(rows, row, texts, extra) {
   const cells = texts.slice(0, MOST_COLUMNS).map((text) => cleanCell(text.slice(0, LONGEST_CELL)));
@@ -28,7 +34,7 @@ function decode(bytes) {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch (error) {
-    throw unreadable('This file is not UTF-8 text, so names could come out wrong.', error);
+    throw unreadable(t('This file is not UTF-8 text, so names could come out wrong.'), error);
   }
 }
 
@@ -56,7 +62,9 @@ async function readCsv(bytes) {
   const { rows } = parse(found.table.delimiter, MOST_ROWS_READ);
   const broken = rows.find(({ isBroken }) => isBroken);
   if (broken)
-    throw new Refusal(`Row ${broken.row} has a quotation mark that is not closed properly.`);
+    throw new Refusal(
+      t('Row {row} has a quotation mark that is not closed properly.', { row: broken.row }),
+    );
   return { rows, headerIndex: found.headerIndex, otherSheets: [] };
 }
 
@@ -71,7 +79,7 @@ async function checkUnpackedSize(bytes) {
         total += length;
         if (total <= MOST_UNPACKED_BYTES) return;
         stream.pause();
-        reject(new Refusal('This workbook holds too much. Copy the staff list to a new one.'));
+        reject(new Refusal(t('This workbook holds too much. Copy the staff list to a new one.')));
       });
     });
   }
@@ -85,7 +93,7 @@ async function openWorkbook(bytes) {
     return await new Excel.Workbook().xlsx.load(bytes, { ignoreNodes: ['dataValidations'] });
   } catch (error) {
     if (error instanceof Refusal) throw error;
-    throw unreadable('This workbook is damaged, or has a password.', error);
+    throw unreadable(t('This workbook is damaged, or has a password.'), error);
   }
 }
 
@@ -124,8 +132,8 @@ async function readXlsx(bytes) {
  */
 export async function readTable(bytes, fileName) {
   if (!/\.(xlsx|csv|tsv|txt)$/i.test(fileName))
-    throw unreadable('This kind of file cannot be read.');
+    throw unreadable(t('This kind of file cannot be read.'));
   const table = await (/\.xlsx$/i.test(fileName) ? readXlsx(bytes) : readCsv(bytes));
-  if (!table) throw new Refusal('This file is empty.');
+  if (!table) throw new Refusal(t('This file is empty.'));
   return table;
 }

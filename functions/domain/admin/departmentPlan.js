@@ -1,7 +1,8 @@
 import { MOST_DEPARTMENTS, nextOrder } from '../directory/departments.js';
 import { groupBy } from '../groupBy.js';
 import { Refusal } from '../refusal.js';
-import { fold, formatCount } from '../text.js';
+import { fold } from '../text.js';
+import { t } from '../words.js';
 
 const keyOf = (parentId, name) => `${parentId}/${fold(name)}`;
 
@@ -15,7 +16,9 @@ export function planDepartments(people, existing, newId) {
     const key = keyOf(parentId, name);
     if (known.has(key)) return known.get(key).id;
     if (known.size >= MOST_DEPARTMENTS) {
-      throw new Refusal(`A company can have at most ${formatCount(MOST_DEPARTMENTS)} departments.`);
+      throw new Refusal(
+        t('A company can have at most {most, number} departments.', { most: MOST_DEPARTMENTS }),
+      );
     }
     const department = { id: newId(), parentId, name, order: firstOrder + plan.added.length };
     known.set(key, department);
@@ -33,7 +36,10 @@ export function planDepartments(people, existing, newId) {
     const [name] = department;
     const nested = known.has(keyOf(null, name)) ? [] : (byName.get(fold(name)) ?? []);
     if (nested.length > 1) {
-      const message = `${nested.length} departments are called “${name}”. Write its path, like “Sales > ${name}”.`;
+      const message = t(
+        '{count} departments are called “{name}”. Write its path, like “Sales > {name}”.',
+        { count: nested.length, name },
+      );
       plan.problems.push({ row, message });
     }
     plan.idsByRow.set(row, nested[0]?.id ?? childId(null, name));

@@ -4,7 +4,7 @@ import { canRunCompany, newMember, staffNumberKey } from '../directory/records.j
 import { idsInLoops } from '../directory/tree.js';
 import { LIMITS } from '../limits.js';
 import { Refusal } from '../refusal.js';
-import { formatCount } from '../text.js';
+import { t } from '../words.js';
 import { planDepartments } from './departmentPlan.js';
 import { changedFields } from '../directory/memberChanges.js';
 import { createPersonFinder, managerLoop, unclearManager } from './personFinder.js';
@@ -31,7 +31,10 @@ const staleContacts = (people) =>
     staleContactsOf(person).map((kind) => ({
       row: person.row,
       name: person.name,
-      message: `Only the ${kind} ${person[kind]} is skipped: it has been changed in Muster since.`,
+      message: t(
+        '{kind, select, email {Only the email {contact} is skipped: it has been changed in Muster since.} other {Only the phone {contact} is skipped: it has been changed in Muster since.}}',
+        { kind, contact: person[kind] },
+      ),
     })),
   );
 
@@ -83,7 +86,9 @@ function assignManagers(entries, members, country) {
       : findMember(person.manager).map((member) => ofMember.get(member));
     const [manager] = matches;
     if (matches.length === 0 && person.managerRow) {
-      const message = `Only the manager “${person.manager}” is skipped, as their own row is.`;
+      const message = t('Only the manager “{manager}” is skipped, as their own row is.', {
+        manager: person.manager,
+      });
       skippedCells.push({ row: person.row, name: person.name, message });
     } else if (matches.length !== 1) {
       problems.push(unclearManager(person, matches));
@@ -109,7 +114,9 @@ function lostAdmins(entries) {
     .filter(({ before }) => before && canRunCompany(before))
     .map(({ person }) => ({
       row: person.row,
-      message: `${person.name} must stay an admin, or the company would have none.`,
+      message: t('{name} must stay an admin, or the company would have none.', {
+        name: person.name,
+      }),
     }));
 }
 
@@ -124,7 +131,10 @@ export function planImport({ people, members, departments, addressedIds, country
   const entries = draftEntries({ people, members, departmentIds, addressedIds, newId });
   if (entries.length > LIMITS.companyMembers) {
     throw new Refusal(
-      `This would make ${formatCount(entries.length)} members. A company can have ${formatCount(LIMITS.companyMembers)}.`,
+      t('This would make {count, number} members. A company can have {most, number}.', {
+        count: entries.length,
+        most: LIMITS.companyMembers,
+      }),
     );
   }
 

@@ -3,6 +3,7 @@ import { parse } from 'date-fns/parse';
 import { Refusal } from '../refusal.js';
 import { fold } from '../text.js';
 import { DAY } from '../time.js';
+import { t } from '../words.js';
 
 const LEFT =
   /^(no?|false|0|i|t)$|\b(in|de|un|ex|no[nt]?|nicht|no longer)[ -]?(a[ck]?ti[fv]|empl)|\b(ended|end of|expired|completed|failed|quit|laid.?off|fired|redundant)\b|terminat|left|leaver|former|resigned|retired|dismissed|deceased|separated|exited|offboarded|archived|disabled|suspended|^(de )?baja$|desligad|ausgetreten|ausgeschieden|sorti|(^|已)离职/;
@@ -33,14 +34,17 @@ function isAhead(text, now) {
 export function signOfLeaving(cell) {
   const [status, leftOn] = [cell('status'), cell('leftOn')];
   const telling = [status, cell('secondStatus')].find(saysLeft);
-  if (telling) return `Their status is “${telling}”.`;
+  if (telling) return t('Their status is “{telling}”.', { telling });
   if (status && !isStatus(status)) {
     throw new Refusal(
-      `The status “${status}” does not say whether they still work here. Write Active or Inactive.`,
+      t(
+        'The status “{status}” does not say whether they still work here. Write Active or Inactive.',
+        { status },
+      ),
     );
   }
   // Someone who was hired again is active, and still has their old leaving date.
   const hasLeft =
     leftOn && !NO.test(leftOn) && !/^a[ck]?ti/i.test(status) && !isAhead(leftOn, Date.now());
-  return hasLeft ? `Their leaving date is “${leftOn}”.` : null;
+  return hasLeft ? t('Their leaving date is “{leftOn}”.', { leftOn }) : null;
 }

@@ -1,18 +1,22 @@
 // Which member a row of a staff sheet is. Where that is in doubt the row gets a `question`, which is
 // `{ message, choices, answer }`. An answer is a member's id, 'new' or 'skip'.
 import { CONTACT_KINDS } from '../directory/contact.js';
+import { MEMBER_FIELDS } from '../directory/memberChanges.js';
 import { contactsOf, staffNumberKey } from '../directory/records.js';
 import { groupBy } from '../groupBy.js';
+import { msg, say, t } from '../words.js';
 import { nameKey } from './personFinder.js';
 
-const SOMEONE_ELSE = { value: 'new', label: 'Someone else, who is new' };
-const INVITE_AGAIN = { value: 'new', label: 'Invite them' };
-const SKIP = { value: 'skip', label: 'Skip this row' };
+const SOMEONE_ELSE = { value: 'new', label: msg('Someone else, who is new') };
+const INVITE_AGAIN = { value: 'new', label: msg('Invite them') };
+const SKIP = { value: 'skip', label: msg('Skip this row') };
 const MOST_OFFERED = 5;
 
 const sameAs = ({ id, name, title, email, phone }) => ({
   value: id,
-  label: `The same person as ${[name, title, email || phone].filter(Boolean).join(', ')}`,
+  label: t('The same person as {person}', {
+    person: [name, title, email || phone].filter(Boolean),
+  }),
 });
 
 /** Returns a function that gives those of `members` who share each thing with a person. */
@@ -48,24 +52,30 @@ const hasOtherNumber = (person, member) =>
   Boolean(person.staffNumber && member.staffNumber) &&
   staffNumberKey(person.staffNumber) !== staffNumberKey(member.staffNumber);
 
-const NOUNS = { staffNumber: 'staff number', email: 'email', phone: 'phone' };
-
 /** By what a member has today: `{ member }`, `{ problem }`, `{ question }` or null. */
 function matchByRecord(person, found) {
   const [field, ...others] = ['staffNumber', ...CONTACT_KINDS].filter((each) => found[each]);
   if (!field) return null;
   const member = found[field];
-  const whose = (each) => `${NOUNS[each]} is ${found[each].name}’s`;
+  const whose = { field: MEMBER_FIELDS[field], name: member.name };
   const clash = others.find((each) => found[each] !== member);
-  if (clash) return { problem: `The ${whose(field)}, but the ${whose(clash)}.` };
+  if (clash)
+    return {
+      problem: t('The {field} is {name}’s, but the {otherField} is {otherName}’s.', {
+        field: MEMBER_FIELDS[field],
+        name: member.name,
+        otherField: MEMBER_FIELDS[clash],
+        otherName: found[clash].name,
+      }),
+    };
   if (others.length > 0 || hasSameName(person, member)) return { member };
 
   if (field === 'staffNumber') {
-    const message = `The ${whose(field)}, whose name and contacts are all different.`;
+    const message = t('The {field} is {name}’s, whose name and contacts are all different.', whose);
     return { question: { message, choices: [sameAs(member), SOMEONE_ELSE, SKIP] } };
   }
   return hasOtherNumber(person, member)
-    ? { problem: `The ${whose(field)}, who has another name and staff number.` }
+    ? { problem: t('The {field} is {name}’s, who has another name and staff number.', whose) }
     : { member };
 }
 
@@ -74,7 +84,7 @@ function matchByHistory(person, { pastContact, namesakes }, former) {
 
   const leaver = former.staffNumber ?? former.email ?? former.phone ?? former.pastContact;
   if (leaver) {
-    const message = `${leaver.name} was removed from the company, or left it.`;
+    const message = t('{name} was removed from the company, or left it.', { name: leaver.name });
     const choices = [SKIP, ...namesakes.map(sameAs), INVITE_AGAIN];
     return { question: { message, choices, answer: SKIP.value } };
   }
@@ -82,11 +92,11 @@ function matchByHistory(person, { pastContact, namesakes }, former) {
   const candidates = [pastContact ?? [], namesakes].flat();
   if (candidates.length > 0) {
     const message = pastContact
-      ? `This email or phone used to be ${pastContact.name}’s.`
-      : 'A member has this name, with other contacts.';
+      ? t('This email or phone used to be {name}’s.', { name: pastContact.name })
+      : t('A member has this name, with other contacts.');
     return { question: { message, choices: [...candidates.map(sameAs), SOMEONE_ELSE, SKIP] } };
   }
-  const message = 'Someone of this name has left the company.';
+  const message = t('Someone of this name has left the company.');
   return former.namesakes.length > 0
     ? { question: { message, choices: [INVITE_AGAIN, SKIP] } }
     : {};
@@ -96,7 +106,15 @@ function twinsAmong(people) {
   const rowsByMember = groupBy(people, ({ member }) => member);
   return people.flatMap(({ row, member }) => {
     const twin = member && rowsByMember.get(member).find((person) => person.row !== row);
-    return twin ? { row, message: `This row and row ${twin.row} are both ${member.name}.` } : [];
+    return twin
+      ? {
+          row,
+          message: t('This row and row {row} are both {name}.', {
+            row: twin.row,
+            name: member.name,
+          }),
+        }
+      : [];
   });
 }
 
@@ -122,7 +140,9 @@ export function matchMembers(sheet, everyone, answers = {}) {
 
   for (const { person, member = null, problem, question } of matches) {
     const { row, name } = person;
-    const choices = question?.choices.filter(({ value }) => !takenIds.has(value));
+    const choices = question?.choices
+      .filter(({ value }) => !takenIds.has(value))
+      .map(({ value, label }) => ({ value, label: say(label) }));
     const chosen = choices?.find(({ value }) => value === answers[row]);
     const answer = chosen?.value ?? question?.answer ?? null;
 
@@ -135,8 +155,10 @@ export function matchMembers(sheet, everyone, answers = {}) {
   const skipped = sheet.skipped.map(({ person, ...line }) => {
     const found = person && lookUp(person);
     const isMember = Boolean(found && (found.staffNumber ?? found.email ?? found.phone));
-    const advice = isMember ? ' They are still a member: remove them under Members.' : '';
-    return { ...line, message: line.message + advice };
+    const message = isMember
+      ? t('{reason} They are still a member: remove them under Members.', { reason: line.message })
+      : line.message;
+    return { ...line, message };
   });
   return { people, questions, skipped, problems: [...problems, ...twinsAmong(people)] };
 }

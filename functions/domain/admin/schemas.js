@@ -6,6 +6,8 @@ import { Refusal } from '../refusal.js';
 import { ROLES } from '../roles.js';
 import { clientIdField, idField, nameField } from '../schema.js';
 import { HANDOVER_KINDS } from '../recordKinds.js';
+import { advice } from '../validationOptions.js';
+import { msg, t } from '../words.js';
 import { STAFF_FIELDS } from './staffFields.js';
 
 const MOST_MOVED_AT_ONCE = 500;
@@ -25,9 +27,11 @@ export const departmentIdSchema = Joi.object({ departmentId: idField.required() 
 export const departmentSchema = departmentIdSchema.keys({
   name: nameField
     .pattern(PATH_SEPARATOR, { invert: true })
-    .message('A name cannot hold “>” or “ / ”, which stand between levels in a staff sheet.')
+    .message(
+      advice(msg('A name cannot hold “>” or “ / ”, which stand between levels in a staff sheet.')),
+    )
     .required()
-    .label('Name'),
+    .label('thing|Name'),
   parentId: idOrNone.default(null),
 });
 
@@ -52,7 +56,7 @@ export const memberSchema = memberIdSchema.keys({
 
 const heirField = idOrNone
   .invalid(Joi.ref('memberId'))
-  .messages({ 'any.invalid': 'Choose someone who is staying.' });
+  .messages({ 'any.invalid': advice(msg('Choose someone who is staying.')) });
 
 /** Has the id of an heir for any kind of handover. The other kinds go where they do by default. */
 export const removalSchema = memberIdSchema.keys(
@@ -78,21 +82,25 @@ export const staffSheetSchema = Joi.object({
 export const exportStaffSchema = Joi.object({ format: fileFormatField.required() });
 
 const CONTACT_ADVICE = {
-  email: 'is not an email address like name@company.com.',
-  phone: 'is not a phone number. Write it in full, with its country code, like +1 201 555 0123.',
+  email: (text) => t('“{text}” is not an email address like name@company.com.', { text }),
+  phone: (text) =>
+    t(
+      '“{text}” is not a phone number. Write it in full, with its country code, like +1 201 555 0123.',
+      { text },
+    ),
 };
 
 /** A person's `email` and `phone` as they are stored. They need at least one. */
 export function readContacts(typed, country) {
   const refuse = (field, message) => new Refusal(message, { code: 'invalid-argument', field });
   if (!typed.email && !typed.phone) {
-    throw refuse('email', 'An email or a phone number is needed to sign in.');
+    throw refuse('email', t('An email or a phone number is needed to sign in.'));
   }
   const contacts = {
     email: typed.email && parseEmail(typed.email),
     phone: typed.phone && parsePhone(typed.phone, country),
   };
   const bad = CONTACT_KINDS.find((kind) => contacts[kind] === null);
-  if (bad) throw refuse(bad, `“${typed[bad]}” ${CONTACT_ADVICE[bad]}`);
+  if (bad) throw refuse(bad, CONTACT_ADVICE[bad](typed[bad]));
   return contacts;
 }

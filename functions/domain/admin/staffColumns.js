@@ -2,6 +2,7 @@ import { LIMITS } from '../limits.js';
 import { Refusal } from '../refusal.js';
 import { ROLES } from '../roles.js';
 import { fold } from '../text.js';
+import { t } from '../words.js';
 import { isStatus, saysLeft } from './leavers.js';
 import { STAFF_FIELDS } from './staffFields.js';
 
@@ -87,5 +88,7 @@ export function findStaffTable(tables) {
 export function checkSheetSize(byteCount) {
   if (byteCount <= LIMITS.staffSheetBytes) return;
   const most = LIMITS.staffSheetBytes / 1024 ** 2;
-  throw new Refusal(`A staff sheet can be at most ${most} MB. Remove the columns you do not need.`);
+  throw new Refusal(
+    t('A staff sheet can be at most {most} MB. Remove the columns you do not need.', { most }),
+  );
 }

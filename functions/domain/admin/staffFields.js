@@ -1,4 +1,5 @@
 // A header is compared in lower case, with its letters alone. See `keyOf` in staffColumns.js.
+import { msg } from '../words.js';
 
 const MANAGER = [
   '(line|direct|reporting|immediate|workers)?(manager|supervisor)s?|report(s|ing)?to|superior|boss',
@@ -22,38 +23,38 @@ const personal = (name) => `${PRIVATE}(${name})|(${name})(personal|personnel(le)
 /** What a column can hold, with the patterns of its usual names, the most telling first. */
 export const STAFF_FIELDS = {
   reversedName: {
-    label: 'Last name, first name',
+    label: msg('Last name, first name'),
     names: [
       '(employee|full)?(name)?(last|family|sur)(name)?(first|given|fore)(name)?|apellidosy?nombres?',
     ],
   },
   name: {
-    label: 'Name',
+    label: msg('Name'),
     names: [
       '(full|employee|employeefull|staff|display|legal|member|payroll)?name|firstnamelastname',
       'employee|person|worker|staffmember|nomcomplet|nom(bre|e)completo|nombres?yapellidos?|empleado|姓名',
     ],
   },
   firstName: {
-    label: 'First name',
+    label: msg('First name'),
     names: ['(legal|employee)?(first|given|fore)names?|first|vorname|prenom|nombres?|nome'],
   },
   lastName: {
-    label: 'Last name',
+    label: msg('Last name'),
     names: [
       '(legal|employee)?(last|family|sur)name|last|nachname|nom(defamille)?|sobrenome',
       '(primer)?apellidos?(paterno)?',
     ],
   },
-  secondLastName: { label: 'Second last name', names: ['(segundo)?apellido(materno)?'] },
-  email: { label: 'Email', names: [own(EMAIL)] },
-  phone: { label: 'Phone', names: [own(MOBILE), own(PHONE)] },
-  secondPhone: { label: 'Phone, if that is empty', names: [own(MOBILE), own(PHONE)] },
-  spareEmail: { label: 'Email, as a last resort', names: [own(EMAIL), personal(EMAIL)] },
-  sparePhone: { label: 'Phone, as a last resort', names: [personal(MOBILE), personal(PHONE)] },
-  role: { label: 'Role in Muster', names: ['(muster|user|access)role|accesslevel', 'role?'] },
+  secondLastName: { label: msg('Second last name'), names: ['(segundo)?apellido(materno)?'] },
+  email: { label: msg('Email'), names: [own(EMAIL)] },
+  phone: { label: msg('Phone'), names: [own(MOBILE), own(PHONE)] },
+  secondPhone: { label: msg('Phone, if that is empty'), names: [own(MOBILE), own(PHONE)] },
+  spareEmail: { label: msg('Email, as a last resort'), names: [own(EMAIL), personal(EMAIL)] },
+  sparePhone: { label: msg('Phone, as a last resort'), names: [personal(MOBILE), personal(PHONE)] },
+  role: { label: msg('Role in Muster'), names: ['(muster|user|access)role|accesslevel', 'role?'] },
   title: {
-    label: 'Job title',
+    label: msg('Job title'),
     names: [
       '(job|business|position)title(description)?|jobrole',
       'position|designation|job|poste|fonction|puesto(detrabajo)?|cargo|职位|职务|岗位',
@@ -62,14 +63,14 @@ export const STAFF_FIELDS = {
     ],
   },
   department: {
-    label: 'Department',
+    label: msg('Department'),
     names: [
       '(home)?(department|dept)(name|path|description)?|abteilung|departement|departamento|部门',
       'team|division|(org|business)?unit|area|equipo|service',
     ],
   },
   manager: {
-    label: 'Manager',
+    label: msg('Manager'),
     names: [
       `(${MANAGER})e?mail(address)?`,
       `(${MANAGER})(name)?`,
@@ -77,16 +78,16 @@ export const STAFF_FIELDS = {
     ],
   },
   staffNumber: {
-    label: 'Staff number',
+    label: msg('Staff number'),
     names: [
       `${STAFF}${NUMBER}|(no?|num|numero|id|codigo)(del?)?empleado|legajo|matricul[ae]|personal(nummer|nr)|工号`,
       'id|employee|empleado',
     ],
   },
-  status: { label: 'Status', names: [STATUS] },
-  secondStatus: { label: 'A second status', names: [STATUS] },
+  status: { label: msg('Status'), names: [STATUS] },
+  secondStatus: { label: msg('A second status'), names: [STATUS] },
   leftOn: {
-    label: 'Leaving date',
+    label: msg('Leaving date'),
     names: [
       '(termination|term|leaving|leave|exit|separation|dismissal|employmentend)date|date(left|terminated|of(termination|leaving|exit))',
       'last(working)?day(worked|of(work|employment))?|(is)?(terminated|inactive|leaver)',

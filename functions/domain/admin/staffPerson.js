@@ -4,6 +4,7 @@ import { DEEPEST_DEPARTMENT, PATH_SEPARATOR } from '../directory/departments.js'
 import { plainStaffNumber } from '../directory/records.js';
 import { Refusal } from '../refusal.js';
 import { nameField, validate } from '../schema.js';
+import { t } from '../words.js';
 import { readContacts, staffNumberField } from './schemas.js';
 import { readRole } from './staffColumns.js';
 
@@ -23,10 +24,13 @@ function nameIn(cell) {
   ).trim();
 }
 
-function unrounded(text, noun) {
+function unrounded(text, field) {
   if (!ROUNDED_NUMBER.test(text)) return text;
   throw new Refusal(
-    `The spreadsheet rounded the ${noun} to ${text}. Format the column as text and type it again.`,
+    t(
+      '{field, select, phone {The spreadsheet rounded the phone number to {text}.} other {The spreadsheet rounded the staff number to {text}.}} Format the column as text and type it again.',
+      { field, text },
+    ),
   );
 }
 
@@ -35,21 +39,26 @@ function contactsIn(cell) {
   const usual = { email: cell('email'), phone: cell('phone') || cell('secondPhone') };
   const { email, phone } =
     usual.email || usual.phone ? usual : { email: cell('spareEmail'), phone: cell('sparePhone') };
-  return { email, phone: unrounded(phone, 'phone number').replace(/^(\d+)[.,]0+$/, '$1') };
+  return { email, phone: unrounded(phone, 'phone').replace(/^(\d+)[.,]0+$/, '$1') };
 }
 
 function readDepartment(text) {
   const names = text.split(PATH_SEPARATOR).filter((name) => name.trim());
   if (names.length <= DEEPEST_DEPARTMENT) return names.map((name) => validate(DEPARTMENT, name));
-  throw new Refusal(`A department can have at most ${DEEPEST_DEPARTMENT} levels.`);
+  throw new Refusal(
+    t('A department can have at most {most} levels.', { most: DEEPEST_DEPARTMENT }),
+  );
 }
 
 export function readPerson(cell, country) {
   const name = validate(NAME, nameIn(cell));
-  if (/^\d+$/.test(name)) throw new Refusal(`The name “${name}” is a number. Check the columns.`);
+  if (/^\d+$/.test(name))
+    throw new Refusal(t('The name “{name}” is a number. Check the columns.', { name }));
   const role = cell('role') && readRole(cell('role'));
   if (role === undefined) {
-    throw new Refusal(`The role “${cell('role')}” is not employee, manager or admin.`);
+    throw new Refusal(
+      t('The role “{role}” is not employee, manager or admin.', { role: cell('role') }),
+    );
   }
   return {
     name,
@@ -59,7 +68,7 @@ export function readPerson(cell, country) {
     manager: cell('manager'),
     staffNumber: validate(
       STAFF_NUMBER,
-      plainStaffNumber(unrounded(cell('staffNumber'), 'staff number')),
+      plainStaffNumber(unrounded(cell('staffNumber'), 'staffNumber')),
     ),
     role,
   };

@@ -1,8 +1,10 @@
 import { CONTACT_KINDS, parseEmail, parsePhone } from '../directory/contact.js';
+import { MEMBER_FIELDS } from '../directory/memberChanges.js';
 import { staffNumberKey } from '../directory/records.js';
 import { idsInLoops } from '../directory/tree.js';
 import { groupBy } from '../groupBy.js';
 import { Refusal } from '../refusal.js';
+import { t } from '../words.js';
 import { signOfLeaving } from './leavers.js';
 import { createPersonFinder, managerLoop, unclearManager } from './personFinder.js';
 import { readIdentity, readPerson } from './staffPerson.js';
@@ -26,18 +28,22 @@ const withoutPlaceholder = (field, text) =>
   field === 'lastName' && text === 'Null' ? text : text.replace(MEANS_EMPTY, '');
 
 const UNIQUE = [
-  ...CONTACT_KINDS.map((kind) => ({ noun: kind, field: kind, keyOf: String })),
-  { noun: 'staff number', field: 'staffNumber', keyOf: staffNumberKey },
+  ...CONTACT_KINDS.map((kind) => ({ field: kind, keyOf: String })),
+  { field: 'staffNumber', keyOf: staffNumberKey },
 ];
 
 const sharedValues = (people) =>
-  UNIQUE.flatMap(({ noun, field, keyOf }) =>
+  UNIQUE.flatMap(({ field, keyOf }) =>
     [...groupBy(people, (person) => keyOf(person[field]))]
       .filter(([value, holders]) => value && holders.length > 1)
       .flatMap(([, holders]) =>
         holders.map((person, index) => ({
           row: person.row,
-          message: `The ${noun} ${person[field]} is also on row ${holders[index === 0 ? 1 : 0].row}. Each person needs their own.`,
+          message: t('The {field} {value} is also on row {row}. Each person needs their own.', {
+            field: MEMBER_FIELDS[field],
+            value: person[field],
+            row: holders[index === 0 ? 1 : 0].row,
+          }),
         })),
       ),
   );
@@ -94,11 +100,13 @@ export function readStaffRows(rows, { headers, mapping, country }) {
       return field !== 'secondPhone' || isOwnNumber(text) ? text : '';
     }
     if (cells.join() === headers.join())
-      return skipped.push({ row, message: 'It repeats the header.' });
-    if (isTotal(cells, cell, country)) return skipped.push({ row, message: 'It is a total.' });
+      return skipped.push({ row, message: t('It repeats the header.') });
+    if (isTotal(cells, cell, country)) return skipped.push({ row, message: t('It is a total.') });
     if (cells.slice(headers.length).some(Boolean)) {
       throw new Refusal(
-        'This row has more cells than the header. Put quotes around text that holds the separator.',
+        t(
+          'This row has more cells than the header. Put quotes around text that holds the separator.',
+        ),
       );
     }
 

@@ -1,6 +1,8 @@
 import Joi from 'joi';
 import { LIMITS } from '../limits.js';
 import { clientIdField, idField, textField } from '../schema.js';
+import { advice } from '../validationOptions.js';
+import { msg } from '../words.js';
 import { CHANNELS, lengthProblem } from './content.js';
 import { ANSWERS } from './rollCall.js';
 
@@ -26,9 +28,13 @@ export const endRollCallSchema = Joi.object({ sendId: sendIdField });
 const recipientIds = Joi.array()
   .items(idField)
   .min(1)
-  .message('Choose at least one person.')
+  .message(advice(msg('Choose at least one person.')))
   .max(LIMITS.urgentRecipients)
-  .message(`One urgent send can reach at most ${LIMITS.urgentRecipients} people.`)
+  .message(
+    advice(
+      msg('One urgent send can reach at most {most} people.', { most: LIMITS.urgentRecipients }),
+    ),
+  )
   .required();
 
 export const urgentSendSchema = sendSchema.keys({

@@ -2,6 +2,7 @@
 // nothing itself. Its `facts` are `{ member, company, punches, corrections, absences, now }`, where an
 // absence is approved leave or a trip: its `kind` with its span.
 import { halvesOn } from '../spans.js';
+import { msg } from '../words.js';
 import { applyCorrections, isSamePunch } from './corrections.js';
 import { workplaceOn } from './pastWorkplaces.js';
 import { inOrder, isLateFor, openPunchOf, wasDelayed } from './punches.js';
@@ -11,14 +12,14 @@ import { minutesBetween, staysOf } from './stays.js';
 
 /** What makes a day "To check". */
 export const DOUBTS = {
-  noClockIn: 'A clock-in is missing',
-  noClockOut: 'A clock-out is missing',
-  twoClockIns: 'Clocked in twice in a row',
-  twoClockOuts: 'Clocked out twice in a row',
-  tooLong: 'Too long between clock-in and clock-out',
-  workedOnLeave: 'Worked during approved leave',
-  outOfRange: 'A punch was out of range',
-  delayed: 'A punch was timed by the device alone',
+  noClockIn: msg('A clock-in is missing'),
+  noClockOut: msg('A clock-out is missing'),
+  twoClockIns: msg('Clocked in twice in a row'),
+  twoClockOuts: msg('Clocked out twice in a row'),
+  tooLong: msg('Too long between clock-in and clock-out'),
+  workedOnLeave: msg('Worked during approved leave'),
+  outOfRange: msg('A punch was out of range'),
+  delayed: msg('A punch was timed by the device alone'),
 };
 
 const sum = (items, valueOf) => items.reduce((total, item) => total + valueOf(item), 0);

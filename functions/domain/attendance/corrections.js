@@ -1,5 +1,6 @@
 // Punches never change. An approved correction stands beside them, with a punch that is `added`, one
 // that is `struck`, or both. Each is `{ kind, at }`.
+import { t } from '../words.js';
 import { workplaceOn } from './pastWorkplaces.js';
 import { inOrder } from './punches.js';
 import { instantInShift, shiftOn } from './shifts.js';
@@ -35,11 +36,11 @@ export function applyCorrections({ punches, corrections }) {
 /** Why a correction cannot be made to a day with these standing punches, or null if it can. */
 export function obstacleToCorrection({ added, struck }, punches, now) {
   if (struck && !punches.some((punch) => isSamePunch(punch, struck)))
-    return 'That punch has been corrected already.';
+    return t('That punch has been corrected already.');
   if (!added) return null;
-  if (added.at > now) return 'That time is still to come.';
+  if (added.at > now) return t('That time is still to come.');
 
   const others = punches.filter((punch) => !struck || !isSamePunch(punch, struck));
   const isTaken = others.some(({ at }) => at === added.at);
-  return isTaken ? 'The day already has a punch at that time.' : null;
+  return isTaken ? t('The day already has a punch at that time.') : null;
 }

@@ -1,18 +1,19 @@
 import { dateAt, datesBetween, endOfMonth } from '../calendar.js';
 import { remembered } from '../remembered.js';
+import { msg, t } from '../words.js';
 import { accountOn } from './account.js';
 import { workplaceAt } from './pastWorkplaces.js';
 
 /** The figures of a day, which a month adds up. */
 export const FIGURES = {
-  scheduled: { label: 'Scheduled', isMinutes: true },
-  worked: { label: 'Worked', isMinutes: true },
-  late: { label: 'Late' },
-  early: { label: 'Left early' },
-  absent: { label: 'Absent' },
-  leave: { label: 'Leave' },
-  trip: { label: 'Trips' },
-  flagged: { label: 'To check' },
+  scheduled: { label: msg('Scheduled'), isMinutes: true },
+  worked: { label: msg('Worked'), isMinutes: true },
+  late: { label: msg('Late') },
+  early: { label: msg('Left early') },
+  absent: { label: msg('Absent') },
+  leave: { label: msg('Leave') },
+  trip: { label: msg('Trips') },
+  flagged: { label: msg('To check') },
 };
 
 const datesOf = remembered((month) => datesBetween(month, endOfMonth(month)));
@@ -35,7 +36,8 @@ export function describeMonth(month, facts) {
 
 export function formatMinutes(minutes) {
   const [hours, rest] = [Math.floor(minutes / 60), minutes % 60];
-  return [(hours > 0 || rest === 0) && `${hours} h`, rest > 0 && `${rest} min`]
-    .filter(Boolean)
-    .join(' ');
+  if (rest === 0) return t('{hours} h', { hours });
+  return hours > 0
+    ? t('{hours} h {minutes} min', { hours, minutes: rest })
+    : t('{minutes} min', { minutes: rest });
 }

@@ -1,3 +1,5 @@
+import { formatCount } from '../text.js';
+
 const EARTH_RADIUS_M = 6_371_000;
 
 /** A fix that is less sure than this proves nothing about where someone is. */
@@ -17,4 +19,6 @@ export function distanceBetween(a, b) {
 }
 
 export const formatDistance = (meters) =>
-  meters < 999.5 ? `${Math.round(meters)} m` : `${Number((meters / 1000).toFixed(1))} km`;
+  meters < 999.5
+    ? `${Math.round(meters)} m`
+    : `${formatCount(Number((meters / 1000).toFixed(1)))} km`;

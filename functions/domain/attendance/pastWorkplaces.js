@@ -3,6 +3,7 @@
 // from the oldest on, and each entry has its `endedAt`.
 import { dateAt, formatDate } from '../calendar.js';
 import { DAY } from '../time.js';
+import { t } from '../words.js';
 import { shiftOn } from './shifts.js';
 import { MAIN_WORKPLACE, workplaceNamed } from '../directory/workplaces.js';
 
@@ -34,7 +35,9 @@ export function obstacleToHolidays(holidays, workplace, now) {
   const past = holidays.find(
     (date) => !workplace.holidays.includes(date) && settledAt(date, workplace) <= now,
   );
-  return past ? `${formatDate(past)} is over, and a past day cannot become a holiday.` : null;
+  return past
+    ? t('{date} is over, and a past day cannot become a holiday.', { date: formatDate(past) })
+    : null;
 }
 
 /** The company's `pastWorkplaces` once a workplace gets these `changes`, or with null is deleted. */

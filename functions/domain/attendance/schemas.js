@@ -2,18 +2,24 @@ import Joi from 'joi';
 import { timeZoneField, clockField, dateField, fileFormatField, monthField } from '../fields.js';
 import { LIMITS } from '../limits.js';
 import { clientIdField, idField, nameField, textField } from '../schema.js';
+import { advice } from '../validationOptions.js';
+import { msg, t } from '../words.js';
 import { parseCoordinates } from './coordinates.js';
 import { WORST_ACCURACY_M } from './geo.js';
 
 const latitude = Joi.number().min(-90).max(90);
 const longitude = Joi.number().min(-180).max(180);
 const note = textField.max(LIMITS.remarkLength).required().label('A note');
-const RADIUS_ADVICE = 'The radius is a whole number of metres, from 50 to 50,000.';
-const radius = Joi.number().integer().min(50).max(50_000).messages({ '*': RADIUS_ADVICE });
+const RADIUS_ADVICE = msg('The radius is a whole number of metres, from 50 to 50,000.');
+const radius = Joi.number()
+  .integer()
+  .min(50)
+  .max(50_000)
+  .messages({ '*': advice(RADIUS_ADVICE) });
 
 const toPosition = (text, helpers) =>
   parseCoordinates(text) ??
-  helpers.message('Give the latitude and then the longitude, like 40.7128, -74.0060.');
+  helpers.message(t('Give the latitude and then the longitude, like 40.7128, -74.0060.'));
 
 export const punchNoteSchema = Joi.object({ note });
 
@@ -26,7 +32,7 @@ export const punchSchema = Joi.object({
   accuracyM: Joi.number()
     .min(0)
     .max(WORST_ACCURACY_M)
-    .message('The location was too vague. Try again in the open.')
+    .message(advice(msg('The location was too vague. Try again in the open.')))
     .required(),
   note: note.allow(''),
 });
@@ -34,10 +40,10 @@ export const punchSchema = Joi.object({
 export const endRouteSchema = Joi.object({ sessionId: clientIdField.required() });
 
 const workplace = Joi.object({
-  officeName: nameField.required().label('Name'),
+  officeName: nameField.required().label('thing|Name'),
   expectsReports: Joi.boolean().required(),
-  workStart: clockField.required().label('Start'),
-  workEnd: clockField.required().label('End'),
+  workStart: clockField.required().label('noun|Start'),
+  workEnd: clockField.required().label('noun|End'),
   workdays: Joi.array()
     .items(Joi.number().integer().min(1).max(7))
     .unique()

@@ -1,6 +1,8 @@
 import Joi from 'joi';
 import { countryField, inviteCodeField, regionFields } from '../fields.js';
 import { clientIdField, idField, nameField } from '../schema.js';
+import { advice } from '../validationOptions.js';
+import { msg } from '../words.js';
 import { SIGN_IN_CODE } from './signInCode.js';
 
 export const requestCodeSchema = Joi.object({
@@ -12,7 +14,7 @@ export const verifyCodeSchema = requestCodeSchema.keys({
   code: Joi.string()
     .replace(/\D/g, '')
     .length(SIGN_IN_CODE.digits)
-    .message(`The code has ${SIGN_IN_CODE.digits} digits.`)
+    .message(advice(msg('The code has {digits} digits.', { digits: SIGN_IN_CODE.digits })))
     .required()
     .label('Code'),
 });

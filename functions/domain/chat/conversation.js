@@ -2,6 +2,7 @@ import { formatSeconds } from '../media/format.js';
 import { describeMedia } from '../media/reference.js';
 import { excerpt } from '../text.js';
 import { termsOf } from '../search/textTerms.js';
+import { msg } from '../words.js';
 
 const PREVIEW_LENGTH = 120;
 
@@ -57,12 +58,15 @@ export function newMessage(fields) {
   return { ...message, terms: message.kind === 'system' ? [] : termsOf(searchableTextOf(message)) };
 }
 
-function wordsFor({ kind, body, mediaUrl, durationS, recalled }) {
-  if (recalled) return 'Message recalled';
-  if (kind === 'voice') return `Voice message, ${formatSeconds(durationS)}`;
-  if (kind === 'image') return body ? `Photo: ${body}` : 'Photo';
-  if (kind === 'file') return [describeMedia(mediaUrl).name, body].filter(Boolean).join(': ');
-  return body;
+function wordsFor({ kind, body, words, mediaUrl, durationS, recalled }) {
+  if (recalled) return msg('Message recalled');
+  if (kind === 'system') return words;
+  if (kind === 'voice') return msg('Voice message, {length}', { length: formatSeconds(durationS) });
+
+  const parts = [kind === 'file' && describeMedia(mediaUrl).name, body];
+  const text = excerpt(parts.filter(Boolean).join(': '), PREVIEW_LENGTH);
+  if (kind !== 'image') return text;
+  return text ? msg('Photo: {text}', { text }) : msg('Photo');
 }
 
 /** What the Messages list and a push show of a message. */
@@ -70,7 +74,7 @@ export const previewOf = (message) => ({
   id: message.id,
   senderId: message.senderId,
   kind: message.kind,
-  text: excerpt(wordsFor(message), PREVIEW_LENGTH),
+  text: wordsFor(message),
 });
 
 /** Everything after this time is new to the member. */

@@ -5,6 +5,7 @@ import { LIMITS } from '../limits.js';
 import { indexById } from '../lists.js';
 import { Refusal } from '../refusal.js';
 import { fold } from '../text.js';
+import { t } from '../words.js';
 
 /** `@everyone` mentions each member of a group. */
 export const EVERYONE = { id: 'everyone', name: 'everyone' };
@@ -60,11 +61,15 @@ export function mentionsIn(text, members, picks = []) {
   const meant = [...uses].flatMap(([name, { length }]) => {
     if (picked.has(name)) return picked.get(name).slice(-length);
     if (known.get(name).length === 1) return known.get(name);
-    throw new Refusal(`More than one member is called ${name}. Type @ and pick the one you mean.`);
+    throw new Refusal(
+      t('More than one member is called {name}. Type @ and pick the one you mean.', { name }),
+    );
   });
   const mentions = [...indexById(meant).values()].map(({ id, name }) => ({ id, name }));
   if (mentions.length <= LIMITS.mentions) return mentions;
-  throw new Refusal(`A message can mention ${LIMITS.mentions} people by name. Use @everyone.`);
+  throw new Refusal(
+    t('A message can mention {most} people by name. Use @everyone.', { most: LIMITS.mentions }),
+  );
 }
 
 /** What follows the `@` of a mention that is being typed at the end of a text, or null. */

@@ -1,3 +1,4 @@
+import { msg } from '../words.js';
 import { mentionsMember } from './mentions.js';
 
 /** The kinds of notification that a message is for a member, the closest first. A mention passes a mute. */
@@ -9,6 +10,6 @@ export function kindsOfMessage(message, memberId, chatState) {
 
 export const describeMessage = (conversation, senderName, text) => ({
   title: conversation.name ?? senderName,
-  body: conversation.name ? `${senderName}: ${text}` : text,
+  body: conversation.name ? msg('{name}: {text}', { name: senderName, text }) : text,
   path: `/chat/${conversation.id}`,
 });

@@ -1,7 +1,8 @@
 import Joi from 'joi';
 import { LIMITS } from '../limits.js';
 import { clientIdField, idField, nameField } from '../schema.js';
-import { formatCount } from '../text.js';
+import { advice } from '../validationOptions.js';
+import { msg } from '../words.js';
 
 export const createGroupSchema = Joi.object({
   conversationId: clientIdField.required(),
@@ -9,9 +10,13 @@ export const createGroupSchema = Joi.object({
   memberIds: Joi.array()
     .items(idField)
     .min(1)
-    .message('Choose at least one colleague.')
+    .message(advice(msg('Choose at least one colleague.')))
     .max(LIMITS.groupMembers - 1)
-    .message(`A group can have at most ${formatCount(LIMITS.groupMembers)} members.`)
+    .message(
+      advice(
+        msg('A group can have at most {most, number} members.', { most: LIMITS.groupMembers }),
+      ),
+    )
     .required(),
 });
 

@@ -1,6 +1,7 @@
 import Joi from 'joi';
 import { getCountries, getCountryCallingCode, parsePhoneNumberFromString } from 'libphonenumber-js';
 import { Refusal } from '../refusal.js';
+import { t } from '../words.js';
 
 export const CONTACT_KINDS = ['email', 'phone'];
 
@@ -47,9 +48,10 @@ export function parseContact(text, country) {
   if (value) return { kind, value };
 
   const advice = {
-    email: 'Enter an email address like name@company.com, or a phone number.',
-    phone:
+    email: t('Enter an email address like name@company.com, or a phone number.'),
+    phone: t(
       'Check the number and its country, or start it with its country code, like +1 201 555 0123.',
+    ),
   };
   throw new Refusal(advice[kind], { code: 'invalid-argument', field: 'contact' });
 }

@@ -1,9 +1,10 @@
+import { msg } from '../words.js';
 import { listNames } from './names.js';
 
 export default {
   handover: {
     directReports: {
-      label: 'Direct reports',
+      label: msg('Direct reports'),
       goesTo: 'manager',
       hintOf: ({ directReports }) => listNames(directReports),
     },

@@ -1,40 +1,49 @@
+import { msg } from '../words.js';
 import { newMember } from './records.js';
 
-const LABELS = {
-  name: 'name',
-  title: 'title',
-  staffNumber: 'staff number',
-  role: 'role',
-  departmentId: 'department',
-  managerId: 'manager',
-  email: 'email',
-  phone: 'phone',
+export const MEMBER_FIELDS = {
+  name: msg('name'),
+  title: msg('title'),
+  staffNumber: msg('staff number'),
+  role: msg('role'),
+  departmentId: msg('department'),
+  managerId: msg('manager'),
+  email: msg('email'),
+  phone: msg('phone'),
 };
 
+const ROLE_NAMES = { employee: msg('employee'), manager: msg('manager'), admin: msg('admin') };
+
 export const editableFields = (member) =>
-  Object.fromEntries(Object.keys(LABELS).map((field) => [field, member[field]]));
+  Object.fromEntries(Object.keys(MEMBER_FIELDS).map((field) => [field, member[field]]));
 
 /** What an admin's edit changes. `before` is null for a new member. */
 export function changedFields(before, after) {
   const start = before ?? newMember();
-  const changed = Object.keys(LABELS).filter((field) => after[field] !== start[field]);
+  const changed = Object.keys(MEMBER_FIELDS).filter((field) => after[field] !== start[field]);
   return Object.fromEntries(changed.map((field) => [field, after[field]]));
 }
 
-const shown = (field, value, namesById) =>
-  (field.endsWith('Id') ? namesById.get(value) : value) || 'none';
+function shown(field, value, namesById) {
+  if (field === 'role') return ROLE_NAMES[value];
+  return (field.endsWith('Id') ? namesById.get(value) : value) || msg('none');
+}
 
 /**
- * "title: Packer, manager: Tom Becker" or, given the member as they were, "title: Driver → Packer".
+ * Words for "title: Packer, manager: Tom Becker" or, given the member as they were, "title: Driver → Packer".
  * `namesById` names departments and managers.
  */
 export const describeFields = (fields, namesById, before) =>
-  Object.entries(fields)
-    .map(([field, value]) => {
-      const values = before ? [before[field], value] : [value];
-      return `${LABELS[field]}: ${values.map((each) => shown(field, each, namesById)).join(' → ')}`;
-    })
-    .join(', ');
+  Object.entries(fields).map(([field, value]) => {
+    const [name, text] = [MEMBER_FIELDS[field], shown(field, value, namesById)];
+    return before
+      ? msg('{name}: {before} → {text}', {
+          name,
+          before: shown(field, before[field], namesById),
+          text,
+        })
+      : msg('{name}: {text}', { name, text });
+  });
 
 /** Two departments can share a name, so an outlined one goes by its path. */
 export const namesOf = (rows) => new Map(rows.map(({ id, name, path = name }) => [id, path]));

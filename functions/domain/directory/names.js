@@ -1,10 +1,11 @@
-import { formatCount, plural } from '../text.js';
+import { listOf } from '../text.js';
+import { msg, say, t } from '../words.js';
 
 const MOST_NAMED = 3;
 
 /** The name to show beside something that a member wrote or did. */
 export const nameOf = (member) =>
-  member?.active === false ? 'Former member' : (member?.name ?? 'Colleague');
+  member?.active === false ? t('Former member') : (member?.name ?? t('Colleague'));
 
 export const firstNameOf = (member) =>
   member?.active ? member.name.split(' ')[0] : nameOf(member);
@@ -14,11 +15,14 @@ export function initialsOf(name) {
   return (letters.length > 1 ? letters[0] + letters.at(-1) : letters[0]).toUpperCase();
 }
 
-/** "Ann Lee, Ben Ito, Cat Roy and 4 more". */
-export function listNames(members) {
-  const names = members.slice(0, MOST_NAMED).map(nameOf).join(', ');
-  const more = members.length - MOST_NAMED;
-  return more > 0 ? `${names} and ${formatCount(more)} more` : names;
+/** Words for "Ann Lee, Ben Ito, Cat Roy and 4 more". */
+export function nameList(members) {
+  const names = members.slice(0, MOST_NAMED).map(nameOf);
+  const count = members.length - MOST_NAMED;
+  return count > 0 ? msg('{names} and {count, number} more', { names, count }) : listOf(names);
 }
 
-export const countPeople = (count) => plural(count, 'person', 'people');
+export const listNames = (members) => say(nameList(members));
+
+export const countPeople = (count) =>
+  t('{count, plural, one {# person} other {# people}}', { count });

@@ -1,5 +1,7 @@
+import { t } from '../words.js';
+
 export const newCompany = (fields) => ({
-  officeName: 'Head office',
+  officeName: t('Head office'),
   officeLat: null,
   officeLng: null,
   radiusM: 300,

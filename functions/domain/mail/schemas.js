@@ -1,5 +1,6 @@
 import Joi from 'joi';
 import { parseEmail } from '../directory/contact.js';
+import { t } from '../words.js';
 
 const IMAP_PORT = 993;
 
@@ -12,7 +13,7 @@ const serverSchema = Joi.object({
 export function parseServer(text) {
   const [, host, port] = /^(?:\w+:\/\/)?([^\s:/]+?)\.?(?:\s*:\s*(\d+))?\/?$/.exec(text) ?? [];
   const { value, error } = serverSchema.validate({ host: host?.toLowerCase(), port });
-  if (error) throw new Error('Enter a server name like imap.company.com.');
+  if (error) throw new Error(t('Enter a server name like imap.company.com.'));
   return value;
 }
 
@@ -23,7 +24,7 @@ function cleanServer(text) {
 
 function cleanAddress(text) {
   const address = parseEmail(text);
-  if (!address) throw new Error('Enter an address like name@company.com.');
+  if (!address) throw new Error(t('Enter an address like name@company.com.'));
   return address;
 }
 

@@ -1,3 +1,5 @@
+import { formatCount } from '../text.js';
+
 const KILOBYTE = 1024;
 const MEGABYTE = 1024 * KILOBYTE;
 
@@ -10,4 +12,4 @@ export function formatSeconds(seconds) {
 export const formatBytes = (size) =>
   size < MEGABYTE
     ? `${Math.ceil(size / KILOBYTE)} KB`
-    : `${Math.ceil((size / MEGABYTE) * 10) / 10} MB`;
+    : `${formatCount(Math.ceil((size / MEGABYTE) * 10) / 10)} MB`;

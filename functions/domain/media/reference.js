@@ -1,4 +1,5 @@
 import { LIMITS } from '../limits.js';
+import { t } from '../words.js';
 
 export const CHUNK_BYTES = 512 * 1024;
 
@@ -23,7 +24,7 @@ export function describeMedia(url) {
     id,
     kind: facts.get('kind'),
     mimeType: facts.get('mimeType') ?? 'application/octet-stream',
-    name: facts.get('name') ?? 'File',
+    name: facts.get('name') ?? t('File'),
     size: number('size', LIMITS.fileBytes),
     width: number('width', 16_384),
     height: number('height', 16_384),

@@ -1,8 +1,9 @@
 import { timeZoneField } from '../fields.js';
 import { addDays, clockAt, dateAt, instantOf } from '../calendar.js';
 import { MINUTE } from '../time.js';
+import { DEFAULT_LOCALE, msg, say, t } from '../words.js';
 
-// Quiet hours are `HH:mm` in `timeZone`.
+// Quiet hours are `HH:mm` in `timeZone`. Pushes, mail and SMS are worded for `locale`.
 const DEFAULTS = {
   silencedKinds: [],
   hidePreviews: false,
@@ -10,6 +11,7 @@ const DEFAULTS = {
   quietFrom: '22:00',
   quietUntil: '07:00',
   timeZone: 'UTC',
+  locale: DEFAULT_LOCALE,
 };
 
 /** The settings in a member's stored row, which may be missing, and nothing else of that row. */
@@ -35,10 +37,10 @@ export function quietEndsAt(settings, now) {
 }
 
 const HIDDEN_BODIES = {
-  messages: 'New message',
-  mentions: 'New message',
-  alerts: 'Urgent message',
-  rollCalls: 'Emergency roll-call',
+  messages: msg('New message'),
+  mentions: msg('New message'),
+  alerts: msg('Urgent message'),
+  rollCalls: msg('Emergency roll-call'),
 };
 
 /**
@@ -52,6 +54,6 @@ export function wordingFor({ kind, kinds = [kind], title, body }, storedSettings
     kinds.every((each) => settings.silencedKinds.includes(each)) ||
     (kind !== 'alerts' && isQuietAt(now, settings));
   if (isSilenced && kind !== 'rollCalls') return null;
-  if (!settings.hidePreviews) return { title, body };
-  return { title: 'Muster', body: HIDDEN_BODIES[kind] ?? 'New notification' };
+  if (!settings.hidePreviews) return { title: say(title), body: say(body) };
+  return { title: 'Muster', body: say(HIDDEN_BODIES[kind]) ?? t('New notification') };
 }

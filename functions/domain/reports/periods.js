@@ -1,9 +1,25 @@
-import { addDays, formatDate, shiftDate, startOfMonth, startOfWeek } from '../calendar.js';
+import { addDays, dateWords, shiftDate, startOfMonth, startOfWeek } from '../calendar.js';
+import { msg, say } from '../words.js';
 
 export const REPORT_TYPES = {
-  daily: { label: 'Daily', unit: 'days', startOf: (date) => date, pattern: 'EEE d MMM yyyy' },
-  weekly: { label: 'Weekly', unit: 'weeks', startOf: startOfWeek, pattern: "'Week of' d MMM yyyy" },
-  monthly: { label: 'Monthly', unit: 'months', startOf: startOfMonth, pattern: 'MMMM yyyy' },
+  daily: {
+    label: msg('Daily'),
+    unit: 'days',
+    startOf: (date) => date,
+    wordsOf: (date) => dateWords(date, 'yMMMEd'),
+  },
+  weekly: {
+    label: msg('Weekly'),
+    unit: 'weeks',
+    startOf: startOfWeek,
+    wordsOf: (date) => msg('Week of {date}', { date: dateWords(date) }),
+  },
+  monthly: {
+    label: msg('Monthly'),
+    unit: 'months',
+    startOf: startOfMonth,
+    wordsOf: (date) => dateWords(date, 'yMMMM'),
+  },
 };
 
 export const periodStartOf = (type, date) => REPORT_TYPES[type].startOf(date);
@@ -20,8 +36,9 @@ export const spanOfPeriod = (period) => ({
 export const callsForReport = (type, { hasWorkBegun, workplace }) =>
   hasWorkBegun && (type !== 'daily' || workplace.expectsReports);
 
-export const formatPeriod = ({ type, periodStart }) =>
-  formatDate(periodStart, REPORT_TYPES[type].pattern);
+export const periodWords = ({ type, periodStart }) => REPORT_TYPES[type].wordsOf(periodStart);
+
+export const formatPeriod = (period) => say(periodWords(period));
 
 /** There is one report for an author, type and period, and its id says so. */
 export const reportIdOf = (authorId, { type, periodStart }) => `${authorId}_${type}_${periodStart}`;

@@ -1,3 +1,4 @@
+import { inEnglish, msg } from '../words.js';
 import { REQUEST_KINDS } from './kinds.js';
 
 const SEARCHED = ['leaveType', 'category', 'destination', 'reason', 'purpose', 'note'];
@@ -7,16 +8,16 @@ export default {
     requests: {
       parties: { memberId: 'one', approverId: 'one' },
       textsOf: ({ kind, fields }) => [
-        REQUEST_KINDS[kind]?.label,
+        inEnglish(REQUEST_KINDS[kind]?.label),
         ...SEARCHED.map((name) => fields?.[name]),
       ],
     },
   },
   handover: {
     approvals: {
-      label: 'Waiting approvals',
+      label: msg('Waiting approvals'),
       goesTo: 'manager',
-      noneLabel: 'Each requester’s manager',
+      noneLabel: msg('Each requester’s manager'),
     },
   },
 };

@@ -1,44 +1,65 @@
 import { workingDaysIn } from '../attendance/schedule.js';
-import { formatDate } from '../calendar.js';
+import { formatDate, formatTime } from '../calendar.js';
 import { nameOf } from '../directory/names.js';
 import { formatMoney } from '../money.js';
 import { formatSpan } from '../spans.js';
+import { formatCount } from '../text.js';
+import { msg, say, t } from '../words.js';
 
 export const LEAVE_TYPES = {
-  annual: { label: 'Annual' },
-  sick: { label: 'Sick' },
-  personal: { label: 'Personal' },
-  parental: { label: 'Parental' },
-  unpaid: { label: 'Unpaid' },
+  annual: { label: msg('Annual'), title: msg('Annual leave') },
+  sick: { label: msg('Sick'), title: msg('Sick leave') },
+  personal: { label: msg('Personal'), title: msg('Personal leave') },
+  parental: { label: msg('Parental'), title: msg('Parental leave') },
+  unpaid: { label: msg('Unpaid'), title: msg('Unpaid leave') },
 };
 
 export const EXPENSE_CATEGORIES = {
-  travel: { label: 'Travel' },
-  meals: { label: 'Meals' },
-  lodging: { label: 'Lodging' },
-  supplies: { label: 'Supplies' },
-  other: { label: 'Other' },
+  travel: { label: msg('Travel') },
+  meals: { label: msg('Meals') },
+  lodging: { label: msg('Lodging') },
+  supplies: { label: msg('Supplies') },
+  other: { label: msg('Other') },
 };
 
 const moneyOf = ({ amount, currency }) => (amount === null ? '' : formatMoney(amount, currency));
 
-const daysOf = ({ fields }, about) => (about.member ? String(workingDaysIn(fields, about)) : '');
+const daysOf = ({ fields }, about) =>
+  about.member ? formatCount(workingDaysIn(fields, about)) : '';
 
 function describeCorrection({ fields: { struck, punchKind, clock } }) {
-  if (!struck) return `Clock-${punchKind} at ${clock}`;
-  const before = `clock-${struck.kind} at ${struck.clock}`;
-  if (!punchKind) return `Strike the ${before}`;
-  return `Clock-${punchKind} at ${clock}, in place of ${struck.kind === punchKind ? struck.clock : `the ${before}`}`;
+  const values = {
+    kind: punchKind,
+    time: punchKind && formatTime(clock),
+    struckKind: struck?.kind,
+    struckTime: struck && formatTime(struck.clock),
+  };
+  if (!struck)
+    return t('{kind, select, in {Clock-in at {time}} other {Clock-out at {time}}}', values);
+  if (!punchKind)
+    return t(
+      '{struckKind, select, in {Strike the clock-in at {struckTime}} other {Strike the clock-out at {struckTime}}}',
+      values,
+    );
+  return struck.kind === punchKind
+    ? t(
+        '{kind, select, in {Clock-in at {time}, in place of {struckTime}} other {Clock-out at {time}, in place of {struckTime}}}',
+        values,
+      )
+    : t(
+        '{kind, select, in {Clock-in at {time}, in place of the clock-out at {struckTime}} other {Clock-out at {time}, in place of the clock-in at {struckTime}}}',
+        values,
+      );
 }
 
-const shorteningOf = (shortens) => ({
-  label: `Shorter ${shortens}`,
+const shorteningOf = (shortens, label, title) => ({
+  label,
   shortens,
-  titleOf: () => `Give back ${shortens} days`,
+  titleOf: () => say(title),
   factsOf: (request, about) => ({
-    'Given back': formatSpan(request.fields),
-    'Working days': daysOf(request, about),
-    Reason: request.fields.reason,
+    [t('Given back')]: formatSpan(request.fields),
+    [t('Working days')]: daysOf(request, about),
+    [t('Reason')]: request.fields.reason,
   }),
 });
 
@@ -48,37 +69,40 @@ const shorteningOf = (shortens) => ({
  */
 export const REQUEST_KINDS = {
   leave: {
-    label: 'Leave request',
-    titleOf: ({ fields }) => `${LEAVE_TYPES[fields.leaveType].label} leave`,
+    label: msg('Leave request'),
+    titleOf: ({ fields }) => say(LEAVE_TYPES[fields.leaveType].title),
     factsOf: (request, about) => ({
-      Dates: formatSpan(request.fields),
-      'Working days': daysOf(request, about),
-      Deputy: about.deputy && nameOf(about.deputy),
-      Reason: request.fields.reason,
+      [t('Dates')]: formatSpan(request.fields),
+      [t('Working days')]: daysOf(request, about),
+      [t('Deputy')]: about.deputy && nameOf(about.deputy),
+      [t('Reason')]: request.fields.reason,
     }),
   },
   expense: {
-    label: 'Expense claim',
+    label: msg('Expense claim'),
     titleOf: (request) =>
-      `${EXPENSE_CATEGORIES[request.fields.category].label}, ${moneyOf(request)}`,
-    factsOf: ({ fields }) => ({ Date: formatDate(fields.date), Note: fields.note }),
+      say([EXPENSE_CATEGORIES[request.fields.category].label, moneyOf(request)]),
+    factsOf: ({ fields }) => ({ [t('Date')]: formatDate(fields.date), [t('Note')]: fields.note }),
   },
   correction: {
-    label: 'Punch correction',
+    label: msg('Punch correction'),
     titleOf: describeCorrection,
-    factsOf: ({ fields }) => ({ Shift: formatDate(fields.date), Reason: fields.reason }),
-  },
-  trip: {
-    label: 'Business trip',
-    titleOf: ({ fields }) => `Trip to ${fields.destination}`,
-    factsOf: ({ fields, ...request }) => ({
-      Dates: formatSpan(fields),
-      Purpose: fields.purpose,
-      'Estimated cost': moneyOf(request),
+    factsOf: ({ fields }) => ({
+      [t('Shift')]: formatDate(fields.date),
+      [t('Reason')]: fields.reason,
     }),
   },
-  shorterLeave: shorteningOf('leave'),
-  shorterTrip: shorteningOf('trip'),
+  trip: {
+    label: msg('Business trip'),
+    titleOf: ({ fields }) => t('Trip to {destination}', { destination: fields.destination }),
+    factsOf: ({ fields, ...request }) => ({
+      [t('Dates')]: formatSpan(fields),
+      [t('Purpose')]: fields.purpose,
+      [t('Estimated cost')]: moneyOf(request),
+    }),
+  },
+  shorterLeave: shorteningOf('leave', msg('Shorter leave'), msg('Give back leave days')),
+  shorterTrip: shorteningOf('trip', msg('Shorter trip'), msg('Give back trip days')),
 };
 
 export const kindThatShortens = (kind) =>

@@ -15,14 +15,16 @@ import { LIMITS } from '../limits.js';
 import { mediaUrlsField } from '../media/schemas.js';
 import { clientIdField, idField, nameField, textField } from '../schema.js';
 import { endsBeforeItStarts } from '../spans.js';
+import { advice } from '../validationOptions.js';
+import { msg, t } from '../words.js';
 import { EXPENSE_CATEGORIES, LEAVE_TYPES, REQUEST_KINDS } from './kinds.js';
 
 function checkEnd(endDate, helpers) {
   const span = { ...helpers.state.ancestors[0], endDate };
   if (dateField.required().validate(span.startDate).error) return endDate;
-  if (endsBeforeItStarts(span)) throw new Error('It cannot end before it starts.');
+  if (endsBeforeItStarts(span)) throw new Error(t('It cannot end before it starts.'));
   if (endDate >= addDays(span.startDate, LIMITS.absenceDays))
-    throw new Error(`One request can cover at most ${LIMITS.absenceDays} days.`);
+    throw new Error(t('One request can cover at most {most} days.', { most: LIMITS.absenceDays }));
   return endDate;
 }
 
@@ -70,7 +72,7 @@ const FIELDS = {
     punchKind: punchKind
       .required()
       .when('struck', { not: null, then: Joi.valid(null) })
-      .messages({ 'any.only': 'Choose clock-in or clock-out.' }),
+      .messages({ 'any.only': advice(msg('Choose clock-in or clock-out.')) }),
     clock: Joi.when('punchKind', {
       is: null,
       then: Joi.any().empty(Joi.any()).default(''),

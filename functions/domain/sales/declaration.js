@@ -1,4 +1,4 @@
-import { plural } from '../text.js';
+import { msg, t } from '../words.js';
 
 export default {
   records: {
@@ -7,12 +7,15 @@ export default {
     orders: { textsOf: ({ customerName, title }) => [customerName, title] },
   },
   handover: {
-    leads: { label: 'Leads', goesTo: 'defaultHeir' },
+    leads: { label: msg('Leads'), goesTo: 'defaultHeir' },
     customers: {
-      label: 'Customers and orders',
+      label: msg('Customers and orders'),
       goesTo: 'defaultHeir',
       hintOf: ({ counts }) =>
-        `${plural(counts.customers, 'customer')} with ${plural(counts.orders, 'order')}.`,
+        t(
+          '{customers, plural, one {# customer} other {# customers}} with {orders, plural, one {# order} other {# orders}}.',
+          { customers: counts.customers, orders: counts.orders },
+        ),
     },
   },
 };

@@ -1,15 +1,17 @@
+import { msg } from '../words.js';
+
 export const LEAD_STAGES = {
-  new: { label: 'New' },
-  contacted: { label: 'Contacted' },
-  qualified: { label: 'Qualified' },
-  converted: { label: 'Converted' },
-  lost: { label: 'Lost' },
+  new: { label: msg('New') },
+  contacted: { label: msg('Contacted') },
+  qualified: { label: msg('Qualified') },
+  converted: { label: msg('Converted') },
+  lost: { label: msg('Lost') },
 };
 
 export const ORDER_STATUSES = {
-  draft: { label: 'Draft' },
-  won: { label: 'Won' },
-  lost: { label: 'Lost' },
+  draft: { label: msg('Draft') },
+  won: { label: msg('Won') },
+  lost: { label: msg('Lost') },
 };
 
 /** By collection: the field that its list filters by. */

@@ -3,11 +3,12 @@ import { parsePhone } from '../directory/contact.js';
 import { amountField, currencyField, keyOf, pastDateField } from '../fields.js';
 import { LIMITS } from '../limits.js';
 import { idField, nameField, textField } from '../schema.js';
+import { t } from '../words.js';
 import { ORDER_STATUSES, SALES_KINDS } from './kinds.js';
 
 function toE164(text, { prefs }) {
   const phone = parsePhone(text, prefs.context.country);
-  if (!phone) throw new Error('Check the number. One from abroad needs its country code.');
+  if (!phone) throw new Error(t('Check the number. One from abroad needs its country code.'));
   return phone;
 }
 

@@ -1,3 +1,5 @@
+import { msg, t } from '../words.js';
+
 export default {
   records: {
     tasks: {
@@ -8,10 +10,12 @@ export default {
   },
   handover: {
     tasks: {
-      label: 'Open tasks',
-      noneLabel: 'Whoever assigned each',
+      label: msg('Open tasks'),
+      noneLabel: msg('Whoever assigned each'),
       hintOf: ({ defaultHeir }) =>
-        `Unless you choose someone, tasks that they gave to others pass to ${defaultHeir?.name}.`,
+        t('Unless you choose someone, tasks that they gave to others pass to {name}.', {
+          name: defaultHeir?.name,
+        }),
     },
   },
 };

@@ -2,6 +2,8 @@ import Joi from 'joi';
 import { clockField, dateField, keyOf } from '../fields.js';
 import { LIMITS } from '../limits.js';
 import { clientIdField, idField, nameField, textField } from '../schema.js';
+import { advice } from '../validationOptions.js';
+import { msg } from '../words.js';
 import { MOST_ASSIGNEES, PRIORITIES, TASK_STATUSES } from './task.js';
 
 const LATEST_TIME = Date.UTC(3000, 0);
@@ -13,7 +15,7 @@ const details = Joi.object({
     .items(idField)
     .unique()
     .min(1)
-    .message('Choose at least one assignee.')
+    .message(advice(msg('Choose at least one assignee.')))
     .max(MOST_ASSIGNEES)
     .required()
     .label('Assignees'),

@@ -1,18 +1,19 @@
 import { HOUR } from '../time.js';
+import { msg } from '../words.js';
 
 export const MOST_ASSIGNEES = 200;
 
 export const PRIORITIES = {
-  low: { label: 'Low' },
-  normal: { label: 'Normal' },
-  high: { label: 'High' },
+  low: { label: msg('Low') },
+  normal: { label: msg('Normal') },
+  high: { label: msg('High') },
 };
 
 export const TASK_STATUSES = {
-  open: { label: 'Open', past: 'reopened' },
-  in_progress: { label: 'In progress', past: 'started' },
-  done: { label: 'Done', past: 'finished' },
-  cancelled: { label: 'Cancelled', past: 'cancelled' },
+  open: { label: msg('Open') },
+  in_progress: { label: msg('In progress') },
+  done: { label: msg('status|Done') },
+  cancelled: { label: msg('Cancelled') },
 };
 
 export const UNFINISHED = ['open', 'in_progress'];

@@ -1,9 +1,11 @@
+import { msg, t } from '../words.js';
+
 export default {
   handover: {
     teams: {
-      label: 'Teams and groups',
-      noneLabel: 'Longest-standing member',
-      hintOf: () => 'Someone you choose takes over only those that they are already in.',
+      label: msg('Teams and groups'),
+      noneLabel: msg('Longest-standing member'),
+      hintOf: () => t('Someone you choose takes over only those that they are already in.'),
     },
   },
 };

@@ -21,7 +21,9 @@ export const groupSchema = Joi.object({ conversationId: idField.required() });
 
 export const teamCodeSchema = groupSchema.keys({ code: inviteCodeField.required() });
 
-export const renameGroupSchema = groupSchema.keys({ name: nameField.required().label('Name') });
+export const renameGroupSchema = groupSchema.keys({
+  name: nameField.required().label('thing|Name'),
+});
 
 export const addToGroupSchema = groupSchema.keys({
   memberIds: memberIds.min(1).max(MOST_ADDED_AT_ONCE),

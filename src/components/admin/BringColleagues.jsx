@@ -1,3 +1,4 @@
+import { t } from '@muster/domain/words';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import CompanyInviteRow from './CompanyInviteRow';
@@ -9,7 +10,7 @@ import Section from '../common/Section';
 export default function BringColleagues() {
   return (
     <View style={styles.frame}>
-      <Section title="Bring your colleagues in">
+      <Section title={t('Bring your colleagues in')}>
         <Card>
           <CompanyInviteRow />
           <ImportStaffRow />

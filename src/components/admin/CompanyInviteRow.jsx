@@ -1,4 +1,5 @@
 import { mdiQrcode } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { useCompany } from '../../hooks/directory/usePeople';
 import { replaceCompanyCode } from '../../services/admin/organisation';
@@ -14,15 +15,15 @@ export default function CompanyInviteRow() {
       <ListRow
         icon={mdiQrcode}
         tone="indigo"
-        title="Invite code"
-        subtitle="Lets people join by themselves"
+        title={t('Invite code')}
+        subtitle={t('Lets people join by themselves')}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <InviteSheet
           target="company"
           name={company.name}
-          hint="Anyone with this code can join at once. It changes whenever someone leaves."
+          hint={t('Anyone with this code can join at once. It changes whenever someone leaves.')}
           onReplace={replaceCompanyCode}
           onClose={() => setIsOpen(false)}
         />

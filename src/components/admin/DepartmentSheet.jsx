@@ -1,6 +1,7 @@
 import { departmentSchema } from '@muster/domain/admin/schemas';
 import { ancestorsOf } from '@muster/domain/directory/tree';
 import { editInput } from '@muster/domain/edits';
+import { t } from '@muster/domain/words';
 import { departmentOptions, useDepartments } from '../../hooks/directory/useDepartments';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { saveDepartment } from '../../services/admin/organisation';
@@ -29,14 +30,20 @@ export default function DepartmentSheet({ department, onClose }) {
   );
 
   return (
-    <ScrollSheet title={id ? 'Rename or move' : 'New department'} onClose={onClose}>
-      <Form form={form} submitLabel="Save">
-        <TextField form={form} name="name" label="Name" autoFocus onSubmitEditing={form.submit} />
+    <ScrollSheet title={id ? t('Rename or move') : t('New department')} onClose={onClose}>
+      <Form form={form} submitLabel={t('Save')}>
+        <TextField
+          form={form}
+          name="name"
+          label={t('thing|Name')}
+          autoFocus
+          onSubmitEditing={form.submit}
+        />
         <SelectField
           form={form}
           name="parentId"
-          label="Part of"
-          options={departmentOptions(parents, 'The top level')}
+          label={t('Part of')}
+          options={departmentOptions(parents, t('The top level'))}
         />
       </Form>
     </ScrollSheet>

@@ -1,4 +1,5 @@
 import { mdiFileDelimitedOutline, mdiFileExcelOutline, mdiTrayArrowDown } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { exportStaff } from '../../services/admin/staff';
@@ -12,22 +13,27 @@ export default function ExportStaffRow() {
     {
       icon: mdiFileExcelOutline,
       tone: 'green',
-      label: 'Excel workbook',
+      label: t('Excel workbook'),
       onPress: () => save('xlsx'),
     },
-    { icon: mdiFileDelimitedOutline, tone: 'slate', label: 'CSV file', onPress: () => save('csv') },
+    {
+      icon: mdiFileDelimitedOutline,
+      tone: 'slate',
+      label: t('CSV file'),
+      onPress: () => save('csv'),
+    },
   ];
 
   return (
     <>
       <ListRow
         icon={mdiTrayArrowDown}
-        title="Export staff"
-        subtitle={isExporting ? 'Preparing the file…' : 'To edit and import again'}
+        title={t('Export staff')}
+        subtitle={isExporting ? t('Preparing the file…') : t('To edit and import again')}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <ActionSheet title="Export staff" actions={formats} onClose={() => setIsOpen(false)} />
+        <ActionSheet title={t('Export staff')} actions={formats} onClose={() => setIsOpen(false)} />
       )}
     </>
   );

@@ -2,6 +2,7 @@ import { HANDOVER_KINDS } from '@muster/domain/recordKinds';
 import { removalSchema } from '@muster/domain/admin/schemas';
 import { listNames } from '@muster/domain/directory/names';
 import { formatCount } from '@muster/domain/text';
+import { say, t } from '@muster/domain/words';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useActiveMembers, useMember } from '../../hooks/directory/usePeople';
@@ -36,18 +37,20 @@ export default function HandoverForm({ member, counts, defaultHeirId, onRemoved 
   const directReports = members.filter(({ managerId }) => managerId === member.id);
 
   return (
-    <Form form={form} tone="red" submitLabel={`Remove ${member.name}`}>
-      <Section title="Who takes over">
+    <Form form={form} tone="red" submitLabel={t('Remove {name}', { name: member.name })}>
+      <Section title={t('Who takes over')}>
         <Card padded>
-          {held.length === 0 && <Text color="muted">There is nothing to hand over.</Text>}
+          {held.length === 0 && <Text color="muted">{t('There is nothing to hand over.')}</Text>}
           {held.map((kind) => (
             <PeopleField
               key={kind}
               form={form}
               name={kind}
-              label={`${HANDOVER_KINDS[kind].label} (${formatCount(counts[kind])})`}
+              label={`${say(HANDOVER_KINDS[kind].label)} (${formatCount(counts[kind])})`}
               people={others}
-              noneLabel={HANDOVER_KINDS[kind].noneLabel ?? byDefault(kind)?.name ?? 'No manager'}
+              noneLabel={
+                say(HANDOVER_KINDS[kind].noneLabel) ?? byDefault(kind)?.name ?? t('No manager')
+              }
               hint={HANDOVER_KINDS[kind].hintOf?.({ counts, defaultHeir, directReports })}
             />
           ))}
@@ -57,7 +60,10 @@ export default function HandoverForm({ member, counts, defaultHeirId, onRemoved 
         tone="amber"
         message={
           absentHeirs.length > 0 &&
-          `${listNames(absentHeirs)} ${absentHeirs.length > 1 ? 'have' : 'has'} never signed in. What they take over waits until they do.`
+          t(
+            '{count, plural, one {{names} has never signed in. What they take over waits until they do.} other {{names} have never signed in. What they take over waits until they do.}}',
+            { count: absentHeirs.length, names: listNames(absentHeirs) },
+          )
         }
       />
     </Form>

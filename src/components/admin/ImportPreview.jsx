@@ -1,7 +1,8 @@
 import { mdiCheck } from '@mdi/js';
 import { STAFF_FIELDS } from '@muster/domain/admin/staffFields';
-import { formatCount, plural } from '@muster/domain/text';
+import { t } from '@muster/domain/words';
 import { useMemo, useState } from 'react';
+import { optionsOf } from '../../utils/options';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
 import Card from '../common/Card';
@@ -16,14 +17,11 @@ import Text from '../common/Text';
 import { describeCounts } from './describeCounts';
 import { ChangeRow, ProblemRow, QuestionRow, SkippedRow, titleOfRow } from './importRows';
 
-const FIELD_OPTIONS = [
-  { value: null, label: 'Not imported' },
-  ...Object.entries(STAFF_FIELDS).map(([value, { label }]) => ({ value, label })),
-];
+const FIELD_OPTIONS = [{ value: null, label: t('Not imported') }, ...optionsOf(STAFF_FIELDS)];
 
 const NOTHING_TO_SHOW = {
-  rows: { title: 'Nothing to change', message: 'Muster already matches this sheet.' },
-  skipped: { title: 'Nothing is skipped' },
+  rows: { title: t('Nothing to change'), message: t('Muster already matches this sheet.') },
+  skipped: { title: t('Nothing is skipped') },
 };
 
 const membersOffered = ({ choices }) =>
@@ -78,17 +76,22 @@ export default function ImportPreview({ staffImport }) {
         <Banner
           message={
             hasProblems &&
-            `${plural(problems.length, 'problem')} to fix first. Correct the file and choose it again, or check its columns.`
+            t(
+              '{count, plural, one {# problem} other {# problems}} to fix first. Correct the file and choose it again, or check its columns.',
+              { count: problems.length },
+            )
           }
         />
         <Banner
           tone="amber"
           message={
             unanswered.length > 0 &&
-            `Say who is meant in ${plural(unanswered.length, 'row')} first.`
+            t('Say who is meant in {count, plural, one {# row} other {# rows}} first.', {
+              count: unanswered.length,
+            })
           }
           action={
-            likelySame.length > 1 && { label: 'All are the same people', onPress: answerAllSame }
+            likelySame.length > 1 && { label: t('All are the same people'), onPress: answerAllSame }
           }
         />
         <Banner message={failure} />
@@ -96,13 +99,13 @@ export default function ImportPreview({ staffImport }) {
           <Button
             grow
             variant="outlined"
-            label="Choose file"
+            label={t('Choose file')}
             disabled={isReading}
             onPress={choose}
           />
           <Button
             grow
-            label="Import"
+            label={t('Import')}
             isBusy={isReading}
             disabled={changes.length === 0 || unanswered.length > 0}
             onPress={start}
@@ -113,10 +116,12 @@ export default function ImportPreview({ staffImport }) {
         options={[
           {
             value: 'rows',
-            label: `${hasProblems ? 'Problems' : 'Changes'} ${formatCount(problems.length + changes.length)}`,
+            label: hasProblems
+              ? t('Problems {count, number}', { count: problems.length })
+              : t('Changes {count, number}', { count: changes.length }),
           },
-          { value: 'skipped', label: `Skipped ${formatCount(skipped.length)}` },
-          { value: 'columns', label: 'Columns' },
+          { value: 'skipped', label: t('Skipped {count, number}', { count: skipped.length }) },
+          { value: 'columns', label: t('Columns') },
         ]}
         value={tab}
         onChange={setTab}

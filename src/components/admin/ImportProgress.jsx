@@ -1,3 +1,4 @@
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { useLive } from '../../hooks/useLive';
 import { importQuery } from '../../redux/admin/queries';
@@ -14,9 +15,10 @@ export default function ImportProgress() {
   return (
     <Page>
       <ProgressCard
-        verb="Import"
+        title={t('Importing…')}
+        label={t('Import progress')}
         share={share}
-        hint="You can leave this screen. The import finishes by itself."
+        hint={t('You can leave this screen. The import finishes by itself.')}
       />
     </Page>
   );

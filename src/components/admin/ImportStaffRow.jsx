@@ -1,4 +1,5 @@
 import { mdiTrayArrowUp } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import RouteRow from '../common/RouteRow';
 
 export default function ImportStaffRow() {
@@ -7,8 +8,8 @@ export default function ImportStaffRow() {
       route="ImportStaff"
       icon={mdiTrayArrowUp}
       tone="green"
-      title="Import staff"
-      subtitle="From an Excel or CSV file"
+      title={t('Import staff')}
+      subtitle={t('From an Excel or CSV file')}
     />
   );
 }

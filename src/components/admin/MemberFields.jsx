@@ -1,5 +1,6 @@
 import { everyoneUnder } from '@muster/domain/directory/chain';
 import { ROLES } from '@muster/domain/roles';
+import { t } from '@muster/domain/words';
 import { useMemo } from 'react';
 import { departmentOptions, useDepartments } from '../../hooks/directory/useDepartments';
 import { useActiveMembers } from '../../hooks/directory/usePeople';
@@ -21,36 +22,36 @@ export default function MemberFields({ form, memberId, contactHint }) {
 
   return (
     <>
-      <TextField form={form} name="name" label="Name" autoCapitalize="words" />
-      <TextField form={form} name="title" label="Job title" />
-      <TextField form={form} name="staffNumber" label="Staff number" autoCorrect={false} />
+      <TextField form={form} name="name" label={t('Name')} autoCapitalize="words" />
+      <TextField form={form} name="title" label={t('Job title')} />
+      <TextField form={form} name="staffNumber" label={t('Staff number')} autoCorrect={false} />
       <TextField
         form={form}
         name="email"
-        label="Email"
+        label={t('Email')}
         inputMode="email"
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <TextField form={form} name="phone" label="Phone" inputMode="tel" hint={contactHint} />
+      <TextField form={form} name="phone" label={t('Phone')} inputMode="tel" hint={contactHint} />
       <SelectField
         form={form}
         name="departmentId"
-        label="Department"
+        label={t('Department')}
         options={departmentOptions(departments.rows)}
       />
       <PeopleField
         form={form}
         name="managerId"
-        label="Manager"
-        noneLabel="No manager"
+        label={t('Manager')}
+        noneLabel={t('No manager')}
         people={managers}
       />
       <ChoiceField
         form={form}
         name="role"
-        label="Role"
-        hint="Managers assign work and send urgent alerts. Admins also run the company."
+        label={t('Role')}
+        hint={t('Managers assign work and send urgent alerts. Admins also run the company.')}
         options={ROLE_OPTIONS}
       />
     </>

@@ -1,4 +1,5 @@
 import { mdiCheck, mdiCheckboxBlankCircleOutline } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDepartments } from '../../hooks/directory/useDepartments';
@@ -40,7 +41,7 @@ export default function MemberList({ rows, checkedIds, empty, onPress, children 
   const columns = useMemo(
     () => [
       {
-        title: 'Name',
+        title: t('Name'),
         flex: 1.5,
         valueIn: ({ name }) => name,
         render: (member) => (
@@ -51,14 +52,14 @@ export default function MemberList({ rows, checkedIds, empty, onPress, children 
         ),
         controlOf: (member) => controlOf(member, checkedIds, onPress),
       },
-      { title: 'Job title', valueIn: ({ title }) => title },
-      { title: 'Contact', flex: 1.5, valueIn: ({ email, phone }) => email || phone },
+      { title: t('Job title'), valueIn: ({ title }) => title },
+      { title: t('Contact'), flex: 1.5, valueIn: ({ email, phone }) => email || phone },
       {
-        title: 'Department',
+        title: t('Department'),
         valueIn: ({ departmentId }) => departmentsById.get(departmentId)?.name,
       },
-      { title: 'Manager', valueIn: ({ managerId }) => membersById.get(managerId)?.name },
-      { title: 'Status', valueIn: (member) => pillOf(member).label, render: renderPill },
+      { title: t('Manager'), valueIn: ({ managerId }) => membersById.get(managerId)?.name },
+      { title: t('Status'), valueIn: (member) => pillOf(member).label, render: renderPill },
     ],
     [membersById, departmentsById, checkedIds, onPress],
   );

@@ -1,5 +1,5 @@
-import { countPeople } from '@muster/domain/directory/names';
 import { Refusal } from '@muster/domain/refusal';
+import { t } from '@muster/domain/words';
 import { departmentOptions, useDepartments } from '../../hooks/directory/useDepartments';
 import { useActiveMembers } from '../../hooks/directory/usePeople';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -20,29 +20,36 @@ export default function MoveMembersSheet({ field, memberIds, onMoved, onClose })
   const form = useSchemaForm({
     defaults: { [field]: UNCHOSEN },
     async onSubmit(change) {
-      if (change[field] === UNCHOSEN) throw new Refusal('Choose where they move to.', { field });
+      if (change[field] === UNCHOSEN) throw new Refusal(t('Choose where they move to.'), { field });
       await moveMembers({ memberIds, ...change });
       onMoved();
-      tellDone(`${countPeople(memberIds.length)} moved.`);
+      tellDone(
+        t('{count, plural, one {# person} other {# people}} moved.', { count: memberIds.length }),
+      );
     },
   });
 
   return (
-    <ScrollSheet title={`Move ${countPeople(memberIds.length)}`} onClose={onClose}>
-      <Form form={form} submitLabel="Move">
+    <ScrollSheet
+      title={t('Move {count, plural, one {# person} other {# people}}', {
+        count: memberIds.length,
+      })}
+      onClose={onClose}
+    >
+      <Form form={form} submitLabel={t('Move')}>
         {field === 'managerId' ? (
           <PeopleField
             form={form}
             name={field}
-            label="Manager"
-            noneLabel="No manager"
+            label={t('Manager')}
+            noneLabel={t('No manager')}
             people={members}
           />
         ) : (
           <SelectField
             form={form}
             name={field}
-            label="Department"
+            label={t('Department')}
             options={departmentOptions(departments.rows)}
           />
         )}

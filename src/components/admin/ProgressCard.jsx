@@ -5,12 +5,12 @@ import Card from '../common/Card';
 import Text from '../common/Text';
 
 /** `verb` is what is under way, such as 'Import', and `share` runs from 0 to 1. */
-export default function ProgressCard({ verb, share, hint }) {
+export default function ProgressCard({ title, label, share, hint }) {
   return (
     <Card padded>
-      <Text variant="heading">{`${verb}ing… ${Math.round(share * 100)}%`}</Text>
+      <Text variant="heading">{`${title} ${Math.round(share * 100)}%`}</Text>
       <View style={styles.track}>
-        <ProgressBar aria-label={`${verb} progress`} progress={share} style={styles.track} />
+        <ProgressBar aria-label={label} progress={share} style={styles.track} />
       </View>
       <Text variant="small" color="muted">
         {hint}

@@ -1,4 +1,4 @@
-import { formatCount } from '@muster/domain/text';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { makeStyles, space } from '../../theme';
 import Button from '../common/Button';
@@ -15,19 +15,24 @@ export default function SelectionBar({ memberIds, onSelectAll, onDone }) {
     <Stack gap="xs" style={styles.bar}>
       <Stack row gap="xs">
         <Text variant="label" style={styles.count}>
-          {formatCount(memberIds.length)} selected
+          {t('{count, number} selected', { count: memberIds.length })}
         </Text>
-        <Button variant="text" label="Select all" onPress={onSelectAll} />
-        <Button variant="text" tone="slate" label="Cancel" onPress={onDone} />
+        <Button variant="text" label={t('Select all')} onPress={onSelectAll} />
+        <Button variant="text" tone="slate" label={t('Cancel')} onPress={onDone} />
       </Stack>
       <Stack row>
         <Button
           grow
-          label="Department"
+          label={t('Department')}
           disabled={disabled}
           onPress={() => setField('departmentId')}
         />
-        <Button grow label="Manager" disabled={disabled} onPress={() => setField('managerId')} />
+        <Button
+          grow
+          label={t('Manager')}
+          disabled={disabled}
+          onPress={() => setField('managerId')}
+        />
       </Stack>
       {field !== null && (
         <MoveMembersSheet

@@ -1,13 +1,16 @@
-import { formatCount, plural } from '@muster/domain/text';
+import { say, t } from '@muster/domain/words';
 
 /** "12 new, 3 changed, 2 new departments". */
 export const describeCounts = ({ added, updated, unchanged, skipped, departments }) =>
-  [
-    added > 0 && `${formatCount(added)} new`,
-    updated > 0 && `${formatCount(updated)} changed`,
-    unchanged > 0 && `${formatCount(unchanged)} unchanged`,
-    skipped > 0 && `${formatCount(skipped)} skipped`,
-    departments > 0 && plural(departments, 'new department'),
-  ]
-    .filter(Boolean)
-    .join(', ');
+  say(
+    [
+      added > 0 && t('{added, number} new', { added }),
+      updated > 0 && t('{updated, number} changed', { updated }),
+      unchanged > 0 && t('{unchanged, number} unchanged', { unchanged }),
+      skipped > 0 && t('{skipped, number} skipped', { skipped }),
+      departments > 0 &&
+        t('{departments, plural, one {# new department} other {# new departments}}', {
+          departments,
+        }),
+    ].filter(Boolean),
+  );

@@ -1,33 +1,35 @@
 import { mdiAlertCircleOutline } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import ListRow from '../common/ListRow';
 import StatusPill from '../common/StatusPill';
 
 const KINDS = {
-  department: { label: 'New department', tone: 'indigo' },
-  added: { label: 'New', tone: 'green' },
-  updated: { label: 'Changed', tone: 'blue' },
+  department: { label: t('New department'), tone: 'indigo' },
+  added: { label: t('New'), tone: 'green' },
+  updated: { label: t('Changed'), tone: 'blue' },
   reissued: {
-    label: 'Reinvited',
+    label: t('Reinvited'),
     tone: 'amber',
-    note: 'What was sent so far does not pass to the new contact. ',
+    note: t('What was sent so far does not pass to the new contact.'),
   },
 };
 
 const ANSWERS = {
-  null: { label: 'Choose', tone: 'red' },
-  new: { label: 'New', tone: 'green' },
-  skip: { label: 'Skipped', tone: 'slate' },
+  null: { label: t('Choose'), tone: 'red' },
+  new: { label: t('New'), tone: 'green' },
+  skip: { label: t('Skipped'), tone: 'slate' },
 };
-const SAME_PERSON = { label: 'Same person', tone: 'blue' };
+const SAME_PERSON = { label: t('Same person'), tone: 'blue' };
 
-export const titleOfRow = ({ row, name }) => [row && `Row ${row}`, name].filter(Boolean).join(': ');
+export const titleOfRow = ({ row, name }) =>
+  [row && t('Row {row}', { row }), name].filter(Boolean).join(': ');
 
 export function ChangeRow({ name, kind, details }) {
   const { note = '', ...pill } = KINDS[kind];
   return (
     <ListRow
       title={name}
-      subtitle={note + details}
+      subtitle={`${note} ${details}`.trim()}
       subtitleLines={0}
       trailing={<StatusPill {...pill} />}
     />

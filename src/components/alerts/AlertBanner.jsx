@@ -1,5 +1,6 @@
 import { isRollCall } from '@muster/domain/alerts/rollCall';
 import { nameOf } from '@muster/domain/directory/names';
+import { say, t } from '@muster/domain/words';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMember } from '../../hooks/directory/usePeople';
@@ -32,29 +33,29 @@ export default function AlertBanner() {
   if (!alert) return null;
 
   const waiting = others.length + unlisted;
-  const more = waiting > 0 ? ` · ${waiting} more waiting` : '';
+  const more = waiting > 0 ? ` · ${t('{count} more waiting', { count: waiting })}` : '';
   return (
     <View
       role="alert"
-      aria-label="Urgent alert"
+      aria-label={t('Urgent alert')}
       aria-live="assertive"
       style={[styles.card, { top }]}
     >
       <Stack row>
         <IconTile solid icon={CHANNEL_ICONS[alert.channel]} tone="red" />
         <View style={styles.words}>
-          <Text
-            variant="label"
-            color="red"
-            numberOfLines={2}
-          >{`${isRollCall(alert) ? 'Roll-call' : 'Urgent'} from ${nameOf(sender)}`}</Text>
+          <Text variant="label" color="red" numberOfLines={2}>
+            {isRollCall(alert)
+              ? t('Roll-call from {name}', { name: nameOf(sender) })
+              : t('Urgent from {name}', { name: nameOf(sender) })}
+          </Text>
           <Text variant="caption" color="muted">
             {formatMoment(alert.createdAt) + more}
           </Text>
         </View>
       </Stack>
       <ScrollView key={alert.id} tabIndex={0} persistentScrollbar>
-        <Text>{alert.text}</Text>
+        <Text>{say(alert.text)}</Text>
       </ScrollView>
       {isRollCall(alert) ? (
         <RollCallAnswer alert={alert} />
@@ -64,7 +65,7 @@ export default function AlertBanner() {
             grow
             variant="outlined"
             tone="slate"
-            label="Open chat"
+            label={t('Open chat')}
             onPress={() => router.openPath(`/chat/${alert.conversationId}`)}
           />
           <ConfirmButton grow alert={alert} />

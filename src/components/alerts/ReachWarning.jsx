@@ -1,5 +1,6 @@
 import { listNames } from '@muster/domain/directory/names';
 import { LIMITS } from '@muster/domain/limits';
+import { t } from '@muster/domain/words';
 import { useMembersById } from '../../hooks/directory/usePeople';
 import { useLive } from '../../hooks/useLive';
 import { reachQuery } from '../../redux/alerts/queries';
@@ -13,7 +14,8 @@ export default function ReachWarning({ recipientIds }) {
 
   function warnOf(isConcerned, describe) {
     const people = rows.filter(isConcerned).map(({ id }) => membersById.get(id));
-    const message = people.length > 0 ? describe(listNames(people)) : null;
+    const message =
+      people.length > 0 ? describe({ names: listNames(people), count: people.length }) : null;
     return <Banner tone="amber" message={message} />;
   }
 
@@ -21,12 +23,15 @@ export default function ReachWarning({ recipientIds }) {
     <>
       {warnOf(
         ({ hasPhone }) => !hasPhone,
-        (names) => `${names} will get no call or SMS, having no phone number.`,
+        (who) => t('{names} will get no call or SMS, having no phone number.', who),
       )}
       {warnOf(
         ({ hasPhone, isTrusted }) => hasPhone && !isTrusted,
-        (names) =>
-          `${names} will be told only that something is waiting in Muster. An admin set the number, and they have not confirmed it.`,
+        (who) =>
+          t(
+            '{names} will be told only that something is waiting in Muster. An admin set the number, and they have not confirmed it.',
+            who,
+          ),
       )}
     </>
   );

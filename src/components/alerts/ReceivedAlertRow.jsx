@@ -1,5 +1,6 @@
 import { isRollCall } from '@muster/domain/alerts/rollCall';
 import { nameOf } from '@muster/domain/directory/names';
+import { say, t } from '@muster/domain/words';
 import { useMember } from '../../hooks/directory/usePeople';
 import { useDates } from '../../hooks/useDates';
 import { useRouter } from '../../hooks/useRouter';
@@ -21,12 +22,12 @@ export default function ReceivedAlertRow({ alert }) {
       icon={CHANNEL_ICONS[alert.channel]}
       tone="red"
       title={nameOf(sender)}
-      subtitle={alert.text}
+      subtitle={say(alert.text)}
       subtitleLines={0}
       trailing={
         Boolean(alert.confirmedAt) && (
           <RowCorner text={formatRecent(alert.createdAt)}>
-            <StatusPill label="Confirmed" tone="green" />
+            <StatusPill label={t('Confirmed')} tone="green" />
           </RowCorner>
         )
       }

@@ -1,5 +1,6 @@
 import { mdiAlarmLightOutline } from '@mdi/js';
 import { nameOf } from '@muster/domain/directory/names';
+import { t } from '@muster/domain/words';
 import { StyleSheet } from 'react-native';
 import { useMember } from '../../hooks/directory/usePeople';
 import { useDates } from '../../hooks/useDates';
@@ -18,7 +19,11 @@ export default function ReceivedRollCallRow({ alert }) {
       <ListRow
         icon={mdiAlarmLightOutline}
         tone={alert.endedAt ? 'slate' : 'red'}
-        title={`${alert.endedAt ? 'Ended: roll-call' : 'Roll-call'} from ${nameOf(caller)}`}
+        title={
+          alert.endedAt
+            ? t('Ended: roll-call from {name}', { name: nameOf(caller) })
+            : t('Roll-call from {name}', { name: nameOf(caller) })
+        }
         subtitle={alert.text}
         subtitleLines={0}
         trailing={

@@ -1,14 +1,15 @@
 import { mdiCheck } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { StyleSheet } from 'react-native';
 import Stack from '../common/Stack';
 import StatusPill from '../common/StatusPill';
 import ProgressRow from './ProgressRow';
 
 const PILLS = {
-  queued: { label: 'Queued', tone: 'amber' },
-  delivered: { label: 'Delivered', tone: 'blue' },
-  answered: { label: 'Answered', tone: 'indigo' },
-  failed: { label: 'Failed', tone: 'red' },
+  queued: { label: t('Queued'), tone: 'amber' },
+  delivered: { label: t('Delivered'), tone: 'blue' },
+  answered: { label: t('Answered'), tone: 'indigo' },
+  failed: { label: t('Failed'), tone: 'red' },
 };
 
 export default function RecipientRow({ alert }) {
@@ -19,7 +20,7 @@ export default function RecipientRow({ alert }) {
         <Stack gap="xs" style={styles.pills}>
           <StatusPill {...PILLS[alert.status]} />
           {Boolean(alert.confirmedAt) && (
-            <StatusPill label="Confirmed" tone="green" icon={mdiCheck} />
+            <StatusPill label={t('Confirmed')} tone="green" icon={mdiCheck} />
           )}
         </Stack>
       }

@@ -1,4 +1,5 @@
 import { nameOf } from '@muster/domain/directory/names';
+import { t } from '@muster/domain/words';
 import { useMember } from '../../hooks/directory/usePeople';
 import { isStored } from '../../services/outbox/pendingRows';
 import Banner from '../common/Banner';
@@ -12,8 +13,8 @@ export default function RollCallAnswer({ alert, style }) {
   if (alert.endedAt) return <SendFailure outbox={alert.outbox} />;
 
   const helpStatus = isStored(alert)
-    ? `${nameOf(caller)} has been told that you need help.`
-    : 'Your call for help has not been sent yet. Phone someone if you can.';
+    ? t('{name} has been told that you need help.', { name: nameOf(caller) })
+    : t('Your call for help has not been sent yet. Phone someone if you can.');
 
   return (
     <Stack style={style}>
@@ -21,7 +22,7 @@ export default function RollCallAnswer({ alert, style }) {
         <ConfirmButton
           grow
           variant="outlined"
-          label="Need help"
+          label={t('Need help')}
           alert={alert}
           answer="help"
           disabled={alert.answer === 'help'}
@@ -29,7 +30,7 @@ export default function RollCallAnswer({ alert, style }) {
         <ConfirmButton
           grow
           tone="green"
-          label="I am safe"
+          label={t('I am safe')}
           alert={alert}
           answer="safe"
           disabled={alert.answer === 'safe'}

@@ -1,5 +1,6 @@
 import { mdiAlarmLightOutline } from '@mdi/js';
 import { rollCallPlacesOf } from '@muster/domain/alerts/rollCall';
+import { t } from '@muster/domain/words';
 import { useCompany, useMe } from '../../hooks/directory/usePeople';
 import RouteRow from '../common/RouteRow';
 
@@ -10,8 +11,8 @@ export default function RollCallRow() {
       route="RollCalls"
       icon={mdiAlarmLightOutline}
       tone="red"
-      title="Roll-call"
-      subtitle="In an emergency, see who is safe"
+      title={t('Roll-call')}
+      subtitle={t('In an emergency, see who is safe')}
       subtitleLines={2}
     />
   );

@@ -1,4 +1,5 @@
 import { wasReached } from '@muster/domain/alerts/records';
+import { say, t } from '@muster/domain/words';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, useTheme } from '../../theme';
 import Card from '../common/Card';
@@ -8,6 +9,12 @@ import Text from '../common/Text';
 import { CHANNEL_ICONS } from './channels';
 
 const STAGE_TONES = { confirmed: 'green', reached: 'blue', waiting: 'slate', failed: 'red' };
+
+const TALLIES = {
+  reached: (count) => t('{count} reached', { count }),
+  waiting: (count) => t('{count} waiting', { count }),
+  failed: (count) => t('{count} failed', { count }),
+};
 
 function stageOf(alert) {
   if (alert.confirmedAt) return 'confirmed';
@@ -27,11 +34,13 @@ export default function SendSummary({ send, alerts }) {
       <Stack row style={styles.message}>
         <IconTile icon={CHANNEL_ICONS[send.channel]} tone="red" />
         <Text selectable style={styles.text}>
-          {send.text}
+          {say(send.text)}
         </Text>
       </Stack>
       <Stack gap="sm">
-        <Text variant="title">{`${count('confirmed')} of ${alerts.length} confirmed`}</Text>
+        <Text variant="title">
+          {t('{count} of {total} confirmed', { count: count('confirmed'), total: alerts.length })}
+        </Text>
         <Stack row gap="xs" aria-hidden>
           {stages.map((stage) => (
             <View
@@ -45,7 +54,9 @@ export default function SendSummary({ send, alerts }) {
         </Stack>
         {others.length > 0 && (
           <Text variant="caption" color="muted">
-            Not confirmed: {others.map((stage) => `${count(stage)} ${stage}`).join(', ')}
+            {t('Not confirmed: {tallies}', {
+              tallies: others.map((stage) => TALLIES[stage](count(stage))),
+            })}
           </Text>
         )}
       </Stack>

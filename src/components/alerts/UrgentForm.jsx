@@ -7,7 +7,7 @@ import {
 } from '@muster/domain/alerts/content';
 import { urgentSendSchema } from '@muster/domain/alerts/schemas';
 import { previewOf } from '@muster/domain/chat/conversation';
-import { formatCount, plural } from '@muster/domain/text';
+import { say, t } from '@muster/domain/words';
 import { useEffect, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useColleagues } from '../../hooks/directory/usePeople';
@@ -43,7 +43,7 @@ export default function UrgentForm({ conversation, message, unreadIds }) {
       conversationId: conversation.id,
       messageId: message.id,
       channel: channels[0],
-      text: isVoice ? previewOf(message).text : message.body,
+      text: isVoice ? say(previewOf(message).text) : message.body,
       recipientIds: unreadIds,
       keepTrying: false,
     },
@@ -59,54 +59,61 @@ export default function UrgentForm({ conversation, message, unreadIds }) {
     trigger('text');
   }, [problem, trigger]);
 
-  const audience = plural(recipientIds.length, 'person', 'people');
+  const count = recipientIds.length;
   return (
     <Page>
       <Form
         form={form}
         tone="red"
         icon={CHANNEL_ICONS[channel]}
-        submitLabel={channel === 'sms' ? `Send SMS to ${audience}` : `Call ${audience}`}
+        submitLabel={
+          channel === 'sms'
+            ? t('Send SMS to {count, plural, one {# person} other {# people}}', { count })
+            : t('Call {count, plural, one {# person} other {# people}}', { count })
+        }
       >
         <ChoiceField
           form={form}
           name="channel"
-          label="Send by"
+          label={t('Send by')}
           hint={
             channel === 'call' &&
             (isVoice
-              ? 'The call plays the clip. Voice cannot go by SMS.'
-              : 'The call reads the text aloud.')
+              ? t('The call plays the clip. Voice cannot go by SMS.')
+              : t('The call reads the text aloud.'))
           }
           options={channelOptions(channels)}
         />
         {isVoice ? (
           <Card padded>
-            <Facts facts={{ Message: text }} />
+            <Facts facts={{ [t('Message')]: text }} />
           </Card>
         ) : (
           <TextField
             multiline
             form={form}
             name="text"
-            label="Text"
-            hint={`${visibleLength(text)} of ${formatCount(CHANNELS[channel].textLength)} characters`}
+            label={t('Text')}
+            hint={t('{count} of {most, number} characters', {
+              count: visibleLength(text),
+              most: CHANNELS[channel].textLength,
+            })}
           />
         )}
         <PeopleField
           form={form}
           name="recipientIds"
-          label="Recipients"
+          label={t('Recipients')}
           hint={
             unreadIds.length > 0
-              ? 'Starts with those who have not read it.'
-              : 'Everyone has read this message.'
+              ? t('Starts with those who have not read it.')
+              : t('Everyone has read this message.')
           }
           people={people}
         />
         <Card>
           <SwitchRow
-            title="Keep trying"
+            title={t('Keep trying')}
             subtitle={describeKeepTrying(channel)}
             subtitleLines={5}
             value={keepTrying}
@@ -116,7 +123,10 @@ export default function UrgentForm({ conversation, message, unreadIds }) {
         <ReachWarning recipientIds={recipientIds} />
       </Form>
       <Text variant="caption" color="muted" centered>
-        {`Each person is also asked to confirm in Muster, and gets at most ${ALERTS_PER_HOUR} alerts an hour.`}
+        {t(
+          'Each person is also asked to confirm in Muster, and gets at most {count} alerts an hour.',
+          { count: ALERTS_PER_HOUR },
+        )}
       </Text>
     </Page>
   );

@@ -1,11 +1,12 @@
 import { excerpt } from '@muster/domain/text';
+import { t } from '@muster/domain/words';
 import { useDates } from '../../hooks/useDates';
 import { useRouter } from '../../hooks/useRouter';
 import ListRow from '../common/ListRow';
 import RecordPill from '../common/RecordPill';
 import { APP_LOOK } from './appLooks';
 
-const UNREAD = { label: 'Unread', tone: 'amber' };
+const UNREAD = { label: t('Unread'), tone: 'amber' };
 
 export default function AnnouncementRow({ announcement, isUnread = false }) {
   const { formatDay } = useDates();

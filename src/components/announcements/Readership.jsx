@@ -1,5 +1,5 @@
 import { mdiEyeOffOutline } from '@mdi/js';
-import { formatCount } from '@muster/domain/text';
+import { say, t } from '@muster/domain/words';
 import { useState } from 'react';
 import { useReadership } from '../../hooks/announcements/useReadership';
 import { remindUnread } from '../../services/announcements/announcements';
@@ -18,10 +18,13 @@ export default function Readership({ announcement }) {
   const [isListOpen, setIsListOpen] = useState(false);
   if (!isLoaded) return null;
 
-  const title = `Not read by ${formatCount(waiting.length)}`;
+  const title = t('Not read by {count, number}', { count: waiting.length });
   return (
     <Section
-      title={`Read by ${formatCount(readCount)} of ${formatCount(readCount + waiting.length)}`}
+      title={t('Read by {count, number} of {total, number}', {
+        count: readCount,
+        total: readCount + waiting.length,
+      })}
     >
       {waiting.length > 0 && (
         <Card>
@@ -29,10 +32,7 @@ export default function Readership({ announcement }) {
             icon={mdiEyeOffOutline}
             tone="slate"
             title={title}
-            subtitle={waiting
-              .slice(0, 10)
-              .map(({ name }) => name)
-              .join(', ')}
+            subtitle={say(waiting.slice(0, 10).map(({ name }) => name))}
             onPress={() => setIsListOpen(true)}
           />
         </Card>

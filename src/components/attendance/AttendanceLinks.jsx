@@ -5,6 +5,7 @@ import {
   mdiTableClock,
 } from '@mdi/js';
 import { hasRole } from '@muster/domain/roles';
+import { t } from '@muster/domain/words';
 import { useMe } from '../../hooks/directory/usePeople';
 import { useSubordinates } from '../../hooks/directory/useSubordinates';
 import { useRouter } from '../../hooks/useRouter';
@@ -19,14 +20,14 @@ export const ATTENDANCE_ADMIN_ROWS = [
     route: 'Timesheet',
     icon: mdiTableClock,
     tone: 'green',
-    title: 'Timesheet',
-    subtitle: 'Everyone’s month, for payroll',
+    title: t('Timesheet'),
+    subtitle: t('Everyone’s month, for payroll'),
   },
   {
     route: 'Workplaces',
     icon: mdiOfficeBuildingMarkerOutline,
-    title: 'Workplaces',
-    subtitle: 'Locations, hours and holidays',
+    title: t('Workplaces'),
+    subtitle: t('Locations, hours and holidays'),
   },
 ].map((row) => <RouteRow key={row.route} {...row} />);
 
@@ -36,12 +37,17 @@ export default function AttendanceLinks() {
   const hasTeam = useSubordinates().length > 0;
 
   return (
-    <Section title="Records">
+    <Section title={t('Records')}>
       <Card>
-        <RouteRow route="Month" icon={mdiCalendarMonthOutline} tone="violet" title="My month" />
+        <RouteRow
+          route="Month"
+          icon={mdiCalendarMonthOutline}
+          tone="violet"
+          title={t('My month')}
+        />
         <ListRow
           {...APP_LOOKS.correction}
-          title="Corrections"
+          title={t('Corrections')}
           onPress={() => router.open('Requests', { kind: 'correction' })}
         />
         {(hasTeam || isAdmin) && (
@@ -49,7 +55,7 @@ export default function AttendanceLinks() {
             route="TeamToday"
             icon={mdiAccountGroupOutline}
             tone="blue"
-            title="Team today"
+            title={t('Team today')}
           />
         )}
         {isAdmin && ATTENDANCE_ADMIN_ROWS}

@@ -5,8 +5,9 @@ import {
   obstacleToCorrection,
 } from '@muster/domain/attendance/corrections';
 import { inOrder } from '@muster/domain/attendance/punches';
-import { clockAt, startOfMonth } from '@muster/domain/calendar';
+import { clockAt, formatTime, startOfMonth } from '@muster/domain/calendar';
 import { clockField, dateField, isFilledIn } from '@muster/domain/fields';
+import { t } from '@muster/domain/words';
 import { useWatch } from 'react-hook-form';
 import { useMonthFacts } from '../../hooks/attendance/useFacts';
 import { useMe } from '../../hooks/directory/usePeople';
@@ -19,10 +20,10 @@ import TextField from '../common/form/TextField';
 import DayComparison from './DayComparison';
 
 const PUNCH_KINDS = [
-  { value: 'in', label: 'Clock-in' },
-  { value: 'out', label: 'Clock-out' },
+  { value: 'in', label: t('Clock-in') },
+  { value: 'out', label: t('Clock-out') },
 ];
-const NO_PUNCH = { value: null, label: 'No punch' };
+const NO_PUNCH = { value: null, label: t('No punch') };
 
 /** The day's punches as a request names one. The one that is `chosen` stays, even if it has gone. */
 function choicesIn(day, chosen) {
@@ -30,10 +31,13 @@ function choicesIn(day, chosen) {
     .filter((punch) => !punch.outbox && !(chosen && isSamePunch(punch, chosen)))
     .map(({ kind, at }) => ({ kind, at, clock: clockAt(at, day.workplace.timeZone) }));
   return [
-    { value: null, label: 'A missing punch' },
+    { value: null, label: t('A missing punch') },
     ...inOrder(chosen ? [...punches, chosen] : punches).map((value) => ({
       value,
-      label: `${value.kind === 'in' ? 'In' : 'Out'} at ${value.clock}`,
+      label:
+        value.kind === 'in'
+          ? t('In at {time}', { time: formatTime(value.clock) })
+          : t('Out at {time}', { time: formatTime(value.clock) }),
     })),
   ];
 }
@@ -59,13 +63,13 @@ export default function CorrectionFields({ form }) {
       <DateField
         form={form}
         name="fields.date"
-        label="Shift date"
-        hint="The day on which the shift began."
+        label={t('Shift date')}
+        hint={t('The day on which the shift began.')}
         onPick={() => choose(null)}
       />
-      <Field label="What is wrong">
+      <Field label={t('What is wrong')}>
         <Chips
-          label="What is wrong"
+          label={t('What is wrong')}
           options={choicesIn(day, struck)}
           value={struck}
           onChange={choose}
@@ -74,15 +78,17 @@ export default function CorrectionFields({ form }) {
       <ChoiceField
         form={form}
         name="fields.punchKind"
-        label={struck ? 'It should be' : 'Missing punch'}
+        label={struck ? t('It should be') : t('Missing punch')}
         options={struck ? [...PUNCH_KINDS, NO_PUNCH] : PUNCH_KINDS}
       />
-      {punchKind !== null && <DateField form={form} name="fields.clock" label="Time" mode="time" />}
+      {punchKind !== null && (
+        <DateField form={form} name="fields.clock" label={t('Time')} mode="time" />
+      )}
       <Banner message={obstacle} />
       {correction !== null && !obstacle && (
         <DayComparison {...compareAccounts(correction, facts)} />
       )}
-      <TextField form={form} name="fields.reason" label="Reason" multiline />
+      <TextField form={form} name="fields.reason" label={t('Reason')} multiline />
     </>
   );
 }

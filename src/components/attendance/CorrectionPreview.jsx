@@ -1,3 +1,4 @@
+import { t } from '@muster/domain/words';
 import { useCallback } from 'react';
 import { useFetched } from '../../hooks/useFetched';
 import { fetchCorrectionPreview } from '../../services/attendance/attendance';
@@ -14,8 +15,8 @@ export default function CorrectionPreview({ requestId }) {
   return (
     <Banner
       tone="amber"
-      message={`The day before and after cannot be shown. ${failure}`}
-      action={{ label: 'Retry', onPress: retry }}
+      message={t('The day before and after cannot be shown. {failure}', { failure })}
+      action={{ label: t('Retry'), onPress: retry }}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { DOUBTS } from '@muster/domain/attendance/account';
 import { FIGURES, formatMinutes } from '@muster/domain/attendance/days';
-import { clockAt, dateAt, formatDate } from '@muster/domain/calendar';
+import { clockAt, dateAt, formatDate, formatTime } from '@muster/domain/calendar';
+import { say, t } from '@muster/domain/words';
 import { StyleSheet } from 'react-native';
 import Card from '../common/Card';
 import Stack from '../common/Stack';
@@ -8,8 +9,11 @@ import Text from '../common/Text';
 
 function describePunch({ kind, at }, date, timeZone) {
   const madeOn = dateAt(at, timeZone);
-  const otherDay = madeOn === date ? '' : formatDate(madeOn, ', d MMM');
-  return `${kind === 'in' ? 'In' : 'Out'} ${clockAt(at, timeZone)}${otherDay}`;
+  const time = [
+    formatTime(clockAt(at, timeZone)),
+    madeOn !== date && formatDate(madeOn, 'MMMd'),
+  ].filter(Boolean);
+  return kind === 'in' ? t('In {time}', { time }) : t('Out {time}', { time });
 }
 
 function Side({ title, date, day }) {
@@ -25,11 +29,11 @@ function Side({ title, date, day }) {
       <Text variant="title">{formatMinutes(day.worked)}</Text>
       <Text variant="small">
         {day.punches.map((punch) => describePunch(punch, date, day.timeZone)).join('\n') ||
-          'No punches'}
+          t('No punches')}
       </Text>
       {remarks.length > 0 && (
         <Text variant="small" weight="medium" color="amber">
-          {remarks.join('\n')}
+          {remarks.map(say).join('\n')}
         </Text>
       )}
     </Stack>
@@ -41,8 +45,8 @@ export default function DayComparison({ date, before, after }) {
   return (
     <Card padded>
       <Stack row style={styles.sides}>
-        <Side title="Before" date={date} day={before} />
-        <Side title="After" date={date} day={after} />
+        <Side title={t('Before')} date={date} day={before} />
+        <Side title={t('After')} date={date} day={after} />
       </Stack>
     </Card>
   );

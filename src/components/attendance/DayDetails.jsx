@@ -2,6 +2,7 @@ import { DOUBTS } from '@muster/domain/attendance/account';
 import { formatMinutes } from '@muster/domain/attendance/days';
 import { inOrder } from '@muster/domain/attendance/punches';
 import { formatDate } from '@muster/domain/calendar';
+import { t } from '@muster/domain/words';
 import { Fragment } from 'react';
 import { useDeclaredMap } from '../../hooks/useDeclared';
 import { useRouter } from '../../hooks/useRouter';
@@ -14,10 +15,10 @@ import Text from '../common/Text';
 import PunchRow from './PunchRow';
 
 function describeHours({ open, worked, workedSoFar, scheduled }) {
-  if (open) return `${formatMinutes(workedSoFar)} so far`;
+  if (open) return t('{duration} so far', { duration: formatMinutes(workedSoFar) });
   return scheduled > 0
-    ? `${formatMinutes(worked)} of ${formatMinutes(scheduled)}`
-    : `${formatMinutes(worked)}, no shift`;
+    ? t('{part} of {whole}', { part: formatMinutes(worked), whole: formatMinutes(scheduled) })
+    : t('{duration}, no shift', { duration: formatMinutes(worked) });
 }
 
 /** The punches and approvals behind the account of a `day`. `unsent` punches are listed with them. */
@@ -37,10 +38,12 @@ export default function DayDetails({ day, title, unsent = [], mayCorrect }) {
   );
 
   return (
-    <Section title={title ?? formatDate(day.date, 'EEE d MMM')} trailing={hours}>
+    <Section title={title ?? formatDate(day.date, 'MMMEd')} trailing={hours}>
       <Banner
         tone="amber"
-        message={day.doubts.map((doubt) => `To check: ${DOUBTS[doubt]}`).join('\n')}
+        message={day.doubts
+          .map((doubt) => t('To check: {doubt}', { doubt: DOUBTS[doubt] }))
+          .join('\n')}
       />
       <Card>
         {requests.map((request) => (
@@ -49,11 +52,11 @@ export default function DayDetails({ day, title, unsent = [], mayCorrect }) {
         {punches.map((punch) => (
           <PunchRow key={punch.id} punch={punch} workplace={day.workplace} />
         ))}
-        {punches.length + requests.length === 0 && <ListRow title="No punches" />}
+        {punches.length + requests.length === 0 && <ListRow title={t('No punches')} />}
         {mayCorrect && (
           <Button
             variant="text"
-            label="Ask for a correction"
+            label={t('Ask for a correction')}
             onPress={() => router.open('RequestForm', { kind: 'correction', date: day.date })}
           />
         )}

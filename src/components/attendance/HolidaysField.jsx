@@ -1,5 +1,6 @@
 import { formatDate } from '@muster/domain/calendar';
 import { dateField } from '@muster/domain/fields';
+import { t } from '@muster/domain/words';
 import { useController } from 'react-hook-form';
 import Button from '../common/Button';
 import Chips from '../common/Chips';
@@ -23,23 +24,23 @@ export default function HolidaysField({ form }) {
 
   return (
     <Field
-      label="Holidays"
-      hint={field.value.length > 0 && 'Tap one to remove it.'}
+      label={t('Holidays')}
+      hint={field.value.length > 0 && t('Tap one to remove it.')}
       error={fieldState.error ?? picked.fieldState.error}
     >
       <Stack row>
         <Stack grow>
-          <DateInput label="Holiday" mode="date" value={date} onChange={setDate} />
+          <DateInput label={t('Holiday')} mode="date" value={date} onChange={setDate} />
         </Stack>
         <Button
           variant="outlined"
-          label="Add"
+          label={t('Add')}
           disabled={Boolean(dateField.validate(date).error)}
           onPress={add}
         />
       </Stack>
       <Chips
-        label="Days off"
+        label={t('Days off')}
         options={field.value.map((value) => ({ value, label: formatDate(value) }))}
         value={field.value}
         onChange={field.onChange}

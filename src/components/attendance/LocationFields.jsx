@@ -1,5 +1,6 @@
 import { mdiCrosshairsGps } from '@mdi/js';
 import { parseCoordinates } from '@muster/domain/attendance/coordinates';
+import { t } from '@muster/domain/words';
 import { useWatch } from 'react-hook-form';
 import { useAction } from '../../hooks/useAction';
 import { usePermission } from '../../hooks/usePermission';
@@ -38,24 +39,24 @@ export default function LocationFields({ form }) {
       <TextField
         form={form}
         name="position"
-        label="Location"
-        hint="Paste coordinates or a map’s link."
+        label={t('Location')}
+        hint={t('Paste coordinates or a map’s link.')}
         placeholder="40.7128, -74.0060"
         autoCorrect={false}
       />
       <PermissionBanner
         permission={permission}
-        message="Location is off for Muster, so paste the coordinates."
+        message={t('Location is off for Muster, so paste the coordinates.')}
       />
       <Button
         variant="outlined"
         icon={mdiCrosshairsGps}
-        label="Use where I am"
+        label={t('Use where I am')}
         disabled={permission.isDenied}
         isBusy={isLocating}
         onPress={fillFromDevice}
       />
-      <TextField form={form} name="radiusM" label="Radius in metres" inputMode="numeric" />
+      <TextField form={form} name="radiusM" label={t('Radius in metres')} inputMode="numeric" />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { officeOf } from '@muster/domain/directory/workplaces';
+import { t } from '@muster/domain/words';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Image } from 'react-native-svg';
@@ -18,7 +19,7 @@ function MapView({ ref, workplace, points = [], fix, caption, height = 230 }) {
   return (
     <View
       role="img"
-      aria-label={caption ?? 'Map'}
+      aria-label={caption ?? t('Map')}
       style={{ height }}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >

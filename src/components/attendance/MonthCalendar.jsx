@@ -20,12 +20,12 @@ export default function MonthCalendar({ month, days, chosenDate, onPress }) {
     return (
       <Touchable
         key={date}
-        label={`${formatDate(date, 'd MMMM')} ${label}`.trim()}
+        label={`${formatDate(date, 'MMMMd')} ${label}`.trim()}
         onPress={() => onPress(date)}
         style={[styles.cell, styles.day, face]}
       >
         <Text variant="label" color={tone ?? 'muted'} maxFontSizeMultiplier={1.3}>
-          {formatDate(date, 'd')}
+          {Number(date.slice(-2))}
         </Text>
         <Text variant="tiny" color={tone} numberOfLines={1} allowFontScaling={false}>
           {label}

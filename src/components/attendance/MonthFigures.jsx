@@ -1,4 +1,6 @@
 import { FIGURES } from '@muster/domain/attendance/days';
+import { formatCount } from '@muster/domain/text';
+import { say, t } from '@muster/domain/words';
 import FigureGrid from '../common/FigureGrid';
 
 const TONES = {
@@ -11,13 +13,15 @@ const TONES = {
 };
 
 const asHours = (minutes) =>
-  `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')} h`;
+  t('figure|{hours} h', {
+    hours: `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`,
+  });
 
 /** One of a month's totals, as a FigureGrid takes it. */
 export const figureOf = (key, total) => ({
   key,
-  label: FIGURES[key].label,
-  value: FIGURES[key].isMinutes ? asHours(total) : total,
+  label: say(FIGURES[key].label),
+  value: FIGURES[key].isMinutes ? asHours(total) : formatCount(total),
   tone: total > 0 ? TONES[key] : 'muted',
 });
 

@@ -1,3 +1,4 @@
+import { t } from '@muster/domain/words';
 import { useTeamToday } from '../../hooks/attendance/useTeamToday';
 import { useMe } from '../../hooks/directory/usePeople';
 import { useSubordinates } from '../../hooks/directory/useSubordinates';
@@ -19,7 +20,7 @@ export default function MyTeamToday() {
   if (rows.length === 0) return null;
 
   return (
-    <Section title={isLarge ? 'My direct reports today' : 'My team today'}>
+    <Section title={isLarge ? t('My direct reports today') : t('My team today')}>
       <TeamFigures rows={rows} onPress={(standing) => router.open('TeamToday', { standing })} />
     </Section>
   );

@@ -1,4 +1,5 @@
 import { punchNoteSchema } from '@muster/domain/attendance/schemas';
+import { t } from '@muster/domain/words';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import Form from '../common/form/Form';
 import TextField from '../common/form/TextField';
@@ -12,13 +13,13 @@ export default function PunchNoteSheet({ onSave, onClose }) {
     onSubmit: ({ note }) => onSave(note),
   });
   return (
-    <ScrollSheet title="You are outside your workplace" onClose={onClose}>
-      <Form form={form} submitLabel="Save the record">
+    <ScrollSheet title={t('You are outside your workplace')} onClose={onClose}>
+      <Form form={form} submitLabel={t('Save the record')}>
         <TextField
           form={form}
           name="note"
-          label="Note"
-          hint="Say why. Your managers see it with the record."
+          label={t('Note')}
+          hint={t('Say why. Your managers see it with the record.')}
           autoFocus
           onSubmitEditing={form.submit}
         />

@@ -1,4 +1,5 @@
 import { mdiLogin, mdiLogout } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { StyleSheet, View } from 'react-native';
 import { useRouter } from '../../hooks/useRouter';
 import { space } from '../../theme';
@@ -8,16 +9,16 @@ import SendFailure from '../common/SendFailure';
 import { punchRemarks, punchTitle } from './punchLook';
 
 function statusOf({ isStruck, late, isCorrection, inRange, isArrival }) {
-  if (isStruck) return { label: 'Struck', tone: 'slate' };
-  if (late) return { label: 'Late', tone: 'amber' };
-  if (isCorrection) return { label: 'Corrected', tone: 'blue' };
-  if (!inRange) return { label: 'Out of range', tone: 'red' };
-  return isArrival ? { label: 'On time', tone: 'green' } : null;
+  if (isStruck) return { label: t('Struck'), tone: 'slate' };
+  if (late) return { label: t('Late'), tone: 'amber' };
+  if (isCorrection) return { label: t('Corrected'), tone: 'blue' };
+  if (!inRange) return { label: t('Out of range'), tone: 'red' };
+  return isArrival ? { label: t('On time'), tone: 'green' } : null;
 }
 
 function subtitleOf(punch, workplace) {
-  if (punch.isStruck) return 'No longer counts';
-  if (punch.isCorrection) return 'By an approved correction';
+  if (punch.isStruck) return t('No longer counts');
+  if (punch.isCorrection) return t('By an approved correction');
   return punchRemarks(punch, workplace).join('\n') || workplace.officeName;
 }
 

@@ -1,5 +1,6 @@
 import { DOUBTS } from '@muster/domain/attendance/account';
-import { clockAt } from '@muster/domain/calendar';
+import { clockAt, formatTime } from '@muster/domain/calendar';
+import { say, t } from '@muster/domain/words';
 import PersonRow from '../common/PersonRow';
 import StatusPill from '../common/StatusPill';
 import { PersonCell } from '../common/table/TableCells';
@@ -12,10 +13,10 @@ const TOLD_BY_PUNCHES = ['outOfRange', 'delayed'];
 function describePlan({ standing, availability, punches, absent, scheduled, duties, workplace }) {
   if (standing === 'away') return describeAvailability(availability).text;
   if (punches.length > 0) return null;
-  if (absent > 0) return 'Did not clock in';
+  if (absent > 0) return t('Did not clock in');
   return scheduled > 0 && duties.length > 0
-    ? `Due at ${clockAt(duties[0].startAt, workplace.timeZone)}`
-    : 'No shift today';
+    ? t('Due at {time}', { time: formatTime(clockAt(duties[0].startAt, workplace.timeZone)) })
+    : t('No shift today');
 }
 
 function describeDay(account) {
@@ -23,32 +24,39 @@ function describeDay(account) {
   const lines = [
     describePlan(account),
     ...punches.flatMap((punch) => [
-      [punchTitle(punch, workplace), punch.late && 'late', punch.isCorrection && 'corrected']
-        .filter(Boolean)
-        .join(', '),
+      say(
+        [
+          punchTitle(punch, workplace),
+          punch.late && t('late'),
+          punch.isCorrection && t('corrected'),
+        ].filter(Boolean),
+      ),
       ...punchRemarks(punch, workplace),
     ]),
-    ...doubts.map((doubt) => !TOLD_BY_PUNCHES.includes(doubt) && `To check: ${DOUBTS[doubt]}`),
+    ...doubts.map(
+      (doubt) =>
+        !TOLD_BY_PUNCHES.includes(doubt) && t('To check: {doubt}', { doubt: DOUBTS[doubt] }),
+    ),
   ];
   return lines.filter(Boolean).join('\n');
 }
 
 export const teamColumns = (membersById) => [
   {
-    title: 'Name',
+    title: t('Name'),
     flex: 1.4,
     valueIn: ({ id }) => membersById.get(id).name,
     render: ({ id }) => <PersonCell member={membersById.get(id)} />,
   },
-  { title: 'Job title', flex: 1.5, valueIn: ({ id }) => membersById.get(id).title },
-  { title: 'Workplace', valueIn: ({ workplace }) => workplace.officeName },
+  { title: t('Job title'), flex: 1.5, valueIn: ({ id }) => membersById.get(id).title },
+  { title: t('Workplace'), valueIn: ({ workplace }) => workplace.officeName },
   {
-    title: 'Status',
+    title: t('Status'),
     flex: 0.7,
     valueIn: ({ standing }) => STANDINGS[standing].label,
     render: ({ standing }) => <StatusPill {...STANDINGS[standing]} />,
   },
-  { title: 'Today', flex: 2, lines: 0, valueIn: describeDay },
+  { title: t('Today'), flex: 2, lines: 0, valueIn: describeDay },
 ];
 
 export default function TeamMemberRow({ account }) {

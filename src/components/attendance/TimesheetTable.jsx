@@ -1,5 +1,6 @@
 import { mdiAccountSearchOutline } from '@mdi/js';
 import { FIGURES } from '@muster/domain/attendance/days';
+import { say, t } from '@muster/domain/words';
 import { useMemo } from 'react';
 import { useMembersById } from '../../hooks/directory/usePeople';
 import { useRouter } from '../../hooks/useRouter';
@@ -12,7 +13,7 @@ import { figureOf } from './MonthFigures';
 
 function columnsFor(membersById, open) {
   const figureColumn = ([key, { label, isMinutes }]) => ({
-    title: label,
+    title: say(label),
     flex: isMinutes ? 1.4 : 1,
     isNumeric: true,
     valueIn: (row) => row[key],
@@ -25,7 +26,7 @@ function columnsFor(membersById, open) {
       );
     },
     controlOf: (row) => ({
-      label: `${label}: ${figureOf(key, row[key]).value}`,
+      label: `${say(label)}: ${figureOf(key, row[key]).value}`,
       onPress: () => open(row, key),
     }),
     totalOf: (rows) =>
@@ -36,13 +37,13 @@ function columnsFor(membersById, open) {
   });
   return [
     {
-      title: 'Name',
+      title: t('Name'),
       flex: 2.2,
       valueIn: ({ id }) => membersById.get(id).name,
       render: ({ id }) => <PersonCell member={membersById.get(id)} />,
       controlOf: (row) => ({ onPress: () => open(row) }),
     },
-    { title: 'Staff number', valueIn: ({ id }) => membersById.get(id).staffNumber },
+    { title: t('Staff number'), valueIn: ({ id }) => membersById.get(id).staffNumber },
     ...Object.entries(FIGURES).map(figureColumn),
   ];
 }
@@ -64,8 +65,8 @@ export default function TimesheetTable({ live, month, children }) {
       rows={live.rows}
       columns={columns}
       live={live}
-      filterLabel="Name or staff number"
-      empty={<BlankSlate icon={mdiAccountSearchOutline} title="Nobody here" />}
+      filterLabel={t('Name or staff number')}
+      empty={<BlankSlate icon={mdiAccountSearchOutline} title={t('Nobody here')} />}
     >
       {children}
     </Table>

@@ -1,5 +1,6 @@
 import { mdiHistory, mdiShareVariantOutline } from '@mdi/js';
 import { formatDistance } from '@muster/domain/attendance/geo';
+import { t } from '@muster/domain/words';
 import { useAction } from '../../hooks/useAction';
 import { useRouter } from '../../hooks/useRouter';
 import { startTracking, stopTracking } from '../../services/attendance/tracker';
@@ -16,16 +17,18 @@ export default function TrackSection({ recording, permission }) {
     isOn ? (await permission.ask()) && startTracking() : stopTracking(),
   );
   const state = recording
-    ? `Recording, ${formatDistance(recording.distanceM)}.`
-    : 'Records your field route.';
+    ? t('Recording, {distance}. Only you see it.', {
+        distance: formatDistance(recording.distanceM),
+      })
+    : t('Records your field route. Only you see it.');
 
   return (
-    <Section title="Route">
+    <Section title={t('Route')}>
       <Card>
         <SwitchRow
           {...APP_LOOKS.routes}
-          title="Track"
-          subtitle={`${state} Only you see it.`}
+          title={t('Track')}
+          subtitle={state}
           value={recording !== null}
           disabled={permission.isDenied && !recording}
           onChange={toggle}
@@ -34,12 +37,12 @@ export default function TrackSection({ recording, permission }) {
           <ListRow
             icon={mdiShareVariantOutline}
             tone="blue"
-            title="Share"
-            subtitle="Post the route in a chat"
+            title={t('Share')}
+            subtitle={t('Post the route in a chat')}
             onPress={() => router.open('Route', { sessionId: recording.sessionId })}
           />
         )}
-        <RouteRow route="Routes" icon={mdiHistory} tone="slate" title="Past routes" />
+        <RouteRow route="Routes" icon={mdiHistory} tone="slate" title={t('Past routes')} />
       </Card>
     </Section>
   );

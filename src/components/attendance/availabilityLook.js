@@ -1,10 +1,11 @@
 import { formatDate } from '@muster/domain/calendar';
+import { t } from '@muster/domain/words';
 
 const LOOKS = {
-  working: { label: 'At work', tone: 'green' },
-  off: { label: 'Off shift', tone: 'slate' },
-  leave: { label: 'On leave', tone: 'amber' },
-  trip: { label: 'On a trip', tone: 'indigo' },
+  working: { label: t('At work'), tone: 'green' },
+  off: { label: t('Off shift'), tone: 'slate' },
+  leave: { label: t('On leave'), tone: 'amber' },
+  trip: { label: t('On a trip'), tone: 'indigo' },
 };
 
 /** A job title with where its holder is. An absence comes first, in case the line is cut short. */
@@ -16,7 +17,15 @@ export function withAvailability(title, availability) {
 /** A pill's `label` and `tone`, and the whole `text`, which says until when. */
 export function describeAvailability({ kind, endDate, endHalf }) {
   const { label, tone } = LOOKS[kind];
-  const until =
-    endDate && ` until ${formatDate(endDate, 'EEE d MMM')}${endHalf === 'am' ? ', midday' : ''}`;
-  return { label, tone, text: label + (until ?? '') };
+  if (!endDate) return { label, tone, text: label };
+
+  const values = { kind, date: formatDate(endDate, 'MMMEd') };
+  const text =
+    endHalf === 'am'
+      ? t(
+          '{kind, select, leave {On leave until {date}, midday} other {On a trip until {date}, midday}}',
+          values,
+        )
+      : t('{kind, select, leave {On leave until {date}} other {On a trip until {date}}}', values);
+  return { label, tone, text };
 }

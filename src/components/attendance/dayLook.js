@@ -1,13 +1,24 @@
-export const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+import { datesBetween, formatDate, formatTime } from '@muster/domain/calendar';
+import { t } from '@muster/domain/words';
+
+const MONDAY_TO_SUNDAY = datesBetween('2024-01-01', '2024-01-07');
+
+export const WEEKDAYS = MONDAY_TO_SUNDAY.map((date) => formatDate(date, 'E'));
 
 /** The one word for a day, or null if nothing was expected and nothing happened. */
 export function dayStatus(day) {
-  if (day.flagged) return { label: 'Check', tone: 'red' };
-  if (day.absent) return { label: 'Absent', tone: 'red' };
-  if (day.late) return { label: 'Late', tone: 'amber' };
-  if (day.early) return { label: 'Early', tone: 'amber' };
-  if (day.leave) return { label: 'Leave', tone: 'violet' };
-  if (day.trip) return { label: 'Trip', tone: 'indigo' };
+  if (day.flagged) return { label: t('calendar|Check'), tone: 'red' };
+  if (day.absent) return { label: t('calendar|Absent'), tone: 'red' };
+  if (day.late) return { label: t('calendar|Late'), tone: 'amber' };
+  if (day.early) return { label: t('calendar|Early'), tone: 'amber' };
+  if (day.leave) return { label: t('calendar|Leave'), tone: 'violet' };
+  if (day.trip) return { label: t('calendar|Trip'), tone: 'indigo' };
   if (day.punches.length === 0) return null;
-  return { label: day.shifts.length > 0 ? 'On time' : 'Worked', tone: 'green' };
+  return {
+    label: day.shifts.length > 0 ? t('calendar|On time') : t('calendar|Worked'),
+    tone: 'green',
+  };
 }
+
+export const formatHours = ({ workStart, workEnd }) =>
+  t('{start} to {end}', { start: formatTime(workStart), end: formatTime(workEnd) });

@@ -1,21 +1,28 @@
 import { wasDelayed } from '@muster/domain/attendance/punches';
-import { clockAt, dateAt, formatDate } from '@muster/domain/calendar';
+import { clockAt, dateAt, formatDate, formatTime } from '@muster/domain/calendar';
+import { t } from '@muster/domain/words';
 
 export const punchTitle = ({ kind, at }, { timeZone }) =>
-  `Clocked ${kind} at ${clockAt(at, timeZone)}`;
+  t('{kind, select, in {Clocked in at {time}} other {Clocked out at {time}}}', {
+    kind,
+    time: formatTime(clockAt(at, timeZone)),
+  });
 
 export const punchRemarks = (punch, { timeZone }) =>
   [
-    punch.inRange === false && `Out of range: ${punch.note}`,
+    punch.inRange === false && t('Out of range: {note}', { note: punch.note }),
     wasDelayed(punch) &&
-      `Made offline or on a slow clock, arrived ${formatDate(dateAt(punch.receivedAt, timeZone), 'd MMM')} at ${clockAt(punch.receivedAt, timeZone)}`,
+      t('Made offline or on a slow clock, arrived {date} at {time}', {
+        date: formatDate(dateAt(punch.receivedAt, timeZone), 'MMMd'),
+        time: formatTime(clockAt(punch.receivedAt, timeZone)),
+      }),
   ].filter(Boolean);
 
 export const STANDINGS = {
-  here: { label: 'Here', tone: 'green' },
-  late: { label: 'Late', tone: 'amber' },
-  missing: { label: 'Missing', tone: 'red' },
-  left: { label: 'Left', tone: 'blue' },
-  away: { label: 'Away', tone: 'violet' },
-  off: { label: 'Off shift', tone: 'slate' },
+  here: { label: t('Here'), tone: 'green' },
+  late: { label: t('Late'), tone: 'amber' },
+  missing: { label: t('Missing'), tone: 'red' },
+  left: { label: t('Left'), tone: 'blue' },
+  away: { label: t('Away'), tone: 'violet' },
+  off: { label: t('Off shift'), tone: 'slate' },
 };

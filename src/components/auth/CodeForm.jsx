@@ -1,4 +1,5 @@
 import { SIGN_IN_CODE } from '@muster/domain/auth/signInCode';
+import { t } from '@muster/domain/words';
 import { useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { OtpInput } from 'react-native-otp-entry';
@@ -11,7 +12,7 @@ import Button from '../common/Button';
 import Field from '../common/form/Field';
 import Form from '../common/form/Form';
 
-const LABEL = `${SIGN_IN_CODE.digits}-digit code`;
+const LABEL = t('{digits}-digit code', { digits: SIGN_IN_CODE.digits });
 
 /** Takes the code that was sent to `contact`, and hands `{ contact, code }` to `onSubmit`. */
 export default function CodeForm({ contact, submitLabel, onSubmit }) {
@@ -30,7 +31,7 @@ export default function CodeForm({ contact, submitLabel, onSubmit }) {
       boxes.current.clear();
       boxes.current.focus();
     },
-    { success: 'A new code is on its way.' },
+    { success: t('A new code is on its way.') },
   );
 
   // A paste may hold spaces or words, and typing on after a full code starts a new one.
@@ -63,7 +64,9 @@ export default function CodeForm({ contact, submitLabel, onSubmit }) {
       </Form>
       <Button
         variant="text"
-        label={secondsLeft > 0 ? `Resend code in ${secondsLeft} s` : 'Resend code'}
+        label={
+          secondsLeft > 0 ? t('Resend code in {secondsLeft} s', { secondsLeft }) : t('Resend code')
+        }
         disabled={secondsLeft > 0}
         isBusy={isResending}
         onPress={resend}

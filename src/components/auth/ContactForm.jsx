@@ -1,5 +1,6 @@
 import { mdiAccountOutline } from '@mdi/js';
 import { Refusal } from '@muster/domain/refusal';
+import { t } from '@muster/domain/words';
 import { useWatch } from 'react-hook-form';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { requestCode } from '../../services/auth/account';
@@ -13,12 +14,17 @@ const NATIONAL_NUMBER = /^(?!\s*00)[^\p{L}@+＋]{4,}$/u;
 const PHONE_INPUT = { placeholder: '+1 201 555 0123', autoComplete: 'tel', inputMode: 'tel' };
 
 const WRONG_KIND = {
-  email: 'Enter an email address, like name@company.com.',
-  phone: 'That is an email address. Enter a phone number here.',
+  email: t('Enter an email address, like name@company.com.'),
+  phone: t('That is an email address. Enter a phone number here.'),
 };
 
 /** Sends a code, and tells `onSent` where it went. A `kind` of contact admits no other. */
-export default function ContactForm({ label = 'Work email or phone', kind, contact = '', onSent }) {
+export default function ContactForm({
+  label = t('Work email or phone'),
+  kind,
+  contact = '',
+  onSent,
+}) {
   const form = useSchemaForm({
     defaults: { contact, country: deviceRegion().country },
     async onSubmit(input) {
@@ -30,7 +36,7 @@ export default function ContactForm({ label = 'Work email or phone', kind, conta
   const typed = useWatch({ control: form.control, name: 'contact' });
 
   return (
-    <Form form={form} submitLabel="Send code">
+    <Form form={form} submitLabel={t('Send code')}>
       <TextField
         form={form}
         name="contact"

@@ -1,3 +1,4 @@
+import { t } from '@muster/domain/words';
 import { useWatch } from 'react-hook-form';
 import { useFetched } from '../../hooks/useFetched';
 import { fetchCountries } from '../../services/auth/membership';
@@ -12,8 +13,8 @@ export default function CountryField({ form }) {
     <SelectField
       form={form}
       name="country"
-      label="The number’s country"
-      hint="Or start the number with + and its country code."
+      label={t('The number’s country')}
+      hint={t('Or start the number with + and its country code.')}
       options={countries}
     />
   );

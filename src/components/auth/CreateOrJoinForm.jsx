@@ -1,5 +1,6 @@
 import { createCompanySchema, joinCompanySchema } from '@muster/domain/auth/schemas';
 import { isCurrency } from '@muster/domain/currencies';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import Form from '../common/form/Form';
 import TextField from '../common/form/TextField';
@@ -13,24 +14,24 @@ import { newClientId } from '../../services/outbox/items';
 const PATHS = [
   {
     value: 'join',
-    label: 'Join a company',
+    label: t('Join a company'),
     schema: joinCompanySchema.prefs({ stripUnknown: true }),
     field: {
       name: 'inviteCode',
-      label: 'Invite code',
-      hint: 'Your admin has it.',
+      label: t('Invite code'),
+      hint: t('Your admin has it.'),
       autoCapitalize: 'characters',
       autoCorrect: false,
     },
-    submitLabel: 'Join company',
+    submitLabel: t('Join company'),
     onSubmit: joinCompany,
   },
   {
     value: 'create',
-    label: 'Create a company',
+    label: t('Create a company'),
     schema: createCompanySchema.prefs({ stripUnknown: true }),
-    field: { name: 'companyName', label: 'Company name', hint: 'You will be its admin.' },
-    submitLabel: 'Create company',
+    field: { name: 'companyName', label: t('Company name'), hint: t('You will be its admin.') },
+    submitLabel: t('Create company'),
     onSubmit: createCompany,
   },
 ];
@@ -60,7 +61,7 @@ export default function CreateOrJoinForm() {
       <TextField
         form={form}
         name="personName"
-        label="Your name"
+        label={t('Your name')}
         autoComplete="name"
         autoCapitalize="words"
       />

@@ -1,3 +1,4 @@
+import { t } from '@muster/domain/words';
 import { useDispatch } from 'react-redux';
 import { signOut } from '../../redux/changeSession';
 import { deleteAccount } from '../../services/auth/membership';
@@ -8,14 +9,16 @@ export default function DeleteAccountSheet({ warning, onClose }) {
 
   async function erase() {
     await deleteAccount();
-    await dispatch(signOut('Your account was deleted.'));
+    await dispatch(signOut(t('Your account was deleted.')));
   }
 
   return (
     <ConfirmSheet
-      title="Delete your account?"
-      message={`Your sign-in and your profile are erased for good. ${warning || 'What you wrote stays with its company, as from a former member.'}`}
-      confirmLabel="Delete account"
+      title={t('Delete your account?')}
+      message={t('Your sign-in and your profile are erased for good. {warning}', {
+        warning: warning || t('What you wrote stays with its company, as from a former member.'),
+      })}
+      confirmLabel={t('Delete account')}
       onConfirm={erase}
       onClose={onClose}
     />

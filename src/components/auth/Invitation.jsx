@@ -1,3 +1,5 @@
+import { formatList } from '@muster/domain/text';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { linkAccount } from '../../services/auth/account';
@@ -26,20 +28,27 @@ export default function Invitation({ offer, footer, onDismiss }) {
   if (takenWith) {
     return (
       <WelcomeFrame
-        title="Is this you?"
-        subtitle={`${name} has already joined ${companyName}`}
+        title={t('Is this you?')}
+        subtitle={t('{name} has already joined {companyName}', { name, companyName })}
         footer={footer}
       >
         <Text>
-          Confirm {takenWith} once, and what you just used will sign you in to the same account.
+          {t(
+            'Confirm {takenWith} once, and what you just used will sign you in to the same account.',
+            { takenWith },
+          )}
         </Text>
-        <ProveContact label="The email or phone you joined with" onSubmit={linkAccount} />
-        <Button variant="outlined" tone="slate" label="That is not me" onPress={onDismiss} />
+        <ProveContact label={t('The email or phone you joined with')} onSubmit={linkAccount} />
+        <Button variant="outlined" tone="slate" label={t('That is not me')} onPress={onDismiss} />
       </WelcomeFrame>
     );
   }
   return (
-    <WelcomeFrame title={`Join ${companyName}`} subtitle="An admin has invited you" footer={footer}>
+    <WelcomeFrame
+      title={t('Join {companyName}', { companyName })}
+      subtitle={t('An admin has invited you')}
+      footer={footer}
+    >
       <Stack row>
         <Avatar member={{ id: memberId, name, active: true }} size={52} />
         <Stack grow gap="xs">
@@ -52,27 +61,36 @@ export default function Invitation({ offer, footer, onDismiss }) {
         </Stack>
       </Stack>
       <Text variant="small" color="muted">
-        {`Alerts and missed messages go to ${contacts.join(' and ')}. Accept only if ${contacts.length > 1 ? 'both are' : 'that is'} yours.`}
+        {t(
+          'Alerts and missed messages go to {contacts}. {count, plural, =1 {Accept only if that is yours.} other {Accept only if both are yours.}}',
+          { contacts: formatList(contacts), count: contacts.length },
+        )}
       </Text>
       <Banner
         tone="amber"
         message={
           sentTo &&
-          `Chats and work are waiting for ${sentTo}. To get them, sign out and sign in with that. If you join now, you start without them.`
+          t(
+            'Chats and work are waiting for {sentTo}. To get them, sign out and sign in with that. If you join now, you start without them.',
+            { sentTo },
+          )
         }
       />
-      <Button label="Accept and join" isBusy={isAccepting} onPress={accept} />
+      <Button label={t('Accept and join')} isBusy={isAccepting} onPress={accept} />
       <Button
         variant="outlined"
         tone="slate"
-        label="Decline"
+        label={t('Decline')}
         onPress={() => setIsDeclining(true)}
       />
       {isDeclining && (
         <ConfirmSheet
-          title="Decline this invitation?"
-          message={`The admins of ${companyName} will see that you declined, and can invite you again.`}
-          confirmLabel="Decline"
+          title={t('Decline this invitation?')}
+          message={t(
+            'The admins of {companyName} will see that you declined, and can invite you again.',
+            { companyName },
+          )}
+          confirmLabel={t('Decline')}
           onConfirm={() => declineInvitation({ companyId, memberId }).then(onDismiss)}
           onClose={() => setIsDeclining(false)}
         />

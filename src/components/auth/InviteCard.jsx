@@ -1,5 +1,6 @@
 import { formatInviteCode } from '@muster/domain/inviteCode';
 import { excerpt } from '@muster/domain/text';
+import { t } from '@muster/domain/words';
 import Svg, { G, Rect, Text as SvgText } from 'react-native-svg';
 import { QRCode } from 'react-qr-code';
 import { space, typography } from '../../theme';
@@ -26,7 +27,7 @@ export default function InviteCard({ ref, name, code, scanValue }) {
       <Rect width={WIDTH} height={HEIGHT} fill={colors.card} />
       <Rect width={WIDTH} height={BAND_HEIGHT} fill={colors.header} />
       <SvgText {...line('heading', 31, colors.onSolid)}>{excerpt(name, LONGEST_NAME)}</SvgText>
-      <SvgText {...line('caption', 52, colors.onSolid)}>Join us on Muster</SvgText>
+      <SvgText {...line('caption', 52, colors.onSolid)}>{t('Join us on Muster')}</SvgText>
       <G transform={`translate(${(WIDTH - QR_SIZE) / 2} ${BAND_HEIGHT + space.xl})`}>
         <QRCode
           value={scanValue}

@@ -1,5 +1,6 @@
 import { mdiCheck, mdiContentCopy, mdiShareVariantOutline } from '@mdi/js';
 import { formatInviteCode } from '@muster/domain/inviteCode';
+import { t } from '@muster/domain/words';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
@@ -34,16 +35,18 @@ export default function InviteSheet({ target, name, hint, linkOf = String, onRep
   // A toast would be hidden behind the sheet.
   const onError = (error) => setFailure(explain(error));
   const [copy] = useAction(() => copyText(code).then(() => setCopiedCode(code)), { onError });
-  const [share] = useAction(() => shareDrawing(card.current, `${name} invite`), { onError });
+  const [share] = useAction(() => shareDrawing(card.current, t('{name} invite', { name })), {
+    onError,
+  });
 
   return (
-    <ScrollSheet title="Invite code" onClose={onClose}>
+    <ScrollSheet title={t('Invite code')} onClose={onClose}>
       {code ? (
         <>
           <View
             accessible
             role="img"
-            aria-label={`Code ${formatInviteCode(code)}`}
+            aria-label={t('Code {code}', { code: formatInviteCode(code) })}
             style={styles.card}
           >
             <InviteCard ref={card} name={name} code={code} scanValue={linkOf(code)} />
@@ -57,13 +60,17 @@ export default function InviteSheet({ target, name, hint, linkOf = String, onRep
               grow
               variant="outlined"
               icon={copiedCode === code ? mdiCheck : mdiContentCopy}
-              label={copiedCode === code ? 'Copied' : 'Copy'}
+              label={copiedCode === code ? t('Copied') : t('Copy')}
               onPress={copy}
             />
-            <Button grow icon={mdiShareVariantOutline} label="Share" onPress={share} />
+            <Button grow icon={mdiShareVariantOutline} label={t('Share')} onPress={share} />
           </Stack>
           {Boolean(onReplace) && (
-            <Button variant="text" label="Replace the code" onPress={() => setIsReplacing(true)} />
+            <Button
+              variant="text"
+              label={t('Replace the code')}
+              onPress={() => setIsReplacing(true)}
+            />
           )}
         </>
       ) : (
@@ -71,9 +78,9 @@ export default function InviteSheet({ target, name, hint, linkOf = String, onRep
       )}
       {isReplacing && (
         <ConfirmSheet
-          title="Replace the code?"
-          message="The current code stops working at once. Those who have joined stay."
-          confirmLabel="Replace"
+          title={t('Replace the code?')}
+          message={t('The current code stops working at once. Those who have joined stay.')}
+          confirmLabel={t('Replace')}
           onConfirm={onReplace}
           onClose={() => setIsReplacing(false)}
         />

@@ -1,3 +1,4 @@
+import { t } from '@muster/domain/words';
 import { StyleSheet } from 'react-native';
 import { useAppSettings } from '../../hooks/useAppSettings';
 import { linkProps } from '../../services/device/linkProps';
@@ -10,9 +11,14 @@ export default function PrivacyLink() {
   const { privacyUrl } = useAppSettings();
   if (!privacyUrl) return null;
   return (
-    <Touchable role="link" label="Privacy policy" style={styles.link} {...linkProps(privacyUrl)}>
+    <Touchable
+      role="link"
+      label={t('Privacy policy')}
+      style={styles.link}
+      {...linkProps(privacyUrl)}
+    >
       <Text variant="label" color="brand">
-        Privacy policy
+        {t('Privacy policy')}
       </Text>
     </Touchable>
   );

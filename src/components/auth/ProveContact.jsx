@@ -1,3 +1,4 @@
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import Button from '../common/Button';
 import Text from '../common/Text';
@@ -21,12 +22,12 @@ export default function ProveContact({ label, kind, suggested = '', onSubmit }) 
   return (
     <>
       <Text variant="small" color="muted">
-        We sent a code to {contact}.
+        {t('We sent a code to {contact}.', { contact })}
       </Text>
-      <CodeForm contact={contact} submitLabel="Confirm" onSubmit={onSubmit} />
+      <CodeForm contact={contact} submitLabel={t('Confirm')} onSubmit={onSubmit} />
       <Button
         variant="text"
-        label="Use another email or phone"
+        label={t('Use another email or phone')}
         onPress={() => setStep({ contact, isSent: false })}
       />
     </>

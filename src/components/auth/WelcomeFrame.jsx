@@ -4,6 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { makeStyles, radius, space, useTheme } from '../../theme';
 import BrandMark from '../common/BrandMark';
 import Card from '../common/Card';
+import LanguagePicker from '../common/LanguagePicker';
 import Page from '../common/Page';
 import Text from '../common/Text';
 
@@ -31,6 +32,7 @@ export default function WelcomeFrame({ title, subtitle, footer, children }) {
             {children}
           </Card>
           {footer}
+          <LanguagePicker asButton />
         </Page>
       </SafeAreaView>
     </LinearGradient>

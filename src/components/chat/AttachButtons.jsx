@@ -1,4 +1,5 @@
 import { mdiCameraOutline, mdiPaperclip } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { preparePhoto } from '../../services/media/prepare';
 import IconButton from '../common/IconButton';
@@ -16,19 +17,24 @@ export default function AttachButtons({ composer: { hasWords, room, attach } }) 
 
   return (
     <>
-      <IconButton icon={mdiPaperclip} size={22} label="Attach" onPress={() => setOpened('sheet')} />
+      <IconButton
+        icon={mdiPaperclip}
+        size={22}
+        label={t('Attach')}
+        onPress={() => setOpened('sheet')}
+      />
       {!hasWords && (
         <IconButton
           icon={mdiCameraOutline}
           size={22}
-          label="Take a photo"
+          label={t('Take a photo')}
           onPress={() => setOpened('camera')}
         />
       )}
       {opened === 'sheet' && (
         <AttachSheet
           withFiles
-          title="Attach"
+          title={t('Attach')}
           room={Math.max(room, 1)}
           onPick={attach}
           onClose={onClose}

@@ -1,4 +1,5 @@
 import { nameOf } from '@muster/domain/directory/names';
+import { t } from '@muster/domain/words';
 import { Pressable, View } from 'react-native';
 import { useMember } from '../../hooks/directory/usePeople';
 import { isStored } from '../../services/outbox/pendingRows';
@@ -56,7 +57,7 @@ export default function Bubble({ message, isOwn, showsSender, startsRun, endsRun
         <View style={styles.foot}>
           {!recalled && <Reactions message={message} onLongPress={onMenu} />}
           <Text variant="tiny" color="muted" style={styles.time}>
-            {message.editedAt && !recalled ? 'Edited · ' : ''}
+            {message.editedAt && !recalled ? `${t('Edited')} · ` : ''}
             {formatClock(message.sentAt)}
           </Text>
         </View>

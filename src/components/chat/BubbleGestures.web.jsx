@@ -1,4 +1,5 @@
 import { mdiDotsHorizontal, mdiReplyOutline } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsWide } from '../../hooks/useIsWide';
@@ -8,9 +9,14 @@ function Tools({ onReply, onMenu }) {
   const isWide = useIsWide();
   return (
     <View style={styles.tools}>
-      <IconButton icon={mdiDotsHorizontal} size={20} label="Message options" onPress={onMenu} />
+      <IconButton
+        icon={mdiDotsHorizontal}
+        size={20}
+        label={t('Message options')}
+        onPress={onMenu}
+      />
       {isWide && Boolean(onReply) && (
-        <IconButton icon={mdiReplyOutline} size={20} label="Reply to this" onPress={onReply} />
+        <IconButton icon={mdiReplyOutline} size={20} label={t('Reply to this')} onPress={onReply} />
       )}
     </View>
   );

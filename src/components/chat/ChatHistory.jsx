@@ -1,4 +1,5 @@
 import { mdiHandWaveOutline } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
 import { useOpenChat } from '../../hooks/chat/useOpenChat';
@@ -43,8 +44,8 @@ export default function ChatHistory({ ref, conversation, sought, shown, isCovere
     return (
       <BlankSlate
         icon={mdiHandWaveOutline}
-        title="No messages yet"
-        message="Write the first one below."
+        title={t('No messages yet')}
+        message={t('Write the first one below.')}
       />
     );
   }

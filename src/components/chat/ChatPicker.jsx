@@ -1,4 +1,5 @@
 import { mdiMagnify } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useChatSearch } from '../../hooks/chat/useChatSearch';
@@ -48,20 +49,26 @@ export default function ChatPicker({ success, sendTo, onDone }) {
   return (
     <>
       <SearchBar
-        label="Search chats"
-        placeholder="Chat or colleague"
+        label={t('Search chats')}
+        placeholder={t('Chat or colleague')}
         value={text}
         onChangeText={setText}
       />
       <List
         rows={chats}
         renderRow={renderChat}
-        empty={<BlankSlate icon={mdiMagnify} title="No chat found" message="Try another name." />}
+        empty={
+          <BlankSlate
+            icon={mdiMagnify}
+            title={t('No chat found')}
+            message={t('Try another name.')}
+          />
+        }
       />
       <Stack gap="sm" style={styles.gutter}>
         <Banner message={failure} />
         <Button
-          label={`Send (${chosenIds.length})`}
+          label={t('Send ({count})', { count: chosenIds.length })}
           disabled={chosenIds.length === 0}
           isBusy={isBusy}
           onPress={sendToAll}

@@ -1,4 +1,5 @@
 import { mdiAccountOffOutline, mdiDotsVertical, mdiInformationOutline, mdiMagnify } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -58,7 +59,7 @@ export default function ChatRoom({ conversation, sought }) {
   const isDirect = conversation.type === 'direct';
   const info = {
     icon: mdiInformationOutline,
-    label: isDirect ? 'View profile' : 'Group info',
+    label: isDirect ? t('View profile') : t('Group info'),
     onPress: () =>
       isDirect
         ? router.open('Profile', { memberId: partner?.id })
@@ -73,7 +74,7 @@ export default function ChatRoom({ conversation, sought }) {
   function renderAside() {
     if (shown.name === 'search')
       return (
-        <SidePanel title="Search this chat" onClose={onClose}>
+        <SidePanel title={t('Search this chat')} onClose={onClose}>
           <MessageSearch conversationId={conversation.id} onPick={showHit} />
         </SidePanel>
       );
@@ -104,12 +105,12 @@ export default function ChatRoom({ conversation, sought }) {
       actions={[
         {
           icon: mdiMagnify,
-          label: 'Search this chat',
+          label: t('Search this chat'),
           onPress: () => setShown({ name: 'search' }),
         },
         {
           icon: mdiDotsVertical,
-          label: 'Chat options',
+          label: t('Chat options'),
           onPress: () => setShown({ name: 'chatMenu' }),
         },
       ]}
@@ -130,7 +131,7 @@ export default function ChatRoom({ conversation, sought }) {
               fullWidth
               tone="slate"
               icon={mdiAccountOffOutline}
-              message="This person is no longer in the company."
+              message={t('This person is no longer in the company.')}
             />
           ) : (
             <Composer conversation={conversation} onSent={() => history.current?.showLatest()} />

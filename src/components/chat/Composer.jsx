@@ -1,6 +1,6 @@
 import { mdiCheck, mdiEmoticonOutline, mdiPaperclip, mdiSend } from '@mdi/js';
 import { LIMITS } from '@muster/domain/limits';
-import { formatCount } from '@muster/domain/text';
+import { t } from '@muster/domain/words';
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -20,10 +20,13 @@ import EmojiRow from './EmojiRow';
 import MentionChoices from './MentionChoices';
 
 const EMOJIS = '👍 👌 👏 🙏 💪 👋 👀 ❤️ 😀 😂 😊 😉 😅 🤔 😮 😢 ✅ ❌ ⚠️ 🎉 🔥 ☕ 📦 🚚'.split(' ');
-const SEND_CLIP = { icon: mdiSend, label: 'Send the recording' };
+const SEND_CLIP = { icon: mdiSend, label: t('Send the recording') };
 
 const tooLong = (length) =>
-  `A message can have ${formatCount(LIMITS.textLength)} characters, and this one has ${formatCount(length)}.`;
+  t('A message can have {most, number} characters, and this one has {length, number}.', {
+    most: LIMITS.textLength,
+    length,
+  });
 
 function DraftInput({ composer: { selectText, setText }, ...props }) {
   return <ComposerInput value={useSelector(selectText)} onChangeText={setText} {...props} />;
@@ -57,7 +60,7 @@ export default function Composer({ conversation, onSent }) {
       variant="filled"
       icon={isEditing ? mdiCheck : mdiSend}
       size={22}
-      label={isEditing ? 'Save the edit' : 'Send'}
+      label={isEditing ? t('Save the edit') : t('Send')}
       disabled={!composer.canSend}
       onPress={submit}
     />
@@ -65,7 +68,9 @@ export default function Composer({ conversation, onSent }) {
 
   return (
     <View>
-      {isDragging && <Banner fullWidth tone="brand" icon={mdiPaperclip} message="Drop to attach" />}
+      {isDragging && (
+        <Banner fullWidth tone="brand" icon={mdiPaperclip} message={t('Drop to attach')} />
+      )}
       {composer.excessiveLength !== null && (
         <Banner fullWidth message={tooLong(composer.excessiveLength)} />
       )}
@@ -82,15 +87,15 @@ export default function Composer({ conversation, onSent }) {
           <View style={[styles.pill, isFocused && styles.focused]}>
             <IconButton
               icon={mdiEmoticonOutline}
-              label="Emoji"
+              label={t('Emoji')}
               aria-expanded={showsEmojis}
               color={showsEmojis ? 'brand' : 'muted'}
               onPress={() => setShowsEmojis(!showsEmojis)}
             />
             <DraftInput
               ref={input}
-              aria-label="Message"
-              placeholder="Message"
+              aria-label={t('Message')}
+              placeholder={t('Message')}
               placeholderTextColor={colors.muted}
               composer={composer}
               onSelectionChange={({ nativeEvent }) => caret.move(nativeEvent.selection.end)}

@@ -1,5 +1,6 @@
 import { mdiClose } from '@mdi/js';
 import { describeMedia } from '@muster/domain/media/reference';
+import { t } from '@muster/domain/words';
 import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 import { useEscape } from '../../hooks/useEscape';
 import { space } from '../../theme';
@@ -19,12 +20,12 @@ function Subject({ conversationId, composer: { subjectId, isEditing, dropSubject
         <Quote
           conversationId={conversationId}
           messageId={subjectId}
-          title={isEditing ? 'Editing' : null}
+          title={isEditing ? t('Editing') : null}
         />
       </Stack>
       <IconButton
         icon={mdiClose}
-        label={isEditing ? 'Cancel the edit' : 'Cancel the reply'}
+        label={isEditing ? t('Cancel the edit') : t('Cancel the reply')}
         onPress={dropSubject}
       />
     </Stack>
@@ -35,7 +36,7 @@ function Attachments({ composer: { attachments, isAttaching, detach } }) {
   const ofKind = (kind) => urlsOfKind(attachments, kind);
   const removal = (url) => ({
     icon: mdiClose,
-    label: `Remove ${describeMedia(url).name}`,
+    label: t('Remove {name}', { name: describeMedia(url).name }),
     onPress: () => detach(url),
   });
 
@@ -46,13 +47,13 @@ function Attachments({ composer: { attachments, isAttaching, detach } }) {
         {ofKind('voice').map((url) => (
           <Stack key={url} row gap="xs">
             <VoicePlayer url={url} />
-            <IconButton {...removal(url)} label="Discard the recording" />
+            <IconButton {...removal(url)} label={t('Discard the recording')} />
           </Stack>
         ))}
         {ofKind('file').map((url) => (
           <FileCard key={url} url={url} action={removal(url)} />
         ))}
-        {isAttaching && <ActivityIndicator aria-label="Adding" />}
+        {isAttaching && <ActivityIndicator aria-label={t('Adding')} />}
       </Stack>
     </ScrollView>
   );

@@ -6,6 +6,7 @@ import {
   mdiPinOffOutline,
   mdiPinOutline,
 } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { useDispatch, useSelector } from 'react-redux';
 import { useChatName } from '../../hooks/chat/useConversation';
 import { useSend } from '../../hooks/useSend';
@@ -30,24 +31,24 @@ export default function ConversationMenu({ conversation, firstAction, onMarkedUn
     firstAction,
     isUnread && {
       icon: mdiCheckAll,
-      label: 'Mark as read',
+      label: t('Mark as read'),
       onPress: () => dispatch(markAsRead(conversation)).catch(tellFailure),
     },
     !isUnread &&
       conversation.lastMessage && {
         icon: mdiMessageBadgeOutline,
-        label: 'Mark as unread',
+        label: t('Mark as unread'),
         onPress: () =>
           dispatch(setMarkedUnread(conversation.id, true)).then(onMarkedUnread, tellFailure),
       },
     {
       icon: pinned ? mdiPinOffOutline : mdiPinOutline,
-      label: pinned ? 'Unpin' : 'Pin to top',
+      label: pinned ? t('Unpin') : t('Pin to top'),
       onPress: () => changeState({ pinned: !pinned }),
     },
     {
       icon: muted ? mdiBellOutline : mdiBellOffOutline,
-      label: muted ? 'Unmute' : 'Mute',
+      label: muted ? t('Unmute') : t('Mute'),
       onPress: () => changeState({ muted: !muted }),
     },
   ];

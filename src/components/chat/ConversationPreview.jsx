@@ -1,6 +1,7 @@
 import { mdiFileDocumentOutline, mdiImageOutline, mdiMicrophone } from '@mdi/js';
 import { firstNameOf } from '@muster/domain/directory/names';
 import { excerpt } from '@muster/domain/text';
+import { say, t } from '@muster/domain/words';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useMe, useMember } from '../../hooks/directory/usePeople';
@@ -11,12 +12,12 @@ import Text from '../common/Text';
 
 const ICONS = { image: mdiImageOutline, voice: mdiMicrophone, file: mdiFileDocumentOutline };
 
-const MENTIONED = { word: '@you', color: 'red' };
+const MENTIONED = { word: t('@you'), color: 'red' };
 
 const FLAGS = {
-  draft: { word: 'Draft', color: 'amber' },
-  sending: { word: 'Sending', color: 'muted' },
-  failed: { word: 'Failed', color: 'red' },
+  draft: { word: t('Draft'), color: 'amber' },
+  sending: { word: t('Sending'), color: 'muted' },
+  failed: { word: t('Failed'), color: 'red' },
 };
 
 /** A conversation's second line: its draft, what is still unsent, or its last message. */
@@ -33,10 +34,11 @@ export default function ConversationPreview({ conversation, isUnread, isOpen }) 
 
   function describe() {
     if (draft) return excerpt(draft, 80);
-    if (!preview) return 'No messages yet';
-    if (ownFlag || preview.kind === 'system') return preview.text;
-    if (sender === me) return `You: ${preview.text}`;
-    return type === 'direct' ? preview.text : `${firstNameOf(sender)}: ${preview.text}`;
+    if (!preview) return t('No messages yet');
+    const text = say(preview.text);
+    if (ownFlag || preview.kind === 'system') return text;
+    if (sender === me) return t('You: {text}', { text });
+    return type === 'direct' ? text : t('{name}: {text}', { name: firstNameOf(sender), text });
   }
 
   return (

@@ -1,4 +1,5 @@
 import { mdiBellOffOutline, mdiCircle, mdiPin } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -55,13 +56,13 @@ function ConversationRow({ conversation, isOpen, onOpen, onMenu }) {
         </View>
         <View style={styles.line}>
           <ConversationPreview conversation={conversation} isUnread={isUnread} isOpen={isOpen} />
-          {isMuted && mark('Muted', mdiBellOffOutline)}
-          {isPinned && mark('Pinned', mdiPin)}
+          {isMuted && mark(t('Muted'), mdiBellOffOutline)}
+          {isPinned && mark(t('Pinned'), mdiPin)}
           {isUnread &&
             unreadCount === 0 &&
-            mark('Marked as unread', mdiCircle, isMuted ? 'slate' : 'brand')}
+            mark(t('Marked as unread'), mdiCircle, isMuted ? 'slate' : 'brand')}
           {unreadCount > 0 && (
-            <View role="img" aria-label={`${unreadCount} new`}>
+            <View role="img" aria-label={t('{count, number} new', { count: unreadCount })}>
               <CountBadge count={unreadCount} tone={isMuted ? 'slate' : 'brand'} />
             </View>
           )}

@@ -1,4 +1,5 @@
 import { mdiClockOutline } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import SendFailure from '../common/SendFailure';
@@ -12,7 +13,7 @@ export default function DeliveryState({ message }) {
   const { status, progress } = message.outbox ?? {};
 
   if (status === 'sending') {
-    const label = progress ? `Sending ${Math.round(progress * 100)}%` : 'Sending';
+    const label = progress ? t('Sending {progress, number, percent}', { progress }) : t('Sending');
     return <StatusLine icon={mdiClockOutline} label={label} />;
   }
   if (status === 'failed')

@@ -1,3 +1,4 @@
+import { t } from '@muster/domain/words';
 import { View } from 'react-native';
 import { makeStyles, radius, sizes, space } from '../../theme';
 import Text from '../common/Text';
@@ -11,7 +12,7 @@ export default function EmojiRow({ emojis, chosen, repeatable, onPick, style }) 
         <Touchable
           key={emoji}
           repeatable={repeatable}
-          label={emoji === chosen ? `Take back ${emoji}` : emoji}
+          label={emoji === chosen ? t('Take back {emoji}', { emoji }) : emoji}
           onPress={() => onPick(emoji)}
           style={[styles.emoji, emoji === chosen && styles.chosen]}
         >

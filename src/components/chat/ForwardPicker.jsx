@@ -1,3 +1,4 @@
+import { t } from '@muster/domain/words';
 import { useSelector } from 'react-redux';
 import { selectScope } from '../../redux/session';
 import { copyMedia } from '../../services/media/prepare';
@@ -10,5 +11,5 @@ export default function ForwardPicker({ message, onDone }) {
     const mediaUrl = message.mediaUrl && (await copyMedia(scope, message.mediaUrl));
     return { body: message.body, mediaUrl, forwarded: true };
   }
-  return <PostInChats success="Forwarded" makeContent={makeContent} onDone={onDone} />;
+  return <PostInChats success={t('Forwarded')} makeContent={makeContent} onDone={onDone} />;
 }

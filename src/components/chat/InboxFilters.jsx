@@ -1,4 +1,5 @@
 import { mdiMagnify } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { ScrollView, View } from 'react-native';
 import { SEARCH_KEY } from '../../services/device/page';
 import { makeStyles, radius, sizes, space } from '../../theme';
@@ -8,10 +9,10 @@ import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 
 export const FILTERS = [
-  { value: 'all', label: 'All' },
-  { value: 'unread', label: 'Unread', whenEmpty: 'You have read everything' },
-  { value: 'mentions', label: 'Mentions', whenEmpty: 'No unread message mentions you' },
-  { value: 'teams', label: 'Teams', whenEmpty: 'You are in no team yet' },
+  { value: 'all', label: t('All') },
+  { value: 'unread', label: t('Unread'), whenEmpty: t('You have read everything') },
+  { value: 'mentions', label: t('Mentions'), whenEmpty: t('No unread message mentions you') },
+  { value: 'teams', label: t('Teams'), whenEmpty: t('You are in no team yet') },
 ];
 
 /** Above the Messages list: its filters and, with `onSearch`, the way into search. */
@@ -20,10 +21,10 @@ export default function InboxFilters({ filter, onChange, onSearch }) {
   return (
     <View style={styles.frame}>
       {Boolean(onSearch) && (
-        <Touchable label="Search" onPress={onSearch} style={styles.search}>
+        <Touchable label={t('Search')} onPress={onSearch} style={styles.search}>
           <Icon path={mdiMagnify} size={20} />
           <Text variant="small" color="muted" style={styles.prompt}>
-            Search
+            {t('Search')}
           </Text>
           <Text variant="tiny" color="muted">
             {SEARCH_KEY}
@@ -32,7 +33,7 @@ export default function InboxFilters({ filter, onChange, onSearch }) {
       )}
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
         <Chips
-          label="Show"
+          label={t('Show')}
           options={FILTERS}
           value={filter}
           onChange={onChange}

@@ -1,5 +1,6 @@
 import { mdiAt } from '@mdi/js';
 import { EVERYONE } from '@muster/domain/chat/mentions';
+import { t } from '@muster/domain/words';
 import { View } from 'react-native';
 import ListRow from '../common/ListRow';
 import PersonRow from '../common/PersonRow';
@@ -7,7 +8,7 @@ import PersonRow from '../common/PersonRow';
 /** Who an `@` may mean. Enter takes the first. */
 export default function MentionChoices({ choices, onPick }) {
   return (
-    <View role="group" aria-label="People to mention">
+    <View role="group" aria-label={t('People to mention')}>
       {choices.map((choice, index) => {
         const row = { isSelected: index === 0, trailing: null, onPress: () => onPick(choice) };
         if (choice !== EVERYONE) return <PersonRow key={choice.id} memberId={choice.id} {...row} />;
@@ -15,8 +16,8 @@ export default function MentionChoices({ choices, onPick }) {
           <ListRow
             key={choice.id}
             icon={mdiAt}
-            title="everyone"
-            subtitle="Notifies the whole group"
+            title={EVERYONE.name}
+            subtitle={t('Notifies the whole group')}
             {...row}
           />
         );

@@ -1,5 +1,6 @@
 import { mdiCancel, mdiShareOutline } from '@mdi/js';
 import { describeMedia } from '@muster/domain/media/reference';
+import { t } from '@muster/domain/words';
 import { useEffect } from 'react';
 import { forgetMedia } from '../../services/media/local';
 import { logWarning } from '../../utils/log';
@@ -22,7 +23,7 @@ function Photo({ url, onLongPress }) {
   return (
     <Thumbnail
       url={url}
-      label="Photo"
+      label={t('Photo')}
       onPress={() => showPhoto(url)}
       onLongPress={onLongPress}
       style={{
@@ -52,7 +53,7 @@ function Recalled({ message: { id, kind, outbox } }) {
     if (hadMedia) forgetMedia(id).catch(logWarning);
   }, [id, hadMedia]);
 
-  return <Remark icon={mdiCancel} variant="small" words="Message recalled" />;
+  return <Remark icon={mdiCancel} variant="small" words={t('Message recalled')} />;
 }
 
 export default function MessageContent({ message, onLongPress }) {
@@ -62,7 +63,7 @@ export default function MessageContent({ message, onLongPress }) {
 
   return (
     <>
-      {message.forwarded && <Remark icon={mdiShareOutline} variant="tiny" words="Forwarded" />}
+      {message.forwarded && <Remark icon={mdiShareOutline} variant="tiny" words={t('Forwarded')} />}
       {replyToId !== null && (
         <Quote conversationId={conversationId} messageId={replyToId} onLongPress={onLongPress} />
       )}

@@ -1,5 +1,6 @@
 import { LegendList } from '@legendapp/list/react-native';
 import { MINUTE, SECOND } from '@muster/domain/time';
+import { t } from '@muster/domain/words';
 import { isSameDay } from 'date-fns/isSameDay';
 import { useDeferredValue, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -78,7 +79,7 @@ export default function MessageList({ ref, conversation, chat, isCovered }) {
   const [startIndex] = useState(() => messages.findIndex(({ id }) => id === place.messageId));
 
   return (
-    <View role="log" aria-label="Chat history" aria-live="off" style={styles.fill}>
+    <View role="log" aria-label={t('Chat history')} aria-live="off" style={styles.fill}>
       <LegendList
         ref={list}
         data={rows}

@@ -1,5 +1,6 @@
 import { previewOf } from '@muster/domain/chat/conversation';
 import { excerpt } from '@muster/domain/text';
+import { say, t } from '@muster/domain/words';
 import { useState } from 'react';
 import Sheet from '../common/Sheet';
 import ForwardPicker from './ForwardPicker';
@@ -10,9 +11,9 @@ import RecallQuestion from './RecallQuestion';
 // They take turns in one sheet, since iOS cannot close one modal while it opens another.
 const STEPS = {
   options: { Step: MessageOptions, menu: true },
-  forward: { Step: ForwardPicker, title: 'Forward to', tall: true },
-  reactors: { Step: ReactorList, title: 'Who reacted', tall: true },
-  recall: { Step: RecallQuestion, title: 'Recall this message?', padded: true },
+  forward: { Step: ForwardPicker, title: t('Forward to'), tall: true },
+  reactors: { Step: ReactorList, title: t('Who reacted'), tall: true },
+  recall: { Step: RecallQuestion, title: t('Recall this message?'), padded: true },
 };
 
 export default function MessageMenu({ message, onClose }) {
@@ -20,7 +21,7 @@ export default function MessageMenu({ message, onClose }) {
   const { Step, ...sheet } = STEPS[step];
 
   return (
-    <Sheet title={excerpt(previewOf(message).text, 60)} onClose={onClose} {...sheet}>
+    <Sheet title={excerpt(say(previewOf(message).text), 60)} onClose={onClose} {...sheet}>
       <Step message={message} onStep={setStep} onDone={onClose} />
     </Sheet>
   );

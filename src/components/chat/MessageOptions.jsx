@@ -8,6 +8,7 @@ import {
   mdiUndoVariant,
 } from '@mdi/js';
 import { REACTIONS } from '@muster/domain/chat/reactions';
+import { t } from '@muster/domain/words';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useMessageOffers } from '../../hooks/chat/useMessageOffers';
@@ -48,7 +49,7 @@ export default function MessageOptions({ message, onStep, onDone }) {
     message.kind !== 'text' &&
     outbox.progress !== 1;
 
-  const [copy] = useAction(() => copyText(body), { success: 'Copied' });
+  const [copy] = useAction(() => copyText(body), { success: t('Copied') });
 
   const closing = (work) => (choice) => {
     onDone();
@@ -68,26 +69,26 @@ export default function MessageOptions({ message, onStep, onDone }) {
       {isSettled &&
         option(
           mdiReplyOutline,
-          'Reply',
+          t('Reply'),
           closing(() => reply(message)),
         )}
-      {body !== '' && option(mdiContentCopy, 'Copy', closing(copy))}
-      {option(mdiShareOutline, 'Forward', () => onStep('forward'))}
+      {body !== '' && option(mdiContentCopy, t('Copy'), closing(copy))}
+      {option(mdiShareOutline, t('Forward'), () => onStep('forward'))}
       {reactions.groups.length > 0 &&
-        option(mdiEmoticonOutline, 'Who reacted', () => onStep('reactors'))}
+        option(mdiEmoticonOutline, t('Who reacted'), () => onStep('reactors'))}
       {mayChange &&
         message.kind !== 'voice' &&
         option(
           mdiPencilOutline,
-          'Edit',
+          t('Edit'),
           closing(() => edit(message)),
         )}
       {offers.map(({ icon, title, tone, open }) => option(icon, title, closing(open), tone))}
-      {mayChange && option(mdiUndoVariant, 'Recall', () => onStep('recall'), 'red')}
+      {mayChange && option(mdiUndoVariant, t('Recall'), () => onStep('recall'), 'red')}
       {isUploading &&
         option(
           mdiClose,
-          'Cancel sending',
+          t('Cancel sending'),
           closing(() => dispatch(discard(outbox.id))),
           'red',
         )}

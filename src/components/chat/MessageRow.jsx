@@ -1,3 +1,4 @@
+import { say, t } from '@muster/domain/words';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useDates } from '../../hooks/useDates';
@@ -26,13 +27,13 @@ function MessageRow({ message, startsDay, isFirstUnread, isHighlighted, ...bubbl
         <Stack row style={styles.divider}>
           <View style={styles.rule} />
           <Text variant="tiny" weight="semibold" color="brand">
-            New messages
+            {t('New messages')}
           </Text>
           <View style={styles.rule} />
         </Stack>
       )}
       {message.kind === 'system' ? (
-        pill(message.body)
+        pill(say(message.words))
       ) : (
         <View role="article" style={isHighlighted && styles.highlighted}>
           <Bubble message={message} {...bubble} />

@@ -1,4 +1,5 @@
 import { mdiCloudOffOutline, mdiMagnify } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { useMessageSearch } from '../../hooks/chat/useMessageSearch';
 import Banner from '../common/Banner';
@@ -15,7 +16,7 @@ export default function MessageSearch({ conversationId, onPick }) {
   const search = useMessageSearch(text, conversationId);
   const isBlank = text.trim() === '';
   const more = search.hasMore && {
-    label: 'Search older messages',
+    label: t('Search older messages'),
     isBusy: search.isLoadingMore,
     onPress: search.loadMore,
   };
@@ -23,23 +24,23 @@ export default function MessageSearch({ conversationId, onPick }) {
   function describeEmpty() {
     if (isBlank)
       return {
-        title: 'Search the whole history',
-        message: 'Type a word, a number or a file’s name.',
+        title: t('Search the whole history'),
+        message: t('Type a word, a number or a file’s name.'),
       };
     if (search.failure) {
-      const action = { label: 'Try again', onPress: search.retry };
+      const action = { label: t('Try again'), onPress: search.retry };
       return { icon: mdiCloudOffOutline, tone: 'slate', message: search.failure, action };
     }
-    if (more) return { title: 'Nothing recent matches', action: more };
-    return { title: 'No messages found', message: 'Try other words, or fewer.' };
+    if (more) return { title: t('Nothing recent matches'), action: more };
+    return { title: t('No messages found'), message: t('Try other words, or fewer.') };
   }
 
   return (
     <>
       <SearchBar
         autoFocus
-        label="Search messages"
-        placeholder="Search"
+        label={t('Search messages')}
+        placeholder={t('Search')}
         value={text}
         onChangeText={setText}
       />
@@ -48,7 +49,7 @@ export default function MessageSearch({ conversationId, onPick }) {
           fullWidth
           tone="slate"
           icon={mdiCloudOffOutline}
-          message="Only messages on this device."
+          message={t('Only messages on this device.')}
         />
       )}
       <List

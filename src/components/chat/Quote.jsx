@@ -1,5 +1,6 @@
 import { previewOf } from '@muster/domain/chat/conversation';
 import { nameOf } from '@muster/domain/directory/names';
+import { say, t } from '@muster/domain/words';
 import { useMessage } from '../../hooks/chat/useMessage';
 import { useMember } from '../../hooks/directory/usePeople';
 import { makeStyles, sizes, space, toneFor, useTheme } from '../../theme';
@@ -23,10 +24,10 @@ export default function Quote({ conversationId, messageId, title, onLongPress })
       style={[styles.quote, { borderLeftColor: tones[tone].ink }]}
     >
       <Text variant="caption" weight="semibold" color={tone} numberOfLines={1}>
-        {title ?? (message ? nameOf(sender) : 'In reply to')}
+        {title ?? (message ? nameOf(sender) : t('In reply to'))}
       </Text>
       <Text variant="caption" color="slate" numberOfLines={1}>
-        {message ? previewOf(message).text : 'An earlier message'}
+        {message ? say(previewOf(message).text) : t('An earlier message')}
       </Text>
     </Touchable>
   );

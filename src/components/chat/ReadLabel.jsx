@@ -1,5 +1,5 @@
 import { mdiCheck, mdiCheckAll, mdiChevronRight } from '@mdi/js';
-import { formatCount } from '@muster/domain/text';
+import { t } from '@muster/domain/words';
 import { useUnreadCount } from '../../hooks/chat/useReadState';
 import Icon from '../common/Icon';
 import Text from '../common/Text';
@@ -9,15 +9,15 @@ import StatusLine from './StatusLine';
 export default function ReadLabel({ message, conversation, onPress }) {
   const unreadCount = useUnreadCount(message, conversation);
 
-  if (unreadCount === null) return <StatusLine icon={mdiCheck} label="Sent" />;
+  if (unreadCount === null) return <StatusLine icon={mdiCheck} label={t('Sent')} />;
   if (unreadCount === 0) {
-    const label = conversation.type === 'direct' ? 'Read' : 'All read';
+    const label = conversation.type === 'direct' ? t('Read') : t('All read');
     return <StatusLine icon={mdiCheckAll} iconColor="blue" label={label} onPress={onPress} />;
   }
   return (
     <StatusLine onPress={onPress}>
       <Text variant="tiny" weight="semibold" color="brand">
-        {formatCount(unreadCount)} unread
+        {t('{count, number} unread', { count: unreadCount })}
       </Text>
       <Icon path={mdiChevronRight} size={14} color="brand" />
     </StatusLine>

@@ -1,5 +1,5 @@
 import { mdiCheckAll, mdiEyeOffOutline } from '@mdi/js';
-import { formatCount } from '@muster/domain/text';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAvailability } from '../../hooks/attendance/useAvailability';
@@ -18,8 +18,8 @@ import ReaderRow from './ReaderRow';
 import RemindUnreadButton from './RemindUnreadButton';
 
 const EMPTY = {
-  unread: { icon: mdiCheckAll, title: 'Everyone has read it' },
-  read: { icon: mdiEyeOffOutline, tone: 'slate', title: 'Nobody has read it yet' },
+  unread: { icon: mdiCheckAll, title: t('Everyone has read it') },
+  read: { icon: mdiEyeOffOutline, tone: 'slate', title: t('Nobody has read it yet') },
 };
 
 const renderReader = (reader) => <ReaderRow {...reader} />;
@@ -36,11 +36,11 @@ export default function ReadersPanel({ message, conversation, onClose }) {
   if (tab === null && readers.isLoaded) setTab(unreadIds.length > 0 ? 'unread' : 'read');
 
   const options = [
-    { value: 'unread', label: `Unread ${formatCount(unreadIds.length)}` },
-    { value: 'read', label: `Read ${formatCount(read.length)}` },
+    { value: 'unread', label: t('Unread {count, number}', { count: unreadIds.length }) },
+    { value: 'read', label: t('Read {count, number}', { count: read.length }) },
   ];
   return (
-    <SidePanel title="Who has read this" onClose={onClose}>
+    <SidePanel title={t('Who has read this')} onClose={onClose}>
       {tab === null ? (
         <NotLoaded live={readers} />
       ) : (

@@ -1,3 +1,4 @@
+import { t } from '@muster/domain/words';
 import { useSend } from '../../hooks/useSend';
 import { messageRecall } from '../../services/chat/outgoing';
 import { tellFailure } from '../../utils/feedback';
@@ -14,9 +15,11 @@ export default function RecallQuestion({ message, onDone }) {
 
   return (
     <>
-      <Text color="muted">It is deleted for everyone in this chat, with any attachment.</Text>
-      <Button tone="red" label="Recall for everyone" onPress={recall} />
-      <Button variant="outlined" tone="slate" label="Keep it" onPress={onDone} />
+      <Text color="muted">
+        {t('It is deleted for everyone in this chat, with any attachment.')}
+      </Text>
+      <Button tone="red" label={t('Recall for everyone')} onPress={recall} />
+      <Button variant="outlined" tone="slate" label={t('Keep it')} onPress={onDone} />
     </>
   );
 }

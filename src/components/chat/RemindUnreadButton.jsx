@@ -1,5 +1,5 @@
 import { mdiBellRingOutline } from '@mdi/js';
-import { formatCount } from '@muster/domain/text';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { remindUnread } from '../../services/chat/receipts';
@@ -15,14 +15,16 @@ export default function RemindUnreadButton({ message, atWorkCount }) {
   });
 
   if (isDone)
-    return <Banner tone="green" icon={mdiBellRingOutline} message="Those at work were reminded." />;
+    return (
+      <Banner tone="green" icon={mdiBellRingOutline} message={t('Those at work were reminded.')} />
+    );
   if (atWorkCount === 0) return null;
   return (
     <>
       <Banner message={failure} />
       <Button
         icon={mdiBellRingOutline}
-        label={`Remind ${formatCount(atWorkCount)} at work`}
+        label={t('Remind {count, number} at work', { count: atWorkCount })}
         isBusy={isBusy}
         onPress={remind}
       />

@@ -1,4 +1,5 @@
 import { mdiChevronDown } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { skipToLatest } from '../../redux/chat/marker';
@@ -23,7 +24,9 @@ export default function ToLatestButton({ conversation, onPress }) {
       <IconButton
         variant="filled"
         icon={mdiChevronDown}
-        label={count > 0 ? `Go to the latest, past ${count} unread` : 'Go to the latest'}
+        label={
+          count > 0 ? t('Go to the latest, past {count} unread', { count }) : t('Go to the latest')
+        }
         onPress={skip}
       />
       <CountBadge count={count} tone="red" style={styles.count} />

@@ -1,5 +1,6 @@
 import { mdiArrowUp, mdiCheckAll } from '@mdi/js';
 import { READ_AFTER } from '@muster/domain/chat/receipts';
+import { t } from '@muster/domain/words';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useHeldFor } from '../../hooks/useHeldFor';
@@ -19,10 +20,15 @@ export default function UnreadAbove({ conversation, onShow }) {
 
   return (
     <View style={styles.pill}>
-      <Button variant="text" icon={mdiArrowUp} label="Go to the first unread" onPress={onShow} />
+      <Button
+        variant="text"
+        icon={mdiArrowUp}
+        label={t('Go to the first unread')}
+        onPress={onShow}
+      />
       <IconButton
         icon={mdiCheckAll}
-        label="Mark as read"
+        label={t('Mark as read')}
         onPress={() => dispatch(markAsRead(conversation)).catch(tellFailure)}
       />
     </View>

@@ -1,5 +1,6 @@
 import { mdiMessageOutline } from '@mdi/js';
 import { mentionsOf } from '@muster/domain/chat/mentions';
+import { t } from '@muster/domain/words';
 import { useStore } from 'react-redux';
 import { composerKeys } from '../../hooks/chat/useComposer';
 import { useChatName, useConversation } from '../../hooks/chat/useConversation';
@@ -9,11 +10,11 @@ import { saveDraft, selectDraft } from '../../redux/drafts';
 import { discard } from '../../redux/outbox';
 import UnsentItem from '../common/UnsentItem';
 
-const OUT_OF_REACH = { name: 'A chat that you cannot open', memberIds: [] };
+const OUT_OF_REACH = { name: t('A chat that you cannot open'), memberIds: [] };
 
 function titleOf({ merge, fields }) {
-  if (!merge) return 'Message';
-  return fields.recalled ? 'Recalled message' : 'Edited message';
+  if (!merge) return t('Message');
+  return fields.recalled ? t('Recalled message') : t('Edited message');
 }
 
 /** Edit puts a failed message back into its chat's composer, if there still is one. */

@@ -1,4 +1,5 @@
 import { nameOf } from '@muster/domain/directory/names';
+import { t } from '@muster/domain/words';
 import { StyleSheet, View } from 'react-native';
 import { useMember } from '../../hooks/directory/usePeople';
 import { useDates } from '../../hooks/useDates';
@@ -19,7 +20,7 @@ export default function Comment({ comment: { authorId, text, createdAt, outbox }
           <Text variant="caption" weight="semibold">
             {nameOf(author)}
           </Text>
-          {`  ${outbox?.status === 'sending' ? 'Sending' : formatMoment(createdAt)}`}
+          {`  ${outbox?.status === 'sending' ? t('Sending') : formatMoment(createdAt)}`}
         </Text>
         <LinkedText selectable text={text} />
         <SendFailure outbox={outbox} />

@@ -1,5 +1,6 @@
 import { mdiSend } from '@mdi/js';
 import { commentSchema } from '@muster/domain/comments/schemas';
+import { t } from '@muster/domain/words';
 import { useLive } from '../../hooks/useLive';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSend } from '../../hooks/useSend';
@@ -35,10 +36,10 @@ export default function Comments({ parentType, live: parent }) {
   if (parent.storedRows.length === 0) return null;
 
   return (
-    <Section title="Comments">
+    <Section title={t('Comments')}>
       <Card padded>
         {comments.hasMore && (
-          <Button variant="text" label="Show earlier comments" onPress={comments.loadMore} />
+          <Button variant="text" label={t('Show earlier comments')} onPress={comments.loadMore} />
         )}
         {[...comments.rows].reverse().map((comment) => (
           <RowBoundary key={comment.id} row={comment} render={renderComment} />
@@ -46,7 +47,7 @@ export default function Comments({ parentType, live: parent }) {
         <TextField
           form={form}
           name="text"
-          label="Add a comment"
+          label={t('Add a comment')}
           enterKeyHint="send"
           onSubmitEditing={form.submit}
           trailing={
@@ -54,7 +55,7 @@ export default function Comments({ parentType, live: parent }) {
               icon={mdiSend}
               size={20}
               color="brand"
-              label="Post comment"
+              label={t('Post comment')}
               onPress={form.submit}
             />
           }

@@ -1,6 +1,7 @@
 import { LIMITS } from '@muster/domain/limits';
 import { Refusal } from '@muster/domain/refusal';
-import { excerpt, formatCount } from '@muster/domain/text';
+import { excerpt } from '@muster/domain/text';
+import { t } from '@muster/domain/words';
 import { TextInput } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { copyText } from '../../services/device/clipboard';
@@ -13,22 +14,24 @@ import Text from './Text';
 const MOST_HELD = 2 * LIMITS.textLength;
 const SHOWN_OF_HUGE = 60;
 
-const TOO_LONG = `That is too long to put here. A text can have ${formatCount(LIMITS.textLength)} characters.`;
+const TOO_LONG = t('That is too long to put here. A text can have {most, number} characters.', {
+  most: LIMITS.textLength,
+});
 
 /** A text that is too long to draw stays whole until the person deletes it. */
 function HugeText({ value, onChangeText, ...props }) {
-  const [copy] = useAction(() => copyText(value), { success: 'Copied' });
+  const [copy] = useAction(() => copyText(value), { success: t('Copied') });
   return (
     <Stack grow gap="xs">
       <Stack row>
         <TextInput {...props} readOnly value={excerpt(value, SHOWN_OF_HUGE)} />
       </Stack>
       <Text variant="small" color="muted">
-        This is too long to show. Copy it to keep it.
+        {t('This is too long to show. Copy it to keep it.')}
       </Text>
       <Stack row wrap gap="xs">
-        <Button variant="text" label="Copy all" onPress={copy} />
-        <Button variant="text" tone="slate" label="Delete" onPress={() => onChangeText('')} />
+        <Button variant="text" label={t('Copy all')} onPress={copy} />
+        <Button variant="text" tone="slate" label={t('Delete')} onPress={() => onChangeText('')} />
       </Stack>
     </Stack>
   );

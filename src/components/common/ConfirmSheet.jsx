@@ -1,3 +1,4 @@
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { explain } from '../../utils/feedback';
@@ -30,7 +31,7 @@ export default function ConfirmSheet({
       <Text color="muted">{message}</Text>
       <Banner message={failure} />
       <Stack row>
-        <Button grow variant="outlined" tone="slate" label="Cancel" onPress={onClose} />
+        <Button grow variant="outlined" tone="slate" label={t('Cancel')} onPress={onClose} />
         <Button grow tone={tone} label={confirmLabel} isBusy={isBusy} onPress={confirm} />
       </Stack>
     </Sheet>

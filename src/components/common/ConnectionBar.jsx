@@ -1,4 +1,5 @@
 import { mdiCloudOffOutline } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { useSelector } from 'react-redux';
 import { useHeldFor } from '../../hooks/useHeldFor';
 import { selectIsOnline, selectIsReconnecting } from '../../redux/connection';
@@ -11,6 +12,6 @@ export default function ConnectionBar() {
   const isReconnecting = useHeldFor(useSelector(selectIsReconnecting), BLIP);
   if (isOnline && !isReconnecting) return null;
 
-  const message = isOnline ? 'Reconnecting…' : 'You are offline. Reconnecting…';
+  const message = isOnline ? t('Reconnecting…') : t('You are offline. Reconnecting…');
   return <Banner fullWidth tone="amber" icon={mdiCloudOffOutline} message={message} />;
 }

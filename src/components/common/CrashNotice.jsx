@@ -1,4 +1,5 @@
 import { mdiAlertOutline } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { View } from 'react-native';
 import { makeStyles } from '../../theme';
 import BlankSlate from './BlankSlate';
@@ -10,9 +11,9 @@ export default function CrashNotice({ resetErrorBoundary }) {
       <BlankSlate
         icon={mdiAlertOutline}
         tone="red"
-        title="Something went wrong"
-        message="Your drafts and unsent messages are safe on this device."
-        action={{ label: 'Try again', onPress: resetErrorBoundary }}
+        title={t('Something went wrong')}
+        message={t('Your drafts and unsent messages are safe on this device.')}
+        action={{ label: t('Try again'), onPress: resetErrorBoundary }}
       />
     </View>
   );

@@ -1,4 +1,5 @@
 import { mdiArrowLeft } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { use } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,7 +26,7 @@ export default function Header({ title, subtitle, leading, actions, onTitlePress
     <View style={[surface, { paddingTop: top }]}>
       <Stack row gap="xs" style={styles.bar}>
         {pane === 'stacked' && (
-          <IconButton icon={mdiArrowLeft} label="Back" color={soft} onPress={router.back} />
+          <IconButton icon={mdiArrowLeft} label={t('Back')} color={soft} onPress={router.back} />
         )}
         {Boolean(leading) && <View style={pane !== 'stacked' && styles.leading}>{leading}</View>}
         <Words onPress={onTitlePress} style={styles.words}>

@@ -5,7 +5,7 @@ import Stepper from './Stepper';
 export default function MonthStepper({ month, latest, onChange }) {
   return (
     <Stepper
-      label={formatDate(month, 'MMMM yyyy')}
+      label={formatDate(month, 'yMMMM')}
       isLatest={month >= latest}
       onStep={(months) => onChange(shiftDate(month, { months }))}
     />

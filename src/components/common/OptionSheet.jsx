@@ -1,5 +1,6 @@
 import { mdiCheck, mdiMagnify } from '@mdi/js';
 import { fold } from '@muster/domain/text';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import BlankSlate from './BlankSlate';
@@ -39,7 +40,7 @@ export default function OptionSheet({ title, options, value, onPick, onClose }) 
   const chosenIndex = sought === '' ? options.findIndex((option) => option.value === value) : 0;
   return (
     <Sheet tall title={title} onClose={onClose}>
-      <SearchBar placeholder="Search" value={text} onChangeText={setText} />
+      <SearchBar placeholder={t('Search')} value={text} onChangeText={setText} />
       <List
         key={sought}
         initialScrollIndex={Math.max(chosenIndex - SHOWN_ABOVE_CHOSEN, 0)}
@@ -47,7 +48,13 @@ export default function OptionSheet({ title, options, value, onPick, onClose }) 
         keyExtractor={keyOf}
         rowHeight={52}
         renderRow={renderOption}
-        empty={<BlankSlate icon={mdiMagnify} title="Nothing found" message="Try another word." />}
+        empty={
+          <BlankSlate
+            icon={mdiMagnify}
+            title={t('Nothing found')}
+            message={t('Try another word.')}
+          />
+        }
       />
     </Sheet>
   );

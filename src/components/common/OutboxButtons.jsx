@@ -1,3 +1,4 @@
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -19,14 +20,19 @@ export default function OutboxButtons({ item, onDeleted, children }) {
 
   return (
     <View style={styles.buttons}>
-      <Button variant="text" tone="slate" label="Delete" onPress={() => setIsConfirming(true)} />
+      <Button
+        variant="text"
+        tone="slate"
+        label={t('Delete')}
+        onPress={() => setIsConfirming(true)}
+      />
       {children}
-      {item.status === 'failed' && <Button variant="text" label="Resend" onPress={tryAgain} />}
+      {item.status === 'failed' && <Button variant="text" label={t('Resend')} onPress={tryAgain} />}
       {isConfirming && (
         <ConfirmSheet
-          title="Delete this?"
-          message="It was never sent, and this device has the only copy."
-          confirmLabel="Delete"
+          title={t('Delete this?')}
+          message={t('It was never sent, and this device has the only copy.')}
+          confirmLabel={t('Delete')}
           onConfirm={remove}
           onClose={() => setIsConfirming(false)}
         />

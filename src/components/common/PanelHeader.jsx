@@ -1,4 +1,5 @@
 import { mdiClose } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { StyleSheet } from 'react-native';
 import { space } from '../../theme';
 import IconButton from './IconButton';
@@ -11,7 +12,7 @@ export default function PanelHeader({ title, onClose }) {
       <Text role="heading" aria-level={2} variant="heading" numberOfLines={2} style={styles.title}>
         {title}
       </Text>
-      <IconButton icon={mdiClose} label="Close" onPress={onClose} />
+      <IconButton icon={mdiClose} label={t('Close')} onPress={onClose} />
     </Stack>
   );
 }

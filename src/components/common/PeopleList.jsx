@@ -1,4 +1,5 @@
 import { mdiAccountSearchOutline } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { usePeopleSearch } from '../../hooks/directory/usePeopleSearch';
 import { useDeclared } from '../../hooks/useDeclared';
 import { checkRow } from './checkRow';
@@ -12,26 +13,28 @@ export default function PeopleList({
   people,
   checkedIds,
   header,
-  emptyMessage = 'There is nobody to choose yet.',
+  emptyMessage = t('There is nobody to choose yet.'),
   onPick,
 }) {
   const { text, setText, matches } = usePeopleSearch(people);
   const [{ useAvailability, withAvailability }] = useDeclared('availability');
   const availabilityOf = useAvailability();
-  const message = people.length > 0 ? 'Try another name, title or number.' : emptyMessage;
+  const message = people.length > 0 ? t('Try another name, title or number.') : emptyMessage;
 
   return (
     <>
       <SearchBar
-        label="Search people"
-        placeholder="Name, title or phone"
+        label={t('Search people')}
+        placeholder={t('Name, title or phone')}
         value={text}
         onChangeText={setText}
       />
       <List
         rows={matches}
         header={text === '' ? header : null}
-        empty={<BlankSlate icon={mdiAccountSearchOutline} title="Nobody found" message={message} />}
+        empty={
+          <BlankSlate icon={mdiAccountSearchOutline} title={t('Nobody found')} message={message} />
+        }
         renderRow={({ id, ...person }) => (
           <PersonRow
             memberId={id}

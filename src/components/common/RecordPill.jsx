@@ -1,9 +1,10 @@
 import { mdiAlertCircleOutline, mdiClockOutline } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import StatusPill from './StatusPill';
 
 const UNSENT = {
-  sending: { label: 'Sending', tone: 'slate', icon: mdiClockOutline },
-  failed: { label: 'Failed', tone: 'red', icon: mdiAlertCircleOutline },
+  sending: { label: t('Sending'), tone: 'slate', icon: mdiClockOutline },
+  failed: { label: t('Failed'), tone: 'red', icon: mdiAlertCircleOutline },
 };
 
 /** A record's `status` pill, unless the more pressing news is that it has not been stored. */

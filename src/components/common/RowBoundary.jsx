@@ -1,4 +1,5 @@
 import { mdiAlertOutline } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { ErrorBoundary } from 'react-error-boundary';
 import ListRow from './ListRow';
 
@@ -6,8 +7,8 @@ const SPOILT = (
   <ListRow
     icon={mdiAlertOutline}
     tone="slate"
-    title="This item cannot be shown"
-    subtitle="The others are not affected"
+    title={t('This item cannot be shown')}
+    subtitle={t('The others are not affected')}
   />
 );
 

@@ -1,10 +1,11 @@
 import { mdiClose, mdiMagnify } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import IconButton from './IconButton';
 import Input from './Input';
 
-export default function SearchField({ label = 'Search', value, onChangeText, ...props }) {
+export default function SearchField({ label = t('Search'), value, onChangeText, ...props }) {
   const clear = (
-    <IconButton icon={mdiClose} size={20} label="Clear" onPress={() => onChangeText('')} />
+    <IconButton icon={mdiClose} size={20} label={t('Clear')} onPress={() => onChangeText('')} />
   );
   return (
     <Input

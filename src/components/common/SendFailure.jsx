@@ -1,3 +1,4 @@
+import { t } from '@muster/domain/words';
 import { View } from 'react-native';
 import Banner from './Banner';
 import OutboxButtons from './OutboxButtons';
@@ -7,7 +8,7 @@ export default function SendFailure({ outbox, onDeleted }) {
   if (outbox?.status !== 'failed') return null;
   return (
     <View>
-      <Banner message={`Failed. ${outbox.reason}`} />
+      <Banner message={t('Failed. {reason}', { reason: outbox.reason })} />
       <OutboxButtons item={outbox} onDeleted={onDeleted} />
     </View>
   );

@@ -1,3 +1,4 @@
+import { t } from '@muster/domain/words';
 import { View } from 'react-native';
 import { makeStyles, radius, space } from '../../theme';
 import Stack from './Stack';
@@ -7,7 +8,7 @@ const WIDTHS = ['45%', '60%', '35%', '55%', '40%', '50%'];
 export default function SkeletonRows({ count = WIDTHS.length }) {
   const styles = useStyles();
   return (
-    <Stack gap="xl" role="progressbar" aria-label="Loading" style={styles.frame}>
+    <Stack gap="xl" role="progressbar" aria-label={t('Loading')} style={styles.frame}>
       {WIDTHS.slice(0, count).map((width) => (
         <Stack key={width} row>
           <View style={styles.disc} />

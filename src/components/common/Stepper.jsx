@@ -1,4 +1,5 @@
 import { mdiChevronLeft, mdiChevronRight } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { makeStyles, radius } from '../../theme';
 import IconButton from './IconButton';
 import Stack from './Stack';
@@ -9,14 +10,19 @@ export default function Stepper({ label, isLatest = false, onStep }) {
   const styles = useStyles();
   return (
     <Stack row gap="xs" style={styles.frame}>
-      <IconButton repeatable icon={mdiChevronLeft} label="Earlier" onPress={() => onStep(-1)} />
+      <IconButton
+        repeatable
+        icon={mdiChevronLeft}
+        label={t('Earlier')}
+        onPress={() => onStep(-1)}
+      />
       <Text variant="label" centered aria-live="polite" style={styles.label}>
         {label}
       </Text>
       <IconButton
         repeatable
         icon={mdiChevronRight}
-        label="Later"
+        label={t('Later')}
         disabled={isLatest}
         onPress={() => onStep(1)}
       />

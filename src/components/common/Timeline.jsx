@@ -1,4 +1,5 @@
 import { nameOf } from '@muster/domain/directory/names';
+import { t } from '@muster/domain/words';
 import { View } from 'react-native';
 import { useMembersById } from '../../hooks/directory/usePeople';
 import { useDates } from '../../hooks/useDates';
@@ -16,15 +17,13 @@ export default function Timeline({ history, phrases }) {
   if (!history) return null;
 
   return (
-    <Section title="Timeline">
+    <Section title={t('Timeline')}>
       <Card padded>
         {history.map(({ event, memberId, at, comment }, index) => (
           <Stack key={index} row style={styles.step}>
             <View style={[styles.dot, index === history.length - 1 && styles.latest]} />
             <View style={styles.words}>
-              <Text variant="label">
-                {phrases[event]} {nameOf(membersById.get(memberId))}
-              </Text>
+              <Text variant="label">{phrases[event](nameOf(membersById.get(memberId)))}</Text>
               <Text variant="caption" color="muted">
                 {formatMoment(at)}
               </Text>

@@ -1,4 +1,5 @@
 import { mdiLockOutline } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import BlankSlate from './BlankSlate';
 
 export default function Unavailable() {
@@ -6,8 +7,8 @@ export default function Unavailable() {
     <BlankSlate
       icon={mdiLockOutline}
       tone="slate"
-      title="Not available"
-      message="This no longer exists, or you do not have access to it."
+      title={t('Not available')}
+      message={t('This no longer exists, or you do not have access to it.')}
     />
   );
 }

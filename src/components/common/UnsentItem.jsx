@@ -1,4 +1,5 @@
 import { mdiCloudUploadOutline } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useDates } from '../../hooks/useDates';
@@ -19,7 +20,7 @@ export default function UnsentItem({
   item,
   icon = mdiCloudUploadOutline,
   tone,
-  title = 'Change',
+  title = t('Change'),
   subject,
   texts = [],
   form,
@@ -29,7 +30,7 @@ export default function UnsentItem({
   const words = texts.filter(Boolean).join('\n');
   const edit = form ? () => router.open(...form) : onEdit;
   const { formatMoment } = useDates();
-  const [copy] = useAction(() => copyText(words), { success: 'Copied' });
+  const [copy] = useAction(() => copyText(words), { success: t('Copied') });
 
   return (
     <View role="article" aria-label={title}>
@@ -51,8 +52,8 @@ export default function UnsentItem({
         <Banner message={item.reason} />
       </Stack>
       <OutboxButtons item={item}>
-        {words !== '' && <Button variant="text" label="Copy" onPress={copy} />}
-        {Boolean(edit) && <Button variant="text" label="Edit" onPress={edit} />}
+        {words !== '' && <Button variant="text" label={t('Copy')} onPress={copy} />}
+        {Boolean(edit) && <Button variant="text" label={t('Edit')} onPress={edit} />}
       </OutboxButtons>
     </View>
   );

@@ -1,3 +1,4 @@
+import { t } from '@muster/domain/words';
 import { StyleSheet, View } from 'react-native';
 import { useActiveMembers, useMe, useMember } from '../../hooks/directory/usePeople';
 import { space } from '../../theme';
@@ -16,9 +17,9 @@ export default function CloseToYou() {
 
   return (
     <View style={styles.frame}>
-      <Section title="Close to you">
+      <Section title={t('Close to you')}>
         <Card>
-          {Boolean(manager) && <ReachRow member={manager} subtitle="Your manager" />}
+          {Boolean(manager) && <ReachRow member={manager} subtitle={t('Your manager')} />}
           {reports.slice(0, MOST_REPORTS_SHOWN).map((member) => (
             <ReachRow key={member.id} member={member} subtitle={member.title} />
           ))}

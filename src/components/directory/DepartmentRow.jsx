@@ -1,6 +1,7 @@
 import { mdiSitemapOutline } from '@mdi/js';
 import { countPeople } from '@muster/domain/directory/names';
 import { formatCount } from '@muster/domain/text';
+import { say } from '@muster/domain/words';
 import Icon from '../common/Icon';
 import ListRow from '../common/ListRow';
 import Text from '../common/Text';
@@ -15,7 +16,7 @@ export default function DepartmentRow({ department, mark, ...row }) {
         icon={mdiSitemapOutline}
         tone={depth === 0 ? 'amber' : 'slate'}
         title={name}
-        label={`${name}, ${countPeople(count)}`}
+        label={say([name, countPeople(count)])}
         trailing={
           <>
             <Text variant="small" color="muted">

@@ -1,4 +1,5 @@
 import { mdiChatOutline, mdiPhoneOutline } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { useReach } from '../../hooks/directory/useReach';
 import IconButton from '../common/IconButton';
 import ProfileRow from './ProfileRow';
@@ -12,13 +13,13 @@ export default function ReachRow({ member, subtitle }) {
       <IconButton
         {...look}
         icon={mdiChatOutline}
-        label={`Chat with ${member.name}`}
+        label={t('Chat with {name}', { name: member.name })}
         onPress={chat}
       />
       <IconButton
         {...look}
         icon={mdiPhoneOutline}
-        label={`Call ${member.name}`}
+        label={t('Call {name}', { name: member.name })}
         disabled={!member.phone}
         onPress={call}
       />

@@ -1,4 +1,5 @@
 import { linkMailboxSchema } from '@muster/domain/mail/schemas';
+import { t } from '@muster/domain/words';
 import { useMe } from '../../hooks/directory/usePeople';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { linkMailbox } from '../../services/mail/mailbox';
@@ -21,31 +22,40 @@ export default function LinkForm({ account, onLinked }) {
     },
     async onSubmit(input) {
       await linkMailbox(input);
-      tellDone('Mailbox linked');
+      tellDone(t('Mailbox linked'));
       onLinked?.();
     },
   });
 
   return (
-    <Form form={form} submitLabel="Link mailbox">
+    <Form form={form} submitLabel={t('Link mailbox')}>
       <Text color="muted">
-        Muster reminds you of flagged mail and mail from your manager. It reads only senders,
-        subjects and dates, and marks nothing as read.
+        {t(
+          'Muster reminds you of flagged mail and mail from your manager. It reads only senders, subjects and dates, and marks nothing as read.',
+        )}
       </Text>
       <TextField
         form={form}
         name="imapHost"
-        label="IMAP server"
+        label={t('IMAP server')}
         placeholder="imap.company.com"
         inputMode="url"
         {...AS_TYPED}
       />
-      <TextField form={form} name="address" label="Email address" inputMode="email" {...AS_TYPED} />
+      <TextField
+        form={form}
+        name="address"
+        label={t('Email address')}
+        inputMode="email"
+        {...AS_TYPED}
+      />
       <TextField
         form={form}
         name="password"
-        label="App password"
-        hint="Create one in your mail account’s security settings. It is stored encrypted, and never on this device."
+        label={t('App password')}
+        hint={t(
+          'Create one in your mail account’s security settings. It is stored encrypted, and never on this device.',
+        )}
         secureTextEntry
         autoComplete="off"
         onSubmitEditing={form.submit}

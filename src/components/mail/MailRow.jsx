@@ -1,5 +1,6 @@
 import { mdiEmailOutline, mdiFlag } from '@mdi/js';
 import { excerpt } from '@muster/domain/text';
+import { t } from '@muster/domain/words';
 import { useDates } from '../../hooks/useDates';
 import ListRow from '../common/ListRow';
 import RowCorner from '../common/RowCorner';
@@ -9,7 +10,7 @@ export default function MailRow({ item }) {
   const { formatRecent } = useDates();
   const { subject, from, fromName, flagged, isFromManager, receivedAt } = item;
   // A name can claim to be anyone, so the address always shows beside it.
-  const sender = [excerpt(fromName, 30), from, isFromManager && 'your manager']
+  const sender = [excerpt(fromName, 30), from, isFromManager && t('your manager')]
     .filter(Boolean)
     .join(' · ');
   return (
@@ -17,12 +18,12 @@ export default function MailRow({ item }) {
       testID="mail-item"
       icon={flagged ? mdiFlag : mdiEmailOutline}
       tone={flagged ? 'red' : 'slate'}
-      title={subject || 'No subject'}
+      title={subject || t('No subject')}
       subtitle={sender}
       subtitleLines={4}
       trailing={
         <RowCorner text={formatRecent(receivedAt)}>
-          {flagged && <StatusPill label="Flagged" tone="red" />}
+          {flagged && <StatusPill label={t('Flagged')} tone="red" />}
         </RowCorner>
       }
     />

@@ -1,4 +1,5 @@
 import { MAIL_PROBLEMS } from '@muster/domain/mail/problems';
+import { say, t } from '@muster/domain/words';
 import { useDates } from '../../hooks/useDates';
 import Banner from '../common/Banner';
 import Stack from '../common/Stack';
@@ -11,13 +12,12 @@ export default function SyncState({ account, action }) {
     <Stack gap="sm">
       <Banner
         tone={account.syncState === 'auth_error' ? 'red' : 'amber'}
-        message={MAIL_PROBLEMS[account.problem]?.message}
+        message={say(MAIL_PROBLEMS[account.problem]?.message)}
         action={action}
       />
-      <Text
-        variant="caption"
-        color="muted"
-      >{`Last sync: ${formatMoment(account.lastSyncAt)}`}</Text>
+      <Text variant="caption" color="muted">
+        {t('Last sync: {moment}', { moment: formatMoment(account.lastSyncAt) })}
+      </Text>
     </Stack>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@muster/domain/words';
 import { useDispatch, useSelector } from 'react-redux';
 import { chooseAppearance, selectAppearance } from '../../redux/appearance';
 import { tellFailure } from '../../utils/feedback';
@@ -5,9 +6,9 @@ import Section from '../common/Section';
 import Segmented from '../common/Segmented';
 
 const OPTIONS = [
-  { value: 'system', label: 'System' },
-  { value: 'light', label: 'Light' },
-  { value: 'dark', label: 'Dark' },
+  { value: 'system', label: t('System') },
+  { value: 'light', label: t('Light') },
+  { value: 'dark', label: t('Dark') },
 ];
 
 export default function AppearancePicker() {
@@ -16,7 +17,7 @@ export default function AppearancePicker() {
   const choose = (value) => dispatch(chooseAppearance(value)).catch(tellFailure);
 
   return (
-    <Section title="Appearance">
+    <Section title={t('Appearance')}>
       <Segmented options={OPTIONS} value={appearance} onChange={choose} />
     </Section>
   );

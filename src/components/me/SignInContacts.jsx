@@ -1,5 +1,6 @@
 import { mdiEmailOutline, mdiPhoneOutline } from '@mdi/js';
 import { formatPhone } from '@muster/domain/directory/contact';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { useMe } from '../../hooks/directory/usePeople';
 import { addContact } from '../../services/auth/membership';
@@ -12,8 +13,34 @@ import Section from '../common/Section';
 import Text from '../common/Text';
 
 const KINDS = [
-  { kind: 'email', noun: 'email address', icon: mdiEmailOutline, format: String },
-  { kind: 'phone', noun: 'phone number', icon: mdiPhoneOutline, format: formatPhone },
+  {
+    kind: 'email',
+    invitation: t('Add your email address'),
+    change: t('Change your email address'),
+    sheet: {
+      title: t('Your email address'),
+      label: t('New email address'),
+      hint: t(
+        'It takes the place of any email address you have now, and colleagues see it in the Directory.',
+      ),
+    },
+    icon: mdiEmailOutline,
+    format: String,
+  },
+  {
+    kind: 'phone',
+    invitation: t('Add your phone number'),
+    change: t('Change your phone number'),
+    sheet: {
+      title: t('Your phone number'),
+      label: t('New phone number'),
+      hint: t(
+        'It takes the place of any phone number you have now, and colleagues see it in the Directory.',
+      ),
+    },
+    icon: mdiPhoneOutline,
+    format: formatPhone,
+  },
 ];
 
 export default function SignInContacts({ account }) {
@@ -23,31 +50,30 @@ export default function SignInContacts({ account }) {
   async function add(proof) {
     await addContact(proof);
     setAdding(null);
-    tellDone(`You can now sign in with ${proof.contact}.`);
+    tellDone(t('You can now sign in with {contact}.', { contact: proof.contact }));
   }
 
   return (
-    <Section title="You sign in with">
+    <Section title={t('You sign in with')}>
       <Card>
-        {KINDS.map(({ kind, noun, icon, format }) => (
+        {KINDS.map(({ kind, invitation, change, sheet, icon, format }) => (
           <ListRow
             key={kind}
             icon={icon}
             tone={account[kind] ? 'brand' : 'slate'}
-            title={account[kind] ? format(account[kind]) : `Add your ${noun}`}
-            subtitle={account[kind] ? `Change your ${noun}` : 'A second way to sign in'}
-            onPress={() => setAdding({ kind, noun })}
+            title={account[kind] ? format(account[kind]) : invitation}
+            subtitle={account[kind] ? change : t('A second way to sign in')}
+            onPress={() => setAdding({ kind, ...sheet })}
           />
         ))}
       </Card>
       {adding !== null && (
-        <ScrollSheet title={`Your ${adding.noun}`} onClose={() => setAdding(null)}>
+        <ScrollSheet title={adding.title} onClose={() => setAdding(null)}>
           <Text variant="small" color="muted">
-            It takes the place of any {adding.noun} you have now, and colleagues see it in the
-            Directory.
+            {adding.hint}
           </Text>
           <ProveContact
-            label={`New ${adding.noun}`}
+            label={adding.label}
             kind={adding.kind}
             suggested={account[adding.kind] ? '' : me[adding.kind]}
             onSubmit={add}

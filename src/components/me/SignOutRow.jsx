@@ -1,5 +1,5 @@
 import { mdiLogout } from '@mdi/js';
-import { plural } from '@muster/domain/text';
+import { t } from '@muster/domain/words';
 import { useDispatch, useSelector } from 'react-redux';
 import { MOST_WRITES, useEndTrack } from '../../hooks/attendance/useEndTrack';
 import { useTrack } from '../../hooks/attendance/useTrack';
@@ -20,15 +20,22 @@ export default function SignOutRow() {
     : recording !== null || waiting.length > 0;
   const message =
     unsentCount > 0
-      ? `You have ${plural(unsentCount, 'unsent item')}. Signing out now deletes what is unsent, and your drafts.`
-      : 'Your chats stay in your account. Drafts are deleted from this device.';
+      ? t(
+          'You have {count, plural, one {# unsent item} other {# unsent items}}. Signing out now deletes what is unsent, and your drafts.',
+          { count: unsentCount },
+        )
+      : t('Your chats stay in your account. Drafts are deleted from this device.');
 
   return (
     <ConfirmRow
       icon={mdiLogout}
-      title="Sign out"
-      question="Sign out?"
-      message={message + (isRouteUnsent ? ' What is not yet sent of your route is lost.' : '')}
+      title={t('Sign out')}
+      question={t('Sign out?')}
+      message={
+        isRouteUnsent
+          ? t('{message} What is not yet sent of your route is lost.', { message })
+          : message
+      }
       onConfirm={() =>
         endTrack()
           .catch(logWarning)

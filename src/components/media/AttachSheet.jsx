@@ -1,4 +1,5 @@
 import { mdiCameraOutline, mdiFileOutline, mdiImageOutline } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { pickFiles } from '../../services/media/pickers';
 import { pickPhotos } from '../../services/media/pickPhotos';
@@ -41,20 +42,20 @@ export default function AttachSheet({
       <ListRow
         icon={mdiCameraOutline}
         tone="rose"
-        title="Camera"
+        title={t('Camera')}
         onPress={() => setIsCameraOpen(true)}
       />
       <ListRow
         icon={mdiImageOutline}
         tone="violet"
-        title="Photo library"
+        title={t('Photo library')}
         onPress={() => choose(pickPhotos, preparePhoto)}
       />
       {withFiles && (
         <ListRow
           icon={mdiFileOutline}
           tone="blue"
-          title="File"
+          title={t('File')}
           onPress={() => choose(pickFiles, prepareFile)}
         />
       )}

@@ -1,4 +1,5 @@
 import { mdiCamera, mdiDeleteOutline } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -37,7 +38,7 @@ export default function AvatarPicker() {
   return (
     <Stack gap="sm">
       <Touchable
-        label="Change your photo"
+        label={t('Change your photo')}
         disabled={isBusy}
         onPress={() => setIsChoosing(true)}
         style={styles.button}
@@ -50,7 +51,7 @@ export default function AvatarPicker() {
       <SendFailure outbox={pending} />
       {isChoosing && (
         <AttachSheet
-          title="Your photo"
+          title={t('Your photo')}
           room={1}
           facing="front"
           onPick={change}
@@ -60,7 +61,7 @@ export default function AvatarPicker() {
             <ListRow
               icon={mdiDeleteOutline}
               tone="red"
-              title="Remove photo"
+              title={t('Remove photo')}
               trailing={null}
               onPress={remove}
             />

@@ -1,4 +1,5 @@
 import { mdiCamera, mdiCameraFlipOutline } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { CameraView } from 'expo-camera';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -24,7 +25,7 @@ export default function CameraModal({ facing: firstFacing = 'back', onTaken, onC
 
   function onError(error) {
     logWarning(error);
-    setFailure('The camera is not working. Close other apps that use it, and try again.');
+    setFailure(t('The camera is not working. Close other apps that use it, and try again.'));
   }
 
   const ask = useEffectEvent(() => permission.ask().catch(onError));
@@ -36,11 +37,11 @@ export default function CameraModal({ facing: firstFacing = 'back', onTaken, onC
   );
 
   return (
-    <DarkModal title="Camera" onClose={onClose}>
+    <DarkModal title={t('Camera')} onClose={onClose}>
       <PermissionBanner
         fullWidth
         permission={permission}
-        message="The camera is off for Muster, so you cannot take a photo."
+        message={t('The camera is off for Muster, so you cannot take a photo.')}
       />
       <Banner fullWidth message={failure} />
       <View style={styles.fill}>
@@ -57,14 +58,14 @@ export default function CameraModal({ facing: firstFacing = 'back', onTaken, onC
       <Stack row style={styles.buttons}>
         <Button
           icon={mdiCamera}
-          label="Take the photo"
+          label={t('Take the photo')}
           disabled={!isReady}
           isBusy={isBusy}
           onPress={shoot}
         />
         <IconButton
           icon={mdiCameraFlipOutline}
-          label="Switch camera"
+          label={t('Switch camera')}
           disabled={!isReady}
           onPress={() => setFacing(facing === 'back' ? 'front' : 'back')}
         />

@@ -1,5 +1,6 @@
 import { mdiDeleteOutline } from '@mdi/js';
 import { formatSeconds } from '@muster/domain/media/format';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useClipRecorder } from '../../hooks/media/useClipRecorder';
@@ -25,7 +26,7 @@ export default function ClipRecorder({ done, button, onClip, onKeep = onClip, ch
       {recorder.wasTried && (
         <PermissionBanner
           permission={recorder.permission}
-          message="The microphone is off for Muster, so you cannot record."
+          message={t('The microphone is off for Muster, so you cannot record.')}
         />
       )}
       <View style={styles.row}>
@@ -33,7 +34,7 @@ export default function ClipRecorder({ done, button, onClip, onKeep = onClip, ch
           {children}
           {recorder.isRecording && (
             <Stack row style={styles.meter}>
-              <Text role="timer" aria-label="Recording" weight="semibold" color="red">
+              <Text role="timer" aria-label={t('Recording')} weight="semibold" color="red">
                 {formatSeconds(Math.floor(recorder.seconds))}
               </Text>
               <View style={styles.waveform}>
@@ -41,12 +42,12 @@ export default function ClipRecorder({ done, button, onClip, onKeep = onClip, ch
               </View>
               {isHeld ? (
                 <Text variant="tiny" color="muted" style={styles.hint}>
-                  {'Slide left to cancel,\nor up to lock'}
+                  {t('Slide left to cancel,\nor up to lock')}
                 </Text>
               ) : (
                 <IconButton
                   icon={mdiDeleteOutline}
-                  label="Discard the recording"
+                  label={t('Discard the recording')}
                   onPress={recorder.cancel}
                 />
               )}

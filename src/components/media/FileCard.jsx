@@ -1,6 +1,7 @@
 import { mdiFileDocumentOutline, mdiTrayArrowDown } from '@mdi/js';
 import { formatBytes } from '@muster/domain/media/format';
 import { describeMedia } from '@muster/domain/media/reference';
+import { t } from '@muster/domain/words';
 import { View } from 'react-native';
 import { useMediaFile } from '../../hooks/media/useMediaFile';
 import { makeStyles, radius, space } from '../../theme';
@@ -18,7 +19,7 @@ export default function FileCard({ url, action, onLongPress }) {
   return (
     <View style={styles.card}>
       <Touchable
-        label={`Open ${name}`}
+        label={t('Open {name}', { name })}
         onPress={open}
         onLongPress={onLongPress}
         style={styles.file}
@@ -29,14 +30,16 @@ export default function FileCard({ url, action, onLongPress }) {
             {name}
           </Text>
           <Text variant="tiny" color="muted">
-            {progress === null ? formatBytes(size) : `Loading ${Math.round(progress * 100)}%`}
+            {progress === null
+              ? formatBytes(size)
+              : t('Loading {progress, number, percent}', { progress })}
           </Text>
         </View>
       </Touchable>
       <IconButton
         icon={mdiTrayArrowDown}
         size={20}
-        label={`Save ${name}`}
+        label={t('Save {name}', { name })}
         onPress={save}
         {...action}
       />

@@ -1,3 +1,4 @@
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { View } from 'react-native';
 import Stack from '../common/Stack';
@@ -18,12 +19,15 @@ export default function PhotoGrid({ urls, onRemove, wrap = true, children }) {
         <View key={url}>
           <Thumbnail
             url={url}
-            label={`Photo ${index + 1}`}
+            label={t('Photo {number}', { number: index + 1 })}
             onPress={() => setOpenUrl(url)}
             style={TILE}
           />
           {Boolean(onRemove) && (
-            <RemoveButton label={`Remove photo ${index + 1}`} onPress={() => onRemove(url)} />
+            <RemoveButton
+              label={t('Remove photo {number}', { number: index + 1 })}
+              onPress={() => onRemove(url)}
+            />
           )}
         </View>
       ))}

@@ -1,5 +1,6 @@
 import { mdiChevronLeft, mdiChevronRight, mdiTrayArrowDown } from '@mdi/js';
 import { describeMedia } from '@muster/domain/media/reference';
+import { t } from '@muster/domain/words';
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -37,7 +38,11 @@ export default function PhotoViewer({ urls, firstUrl, onClose }) {
 
   return (
     <DarkModal
-      title={urls.length > 1 ? `Photo ${index + 1} of ${urls.length}` : 'Photo'}
+      title={
+        urls.length > 1
+          ? t('Photo {number} of {count}', { number: index + 1, count: urls.length })
+          : t('Photo')
+      }
       onClose={onClose}
     >
       <Banner fullWidth message={full.error?.message} />
@@ -51,7 +56,7 @@ export default function PhotoViewer({ urls, firstUrl, onClose }) {
           {Boolean(uri) && (
             <Image
               source={{ uri }}
-              accessibilityLabel={full.uri ? 'The photo in full' : 'A preview of the photo'}
+              accessibilityLabel={full.uri ? t('The photo in full') : t('A preview of the photo')}
               cachePolicy="memory"
               // A moving picture was not scaled when sent, and Android cannot draw one over 100 MB.
               allowDownscaling={Boolean(isMoving)}
@@ -60,13 +65,17 @@ export default function PhotoViewer({ urls, firstUrl, onClose }) {
           )}
         </Zoomable>
         {!full.uri && !full.error && (
-          <ActivityIndicator aria-label="Loading" size="large" style={StyleSheet.absoluteFill} />
+          <ActivityIndicator
+            aria-label={t('Loading')}
+            size="large"
+            style={StyleSheet.absoluteFill}
+          />
         )}
       </View>
       <Stack row gap="xl" style={styles.buttons}>
-        {stepButton(-1, mdiChevronLeft, 'Previous photo')}
-        <IconButton icon={mdiTrayArrowDown} label="Save" disabled={!full.uri} onPress={save} />
-        {stepButton(1, mdiChevronRight, 'Next photo')}
+        {stepButton(-1, mdiChevronLeft, t('Previous photo'))}
+        <IconButton icon={mdiTrayArrowDown} label={t('Save')} disabled={!full.uri} onPress={save} />
+        {stepButton(1, mdiChevronRight, t('Next photo'))}
       </Stack>
     </DarkModal>
   );

@@ -1,4 +1,5 @@
 import { mdiCameraPlusOutline } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { ActivityIndicator } from 'react-native';
@@ -20,11 +21,15 @@ export default function PhotosField({ form, name, label, most }) {
   const urls = field.value ?? [];
 
   return (
-    <Field label={label} hint={`${urls.length} of ${most}`} error={fieldState.error}>
+    <Field
+      label={label}
+      hint={t('{part} of {whole}', { part: urls.length, whole: most })}
+      error={fieldState.error}
+    >
       <PhotoGrid urls={urls} onRemove={(url) => field.onChange(urls.filter((one) => one !== url))}>
         {urls.length < most && (
           <Touchable
-            label="Add photos"
+            label={t('Add photos')}
             disabled={isBusy}
             onPress={() => setIsChoosing(true)}
             style={styles.add}
@@ -39,7 +44,7 @@ export default function PhotosField({ form, name, label, most }) {
       </PhotoGrid>
       {isChoosing && (
         <AttachSheet
-          title="Add photos"
+          title={t('Add photos')}
           room={most - urls.length}
           onPick={attach}
           onClose={() => setIsChoosing(false)}

@@ -1,4 +1,5 @@
 import { mdiMicrophone } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { useRef } from 'react';
 import { View } from 'react-native';
 import { makeStyles, radius } from '../../theme';
@@ -52,7 +53,7 @@ export default function RecordButton({ recorder, isHeld, onHeldChange, done }) {
       accessible
       role="button"
       tabIndex={0}
-      aria-label={isLocked ? done.label : 'Record a voice clip'}
+      aria-label={isLocked ? done.label : t('Record a voice clip')}
       accessibilityActions={ACTIVATE}
       onAccessibilityAction={toggle}
       onKeyDown={({ key, repeat }) => !repeat && (key === 'Enter' || key === ' ') && toggle()}

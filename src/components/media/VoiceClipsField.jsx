@@ -1,5 +1,6 @@
 import { mdiCheck, mdiClose } from '@mdi/js';
 import { VOICE_SECONDS } from '@muster/domain/media/reference';
+import { t } from '@muster/domain/words';
 import { useController } from 'react-hook-form';
 import Field from '../common/form/Field';
 import IconButton from '../common/IconButton';
@@ -8,7 +9,7 @@ import Text from '../common/Text';
 import VoicePlayer from './VoicePlayer';
 import ClipRecorder from './ClipRecorder';
 
-const DONE = { icon: mdiCheck, label: 'Keep the recording' };
+const DONE = { icon: mdiCheck, label: t('Keep the recording') };
 
 /** Its value is a list of at most `most` media URLs. */
 export default function VoiceClipsField({ form, name, label, most }) {
@@ -17,7 +18,11 @@ export default function VoiceClipsField({ form, name, label, most }) {
   const add = (url) => field.onChange([...(form.getValues(name) ?? []), url]);
 
   return (
-    <Field label={label} hint={`${urls.length} of ${most}`} error={fieldState.error}>
+    <Field
+      label={label}
+      hint={t('{part} of {whole}', { part: urls.length, whole: most })}
+      error={fieldState.error}
+    >
       {urls.map((url, index) => (
         <Stack key={url} row>
           <Stack grow>
@@ -25,7 +30,7 @@ export default function VoiceClipsField({ form, name, label, most }) {
           </Stack>
           <IconButton
             icon={mdiClose}
-            label={`Remove clip ${index + 1}`}
+            label={t('Remove clip {number}', { number: index + 1 })}
             onPress={() => field.onChange(urls.filter((other) => other !== url))}
           />
         </Stack>
@@ -33,7 +38,7 @@ export default function VoiceClipsField({ form, name, label, most }) {
       {urls.length < most && (
         <ClipRecorder done={DONE} onClip={add}>
           <Text variant="small" color="muted">
-            Hold the microphone to record up to {VOICE_SECONDS} seconds.
+            {t('Hold the microphone to record up to {count} seconds.', { count: VOICE_SECONDS })}
           </Text>
         </ClipRecorder>
       )}

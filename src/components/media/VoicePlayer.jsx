@@ -1,6 +1,7 @@
 import { mdiPause, mdiPlay } from '@mdi/js';
 import { formatSeconds } from '@muster/domain/media/format';
 import { describeMedia } from '@muster/domain/media/reference';
+import { t } from '@muster/domain/words';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useVoicePlayback } from '../../hooks/media/useVoicePlayback';
@@ -35,7 +36,7 @@ export default function VoicePlayer({ url, onLongPress }) {
       <IconButton
         variant="filled"
         icon={isPlaying ? mdiPause : mdiPlay}
-        label={isPlaying ? 'Pause' : 'Play'}
+        label={isPlaying ? t('Pause') : t('Play')}
         aria-busy={isLoading}
         onPress={toggle}
         onLongPress={onLongPress}
@@ -43,7 +44,7 @@ export default function VoicePlayer({ url, onLongPress }) {
       <Touchable
         ref={track}
         role="slider"
-        label="Position in the clip"
+        label={t('Position in the clip')}
         aria-valuemin={0}
         aria-valuemax={Math.round(durationS)}
         aria-valuenow={Math.round(position)}

@@ -1,3 +1,4 @@
+import { t } from '@muster/domain/words';
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 
 const SCALE = 2.5;
@@ -38,7 +39,7 @@ export default function Zoomable({ size, readingZoom, onStep, children }) {
   return (
     <div ref={frame} style={FRAME}>
       <button
-        aria-label={spot ? 'Zoom out' : 'Zoom in'}
+        aria-label={spot ? t('Zoom out') : t('Zoom in')}
         onClick={onClick}
         style={{
           ...PICTURE,

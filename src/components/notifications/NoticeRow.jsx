@@ -1,4 +1,5 @@
 import { mdiBellOutline } from '@mdi/js';
+import { say, t } from '@muster/domain/words';
 import { useDates } from '../../hooks/useDates';
 import { useDeclaredMap } from '../../hooks/useDeclared';
 import ListRow from '../common/ListRow';
@@ -12,12 +13,12 @@ export default function NoticeRow({ notice, onPress }) {
     <ListRow
       icon={icon}
       tone={tone}
-      title={notice.title}
-      subtitle={notice.body}
+      title={say(notice.title)}
+      subtitle={say(notice.body)}
       subtitleLines={0}
       trailing={
         <RowCorner text={formatRecent(notice.createdAt)}>
-          {!notice.readAt && <StatusPill label="New" tone="brand" />}
+          {!notice.readAt && <StatusPill label={t('New')} tone="brand" />}
         </RowCorner>
       }
       onPress={onPress}

@@ -1,4 +1,5 @@
 import { mdiBellOutline } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { useAction } from '../../hooks/useAction';
 import { useHeldFor } from '../../hooks/useHeldFor';
 import { usePermission } from '../../hooks/usePermission';
@@ -18,7 +19,7 @@ export default function NotificationPermission() {
     return (
       <PermissionBanner
         permission={permission}
-        message="Notifications are blocked on this device. You see what is new only in Muster."
+        message={t('Notifications are blocked on this device. You see what is new only in Muster.')}
       />
     );
   }
@@ -26,8 +27,8 @@ export default function NotificationPermission() {
     <Banner
       tone="blue"
       icon={mdiBellOutline}
-      message="Get notifications on this device."
-      action={{ label: 'Turn on', onPress: turnOn }}
+      message={t('Get notifications on this device.')}
+      action={{ label: t('Turn on'), onPress: turnOn }}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useSelector } from 'react-redux';
 import { useArrivals } from '../../hooks/notifications/useArrivals';
+import { useLocaleSync } from '../../hooks/notifications/useNotificationSettings';
 import { useReadOnSight } from '../../hooks/notifications/useReadOnSight';
 import { useTray } from '../../hooks/notifications/useTray';
 import { useUnreadNotices } from '../../hooks/notifications/useUnreadNotices';
@@ -48,6 +49,7 @@ export default function NotificationSync() {
   const { isGranted, ask } = usePermission(notificationPermission);
   useIconCount();
   useReadOnSight();
+  useLocaleSync();
 
   // A browser asks only in answer to something that the person did: here, first sending something.
   const mayAsk = useSelector(

@@ -1,4 +1,5 @@
 import { mdiWeatherNight } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { StyleSheet } from 'react-native';
 import { space } from '../../theme';
 import Card from '../common/Card';
@@ -27,21 +28,23 @@ export default function QuietHours({ settings, onChange }) {
       <SwitchRow
         icon={mdiWeatherNight}
         tone="indigo"
-        title="Quiet hours"
-        subtitle="Only urgent alerts come through"
+        title={t('Quiet hours')}
+        subtitle={t('Only urgent alerts come through')}
         value={settings.hasQuietHours}
         onChange={(hasQuietHours) => onChange({ hasQuietHours })}
       />
       {settings.hasQuietHours && (
         <Stack gap="sm" style={styles.times}>
           <Stack row wrap>
-            {renderTime('quietFrom', 'From')}
-            {renderTime('quietUntil', 'Until')}
+            {renderTime('quietFrom', t('From'))}
+            {renderTime('quietUntil', t('Until'))}
           </Stack>
           <Text variant="caption" color="muted">
             {settings.quietFrom === settings.quietUntil
-              ? 'Choose two different times.'
-              : `Every day, in the time zone ${settings.timeZone.replaceAll('_', ' ')}.`}
+              ? t('Choose two different times.')
+              : t('Every day, in the time zone {zone}.', {
+                  zone: settings.timeZone.replaceAll('_', ' '),
+                })}
           </Text>
         </Stack>
       )}

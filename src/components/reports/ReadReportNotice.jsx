@@ -1,4 +1,5 @@
 import { mdiCheckAll } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { useAction } from '../../hooks/useAction';
 import { useDraft } from '../../hooks/useDraft';
 import { useRouter } from '../../hooks/useRouter';
@@ -33,12 +34,12 @@ export default function ReadReportNotice({ reportId }) {
     <>
       <BlankSlate
         icon={mdiCheckAll}
-        title="This report has been read"
-        message="It can no longer be edited. You can add a comment."
-        action={{ label: 'Open the report', onPress: openReport }}
+        title={t('This report has been read')}
+        message={t('It can no longer be edited. You can add a comment.')}
+        action={{ label: t('Open the report'), onPress: openReport }}
       />
       {(hasText || urls.length > 0) && (
-        <Section title="Your unsent changes">
+        <Section title={t('Your unsent changes')}>
           <Card padded>
             {hasText && <Text selectable>{text}</Text>}
             <Attachments urls={urls} />
@@ -46,10 +47,10 @@ export default function ReadReportNotice({ reportId }) {
               <Button
                 variant="outlined"
                 tone="slate"
-                label="Discard them"
+                label={t('Discard them')}
                 onPress={() => setDraft(null)}
               />
-              {hasText && <Button label="Post as a comment" onPress={postComment} />}
+              {hasText && <Button label={t('Post as a comment')} onPress={postComment} />}
             </Stack>
           </Card>
         </Section>

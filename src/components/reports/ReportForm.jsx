@@ -1,6 +1,7 @@
 import { pick } from '@muster/domain/edits';
 import { LIMITS } from '@muster/domain/limits';
 import { reportFormSchema } from '@muster/domain/reports/schemas';
+import { t } from '@muster/domain/words';
 import { useEffect } from 'react';
 import { useColleagues, useMe } from '../../hooks/directory/usePeople';
 import { useRouter } from '../../hooks/useRouter';
@@ -49,17 +50,22 @@ export default function ReportForm({ reportId, period, live }) {
   }, [isNew, period, getValues, reset, clearErrors]);
 
   return (
-    <Form form={form} submitLabel={isNew ? 'Submit report' : 'Update report'}>
+    <Form form={form} submitLabel={isNew ? t('Submit report') : t('Update report')}>
       <TextField
         form={form}
         name="text"
-        label="Report"
-        placeholder="What got done, and what is in the way"
+        label={t('Report')}
+        placeholder={t('What got done, and what is in the way')}
         multiline
       />
-      <PhotosField form={form} name="imageUrls" label="Photos" most={LIMITS.recordPhotos} />
-      <VoiceClipsField form={form} name="voiceUrls" label="Voice clips" most={LIMITS.reportClips} />
-      <PeopleField form={form} name="recipientId" label="Send to" people={colleagues} />
+      <PhotosField form={form} name="imageUrls" label={t('Photos')} most={LIMITS.recordPhotos} />
+      <VoiceClipsField
+        form={form}
+        name="voiceUrls"
+        label={t('Voice clips')}
+        most={LIMITS.reportClips}
+      />
+      <PeopleField form={form} name="recipientId" label={t('Send to')} people={colleagues} />
     </Form>
   );
 }

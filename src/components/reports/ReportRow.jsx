@@ -1,5 +1,6 @@
 import { nameOf } from '@muster/domain/directory/names';
 import { formatPeriod, REPORT_TYPES } from '@muster/domain/reports/periods';
+import { say, t } from '@muster/domain/words';
 import { useMe, useMember } from '../../hooks/directory/usePeople';
 import { useRouter } from '../../hooks/useRouter';
 import ListRow from '../common/ListRow';
@@ -22,7 +23,7 @@ export default function ReportRow({ report }) {
       <ListRow
         {...APP_LOOK}
         title={formatPeriod(report)}
-        subtitle={`${reportTitle(report)} to ${nameOf(recipient)}`}
+        subtitle={t('{report} to {name}', { report: reportTitle(report), name: nameOf(recipient) })}
         {...row}
       />
     );
@@ -30,7 +31,7 @@ export default function ReportRow({ report }) {
   return (
     <PersonRow
       memberId={report.authorId}
-      subtitle={`${REPORT_TYPES[report.type].label}, ${formatPeriod(report)}`}
+      subtitle={say([REPORT_TYPES[report.type].label, formatPeriod(report)])}
       {...row}
     />
   );

@@ -2,6 +2,7 @@ import { workingDaysIn } from '@muster/domain/attendance/schedule';
 import { isFilledIn } from '@muster/domain/fields';
 import { formatSpan } from '@muster/domain/spans';
 import { spanSchema } from '@muster/domain/requests/schemas';
+import { t } from '@muster/domain/words';
 import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useCompany, useMe } from '../../hooks/directory/usePeople';
@@ -11,12 +12,12 @@ import FieldPair from '../common/form/FieldPair';
 import Text from '../common/Text';
 
 const START_HALVES = [
-  { value: 'am', label: 'Morning' },
-  { value: 'pm', label: 'Midday' },
+  { value: 'am', label: t('Morning') },
+  { value: 'pm', label: t('Midday') },
 ];
 const END_HALVES = [
-  { value: 'am', label: 'Midday' },
-  { value: 'pm', label: 'Evening' },
+  { value: 'am', label: t('Midday') },
+  { value: 'pm', label: t('Evening') },
 ];
 
 /** The last day follows the first, but for a later one that the person picked themselves. */
@@ -37,18 +38,26 @@ export default function DateRangeFields({ form, hasHalves = false }) {
   return (
     <>
       <FieldPair>
-        <DateField form={form} name="fields.startDate" label="First day" onPick={pickStart} />
-        <DateField form={form} name="fields.endDate" label="Last day" onPick={pickEnd} />
+        <DateField form={form} name="fields.startDate" label={t('First day')} onPick={pickStart} />
+        <DateField form={form} name="fields.endDate" label={t('Last day')} onPick={pickEnd} />
       </FieldPair>
       {hasHalves && (
         <FieldPair>
-          <ChoiceField form={form} name="fields.startHalf" label="From" options={START_HALVES} />
-          <ChoiceField form={form} name="fields.endHalf" label="Until" options={END_HALVES} />
+          <ChoiceField
+            form={form}
+            name="fields.startHalf"
+            label={t('From')}
+            options={START_HALVES}
+          />
+          <ChoiceField form={form} name="fields.endHalf" label={t('Until')} options={END_HALVES} />
         </FieldPair>
       )}
       {days !== null && (
         <Text role="status" variant="label" color={days > 0 ? 'brand' : 'amber'}>
-          {`${days} working ${days === 1 ? 'day' : 'days'}: ${formatSpan(span)}`}
+          {t('{days, plural, one {# working day} other {# working days}}: {dates}', {
+            days,
+            dates: formatSpan(span),
+          })}
         </Text>
       )}
     </>

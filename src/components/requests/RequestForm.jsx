@@ -1,5 +1,6 @@
 import { typedAmount } from '@muster/domain/money';
 import { requestFormSchema } from '@muster/domain/requests/schemas';
+import { t } from '@muster/domain/words';
 import { useCompany } from '../../hooks/directory/usePeople';
 import { useToday } from '../../hooks/useNow';
 import { useRouter } from '../../hooks/useRouter';
@@ -39,7 +40,7 @@ export default function RequestForm({ id: requestId, kind, date, absence, live }
   });
 
   return (
-    <Form form={form} submitLabel="Send for approval">
+    <Form form={form} submitLabel={t('Send for approval')}>
       <Fields form={form} currency={currency} />
     </Form>
   );

@@ -2,6 +2,7 @@ import { mdiCheck, mdiClose } from '@mdi/js';
 import { kindThatShortens } from '@muster/domain/requests/kinds';
 import { decisionFormSchema } from '@muster/domain/requests/schemas';
 import { obstacleTo } from '@muster/domain/requests/statuses';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { useMe } from '../../hooks/directory/usePeople';
 import { useNow } from '../../hooks/useNow';
@@ -16,19 +17,19 @@ import Stack from '../common/Stack';
 
 const QUESTIONS = {
   rejected: {
-    title: 'Reject this request?',
-    message: 'The requester is told, with your comment.',
-    confirmLabel: 'Reject request',
+    title: t('Reject this request?'),
+    message: t('The requester is told, with your comment.'),
+    confirmLabel: t('Reject request'),
   },
   withdrawn: {
-    title: 'Withdraw this request?',
-    message: 'It leaves your approver’s queue.',
-    confirmLabel: 'Withdraw',
+    title: t('Withdraw this request?'),
+    message: t('It leaves your approver’s queue.'),
+    confirmLabel: t('Withdraw'),
   },
   cancelled: {
-    title: 'Cancel this approval?',
-    message: 'The requester is told, with your comment.',
-    confirmLabel: 'Yes, cancel it',
+    title: t('Cancel this approval?'),
+    message: t('The requester is told, with your comment.'),
+    confirmLabel: t('Yes, cancel it'),
   },
 };
 
@@ -53,7 +54,7 @@ export default function RequestMoves({ request }) {
   return (
     <>
       {(may('approved') || may('cancelled')) && (
-        <TextField form={form} name="comment" label="Comment with your decision" />
+        <TextField form={form} name="comment" label={t('Comment with your decision')} />
       )}
       <Banner message={form.failure} />
       {may('approved') && (
@@ -63,13 +64,13 @@ export default function RequestMoves({ request }) {
             variant="outlined"
             tone="red"
             icon={mdiClose}
-            label="Reject"
+            label={t('Reject')}
             onPress={() => setAsking('rejected')}
           />
           <Button
             grow
             icon={mdiCheck}
-            label="Approve"
+            label={t('Approve')}
             isBusy={form.isSubmitting}
             onPress={form.submit}
           />
@@ -79,7 +80,7 @@ export default function RequestMoves({ request }) {
         <Button
           variant="outlined"
           tone="red"
-          label="Withdraw request"
+          label={t('Withdraw request')}
           onPress={() => setAsking('withdrawn')}
         />
       )}
@@ -87,14 +88,14 @@ export default function RequestMoves({ request }) {
         <Button
           variant="outlined"
           tone="red"
-          label="Cancel approval"
+          label={t('Cancel approval')}
           onPress={() => setAsking('cancelled')}
         />
       )}
       {mayShorten && (
         <Button
           variant="outlined"
-          label="Shorten or cancel"
+          label={t('Shorten or cancel')}
           onPress={() =>
             router.open('RequestForm', {
               kind: kindThatShortens(request.kind),

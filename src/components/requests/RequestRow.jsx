@@ -1,6 +1,7 @@
 import { nameOf } from '@muster/domain/directory/names';
 import { formatSpan, spanOf } from '@muster/domain/spans';
 import { titleOf } from '@muster/domain/requests/kinds';
+import { t } from '@muster/domain/words';
 import { useMember } from '../../hooks/directory/usePeople';
 import { useAction } from '../../hooks/useAction';
 import { useRouter } from '../../hooks/useRouter';
@@ -17,7 +18,7 @@ export default function RequestRow({ request, showsRequester = false }) {
   const [title, dates] = [titleOf(request), formatSpan(spanOf(request))];
   const [approve, isApproving] = useAction(
     () => moveRequest({ requestId: request.id, status: 'approved' }),
-    { success: 'Approved.' },
+    { success: t('Approved.') },
   );
   const deputy = useMember(request.fields.deputyId);
   // A correction is decided on its own screen, which shows what it does to the day.
@@ -25,7 +26,12 @@ export default function RequestRow({ request, showsRequester = false }) {
     showsRequester && request.status === 'pending' && request.kind !== 'correction'
       ? {
           buttons: (
-            <Button variant="outlined" label="Approve" isBusy={isApproving} onPress={approve} />
+            <Button
+              variant="outlined"
+              label={t('Approve')}
+              isBusy={isApproving}
+              onPress={approve}
+            />
           ),
         }
       : { trailing: <RecordPill record={request} status={requestStatus(request)} /> };
@@ -36,7 +42,9 @@ export default function RequestRow({ request, showsRequester = false }) {
   };
 
   if (showsRequester) {
-    const lines = [title, dates, deputy && `Deputy: ${nameOf(deputy)}`].filter(Boolean);
+    const lines = [title, dates, deputy && t('Deputy: {name}', { name: nameOf(deputy) })].filter(
+      Boolean,
+    );
     return <PersonRow memberId={request.memberId} subtitle={lines.join('\n')} {...row} />;
   }
   return <ListRow {...APP_LOOKS[request.kind]} title={title} subtitle={dates} {...row} />;

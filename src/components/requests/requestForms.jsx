@@ -1,6 +1,7 @@
 import { LIMITS } from '@muster/domain/limits';
 import { EXPENSE_CATEGORIES, LEAVE_TYPES } from '@muster/domain/requests/kinds';
 import { hasRole } from '@muster/domain/roles';
+import { t } from '@muster/domain/words';
 import { useColleagues, useMe } from '../../hooks/directory/usePeople';
 import { useSubordinates } from '../../hooks/directory/useSubordinates';
 import { optionsOf } from '../../utils/options';
@@ -24,7 +25,7 @@ function LeaveFields({ form }) {
       <ChoiceField
         form={form}
         name="fields.leaveType"
-        label="Type"
+        label={t('Type')}
         options={optionsOf(LEAVE_TYPES)}
       />
       <DateRangeFields hasHalves form={form} />
@@ -32,17 +33,17 @@ function LeaveFields({ form }) {
         <PeopleField
           form={form}
           name="fields.deputyId"
-          label="Deputy"
-          hint="Decides requests in your place while you are away."
-          noneLabel="The next manager up"
+          label={t('Deputy')}
+          hint={t('Decides requests in your place while you are away.')}
+          noneLabel={t('The next manager up')}
           people={colleagues}
         />
       )}
       <TextField
         form={form}
         name="fields.reason"
-        label="Reason"
-        hint="Optional. Only your approver and admins see the type and reason."
+        label={t('Reason')}
+        hint={t('Optional. Only your approver and admins see the type and reason.')}
         multiline
       />
     </>
@@ -53,17 +54,22 @@ function ExpenseFields({ form, currency }) {
   return (
     <>
       <FieldPair>
-        <TextField form={form} name="amount" label={`Amount in ${currency}`} inputMode="decimal" />
-        <DateField form={form} name="fields.date" label="Date" />
+        <TextField
+          form={form}
+          name="amount"
+          label={t('Amount in {currency}', { currency })}
+          inputMode="decimal"
+        />
+        <DateField form={form} name="fields.date" label={t('Date')} />
       </FieldPair>
       <ChoiceField
         form={form}
         name="fields.category"
-        label="Category"
+        label={t('Category')}
         options={optionsOf(EXPENSE_CATEGORIES)}
       />
-      <PhotosField form={form} name="imageUrls" label="Receipts" most={LIMITS.recordPhotos} />
-      <TextField form={form} name="fields.note" label="Note" hint="Optional." multiline />
+      <PhotosField form={form} name="imageUrls" label={t('Receipts')} most={LIMITS.recordPhotos} />
+      <TextField form={form} name="fields.note" label={t('Note')} hint={t('Optional.')} multiline />
     </>
   );
 }
@@ -71,14 +77,14 @@ function ExpenseFields({ form, currency }) {
 function TripFields({ form, currency }) {
   return (
     <>
-      <TextField form={form} name="fields.destination" label="Destination" />
+      <TextField form={form} name="fields.destination" label={t('Destination')} />
       <DateRangeFields form={form} />
-      <TextField form={form} name="fields.purpose" label="Purpose" multiline />
+      <TextField form={form} name="fields.purpose" label={t('Purpose')} multiline />
       <TextField
         form={form}
         name="amount"
-        label={`Estimated cost in ${currency}`}
-        hint="Optional."
+        label={t('Estimated cost in {currency}', { currency })}
+        hint={t('Optional.')}
         inputMode="decimal"
       />
     </>
@@ -89,11 +95,18 @@ function ShorteningFields({ form }) {
   return (
     <>
       <Text color="muted">
-        Choose the days that you give back: the first ones, the last ones, or all of them to cancel
-        it.
+        {t(
+          'Choose the days that you give back: the first ones, the last ones, or all of them to cancel it.',
+        )}
       </Text>
       <DateRangeFields hasHalves form={form} />
-      <TextField form={form} name="fields.reason" label="Reason" hint="Optional." multiline />
+      <TextField
+        form={form}
+        name="fields.reason"
+        label={t('Reason')}
+        hint={t('Optional.')}
+        multiline
+      />
     </>
   );
 }
@@ -120,26 +133,26 @@ export const REQUEST_FORMS = {
       endHalf: 'pm',
       reason: '',
     }),
-    listTitle: 'Leave',
-    invitation: 'Ask for leave',
+    listTitle: t('Leave'),
+    invitation: t('Ask for leave'),
   },
   expense: {
     Fields: ExpenseFields,
     blank: (today) => ({ category: 'travel', date: today, note: '' }),
-    listTitle: 'Expenses',
-    invitation: 'Claim an expense',
+    listTitle: t('Expenses'),
+    invitation: t('Claim an expense'),
   },
   correction: {
     Fields: CorrectionFields,
     blank: (date) => ({ date, struck: null, punchKind: 'out', clock: '', reason: '' }),
-    listTitle: 'Corrections',
-    invitation: 'Mend a punch',
+    listTitle: t('Corrections'),
+    invitation: t('Mend a punch'),
   },
   trip: {
     Fields: TripFields,
     blank: (today) => ({ destination: '', startDate: today, endDate: today, purpose: '' }),
-    listTitle: 'Trips',
-    invitation: 'Plan a trip',
+    listTitle: t('Trips'),
+    invitation: t('Plan a trip'),
   },
   shorterLeave: SHORTENING,
   shorterTrip: SHORTENING,

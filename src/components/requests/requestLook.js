@@ -1,4 +1,5 @@
 import { REQUEST_STATUSES } from '@muster/domain/requests/statuses';
+import { say } from '@muster/domain/words';
 
 const TONES = {
   pending: 'amber',
@@ -8,4 +9,7 @@ const TONES = {
   cancelled: 'slate',
 };
 
-export const requestStatus = ({ status }) => ({ ...REQUEST_STATUSES[status], tone: TONES[status] });
+export const requestStatus = ({ status }) => ({
+  label: say(REQUEST_STATUSES[status].label),
+  tone: TONES[status],
+});

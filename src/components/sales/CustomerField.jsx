@@ -1,3 +1,4 @@
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useMe } from '../../hooks/directory/usePeople';
@@ -33,24 +34,24 @@ export default function CustomerField({ form }) {
   }
 
   return (
-    <Field label="Customer" error={fieldState.error}>
+    <Field label={t('Customer')} error={fieldState.error}>
       <PickerButton
-        label="Customer"
+        label={t('Customer')}
         value={field.value?.name}
         isInvalid={fieldState.invalid}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet tall title="Customer" onClose={() => setIsOpen(false)}>
+        <Sheet tall title={t('Customer')} onClose={() => setIsOpen(false)}>
           <SearchBar placeholder={placeholder} value={search} onChangeText={setSearch} />
           <LiveList
             live={live}
             empty={
               <BlankSlate
                 {...APP_LOOKS.customers}
-                title="No customer found"
+                title={t('No customer found')}
                 message={hint}
-                action={{ label: 'New customer', onPress: addCustomer }}
+                action={{ label: t('New customer'), onPress: addCustomer }}
               />
             }
             renderRow={(customer) => (

@@ -1,3 +1,4 @@
+import { t } from '@muster/domain/words';
 import { useSalesRecords } from '../../hooks/sales/useSalesRecords';
 import Button from '../common/Button';
 import Card from '../common/Card';
@@ -18,11 +19,11 @@ export default function CustomerOrders({ customer }) {
 
   return (
     <Card>
-      {live.rows.length === 0 && <ListRow title="No orders yet" />}
+      {live.rows.length === 0 && <ListRow title={t('No orders yet')} />}
       {live.rows.map((order) => (
         <RowBoundary key={order.id} row={order} render={renderOrder} />
       ))}
-      {live.hasMore && <Button variant="text" label="Show more" onPress={live.loadMore} />}
+      {live.hasMore && <Button variant="text" label={t('Show more')} onPress={live.loadMore} />}
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@muster/domain/words';
 import { useMe } from '../../hooks/directory/usePeople';
 import { useSalesRecords } from '../../hooks/sales/useSalesRecords';
 import Banner from '../common/Banner';
@@ -13,7 +14,11 @@ export default function KnownPhoneWarning({ id, phone }) {
   return (
     <Banner
       tone="amber"
-      message={`Your ${customer ? 'customer' : 'lead'} ${(customer ?? lead).name} already has this number.`}
+      message={
+        customer
+          ? t('Your customer {name} already has this number.', { name: customer.name })
+          : t('Your lead {name} already has this number.', { name: lead.name })
+      }
     />
   );
 }

@@ -2,6 +2,7 @@ import { dateAt, instantOf } from '@muster/domain/calendar';
 import { typedAmount } from '@muster/domain/money';
 import { ORDER_STATUSES } from '@muster/domain/sales/kinds';
 import { orderSchema } from '@muster/domain/sales/schemas';
+import { t } from '@muster/domain/words';
 import { useWatch } from 'react-hook-form';
 import { useCompany } from '../../hooks/directory/usePeople';
 import { useSalesForm } from '../../hooks/sales/useSalesForm';
@@ -49,21 +50,31 @@ export default function OrderForm({ customer = null, ...target }) {
   const isDraft = useWatch({ control: form.control, name: 'status' }) === 'draft';
 
   return (
-    <Form form={form} submitLabel="Save order">
+    <Form form={form} submitLabel={t('Save order')}>
       <CustomerField form={form} />
-      <TextField form={form} name="title" label="Description" placeholder="What is being sold" />
+      <TextField
+        form={form}
+        name="title"
+        label={t('Description')}
+        placeholder={t('What is being sold')}
+      />
       <FieldPair>
-        <TextField form={form} name="amount" label="Amount" inputMode="decimal" />
+        <TextField form={form} name="amount" label={t('Amount')} inputMode="decimal" />
         <TextField
           form={form}
           name="currency"
-          label="Currency"
+          label={t('Currency')}
           autoCapitalize="characters"
           maxLength={3}
         />
       </FieldPair>
-      <ChoiceField form={form} name="status" label="Status" options={optionsOf(ORDER_STATUSES)} />
-      {!isDraft && <DateField form={form} name="closedOn" label="Closing date" />}
+      <ChoiceField
+        form={form}
+        name="status"
+        label={t('Status')}
+        options={optionsOf(ORDER_STATUSES)}
+      />
+      {!isDraft && <DateField form={form} name="closedOn" label={t('Closing date')} />}
     </Form>
   );
 }

@@ -1,5 +1,6 @@
 import { formatPhone, parsePhone } from '@muster/domain/directory/contact';
 import { customerSchema, leadSchema } from '@muster/domain/sales/schemas';
+import { t } from '@muster/domain/words';
 import { useWatch } from 'react-hook-form';
 import { useCompany } from '../../hooks/directory/usePeople';
 import { useSalesForm } from '../../hooks/sales/useSalesForm';
@@ -10,7 +11,7 @@ import { SALES_LOOKS } from './salesLook';
 
 /** A lead or a customer. */
 export default function SalesContactForm(target) {
-  const { route, noun } = SALES_LOOKS[target.collection];
+  const { route, saveLabel } = SALES_LOOKS[target.collection];
   const isCustomer = target.collection === 'customers';
   const form = useSalesForm(target, {
     route,
@@ -29,19 +30,19 @@ export default function SalesContactForm(target) {
   );
 
   return (
-    <Form form={form} submitLabel={`Save ${noun}`}>
+    <Form form={form} submitLabel={saveLabel}>
       <TextField
         form={form}
         name="name"
-        label="Name"
+        label={t('Name')}
         autoCapitalize="words"
         autoFocus={!target.live.row}
       />
-      <TextField form={form} name="company" label="Company" autoCapitalize="words" />
-      <TextField form={form} name="phone" label="Phone" inputMode="tel" />
+      <TextField form={form} name="company" label={t('Company')} autoCapitalize="words" />
+      <TextField form={form} name="phone" label={t('Phone')} inputMode="tel" />
       {typedPhone !== null && <KnownPhoneWarning id={target.id} phone={typedPhone} />}
-      {isCustomer && <TextField form={form} name="address" label="Address" />}
-      <TextField form={form} name="note" label="Note" multiline />
+      {isCustomer && <TextField form={form} name="address" label={t('Address')} />}
+      <TextField form={form} name="note" label={t('Note')} multiline />
     </Form>
   );
 }

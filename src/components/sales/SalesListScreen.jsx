@@ -1,5 +1,6 @@
 import { mdiDownloadOutline, mdiMagnify, mdiPlus } from '@mdi/js';
 import { SALES_KINDS } from '@muster/domain/sales/kinds';
+import { t } from '@muster/domain/words';
 import { use, useState } from 'react';
 import { useOwners } from '../../hooks/sales/useOwners';
 import { useSalesRecords } from '../../hooks/sales/useSalesRecords';
@@ -20,11 +21,11 @@ import { SALES_LOOKS } from './salesLook';
 import SalesRow from './SalesRow';
 import SalesTable from './SalesTable';
 
-const NO_FILTER = { value: null, label: 'All' };
+const NO_FILTER = { value: null, label: t('All') };
 
 /** Leads, customers or orders, with search, filters and export. `Overview` stands above the list. */
 export default function SalesListScreen({ title, collection, Overview }) {
-  const { noun, route, hint, placeholder, filters } = SALES_LOOKS[collection];
+  const { newLabel, whenEmpty, route, hint, placeholder, filters } = SALES_LOOKS[collection];
   const router = useRouter();
   const openRoute = use(OpenRouteContext);
   const isTable = useIsRoomy() && openRoute === null;
@@ -38,7 +39,7 @@ export default function SalesListScreen({ title, collection, Overview }) {
   );
   const create = {
     icon: mdiPlus,
-    label: `New ${noun}`,
+    label: newLabel,
     onPress: () => router.open(`${route}Form`),
   };
 
@@ -50,7 +51,7 @@ export default function SalesListScreen({ title, collection, Overview }) {
   );
   const chips = Boolean(filters) && (
     <Chips
-      label="Show"
+      label={t('Show')}
       options={[NO_FILTER, ...optionsOf(filters)]}
       value={filter}
       onChange={setFilter}
@@ -61,14 +62,14 @@ export default function SalesListScreen({ title, collection, Overview }) {
       ? {
           icon: mdiMagnify,
           tone: 'slate',
-          title: 'Nothing found',
-          message: 'Try other words, or another filter.',
+          title: t('Nothing found'),
+          message: t('Try other words, or another filter.'),
         }
       : {
           ...APP_LOOKS[collection],
-          title: `No ${collection} yet`,
+          title: whenEmpty,
           message: hint,
-          action: { ...create, label: 'Add the first' },
+          action: { ...create, label: t('Add the first') },
         };
 
   return (
@@ -78,7 +79,7 @@ export default function SalesListScreen({ title, collection, Overview }) {
       actions={[
         {
           icon: mdiDownloadOutline,
-          label: 'Export as CSV',
+          label: t('Export as CSV'),
           disabled: isExporting,
           onPress: exportList,
         },

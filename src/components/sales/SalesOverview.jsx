@@ -2,6 +2,7 @@ import { formatDate, shiftDate, startOfMonth } from '@muster/domain/calendar';
 import { formatMoney } from '@muster/domain/money';
 import { funnelOf, wonByCurrency } from '@muster/domain/sales/summary';
 import { formatCount } from '@muster/domain/text';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { useCompany } from '../../hooks/directory/usePeople';
 import { useLive } from '../../hooks/useLive';
@@ -35,7 +36,7 @@ export default function SalesOverview({ ownerIds }) {
   const won = months.map((month, index) => {
     const value = amounts?.[index] ?? 0;
     return {
-      label: formatDate(month, 'MMM yyyy'),
+      label: formatDate(month, 'yMMM'),
       value,
       figure: formatMoney(value, currency),
       tone: 'brand',
@@ -51,20 +52,20 @@ export default function SalesOverview({ ownerIds }) {
     <>
       <Columns
         second={
-          <Section title="Lead funnel">
+          <Section title={t('Lead funnel')}>
             <Card padded>
-              <BarChart label="Leads by stage" bars={funnel} />
+              <BarChart label={t('Leads by stage')} bars={funnel} />
             </Card>
           </Section>
         }
       >
-        <Section title={`Won in ${MONTHS_SHOWN} months`}>
+        <Section title={t('Won in {count} months', { count: MONTHS_SHOWN })}>
           <Card padded>
             <Text variant="display">{formatMoney(total, currency)}</Text>
-            <BarChart label="Won by month" bars={won} />
+            <BarChart label={t('Won by month')} bars={won} />
             {series.length > 1 && (
               <Chips
-                label="Currency"
+                label={t('Currency')}
                 options={series.map((one) => ({ value: one.currency, label: one.currency }))}
                 value={currency}
                 onChange={setChosen}
@@ -73,7 +74,7 @@ export default function SalesOverview({ ownerIds }) {
           </Card>
         </Section>
       </Columns>
-      <Section title="Orders" />
+      <Section title={t('Orders')} />
     </>
   );
 }

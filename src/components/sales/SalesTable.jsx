@@ -1,7 +1,9 @@
 import { dateAt, formatDate } from '@muster/domain/calendar';
+import { formatPhone } from '@muster/domain/directory/contact';
 import { nameOf } from '@muster/domain/directory/names';
 import { groupBy } from '@muster/domain/groupBy';
 import { formatMoney } from '@muster/domain/money';
+import { t } from '@muster/domain/words';
 import { useMemo } from 'react';
 import { useCompany, useMembersById } from '../../hooks/directory/usePeople';
 import { useRouter } from '../../hooks/useRouter';
@@ -9,7 +11,7 @@ import { sumOf } from '../../utils/tableRows';
 import RecordPill from '../common/RecordPill';
 import Table from '../common/table/Table';
 import Text from '../common/Text';
-import { contactFacts, SALES_LOOKS, salesPill } from './salesLook';
+import { SALES_LOOKS, salesPill } from './salesLook';
 
 const textColumn = (title, field, flex) => ({ title, flex, valueIn: (record) => record[field] });
 
@@ -30,8 +32,8 @@ const totalAmounts = (orders) =>
     .join('\n');
 
 const CONTACT = [
-  textColumn('Company', 'company', 1.5),
-  { title: 'Phone', flex: 1.2, valueIn: (record) => contactFacts(record).Phone },
+  textColumn(t('Company'), 'company', 1.5),
+  { title: t('Phone'), flex: 1.2, valueIn: ({ phone }) => phone && formatPhone(phone) },
 ];
 
 function columnsFor(collection, { membersById, timeZone, open }) {
@@ -48,15 +50,21 @@ function columnsFor(collection, { membersById, timeZone, open }) {
     ),
     controlOf: ({ id }) => ({ onPress: () => open(id) }),
   });
-  const owner = { title: 'Owner', valueIn: ({ ownerId }) => nameOf(membersById.get(ownerId)) };
-  const added = dateColumn('Added', 'createdAt');
+  const owner = { title: t('Owner'), valueIn: ({ ownerId }) => nameOf(membersById.get(ownerId)) };
+  const added = dateColumn(t('Added'), 'createdAt');
 
   return {
-    leads: [firstColumn('Name', 'name'), ...CONTACT, owner, added, pillColumn('Stage', 'stage')],
-    customers: [
-      firstColumn('Name', 'name'),
+    leads: [
+      firstColumn(t('Name'), 'name'),
       ...CONTACT,
-      textColumn('Address', 'address', 2),
+      owner,
+      added,
+      pillColumn(t('Stage'), 'stage'),
+    ],
+    customers: [
+      firstColumn(t('Name'), 'name'),
+      ...CONTACT,
+      textColumn(t('Address'), 'address', 2),
       owner,
       {
         ...added,
@@ -64,13 +72,13 @@ function columnsFor(collection, { membersById, timeZone, open }) {
       },
     ],
     orders: [
-      firstColumn('Customer', 'customerName'),
-      textColumn('Description', 'title', 2),
+      firstColumn(t('Customer'), 'customerName'),
+      textColumn(t('Description'), 'title', 2),
       owner,
-      dateColumn('Closed', 'closedAt'),
-      pillColumn('Status', 'status'),
+      dateColumn(t('Closed'), 'closedAt'),
+      pillColumn(t('Status'), 'status'),
       {
-        ...textColumn('Amount', 'amount', 1.3),
+        ...textColumn(t('Amount'), 'amount', 1.3),
         isNumeric: true,
         render: ({ amount, currency }) => formatMoney(amount, currency),
         totalOf: totalAmounts,

@@ -1,6 +1,7 @@
 import { formatPhone } from '@muster/domain/directory/contact';
 import { formatMoney } from '@muster/domain/money';
 import { LEAD_STAGES, ORDER_STATUSES } from '@muster/domain/sales/kinds';
+import { say, t } from '@muster/domain/words';
 
 const TONES = {
   new: 'blue',
@@ -13,14 +14,14 @@ const TONES = {
 };
 
 export const salesPill = (key) => ({
-  ...(LEAD_STAGES[key] ?? ORDER_STATUSES[key]),
+  label: say((LEAD_STAGES[key] ?? ORDER_STATUSES[key])?.label),
   tone: TONES[key],
 });
 
 export const contactFacts = ({ phone, address, note }) => ({
-  Phone: phone && formatPhone(phone),
-  Address: address,
-  Note: note,
+  [t('Phone')]: phone && formatPhone(phone),
+  [t('Address')]: address,
+  [t('Note')]: note,
 });
 
 const contactRow = ({ name, company, phone }) => ({
@@ -31,25 +32,31 @@ const contactRow = ({ name, company, phone }) => ({
 /** By collection: its words, routes, filters, and what a row says. */
 export const SALES_LOOKS = {
   leads: {
-    noun: 'lead',
+    newLabel: t('New lead'),
+    saveLabel: t('Save lead'),
+    whenEmpty: t('No leads yet'),
     route: 'Lead',
-    hint: 'Note down anyone who might buy.',
-    placeholder: 'Name, company or phone',
+    hint: t('Note down anyone who might buy.'),
+    placeholder: t('Name, company or phone'),
     filters: LEAD_STAGES,
     describe: (lead) => ({ ...contactRow(lead), status: salesPill(lead.stage) }),
   },
   customers: {
-    noun: 'customer',
+    newLabel: t('New customer'),
+    saveLabel: t('Save customer'),
+    whenEmpty: t('No customers yet'),
     route: 'Customer',
-    hint: 'Convert a lead, or add a customer.',
-    placeholder: 'Name, company or phone',
+    hint: t('Convert a lead, or add a customer.'),
+    placeholder: t('Name, company or phone'),
     describe: contactRow,
   },
   orders: {
-    noun: 'order',
+    newLabel: t('New order'),
+    saveLabel: t('Save order'),
+    whenEmpty: t('No orders yet'),
     route: 'Order',
-    hint: 'Orders that you win add up to a chart here.',
-    placeholder: 'Customer or description',
+    hint: t('Orders that you win add up to a chart here.'),
+    placeholder: t('Customer or description'),
     filters: ORDER_STATUSES,
     describe: (order) => ({
       title: formatMoney(order.amount, order.currency),

@@ -1,4 +1,5 @@
 import { mdiMagnify } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { StyleSheet, View } from 'react-native';
 import { useMe } from '../../hooks/directory/usePeople';
 import { useNow } from '../../hooks/useNow';
@@ -27,7 +28,7 @@ export default function SearchResults({ text, results, kinds, only, onNarrow, on
         ...rowsOf(kind, results[kind].hits.slice(0, HITS_PER_KIND)),
       ]);
   const further = results[only]?.hasMore && {
-    label: 'Search further',
+    label: t('Search further'),
     isBusy: results[only].isLoadingMore,
     onPress: results[only].loadMore,
   };
@@ -38,7 +39,11 @@ export default function SearchResults({ text, results, kinds, only, onNarrow, on
     if (hit) return render(hit, { text, me, now, dropHit, open: () => onOpen(kind, hit) });
 
     const more = (hits.length > HITS_PER_KIND || Boolean(hasMore)) && (
-      <Button variant="text" label={`More ${kind}`} onPress={() => onNarrow(kind)} />
+      <Button
+        variant="text"
+        label={t('More {things}', { things: label.toLowerCase() })}
+        onPress={() => onNarrow(kind)}
+      />
     );
     return (
       <View style={styles.heading}>
@@ -57,8 +62,8 @@ export default function SearchResults({ text, results, kinds, only, onNarrow, on
         ) : (
           <BlankSlate
             icon={mdiMagnify}
-            title="Nothing found"
-            message="Try other words, or fewer."
+            title={t('Nothing found')}
+            message={t('Try other words, or fewer.')}
             action={further}
           />
         )

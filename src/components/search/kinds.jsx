@@ -1,3 +1,4 @@
+import { t } from '@muster/domain/words';
 import { useDeclaredMap } from '../../hooks/useDeclared';
 import ChatRow from '../chat/ChatRow';
 import MessageHit from '../chat/MessageHit';
@@ -6,24 +7,24 @@ import ReachRow from '../directory/ReachRow';
 
 const OWN_KINDS = {
   apps: {
-    label: 'Apps',
+    label: t('Apps'),
     routeOf: (app) => app.route,
     render: ({ icon, tone, name }, { open }) => (
       <ListRow icon={icon} tone={tone} title={name} onPress={open} />
     ),
   },
   people: {
-    label: 'People',
+    label: t('People'),
     routeOf: ({ id }) => ['Profile', { memberId: id }],
     render: (member) => <ReachRow member={member} subtitle={member.title} />,
   },
   chats: {
-    label: 'Chats',
+    label: t('Chats'),
     routeOf: ({ id }) => ['Chat', { conversationId: id }],
     render: (chat, { open }) => <ChatRow conversation={chat} onPress={open} />,
   },
   messages: {
-    label: 'Messages',
+    label: t('Messages'),
     routeOf: ({ conversationId, id }) => ['Chat', { conversationId, messageId: id }],
     render: (message, { text, open, dropHit }) => (
       <MessageHit found={message} query={text} onGone={dropHit} onPress={open} />

@@ -4,6 +4,7 @@ import { Refusal } from '@muster/domain/refusal';
 import { taskFormSchema } from '@muster/domain/tasks/schemas';
 import { PRIORITIES } from '@muster/domain/tasks/task';
 import { excerpt } from '@muster/domain/text';
+import { t } from '@muster/domain/words';
 import { useCompany } from '../../hooks/directory/usePeople';
 import { useSubordinates } from '../../hooks/directory/useSubordinates';
 import { useLeaveWarning } from '../../hooks/tasks/useLeaveWarning';
@@ -41,7 +42,7 @@ function dueTimeOf({ dueDate, dueTime }, task) {
 
   const dueAt = instantOf(dueDate, dueTime, deviceRegion().timeZone);
   if (dueAt > Date.now()) return dueAt;
-  throw new Refusal('That time has already passed.', { field: 'dueDate' });
+  throw new Refusal(t('That time has already passed.'), { field: 'dueDate' });
 }
 
 const wordsFrom = ({ body }) => ({ title: excerpt(body, LIMITS.nameLength), description: body });
@@ -71,25 +72,32 @@ export default function TaskForm({ id: taskId, live, message }) {
     },
   });
   const leaveWarning = useLeaveWarning(form);
-  const verb = task ? 'Save' : 'Assign';
+  const [usual, warned] = task
+    ? [t('Save task'), t('Save anyway')]
+    : [t('Assign task'), t('Assign anyway')];
 
   return (
-    <Form form={form} submitLabel={`${verb} ${leaveWarning ? 'anyway' : 'task'}`}>
-      <TextField form={form} name="title" label="Title" autoFocus={!task} />
-      <TextField form={form} name="description" label="Description" multiline />
+    <Form form={form} submitLabel={leaveWarning ? warned : usual}>
+      <TextField form={form} name="title" label={t('Title')} autoFocus={!task} />
+      <TextField form={form} name="description" label={t('Description')} multiline />
       <PeopleField
         form={form}
         name="assigneeIds"
-        label="Assignees"
-        hint="Anyone who reports to you, directly or through others."
+        label={t('Assignees')}
+        hint={t('Anyone who reports to you, directly or through others.')}
         people={subordinates}
-        emptyMessage="Nobody reports to you yet. An admin sets managers."
+        emptyMessage={t('Nobody reports to you yet. An admin sets managers.')}
       />
       <FieldPair>
-        <DateField form={form} name="dueDate" label="Due date" />
-        <DateField form={form} name="dueTime" label="Due time" mode="time" />
+        <DateField form={form} name="dueDate" label={t('Due date')} />
+        <DateField form={form} name="dueTime" label={t('Due time')} mode="time" />
       </FieldPair>
-      <ChoiceField form={form} name="priority" label="Priority" options={optionsOf(PRIORITIES)} />
+      <ChoiceField
+        form={form}
+        name="priority"
+        label={t('Priority')}
+        options={optionsOf(PRIORITIES)}
+      />
       <Banner tone="amber" message={leaveWarning} />
     </Form>
   );

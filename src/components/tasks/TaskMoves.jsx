@@ -1,5 +1,6 @@
 import { mdiCheck, mdiPlayOutline, mdiRestore } from '@mdi/js';
 import { nextStatuses } from '@muster/domain/tasks/task';
+import { t } from '@muster/domain/words';
 import { useMe } from '../../hooks/directory/usePeople';
 import { useAction } from '../../hooks/useAction';
 import { useSend } from '../../hooks/useSend';
@@ -8,10 +9,10 @@ import Button from '../common/Button';
 import Stack from '../common/Stack';
 
 const BUTTONS = {
-  in_progress: { label: 'Start', icon: mdiPlayOutline, variant: 'outlined' },
-  done: { label: 'Mark as done', icon: mdiCheck },
-  open: { label: 'Reopen', icon: mdiRestore, variant: 'outlined' },
-  cancelled: { label: 'Cancel task', variant: 'text', tone: 'red' },
+  in_progress: { label: t('Start'), icon: mdiPlayOutline, variant: 'outlined' },
+  done: { label: t('Mark as done'), icon: mdiCheck },
+  open: { label: t('Reopen'), icon: mdiRestore, variant: 'outlined' },
+  cancelled: { label: t('Cancel task'), variant: 'text', tone: 'red' },
 };
 
 export default function TaskMoves({ task }) {

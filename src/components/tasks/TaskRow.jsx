@@ -1,4 +1,5 @@
 import { mdiFlagOutline } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { useDates } from '../../hooks/useDates';
 import { useRouter } from '../../hooks/useRouter';
 import ListRow from '../common/ListRow';
@@ -16,7 +17,11 @@ export default function TaskRow({ task, now }) {
     <ListRow
       {...(isHigh ? HIGH_PRIORITY : APP_LOOK)}
       title={task.title}
-      subtitle={`Due: ${formatMoment(task.dueAt)}${isHigh ? '. High priority' : ''}`}
+      subtitle={
+        isHigh
+          ? t('Due: {moment}. High priority', { moment: formatMoment(task.dueAt) })
+          : t('Due: {moment}', { moment: formatMoment(task.dueAt) })
+      }
       subtitleLines={2}
       trailing={<RecordPill record={task} status={taskStatus(task, now)} />}
       onPress={() => router.open('Task', { taskId: task.id })}

@@ -1,4 +1,4 @@
-import { countPeople } from '@muster/domain/directory/names';
+import { t } from '@muster/domain/words';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useColleagues } from '../../hooks/directory/usePeople';
@@ -24,21 +24,27 @@ export default function AddPeopleSheet({ group, onClose }) {
   }, [colleagues, group.memberIds]);
 
   return (
-    <Sheet tall title="Add people" onClose={onClose}>
+    <Sheet tall title={t('Add people')} onClose={onClose}>
       <PeopleList
         people={outsiders}
         checkedIds={memberIds}
-        emptyMessage="Everyone is already here."
+        emptyMessage={t('Everyone is already here.')}
         onPick={toggle}
       />
       <Stack gap="sm" style={styles.footer}>
         <Form
           form={form}
-          submitLabel={memberIds.length > 0 ? `Add ${countPeople(memberIds.length)}` : 'Add'}
+          submitLabel={
+            memberIds.length > 0
+              ? t('Add {count, plural, one {# person} other {# people}}', {
+                  count: memberIds.length,
+                })
+              : t('Add')
+          }
           disabled={memberIds.length === 0}
         >
           <Text variant="caption" color="muted" centered>
-            They can read the earlier messages too.
+            {t('They can read the earlier messages too.')}
           </Text>
         </Form>
       </Stack>

@@ -1,5 +1,5 @@
 import { mdiAccountPlusOutline, mdiExitRun, mdiPencilOutline, mdiQrcode } from '@mdi/js';
-import { plural } from '@muster/domain/text';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { useRouter } from '../../hooks/useRouter';
 import { leaveGroup } from '../../services/teams/teams';
@@ -35,37 +35,43 @@ export default function GroupSummary({ group }) {
           <Stack grow gap="xs">
             <Text variant="heading">{group.name}</Text>
             <Text variant="small" color="muted">
-              {plural(group.memberIds.length, 'member')}
+              {t('{count, plural, one {# member} other {# members}}', {
+                count: group.memberIds.length,
+              })}
             </Text>
           </Stack>
           <IconButton
             variant="tinted"
             size={20}
             icon={mdiPencilOutline}
-            label="Rename"
+            label={t('Rename')}
             onPress={() => setSheet('rename')}
           />
         </Stack>
       </Card>
       <Card>
-        <ListRow icon={mdiAccountPlusOutline} title="Add people" onPress={() => setSheet('add')} />
+        <ListRow
+          icon={mdiAccountPlusOutline}
+          title={t('Add people')}
+          onPress={() => setSheet('add')}
+        />
         {isTeam && (
           <ListRow
             icon={mdiQrcode}
             tone="indigo"
-            title="Invite code"
+            title={t('Invite code')}
             onPress={() => setSheet('invite')}
           />
         )}
         <ConfirmRow
           icon={mdiExitRun}
-          title={`Leave ${group.type}`}
-          question={`Leave ${group.name}?`}
-          message="You will no longer see its messages. Any member can add you again."
+          title={isTeam ? t('Leave team') : t('Leave group')}
+          question={t('Leave {name}?', { name: group.name })}
+          message={t('You will no longer see its messages. Any member can add you again.')}
           onConfirm={leave}
         />
       </Card>
-      <Section title="Members" />
+      <Section title={t('Members')} />
       {sheet === 'rename' && <RenameGroupSheet group={group} onClose={onClose} />}
       {sheet === 'add' && <AddPeopleSheet group={group} onClose={onClose} />}
       {sheet === 'invite' && <TeamInviteSheet team={group} onClose={onClose} />}

@@ -1,5 +1,6 @@
 import { editInput } from '@muster/domain/edits';
 import { renameGroupSchema } from '@muster/domain/teams/schemas';
+import { t } from '@muster/domain/words';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { renameGroup } from '../../services/teams/teams';
 import Form from '../common/form/Form';
@@ -16,9 +17,18 @@ export default function RenameGroupSheet({ group, onClose }) {
       renameGroup({ conversationId, ...editInput(stored, values) }).then(onClose),
   });
   return (
-    <ScrollSheet title={`Rename ${group.type}`} onClose={onClose}>
-      <Form form={form} submitLabel="Save">
-        <TextField form={form} name="name" label="Name" autoFocus onSubmitEditing={form.submit} />
+    <ScrollSheet
+      title={group.type === 'team' ? t('Rename team') : t('Rename group')}
+      onClose={onClose}
+    >
+      <Form form={form} submitLabel={t('Save')}>
+        <TextField
+          form={form}
+          name="name"
+          label={t('thing|Name')}
+          autoFocus
+          onSubmitEditing={form.submit}
+        />
       </Form>
     </ScrollSheet>
   );

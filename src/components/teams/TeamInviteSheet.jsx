@@ -1,3 +1,4 @@
+import { t } from '@muster/domain/words';
 import { useMe } from '../../hooks/directory/usePeople';
 import { joinTeamLink, replaceTeamCode } from '../../services/teams/teams';
 import InviteSheet from '../auth/InviteSheet';
@@ -8,7 +9,7 @@ export default function TeamInviteSheet({ team, onClose }) {
     <InviteSheet
       target={team.id}
       name={team.name}
-      hint="Any colleague with this code can join the team and read its chat."
+      hint={t('Any colleague with this code can join the team and read its chat.')}
       linkOf={joinTeamLink}
       onReplace={team.creatorId === me.id ? () => replaceTeamCode(team.id) : null}
       onClose={onClose}

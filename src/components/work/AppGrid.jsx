@@ -1,3 +1,4 @@
+import { t } from '@muster/domain/words';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useRouter } from '../../hooks/useRouter';
 import { radius, space } from '../../theme';
@@ -9,7 +10,8 @@ import Touchable from '../common/Touchable';
 
 const FOUR_ACROSS_FROM = 360;
 
-export const tileLabel = ({ name, count }) => (count ? `${name}, ${count} waiting` : name);
+export const tileLabel = ({ name, count }) =>
+  count ? t('{name}, {count} waiting', { name, count }) : name;
 
 export default function AppGrid({ tiles }) {
   const router = useRouter();

@@ -1,5 +1,6 @@
 import { mdiCheckAll, mdiCloudOffOutline, mdiSync } from '@mdi/js';
 import { indexById } from '@muster/domain/lists';
+import { t } from '@muster/domain/words';
 import { useSelector } from 'react-redux';
 import { useRouter } from '../../hooks/useRouter';
 import { useTiles } from '../../hooks/useTiles';
@@ -11,15 +12,15 @@ import StatusPill from '../common/StatusPill';
 
 const UP_TO_DATE = {
   icon: mdiCheckAll,
-  title: 'Nothing right now',
-  subtitle: 'You are up to date',
+  title: t('Nothing right now'),
+  subtitle: t('You are up to date'),
 };
-const CHECKING = { icon: mdiSync, tone: 'slate', title: 'Checking…', subtitle: 'One moment' };
+const CHECKING = { icon: mdiSync, tone: 'slate', title: t('Checking…'), subtitle: t('One moment') };
 const OFFLINE = {
   icon: mdiCloudOffOutline,
   tone: 'slate',
-  title: 'Nothing on this device',
-  subtitle: 'There may be more when you are back online',
+  title: t('Nothing on this device'),
+  subtitle: t('There may be more when you are back online'),
 };
 
 export default function NeedsYou({ needs, isCurrent }) {
@@ -28,7 +29,7 @@ export default function NeedsYou({ needs, isCurrent }) {
   const rows = needs.map((need) => ({ ...tiles.get(need.app), ...need }));
   const unsure = useSelector(selectIsOnline) ? CHECKING : OFFLINE;
   return (
-    <Section title="Needs you">
+    <Section title={t('Needs you')}>
       <Card>
         {needs.length === 0 && <ListRow {...(isCurrent ? UP_TO_DATE : unsure)} />}
         {rows.map(({ icon, tone, title, subtitle, route, isOverdue }) => (
@@ -38,7 +39,7 @@ export default function NeedsYou({ needs, isCurrent }) {
             tone={tone}
             title={title}
             subtitle={subtitle}
-            trailing={isOverdue ? <StatusPill label="Overdue" tone="red" /> : undefined}
+            trailing={isOverdue ? <StatusPill label={t('Overdue')} tone="red" /> : undefined}
             onPress={() => router.open(...route)}
           />
         ))}

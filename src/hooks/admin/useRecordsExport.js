@@ -1,3 +1,4 @@
+import { t } from '@muster/domain/words';
 import { useEffect, useRef, useState } from 'react';
 import { createRecordsExport } from '../../services/admin/records';
 import { explain, tellDone } from '../../utils/feedback';
@@ -22,14 +23,14 @@ export function useRecordsExport() {
   const [run, isBusy] = useAction(
     async () => {
       setFailure(null);
-      advance.current ??= createRecordsExport(`Muster records ${today}`);
+      advance.current ??= createRecordsExport(t('Muster records {today}', { today }));
       for (let done = await advance.current(); done < 1; done = await advance.current()) {
         setProgress(done);
         if (!isShown.current) return;
       }
       advance.current = null;
       setProgress(0);
-      tellDone('Records exported.');
+      tellDone(t('Records exported.'));
     },
     { onError: (error) => setFailure(explain(error)) },
   );

@@ -1,4 +1,4 @@
-import { plural } from '@muster/domain/text';
+import { t } from '@muster/domain/words';
 import {
   announcementsQuery,
   readMarksQuery,
@@ -31,7 +31,8 @@ export function useAnnouncementNeeds() {
   const news = useUnreadNews();
   const need = needFor(news, {
     app: 'announcements',
-    titleOf: (count) => plural(count, 'unread announcement'),
+    titleOf: (count) =>
+      t('{count, plural, one {# unread announcement} other {# unread announcements}}', { count }),
     describe: ({ title }) => title,
     one: ['Announcement', 'announcementId'],
     many: ['Announcements'],

@@ -1,5 +1,6 @@
-import { clockAt } from '@muster/domain/calendar';
+import { clockAt, formatTime } from '@muster/domain/calendar';
 import { lacksLocation } from '@muster/domain/directory/workplaces';
+import { t } from '@muster/domain/words';
 import { useMyDay } from './useMyDay';
 
 export function useClockInNeeds() {
@@ -11,8 +12,10 @@ export function useClockInNeeds() {
       app: 'checkIn',
       count: 1,
       isOwed: true,
-      title: 'You have not clocked in',
-      subtitle: `You were due at ${clockAt(duties[0].startAt, workplace.timeZone)}`,
+      title: t('You have not clocked in'),
+      subtitle: t('You were due at {time}', {
+        time: formatTime(clockAt(duties[0].startAt, workplace.timeZone)),
+      }),
       route: ['CheckIn'],
     };
   return { needs: [need] };

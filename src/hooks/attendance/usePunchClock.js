@@ -2,6 +2,7 @@ import { formatDistance, WORST_ACCURACY_M } from '@muster/domain/attendance/geo'
 import { isDoubleTap, isInRange } from '@muster/domain/attendance/punches';
 import { recordPunch } from '@muster/domain/attendance/today';
 import { Refusal } from '@muster/domain/refusal';
+import { t } from '@muster/domain/words';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { newPunch } from '../../services/attendance/attendance';
 import { fetchFix, locationPermission } from '../../services/attendance/location';
@@ -41,7 +42,9 @@ export function usePunchClock(workplace, facts) {
     if (!found || !kind) return;
     if (found.accuracyM > WORST_ACCURACY_M) {
       throw new Refusal(
-        `Your location is only known to ${formatDistance(found.accuracyM)}. Move into the open or near a window.`,
+        t('Your location is only known to {distance}. Move into the open or near a window.', {
+          distance: formatDistance(found.accuracyM),
+        }),
       );
     }
     const punch = { ...found, kind, note: '' };

@@ -1,6 +1,6 @@
 import { directConversation } from '@muster/domain/chat/conversation';
 import { nameOf } from '@muster/domain/directory/names';
-import { plural } from '@muster/domain/text';
+import { t } from '@muster/domain/words';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { selectRecentConversations } from '../../redux/chat/inbox';
@@ -22,6 +22,8 @@ export function useChatName({ type, name, memberIds }) {
   const { memberId } = useSelector(selectScope);
   const partner = useMember(type === 'direct' ? memberIds.find((id) => id !== memberId) : null);
   const subtitle =
-    type === 'direct' ? partner?.active && partner.title : plural(memberIds.length, 'member');
+    type === 'direct'
+      ? partner?.active && partner.title
+      : t('{count, plural, one {# member} other {# members}}', { count: memberIds.length });
   return { title: name ?? nameOf(partner), subtitle, partner };
 }

@@ -1,5 +1,6 @@
 import { awaitsReading, reachesMarker } from '@muster/domain/chat/reading';
 import { Refusal } from '@muster/domain/refusal';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { selectMarker } from '../../redux/chat/marker';
@@ -8,7 +9,7 @@ import { tellFailure } from '../../utils/feedback';
 import { useMe } from '../directory/usePeople';
 import { useTimeline } from './useTimeline';
 
-const NOT_ON_DEVICE = 'That part of the chat is not on this device. This needs a connection.';
+const NOT_ON_DEVICE = t('That part of the chat is not on this device. This needs a connection.');
 
 /**
  * A chat's timeline, and the place in it to show: at first, `sought` or else the first unread message.

@@ -1,5 +1,6 @@
 import { outlineDepartments } from '@muster/domain/directory/departments';
 import { indexById } from '@muster/domain/lists';
+import { t } from '@muster/domain/words';
 import { useMemo } from 'react';
 import { departmentsQuery } from '../../redux/directory/queries';
 import { useLive } from '../useLive';
@@ -17,7 +18,7 @@ export function useDepartments() {
   }, [live, members]);
 }
 
-export const departmentOptions = (departments, noneLabel = 'No department') => [
+export const departmentOptions = (departments, noneLabel = t('No department')) => [
   { value: null, label: noneLabel },
   ...departments.map(({ id, path }) => ({ value: id, label: path })),
 ];

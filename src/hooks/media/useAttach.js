@@ -1,4 +1,5 @@
 import { Refusal } from '@muster/domain/refusal';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectScope } from '../../redux/session';
@@ -16,7 +17,7 @@ export function useAttach({ most, read, write }) {
     setRunning((count) => count + 1);
     const room = most - read().length;
     if (sources.length > room)
-      tellFailure(new Refusal(`Only ${most} can be added, so the rest were left out.`));
+      tellFailure(new Refusal(t('Only {most} can be added, so the rest were left out.', { most })));
 
     for (const source of sources.slice(0, room)) {
       await prepare(scope, source)

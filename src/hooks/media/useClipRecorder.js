@@ -2,6 +2,7 @@ import { VOICE_SECONDS } from '@muster/domain/media/reference';
 import { loudnessOf, WAVEFORM_BARS, waveformOf } from '@muster/domain/media/waveform';
 import { Refusal } from '@muster/domain/refusal';
 import { SECOND } from '@muster/domain/time';
+import { t } from '@muster/domain/words';
 import { useIsFocused } from '@react-navigation/native';
 import { RecordingPresets, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
@@ -56,7 +57,7 @@ export function useClipRecorder({ onClip, onKeep }) {
   const handTo = (receive) => async (uri, seconds, levels) => {
     if (seconds < SHORTEST_SECONDS) {
       dropTemporary(uri);
-      throw new Refusal('That was too short. Hold the button while you speak.');
+      throw new Refusal(t('That was too short. Hold the button while you speak.'));
     }
     const durationS = Math.min(Math.round(seconds), VOICE_SECONDS);
     const facts = { kind: 'voice', durationS, waveform: waveformOf(levels) };

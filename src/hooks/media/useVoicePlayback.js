@@ -1,4 +1,5 @@
 import { Refusal } from '@muster/domain/refusal';
+import { t } from '@muster/domain/words';
 import { useEffect, useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectScope } from '../../redux/session';
@@ -30,7 +31,7 @@ export function useVoicePlayback(url) {
     if (isFinished) setPosition(0);
     if (!error) return;
     logWarning(error);
-    tellFailure(new Refusal('This clip cannot be played.'));
+    tellFailure(new Refusal(t('This clip cannot be played.')));
   }
 
   const [play, isLoading] = useAction(async () => {

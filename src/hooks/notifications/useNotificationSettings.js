@@ -1,9 +1,12 @@
 import { editOf } from '@muster/domain/edits';
 import { withDefaults } from '@muster/domain/notifications/settings';
+import { currentLocale } from '@muster/domain/words';
+import { useEffect, useEffectEvent } from 'react';
 import { notificationSettingsQuery } from '../../redux/notifications/queries';
 import { deviceRegion } from '../../services/device/region';
-import { notificationSettingsChange } from '../../services/notifications/settings';
+import { localeChange, notificationSettingsChange } from '../../services/notifications/settings';
 import { tellFailure } from '../../utils/feedback';
+import { logWarning } from '../../utils/log';
 import { useLive } from '../useLive';
 import { useSend } from '../useSend';
 
@@ -20,4 +23,18 @@ export function useNotificationSettings() {
     );
   }
   return { ...live, settings, change };
+}
+
+/** Pushes, mail and SMS take the language of the member's device that connected last. */
+export function useLocaleSync() {
+  const { status, row } = useLive(notificationSettingsQuery);
+  const send = useSend();
+
+  const tellServer = useEffectEvent(() => {
+    const locale = currentLocale();
+    if (withDefaults(row).locale !== locale) send(localeChange, { locale }).catch(logWarning);
+  });
+  useEffect(() => {
+    if (status === 'live') tellServer();
+  }, [status]);
 }

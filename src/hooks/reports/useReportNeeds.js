@@ -1,6 +1,6 @@
 import { nameOf } from '@muster/domain/directory/names';
 import { callsForReport, reportIdOf } from '@muster/domain/reports/periods';
-import { plural } from '@muster/domain/text';
+import { t } from '@muster/domain/words';
 import { reportsQuery } from '../../redux/reports/queries';
 import { needFor } from '../../utils/needs';
 import { useMyDay } from '../attendance/useMyDay';
@@ -22,8 +22,8 @@ function useOwedReport() {
       app: 'reports',
       count: 1,
       isOwed: true,
-      title: 'Today’s report',
-      subtitle: 'It starts as a draft from your day',
+      title: t('Today’s report'),
+      subtitle: t('It starts as a draft from your day'),
       route: ['WriteReport', period],
     }
   );
@@ -36,7 +36,8 @@ export function useReportNeeds() {
     { ...live, rows: live.rows.filter(({ readAt }) => !readAt) },
     {
       app: 'reports',
-      titleOf: (count) => plural(count, 'unread report'),
+      titleOf: (count) =>
+        t('{count, plural, one {# unread report} other {# unread reports}}', { count }),
       describe: ({ authorId }) => nameOf(membersById.get(authorId)),
       one: ['Report', 'reportId'],
       many: ['Reports', { show: 'received' }],

@@ -1,5 +1,5 @@
 import { nameOf } from '@muster/domain/directory/names';
-import { plural } from '@muster/domain/text';
+import { t } from '@muster/domain/words';
 import { approvalsQuery } from '../../redux/requests/queries';
 import { needFor } from '../../utils/needs';
 import { useMembersById } from '../directory/usePeople';
@@ -10,7 +10,8 @@ export function useApprovalNeeds() {
   const requests = useLive(approvalsQuery, { isDecided: false });
   const need = needFor(requests, {
     app: 'approvals',
-    titleOf: (count) => `${plural(count, 'request')} to approve`,
+    titleOf: (count) =>
+      t('{count, plural, one {# request} other {# requests}} to approve', { count }),
     describe: ({ memberId }) => nameOf(membersById.get(memberId)),
     one: ['Request', 'requestId'],
     many: ['Approvals'],

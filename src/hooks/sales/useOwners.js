@@ -1,4 +1,5 @@
 import { hasRole } from '@muster/domain/roles';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { useMe } from '../directory/usePeople';
 import { useSubordinates } from '../directory/useSubordinates';
@@ -9,13 +10,13 @@ export function useOwners() {
   const team = useSubordinates();
   const [whose, setWhose] = useState('mine');
   const options = [
-    { value: 'mine', label: 'Mine', ownerIds: [me.id] },
+    { value: 'mine', label: t('Mine'), ownerIds: [me.id] },
     team.length > 0 && {
       value: 'team',
-      label: 'My team',
+      label: t('My team'),
       ownerIds: [me, ...team].map(({ id }) => id),
     },
-    hasRole(me, 'admin') && { value: 'everyone', label: 'Everyone', ownerIds: null },
+    hasRole(me, 'admin') && { value: 'everyone', label: t('Everyone'), ownerIds: null },
   ].filter(Boolean);
 
   const { value, ownerIds } = options.find((option) => option.value === whose) ?? options[0];

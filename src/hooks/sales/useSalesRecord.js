@@ -1,5 +1,6 @@
 import { mdiPencilOutline } from '@mdi/js';
 import { nameOf } from '@muster/domain/directory/names';
+import { t } from '@muster/domain/words';
 import { savedSalesRecord } from '../../services/sales/sales';
 import { useMe, useMember } from '../directory/usePeople';
 import { useAction } from '../useAction';
@@ -26,7 +27,7 @@ export function useSalesRecord(collection, id, formRoute) {
     actions: () => [
       mayEdit && {
         icon: mdiPencilOutline,
-        label: 'Edit',
+        label: t('Edit'),
         onPress: () => router.open(formRoute, { id }),
       },
     ],

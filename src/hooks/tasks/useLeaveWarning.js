@@ -1,5 +1,7 @@
 import { instantOf } from '@muster/domain/calendar';
 import { clockField, dateField } from '@muster/domain/fields';
+import { formatList } from '@muster/domain/text';
+import { t } from '@muster/domain/words';
 import { useWatch } from 'react-hook-form';
 import { deviceRegion } from '../../services/device/region';
 import { useAvailability } from '../attendance/useAvailability';
@@ -18,6 +20,9 @@ export function useLeaveWarning({ control }) {
     .map((id) => membersById.get(id))
     .filter((member) => availabilityOf(member)?.kind === 'leave');
   return isComplete && away.length > 0
-    ? `${away.map(({ name }) => name).join(', ')} will be on leave when this is due.`
+    ? t('{names} will be on leave when this is due.', {
+        names: formatList(away.map(({ name }) => name)),
+        count: away.length,
+      })
     : null;
 }

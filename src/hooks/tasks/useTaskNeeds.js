@@ -1,6 +1,6 @@
 import { dateAt } from '@muster/domain/calendar';
 import { isOverdue, UNFINISHED } from '@muster/domain/tasks/task';
-import { plural } from '@muster/domain/text';
+import { t } from '@muster/domain/words';
 import { useEffect } from 'react';
 import { tasksQuery } from '../../redux/tasks/queries';
 import { needFor } from '../../utils/needs';
@@ -28,7 +28,7 @@ export function useTaskNeeds() {
   const due = useDueTasks(now);
   const need = needFor(due, {
     app: 'tasks',
-    titleOf: (count) => `${plural(count, 'task')} due`,
+    titleOf: (count) => t('{count, plural, one {# task} other {# tasks}} due', { count }),
     describe: ({ title }) => title,
     one: ['Task', 'taskId'],
     many: ['Tasks'],

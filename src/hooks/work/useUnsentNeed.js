@@ -1,5 +1,5 @@
 import { mdiCloudAlertOutline } from '@mdi/js';
-import { plural } from '@muster/domain/text';
+import { t } from '@muster/domain/words';
 import { shallowEqual, useSelector } from 'react-redux';
 import { selectHeldUp } from '../../redux/outbox';
 
@@ -15,8 +15,8 @@ export function useUnsentNeed() {
       icon: mdiCloudAlertOutline,
       tone: 'red',
       count,
-      title: `${plural(count, 'item')} not sent`,
-      subtitle: failed > 0 ? `${failed} failed` : 'Waiting for a connection',
+      title: t('{count, plural, one {# item} other {# items}} not sent', { count }),
+      subtitle: failed > 0 ? t('{count} failed', { count: failed }) : t('Waiting for a connection'),
       route: ['Unsent'],
     }
   );

@@ -1,4 +1,5 @@
 import { indexById } from '@muster/domain/lists';
+import { textOrder } from '@muster/domain/text';
 import { createSelector } from '@reduxjs/toolkit';
 import { watchCompany, watchDepartments, watchMembers } from '../../services/directory/people';
 import { liveQuery } from '../liveQuery';
@@ -18,8 +19,8 @@ const selectMemberRows = (state) => membersQuery.select(state, selectScope(state
 export const selectMembersById = createSelector([selectMemberRows], indexById);
 
 export const selectActiveMembers = createSelector([selectMemberRows], (rows) => {
-  const collator = new Intl.Collator();
-  return rows.filter((member) => member.active).sort((a, b) => collator.compare(a.name, b.name));
+  const compare = textOrder();
+  return rows.filter((member) => member.active).sort((a, b) => compare(a.name, b.name));
 });
 
 export const selectColleagues = createSelector(

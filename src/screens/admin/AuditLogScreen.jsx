@@ -1,4 +1,5 @@
 import { mdiHistory } from '@mdi/js';
+import { say, t } from '@muster/domain/words';
 import { StyleSheet } from 'react-native';
 import BlankSlate from '../../components/common/BlankSlate';
 import LiveList from '../../components/common/LiveList';
@@ -15,7 +16,7 @@ export default function AuditLogScreen() {
   const renderEntry = ({ summary, actorName, at }) => (
     <Stack gap="xs" style={styles.entry}>
       <Text variant="small" weight="medium" selectable>
-        {summary}
+        {say(summary)}
       </Text>
       <Text variant="caption" color="muted">
         {actorName} · {formatMoment(at)}
@@ -24,7 +25,7 @@ export default function AuditLogScreen() {
   );
 
   return (
-    <Screen title="Audit log">
+    <Screen title={t('Audit log')}>
       <LiveList
         inCard
         tabIndex={0}
@@ -34,8 +35,8 @@ export default function AuditLogScreen() {
           <BlankSlate
             icon={mdiHistory}
             tone="slate"
-            title="No changes yet"
-            message="Changes to people, departments and settings are listed here."
+            title={t('No changes yet')}
+            message={t('Changes to people, departments and settings are listed here.')}
           />
         }
       />

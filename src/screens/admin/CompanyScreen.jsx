@@ -1,5 +1,6 @@
 import { companySchema } from '@muster/domain/admin/schemas';
 import { editInput } from '@muster/domain/edits';
+import { t } from '@muster/domain/words';
 import Banner from '../../components/common/Banner';
 import Form from '../../components/common/form/Form';
 import SelectField from '../../components/common/form/SelectField';
@@ -15,9 +16,9 @@ import { fetchRegions } from '../../services/directory/people';
 import { tellDone } from '../../utils/feedback';
 
 const REGION_FIELDS = [
-  { name: 'country', label: 'Country', hint: 'For phone numbers without a country code.' },
-  { name: 'currency', label: 'Currency', hint: 'For new expenses and orders.' },
-  { name: 'timeZone', label: 'Time zone', hint: 'For working hours and report periods.' },
+  { name: 'country', label: t('Country'), hint: t('For phone numbers without a country code.') },
+  { name: 'currency', label: t('Currency'), hint: t('For new expenses and orders.') },
+  { name: 'timeZone', label: t('Time zone'), hint: t('For working hours and report periods.') },
 ];
 
 export default function CompanyScreen() {
@@ -31,7 +32,7 @@ export default function CompanyScreen() {
     draftKey: 'company',
     async onSubmit(values) {
       await updateCompany(editInput(stored, values));
-      tellDone('Company saved.');
+      tellDone(t('Company saved.'));
       router.back();
     },
   });
@@ -46,11 +47,15 @@ export default function CompanyScreen() {
   }
 
   return (
-    <Screen title="Name and region">
+    <Screen title={t('Name and region')}>
       <Page>
-        <Form form={form} submitLabel="Save">
-          <Banner tone="amber" message={failure} action={{ label: 'Try again', onPress: retry }} />
-          <TextField form={form} name="name" label="Company name" />
+        <Form form={form} submitLabel={t('Save')}>
+          <Banner
+            tone="amber"
+            message={failure}
+            action={{ label: t('Try again'), onPress: retry }}
+          />
+          <TextField form={form} name="name" label={t('Company name')} />
           {REGION_FIELDS.map((field) => (
             <SelectField key={field.name} form={form} options={optionsFor(field.name)} {...field} />
           ))}

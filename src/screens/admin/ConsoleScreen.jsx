@@ -8,7 +8,7 @@ import {
 } from '@mdi/js';
 import { countPeople } from '@muster/domain/directory/names';
 import { hasRole } from '@muster/domain/roles';
-import { formatCount } from '@muster/domain/text';
+import { say, t } from '@muster/domain/words';
 import CompanyInviteRow from '../../components/admin/CompanyInviteRow';
 import ExportStaffRow from '../../components/admin/ExportStaffRow';
 import ImportStaffRow from '../../components/admin/ImportStaffRow';
@@ -28,71 +28,71 @@ export default function ConsoleScreen() {
   const waiting = members.filter(({ userId }) => !userId).length;
   const headcount = [
     countPeople(members.length),
-    waiting > 0 && `${formatCount(waiting)} not signed in`,
+    waiting > 0 && t('{waiting, number} not signed in', { waiting }),
   ];
 
   if (!hasRole(me, 'admin'))
     return (
-      <Screen title="Admin">
+      <Screen title={t('section|Admin')}>
         <Unavailable />
       </Screen>
     );
   return (
-    <Screen title="Admin">
+    <Screen title={t('section|Admin')}>
       <Page>
-        <Section title="People">
+        <Section title={t('People')}>
           <Card>
             <RouteRow
               route="Members"
               icon={mdiAccountMultipleOutline}
               tone="blue"
-              title="Members"
-              subtitle={headcount.filter(Boolean).join(', ')}
+              title={t('Members')}
+              subtitle={say(headcount.filter(Boolean))}
             />
             <RouteRow
               route="Departments"
               icon={mdiSitemapOutline}
               tone="amber"
-              title="Departments"
-              subtitle="Add, move and order"
+              title={t('Departments')}
+              subtitle={t('Add, move and order')}
             />
             <ImportStaffRow />
             <ExportStaffRow />
             <CompanyInviteRow />
           </Card>
         </Section>
-        <Section title="Attendance">
+        <Section title={t('Attendance')}>
           <Card>{ATTENDANCE_ADMIN_ROWS}</Card>
         </Section>
-        <Section title="Company">
+        <Section title={t('Company')}>
           <Card>
             <RouteRow
               route="Company"
               icon={mdiDomain}
               tone="violet"
-              title="Name and region"
+              title={t('Name and region')}
               subtitle={company.name}
             />
             <RouteRow
               route="AlertUsage"
               icon={mdiPhoneAlertOutline}
               tone="red"
-              title="Calls and SMS"
-              subtitle="This month’s allowance"
+              title={t('Calls and SMS')}
+              subtitle={t('This month’s allowance')}
             />
             <RouteRow
               route="ExportRecords"
               icon={mdiFolderZipOutline}
               tone="green"
-              title="Export records"
-              subtitle="Attendance, requests, sales and more"
+              title={t('Export records')}
+              subtitle={t('Attendance, requests, sales and more')}
             />
             <RouteRow
               route="AuditLog"
               icon={mdiHistory}
               tone="slate"
-              title="Audit log"
-              subtitle="Who changed what"
+              title={t('Audit log')}
+              subtitle={t('Who changed what')}
             />
           </Card>
         </Section>

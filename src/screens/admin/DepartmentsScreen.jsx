@@ -7,6 +7,7 @@ import {
   mdiPlus,
   mdiSitemapOutline,
 } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import DepartmentSheet from '../../components/admin/DepartmentSheet';
 import ActionSheet from '../../components/common/ActionSheet';
@@ -33,23 +34,23 @@ export default function DepartmentsScreen() {
     const moveBy = (step) => () =>
       place({ departmentId: department.id, position: position + step });
     return [
-      { icon: mdiPencilOutline, label: 'Rename or move', onPress: () => setEditing(department) },
+      { icon: mdiPencilOutline, label: t('Rename or move'), onPress: () => setEditing(department) },
       {
         icon: mdiPlus,
-        label: 'Add a sub-department',
+        label: t('Add a sub-department'),
         onPress: () => setEditing({ parentId: department.id }),
       },
-      position > 0 && { icon: mdiArrowUp, tone: 'slate', label: 'Move up', onPress: moveBy(-1) },
+      position > 0 && { icon: mdiArrowUp, tone: 'slate', label: t('Move up'), onPress: moveBy(-1) },
       position < siblings.length - 1 && {
         icon: mdiArrowDown,
         tone: 'slate',
-        label: 'Move down',
+        label: t('Move down'),
         onPress: moveBy(1),
       },
       {
         icon: mdiDeleteOutline,
         tone: 'red',
-        label: 'Delete',
+        label: t('Delete'),
         onPress: () => setDeleting(department),
       },
     ];
@@ -57,8 +58,8 @@ export default function DepartmentsScreen() {
 
   return (
     <Screen
-      title="Departments"
-      mainAction={{ icon: mdiPlus, label: 'New department', onPress: addAtTop }}
+      title={t('Departments')}
+      mainAction={{ icon: mdiPlus, label: t('New department'), onPress: addAtTop }}
     >
       <LiveList
         inCard
@@ -70,9 +71,9 @@ export default function DepartmentsScreen() {
           <BlankSlate
             icon={mdiSitemapOutline}
             tone="amber"
-            title="No departments yet"
-            message="Add them here, or import them with your staff."
-            action={{ label: 'Add a department', onPress: addAtTop }}
+            title={t('No departments yet')}
+            message={t('Add them here, or import them with your staff.')}
+            action={{ label: t('Add a department'), onPress: addAtTop }}
           />
         }
       />
@@ -88,9 +89,15 @@ export default function DepartmentsScreen() {
       )}
       {deleting !== null && (
         <ConfirmSheet
-          title={`Delete ${deleting.name}?`}
-          message={`Its people and sub-departments move to ${departments.byId.get(deleting.parentId)?.name ?? 'the top level'}.`}
-          confirmLabel="Delete"
+          title={t('Delete {name}?', { name: deleting.name })}
+          message={
+            deleting.parentId
+              ? t('Its people and sub-departments move to {name}.', {
+                  name: departments.byId.get(deleting.parentId)?.name,
+                })
+              : t('Its people and sub-departments move to the top level.')
+          }
+          confirmLabel={t('Delete')}
           onConfirm={() => deleteDepartment({ departmentId: deleting.id })}
           onClose={() => setDeleting(null)}
         />

@@ -2,6 +2,7 @@ import { mdiAccountRemoveOutline } from '@mdi/js';
 import { editableFields } from '@muster/domain/directory/memberChanges';
 import { memberSchema } from '@muster/domain/admin/schemas';
 import { editInput } from '@muster/domain/edits';
+import { t } from '@muster/domain/words';
 import MemberFields from '../../components/admin/MemberFields';
 import Card from '../../components/common/Card';
 import Form from '../../components/common/form/Form';
@@ -16,8 +17,8 @@ import { updateMember } from '../../services/admin/organisation';
 import { tellDone } from '../../utils/feedback';
 
 const CONTACT_HINTS = {
-  joined: 'These show in the Directory. Only the member can change what they sign in with.',
-  invited: 'Chats and work sent so far open only with a contact that stays as it is.',
+  joined: t('These show in the Directory. Only the member can change what they sign in with.'),
+  invited: t('Chats and work sent so far open only with a contact that stays as it is.'),
 };
 
 function MemberForm({ member }) {
@@ -32,14 +33,14 @@ function MemberForm({ member }) {
     async onSubmit(values) {
       const saved = await updateMember({ memberId, ...editInput(stored, values) });
       if (saved.memberId !== memberId) return router.switchTo('Profile', saved);
-      tellDone('Changes saved.');
+      tellDone(t('Changes saved.'));
       router.back();
     },
   });
 
   return (
     <Page>
-      <Form form={form} submitLabel={declined ? 'Save and invite again' : 'Save'}>
+      <Form form={form} submitLabel={declined ? t('Save and invite again') : t('Save')}>
         <MemberFields
           form={form}
           memberId={memberId}
@@ -51,7 +52,7 @@ function MemberForm({ member }) {
           <ListRow
             icon={mdiAccountRemoveOutline}
             tone="red"
-            title="Remove member"
+            title={t('Remove member')}
             onPress={() => router.replace('RemoveMember', { memberId })}
           />
         </Card>
@@ -63,7 +64,7 @@ function MemberForm({ member }) {
 export default function EditMemberScreen({ memberId }) {
   const member = useMember(memberId);
   return (
-    <Screen title="Edit member">
+    <Screen title={t('Edit member')}>
       {member?.active ? <MemberForm member={member} /> : <Unavailable />}
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { mdiDownloadOutline } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import ProgressCard from '../../components/admin/ProgressCard';
 import Banner from '../../components/common/Banner';
 import Button from '../../components/common/Button';
@@ -9,18 +10,21 @@ import Screen from '../../components/common/Screen';
 import { useRecordsExport } from '../../hooks/admin/useRecordsExport';
 
 const FACTS = {
-  'What you get':
+  [t('What you get')]: t(
     'A zip of CSV files, which any spreadsheet opens. The export goes in the audit log.',
-  Included:
+  ),
+  [t('Included')]: t(
     'Company settings, members, departments, punches, requests, announcements, leads, customers, orders, call and SMS usage, and the audit log.',
-  'Left out':
+  ),
+  [t('Left out')]: t(
     'All that an admin cannot open, such as chats, mail, reports and routes. Photos and files.',
+  ),
 };
 
 export default function ExportRecordsScreen() {
   const { run, isBusy, progress, failure } = useRecordsExport();
   return (
-    <Screen title="Export records">
+    <Screen title={t('Export records')}>
       <Page>
         <Card padded>
           <Facts facts={FACTS} />
@@ -28,14 +32,15 @@ export default function ExportRecordsScreen() {
         <Banner message={failure} />
         {isBusy ? (
           <ProgressCard
-            verb="Export"
+            title={t('Exporting…')}
+            label={t('Export progress')}
             share={progress}
-            hint="Keep this screen open until it ends."
+            hint={t('Keep this screen open until it ends.')}
           />
         ) : (
           <Button
             icon={mdiDownloadOutline}
-            label={progress > 0 ? 'Continue' : 'Export'}
+            label={progress > 0 ? t('Continue') : t('Export')}
             onPress={run}
           />
         )}

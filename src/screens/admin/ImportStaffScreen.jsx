@@ -1,6 +1,6 @@
 import { mdiCheck, mdiFileTableOutline, mdiTrayArrowUp } from '@mdi/js';
 import { LIMITS } from '@muster/domain/limits';
-import { formatCount } from '@muster/domain/text';
+import { t } from '@muster/domain/words';
 import { describeCounts } from '../../components/admin/describeCounts';
 import ImportPreview from '../../components/admin/ImportPreview';
 import ImportProgress from '../../components/admin/ImportProgress';
@@ -18,11 +18,13 @@ import { useStaffImport } from '../../hooks/admin/useStaffImport';
 import { useRouter } from '../../hooks/useRouter';
 
 const SHEET_RULES = {
-  'Each row needs': 'A name, and an email or a phone number.',
-  'It can also have':
+  [t('Each row needs')]: t('A name, and an email or a phone number.'),
+  [t('It can also have')]: t(
     'A staff number, a job title, a department such as “Operations > Warehouse”, a manager’s name or email, a role, and a status that marks leavers.',
-  'Importing again':
+  ),
+  [t('Importing again')]: t(
     'Updates people by their staff number, email or phone. An empty cell changes nothing, and nobody is removed.',
+  ),
 };
 
 function ImportSteps() {
@@ -37,9 +39,11 @@ function ImportSteps() {
       <BlankSlate
         icon={mdiCheck}
         tone="green"
-        title="Import finished"
-        message={`${describeCounts(result)}. Tell your staff to sign in with their email or phone.`}
-        action={{ label: 'See the members', onPress: () => router.replace('Members') }}
+        title={t('Import finished')}
+        message={t('{counts}. Tell your staff to sign in with their email or phone.', {
+          counts: describeCounts(result),
+        })}
+        action={{ label: t('See the members'), onPress: () => router.replace('Members') }}
       />
     );
   }
@@ -49,15 +53,22 @@ function ImportSteps() {
         <Stack row>
           <IconTile icon={mdiFileTableOutline} tone="green" size={52} />
           <Stack grow gap="xs">
-            <Text variant="heading">Your staff sheet</Text>
+            <Text variant="heading">{t('Your staff sheet')}</Text>
             <Text variant="small" color="muted">
-              Excel or CSV, up to {formatCount(LIMITS.staffSheetRows)} rows. You see every change
-              before it is made.
+              {t(
+                'Excel or CSV, up to {most, number} rows. You see every change before it is made.',
+                { most: LIMITS.staffSheetRows },
+              )}
             </Text>
           </Stack>
         </Stack>
         <Banner message={failure} />
-        <Button icon={mdiTrayArrowUp} label="Choose file" isBusy={isReading} onPress={choose} />
+        <Button
+          icon={mdiTrayArrowUp}
+          label={t('Choose file')}
+          isBusy={isReading}
+          onPress={choose}
+        />
       </Card>
       <Card padded>
         <Facts facts={SHEET_RULES} />
@@ -68,7 +79,7 @@ function ImportSteps() {
 
 export default function ImportStaffScreen() {
   return (
-    <Screen title="Import staff">
+    <Screen title={t('Import staff')}>
       <ImportSteps />
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { mdiAccountSearchOutline, mdiCheckboxMultipleMarkedOutline, mdiPlus } from '@mdi/js';
 import { countPeople } from '@muster/domain/directory/names';
+import { t } from '@muster/domain/words';
 import { useCallback, useMemo, useState } from 'react';
 import MemberList from '../../components/admin/MemberList';
 import SelectionBar from '../../components/admin/SelectionBar';
@@ -13,9 +14,9 @@ import { useRouter } from '../../hooks/useRouter';
 import { useToggledIds } from '../../hooks/useToggledIds';
 
 const FILTERS = [
-  { value: 'all', label: 'All', test: () => true },
-  { value: 'waiting', label: 'Not signed in', test: ({ userId }) => !userId },
-  { value: 'admins', label: 'Admins', test: ({ role }) => role === 'admin' },
+  { value: 'all', label: t('All'), test: () => true },
+  { value: 'waiting', label: t('Not signed in'), test: ({ userId }) => !userId },
+  { value: 'admins', label: t('Admins'), test: ({ role }) => role === 'admin' },
 ];
 
 export default function MembersScreen() {
@@ -38,13 +39,13 @@ export default function MembersScreen() {
 
   const select = {
     icon: mdiCheckboxMultipleMarkedOutline,
-    label: 'Move several',
+    label: t('Move several'),
     onPress: () => setIsSelecting(true),
   };
-  const add = { icon: mdiPlus, label: 'Add a member', onPress: () => router.open('NewMember') };
+  const add = { icon: mdiPlus, label: t('Add a member'), onPress: () => router.open('NewMember') };
   return (
     <Screen
-      title="Members"
+      title={t('Members')}
       subtitle={countPeople(rows.length)}
       background="card"
       actions={[!isSelecting && select]}
@@ -58,18 +59,18 @@ export default function MembersScreen() {
           <BlankSlate
             icon={mdiAccountSearchOutline}
             tone="blue"
-            title="Nobody here"
-            message="Try another search or filter."
+            title={t('Nobody here')}
+            message={t('Try another search or filter.')}
           />
         }
       >
         <SearchField
-          label="Search members"
-          placeholder="Name, title or phone"
+          label={t('Search members')}
+          placeholder={t('Name, title or phone')}
           value={text}
           onChangeText={setText}
         />
-        <Chips label="Show" options={FILTERS} value={filter} onChange={setFilter} />
+        <Chips label={t('Show')} options={FILTERS} value={filter} onChange={setFilter} />
       </MemberList>
       {isSelecting && (
         <SelectionBar

@@ -1,6 +1,7 @@
 import { editableFields } from '@muster/domain/directory/memberChanges';
 import { newMemberSchema } from '@muster/domain/admin/schemas';
 import { newMember } from '@muster/domain/directory/records';
+import { t } from '@muster/domain/words';
 import MemberFields from '../../components/admin/MemberFields';
 import Form from '../../components/common/form/Form';
 import Page from '../../components/common/Page';
@@ -20,18 +21,18 @@ export default function NewMemberScreen() {
     draftKey: 'new-member',
     async onSubmit(input) {
       await addMember(input);
-      tellDone(`${input.name} can now sign in.`);
+      tellDone(t('{name} can now sign in.', { name: input.name }));
       router.back();
     },
   });
 
   return (
-    <Screen title="Add a member">
+    <Screen title={t('Add a member')}>
       <Page>
-        <Form form={form} submitLabel="Add member">
+        <Form form={form} submitLabel={t('Add member')}>
           <MemberFields
             form={form}
-            contactHint="They sign in with the email or the phone, and accept this record."
+            contactHint={t('They sign in with the email or the phone, and accept this record.')}
           />
         </Form>
       </Page>

@@ -1,3 +1,4 @@
+import { t } from '@muster/domain/words';
 import { useCallback } from 'react';
 import HandoverForm from '../../components/admin/HandoverForm';
 import Banner from '../../components/common/Banner';
@@ -19,24 +20,25 @@ export default function RemoveMemberScreen({ memberId }) {
   const { value: preview, failure, retry } = useFetched(fetchPreview);
 
   function finish() {
-    tellDone(`${member.name} was removed.`);
+    tellDone(t('{name} was removed.', { name: member.name }));
     router.back();
   }
 
   if (!member)
     return (
-      <Screen title="Remove member">
+      <Screen title={t('Remove member')}>
         <Unavailable />
       </Screen>
     );
   return (
-    <Screen title="Remove member" subtitle={member.name}>
+    <Screen title={t('Remove member')} subtitle={member.name}>
       <Page>
         <Text color="muted">
-          They lose access at once, and the invite codes they knew are replaced. Their messages
-          stay, as from a former member. This cannot be undone.
+          {t(
+            'They lose access at once, and the invite codes they knew are replaced. Their messages stay, as from a former member. This cannot be undone.',
+          )}
         </Text>
-        <Banner message={failure} action={{ label: 'Try again', onPress: retry }} />
+        <Banner message={failure} action={{ label: t('Try again'), onPress: retry }} />
         {preview ? (
           <HandoverForm member={member} {...preview} onRemoved={finish} />
         ) : (

@@ -1,7 +1,7 @@
 import { totalOf } from '@muster/domain/alerts/usage';
-import { formatCount, plural } from '@muster/domain/text';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
+import { formatDate, startOfMonth } from '@muster/domain/calendar';
+import { formatCount } from '@muster/domain/text';
+import { t } from '@muster/domain/words';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import Banner from '../../components/common/Banner';
@@ -16,10 +16,10 @@ import { useLive } from '../../hooks/useLive';
 import { alertUsageQuery, allowanceQuery } from '../../redux/alerts/queries';
 import { radius } from '../../theme';
 
-const formatMonth = (month) => format(parseISO(month), 'MMMM yyyy');
+const formatMonth = (month) => formatDate(startOfMonth(month), 'yMMMM');
 
 const describeUsage = ({ call = 0, sms = 0 } = {}) =>
-  `${plural(call, 'call')}, ${formatCount(sms)} SMS`;
+  t('{call, plural, one {# call} other {# calls}}, {sms, number} SMS', { call, sms });
 
 function Usage({ allowance: { month, monthly, isServerLimitReached }, months }) {
   const current = months.find((usage) => usage.month === month);
@@ -32,32 +32,43 @@ function Usage({ allowance: { month, monthly, isServerLimitReached }, months }) 
       <Section title={formatMonth(month)}>
         <Card padded>
           <View>
-            <Text variant="title">{`${formatCount(used)} of ${formatCount(monthly)} used`}</Text>
+            <Text variant="title">
+              {t('{used, number} of {monthly, number} used', { used, monthly })}
+            </Text>
             <Text variant="small" color="muted">
               {describeUsage(current)}
             </Text>
           </View>
           <View>
             <ProgressBar
-              aria-label="Allowance used"
+              aria-label={t('Allowance used')}
               animatedValue={isUsedUp ? 1 : used / monthly}
               style={styles.bar}
             />
           </View>
           {isUsedUp && (
-            <Banner message="The allowance is used up. Until next month, alerts reach people only in Muster." />
+            <Banner
+              message={t(
+                'The allowance is used up. Until next month, alerts reach people only in Muster.',
+              )}
+            />
           )}
           {!isUsedUp && isServerLimitReached && (
-            <Banner message="The limit for all companies on this server is reached. Until next month, alerts reach people only in Muster." />
+            <Banner
+              message={t(
+                'The limit for all companies on this server is reached. Until next month, alerts reach people only in Muster.',
+              )}
+            />
           )}
           <Text variant="caption" color="muted">
-            Each call or SMS counts once. The count starts again on the 1st, at midnight UTC.
-            Whoever runs Muster for your company can raise the allowance.
+            {t(
+              'Each call or SMS counts once. The count starts again on the 1st, at midnight UTC. Whoever runs Muster for your company can raise the allowance.',
+            )}
           </Text>
         </Card>
       </Section>
       {earlier.length > 0 && (
-        <Section title="Earlier months">
+        <Section title={t('Earlier months')}>
           <Card>
             {earlier.map((usage) => (
               <ListRow
@@ -78,7 +89,7 @@ export default function AlertUsageScreen() {
   const allowance = useLive(allowanceQuery);
   const usage = useLive(alertUsageQuery);
   return (
-    <Screen title="Calls and SMS">
+    <Screen title={t('Calls and SMS')}>
       {allowance.row && usage.isLoaded ? (
         <Usage allowance={allowance.row} months={usage.rows} />
       ) : (

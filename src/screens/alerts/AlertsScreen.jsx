@@ -1,8 +1,7 @@
 import { mdiPhoneAlertOutline } from '@mdi/js';
-import { CHANNELS } from '@muster/domain/alerts/content';
 import { isRollCall } from '@muster/domain/alerts/rollCall';
 import { hasRole } from '@muster/domain/roles';
-import { plural } from '@muster/domain/text';
+import { say, t } from '@muster/domain/words';
 import { useState } from 'react';
 import { CHANNEL_ICONS } from '../../components/alerts/channels';
 import ReceivedAlertRow from '../../components/alerts/ReceivedAlertRow';
@@ -21,18 +20,18 @@ import { useRouter } from '../../hooks/useRouter';
 import { receivedAlertsQuery, sendsQuery } from '../../redux/alerts/queries';
 
 const TABS = [
-  { value: 'received', label: 'Received' },
-  { value: 'sent', label: 'Sent' },
+  { value: 'received', label: t('Received') },
+  { value: 'sent', label: t('Sent') },
 ];
 
 const EMPTY = {
   received: {
-    title: 'No alerts received',
-    message: 'What a manager sends you by call or SMS also shows here.',
+    title: t('No alerts received'),
+    message: t('What a manager sends you by call or SMS also shows here.'),
   },
   sent: {
-    title: 'No alerts sent',
-    message: 'Long-press or right-click a message in a chat, and choose “Send as urgent”.',
+    title: t('No alerts sent'),
+    message: t('Long-press or right-click a message in a chat, and choose “Send as urgent”.'),
   },
 };
 
@@ -54,14 +53,14 @@ export default function AlertsScreen() {
     <ListRow
       icon={CHANNEL_ICONS[send.channel]}
       tone="red"
-      title={send.text}
-      subtitle={`${CHANNELS[send.channel].label} to ${plural(send.recipientCount, 'person', 'people')} · ${formatMoment(send.createdAt)}`}
+      title={say(send.text)}
+      subtitle={`${send.channel === 'sms' ? t('SMS to {count, plural, one {# person} other {# people}}', { count: send.recipientCount }) : t('Call to {count, plural, one {# person} other {# people}}', { count: send.recipientCount })} · ${formatMoment(send.createdAt)}`}
       onPress={() => router.open('SentAlert', { sendId: send.id })}
     />
   );
 
   return (
-    <Screen title="Urgent alerts">
+    <Screen title={t('Urgent alerts')}>
       <LiveList
         key={tab}
         inCard

@@ -2,6 +2,7 @@ import { mdiAlarmLightOutline } from '@mdi/js';
 import { CHANNELS } from '@muster/domain/alerts/content';
 import { rollCallPlacesOf } from '@muster/domain/alerts/rollCall';
 import { rollCallSchema } from '@muster/domain/alerts/schemas';
+import { t } from '@muster/domain/words';
 import { useWatch } from 'react-hook-form';
 import { channelOptions, describeKeepTrying } from '../../components/alerts/channels';
 import ChoiceField from '../../components/common/form/ChoiceField';
@@ -27,7 +28,7 @@ export default function NewRollCallScreen() {
     defaults: {
       workplaceId: own.id,
       channel: 'sms',
-      text: 'Emergency roll-call. Get to a safe place, then answer in Muster.',
+      text: t('Emergency roll-call. Get to a safe place, then answer in Muster.'),
     },
     newIds: () => ({ sendId: newClientId() }),
     onSubmit: async (input) => router.replace('RollCall', await startRollCall(input)),
@@ -35,33 +36,33 @@ export default function NewRollCallScreen() {
   const channel = useWatch({ control: form.control, name: 'channel' });
 
   return (
-    <Screen title="Start a roll-call" subtitle={places.length === 1 && own.officeName}>
+    <Screen title={t('Start a roll-call')} subtitle={places.length === 1 && own.officeName}>
       <Page>
         <Form
           form={form}
           tone="red"
           icon={mdiAlarmLightOutline}
-          submitLabel="Alert everyone clocked in"
+          submitLabel={t('Alert everyone clocked in')}
         >
           {places.length > 1 && (
             <SelectField
               form={form}
               name="workplaceId"
-              label="Workplace"
+              label={t('Workplace')}
               options={places.map(({ id, officeName }) => ({ value: id, label: officeName }))}
             />
           )}
-          <TextField multiline form={form} name="text" label="Text" />
+          <TextField multiline form={form} name="text" label={t('Text')} />
           <ChoiceField
             form={form}
             name="channel"
-            label="First by"
+            label={t('First by')}
             hint={describeKeepTrying(channel)}
             options={channelOptions(Object.keys(CHANNELS))}
           />
         </Form>
         <Text variant="caption" color="muted" centered>
-          The banner and push reach everyone. Calls and SMS follow where the limits allow.
+          {t('The banner and push reach everyone. Calls and SMS follow where the limits allow.')}
         </Text>
       </Page>
     </Screen>

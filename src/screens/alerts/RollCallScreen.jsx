@@ -1,5 +1,6 @@
 import { nameOf } from '@muster/domain/directory/names';
 import { groupBy } from '@muster/domain/groupBy';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { standingOf, STANDINGS } from '../../components/alerts/answers';
 import ProgressRow from '../../components/alerts/ProgressRow';
@@ -23,28 +24,30 @@ import { endRollCall } from '../../services/alerts/alerts';
 function Summary({ rollCall: { id, text, senderId, endedAt }, safeCount, total }) {
   const caller = useMember(senderId);
   const [isEnding, setIsEnding] = useState(false);
-  const tally = `${safeCount} of ${total} safe`;
+  const tally = { count: safeCount, total };
   return (
     <Card padded>
       <Stack gap="xs">
         <Stack row>
           <Stack grow>
-            <Text variant="title">{tally}</Text>
+            <Text variant="title">{t('{count} of {total} safe', tally)}</Text>
           </Stack>
           {endedAt ? (
-            <StatusPill label="Ended" />
+            <StatusPill label={t('Ended')} />
           ) : (
-            <Button variant="text" tone="red" label="End" onPress={() => setIsEnding(true)} />
+            <Button variant="text" tone="red" label={t('End')} onPress={() => setIsEnding(true)} />
           )}
         </Stack>
         <Text selectable>{text}</Text>
-        <Text variant="caption" color="muted">{`Started by ${nameOf(caller)}`}</Text>
+        <Text variant="caption" color="muted">
+          {t('Started by {name}', { name: nameOf(caller) })}
+        </Text>
       </Stack>
       {isEnding && (
         <ConfirmSheet
-          title={`End with ${tally}?`}
-          message="The banners go, and nobody is called or chased any more. The board is kept."
-          confirmLabel="End roll-call"
+          title={t('End with {count} of {total} safe?', tally)}
+          message={t('The banners go, and nobody is called or chased any more. The board is kept.')}
+          confirmLabel={t('End roll-call')}
           onConfirm={() => endRollCall(id)}
           onClose={() => setIsEnding(false)}
         />
@@ -91,7 +94,11 @@ function Board({ rollCall, alerts }) {
         </Stack>
       }
       empty={
-        <Button variant="text" label="Nobody here. Show everyone" onPress={() => setChosen(null)} />
+        <Button
+          variant="text"
+          label={t('Nobody here. Show everyone')}
+          onPress={() => setChosen(null)}
+        />
       }
     />
   );
@@ -108,7 +115,7 @@ export default function RollCallScreen({ sendId }) {
 
   return (
     <Screen
-      title="Roll-call"
+      title={t('Roll-call')}
       subtitle={rollCall && `${rollCall.workplaceName} · ${formatMoment(rollCall.createdAt)}`}
     >
       {rollCall && alerts.isLoaded ? (

@@ -1,6 +1,7 @@
 import { mdiAlarmLightOutline } from '@mdi/js';
+import { countPeople } from '@muster/domain/directory/names';
 import { hasRole } from '@muster/domain/roles';
-import { plural } from '@muster/domain/text';
+import { t } from '@muster/domain/words';
 import Button from '../../components/common/Button';
 import BlankSlate from '../../components/common/BlankSlate';
 import { LayoutContext } from '../../components/common/layout';
@@ -28,15 +29,17 @@ export default function RollCallsScreen() {
       icon={mdiAlarmLightOutline}
       tone={endedAt ? 'slate' : 'red'}
       title={workplaceName}
-      subtitle={`${plural(recipientCount, 'person', 'people')} · ${formatMoment(createdAt)}`}
+      subtitle={`${countPeople(recipientCount)} · ${formatMoment(createdAt)}`}
       subtitleLines={2}
-      trailing={endedAt ? <StatusPill label="Ended" /> : <StatusPill label="Live" tone="red" />}
+      trailing={
+        endedAt ? <StatusPill label={t('Ended')} /> : <StatusPill label={t('Live')} tone="red" />
+      }
       onPress={() => router.open('RollCall', { sendId: id })}
     />
   );
 
   return (
-    <Screen title="Roll-calls">
+    <Screen title={t('Roll-calls')}>
       <LiveList
         inCard
         live={live}
@@ -46,7 +49,7 @@ export default function RollCallsScreen() {
               <Button
                 tone="red"
                 icon={mdiAlarmLightOutline}
-                label="Start a roll-call"
+                label={t('Start a roll-call')}
                 onPress={() => router.open('NewRollCall')}
               />
             </Stack>
@@ -57,8 +60,10 @@ export default function RollCallsScreen() {
           <BlankSlate
             icon={mdiAlarmLightOutline}
             tone="red"
-            title="No roll-calls yet"
-            message="In an emergency or a drill, ask everyone who is clocked in whether they are safe."
+            title={t('No roll-calls yet')}
+            message={t(
+              'In an emergency or a drill, ask everyone who is clocked in whether they are safe.',
+            )}
           />
         }
       />

@@ -1,5 +1,6 @@
 import { mdiChatOutline } from '@mdi/js';
 import { CHANNELS } from '@muster/domain/alerts/content';
+import { say, t } from '@muster/domain/words';
 import RecipientRow from '../../components/alerts/RecipientRow';
 import SendSummary from '../../components/alerts/SendSummary';
 import List from '../../components/common/List';
@@ -27,12 +28,12 @@ export default function SentAlertScreen({ sendId }) {
 
   return (
     <Screen
-      title="Urgent alert"
-      subtitle={send && `${CHANNELS[send.channel].label} · ${formatMoment(send.createdAt)}`}
+      title={t('Urgent alert')}
+      subtitle={send && `${say(CHANNELS[send.channel].label)} · ${formatMoment(send.createdAt)}`}
       actions={[
         send && {
           icon: mdiChatOutline,
-          label: 'Open chat',
+          label: t('Open chat'),
           onPress: () => router.open('Chat', { conversationId: send.conversationId }),
         },
       ]}

@@ -1,5 +1,6 @@
 import { mdiPhoneOffOutline } from '@mdi/js';
 import { channelsFor } from '@muster/domain/alerts/content';
+import { t } from '@muster/domain/words';
 import UrgentForm from '../../components/alerts/UrgentForm';
 import BlankSlate from '../../components/common/BlankSlate';
 import NotLoaded from '../../components/common/NotLoaded';
@@ -31,13 +32,13 @@ export default function UrgentSendScreen({ conversationId, messageId }) {
         <BlankSlate
           icon={mdiPhoneOffOutline}
           tone="slate"
-          title="This cannot go by call or SMS"
-          message="Choose a text or a voice message."
+          title={t('This cannot go by call or SMS')}
+          message={t('Choose a text or a voice message.')}
         />
       );
     }
     return <FormForUnread conversation={conversation.row} message={message.row} />;
   }
 
-  return <Screen title="Urgent Send">{renderContent()}</Screen>;
+  return <Screen title={t('Urgent Send')}>{renderContent()}</Screen>;
 }

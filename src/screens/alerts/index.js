@@ -1,6 +1,7 @@
 import { mdiAlarmLightOutline, mdiPhoneAlertOutline } from '@mdi/js';
 import { rollCallPlacesOf } from '@muster/domain/alerts/rollCall';
 import { hasRole } from '@muster/domain/roles';
+import { t } from '@muster/domain/words';
 import AlertBanner from '../../components/alerts/AlertBanner';
 import { isStored } from '../../services/outbox/pendingRows';
 import AlertsScreen from './AlertsScreen';
@@ -28,7 +29,7 @@ export default {
   tiles: [
     {
       id: 'alerts',
-      name: 'Urgent alerts',
+      name: t('Urgent alerts'),
       ...ALERT,
       route: ['Alerts'],
       group: 'urgent',
@@ -36,7 +37,7 @@ export default {
     },
     {
       id: 'rollCalls',
-      name: 'Roll-call',
+      name: t('Roll-call'),
       ...ROLL_CALL,
       route: ['RollCalls'],
       group: 'urgent',
@@ -47,15 +48,15 @@ export default {
   noticeKinds: {
     alerts: {
       ...ALERT,
-      title: 'Urgent alerts',
-      subtitle: 'Calls, SMS and the banner always reach you',
+      title: t('Urgent alerts'),
+      subtitle: t('Calls, SMS and the banner always reach you'),
     },
     rollCalls: ROLL_CALL,
   },
-  unsent: { alerts: () => ({ ...ROLL_CALL, title: 'Answer to a roll-call' }) },
+  unsent: { alerts: () => ({ ...ROLL_CALL, title: t('Answer to a roll-call') }) },
   messageOffers: {
     ...ALERT,
-    title: 'Send as urgent',
+    title: t('Send as urgent'),
     route: 'UrgentSend',
     chasesReaders: true,
     isFor: (me, message) =>

@@ -1,6 +1,7 @@
 import { mdiDeleteOutline } from '@mdi/js';
 import { nameOf } from '@muster/domain/directory/names';
 import { hasRole } from '@muster/domain/roles';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import Readership from '../../components/announcements/Readership';
 import Avatar from '../../components/common/Avatar';
@@ -31,12 +32,12 @@ export default function AnnouncementScreen({ announcementId }) {
   const actions = () => [
     mayManage && {
       icon: mdiDeleteOutline,
-      label: 'Delete announcement',
+      label: t('Delete announcement'),
       onPress: () => setIsDeleting(true),
     },
   ];
   return (
-    <RecordScreen title="Announcement" live={live} actions={actions}>
+    <RecordScreen title={t('Announcement')} live={live} actions={actions}>
       {(announcement) => (
         <>
           <RecordCard
@@ -50,9 +51,9 @@ export default function AnnouncementScreen({ announcementId }) {
           {mayManage && <Readership announcement={announcement} />}
           {isDeleting && (
             <ConfirmSheet
-              title="Delete this announcement?"
-              message="It is removed for everyone."
-              confirmLabel="Delete"
+              title={t('Delete this announcement?')}
+              message={t('It is removed for everyone.')}
+              confirmLabel={t('Delete')}
               onConfirm={() => removeAnnouncement(announcementId).then(router.back)}
               onClose={() => setIsDeleting(false)}
             />

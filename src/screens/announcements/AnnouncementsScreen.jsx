@@ -1,5 +1,6 @@
 import { mdiPlus } from '@mdi/js';
 import { hasRole } from '@muster/domain/roles';
+import { t } from '@muster/domain/words';
 import AnnouncementRow from '../../components/announcements/AnnouncementRow';
 import BlankSlate from '../../components/common/BlankSlate';
 import LiveList from '../../components/common/LiveList';
@@ -18,7 +19,7 @@ export default function AnnouncementsScreen() {
   const isUnread = useIsUnread(live.rows);
   const compose = isAdmin && {
     icon: mdiPlus,
-    label: 'New announcement',
+    label: t('New announcement'),
     onPress: () => router.open('NewAnnouncement'),
   };
 
@@ -26,7 +27,7 @@ export default function AnnouncementsScreen() {
     <AnnouncementRow announcement={announcement} isUnread={isUnread(announcement)} />
   );
   return (
-    <Screen title="Announcements" mainAction={compose}>
+    <Screen title={t('Announcements')} mainAction={compose}>
       <LiveList
         inCard
         live={live}
@@ -34,9 +35,9 @@ export default function AnnouncementsScreen() {
         empty={
           <BlankSlate
             {...APP_LOOK}
-            title="No announcements yet"
-            message="News for the whole company shows here."
-            action={compose && { ...compose, label: 'Write the first' }}
+            title={t('No announcements yet')}
+            message={t('News for the whole company shows here.')}
+            action={compose && { ...compose, label: t('Write the first') }}
           />
         }
       />

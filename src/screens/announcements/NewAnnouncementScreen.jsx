@@ -1,4 +1,5 @@
 import { announcementFormSchema } from '@muster/domain/announcements/schemas';
+import { t } from '@muster/domain/words';
 import Form from '../../components/common/form/Form';
 import TextField from '../../components/common/form/TextField';
 import Page from '../../components/common/Page';
@@ -19,15 +20,15 @@ export default function NewAnnouncementScreen() {
   });
 
   return (
-    <Screen title="New announcement">
+    <Screen title={t('New announcement')}>
       <Page>
-        <Form form={form} submitLabel="Publish">
-          <TextField form={form} name="title" label="Title" autoFocus />
+        <Form form={form} submitLabel={t('Publish')}>
+          <TextField form={form} name="title" label={t('Title')} autoFocus />
           <TextField
             form={form}
             name="body"
-            label="Text"
-            hint="Everyone in the company is notified."
+            label={t('Text')}
+            hint={t('Everyone in the company is notified.')}
             multiline
           />
         </Form>

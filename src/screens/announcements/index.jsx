@@ -1,3 +1,4 @@
+import { t } from '@muster/domain/words';
 import AnnouncementRow from '../../components/announcements/AnnouncementRow';
 import { APP_LOOK } from '../../components/announcements/appLooks';
 import { useAnnouncementNeeds } from '../../hooks/announcements/useAnnouncementNeeds';
@@ -15,21 +16,21 @@ export default {
   },
   tiles: {
     id: 'announcements',
-    name: 'Announcements',
+    name: t('Announcements'),
     ...APP_LOOK,
     route: ['Announcements'],
     order: 100,
   },
   useNeeds: useAnnouncementNeeds,
   todayList: {
-    title: 'Latest announcements',
+    title: t('Latest announcements'),
     collection: 'announcements',
     query: announcementsQuery,
-    whenEmpty: 'No announcements yet',
+    whenEmpty: t('No announcements yet'),
   },
   records: {
     announcements: {
-      label: 'Announcements',
+      label: t('Announcements'),
       render: (announcement) => <AnnouncementRow announcement={announcement} />,
       useSources: () => ({
         asked: [{}],
@@ -40,9 +41,9 @@ export default {
   unsent: {
     announcements: ({ fields }) => ({
       ...APP_LOOK,
-      title: 'Announcement',
+      title: t('Announcement'),
       texts: [fields.title, fields.body],
     }),
   },
-  noticeKinds: { announcements: { ...APP_LOOK, title: 'Announcements' } },
+  noticeKinds: { announcements: { ...APP_LOOK, title: t('Announcements') } },
 };

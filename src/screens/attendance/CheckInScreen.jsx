@@ -1,13 +1,15 @@
 import { mdiCalendarMonthOutline, mdiLogin, mdiLogout, mdiMapMarkerOffOutline } from '@mdi/js';
 import { isDoubleTap } from '@muster/domain/attendance/punches';
+import { clockAt, formatTime } from '@muster/domain/calendar';
 import { lacksLocation } from '@muster/domain/directory/workplaces';
 import { hasRole } from '@muster/domain/roles';
+import { say, t } from '@muster/domain/words';
 import { useState } from 'react';
 import AttendanceLinks from '../../components/attendance/AttendanceLinks';
 import DayDetails from '../../components/attendance/DayDetails';
+import { formatHours } from '../../components/attendance/dayLook';
 import MapView from '../../components/attendance/MapView';
 import PositionLine from '../../components/attendance/PositionLine';
-import { punchTitle } from '../../components/attendance/punchLook';
 import PunchNoteSheet from '../../components/attendance/PunchNoteSheet';
 import TrackSection from '../../components/attendance/TrackSection';
 import Banner from '../../components/common/Banner';
@@ -27,8 +29,8 @@ import { useMe } from '../../hooks/directory/usePeople';
 import { useRouter } from '../../hooks/useRouter';
 
 const BUTTONS = [
-  { kind: 'in', label: 'Clock In', icon: mdiLogin },
-  { kind: 'out', label: 'Clock Out', icon: mdiLogout },
+  { kind: 'in', label: t('Clock In'), icon: mdiLogin },
+  { kind: 'out', label: t('Clock Out'), icon: mdiLogout },
 ];
 
 export default function CheckInScreen() {
@@ -44,7 +46,7 @@ export default function CheckInScreen() {
   const fix = recording?.last?.at > clock.fix?.at ? { ...clock.fix, ...recording.last } : clock.fix;
   const isBlocked = clock.permission.isDenied || lacksLocation(workplace);
   const setLocation = {
-    label: 'Set it',
+    label: t('Set it'),
     onPress: () => router.open('Workplace', { workplaceId: workplace.id }),
   };
 
@@ -57,29 +59,33 @@ export default function CheckInScreen() {
 
   return (
     <Screen
-      title="Check-in"
-      subtitle={`${workplace.officeName}, ${workplace.workStart} to ${workplace.workEnd}`}
+      title={t('Check-in')}
+      subtitle={say([workplace.officeName, formatHours(workplace)])}
       actions={[
-        { icon: mdiCalendarMonthOutline, label: 'Calendar', onPress: () => router.open('Month') },
+        {
+          icon: mdiCalendarMonthOutline,
+          label: t('Calendar'),
+          onPress: () => router.open('Month'),
+        },
       ]}
     >
       <Page>
         <PermissionBanner
           permission={clock.permission}
-          message="Location is off for Muster, so you cannot clock in or out."
+          message={t('Location is off for Muster, so you cannot clock in or out.')}
         />
         {lacksLocation(workplace) && (
           <Banner
             tone="amber"
             icon={mdiMapMarkerOffOutline}
-            message="Check-in starts once an admin has set this workplace’s location."
+            message={t('Check-in starts once an admin has set this workplace’s location.')}
             action={isAdmin && setLocation}
           />
         )}
         <Columns
           second={
             <>
-              <DayDetails title="Today" day={account} unsent={unsent} mayCorrect />
+              <DayDetails title={t('Today')} day={account} unsent={unsent} mayCorrect />
               <TrackSection recording={recording} permission={clock.permission} />
               <AttendanceLinks />
             </>
@@ -93,7 +99,7 @@ export default function CheckInScreen() {
             <Banner
               tone="amber"
               message={clock.problem.message}
-              action={{ label: 'Retry', onPress: clock.problem.retry }}
+              action={{ label: t('Retry'), onPress: clock.problem.retry }}
             />
           )}
           <Stack row>
@@ -114,9 +120,12 @@ export default function CheckInScreen() {
       {clock.needsNote !== null && <PunchNoteSheet onSave={clock.finish} onClose={clock.cancel} />}
       {repeated !== null && (
         <ConfirmSheet
-          title={`Clock ${repeated.kind} again?`}
-          message={`${punchTitle(repeated, workplace)} already. Two in a row leave the day to check, and the time between them does not count until it is corrected.`}
-          confirmLabel={`Clock ${repeated.kind} again`}
+          title={repeated.kind === 'in' ? t('Clock in again?') : t('Clock out again?')}
+          message={t(
+            '{kind, select, in {Clocked in at {time} already.} other {Clocked out at {time} already.}} Two in a row leave the day to check, and the time between them does not count until it is corrected.',
+            { kind: repeated.kind, time: formatTime(clockAt(repeated.at, workplace.timeZone)) },
+          )}
+          confirmLabel={repeated.kind === 'in' ? t('Clock in again') : t('Clock out again')}
           tone="amber"
           onConfirm={() => clock.punch(repeated.kind)}
           onClose={() => setRepeated(null)}

@@ -1,5 +1,6 @@
 import { describeMonth } from '@muster/domain/attendance/days';
 import { dateAt, startOfMonth } from '@muster/domain/calendar';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import DayDetails from '../../components/attendance/DayDetails';
 import MonthCalendar from '../../components/attendance/MonthCalendar';
@@ -28,7 +29,7 @@ export default function MonthScreen({ memberId, month: firstShown, figure }) {
   const { days, totals } = describeMonth(month, facts);
 
   return (
-    <Screen title={member === me ? 'My month' : member.name} subtitle={workplace.officeName}>
+    <Screen title={member === me ? t('My month') : member.name} subtitle={workplace.officeName}>
       <Page>
         <MonthStepper month={month} onChange={setMonth} />
         {awaited ? (

@@ -1,6 +1,7 @@
 import { mdiChatOutline, mdiExportVariant } from '@mdi/js';
 import { formatDistance } from '@muster/domain/attendance/geo';
 import { trackDistance } from '@muster/domain/attendance/track';
+import { t } from '@muster/domain/words';
 import { useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import MapView from '../../components/attendance/MapView';
@@ -28,9 +29,9 @@ export default function RouteScreen({ sessionId }) {
   const live = useTrackPoints(sessionId);
   const drawing = useRef(null);
   const [isPicking, setIsPicking] = useState(false);
-  const [sendOut] = useAction(() => shareDrawing(drawing.current, 'Route'));
+  const [sendOut] = useAction(() => shareDrawing(drawing.current, t('Route')));
   const points = live.rows;
-  const caption = `Route, ${formatDistance(trackDistance(points))}`;
+  const caption = t('Route, {distance}', { distance: formatDistance(trackDistance(points)) });
 
   async function makeContent() {
     const mediaUrl = await preparePhoto(scope, {
@@ -41,9 +42,9 @@ export default function RouteScreen({ sessionId }) {
 
   if (points.length === 0) {
     return (
-      <Screen title="Route">
+      <Screen title={t('Route')}>
         {live.isLoaded ? (
-          <BlankSlate {...APP_LOOKS.routes} title="No position was recorded" />
+          <BlankSlate {...APP_LOOKS.routes} title={t('No position was recorded')} />
         ) : (
           <NotLoaded live={live} />
         )}
@@ -52,25 +53,32 @@ export default function RouteScreen({ sessionId }) {
   }
   return (
     <Screen
-      title="Route"
-      subtitle={`${formatMoment(points[0].at)} to ${formatClock(points.at(-1).at)}`}
+      title={t('Route')}
+      subtitle={t('{start} to {end}', {
+        start: formatMoment(points[0].at),
+        end: formatClock(points.at(-1).at),
+      })}
     >
       <Page>
         <Card>
           <MapView ref={drawing} points={points} caption={caption} height={380} />
         </Card>
-        <Button icon={mdiChatOutline} label="Post in a chat" onPress={() => setIsPicking(true)} />
+        <Button
+          icon={mdiChatOutline}
+          label={t('Post in a chat')}
+          onPress={() => setIsPicking(true)}
+        />
         <Button
           variant="outlined"
           icon={mdiExportVariant}
-          label="Share as a picture"
+          label={t('Share as a picture')}
           onPress={sendOut}
         />
       </Page>
       {isPicking && (
-        <Sheet tall title="Post the route in" onClose={() => setIsPicking(false)}>
+        <Sheet tall title={t('Post the route in')} onClose={() => setIsPicking(false)}>
           <PostInChats
-            success="Route posted"
+            success={t('Route posted')}
             makeContent={makeContent}
             onDone={() => setIsPicking(false)}
           />

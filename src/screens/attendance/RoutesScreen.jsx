@@ -1,5 +1,6 @@
 import { formatDistance } from '@muster/domain/attendance/geo';
 import { LIMITS } from '@muster/domain/limits';
+import { t } from '@muster/domain/words';
 import BlankSlate from '../../components/common/BlankSlate';
 import ListRow from '../../components/common/ListRow';
 import LiveList from '../../components/common/LiveList';
@@ -18,13 +19,19 @@ export default function RoutesScreen() {
     <ListRow
       {...APP_LOOKS.routes}
       title={formatDistance(distanceM)}
-      subtitle={`${formatMoment(startedAt)} to ${formatClock(endedAt)}`}
+      subtitle={t('{start} to {end}', {
+        start: formatMoment(startedAt),
+        end: formatClock(endedAt),
+      })}
       onPress={() => router.open('Route', { sessionId: id })}
     />
   );
 
   return (
-    <Screen title="Past routes" subtitle={`Only you see them. Kept for ${LIMITS.trackDays} days`}>
+    <Screen
+      title={t('Past routes')}
+      subtitle={t('Only you see them. Kept for {most} days', { most: LIMITS.trackDays })}
+    >
       <LiveList
         inCard
         live={useLive(routesQuery)}
@@ -32,8 +39,8 @@ export default function RoutesScreen() {
         empty={
           <BlankSlate
             {...APP_LOOKS.routes}
-            title="No routes yet"
-            message="Turn on Track in Check-in to record one."
+            title={t('No routes yet')}
+            message={t('Turn on Track in Check-in to record one.')}
           />
         }
       />

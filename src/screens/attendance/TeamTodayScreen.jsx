@@ -1,5 +1,6 @@
 import { mdiAccountGroupOutline } from '@mdi/js';
 import { hasRole } from '@muster/domain/roles';
+import { t } from '@muster/domain/words';
 import { useMemo, useState } from 'react';
 import TeamFigures from '../../components/attendance/TeamFigures';
 import TeamMemberRow, { teamColumns } from '../../components/attendance/TeamMemberRow';
@@ -15,8 +16,8 @@ import { useSubordinates } from '../../hooks/directory/useSubordinates';
 import { useIsRoomy } from '../../hooks/useIsWide';
 
 const SCOPES = [
-  { value: false, label: 'My team' },
-  { value: true, label: 'Everyone' },
+  { value: false, label: t('My team') },
+  { value: true, label: t('Everyone') },
 ];
 
 const renderMember = (account) => <TeamMemberRow account={account} />;
@@ -49,16 +50,16 @@ export default function TeamTodayScreen({ standing = null }) {
   const list = {
     live,
     rows,
-    empty: <BlankSlate icon={mdiAccountGroupOutline} title="Nobody here" />,
+    empty: <BlankSlate icon={mdiAccountGroupOutline} title={t('Nobody here')} />,
   };
   return (
-    <Screen title="Team today">
+    <Screen title={t('Team today')}>
       {isRoomy ? (
         <Table
           {...list}
           columns={columns}
           overview={figures}
-          filterLabel="Name, title or workplace"
+          filterLabel={t('Name, title or workplace')}
         >
           {scopes}
         </Table>

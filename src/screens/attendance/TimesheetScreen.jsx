@@ -1,4 +1,5 @@
 import { instantOf, startOfMonth } from '@muster/domain/calendar';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { View } from 'react-native';
 import MonthFigures from '../../components/attendance/MonthFigures';
@@ -50,7 +51,7 @@ export default function TimesheetScreen() {
     <ExportButtons key="export" action="attendance.exportTimesheet" input={{ month }} />,
   ];
   return (
-    <Screen title="Timesheet">
+    <Screen title={t('Timesheet')}>
       {isRoomy ? (
         <TimesheetTable live={live} month={month}>
           {tools}

@@ -4,6 +4,7 @@ import { MAIN_WORKPLACE, workplaceNamed } from '@muster/domain/directory/workpla
 import { newCompany } from '@muster/domain/directory/records';
 import { editInput } from '@muster/domain/edits';
 import { dateField } from '@muster/domain/fields';
+import { t } from '@muster/domain/words';
 import { useWatch } from 'react-hook-form';
 import { WEEKDAYS } from '../../components/attendance/dayLook';
 import HolidaysField, { withHoliday } from '../../components/attendance/HolidaysField';
@@ -29,12 +30,12 @@ import { deleteWorkplace, saveWorkplace } from '../../services/attendance/attend
 import { newClientId } from '../../services/outbox/items';
 
 const PLACES = [
-  { value: true, label: 'At a location' },
-  { value: false, label: 'Anywhere' },
+  { value: true, label: t('At a location') },
+  { value: false, label: t('Anywhere') },
 ];
 const REPORTING = [
-  { value: true, label: 'Expected' },
-  { value: false, label: 'Optional' },
+  { value: true, label: t('Expected') },
+  { value: false, label: t('Optional') },
 ];
 const DAYS = WEEKDAYS.map((label, index) => ({ value: index + 1, label }));
 
@@ -85,48 +86,54 @@ export default function WorkplaceScreen({ workplaceId }) {
 
   return (
     <Screen
-      title={workplaceId ? 'Workplace' : 'New workplace'}
-      subtitle={isMain && 'For everyone who has no other'}
+      title={workplaceId ? t('Workplace') : t('New workplace')}
+      subtitle={isMain && t('For everyone who has no other')}
     >
       <Page>
-        <Form form={form} submitLabel="Save workplace">
-          <TextField form={form} name="officeName" label="Name" />
-          <ChoiceField form={form} name="hasCircle" label="People clock in" options={PLACES} />
+        <Form form={form} submitLabel={t('Save workplace')}>
+          <TextField form={form} name="officeName" label={t('thing|Name')} />
+          <ChoiceField form={form} name="hasCircle" label={t('People clock in')} options={PLACES} />
           {hasCircle && <LocationFields form={form} />}
           <FieldPair>
-            <DateField form={form} name="workStart" label="Start" mode="time" />
+            <DateField form={form} name="workStart" label={t('noun|Start')} mode="time" />
             <DateField
               form={form}
               name="workEnd"
-              label="End"
+              label={t('noun|End')}
               mode="time"
-              hint="An earlier time means the next day."
+              hint={t('An earlier time means the next day.')}
             />
           </FieldPair>
-          <SelectField form={form} name="timeZone" label="Time zone" options={zones} />
-          <ChoiceField form={form} name="workdays" label="Working days" options={DAYS} />
+          <SelectField form={form} name="timeZone" label={t('Time zone')} options={zones} />
+          <ChoiceField form={form} name="workdays" label={t('Working days')} options={DAYS} />
           <HolidaysField form={form} />
           <ChoiceField
             form={form}
             name="expectsReports"
-            label="A daily report is"
+            label={t('A daily report is')}
             options={REPORTING}
           />
           {!isMain && (
-            <PeopleField form={form} name="memberIds" label="Who works here" people={members} />
+            <PeopleField
+              form={form}
+              name="memberIds"
+              label={t('Who works here')}
+              people={members}
+            />
           )}
           <Text variant="small" color="muted">
-            Changes count from now on. Past days keep the hours, working days and holidays that they
-            had.
+            {t(
+              'Changes count from now on. Past days keep the hours, working days and holidays that they had.',
+            )}
           </Text>
         </Form>
         {Boolean(workplaceId) && !isMain && (
           <Card>
             <ConfirmRow
               icon={mdiDeleteOutline}
-              title="Delete workplace"
-              question="Delete this workplace?"
-              message="Its people move to the main workplace. Their records stay."
+              title={t('Delete workplace')}
+              question={t('Delete this workplace?')}
+              message={t('Its people move to the main workplace. Their records stay.')}
               onConfirm={() => deleteWorkplace(workplaceId).then(router.back)}
             />
           </Card>

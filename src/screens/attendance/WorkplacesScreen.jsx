@@ -1,6 +1,8 @@
 import { mdiPlus } from '@mdi/js';
 import { lacksLocation, workplaceOf, workplacesOf } from '@muster/domain/directory/workplaces';
 import { countPeople } from '@muster/domain/directory/names';
+import { say, t } from '@muster/domain/words';
+import { formatHours } from '../../components/attendance/dayLook';
 import List from '../../components/common/List';
 import ListRow from '../../components/common/ListRow';
 import Screen from '../../components/common/Screen';
@@ -18,19 +20,22 @@ export default function WorkplacesScreen() {
     <ListRow
       {...APP_LOOKS.checkIn}
       title={workplace.officeName}
-      subtitle={`${workplace.workStart} to ${workplace.workEnd}, ${countPeople(placeIds.filter((id) => id === workplace.id).length)}`}
+      subtitle={say([
+        formatHours(workplace),
+        countPeople(placeIds.filter((id) => id === workplace.id).length),
+      ])}
       trailing={
-        lacksLocation(workplace) ? <StatusPill label="No location" tone="amber" /> : undefined
+        lacksLocation(workplace) ? <StatusPill label={t('No location')} tone="amber" /> : undefined
       }
       onPress={() => router.open('Workplace', { workplaceId: workplace.id })}
     />
   );
   return (
     <Screen
-      title="Workplaces"
+      title={t('Workplaces')}
       mainAction={{
         icon: mdiPlus,
-        label: 'New workplace',
+        label: t('New workplace'),
         onPress: () => router.open('Workplace'),
       }}
     >

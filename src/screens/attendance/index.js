@@ -1,5 +1,6 @@
 import { mdiTableClock } from '@mdi/js';
 import { hasRole } from '@muster/domain/roles';
+import { t } from '@muster/domain/words';
 import { APP_LOOKS } from '../../components/attendance/appLooks';
 import {
   describeAvailability,
@@ -33,7 +34,7 @@ export default {
   tiles: [
     {
       id: 'checkIn',
-      name: 'Check-in',
+      name: t('Check-in'),
       ...APP_LOOKS.checkIn,
       route: ['CheckIn'],
       group: 'time',
@@ -41,7 +42,7 @@ export default {
     },
     {
       id: 'timesheet',
-      name: 'Timesheet',
+      name: t('Timesheet'),
       icon: mdiTableClock,
       tone: 'green',
       route: ['Timesheet'],
@@ -56,7 +57,7 @@ export default {
   unsent: {
     attendance: ({ fields }) => ({
       ...APP_LOOKS.checkIn,
-      title: fields.kind === 'in' ? 'Clock-in' : 'Clock-out',
+      title: fields.kind === 'in' ? t('Clock-in') : t('Clock-out'),
       texts: [fields.note],
     }),
   },

@@ -1,3 +1,4 @@
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import CreateOrJoinForm from '../../components/auth/CreateOrJoinForm';
@@ -23,12 +24,12 @@ export default function CreateOrJoinScreen() {
 
   const footer = (
     <Stack row>
-      <Button grow variant="text" label="Sign out" onPress={leave} />
+      <Button grow variant="text" label={t('Sign out')} onPress={leave} />
       <Button
         grow
         variant="text"
         tone="slate"
-        label="Delete account"
+        label={t('Delete account')}
         onPress={() => setIsDeleting(true)}
       />
       {isDeleting && <DeleteAccountSheet onClose={() => setIsDeleting(false)} />}
@@ -47,20 +48,20 @@ export default function CreateOrJoinScreen() {
   }
   return (
     <WelcomeFrame
-      title="Welcome"
-      subtitle="Join your colleagues, or start a company"
+      title={t('Welcome')}
+      subtitle={t('Join your colleagues, or start a company')}
       footer={footer}
     >
       <Banner
         tone="amber"
-        message={failure && 'We could not check whether you have an invitation.'}
-        action={{ label: 'Try again', onPress: retry }}
+        message={failure && t('We could not check whether you have an invitation.')}
+        action={{ label: t('Try again'), onPress: retry }}
       />
       {offers || failure ? (
         <CreateOrJoinForm />
       ) : (
         <Text color="muted" centered>
-          Looking for invitations…
+          {t('Looking for invitations…')}
         </Text>
       )}
     </WelcomeFrame>

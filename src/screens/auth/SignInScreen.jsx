@@ -1,4 +1,5 @@
 import { SIGN_IN_CODE } from '@muster/domain/auth/signInCode';
+import { t } from '@muster/domain/words';
 import { useEffect, useState } from 'react';
 import CodeForm from '../../components/auth/CodeForm';
 import ContactForm from '../../components/auth/ContactForm';
@@ -19,29 +20,35 @@ export default function SignInScreen({ notice }) {
   if (isSent) {
     return (
       <WelcomeFrame
-        title="Enter your code"
-        subtitle={`We sent it to ${contact}`}
+        title={t('Enter your code')}
+        subtitle={t('We sent it to {contact}', { contact })}
         footer={
           <Button
             variant="text"
-            label="Use another email or phone"
+            label={t('Use another email or phone')}
             onPress={() => setStep({ contact, isSent: false })}
           />
         }
       >
-        <CodeForm contact={contact} submitLabel="Sign in" onSubmit={signInWithCode} />
+        <CodeForm contact={contact} submitLabel={t('Sign in')} onSubmit={signInWithCode} />
       </WelcomeFrame>
     );
   }
   return (
-    <WelcomeFrame title="Muster" subtitle="Everyone at work, in one place" footer={<PrivacyLink />}>
+    <WelcomeFrame
+      title="Muster"
+      subtitle={t('Everyone at work, in one place')}
+      footer={<PrivacyLink />}
+    >
       <Banner tone="amber" message={notice} />
       <ContactForm
         contact={contact}
         onSent={(sentTo) => setStep({ contact: sentTo, isSent: true })}
       />
       <Text variant="caption" color="muted" centered>
-        We’ll send you a {SIGN_IN_CODE.digits}-digit code. No password needed.
+        {t('We’ll send you a {digits}-digit code. No password needed.', {
+          digits: SIGN_IN_CODE.digits,
+        })}
       </Text>
     </WelcomeFrame>
   );

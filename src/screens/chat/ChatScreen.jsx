@@ -1,3 +1,4 @@
+import { t } from '@muster/domain/words';
 import ChatRoom from '../../components/chat/ChatRoom';
 import NotLoaded from '../../components/common/NotLoaded';
 import Screen from '../../components/common/Screen';
@@ -11,7 +12,7 @@ export default function ChatScreen({ conversationId, messageId }) {
 
   if (live.row && !isSeeking) return <ChatRoom conversation={live.row} sought={sought} />;
   return (
-    <Screen title="Chat">
+    <Screen title={t('Chat')}>
       <NotLoaded live={isSeeking ? { status: 'loading' } : live} />
     </Screen>
   );

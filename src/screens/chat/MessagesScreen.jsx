@@ -1,4 +1,5 @@
 import { mdiMagnify, mdiPlus } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import ConversationList from '../../components/chat/ConversationList';
 import ConversationMenu from '../../components/chat/ConversationMenu';
@@ -16,19 +17,19 @@ export default function MessagesScreen() {
 
   const { whenEmpty } = FILTERS.find(({ value }) => value === filter);
   const emptiness = whenEmpty
-    ? { title: whenEmpty, action: { label: 'Show all chats', onPress: () => show('all') } }
+    ? { title: whenEmpty, action: { label: t('Show all chats'), onPress: () => show('all') } }
     : {
-        title: 'Say hello',
-        message: 'No conversations yet — start one from the Directory.',
-        action: { label: 'Open the Directory', onPress: () => router.openTab('Directory') },
+        title: t('Say hello'),
+        message: t('No conversations yet — start one from the Directory.'),
+        action: { label: t('Open the Directory'), onPress: () => router.openTab('Directory') },
       };
 
   return (
     <Screen
-      title="Messages"
+      title={t('Messages')}
       background="card"
-      actions={[!isWide && { icon: mdiMagnify, label: 'Search', onPress: search }]}
-      mainAction={{ icon: mdiPlus, label: 'New chat', onPress: () => router.open('NewChat') }}
+      actions={[!isWide && { icon: mdiMagnify, label: t('Search'), onPress: search }]}
+      mainAction={{ icon: mdiPlus, label: t('New chat'), onPress: () => router.open('NewChat') }}
     >
       <InboxFilters filter={filter} onChange={show} onSearch={isWide && search} />
       <ConversationList filter={filter} emptiness={emptiness} onMenu={setMenuFor} />

@@ -1,5 +1,6 @@
 import { mdiAccountGroupOutline, mdiAccountMultiplePlusOutline, mdiKeyOutline } from '@mdi/js';
 import { directConversationId } from '@muster/domain/directory/records';
+import { t } from '@muster/domain/words';
 import ListRow from '../../components/common/ListRow';
 import PeopleList from '../../components/common/PeopleList';
 import Screen from '../../components/common/Screen';
@@ -7,9 +8,9 @@ import { useColleagues, useMe } from '../../hooks/directory/usePeople';
 import { useRouter } from '../../hooks/useRouter';
 
 const STARTS = [
-  { route: 'NewGroup', icon: mdiAccountMultiplePlusOutline, title: 'New group' },
-  { route: 'NewTeam', icon: mdiAccountGroupOutline, tone: 'indigo', title: 'New team' },
-  { route: 'JoinTeam', icon: mdiKeyOutline, tone: 'amber', title: 'Join a team' },
+  { route: 'NewGroup', icon: mdiAccountMultiplePlusOutline, title: t('New group') },
+  { route: 'NewTeam', icon: mdiAccountGroupOutline, tone: 'indigo', title: t('New team') },
+  { route: 'JoinTeam', icon: mdiKeyOutline, tone: 'amber', title: t('Join a team') },
 ];
 
 export default function NewChatScreen() {
@@ -18,7 +19,7 @@ export default function NewChatScreen() {
   const colleagues = useColleagues();
 
   return (
-    <Screen title="New chat" background="card">
+    <Screen title={t('New chat')} background="card">
       <PeopleList
         people={colleagues}
         header={
@@ -28,7 +29,7 @@ export default function NewChatScreen() {
             ))}
           </>
         }
-        emptyMessage="Colleagues show here once they have joined."
+        emptyMessage={t('Colleagues show here once they have joined.')}
         onPick={(id) =>
           router.switchTo('Chat', { conversationId: directConversationId(me.id, id) })
         }

@@ -1,4 +1,5 @@
 import { createGroupSchema } from '@muster/domain/chat/schemas';
+import { t } from '@muster/domain/words';
 import Form from '../../components/common/form/Form';
 import PeopleField from '../../components/common/form/PeopleField';
 import TextField from '../../components/common/form/TextField';
@@ -22,11 +23,11 @@ export default function NewGroupScreen() {
   });
 
   return (
-    <Screen title="New group">
+    <Screen title={t('New group')}>
       <Page>
-        <Form form={form} submitLabel="Create group">
-          <TextField form={form} name="name" label="Group name" autoFocus />
-          <PeopleField form={form} name="memberIds" label="Members" people={colleagues} />
+        <Form form={form} submitLabel={t('Create group')}>
+          <TextField form={form} name="name" label={t('Group name')} autoFocus />
+          <PeopleField form={form} name="memberIds" label={t('Members')} people={colleagues} />
         </Form>
       </Page>
     </Screen>

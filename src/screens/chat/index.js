@@ -1,4 +1,5 @@
 import { mdiAt, mdiChatOutline } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import PostInChats from '../../components/chat/PostInChats';
 import UnsentMessage from '../../components/chat/UnsentMessage';
 import { useMessageArrivals } from '../../hooks/chat/useMessageArrivals';
@@ -11,8 +12,13 @@ export default {
   order: 1,
   screens: { Chat: ChatScreen, NewChat: NewChatScreen, NewGroup: NewGroupScreen },
   noticeKinds: {
-    messages: { title: 'Messages', icon: mdiChatOutline, tone: 'brand' },
-    mentions: { title: 'Mentions', subtitle: 'Also in muted chats', icon: mdiAt, tone: 'brand' },
+    messages: { title: t('Messages'), icon: mdiChatOutline, tone: 'brand' },
+    mentions: {
+      title: t('Mentions'),
+      subtitle: t('Also in muted chats'),
+      icon: mdiAt,
+      tone: 'brand',
+    },
   },
   unsent: { messages: () => ({ Row: UnsentMessage }) },
   unread: {

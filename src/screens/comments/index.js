@@ -1,7 +1,12 @@
 import { mdiCommentOutline } from '@mdi/js';
+import { t } from '@muster/domain/words';
 
 export default {
   unsent: {
-    comments: ({ fields }) => ({ icon: mdiCommentOutline, title: 'Comment', texts: [fields.text] }),
+    comments: ({ fields }) => ({
+      icon: mdiCommentOutline,
+      title: t('Comment'),
+      texts: [fields.text],
+    }),
   },
 };

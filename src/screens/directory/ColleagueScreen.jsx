@@ -2,6 +2,7 @@ import { mdiAccountOffOutline, mdiChatOutline, mdiPencilOutline, mdiPhoneOutline
 import { formatPhone } from '@muster/domain/directory/contact';
 import { countPeople } from '@muster/domain/directory/names';
 import { hasRole } from '@muster/domain/roles';
+import { t } from '@muster/domain/words';
 import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
 import BlankSlate from '../../components/common/BlankSlate';
@@ -32,12 +33,12 @@ function Details({ member, reportCount }) {
       <ProfileCard member={member} place={department?.name ?? company.name}>
         {member.id !== me.id && (
           <Stack row>
-            <Button grow icon={mdiChatOutline} label="Chat" onPress={chat} />
+            <Button grow icon={mdiChatOutline} label={t('Chat')} onPress={chat} />
             <Button
               grow
               variant="outlined"
               icon={mdiPhoneOutline}
-              label="Call"
+              label={t('Call')}
               disabled={!phone}
               onPress={call}
             />
@@ -47,14 +48,14 @@ function Details({ member, reportCount }) {
       <Card padded>
         <Facts
           facts={{
-            Phone: phone ? formatPhone(phone) : 'No phone number',
-            Email: email,
-            Department: department?.path,
+            [t('Phone')]: phone ? formatPhone(phone) : t('No phone number'),
+            [t('Email')]: email,
+            [t('Department')]: department?.path,
           }}
         />
       </Card>
       {Boolean(managerId) && (
-        <Section title="Reports to">
+        <Section title={t('Reports to')}>
           <Card>
             <ProfileRow memberId={managerId} />
           </Card>
@@ -62,7 +63,7 @@ function Details({ member, reportCount }) {
       )}
       {reportCount > 0 && (
         <Section
-          title="Direct reports"
+          title={t('Direct reports')}
           trailing={<StatusPill label={countPeople(reportCount)} />}
         />
       )}
@@ -78,13 +79,13 @@ export default function ColleagueScreen({ memberId }) {
 
   if (!member?.active) {
     return (
-      <Screen title="Profile">
+      <Screen title={t('Profile')}>
         {member ? (
           <BlankSlate
             icon={mdiAccountOffOutline}
             tone="slate"
-            title="Former member"
-            message="This person is no longer in the company."
+            title={t('Former member')}
+            message={t('This person is no longer in the company.')}
           />
         ) : (
           <Unavailable />
@@ -95,11 +96,11 @@ export default function ColleagueScreen({ memberId }) {
   const details = <Details member={member} reportCount={reports.length} />;
   const edit = {
     icon: mdiPencilOutline,
-    label: 'Edit member',
+    label: t('Edit member'),
     onPress: () => router.open('EditMember', { memberId }),
   };
   return (
-    <Screen title="Profile" actions={[hasRole(me, 'admin') && edit]}>
+    <Screen title={t('Profile')} actions={[hasRole(me, 'admin') && edit]}>
       {reports.length > 0 ? (
         <List
           inCard

@@ -7,6 +7,7 @@ import {
 import { unfoldDirectory } from '@muster/domain/directory/departments';
 import { countPeople } from '@muster/domain/directory/names';
 import { hasRole } from '@muster/domain/roles';
+import { t } from '@muster/domain/words';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import BlankSlate from '../../components/common/BlankSlate';
@@ -71,15 +72,15 @@ export default function DirectoryScreen() {
 
   const add = {
     icon: mdiAccountPlusOutline,
-    label: 'Add a member',
+    label: t('Add a member'),
     onPress: () => router.open('NewMember'),
   };
   return (
-    <Screen title="Directory" actions={[isAdmin && add]}>
+    <Screen title={t('Directory')} actions={[isAdmin && add]}>
       <View style={styles.search}>
         <SearchField
-          label="Search people"
-          placeholder="Name, title or phone"
+          label={t('Search people')}
+          placeholder={t('Name, title or phone')}
           value={text}
           onChangeText={setText}
         />
@@ -95,7 +96,7 @@ export default function DirectoryScreen() {
           renderRow={renderRow}
           header={
             <Section
-              title={isSearching ? 'Results' : company.name}
+              title={isSearching ? t('Results') : company.name}
               trailing={<StatusPill label={countPeople(matches.length)} />}
             />
           }
@@ -104,8 +105,8 @@ export default function DirectoryScreen() {
             <BlankSlate
               icon={mdiAccountSearchOutline}
               tone="amber"
-              title="Nobody found"
-              message="Try another name, title or number."
+              title={t('Nobody found')}
+              message={t('Try another name, title or number.')}
             />
           }
         />

@@ -1,4 +1,5 @@
 import { mdiKeyOutline, mdiLinkOff } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import Card from '../../components/common/Card';
 import ConfirmRow from '../../components/common/ConfirmRow';
@@ -27,15 +28,17 @@ function LinkedAccount({ account }) {
           <ListRow
             icon={mdiKeyOutline}
             tone="slate"
-            title="Change login"
+            title={t('Change login')}
             onPress={() => setIsChanging(true)}
           />
         )}
         <ConfirmRow
           icon={mdiLinkOff}
-          title="Unlink"
-          question="Unlink this mailbox?"
-          message="Muster deletes the password and its list of your mail. The mail itself stays in your mailbox."
+          title={t('Unlink')}
+          question={t('Unlink this mailbox?')}
+          message={t(
+            'Muster deletes the password and its list of your mail. The mail itself stays in your mailbox.',
+          )}
           onConfirm={unlinkMailbox}
         />
       </Card>
@@ -46,7 +49,7 @@ function LinkedAccount({ account }) {
 export default function LinkedMailboxScreen() {
   const account = useLive(mailAccountQuery);
   return (
-    <Screen title="Linked mailbox">
+    <Screen title={t('Linked mailbox')}>
       {account.isLoaded ? (
         <Page>{account.row ? <LinkedAccount account={account.row} /> : <LinkForm />}</Page>
       ) : (

@@ -1,5 +1,6 @@
 import { mdiCogOutline, mdiRefresh } from '@mdi/js';
 import { RECENT_DAYS } from '@muster/domain/mail/items';
+import { t } from '@muster/domain/words';
 import { useEffect } from 'react';
 import BlankSlate from '../../components/common/BlankSlate';
 import LiveList from '../../components/common/LiveList';
@@ -33,15 +34,15 @@ function Mailbox({ account }) {
 
   const wayOut =
     account.syncState === 'auth_error'
-      ? { label: 'Fix login', onPress: openSettings }
-      : { label: 'Try again', onPress: sync, isBusy: isSyncing };
+      ? { label: t('Fix login'), onPress: openSettings }
+      : { label: t('Try again'), onPress: sync, isBusy: isSyncing };
   return (
     <Screen
-      title="Mail"
+      title={t('Mail')}
       subtitle={account.address}
       actions={[
-        { icon: mdiRefresh, label: 'Sync now', disabled: isSyncing, onPress: sync },
-        { icon: mdiCogOutline, label: 'Mailbox settings', onPress: openSettings },
+        { icon: mdiRefresh, label: t('Sync now'), disabled: isSyncing, onPress: sync },
+        { icon: mdiCogOutline, label: t('Mailbox settings'), onPress: openSettings },
       ]}
     >
       <LiveList
@@ -54,8 +55,10 @@ function Mailbox({ account }) {
         empty={
           <BlankSlate
             {...APP_LOOK}
-            title="No recent mail"
-            message={`Your inbox has nothing from the last ${RECENT_DAYS} days.`}
+            title={t('No recent mail')}
+            message={t('Your inbox has nothing from the last {count} days.', {
+              count: RECENT_DAYS,
+            })}
           />
         }
       />
@@ -68,7 +71,7 @@ export default function MailScreen() {
   if (account.row) return <Mailbox account={account.row} />;
 
   return (
-    <Screen title="Mail">
+    <Screen title={t('Mail')}>
       {account.isLoaded ? (
         <Page>
           <LinkForm />

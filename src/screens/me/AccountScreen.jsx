@@ -1,5 +1,6 @@
 import { mdiDeleteOutline, mdiExitRun } from '@mdi/js';
 import { closesWithout } from '@muster/domain/directory/records';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import DeleteAccountSheet from '../../components/auth/DeleteAccountSheet';
@@ -16,33 +17,41 @@ import { accountQuery } from '../../redux/auth/queries';
 import { selectIdentity } from '../../redux/session';
 import { leaveCompany } from '../../services/auth/membership';
 
-const LEAVING =
-  'You lose your chats and records there at once, with anything still unsent. Your messages stay, as from a former member.';
+const LEAVING = t(
+  'You lose your chats and records there at once, with anything still unsent. Your messages stay, as from a former member.',
+);
 
 export default function AccountScreen() {
   const company = useCompany();
   const account = useLive(accountQuery, { uid: useSelector(selectIdentity)?.uid });
   const isClosing = closesWithout(useMe(), useActiveMembers());
-  const closing = `You are the only one who has signed in, so this closes ${company.name} for good. Nobody can join it or open its records again.`;
+  const closing = t(
+    'You are the only one who has signed in, so this closes {name} for good. Nobody can join it or open its records again.',
+    { name: company.name },
+  );
   const [isDeleting, setIsDeleting] = useState(false);
 
   return (
-    <Screen title="Account and sign-in">
+    <Screen title={t('Account and sign-in')}>
       {account.row ? (
         <Page>
           <SignInContacts account={account.row} />
           <Card>
             <ConfirmRow
               icon={mdiExitRun}
-              title="Leave company"
-              question={`${isClosing ? 'Leave and close' : 'Leave'} ${company.name}?`}
+              title={t('Leave company')}
+              question={
+                isClosing
+                  ? t('Leave and close {name}?', { name: company.name })
+                  : t('Leave {name}?', { name: company.name })
+              }
               message={isClosing ? closing : LEAVING}
               onConfirm={leaveCompany}
             />
             <ListRow
               icon={mdiDeleteOutline}
               tone="red"
-              title="Delete account"
+              title={t('Delete account')}
               trailing={null}
               onPress={() => setIsDeleting(true)}
             />

@@ -1,5 +1,6 @@
 import { profileSchema } from '@muster/domain/directory/schemas';
 import { editInput } from '@muster/domain/edits';
+import { t } from '@muster/domain/words';
 import { useSelector } from 'react-redux';
 import Card from '../../components/common/Card';
 import Facts from '../../components/common/Facts';
@@ -29,33 +30,33 @@ export default function EditProfileScreen() {
     draftKey: 'profile',
     async onSubmit(fields) {
       await saveProfile({ ...scope, ...editInput(me, fields) });
-      tellDone('Profile saved.');
+      tellDone(t('Profile saved.'));
       router.back();
     },
   });
 
   return (
-    <Screen title="Edit profile">
+    <Screen title={t('Edit profile')}>
       <Page>
-        <Form form={form} submitLabel="Save">
+        <Form form={form} submitLabel={t('Save')}>
           <AvatarPicker />
           <TextField
             form={form}
             name="name"
-            label="Your name"
+            label={t('Your name')}
             autoComplete="name"
             autoCapitalize="words"
             onSubmitEditing={form.submit}
           />
         </Form>
-        <Section title="Set by your admins">
+        <Section title={t('Set by your admins')}>
           <Card padded>
             <Facts
               facts={{
-                'Job title': me.title || 'None',
-                'Staff number': me.staffNumber,
-                Department: department?.path ?? 'None',
-                Manager: manager?.name ?? 'None',
+                [t('Job title')]: me.title || t('None'),
+                [t('Staff number')]: me.staffNumber,
+                [t('Department')]: department?.path ?? t('None'),
+                [t('Manager')]: manager?.name ?? t('None'),
               }}
             />
           </Card>

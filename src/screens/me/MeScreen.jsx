@@ -7,8 +7,10 @@ import {
   mdiShieldAccountOutline,
 } from '@mdi/js';
 import { hasRole } from '@muster/domain/roles';
+import { t } from '@muster/domain/words';
 import PrivacyLink from '../../components/auth/PrivacyLink';
 import Card from '../../components/common/Card';
+import LanguagePicker from '../../components/common/LanguagePicker';
 import Page from '../../components/common/Page';
 import RouteRow from '../../components/common/RouteRow';
 import Screen from '../../components/common/Screen';
@@ -24,7 +26,7 @@ export default function MeScreen() {
   const isWide = useIsWide();
 
   return (
-    <Screen title="Me">
+    <Screen title={t('Me')}>
       <Page>
         <ProfileCard member={me} place={company.name} />
         {hasRole(me, 'admin') && !isWide && (
@@ -33,8 +35,8 @@ export default function MeScreen() {
               route="Console"
               icon={mdiShieldAccountOutline}
               tone="blue"
-              title="Admin console"
-              subtitle="People, departments and settings"
+              title={t('Admin console')}
+              subtitle={t('People, departments and settings')}
             />
           </Card>
         )}
@@ -43,27 +45,28 @@ export default function MeScreen() {
             route="EditProfile"
             icon={mdiAccountEditOutline}
             tone="violet"
-            title="Edit profile"
+            title={t('Edit profile')}
           />
           <RouteRow
             route="NotificationSettings"
             icon={mdiBellOutline}
             tone="amber"
-            title="Notifications"
+            title={t('Notifications')}
           />
           <RouteRow
             route="LinkedMailbox"
             icon={mdiEmailOutline}
             tone="rose"
-            title="Linked mailbox"
+            title={t('Linked mailbox')}
           />
           <RouteRow
             route="TeamInvites"
             icon={mdiAccountGroupOutline}
             tone="indigo"
-            title="Team invites"
+            title={t('Team invites')}
           />
-          <RouteRow route="Account" icon={mdiKeyOutline} title="Account and sign-in" />
+          <RouteRow route="Account" icon={mdiKeyOutline} title={t('Account and sign-in')} />
+          <LanguagePicker />
         </Card>
         <AppearancePicker />
         <Card>

@@ -1,4 +1,5 @@
 import { mdiBellOutline, mdiCheckAll, mdiCogOutline } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import BlankSlate from '../../components/common/BlankSlate';
 import LiveList from '../../components/common/LiveList';
 import Screen from '../../components/common/Screen';
@@ -33,16 +34,16 @@ export default function NoticesScreen() {
 
   return (
     <Screen
-      title="Notifications"
+      title={t('Notifications')}
       actions={[
         unread.count > 0 && {
           icon: mdiCheckAll,
-          label: 'Mark all as read',
+          label: t('Mark all as read'),
           onPress: markAllRead,
         },
         {
           icon: mdiCogOutline,
-          label: 'Notification settings',
+          label: t('Notification settings'),
           onPress: () => router.open('NotificationSettings'),
         },
       ]}
@@ -55,8 +56,8 @@ export default function NoticesScreen() {
         empty={
           <BlankSlate
             icon={mdiBellOutline}
-            title="Nothing yet"
-            message="New work, decisions, announcements and important mail will show here."
+            title={t('Nothing yet')}
+            message={t('New work, decisions, announcements and important mail will show here.')}
           />
         }
       />

@@ -1,5 +1,6 @@
 import { mdiEmailFastOutline, mdiEyeOffOutline } from '@mdi/js';
 import { UNSEEN_MAIL } from '@muster/domain/notifications/kinds';
+import { t } from '@muster/domain/words';
 import Card from '../../components/common/Card';
 import NotLoaded from '../../components/common/NotLoaded';
 import Page from '../../components/common/Page';
@@ -21,7 +22,7 @@ export default function NotificationSettingsScreen() {
   }
 
   return (
-    <Screen title="Notification settings">
+    <Screen title={t('Notification settings')}>
       {live.isLoaded ? (
         <Page>
           <NotificationPermission />
@@ -30,22 +31,24 @@ export default function NotificationSettingsScreen() {
             <SwitchRow
               icon={mdiEyeOffOutline}
               tone="slate"
-              title="Hide previews"
-              subtitle="Show no names or text in notifications"
+              title={t('Hide previews')}
+              subtitle={t('Show no names or text in notifications')}
               value={settings.hidePreviews}
               onChange={(hidePreviews) => change({ hidePreviews })}
             />
             <SwitchRow
               icon={mdiEmailFastOutline}
               tone="rose"
-              title="Email what I miss"
-              subtitle="Direct messages, mentions and approvals unseen for 15 minutes, if no phone gets your notifications"
+              title={t('Email what I miss')}
+              subtitle={t(
+                'Direct messages, mentions and approvals unseen for 15 minutes, if no phone gets your notifications',
+              )}
               subtitleLines={5}
               value={!settings.silencedKinds.includes(UNSEEN_MAIL)}
               onChange={(isOn) => switchKind(UNSEEN_MAIL, isOn)}
             />
           </Card>
-          <Section title="Notify me about">
+          <Section title={t('Notify me about')}>
             <Card>
               {switches.map(([kind, row]) => (
                 <SwitchRow

@@ -1,4 +1,5 @@
 import { mdiBellOutline, mdiKeyOutline } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import NotificationSync from '../../components/notifications/NotificationSync';
 import NoticesScreen from './NoticesScreen';
 import NotificationSettingsScreen from './NotificationSettingsScreen';
@@ -7,7 +8,7 @@ export default {
   screens: { Notices: NoticesScreen, NotificationSettings: NotificationSettingsScreen },
   tiles: {
     id: 'notices',
-    name: 'Notifications',
+    name: t('Notifications'),
     icon: mdiBellOutline,
     tone: 'amber',
     route: ['Notices'],
@@ -16,7 +17,7 @@ export default {
   },
   noticeKinds: { account: { icon: mdiKeyOutline } },
   unsent: {
-    settings: () => ({ icon: mdiBellOutline, tone: 'amber', title: 'Notification settings' }),
+    settings: () => ({ icon: mdiBellOutline, tone: 'amber', title: t('Notification settings') }),
   },
   Background: NotificationSync,
 };

@@ -1,4 +1,5 @@
 import { mdiCheckAll } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import BlankSlate from '../../components/common/BlankSlate';
 import LiveList from '../../components/common/LiveList';
@@ -26,7 +27,7 @@ export default function MissingReportsScreen() {
     </Stack>
   );
   return (
-    <Screen title="Who has not reported" subtitle="Among your direct reports">
+    <Screen title={t('Who has not reported')} subtitle={t('Among your direct reports')}>
       <LiveList
         inCard
         live={live}
@@ -35,8 +36,8 @@ export default function MissingReportsScreen() {
         empty={
           <BlankSlate
             icon={mdiCheckAll}
-            title="No report is missing"
-            message="Everyone who has worked in this period has reported."
+            title={t('No report is missing')}
+            message={t('Everyone who has worked in this period has reported.')}
           />
         }
       />

@@ -1,6 +1,7 @@
 import { mdiPencilOutline } from '@mdi/js';
 import { nameOf } from '@muster/domain/directory/names';
 import { formatPeriod } from '@muster/domain/reports/periods';
+import { t } from '@muster/domain/words';
 import Comments from '../../components/comments/Comments';
 import Avatar from '../../components/common/Avatar';
 import Columns from '../../components/common/Columns';
@@ -32,19 +33,26 @@ export default function ReportScreen({ reportId }) {
     author === me &&
       !readAt && {
         icon: mdiPencilOutline,
-        label: 'Edit',
+        label: t('Edit'),
         onPress: () => router.open('WriteReport', { type, periodStart }),
       },
   ];
   return (
-    <RecordScreen title={live.row ? reportTitle(live.row) : 'Report'} live={live} actions={actions}>
+    <RecordScreen
+      title={live.row ? reportTitle(live.row) : t('Report')}
+      live={live}
+      actions={actions}
+    >
       {(report) => (
         <Columns second={<Comments parentType="report" live={live} />}>
           <RecordCard
             record={ifWrittenBy(me, report)}
             leading={<Avatar member={author} />}
             title={formatPeriod(report)}
-            subtitle={`${nameOf(author)} to ${nameOf(recipient)}`}
+            subtitle={t('{author} to {recipient}', {
+              author: nameOf(author),
+              recipient: nameOf(recipient),
+            })}
             status={reportStatus(report)}
           >
             {report.text !== '' && <LinkedText selectable text={report.text} />}
@@ -53,8 +61,9 @@ export default function ReportScreen({ reportId }) {
               <VoicePlayer key={url} url={url} />
             ))}
             <Text variant="caption" color="muted">
-              Written: {formatMoment(report.updatedAt)}
-              {Boolean(report.readAt) && `\nOpened: ${formatMoment(report.readAt)}`}
+              {t('Written: {moment}', { moment: formatMoment(report.updatedAt) })}
+              {Boolean(report.readAt) &&
+                `\n${t('Opened: {moment}', { moment: formatMoment(report.readAt) })}`}
             </Text>
           </RecordCard>
         </Columns>

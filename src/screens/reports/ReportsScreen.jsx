@@ -1,4 +1,5 @@
 import { mdiAccountClockOutline, mdiPlus } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import Card from '../../components/common/Card';
 import BlankSlate from '../../components/common/BlankSlate';
@@ -16,8 +17,8 @@ import { reportsQuery } from '../../redux/reports/queries';
 import { optionsOf } from '../../utils/options';
 
 const SIDES = {
-  authorId: { label: 'Mine', hint: 'Tell your manager how the day, week or month went.' },
-  recipientId: { label: 'Received', hint: 'Reports that are sent to you show here.' },
+  authorId: { label: t('Mine'), hint: t('Tell your manager how the day, week or month went.') },
+  recipientId: { label: t('Received'), hint: t('Reports that are sent to you show here.') },
 };
 
 const renderReport = (report) => <ReportRow report={report} />;
@@ -29,7 +30,7 @@ export default function ReportsScreen({ show }) {
   const live = useLive(reportsQuery, { side });
   const write = {
     icon: mdiPlus,
-    label: 'Write a report',
+    label: t('Write a report'),
     onPress: () => router.open('WriteReport'),
   };
 
@@ -41,7 +42,7 @@ export default function ReportsScreen({ show }) {
           <ListRow
             icon={mdiAccountClockOutline}
             tone="amber"
-            title="Who has not reported"
+            title={t('Who has not reported')}
             onPress={() => router.open('MissingReports')}
           />
         </Card>
@@ -49,7 +50,7 @@ export default function ReportsScreen({ show }) {
     </Stack>
   );
   return (
-    <Screen title="Reports" mainAction={write}>
+    <Screen title={t('Reports')} mainAction={write}>
       <LiveList
         inCard
         live={live}
@@ -58,9 +59,9 @@ export default function ReportsScreen({ show }) {
         empty={
           <BlankSlate
             {...APP_LOOK}
-            title="No reports yet"
+            title={t('No reports yet')}
             message={SIDES[side].hint}
-            action={side === 'authorId' && { ...write, label: 'Write your first' }}
+            action={side === 'authorId' && { ...write, label: t('Write your first') }}
           />
         }
       />

@@ -1,5 +1,6 @@
 import { periodStartOf, reportIdOf } from '@muster/domain/reports/periods';
 import { periodSchema } from '@muster/domain/reports/schemas';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import Page from '../../components/common/Page';
 import Screen from '../../components/common/Screen';
@@ -31,7 +32,7 @@ export default function WriteReportScreen(params) {
   }
 
   return (
-    <Screen title="Write a report">
+    <Screen title={t('Write a report')}>
       <Page>
         <PeriodPicker period={period} onChange={setPeriod} />
         {renderEditor()}

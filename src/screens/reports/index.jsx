@@ -1,3 +1,4 @@
+import { t } from '@muster/domain/words';
 import { APP_LOOK } from '../../components/reports/appLooks';
 import ReportRow from '../../components/reports/ReportRow';
 import { useReportNeeds } from '../../hooks/reports/useReportNeeds';
@@ -15,17 +16,17 @@ export default {
     Reports: ReportsScreen,
     WriteReport: WriteReportScreen,
   },
-  tiles: { id: 'reports', name: 'Reports', ...APP_LOOK, route: ['Reports'], order: 10 },
+  tiles: { id: 'reports', name: t('Reports'), ...APP_LOOK, route: ['Reports'], order: 10 },
   useNeeds: useReportNeeds,
   todayList: {
-    title: 'Reports to read',
+    title: t('Reports to read'),
     collection: 'reports',
     query: reportsQuery,
     params: { side: 'recipientId', isUnread: true },
   },
   records: {
     reports: {
-      label: 'Reports',
+      label: t('Reports'),
       render: (report) => <ReportRow report={report} />,
       useSources: () => ({
         asked: [{ side: 'authorId' }, { side: 'recipientId' }],
@@ -42,11 +43,11 @@ export default {
       const [type, periodStart] = id.split('_').slice(-2);
       return {
         ...APP_LOOK,
-        title: merge ? 'Changed report' : 'New report',
+        title: merge ? t('Changed report') : t('New report'),
         texts: [fields.text],
         form: ['WriteReport', { type, periodStart }],
       };
     },
   },
-  noticeKinds: { reports: { ...APP_LOOK, title: 'Reports' } },
+  noticeKinds: { reports: { ...APP_LOOK, title: t('Reports') } },
 };

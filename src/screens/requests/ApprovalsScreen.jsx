@@ -1,5 +1,6 @@
 import { mdiDownloadOutline } from '@mdi/js';
 import { hasRole } from '@muster/domain/roles';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import BlankSlate from '../../components/common/BlankSlate';
 import LiveList from '../../components/common/LiveList';
@@ -13,8 +14,8 @@ import { useRouter } from '../../hooks/useRouter';
 import { approvalsQuery } from '../../redux/requests/queries';
 
 const STAGES = [
-  { value: false, label: 'Waiting' },
-  { value: true, label: 'Decided' },
+  { value: false, label: t('Waiting') },
+  { value: true, label: t('Decided') },
 ];
 
 const renderRequest = (request) => <RequestRow request={request} showsRequester />;
@@ -26,12 +27,12 @@ export default function ApprovalsScreen() {
   const live = useLive(approvalsQuery, { isDecided });
   const payroll = {
     icon: mdiDownloadOutline,
-    label: 'Export for payroll',
+    label: t('Export for payroll'),
     onPress: () => router.open('ExportRequests'),
   };
 
   return (
-    <Screen title="Approvals" actions={[isAdmin && payroll]}>
+    <Screen title={t('Approvals')} actions={[isAdmin && payroll]}>
       <LiveList
         inCard
         live={live}
@@ -41,8 +42,8 @@ export default function ApprovalsScreen() {
         empty={
           <BlankSlate
             {...APP_LOOKS.approvals}
-            title={isDecided ? 'Nothing decided yet' : 'Nothing is waiting'}
-            message="Requests that are yours to decide show here."
+            title={isDecided ? t('Nothing decided yet') : t('Nothing is waiting')}
+            message={t('Requests that are yours to decide show here.')}
           />
         }
       />

@@ -1,4 +1,5 @@
 import { startOfMonth } from '@muster/domain/calendar';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import ExportButtons from '../../components/common/ExportButtons';
 import MonthStepper from '../../components/common/MonthStepper';
@@ -12,10 +13,10 @@ export default function ExportRequestsScreen() {
   const [month, setMonth] = useState(startOfMonth(today));
 
   return (
-    <Screen title="Export for payroll">
+    <Screen title={t('Export for payroll')}>
       <Page>
         <Text color="muted">
-          Everyone’s leave, expenses and trips that fall in the month, with their status.
+          {t('Everyone’s leave, expenses and trips that fall in the month, with their status.')}
         </Text>
         <MonthStepper month={month} onChange={setMonth} />
         <ExportButtons action="requests.exportMonth" input={{ month }} />

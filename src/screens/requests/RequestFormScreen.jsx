@@ -1,4 +1,5 @@
 import { REQUEST_KINDS } from '@muster/domain/requests/kinds';
+import { say } from '@muster/domain/words';
 import NotLoaded from '../../components/common/NotLoaded';
 import RecordFormScreen from '../../components/common/RecordFormScreen';
 import Screen from '../../components/common/Screen';
@@ -9,7 +10,7 @@ import { useRecord } from '../../hooks/useRecord';
 /** A correction is for a `date`, and days are given back from the request `absenceId`. */
 export default function RequestFormScreen({ kind, date, absenceId, requestId }) {
   const absence = useRecord('requests', absenceId);
-  const { label } = REQUEST_KINDS[kind];
+  const label = say(REQUEST_KINDS[kind].label);
   const lacksAbsence = Boolean(REQUEST_KINDS[kind].shortens) && !requestId && !absence.row;
 
   if (lacksAbsence) {

@@ -1,6 +1,7 @@
 import { mdiPencilOutline } from '@mdi/js';
 import { nameOf } from '@muster/domain/directory/names';
 import { REQUEST_KINDS, titleOf } from '@muster/domain/requests/kinds';
+import { say, t } from '@muster/domain/words';
 import CorrectionPreview from '../../components/attendance/CorrectionPreview';
 import Comments from '../../components/comments/Comments';
 import Avatar from '../../components/common/Avatar';
@@ -17,19 +18,19 @@ import { useRecord } from '../../hooks/useRecord';
 import { useRouter } from '../../hooks/useRouter';
 
 const PHRASES = {
-  created: 'Sent by',
-  passed: 'Passed to',
-  approved: 'Approved by',
-  rejected: 'Rejected by',
-  withdrawn: 'Withdrawn by',
-  shortened: 'Shortened by',
-  cancelled: 'Cancelled by',
+  created: (name) => t('Sent by {name}', { name }),
+  passed: (name) => t('Passed to {name}', { name }),
+  approved: (name) => t('Approved by {name}', { name }),
+  rejected: (name) => t('Rejected by {name}', { name }),
+  withdrawn: (name) => t('Withdrawn by {name}', { name }),
+  shortened: (name) => t('Shortened by {name}', { name }),
+  cancelled: (name) => t('Cancelled by {name}', { name }),
 };
 
 function describeApprover(request, approver) {
   if (!approver) return '';
   return request.isOwnApprover
-    ? `${nameOf(approver)}, as nobody else could decide it`
+    ? t('{name}, as nobody else could decide it', { name: nameOf(approver) })
     : nameOf(approver);
 }
 
@@ -43,7 +44,7 @@ export default function RequestScreen({ requestId }) {
   const kind = REQUEST_KINDS[live.row?.kind];
 
   return (
-    <RecordScreen title={kind?.label ?? 'Request'} live={live}>
+    <RecordScreen title={say(kind?.label) ?? t('Request')} live={live}>
       {(request) => (
         <Columns
           second={
@@ -61,7 +62,7 @@ export default function RequestScreen({ requestId }) {
             status={requestStatus(request)}
             facts={{
               ...kind.factsOf(request, about),
-              Approver: describeApprover(request, approver),
+              [t('Approver')]: describeApprover(request, approver),
             }}
           >
             <PhotoGrid urls={request.imageUrls} />
@@ -69,7 +70,7 @@ export default function RequestScreen({ requestId }) {
           {request.outbox?.status === 'failed' && (
             <Button
               icon={mdiPencilOutline}
-              label="Edit and resend"
+              label={t('Edit and resend')}
               onPress={() => router.open('RequestForm', { kind: request.kind, requestId })}
             />
           )}

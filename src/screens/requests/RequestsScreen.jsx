@@ -1,4 +1,5 @@
 import { mdiPlus } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import BlankSlate from '../../components/common/BlankSlate';
 import LiveList from '../../components/common/LiveList';
 import Screen from '../../components/common/Screen';
@@ -17,7 +18,7 @@ export default function RequestsScreen({ kind }) {
   const { listTitle, invitation } = REQUEST_FORMS[kind];
   const create = {
     icon: mdiPlus,
-    label: 'New request',
+    label: t('New request'),
     onPress: () => router.open('RequestForm', { kind }),
   };
 
@@ -30,8 +31,8 @@ export default function RequestsScreen({ kind }) {
         empty={
           <BlankSlate
             {...APP_LOOKS[kind]}
-            title="No requests yet"
-            message="Your requests and their answers show here."
+            title={t('No requests yet')}
+            message={t('Your requests and their answers show here.')}
             action={{ ...create, label: invitation }}
           />
         }

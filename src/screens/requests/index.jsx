@@ -1,5 +1,6 @@
 import { titleOf } from '@muster/domain/requests/kinds';
 import { formatSpan, spanOf } from '@muster/domain/spans';
+import { t } from '@muster/domain/words';
 import { APP_LOOKS } from '../../components/requests/appLooks';
 import RequestRow from '../../components/requests/RequestRow';
 import { useApprovalNeeds } from '../../hooks/requests/useApprovalNeeds';
@@ -41,12 +42,12 @@ export default {
     Requests: RequestsScreen,
   },
   tiles: [
-    tileOf('leave', 'Leave', 50),
-    tileOf('expense', 'Expenses', 60),
-    tileOf('trip', 'Trips', 70),
+    tileOf('leave', t('Leave'), 50),
+    tileOf('expense', t('Expenses'), 60),
+    tileOf('trip', t('Trips'), 70),
     {
       id: 'approvals',
-      name: 'Approvals',
+      name: t('Approvals'),
       ...APP_LOOKS.approvals,
       route: ['Approvals'],
       order: 120,
@@ -55,7 +56,7 @@ export default {
   useNeeds: useApprovalNeeds,
   records: {
     requests: {
-      label: 'Requests',
+      label: t('Requests'),
       render: (request, { me }) => (
         <RequestRow request={request} showsRequester={Boolean(me) && request.memberId !== me.id} />
       ),
@@ -70,5 +71,5 @@ export default {
     },
   },
   unsent: { requests: describeUnsent },
-  noticeKinds: { requests: { ...APP_LOOKS.approvals, title: 'Requests' } },
+  noticeKinds: { requests: { ...APP_LOOKS.approvals, title: t('Requests') } },
 };

@@ -1,4 +1,5 @@
 import { mdiPlus } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
 import Columns from '../../components/common/Columns';
@@ -20,17 +21,17 @@ export default function CustomerScreen({ id }) {
     <Button
       variant="text"
       icon={mdiPlus}
-      label="New order"
+      label={t('New order')}
       onPress={() => router.open('OrderForm', { customerId: id })}
     />
   );
 
   return (
-    <RecordScreen title="Customer" live={live} actions={actions}>
+    <RecordScreen title={t('Customer')} live={live} actions={actions}>
       {(customer) => (
         <Columns
           second={
-            <Section title="Orders" trailing={mayChange && addOrder}>
+            <Section title={t('Orders')} trailing={mayChange && addOrder}>
               <CustomerOrders customer={customer} />
             </Section>
           }
@@ -39,7 +40,7 @@ export default function CustomerScreen({ id }) {
             record={customer}
             title={customer.name}
             subtitle={customer.company}
-            facts={{ ...contactFacts(customer), Owner: ownerName }}
+            facts={{ ...contactFacts(customer), [t('Owner')]: ownerName }}
           >
             <CallButton phone={customer.phone} />
           </RecordCard>
@@ -47,7 +48,7 @@ export default function CustomerScreen({ id }) {
             <Card>
               <ListRow
                 {...APP_LOOKS.leads}
-                title="Began as a lead"
+                title={t('Began as a lead')}
                 onPress={() => router.open('Lead', { id: customer.fromLeadId })}
               />
             </Card>

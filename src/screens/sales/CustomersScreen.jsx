@@ -1,5 +1,6 @@
+import { t } from '@muster/domain/words';
 import SalesListScreen from '../../components/sales/SalesListScreen';
 
 export default function CustomersScreen() {
-  return <SalesListScreen title="Customers" collection="customers" />;
+  return <SalesListScreen title={t('Customers')} collection="customers" />;
 }

@@ -1,4 +1,5 @@
 import { LEAD_STAGES } from '@muster/domain/sales/kinds';
+import { t } from '@muster/domain/words';
 import Button from '../../components/common/Button';
 import Chips from '../../components/common/Chips';
 import RecordCard from '../../components/common/RecordCard';
@@ -21,7 +22,7 @@ export default function LeadScreen({ id }) {
   const [convert, isConverting] = useAction(() => convertLead(id).then(openCustomer));
 
   return (
-    <RecordScreen title="Lead" live={live} actions={actions}>
+    <RecordScreen title={t('Lead')} live={live} actions={actions}>
       {(lead) => (
         <>
           <RecordCard
@@ -29,20 +30,20 @@ export default function LeadScreen({ id }) {
             title={lead.name}
             subtitle={lead.company}
             status={salesPill(lead.stage)}
-            facts={{ ...contactFacts(lead), Owner: ownerName }}
+            facts={{ ...contactFacts(lead), [t('Owner')]: ownerName }}
           >
             <CallButton phone={lead.phone} />
           </RecordCard>
           {mayChange && (
-            <Section title="Stage">
+            <Section title={t('Stage')}>
               <Chips
-                label="Stage"
+                label={t('Stage')}
                 options={STAGES}
                 value={lead.stage}
                 onChange={(stage) => change({ stage })}
               />
               <Button
-                label="Convert to customer"
+                label={t('Convert to customer')}
                 disabled={lead.outbox?.status === 'sending'}
                 isBusy={isConverting}
                 onPress={convert}
@@ -50,7 +51,7 @@ export default function LeadScreen({ id }) {
             </Section>
           )}
           {lead.stage === 'converted' && (
-            <Button label="Open the customer" onPress={openCustomer} />
+            <Button label={t('Open the customer')} onPress={openCustomer} />
           )}
         </>
       )}

@@ -1,10 +1,11 @@
+import { t } from '@muster/domain/words';
 import RecordFormScreen from '../../components/common/RecordFormScreen';
 import RecordScreen from '../../components/common/RecordScreen';
 import OrderForm from '../../components/sales/OrderForm';
 import { useRecord } from '../../hooks/useRecord';
 
 export default function OrderFormScreen({ id, customerId }) {
-  const title = id ? 'Edit order' : 'New order';
+  const title = id ? t('Edit order') : t('New order');
   const live = useRecord('customers', customerId);
   if (customerId && !live.row) return <RecordScreen title={title} live={live} />;
 

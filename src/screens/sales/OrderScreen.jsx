@@ -1,5 +1,6 @@
 import { dateAt, formatDate } from '@muster/domain/calendar';
 import { formatMoney } from '@muster/domain/money';
+import { t } from '@muster/domain/words';
 import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
 import ListRow from '../../components/common/ListRow';
@@ -20,7 +21,7 @@ export default function OrderScreen({ id }) {
   const { live, actions, mayChange, change, ownerName } = useSalesRecord('orders', id, 'OrderForm');
 
   return (
-    <RecordScreen title="Order" live={live} actions={actions}>
+    <RecordScreen title={t('Order')} live={live} actions={actions}>
       {(order) => (
         <>
           <RecordCard
@@ -29,15 +30,15 @@ export default function OrderScreen({ id }) {
             subtitle={order.title}
             status={salesPill(order.status)}
             facts={{
-              Closed: order.closedAt && formatDate(dateAt(order.closedAt, timeZone)),
-              Owner: ownerName,
+              [t('Closed')]: order.closedAt && formatDate(dateAt(order.closedAt, timeZone)),
+              [t('Owner')]: ownerName,
             }}
           />
           <Card>
             <ListRow
               {...APP_LOOKS.customers}
               title={order.customerName}
-              subtitle="Customer"
+              subtitle={t('Customer')}
               onPress={() => router.open('Customer', { id: order.customerId })}
             />
           </Card>
@@ -47,10 +48,10 @@ export default function OrderScreen({ id }) {
                 grow
                 variant="outlined"
                 tone="slate"
-                label="Mark as lost"
+                label={t('Mark as lost')}
                 onPress={() => change(closing('lost'))}
               />
-              <Button grow label="Mark as won" onPress={() => change(closing('won'))} />
+              <Button grow label={t('Mark as won')} onPress={() => change(closing('won'))} />
             </Stack>
           )}
         </>

@@ -1,3 +1,4 @@
+import { t } from '@muster/domain/words';
 import { APP_LOOKS } from '../../components/sales/appLooks';
 import SalesRow from '../../components/sales/SalesRow';
 import { useMe } from '../../hooks/directory/usePeople';
@@ -53,7 +54,7 @@ export default {
   tiles: [
     {
       id: 'leads',
-      name: 'Leads',
+      name: t('Leads'),
       ...APP_LOOKS.leads,
       route: ['Leads'],
       group: 'selling',
@@ -61,7 +62,7 @@ export default {
     },
     {
       id: 'customers',
-      name: 'Customers',
+      name: t('Customers'),
       ...APP_LOOKS.customers,
       route: ['Customers'],
       group: 'selling',
@@ -69,7 +70,7 @@ export default {
     },
     {
       id: 'orders',
-      name: 'Sales',
+      name: t('Sales'),
       ...APP_LOOKS.orders,
       route: ['Sales'],
       group: 'selling',
@@ -77,14 +78,14 @@ export default {
     },
   ],
   records: {
-    leads: searchedAs('leads', 'Leads'),
-    customers: searchedAs('customers', 'Customers'),
-    orders: searchedAs('orders', 'Orders'),
+    leads: searchedAs('leads', t('Leads')),
+    customers: searchedAs('customers', t('Customers')),
+    orders: searchedAs('orders', t('Orders')),
   },
   unsent: {
-    leads: unsentAs('leads', 'LeadForm', ['New lead', 'Changed lead']),
-    customers: unsentAs('customers', 'CustomerForm', ['New customer', 'Changed customer']),
-    orders: unsentAs('orders', 'OrderForm', ['New order', 'Changed order']),
+    leads: unsentAs('leads', 'LeadForm', [t('New lead'), t('Changed lead')]),
+    customers: unsentAs('customers', 'CustomerForm', [t('New customer'), t('Changed customer')]),
+    orders: unsentAs('orders', 'OrderForm', [t('New order'), t('Changed order')]),
   },
   noticeKinds: { sales: APP_LOOKS.orders },
 };

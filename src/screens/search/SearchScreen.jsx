@@ -1,6 +1,7 @@
 import { mdiCloudOffOutline, mdiMagnify } from '@mdi/js';
 import { createPeopleSearch } from '@muster/domain/directory/search';
 import { SECOND } from '@muster/domain/time';
+import { t } from '@muster/domain/words';
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -25,7 +26,7 @@ import { watchSearchKey } from '../../services/device/page';
 import { space } from '../../theme';
 import { optionsOf } from '../../utils/options';
 
-const ALL = { value: null, label: 'All' };
+const ALL = { value: null, label: t('All') };
 
 export default function SearchScreen() {
   const router = useRouter();
@@ -58,13 +59,13 @@ export default function SearchScreen() {
   const topKind = only ?? kinds[0];
 
   return (
-    <Screen title="Search" background="card">
+    <Screen title={t('Search')} background="card">
       <Stack gap="xs" style={styles.controls}>
         <SearchField
           ref={field}
           autoFocus
-          label="Search Muster"
-          placeholder="People, chats, records…"
+          label={t('Search Muster')}
+          placeholder={t('People, chats, records…')}
           value={text}
           onChangeText={setText}
           onSubmitEditing={() => open(topKind, results[topKind]?.hits[0])}
@@ -76,7 +77,7 @@ export default function SearchScreen() {
             keyboardShouldPersistTaps="handled"
           >
             <Chips
-              label="Show"
+              label={t('Show')}
               options={[ALL, ...choices]}
               value={only}
               onChange={setOnly}
@@ -88,16 +89,16 @@ export default function SearchScreen() {
           <Banner
             tone="slate"
             icon={mdiCloudOffOutline}
-            message="Searching only what is on this device."
-            action={!isOffline && { label: 'Try again', onPress: results.messages.retry }}
+            message={t('Searching only what is on this device.')}
+            action={!isOffline && { label: t('Try again'), onPress: results.messages.retry }}
           />
         )}
       </Stack>
       {isBlank ? (
         <BlankSlate
           icon={mdiMagnify}
-          title="Search everything"
-          message="People, chats, messages, apps and all their records."
+          title={t('Search everything')}
+          message={t('People, chats, messages, apps and all their records.')}
         />
       ) : (
         <SearchResults

@@ -1,10 +1,11 @@
+import { t } from '@muster/domain/words';
 import RecordFormScreen from '../../components/common/RecordFormScreen';
 import RecordScreen from '../../components/common/RecordScreen';
 import TaskForm from '../../components/tasks/TaskForm';
 import { useMessage } from '../../hooks/chat/useMessage';
 
 export default function TaskFormScreen({ taskId, conversationId, messageId }) {
-  const title = taskId ? 'Edit task' : 'New task';
+  const title = taskId ? t('Edit task') : t('New task');
   const source = useMessage(conversationId, messageId);
   if (messageId && !source.row) return <RecordScreen title={title} live={source} />;
 

@@ -1,6 +1,8 @@
 import { mdiPencilOutline } from '@mdi/js';
 import { nameOf } from '@muster/domain/directory/names';
 import { PRIORITIES } from '@muster/domain/tasks/task';
+import { formatList } from '@muster/domain/text';
+import { say, t } from '@muster/domain/words';
 import Comments from '../../components/comments/Comments';
 import Columns from '../../components/common/Columns';
 import RecordCard from '../../components/common/RecordCard';
@@ -15,13 +17,13 @@ import { useRecord } from '../../hooks/useRecord';
 import { useRouter } from '../../hooks/useRouter';
 
 const PHRASES = {
-  created: 'Assigned by',
-  edited: 'Edited by',
-  passed: 'Passed to',
-  open: 'Reopened by',
-  in_progress: 'Started by',
-  done: 'Finished by',
-  cancelled: 'Cancelled by',
+  created: (name) => t('Assigned by {name}', { name }),
+  edited: (name) => t('Edited by {name}', { name }),
+  passed: (name) => t('Passed to {name}', { name }),
+  open: (name) => t('Reopened by {name}', { name }),
+  in_progress: (name) => t('Started by {name}', { name }),
+  done: (name) => t('Finished by {name}', { name }),
+  cancelled: (name) => t('Cancelled by {name}', { name }),
 };
 
 export default function TaskScreen({ taskId }) {
@@ -36,18 +38,18 @@ export default function TaskScreen({ taskId }) {
   const actions = ({ creatorId }) => [
     creatorId === me.id && {
       icon: mdiPencilOutline,
-      label: 'Edit',
+      label: t('Edit'),
       onPress: () => router.open('EditTask', { taskId }),
     },
   ];
   const factsOf = (task) => ({
-    Description: task.description,
-    Due: formatMoment(task.dueAt),
-    Priority: PRIORITIES[task.priority].label,
-    Assignees: task.assigneeIds.map(nameFor).join(', '),
+    [t('Description')]: task.description,
+    [t('Due')]: formatMoment(task.dueAt),
+    [t('Priority')]: say(PRIORITIES[task.priority].label),
+    [t('Assignees')]: formatList(task.assigneeIds.map(nameFor)),
   });
   return (
-    <RecordScreen title="Task" live={live} actions={actions}>
+    <RecordScreen title={t('Task')} live={live} actions={actions}>
       {(task) => (
         <Columns
           second={
@@ -60,7 +62,7 @@ export default function TaskScreen({ taskId }) {
           <RecordCard
             record={task}
             title={task.title}
-            subtitle={`From ${nameFor(task.creatorId)}`}
+            subtitle={t('From {name}', { name: nameFor(task.creatorId) })}
             status={taskStatus(task, now)}
             facts={factsOf(task)}
           />

@@ -1,5 +1,6 @@
 import { mdiPlus } from '@mdi/js';
 import { hasRole } from '@muster/domain/roles';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import Chips from '../../components/common/Chips';
 import BlankSlate from '../../components/common/BlankSlate';
@@ -18,13 +19,13 @@ import { tasksQuery } from '../../redux/tasks/queries';
 import { optionsOf } from '../../utils/options';
 
 const SIDES = {
-  assigned: { label: 'Assigned to me', hint: 'Tasks from your managers show here.' },
-  created: { label: 'Created by me', hint: 'Tasks that you give your team show here.' },
+  assigned: { label: t('Assigned to me'), hint: t('Tasks from your managers show here.') },
+  created: { label: t('Created by me'), hint: t('Tasks that you give your team show here.') },
 };
 
 const STAGES = [
-  { value: false, label: 'To do' },
-  { value: true, label: 'Finished' },
+  { value: false, label: t('To do') },
+  { value: true, label: t('Finished') },
 ];
 
 export default function TasksScreen() {
@@ -37,26 +38,26 @@ export default function TasksScreen() {
   const live = useLive(tasksQuery, { side, isFinished });
   const create = mayAssign && {
     icon: mdiPlus,
-    label: 'New task',
+    label: t('New task'),
     onPress: () => router.open('NewTask'),
   };
 
   const header = (
     <Stack gap="xs">
       <Segmented options={optionsOf(SIDES)} value={side} onChange={setSide} />
-      <Chips label="Show" options={STAGES} value={isFinished} onChange={setIsFinished} />
+      <Chips label={t('Show')} options={STAGES} value={isFinished} onChange={setIsFinished} />
     </Stack>
   );
   const empty = (
     <BlankSlate
       {...APP_LOOK}
-      title={isFinished ? 'Nothing finished yet' : 'Nothing to do'}
+      title={isFinished ? t('Nothing finished yet') : t('Nothing to do')}
       message={SIDES[side].hint}
-      action={side === 'created' && create && { ...create, label: 'Assign a task' }}
+      action={side === 'created' && create && { ...create, label: t('Assign a task') }}
     />
   );
   return (
-    <Screen title="Tasks" mainAction={create}>
+    <Screen title={t('Tasks')} mainAction={create}>
       <LiveList
         inCard
         live={live}

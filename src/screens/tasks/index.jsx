@@ -1,5 +1,6 @@
 import { mdiCheckboxMarkedCirclePlusOutline } from '@mdi/js';
 import { hasRole } from '@muster/domain/roles';
+import { t } from '@muster/domain/words';
 import { APP_LOOK } from '../../components/tasks/appLooks';
 import TaskRow from '../../components/tasks/TaskRow';
 import { useTaskNeeds } from '../../hooks/tasks/useTaskNeeds';
@@ -16,18 +17,18 @@ export default {
     Task: TaskScreen,
     Tasks: TasksScreen,
   },
-  tiles: { id: 'tasks', name: 'Tasks', ...APP_LOOK, route: ['Tasks'], order: 20 },
+  tiles: { id: 'tasks', name: t('Tasks'), ...APP_LOOK, route: ['Tasks'], order: 20 },
   useNeeds: useTaskNeeds,
   todayList: {
-    title: 'My tasks',
+    title: t('My tasks'),
     collection: 'tasks',
     query: tasksQuery,
     params: { side: 'assigned', isFinished: false },
-    whenEmpty: 'Nothing to do',
+    whenEmpty: t('Nothing to do'),
   },
   records: {
     tasks: {
-      label: 'Tasks',
+      label: t('Tasks'),
       render: (task, { now }) => <TaskRow task={task} now={now} />,
       useSources: () => ({
         asked: [{ sideMap: 'assigned' }, { side: 'creatorId' }],
@@ -43,15 +44,15 @@ export default {
   unsent: {
     tasks: ({ merge, fields, call }, taskId) => ({
       ...APP_LOOK,
-      title: merge ? 'Changed task' : 'New task',
+      title: merge ? t('Changed task') : t('New task'),
       texts: [fields.title, fields.description],
       form: call.name === 'tasks.save' && ['EditTask', { taskId }],
     }),
   },
-  noticeKinds: { tasks: { ...APP_LOOK, title: 'Tasks' } },
+  noticeKinds: { tasks: { ...APP_LOOK, title: t('Tasks') } },
   messageOffers: {
     icon: mdiCheckboxMarkedCirclePlusOutline,
-    title: 'Make a task',
+    title: t('Make a task'),
     route: 'NewTask',
     isFor: (me, { body }) => body !== '' && hasRole(me, 'manager'),
   },

@@ -1,4 +1,5 @@
 import { mdiAccountRemoveOutline } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { useMemo, useState } from 'react';
 import ConfirmSheet from '../../components/common/ConfirmSheet';
 import IconButton from '../../components/common/IconButton';
@@ -24,13 +25,16 @@ function Roster({ group }) {
   function renderRow(member) {
     if (member.id === group.creatorId) {
       return (
-        <ProfileRow memberId={member.id} trailing={<StatusPill label="Owner" tone="brand" />} />
+        <ProfileRow
+          memberId={member.id}
+          trailing={<StatusPill label={t('chat|Owner')} tone="brand" />}
+        />
       );
     }
     const remove = group.creatorId === me.id && (
       <IconButton
         icon={mdiAccountRemoveOutline}
-        label={`Remove ${member.name}`}
+        label={t('Remove {name}', { name: member.name })}
         onPress={() => setRemoving(member)}
       />
     );
@@ -42,9 +46,13 @@ function Roster({ group }) {
       <List inCard rows={members} header={<GroupSummary group={group} />} renderRow={renderRow} />
       {removing !== null && (
         <ConfirmSheet
-          title={`Remove ${removing.name}?`}
-          message={`They will no longer see this chat${group.type === 'team' ? ', and the team gets a new invite code' : ''}.`}
-          confirmLabel="Remove"
+          title={t('Remove {name}?', { name: removing.name })}
+          message={
+            group.type === 'team'
+              ? t('They will no longer see this chat, and the team gets a new invite code.')
+              : t('They will no longer see this chat.')
+          }
+          confirmLabel={t('Remove')}
           onConfirm={() => removeFromGroup({ conversationId: group.id, memberId: removing.id })}
           onClose={() => setRemoving(null)}
         />
@@ -57,7 +65,7 @@ export default function GroupInfoScreen({ conversationId }) {
   const live = useConversation(conversationId);
   const group = live.row?.type === 'direct' ? null : live.row;
   return (
-    <Screen title={group?.type === 'team' ? 'Team info' : 'Group info'}>
+    <Screen title={group?.type === 'team' ? t('Team info') : t('Group info')}>
       {group ? <Roster group={group} /> : <NotLoaded live={live} />}
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { joinTeamSchema } from '@muster/domain/teams/schemas';
+import { t } from '@muster/domain/words';
 import Form from '../../components/common/form/Form';
 import TextField from '../../components/common/form/TextField';
 import Page from '../../components/common/Page';
@@ -16,14 +17,14 @@ export default function JoinTeamScreen({ code = '' }) {
   });
 
   return (
-    <Screen title="Join a team">
+    <Screen title={t('Join a team')}>
       <Page>
-        <Form form={form} submitLabel="Join team">
+        <Form form={form} submitLabel={t('Join team')}>
           <TextField
             form={form}
             name="inviteCode"
-            label="Invite code"
-            hint="Anyone in the team has it."
+            label={t('Invite code')}
+            hint={t('Anyone in the team has it.')}
             autoFocus
             autoCapitalize="characters"
             autoCorrect={false}

@@ -1,4 +1,5 @@
 import { createTeamSchema } from '@muster/domain/teams/schemas';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import Form from '../../components/common/form/Form';
 import PeopleField from '../../components/common/form/PeopleField';
@@ -29,15 +30,15 @@ export default function NewTeamScreen() {
   });
 
   return (
-    <Screen title="New team">
+    <Screen title={t('New team')}>
       <Page>
-        <Form form={form} submitLabel="Create team">
-          <TextField form={form} name="name" label="Team name" autoFocus />
+        <Form form={form} submitLabel={t('Create team')}>
+          <TextField form={form} name="name" label={t('Team name')} autoFocus />
           <PeopleField
             form={form}
             name="memberIds"
-            label="Members"
-            hint="Others can join later with the team’s invite code."
+            label={t('Members')}
+            hint={t('Others can join later with the team’s invite code.')}
             people={colleagues}
           />
         </Form>

@@ -1,5 +1,5 @@
 import { mdiAccountGroupOutline, mdiQrcode } from '@mdi/js';
-import { plural } from '@muster/domain/text';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import ChatAvatar from '../../components/chat/ChatAvatar';
 import Button from '../../components/common/Button';
@@ -21,7 +21,7 @@ export default function TeamInvitesScreen() {
   const openTeam = teams.rows.find(({ id }) => id === openId);
 
   return (
-    <Screen title="Team invites">
+    <Screen title={t('Team invites')}>
       <LiveList
         inCard
         live={teams}
@@ -30,17 +30,19 @@ export default function TeamInvitesScreen() {
             <Button
               grow
               variant="outlined"
-              label="Join a team"
+              label={t('Join a team')}
               onPress={() => router.open('JoinTeam')}
             />
-            <Button grow label="New team" onPress={() => router.open('NewTeam')} />
+            <Button grow label={t('New team')} onPress={() => router.open('NewTeam')} />
           </Stack>
         }
         renderRow={(team) => (
           <ListRow
             leading={<ChatAvatar conversation={team} size={40} />}
             title={team.name}
-            subtitle={plural(team.memberIds.length, 'member')}
+            subtitle={t('{count, plural, one {# member} other {# members}}', {
+              count: team.memberIds.length,
+            })}
             trailing={<Icon path={mdiQrcode} />}
             onPress={() => setOpenId(team.id)}
           />
@@ -49,8 +51,8 @@ export default function TeamInvitesScreen() {
           <BlankSlate
             icon={mdiAccountGroupOutline}
             tone="indigo"
-            title="No teams yet"
-            message="A team has a private chat, and a code that colleagues join with."
+            title={t('No teams yet')}
+            message={t('A team has a private chat, and a code that colleagues join with.')}
           />
         }
       />

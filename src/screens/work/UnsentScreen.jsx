@@ -1,4 +1,5 @@
 import { mdiCloudCheckOutline } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { shallowEqual, useSelector } from 'react-redux';
 import BlankSlate from '../../components/common/BlankSlate';
 import List from '../../components/common/List';
@@ -18,7 +19,7 @@ export default function UnsentScreen() {
   }
 
   return (
-    <Screen title="Not sent" subtitle={items.length > 0 && 'Only this device has these'}>
+    <Screen title={t('Not sent')} subtitle={items.length > 0 && t('Only this device has these')}>
       <List
         inCard
         rows={items}
@@ -27,8 +28,8 @@ export default function UnsentScreen() {
         empty={
           <BlankSlate
             icon={mdiCloudCheckOutline}
-            title="Everything has been sent"
-            message="What waits for a connection, or was refused, shows here."
+            title={t('Everything has been sent')}
+            message={t('What waits for a connection, or was refused, shows here.')}
           />
         }
       />

@@ -1,4 +1,5 @@
 import { mdiHomeOutline } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { use } from 'react';
 import { ScrollView, View } from 'react-native';
 import CountBadge from '../../components/common/CountBadge';
@@ -11,7 +12,7 @@ import { OpenRouteContext, useRouter } from '../../hooks/useRouter';
 import { useCountedTiles, useNeeds } from '../../hooks/work/useNeeds';
 import { makeStyles, radius, sizes, space } from '../../theme';
 
-const GROUPS = { daily: '', time: 'Time', selling: 'Selling', urgent: 'Urgent' };
+const GROUPS = { daily: '', time: t('section|Time'), selling: t('Selling'), urgent: t('Urgent') };
 
 const isOpenAt = (route, [name, params = {}]) =>
   route?.name === name && Object.keys(params).every((key) => route.params[key] === params[key]);
@@ -56,9 +57,9 @@ export default function WorkColumnScreen() {
     );
   }
 
-  const today = { name: 'Today', icon: mdiHomeOutline, count: total };
+  const today = { name: t('Today'), icon: mdiHomeOutline, count: total };
   return (
-    <Screen title="Work" background="card">
+    <Screen title={t('Work')} background="card">
       <ScrollView contentContainerStyle={styles.entries}>
         {renderEntry(today, openRoute === null, () => router.openTab('Work'))}
         {Object.entries(GROUPS).map(renderGroup)}

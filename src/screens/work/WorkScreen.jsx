@@ -1,4 +1,5 @@
 import { mdiMagnify } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import Card from '../../components/common/Card';
 import Columns from '../../components/common/Columns';
 import CountBadge from '../../components/common/CountBadge';
@@ -19,7 +20,7 @@ function PhoneApps({ needs }) {
   const { name, icon, tone, count } = tiles.find(({ id }) => id === 'notices');
   return (
     <>
-      <Section title="Apps">
+      <Section title={t('Apps')}>
         <AppGrid tiles={tiles.filter(({ isColumnOnly }) => !isColumnOnly)} />
       </Section>
       <Card>
@@ -45,8 +46,8 @@ export default function WorkScreen() {
 
   return (
     <Screen
-      title={isWide ? 'Today' : 'Work'}
-      actions={[{ icon: mdiMagnify, label: 'Search', onPress: () => router.open('Search') }]}
+      title={isWide ? t('Today') : t('Work')}
+      actions={[{ icon: mdiMagnify, label: t('Search'), onPress: () => router.open('Search') }]}
     >
       <Page>
         <Columns

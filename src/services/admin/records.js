@@ -1,4 +1,5 @@
 import { MINUTE } from '@muster/domain/time';
+import { t } from '@muster/domain/words';
 import { toByteArray } from 'base64-js';
 import { Zip, ZipDeflate } from 'fflate/browser';
 import { call } from '../backend/requests';
@@ -62,8 +63,11 @@ export function createRecordsExport(title, bytesPerZip = BYTES_PER_ZIP) {
     if (position.next && archive.size() < bytesPerZip) return;
 
     zipCount += 1;
-    const part = position.next || zipCount > 1 ? `, part ${zipCount}` : '';
-    unsaved = { name: `${title}${part}.zip`, mimeType: 'application/zip', bytes: archive.close() };
+    const name =
+      position.next || zipCount > 1
+        ? t('{title}, part {number}', { title, number: zipCount })
+        : title;
+    unsaved = { name: `${name}.zip`, mimeType: 'application/zip', bytes: archive.close() };
     archive = createArchive();
   }
 

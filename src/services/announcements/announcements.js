@@ -1,5 +1,6 @@
 import { recordTerms } from '@muster/domain/search/records';
 import { MINUTE } from '@muster/domain/time';
+import { t } from '@muster/domain/words';
 import { companyPath } from '../backend/paths';
 import { watchByPolling } from '../backend/poll';
 import { call, fetchCount } from '../backend/requests';
@@ -57,7 +58,7 @@ export function newAnnouncement({ companyId, memberId, title, body }) {
       terms: recordTerms('announcements', { title, body }),
     },
     serverTimes: ['publishedAt'],
-    whenDenied: 'Only admins can publish announcements.',
+    whenDenied: t('Only admins can publish announcements.'),
   });
 }
 

@@ -1,4 +1,5 @@
 import { SECOND } from '@muster/domain/time';
+import { t } from '@muster/domain/words';
 import * as Location from 'expo-location';
 import { isInForeground } from '../device/foreground';
 
@@ -22,8 +23,8 @@ export async function startFixes() {
     pausesUpdatesAutomatically: false,
     showsBackgroundLocationIndicator: true,
     foregroundService: {
-      notificationTitle: 'Muster is recording your route',
-      notificationBody: 'Only you can see it. It stops when you clock out.',
+      notificationTitle: t('Muster is recording your route'),
+      notificationBody: t('Only you can see it. It stops when you clock out.'),
     },
   });
 }

@@ -1,5 +1,6 @@
 import { Refusal } from '@muster/domain/refusal';
 import { SECOND } from '@muster/domain/time';
+import { t } from '@muster/domain/words';
 import * as Location from 'expo-location';
 import pTimeout from 'p-timeout';
 import { logWarning } from '../../utils/log';
@@ -22,6 +23,6 @@ export async function fetchFix() {
     return toFix(await pTimeout(finding, { milliseconds: 30 * SECOND }));
   } catch (error) {
     logWarning(error);
-    throw new Refusal('Your location could not be found. Check that location services are on.');
+    throw new Refusal(t('Your location could not be found. Check that location services are on.'));
   }
 }

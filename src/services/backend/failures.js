@@ -1,4 +1,5 @@
 import { Refusal } from '@muster/domain/refusal';
+import { msg, say, t } from '@muster/domain/words';
 
 /**
  * A request that may work later, or may even have worked. `summary` stands beside an outbox item that
@@ -6,23 +7,23 @@ import { Refusal } from '@muster/domain/refusal';
  */
 class Setback extends Error {
   constructor({ message, summary }, cause) {
-    super(message, { cause });
+    super(say(message), { cause });
     this.name = 'Setback';
-    this.summary = summary;
+    this.summary = say(summary);
   }
 }
 
 const NO_ANSWER = {
-  message: 'Muster could not be reached. This needs a connection. Try again.',
-  summary: 'The server did not answer.',
+  message: msg('Muster could not be reached. This needs a connection. Try again.'),
+  summary: msg('The server did not answer.'),
 };
 const SERVER_FAULT = {
-  message: 'Muster’s server ran into a problem. Try again in a while.',
-  summary: 'The server ran into a problem.',
+  message: msg('Muster’s server ran into a problem. Try again in a while.'),
+  summary: msg('The server ran into a problem.'),
 };
 const BUSY = {
-  message: 'Muster’s server is busy. Try again in a moment.',
-  summary: 'The server was busy.',
+  message: msg('Muster’s server is busy. Try again in a moment.'),
+  summary: msg('The server was busy.'),
 };
 
 const UNANSWERED_CODES = ['deadline-exceeded', 'cancelled', 'auth/network-request-failed'];
@@ -43,7 +44,7 @@ function isUnanswered(error) {
 
 /** Whether a listener ended through the server's own trouble, which no better connection would mend. */
 export const isServerFault = (error) =>
-  [SERVER_FAULT.summary, BUSY.summary].includes(classify(error).summary);
+  [SERVER_FAULT.summary, BUSY.summary].map(say).includes(classify(error).summary);
 
 /** Any failure of a request as a Refusal or a Setback, in words that name its cause. */
 export function classify(error) {
@@ -53,7 +54,8 @@ export function classify(error) {
   if (code === 'unauthenticated') return new Setback(NO_ANSWER, error);
   if (error.details?.reason)
     return new Refusal(error.details.reason, { code, field: error.details.field });
-  if (code === 'permission-denied') return new Refusal('You are not allowed to do this.', { code });
+  if (code === 'permission-denied')
+    return new Refusal(t('You are not allowed to do this.'), { code });
 
   if (isUnanswered(error)) return new Setback(NO_ANSWER, error);
   if (['aborted', 'resource-exhausted'].includes(code) || OVERTAKEN_TRANSACTION.test(error.message))
@@ -62,6 +64,6 @@ export function classify(error) {
     ['invalid-argument', 'failed-precondition'].includes(code) &&
     !MISSING_INDEX.test(error.message)
   )
-    return new Refusal('The server cannot store this.', { code });
+    return new Refusal(t('The server cannot store this.'), { code });
   return new Setback(SERVER_FAULT, error);
 }

@@ -2,6 +2,7 @@ import { newMessage, RECALLED, searchableTextOf } from '@muster/domain/chat/conv
 import { editOf } from '@muster/domain/edits';
 import { termsOf } from '@muster/domain/search/textTerms';
 import { describeMedia } from '@muster/domain/media/reference';
+import { t } from '@muster/domain/words';
 import { newClientId, outboxItem } from '../outbox/items';
 import { editItem } from '../outbox/records';
 import { messagePath, messagesPath } from './messages';
@@ -30,7 +31,7 @@ export function outgoingMessage({ companyId, memberId, conversationId, content }
     fields,
     serverTimes: ['sentAt'],
     media: mediaUrl && { companyId, memberId, urls: [mediaUrl] },
-    whenDenied: 'You can no longer send messages to this chat.',
+    whenDenied: t('You can no longer send messages to this chat.'),
   });
 }
 
@@ -42,7 +43,7 @@ export const messageEdit = ({ companyId, message, body, mentionIds = [], mention
     path: pathOf({ companyId, message }),
     fields: { mentionIds, mentionNames, terms: termsOf(searchableTextOf({ ...message, body })) },
     serverTimes: ['editedAt'],
-    whenDenied: 'The message was recalled, or you have left this chat.',
+    whenDenied: t('The message was recalled, or you have left this chat.'),
   });
 
 export const messageRecall = (params) =>
@@ -50,7 +51,7 @@ export const messageRecall = (params) =>
     path: pathOf(params),
     fields: RECALLED,
     merge: true,
-    whenDenied: 'You can no longer change messages in this chat.',
+    whenDenied: t('You can no longer change messages in this chat.'),
   });
 
 export const reactionPath = (params) => `${pathOf(params)}/reactions/${params.memberId}`;

@@ -1,3 +1,4 @@
+import { t } from '@muster/domain/words';
 import { companyPath } from '../backend/paths';
 import { watchQuery } from '../backend/watch';
 import { newClientId, outboxItem } from '../outbox/items';
@@ -19,6 +20,6 @@ export function newComment({ text, ...params }) {
     lane: parentPath(params),
     fields: { parentType, parentId, authorId: memberId, text },
     serverTimes: ['createdAt'],
-    whenDenied: `You cannot comment on this ${parentType}.`,
+    whenDenied: t('You cannot comment on this.'),
   });
 }

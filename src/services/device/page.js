@@ -13,3 +13,5 @@ export const watchSearchKey = () => () => {};
 export const keepAppOffline = async () => {};
 
 export const readPointer = () => null;
+
+export const setPageLanguage = () => {};

@@ -37,3 +37,8 @@ window.addEventListener('keydown', () => (pointer = null), { capture: true });
 
 /** Where the pointer was last pressed, or null if a key has been since. */
 export const readPointer = () => pointer;
+
+/** Screen readers pick their voice by it, and browsers their glyphs. */
+export function setPageLanguage(language) {
+  document.documentElement.lang = language;
+}

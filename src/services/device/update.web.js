@@ -1,4 +1,8 @@
-export const HOW_TO_UPDATE = 'This page reloads by itself as soon as the new version is there.';
+import { msg } from '@muster/domain/words';
+
+export const HOW_TO_UPDATE = msg(
+  'This page reloads by itself as soon as the new version is there.',
+);
 
 const scriptsOf = (page) => [...page.scripts].map((script) => script.getAttribute('src'));
 

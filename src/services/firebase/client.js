@@ -1,4 +1,5 @@
 import { FORMAT } from '@muster/domain/format';
+import { currentLocale } from '@muster/domain/words';
 import { initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth, signInWithCustomToken } from 'firebase/auth';
 import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
@@ -22,7 +23,11 @@ export async function openClient({ firebase, region, emulators }) {
     ...openDocuments(app, emulators),
 
     async callFunction(name, data, options) {
-      const result = await httpsCallable(functions, name, options)({ ...data, format: FORMAT });
+      const result = await httpsCallable(
+        functions,
+        name,
+        options,
+      )({ ...data, format: FORMAT, locale: currentLocale() });
       return result.data;
     },
 

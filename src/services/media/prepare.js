@@ -3,6 +3,7 @@ import { formatBytes } from '@muster/domain/media/format';
 import { describeMedia } from '@muster/domain/media/reference';
 import { mayMove, movingTypeOf } from '@muster/domain/media/pictures';
 import { Refusal } from '@muster/domain/refusal';
+import { t } from '@muster/domain/words';
 import { format } from 'date-fns/format';
 import { logWarning } from '../../utils/log';
 import { dropTemporary, readBytes } from '../storage/files';
@@ -22,7 +23,7 @@ const scale = ({ uri, name }, targets) =>
     logWarning(error);
     throw error instanceof Refusal
       ? error
-      : new Refusal(`${name} cannot be read as a picture. Use a JPEG or PNG.`);
+      : new Refusal(t('{name} cannot be read as a picture. Use a JPEG or PNG.', { name }));
   });
 
 async function encodePhoto(source) {
@@ -37,19 +38,27 @@ async function encodePhoto(source) {
   return { ...size, mimeType, isMoving: true, bytes: original, thumbnail };
 }
 
-export async function preparePhoto(scope, { uri, mimeType, name = 'That photo' }) {
+export async function preparePhoto(scope, { uri, mimeType, name = t('That photo') }) {
   const photo = await encodePhoto({ uri, mimeType, name });
   dropTemporary(uri);
   const extension = photo.mimeType.replace('image/', '').replace('jpeg', 'jpg');
   const today = format(Date.now(), 'yyyy-MM-dd');
-  return createMedia(scope, { kind: 'image', name: `Photo ${today}.${extension}`, ...photo });
+  return createMedia(scope, {
+    kind: 'image',
+    name: `${t('Photo')} ${today}.${extension}`,
+    ...photo,
+  });
 }
 
 function checkSize(name, size) {
-  if (size === 0) throw new Refusal(`${name} is empty.`);
+  if (size === 0) throw new Refusal(t('{name} is empty.', { name }));
   if (size > LIMITS.fileBytes)
     throw new Refusal(
-      `A file can be ${formatBytes(LIMITS.fileBytes)}, and ${name} is ${formatBytes(size)}.`,
+      t('A file can be {most}, and {name} is {size}.', {
+        most: formatBytes(LIMITS.fileBytes),
+        name,
+        size: formatBytes(size),
+      }),
     );
 }
 

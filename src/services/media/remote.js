@@ -8,6 +8,7 @@ import {
 import { chunk as inGroups } from '@muster/domain/lists';
 import { Refusal } from '@muster/domain/refusal';
 import { MINUTE } from '@muster/domain/time';
+import { t } from '@muster/domain/words';
 import { companyPath } from '../backend/paths';
 import { fetchCount, fetchDocument, isDenial, writeDocument } from '../backend/requests';
 
@@ -16,7 +17,7 @@ const DOWNLOADS_AT_ONCE = 4;
 
 const headerPath = (companyId, url) => companyPath(companyId, 'media', describeMedia(url).id);
 
-const gone = () => new Refusal('This attachment is no longer available.');
+const gone = () => new Refusal(t('This attachment is no longer available.'));
 
 async function fetchBytes(path, field) {
   const row = await fetchDocument(path, PATIENTLY).catch((error) => {
@@ -60,7 +61,7 @@ async function create(write) {
 async function countStoredChunks(path, parent) {
   const header = await fetchDocument(path);
   if (header?.parent !== parent)
-    throw new Refusal('An attachment cannot be sent with this. Remove it, and add it again.');
+    throw new Refusal(t('An attachment cannot be sent with this. Remove it, and add it again.'));
   return fetchCount({ path: `${path}/chunks` });
 }
 
@@ -78,13 +79,13 @@ export async function upload({ companyId, memberId, url, parentPath, bytes, thum
   const storedCount = isNew ? 0 : await countStoredChunks(path, parent);
 
   for (const index of chunkIndexesOf({ size }).slice(storedCount)) {
-    if (!bytes) throw new Refusal('An attachment is no longer on this device.');
+    if (!bytes) throw new Refusal(t('An attachment is no longer on this device.'));
     const isStored =
       (await create({
         path: `${path}/chunks/${index}`,
         fields: { bytes: chunkAt(bytes, index), writeId },
       })) || (await countStoredChunks(path, parent)) > index;
-    if (!isStored) throw new Refusal('The server cannot store this attachment.');
+    if (!isStored) throw new Refusal(t('The server cannot store this attachment.'));
     onStored(Math.min((index + 1) * CHUNK_BYTES, size));
   }
 }

@@ -2,6 +2,7 @@
 // An app can block its channel but never unblock it, not even by deleting it and making it again.
 // So whoever signs in next gets a new set, under other ids.
 import { androidChannelId } from '@muster/domain/notifications/kinds';
+import { msg, say } from '@muster/domain/words';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { deviceShelf } from '../storage/shelf';
@@ -11,9 +12,9 @@ const SHELF_KEY = 'channels';
 const { DEFAULT, HIGH, MAX, NONE } = Notifications.AndroidImportance;
 
 const CHANNELS = {
-  messages: { name: 'Messages', importance: HIGH },
-  alerts: { name: 'Urgent alerts', importance: MAX },
-  work: { name: 'Work and mail', importance: DEFAULT },
+  messages: { name: msg('Messages'), importance: HIGH },
+  alerts: { name: msg('Urgent alerts'), importance: MAX },
+  work: { name: msg('Work and mail'), importance: DEFAULT },
 };
 
 const readState = async () =>
@@ -22,7 +23,7 @@ const readState = async () =>
 async function forEachChannel(change) {
   const { channelSet } = await readState();
   for (const [channel, look] of Object.entries(CHANNELS))
-    await change(androidChannelId(channel, channelSet), look);
+    await change(androidChannelId(channel, channelSet), { ...look, name: say(look.name) });
 }
 
 export async function createChannels() {

@@ -1,5 +1,6 @@
 import { companyPath } from '../backend/paths';
 import { watchDocument } from '../backend/watch';
+import { outboxItem } from '../outbox/items';
 import { editItem } from '../outbox/records';
 
 export const notificationSettingsPath = ({ companyId, memberId }) =>
@@ -10,3 +11,11 @@ export const watchNotificationSettings = (params, listener) =>
 
 export const notificationSettingsChange = ({ edit, timeZone, ...scope }) =>
   editItem(edit, { path: notificationSettingsPath(scope), fields: { timeZone } });
+
+export const localeChange = ({ locale, ...scope }) =>
+  outboxItem({
+    path: notificationSettingsPath(scope),
+    fields: { locale },
+    merge: true,
+    quiet: true,
+  });

@@ -1,4 +1,5 @@
 import { Refusal } from '@muster/domain/refusal';
+import { t } from '@muster/domain/words';
 import { call, fetchDocument, isDenial, writeDocument } from '../backend/requests';
 import { uploadMedia } from '../media/upload';
 import { isStoredIn } from './pendingRows';
@@ -22,7 +23,7 @@ function fieldsOf(item, checkWanted) {
   const stamped = (fields) => ({ ...fields, writeId: item.id });
   if (item.seen) {
     return (row) => {
-      if (!row && item.isSearched) throw new Refusal('What it changes has not been stored.');
+      if (!row && item.isSearched) throw new Refusal(t('What it changes has not been stored.'));
       return row && isStoredIn(row, item) ? null : stamped(fieldsOver(row ?? {}, item));
     };
   }

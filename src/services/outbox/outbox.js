@@ -2,6 +2,7 @@ import { seenAfter } from '@muster/domain/edits';
 import { isFormatRefusal } from '@muster/domain/format';
 import { Refusal } from '@muster/domain/refusal';
 import { backoff, SECOND } from '@muster/domain/time';
+import { t } from '@muster/domain/words';
 import { logError, logWarning } from '../../utils/log';
 import { isStoredIn } from './pendingRows';
 
@@ -120,7 +121,7 @@ export function createOutbox({
     const wasUnanswered = wasConnected && isConnected() && !(error instanceof Refusal);
     const retriesUsed = item.retriesUsed + (wasUnanswered ? 1 : 0);
     if (retriesUsed > RETRIES && !item.quiet)
-      return markFailed(item, error.summary ?? 'This device could not send it.');
+      return markFailed(item, error.summary ?? t('This device could not send it.'));
     items.set(item.id, { ...item, tries, retriesUsed });
     startTimer(item.id, backoff(tries, BACKOFF));
   }
@@ -133,7 +134,7 @@ export function createOutbox({
 
     // This ends the delivery, so that what was discarded is never sent.
     function stopUnlessWanted() {
-      if (!isWanted()) throw new Refusal('It was cancelled.');
+      if (!isWanted()) throw new Refusal(t('It was cancelled.'));
     }
 
     async function consultShelf() {
@@ -164,7 +165,7 @@ export function createOutbox({
 
   /** Shows the item at once, and resolves when it is safe on disk. */
   async function add(description) {
-    if (isClosed) throw new Refusal('You are signed out.');
+    if (isClosed) throw new Refusal(t('You are signed out.'));
     // Always later than the item before, even if the clock is set back.
     lastQueuedAt = Math.max(Date.now(), lastQueuedAt + 1);
     const fresh = { status: 'sending', reason: null, tries: 0, retriesUsed: 0 };

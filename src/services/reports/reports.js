@@ -1,5 +1,6 @@
 import { reportIdOf } from '@muster/domain/reports/periods';
 import { MINUTE } from '@muster/domain/time';
+import { t } from '@muster/domain/words';
 import { companyPath } from '../backend/paths';
 import { watchByPolling } from '../backend/poll';
 import { call } from '../backend/requests';
@@ -32,8 +33,8 @@ export const reportSubmission = ({ period, content, edit, ...scope }) =>
     origin: { ...period, authorId: scope.memberId, readAt: null },
     media: { ...scope, urls: [...content.imageUrls, ...content.voiceUrls] },
     whenDenied: edit
-      ? 'The report was read before this version arrived, or its recipient has left.'
-      : 'There is already a report for that period, or its recipient has left.',
+      ? t('The report was read before this version arrived, or its recipient has left.')
+      : t('There is already a report for that period, or its recipient has left.'),
   });
 
 /** It holds only for the `revision` that was on screen. */

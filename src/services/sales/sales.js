@@ -1,3 +1,4 @@
+import { t } from '@muster/domain/words';
 import { companyPath } from '../backend/paths';
 import { call } from '../backend/requests';
 import { watchForMembers } from '../backend/watchForMembers';
@@ -31,7 +32,7 @@ export const savedSalesRecord = ({ id, content, edit, ...params }) =>
     origin: { ...ORIGINS[params.collection], ownerId: params.memberId },
     content,
     edit,
-    whenDenied: 'It was converted or passed to someone else before this arrived.',
+    whenDenied: t('It was converted or passed to someone else before this arrived.'),
   });
 
 export const convertLead = (leadId) => call('sales.convertLead', { leadId });

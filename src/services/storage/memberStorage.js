@@ -1,11 +1,12 @@
 import { Refusal } from '@muster/domain/refusal';
+import { t } from '@muster/domain/words';
 import { logWarning } from '../../utils/log';
 import { createCache } from './cache';
 import { memberShelf } from './shelf';
 
 export function refuseAsFull(error) {
   logWarning(error);
-  throw new Refusal('This device is out of storage. Free some space, then try again.');
+  throw new Refusal(t('This device is out of storage. Free some space, then try again.'));
 }
 
 /** A member's three kinds of storage. What they wrote themselves outranks the cache. */

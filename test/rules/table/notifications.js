@@ -27,6 +27,7 @@ export default [
       { quietFrom: '24:00' },
       { quietUntil: 7 },
       { timeZone: '' },
+      { locale: '' },
       { writeIds: ['x'.repeat(401)] },
     ],
   },

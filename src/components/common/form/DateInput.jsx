@@ -1,4 +1,6 @@
 import { mdiCalendarOutline, mdiClockOutline } from '@mdi/js';
+import { formatDate, formatTime } from '@muster/domain/calendar';
+import { currentLocale, t } from '@muster/domain/words';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
@@ -11,14 +13,14 @@ import PickerButton from './PickerButton';
 const MODES = {
   date: {
     stored: 'yyyy-MM-dd',
-    shown: 'EEE d MMM yyyy',
+    show: (date) => formatDate(date, 'yMMMEd'),
     isoPrefix: '',
     icon: mdiCalendarOutline,
     display: 'inline',
   },
   time: {
     stored: 'HH:mm',
-    shown: 'HH:mm',
+    show: formatTime,
     isoPrefix: '2000-01-01T',
     icon: mdiClockOutline,
     display: 'spinner',
@@ -27,7 +29,7 @@ const MODES = {
 
 /** Android has a dialog of its own. On iOS the picker is a view, which goes in a sheet. */
 export default function DateInput({ label, mode, value, isInvalid, onChange }) {
-  const { stored, shown, isoPrefix, icon, display } = MODES[mode];
+  const { stored, show, isoPrefix, icon, display } = MODES[mode];
   const [inSheet, setInSheet] = useState(null);
   const date = value ? parseISO(isoPrefix + value) : null;
   const choose = (chosen) => onChange(format(chosen, stored));
@@ -51,7 +53,7 @@ export default function DateInput({ label, mode, value, isInvalid, onChange }) {
     <>
       <PickerButton
         label={label}
-        value={date && format(date, shown)}
+        value={date && show(value)}
         icon={icon}
         isInvalid={isInvalid}
         onPress={openPicker}
@@ -61,11 +63,12 @@ export default function DateInput({ label, mode, value, isInvalid, onChange }) {
           <DateTimePicker
             mode={mode}
             display={display}
+            locale={currentLocale()}
             value={inSheet}
             onValueChange={(_, chosen) => setInSheet(chosen)}
             style={styles.picker}
           />
-          <Button label="Done" onPress={finish} />
+          <Button label={t('Done')} onPress={finish} />
         </Sheet>
       )}
     </>

@@ -1,4 +1,5 @@
 import { mdiHistory } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { use } from 'react';
 import { View } from 'react-native';
 import { makeStyles, radius, space } from '../../../theme';
@@ -17,8 +18,8 @@ export default function Form({ form, submitLabel, children, ...button }) {
         <Banner
           tone="blue"
           icon={mdiHistory}
-          message="Your unsaved changes were restored."
-          action={{ label: 'Discard them', onPress: form.discardDraft }}
+          message={t('Your unsaved changes were restored.')}
+          action={{ label: t('Discard them'), onPress: form.discardDraft }}
         />
       )}
       <LayoutContext value={isSpread ? 'form' : 'narrow'}>

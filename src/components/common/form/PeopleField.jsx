@@ -1,5 +1,6 @@
 import { toggled } from '@muster/domain/lists';
 import { listNames } from '@muster/domain/directory/names';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -45,7 +46,10 @@ export default function PeopleField({ form, name, label, hint, people, noneLabel
           />
           <View style={styles.footer}>
             {isMany && (
-              <Button label={ids.length > 0 ? `Done (${ids.length})` : 'Done'} onPress={close} />
+              <Button
+                label={ids.length > 0 ? t('Done ({count})', { count: ids.length }) : t('Done')}
+                onPress={close}
+              />
             )}
             {!isMany && Boolean(noneLabel) && (
               <Button variant="outlined" label={noneLabel} onPress={() => choose(null)} />

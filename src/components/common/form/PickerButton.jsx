@@ -1,4 +1,5 @@
 import { mdiChevronDown } from '@mdi/js';
+import { t } from '@muster/domain/words';
 import { StyleSheet } from 'react-native';
 import { space } from '../../../theme';
 import Icon from '../Icon';
@@ -10,7 +11,7 @@ import Touchable from '../Touchable';
 export default function PickerButton({
   label,
   value,
-  placeholder = 'Choose',
+  placeholder = t('Choose'),
   icon = mdiChevronDown,
   isInvalid = false,
   onPress,

@@ -1,4 +1,4 @@
-import { plural } from '@muster/domain/text';
+import { t } from '@muster/domain/words';
 import { Children, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { DataTable } from 'react-native-paper';
@@ -120,10 +120,16 @@ export default function Table({
             onEndReached={loadMore}
           />
           {!hasMore && (
-            <DataTable.Header role="row" aria-label="Totals" style={[styles.row, styles.totals]}>
+            <DataTable.Header
+              role="row"
+              aria-label={t('Totals')}
+              style={[styles.row, styles.totals]}
+            >
               {columns.map((column, index) => (
                 <Cell key={column.title} column={{ ...column, lines: 0 }} weight="semibold">
-                  {index === 0 ? plural(shown.length, 'row') : totals[index]}
+                  {index === 0
+                    ? t('{count, plural, one {# row} other {# rows}}', { count: shown.length })
+                    : totals[index]}
                 </Cell>
               ))}
             </DataTable.Header>
@@ -133,11 +139,11 @@ export default function Table({
       {hasMore && (
         <Stack row>
           <Text variant="small" color="muted">
-            There are more rows than these.
+            {t('There are more rows than these.')}
           </Text>
           <Button
             variant="text"
-            label="Load all, with totals"
+            label={t('Load all, with totals')}
             isBusy={needsAll}
             onPress={() => setWantsTotals(true)}
           />
