@@ -61,14 +61,15 @@ const WORDED =
   'CallExpression[callee.name=/^(t|msg|log(Failure|Warning))$/], CallExpression[callee.property.name="label"], NewExpression[callee.name=/Error$/]';
 const SHOWN =
   '/^(aria-label|title|subtitle|label|message|hint|placeholder|question|success|\\w+Label)$/';
-const EXPORT_HEADER = 'VariableDeclarator[id.name=/COLUMNS$/] *';
-const SENTENCE = '/(^|[ .])[A-Z]?[a-z’]{2,},? [a-z]{2}/';
+// Export headers, and answers to the gateway.
+const FOR_PROGRAMS = 'VariableDeclarator[id.name=/COLUMNS$/] *, Property[key.name="error"] > *';
+const SENTENCE = '/(^|[ .])[A-Z][a-z’]*,? [a-z]{2}|^ [a-z]{2,} [a-z]/';
 
 const BARE_TEXT = [
   'JSXText[value=/[A-Za-z]{2}/]',
-  `:matches(JSXAttribute[name.name=${SHOWN}], Property[key.name=${SHOWN}]) > Literal[value=/^(?!Muster$)[A-Z][a-z]+$/]:not(${EXPORT_HEADER})`,
+  `:matches(JSXAttribute[name.name=${SHOWN}], Property[key.name=${SHOWN}]) > Literal[value=/^(?!Muster$)[A-Z][a-z]+$/]:not(${FOR_PROGRAMS})`,
   `JSXAttribute[name.name=${SHOWN}] > * > :matches(ConditionalExpression, LogicalExpression) > Literal[value=/^[A-Z][a-z]+$/]`,
-  `Literal[value=${SENTENCE}]:not(:matches(${WORDED}) > *, ${EXPORT_HEADER})`,
+  `Literal[value=${SENTENCE}]:not(:matches(${WORDED}) > *, ${FOR_PROGRAMS})`,
   `TemplateElement[value.raw=${SENTENCE}]:not(:matches(${WORDED}) > * > *)`,
 ].map((selector) => ({ selector, message: 'Put what people read in t() or msg().' }));
 
