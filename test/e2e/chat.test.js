@@ -105,7 +105,7 @@ test('screens: a computer has list and chat side by side, with URLs, Back, Esc, 
   await row(page, 'Crew').click();
   await expect(page).toHaveURL(path);
   await expect(history(page)).toContainText(
-    /\d+ \w+ \d{4}.*Old news.*(Today|Yesterday).*Fresh news/,
+    /\w+ \d+, \d{4}.*Old news.*(Today|Yesterday).*Fresh news/,
   );
   await page.goBack();
   await expect(history(page)).toBeHidden();
