@@ -47,7 +47,7 @@ test('workplace: removing a member previews what they hold, and passes it to the
     customer: 'joe',
     order: 'joe',
   });
-  expect(await auditLines(company)).toEqual([expect.stringContaining('open tasks to Pat Tester')]);
+  expect(await auditLines(company)).toEqual([expect.stringContaining('Open tasks to Pat Tester')]);
 });
 
 test('workplace: an admin exports the company’s records and nothing private, across a lost connection', async ({
