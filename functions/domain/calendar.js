@@ -44,10 +44,10 @@ export const monthsBetween = (first, last) =>
 export const isWorkingDay = (date, { workdays, holidays }) =>
   workdays.includes(weekdayOf(date)) && !holidays.includes(date);
 
-/** `style` is one of the date formats in words.js. */
+/** `style` is one of the date formats in words.js. It throws for 31 February, which `Date` would move to March. */
 export const dateWords = (date, style = 'yMMMd') => ({
   id: `{date, date, ${style}}`,
-  values: { date },
+  values: { date: parseDate(date).toString() },
 });
 
 export const formatDate = (date, style) => say(dateWords(date, style));

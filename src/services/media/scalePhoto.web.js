@@ -1,11 +1,12 @@
 import { fitWithin } from '@muster/domain/media/fit';
 import { Refusal } from '@muster/domain/refusal';
+import { t } from '@muster/domain/words';
 import { reloadIfRedeployed } from '../device/redeploy';
 
 const HEIC_BRAND = /^ftyp(hei|hev|mif1|msf1)/;
 
 function refuseWithoutDecoder() {
-  throw new Refusal('A HEIC photo needs a connection in this browser. Try again.');
+  throw new Refusal(t('A HEIC photo needs a connection in this browser. Try again.'));
 }
 
 /** Only Safari reads what an iPhone saves. The decoder for the others is large, and loads on demand. */
