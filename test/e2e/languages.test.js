@@ -11,7 +11,9 @@ import { addOffice } from '../support/office.js';
 
 const choose = (page, language) => page.getByRole('radio', { name: language }).click();
 
-test('a language is chosen before sign-in and after it, and then holds offline', async ({ device }) => {
+test('a language is chosen before sign-in and after it, and then holds offline', async ({
+  device,
+}) => {
   const company = await addCompany({ ann: {} });
   const { ann } = company.people;
   await addNotices(company, ann, [{ title: msg('{name} assigned you a task', { name: 'Max' }) }]);

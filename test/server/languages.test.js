@@ -84,7 +84,9 @@ test('an SMS is framed in its recipient’s language, around the sender’s own 
   const chat = await addChat(company, { members: [max, li], messages });
   const asMax = await callerFor(max);
   await inLocale('es-ES', () => asMax('alerts.sendUrgent', urgentInput(chat, [li])));
-  expect((await deliveriesTo(li.phone))[0].text).toContain('Max Tester 的加急消息：Dock 2 is closed');
+  expect((await deliveriesTo(li.phone))[0].text).toContain(
+    'Max Tester 的加急消息：Dock 2 is closed',
+  );
 });
 
 test('refusals are in the caller’s language, and exports in English', async () => {
