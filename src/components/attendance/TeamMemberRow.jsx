@@ -52,7 +52,6 @@ export const teamColumns = (membersById) => [
   { title: t('Workplace'), valueIn: ({ workplace }) => workplace.officeName },
   {
     title: t('Status'),
-    flex: 0.7,
     valueIn: ({ standing }) => STANDINGS[standing].label,
     render: ({ standing }) => <StatusPill {...STANDINGS[standing]} />,
   },
