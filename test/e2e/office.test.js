@@ -1,4 +1,3 @@
-import { dateAt } from '@muster/domain/calendar';
 import { storeAll } from '../../dev/data/company.js';
 import { drawnPhoto } from '../../dev/data/media.js';
 import { reportOf, taskOf } from '../../dev/data/office.js';
@@ -9,6 +8,7 @@ import { expect, expectRefusals, test } from '../support/browser.js';
 import { noticesOf } from '../support/notices.js';
 import { addOffice, expectNotices, MONDAY } from '../support/office.js';
 import { checkScreen } from '../support/screens.js';
+import { midWorkday } from '../support/workday.js';
 
 const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
 
@@ -85,12 +85,10 @@ test('a report is edited until it is read, and an edit that comes too late fails
 test('screens: someone with no manager picks a recipient, and reminds those who have not reported', async ({
   signedIn,
 }) => {
-  const { company, ada, max, pat } = await addOffice();
-  const now = Date.now();
-  const periodStart = dateAt(now, 'America/New_York');
+  const { today: periodStart, fields } = midWorkday();
+  const { company, ada, max, pat } = await addOffice({}, fields);
   await storeAll([reportOf(company, { from: max, periodStart })]);
-  const page = await signedIn(ada, { path: '/reports' });
-  await page.clock.setFixedTime(now);
+  const page = await signedIn(ada, { path: '/reports', timezoneId: fields.timeZone });
   const heldDraft = new Promise((resolve) =>
     page.route('**/us-central1/reports', resolve, { times: 1 }),
   );
