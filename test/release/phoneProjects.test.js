@@ -27,8 +27,8 @@ test.beforeAll(() => {
   root = mkdtempSync(join(tmpdir(), 'muster-prebuild-'));
   for (const name of ['app.config.js', 'package.json', 'assets'])
     cpSync(fromRoot(name), join(root, name), { recursive: true });
-  symlinkSync(fromRoot('node_modules'), join(root, 'node_modules'));
-  execFileSync('expo', ['prebuild', '--no-install'], { cwd: root, env });
+  for (const name of ['node_modules', 'functions']) symlinkSync(fromRoot(name), join(root, name));
+  execFileSync('expo', ['prebuild', '--no-install'], { cwd: root, env, stdio: 'pipe' });
 });
 
 test.afterAll(() => rmSync(root, { recursive: true }));
