@@ -9,6 +9,17 @@ service cloud.firestore {
         && (isAdmin(companyId) || resource.data[field] == me() || manages(companyId, resource.data[field]));
     }
 
+    // A duty is on the live member document alone, so giving and taking it hold at once.
+    function hasDuty(companyId, duty) {
+      return isAdmin(companyId)
+        || (isMember(companyId) && duty in companyDoc(companyId, 'members', me()).duties);
+    }
+
+    function hasRotaDuty(companyId, workplaceId) {
+      return isAdmin(companyId)
+        || (isMember(companyId) && workplaceId in companyDoc(companyId, 'members', me()).rotaWorkplaceIds);
+    }
+
     // A record that its owner can edit counts its revisions, so that a late retry never undoes an edit.
 
     function isFirstRevision() {

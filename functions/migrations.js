@@ -1,4 +1,4 @@
-import { addStaffNumbers } from './admin/migrations.js';
+import { addDuties, addStaffNumbers } from './admin/migrations.js';
 import { publishCorrections, remeasureRoutes } from './attendance/migrations.js';
 import { messageWordsMigration } from './chat/migrations.js';
 import { dropStoredDays } from './requests/migrations.js';
@@ -21,4 +21,5 @@ export const MIGRATIONS = [
   dropStoredDays,
   remeasureRoutes,
   addStaffNumbers,
+  addDuties,
 ];

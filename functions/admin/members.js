@@ -17,6 +17,7 @@ import {
 } from '@muster/domain/directory/contactChanges';
 import { nameList } from '@muster/domain/directory/names';
 import { newMember } from '@muster/domain/directory/records';
+import { workplacesOf } from '@muster/domain/directory/workplaces';
 import { resolveEdit } from '@muster/domain/edits';
 import { Refusal } from '@muster/domain/refusal';
 import { msg, t } from '@muster/domain/words';
@@ -48,13 +49,25 @@ async function checkNumberIsFree({ company, transaction }, staffNumber) {
     });
 }
 
+/** The workplaces that a member's Rota duty names, without any that have been deleted. */
+function readRotaDuty({ duties, rotaWorkplaceIds: chosenIds }, workplaces) {
+  if (!duties.includes('rota')) return { rotaWorkplaceIds: [] };
+  const rotaWorkplaceIds = chosenIds.filter((id) => workplaces.some((each) => each.id === id));
+  if (rotaWorkplaceIds.length > 0) return { rotaWorkplaceIds };
+  throw new Refusal(t('Choose the workplaces whose rota they plan.'), {
+    field: 'rotaWorkplaceIds',
+  });
+}
+
 /** Checks the member form against the company. Resolves to the record as it would be, and more. */
 async function checkForm(context, before) {
   const { company, transaction } = context;
   const { memberId, seen, ...changes } = context.input;
   const typed = { ...editableFields(before), ...resolveEdit(before, { changes, seen }) };
-  const { country } = await fetchRow(company, transaction);
-  const contacts = readContacts(typed, country);
+  const settings = await fetchRow(company, transaction);
+  const workplaces = workplacesOf(settings);
+  const contacts = readContacts(typed, settings.country);
+  const rotaDuty = readRotaDuty(typed, workplaces);
   const holders = await fetchContactHolders(company, contacts, transaction);
   const other = holders.find(({ id }) => id !== memberId);
   if (other)
@@ -70,8 +83,8 @@ async function checkForm(context, before) {
   const field = 'departmentId';
   const department = await fetchDepartment(company, typed.departmentId, { field, transaction });
   const line = await prepareNewManager(context, [before], typed.managerId);
-  const names = namesOf([department, ...line.managers].filter(Boolean));
-  return { after: { ...typed, ...contacts }, names, ...line };
+  const names = namesOf([department, ...workplaces, ...line.managers].filter(Boolean));
+  return { after: { ...typed, ...contacts, ...rotaDuty }, names, ...line };
 }
 
 const fetchSubject = ({ input, company, transaction }) =>

@@ -12,3 +12,10 @@ export const addStaffNumbers = {
     };
   },
 };
+
+export const addDuties = {
+  name: 'members-duties',
+  collection: 'members',
+  change: ({ duties }) =>
+    duties ? null : { duties: [], rotaWorkplaceIds: [], updatedAt: serverTime() },
+};

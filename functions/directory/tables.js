@@ -37,6 +37,8 @@ export default {
       'joinedAt',
       'leftAt',
       'staffNumber',
+      'duties',
+      'rotaWorkplaceIds',
     ],
   },
   departments: { fields: ['name', 'parentId', 'order', 'deleted'] },

@@ -1,6 +1,6 @@
+import { qualifies } from '@muster/domain/duties';
 import { FORMAT, formatRefusal } from '@muster/domain/format';
 import { Refusal } from '@muster/domain/refusal';
-import { hasRole } from '@muster/domain/roles';
 import { validate } from '@muster/domain/schema';
 import { msg, t } from '@muster/domain/words';
 import { HttpsError, onCall } from 'firebase-functions/https';
@@ -13,6 +13,7 @@ const ROLE_REFUSALS = {
   manager: msg('Only managers and admins can do this.'),
   admin: msg('Only admins can do this.'),
 };
+const DUTY_REFUSAL = msg('Only admins, and those who were given this duty, can do this.');
 
 export const denied = (message, field) =>
   new Refusal(message, { code: 'permission-denied', field });
@@ -33,14 +34,15 @@ async function identify(auth, who) {
   if (!caller?.active || caller.userId !== auth.uid) {
     throw denied(t('You are not a member of this company.'));
   }
-  if (!hasRole(caller, who)) throw denied(ROLE_REFUSALS[who]);
+  if (!qualifies(caller, who)) throw denied(ROLE_REFUSALS[who] ?? DUTY_REFUSAL);
   return { uid: auth.uid, caller, company };
 }
 
 /**
- * One thing that a client can ask for. `who` is 'anyone', 'account' (signed in) or the lowest role
- * allowed. `run` gets `{ input, uid, address }`, and with a role also `caller` (their member row)
- * and `company` (its reference). It must be safe to repeat, and says no by throwing a Refusal.
+ * One thing that a client can ask for. `who` is 'anyone', 'account' (signed in), the lowest role
+ * allowed, a duty, or a list of roles and duties. `run` gets `{ input, uid, address }`, and for a member
+ * also `caller` (their row) and `company` (its reference). It must be safe to repeat, and says no by
+ * throwing a Refusal.
  */
 export const action = ({ who = 'employee', schema }, run) => ({ who, schema, run });
 

@@ -1,4 +1,4 @@
-import { hasRole } from '@muster/domain/roles';
+import { qualifies } from '@muster/domain/duties';
 import { ErrorBoundary } from 'react-error-boundary';
 import CrashNotice from '../components/common/CrashNotice';
 import Screen from '../components/common/Screen';
@@ -20,7 +20,7 @@ export default function GuardedScreen({ route }) {
   // A link can change the params of an open screen, which then starts afresh.
   return (
     <ErrorBoundary key={JSON.stringify([route.name, route.params])} fallbackRender={renderCrash}>
-      {hasRole(me, role) ? (
+      {qualifies(me, role) ? (
         <RouteScreen {...route.params} />
       ) : (
         <Screen title="Muster">

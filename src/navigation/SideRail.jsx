@@ -1,4 +1,4 @@
-import { hasRole } from '@muster/domain/roles';
+import { qualifies } from '@muster/domain/duties';
 import { t } from '@muster/domain/words';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -24,7 +24,7 @@ export default function SideRail({ activeTab }) {
         aria-orientation="vertical"
         style={styles.tabs}
       >
-        {TABS.filter(({ role = 'employee' }) => hasRole(me, role)).map((tab) => (
+        {TABS.filter(({ role = 'employee' }) => qualifies(me, role)).map((tab) => (
           <TabButton
             key={tab.name}
             tab={tab}

@@ -1,6 +1,8 @@
 import Joi from 'joi';
 import { CONTACT_KINDS, parseEmail, parsePhone } from '../directory/contact.js';
-import { inviteCodeField, regionFields, fileFormatField } from '../fields.js';
+import { DUTIES } from '../duties.js';
+import { fileFormatField, inviteCodeField, keyOf, regionFields } from '../fields.js';
+import { LIMITS } from '../limits.js';
 import { MOST_DEPARTMENTS, PATH_SEPARATOR } from '../directory/departments.js';
 import { Refusal } from '../refusal.js';
 import { ROLES } from '../roles.js';
@@ -50,6 +52,8 @@ export const memberSchema = memberIdSchema.keys({
   email: typedContact.label('Email'),
   phone: typedContact.label('Phone'),
   role: Joi.valid(...ROLES).default('employee'),
+  duties: Joi.array().items(keyOf(DUTIES)).unique().default([]),
+  rotaWorkplaceIds: Joi.array().items(idField).unique().max(LIMITS.workplaces).default([]),
   departmentId: idOrNone.default(null),
   managerId: idOrNone.default(null),
 });

@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+import { DUTIES } from '../duties.js';
 import { msg } from '../words.js';
 import { newMember } from './records.js';
 
@@ -6,6 +8,8 @@ export const MEMBER_FIELDS = {
   title: msg('title'),
   staffNumber: msg('staff number'),
   role: msg('role'),
+  duties: msg('duties'),
+  rotaWorkplaceIds: msg('plans the rota of'),
   departmentId: msg('department'),
   managerId: msg('manager'),
   email: msg('email'),
@@ -20,18 +24,24 @@ export const editableFields = (member) =>
 /** What an admin's edit changes. `before` is null for a new member. */
 export function changedFields(before, after) {
   const start = before ?? newMember();
-  const changed = Object.keys(MEMBER_FIELDS).filter((field) => after[field] !== start[field]);
+  const changed = Object.keys(MEMBER_FIELDS).filter(
+    (field) => !isEqual(after[field], start[field]),
+  );
   return Object.fromEntries(changed.map((field) => [field, after[field]]));
 }
 
 function shown(field, value, namesById) {
   if (field === 'role') return ROLE_NAMES[value];
+  if (Array.isArray(value)) {
+    const names = value.map((id) => (field === 'duties' ? DUTIES[id].label : namesById.get(id)));
+    return names.length > 0 ? names : msg('none');
+  }
   return (field.endsWith('Id') ? namesById.get(value) : value) || msg('none');
 }
 
 /**
  * Words for "title: Packer, manager: Tom Becker" or, given the member as they were, "title: Driver → Packer".
- * `namesById` names departments and managers.
+ * `namesById` names departments, workplaces and managers.
  */
 export const describeFields = (fields, namesById, before) =>
   Object.entries(fields).map(([field, value]) => {
@@ -46,4 +56,5 @@ export const describeFields = (fields, namesById, before) =>
   });
 
 /** Two departments can share a name, so an outlined one goes by its path. */
-export const namesOf = (rows) => new Map(rows.map(({ id, name, path = name }) => [id, path]));
+export const namesOf = (rows) =>
+  new Map(rows.map(({ id, officeName, name = officeName, path = name }) => [id, path]));

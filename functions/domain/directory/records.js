@@ -34,7 +34,7 @@ export const staffNumberKey = (text) =>
 /**
  * `userId` stays null until the person has signed in and taken the record as theirs.
  * `trustedContacts` are those of its contacts that it had when it was made or taken. For
- * `laterContacts`, see contactChanges.js.
+ * `laterContacts`, see contactChanges.js. `rotaWorkplaceIds` is empty unless `duties` has 'rota'.
  */
 export const newMember = (fields = {}) => ({
   userId: null,
@@ -45,6 +45,8 @@ export const newMember = (fields = {}) => ({
   departmentId: null,
   managerId: null,
   role: 'employee',
+  duties: [],
+  rotaWorkplaceIds: [],
   avatarUrl: null,
   workplaceId: null,
   pastStays: [],

@@ -1,16 +1,12 @@
 import { everyoneUnder } from '@muster/domain/directory/chain';
-import { ROLES } from '@muster/domain/roles';
 import { t } from '@muster/domain/words';
 import { useMemo } from 'react';
 import { departmentOptions, useDepartments } from '../../hooks/directory/useDepartments';
 import { useActiveMembers } from '../../hooks/directory/usePeople';
-import ChoiceField from '../common/form/ChoiceField';
 import PeopleField from '../common/form/PeopleField';
 import SelectField from '../common/form/SelectField';
 import TextField from '../common/form/TextField';
-import { ROLE_PILLS } from '../directory/roles';
-
-const ROLE_OPTIONS = ROLES.map((value) => ({ value, label: ROLE_PILLS[value].label }));
+import RightsFields from './RightsFields';
 
 export default function MemberFields({ form, memberId, contactHint }) {
   const members = useActiveMembers();
@@ -47,13 +43,7 @@ export default function MemberFields({ form, memberId, contactHint }) {
         noneLabel={t('No manager')}
         people={managers}
       />
-      <ChoiceField
-        form={form}
-        name="role"
-        label={t('Role')}
-        hint={t('Managers assign work and send urgent alerts. Admins also run the company.')}
-        options={ROLE_OPTIONS}
-      />
+      <RightsFields form={form} />
     </>
   );
 }

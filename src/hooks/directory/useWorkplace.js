@@ -1,4 +1,4 @@
-import { workplaceNamed } from '@muster/domain/directory/workplaces';
+import { workplaceNamed, workplacesOf } from '@muster/domain/directory/workplaces';
 import { useMemo } from 'react';
 import { useCompany, useMe } from './usePeople';
 
@@ -9,3 +9,6 @@ export function useWorkplace(member) {
   const { workplaceId } = member ?? me;
   return useMemo(() => workplaceNamed(workplaceId, company), [workplaceId, company]);
 }
+
+export const useWorkplaceOptions = () =>
+  workplacesOf(useCompany()).map(({ id, officeName }) => ({ value: id, label: officeName }));

@@ -12,6 +12,8 @@ export default [
     alsoEditable: ['writeId'],
     badUpdates: [
       { role: 'admin' },
+      { duties: ['people'] },
+      { rotaWorkplaceIds: ['main'] },
       { name: '' },
       { name: ' ' },
       { name: '\u200b' },
