@@ -3,6 +3,11 @@ rules_version = '2';
 
 service cloud.firestore {
   match /databases/{database}/documents {
+    // A list passes if it asks for `audience` with array-contains-any of the member's own keys.
+    function includesMe(companyId, audience) {
+      return isMember(companyId) && audience.hasAny(companyDoc(companyId, 'placements', me()).keys);
+    }
+
     // For the member whom a document's `field` names, their managers at every level, and admins.
     function isSelfOrAbove(companyId, field) {
       return isMember(companyId)
@@ -412,6 +417,10 @@ service cloud.firestore {
       allow get: if isMember(companyId) && managerId == me();
     }
 
+    match /companies/{companyId}/placements/{memberId} {
+      allow get: if isMember(companyId) && memberId == me();
+    }
+
     // No such documents exist. An app asks for them to learn whether it, or the server, is out of date.
     match /currentFormat/{format} {
       allow get: if int(format) == 2;
@@ -553,11 +562,15 @@ service cloud.firestore {
     }
 
     function readsRecordInRequests(companyId, record) {
-      return record.memberId == me() || record.approverId == me() || isAdmin(companyId);
+      return record.memberId == me()
+        || record.approverId == me()
+        || isAdmin(companyId)
+        || (record.kind in ['leave', 'shorterLeave'] && hasDuty(companyId, 'people'))
+        || (record.kind in ['expense', 'trip', 'shorterTrip'] && hasDuty(companyId, 'finance'));
     }
 
     function sharesMediaInRequests(companyId, id, parent, media) {
-      return parent.memberId == media.uploaderId && media.url in parent.imageUrls && (me() == parent.approverId || isAdmin(companyId));
+      return parent.memberId == media.uploaderId && media.url in parent.imageUrls && readsRecordInRequests(companyId, parent);
     }
 
     // It can be opened while it is still in the outbox. Its id is random, and tells nothing.

@@ -1,4 +1,4 @@
-import { addDuties, addStaffNumbers } from './admin/migrations.js';
+import { addDuties, addPlacements, addStaffNumbers } from './admin/migrations.js';
 import { publishCorrections, remeasureRoutes } from './attendance/migrations.js';
 import { messageWordsMigration } from './chat/migrations.js';
 import { dropStoredDays } from './requests/migrations.js';
@@ -22,4 +22,5 @@ export const MIGRATIONS = [
   remeasureRoutes,
   addStaffNumbers,
   addDuties,
+  addPlacements,
 ];

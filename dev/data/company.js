@@ -1,4 +1,6 @@
 // Builders that write straight to the emulators, for the demo company, tests and benchmarks.
+import { audienceKeysOf } from '@muster/domain/directory/audience';
+import { indexById } from '@muster/domain/lists';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { chainsOf } from '@muster/domain/directory/chain';
 import { newCompany, newMember } from '@muster/domain/directory/records';
@@ -6,6 +8,7 @@ import { drawInviteCode } from '@muster/domain/inviteCode';
 import { getAuth } from 'firebase-admin/auth';
 import { accountRef, contactRef, newAccount } from '../../functions/directory/accounts.js';
 import { prepareInviteCode } from '../../functions/directory/inviteCodes.js';
+import { placementsOf } from '../../functions/directory/placements.js';
 import {
   companyRef,
   database,
@@ -86,6 +89,7 @@ export async function addCompany(people, { id = randomUUID(), departments = [], 
   for (const [key, { manager }] of entries) if (manager) rows[key].managerId = rows[manager].id;
 
   const members = Object.values(rows);
+  const departmentsById = indexById(departments);
   const region = { country: 'US', currency: 'USD', timeZone: 'America/New_York' };
   const under =
     (collection) =>
@@ -96,6 +100,10 @@ export async function addCompany(people, { id = randomUUID(), departments = [], 
   await storeAll([
     [ref, newCompany({ name: 'Acme', ...region, createdAt: serverTime(), ...fields })],
     ...members.map(under('members')),
+    ...members.map((member) => [
+      placementsOf(ref).doc(member.id),
+      { keys: audienceKeysOf(member, departmentsById) },
+    ]),
     ...[...chainsOf(members)].map(([managerId, memberIds]) => [
       ref.collection('chains').doc(managerId),
       { memberIds },

@@ -27,3 +27,7 @@ match /companies/{companyId}/departments/{departmentId} {
 match /companies/{companyId}/chains/{managerId} {
   allow get: if isMember(companyId) && managerId == me();
 }
+
+match /companies/{companyId}/placements/{memberId} {
+  allow get: if isMember(companyId) && memberId == me();
+}

@@ -3,6 +3,7 @@ import {
   departmentPlaceSchema,
   departmentSchema,
 } from '@muster/domain/admin/schemas';
+import { audienceKey } from '@muster/domain/directory/audience';
 import {
   DEEPEST_DEPARTMENT,
   MOST_DEPARTMENTS,
@@ -13,8 +14,10 @@ import { resolveEdit } from '@muster/domain/edits';
 import { Refusal } from '@muster/domain/refusal';
 import { fold } from '@muster/domain/text';
 import { msg, t } from '@muster/domain/words';
+import { fetchAudienceIds } from '../directory/audiences.js';
 import { fetchDepartment, fetchDepartments, writeDepartment } from '../directory/departments.js';
 import { activeMembersOf, checkMovedCount, writeMember } from '../directory/members.js';
+import { markMoved } from '../directory/placements.js';
 import { fetchIds, fetchRow } from '../platform/database.js';
 import { wholeOrEdit } from '../platform/edits.js';
 import { orgAction } from '../directory/orgAction.js';
@@ -48,6 +51,15 @@ function checkTree(departments) {
   }
 }
 
+/** The departments above everyone in or below this one are changing. It is the last read. */
+async function markAllMoved({ company, transaction }, id) {
+  const memberIds = await fetchAudienceIds(company, [audienceKey('department', id)], {
+    transaction,
+  });
+  checkMovedCount(memberIds.length);
+  for (const memberId of memberIds) markMoved(transaction, company, memberId);
+}
+
 const saveSchema = wholeOrEdit(departmentSchema, ['departmentId']);
 
 /** Adds, renames or moves. */
@@ -67,6 +79,7 @@ export const saveDepartment = orgAction(saveSchema, async (context) => {
 
   const fields = { name, parentId, order: isPlaced ? before.order : nextOrder(departments) };
   checkTree([...departments.filter((department) => department !== before), { id, ...fields }]);
+  if (before && !isPlaced) await markAllMoved(context, id);
   writeDepartment(transaction, company, id, { ...fields, deleted: false });
 
   if (!before) return log(msg('Added the department {name}', { name }));
@@ -108,7 +121,6 @@ export const deleteDepartment = orgAction(departmentIdSchema, async (context) =>
 
   const staff = activeMembersOf(company).where('departmentId', '==', gone.id);
   const memberIds = await fetchIds(staff, transaction);
-  checkMovedCount(memberIds.length);
   const last = nextOrder(departments);
   const lifted = departments
     .filter(({ parentId }) => parentId === gone.id)
@@ -116,6 +128,7 @@ export const deleteDepartment = orgAction(departmentIdSchema, async (context) =>
   const untouched = departments.filter(({ id, parentId }) => ![id, parentId].includes(gone.id));
   checkTree([...untouched, ...lifted]);
 
+  await markAllMoved(context, gone.id);
   writeDepartment(transaction, company, gone.id, { deleted: true });
   for (const { id, ...fields } of lifted) writeDepartment(transaction, company, id, fields);
   for (const id of memberIds)

@@ -1,4 +1,7 @@
-import { serverTime } from '../platform/database.js';
+import { audienceKeysOf } from '@muster/domain/directory/audience';
+import { fetchWithAncestors } from '../directory/departments.js';
+import { placementsOf } from '../directory/placements.js';
+import { fetchRow, serverTime } from '../platform/database.js';
 
 export const addStaffNumbers = {
   name: 'members-staff-number',
@@ -18,4 +21,17 @@ export const addDuties = {
   collection: 'members',
   change: ({ duties }) =>
     duties ? null : { duties: [], rotaWorkplaceIds: [], updatedAt: serverTime() },
+};
+
+export const addPlacements = {
+  name: 'placements',
+  collection: 'members',
+  async change(member, { ref, transaction }) {
+    const company = ref.parent.parent;
+    const placement = placementsOf(company).doc(member.id);
+    const departments = await fetchWithAncestors(company, [member.departmentId], transaction);
+    if (!(await fetchRow(placement, transaction)))
+      transaction.create(placement, { keys: audienceKeysOf(member, departments) });
+    return null;
+  },
 };

@@ -6,6 +6,7 @@ import { Refusal } from '@muster/domain/refusal';
 import { msg, t } from '@muster/domain/words';
 import { audit } from '../directory/audit.js';
 import { fetchWithHistory } from '../directory/contactHistory.js';
+import { followMovesNow } from '../directory/placements.js';
 import { reissue } from '../directory/reissue.js';
 import { prepareNewManager } from '../directory/reportingLines.js';
 import { checkNoImportRuns } from '../directory/importState.js';
@@ -49,6 +50,7 @@ export async function admit({ uid, company, summary }, findPlace) {
     transaction.update(accountRef(uid), { companyId: company.id, memberId: member.id });
     audit(transaction, company, member, summary);
   });
+  await followMovesNow(company);
   await syncClaims(uid);
   return { companyId: company.id };
 }

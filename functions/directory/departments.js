@@ -1,6 +1,6 @@
 import { Refusal } from '@muster/domain/refusal';
 import { t } from '@muster/domain/words';
-import { fetchRow, fetchRows, serverTime } from '../platform/database.js';
+import { fetchRow, fetchRows, fetchRowsById, serverTime } from '../platform/database.js';
 
 // Devices sync departments by `updatedAt`, so a deleted one stays, marked `deleted`.
 
@@ -15,6 +15,16 @@ export async function fetchDepartment(company, id, { field, transaction }) {
     throw new Refusal(t('That department no longer exists.'), { field });
   const parent = await fetchDepartment(company, department.parentId, { field, transaction });
   return { ...department, path: parent ? `${parent.path} > ${department.name}` : department.name };
+}
+
+/** These departments and all above them, by id. Some ids may be null. */
+export async function fetchWithAncestors(company, ids, transaction, known = new Map()) {
+  const missing = [...new Set(ids)].filter((id) => id && !known.has(id));
+  if (missing.length === 0) return known;
+  const rows = await fetchRowsById(company.collection('departments'), missing, transaction);
+  missing.forEach((id, index) => known.set(id, rows[index]));
+  const parentIds = rows.map((row) => row?.parentId);
+  return fetchWithAncestors(company, parentIds, transaction, known);
 }
 
 export function writeDepartment(writer, company, id, fields) {

@@ -5,6 +5,7 @@ import { onDocumentUpdated } from '../platform/triggers.js';
 import { syncClaims } from './accounts.js';
 import { auditRename } from './audit.js';
 import { directReportsOf } from './members.js';
+import { followMoves } from './placements.js';
 import tables from './tables.js';
 
 const document = 'companies/{companyId}/members/{memberId}';
@@ -20,6 +21,7 @@ export const onMemberUpdated = onDocumentUpdated({ document }, async ({ params, 
 });
 
 declareArea({
+  jobs: { followMoves },
   tables,
   handover: {
     count: async (company, memberId) => ({

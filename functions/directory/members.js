@@ -11,15 +11,19 @@ import {
   stored,
 } from '../platform/database.js';
 import { writeHistory } from './contactHistory.js';
+import { markMoved } from './placements.js';
+
+const PLACING_FIELDS = ['active', 'departmentId', 'workplaceId'];
 
 export const activeMembersOf = (company) =>
   company.collection('members').where('active', '==', true);
 
-/** Devices sync the directory by `updatedAt`, so every change to a member goes through here. */
+/** Devices sync by `updatedAt`, and audiences follow moves, so every change to a member goes through here. */
 export function writeMember(writer, company, memberId, { history, ...fields }) {
   const ref = company.collection('members').doc(memberId);
   writer.set(ref, stored({ ...fields, updatedAt: serverTime() }), { merge: true });
   if (history) writeHistory(writer, company, memberId, history);
+  if (PLACING_FIELDS.some((field) => field in fields)) markMoved(writer, company, memberId);
 }
 
 export const fetchMember = (company, memberId, transaction) =>

@@ -9,6 +9,7 @@ import { companyRef, fetchRows, inTransaction, serverTime } from '../platform/da
 import { scheduleJob } from '../platform/jobs.js';
 import { audit } from './audit.js';
 import { checkHeirs, handOver } from './handover.js';
+import { followMovesNow } from './placements.js';
 import { prepareSuccession } from './reportingLines.js';
 import { checkNoImportRuns } from './importState.js';
 
@@ -47,6 +48,7 @@ export async function finishRemoval({ companyId, memberId }) {
   const member = await fetchMember(company, memberId);
   if (member.userId) await detachAccount(member);
   await handOver(company, member);
+  await followMovesNow(company);
 }
 
 /** Takes someone out of the company: `remover` does, or without one they leave by themselves. */

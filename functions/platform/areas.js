@@ -13,6 +13,8 @@ const areas = [];
  * - What it follows: `onMemberChange(company, member, { before, hasChanged })`,
  *   `onCompanyChange(transaction, company, { before, after })`, `onArrival(company, memberId)` and
  *   `onRecall(company, message)`. Each must be safe to repeat.
+ * - `onAudienceChange(company, moves)`, also safe to repeat, for up to 500 people who joined, moved or
+ *   left. A move is `{ member, keys, entered, left }`: their audience keys now, and those that changed.
  */
 export const declareArea = (area) => areas.push(area);
 

@@ -40,7 +40,7 @@ const deciderIdOf = ({ history, approverId }) =>
   history.find(({ event }) => event === 'approved')?.memberId ?? approverId;
 
 export const exportMonth = action(
-  { who: 'admin', schema: exportRequestsSchema },
+  { who: 'finance', schema: exportRequestsSchema },
   async ({ input, company }) => {
     const { month, format } = input;
     const dates = datesBetween(month, endOfMonth(month));

@@ -4,6 +4,7 @@ import { absencesOf } from '@muster/domain/attendance/absences';
 import { MINUTE } from '@muster/domain/time';
 import { publishAbsence } from '../../../functions/attendance/away.js';
 import { writeMember } from '../../../functions/directory/members.js';
+import { followMovesNow } from '../../../functions/directory/placements.js';
 import { database, fetchRows } from '../../../functions/platform/database.js';
 import {
   fromOffice,
@@ -77,6 +78,7 @@ export default async function seedAttendance(company) {
     }
   }
   await batch.commit();
+  await followMovesNow(company.ref);
 
   const punches = Object.entries(company.people).flatMap(([key, member], person) => {
     const workplace = workplaceByKey[key] ?? workplaceWith({ timeZone });

@@ -9,6 +9,7 @@ import { DAY } from '@muster/domain/time';
 import { chainRef } from '../../directory/chains.js';
 import { writeDepartment } from '../../directory/departments.js';
 import { writeMember } from '../../directory/members.js';
+import { followMovesNow } from '../../directory/placements.js';
 import { companyRef, fetchRow, fetchRows, inTransaction, stored } from '../../platform/database.js';
 import { retireReissued } from '../../directory/reissue.js';
 import { importRef } from '../../directory/importState.js';
@@ -92,5 +93,6 @@ const applyNextStep = (company) =>
   });
 
 export async function finishImport({ companyId }) {
-  if (await applyNextStep(companyRef(companyId))) await finishImport({ companyId });
+  const company = companyRef(companyId);
+  await ((await applyNextStep(company)) ? finishImport({ companyId }) : followMovesNow(company));
 }

@@ -1,6 +1,7 @@
 import { workingDaysIn } from '../attendance/schedule.js';
 import { formatDate, formatTime } from '../calendar.js';
 import { nameOf } from '../directory/names.js';
+import { hasDuty } from '../duties.js';
 import { formatMoney } from '../money.js';
 import { formatSpan } from '../spans.js';
 import { formatCount } from '../text.js';
@@ -64,12 +65,13 @@ const shorteningOf = (shortens, label, title) => ({
 });
 
 /**
- * For each kind of request: the words that describe one.
+ * For each kind of request: the words that describe one, and the `duty` that opens everyone’s.
  * `factsOf` also gets `{ member, deputy, company }`. One that `shortens` another kind is listed with it.
  */
 export const REQUEST_KINDS = {
   leave: {
     label: msg('Leave request'),
+    duty: 'people',
     titleOf: ({ fields }) => say(LEAVE_TYPES[fields.leaveType].title),
     factsOf: (request, about) => ({
       [t('Dates')]: formatSpan(request.fields),
@@ -80,6 +82,7 @@ export const REQUEST_KINDS = {
   },
   expense: {
     label: msg('Expense claim'),
+    duty: 'finance',
     titleOf: (request) =>
       say([EXPENSE_CATEGORIES[request.fields.category].label, moneyOf(request)]),
     factsOf: ({ fields }) => ({ [t('Date')]: formatDate(fields.date), [t('Note')]: fields.note }),
@@ -94,6 +97,7 @@ export const REQUEST_KINDS = {
   },
   trip: {
     label: msg('Business trip'),
+    duty: 'finance',
     titleOf: ({ fields }) => t('Trip to {destination}', { destination: fields.destination }),
     factsOf: ({ fields, ...request }) => ({
       [t('Dates')]: formatSpan(fields),
@@ -109,5 +113,11 @@ export const kindThatShortens = (kind) =>
   Object.keys(REQUEST_KINDS).find((other) => REQUEST_KINDS[other].shortens === kind);
 
 export const kindsListedWith = (kind) => [kind, kindThatShortens(kind)].filter(Boolean);
+
+/** The kinds of which a member may read everyone’s. */
+export const kindsOpenTo = (member) =>
+  Object.keys(REQUEST_KINDS).filter((kind) =>
+    hasDuty(member, REQUEST_KINDS[REQUEST_KINDS[kind].shortens ?? kind].duty),
+  );
 
 export const titleOf = (request) => REQUEST_KINDS[request.kind].titleOf(request);

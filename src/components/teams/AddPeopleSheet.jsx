@@ -1,20 +1,19 @@
 import { t } from '@muster/domain/words';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useColleagues } from '../../hooks/directory/usePeople';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useToggledIds } from '../../hooks/useToggledIds';
 import { addToGroup } from '../../services/teams/teams';
 import { space } from '../../theme';
 import Form from '../common/form/Form';
-import PeopleList from '../common/PeopleList';
+import PeopleChecklist from '../common/PeopleChecklist';
 import Sheet from '../common/Sheet';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 
 export default function AddPeopleSheet({ group, onClose }) {
   const colleagues = useColleagues();
-  const [memberIds, toggle] = useToggledIds();
+  const [memberIds, setMemberIds] = useState([]);
   const form = useSchemaForm({
     onSubmit: () => addToGroup({ conversationId: group.id, memberIds }).then(onClose),
   });
@@ -25,11 +24,11 @@ export default function AddPeopleSheet({ group, onClose }) {
 
   return (
     <Sheet tall title={t('Add people')} onClose={onClose}>
-      <PeopleList
+      <PeopleChecklist
         people={outsiders}
-        checkedIds={memberIds}
+        ids={memberIds}
         emptyMessage={t('Everyone is already here.')}
-        onPick={toggle}
+        onChange={setMemberIds}
       />
       <Stack gap="sm" style={styles.footer}>
         <Form

@@ -25,5 +25,5 @@ export default [
   },
   { name: 'Request', path: 'requests/:requestId', list: selectListOf },
   { name: 'Approvals', path: 'approvals', isList: true },
-  { name: 'ExportRequests', path: 'approvals/export', role: 'admin', list: 'Approvals' },
+  { name: 'ExportRequests', path: 'approvals/export', role: 'finance', list: 'Approvals' },
 ];

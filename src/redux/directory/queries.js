@@ -1,7 +1,12 @@
 import { indexById } from '@muster/domain/lists';
 import { textOrder } from '@muster/domain/text';
 import { createSelector } from '@reduxjs/toolkit';
-import { watchCompany, watchDepartments, watchMembers } from '../../services/directory/people';
+import {
+  watchCompany,
+  watchDepartments,
+  watchMembers,
+  watchPlacement,
+} from '../../services/directory/people';
 import { liveQuery } from '../liveQuery';
 import { selectScope } from '../session';
 
@@ -10,6 +15,8 @@ export const companyQuery = liveQuery('company', watchCompany);
 export const membersQuery = liveQuery('members', watchMembers);
 
 export const departmentsQuery = liveQuery('departments', watchDepartments);
+
+export const placementQuery = liveQuery('placement', watchPlacement);
 
 export const selectCompany = (state) => companyQuery.select(state, selectScope(state)).rows[0];
 

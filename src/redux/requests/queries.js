@@ -1,5 +1,10 @@
 import { kindsListedWith } from '@muster/domain/requests/kinds';
-import { requestsPath, watchApprovals, watchMyRequests } from '../../services/requests/requests';
+import {
+  requestsPath,
+  watchAllRequests,
+  watchApprovals,
+  watchMyRequests,
+} from '../../services/requests/requests';
 import { liveQuery } from '../liveQuery';
 
 export const myRequestsQuery = liveQuery('requestsOfMine', watchMyRequests, {
@@ -12,3 +17,5 @@ export const approvalsQuery = liveQuery('requestsToDecide', watchApprovals, {
   pageSize: 30,
   isCounted: ({ isDecided }) => !isDecided,
 });
+
+export const allRequestsQuery = liveQuery('requestsOfAll', watchAllRequests, { pageSize: 30 });

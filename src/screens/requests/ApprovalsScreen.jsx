@@ -1,5 +1,6 @@
 import { mdiDownloadOutline } from '@mdi/js';
-import { hasRole } from '@muster/domain/roles';
+import { hasDuty } from '@muster/domain/duties';
+import { kindsOpenTo } from '@muster/domain/requests/kinds';
 import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import BlankSlate from '../../components/common/BlankSlate';
@@ -11,20 +12,29 @@ import { APP_LOOKS } from '../../components/requests/appLooks';
 import { useMe } from '../../hooks/directory/usePeople';
 import { useLive } from '../../hooks/useLive';
 import { useRouter } from '../../hooks/useRouter';
-import { approvalsQuery } from '../../redux/requests/queries';
+import { allRequestsQuery, approvalsQuery } from '../../redux/requests/queries';
+import { optionsOf } from '../../utils/options';
 
-const STAGES = [
-  { value: false, label: t('Waiting') },
-  { value: true, label: t('Decided') },
-];
+const STAGES = {
+  waiting: { label: t('Waiting'), emptyTitle: t('Nothing is waiting') },
+  decided: { label: t('Decided'), emptyTitle: t('Nothing decided yet') },
+  all: { label: t('Everyone'), emptyTitle: t('No requests yet') },
+};
 
 const renderRequest = (request) => <RequestRow request={request} showsRequester />;
 
 export default function ApprovalsScreen() {
   const router = useRouter();
-  const isAdmin = hasRole(useMe(), 'admin');
-  const [isDecided, setIsDecided] = useState(false);
-  const live = useLive(approvalsQuery, { isDecided });
+  const me = useMe();
+  const kinds = kindsOpenTo(me);
+  const stages = optionsOf(STAGES).filter(({ value }) => value !== 'all' || kinds.length > 0);
+  const [chosen, setChosen] = useState('waiting');
+  const stage = stages.some(({ value }) => value === chosen) ? chosen : 'waiting';
+  const [query, params] =
+    stage === 'all'
+      ? [allRequestsQuery, { kinds }]
+      : [approvalsQuery, { isDecided: stage === 'decided' }];
+  const live = useLive(query, params);
   const payroll = {
     icon: mdiDownloadOutline,
     label: t('Export for payroll'),
@@ -32,18 +42,18 @@ export default function ApprovalsScreen() {
   };
 
   return (
-    <Screen title={t('Approvals')} actions={[isAdmin && payroll]}>
+    <Screen title={t('Approvals')} actions={[hasDuty(me, 'finance') && payroll]}>
       <LiveList
         inCard
         live={live}
         rowHeight={78}
-        header={<Segmented options={STAGES} value={isDecided} onChange={setIsDecided} />}
+        header={<Segmented options={stages} value={stage} onChange={setChosen} />}
         renderRow={renderRequest}
         empty={
           <BlankSlate
             {...APP_LOOKS.approvals}
-            title={isDecided ? t('Nothing decided yet') : t('Nothing is waiting')}
-            message={t('Requests that are yours to decide show here.')}
+            title={STAGES[stage].emptyTitle}
+            message={stage !== 'all' && t('Requests that are yours to decide show here.')}
           />
         }
       />

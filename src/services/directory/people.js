@@ -13,6 +13,9 @@ export const watchMembers = ({ companyId }, listener) =>
 export const watchDepartments = ({ companyId }, listener) =>
   watchChanges(companyPath(companyId, 'departments'), listener);
 
+export const watchPlacement = ({ companyId, memberId }, listener) =>
+  watchDocument(companyPath(companyId, 'placements', memberId), listener);
+
 /** Sent at once rather than queued, so it needs a connection and says so. */
 export const saveProfile = ({ companyId, memberId, seen, ...fields }) =>
   deliver(

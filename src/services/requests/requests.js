@@ -31,6 +31,15 @@ export function watchApprovals({ isDecided, ...scope }, listener) {
   );
 }
 
+/** Everyone's requests of these `kinds`, for an admin or the holder of a duty. */
+export function watchAllRequests({ kinds, ...scope }, listener) {
+  const where = [['kind', 'in', kinds]];
+  return watchQuery(
+    { path: requestsPath(scope), where, orderBy: [['createdAt', 'desc']], without: 'terms' },
+    listener,
+  );
+}
+
 export function requestSubmission({ requestId, content: details, ...scope }) {
   const id = newClientId();
   return outboxItem({

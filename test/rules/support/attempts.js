@@ -17,7 +17,7 @@ const OPERATIONS = {
 
 /** Returns `attempt(kind, operation, overrides)`, which always starts from the row's own state. */
 async function prepare(row) {
-  const world = await createWorld();
+  const world = await createWorld(row.people);
   const { id, ...fields } = row.fields ?? (await fetchRow(world.ref(row.path)));
   const restore = () =>
     world.store({ ...row.given, ...(!row.isMissing && { [row.path]: fields }) });

@@ -9,6 +9,7 @@ const areas = await Promise.all(readdirSync(folder).map((name) => import(new URL
  * - `name`, `path`, `fields`: the document. With no `fields`, it is one that the world already has.
  * - `isMissing`: the document is not stored.
  * - `given`: other documents that it needs, by path.
+ * - `people`: fields of the members' own, by kind, such as `duties` or `departmentId`.
  * - `where`: the filters of the list query.
  * - `change`: what an update writes.
  * - `get`, `list`, `create`, `update`, `delete`: who is allowed. `read` stands for the first two.

@@ -1,3 +1,4 @@
+import { audienceKeysOf } from '@muster/domain/directory/audience';
 import { randomUUID } from 'node:crypto';
 import { newMember } from '@muster/domain/directory/records';
 import { stampOf } from '@muster/domain/format';
@@ -36,7 +37,7 @@ export const forClient = (fields) =>
  * The `outsider` is another company's admin who shares the owner's member id, the `stranger` has an
  * account and no company, and `removed` is the owner after removal, with a token that still works.
  */
-export async function createWorld() {
+export async function createWorld(fieldsByKind = {}) {
   const [companyId, otherId] = [randomUUID(), randomUUID()];
   const uidOf = (kind) => `${kind}-${companyId}`;
   const claims = {
@@ -71,8 +72,13 @@ export async function createWorld() {
       managerId,
       writeId: stampOf('earlier'),
       updatedAt: NOW,
+      ...fieldsByKind[kind],
     });
-    await store({ [`/companies/${claim.companyId}/members/${claim.memberId}`]: member });
+    const keys = audienceKeysOf({ ...member, id: claim.memberId }, new Map());
+    await store({
+      [`/companies/${claim.companyId}/members/${claim.memberId}`]: member,
+      [`/companies/${claim.companyId}/placements/${claim.memberId}`]: { keys },
+    });
     clients[kind] = clientWith({ sub: uidOf(kind), ...claim });
   }
   await store({ 'chains/manager': { memberIds: ['owner'] } });

@@ -38,4 +38,10 @@ export default [
     change: { memberIds: ['owner', 'admin'] },
     get: ['manager'],
   },
+  {
+    name: 'placement',
+    path: 'placements/owner',
+    change: { keys: ['everyone', 'department:board'] },
+    get: ['owner'],
+  },
 ];

@@ -1,4 +1,3 @@
-import { toggled } from '@muster/domain/lists';
 import { listNames } from '@muster/domain/directory/names';
 import { t } from '@muster/domain/words';
 import { useState } from 'react';
@@ -7,13 +6,14 @@ import { StyleSheet, View } from 'react-native';
 import { useMembersById } from '../../../hooks/directory/usePeople';
 import { space } from '../../../theme';
 import Button from '../Button';
+import PeopleChecklist from '../PeopleChecklist';
 import PeopleList from '../PeopleList';
 import Sheet from '../Sheet';
 import Field from './Field';
 import PickerButton from './PickerButton';
 
 /** Picks from `people`: several if the form's value is a list of ids, else one, which `noneLabel` clears. */
-export default function PeopleField({ form, name, label, hint, people, noneLabel, emptyMessage }) {
+export default function PeopleField({ form, name, label, hint, noneLabel, ...list }) {
   const { field, fieldState } = useController({ control: form.control, name });
   const membersById = useMembersById();
   const [isOpen, setIsOpen] = useState(false);
@@ -21,7 +21,6 @@ export default function PeopleField({ form, name, label, hint, people, noneLabel
   const ids = [field.value].flat().filter(Boolean);
 
   const close = () => setIsOpen(false);
-  const toggle = (id) => field.onChange(toggled(ids, id));
   function choose(id) {
     field.onChange(id);
     close();
@@ -38,12 +37,11 @@ export default function PeopleField({ form, name, label, hint, people, noneLabel
       />
       {isOpen && (
         <Sheet tall title={label} onClose={close}>
-          <PeopleList
-            people={people}
-            checkedIds={isMany ? ids : null}
-            emptyMessage={emptyMessage}
-            onPick={isMany ? toggle : choose}
-          />
+          {isMany ? (
+            <PeopleChecklist {...list} ids={ids} onChange={field.onChange} />
+          ) : (
+            <PeopleList {...list} onPick={choose} />
+          )}
           <View style={styles.footer}>
             {isMany && (
               <Button
