@@ -15,6 +15,8 @@
       }
       body {
         overflow: hidden;
+        /* Each weight of Public Sans is a family of its own, and bold already. */
+        font-synthesis-weight: none;
       }
       #root {
         display: flex;

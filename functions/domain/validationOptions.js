@@ -4,6 +4,8 @@ import { msg, t } from './words.js';
 /** Words as a joi message. A schema serves every language, so they stay packed until a rule is broken. */
 export const advice = (words) => `words:${encodeURIComponent(JSON.stringify(words))}`;
 
+const NOT_VALID = advice(msg('{label} is not valid.'));
+
 export const VALIDATION_OPTIONS = {
   abortEarly: false,
   errors: { wrap: { label: false, array: false } },
@@ -11,9 +13,17 @@ export const VALIDATION_OPTIONS = {
     'any.required': advice(msg('{label} is required.')),
     'string.empty': advice(msg('{label} is required.')),
     'string.max': advice(msg('{label} can be at most {limit} characters.')),
-    'string.pattern.base': advice(msg('{label} is not valid.')),
+    'string.pattern.base': NOT_VALID,
     'array.min': advice(msg('{label}: choose at least {limit}.')),
     'array.max': advice(msg('{label}: choose at most {limit}.')),
+    'any.only': NOT_VALID,
+    'any.invalid': NOT_VALID,
+    'array.unique': advice(msg('{label} has the same entry twice.')),
+    'number.base': advice(msg('{label} must be a number.')),
+    'number.integer': advice(msg('{label} must be a whole number.')),
+    'number.min': advice(msg('{label} must be at least {limit}.')),
+    'number.max': advice(msg('{label} can be at most {limit}.')),
+    'string.min': advice(msg('{label} must have at least {limit} characters.')),
     'any.custom': '{#error.message}',
   },
 };

@@ -1,4 +1,4 @@
-import { fontFamily } from './fontFamily';
+import { fontFace } from './fontFace';
 
 export const fontFiles = {
   'PublicSans-Regular': require('../../assets/fonts/PublicSans-Regular.ttf'),
@@ -9,10 +9,10 @@ export const fontFiles = {
 
 // Each weight is a family of its own, as Android needs for fonts loaded at run time.
 export const weights = {
-  regular: { fontFamily: fontFamily('PublicSans-Regular') },
-  medium: { fontFamily: fontFamily('PublicSans-Medium') },
-  semibold: { fontFamily: fontFamily('PublicSans-SemiBold') },
-  bold: { fontFamily: fontFamily('PublicSans-Bold') },
+  regular: fontFace('PublicSans-Regular', '400'),
+  medium: fontFace('PublicSans-Medium', '500'),
+  semibold: fontFace('PublicSans-SemiBold', '600'),
+  bold: fontFace('PublicSans-Bold', '700'),
 };
 
 export const typography = {
@@ -24,4 +24,5 @@ export const typography = {
   small: { ...weights.regular, fontSize: 14, lineHeight: 20 },
   caption: { ...weights.regular, fontSize: 13, lineHeight: 18 },
   tiny: { ...weights.regular, fontSize: 12, lineHeight: 16 },
+  badge: { ...weights.bold, fontSize: 12 },
 };

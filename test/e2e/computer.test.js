@@ -6,6 +6,7 @@ import { button, COMPUTER, row, tab } from '../../dev/drive/app.js';
 import { message } from '../../dev/drive/chat.js';
 import { expect, test } from '../support/browser.js';
 import { addOffice, MONDAY } from '../support/office.js';
+import { checkScreen } from '../support/screens.js';
 
 test('on a computer a list stands beside its record, with arrow keys and real addresses', async ({
   signedIn,
@@ -42,8 +43,9 @@ test('on a computer a list stands beside its record, with arrow keys and real ad
   await row(page, 'Hello').click();
   const { x, y } = await message(page, 'Hello').getByTestId('message-body').boundingBox();
   await page.mouse.click(x + 2, y + 2, { button: 'right' });
-  const reply = await button(page, 'Reply').boundingBox();
-  expect(Math.abs(reply.x - x)).toBeLessThan(10);
+  const fromPointer = async () => Math.abs((await button(page, 'Reply').boundingBox()).x - x);
+  await expect.poll(fromPointer).toBeLessThan(10);
+  await checkScreen(page, 'menu-at-pointer');
 });
 
 test('a table sorts and totals all its rows, not only the first page', async ({ signedIn }) => {

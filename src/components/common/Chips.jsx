@@ -1,7 +1,7 @@
 import { toggled } from '@muster/domain/lists';
 import { View } from 'react-native';
-import { makeStyles, radius, sizes, space } from '../../theme';
-import Text from './Text';
+import { Chip } from 'react-native-paper';
+import { makeStyles, radius, sizes, space, typography, weights } from '../../theme';
 import Touchable from './Touchable';
 
 /** One choice among a few or, if `value` is a list, several. Each option is `{ value, label }`. */
@@ -18,19 +18,21 @@ export default function Chips({ label, options, value, onChange, style }) {
           <Touchable
             key={option.label}
             role={isMany ? 'checkbox' : 'radio'}
+            label={option.label}
             aria-checked={isChosen}
             onPress={() => choose(option.value)}
             style={styles.target}
           >
-            <View style={[styles.chip, isChosen && styles.chosen]}>
-              <Text
-                variant="small"
-                weight={isChosen ? 'bold' : 'medium'}
-                color={isChosen ? 'brand' : 'slate'}
-              >
-                {option.label}
-              </Text>
-            </View>
+            <Chip
+              compact
+              aria-hidden
+              mode="outlined"
+              accessibilityRole="none"
+              style={[styles.chip, isChosen && styles.chosen]}
+              textStyle={[styles.label, isChosen && styles.chosenLabel]}
+            >
+              {option.label}
+            </Chip>
           </Touchable>
         );
       })}
@@ -41,18 +43,20 @@ export default function Chips({ label, options, value, onChange, style }) {
 const useStyles = makeStyles(({ colors, tones }) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   target: {
+    maxWidth: '100%',
     minHeight: sizes.target,
     justifyContent: 'center',
     borderRadius: radius.round,
     backgroundColor: 'transparent',
   },
+  // The press goes to the larger target, which can also tell a screen reader what is chosen.
   chip: {
-    paddingHorizontal: 13,
-    paddingVertical: 5,
+    pointerEvents: 'none',
     borderRadius: radius.round,
-    borderWidth: 1,
     borderColor: colors.line,
     backgroundColor: tones.slate.tint,
   },
   chosen: { borderColor: tones.brand.ink, backgroundColor: tones.brand.tint },
+  label: { ...typography.small, ...weights.medium, color: tones.slate.ink },
+  chosenLabel: { ...weights.bold, color: tones.brand.ink },
 }));

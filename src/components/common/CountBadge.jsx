@@ -1,29 +1,29 @@
-import { StyleSheet, View } from 'react-native';
-import { radius, useTheme } from '../../theme';
-import Text from './Text';
+import { StyleSheet } from 'react-native';
+import { Badge } from 'react-native-paper';
+import { typography, useTheme } from '../../theme';
 
 const MOST_SHOWN = 999;
 
 export default function CountBadge({ count, tone = 'brand', style }) {
-  const { tones } = useTheme();
+  const { colors, tones } = useTheme();
   if (!count) return null;
 
   return (
-    <View style={[styles.badge, { backgroundColor: tones[tone].ink }, style]}>
-      <Text variant="tiny" weight="bold" color="onBrand" maxFontSizeMultiplier={1.3}>
-        {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
-      </Text>
-    </View>
+    <Badge
+      size={22}
+      maxFontSizeMultiplier={1.3}
+      style={[styles.badge, { backgroundColor: tones[tone].ink, color: colors.onBrand }, style]}
+    >
+      {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
+    </Badge>
   );
 }
 
 const styles = StyleSheet.create({
   badge: {
-    minWidth: 22,
-    minHeight: 22,
+    ...typography.badge,
+    alignSelf: 'auto',
+    flexShrink: 0,
     paddingHorizontal: 5,
-    borderRadius: radius.round,
-    alignItems: 'center',
-    justifyContent: 'center',
   },
 });

@@ -1,5 +1,6 @@
 import { use } from 'react';
 import { View } from 'react-native';
+import { FAB } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../hooks/useIsWide';
 import { PaneContext } from '../../hooks/useRouter';
@@ -8,7 +9,7 @@ import ConnectionBar from './ConnectionBar';
 import Header from './Header';
 import Icon from './Icon';
 import { FloatingButtonContext } from './floatingButton';
-import Touchable from './Touchable';
+import { withPressHandlers } from './pressHandlers';
 
 /**
  * The frame of every screen. `actions` and `mainAction` are `{ icon, label, onPress }`. The main one
@@ -39,13 +40,14 @@ export default function Screen({
         <View style={styles.fill}>
           <FloatingButtonContext value={isFloating}>{children}</FloatingButtonContext>
           {isFloating && (
-            <Touchable
-              label={mainAction.label}
-              onPress={mainAction.onPress}
+            <FAB
+              mode="flat"
+              animated={false}
+              accessibilityLabel={mainAction.label}
+              icon={() => <Icon path={mainAction.icon} size={28} color="onBrand" />}
+              onPress={withPressHandlers(mainAction).onPress}
               style={styles.floating}
-            >
-              <Icon path={mainAction.icon} size={28} color="onBrand" />
-            </Touchable>
+            />
           )}
         </View>
       </View>
@@ -61,10 +63,8 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     position: 'absolute',
     right: space.lg,
     bottom: space.lg,
-    padding: 14,
     borderRadius: radius.card,
     backgroundColor: colors.primary,
-    outlineOffset: 2,
     ...shadows.high,
   },
 }));

@@ -4,8 +4,15 @@ import { DefaultTheme, ThemeProvider as PaperTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { selectAppearance } from '../../redux/appearance';
 import { applyAppearance } from '../../services/device/appearance';
-import { ThemeContext } from '../../theme';
+import { ThemeContext, typography, weights } from '../../theme';
 import { themes } from '../../theme/themes';
+
+// Muster's weights are families, so Paper's own would be drawn twice as bold.
+const PAPER_FONTS = {
+  ...DefaultTheme.fonts,
+  default: weights.regular,
+  labelLarge: typography.label,
+};
 
 export default function ThemeProvider({ children }) {
   const appearance = useSelector(selectAppearance);
@@ -16,6 +23,7 @@ export default function ThemeProvider({ children }) {
     () => ({
       ...DefaultTheme,
       dark: theme.dark,
+      fonts: PAPER_FONTS,
       colors: { ...DefaultTheme.colors, ...theme.colors },
     }),
     [theme],

@@ -1,27 +1,27 @@
-import { Pressable } from 'react-native';
-import { makeStyles } from '../../theme';
+import { Platform, StyleSheet } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { useTheme } from '../../theme';
 import { withPressHandlers } from './pressHandlers';
 
+// A phone keeps the ripple within round corners only by clipping the whole control.
+const needsClipping = (style) =>
+  Platform.OS !== 'web' && StyleSheet.flatten(style)?.borderRadius > 0;
+
 /** Anything that can be pressed. */
-export default function Touchable({ role = 'button', label, style, ...props }) {
-  const styles = useStyles();
+export default function Touchable({ role = 'button', label, style, children, ...props }) {
+  const { colors } = useTheme();
   return (
-    <Pressable
+    <TouchableRipple
       role={role}
       aria-label={label}
-      style={({ hovered, pressed }) => [
-        styles.base,
-        hovered && styles.hovered,
-        pressed && styles.pressed,
-        style,
-      ]}
+      rippleColor={colors.pressed}
+      borderless={needsClipping(style)}
+      style={[styles.base, style]}
       {...withPressHandlers(props)}
-    />
+    >
+      <>{children}</>
+    </TouchableRipple>
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
-  base: { outlineOffset: -2 },
-  hovered: { backgroundColor: colors.hover },
-  pressed: { backgroundColor: colors.pressed, opacity: 0.85 },
-}));
+const styles = StyleSheet.create({ base: { outlineOffset: -2 } });

@@ -32,6 +32,7 @@ export default function SalesListScreen({ title, collection, Overview }) {
   const { ownerIds, picker } = useOwners();
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState(null);
+  const orderState = useState({});
   const having = filter ? { [SALES_KINDS[collection].filterField]: filter } : undefined;
   const live = useSalesRecords({ collection, ownerIds, having, search });
   const [exportList, isExporting] = useAction(() =>
@@ -90,6 +91,7 @@ export default function SalesListScreen({ title, collection, Overview }) {
           collection={collection}
           live={live}
           overview={overview}
+          orderState={orderState}
           empty={<BlankSlate {...empty} />}
         >
           {owners}

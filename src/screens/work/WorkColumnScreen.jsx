@@ -10,6 +10,7 @@ import Touchable from '../../components/common/Touchable';
 import { tileLabel } from '../../components/work/AppGrid';
 import { OpenRouteContext, useRouter } from '../../hooks/useRouter';
 import { useCountedTiles, useNeeds } from '../../hooks/work/useNeeds';
+import { bringIntoView } from '../../services/device/page';
 import { makeStyles, radius, sizes, space } from '../../theme';
 
 const GROUPS = { daily: '', time: t('section|Time'), selling: t('Selling'), urgent: t('Urgent') };
@@ -28,6 +29,7 @@ export default function WorkColumnScreen() {
   const renderEntry = ({ name, icon, tone, count }, isOpen, onPress) => (
     <Touchable
       key={name}
+      ref={isOpen ? bringIntoView : undefined}
       label={tileLabel({ name, count })}
       aria-current={isOpen}
       onPress={onPress}

@@ -15,3 +15,4 @@ export const keepAppOffline = async () => {};
 export const readPointer = () => null;
 
 export const setPageLanguage = () => {};
+export const bringIntoView = () => {};

@@ -42,3 +42,7 @@ export const readPointer = () => pointer;
 export function setPageLanguage(language) {
   document.documentElement.lang = language;
 }
+
+export function bringIntoView(node) {
+  node?.scrollIntoView({ block: 'nearest' });
+}

@@ -21,7 +21,8 @@ const WHOLE = { isLoaded: true, hasMore: false };
  * the first two. The first column's `controlOf` also says what a press on the row does.
  *
  * `children` are tools between it and any `overview`, and `filterLabel` adds a field that filters by any text. If the rows are a
- * page of a `live` list, it loads the rest before it sorts, filters or totals.
+ * page of a `live` list, it loads the rest before it sorts, filters or totals. A screen that
+ * shows the table only at times keeps its order in `orderState`, a `useState({})`.
  */
 export default function Table({
   rows,
@@ -30,11 +31,13 @@ export default function Table({
   overview,
   filterLabel,
   empty,
+  orderState,
   children,
 }) {
   const styles = useStyles();
   const [filter, setFilter] = useState('');
-  const [order, setOrder] = useState({});
+  const ownOrderState = useState({});
+  const [order, setOrder] = orderState ?? ownOrderState;
   const [wantsTotals, setWantsTotals] = useState(false);
 
   const needsAll = wantsTotals || filter !== '' || 'index' in order;

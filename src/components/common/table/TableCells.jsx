@@ -16,7 +16,7 @@ export function Cell({ column, control, weight, children, ...props }) {
         {isValidElement(children) ? (
           children
         ) : (
-          <Text variant="small" weight={weight} numberOfLines={column.lines ?? 1}>
+          <Text variant="small" weight={weight} numberOfLines={column.lines ?? 2}>
             {children}
           </Text>
         )}
@@ -54,7 +54,7 @@ export const Heading = ({ column, direction, onPress }) => (
 export const PersonCell = ({ member, leading = <Avatar member={member} size={30} /> }) => (
   <>
     {leading}
-    <Text variant="label" numberOfLines={1}>
+    <Text variant="label" numberOfLines={2}>
       {member.name}
     </Text>
   </>

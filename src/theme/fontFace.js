@@ -1,0 +1,1 @@
+export const fontFace = (fontFamily) => ({ fontFamily });

@@ -1,1 +1,0 @@
-export const fontFamily = (name) => name;
