@@ -1,13 +1,24 @@
+function readsHours(companyId) {
+  return isSelfOrAbove(companyId, 'memberId') || hasDuty(companyId, 'people') || hasDuty(companyId, 'finance');
+}
+
 match /companies/{companyId}/attendance/{punchId} {
-  allow read: if isSelfOrAbove(companyId, 'memberId');
+  allow read: if readsHours(companyId);
 }
 
 match /companies/{companyId}/corrections/{requestId} {
-  allow read: if isSelfOrAbove(companyId, 'memberId');
+  allow read: if readsHours(companyId);
 }
 
 match /companies/{companyId}/away/{date} {
   allow read: if isMember(companyId);
+}
+
+// Everyone sees who is at work now. The rota further ahead is for its own workplace.
+match /companies/{companyId}/shiftDays/{date} {
+  allow read: if isMember(companyId)
+    && resource.data.dateAt > request.time - duration.value(5, 'd')
+    && resource.data.dateAt < request.time + duration.value(4, 'd');
 }
 
 // Tracks are their owner's alone. Firestore deletes each document at its `expiresAt`.

@@ -4,6 +4,7 @@ import { absencesOf } from '@muster/domain/attendance/absences';
 import pLimit from 'p-limit';
 import { fetchRow, fetchRows } from '../platform/database.js';
 import { fetchRequestsDuring } from './requestsDuring.js';
+import { fetchSchedulesIn } from './schedules.js';
 import { fetchPunchesDuring } from './timecards.js';
 
 const TIMECARDS_PER_READ = 100;
@@ -38,17 +39,22 @@ export async function mapFacts(company, members, span, summarise, transaction) {
     .where('shiftDate', '<=', span.endDate);
   const [companyRow, requests, corrections] = await Promise.all([
     fetchRow(company),
-    fetchByMember(approved, members, (query) => fetchRequestsDuring(query, span)),
+    fetchByMember(approved, members, (query) =>
+      fetchRequestsDuring(query, span, ['fields.leaveType']),
+    ),
     fetchByMember(corrected, members, (query) => fetchRows(query, transaction)),
   ]);
   const now = Date.now();
 
   async function summariesOf(group) {
-    const punches = await fetchPunchesDuring(company, group, span, transaction);
+    const asks = group.map((member) => ({ member, span }));
+    const [punches, schedules] = await Promise.all([
+      fetchPunchesDuring(company, group, span, transaction),
+      fetchSchedulesIn(company, companyRow, asks, transaction),
+    ]);
     return group.map((member, index) =>
       summarise({
-        member,
-        company: companyRow,
+        ...schedules[index],
         punches: punches[index],
         corrections: corrections.get(member.id) ?? [],
         absences: absencesOf(requests.get(member.id) ?? []),

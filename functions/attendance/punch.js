@@ -29,7 +29,7 @@ export const punch = action({ schema: punchSchema }, async ({ input, caller, com
 
     const span = { startDate: dateAt(at - REACH, 'UTC'), endDate: dateAt(at + REACH, 'UTC') };
     const facts = await fetchFacts(company, caller, span, transaction);
-    if (lacksLocation(workplaceFor({ at }, facts)))
+    if (lacksLocation(workplaceFor({ ...input, at }, facts)))
       throw new Refusal(t('Your workplace has no location yet. An admin sets it.'));
 
     const record = recordPunch({ ...input, at, receivedAt }, facts);

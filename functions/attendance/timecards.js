@@ -10,8 +10,8 @@ const timecardsOf = (company) => company.collection('timecards');
 
 const timecardIdOf = (memberId, date) => `${memberId}_${startOfMonth(date)}`;
 
-const lineOf = ({ kind, at, receivedAt, inRange, shiftDate, shift }) =>
-  JSON.stringify({ kind, at, receivedAt, inRange, shiftDate, shift });
+const lineOf = ({ kind, at, receivedAt, inRange, shiftDate, shift, isBreak, isMocked }) =>
+  JSON.stringify({ kind, at, receivedAt, inRange, shiftDate, shift, isBreak, isMocked });
 
 /** The arguments of the `set` that adds punches, all of one month, to a member's timecard. */
 export const timecardWrite = (company, memberId, punches) => [

@@ -17,12 +17,13 @@ export const instantOf = (date, clock, timeZone) =>
 /** `duration` is such as `{ days: -1 }` or `{ months: 1 }`. */
 export const shiftDate = (date, duration) => parseDate(date).add(duration).toString();
 
-export const addDays = (date, days) => shiftDate(date, { days });
+export const addDays = remembered((date, days) => shiftDate(date, { days }));
 
 /** From 1 for Monday to 7 for Sunday. */
 export const weekdayOf = remembered((date) => getDayOfWeek(parseDate(date), 'en', 'mon') + 1);
 
-export const startOfWeek = (date) => addDays(date, 1 - weekdayOf(date));
+export const startOfWeek = (date, weekStartsOn = 1) =>
+  addDays(date, -((weekdayOf(date) - weekStartsOn + 7) % 7));
 
 export const startOfMonth = (date) => `${date.slice(0, 7)}-01`;
 
@@ -40,6 +41,11 @@ export const datesBetween = (first, last) => stepsBetween(first, last, { days: 1
 /** The first day of each month that these dates touch. */
 export const monthsBetween = (first, last) =>
   stepsBetween(startOfMonth(first), last, { months: 1 });
+
+/** The Monday of each week that these dates touch. */
+export const weeksBetween = remembered((first, last) =>
+  stepsBetween(startOfWeek(first), last, { weeks: 1 }),
+);
 
 export const isWorkingDay = (date, { workdays, holidays }) =>
   workdays.includes(weekdayOf(date)) && !holidays.includes(date);

@@ -7,3 +7,5 @@ export const indexById = (rows) => new Map(rows.map((row) => [row.id, row]));
 
 export const toggled = (items, item) =>
   items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+
+export const sumOf = (items, valueOf) => items.reduce((sum, item) => sum + valueOf(item), 0);

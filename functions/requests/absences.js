@@ -10,6 +10,7 @@ import { REQUEST_KINDS } from '@muster/domain/requests/kinds';
 import { timesOf } from '@muster/domain/requests/request';
 import { t } from '@muster/domain/words';
 import { publishAbsence, withdrawAbsence } from '../attendance/away.js';
+import { fetchSchedules } from '../attendance/schedules.js';
 import { fetchMember } from '../directory/members.js';
 import { fetchRow, fetchRowsById, stored } from '../platform/database.js';
 import { scheduleCover } from './jobs.js';
@@ -70,17 +71,15 @@ export async function prepareShortening(company, request, transaction) {
 
 /** `{ days }` for each request. They are counted when asked for, so they follow a later holiday. */
 export async function fetchWorkingDays(company, requests) {
-  const memberIds = new Set(requests.filter(isAbsence).map(({ memberId }) => memberId));
-  const [companyRow, members] = await Promise.all([
-    fetchRow(company),
-    fetchRowsById(company.collection('members'), [...memberIds]).then(indexById),
-  ]);
-  return requests.map((request) => ({
-    days: isAbsence(request)
-      ? workingDaysIn(request.fields, {
-          member: members.get(request.memberId),
-          company: companyRow,
-        })
-      : null,
-  }));
+  const absences = requests.filter(isAbsence);
+  const memberIds = new Set(absences.map(({ memberId }) => memberId));
+  const members = indexById(await fetchRowsById(company.collection('members'), [...memberIds]));
+  const schedules = await fetchSchedules(
+    company,
+    absences.map(({ memberId, fields }) => ({ member: members.get(memberId), span: fields })),
+  );
+  const days = new Map(
+    absences.map((absence, index) => [absence, workingDaysIn(absence.fields, schedules[index])]),
+  );
+  return requests.map((request) => ({ days: days.get(request) ?? null }));
 }

@@ -12,6 +12,7 @@ import { action } from '../platform/callable.js';
 import { fetchRow, fetchRowsById } from '../platform/database.js';
 import { tableFile } from '../platform/tableFile.js';
 import { fetchRequestsDuring } from '../attendance/requestsDuring.js';
+import { fetchSchedules } from '../attendance/schedules.js';
 
 const COLUMNS = [
   'Name',
@@ -53,7 +54,12 @@ export const exportMonth = action(
     );
     const members = indexById(await fetchRowsById(company.collection('members'), [...memberIds]));
 
-    const rows = requests.map((request) => {
+    const schedules = await fetchSchedules(
+      company,
+      requests.map(({ memberId }) => ({ member: members.get(memberId), span: spanOfMonth(month) })),
+    );
+
+    const rows = requests.map((request, index) => {
       const { kind, fields, amount, currency, status, decidedAt } = request;
       const member = members.get(request.memberId);
       const span = spanOf(request);
@@ -67,7 +73,7 @@ export const exportMonth = action(
         fields.leaveType ?? fields.category ?? fields.destination ?? '',
         span.startDate,
         span.endDate,
-        isAbsence({ kind }) ? workingDaysIn(span, { member, company: settings }, dates) : '',
+        isAbsence({ kind }) ? workingDaysIn(span, schedules[index], dates) : '',
         claimed,
         (claimed ?? estimated) && currency,
         status,

@@ -9,6 +9,7 @@ import { submitRequestSchema } from '@muster/domain/requests/schemas';
 import { validate } from '@muster/domain/schema';
 import { DAY } from '@muster/domain/time';
 import { t } from '@muster/domain/words';
+import { fetchSchedule } from '../attendance/schedules.js';
 import { fetchActiveMembers } from '../directory/members.js';
 import { action } from '../platform/callable.js';
 import {
@@ -48,8 +49,8 @@ async function refuseOverlap(company, request, transaction) {
   );
 }
 
-function refuseBadDates({ kind, fields, startAt }, whose) {
-  if (kind === 'leave' && workingDaysIn(fields, whose) === 0)
+async function refuseBadDates(company, member, { kind, fields, startAt }) {
+  if (kind === 'leave' && workingDaysIn(fields, await fetchSchedule(company, member, fields)) === 0)
     throw new Refusal(t('There is no working day of yours in those dates.'));
   if (kind === 'expense' && startAt > Date.now())
     throw new Refusal(t('That date is still to come.'));
@@ -69,7 +70,7 @@ export const submit = action(
       if (existing)
         throw new Refusal(t('This request was already sent. Withdraw it, and send a new one.'));
       if (draft.currency !== companyRow.currency) validate(currencyField, draft.currency);
-      refuseBadDates(draft, { member: caller, company: companyRow });
+      await refuseBadDates(company, caller, draft);
       if (isAbsence(draft)) await refuseOverlap(company, draft, transaction);
       if (draft.fields.deputyId) await fetchActiveMembers(company, [draft.fields.deputyId]);
       // Only for its refusals: what could not be approved is not sent.

@@ -35,5 +35,3 @@ export function sortRows(rows, { valueIn }, isDescending) {
     )
     .map(([, row]) => row);
 }
-
-export const sumOf = (rows, valueIn) => rows.reduce((sum, row) => sum + valueIn(row), 0);

@@ -1,12 +1,16 @@
 // The account of a member's day. Every screen, roll-call and export shows what it says, and works out
-// nothing itself. Its `facts` are `{ member, company, punches, corrections, absences, now }`, where an
-// absence is approved leave or a trip: its `kind` with its span.
+// nothing itself. Its `facts` are the member's schedule with `{ punches, corrections, absences, now }`,
+// where an absence is approved leave or a trip: its `kind` with its span.
+import { sumOf } from '../lists.js';
 import { halvesOn } from '../spans.js';
+import { MINUTE } from '../time.js';
 import { msg } from '../words.js';
+import { lengthOf, paidLengthOf, unpunchedBreak } from './breaks.js';
 import { applyCorrections, isSamePunch } from './corrections.js';
+import { hourRulesOn } from './hourRules.js';
 import { workplaceOn } from './pastWorkplaces.js';
-import { inOrder, isLateFor, openPunchOf, wasDelayed } from './punches.js';
-import { shiftsOn } from './schedule.js';
+import { inOrder, isLateFor, openBreakOf, openPunchOf, wasDelayed } from './punches.js';
+import { isPlanned, placedBy, shiftsOn } from './schedule.js';
 import { middleOf, nearestShift } from './shifts.js';
 import { minutesBetween, staysOf } from './stays.js';
 
@@ -20,25 +24,22 @@ export const DOUBTS = {
   workedOnLeave: msg('Worked during approved leave'),
   outOfRange: msg('A punch was out of range'),
   delayed: msg('A punch was timed by the device alone'),
+  mocked: msg('The phone reported a mocked position'),
+  missedShift: msg('One of the day’s shifts has no punch'),
+  endlessBreak: msg('A break was never ended'),
 };
 
-const sum = (items, valueOf) => items.reduce((total, item) => total + valueOf(item), 0);
-
-const lengthOf = ({ startAt, endAt }) => minutesBetween(startAt, endAt);
-
-/** A shift that has a punch keeps the hours that it had then. */
-function shiftsAsWorked(planned, made) {
-  return planned.map(
-    (shift) => made.find((punch) => nearestShift(punch, planned) === shift)?.shift ?? shift,
-  );
-}
+/** Usual hours stay as they were at the day's first punch. A planner who changes a shift means to. */
+const shiftsAsWorked = (shifts, [first]) =>
+  shifts.map((shift) => (first && !isPlanned(shift) ? first.shift : shift));
 
 /** The parts of a day's shifts that lie in these `halves` of it. */
 function partsIn(halves, shifts) {
   if (shifts.length === 0 || halves.length === 2) return shifts;
   const middleAt = middleOf(shifts);
   return shifts
-    .map(({ startAt, endAt }) => ({
+    .map(({ startAt, endAt, ...shift }) => ({
+      ...shift,
       startAt: halves.includes('am') ? startAt : Math.max(startAt, middleAt),
       endAt: halves.includes('pm') ? endAt : Math.min(endAt, middleAt),
     }))
@@ -48,7 +49,7 @@ function partsIn(halves, shifts) {
 const otherHalves = (halves) => ['am', 'pm'].filter((half) => !halves.includes(half));
 
 /** For each time that the member was due at work: their `arrival`, if it `isLate`, and if they `leftEarly`. */
-const judgeDuties = (duties, punches, now) =>
+const judgeDuties = (duties, punches, now, { graceMinutes }) =>
   duties.map((duty) => {
     const own = punches.filter((punch) => nearestShift(punch, duties) === duty);
     const first = own.find(({ kind, at }) => kind === 'in' || at > duty.startAt);
@@ -56,7 +57,8 @@ const judgeDuties = (duties, punches, now) =>
     const arrival = first?.kind === 'in' ? first : null;
     return {
       arrival,
-      isLate: arrival !== null && isLateFor(duty.startAt, arrival.at),
+      isMissed: own.length === 0 && now >= duty.endAt,
+      isLate: arrival !== null && isLateFor(duty.startAt + graceMinutes * MINUTE, arrival.at),
       leftEarly: now >= duty.endAt && last?.kind === 'out' && last.at < duty.endAt,
     };
   });
@@ -67,19 +69,21 @@ function workedOnLeave(halves, shifts, stays) {
   if (parts.length === 0 || stays.length === 0) return false;
   const counted = stays.filter(({ minutes }) => minutes > 0);
   const minutesIn = ({ startAt, endAt }) =>
-    sum(counted, ({ start, end }) =>
+    sumOf(counted, ({ start, end }) =>
       minutesBetween(Math.max(start.at, startAt), Math.min(end.at, endAt)),
     );
-  return halves.length === 2 || sum(parts, minutesIn) > sum(parts, lengthOf) / 2;
+  return halves.length === 2 || sumOf(parts, minutesIn) > sumOf(parts, lengthOf) / 2;
 }
 
 /** What was planned for a day: its `shifts`, its `absences`, and the halves that these take. */
-function planOf(date, made, { member, company, absences: all }) {
-  const absences = all.filter(({ startDate, endDate }) => startDate <= date && date <= endDate);
+function planOf(date, made, facts) {
+  const absences = facts.absences.filter(
+    ({ startDate, endDate }) => startDate <= date && date <= endDate,
+  );
   const halvesOf = (kind) => [
     ...new Set(absences.flatMap((span) => (span.kind === kind ? halvesOn(date, span) : []))),
   ];
-  const shifts = shiftsAsWorked(shiftsOn(date, member, company), made);
+  const shifts = shiftsAsWorked(shiftsOn(date, facts), made);
   const [leave, trip] = [halvesOf('leave'), halvesOf('trip')];
   return { shifts, absences, leave, trip, due: otherHalves([...leave, ...trip]) };
 }
@@ -88,7 +92,8 @@ function planOf(date, made, { member, company, absences: all }) {
  * One day: the figures that a month adds up, and what lies behind them. `duties` are the parts of its
  * `shifts` that no absence excuses. `punches` are those that count, and only one that `isArrival` can
  * be `late`. `open` is a clock-in that still awaits its clock-out, and `workedSoFar` counts it up to
- * now. `hasWorkBegun` once there is a punch, or a shift has started that is not taken by leave.
+ * now. `openBreak` began a break that still lasts, and `deducted` is unpaid break that was not punched.
+ * `hasWorkBegun` once there is a punch, or a shift has started that is not taken by leave.
  */
 export function accountOn(date, facts) {
   const { member, company, now } = facts;
@@ -100,15 +105,20 @@ export function accountOn(date, facts) {
   });
   const { shifts, absences, leave, trip, due } = planOf(date, made, facts);
   const duties = partsIn(due, shifts);
-  const verdicts = judgeDuties(duties, standing, now);
-  const open = openPunchOf(standing, now);
+  const rules = hourRulesOn(date, company);
+  const verdicts = judgeDuties(duties, standing, now, rules);
+  const [open, openBreak] = [openPunchOf(standing, now), openBreakOf(standing, now)];
   const stays = staysOf(standing, open);
-  const worked = sum(stays, ({ minutes }) => minutes);
+  const deducted = unpunchedBreak(stays, shifts, rules);
+  const worked = sumOf(stays, ({ minutes }) => minutes) - deducted;
   const doubts = [
     ...new Set(stays.map(({ doubt }) => doubt)),
     workedOnLeave(leave, shifts, stays) && 'workedOnLeave',
     standing.some(({ inRange }) => inRange === false) && 'outOfRange',
     standing.some(wasDelayed) && 'delayed',
+    standing.some(({ isMocked }) => isMocked) && 'mocked',
+    standing.at(-1)?.isBreak && !openBreak && 'endlessBreak',
+    standing.length > 0 && !open && verdicts.some((verdict) => verdict.isMissed) && 'missedShift',
   ].filter(Boolean);
 
   const isMissed = standing.length === 0 && duties.length > 0 && now >= duties.at(-1).endAt;
@@ -120,7 +130,7 @@ export function accountOn(date, facts) {
 
   return {
     date,
-    workplace: workplaceOn(date, member, company),
+    workplace: workplaceOn(date, placedBy(shifts[0], member), company),
     shifts,
     duties,
     absences,
@@ -130,13 +140,15 @@ export function accountOn(date, facts) {
     }),
     struck,
     open,
+    openBreak,
+    deducted,
     doubts,
     workedSoFar: worked + (open ? minutesBetween(open.at, now) : 0),
     hasWorkBegun:
       standing.length > 0 ||
       partsIn(otherHalves(leave), shifts).some(({ startAt }) => startAt <= now),
 
-    scheduled: isExcused ? 0 : sum(shifts, lengthOf),
+    scheduled: isExcused ? 0 : sumOf(shifts, (shift) => paidLengthOf(shift, rules)),
     worked,
     late: Number(verdicts.some((verdict) => verdict.isLate)),
     early: Number(verdicts.some(({ leftEarly }) => leftEarly)),

@@ -14,13 +14,34 @@ export const absencesIn = (days, memberId) =>
     return { kind, startDate, startHalf, endDate, endHalf };
   });
 
+/** `shiftDays/{date}` is `{ people: { [memberId]: entry } }`: the published hours, in the same way. */
+export const shiftEntryOf = (slots) =>
+  slots
+    .map(({ start, end, breakMinutes, workplaceId }) =>
+      [start, end, breakMinutes, workplaceId].join(' '),
+    )
+    .join();
+
+function slotIn(text) {
+  const [start, end, breakMinutes, workplaceId] = text.split(' ');
+  return { start, end, breakMinutes: Number(breakMinutes), workplaceId: workplaceId || null };
+}
+
+/** A member's rota in some days' documents. */
+export const rotaIn = (shiftDays, memberId) =>
+  Object.fromEntries(
+    shiftDays
+      .filter(({ people }) => memberId in people)
+      .map(({ id, people }) => [id, people[memberId].split(',').filter(Boolean).map(slotIn)]),
+  );
+
 /**
  * From the documents of the `currentDates`, a function that gives any member's availability at a time.
  * It never goes by punches, which are private.
  */
-export const availabilityAt = (now, company, days) => (member) => {
+export const availabilityAt = (now, company, days, shiftDays) => (member) => {
   if (!member?.active) return null;
-  const absences = absencesIn(days, member.id);
-  return currentAccount({ member, company, punches: [], corrections: [], absences, now })
+  const [absences, rota] = [absencesIn(days, member.id), rotaIn(shiftDays, member.id)];
+  return currentAccount({ member, company, rota, punches: [], corrections: [], absences, now })
     .availability;
 };

@@ -2,18 +2,40 @@
 // that is `struck`, or both. Each is `{ kind, at }`.
 import { t } from '../words.js';
 import { workplaceOn } from './pastWorkplaces.js';
-import { inOrder } from './punches.js';
-import { instantInShift, shiftOn } from './shifts.js';
+import { inOrder, LONGEST_SHIFT } from './punches.js';
+import { placedBy, shiftsOn, slotsOn } from './schedule.js';
+import { hoursOf, instantInShifts, nearestShift, shiftOn } from './shifts.js';
+
+/** Where a clock time most likely lies on a day off. Under a rota the usual hours say nothing. */
+function hoursOfDayOff({ date, punchKind }, facts, workplace) {
+  if (!slotsOn(date, facts)) return shiftOn(date, workplace);
+  const arrival = applyCorrections(facts).standing.findLast(
+    ({ kind, shiftDate }) => kind === 'in' && shiftDate === date,
+  );
+  return arrival && punchKind === 'out'
+    ? { startAt: arrival.at, endAt: arrival.at + LONGEST_SHIFT / 2 }
+    : shiftOn(date, { ...workplace, workStart: '00:00', workEnd: '00:00' });
+}
 
 /** The correction that a request's `fields` ask for. */
-export function correctionOf({ date, struck, punchKind: kind, clock }, { member, company }) {
-  const workplace = workplaceOn(date, member, company);
+export function correctionOf(fields, facts) {
+  const { date, struck, punchKind: kind, clock } = fields;
+  const { member, company } = facts;
+  const workplaceOf = (shift) => workplaceOn(date, placedBy(shift, member), company);
+  const due = shiftsOn(date, facts);
+  const workplace = workplaceOf(due[0]);
+  const hours = due.length > 0 ? due : [hoursOfDayOff(fields, facts, workplace)];
+  const added = kind
+    ? { kind, at: instantInShifts({ date, clock, kind }, hours, workplace.timeZone) }
+    : null;
+  const shift =
+    (added && due.length > 1 ? nearestShift(added, due) : due[0]) ?? shiftOn(date, workplace);
   return {
     memberId: member.id,
-    workplaceId: workplace.id,
+    workplaceId: workplaceOf(shift).id,
     shiftDate: date,
-    shift: shiftOn(date, workplace),
-    added: kind ? { kind, at: instantInShift({ date, clock, kind }, workplace) } : null,
+    shift: hoursOf(shift),
+    added,
     struck: struck ? { kind: struck.kind, at: struck.at } : null,
   };
 }

@@ -8,6 +8,7 @@ import { officeOf } from '../directory/workplaces.js';
 export const LONGEST_SHIFT = 16 * HOUR;
 
 const OVERRUN = 4 * HOUR;
+const LONGEST_BREAK = 3 * HOUR;
 
 /** No clock-in stays open longer, even in a shift around the clock as the clocks go back. */
 export const LONGEST_STAY = 25 * HOUR + OVERRUN;
@@ -35,6 +36,12 @@ export function judgePunch(punch, workplace) {
 export function openPunchOf(punches, now) {
   const last = punches.at(-1);
   return last?.kind === 'in' && now - last.at < longestStayFrom(last) ? last : null;
+}
+
+/** A break begins with a clock-out that `isBreak`, and ends with the next clock-in. */
+export function openBreakOf(punches, now) {
+  const last = punches.at(-1);
+  return last?.isBreak && now - last.at < LONGEST_BREAK ? last : null;
 }
 
 export const inOrder = (punches) => [...punches].sort((a, b) => a.at - b.at);

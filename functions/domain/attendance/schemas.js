@@ -35,6 +35,8 @@ export const punchSchema = Joi.object({
     .message(advice(msg('The location was too vague. Try again in the open.')))
     .required(),
   note: note.allow(''),
+  isBreak: Joi.valid(true).when('kind', { is: 'in', then: Joi.forbidden() }),
+  isMocked: Joi.valid(true),
 });
 
 export const endRouteSchema = Joi.object({ sessionId: clientIdField.required() });

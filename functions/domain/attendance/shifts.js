@@ -11,14 +11,14 @@ const hoursOn = remembered((date, workStart, workEnd, timeZone) => ({
 
 export const datesAround = remembered((date) => [0, -1, 1].map((days) => addDays(date, days)));
 
-const datesNear = remembered((at, timeZone) => datesAround(dateAt(at, timeZone)));
+export const datesNear = remembered((at, timeZone) => datesAround(dateAt(at, timeZone)));
 
 /** The shift that starts on a date. One that ends no later than it starts runs into the next day. */
 export const shiftOn = (date, { workStart, workEnd, timeZone }) =>
   hoursOn(date, workStart, workEnd, timeZone);
 
 // People stay late more than they come early, so a clock-out leans to the shift before it.
-const gapTo = (shift, { kind, at }) =>
+export const gapTo = (shift, { kind, at }) =>
   Math.max(shift.startAt - at, (at - shift.endAt) / (kind === 'out' ? 3 : 1));
 
 const nearest = (choices, gapOf) =>
@@ -34,12 +34,15 @@ export const shiftAt = (moment, workplace) =>
     datesNear(moment.at, workplace.timeZone).map((date) => shiftOn(date, workplace)),
   );
 
-/** The instant that a clock time means for a date's shift: 06:05 ends a night shift a day later. */
-export const instantInShift = ({ date, clock, kind }, workplace) =>
+/** The instant that a clock time means for a date's shifts: 06:05 ends a night shift a day later. */
+export const instantInShifts = ({ date, clock, kind }, shifts, timeZone) =>
   nearest(
-    datesAround(date).map((day) => instantOf(day, clock, workplace.timeZone)),
-    (at) => gapTo(shiftOn(date, workplace), { kind, at }),
+    datesAround(date).map((day) => instantOf(day, clock, timeZone)),
+    (at) => gapTo(nearestShift({ kind, at }, shifts), { kind, at }),
   );
 
 /** Where a day of these shifts is halved, for leave that starts or ends at "midday". */
 export const middleOf = (shifts) => (shifts[0].startAt + shifts.at(-1).endAt) / 2;
+
+/** What a punch keeps of its shift. */
+export const hoursOf = ({ date, startAt, endAt }) => ({ date, startAt, endAt });

@@ -25,8 +25,8 @@ export const EXPENSE_CATEGORIES = {
 
 const moneyOf = ({ amount, currency }) => (amount === null ? '' : formatMoney(amount, currency));
 
-const daysOf = ({ fields }, about) =>
-  about.member ? formatCount(workingDaysIn(fields, about)) : '';
+const daysOf = ({ fields }, { schedule }) =>
+  schedule ? formatCount(workingDaysIn(fields, schedule)) : '';
 
 function describeCorrection({ fields: { struck, punchKind, clock } }) {
   const values = {
@@ -66,7 +66,7 @@ const shorteningOf = (shortens, label, title) => ({
 
 /**
  * For each kind of request: the words that describe one, and the `duty` that opens everyone’s.
- * `factsOf` also gets `{ member, deputy, company }`. One that `shortens` another kind is listed with it.
+ * `factsOf` also gets `{ schedule, deputy }`. One that `shortens` another kind is listed with it.
  */
 export const REQUEST_KINDS = {
   leave: {

@@ -1,10 +1,10 @@
 import { mdiAccountSearchOutline } from '@mdi/js';
 import { FIGURES } from '@muster/domain/attendance/days';
+import { sumOf } from '@muster/domain/lists';
 import { say, t } from '@muster/domain/words';
 import { useMemo } from 'react';
 import { useMembersById } from '../../hooks/directory/usePeople';
 import { useRouter } from '../../hooks/useRouter';
-import { sumOf } from '../../utils/tableRows';
 import BlankSlate from '../common/BlankSlate';
 import Table from '../common/table/Table';
 import { PersonCell } from '../common/table/TableCells';

@@ -5,7 +5,8 @@ import { spanSchema } from '@muster/domain/requests/schemas';
 import { t } from '@muster/domain/words';
 import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useCompany, useMe } from '../../hooks/directory/usePeople';
+import { useSchedule } from '../../hooks/attendance/useSchedule';
+import { useMe } from '../../hooks/directory/usePeople';
 import ChoiceField from '../common/form/ChoiceField';
 import DateField from '../common/form/DateField';
 import FieldPair from '../common/form/FieldPair';
@@ -22,10 +23,11 @@ const END_HALVES = [
 
 /** The last day follows the first, but for a later one that the person picked themselves. */
 export default function DateRangeFields({ form, hasHalves = false }) {
-  const whose = { member: useMe(), company: useCompany() };
   const span = useWatch({ control: form.control, name: 'fields' });
   const pickedEnd = useRef(span.endDate > span.startDate ? span.endDate : '');
-  const days = isFilledIn(spanSchema, span) ? workingDaysIn(span, whose) : null;
+  const isWhole = isFilledIn(spanSchema, span);
+  const { schedule, awaited } = useSchedule(useMe(), isWhole && span);
+  const days = isWhole && !awaited ? workingDaysIn(span, schedule) : null;
 
   function pickStart(startDate) {
     const endDate = pickedEnd.current > startDate ? pickedEnd.current : startDate;

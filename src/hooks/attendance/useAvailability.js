@@ -1,28 +1,47 @@
 import { availabilityAt } from '@muster/domain/attendance/availability';
+import { mayHaveRota } from '@muster/domain/attendance/schedule';
 import { currentDates } from '@muster/domain/attendance/today';
 import { workplacesOf } from '@muster/domain/directory/workplaces';
 import { useMemo } from 'react';
-import { awayDaysQuery } from '../../redux/attendance/queries';
+import { awayDaysQuery, shiftDaysQuery } from '../../redux/attendance/queries';
 import { useCompany } from '../directory/usePeople';
 import { useLive } from '../useLive';
 import { useNow } from '../useNow';
 
+const NO_DAYS = { rows: [], isLoaded: true };
+
 const unknown = () => null;
 
-export function useAwayDays(at) {
+function useDatesAround(at) {
   const company = useCompany();
-  const dates = useMemo(() => currentDates(at, workplacesOf(company)), [at, company]);
-  return useLive(awayDaysQuery, { dates });
+  return useMemo(() => currentDates(at, workplacesOf(company)), [at, company]);
 }
 
-/** Returns a function that gives any member's availability, now or `at` a time, or null while unknown. */
+export const useAwayDays = (at) => useLive(awayDaysQuery, { dates: useDatesAround(at) });
+
+/** Everyone's published hours around now. With no rota there are none to wait for. */
+export function useShiftDays(isWanted = true) {
+  const dates = useDatesAround(useNow());
+  const isNeeded = mayHaveRota(useCompany()) && isWanted;
+  const live = useLive(shiftDaysQuery, isNeeded ? { dates } : null);
+  return isNeeded ? live : NO_DAYS;
+}
+
+/**
+ * Returns a function that gives any member's availability, or null while unknown. `at` another time than
+ * now, only their absence is certain.
+ */
 export function useAvailability(at) {
   const company = useCompany();
   const now = useNow();
   const time = at ?? now;
-  const { rows: days, isLoaded } = useAwayDays(time);
+  const [{ rows: days, ...away }, { rows: shiftDays, ...shifts }] = [
+    useAwayDays(time),
+    useShiftDays(),
+  ];
+  const isLoaded = away.isLoaded && shifts.isLoaded;
   return useMemo(
-    () => (isLoaded ? availabilityAt(time, company, days) : unknown),
-    [time, company, days, isLoaded],
+    () => (isLoaded ? availabilityAt(time, company, days, shiftDays) : unknown),
+    [time, company, days, shiftDays, isLoaded],
   );
 }

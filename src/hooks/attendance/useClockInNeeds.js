@@ -5,7 +5,7 @@ import { useMyDay } from './useMyDay';
 
 export function useClockInNeeds() {
   const { account, isLoaded } = useMyDay();
-  const { workplace, standing, duties } = account;
+  const { workplace, standing, duty } = account;
   const need = isLoaded &&
     standing === 'missing' &&
     !lacksLocation(workplace) && {
@@ -14,7 +14,7 @@ export function useClockInNeeds() {
       isOwed: true,
       title: t('You have not clocked in'),
       subtitle: t('You were due at {time}', {
-        time: formatTime(clockAt(duties[0].startAt, workplace.timeZone)),
+        time: formatTime(clockAt(duty.startAt, workplace.timeZone)),
       }),
       route: ['CheckIn'],
     };

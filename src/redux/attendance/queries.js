@@ -15,6 +15,7 @@ import {
   watchRoutes,
   watchTrackPoints,
 } from '../../services/attendance/routes';
+import { watchRota, watchShiftDays } from '../../services/attendance/schedules';
 import { liveQuery } from '../liveQuery';
 import { selectOutbox } from '../outbox';
 
@@ -35,6 +36,10 @@ export const monthCorrectionsQuery = liveQuery('monthCorrections', watchMonthCor
 export const monthApprovalsQuery = liveQuery('requestsInMonth', watchMonthApprovals);
 
 export const awayDaysQuery = liveQuery('awayDays', watchAwayDays);
+
+export const shiftDaysQuery = liveQuery('shiftDays', watchShiftDays);
+
+export const rotaQuery = liveQuery('rota', watchRota);
 
 export const timesheetQuery = liveQuery('timesheet', watchTimesheet, {
   pageSize: 30,

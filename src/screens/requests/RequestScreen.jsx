@@ -1,6 +1,7 @@
 import { mdiPencilOutline } from '@mdi/js';
 import { nameOf } from '@muster/domain/directory/names';
 import { REQUEST_KINDS, titleOf } from '@muster/domain/requests/kinds';
+import { spanOf } from '@muster/domain/spans';
 import { say, t } from '@muster/domain/words';
 import CorrectionPreview from '../../components/attendance/CorrectionPreview';
 import Comments from '../../components/comments/Comments';
@@ -13,7 +14,8 @@ import Timeline from '../../components/common/Timeline';
 import PhotoGrid from '../../components/media/PhotoGrid';
 import { requestStatus } from '../../components/requests/requestLook';
 import RequestMoves from '../../components/requests/RequestMoves';
-import { useCompany, useMember } from '../../hooks/directory/usePeople';
+import { useSchedule } from '../../hooks/attendance/useSchedule';
+import { useMember } from '../../hooks/directory/usePeople';
 import { useRecord } from '../../hooks/useRecord';
 import { useRouter } from '../../hooks/useRouter';
 
@@ -40,7 +42,8 @@ export default function RequestScreen({ requestId }) {
   const requester = useMember(live.row?.memberId);
   const approver = useMember(live.row?.approverId);
   const deputy = useMember(live.row?.fields.deputyId);
-  const about = { member: requester, deputy, company: useCompany() };
+  const { schedule, awaited } = useSchedule(requester, live.row && spanOf(live.row));
+  const about = { schedule: awaited ? null : schedule, deputy };
   const kind = REQUEST_KINDS[live.row?.kind];
 
   return (

@@ -35,7 +35,7 @@ export function watchClockOut({ after, ...scope }, onClockOut) {
     ['at', '>', after],
   ];
   function onRows(punches) {
-    const clockOut = punches.find(({ kind }) => kind === 'out');
+    const clockOut = punches.find(({ kind, isBreak }) => kind === 'out' && !isBreak);
     if (clockOut) onClockOut(clockOut.at);
   }
   return watchQuery(
@@ -69,8 +69,14 @@ export function watchMonthApprovals({ companyId, whoseId, month }, listener) {
   return watchQuery({ path: companyPath(companyId, 'requests'), where }, listener);
 }
 
-export const watchAwayDays = ({ companyId, dates }, listener) =>
-  watchQuery({ path: companyPath(companyId, 'away'), where: [['id', 'in', dates]] }, listener);
+/** From the first of `dates` to the last. */
+export function watchAwayDays({ companyId, dates }, listener) {
+  const where = [
+    ['id', '>=', dates[0]],
+    ['id', '<=', dates.at(-1)],
+  ];
+  return watchQuery({ path: companyPath(companyId, 'away'), where }, listener);
+}
 
 export const watchTimesheet = ({ month, memberIds }, listener) =>
   watchByPolling(

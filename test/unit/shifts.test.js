@@ -1,0 +1,146 @@
+import { accountOn } from '@muster/domain/attendance/account';
+import { correctionOf } from '@muster/domain/attendance/corrections';
+import { splitHours } from '@muster/domain/attendance/overtime';
+import { shiftsOn, workingDaysIn } from '@muster/domain/attendance/schedule';
+import { currentAccount, dutiesAhead } from '@muster/domain/attendance/today';
+import { addDays } from '@muster/domain/calendar';
+import { sumOf } from '@muster/domain/lists';
+import fc from 'fast-check';
+import { factsWith, slot, timeOf } from './support/shifts';
+
+const [MONDAY, TUESDAY] = ['2027-01-11', '2027-01-12'];
+const [EARLY, NIGHT] = [slot('06:00', '14:00'), slot('22:00', '06:00')];
+const SPLIT = { [MONDAY]: [slot('06:00', '10:00'), slot('17:00', '21:00')] };
+const PART_TIME = { 1: [EARLY], 2: [EARLY], 3: [EARLY], 4: [], 5: [], 6: [], 7: [] };
+const partTimer = { patterns: [{ since: MONDAY, days: PART_TIME }] };
+
+const onMonday = (...made) => made.map((text) => text.replace(' ', ` ${MONDAY} `));
+const mondayOf = (given) => accountOn(MONDAY, factsWith(given));
+
+test('the rota comes before a pattern, and a pattern before the usual hours, from its date on', () => {
+  const facts = factsWith({
+    member: partTimer,
+    rota: { [TUESDAY]: [] },
+    company: { holidays: ['2027-01-13'] },
+  });
+  const starts = ['2027-01-08', MONDAY, TUESDAY, '2027-01-13', '2027-01-14'].map((date) =>
+    shiftsOn(date, facts).map(({ startAt }) => startAt),
+  );
+  expect(starts).toEqual([[timeOf('2027-01-08 09:00')], [timeOf(`${MONDAY} 06:00`)], [], [], []]);
+});
+
+test('someone who works Monday to Wednesday takes 3 days for a week', () => {
+  const week = { startDate: MONDAY, endDate: '2027-01-17' };
+  expect(workingDaysIn(week, factsWith({ member: partTimer }))).toBe(3);
+});
+
+test('each half of a split shift has its own lateness', () => {
+  const made = onMonday('in 05:55', 'out 10:00', 'in 17:10', 'out 21:00');
+  const day = mondayOf({ rota: SPLIT, made });
+  expect(day.punches.map(({ late }) => late)).toEqual([false, false, true, false]);
+  expect(day).toMatchObject({ scheduled: 480, worked: 475, early: 0, doubts: [] });
+});
+
+test('someone who stays away from the second half is missing, and then to check', () => {
+  const given = { rota: SPLIT, made: onMonday('in 06:00', 'out 10:00') };
+  const standingAt = (clock) =>
+    currentAccount(factsWith({ ...given, now: `${MONDAY} ${clock}` })).standing;
+  expect(['12:00', '17:05'].map(standingAt)).toEqual(['left', 'missing']);
+  expect(mondayOf(given).doubts).toEqual(['missedShift']);
+});
+
+test('a punch goes to the planned shift, whatever the usual hours are', () => {
+  const facts = factsWith({
+    company: { workStart: '22:00', workEnd: '06:00' },
+    rota: { [MONDAY]: [], [TUESDAY]: [EARLY] },
+    made: [`in ${TUESDAY} 05:50`, `out ${TUESDAY} 14:00`],
+  });
+  expect(accountOn(TUESDAY, facts)).toMatchObject({ worked: 490, late: 0, absent: 0 });
+});
+
+test('a shift at another workplace goes by that place and its clocks', () => {
+  const { punches } = factsWith({
+    rota: { [MONDAY]: [{ ...EARLY, workplaceId: 'west' }] },
+    made: onMonday('in 06:55'),
+  });
+  expect(punches).toMatchObject([{ workplaceId: 'west', late: false, inRange: false }]);
+});
+
+test('a corrected clock-out after a planned night is on the next morning', () => {
+  const facts = factsWith({ rota: { [MONDAY]: [NIGHT] } });
+  const { added } = correctionOf({ date: MONDAY, punchKind: 'out', clock: '06:05' }, facts);
+  expect(added.at).toBe(timeOf(`${TUESDAY} 06:05`));
+});
+
+test.each([
+  ['09:05', 0],
+  ['09:06', 1],
+])('with 5 minutes of grace, %s is late %d times', (clock, late) => {
+  expect(mondayOf({ rules: { graceMinutes: 5 }, made: onMonday(`in ${clock}`) }).late).toBe(late);
+});
+
+test.each([
+  [['in 09:00', 'out 17:00'], 450],
+  [['in 09:00', 'break 12:00', 'in 12:20', 'out 17:00'], 450],
+  [['in 09:00', 'break 12:00', 'in 12:45', 'out 17:00'], 435],
+  [['in 09:00', 'out 15:00'], 360],
+])('with 30 minutes unpaid after 6 h, %j is %d minutes', (made, worked) => {
+  const rules = { breakAfter: 360, breakMinutes: 30 };
+  expect(mondayOf({ rules, made: onMonday(...made) }).worked).toBe(worked);
+});
+
+test('a shift’s own break is not added to the automatic one, nor taken from an hour’s work', () => {
+  const given = {
+    rota: { [MONDAY]: [{ ...EARLY, breakMinutes: 45 }] },
+    rules: { breakAfter: 360, breakMinutes: 30 },
+  };
+  expect(mondayOf({ ...given, made: onMonday('in 06:00', 'out 14:00') })).toMatchObject({
+    scheduled: 435,
+    worked: 435,
+  });
+  expect(mondayOf({ ...given, made: onMonday('in 06:00', 'out 07:00') }).worked).toBe(60);
+});
+
+test('someone on a break is still here, until it has lasted for hours', () => {
+  const made = onMonday('in 09:00', 'break 12:00');
+  const at = (clock) => currentAccount(factsWith({ made, now: `${MONDAY} ${clock}` }));
+  expect(at('12:30')).toMatchObject({ standing: 'here', doubts: [] });
+  expect(at('16:00')).toMatchObject({ standing: 'left', doubts: ['endlessBreak'] });
+});
+
+test('the next shift passes over days off and leave', () => {
+  const facts = factsWith({
+    member: partTimer,
+    absences: [{ kind: 'leave', startDate: '2027-01-18', endDate: '2027-01-18' }],
+    now: '2027-01-13 07:00',
+  });
+  expect(dutiesAhead(facts)[0].startAt).toBe(timeOf('2027-01-19 06:00'));
+});
+
+describe('overtime', () => {
+  const WEEKLY = { dailyAfter: null, weeklyAfter: 2400, weekStartsOn: 1 };
+  const daysOf = (hours) =>
+    hours.map((each, index) => ({ date: addDays(MONDAY, index), minutes: each * 60 }));
+  const overtimeOf = (hours, rules) =>
+    splitHours(daysOf(hours), { ...WEEKLY, ...rules }).map(({ overtime }) => overtime / 60);
+
+  test('is never counted twice', () => {
+    expect(overtimeOf([10, 10, 10, 10, 10], { dailyAfter: 480 })).toEqual([2, 2, 2, 2, 2]);
+  });
+
+  test('falls on the days that pass the threshold, and weeks are never averaged', () => {
+    const hours = [10, 10, 10, 12, 8, 0, 0, 10, 10, 10];
+    expect(overtimeOf(hours)).toEqual([0, 0, 0, 2, 8, 0, 0, 0, 0, 0]);
+    expect(overtimeOf(hours, { weekStartsOn: 4 })).toEqual([0, 0, 0, 0, 0, 0, 0, 0, 0, 10]);
+  });
+
+  test('in any week is the larger of what the two thresholds give', () => {
+    const week = fc.array(fc.nat(16), { minLength: 7, maxLength: 7 });
+    const isLarger = fc.property(week, (hours) => {
+      const daily = sumOf(hours, (each) => Math.max(each - 8, 0));
+      const overtime = sumOf(overtimeOf(hours, { dailyAfter: 480 }), Number);
+      expect(overtime).toBe(Math.max(daily, sumOf(hours, Number) - 40));
+    });
+    fc.assert(isLarger, { seed: 1 });
+  });
+});
