@@ -49,7 +49,7 @@ async function readAsApp({ ref }, memberId) {
 
 async function expectOneDay(company, memberId) {
   const { month, current } = await readAsApp(company, memberId);
-  const { availability, standing, absences, ...today } = currentAccount(current);
+  const { availability, standing, absences, duty, ...today } = currentAccount(current);
   expect(accountOn(today.date, month)).toMatchObject(today);
   expect(currentAccount(month)).toMatchObject({
     standing,
