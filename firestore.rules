@@ -177,16 +177,27 @@ service cloud.firestore {
       allow read: if isMember(companyId) && memberId == me();
     }
 
+    function readsHours(companyId) {
+      return isSelfOrAbove(companyId, 'memberId') || hasDuty(companyId, 'people') || hasDuty(companyId, 'finance');
+    }
+
     match /companies/{companyId}/attendance/{punchId} {
-      allow read: if isSelfOrAbove(companyId, 'memberId');
+      allow read: if readsHours(companyId);
     }
 
     match /companies/{companyId}/corrections/{requestId} {
-      allow read: if isSelfOrAbove(companyId, 'memberId');
+      allow read: if readsHours(companyId);
     }
 
     match /companies/{companyId}/away/{date} {
       allow read: if isMember(companyId);
+    }
+
+    // Everyone sees who is at work now. The rota further ahead is for its own workplace.
+    match /companies/{companyId}/shiftDays/{date} {
+      allow read: if isMember(companyId)
+        && resource.data.dateAt > request.time - duration.value(5, 'd')
+        && resource.data.dateAt < request.time + duration.value(4, 'd');
     }
 
     // Tracks are their owner's alone. Firestore deletes each document at its `expiresAt`.
@@ -577,6 +588,31 @@ service cloud.firestore {
     match /companies/{companyId}/requests/{requestId} {
       allow get: if isMember(companyId) && resource == null;
       allow read: if isMember(companyId) && readsRecordInRequests(companyId, resource.data);
+    }
+
+    function myWorkplace(companyId) {
+      let workplaceId = companyDoc(companyId, 'members', me()).workplaceId;
+      return workplaceId == null ? 'main' : workplaceId;
+    }
+
+    // A workplace's open shifts are one more row of its rota. Rules cannot tell where a manager's people work.
+    function plansRow(companyId) {
+      return hasRotaDuty(companyId, resource.data.workplaceId)
+        || manages(companyId, resource.data.memberId)
+        || (isMember(companyId)
+          && resource.data.memberId.matches('open-.+')
+          && companyDoc(companyId, 'chains', me()).memberIds.size() > 0);
+    }
+
+    match /companies/{companyId}/rotas/{weekId} {
+      allow read: if readsHours(companyId) || plansRow(companyId);
+      allow read: if isMember(companyId)
+        && (resource.data.workplaceId == myWorkplace(companyId)
+          || resource.data.memberId == 'open-' + myWorkplace(companyId));
+    }
+
+    match /companies/{companyId}/rotaDrafts/{weekId} {
+      allow read: if plansRow(companyId);
     }
 
     function isOwnSalesRecord(companyId) {
