@@ -1,4 +1,4 @@
-import { addDuties, addPlacements, addStaffNumbers } from './admin/migrations.js';
+import { addMemberFields, addPlacements, addStaffNumbers } from './admin/migrations.js';
 import { publishCorrections, remeasureRoutes } from './attendance/migrations.js';
 import { messageWordsMigration } from './chat/migrations.js';
 import { dropStoredDays } from './requests/migrations.js';
@@ -21,6 +21,6 @@ export const MIGRATIONS = [
   dropStoredDays,
   remeasureRoutes,
   addStaffNumbers,
-  addDuties,
+  addMemberFields,
   addPlacements,
 ];

@@ -3,5 +3,5 @@ match /companies/{companyId}/auditLog/{entryId} {
 }
 
 match /companies/{companyId}/imports/{kind} {
-  allow get: if isAdmin(companyId);
+  allow get: if hasDuty(companyId, 'people');
 }

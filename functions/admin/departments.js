@@ -12,15 +12,17 @@ import {
 } from '@muster/domain/directory/departments';
 import { resolveEdit } from '@muster/domain/edits';
 import { Refusal } from '@muster/domain/refusal';
+import { hasRole } from '@muster/domain/roles';
 import { fold } from '@muster/domain/text';
 import { msg, t } from '@muster/domain/words';
 import { fetchAudienceIds } from '../directory/audiences.js';
 import { fetchDepartment, fetchDepartments, writeDepartment } from '../directory/departments.js';
 import { activeMembersOf, checkMovedCount, writeMember } from '../directory/members.js';
 import { markMoved } from '../directory/placements.js';
-import { fetchIds, fetchRow } from '../platform/database.js';
+import { denied } from '../platform/callable.js';
+import { fetchRow, fetchRows } from '../platform/database.js';
 import { wholeOrEdit } from '../platform/edits.js';
-import { orgAction } from '../directory/orgAction.js';
+import { checkMayChange, peopleAction } from './peopleDuty.js';
 
 /** Refuses unless the departments, as they would be, form a tree in which each path is unique. */
 function checkTree(departments) {
@@ -52,18 +54,20 @@ function checkTree(departments) {
 }
 
 /** The departments above everyone in or below this one are changing. It is the last read. */
-async function markAllMoved({ company, transaction }, id) {
+async function markAllMoved({ caller, company, transaction }, id) {
   const memberIds = await fetchAudienceIds(company, [audienceKey('department', id)], {
     transaction,
   });
   checkMovedCount(memberIds.length);
+  if (memberIds.includes(caller.id) && !hasRole(caller, 'admin'))
+    throw denied(t('Only an admin can move or delete a department that you are in.'));
   for (const memberId of memberIds) markMoved(transaction, company, memberId);
 }
 
 const saveSchema = wholeOrEdit(departmentSchema, ['departmentId']);
 
 /** Adds, renames or moves. */
-export const saveDepartment = orgAction(saveSchema, async (context) => {
+export const saveDepartment = peopleAction(saveSchema, async (context) => {
   const { company, transaction, log } = context;
   const { departmentId: id, seen, ...changes } = context.input;
   const departments = await fetchDepartments(company, transaction);
@@ -94,7 +98,7 @@ export const saveDepartment = orgAction(saveSchema, async (context) => {
 });
 
 /** Puts a department at `position` among those with the same parent. */
-export const placeDepartment = orgAction(departmentPlaceSchema, async (context) => {
+export const placeDepartment = peopleAction(departmentPlaceSchema, async (context) => {
   const { input, company, transaction, log } = context;
   const moved = await fetchDepartment(company, input.departmentId, { transaction });
   const siblings = outlineDepartments(await fetchDepartments(company, transaction))
@@ -113,14 +117,16 @@ export const placeDepartment = orgAction(departmentPlaceSchema, async (context) 
 });
 
 /** Its people and sub-departments move up a level. */
-export const deleteDepartment = orgAction(departmentIdSchema, async (context) => {
+export const deleteDepartment = peopleAction(departmentIdSchema, async (context) => {
   const { input, company, transaction, log } = context;
   const departments = await fetchDepartments(company, transaction);
   const gone = departments.find(({ id }) => id === input.departmentId);
   if (!gone) return;
 
   const staff = activeMembersOf(company).where('departmentId', '==', gone.id);
-  const memberIds = await fetchIds(staff, transaction);
+  const members = await fetchRows(staff, transaction);
+  const lift = { departmentId: gone.parentId };
+  for (const member of members) checkMayChange(context, member, lift);
   const last = nextOrder(departments);
   const lifted = departments
     .filter(({ parentId }) => parentId === gone.id)
@@ -131,7 +137,6 @@ export const deleteDepartment = orgAction(departmentIdSchema, async (context) =>
   await markAllMoved(context, gone.id);
   writeDepartment(transaction, company, gone.id, { deleted: true });
   for (const { id, ...fields } of lifted) writeDepartment(transaction, company, id, fields);
-  for (const id of memberIds)
-    writeMember(transaction, company, id, { departmentId: gone.parentId });
+  for (const { id } of members) writeMember(transaction, company, id, lift);
   log(msg('Deleted the department {name}', { name: gone.name }));
 });

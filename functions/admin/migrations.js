@@ -1,4 +1,6 @@
 import { audienceKeysOf } from '@muster/domain/directory/audience';
+import { newMember } from '@muster/domain/directory/records';
+import { pick } from '@muster/domain/edits';
 import { fetchWithAncestors } from '../directory/departments.js';
 import { placementsOf } from '../directory/placements.js';
 import { fetchRow, serverTime } from '../platform/database.js';
@@ -16,11 +18,14 @@ export const addStaffNumbers = {
   },
 };
 
-export const addDuties = {
-  name: 'members-duties',
+export const addMemberFields = {
+  name: 'members-duties-start-language',
   collection: 'members',
-  change: ({ duties }) =>
-    duties ? null : { duties: [], rotaWorkplaceIds: [], updatedAt: serverTime() },
+  change(member) {
+    const added = ['duties', 'rotaWorkplaceIds', 'startDate', 'language'];
+    const missing = added.filter((name) => !(name in member));
+    return missing.length > 0 ? { ...pick(newMember(), missing), updatedAt: serverTime() } : null;
+  },
 };
 
 export const addPlacements = {

@@ -1,13 +1,21 @@
+import { obstacleToEditing } from '@muster/domain/admin/peopleDuty';
 import { memberIdSchema, removalSchema } from '@muster/domain/admin/schemas';
+import { hasRole } from '@muster/domain/roles';
+import { t } from '@muster/domain/words';
 import { fetchDefaultHeir } from '../directory/heirs.js';
-import { fetchActiveMembers } from '../directory/members.js';
+import {
+  fetchActiveMembers,
+  fetchDirectReports,
+  fetchManagersAbove,
+} from '../directory/members.js';
 import { endMembership } from '../directory/removal.js';
 import { declared } from '../platform/areas.js';
-import { action } from '../platform/callable.js';
+import { action, denied } from '../platform/callable.js';
+import { checkChainStays, checkMayChange } from './peopleDuty.js';
 
 /** Only counts, since an admin may not read all that a member holds. */
 export const previewHandover = action(
-  { who: 'admin', schema: memberIdSchema },
+  { who: 'people', schema: memberIdSchema },
   async ({ input: { memberId }, company }) => {
     const [member] = await fetchActiveMembers(company, [memberId]);
     const [heir, ...counts] = await Promise.all([
@@ -18,8 +26,32 @@ export const previewHandover = action(
   },
 );
 
+async function checkRemovalByDuty(context, member, heirIds) {
+  const { caller, company, transaction } = context;
+  const obstacle = obstacleToEditing(caller, member);
+  if (obstacle) throw denied(obstacle);
+  const field = Object.keys(heirIds).find((kind) => heirIds[kind] === caller.id);
+  if (field) throw denied(t('Only an admin can hand someone’s work over to you.'), field);
+
+  const managerId = heirIds.directReports;
+  if (!managerId) return;
+  const reports = await fetchDirectReports(company, member.id, transaction);
+  for (const report of reports) checkMayChange(context, report, { managerId });
+  await checkChainStays(
+    context,
+    reports,
+    await fetchManagersAbove(company, { managerId }, transaction),
+  );
+}
+
 export const removeMember = action(
-  { who: 'admin', schema: removalSchema },
+  { who: 'people', schema: removalSchema },
   ({ input: { memberId, ...heirIds }, caller, company }) =>
-    endMembership(company, memberId, { remover: caller, heirIds }),
+    endMembership(company, memberId, {
+      remover: caller,
+      heirIds,
+      check: (member, transaction) =>
+        hasRole(caller, 'admin') ||
+        checkRemovalByDuty({ caller, company, transaction }, member, heirIds),
+    }),
 );

@@ -55,9 +55,9 @@ export async function dial(company, alerts, clip) {
     fetchReach(members, 'phone'),
     fetchBelowMembers(company, ids.slice(1), 'settings/notifications'),
   ]);
-  const recipients = members.map(({ active }, index) => ({
+  const recipients = members.map(({ active, language }, index) => ({
     active,
-    locale: settings[index]?.locale,
+    locale: settings[index]?.locale ?? language,
     ...reach[index],
   }));
   const content = { senderName: sender.name, companyName, link: linkTo('/alerts'), clip };

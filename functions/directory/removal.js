@@ -51,13 +51,17 @@ export async function finishRemoval({ companyId, memberId }) {
   await followMovesNow(company);
 }
 
-/** Takes someone out of the company: `remover` does, or without one they leave by themselves. */
-export async function endMembership(company, memberId, { remover, heirIds = {} } = {}) {
+/**
+ * Takes someone out of the company: `remover` does, or without one they leave by themselves.
+ * `check(member, transaction)` may still refuse.
+ */
+export async function endMembership(company, memberId, { remover, heirIds = {}, check } = {}) {
   await inTransaction(async (transaction) => {
     const member = await fetchMember(company, memberId, transaction);
     if (!member) throw new Refusal(t('That person is not in the company.'), { code: 'not-found' });
     if (!member.active) return;
 
+    await check?.(member, transaction);
     await checkNoImportRuns(company, transaction);
     const isClosing = await isLastAdmin(company, member, transaction);
     if (isClosing && (remover || !(await isOnlyOneSignedIn(company, transaction)))) {

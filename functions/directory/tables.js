@@ -39,6 +39,8 @@ export default {
       'staffNumber',
       'duties',
       'rotaWorkplaceIds',
+      'startDate',
+      'language',
     ],
   },
   departments: { fields: ['name', 'parentId', 'order', 'deleted'] },

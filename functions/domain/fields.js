@@ -7,11 +7,17 @@ import { parseAmount } from './money.js';
 import { advice } from './validationOptions.js';
 import { msg, say, t } from './words.js';
 
-export const dateField = Joi.string()
-  .pattern(/^2\d{3}-\d\d-\d\d$/)
-  .custom((date, helpers) =>
-    isValid(parseISO(date)) ? date : helpers.error('string.pattern.base'),
-  );
+const dateMatching = (pattern) =>
+  Joi.string()
+    .pattern(pattern)
+    .custom((date, helpers) =>
+      isValid(parseISO(date)) ? date : helpers.error('string.pattern.base'),
+    );
+
+export const dateField = dateMatching(/^2\d{3}-\d\d-\d\d$/);
+
+/** One that may lie in the last century, such as the day on which someone was hired. */
+export const distantDateField = dateMatching(/^(19|20)\d\d-\d\d-\d\d$/);
 
 /** A month is named by its first day. */
 export const monthField = dateField.pattern(/-01$/).label('Month');

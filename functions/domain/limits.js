@@ -12,8 +12,8 @@ export const LIMITS = {
   companyMembers: 10_000,
   // A commit holds 10 MiB with its index entries, of which moving one member takes about 1.4 kB.
   movedAtOnce: 4_000,
-  staffSheetRows: 10_000,
-  staffSheetBytes: 5 * MEGABYTE,
+  sheetRows: 10_000,
+  sheetBytes: 5 * MEGABYTE,
   urgentRecipients: 500,
   recordPhotos: 9,
   reportClips: 3,

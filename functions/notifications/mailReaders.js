@@ -32,8 +32,12 @@ export async function fetchMailReaders(company, memberIds) {
     fetchReach(members, 'email'),
     fetchBelowMembers(company, ids, 'settings/notifications'),
   ]);
-  return ids
-    .map((id, index) => ({ id, ...reach[index], settings: withDefaults(settings[index]) }))
+  return members
+    .map(({ id, language }, index) => ({
+      id,
+      ...reach[index],
+      settings: withDefaults({ ...(language && { locale: language }), ...settings[index] }),
+    }))
     .filter(({ address }) => address);
 }
 

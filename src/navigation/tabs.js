@@ -18,7 +18,7 @@ import { laterScreen } from './laterScreen';
 
 /**
  * On a wide screen `Home` fills the detail pane while nothing is open, and a narrow `Column` can take
- * the place of the tab's `Screen`. `role` is the lowest that sees
+ * the place of the tab's `Screen`. `role` is who sees
  * the tab. One that is `under` another has a button on the rail only.
  */
 export const TABS = [
@@ -69,7 +69,7 @@ export const TABS = [
     name: 'Admin',
     title: t('section|Admin'),
     path: 'admin',
-    role: 'admin',
+    role: 'people',
     under: 'Me',
     tone: 'blue',
     icon: mdiShieldAccountOutline,

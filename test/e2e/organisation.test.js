@@ -51,10 +51,10 @@ test('screens: a sheet is imported, its person accepts, and their phone leads to
   ]);
   await expect(page.getByText('No column of names was recognised')).toBeVisible();
   await expect(button(page, 'Import')).toBeDisabled();
-  await tab(page, 'Columns').click();
+  await option(page, 'Columns').click();
   await row(page, /^Who/).click();
   await option(page, 'Name').click();
-  await tab(page, 'Changes 4').click();
+  await option(page, 'All').click();
   await expect(page.getByText('2 new, 2 new departments')).toBeVisible();
   await checkScreen(page, 'import-preview');
   await button(page, 'Import').click();
@@ -97,7 +97,8 @@ test('screens: an import asks who a namesake is, and lists what it skips', async
   await expect(page.getByText('Their status is “Inactive”.')).toBeVisible();
   await checkScreen(page, 'import-skipped');
   await button(page, 'Import').click();
-  await expect(page.getByText('1 changed, 2 skipped, 2 new departments. Tell')).toBeVisible();
+  await expect(page.getByText('Import finished')).toBeVisible();
+  await expect(page.getByText('1 changed, 2 skipped, 2 new departments')).toBeVisible();
 });
 
 test('screens: all namesakes are matched at once, and the same sheet then changes nothing', async ({
@@ -107,7 +108,7 @@ test('screens: all namesakes are matched at once, and the same sheet then change
   const page = await signedIn(ann, { path: '/admin/import' });
   const sheet = ['Name,Email', `Ben Tester,${newEmail()}`, `Cat Tester,${newEmail()}`];
   await chooseFile(page, 'hr.csv', sheet);
-  await expect(page.getByText('Say who is meant in 2 rows')).toBeVisible();
+  await expect(page.getByText('2 rows are left out')).toBeVisible();
   await checkScreen(page, 'import-namesakes');
   await button(page, 'All are the same people').click();
   await button(page, 'Import').click();

@@ -51,10 +51,12 @@ test('a colleague is found, called, edited and removed', async () => {
 });
 
 test('the admin console imports a sheet and opens each of its screens', async () => {
-  const counts = { added: 1, updated: 0, unchanged: 0, departments: 0 };
+  const counts = { added: 1, updated: 0, unchanged: 0, skipped: 0, toMend: 0 };
   answer('admin.previewImport', {
     counts,
     columns: [],
+    rows: [],
+    notes: [],
     problems: [],
     questions: [],
     skipped: [],

@@ -1,12 +1,13 @@
 import { exportStaffSchema } from '@muster/domain/admin/schemas';
 import { outlineDepartments } from '@muster/domain/directory/departments';
+import { workplaceOf } from '@muster/domain/directory/workplaces';
 import { indexById } from '@muster/domain/lists';
 import { textOrder } from '@muster/domain/text';
 import { msg } from '@muster/domain/words';
 import { fetchDepartments } from '../../directory/departments.js';
 import { activeMembersOf } from '../../directory/members.js';
 import { action } from '../../platform/callable.js';
-import { fetchRows } from '../../platform/database.js';
+import { fetchRow, fetchRows } from '../../platform/database.js';
 import { tableFile } from '../../platform/tableFile.js';
 import { auditNow } from '../../directory/audit.js';
 
@@ -20,12 +21,16 @@ const COLUMNS = [
   'Muster role',
   'Signed in',
   'Staff number',
+  'Workplace',
+  'Start date',
+  'Language',
 ];
 
 export const exportStaff = action(
-  { who: 'admin', schema: exportStaffSchema },
+  { who: 'people', schema: exportStaffSchema },
   async ({ input, caller, company }) => {
-    const [members, departments] = await Promise.all([
+    const [settings, members, departments] = await Promise.all([
+      fetchRow(company),
       fetchRows(activeMembersOf(company)),
       fetchDepartments(company),
     ]);
@@ -34,21 +39,22 @@ export const exportStaff = action(
     const compare = textOrder();
     const rows = members
       .sort((a, b) => compare(a.name, b.name))
-      .map(({ name, email, phone, title, departmentId, managerId, role, userId, staffNumber }) => {
-        const manager = membersById.get(managerId);
-        const department = departmentsById.get(departmentId)?.path ?? '';
-        // A contact, since two managers can share a name.
-        const reportsTo = manager ? manager.email || manager.phone : '';
+      .map((member) => {
+        const manager = membersById.get(member.managerId);
         return [
-          name,
-          email,
-          phone,
-          title,
-          department,
-          reportsTo,
-          role,
-          userId ? 'yes' : 'no',
-          staffNumber,
+          member.name,
+          member.email,
+          member.phone,
+          member.title,
+          departmentsById.get(member.departmentId)?.path ?? '',
+          // A contact, since two managers can share a name.
+          manager ? manager.email || manager.phone : '',
+          member.role,
+          member.userId ? 'yes' : 'no',
+          member.staffNumber,
+          workplaceOf(member, settings).officeName,
+          member.startDate,
+          member.language ?? '',
         ];
       });
 

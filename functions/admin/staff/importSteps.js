@@ -1,5 +1,6 @@
 // A large import does not fit in one transaction. So its writes are stored as numbered steps first,
 // and once they all are, a job sees to it that each is applied exactly once.
+import { memberUpdate } from '@muster/domain/admin/memberUpdate';
 import { isDeepStrictEqual } from 'node:util';
 import { changedFields } from '@muster/domain/directory/memberChanges';
 import { chainsOf } from '@muster/domain/directory/chain';
@@ -17,6 +18,8 @@ import { importRef } from '../../directory/importState.js';
 const STEP_LENGTH = 100_000;
 
 const WRITERS = {
+  workplace: (writer, company, id, fields) =>
+    writer.update(company, `workplaces.${id}`, stored(fields)),
   department: writeDepartment,
   member: writeMember,
   reissued: retireReissued,
@@ -29,7 +32,7 @@ function memberWrites(company, { before, after, contactFields }) {
   if (before?.id === after.id) {
     const reinvited = invitesAnotherContact(before, after) && { declined: false };
     return [
-      ['member', after.id, { ...changedFields(before, after), ...contactFields, ...reinvited }],
+      ['member', after.id, { ...memberUpdate(before, after), ...contactFields, ...reinvited }],
     ];
   }
   const record = newMember({
@@ -64,10 +67,14 @@ function packSteps(writes) {
 }
 
 /** Resolves to the number of steps. */
-export async function storeSteps(company, { newDepartments, changes, membersAfter }) {
+export async function storeSteps(
+  company,
+  { newWorkplaces, newDepartments, entries, membersAfter },
+) {
   const steps = packSteps([
+    ...newWorkplaces.map(({ id, ...fields }) => ['workplace', id, fields]),
     ...newDepartments.map(({ id, ...fields }) => ['department', id, fields]),
-    ...changes.flatMap((change) => memberWrites(company, change)),
+    ...entries.flatMap((entry) => memberWrites(company, entry)),
     ...(await chainWrites(company, membersAfter)),
   ]);
   const expiresAt = Date.now() + 30 * DAY;

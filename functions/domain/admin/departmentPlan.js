@@ -40,7 +40,7 @@ export function planDepartments(people, existing, newId) {
         '{count} departments are called “{name}”. Write its path, like “Sales > {name}”.',
         { count: nested.length, name },
       );
-      plan.problems.push({ row, message });
+      plan.problems.push({ row, field: 'department', message });
     }
     plan.idsByRow.set(row, nested[0]?.id ?? childId(null, name));
   }

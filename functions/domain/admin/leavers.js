@@ -1,8 +1,7 @@
-import { isValid } from 'date-fns/isValid';
-import { parse } from 'date-fns/parse';
+import { dateAt } from '../calendar.js';
 import { Refusal } from '../refusal.js';
+import { possibleDates } from '../sheets/dates.js';
 import { fold } from '../text.js';
-import { DAY } from '../time.js';
 import { t } from '../words.js';
 
 const LEFT =
@@ -11,23 +10,16 @@ const CURRENT =
   /^(y|yes|true|1|a|l|si|ja|oui)$|\ba[ck]?ti[fv]|current|employe[de]|leave\b|probation|notice|onboarding|hired|(full|part).?time|permanent|temporary|seasonal|casual|contract|intern|alta|baja (medica|por)|在职|试用|正式/;
 const PASSED_PROBATION = /(probation|onboarding) (ended|completed)/;
 const NO = /^(no?|false|0|0000-00-00)$/i;
-const DATE_PATTERNS = ['y M d', 'd M y', 'M d y', 'd MMM y', 'MMM d y', 'd MMMM y', 'MMMM d y'];
-// A date that has lost its format is a count of days from here.
-const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
 
 export const saysLeft = (status) => LEFT.test(fold(status).replace(PASSED_PROBATION, ''));
 
 export const isStatus = (text) => saysLeft(text) || CURRENT.test(fold(text));
 
 /** True only if every way to read the date puts it ahead. */
-function isAhead(text, now) {
-  if (/^\d{5,7}$/.test(text)) return SPREADSHEET_EPOCH + text * DAY > now;
-  const parts = text
-    .replace(/[ T]\d\d?:.*/, '')
-    .split(/[-/., ]+/)
-    .join(' ');
-  const readings = DATE_PATTERNS.map((pattern) => parse(parts, pattern, now)).filter(isValid);
-  return readings.length > 0 && readings.every((date) => date > now);
+function isAhead(text) {
+  const today = dateAt(Date.now(), 'UTC');
+  const dates = possibleDates(text);
+  return dates.length > 0 && dates.every((date) => date > today);
 }
 
 /** What in a row says that the person has left, or null if nothing does. */
@@ -41,10 +33,10 @@ export function signOfLeaving(cell) {
         'The status “{status}” does not say whether they still work here. Write Active or Inactive.',
         { status },
       ),
+      { field: 'status' },
     );
   }
   // Someone who was hired again is active, and still has their old leaving date.
-  const hasLeft =
-    leftOn && !NO.test(leftOn) && !/^a[ck]?ti/i.test(status) && !isAhead(leftOn, Date.now());
+  const hasLeft = leftOn && !NO.test(leftOn) && !/^a[ck]?ti/i.test(status) && !isAhead(leftOn);
   return hasLeft ? t('Their leaving date is “{leftOn}”.', { leftOn }) : null;
 }

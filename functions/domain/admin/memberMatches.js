@@ -5,7 +5,7 @@ import { MEMBER_FIELDS } from '../directory/memberChanges.js';
 import { contactsOf, staffNumberKey } from '../directory/records.js';
 import { groupBy } from '../groupBy.js';
 import { msg, say, t } from '../words.js';
-import { nameKey } from './personFinder.js';
+import { nameKey } from '../directory/personFinder.js';
 
 const SOMEONE_ELSE = { value: 'new', label: msg('Someone else, who is new') };
 const INVITE_AGAIN = { value: 'new', label: msg('Invite them') };
@@ -52,7 +52,7 @@ const hasOtherNumber = (person, member) =>
   Boolean(person.staffNumber && member.staffNumber) &&
   staffNumberKey(person.staffNumber) !== staffNumberKey(member.staffNumber);
 
-/** By what a member has today: `{ member }`, `{ problem }`, `{ question }` or null. */
+/** By what a member has today: `{ member }`, `{ problem, field }`, `{ question }` or null. */
 function matchByRecord(person, found) {
   const [field, ...others] = ['staffNumber', ...CONTACT_KINDS].filter((each) => found[each]);
   if (!field) return null;
@@ -61,6 +61,7 @@ function matchByRecord(person, found) {
   const clash = others.find((each) => found[each] !== member);
   if (clash)
     return {
+      field: person.sourceOf[clash],
       problem: t('The {field} is {name}’s, but the {otherField} is {otherName}’s.', {
         field: MEMBER_FIELDS[field],
         name: member.name,
@@ -75,7 +76,10 @@ function matchByRecord(person, found) {
     return { question: { message, choices: [sameAs(member), SOMEONE_ELSE, SKIP] } };
   }
   return hasOtherNumber(person, member)
-    ? { problem: t('The {field} is {name}’s, who has another name and staff number.', whose) }
+    ? {
+        field: person.sourceOf[field],
+        problem: t('The {field} is {name}’s, who has another name and staff number.', whose),
+      }
     : { member };
 }
 
@@ -138,7 +142,7 @@ export function matchMembers(sheet, everyone, answers = {}) {
   });
   const takenIds = new Set(matches.map(({ member }) => member?.id));
 
-  for (const { person, member = null, problem, question } of matches) {
+  for (const { person, member = null, problem, field, question } of matches) {
     const { row, name } = person;
     const choices = question?.choices
       .filter(({ value }) => !takenIds.has(value))
@@ -146,7 +150,7 @@ export function matchMembers(sheet, everyone, answers = {}) {
     const chosen = choices?.find(({ value }) => value === answers[row]);
     const answer = chosen?.value ?? question?.answer ?? null;
 
-    if (problem) problems.push({ row, message: problem });
+    if (problem) problems.push({ row, field, message: problem });
     if (question) questions.push({ row, name, ...question, choices, answer });
     if (!question || (answer && answer !== SKIP.value))
       people.push({ ...person, member: members.get(answer) ?? member });

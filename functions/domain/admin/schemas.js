@@ -1,7 +1,13 @@
 import Joi from 'joi';
-import { CONTACT_KINDS, parseEmail, parsePhone } from '../directory/contact.js';
+import { parseEmail, parsePhone } from '../directory/contact.js';
 import { DUTIES } from '../duties.js';
-import { fileFormatField, inviteCodeField, keyOf, regionFields } from '../fields.js';
+import {
+  distantDateField,
+  fileFormatField,
+  inviteCodeField,
+  keyOf,
+  regionFields,
+} from '../fields.js';
 import { LIMITS } from '../limits.js';
 import { MOST_DEPARTMENTS, PATH_SEPARATOR } from '../directory/departments.js';
 import { Refusal } from '../refusal.js';
@@ -9,8 +15,7 @@ import { ROLES } from '../roles.js';
 import { clientIdField, idField, nameField } from '../schema.js';
 import { HANDOVER_KINDS } from '../recordKinds.js';
 import { advice } from '../validationOptions.js';
-import { msg, t } from '../words.js';
-import { STAFF_FIELDS } from './staffFields.js';
+import { LANGUAGES, msg, t } from '../words.js';
 
 const MOST_MOVED_AT_ONCE = 500;
 
@@ -45,6 +50,8 @@ export const memberIdSchema = Joi.object({ memberId: idField.required() });
 
 export const staffNumberField = nameField.allow('').default('').label('Staff number');
 
+export const startDateField = distantDateField.allow('').default('').label('Start date');
+
 export const memberSchema = memberIdSchema.keys({
   name: nameField.required().label('Name'),
   title: nameField.allow('').default('').label('Job title'),
@@ -55,7 +62,10 @@ export const memberSchema = memberIdSchema.keys({
   duties: Joi.array().items(keyOf(DUTIES)).unique().default([]),
   rotaWorkplaceIds: Joi.array().items(idField).unique().max(LIMITS.workplaces).default([]),
   departmentId: idOrNone.default(null),
+  workplaceId: idOrNone.default(null),
   managerId: idOrNone.default(null),
+  startDate: startDateField,
+  language: keyOf(LANGUAGES).allow(null).default(null),
 });
 
 const heirField = idOrNone
@@ -72,16 +82,9 @@ export const newMemberSchema = memberSchema.keys({ memberId: clientIdField.requi
 export const moveMembersSchema = Joi.object({
   memberIds: Joi.array().items(idField).min(1).max(MOST_MOVED_AT_ONCE).required().label('People'),
   departmentId: idOrNone,
+  workplaceId: idOrNone,
   managerId: idOrNone,
-}).xor('departmentId', 'managerId');
-
-/** `mapping` gives each column's field, or null to leave it out. `answers` are to the rows' questions. */
-export const staffSheetSchema = Joi.object({
-  fileName: Joi.string().max(255).required(),
-  base64: Joi.string().allow('').required(),
-  mapping: Joi.array().items(Joi.valid(null, ...Object.keys(STAFF_FIELDS))),
-  answers: Joi.object().pattern(/^\d+$/, idField),
-});
+}).xor('departmentId', 'workplaceId', 'managerId');
 
 export const exportStaffSchema = Joi.object({ format: fileFormatField.required() });
 
@@ -94,17 +97,18 @@ const CONTACT_ADVICE = {
     ),
 };
 
-/** A person's `email` and `phone` as they are stored. They need at least one. */
-export function readContacts(typed, country) {
-  const refuse = (field, message) => new Refusal(message, { code: 'invalid-argument', field });
-  if (!typed.email && !typed.phone) {
-    throw refuse('email', t('An email or a phone number is needed to sign in.'));
-  }
-  const contacts = {
-    email: typed.email && parseEmail(typed.email),
-    phone: typed.phone && parsePhone(typed.phone, country),
-  };
-  const bad = CONTACT_KINDS.find((kind) => contacts[kind] === null);
-  if (bad) throw refuse(bad, CONTACT_ADVICE[bad](typed[bad]));
-  return contacts;
+const CONTACT_PARSERS = { email: parseEmail, phone: parsePhone };
+
+const invalid = (field, message) => new Refusal(message, { code: 'invalid-argument', field });
+
+export function checkHasContact({ email, phone }) {
+  if (!email && !phone)
+    throw invalid('email', t('An email or a phone number is needed to sign in.'));
+}
+
+/** An email or a phone as it is stored. It may be empty. */
+export function readContact(kind, text, country) {
+  const contact = text && CONTACT_PARSERS[kind](text, country);
+  if (contact === null) throw invalid(kind, CONTACT_ADVICE[kind](text));
+  return contact;
 }

@@ -1,5 +1,8 @@
-// A header is compared in lower case, with its letters alone. See `keyOf` in staffColumns.js.
+import { ROLES } from '../roles.js';
+import { mostly } from '../sheets/columns.js';
+import { fold } from '../text.js';
 import { msg } from '../words.js';
+import { isStatus, saysLeft } from './leavers.js';
 
 const MANAGER = [
   '(line|direct|reporting|immediate|workers)?(manager|supervisor)s?|report(s|ing)?to|superior|boss',
@@ -16,11 +19,17 @@ const EMAIL =
 const MOBILE = `(mobile|cell)(phone)?${NUMBER}?|handy|(telephone)?portable|(telefono)?(movil|celular)|手机(号码?)?`;
 const PHONE = `(phone|telephone|tel)${NUMBER}?|contact(number|no)|telefon(e|o(fijo)?|nummer)?|(联系)?电话`;
 const STATUS = `(${STAFF}|employment|position|account|user|assignment|lifecycle|active|current|work|job|hr)?status(description|code|type)?|(is)?active|(account)?enabled|(estado|situacion)(laboral)?|activo|statut|(员工|在职)?状态`;
+const HONORIFIC = /^(mr|mrs|ms|miss|mx|dr|prof|rev|sir|sra?|srta|m|mme|mlle|herr|frau)\.?$/i;
 
 const own = (name) => `${OWN}(${name})${AT_WORK}`;
 const personal = (name) => `${PRIVATE}(${name})|(${name})(personal|personnel(le)?|privat)`;
 
-/** What a column can hold, with the patterns of its usual names, the most telling first. */
+const isCode = (text) => /^\S*\d\S*$/.test(text);
+
+export const readRole = (text) =>
+  ROLES.find((role) => role === fold(text).replace('administrator', 'admin'));
+
+/** Some headers mean one thing in one HR system and another in the next, so their values decide. */
 export const STAFF_FIELDS = {
   reversedName: {
     label: msg('Last name, first name'),
@@ -34,6 +43,7 @@ export const STAFF_FIELDS = {
       '(full|employee|employeefull|staff|display|legal|member|payroll)?name|firstnamelastname',
       'employee|person|worker|staffmember|nomcomplet|nom(bre|e)completo|nombres?yapellidos?|empleado|姓名',
     ],
+    fits: (values, key) => key.includes('name') || !mostly(values, isCode),
   },
   firstName: {
     label: msg('First name'),
@@ -52,7 +62,11 @@ export const STAFF_FIELDS = {
   secondPhone: { label: msg('Phone, if that is empty'), names: [own(MOBILE), own(PHONE)] },
   spareEmail: { label: msg('Email, as a last resort'), names: [own(EMAIL), personal(EMAIL)] },
   sparePhone: { label: msg('Phone, as a last resort'), names: [personal(MOBILE), personal(PHONE)] },
-  role: { label: msg('Role in Muster'), names: ['(muster|user|access)role|accesslevel', 'role?'] },
+  role: {
+    label: msg('Role in Muster'),
+    names: ['(muster|user|access)role|accesslevel', 'role?'],
+    fits: (values, key) => !/^role?$/.test(key) || mostly(values, readRole),
+  },
   title: {
     label: msg('Job title'),
     names: [
@@ -61,6 +75,7 @@ export const STAFF_FIELDS = {
       'title',
       'role?',
     ],
+    fits: (values, key) => key !== 'title' || !mostly(values, (text) => HONORIFIC.test(text)),
   },
   department: {
     label: msg('Department'),
@@ -68,6 +83,14 @@ export const STAFF_FIELDS = {
       '(home)?(department|dept)(name|path|description)?|abteilung|departement|departamento|部门',
       'team|division|(org|business)?unit|area|equipo|service',
     ],
+  },
+  workplace: {
+    label: msg('Workplace'),
+    names: [
+      'work(place|location|site)|placeofwork|(centro|lugar)detrabajo|sede|lieudetravail|arbeitsort|(办公|工作)地点',
+      '(primary|office)?(location|site|branch|depot|office|store)(name|description)?|sucursal|ubicacion|oficina|standort|门店',
+    ],
+    fits: (values) => mostly(values, (text) => /\p{L}/u.test(text)),
   },
   manager: {
     label: msg('Manager'),
@@ -83,9 +106,25 @@ export const STAFF_FIELDS = {
       `${STAFF}${NUMBER}|(no?|num|numero|id|codigo)(del?)?empleado|legajo|matricul[ae]|personal(nummer|nr)|工号`,
       'id|employee|empleado',
     ],
+    fits: (values, key) => !/^(employee|empleado)$/.test(key) || mostly(values, isCode),
   },
-  status: { label: msg('Status'), names: [STATUS] },
-  secondStatus: { label: msg('A second status'), names: [STATUS] },
+  startDate: {
+    label: msg('Start date'),
+    names: [
+      '(original|employment)?(start|hire|hiring|joining|join)date|date(hired|joined|of(hire|joining))|started|joined',
+      'fecha(de)?(alta|ingreso|inicio|contratacion|incorporacion)|dated(entree|embauche)|eintritt(sdatum)?|入职(日期|时间)',
+    ],
+  },
+  language: {
+    label: msg('Language'),
+    names: ['(preferred|primary)?(language|locale)|idioma|langue|sprache|语言'],
+  },
+  status: { label: msg('Status'), names: [STATUS], fits: (values) => values.some(isStatus) },
+  secondStatus: {
+    label: msg('A second status'),
+    names: [STATUS],
+    fits: (values) => values.some(saysLeft),
+  },
   leftOn: {
     label: msg('Leaving date'),
     names: [

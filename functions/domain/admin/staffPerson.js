@@ -4,15 +4,24 @@ import { DEEPEST_DEPARTMENT, PATH_SEPARATOR } from '../directory/departments.js'
 import { plainStaffNumber } from '../directory/records.js';
 import { Refusal } from '../refusal.js';
 import { nameField, validate } from '../schema.js';
+import { inField } from '../sheets/rows.js';
+import { fold } from '../text.js';
 import { t } from '../words.js';
-import { readContacts, staffNumberField } from './schemas.js';
-import { readRole } from './staffColumns.js';
+import { checkHasContact, readContact, staffNumberField, startDateField } from './schemas.js';
+import { readRole } from './staffFields.js';
 
 const ROUNDED_NUMBER = /^\d[.,]\d+e\+?\d+$|^\de\+\d+$/i;
+
+const LANGUAGE_NAMES = {
+  en: /^(eng?\b|engl|ingles|anglais|英)/,
+  es: /^(es\b|spa|espa|castellano|西班牙)/,
+  zh: /^(zh|cn\b|chin|mandarin|simplified chinese)|中文|汉语|普通话/,
+};
 
 const NAME = nameField.label('The name');
 const TITLE = nameField.allow('').label('The job title');
 const STAFF_NUMBER = staffNumberField.label('The staff number');
+const WORKPLACE = nameField.allow('').label('Workplace');
 const DEPARTMENT = nameField.label('A department’s name');
 
 function nameIn(cell) {
@@ -35,12 +44,13 @@ function unrounded(text, field) {
 }
 
 /** A private address or number shows in the Directory, so it serves only someone who has no other. */
-function contactsIn(cell) {
-  const usual = { email: cell('email'), phone: cell('phone') || cell('secondPhone') };
-  const { email, phone } =
-    usual.email || usual.phone ? usual : { email: cell('spareEmail'), phone: cell('sparePhone') };
-  return { email, phone: unrounded(phone, 'phone').replace(/^(\d+)[.,]0+$/, '$1') };
+function contactFieldsIn(cell) {
+  const usual = ['email', cell('phone') ? 'phone' : 'secondPhone'];
+  return usual.some(cell) ? usual : ['spareEmail', 'sparePhone'];
 }
+
+const readPhone = (text, country) =>
+  readContact('phone', unrounded(text, 'phone').replace(/^(\d+)[.,]0+$/, '$1'), country);
 
 function readDepartment(text) {
   const names = text.split(PATH_SEPARATOR).filter((name) => name.trim());
@@ -50,31 +60,48 @@ function readDepartment(text) {
   );
 }
 
-export function readPerson(cell, country) {
+function readName(cell) {
   const name = validate(NAME, nameIn(cell));
-  if (/^\d+$/.test(name))
-    throw new Refusal(t('The name “{name}” is a number. Check the columns.', { name }));
-  const role = cell('role') && readRole(cell('role'));
-  if (role === undefined) {
-    throw new Refusal(
-      t('The role “{role}” is not employee, manager or admin.', { role: cell('role') }),
-    );
-  }
+  if (!/^\d+$/.test(name)) return name;
+  throw new Refusal(t('The name “{name}” is a number. Check the columns.', { name }));
+}
+
+function readGivenRole(role) {
+  if (!role || readRole(role)) return role && readRole(role);
+  throw new Refusal(t('The role “{role}” is not employee, manager or admin.', { role }));
+}
+
+/** Null for one that Muster does not speak. */
+export const readLanguage = (text) =>
+  Object.keys(LANGUAGE_NAMES).find((code) =>
+    LANGUAGE_NAMES[code].test(fold(text).replace('_', '-')),
+  ) ?? null;
+
+export function readPerson(cell, { country, readStartDate }) {
+  const read = (field, readText) => inField(field, () => readText(cell(field)));
+  const name = read('name', () => readName(cell));
+  const [emailField, phoneField] = contactFieldsIn(cell);
+  checkHasContact({ email: cell(emailField), phone: cell(phoneField) });
+
   return {
     name,
-    ...readContacts(contactsIn(cell), country),
-    title: validate(TITLE, cell('title')),
-    department: readDepartment(cell('department')),
+    email: read(emailField, (text) => readContact('email', text)),
+    phone: read(phoneField, (text) => readPhone(text, country)),
+    title: read('title', (text) => validate(TITLE, text)),
+    department: read('department', readDepartment),
+    workplace: read('workplace', (text) => validate(WORKPLACE, text)),
     manager: cell('manager'),
-    staffNumber: validate(
-      STAFF_NUMBER,
-      plainStaffNumber(unrounded(cell('staffNumber'), 'staffNumber')),
+    staffNumber: read('staffNumber', (text) =>
+      validate(STAFF_NUMBER, plainStaffNumber(unrounded(text, 'staffNumber'))),
     ),
-    role,
+    role: read('role', readGivenRole),
+    startDate: read('startDate', (text) => text && validate(startDateField, readStartDate(text))),
+    language: readLanguage(cell('language')),
+    sourceOf: { email: emailField, phone: phoneField, staffNumber: 'staffNumber' },
   };
 }
 
-/** Enough to recognise someone whose row is skipped. Nothing in such a row is a problem. */
+/** Enough to recognise someone whose row is left out. */
 export const readIdentity = (cell, country) => ({
   name: nameIn(cell),
   email: parseEmail(cell('email')) ?? '',

@@ -1,31 +1,15 @@
-import { CONTACT_KINDS, parseEmail, parsePhone } from '../directory/contact.js';
+import { CONTACT_KINDS, parsePhone } from '../directory/contact.js';
 import { MEMBER_FIELDS } from '../directory/memberChanges.js';
+import { createPersonFinder } from '../directory/personFinder.js';
 import { staffNumberKey } from '../directory/records.js';
 import { idsInLoops } from '../directory/tree.js';
 import { groupBy } from '../groupBy.js';
-import { Refusal } from '../refusal.js';
+import { createDateReader } from '../sheets/dates.js';
+import { readRows, withoutRowsOf } from '../sheets/rows.js';
 import { t } from '../words.js';
 import { signOfLeaving } from './leavers.js';
-import { createPersonFinder, managerLoop, unclearManager } from './personFinder.js';
-import { readIdentity, readPerson } from './staffPerson.js';
-
-const MEANS_EMPTY = /^([-–—?]+|#?n\/a|#[\w/]+[!?]|none|null)$/i;
-const TOTAL_LINE = /^((grand |sub)?totals?|summe|gesamt)\b|^[合总]计/i;
-
-export const NAME_FIELDS = ['name', 'reversedName', 'firstName', 'lastName'];
-
-/** A cell's text, without what spreadsheets add to keep it from being read as a number or formula. */
-export const cleanCell = (text) =>
-  text
-    .normalize('NFC')
-    .replace(/[\s\p{Cc}\u200b]+/gu, ' ')
-    .trim()
-    .replace(/^="(.*)"$/, '$1')
-    .replace(/^'(?=[=+\-@\d])/, '');
-
-// Null is a real surname.
-const withoutPlaceholder = (field, text) =>
-  field === 'lastName' && text === 'Null' ? text : text.replace(MEANS_EMPTY, '');
+import { managerLoop, unclearManager } from './managerProblems.js';
+import { readIdentity, readLanguage, readPerson } from './staffPerson.js';
 
 const UNIQUE = [
   ...CONTACT_KINDS.map((kind) => ({ field: kind, keyOf: String })),
@@ -39,6 +23,7 @@ const sharedValues = (people) =>
       .flatMap(([, holders]) =>
         holders.map((person, index) => ({
           row: person.row,
+          field: person.sourceOf[field],
           message: t('The {field} {value} is also on row {row}. Each person needs their own.', {
             field: MEMBER_FIELDS[field],
             value: person[field],
@@ -49,14 +34,15 @@ const sharedValues = (people) =>
   );
 
 /** Gives each person the `managerRow` of a manager who is in the sheet. Others may be in the company. */
-function linkManagers(unlinked, leavers, country) {
-  const [find, findLeaver] = [unlinked, leavers].map((some) => createPersonFinder(some, country));
+function linkManagers(unlinked, { unread, absent }, country) {
+  const find = createPersonFinder([...unlinked, ...unread], country);
+  const findAbsent = createPersonFinder(absent, country);
   const problems = [];
   const people = unlinked.map((person) => {
     if (!person.manager) return { ...person, managerRow: null };
     const matches = find(person.manager);
     if (matches.length > 1) problems.push(unclearManager(person, matches));
-    const [manager, other] = matches.length > 0 ? matches : findLeaver(person.manager);
+    const [manager, other] = matches.length > 0 ? matches : findAbsent(person.manager);
     return { ...person, managerRow: manager && !other ? manager.row : null };
   });
 
@@ -66,75 +52,49 @@ function linkManagers(unlinked, leavers, country) {
   return { people, problems: [...problems, ...loops] };
 }
 
-export const holdsContact = (cells, country) =>
-  cells.some((text) => parseEmail(text) || parsePhone(text, country));
-
-/** A department can be called "Total Rewards", so a row with a name or a contact is never a total. */
-function isTotal(cells, cell, country) {
-  const label = cells.find(Boolean);
-  const isName = (text) => text !== label && /\p{L}/u.test(text) && !/^\d/.test(text);
-  return (
-    TOTAL_LINE.test(label) &&
-    !NAME_FIELDS.map(cell).some(isName) &&
-    !holdsContact(CONTACT_KINDS.map(cell), country)
-  );
-}
-
 /** A second phone column often holds a switchboard or an extension, which is nobody's own number. */
-function createOwnNumberTest(rows, column, country) {
-  const uses = groupBy(rows, ({ cells }) => cells[column]);
-  return (text) => uses.get(text)?.length === 1 && parsePhone(text, country) !== null;
+function withOwnNumbersOnly(rows, country) {
+  const uses = groupBy(rows, ({ cell }) => cell('secondPhone'));
+  const isOwn = (text) => uses.get(text).length === 1 && parsePhone(text, country) !== null;
+  return rows.map(({ row, cell }) => ({
+    row,
+    cell: (field) => (field !== 'secondPhone' || isOwn(cell(field)) ? cell(field) : ''),
+  }));
 }
+
+const unspokenLanguages = (rows) =>
+  rows
+    .filter(({ cell }) => cell('language') && !readLanguage(cell('language')))
+    .map(({ row, cell }) => ({
+      row,
+      message: t('Only the language “{language}” is skipped: Muster does not speak it.', {
+        language: cell('language'),
+      }),
+    }));
 
 /**
- * Reads `{ row, cells }` rows as `{ people, skipped, problems }`, and each row is in one of them.
- * `mapping` gives each column's field. A leaver's skipped row has their `person`.
+ * Reads a sheet as `{ people, skipped, problems, notes }`, and each of its `rows` is in one of the first
+ * three. A leaver's skipped row has their `person`.
  */
-export function readStaffRows(rows, { headers, mapping, country }) {
-  const isOwnNumber = createOwnNumberTest(rows, mapping.indexOf('secondPhone'), country);
-  const [people, skipped, problems] = [[], [], []];
+export function readStaffRows({ rows, unusedRows }, country) {
+  const readStartDate = createDateReader(rows.map(({ cell }) => cell('startDate')));
+  const identify = ({ row, cell }) => ({ row, ...readIdentity(cell, country) });
+  const read = readRows(withOwnNumbersOnly(rows, country), (line) => {
+    const message = signOfLeaving(line.cell);
+    if (!message) return readPerson(line.cell, { country, readStartDate });
+    return { name: identify(line).name, message, person: identify(line) };
+  });
 
-  function readRow({ row, cells }) {
-    function cell(field) {
-      const text = withoutPlaceholder(field, cells[mapping.indexOf(field)] ?? '');
-      return field !== 'secondPhone' || isOwnNumber(text) ? text : '';
-    }
-    if (cells.join() === headers.join())
-      return skipped.push({ row, message: t('It repeats the header.') });
-    if (isTotal(cells, cell, country)) return skipped.push({ row, message: t('It is a total.') });
-    if (cells.slice(headers.length).some(Boolean)) {
-      throw new Refusal(
-        t(
-          'This row has more cells than the header. Put quotes around text that holds the separator.',
-        ),
-      );
-    }
-
-    const message = signOfLeaving(cell);
-    if (!message) return people.push({ row, ...readPerson(cell, country) });
-    const person = { row, ...readIdentity(cell, country) };
-    skipped.push({ row, name: person.name, message, person });
-  }
-
-  for (const line of rows) {
-    try {
-      readRow(line);
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      problems.push({ row: line.row, message: error.message });
-    }
-  }
-
-  const linked = linkManagers(
-    people,
-    skipped.flatMap(({ person }) => person ?? []),
-    country,
-  );
+  const skipped = read.records.filter(({ person }) => person);
+  const people = withoutRowsOf(skipped, read.records);
+  const unread = withoutRowsOf(read.records, rows).map(identify);
+  const absent = [...skipped.map(({ person }) => person), ...unusedRows.map(identify)];
+  const linked = linkManagers(people, { unread, absent }, country);
+  const problems = [...read.problems, ...sharedValues(people), ...linked.problems];
   return {
-    people: linked.people,
+    people: withoutRowsOf(problems, linked.people),
     skipped,
-    problems: byRow([...problems, ...sharedValues(people), ...linked.problems]),
+    problems,
+    notes: unspokenLanguages(withoutRowsOf(skipped, rows)),
   };
 }
-
-export const byRow = (problems) => problems.sort((a, b) => a.row - b.row);

@@ -44,9 +44,9 @@ export const needsReissue = (before, after, hasPrivateItems) =>
 
 /** What a reissued record keeps, besides the fields that an admin edits. */
 export function keptOnReissue(before, after) {
-  const { workplaceId, pastStays, joinedAt, history } = {
+  const { pastStays, joinedAt, history } = {
     ...before,
     ...withContactsChanged(before, after),
   };
-  return { workplaceId, pastStays, joinedAt, history: { past: history.past } };
+  return { pastStays, joinedAt, history: { past: history.past } };
 }

@@ -1,7 +1,9 @@
 import isEqual from 'fast-deep-equal';
+import { dateWords } from '../calendar.js';
 import { DUTIES } from '../duties.js';
-import { msg } from '../words.js';
+import { LANGUAGES, msg } from '../words.js';
 import { newMember } from './records.js';
+import { MAIN_WORKPLACE } from './workplaces.js';
 
 export const MEMBER_FIELDS = {
   name: msg('name'),
@@ -11,9 +13,12 @@ export const MEMBER_FIELDS = {
   duties: msg('duties'),
   rotaWorkplaceIds: msg('plans the rota of'),
   departmentId: msg('department'),
+  workplaceId: msg('workplace'),
   managerId: msg('manager'),
   email: msg('email'),
   phone: msg('phone'),
+  startDate: msg('start date'),
+  language: msg('language'),
 };
 
 const ROLE_NAMES = { employee: msg('employee'), manager: msg('manager'), admin: msg('admin') };
@@ -32,6 +37,9 @@ export function changedFields(before, after) {
 
 function shown(field, value, namesById) {
   if (field === 'role') return ROLE_NAMES[value];
+  if (field === 'workplaceId') return namesById.get(value ?? MAIN_WORKPLACE);
+  if (field === 'startDate' && value) return dateWords(value);
+  if (field === 'language' && value) return LANGUAGES[value];
   if (Array.isArray(value)) {
     const names = value.map((id) => (field === 'duties' ? DUTIES[id].label : namesById.get(id)));
     return names.length > 0 ? names : msg('none');

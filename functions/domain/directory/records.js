@@ -50,6 +50,8 @@ export const newMember = (fields = {}) => ({
   avatarUrl: null,
   workplaceId: null,
   pastStays: [],
+  startDate: '',
+  language: null,
   joinedAt: Date.now(),
   active: true,
   trustedContacts: contactsOf(fields),

@@ -1,16 +1,26 @@
 import { everyoneUnder } from '@muster/domain/directory/chain';
-import { t } from '@muster/domain/words';
+import { hasRole } from '@muster/domain/roles';
+import { LANGUAGES, t } from '@muster/domain/words';
 import { useMemo } from 'react';
 import { departmentOptions, useDepartments } from '../../hooks/directory/useDepartments';
-import { useActiveMembers } from '../../hooks/directory/usePeople';
+import { useActiveMembers, useMe } from '../../hooks/directory/usePeople';
+import { useWorkplaceOptions } from '../../hooks/directory/useWorkplace';
+import DateField from '../common/form/DateField';
 import PeopleField from '../common/form/PeopleField';
 import SelectField from '../common/form/SelectField';
 import TextField from '../common/form/TextField';
 import RightsFields from './RightsFields';
 
+const LANGUAGE_OPTIONS = [
+  { value: null, label: t('Not known') },
+  ...Object.entries(LANGUAGES).map(([value, label]) => ({ value, label })),
+];
+
 export default function MemberFields({ form, memberId, contactHint }) {
   const members = useActiveMembers();
   const departments = useDepartments();
+  const workplaces = useWorkplaceOptions(null);
+  const isAdmin = hasRole(useMe(), 'admin');
   const managers = useMemo(() => {
     const ruledOut = new Set([memberId, ...everyoneUnder(memberId, members)]);
     return members.filter(({ id }) => !ruledOut.has(id));
@@ -36,6 +46,9 @@ export default function MemberFields({ form, memberId, contactHint }) {
         label={t('Department')}
         options={departmentOptions(departments.rows)}
       />
+      {workplaces.length > 1 && (
+        <SelectField form={form} name="workplaceId" label={t('Workplace')} options={workplaces} />
+      )}
       <PeopleField
         form={form}
         name="managerId"
@@ -43,7 +56,15 @@ export default function MemberFields({ form, memberId, contactHint }) {
         noneLabel={t('No manager')}
         people={managers}
       />
-      <RightsFields form={form} />
+      <DateField form={form} name="startDate" label={t('Start date')} />
+      <SelectField
+        form={form}
+        name="language"
+        label={t('Language')}
+        hint={t('For their invitation. Once they sign in, Muster follows their device.')}
+        options={LANGUAGE_OPTIONS}
+      />
+      {isAdmin && <RightsFields form={form} />}
     </>
   );
 }

@@ -1,9 +1,10 @@
 import { mdiCheck, mdiCheckboxBlankCircleOutline } from '@mdi/js';
+import { workplaceOf, workplacesOf } from '@muster/domain/directory/workplaces';
 import { t } from '@muster/domain/words';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDepartments } from '../../hooks/directory/useDepartments';
-import { useMembersById } from '../../hooks/directory/usePeople';
+import { useCompany, useMembersById } from '../../hooks/directory/usePeople';
 import { useIsRoomy } from '../../hooks/useIsWide';
 import { space } from '../../theme';
 import IconTile from '../common/IconTile';
@@ -36,6 +37,7 @@ const controlOf = (member, checkedIds, onPress) => ({
 
 /** A table where there is room, below its tools. With `checkedIds`, each row is a checkbox. */
 export default function MemberList({ rows, checkedIds, empty, onPress, children }) {
+  const company = useCompany();
   const membersById = useMembersById();
   const { byId: departmentsById } = useDepartments();
   const columns = useMemo(
@@ -58,10 +60,13 @@ export default function MemberList({ rows, checkedIds, empty, onPress, children 
         title: t('Department'),
         valueIn: ({ departmentId }) => departmentsById.get(departmentId)?.name,
       },
+      ...(workplacesOf(company).length > 1
+        ? [{ title: t('Workplace'), valueIn: (member) => workplaceOf(member, company).officeName }]
+        : []),
       { title: t('Manager'), valueIn: ({ managerId }) => membersById.get(managerId)?.name },
       { title: t('Status'), valueIn: (member) => pillOf(member).label, render: renderPill },
     ],
-    [membersById, departmentsById, checkedIds, onPress],
+    [company, membersById, departmentsById, checkedIds, onPress],
   );
   if (useIsRoomy())
     return (

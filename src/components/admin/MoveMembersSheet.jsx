@@ -2,6 +2,7 @@ import { Refusal } from '@muster/domain/refusal';
 import { t } from '@muster/domain/words';
 import { departmentOptions, useDepartments } from '../../hooks/directory/useDepartments';
 import { useActiveMembers } from '../../hooks/directory/usePeople';
+import { useWorkplaceOptions } from '../../hooks/directory/useWorkplace';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { moveMembers } from '../../services/admin/organisation';
 import { tellDone } from '../../utils/feedback';
@@ -10,13 +11,16 @@ import PeopleField from '../common/form/PeopleField';
 import SelectField from '../common/form/SelectField';
 import ScrollSheet from '../common/ScrollSheet';
 
-// Null is a choice: no department, or no manager.
+// Null is a choice: no department, the main workplace, or no manager.
 const UNCHOSEN = '';
 
-/** Gives several people one department or one manager, as `field` says. */
-export default function MoveMembersSheet({ field, memberIds, onMoved, onClose }) {
+/** Gives several people one department, workplace or manager, as `field` says. */
+export default function MoveMembersSheet({ field, label, memberIds, onMoved, onClose }) {
   const members = useActiveMembers();
-  const departments = useDepartments();
+  const options = {
+    departmentId: departmentOptions(useDepartments().rows),
+    workplaceId: useWorkplaceOptions(null),
+  };
   const form = useSchemaForm({
     defaults: { [field]: UNCHOSEN },
     async onSubmit(change) {
@@ -41,17 +45,12 @@ export default function MoveMembersSheet({ field, memberIds, onMoved, onClose })
           <PeopleField
             form={form}
             name={field}
-            label={t('Manager')}
+            label={label}
             noneLabel={t('No manager')}
             people={members}
           />
         ) : (
-          <SelectField
-            form={form}
-            name={field}
-            label={t('Department')}
-            options={departmentOptions(departments.rows)}
-          />
+          <SelectField form={form} name={field} label={label} options={options[field]} />
         )}
       </Form>
     </ScrollSheet>

@@ -1,15 +1,23 @@
 import { t } from '@muster/domain/words';
 import { useState } from 'react';
+import { useWorkplaceOptions } from '../../hooks/directory/useWorkplace';
 import { makeStyles, space } from '../../theme';
 import Button from '../common/Button';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 import MoveMembersSheet from './MoveMembersSheet';
 
+const LABELS = {
+  departmentId: t('Department'),
+  workplaceId: t('Workplace'),
+  managerId: t('Manager'),
+};
+
 export default function SelectionBar({ memberIds, onSelectAll, onDone }) {
   const styles = useStyles();
   const [field, setField] = useState(null);
-  const disabled = memberIds.length === 0;
+  const hasWorkplaces = useWorkplaceOptions().length > 1;
+  const fields = Object.keys(LABELS).filter((each) => each !== 'workplaceId' || hasWorkplaces);
 
   return (
     <Stack gap="xs" style={styles.bar}>
@@ -20,23 +28,20 @@ export default function SelectionBar({ memberIds, onSelectAll, onDone }) {
         <Button variant="text" label={t('Select all')} onPress={onSelectAll} />
         <Button variant="text" tone="slate" label={t('Cancel')} onPress={onDone} />
       </Stack>
-      <Stack row>
-        <Button
-          grow
-          label={t('Department')}
-          disabled={disabled}
-          onPress={() => setField('departmentId')}
-        />
-        <Button
-          grow
-          label={t('Manager')}
-          disabled={disabled}
-          onPress={() => setField('managerId')}
-        />
+      <Stack row wrap gap="sm">
+        {fields.map((each) => (
+          <Button
+            key={each}
+            label={LABELS[each]}
+            disabled={memberIds.length === 0}
+            onPress={() => setField(each)}
+          />
+        ))}
       </Stack>
       {field !== null && (
         <MoveMembersSheet
           field={field}
+          label={LABELS[field]}
           memberIds={memberIds}
           onMoved={onDone}
           onClose={() => setField(null)}

@@ -1,4 +1,4 @@
-import { workplaceNamed, workplacesOf } from '@muster/domain/directory/workplaces';
+import { MAIN_WORKPLACE, workplaceNamed, workplacesOf } from '@muster/domain/directory/workplaces';
 import { useMemo } from 'react';
 import { useCompany, useMe } from './usePeople';
 
@@ -10,5 +10,9 @@ export function useWorkplace(member) {
   return useMemo(() => workplaceNamed(workplaceId, company), [workplaceId, company]);
 }
 
-export const useWorkplaceOptions = () =>
-  workplacesOf(useCompany()).map(({ id, officeName }) => ({ value: id, label: officeName }));
+/** A member's record names the main one by null, and a duty by its id. */
+export const useWorkplaceOptions = (mainValue = MAIN_WORKPLACE) =>
+  workplacesOf(useCompany()).map(({ id, officeName }) => ({
+    value: id === MAIN_WORKPLACE ? mainValue : id,
+    label: officeName,
+  }));

@@ -1,9 +1,11 @@
-import { mdiAccountRemoveOutline } from '@mdi/js';
+import { mdiAccountRemoveOutline, mdiLockOutline } from '@mdi/js';
+import { obstacleToEditing } from '@muster/domain/admin/peopleDuty';
 import { editableFields } from '@muster/domain/directory/memberChanges';
 import { memberSchema } from '@muster/domain/admin/schemas';
 import { editInput } from '@muster/domain/edits';
 import { t } from '@muster/domain/words';
 import MemberFields from '../../components/admin/MemberFields';
+import BlankSlate from '../../components/common/BlankSlate';
 import Card from '../../components/common/Card';
 import Form from '../../components/common/form/Form';
 import ListRow from '../../components/common/ListRow';
@@ -62,10 +64,14 @@ function MemberForm({ member }) {
 }
 
 export default function EditMemberScreen({ memberId }) {
+  const me = useMe();
   const member = useMember(memberId);
-  return (
-    <Screen title={t('Edit member')}>
-      {member?.active ? <MemberForm member={member} /> : <Unavailable />}
-    </Screen>
-  );
+
+  function renderBody() {
+    if (!member?.active) return <Unavailable />;
+    const obstacle = obstacleToEditing(me, member);
+    if (!obstacle) return <MemberForm member={member} />;
+    return <BlankSlate icon={mdiLockOutline} tone="slate" title={member.name} message={obstacle} />;
+  }
+  return <Screen title={t('Edit member')}>{renderBody()}</Screen>;
 }

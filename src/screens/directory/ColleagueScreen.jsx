@@ -1,8 +1,9 @@
 import { mdiAccountOffOutline, mdiChatOutline, mdiPencilOutline, mdiPhoneOutline } from '@mdi/js';
 import { formatPhone } from '@muster/domain/directory/contact';
 import { countPeople } from '@muster/domain/directory/names';
-import { hasRole } from '@muster/domain/roles';
-import { t } from '@muster/domain/words';
+import { workplaceOf, workplacesOf } from '@muster/domain/directory/workplaces';
+import { DUTIES, hasDuty } from '@muster/domain/duties';
+import { say, t } from '@muster/domain/words';
 import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
 import BlankSlate from '../../components/common/BlankSlate';
@@ -51,6 +52,8 @@ function Details({ member, reportCount }) {
             [t('Phone')]: phone ? formatPhone(phone) : t('No phone number'),
             [t('Email')]: email,
             [t('Department')]: department?.path,
+            [t('Workplace')]: workplacesOf(company).length > 1 && workplaceOf(member, company).officeName,
+            [t('Duties')]: say(member.duties.map((duty) => DUTIES[duty].label)),
           }}
         />
       </Card>
@@ -100,7 +103,7 @@ export default function ColleagueScreen({ memberId }) {
     onPress: () => router.open('EditMember', { memberId }),
   };
   return (
-    <Screen title={t('Profile')} actions={[hasRole(me, 'admin') && edit]}>
+    <Screen title={t('Profile')} actions={[hasDuty(me, 'people') && edit]}>
       {reports.length > 0 ? (
         <List
           inCard

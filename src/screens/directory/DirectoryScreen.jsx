@@ -6,6 +6,7 @@ import {
 } from '@mdi/js';
 import { unfoldDirectory } from '@muster/domain/directory/departments';
 import { countPeople } from '@muster/domain/directory/names';
+import { hasDuty } from '@muster/domain/duties';
 import { hasRole } from '@muster/domain/roles';
 import { t } from '@muster/domain/words';
 import { useMemo } from 'react';
@@ -35,7 +36,7 @@ const DRAWN_BEYOND_SCREEN = 100;
 export default function DirectoryScreen() {
   const [BringColleagues] = useDeclared('BringColleagues');
   const router = useRouter();
-  const isAdmin = hasRole(useMe(), 'admin');
+  const me = useMe();
   const company = useCompany();
   const members = useActiveMembers();
   const departments = useDepartments();
@@ -66,7 +67,7 @@ export default function DirectoryScreen() {
   }
 
   function renderFooter() {
-    if (isAdmin && members.length === 1) return <BringColleagues />;
+    if (hasRole(me, 'admin') && members.length === 1) return <BringColleagues />;
     return departments.rows.length > 0 ? <CloseToYou /> : null;
   }
 
@@ -76,7 +77,7 @@ export default function DirectoryScreen() {
     onPress: () => router.open('NewMember'),
   };
   return (
-    <Screen title={t('Directory')} actions={[isAdmin && add]}>
+    <Screen title={t('Directory')} actions={[hasDuty(me, 'people') && add]}>
       <View style={styles.search}>
         <SearchField
           label={t('Search people')}

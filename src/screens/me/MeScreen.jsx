@@ -6,7 +6,7 @@ import {
   mdiKeyOutline,
   mdiShieldAccountOutline,
 } from '@mdi/js';
-import { hasRole } from '@muster/domain/roles';
+import { hasDuty } from '@muster/domain/duties';
 import { t } from '@muster/domain/words';
 import PrivacyLink from '../../components/auth/PrivacyLink';
 import Card from '../../components/common/Card';
@@ -29,7 +29,7 @@ export default function MeScreen() {
     <Screen title={t('Me')}>
       <Page>
         <ProfileCard member={me} place={company.name} />
-        {hasRole(me, 'admin') && !isWide && (
+        {hasDuty(me, 'people') && !isWide && (
           <Card>
             <RouteRow
               route="Console"

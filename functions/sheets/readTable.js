@@ -1,16 +1,16 @@
-import { findStaffTable, HEADER_SEARCH_ROWS } from '@muster/domain/admin/staffColumns';
-import { cleanCell } from '@muster/domain/admin/staffRows';
+import { isUtf8 } from 'node:buffer';
 import { LIMITS } from '@muster/domain/limits';
 import { Refusal } from '@muster/domain/refusal';
+import { findTable, HEADER_SEARCH_ROWS } from '@muster/domain/sheets/columns';
+import { cleanCell } from '@muster/domain/sheets/rows';
+import { LONGEST_CELL } from '@muster/domain/sheets/schemas';
 import { t } from '@muster/domain/words';
 
 const SEPARATORS = [',', ';', '\t', '|'];
-const MOST_UNPACKED_BYTES = 10 * LIMITS.staffSheetBytes;
+const MOST_UNPACKED_BYTES = 10 * LIMITS.sheetBytes;
 const MOST_COLUMNS = 500;
-// Longer than any field may be, so a cell that is cut is still refused.
-const LONGEST_CELL = 1000;
 // One more than a sheet may have, so that the caller can tell it has too many.
-const MOST_ROWS_READ = HEADER_SEARCH_ROWS + LIMITS.staffSheetRows + 1;
+const MOST_ROWS_READ = HEADER_SEARCH_ROWS + LIMITS.sheetRows + 1;
 
 // A ruled line counts as an empty row.
 const HAS_WORDS = /[\p{L}\p{N}]/u;
@@ -30,17 +30,13 @@ function addRow(rows, row, texts, extra) {
   if (cells.some((text) => HAS_WORDS.test(text))) rows.push({ row, cells, ...extra });
 }
 
-function decode(bytes) {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch (error) {
-    throw unreadable(t('This file is not UTF-8 text, so names could come out wrong.'), error);
-  }
-}
-
-async function readCsv(bytes) {
-  const { default: Papa } = await import('papaparse');
-  const text = decode(bytes).replace(/\r+\n?/g, '\n');
+async function readCsv(bytes, layout, chosen) {
+  const [{ default: Papa }, { getBOMEncoding, legacyHookDecode }] = await Promise.all([
+    import('papaparse'),
+    import('@exodus/bytes/encoding.js'),
+  ]);
+  const encoding = getBOMEncoding(bytes) || isUtf8(bytes) ? null : chosen;
+  const text = legacyHookDecode(bytes, encoding ?? 'utf-8').replace(/\r+\n?/g, '\n');
 
   function parse(delimiter, most) {
     const rows = [];
@@ -57,7 +53,10 @@ async function readCsv(bytes) {
   }
 
   // Papa's own guess at the separator is misled by a title above the header.
-  const found = findStaffTable(SEPARATORS.map((each) => parse(each, HEADER_SEARCH_ROWS)));
+  const found = findTable(
+    layout,
+    SEPARATORS.map((each) => parse(each, HEADER_SEARCH_ROWS)),
+  );
   if (!found) return null;
   const { rows } = parse(found.table.delimiter, MOST_ROWS_READ);
   const broken = rows.find(({ isBroken }) => isBroken);
@@ -65,7 +64,7 @@ async function readCsv(bytes) {
     throw new Refusal(
       t('Row {row} has a quotation mark that is not closed properly.', { row: broken.row }),
     );
-  return { rows, headerIndex: found.headerIndex, otherSheets: [] };
+  return { rows, headerIndex: found.headerIndex, otherSheets: [], encoding };
 }
 
 /** A workbook is a zip file, and a small one can unpack to more than the server can hold. */
@@ -116,24 +115,24 @@ function readWorksheet(sheet) {
   return { name: sheet.name, rows };
 }
 
-async function readXlsx(bytes) {
+async function readXlsx(bytes, layout) {
   const { worksheets } = await openWorkbook(bytes);
   const shown = worksheets.filter(({ state }) => !/hidden/i.test(state));
   const tables = shown.map(readWorksheet).filter(({ rows }) => rows.length > 0);
-  const found = findStaffTable(tables);
+  const found = findTable(layout, tables);
   if (!found) return null;
   const otherSheets = tables.filter((table) => table !== found.table).map(({ name }) => name);
-  return { rows: found.table.rows, headerIndex: found.headerIndex, otherSheets };
+  return { rows: found.table.rows, headerIndex: found.headerIndex, otherSheets, encoding: null };
 }
 
 /**
- * A file's staff list: its `rows` as `{ row, cells }` without the empty ones, the `headerIndex` among
- * them, and the names of a workbook's `otherSheets`.
+ * A file's list: its `rows` as `{ row, cells }` without the empty ones, the `headerIndex` among them,
+ * and the names of a workbook's `otherSheets`. It has the given `encoding` only if that was needed.
  */
-export async function readTable(bytes, fileName) {
-  if (!/\.(xlsx|csv|tsv|txt)$/i.test(fileName))
+export async function readTable(bytes, layout, { fileName, isPasted, encoding }) {
+  if (!isPasted && !/\.(xlsx|csv|tsv|txt)$/i.test(fileName))
     throw unreadable(t('This kind of file cannot be read.'));
-  const table = await (/\.xlsx$/i.test(fileName) ? readXlsx(bytes) : readCsv(bytes));
+  const table = await (/\.xlsx$/i.test(fileName) ? readXlsx : readCsv)(bytes, layout, encoding);
   if (!table) throw new Refusal(t('This file is empty.'));
   return table;
 }

@@ -1,8 +1,7 @@
-import { parseEmail, parsePhone } from '../directory/contact.js';
-import { staffNumberKey } from '../directory/records.js';
+import { parseEmail, parsePhone } from './contact.js';
+import { staffNumberKey } from './records.js';
 import { groupBy } from '../groupBy.js';
 import { fold } from '../text.js';
-import { t } from '../words.js';
 
 // "Dana Reyes (1042)", or "Dana Reyes 1042".
 const NAME_AND_NUMBER = /^(\p{L}[^\d(]*) \(?([a-z-]*\d[\w-]*)\)?$/iu;
@@ -32,22 +31,3 @@ export function createPersonFinder(people, country) {
     return find(text) ?? (number && (find(number) ?? find(name))) ?? [];
   };
 }
-
-export const unclearManager = ({ row, manager }, matches) => ({
-  row,
-  message:
-    matches.length === 0
-      ? t('The manager “{manager}” is neither in this sheet nor in the company.', { manager })
-      : t('The manager “{manager}” could be {count} people. Give their email instead.', {
-          manager,
-          count: matches.length,
-        }),
-});
-
-export const managerLoop = ({ row, name, manager }) => ({
-  row,
-  message: t('{name} cannot report to “{manager}”: the managers would form a loop.', {
-    name,
-    manager,
-  }),
-});
