@@ -2,7 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from '@playwright/test';
 import { staffSheetOf } from '../../dev/data/admin.js';
 import { callerFor } from '../../dev/drive/backend.js';
-import { addAnnsCompany, auditLines, newEmail, storedMember, storedMembers } from '../support/organisation.js';
+import {
+  addAnnsCompany,
+  auditLines,
+  newEmail,
+  storedMember,
+  storedMembers,
+} from '../support/organisation.js';
 
 const edit = ({ id }, changes) => ['admin.updateMember', { memberId: id, ...changes, seen: {} }];
 
@@ -22,7 +28,9 @@ test('a duty opens its own work as soon as it is given, and no longer once it is
   for (const duties of [['people'], ['finance'], []]) {
     await asAnn(...edit(ben, { duties }));
     expect(await dutiesOpen()).toEqual(duties);
-    await expect(asBen(...edit(ben, { duties: ['people', 'finance'] }))).rejects.toThrow(/Only (an )?admin/);
+    await expect(asBen(...edit(ben, { duties: ['people', 'finance'] }))).rejects.toThrow(
+      /Only (an )?admin/,
+    );
   }
   expect(await auditLines(company)).toContain('Changed Ben Tester (duties: Finance)');
 });
@@ -56,23 +64,46 @@ async function addPiasCompany() {
 
 test('People edits, moves and removes members, and cannot widen itself', async () => {
   const { company, ann, max, pia, una, fay, eve, asPia } = await addPiasCompany();
-  const add = (fields) => ['admin.addMember', { memberId: randomUUID(), name: 'New', email: newEmail(), ...fields }];
+  const add = (fields) => [
+    'admin.addMember',
+    { memberId: randomUUID(), name: 'New', email: newEmail(), ...fields },
+  ];
   const move = ({ id }, to) => ['admin.moveMembers', { memberIds: [id], ...to }];
   const remove = ({ id }, heirs) => ['admin.removeMember', { memberId: id, ...heirs }];
   const before = await storedMembers(company);
 
   const refused = {
-    'your own record': [edit(pia, { startDate: '2001-01-01' }), move(pia, { managerId: null }), remove(pia), remove(max, { directReports: eve.id })],
+    'your own record': [
+      edit(pia, { startDate: '2001-01-01' }),
+      move(pia, { managerId: null }),
+      remove(pia),
+      remove(max, { directReports: eve.id }),
+    ],
     'is an admin': [edit(ann, { title: 'Intern' }), move(ann, { departmentId: 'hr' }), remove(ann)],
-    'roles and duties': [edit(eve, { role: 'admin' }), edit(fay, { duties: [] }), add({ duties: ['finance'] })],
+    'roles and duties': [
+      edit(eve, { role: 'admin' }),
+      edit(fay, { duties: [] }),
+      add({ duties: ['finance'] }),
+    ],
     'with a role or duty': [edit(max, { email: newEmail() }), edit(fay, { email: newEmail() })],
-    'under you': [edit(eve, { managerId: pia.id }), move(eve, { managerId: una.id }), add({ managerId: pia.id }), remove(fay, { directReports: una.id })],
+    'under you': [
+      edit(eve, { managerId: pia.id }),
+      move(eve, { managerId: una.id }),
+      add({ managerId: pia.id }),
+      remove(fay, { directReports: una.id }),
+    ],
     'over to you': [remove(eve, { leads: pia.id })],
-    'that you are in': [['admin.saveDepartment', { departmentId: 'hr', name: 'hr', parentId: 'board' }]],
-    'Only admins can': [['admin.exportRecords'], ['admin.replaceCompanyCode', { code: 'ABCDEFGH' }]],
+    'that you are in': [
+      ['admin.saveDepartment', { departmentId: 'hr', name: 'hr', parentId: 'board' }],
+    ],
+    'Only admins can': [
+      ['admin.exportRecords'],
+      ['admin.replaceCompanyCode', { code: 'ABCDEFGH' }],
+    ],
   };
   for (const [cause, calls] of Object.entries(refused))
-    for (const call of calls) await expect(asPia(...call), JSON.stringify(call)).rejects.toThrow(cause);
+    for (const call of calls)
+      await expect(asPia(...call), JSON.stringify(call)).rejects.toThrow(cause);
   expect(await storedMembers(company)).toEqual(before);
 
   await asPia(...add({ managerId: max.id }));
@@ -102,5 +133,8 @@ test('an import by People changes no role, and leaves out what they could not do
   await asPia('admin.importStaff', sheet);
   const after = await storedMembers(company);
   expect(after).toEqual(expect.arrayContaining(before));
-  expect(after.find(({ name }) => name === 'Ned')).toMatchObject({ role: 'employee', managerId: eve.id });
+  expect(after.find(({ name }) => name === 'Ned')).toMatchObject({
+    role: 'employee',
+    managerId: eve.id,
+  });
 });

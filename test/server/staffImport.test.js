@@ -109,7 +109,11 @@ test('a namesake asks first, and so does a staff number whose name and contacts 
       choices: [id, 'new', 'skip'].map((value) => ({ value })),
     })),
   );
-  expect(await asAnn('admin.importStaff', sheet)).toMatchObject({ added: 0, updated: 0, toMend: 2 });
+  expect(await asAnn('admin.importStaff', sheet)).toMatchObject({
+    added: 0,
+    updated: 0,
+    toMend: 2,
+  });
 
   await asAnn('admin.importStaff', { ...sheet, answers: { 2: ben.id, 3: 'new' } });
   const numbers = (await storedMembers(company)).map(({ name, staffNumber }) => name + staffNumber);
@@ -177,7 +181,11 @@ test('a row that clashes with the company is left out, and blocks nobody', async
     'must stay an admin': `Ann,${ann.email},,,employee`,
   };
   for (const [cause, line] of Object.entries(clashes)) {
-    const sheet = staffSheetOf(['Name,Email,Phone,Manager,Role', `Not ${cause},${newEmail()},,,`, line]);
+    const sheet = staffSheetOf([
+      'Name,Email,Phone,Manager,Role',
+      `Not ${cause},${newEmail()},,,`,
+      line,
+    ]);
     expect((await asAnn('admin.previewImport', sheet)).problems).toMatchObject([
       { row: 3, message: expect.stringContaining(cause) },
     ]);
@@ -204,8 +212,12 @@ test('an import that was cut off holds other changes back until its job has fini
 test('of 107 people, 35 with a bad number and two on one desk phone, the good rows go in and the rest can follow', async () => {
   const { company, asAnn } = await addAnnsCompany();
   const desk = newPhone();
-  const phoneOf = (index) => (index < 35 ? `44.1632.9600${10 + index}` : (index < 37 && desk) || '');
-  const lines = Array.from({ length: 107 }, (_, index) => `Person ${index},${newEmail()},${phoneOf(index)}`);
+  const phoneOf = (index) =>
+    index < 35 ? `44.1632.9600${10 + index}` : (index < 37 && desk) || '';
+  const lines = Array.from(
+    { length: 107 },
+    (_, index) => `Person ${index},${newEmail()},${phoneOf(index)}`,
+  );
   const sheet = staffSheetOf(['Name,Email,Phone', ...lines]);
 
   const { problems } = await asAnn('admin.previewImport', sheet);
@@ -244,12 +256,19 @@ test('pasted cells carry workplace, start date and language, and a move keeps th
   expect(north).toMatchObject({ officeName: 'North depot', workStart: '07:00', officeLat: null });
   const members = (await storedMembers(company)).sort((a, b) => a.name.localeCompare(b.name));
   expect(members.slice(1)).toMatchObject([
-    { workplaceId: northId, pastStays: [{ workplaceId: null }], startDate: '2020-05-01', language: 'es' },
+    {
+      workplaceId: northId,
+      pastStays: [{ workplaceId: null }],
+      startDate: '2020-05-01',
+      language: 'es',
+    },
     { workplaceId: northId, pastStays: [], startDate: '', language: 'zh' },
     { workplaceId: null, language: null },
   ]);
 
   await asAnn('admin.moveMembers', { memberIds: members.map(({ id }) => id), workplaceId: null });
-  expect((await auditLines(company)).at(-1)).toBe('Moved Ben Tester and Cat to the workplace Head office');
+  expect((await auditLines(company)).at(-1)).toBe(
+    'Moved Ben Tester and Cat to the workplace Head office',
+  );
   expect((await storedMember(company, ben)).pastStays).toHaveLength(2);
 });

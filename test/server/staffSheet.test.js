@@ -135,9 +135,11 @@ test('bytes that are not UTF-8 are read in the country’s usual encoding, or th
   expect(await readAs({ country: 'CN' })).toMatchObject(asChinese);
   expect(await readAs({ country: 'US' })).toMatchObject({ encoding: 'windows-1252', people: [] });
   expect(await readAs({ country: 'US', encoding: 'gb18030' })).toMatchObject(asChinese);
-  expect(await read(Buffer.from('Name,Email\nSe\xe1n O\x92Neil,s@a.test', 'latin1'))).toMatchObject({
-    people: [{ name: 'Seán O’Neil' }],
-  });
+  expect(await read(Buffer.from('Name,Email\nSe\xe1n O\x92Neil,s@a.test', 'latin1'))).toMatchObject(
+    {
+      people: [{ name: 'Seán O’Neil' }],
+    },
+  );
   expect((await read(CLEAN)).encoding).toBeNull();
 });
 

@@ -7,6 +7,7 @@ import {
   mdiSitemapOutline,
 } from '@mdi/js';
 import { countPeople } from '@muster/domain/directory/names';
+import { hasDuty } from '@muster/domain/duties';
 import { hasRole } from '@muster/domain/roles';
 import { say, t } from '@muster/domain/words';
 import CompanyInviteRow from '../../components/admin/CompanyInviteRow';
@@ -21,9 +22,51 @@ import Section from '../../components/common/Section';
 import Unavailable from '../../components/common/Unavailable';
 import { useActiveMembers, useCompany, useMe } from '../../hooks/directory/usePeople';
 
+function AdminSections() {
+  const company = useCompany();
+  return (
+    <>
+      <Section title={t('Attendance')}>
+        <Card>{ATTENDANCE_ADMIN_ROWS}</Card>
+      </Section>
+      <Section title={t('Company')}>
+        <Card>
+          <RouteRow
+            route="Company"
+            icon={mdiDomain}
+            tone="violet"
+            title={t('Name and region')}
+            subtitle={company.name}
+          />
+          <RouteRow
+            route="AlertUsage"
+            icon={mdiPhoneAlertOutline}
+            tone="red"
+            title={t('Calls and SMS')}
+            subtitle={t('This month’s allowance')}
+          />
+          <RouteRow
+            route="ExportRecords"
+            icon={mdiFolderZipOutline}
+            tone="green"
+            title={t('Export records')}
+            subtitle={t('Attendance, requests, sales and more')}
+          />
+          <RouteRow
+            route="AuditLog"
+            icon={mdiHistory}
+            tone="slate"
+            title={t('Audit log')}
+            subtitle={t('Who changed what')}
+          />
+        </Card>
+      </Section>
+    </>
+  );
+}
+
 export default function ConsoleScreen() {
   const me = useMe();
-  const company = useCompany();
   const members = useActiveMembers();
   const waiting = members.filter(({ userId }) => !userId).length;
   const headcount = [
@@ -31,7 +74,8 @@ export default function ConsoleScreen() {
     waiting > 0 && t('{waiting, number} not signed in', { waiting }),
   ];
 
-  if (!hasRole(me, 'admin'))
+  const isAdmin = hasRole(me, 'admin');
+  if (!hasDuty(me, 'people'))
     return (
       <Screen title={t('section|Admin')}>
         <Unavailable />
@@ -58,44 +102,10 @@ export default function ConsoleScreen() {
             />
             <ImportStaffRow />
             <ExportStaffRow />
-            <CompanyInviteRow />
+            {isAdmin && <CompanyInviteRow />}
           </Card>
         </Section>
-        <Section title={t('Attendance')}>
-          <Card>{ATTENDANCE_ADMIN_ROWS}</Card>
-        </Section>
-        <Section title={t('Company')}>
-          <Card>
-            <RouteRow
-              route="Company"
-              icon={mdiDomain}
-              tone="violet"
-              title={t('Name and region')}
-              subtitle={company.name}
-            />
-            <RouteRow
-              route="AlertUsage"
-              icon={mdiPhoneAlertOutline}
-              tone="red"
-              title={t('Calls and SMS')}
-              subtitle={t('This month’s allowance')}
-            />
-            <RouteRow
-              route="ExportRecords"
-              icon={mdiFolderZipOutline}
-              tone="green"
-              title={t('Export records')}
-              subtitle={t('Attendance, requests, sales and more')}
-            />
-            <RouteRow
-              route="AuditLog"
-              icon={mdiHistory}
-              tone="slate"
-              title={t('Audit log')}
-              subtitle={t('Who changed what')}
-            />
-          </Card>
-        </Section>
+        {isAdmin && <AdminSections />}
       </Page>
     </Screen>
   );

@@ -52,7 +52,8 @@ function Details({ member, reportCount }) {
             [t('Phone')]: phone ? formatPhone(phone) : t('No phone number'),
             [t('Email')]: email,
             [t('Department')]: department?.path,
-            [t('Workplace')]: workplacesOf(company).length > 1 && workplaceOf(member, company).officeName,
+            [t('Workplace')]:
+              workplacesOf(company).length > 1 && workplaceOf(member, company).officeName,
             [t('Duties')]: say(member.duties.map((duty) => DUTIES[duty].label)),
           }}
         />
