@@ -124,7 +124,7 @@ service cloud.firestore {
     }
 
     match /companies/{companyId}/imports/{kind} {
-      allow get: if isAdmin(companyId);
+      allow get: if hasDuty(companyId, 'people');
     }
 
     match /companies/{companyId}/urgentSends/{sendId} {
