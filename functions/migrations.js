@@ -1,6 +1,10 @@
 import { addMemberFields, addPlacements, addStaffNumbers } from './admin/migrations.js';
 import { publishCorrections, remeasureRoutes } from './attendance/migrations.js';
-import { messageWordsMigration } from './chat/migrations.js';
+import {
+  chatOwnersMigration,
+  messageThreadsMigration,
+  messageWordsMigration,
+} from './chat/migrations.js';
 import { dropStoredDays } from './requests/migrations.js';
 import { recordTermsMigrations } from './search/migrations.js';
 import alerts from './alerts/migrations.js';
@@ -11,7 +15,9 @@ import { mapAssignees } from './tasks/migrations.js';
 /** In the order in which they run. One that has been released is never changed or taken out. */
 export const MIGRATIONS = [
   // To format 2.
+  chatOwnersMigration,
   messageWordsMigration,
+  messageThreadsMigration,
   ...recordTermsMigrations,
   mapAssignees,
   trustedContacts,

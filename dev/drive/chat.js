@@ -4,6 +4,8 @@ export const composer = (page) => field(page, 'Message');
 
 export const history = (page) => page.getByRole('log', { name: 'Chat history' });
 
+export const replies = (page) => page.getByRole('log', { name: 'Replies' });
+
 /** A bubble with its status line, by its exact text. */
 export const message = (page, text) =>
   page
@@ -29,7 +31,11 @@ export async function chooseFromMenu(bubble, ...labels) {
   for (const label of labels) await button(bubble.page(), label).last().click();
 }
 
-export async function sendText(page, text) {
-  await composer(page).fill(text);
-  await composer(page).press('Enter');
+async function sendFrom(input, text) {
+  await input.fill(text);
+  await input.press('Enter');
 }
+
+export const sendText = (page, text) => sendFrom(composer(page), text);
+
+export const sendReply = (page, text) => sendFrom(field(page, 'Reply'), text);

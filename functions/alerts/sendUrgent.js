@@ -1,28 +1,26 @@
 import { channelsFor } from '@muster/domain/alerts/content';
 import { noticeKeyOf } from '@muster/domain/alerts/records';
 import { recipientsSchema, urgentSendSchema } from '@muster/domain/alerts/schemas';
-import { directConversation } from '@muster/domain/chat/conversation';
+import { readersOf } from '@muster/domain/chat/rights';
+import { pathToRoomOf } from '@muster/domain/chat/threads';
 import { Refusal } from '@muster/domain/refusal';
 import { msg, t } from '@muster/domain/words';
+import { fetchReadable, messageGone } from '../chat/store.js';
 import { fetchActiveMembers } from '../directory/members.js';
 import { fetchReach } from '../directory/reach.js';
 import { action } from '../platform/callable.js';
-import { fetchRow, inTransaction, stored } from '../platform/database.js';
+import { inTransaction, stored } from '../platform/database.js';
 import { isRepeat, requestMark } from '../platform/repeats.js';
 import { fetchClip } from './clip.js';
 import { dial } from './dial.js';
 import { raise } from './raise.js';
 
-async function fetchMessageToSend(company, caller, input) {
-  const ref = company.collection('conversations').doc(input.conversationId);
-  const [conversation, message] = await Promise.all([
-    directConversation(ref.id) ?? fetchRow(ref),
-    fetchRow(ref.collection('messages').doc(input.messageId)),
-  ]);
-  const others = new Set(conversation?.memberIds);
-  if (!others.delete(caller.id) || !message || message.recalled) {
-    throw new Refusal(t('That message is no longer available.'), { code: 'not-found' });
-  }
+async function fetchMessageToSend(request) {
+  const { input, caller } = request;
+  const { conversation, message } = await fetchReadable(request);
+  if (message.recalled) throw messageGone();
+
+  const others = new Set(readersOf(conversation, message).filter((id) => id !== caller.id));
   if (!channelsFor(message).includes(input.channel)) {
     throw new Refusal(t('Text can go by SMS or call, and voice only by call.'), {
       field: 'channel',
@@ -37,11 +35,16 @@ async function fetchMessageToSend(company, caller, input) {
 export const sendUrgent = action({ who: 'manager', schema: urgentSendSchema }, async (request) => {
   const { input, caller, company } = request;
   const { sendId, recipientIds, ...content } = input;
-  const { mediaUrl } = await fetchMessageToSend(company, caller, input);
+  const message = await fetchMessageToSend(request);
   const recipients = await fetchActiveMembers(company, [...new Set(recipientIds)], {
     field: 'recipientIds',
   });
-  const send = { senderId: caller.id, ...content, mediaUrl, createdAt: Date.now() };
+  const send = {
+    senderId: caller.id,
+    ...content,
+    mediaUrl: message.mediaUrl,
+    createdAt: Date.now(),
+  };
   const clip = await fetchClip(company, send);
 
   const alerts = await inTransaction(async (transaction) => {
@@ -53,7 +56,7 @@ export const sendUrgent = action({ who: 'manager', schema: urgentSendSchema }, a
       key: noticeKeyOf(sendId),
       kind: 'alerts',
       title: msg('Urgent from {name}', { name: caller.name }),
-      path: `/chat/${send.conversationId}`,
+      path: pathToRoomOf(message),
       messagePath: `${company.path}/conversations/${send.conversationId}/messages/${send.messageId}`,
     };
     const raised = await raise(transaction, company, {

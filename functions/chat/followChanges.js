@@ -1,18 +1,30 @@
 // Triggers repeat and come in any order, so each of these copies what is stored now.
-import { previewOf, RECALLS_LISTED } from '@muster/domain/chat/conversation';
+import { mediaUrlsOf, RECALLS_LISTED } from '@muster/domain/chat/conversation';
+import { previewOf } from '@muster/domain/chat/preview';
+import { describeMedia } from '@muster/domain/media/reference';
 import { FieldPath, FieldValue } from 'firebase-admin/firestore';
 import { dropMediaUnlessUsed } from '../media/store.js';
 import { askAreas } from '../platform/areas.js';
-import { companyRef, fetchRow, inTransaction, serverTime } from '../platform/database.js';
+import { companyRef, fetchRow, inTransaction, serverTime, stored } from '../platform/database.js';
+import { messageRef } from './store.js';
+import { followRecalledReply } from './threads.js';
 
-const messageRef = ({ companyId, conversationId, messageId }) =>
-  companyRef(companyId)
-    .collection('conversations')
-    .doc(conversationId)
-    .collection('messages')
-    .doc(messageId);
+const ALBUM_PHOTOS_LISTED = 60;
 
-const refreshPreview = (ref) =>
+const latestOf = (listed = [], added, most) => [...new Set([...listed, ...added])].slice(-most);
+
+/** A message has its first photo's id, so only the rest of an album needs listing. */
+const afterRecall = ({ recalledIds, recalledPhotoIds, pins }, { id, moreUrls }) => ({
+  recalledIds: latestOf(recalledIds, [id], RECALLS_LISTED),
+  recalledPhotoIds: latestOf(
+    recalledPhotoIds,
+    moreUrls.map((url) => describeMedia(url).id),
+    ALBUM_PHOTOS_LISTED,
+  ),
+  pins: pins.filter((pin) => pin.id !== id),
+});
+
+const refreshConversation = (ref, before) =>
   inTransaction(async (transaction) => {
     const conversationRef = ref.parent.parent;
     const [message, conversation] = await Promise.all([
@@ -21,35 +33,40 @@ const refreshPreview = (ref) =>
     ]);
     if (!conversation) return;
 
-    const { recalledIds = [] } = conversation;
-    const isNewRecall = message.recalled && !recalledIds.includes(message.id);
-
     // A new `updatedAt` also makes each member count their badge again.
-    transaction.update(conversationRef, {
-      ...(conversation.lastMessage?.id === message.id && { lastMessage: previewOf(message) }),
-      ...(isNewRecall && { recalledIds: [...recalledIds, message.id].slice(-RECALLS_LISTED) }),
-      updatedAt: serverTime(),
-    });
+    transaction.update(
+      conversationRef,
+      stored({
+        ...(conversation.lastMessage?.id === message.id && { lastMessage: previewOf(message) }),
+        ...(message.recalled && afterRecall(conversation, before)),
+        updatedAt: serverTime(),
+      }),
+    );
   });
 
 export async function followEditOrRecall(params, before, after) {
   if (after.revision === before.revision && after.recalled === before.recalled) return;
-  await refreshPreview(messageRef(params));
+  const company = companyRef(params.companyId);
+  if (after.inChat || after.recalled)
+    await refreshConversation(messageRef(company, params), before);
   if (!after.recalled) return;
 
-  const company = companyRef(params.companyId);
+  if (after.threadId) await followRecalledReply(company, after);
   await askAreas('onRecall', company, after);
-  if (before.mediaUrl) await dropMediaUnlessUsed(company, before.mediaUrl);
+  for (const url of mediaUrlsOf(before)) await dropMediaUnlessUsed(company, url);
 }
 
-/** Copies a reaction onto its message, so that showing reactions costs no listener of its own. */
-export const followReaction = (params) =>
+/**
+ * Copies the `field` of a member's reaction or vote into the message's map named after its `collection`,
+ * so that showing them costs no listener.
+ */
+export const followAnswer = (params, collection, field) =>
   inTransaction(async (transaction) => {
-    const ref = messageRef(params);
-    const [message, reaction] = await Promise.all([
+    const ref = messageRef(companyRef(params.companyId), params);
+    const [message, answer] = await Promise.all([
       fetchRow(ref, transaction),
-      fetchRow(ref.collection('reactions').doc(params.memberId), transaction),
+      fetchRow(ref.collection(collection).doc(params.memberId), transaction),
     ]);
-    const field = new FieldPath('reactions', params.memberId);
-    if (message) transaction.update(ref, field, reaction?.emoji ?? FieldValue.delete());
+    const place = new FieldPath(collection, params.memberId);
+    if (message) transaction.update(ref, place, answer?.[field] ?? FieldValue.delete());
   });

@@ -6,13 +6,14 @@ import { fetchActiveMembers } from '../directory/members.js';
 import { action } from '../platform/callable.js';
 import { fetchRow, inTransaction, serverTime } from '../platform/database.js';
 import { isRepeat, requestMark } from '../platform/repeats.js';
+import { chatRef } from './store.js';
 import { postSystemMessage } from './systemMessages.js';
 
 /** With an invite `code` in its input, the group is a team. */
 export async function startGroup(request) {
   const { input, caller, company } = request;
   const { conversationId, name, code } = input;
-  const ref = company.collection('conversations').doc(conversationId);
+  const ref = chatRef(company, conversationId);
   const type = code ? 'team' : 'group';
   const memberIds = [...new Set([caller.id, ...input.memberIds])];
   await fetchActiveMembers(company, memberIds, { field: 'memberIds' });
@@ -31,7 +32,7 @@ export async function startGroup(request) {
         companyId: company.id,
         type,
         name,
-        creatorId: caller.id,
+        ownerIds: [caller.id],
         memberIds,
         lastMessageAt: serverTime(),
         updatedAt: serverTime(),

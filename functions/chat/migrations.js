@@ -1,5 +1,7 @@
-import { newMessage } from '@muster/domain/chat/conversation';
-import { spellMentions } from '@muster/domain/chat/migrations';
+import { newConversation, newMessage } from '@muster/domain/chat/conversation';
+import { addedToMessage, spellMentions } from '@muster/domain/chat/migrations';
+import { pick } from '@muster/domain/edits';
+import { FieldValue } from 'firebase-admin/firestore';
 import { fetchRowsById } from '../platform/database.js';
 
 export const messageWordsMigration = {
@@ -12,5 +14,22 @@ export const messageWordsMigration = {
     const named = (await fetchRowsById(members, mentionIds)).filter(Boolean);
     const words = message.kind === 'system' && { words: message.body };
     return { terms: newMessage(message).terms, ...words, ...spellMentions(message, named) };
+  },
+};
+
+export const messageThreadsMigration = {
+  name: 'messages-threads-and-albums',
+  collection: 'messages',
+  change: (message) => ('inChat' in message ? null : addedToMessage(message)),
+};
+
+export const chatOwnersMigration = {
+  name: 'conversations-owners-and-pins',
+  collection: 'conversations',
+  change(chat) {
+    if (!('creatorId' in chat)) return null;
+    const whole = newConversation({ ownerIds: [chat.creatorId].filter(Boolean) });
+    const lacking = Object.keys(whole).filter((name) => !(name in chat));
+    return { ...pick(whole, lacking), creatorId: FieldValue.delete() };
   },
 };

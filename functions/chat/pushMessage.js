@@ -1,4 +1,3 @@
-import { previewOf } from '@muster/domain/chat/conversation';
 import { groupBy } from '@muster/domain/groupBy';
 import { describeMessage, kindsOfMessage } from '@muster/domain/chat/notifications';
 import { fetchMember } from '../directory/members.js';
@@ -10,8 +9,8 @@ import { isPersonal } from './unseen.js';
 // An @everyone to more people than this is a broadcast, and is not mailed.
 const MOST_MAILED = 500;
 
-export async function pushMessage(company, conversation, message) {
-  const otherIds = conversation.memberIds.filter((id) => id !== message.senderId);
+export async function pushMessage(company, conversation, message, readerIds) {
+  const otherIds = readerIds.filter((id) => id !== message.senderId);
   const [sender, activeIds, chatStates] = await Promise.all([
     fetchMember(company, message.senderId),
     onlyActive(company, otherIds),
@@ -20,7 +19,7 @@ export async function pushMessage(company, conversation, message) {
   const kindsById = new Map(
     otherIds.map((id, index) => [id, kindsOfMessage(message, id, chatStates[index])]),
   );
-  const words = describeMessage(conversation, sender.name, previewOf(message).text);
+  const words = describeMessage(conversation, sender.name, message);
   const messagePath = `${company.path}/conversations/${conversation.id}/messages/${message.id}`;
 
   async function tell(memberIds) {

@@ -1,19 +1,20 @@
 import { audienceOf, splitByReceipt } from '@muster/domain/chat/receipts';
-import { remindUnreadSchema } from '@muster/domain/chat/schemas';
+import { messageIdSchema } from '@muster/domain/chat/schemas';
+import { pathToMessage } from '@muster/domain/chat/threads';
 import { Refusal } from '@muster/domain/refusal';
 import { msg, t } from '@muster/domain/words';
 import { fetchAvailability } from '../attendance/availability.js';
 import { notify } from '../notifications/notify.js';
 import { action, denied } from '../platform/callable.js';
 import { fetchRow, fetchRows, fetchRowsById, inBatch, serverTime } from '../platform/database.js';
+import { messageRef } from './store.js';
 
 /** Nudges those who have not read the caller's message and are at work. A message gets one reminder. */
 export const remindUnread = action(
-  { schema: remindUnreadSchema },
+  { schema: messageIdSchema },
   async ({ input, caller, company }) => {
-    const conversationRef = company.collection('conversations').doc(input.conversationId);
-    const ref = conversationRef.collection('messages').doc(input.messageId);
-    const [conversation, message] = await Promise.all([fetchRow(conversationRef), fetchRow(ref)]);
+    const ref = messageRef(company, input);
+    const [conversation, message] = await Promise.all([fetchRow(ref.parent.parent), fetchRow(ref)]);
     if (message?.senderId !== caller.id || !conversation?.memberIds.includes(caller.id)) {
       throw denied(t('You can remind people only of your own messages.'));
     }
@@ -40,7 +41,7 @@ export const remindUnread = action(
         kind: 'messages',
         title: msg('{name} asks you to read a message', { name: caller.name }),
         body: conversation.name ?? '',
-        path: `/chat/${conversation.id}?${new URLSearchParams({ messageId: message.id })}`,
+        path: pathToMessage(message),
       });
     });
   },

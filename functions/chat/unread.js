@@ -13,6 +13,7 @@ import {
   stored,
   timestamp,
 } from '../platform/database.js';
+import { unreadRepliesOf } from './threads.js';
 
 const MOST_CHATS = 100;
 const MOST_COUNTED = 1000;
@@ -35,6 +36,7 @@ const fetchChatsSince = (company, memberId, time) =>
 async function countInChat(company, memberId, { chat, state, marker }) {
   const unread = company
     .collection(`conversations/${chat.id}/messages`)
+    .where('inChat', '==', true)
     .where('sentAt', '>', timestamp(marker))
     .orderBy('sentAt')
     .limit(MOST_COUNTED);
@@ -66,5 +68,8 @@ export async function countByChat(company, memberId) {
     .slice(-MOST_CHATS);
   if (now - knownAt > REMEMBER_EVERY)
     await ref.set(stored({ chats: behind.map(({ chat }) => chat), knownAt: now - TRIGGER_DELAY }));
-  return Promise.all(behind.map((each) => countInChat(company, memberId, each)));
+  return Promise.all([
+    ...behind.map((each) => countInChat(company, memberId, each)),
+    fetchCount(unreadRepliesOf(company).where('memberId', '==', memberId).limit(MOST_COUNTED)),
+  ]);
 }

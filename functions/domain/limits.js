@@ -8,6 +8,9 @@ export const LIMITS = {
   fileBytes: 20 * MEGABYTE,
   groupMembers: 2_000,
   mentions: 100,
+  attachments: 20,
+  pollOptions: 10,
+  pinnedMessages: 20,
   audienceKeys: 300,
   companyMembers: 10_000,
   // A commit holds 10 MiB with its index entries, of which moving one member takes about 1.4 kB.

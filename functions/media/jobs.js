@@ -6,17 +6,14 @@ import { dropMediaUnlessUsed } from './store.js';
 
 const CHECK_AFTER = 30 * DAY;
 
-export async function planMediaCheck({ companyId, url, now }) {
-  await inBatch((batch) =>
-    scheduleJob(batch, {
-      companyId,
-      kind: 'checkMedia',
-      key: describeMedia(url).id,
-      dueAt: now + CHECK_AFTER,
-      data: { url },
-    }),
-  );
+/** At `dueAt`, the item is deleted unless its parent names it. */
+export function scheduleMediaCheck(writer, { companyId, url, dueAt }) {
+  const key = describeMedia(url).id;
+  scheduleJob(writer, { companyId, kind: 'checkMedia', key, dueAt, data: { url } });
 }
+
+export const planMediaCheck = ({ companyId, url, now }) =>
+  inBatch((batch) => scheduleMediaCheck(batch, { companyId, url, dueAt: now + CHECK_AFTER }));
 
 async function checkMedia(job) {
   const usedBy = await dropMediaUnlessUsed(companyRef(job.companyId), job.url);

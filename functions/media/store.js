@@ -1,7 +1,7 @@
 import { describeMedia } from '@muster/domain/media/reference';
 import { Refusal } from '@muster/domain/refusal';
 import { t } from '@muster/domain/words';
-import { database, fetchRow, fetchRows } from '../platform/database.js';
+import { database, fetchRow, fetchRows, fetchRowsById } from '../platform/database.js';
 
 /**
  * Resolves to `{ bytes, mimeType }`. Anyone can write any URL into a document of their own, so the
@@ -18,6 +18,17 @@ export async function fetchMedia(company, url, parentRef) {
   if (bytes.length !== size)
     throw new Refusal(t('That attachment is no longer available.'), { code: 'not-found' });
   return { bytes, mimeType };
+}
+
+/** Reads, and resolves to a function that gives the items of the document `from` to another. */
+export async function prepareMediaMove(transaction, company, urls, from) {
+  const media = company.collection('media');
+  const placeOf = (ref) => ref.path.replace(`${company.path}/`, '');
+  const ids = urls.map((url) => describeMedia(url).id);
+  const headers = await fetchRowsById(media, ids, transaction);
+  const own = headers.filter((header) => header?.parent === placeOf(from));
+  return (to) =>
+    own.forEach(({ id }) => transaction.update(media.doc(id), { parent: placeOf(to) }));
 }
 
 const holds = (value, url) =>

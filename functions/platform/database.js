@@ -41,7 +41,8 @@ export const fetchManyRows = (query) => query.stream().map(toRow).toArray();
 export const fetchIds = async (query, transaction) =>
   (await fetchRows(query.select(), transaction)).map(({ id }) => id);
 
-export const fetchCount = async (query) => (await query.count().get()).data().count;
+export const fetchCount = async (query, transaction) =>
+  (await read(query.count(), transaction)).data().count;
 
 /** One row for each id, in order, with null where there is none. */
 export async function fetchRowsById(collection, ids, transaction) {

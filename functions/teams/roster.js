@@ -1,7 +1,9 @@
+import { isManaged } from '@muster/domain/chat/rights';
 import { LIMITS } from '@muster/domain/limits';
 import { chunk } from '@muster/domain/lists';
 import { Refusal } from '@muster/domain/refusal';
 import { msg, t } from '@muster/domain/words';
+import { chatRef } from '../chat/store.js';
 import { prepareFreshCode } from '../directory/inviteCodes.js';
 import { postSystemMessage } from '../chat/systemMessages.js';
 import { fetchSuccessor } from '../directory/heirs.js';
@@ -17,10 +19,8 @@ const HEIRS_PER_READ = 20;
 
 // A `context` is `{ transaction, company, group, actor }`, where `actor` is who the note is from.
 
-export const groupRef = (company, id) => company.collection('conversations').doc(id);
-
 export function changeGroup({ transaction, company, group, actor }, fields, note) {
-  const ref = groupRef(company, group.id);
+  const ref = chatRef(company, group.id);
   transaction.set(ref, { ...fields, updatedAt: serverTime() }, { merge: true });
   postSystemMessage(transaction, ref, actor, note);
 }
@@ -40,7 +40,7 @@ export function addToRoster(context, newIds, note) {
 }
 
 /**
- * Who takes the creator's place: the chosen heir, else the longest-standing member who has signed in.
+ * Who takes the last owner's place: the chosen heir, else the longest-standing member who has signed in.
  * An heir is never added, or an admin could enter any chat by removing its owner.
  */
 async function fetchHeirId({ transaction, company }, memberIds, chosenId) {
@@ -50,7 +50,7 @@ async function fetchHeirId({ transaction, company }, memberIds, chosenId) {
     const heir = members.find(({ active, userId }) => active && userId);
     if (heir) return heir.id;
   }
-  return memberIds[0] ?? null;
+  return memberIds[0];
 }
 
 /** Unless they `mayReturn`, a team gets a code that they do not know. So does a team left empty. */
@@ -59,13 +59,14 @@ export async function dropFromRoster(context, memberId, { note, mayReturn = fals
   if (!group.memberIds.includes(memberId)) return;
 
   const memberIds = group.memberIds.filter((id) => id !== memberId);
-  const creatorId =
-    group.creatorId === memberId ? await fetchHeirId(context, memberIds, heirId) : group.creatorId;
+  const ownerIds = group.ownerIds.filter((id) => id !== memberId);
+  if (ownerIds.length === 0 && memberIds.length > 0 && !isManaged(group))
+    ownerIds.push(await fetchHeirId(context, memberIds, heirId));
   if (group.type === 'team' && (!mayReturn || memberIds.length === 0)) {
     const replaceCode = await prepareFreshCode(transaction, company.id, group.id);
     replaceCode();
   }
-  changeGroup(context, { memberIds, creatorId, leftAt: { [memberId]: serverTime() } }, note);
+  changeGroup(context, { memberIds, ownerIds, leftAt: { [memberId]: serverTime() } }, note);
 }
 
 export async function leaveEveryGroup(company, member) {
@@ -81,7 +82,7 @@ export async function leaveEveryGroup(company, member) {
 
   for (const { id } of chats.filter(({ type }) => type !== 'direct')) {
     await inTransaction(async (transaction) => {
-      const group = await fetchRow(groupRef(company, id), transaction);
+      const group = await fetchRow(chatRef(company, id), transaction);
       const heir = await fetchSuccessor(company, member, 'teams', transaction);
       const context = { transaction, company, group, actor: member };
       await dropFromRoster(context, member.id, { note, heirId: heir?.id });

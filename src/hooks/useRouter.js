@@ -77,6 +77,7 @@ export function useRouter() {
       switchTo,
       replace: ifOnTop((name, params) => root.dispatch(StackActions.replace(name, params))),
       openTab,
+      setParams: (params) => screen.setParams(params),
       back: ifOnTop(() => pane !== 'home' && root.goBack()),
     };
   }, [root, screen, pane, listRoute, linking]);

@@ -14,12 +14,13 @@ const renderCrash = (props) => (
 
 /** A route's screen, for those who may see it. */
 export default function GuardedScreen({ route }) {
-  const { Screen: RouteScreen, role = 'employee' } = routeNamed(route.name);
+  const { Screen: RouteScreen, role = 'employee', follows } = routeNamed(route.name);
   const me = useMe();
 
-  // A link can change the params of an open screen, which then starts afresh.
+  // A link can change the params of an open screen. It then starts afresh, unless it `follows` that param.
+  const { [follows]: followed, ...params } = route.params ?? {};
   return (
-    <ErrorBoundary key={JSON.stringify([route.name, route.params])} fallbackRender={renderCrash}>
+    <ErrorBoundary key={JSON.stringify([route.name, params])} fallbackRender={renderCrash}>
       {qualifies(me, role) ? (
         <RouteScreen {...route.params} />
       ) : (

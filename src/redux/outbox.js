@@ -38,6 +38,12 @@ export const send =
     return item;
   };
 
+/** Like `send`, for a change to what the item `id` creates, which may itself be still on its way. */
+export const amend =
+  (id, describe, input) =>
+  (dispatch, getState, { outbox }) =>
+    outbox.amend(id, describe({ ...selectScope(getState()), ...input }));
+
 export const resend =
   (id) =>
   (dispatch, getState, { outbox }) =>

@@ -13,7 +13,8 @@
 // - `messageOffers`: entries in a message's menu, as `{ icon, title, tone, route, isFor(me, message) }`.
 // - `Background`: runs, or shows above the panes, whichever screen is open.
 //
-// One area each supplies `availability`, `unread`, `PostInChats` and `BringColleagues` to those below it.
+// One area each supplies `availability`, `unread`, `PostInChats`, `ShareRecordSheet`, `GroupDetails`
+// and `BringColleagues` to those below it.
 export { default as admin } from './admin';
 export { default as alerts } from './alerts';
 export { default as announcements } from './announcements';

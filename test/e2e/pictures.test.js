@@ -42,7 +42,7 @@ test('a long screenshot stays readable, a GIF moves, a HEIC shows, and each save
   await button(a, 'Remove photo 3').waitFor();
   await button(a, 'Send').click();
 
-  const photos = button(history(b), 'Photo');
+  const photos = button(history(b), /^Photo \d of 3$/);
   await expect(photos).toHaveCount(3);
   expect(await bytesOf(photos.last().locator('img'))).toEqual([...BLINKING]);
 

@@ -110,7 +110,7 @@ test('a team shows its invite card, takes people, and can be joined from a link'
     newConversation({
       type: 'team',
       name: 'Crew',
-      creatorId: 'ann',
+      ownerIds: ['ann'],
       memberIds: ['ann', 'ben'],
       lastMessageAt: 1,
     }),

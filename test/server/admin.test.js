@@ -103,7 +103,7 @@ test('removal clears the claims, moves reports up, passes teams on and replaces 
   expect(await storedMember(company, cat)).toMatchObject({ managerId: ann.id });
   expect(await fetchRow(team.ref)).toMatchObject({
     memberIds: [cat.id],
-    creatorId: cat.id,
+    ownerIds: [cat.id],
     leftAt: { [ben.id]: expect.any(Number) },
   });
   expect(await storedCode(company, 'company')).not.toBe(company.inviteCode);

@@ -1,5 +1,6 @@
 import { addChat } from '../../dev/data/chat.js';
 import { addCompany } from '../../dev/data/company.js';
+import { deliveriesTo } from '../../dev/drive/backend.js';
 import { fetchRows } from '../../functions/platform/database.js';
 
 /** A company whose Ann, Ben and Cat share the group Crew. `history(people)` gives its messages. */
@@ -22,3 +23,8 @@ export const numbered = (from, first, last) =>
 
 export const receiptsOf = (chat, { id }) =>
   fetchRows(chat.ref.collection('messages').doc(id).collection('receipts'));
+
+export const pushesTo = async ({ id }) => (await deliveriesTo(id)).map(({ text }) => text);
+
+export const unreadRepliesOf = (company, { id }) =>
+  fetchRows(company.ref.collection('unreadReplies').where('memberId', '==', id));

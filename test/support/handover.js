@@ -31,7 +31,7 @@ export async function addLeaver(others) {
     leaveAhead: await holderOf(records.leaveAhead, 'approverId'),
     taskGiven: await holderOf(records.taskGiven, 'creatorId'),
     taskTaken: await holderOf(records.taskTaken, 'assigneeIds'),
-    team: await holderOf([team.ref], 'creatorId'),
+    team: await holderOf([team.ref], 'ownerIds'),
     lead: await holderOf(records.lead, 'ownerId'),
     customer: await holderOf(records.customer, 'ownerId'),
     order: await holderOf(records.order, 'ownerId'),

@@ -1,5 +1,4 @@
 import { MINUTE } from '@muster/domain/time';
-import { say } from '@muster/domain/words';
 import { getAuth } from 'firebase-admin/auth';
 import { addUrgentSend, urgentInput } from '../../dev/data/alerts.js';
 import { addChat } from '../../dev/data/chat.js';
@@ -15,24 +14,11 @@ import { loadJobHandlers } from '../../functions/platform/sweep.js';
 import { linkMailboxOf, mailAccountRef, unlinkMailboxOf } from '../../functions/mail/accounts.js';
 import { syncAccount } from '../../functions/mail/sync.js';
 import { database, fetchRow, fetchRows, stored } from '../../functions/platform/database.js';
-import { numbered } from './chat.js';
+import { CHAT_REPEATS } from './chatRepeats.js';
+import { eventsOf } from './events.js';
 import { runJobsOf } from './jobs.js';
 import { openMailbox, startImapKit } from './mail.js';
 import { noticesOf } from './notices.js';
-
-/** Stores each version of a document in turn, and resolves to the events that its triggers get. */
-async function eventsOf(company, [ref, ...versions], params) {
-  const events = [];
-  for (const fields of versions) {
-    const before = await ref.get();
-    await ref.set(stored(fields), { merge: true });
-    events.push({
-      params: { companyId: company.id, ...params },
-      data: { before, after: await ref.get() },
-    });
-  }
-  return events;
-}
 
 const creationOf = async (company, document) =>
   (await eventsOf(company, document)).map(({ params, data }) => ({ params, data: data.after }));
@@ -47,52 +33,13 @@ const titlesFor = (company, member) => async () =>
 
 const textsTo = async (to) => (await deliveriesTo(to)).map(({ text }) => text).sort();
 
-const previewIn = async (chat) => say((await fetchRow(chat.ref)).lastMessage.text);
-
-function firstMessageOf(chat) {
-  const [{ id: messageId }] = chat.messages;
-  return {
-    ref: chat.ref.collection('messages').doc(messageId),
-    params: { conversationId: chat.id, messageId },
-  };
-}
-
 /**
  * A row for each trigger, schedule and HTTP function. It takes an `addShift()`, and resolves to its
  * `events` in their true order, and the `expected` result of `outcome()`. `run(event)` is the function
  * itself unless given: a schedule is run for this company alone, since other tests share the backend.
  */
 export const REPEATS = {
-  async onMessageCreated({ company, ann, eve }) {
-    const chat = await addChat(company, { members: [ann, eve], messages: numbered(ann, 1, 2) });
-    return {
-      events: chat.messages.map(({ id }) => ({
-        params: { companyId: company.id, conversationId: chat.id, messageId: id },
-      })),
-      outcome: async () => [await previewIn(chat), await textsTo(eve.id)],
-      expected: ['Note 2', ['Note 1', 'Note 2']],
-    };
-  },
-
-  async onMessageUpdated({ company, chat }) {
-    const { ref, params } = firstMessageOf(chat);
-    const edits = [3, 4].map((revision) => ({ revision, body: `Dock ${revision}` }));
-    return {
-      events: await eventsOf(company, [ref, ...edits], params),
-      outcome: () => previewIn(chat),
-      expected: 'Dock 4',
-    };
-  },
-
-  async onReactionWritten({ company, chat, ben }) {
-    const { ref, params } = firstMessageOf(chat);
-    const reaction = [ref.collection('reactions').doc(ben.id), { emoji: '👍' }, { emoji: '🎉' }];
-    return {
-      events: await eventsOf(company, reaction, { ...params, memberId: ben.id }),
-      outcome: async () => (await fetchRow(ref)).reactions,
-      expected: { [ben.id]: '🎉' },
-    };
-  },
+  ...CHAT_REPEATS,
 
   async onBroadcastCreated({ company, eve }) {
     const notice = {

@@ -1,4 +1,5 @@
-import { newMessage, previewOf, RECALLED } from '@muster/domain/chat/conversation';
+import { newMessage, RECALLED } from '@muster/domain/chat/conversation';
+import { previewOf } from '@muster/domain/chat/preview';
 import { EVERYONE, mentionChoices, mentionFields, mentionsIn } from '@muster/domain/chat/mentions';
 import { readInOrder } from '@muster/domain/chat/reading';
 import { LIMITS } from '@muster/domain/limits';
@@ -16,7 +17,12 @@ jest.mock('../../src/services/backend/connect', () => ({
 const ID = '11111111-2222-4333-8444-555555555555';
 
 describe('across chats', () => {
-  const search = (text) => searchMessages({ companyId: 'acme', conversationIds: ['a', 'b'], text });
+  const search = (text) =>
+    searchMessages({
+      companyId: 'acme',
+      conversations: [{ id: 'a' }, { id: 'b' }],
+      criteria: { text },
+    });
 
   beforeAll(() => {
     for (let sentAt = 1; sentAt <= 500; sentAt += 1) {

@@ -35,7 +35,7 @@ const chat = (name, more) => ({
   fields: { name: /^(Group name|Team name|Name)$/ },
   prepare: (page) => pickPeople(page, 'Members', 'Eve', 'Joe'),
   submit: /^(Create \w+|Save)$/,
-  edit: (page, listed) => clickThrough(listed, 'Group info', 'Rename'),
+  edit: (page, listed) => clickThrough(listed, 'Group info', 'Name and description'),
   closeEdit: 'Close',
   isDirect: true,
   by: ['max'],
@@ -43,10 +43,23 @@ const chat = (name, more) => ({
   ...more,
 });
 
+const messageKind = (name, more) => ({
+  name,
+  collection: ({ chatId }) => `conversations/${chatId}/messages`,
+  submit: /^(Send|Save the edit)$/,
+  edit: (page, listed, text) =>
+    chooseFromMenu(page.getByRole('article').filter({ hasText: text }), 'Edit'),
+  closeEdit: 'Cancel the edit',
+  editsOnlyStored: true,
+  isInline: true,
+  isShared: true,
+  ...more,
+});
+
 const ofAdmin = { isDirect: true, by: ['max'], edit: (page, listed) => listed.click() };
 
 /**
- * Each kind of record that a person types. Paths are functions of `{ chatId, taskId, index }`.
+ * Each kind of record that a person types. Paths are functions of `{ chatId, thread, taskId, index }`.
  *
  * - `collection`, `list`, `form`: where it is stored, listed and created. `add` is the list's button
  *   for a form that has no address, and `recordsIn` finds records that are not documents.
@@ -122,19 +135,15 @@ export const KINDS = [
     by: ['max'],
     isShared: true,
   },
-  {
-    name: 'message',
-    collection: ({ chatId }) => `conversations/${chatId}/messages`,
+  messageKind('message', {
     list: ({ chatId }) => `/chat/${chatId}`,
     fields: { body: 'Message' },
-    submit: /^(Send|Save the edit)$/,
-    edit: (page, listed, text) =>
-      chooseFromMenu(page.getByRole('article').filter({ hasText: text }), 'Edit'),
-    closeEdit: 'Cancel the edit',
-    editsOnlyStored: true,
-    isInline: true,
-    isShared: true,
-  },
+  }),
+  messageKind('reply', {
+    collection: ({ thread }) => `conversations/${thread.conversationId}/messages`,
+    list: ({ thread }) => `/chat/${thread.conversationId}?threadId=${thread.id}`,
+    fields: { body: 'Reply' },
+  }),
   {
     name: 'comment',
     collection: ({ taskId }) => `tasks/${taskId}/comments`,
@@ -183,6 +192,8 @@ export const KINDS = [
 export const NOT_WALKED = {
   'nobody types in it':
     'accounts alertUsage announcementsRead auditLog away chains chatStates chunks corrections currentFormat imports invites mailItems media notices pastFormats reactions readers receipts routes salesSummaries settings trackPoints',
+  'it is a mark on a message': 'savedMessages threadStates typing unreadReplies votes',
+  'it is typed as a message': 'scheduledMessages',
   'there is only one': 'companies mailAccounts',
   'the clock and the limits allow only a few': 'alerts attendance rollCalls urgentSends',
 };

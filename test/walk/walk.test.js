@@ -45,7 +45,10 @@ async function setOut(signedIn, seed) {
   const chat = await addChat(company, { name: 'Crew', members: [max, eve] });
   const task = taskOf(company, { from: max, to: [eve] });
   await storeAll([task, customerOf(company, { id: 'regular', owner: max })]);
-  const place = { chatId: chat.id, taskId: task[0].id };
+  const messages = [{ from: max, body: 'Who?' }];
+  const [thread] = (await addChat(company, { name: 'Yard', members: [max, eve], messages }))
+    .messages;
+  const place = { chatId: chat.id, thread, taskId: task[0].id };
 
   async function open(name, person, { width }) {
     const page = await signedIn(company.people[person], {

@@ -1,5 +1,11 @@
+import { msg } from '../words.js';
+
 export default {
   records: {
-    announcements: { textsOf: ({ title, body }) => [title, body], timeField: 'publishedAt' },
+    announcements: {
+      textsOf: ({ title, body }) => [title, body],
+      timeField: 'publishedAt',
+      sharedAs: msg('Shared an announcement'),
+    },
   },
 };

@@ -1,4 +1,5 @@
 import { LIMITS } from '../limits.js';
+import { newMessage } from './conversation.js';
 import { EVERYONE, mentionFields, splitAtMentions } from './mentions.js';
 
 /**
@@ -19,4 +20,10 @@ export function spellMentions({ body, mentionIds }, members = []) {
       '',
   });
   return mentionFields(mentionIds.slice(0, LIMITS.mentions).map(spell));
+}
+
+/** What format 1 lacked of a message's fields. */
+export function addedToMessage(message) {
+  const { threadId, inChat, moreUrls, poll, card, terms } = newMessage(message);
+  return { threadId, inChat, moreUrls, poll, card, terms };
 }

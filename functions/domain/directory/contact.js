@@ -1,5 +1,10 @@
 import Joi from 'joi';
-import { getCountries, getCountryCallingCode, parsePhoneNumberFromString } from 'libphonenumber-js';
+import {
+  findPhoneNumbersInText,
+  getCountries,
+  getCountryCallingCode,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js';
 import { Refusal } from '../refusal.js';
 import { t } from '../words.js';
 
@@ -59,3 +64,11 @@ export function parseContact(text, country) {
 /** Enough of a contact for its owner to recognise it. */
 export const maskContact = (value) =>
   value.includes('@') ? value.replace(/^(.).*@/u, '$1•••@') : `•••${value.slice(-3)}`;
+
+/** The phone numbers within a text, each as `{ phone, start, end }`. */
+export const findPhoneNumbers = (text, country) =>
+  findPhoneNumbersInText(text, country).map(({ number, startsAt, endsAt }) => ({
+    phone: number.number,
+    start: startsAt,
+    end: endsAt,
+  }));

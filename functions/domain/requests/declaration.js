@@ -7,6 +7,7 @@ export default {
   records: {
     requests: {
       parties: { memberId: 'one', approverId: 'one' },
+      sharedAs: msg('Shared a request'),
       textsOf: ({ kind, fields }) => [
         inEnglish(REQUEST_KINDS[kind]?.label),
         ...SEARCHED.map((name) => fields?.[name]),

@@ -5,6 +5,7 @@ export default {
     tasks: {
       parties: { creatorId: 'one', assigneeIds: 'many' },
       isPrivate: true,
+      sharedAs: msg('Shared a task'),
       textsOf: ({ title, description }) => [title, description],
     },
   },

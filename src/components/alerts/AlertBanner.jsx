@@ -1,4 +1,5 @@
 import { isRollCall } from '@muster/domain/alerts/rollCall';
+import { pathToMessage } from '@muster/domain/chat/threads';
 import { nameOf } from '@muster/domain/directory/names';
 import { say, t } from '@muster/domain/words';
 import { ScrollView, View } from 'react-native';
@@ -66,7 +67,7 @@ export default function AlertBanner() {
             variant="outlined"
             tone="slate"
             label={t('Open chat')}
-            onPress={() => router.openPath(`/chat/${alert.conversationId}`)}
+            onPress={() => router.openPath(pathToMessage({ ...alert, id: alert.messageId }))}
           />
           <ConfirmButton grow alert={alert} />
         </Stack>

@@ -32,7 +32,9 @@ export default function ReceivedAlertRow({ alert }) {
         )
       }
       buttons={!alert.confirmedAt && <ConfirmButton variant="text" alert={alert} />}
-      onPress={() => router.open('Chat', { conversationId: alert.conversationId })}
+      onPress={() =>
+        router.open('Chat', { conversationId: alert.conversationId, messageId: alert.messageId })
+      }
     />
   );
 }

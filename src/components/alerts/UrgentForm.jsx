@@ -6,7 +6,9 @@ import {
   visibleLength,
 } from '@muster/domain/alerts/content';
 import { urgentSendSchema } from '@muster/domain/alerts/schemas';
-import { previewOf } from '@muster/domain/chat/conversation';
+import { previewOf } from '@muster/domain/chat/preview';
+import { readersOf } from '@muster/domain/chat/rights';
+import { withoutMarks } from '@muster/domain/formatting';
 import { say, t } from '@muster/domain/words';
 import { useEffect, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -31,9 +33,9 @@ export default function UrgentForm({ conversation, message, unreadIds }) {
   const router = useRouter();
   const colleagues = useColleagues();
   const people = useMemo(() => {
-    const memberIds = new Set(conversation.memberIds);
+    const memberIds = new Set(readersOf(conversation, message));
     return colleagues.filter(({ id }) => memberIds.has(id));
-  }, [colleagues, conversation.memberIds]);
+  }, [colleagues, conversation, message]);
   const channels = channelsFor(message);
   const isVoice = message.kind === 'voice';
 
@@ -43,7 +45,7 @@ export default function UrgentForm({ conversation, message, unreadIds }) {
       conversationId: conversation.id,
       messageId: message.id,
       channel: channels[0],
-      text: isVoice ? say(previewOf(message).text) : message.body,
+      text: isVoice ? say(previewOf(message).text) : withoutMarks(message.body),
       recipientIds: unreadIds,
       keepTrying: false,
     },

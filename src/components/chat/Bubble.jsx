@@ -12,26 +12,33 @@ import { useChatActions } from './chatContexts';
 import MessageContent from './MessageContent';
 import Reactions from './Reactions';
 
-const AVATAR_SIZE = 30;
+export const AVATAR_SIZE = 30;
 
-export default function Bubble({ message, isOwn, showsSender, startsRun, endsRun }) {
+export default function Bubble({ message, isOwn, isDense, showsSender, startsRun, endsRun }) {
   const styles = useStyles();
   const sender = useMember(message.senderId);
-  const { showMenu, reply } = useChatActions();
+  const { showMenu, reply, replyInThread } = useChatActions();
   const { recalled } = message;
+  const isOnlyText = message.kind === 'text' && !message.replyToId && !message.body.includes('\n');
   const tail = isOwn ? styles.ownTail : styles.tail;
   const onMenu = recalled ? undefined : () => showMenu(message);
-  const onReply = recalled || !isStored(message) ? undefined : () => reply(message);
+  const answering = (answer) =>
+    answer && !recalled && isStored(message) ? () => answer(message) : undefined;
 
   function onContextMenu(event) {
-    // A link keeps the browser's own menu.
-    if (event.target.closest('a')) return;
+    // A link keeps the browser's own menu, and a reaction has its own.
+    if (event.target.closest('a') || event.isDefaultPrevented()) return;
     event.preventDefault();
     onMenu?.();
   }
 
   return (
-    <BubbleGestures onReply={onReply} onMenu={onMenu} style={[styles.row, isOwn && styles.ownRow]}>
+    <BubbleGestures
+      onReply={answering(reply)}
+      onThread={answering(replyInThread)}
+      onMenu={onMenu}
+      style={[styles.row, isOwn && styles.ownRow]}
+    >
       {showsSender && (
         <View style={styles.avatar}>
           {endsRun && <Avatar member={sender} size={AVATAR_SIZE} />}
@@ -41,7 +48,7 @@ export default function Bubble({ message, isOwn, showsSender, startsRun, endsRun
         accessible={false}
         onLongPress={onMenu}
         onContextMenu={onContextMenu}
-        style={[styles.bubble, isOwn && styles.own, endsRun && tail]}
+        style={[styles.bubble, isDense && styles.dense, isOwn && styles.own, endsRun && tail]}
       >
         {showsSender && startsRun && (
           <Text
@@ -53,13 +60,17 @@ export default function Bubble({ message, isOwn, showsSender, startsRun, endsRun
             {nameOf(sender)}
           </Text>
         )}
-        <MessageContent message={message} onLongPress={onMenu} />
-        <View style={styles.foot}>
-          {!recalled && <Reactions message={message} onLongPress={onMenu} />}
-          <Text variant="tiny" color="muted" style={styles.time}>
-            {message.editedAt && !recalled ? `${t('Edited')} · ` : ''}
-            {formatClock(message.sentAt)}
-          </Text>
+        <View style={isDense && isOnlyText ? styles.sideBySide : styles.content}>
+          <View style={styles.content}>
+            <MessageContent message={message} isDense={isDense} onLongPress={onMenu} />
+          </View>
+          <View style={styles.foot}>
+            {!recalled && <Reactions message={message} />}
+            <Text variant="tiny" color="muted" style={styles.time}>
+              {message.editedAt && !recalled ? `${t('Edited')} · ` : ''}
+              {formatClock(message.sentAt)}
+            </Text>
+          </View>
         </View>
       </Pressable>
     </BubbleGestures>
@@ -80,9 +91,26 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     cursor: 'auto',
     ...shadows.low,
   },
+  dense: { paddingHorizontal: 10, paddingVertical: 5, borderRadius: radius.field },
+  content: { maxWidth: '100%', gap: 2 },
+  // A short text shares its line with the time.
+  sideBySide: {
+    maxWidth: 620,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    columnGap: 6,
+  },
   own: { backgroundColor: colors.ownBubble },
   tail: { borderBottomLeftRadius: 4 },
   ownTail: { borderBottomRightRadius: 4 },
-  foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
+  foot: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.xs,
+  },
   time: { marginLeft: 'auto', paddingLeft: space.xs },
 }));

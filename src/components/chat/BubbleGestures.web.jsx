@@ -1,11 +1,11 @@
-import { mdiDotsHorizontal, mdiReplyOutline } from '@mdi/js';
+import { mdiDotsHorizontal, mdiForumOutline, mdiReplyOutline } from '@mdi/js';
 import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsWide } from '../../hooks/useIsWide';
 import IconButton from '../common/IconButton';
 
-function Tools({ onReply, onMenu }) {
+function Tools({ onReply, onThread, onMenu }) {
   const isWide = useIsWide();
   return (
     <View style={styles.tools}>
@@ -18,12 +18,20 @@ function Tools({ onReply, onMenu }) {
       {isWide && Boolean(onReply) && (
         <IconButton icon={mdiReplyOutline} size={20} label={t('Reply to this')} onPress={onReply} />
       )}
+      {isWide && Boolean(onThread) && (
+        <IconButton
+          icon={mdiForumOutline}
+          size={20}
+          label={t('Open its thread')}
+          onPress={onThread}
+        />
+      )}
     </View>
   );
 }
 
 /** The row that holds a bubble. Buttons show beside it under the mouse or the keyboard's focus. */
-export default function BubbleGestures({ onReply, onMenu, style, children }) {
+export default function BubbleGestures({ style, children, ...tools }) {
   const [isActive, setIsActive] = useState(false);
   return (
     <View
@@ -36,7 +44,7 @@ export default function BubbleGestures({ onReply, onMenu, style, children }) {
       style={style}
     >
       {children}
-      {isActive && Boolean(onMenu) && <Tools onReply={onReply} onMenu={onMenu} />}
+      {isActive && Boolean(tools.onMenu) && <Tools {...tools} />}
     </View>
   );
 }

@@ -1,153 +1,144 @@
-import { mdiAccountOffOutline, mdiDotsVertical, mdiInformationOutline, mdiMagnify } from '@mdi/js';
+import {
+  mdiDotsVertical,
+  mdiImageMultipleOutline,
+  mdiInformationOutline,
+  mdiMagnify,
+} from '@mdi/js';
+import { isWithColleague } from '@muster/domain/chat/conversation';
 import { t } from '@muster/domain/words';
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDispatch } from 'react-redux';
-import { useAvailability } from '../../hooks/attendance/useAvailability';
-import { composerKeys } from '../../hooks/chat/useComposer';
+import { useChatFinder } from '../../hooks/chat/useChatFinder';
 import { useChatName } from '../../hooks/chat/useConversation';
-import { useMessage } from '../../hooks/chat/useMessage';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useRouter } from '../../hooks/useRouter';
-import { saveDraft } from '../../redux/drafts';
 import { radius } from '../../theme';
-import { tellFailure } from '../../utils/feedback';
-import { withAvailability } from '../attendance/availabilityLook';
-import Banner from '../common/Banner';
-import { KeyboardAvoidingView } from '../common/keyboard';
 import Screen from '../common/Screen';
 import SidePanel from '../common/SidePanel';
 import Touchable from '../common/Touchable';
 import ChatAvatar from './ChatAvatar';
-import { ChatActionsContext } from './chatContexts';
-import ChatHistory from './ChatHistory';
-import Composer from './Composer';
+import { HitBar, NewRepliesBar, PinBar } from './ChatBars';
+import ChatPanel from './ChatPanel';
 import ConversationMenu from './ConversationMenu';
-import MessageSearch from './MessageSearch';
-import ReadersPanel from './ReadersPanel';
+import PartnerStatus from './PartnerStatus';
+import Room from './Room';
+import Thread from './Thread';
 
-/** What a bubble can ask of its chat. It never changes, so it redraws no bubble. */
-function useActions(conversationId, history, setShown) {
-  const dispatch = useDispatch();
+/** What the chat's room leaves to this screen. A thread opens beside it, or on a phone over it. */
+function useFrame({ conversationId, chat, setPanel, setThread }) {
+  const router = useRouter();
+  const isWide = useIsWide();
+
   return useMemo(() => {
-    const compose = (name, value) =>
-      dispatch(saveDraft(composerKeys(conversationId)[name], value)).catch(tellFailure);
+    function openThread(threadId, messageId) {
+      setPanel(null);
+      if (isWide) setThread({ threadId, messageId });
+      else router.open('Chat', { conversationId, threadId, messageId });
+    }
     return {
-      showReaders: (message) => setShown({ name: 'readers', message }),
-      showMenu: ({ id }) => setShown({ name: 'messageMenu', id }),
-      showPhoto: (url) => setShown({ name: 'photo', url }),
-      showMessage: (message) => history.current.showMessage(message),
-      edit: (message) => compose('edit', { message, text: message.body }),
-      reply: ({ id }) => Promise.all([compose('edit', null), compose('replyToId', id)]),
+      openThread,
+      showReaders: (message) => setPanel({ name: 'readers', message }),
+      showScheduled: () => setPanel({ name: 'scheduled' }),
+      showMessage(message) {
+        if (!message.inChat) return openThread(message.threadId, message.id);
+        if (!isWide) setPanel(null);
+        chat.current.showMessage(message);
+      },
     };
-  }, [conversationId, dispatch, history, setShown]);
+  }, [conversationId, chat, setPanel, setThread, router, isWide]);
 }
 
-export default function ChatRoom({ conversation, sought }) {
+/** A chat with its header, bars and panels. `thread` is the `{ threadId, messageId }` that stands beside it. */
+export default function ChatRoom({ conversation, room, sought, thread, setThread }) {
+  const { id: conversationId, type } = conversation;
   const router = useRouter();
   const isWide = useIsWide();
   const { title, subtitle, partner } = useChatName(conversation);
-  const availability = useAvailability()(partner);
-  const history = useRef(null);
+  const chat = useRef(null);
+  const [panel, setPanel] = useState(null);
+  const [hasMenu, setHasMenu] = useState(false);
+  const frame = useFrame({ conversationId, chat, setPanel, setThread });
+  const { showMessage, openThread } = frame;
+  const finder = useChatFinder(conversationId, showMessage);
+  const showing = (name) => () => setPanel({ name });
 
-  // The one menu, panel or viewer that is open.
-  const [shown, setShown] = useState({});
-  const onClose = () => setShown({});
-  const actions = useActions(conversation.id, history, setShown);
-  const message = useMessage(conversation.id, shown.message?.id).row ?? shown.message;
+  function showInfo() {
+    if (type === 'direct') router.open('Profile', { memberId: partner?.id });
+    else if (isWide) setPanel({ name: 'info' });
+    else router.open('GroupInfo', { conversationId });
+  }
 
-  const isDirect = conversation.type === 'direct';
-  const info = {
-    icon: mdiInformationOutline,
-    label: isDirect ? t('View profile') : t('Group info'),
-    onPress: () =>
-      isDirect
-        ? router.open('Profile', { memberId: partner?.id })
-        : router.open('GroupInfo', { conversationId: conversation.id }),
-  };
-
-  function showHit(hit) {
-    if (!isWide) onClose();
-    history.current.showMessage(hit);
+  function closePanel() {
+    if (panel.name === 'search' && (isWide || finder.place < 0)) finder.end();
+    setPanel(null);
   }
 
   function renderAside() {
-    if (shown.name === 'search')
-      return (
-        <SidePanel title={t('Search this chat')} onClose={onClose}>
-          <MessageSearch conversationId={conversation.id} onPick={showHit} />
-        </SidePanel>
-      );
-    if (!message || message.recalled) return null;
+    const shared = { conversation, showMessage };
+    if (panel) return <ChatPanel panel={panel} finder={finder} onClose={closePanel} {...shared} />;
+    if (!thread.threadId) return null;
     return (
-      <ReadersPanel
-        key={message.id}
-        message={message}
-        conversation={conversation}
-        onClose={onClose}
-      />
+      <SidePanel roomy title={t('Thread')} onClose={() => setThread({})}>
+        <Thread key={`${thread.threadId}/${thread.messageId}`} {...thread} {...shared} />
+      </SidePanel>
     );
   }
 
-  const aside = renderAside();
-  const isCovered = aside ? !isWide : ['photo', 'chatMenu'].includes(shown.name);
-
+  const infoLabel = type === 'direct' ? t('View profile') : t('Group info');
   return (
     <Screen
       title={title}
-      subtitle={withAvailability(subtitle, availability)}
+      subtitle={
+        isWithColleague(conversation) ? (
+          <PartnerStatus conversation={conversation} partner={partner} title={subtitle} />
+        ) : (
+          subtitle
+        )
+      }
       leading={
-        <Touchable label={info.label} hitSlop={4} onPress={info.onPress} style={styles.avatar}>
+        <Touchable label={infoLabel} hitSlop={4} onPress={showInfo} style={styles.avatar}>
           <ChatAvatar conversation={conversation} partner={partner} size={40} />
         </Touchable>
       }
-      onTitlePress={info.onPress}
+      onTitlePress={showInfo}
       actions={[
-        {
-          icon: mdiMagnify,
-          label: t('Search this chat'),
-          onPress: () => setShown({ name: 'search' }),
-        },
-        {
-          icon: mdiDotsVertical,
-          label: t('Chat options'),
-          onPress: () => setShown({ name: 'chatMenu' }),
-        },
+        { icon: mdiMagnify, label: t('Search this chat'), onPress: showing('search') },
+        { icon: mdiDotsVertical, label: t('Chat options'), onPress: () => setHasMenu(true) },
       ]}
-      aside={aside}
+      aside={renderAside()}
     >
-      <ChatActionsContext value={actions}>
-        <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
-          <ChatHistory
-            ref={history}
-            conversation={conversation}
-            sought={sought}
-            shown={shown}
-            isCovered={isCovered}
-            onClose={onClose}
-          />
-          {isDirect && !partner?.active ? (
-            <Banner
-              fullWidth
-              tone="slate"
-              icon={mdiAccountOffOutline}
-              message={t('This person is no longer in the company.')}
-            />
-          ) : (
-            <Composer conversation={conversation} onSent={() => history.current?.showLatest()} />
-          )}
-        </KeyboardAvoidingView>
-      </ChatActionsContext>
-      {shown.name === 'chatMenu' && (
+      {panel?.name !== 'search' && <HitBar finder={finder} onShowAll={showing('search')} />}
+      <PinBar conversation={conversation} showMessage={showMessage} onShowAll={showing('pins')} />
+      <NewRepliesBar
+        conversationId={conversationId}
+        openId={thread.threadId}
+        openThread={openThread}
+      />
+      <Room
+        ref={chat}
+        conversation={conversation}
+        room={room}
+        frame={frame}
+        sought={sought}
+        isCovered={hasMenu || (panel !== null && !isWide)}
+      />
+      {hasMenu && (
         <ConversationMenu
           conversation={conversation}
-          firstAction={info}
-          onMarkedUnread={router.back}
-          onClose={onClose}
+          firstActions={[
+            { icon: mdiInformationOutline, label: infoLabel, onPress: showInfo },
+            {
+              icon: mdiImageMultipleOutline,
+              label: t('Photos, files and links'),
+              onPress: showing('shelf'),
+            },
+          ]}
+          onPutAway={router.back}
+          onClose={() => setHasMenu(false)}
         />
       )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, avatar: { borderRadius: radius.field } });
+const styles = StyleSheet.create({ avatar: { borderRadius: radius.field } });

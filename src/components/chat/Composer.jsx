@@ -14,12 +14,12 @@ import Banner from '../common/Banner';
 import IconButton from '../common/IconButton';
 import ClipRecorder from '../media/ClipRecorder';
 import AttachButtons from './AttachButtons';
+import ComposerEmojis from './ComposerEmojis';
 import ComposerInput from './ComposerInput';
 import ComposerTray from './ComposerTray';
-import EmojiRow from './EmojiRow';
 import MentionChoices from './MentionChoices';
+import { ScheduledBar, SendLaterButton } from './SendLater';
 
-const EMOJIS = '👍 👌 👏 🙏 💪 👋 👀 ❤️ 😀 😂 😊 😉 😅 🤔 😮 😢 ✅ ❌ ⚠️ 🎉 🔥 ☕ 📦 🚚'.split(' ');
 const SEND_CLIP = { icon: mdiSend, label: t('Send the recording') };
 
 const tooLong = (length) =>
@@ -32,15 +32,15 @@ function DraftInput({ composer: { selectText, setText }, ...props }) {
   return <ComposerInput value={useSelector(selectText)} onChangeText={setText} {...props} />;
 }
 
-export default function Composer({ conversation, onSent }) {
+export default function Composer({ conversation, room, onSent, onEditLast }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const composer = useComposer(conversation);
+  const composer = useComposer(conversation, room);
   const { isEditing, subjectId, attachments } = composer;
   const input = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
   const [showsEmojis, setShowsEmojis] = useState(false);
-  const isDragging = useIncomingFiles((sources) => composer.attach(preparePhotoOrFile, sources));
+  const incoming = useIncomingFiles((sources) => composer.attach(preparePhotoOrFile, sources));
   const caret = useCaret(composer, input);
   const { choices, completeMention } = caret;
 
@@ -55,6 +55,7 @@ export default function Composer({ conversation, onSent }) {
     composer.submit().then(() => isEditing || onSent(), tellFailure);
   }
 
+  const label = room.threadId ? t('noun|Reply') : t('Message');
   const sendButton = !composer.isBlank && (
     <IconButton
       variant="filled"
@@ -68,15 +69,16 @@ export default function Composer({ conversation, onSent }) {
 
   return (
     <View>
-      {isDragging && (
+      <ScheduledBar conversationId={conversation.id} threadId={room.threadId} />
+      {incoming.isDragging && (
         <Banner fullWidth tone="brand" icon={mdiPaperclip} message={t('Drop to attach')} />
       )}
       {composer.excessiveLength !== null && (
         <Banner fullWidth message={tooLong(composer.excessiveLength)} />
       )}
       {choices.length > 0 && <MentionChoices choices={choices} onPick={completeMention} />}
-      <ComposerTray conversationId={conversation.id} composer={composer} />
-      {showsEmojis && <EmojiRow repeatable emojis={EMOJIS} onPick={caret.insert} />}
+      <ComposerTray room={room} composer={composer} />
+      {showsEmojis && <ComposerEmojis onPick={caret.insert} />}
       <View style={styles.bar}>
         <ClipRecorder
           done={SEND_CLIP}
@@ -94,17 +96,26 @@ export default function Composer({ conversation, onSent }) {
             />
             <DraftInput
               ref={input}
-              aria-label={t('Message')}
-              placeholder={t('Message')}
+              aria-label={label}
+              placeholder={label}
               placeholderTextColor={colors.muted}
               composer={composer}
               onSelectionChange={({ nativeEvent }) => caret.move(nativeEvent.selection.end)}
-              onFocus={() => setIsFocused(true)}
+              onFocus={() => {
+                setIsFocused(true);
+                incoming.claim();
+              }}
               onBlur={() => setIsFocused(false)}
               onSend={() => (choices[0] ? completeMention(choices[0]) : submit())}
+              onEditLast={composer.isBlank && onEditLast}
               style={styles.input}
             />
-            {!isEditing && <AttachButtons composer={composer} />}
+            {!isEditing && (
+              <AttachButtons conversation={conversation} composer={composer} onSent={onSent} />
+            )}
+            {!isEditing && !composer.isBlank && (
+              <SendLaterButton conversation={conversation} composer={composer} />
+            )}
           </View>
         </ClipRecorder>
       </View>

@@ -1,11 +1,14 @@
-import { mdiClose } from '@mdi/js';
+import { mdiCheckboxBlankOutline, mdiCheckboxMarked, mdiClose } from '@mdi/js';
 import { describeMedia } from '@muster/domain/media/reference';
 import { t } from '@muster/domain/words';
 import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 import { useEscape } from '../../hooks/useEscape';
 import { space } from '../../theme';
+import Icon from '../common/Icon';
 import IconButton from '../common/IconButton';
 import Stack from '../common/Stack';
+import Text from '../common/Text';
+import Touchable from '../common/Touchable';
 import { urlsOfKind } from '../media/Attachments';
 import FileCard from '../media/FileCard';
 import PhotoGrid from '../media/PhotoGrid';
@@ -59,8 +62,29 @@ function Attachments({ composer: { attachments, isAttaching, detach } }) {
   );
 }
 
-/** Above the text: the message that is being answered or edited, and what will be sent along. */
-export default function ComposerTray({ conversationId, composer }) {
+function AlsoInChat({ composer: { alsoInChat, setAlsoInChat } }) {
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={alsoInChat}
+      hitSlop={6}
+      onPress={() => setAlsoInChat(!alsoInChat)}
+      style={styles.choice}
+    >
+      <Icon
+        path={alsoInChat ? mdiCheckboxMarked : mdiCheckboxBlankOutline}
+        size={20}
+        color={alsoInChat ? 'brand' : 'muted'}
+      />
+      <Text variant="small" color="slate">
+        {t('Also send to the chat')}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Above the text: the message that is being answered or edited, what will be sent along, and where to. */
+export default function ComposerTray({ room: { conversationId, threadId }, composer }) {
   return (
     <>
       {composer.subjectId !== null && (
@@ -69,8 +93,22 @@ export default function ComposerTray({ conversationId, composer }) {
       {(composer.attachments.length > 0 || composer.isAttaching) && (
         <Attachments composer={composer} />
       )}
+      {Boolean(threadId) && !composer.isEditing && <AlsoInChat composer={composer} />}
     </>
   );
 }
 
-const styles = StyleSheet.create({ gutter: { paddingHorizontal: 10, paddingTop: space.sm } });
+const styles = StyleSheet.create({
+  gutter: { paddingHorizontal: 10, paddingTop: space.sm },
+  choice: {
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    marginTop: 2,
+    marginBottom: -6,
+    marginLeft: space.lg,
+    padding: 6,
+    borderRadius: space.sm,
+  },
+});

@@ -1,10 +1,20 @@
 import { mdiChatOutline } from '@mdi/js';
-import { memo, use, useCallback, useDeferredValue, useState } from 'react';
-import { shallowEqual, useSelector } from 'react-redux';
+import {
+  memo,
+  use,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useState,
+} from 'react';
+import { shallowEqual, useSelector, useStore } from 'react-redux';
 import { useLive } from '../../hooks/useLive';
 import { OpenRouteContext, useRouter } from '../../hooks/useRouter';
 import { selectFilteredInbox } from '../../redux/chat/filters';
 import { conversationsQuery } from '../../redux/chat/queries';
+import { selectIsUnread } from '../../redux/chat/unread';
+import { watchChatKeys } from '../../services/device/page';
 import BlankSlate from '../common/BlankSlate';
 import LiveList from '../common/LiveList';
 import ConversationRow, { CONVERSATION_ROW_HEIGHT } from './ConversationRow';
@@ -22,6 +32,19 @@ const Rows = memo(function Rows({ live, rows, openId, emptiness, ...handlers }) 
     />
   );
 });
+
+function useChatKeys(rows, openId, onOpen) {
+  const store = useStore();
+  const step = useEffectEvent(({ by, onlyUnread }) => {
+    const inOrder = by > 0 ? rows : [...rows].reverse();
+    const start = inOrder.findIndex(({ id }) => id === openId) + 1;
+    const next = [...inOrder.slice(start), ...inOrder.slice(0, start)].find(
+      ({ id }) => id !== openId && (!onlyUnread || selectIsUnread(store.getState(), id)),
+    );
+    if (next) onOpen(next.id);
+  });
+  useEffect(() => watchChatKeys((move) => step(move)), []);
+}
 
 /** The chats that pass `filter`. `emptiness` holds the words and action for when none does. */
 export default function ConversationList({ filter, ...props }) {
@@ -43,6 +66,8 @@ export default function ConversationList({ filter, ...props }) {
     },
     [router, filter],
   );
+
+  useChatKeys(rows, openId, onOpen);
 
   return <Rows live={live} rows={rows} openId={openId} onOpen={onOpen} {...props} />;
 }

@@ -1,4 +1,6 @@
 import {
+  mdiArchiveArrowDownOutline,
+  mdiArchiveArrowUpOutline,
   mdiBellOffOutline,
   mdiBellOutline,
   mdiCheckAll,
@@ -9,26 +11,25 @@ import {
 import { t } from '@muster/domain/words';
 import { useDispatch, useSelector } from 'react-redux';
 import { useChatName } from '../../hooks/chat/useConversation';
-import { useSend } from '../../hooks/useSend';
+import { selectIsArchived } from '../../redux/chat/filters';
 import { selectChatStates } from '../../redux/chat/inbox';
-import { markAsRead, setMarkedUnread } from '../../redux/chat/marker';
+import { changeState, markAsRead, setArchived, setMarkedUnread } from '../../redux/chat/marker';
 import { selectIsUnread } from '../../redux/chat/unread';
-import { chatStateChange } from '../../services/chat/conversations';
 import { tellFailure } from '../../utils/feedback';
 import ActionSheet from '../common/ActionSheet';
 
-export default function ConversationMenu({ conversation, firstAction, onMarkedUnread, onClose }) {
+/** `onPutAway` follows a choice that makes no sense while the chat stays open. */
+export default function ConversationMenu({ conversation, firstActions = [], onPutAway, onClose }) {
   const dispatch = useDispatch();
-  const send = useSend();
   const { title } = useChatName(conversation);
   const { pinned, muted } = useSelector(selectChatStates).get(conversation.id) ?? {};
   const isUnread = useSelector((state) => selectIsUnread(state, conversation.id));
-
-  const changeState = (change) =>
-    send(chatStateChange, { conversationId: conversation.id, change }).catch(tellFailure);
+  const isArchived = useSelector((state) => selectIsArchived(state, conversation));
+  const change = (fields) =>
+    dispatch(changeState({ conversationId: conversation.id }, fields)).catch(tellFailure);
 
   const actions = [
-    firstAction,
+    ...firstActions,
     isUnread && {
       icon: mdiCheckAll,
       label: t('Mark as read'),
@@ -39,17 +40,26 @@ export default function ConversationMenu({ conversation, firstAction, onMarkedUn
         icon: mdiMessageBadgeOutline,
         label: t('Mark as unread'),
         onPress: () =>
-          dispatch(setMarkedUnread(conversation.id, true)).then(onMarkedUnread, tellFailure),
+          dispatch(setMarkedUnread(conversation.id, true)).then(onPutAway, tellFailure),
       },
     {
       icon: pinned ? mdiPinOffOutline : mdiPinOutline,
       label: pinned ? t('Unpin') : t('Pin to top'),
-      onPress: () => changeState({ pinned: !pinned }),
+      onPress: () => change({ pinned: !pinned }),
     },
     {
       icon: muted ? mdiBellOutline : mdiBellOffOutline,
       label: muted ? t('Unmute') : t('Mute'),
-      onPress: () => changeState({ muted: !muted }),
+      onPress: () => change({ muted: !muted }),
+    },
+    conversation.lastMessageAt && {
+      icon: isArchived ? mdiArchiveArrowUpOutline : mdiArchiveArrowDownOutline,
+      label: isArchived ? t('Unarchive') : t('verb|Archive'),
+      onPress: () =>
+        dispatch(setArchived(conversation, !isArchived)).then(
+          isArchived ? null : onPutAway,
+          tellFailure,
+        ),
     },
   ];
   return <ActionSheet title={title} actions={actions} onClose={onClose} />;

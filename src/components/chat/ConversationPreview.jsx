@@ -1,4 +1,4 @@
-import { mdiFileDocumentOutline, mdiImageOutline, mdiMicrophone } from '@mdi/js';
+import { mdiFileDocumentOutline, mdiImageOutline, mdiMicrophone, mdiPoll } from '@mdi/js';
 import { firstNameOf } from '@muster/domain/directory/names';
 import { excerpt } from '@muster/domain/text';
 import { say, t } from '@muster/domain/words';
@@ -10,7 +10,12 @@ import { selectDraft } from '../../redux/drafts';
 import Icon from '../common/Icon';
 import Text from '../common/Text';
 
-const ICONS = { image: mdiImageOutline, voice: mdiMicrophone, file: mdiFileDocumentOutline };
+const ICONS = {
+  image: mdiImageOutline,
+  voice: mdiMicrophone,
+  file: mdiFileDocumentOutline,
+  poll: mdiPoll,
+};
 
 const MENTIONED = { word: t('@you'), color: 'red' };
 
@@ -22,7 +27,7 @@ const FLAGS = {
 
 /** A conversation's second line: its draft, what is still unsent, or its last message. */
 export default function ConversationPreview({ conversation, isUnread, isOpen }) {
-  const { id, type, unsent, lastMessage } = conversation;
+  const { id, type, unsent, lastMessage, lastMessageAt, unreadReplyAt } = conversation;
   const draft = useSelector((state) => (isOpen ? null : selectDraft(state, `chat/${id}`)?.trim()));
   const preview = unsent?.preview ?? lastMessage;
   const sender = useMember(preview?.senderId);
@@ -30,10 +35,12 @@ export default function ConversationPreview({ conversation, isUnread, isOpen }) 
   const isMentioned = useSelector((state) => selectIsMentioned(state, id));
   const ownFlag = FLAGS[draft ? 'draft' : unsent?.status];
   const flag = ownFlag ?? (isMentioned && MENTIONED);
-  const icon = !flag && ICONS[preview?.kind];
+  const isReplyLatest = !ownFlag && unreadReplyAt > lastMessageAt;
+  const icon = !flag && !isReplyLatest && ICONS[preview?.kind];
 
   function describe() {
     if (draft) return excerpt(draft, 80);
+    if (isReplyLatest) return t('New reply in a thread');
     if (!preview) return t('No messages yet');
     const text = say(preview.text);
     if (ownFlag || preview.kind === 'system') return text;

@@ -6,7 +6,7 @@ import { useSelector } from 'react-redux';
 import { useChatName } from '../../hooks/chat/useConversation';
 import { useDates } from '../../hooks/useDates';
 import { activityTimeOf, selectChatStates } from '../../redux/chat/inbox';
-import { selectIsUnread, selectUnreadCount } from '../../redux/chat/unread';
+import { selectBadge, selectIsUnread } from '../../redux/chat/unread';
 import { makeStyles, space } from '../../theme';
 import CountBadge from '../common/CountBadge';
 import Icon from '../common/Icon';
@@ -28,7 +28,7 @@ function ConversationRow({ conversation, isOpen, onOpen, onMenu }) {
   const styles = useStyles();
   const { id } = conversation;
   const { title, partner } = useChatName(conversation);
-  const unreadCount = useSelector((state) => selectUnreadCount(state, id));
+  const unreadCount = useSelector((state) => selectBadge(state, id));
   const isPinned = useSelector((state) => selectChatStates(state).get(id)?.pinned === true);
   const isMuted = useSelector((state) => selectChatStates(state).get(id)?.muted === true);
   const isUnread = useSelector((state) => selectIsUnread(state, id));

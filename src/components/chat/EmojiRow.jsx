@@ -1,43 +1,37 @@
+import { mdiEmoticonPlusOutline } from '@mdi/js';
 import { t } from '@muster/domain/words';
-import { View } from 'react-native';
-import { makeStyles, radius, sizes, space } from '../../theme';
-import Text from '../common/Text';
-import Touchable from '../common/Touchable';
+import { StyleSheet, View } from 'react-native';
+import { useRecentEmojis } from '../../hooks/chat/useRecentEmojis';
+import { space } from '../../theme';
+import IconButton from '../common/IconButton';
+import EmojiButton from './EmojiButton';
 
-export default function EmojiRow({ emojis, chosen, repeatable, onPick, style }) {
-  const styles = useStyles();
+/** The `count` emoji that were used last, with the `chosen` one among them, and the way to all the others. */
+export default function EmojiRow({ count, chosen, repeatable, onPick, onMore, style }) {
+  const [recent, noteUse] = useRecentEmojis();
+  const first = recent.slice(0, count);
+  const emojis = !chosen || first.includes(chosen) ? first : [chosen, ...first.slice(0, -1)];
+
   return (
     <View style={[styles.row, style]}>
       {emojis.map((emoji) => (
-        <Touchable
+        <EmojiButton
           key={emoji}
+          emoji={emoji}
           repeatable={repeatable}
+          isChosen={emoji === chosen}
           label={emoji === chosen ? t('Take back {emoji}', { emoji }) : emoji}
-          onPress={() => onPick(emoji)}
-          style={[styles.emoji, emoji === chosen && styles.chosen]}
-        >
-          <Text variant="title" allowFontScaling={false}>
-            {emoji}
-          </Text>
-        </Touchable>
+          onPress={() => {
+            noteUse(emoji);
+            onPick(emoji);
+          }}
+        />
       ))}
+      <IconButton icon={mdiEmoticonPlusOutline} label={t('More emoji')} onPress={onMore} />
     </View>
   );
 }
 
-const useStyles = makeStyles(({ tones }) => ({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    paddingHorizontal: space.lg,
-    paddingVertical: space.xs,
-  },
-  emoji: {
-    width: sizes.target,
-    height: sizes.target,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-  },
-  chosen: { backgroundColor: tones.brand.tint, borderWidth: 1, borderColor: tones.brand.ink },
-}));
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', paddingHorizontal: space.sm, paddingVertical: space.xs },
+});

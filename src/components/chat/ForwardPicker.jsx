@@ -1,3 +1,4 @@
+import { mediaFieldsOf, mediaUrlsOf } from '@muster/domain/chat/conversation';
 import { t } from '@muster/domain/words';
 import { useSelector } from 'react-redux';
 import { selectScope } from '../../redux/session';
@@ -8,8 +9,10 @@ export default function ForwardPicker({ message, onDone }) {
   const scope = useSelector(selectScope);
 
   async function makeContent() {
-    const mediaUrl = message.mediaUrl && (await copyMedia(scope, message.mediaUrl));
-    return { body: message.body, mediaUrl, forwarded: true };
+    const { kind, body, poll, card } = message;
+    const copies = [];
+    for (const url of mediaUrlsOf(message)) copies.push(await copyMedia(scope, url));
+    return { kind, body, poll, card, ...mediaFieldsOf(copies), forwarded: true };
   }
   return <PostInChats success={t('Forwarded')} makeContent={makeContent} onDone={onDone} />;
 }

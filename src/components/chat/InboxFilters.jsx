@@ -1,6 +1,8 @@
 import { mdiMagnify } from '@mdi/js';
 import { t } from '@muster/domain/words';
 import { ScrollView, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { selectHasArchived } from '../../redux/chat/filters';
 import { SEARCH_KEY } from '../../services/device/page';
 import { makeStyles, radius, sizes, space } from '../../theme';
 import Chips from '../common/Chips';
@@ -13,11 +15,13 @@ export const FILTERS = [
   { value: 'unread', label: t('Unread'), whenEmpty: t('You have read everything') },
   { value: 'mentions', label: t('Mentions'), whenEmpty: t('No unread message mentions you') },
   { value: 'teams', label: t('Teams'), whenEmpty: t('You are in no team yet') },
+  { value: 'archived', label: t('Archived'), whenEmpty: t('Nothing is archived') },
 ];
 
 /** Above the Messages list: its filters and, with `onSearch`, the way into search. */
 export default function InboxFilters({ filter, onChange, onSearch }) {
   const styles = useStyles();
+  const showsArchive = useSelector(selectHasArchived) || filter === 'archived';
   return (
     <View style={styles.frame}>
       {Boolean(onSearch) && (
@@ -34,7 +38,7 @@ export default function InboxFilters({ filter, onChange, onSearch }) {
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
         <Chips
           label={t('Show')}
-          options={FILTERS}
+          options={FILTERS.filter(({ value }) => value !== 'archived' || showsArchive)}
           value={filter}
           onChange={onChange}
           style={styles.chips}

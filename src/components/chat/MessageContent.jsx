@@ -1,6 +1,6 @@
-import { mdiCancel, mdiShareOutline } from '@mdi/js';
-import { describeMedia } from '@muster/domain/media/reference';
-import { t } from '@muster/domain/words';
+import { mdiCancel, mdiForumOutline, mdiShareOutline } from '@mdi/js';
+import { previewOf } from '@muster/domain/chat/preview';
+import { say, t } from '@muster/domain/words';
 import { useEffect } from 'react';
 import { forgetMedia } from '../../services/media/local';
 import { logWarning } from '../../utils/log';
@@ -8,37 +8,17 @@ import Icon from '../common/Icon';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 import FileCard from '../media/FileCard';
-import Thumbnail from '../media/Thumbnail';
 import VoicePlayer from '../media/VoicePlayer';
+import Album from './Album';
 import { useChatActions } from './chatContexts';
 import MessageText from './MessageText';
+import Poll from './Poll';
 import Quote from './Quote';
+import SharedRecord from './SharedRecord';
 
-const PHOTO_WIDTH = 240;
+const ATTACHMENTS = { image: Album, voice: VoicePlayer, file: FileCard, card: SharedRecord };
 
-function Photo({ url, onLongPress }) {
-  const { showPhoto } = useChatActions();
-  const { width, height } = describeMedia(url);
-  const shape = Math.min(Math.max(height / width, 0.4), 4 / 3);
-  return (
-    <Thumbnail
-      url={url}
-      label={t('Photo')}
-      onPress={() => showPhoto(url)}
-      onLongPress={onLongPress}
-      style={{
-        width: PHOTO_WIDTH,
-        maxWidth: '100%',
-        height: PHOTO_WIDTH * shape,
-        marginVertical: 2,
-      }}
-    />
-  );
-}
-
-const MEDIA = { image: Photo, voice: VoicePlayer, file: FileCard };
-
-const Remark = ({ icon, variant, words }) => (
+const Remark = ({ icon, variant = 'tiny', words }) => (
   <Stack row gap="xs">
     <Icon path={icon} size={16} />
     <Text variant={variant} color="muted">
@@ -47,28 +27,47 @@ const Remark = ({ icon, variant, words }) => (
   </Stack>
 );
 
-function Recalled({ message: { id, kind, outbox } }) {
+function Recalled({ message }) {
+  const { id, kind, outbox } = message;
   const hadMedia = kind !== 'text' && !outbox;
   useEffect(() => {
     if (hadMedia) forgetMedia(id).catch(logWarning);
   }, [id, hadMedia]);
 
-  return <Remark icon={mdiCancel} variant="small" words={t('Message recalled')} />;
+  return <Remark icon={mdiCancel} variant="small" words={say(previewOf(message).text)} />;
 }
 
-export default function MessageContent({ message, onLongPress }) {
+/** For a reply that is in both its thread and the chat: what the other of the two is. */
+function OtherRoom({ message: { conversationId, threadId } }) {
+  const { room, openThread } = useChatActions();
+  if (room.threadId) return <Remark icon={mdiForumOutline} words={t('Also sent to the chat')} />;
+  return (
+    <Quote
+      conversationId={conversationId}
+      messageId={threadId}
+      title={t('Replied in a thread')}
+      onPress={() => openThread(threadId)}
+    />
+  );
+}
+
+export default function MessageContent({ message, isDense, onLongPress }) {
   const { conversationId, replyToId, mediaUrl } = message;
-  const Media = MEDIA[message.kind];
+  const Attachment = ATTACHMENTS[message.kind];
   if (message.recalled) return <Recalled message={message} />;
 
   return (
     <>
-      {message.forwarded && <Remark icon={mdiShareOutline} variant="tiny" words={t('Forwarded')} />}
+      {message.forwarded && <Remark icon={mdiShareOutline} words={t('Forwarded')} />}
+      {message.inChat && message.threadId !== null && <OtherRoom message={message} />}
       {replyToId !== null && (
         <Quote conversationId={conversationId} messageId={replyToId} onLongPress={onLongPress} />
       )}
-      {Boolean(Media) && <Media url={mediaUrl} onLongPress={onLongPress} />}
-      {message.body !== '' && <MessageText message={message} />}
+      {Boolean(Attachment) && (
+        <Attachment message={message} url={mediaUrl} onLongPress={onLongPress} />
+      )}
+      {message.body !== '' && <MessageText message={message} isDense={isDense} />}
+      {message.kind === 'poll' && <Poll message={message} onLongPress={onLongPress} />}
     </>
   );
 }

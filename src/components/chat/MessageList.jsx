@@ -10,6 +10,7 @@ import { useReading } from '../../hooks/chat/useReading';
 import { useUnreadPlace } from '../../hooks/chat/useUnreadPlace';
 import { useMe } from '../../hooks/directory/usePeople';
 import { useHeldFor } from '../../hooks/useHeldFor';
+import { useIsWide } from '../../hooks/useIsWide';
 import { space } from '../../theme';
 import RowBoundary from '../common/RowBoundary';
 import MessageRow from './MessageRow';
@@ -23,17 +24,23 @@ const isSameRun = (earlier, later) =>
   earlier?.senderId === later?.senderId &&
   earlier.kind !== 'system' &&
   later.kind !== 'system' &&
+  !earlier.thread &&
+  later.threadId !== earlier.id &&
   later.sentAt - earlier.sentAt < RUN_GAP;
 
 const keyOf = (row) => row.message.id;
 const renderMessage = (row) => <MessageRow {...row} />;
 const renderRow = ({ item }) => <RowBoundary row={item} render={renderMessage} />;
 
-/** `chat` comes from `useOpenChat`. Nothing is read while the list `isCovered`. The ref has `showLatest()`. */
-export default function MessageList({ ref, conversation, chat, isCovered }) {
-  const { messages, firstUnreadId, place, hasLater, loadEarlier, loadLater } = chat;
+/**
+ * Draws `messages`: those of `chat`, which comes from `useOpenChat`, and above them a thread's first one.
+ * Nothing is read while the list `isCovered`. The ref has `showLatest()`.
+ */
+export default function MessageList({ ref, conversation, chat, messages, isCovered }) {
+  const { room, firstUnreadId, place, hasLater, loadEarlier, loadLater } = chat;
   const list = useRef(null);
   const me = useMe();
+  const isDense = useIsWide();
   const isGroup = conversation.type !== 'direct';
   const [idsOnScreen, viewability] = useIdsOnScreen();
   const hasFaded = useHeldFor(place.isSought, HIGHLIGHT_FOR);
@@ -44,6 +51,8 @@ export default function MessageList({ ref, conversation, chat, isCovered }) {
       messages.map((message, index) => ({
         message,
         isOwn: message.senderId === me.id,
+        isDense,
+        isRoot: message.id === room.threadId,
         showsSender: isGroup && message.senderId !== me.id,
         startsDay: index === 0 || !isSameDay(message.sentAt, messages[index - 1].sentAt),
         startsRun: !isSameRun(messages[index - 1], message),
@@ -51,7 +60,7 @@ export default function MessageList({ ref, conversation, chat, isCovered }) {
         isFirstUnread: message.id === firstUnreadId,
         isHighlighted: message.id === highlightedId,
       })),
-    [messages, me.id, isGroup, firstUnreadId, highlightedId],
+    [messages, me.id, isDense, room.threadId, isGroup, firstUnreadId, highlightedId],
   );
 
   const messagesOnScreen = isCovered ? [] : messages.filter(({ id }) => idsOnScreen.has(id));
@@ -79,7 +88,12 @@ export default function MessageList({ ref, conversation, chat, isCovered }) {
   const [startIndex] = useState(() => messages.findIndex(({ id }) => id === place.messageId));
 
   return (
-    <View role="log" aria-label={t('Chat history')} aria-live="off" style={styles.fill}>
+    <View
+      role="log"
+      aria-label={room.threadId ? t('Replies') : t('Chat history')}
+      aria-live="off"
+      style={styles.fill}
+    >
       <LegendList
         ref={list}
         data={rows}
@@ -88,7 +102,7 @@ export default function MessageList({ ref, conversation, chat, isCovered }) {
         itemsAreEqual={shallowEqual}
         recycleItems={false}
         estimatedItemSize={76}
-        alignItemsAtEnd
+        alignItemsAtEnd={!room.threadId}
         maintainVisibleContentPosition
         maintainScrollAtEnd={!isPaging && !isPaused}
         {...(startIndex >= 0 ? { initialScrollIndex: startIndex } : { initialScrollAtEnd: true })}
@@ -98,10 +112,8 @@ export default function MessageList({ ref, conversation, chat, isCovered }) {
         style={styles.fill}
         contentContainerStyle={styles.content}
       />
-      {hasUnreadAbove && <UnreadAbove conversation={conversation} onShow={chat.showFirstUnread} />}
-      {idsOnScreen.size > 0 && !isAtEnd && (
-        <ToLatestButton conversation={conversation} onPress={showLatest} />
-      )}
+      {hasUnreadAbove && <UnreadAbove room={room} onShow={chat.showFirstUnread} />}
+      {idsOnScreen.size > 0 && !isAtEnd && <ToLatestButton room={room} onPress={showLatest} />}
     </View>
   );
 }

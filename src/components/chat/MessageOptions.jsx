@@ -1,99 +1,70 @@
-import {
-  mdiClose,
-  mdiContentCopy,
-  mdiEmoticonOutline,
-  mdiPencilOutline,
-  mdiReplyOutline,
-  mdiShareOutline,
-  mdiUndoVariant,
-} from '@mdi/js';
-import { REACTIONS } from '@muster/domain/chat/reactions';
-import { t } from '@muster/domain/words';
-import { ScrollView, StyleSheet } from 'react-native';
-import { useDispatch } from 'react-redux';
-import { useMessageOffers } from '../../hooks/chat/useMessageOffers';
-import { useReactions } from '../../hooks/chat/useReactions';
-import { useMe } from '../../hooks/directory/usePeople';
-import { useAction } from '../../hooks/useAction';
-import { discard } from '../../redux/outbox';
-import { copyText } from '../../services/device/clipboard';
+import { ScrollView, View } from 'react-native';
+import { useReactions } from '../../hooks/chat/useAnswers';
 import { isStored } from '../../services/outbox/pendingRows';
+import { makeStyles, radius, space } from '../../theme';
 import Icon from '../common/Icon';
 import ListRow from '../common/ListRow';
-import { useChatActions } from './chatContexts';
+import Text from '../common/Text';
+import Touchable from '../common/Touchable';
 import EmojiRow from './EmojiRow';
-
-const option = (icon, title, onPress, color = 'slate') => (
-  <ListRow
-    key={title}
-    leading={<Icon path={icon} color={color} />}
-    title={title}
-    trailing={null}
-    onPress={onPress}
-  />
-);
+import { useMessageOptions } from './useMessageOptions';
 
 export default function MessageOptions({ message, onStep, onDone }) {
-  const dispatch = useDispatch();
-  const me = useMe();
-  const { reply, edit } = useChatActions();
+  const styles = useStyles();
   const reactions = useReactions(message);
-  const offers = useMessageOffers(message);
+  const { usual, others } = useMessageOptions(message);
 
-  const { body, outbox } = message;
-  const isSettled = isStored(message);
-  const mayChange = isSettled && message.senderId === me.id;
-  const isUploading =
-    outbox?.id === message.id &&
-    outbox.status === 'sending' &&
-    message.kind !== 'text' &&
-    outbox.progress !== 1;
-
-  const [copy] = useAction(() => copyText(body), { success: t('Copied') });
-
-  const closing = (work) => (choice) => {
+  function choose({ step, run }) {
+    if (step) return onStep(step);
     onDone();
-    work(choice);
-  };
+    run();
+  }
 
   return (
     <ScrollView>
-      {isSettled && (
+      {isStored(message) && (
         <EmojiRow
-          emojis={REACTIONS}
+          count={6}
           chosen={reactions.own}
-          onPick={closing(reactions.toggle)}
+          onPick={(emoji) => choose({ run: () => reactions.toggle(emoji) })}
+          onMore={() => onStep('emoji')}
           style={styles.reactions}
         />
       )}
-      {isSettled &&
-        option(
-          mdiReplyOutline,
-          t('Reply'),
-          closing(() => reply(message)),
-        )}
-      {body !== '' && option(mdiContentCopy, t('Copy'), closing(copy))}
-      {option(mdiShareOutline, t('Forward'), () => onStep('forward'))}
-      {reactions.groups.length > 0 &&
-        option(mdiEmoticonOutline, t('Who reacted'), () => onStep('reactors'))}
-      {mayChange &&
-        message.kind !== 'voice' &&
-        option(
-          mdiPencilOutline,
-          t('Edit'),
-          closing(() => edit(message)),
-        )}
-      {offers.map(({ icon, title, tone, open }) => option(icon, title, closing(open), tone))}
-      {mayChange && option(mdiUndoVariant, t('Recall'), () => onStep('recall'), 'red')}
-      {isUploading &&
-        option(
-          mdiClose,
-          t('Cancel sending'),
-          closing(() => dispatch(discard(outbox.id))),
-          'red',
-        )}
+      <View style={styles.tiles}>
+        {usual.map((option) => (
+          <Touchable key={option.title} onPress={() => choose(option)} style={styles.tile}>
+            <Icon path={option.icon} color="brand" />
+            <Text variant="tiny" weight="semibold" centered>
+              {option.title}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+      {others.map((option) => (
+        <ListRow
+          key={option.title}
+          leading={<Icon path={option.icon} color={option.tone ?? 'slate'} />}
+          title={option.title}
+          trailing={null}
+          onPress={() => choose(option)}
+        />
+      ))}
     </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ reactions: { justifyContent: 'space-between' } });
+const useStyles = makeStyles(({ colors }) => ({
+  reactions: { justifyContent: 'space-between' },
+  tiles: { flexDirection: 'row', gap: space.xs, padding: space.sm },
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: 2,
+    paddingVertical: space.sm,
+    borderRadius: radius.field,
+    borderWidth: 1,
+    borderColor: colors.line,
+  },
+}));

@@ -7,9 +7,10 @@ import Stack from '../common/Stack';
 import Text from '../common/Text';
 import Bubble from './Bubble';
 import DeliveryState from './DeliveryState';
+import ThreadSummary from './ThreadSummary';
 
-/** A message, with the day pill and the "New messages" line that may stand above it. */
-function MessageRow({ message, startsDay, isFirstUnread, isHighlighted, ...bubble }) {
+/** A message, with the day pill and the "New messages" line that may stand above it. One that `isRoot` heads its thread. */
+function MessageRow({ message, startsDay, isFirstUnread, isHighlighted, isRoot, ...bubble }) {
   const { formatDay } = useDates();
   const styles = useStyles();
   const pill = (words) => (
@@ -19,27 +20,34 @@ function MessageRow({ message, startsDay, isFirstUnread, isHighlighted, ...bubbl
       </Text>
     </View>
   );
+  const divider = (words) => (
+    <Stack row style={styles.divider}>
+      <View style={styles.rule} />
+      <Text variant="tiny" weight="semibold" color="brand">
+        {words}
+      </Text>
+      <View style={styles.rule} />
+    </Stack>
+  );
+  const count = message.thread?.count ?? 0;
 
   return (
     <View style={[styles.row, bubble.startsRun && styles.runStart]}>
       {startsDay && pill(formatDay(message.sentAt))}
-      {isFirstUnread && (
-        <Stack row style={styles.divider}>
-          <View style={styles.rule} />
-          <Text variant="tiny" weight="semibold" color="brand">
-            {t('New messages')}
-          </Text>
-          <View style={styles.rule} />
-        </Stack>
-      )}
+      {isFirstUnread && divider(t('New messages'))}
       {message.kind === 'system' ? (
         pill(say(message.words))
       ) : (
         <View role="article" style={isHighlighted && styles.highlighted}>
           <Bubble message={message} {...bubble} />
+          {count > 0 && !isRoot && <ThreadSummary message={message} isOwn={bubble.isOwn} />}
           {bubble.isOwn && <DeliveryState message={message} />}
         </View>
       )}
+      {isRoot &&
+        divider(
+          t('{count, plural, =0 {No replies yet} one {# reply} other {# replies}}', { count }),
+        )}
     </View>
   );
 }
@@ -63,6 +71,6 @@ const useStyles = makeStyles(({ colors, tones }) => ({
     borderRadius: radius.field,
     backgroundColor: colors.raised,
   },
-  divider: { paddingBottom: space.sm },
+  divider: { paddingVertical: space.sm },
   rule: { flex: 1, height: 1, backgroundColor: colors.primary, opacity: 0.4 },
 }));

@@ -1,78 +1,75 @@
-import { mdiCloudOffOutline, mdiMagnify } from '@mdi/js';
+import { mdiFilterVariant } from '@mdi/js';
 import { t } from '@muster/domain/words';
 import { useState } from 'react';
-import { useMessageSearch } from '../../hooks/chat/useMessageSearch';
-import Banner from '../common/Banner';
-import Button from '../common/Button';
-import BlankSlate from '../common/BlankSlate';
-import List from '../common/List';
-import SearchBar from '../common/SearchBar';
-import SkeletonRows from '../common/SkeletonRows';
+import { StyleSheet } from 'react-native';
+import { space } from '../../theme';
+import IconButton from '../common/IconButton';
+import SearchField from '../common/SearchField';
+import Stack from '../common/Stack';
+import HitList from './HitList';
+import MessageFilters from './MessageFilters';
 import MessageHit from './MessageHit';
 
-/** A search field over its hits, in one chat. */
-export default function MessageSearch({ conversationId, onPick }) {
-  const [text, setText] = useState('');
-  const search = useMessageSearch(text, conversationId);
-  const isBlank = text.trim() === '';
-  const more = search.hasMore && {
-    label: t('Search older messages'),
-    isBusy: search.isLoadingMore,
-    onPress: search.loadMore,
-  };
+const UNASKED = {
+  title: t('Search the whole history'),
+  message: t('Type a word, a number or a file’s name.'),
+};
 
-  function describeEmpty() {
-    if (isBlank)
-      return {
-        title: t('Search the whole history'),
-        message: t('Type a word, a number or a file’s name.'),
-      };
-    if (search.failure) {
-      const action = { label: t('Try again'), onPress: search.retry };
-      return { icon: mdiCloudOffOutline, tone: 'slate', message: search.failure, action };
-    }
-    if (more) return { title: t('Nothing recent matches'), action: more };
-    return { title: t('No messages found'), message: t('Try other words, or fewer.') };
-  }
+const NOTHING = { title: t('No messages found'), message: t('Try other words, or fewer.') };
+
+/** A search field and its filters over the hits, in one chat. `finder` comes from `useChatFinder`. */
+export default function MessageSearch({ conversation, finder }) {
+  const { text, ...filters } = finder.criteria;
+  const isFiltered = Object.values(filters).some(Boolean);
+  const [showsFilters, setShowsFilters] = useState(isFiltered);
 
   return (
     <>
-      <SearchBar
-        autoFocus
-        label={t('Search messages')}
-        placeholder={t('Search')}
-        value={text}
-        onChangeText={setText}
-      />
-      {Boolean(search.failure) && search.hits.length > 0 && (
-        <Banner
-          fullWidth
-          tone="slate"
-          icon={mdiCloudOffOutline}
-          message={t('Only messages on this device.')}
-        />
-      )}
-      <List
-        rows={search.hits}
-        renderRow={(message) => (
-          <MessageHit
-            found={message}
-            query={text}
-            inOneChat
-            onGone={search.dropHit}
-            onPress={() => onPick(message)}
+      <Stack gap="xs" style={styles.controls}>
+        <Stack row gap="sm">
+          <Stack grow>
+            <SearchField
+              autoFocus={finder.isBlank}
+              label={t('Search messages')}
+              placeholder={t('Search')}
+              value={text}
+              onChangeText={(typed) => finder.setCriteria({ ...filters, text: typed })}
+            />
+          </Stack>
+          <IconButton
+            icon={mdiFilterVariant}
+            variant={isFiltered ? 'tinted' : 'plain'}
+            label={t('Filter by sender, date or kind')}
+            aria-expanded={showsFilters}
+            onPress={() => setShowsFilters(!showsFilters)}
+          />
+        </Stack>
+        {showsFilters && (
+          <MessageFilters
+            filters={filters}
+            memberIds={conversation.memberIds}
+            onChange={(changed) => finder.setCriteria({ ...changed, text })}
           />
         )}
-        empty={
-          search.isSearching ? (
-            <SkeletonRows />
-          ) : (
-            <BlankSlate icon={mdiMagnify} {...describeEmpty()} />
-          )
-        }
-        ListFooterComponent={more ? <Button variant="text" {...more} /> : null}
-        keyboardDismissMode="on-drag"
+      </Stack>
+      <HitList
+        search={finder}
+        emptiness={finder.isBlank ? UNASKED : NOTHING}
+        renderRow={(message) => (
+          <MessageHit
+            inOneChat
+            found={message}
+            query={text}
+            isSelected={message === finder.hits[finder.place]}
+            onGone={finder.dropHit}
+            onPress={() => finder.show(message)}
+          />
+        )}
       />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+});

@@ -1,4 +1,4 @@
-import { previewOf } from '@muster/domain/chat/conversation';
+import { previewOf } from '@muster/domain/chat/preview';
 import { nameOf } from '@muster/domain/directory/names';
 import { say, t } from '@muster/domain/words';
 import { useMessage } from '../../hooks/chat/useMessage';
@@ -9,17 +9,17 @@ import Touchable from '../common/Touchable';
 import { useChatActions } from './chatContexts';
 
 /** Another message, as a link to it. It is read live and never copied, so a recall reaches it too. */
-export default function Quote({ conversationId, messageId, title, onLongPress }) {
+export default function Quote({ conversationId, messageId, title, onPress, onLongPress }) {
   const styles = useStyles();
   const { tones } = useTheme();
-  const { showMessage } = useChatActions();
-  const { row: message } = useMessage(conversationId, messageId);
+  const { room, showMessage } = useChatActions();
+  const { row: message } = useMessage(conversationId, messageId, room.threadId);
   const sender = useMember(message?.senderId);
   const tone = message ? toneFor(message.senderId) : 'slate';
 
   return (
     <Touchable
-      onPress={() => message && showMessage(message)}
+      onPress={onPress ?? (() => message && showMessage(message))}
       onLongPress={onLongPress}
       style={[styles.quote, { borderLeftColor: tones[tone].ink }]}
     >

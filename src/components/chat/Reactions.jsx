@@ -1,11 +1,13 @@
-import { useReactions } from '../../hooks/chat/useReactions';
+import { useReactions } from '../../hooks/chat/useAnswers';
 import { makeStyles, radius, space } from '../../theme';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
+import { useChatActions } from './chatContexts';
 
-/** A chip for each emoji on a message. A press joins in, or takes the user's own back. */
-export default function Reactions({ message, onLongPress }) {
+/** A chip for each emoji on a message. A press joins in, or takes the user's own back. A long one says who. */
+export default function Reactions({ message }) {
   const styles = useStyles();
+  const { showMenu } = useChatActions();
   const { groups, own, toggle } = useReactions(message);
 
   return groups.map(({ emoji, memberIds }) => (
@@ -15,7 +17,7 @@ export default function Reactions({ message, onLongPress }) {
       aria-checked={emoji === own}
       hitSlop={space.sm}
       onPress={() => toggle(emoji)}
-      onLongPress={onLongPress}
+      onLongPress={() => showMenu(message, 'reactors')}
       style={[styles.chip, emoji === own && styles.own]}
     >
       <Text variant="caption" weight="semibold" color={emoji === own ? 'brand' : 'slate'}>

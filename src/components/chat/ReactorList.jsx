@@ -1,4 +1,4 @@
-import { useReactions } from '../../hooks/chat/useReactions';
+import { useReactions } from '../../hooks/chat/useAnswers';
 import List from '../common/List';
 import PersonRow from '../common/PersonRow';
 import Text from '../common/Text';

@@ -1,8 +1,9 @@
 import { mdiCheckAll, mdiEyeOffOutline } from '@mdi/js';
 import { t } from '@muster/domain/words';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAvailability } from '../../hooks/attendance/useAvailability';
+import { useMessage } from '../../hooks/chat/useMessage';
 import { useMessageOffers } from '../../hooks/chat/useMessageOffers';
 import { useReaders } from '../../hooks/chat/useReadState';
 import { useMembersById } from '../../hooks/directory/usePeople';
@@ -12,6 +13,7 @@ import BlankSlate from '../common/BlankSlate';
 import List from '../common/List';
 import NotLoaded from '../common/NotLoaded';
 import Segmented from '../common/Segmented';
+import Sheet from '../common/Sheet';
 import SidePanel from '../common/SidePanel';
 import Stack from '../common/Stack';
 import ReaderRow from './ReaderRow';
@@ -24,7 +26,9 @@ const EMPTY = {
 
 const renderReader = (reader) => <ReaderRow {...reader} />;
 
-export default function ReadersPanel({ message, conversation, onClose }) {
+/** Who has read the message `found`. It is `inSheet` where a thread already stands beside the chat. */
+export default function ReadersPanel({ found, conversation, inSheet = false, onClose }) {
+  const message = useMessage(conversation.id, found.id, found.threadId).row ?? found;
   const readers = useReaders(message, conversation);
   const { read, unreadIds } = readers;
   const membersById = useMembersById();
@@ -35,12 +39,17 @@ export default function ReadersPanel({ message, conversation, onClose }) {
   const [tab, setTab] = useState(null);
   if (tab === null && readers.isLoaded) setTab(unreadIds.length > 0 ? 'unread' : 'read');
 
+  useEffect(() => {
+    if (message.recalled) onClose();
+  }, [message.recalled, onClose]);
+
+  const Frame = inSheet ? Sheet : SidePanel;
   const options = [
     { value: 'unread', label: t('Unread {count, number}', { count: unreadIds.length }) },
     { value: 'read', label: t('Read {count, number}', { count: read.length }) },
   ];
   return (
-    <SidePanel title={t('Who has read this')} onClose={onClose}>
+    <Frame tall title={t('Who has read this')} onClose={onClose}>
       {tab === null ? (
         <NotLoaded live={readers} />
       ) : (
@@ -70,7 +79,7 @@ export default function ReadersPanel({ message, conversation, onClose }) {
           />
         ))}
       </Stack>
-    </SidePanel>
+    </Frame>
   );
 }
 

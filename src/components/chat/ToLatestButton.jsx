@@ -2,20 +2,19 @@ import { mdiChevronDown } from '@mdi/js';
 import { t } from '@muster/domain/words';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { skipToLatest } from '../../redux/chat/marker';
-import { selectUnreadCount } from '../../redux/chat/unread';
+import { selectUnreadIn, skipToLatest } from '../../redux/chat/marker';
 import { space } from '../../theme';
 import { tellFailure } from '../../utils/feedback';
 import CountBadge from '../common/CountBadge';
 import IconButton from '../common/IconButton';
 
 /** It shows how many are unread, since going to the latest skips them. */
-export default function ToLatestButton({ conversation, onPress }) {
+export default function ToLatestButton({ room, onPress }) {
   const dispatch = useDispatch();
-  const count = useSelector((state) => selectUnreadCount(state, conversation.id));
+  const count = useSelector((state) => selectUnreadIn(state, room));
 
   function skip() {
-    dispatch(skipToLatest(conversation)).catch(tellFailure);
+    dispatch(skipToLatest(room)).catch(tellFailure);
     onPress();
   }
 

@@ -4,18 +4,17 @@ import { t } from '@muster/domain/words';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useHeldFor } from '../../hooks/useHeldFor';
-import { markAsRead } from '../../redux/chat/marker';
-import { selectUnreadCount } from '../../redux/chat/unread';
+import { selectUnreadIn, skipToLatest } from '../../redux/chat/marker';
 import { makeStyles, radius, space } from '../../theme';
 import { tellFailure } from '../../utils/feedback';
 import Button from '../common/Button';
 import IconButton from '../common/IconButton';
 
 /** For a reader who has passed unread messages: the way back to them, and the way to skip them. */
-export default function UnreadAbove({ conversation, onShow }) {
+export default function UnreadAbove({ room, onShow }) {
   const styles = useStyles();
   const dispatch = useDispatch();
-  const hasUnread = useSelector((state) => selectUnreadCount(state, conversation.id) > 0);
+  const hasUnread = useSelector((state) => selectUnreadIn(state, room) > 0);
   if (!useHeldFor(hasUnread, READ_AFTER)) return null;
 
   return (
@@ -29,7 +28,7 @@ export default function UnreadAbove({ conversation, onShow }) {
       <IconButton
         icon={mdiCheckAll}
         label={t('Mark as read')}
-        onPress={() => dispatch(markAsRead(conversation)).catch(tellFailure)}
+        onPress={() => dispatch(skipToLatest(room)).catch(tellFailure)}
       />
     </View>
   );

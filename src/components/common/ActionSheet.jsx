@@ -2,8 +2,9 @@ import { Platform, ScrollView } from 'react-native';
 import ListRow from './ListRow';
 import Sheet from './Sheet';
 
-// iOS drops a modal that opens while another closes, and an action may open one.
-const afterClosing = (action) => (Platform.OS === 'ios' ? setTimeout(action, 100) : action());
+/** iOS drops a modal that opens while another closes, and an action may open one. */
+export const afterClosing = (action) =>
+  Platform.OS === 'ios' ? setTimeout(action, 100) : action();
 
 /** A menu. Each of `actions` is `{ icon, label, tone, onPress }`, or false to leave it out. */
 export default function ActionSheet({ title, actions, onClose, children }) {

@@ -4,7 +4,7 @@ import { radius, toneFor, useTheme } from '../../theme';
 import AvatarPhoto from '../media/AvatarPhoto';
 import Text from './Text';
 
-const VARIANT_BY_SIZE = { 30: 'tiny', 40: 'small', 52: 'heading', 80: 'display' };
+const VARIANT_BY_SIZE = { 26: 'tiny', 30: 'tiny', 40: 'small', 52: 'heading', 80: 'display' };
 
 export default function Avatar({ member, size = 40 }) {
   const { tones } = useTheme();

@@ -1,26 +1,30 @@
-import { tokenize } from 'linkifyjs';
 import { StyleSheet } from 'react-native';
+import { useCompany } from '../../hooks/directory/usePeople';
 import { linkProps } from '../../services/device/linkProps';
+import { mayHoldLink, splitAtLinks } from '../../utils/links';
 import Text from './Text';
 
-const SAFE_ADDRESS = /^(https?|mailto):/i;
-
-// The tokenizer takes a moment to set itself up, and most texts hold nothing like an address.
-const MAY_HOLD_LINK = /\S\.\S|:\/\//;
-
-/** The children of a Text: `text`, with its web and mail addresses made tappable. */
-export function withLinks(text) {
-  if (!MAY_HOLD_LINK.test(text)) return text;
-  return tokenize(text).map((token, index) => {
-    const address = token.isLink ? token.toHref('https') : '';
-    if (!SAFE_ADDRESS.test(address)) return token.toString();
-    return (
-      <Text key={index} role="link" color="blue" style={styles.link} {...linkProps(address)}>
-        {token.toString()}
+function Links({ text }) {
+  return splitAtLinks(text, useCompany().country).map(({ text: part, address }, index) =>
+    address ? (
+      <Text
+        key={index}
+        role="link"
+        variant="inherit"
+        color="blue"
+        style={styles.link}
+        {...linkProps(address)}
+      >
+        {part}
       </Text>
-    );
-  });
+    ) : (
+      part
+    ),
+  );
 }
+
+/** The children of a Text: `text`, with its web and mail addresses and phone numbers made tappable. */
+export const withLinks = (text) => (mayHoldLink(text) ? <Links text={text} /> : text);
 
 /** What a person wrote. */
 export default function LinkedText({ text, ...props }) {

@@ -7,7 +7,7 @@ import PanelHeader from './PanelHeader';
 import Sheet from './Sheet';
 
 /** For a Screen's `aside`: a sheet on a phone, and a column beside the screen on a computer. */
-export default function SidePanel({ title, onClose, children }) {
+export default function SidePanel({ title, roomy = false, onClose, children }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const isWide = useIsWide();
@@ -20,7 +20,11 @@ export default function SidePanel({ title, onClose, children }) {
       </Sheet>
     );
   return (
-    <View role="dialog" aria-label={title} style={[styles.panel, { paddingTop: top }]}>
+    <View
+      role="dialog"
+      aria-label={title}
+      style={[styles.panel, roomy && styles.roomy, { paddingTop: top }]}
+    >
       <PanelHeader title={title} onClose={onClose} />
       {children}
     </View>
@@ -35,4 +39,5 @@ const useStyles = makeStyles(({ colors }) => ({
     borderLeftWidth: 1,
     borderLeftColor: colors.line,
   },
+  roomy: { width: 420 },
 }));

@@ -1,7 +1,7 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { colorOf, makeStyles, typography, weights } from '../../theme';
 
-/** `color` names a palette colour or a tone. */
+/** `color` names a palette colour or a tone. Within another text, the `variant` 'inherit' keeps its type. */
 export default function Text({
   variant = 'body',
   weight,

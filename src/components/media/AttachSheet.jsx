@@ -1,4 +1,4 @@
-import { mdiCameraOutline, mdiFileOutline, mdiImageOutline } from '@mdi/js';
+import { mdiCameraOutline, mdiFileOutline, mdiHighDefinitionBox, mdiImageOutline } from '@mdi/js';
 import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { pickFiles } from '../../services/media/pickers';
@@ -7,6 +7,7 @@ import { prepareFile, preparePhoto } from '../../services/media/prepare';
 import { tellFailure } from '../../utils/feedback';
 import ListRow from '../common/ListRow';
 import Sheet from '../common/Sheet';
+import SwitchRow from '../common/SwitchRow';
 import CameraModal from './CameraModal';
 
 /**
@@ -23,6 +24,8 @@ export default function AttachSheet({
   children,
 }) {
   const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const [isOriginal, setIsOriginal] = useState(false);
+  const prepareAsAsked = (scope, source) => preparePhoto(scope, source, { isOriginal });
 
   async function choose(pick, prepare) {
     const sources = await pick(room).catch(tellFailure);
@@ -33,7 +36,7 @@ export default function AttachSheet({
   // The two modals close one after the other, as iOS needs.
   async function onTaken(source) {
     setIsCameraOpen(false);
-    await onPick(preparePhoto, [source]);
+    await onPick(prepareAsAsked, [source]);
     onClose();
   }
 
@@ -49,7 +52,7 @@ export default function AttachSheet({
         icon={mdiImageOutline}
         tone="violet"
         title={t('Photo library')}
-        onPress={() => choose(pickPhotos, preparePhoto)}
+        onPress={() => choose(pickPhotos, prepareAsAsked)}
       />
       {withFiles && (
         <ListRow
@@ -60,6 +63,16 @@ export default function AttachSheet({
         />
       )}
       {children}
+      {withFiles && (
+        <SwitchRow
+          icon={mdiHighDefinitionBox}
+          tone="slate"
+          title={t('Original quality')}
+          subtitle={t('Full-size photos, still without their location')}
+          value={isOriginal}
+          onChange={setIsOriginal}
+        />
+      )}
       {isCameraOpen && (
         <CameraModal facing={facing} onTaken={onTaken} onClose={() => setIsCameraOpen(false)} />
       )}

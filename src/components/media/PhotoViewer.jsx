@@ -13,6 +13,9 @@ import Stack from '../common/Stack';
 import DarkModal from './DarkModal';
 import Zoomable from './Zoomable';
 
+// Android cannot draw a picture of over 100 MB. A moving one may be larger than its URL says.
+const MOST_PIXELS_DRAWN = 20_000_000;
+
 /** Photos in full, beginning with `firstUrl`. The thumbnail stands in while one loads. */
 export default function PhotoViewer({ urls, firstUrl, onClose }) {
   const [url, setUrl] = useState(firstUrl);
@@ -58,8 +61,7 @@ export default function PhotoViewer({ urls, firstUrl, onClose }) {
               source={{ uri }}
               accessibilityLabel={full.uri ? t('The photo in full') : t('A preview of the photo')}
               cachePolicy="memory"
-              // A moving picture was not scaled when sent, and Android cannot draw one over 100 MB.
-              allowDownscaling={Boolean(isMoving)}
+              allowDownscaling={isMoving || width * height > MOST_PIXELS_DRAWN}
               style={StyleSheet.absoluteFill}
             />
           )}

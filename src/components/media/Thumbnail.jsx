@@ -12,7 +12,7 @@ const LARGEST_PLAYED_UNASKED = 5 * 1024 * 1024;
 const playsInPlace = ({ isMoving, size }) => isMoving && size <= LARGEST_PLAYED_UNASKED;
 
 /** A photo's small copy, as a button of the size that `style` gives it. */
-export default function Thumbnail({ url, label, style, ...props }) {
+export default function Thumbnail({ url, label, style, children, ...props }) {
   const styles = useStyles();
   const { uri, error } = useMediaUri(url, { isThumbnail: !playsInPlace(describeMedia(url)) });
 
@@ -27,6 +27,7 @@ export default function Thumbnail({ url, label, style, ...props }) {
         />
       )}
       {Boolean(error) && <Icon path={mdiImageOffOutline} />}
+      {children}
     </Touchable>
   );
 }

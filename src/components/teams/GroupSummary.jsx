@@ -1,22 +1,59 @@
-import { mdiAccountPlusOutline, mdiExitRun, mdiPencilOutline, mdiQrcode } from '@mdi/js';
+import {
+  mdiAccountPlusOutline,
+  mdiBullhornOutline,
+  mdiExitRun,
+  mdiLockOutline,
+  mdiQrcode,
+  mdiSitemapOutline,
+} from '@mdi/js';
+import { isManaged, isOwnerOf, mayChange } from '@muster/domain/chat/rights';
 import { t } from '@muster/domain/words';
 import { useState } from 'react';
+import { useMe } from '../../hooks/directory/usePeople';
+import { useAction } from '../../hooks/useAction';
 import { useRouter } from '../../hooks/useRouter';
-import { leaveGroup } from '../../services/teams/teams';
-import ChatAvatar from '../chat/ChatAvatar';
+import { leaveGroup, setGroupRights } from '../../services/teams/teams';
+import Banner from '../common/Banner';
 import Card from '../common/Card';
 import ConfirmRow from '../common/ConfirmRow';
-import IconButton from '../common/IconButton';
 import ListRow from '../common/ListRow';
 import Section from '../common/Section';
 import Stack from '../common/Stack';
-import Text from '../common/Text';
+import SwitchRow from '../common/SwitchRow';
 import AddPeopleSheet from './AddPeopleSheet';
-import RenameGroupSheet from './RenameGroupSheet';
+import GroupCard from './GroupCard';
 import TeamInviteSheet from './TeamInviteSheet';
 
-/** A group's name, and what its members can do to it. */
-export default function GroupSummary({ group }) {
+function Rights({ group }) {
+  const [change, isBusy] = useAction((right) =>
+    setGroupRights({ conversationId: group.id, ...right }),
+  );
+  const switching = (name) => ({
+    value: group[name],
+    disabled: isBusy,
+    onChange: (isOn) => change({ [name]: isOn }),
+  });
+  return (
+    <Card>
+      <SwitchRow
+        icon={mdiBullhornOutline}
+        tone="amber"
+        title={t('Only owners post')}
+        subtitle={t('Others can react and vote')}
+        {...switching('onlyOwnersPost')}
+      />
+      <SwitchRow
+        icon={mdiLockOutline}
+        tone="violet"
+        title={t('Only owners change')}
+        subtitle={t('Name, photo, pins and adding people')}
+        {...switching('onlyOwnersChange')}
+      />
+    </Card>
+  );
+}
+
+function Membership({ group, mayAdd }) {
   const router = useRouter();
   const [sheet, setSheet] = useState(null);
   const onClose = () => setSheet(null);
@@ -28,33 +65,15 @@ export default function GroupSummary({ group }) {
   }
 
   return (
-    <Stack gap="lg">
-      <Card padded>
-        <Stack row gap="lg">
-          <ChatAvatar conversation={group} size={52} />
-          <Stack grow gap="xs">
-            <Text variant="heading">{group.name}</Text>
-            <Text variant="small" color="muted">
-              {t('{count, plural, one {# member} other {# members}}', {
-                count: group.memberIds.length,
-              })}
-            </Text>
-          </Stack>
-          <IconButton
-            variant="tinted"
-            size={20}
-            icon={mdiPencilOutline}
-            label={t('Rename')}
-            onPress={() => setSheet('rename')}
-          />
-        </Stack>
-      </Card>
+    <>
       <Card>
-        <ListRow
-          icon={mdiAccountPlusOutline}
-          title={t('Add people')}
-          onPress={() => setSheet('add')}
-        />
+        {mayAdd && (
+          <ListRow
+            icon={mdiAccountPlusOutline}
+            title={t('Add people')}
+            onPress={() => setSheet('add')}
+          />
+        )}
         {isTeam && (
           <ListRow
             icon={mdiQrcode}
@@ -67,14 +86,33 @@ export default function GroupSummary({ group }) {
           icon={mdiExitRun}
           title={isTeam ? t('Leave team') : t('Leave group')}
           question={t('Leave {name}?', { name: group.name })}
-          message={t('You will no longer see its messages. Any member can add you again.')}
+          message={t('You will no longer see its messages, unless you are added again.')}
           onConfirm={leave}
         />
       </Card>
-      <Section title={t('Members')} />
-      {sheet === 'rename' && <RenameGroupSheet group={group} onClose={onClose} />}
       {sheet === 'add' && <AddPeopleSheet group={group} onClose={onClose} />}
       {sheet === 'invite' && <TeamInviteSheet team={group} onClose={onClose} />}
+    </>
+  );
+}
+
+/** What a group is, and what the user can do to it. */
+export default function GroupSummary({ group }) {
+  const me = useMe();
+  return (
+    <Stack gap="lg">
+      <GroupCard group={group} isEditable={mayChange(group, me)} />
+      {isOwnerOf(group, me) && !group.isClosed && <Rights group={group} />}
+      {isManaged(group) && !group.isClosed ? (
+        <Banner
+          tone="blue"
+          icon={mdiSitemapOutline}
+          message={t('This chat’s members follow the directory.')}
+        />
+      ) : (
+        <Membership group={group} mayAdd={mayChange(group, me)} />
+      )}
+      <Section title={t('Members')} />
     </Stack>
   );
 }

@@ -11,7 +11,7 @@ export default function TeamInviteSheet({ team, onClose }) {
       name={team.name}
       hint={t('Any colleague with this code can join the team and read its chat.')}
       linkOf={joinTeamLink}
-      onReplace={team.creatorId === me.id ? () => replaceTeamCode(team.id) : null}
+      onReplace={team.ownerIds?.includes(me.id) ? () => replaceTeamCode(team.id) : null}
       onClose={onClose}
     />
   );

@@ -2,6 +2,7 @@ import { directConversation } from '@muster/domain/chat/conversation';
 import { directConversationId } from '@muster/domain/directory/records';
 import { createPeopleSearch } from '@muster/domain/directory/search';
 import { indexById } from '@muster/domain/lists';
+import { t } from '@muster/domain/words';
 import { useEffect, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectInbox } from '../../redux/chat/inbox';
@@ -10,7 +11,7 @@ import { useColleagues, useMe } from '../directory/usePeople';
 import { useLive } from '../useLive';
 
 /**
- * The chats that the user can write to whose name matches `text`: recent ones, then other colleagues.
+ * The user's chats whose name matches `text`: recent ones, then other colleagues.
  * The order is fixed once chats have loaded, so that a new message moves no row from under a finger.
  */
 export function useChatSearch(text) {
@@ -29,7 +30,7 @@ export function useChatSearch(text) {
 
   const search = useMemo(() => {
     const entries = new Map(recent.map((chat) => [chat.id, { chat, name: chat.name }]));
-    for (const { id, name } of colleagues) {
+    for (const { id, name } of [...colleagues, { id: me.id, name: t('Notes to self') }]) {
       const chat = directConversation(directConversationId(me.id, id));
       entries.set(chat.id, { chat, name });
     }

@@ -1,10 +1,13 @@
+import { mediaFieldsOf } from '@muster/domain/chat/conversation';
 import { mentionFields, mentionsIn, mentionsOf } from '@muster/domain/chat/mentions';
 import { LIMITS } from '@muster/domain/limits';
 import { describeMedia } from '@muster/domain/media/reference';
 import { useEffect, useMemo } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { handOverDrafts, saveDraft, selectDraft } from '../../redux/drafts';
+import { amend } from '../../redux/outbox';
 import { messageEdit, outgoingMessage } from '../../services/chat/outgoing';
+import { scheduledMessage } from '../../services/chat/scheduled';
 import { forgetMedia } from '../../services/media/local';
 import { logWarning } from '../../utils/log';
 import { tellFailure } from '../../utils/feedback';
@@ -13,22 +16,32 @@ import { useAttach } from '../media/useAttach';
 import { useDraft } from '../useDraft';
 import { useSend } from '../useSend';
 import { useMessage } from './useMessage';
-
-const MOST_ATTACHMENTS = 20;
+import { useTellTyping } from './useTyping';
 
 /**
- * The drafts that make up a chat's composer. `edit` holds `{ message, text }`, and `picks` the mentions
- * that were picked from the list.
+ * The drafts that make up a room's composer. `edit` holds `{ message, text }`, `picks` the mentions that
+ * were picked from the list, and `alsoInChat` whether a thread's reply goes to the chat too.
  */
-export const composerKeys = (conversationId) => ({
-  text: `chat/${conversationId}`,
-  attachments: `chat-attachments/${conversationId}`,
-  replyToId: `chat-reply/${conversationId}`,
-  edit: `chat-edit/${conversationId}`,
-  picks: `chat-picks/${conversationId}`,
-});
+export function composerKeys({ conversationId, threadId }) {
+  const place = threadId ? `${conversationId}/${threadId}` : conversationId;
+  return {
+    text: `chat/${place}`,
+    attachments: `chat-attachments/${place}`,
+    replyToId: `chat-reply/${place}`,
+    edit: `chat-edit/${place}`,
+    picks: `chat-picks/${place}`,
+    alsoInChat: `chat-also/${place}`,
+  };
+}
 
-function useMentionable({ type, memberIds }) {
+/** Attachments as the lists that each make one message: all the photos, and then every other by itself. */
+function bundlesOf(urls) {
+  const isPhoto = (url) => describeMedia(url).kind === 'image';
+  const others = urls.filter((url) => !isPhoto(url)).map((url) => [url]);
+  return [urls.filter(isPhoto), ...others].filter(({ length }) => length > 0);
+}
+
+export function useMentionable({ type, memberIds }) {
   const me = useMe();
   const membersById = useMembersById();
   return useMemo(() => {
@@ -40,19 +53,21 @@ function useMentionable({ type, memberIds }) {
 const lengthIfTooLong = ({ length }) => (length > LIMITS.textLength ? length : null);
 
 /**
- * What is being written in a chat. An edit sets the draft aside, and gives it back afterwards. The text
+ * What is being written in a room. An edit sets the draft aside, and gives it back afterwards. The text
  * comes as `selectText` and `readText()`, so that a key redraws only what shows it.
  */
-export function useComposer(conversation) {
+export function useComposer(conversation, room) {
   const store = useStore();
   const send = useSend();
-  const keys = composerKeys(conversation.id);
+  const keys = composerKeys(room);
   const [attachments = [], storeAttachments] = useDraft(keys.attachments);
   const [replyToId = null, setReplyToId] = useDraft(keys.replyToId);
   const [edit = null, setEdit] = useDraft(keys.edit);
+  const [alsoInChat = false, setAlsoInChat] = useDraft(keys.alsoInChat);
   const mentionable = useMentionable(conversation);
+  const tellTyping = useTellTyping(conversation);
 
-  const isEditOver = useMessage(conversation.id, edit?.message.id).row?.recalled;
+  const isEditOver = useMessage(conversation.id, edit?.message.id, room.threadId).row?.recalled;
   useEffect(() => {
     if (isEditOver) setEdit(null);
   }, [isEditOver, setEdit]);
@@ -60,7 +75,7 @@ export function useComposer(conversation) {
   const readAttachments = () => selectDraft(store.getState(), keys.attachments) ?? [];
   const setAttachments = (urls) => storeAttachments(urls.length > 0 ? urls : null);
   const [attach, isAttaching] = useAttach({
-    most: MOST_ATTACHMENTS,
+    most: LIMITS.attachments,
     read: readAttachments,
     write: setAttachments,
   });
@@ -78,6 +93,8 @@ export function useComposer(conversation) {
   }
 
   function setText(text) {
+    // One key or one paste is not worth a write.
+    if (!edit && readText() !== '' && text !== '') tellTyping();
     if (edit) setEdit({ ...edit, text });
     else keep(keys.text, text);
     dropErasedPicks();
@@ -87,8 +104,13 @@ export function useComposer(conversation) {
   const excessiveLength = useSelector((state) => lengthIfTooLong(selectText(state).trim()));
   const hasMedia = edit ? edit.message.kind !== 'text' : attachments.length > 0;
 
-  const sendContent = (content) =>
-    send(outgoingMessage, { conversationId: conversation.id, content });
+  const place = room.threadId ? { threadId: room.threadId, inChat: alsoInChat } : {};
+  const sendContent = (content, dueAt) =>
+    send(dueAt ? scheduledMessage : outgoingMessage, {
+      conversationId: conversation.id,
+      content: { ...content, ...place },
+      dueAt,
+    });
   const handOver = (...args) => store.dispatch(handOverDrafts(...args));
 
   function beforeNewText(key, draft) {
@@ -96,18 +118,20 @@ export function useComposer(conversation) {
     return typedSince ? `${draft}\n${typedSince}` : draft;
   }
 
-  async function sendNew(words) {
-    const [first = null, ...rest] = attachments;
-    const sendFirst = () => sendContent({ ...words, replyToId, mediaUrl: first });
+  async function sendNew(words, dueAt) {
+    tellTyping.cancel();
+    const bundles = bundlesOf(attachments);
+    const sendFirst = () =>
+      sendContent({ ...words, replyToId, ...mediaFieldsOf(bundles[0]) }, dueAt);
     const outcomes = await handOver([keys.attachments], () =>
       Promise.allSettled([
-        handOver([keys.text, keys.replyToId], sendFirst, beforeNewText),
-        ...rest.map((mediaUrl) => sendContent({ mediaUrl })),
+        handOver([keys.text, keys.replyToId, keys.alsoInChat], sendFirst, beforeNewText),
+        ...bundles.slice(1).map((urls) => sendContent(mediaFieldsOf(urls), dueAt)),
       ]),
     );
 
     const failures = outcomes.map(({ reason }) => reason);
-    const refused = attachments.filter((url, index) => failures[index]);
+    const refused = bundles.filter((urls, index) => failures[index]).flat();
     if (refused.length > 0) await setAttachments(refused);
     if (failures.some(Boolean)) throw failures.find(Boolean);
   }
@@ -115,13 +139,15 @@ export function useComposer(conversation) {
   const saveEdit = (words) =>
     words.body === edit.message.body
       ? setEdit(null)
-      : handOver([keys.edit], () => send(messageEdit, { message: edit.message, ...words }));
+      : handOver([keys.edit], () =>
+          store.dispatch(amend(edit.message.id, messageEdit, { message: edit.message, ...words })),
+        );
 
-  async function submit() {
+  async function submit(dueAt) {
     const body = readText().trim();
     const picks = [...(edit ? mentionsOf(edit.message) : []), ...readPicks()];
     const words = { body, ...mentionFields(mentionsIn(body, mentionable, picks)) };
-    await (edit ? saveEdit : sendNew)(words);
+    await (edit ? saveEdit : sendNew)(words, dueAt);
     dropErasedPicks();
   }
 
@@ -135,7 +161,7 @@ export function useComposer(conversation) {
     subjectId: edit?.message.id ?? replyToId,
     dropSubject: () => (edit ? setEdit(null) : setReplyToId(null)),
     attachments: edit ? [] : attachments,
-    room: MOST_ATTACHMENTS - attachments.length,
+    spareCount: LIMITS.attachments - attachments.length,
     attach,
     isAttaching,
     detach(url) {
@@ -147,7 +173,11 @@ export function useComposer(conversation) {
     excessiveLength,
     isBlank: !edit && !hasWords && !hasMedia && !isAttaching,
     canSend: (hasWords || hasMedia) && excessiveLength === null && !isAttaching,
+    /** With a time, the server posts it then. */
     submit,
+    alsoInChat,
+    setAlsoInChat,
+    sendContent,
     keepClip: (url) => setAttachments([...readAttachments(), url]),
     sendClip: (mediaUrl) => Promise.all([sendContent({ mediaUrl, replyToId }), setReplyToId(null)]),
   };

@@ -1,13 +1,17 @@
-import { directConversation } from '@muster/domain/chat/conversation';
+import { directConversation, isNotes } from '@muster/domain/chat/conversation';
+import { partnerIdIn } from '@muster/domain/chat/rights';
 import { nameOf } from '@muster/domain/directory/names';
 import { t } from '@muster/domain/words';
 import { useMemo } from 'react';
-import { useSelector } from 'react-redux';
-import { selectRecentConversations } from '../../redux/chat/inbox';
+import { shallowEqual, useSelector } from 'react-redux';
+import { selectRecentConversations, selectRoom } from '../../redux/chat/inbox';
 import { conversationQuery } from '../../redux/chat/queries';
 import { selectScope } from '../../redux/session';
 import { useMember } from '../directory/usePeople';
 import { useLive } from '../useLive';
+
+/** Stands in for a chat that the user has left. */
+export const OUT_OF_REACH = { name: t('A chat that you cannot open'), memberIds: [] };
 
 /** A `useLive` result for one conversation. One that the Messages list has costs no further read. */
 export function useConversation(conversationId) {
@@ -17,10 +21,14 @@ export function useConversation(conversationId) {
   return { ...live, row: listed ?? live.row ?? (live.status === 'denied' ? null : unstarted) };
 }
 
+export const useRoom = (conversationId, threadId) =>
+  useSelector((state) => selectRoom(state, conversationId, threadId), shallowEqual);
+
 /** A chat's `title` and `subtitle` and, if it is a direct one, the `partner` at its other end. */
-export function useChatName({ type, name, memberIds }) {
-  const { memberId } = useSelector(selectScope);
-  const partner = useMember(type === 'direct' ? memberIds.find((id) => id !== memberId) : null);
+export function useChatName(conversation) {
+  const { type, name, memberIds } = conversation;
+  const partner = useMember(partnerIdIn(conversation, useSelector(selectScope).memberId));
+  if (isNotes(conversation)) return { title: t('Notes to self'), subtitle: t('Only you'), partner };
   const subtitle =
     type === 'direct'
       ? partner?.active && partner.title

@@ -1,6 +1,11 @@
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { chatStatesQuery, conversationQuery, conversationsQuery } from '../../redux/chat/queries';
+import {
+  chatStatesQuery,
+  conversationQuery,
+  conversationsQuery,
+  unreadRepliesQuery,
+} from '../../redux/chat/queries';
 import { selectFarIds, selectLeftFarIds } from '../../redux/chat/inbox';
 import { noteOlderChats } from '../../redux/chat/olderChats';
 import { followRecalls } from '../../redux/chat/recalls';
@@ -63,6 +68,7 @@ export function useInboxSync() {
   const chatsBehind = useSelector(selectChatsBehind);
   const [inFlight] = useState(() => new Set());
   const timer = useRef(null);
+  useLive(unreadRepliesQuery);
   useFarChats(conversations);
   useRecalls(conversations);
 

@@ -1,7 +1,8 @@
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'react-redux';
+import { searchOnDevice } from '../../redux/chat/deviceSearch';
+import { selectConversation } from '../../redux/chat/inbox';
 import { conversationsQuery } from '../../redux/chat/queries';
-import { searchSavedMessages } from '../../redux/chat/savedMessages';
 import { selectScope } from '../../redux/session';
 import { searchMessages } from '../../services/chat/search';
 import { logWarning } from '../../utils/log';
@@ -10,31 +11,36 @@ import { useAction } from '../useAction';
 
 export const TYPING_PAUSE = 250;
 
-function listedChatIds(state) {
+/** Null where the device does not know them all. */
+function selectSearchedChats(state, onlyId) {
+  if (onlyId) return [selectConversation(state, onlyId)];
   const { rows, hasMore, status } = conversationsQuery.select(state, selectScope(state));
-  return status === 'live' && !hasMore ? rows.map(({ id }) => id) : null;
+  return status === 'live' && !hasMore ? rows : null;
 }
 
 /**
- * Searches for `text` once typing pauses: in one chat, or with no `conversationId` in all the user's.
- * Returns `{ hits, dropHit, isSearching, failure, retry, hasMore, loadMore, isLoadingMore }`.
+ * Searches by `criteria` once typing pauses: in one chat, or with no `conversationId` in all the user's.
+ * Returns `{ hits, dropHit, isBlank, isSearching, failure, retry, hasMore, loadMore, isLoadingMore }`.
  * With a `failure`, the hits are those among the messages on this device.
  */
-export function useMessageSearch(text, conversationId) {
+export function useMessageSearch(criteria, conversationId) {
   const store = useStore();
   const [attempt, setAttempt] = useState(0);
   const [outcome, setOutcome] = useState({});
-  const query = text.trim();
-  const key = query && [conversationId, attempt, query].join();
+  const asked = { ...criteria, text: criteria.text?.trim() };
+  const key = Object.values(asked).some(Boolean)
+    ? JSON.stringify([conversationId, attempt, asked])
+    : '';
+  const pause = asked.text ? TYPING_PAUSE : 0;
 
   const search = useEffectEvent(() =>
     searchMessages({
       ...selectScope(store.getState()),
-      text: query,
-      conversationIds: conversationId ? [conversationId] : listedChatIds(store.getState()),
+      criteria,
+      conversations: selectSearchedChats(store.getState(), conversationId),
     }).catch(async (error) => ({
       failure: explain(error),
-      hits: await store.dispatch(searchSavedMessages(query, conversationId)).catch(logWarning),
+      hits: await store.dispatch(searchOnDevice(criteria, conversationId)).catch(logWarning),
     })),
   );
 
@@ -44,14 +50,14 @@ export function useMessageSearch(text, conversationId) {
     const timer = setTimeout(async () => {
       const page = await search();
       if (isWanted) setOutcome({ key, ...page });
-    }, TYPING_PAUSE);
+    }, pause);
     return () => {
       isWanted = false;
       clearTimeout(timer);
       // Typing the same words again must not bring back a hit that was recalled meanwhile.
       setOutcome({});
     };
-  }, [key]);
+  }, [key, pause]);
 
   const {
     hits = [],
@@ -71,6 +77,7 @@ export function useMessageSearch(text, conversationId) {
   return {
     hits: hits.filter(({ id }) => !goneIds.includes(id)),
     dropHit,
+    isBlank: key === '',
     isSearching: key !== '' && outcome.key !== key,
     failure,
     retry: () => setAttempt(attempt + 1),

@@ -12,15 +12,15 @@ import { useTimeline } from './useTimeline';
 const NOT_ON_DEVICE = t('That part of the chat is not on this device. This needs a connection.');
 
 /**
- * A chat's timeline, and the place in it to show: at first, `sought` or else the first unread message.
+ * A room's timeline, and the place in it to show: at first, `sought` or else the first unread message.
  * `place` is `{ key, messageId, isSought }`. A new key starts the list afresh, and no message means the end.
  * `readIds` gathers the messages that have been on screen for long enough.
  */
-export function useOpenChat(conversation, sought) {
+export function useOpenChat(room, sought) {
   const store = useStore();
   const me = useMe();
   const [readIds] = useState(() => new Set());
-  const marker = useSelector((state) => selectMarker(state, conversation));
+  const marker = useSelector((state) => selectMarker(state, room));
   const [markerAtOpening, setMarkerAtOpening] = useState(marker);
   if (markerAtOpening === null && marker !== null) setMarkerAtOpening(marker);
 
@@ -31,12 +31,12 @@ export function useOpenChat(conversation, sought) {
     isSought: Boolean(sought),
   });
   const moveTo = (place) => setView({ anchorAt: null, ...place, moves: view.moves + 1 });
-  const timeline = useTimeline(conversation.id, view.anchorAt);
+  const timeline = useTimeline(room, view.anchorAt);
   const { messages, status } = timeline;
   const isLoaded = timeline.isLoaded && markerAtOpening !== null;
 
   // What is on screen stays there until the place of a far jump has loaded.
-  const ahead = useTimeline(conversation.id, view.next?.anchorAt ?? null);
+  const ahead = useTimeline(room, view.next?.anchorAt ?? null);
   if (view.next && ahead.isLoaded) moveTo(view.next);
 
   // The "New messages" line is fixed by the server's first answer, and later arrivals leave it be.
@@ -58,6 +58,7 @@ export function useOpenChat(conversation, sought) {
   const { anchorAt, messageId = firstUnreadId, moves, isSought = false } = view;
   return {
     ...timeline,
+    room,
     isLoaded,
     status: isLoaded || status !== 'live' ? status : 'loading',
     marker,

@@ -15,7 +15,7 @@ const isOnServer = ({ id, outbox }) => outbox?.id !== id;
 
 /** A message that stays on screen is read: it gets a receipt, and the marker may pass it. */
 export function useReading(conversation, chat, messagesOnScreen) {
-  const { messages, hasEarlier, markerAtOpening, readIds } = chat;
+  const { room, messages, hasEarlier, markerAtOpening, readIds } = chat;
   const dispatch = useDispatch();
   const me = useMe();
   const isInView = useIsInView();
@@ -25,18 +25,20 @@ export function useReading(conversation, chat, messagesOnScreen) {
   const moveMarker = useDebouncedCallback(
     () => {
       const run = { messages: messages.filter(isOnServer), hasEarlier };
-      dispatch(readOn(conversation, run, readIds)).catch(logWarning);
+      dispatch(readOn(room, run, readIds)).catch(logWarning);
     },
     MOVE_MARKER_AFTER,
     { maxWait: READ_AFTER, flushOnExit: true },
   );
 
-  const confirmRead = useEffectEvent(({ id: messageId, senderId, kind, sentAt }) => {
+  const confirmRead = useEffectEvent((message) => {
+    const { id: messageId, senderId, kind, sentAt, inChat, threadId } = message;
     readIds.add(messageId);
     moveMarker();
     if (senderId === me.id || kind === 'system' || !wasMemberAt(conversation, me.id, sentAt))
       return;
-    const mayExist = sentAt <= markerAtOpening;
+    const showsInTwoRooms = inChat && Boolean(threadId ?? room.threadId);
+    const mayExist = showsInTwoRooms || sentAt <= markerAtOpening;
     dispatch(sendReceipt({ conversationId: conversation.id, messageId, mayExist })).catch(
       logWarning,
     );
@@ -65,9 +67,9 @@ export function useReading(conversation, chat, messagesOnScreen) {
   }, [isInView, messages, chat.marker, moveMarker]);
 
   useEffect(() => {
-    if (!isInView) return;
-    const unmark = () => dispatch(setMarkedUnread(conversation.id, false)).catch(logWarning);
+    if (!isInView || room.threadId) return;
+    const unmark = () => dispatch(setMarkedUnread(room.conversationId, false)).catch(logWarning);
     const timer = setTimeout(unmark, READ_AFTER);
     return () => clearTimeout(timer);
-  }, [dispatch, conversation.id, isInView]);
+  }, [dispatch, room, isInView]);
 }

@@ -7,20 +7,14 @@ import {
 import { useLive } from '../useLive';
 
 /**
- * An unbroken run of a chat's messages, oldest first: the latest ones or, with `anchorAt`, those on
+ * An unbroken run of a room's messages, oldest first: the latest ones or, with `anchorAt`, those on
  * both sides of that time. So opening far back costs two pages, however much has been said since.
  */
-export function useTimeline(conversationId, anchorAt) {
+export function useTimeline(room, anchorAt) {
   const isAnchored = anchorAt !== null;
-  const latest = useLive(latestMessagesQuery, { conversationId });
-  const until = useLive(
-    messagesUntilQuery,
-    isAnchored ? { conversationId, until: anchorAt } : null,
-  );
-  const after = useLive(
-    messagesAfterQuery,
-    isAnchored ? { conversationId, after: anchorAt } : null,
-  );
+  const latest = useLive(latestMessagesQuery, room);
+  const until = useLive(messagesUntilQuery, isAnchored ? { ...room, until: anchorAt } : null);
+  const after = useLive(messagesAfterQuery, isAnchored ? { ...room, after: anchorAt } : null);
   const earlier = isAnchored ? until : latest;
 
   const { status, isLoaded } = isAnchored && earlier.isLoaded ? after : earlier;

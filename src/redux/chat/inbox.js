@@ -1,4 +1,5 @@
-import { directConversation, previewOf } from '@muster/domain/chat/conversation';
+import { directConversation, previewAsTyped } from '@muster/domain/chat/conversation';
+import { historyStartOf } from '@muster/domain/chat/rights';
 import { indexById } from '@muster/domain/lists';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
@@ -6,6 +7,7 @@ import { selectOutbox } from '../outbox';
 import { rowsWithPending, selectPendingItems } from '../pendingRows';
 import { selectScope } from '../session';
 import { chatStatesQuery, conversationQuery, conversationsQuery } from './queries';
+import { selectUnreadRepliesByChat } from './threads';
 
 /** For a selector that builds a list: it returns the same list while the items are the same. */
 const stableList = (select) => lruMemoize(select, { resultEqualityCheck: shallowEqual });
@@ -39,20 +41,35 @@ export const selectFarIds = stableList(
       selectRecentConversations,
       selectChatStates,
       (state) => state.olderChats,
+      selectUnreadRepliesByChat,
     ],
-    (hasMore, recent, states, olderChats) => {
+    (hasMore, recent, states, olderChats, replies) => {
       if (!hasMore) return [];
       const flagged = [...states.values()].filter((state) => state.pinned || state.markedUnread);
       const behind = olderChats.filter(
         ({ id, lastMessageAt }) => lastMessageAt > (states.get(id)?.readAt ?? 0),
       );
-      return [...indexById([...flagged, ...behind]).keys()].filter((id) => !recent.has(id));
+      const ids = [...[...flagged, ...behind].map(({ id }) => id), ...replies.keys()];
+      return [...new Set(ids)].filter((id) => !recent.has(id));
     },
   ),
 );
 
 const selectFarList = (state, conversationId) =>
   conversationQuery.select(state, { ...selectScope(state), conversationId });
+
+/** One that the Messages list or an open screen has. */
+export const selectConversation = (state, id) =>
+  selectRecentConversations(state).get(id) ??
+  selectFarList(state, id).rows[0] ??
+  directConversation(id);
+
+/** What the queries for the messages of a chat, or of one of its threads, take. Compare it shallowly. */
+export function selectRoom(state, conversationId, threadId) {
+  const scope = selectScope(state);
+  const since = historyStartOf(selectConversation(state, conversationId) ?? {}, scope.memberId);
+  return { ...scope, conversationId, threadId, since };
+}
 
 export const selectLeftFarIds = stableList((state) =>
   selectFarIds(state).filter((id) => selectFarList(state, id).status === 'denied'),
@@ -71,24 +88,27 @@ const selectUnsentMessages = stableList((state) =>
 );
 
 const selectConversations = createSelector(
-  [selectListedConversations, selectUnsentMessages],
-  (listed, unsent) => {
+  [selectListedConversations, selectUnsentMessages, selectUnreadRepliesByChat],
+  (listed, unsent, replies) => {
     const byId = new Map(listed);
+    for (const [id, [{ sentAt }]] of replies) {
+      if (byId.has(id)) byId.set(id, { ...byId.get(id), unreadReplyAt: sentAt });
+    }
     for (const { id, fields, status, queuedAt } of unsent) {
       const conversation =
         byId.get(fields.conversationId) ?? directConversation(fields.conversationId);
       if (!conversation) continue;
       byId.set(conversation.id, {
         ...conversation,
-        unsent: { preview: previewOf({ id, ...fields }), status, queuedAt },
+        unsent: { preview: previewAsTyped({ id, ...fields }), status, queuedAt },
       });
     }
     return [...byId.values()];
   },
 );
 
-export const activityTimeOf = ({ unsent, lastMessageAt }) =>
-  Math.max(unsent?.queuedAt ?? 0, lastMessageAt);
+export const activityTimeOf = ({ unsent, unreadReplyAt = 0, lastMessageAt }) =>
+  Math.max(unsent?.queuedAt ?? 0, unreadReplyAt, lastMessageAt);
 
 /** The Messages list: pinned chats, then the rest, each with the latest first. */
 export const selectInbox = createSelector(

@@ -1,3 +1,4 @@
+import { isInRoom } from '@muster/domain/chat/conversation';
 import {
   chatStatesPath,
   watchChatStates,
@@ -5,12 +6,14 @@ import {
   watchConversations,
 } from '../../services/chat/conversations';
 import {
+  messagePath,
   messagesPath,
   watchMessage,
   watchMessages,
   watchMessagesAfter,
 } from '../../services/chat/messages';
 import { watchReadCount, watchReceipts } from '../../services/chat/receipts';
+import { threadStatePath, watchThreadState, watchUnreadReplies } from '../../services/chat/threads';
 import { liveQuery } from '../liveQuery';
 
 export const conversationsQuery = liveQuery('conversations', watchConversations, { pageSize: 200 });
@@ -22,7 +25,11 @@ export const chatStatesQuery = liveQuery('chatStates', watchChatStates, {
   belongs: () => true,
 });
 
-const messageList = { pageSize: 40, pendingIn: messagesPath };
+const messageList = {
+  pageSize: 40,
+  pendingIn: messagesPath,
+  belongs: ({ merge, fields }, { threadId }) => !merge && isInRoom(fields, threadId),
+};
 
 export const latestMessagesQuery = liveQuery('latestMessages', watchMessages, messageList);
 
@@ -39,10 +46,16 @@ export const messagesAfterQuery = liveQuery('messagesAfter', watchMessagesAfter,
 });
 
 export const messageQuery = liveQuery('message', watchMessage, {
-  pendingIn: messagesPath,
-  belongs: () => false,
+  pendingIn: messagePath,
   onDisk: false,
 });
+
+export const threadStateQuery = liveQuery('threadState', watchThreadState, {
+  pendingIn: threadStatePath,
+  belongs: () => true,
+});
+
+export const unreadRepliesQuery = liveQuery('unreadReplies', watchUnreadReplies, { pageSize: 100 });
 
 const whileOnScreen = { onDisk: false, lingerSeconds: 5 };
 

@@ -1,13 +1,13 @@
 import { RECALLED, RECALLS_LISTED } from '@muster/domain/chat/conversation';
 import { forgetMedia } from '../../services/media/local';
-import { selectScope } from '../session';
+import { selectRoom } from './inbox';
 import { latestMessagesQuery } from './queries';
 
 const CACHE_KEY = 'recallsFollowed';
 
 /**
  * Takes recalled messages and their media off this device, without their chats being opened.
- * A conversation lists its latest `recalledIds`.
+ * A conversation lists its latest `recalledIds`, and the `recalledPhotoIds` of their albums.
  */
 export const followRecalls =
   (conversations) =>
@@ -19,7 +19,7 @@ export const followRecalls =
     if (behind.length === 0) return;
 
     for (const { id: conversationId, recalledIds } of behind) {
-      const key = latestMessagesQuery.keyOf({ ...selectScope(getState()), conversationId });
+      const key = latestMessagesQuery.keyOf(selectRoom(getState(), conversationId));
       const saved = await cache.read(key);
       const erase = (row) => (recalledIds.includes(row.id) ? { ...row, ...RECALLED } : row);
       const mayHaveMissedSome =
@@ -28,6 +28,11 @@ export const followRecalls =
         cache.write(key, mayHaveMissedSome ? null : { ...saved, rows: saved.rows.map(erase) });
       followed[conversationId] = recalledIds.at(-1);
     }
-    await forgetMedia(...behind.flatMap(({ recalledIds }) => recalledIds));
+    await forgetMedia(
+      ...behind.flatMap(({ recalledIds, recalledPhotoIds = [] }) => [
+        ...recalledIds,
+        ...recalledPhotoIds,
+      ]),
+    );
     cache.write(CACHE_KEY, followed);
   };

@@ -3,8 +3,14 @@ import { READ_AFTER } from '@muster/domain/chat/receipts';
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { fetchUnread } from '../../services/chat/messages';
 import { selectScope, sessionChanged } from '../session';
-import { selectAreChatStatesLoaded, selectChatStates, selectListedConversations } from './inbox';
+import {
+  selectAreChatStatesLoaded,
+  selectChatStates,
+  selectListedConversations,
+  selectRoom,
+} from './inbox';
 import { conversationsQuery, latestMessagesQuery } from './queries';
+import { selectUnreadReplies, selectUnreadRepliesByChat } from './threads';
 
 const CACHE_KEY = 'unread';
 
@@ -56,29 +62,43 @@ export function selectUnreadCount(state, id) {
   return last && last.marker === selectChatsBehind(state).get(id)?.marker ? last.count : 0;
 }
 
-export const selectIsMentioned = (state, id) =>
+/** What is new in a chat, and in those of its threads that concern the member. */
+export const selectBadge = (state, id) =>
+  selectUnreadCount(state, id) + selectUnreadReplies(state, id).length;
+
+const selectIsMentionedInChat = (state, id) =>
   selectUnreadCount(state, id) > 0 && state.unread[id].isMentioned;
+
+export const selectIsMentioned = (state, id) =>
+  selectIsMentionedInChat(state, id) ||
+  selectUnreadReplies(state, id).some(({ isMention }) => isMention);
 
 export const selectIsMarkedUnread = (state, id) =>
   selectChatStates(state).get(id)?.markedUnread === true;
 
 export const selectIsUnread = (state, id) =>
-  selectUnreadCount(state, id) > 0 || selectIsMarkedUnread(state, id);
+  selectBadge(state, id) > 0 || selectIsMarkedUnread(state, id);
+
+/**
+ * A muted chat counts only while it mentions the member, though its threads always do. One that is
+ * marked as unread counts at least once.
+ */
+export function selectShareOfTotal(state, id) {
+  if (selectChatStates(state).get(id)?.muted && !selectIsMentionedInChat(state, id))
+    return selectUnreadReplies(state, id).length;
+  return selectBadge(state, id) || Number(selectIsMarkedUnread(state, id));
+}
 
 const selectIdsToTotal = createSelector(
-  [selectListedConversations, selectChatsBehind, selectChatStates],
-  (listed, behind, states) =>
-    [...listed.keys()].filter((id) => behind.has(id) || states.get(id)?.markedUnread),
+  [selectListedConversations, selectChatsBehind, selectChatStates, selectUnreadRepliesByChat],
+  (listed, behind, states, replies) =>
+    [...listed.keys()].filter(
+      (id) => behind.has(id) || replies.has(id) || states.get(id)?.markedUnread,
+    ),
 );
 
-/** A muted chat counts only while it mentions the member, and one marked as unread at least once. */
 export const selectUnreadTotal = (state) =>
-  selectIdsToTotal(state)
-    .filter((id) => !selectChatStates(state).get(id)?.muted || selectIsMentioned(state, id))
-    .reduce(
-      (sum, id) => sum + (selectUnreadCount(state, id) || Number(selectIsMarkedUnread(state, id))),
-      0,
-    );
+  selectIdsToTotal(state).reduce((sum, id) => sum + selectShareOfTotal(state, id), 0);
 
 /** Whether the total is the server's, and not one from the cache or still being counted. */
 export const selectIsUnreadCurrent = (state) =>
@@ -107,7 +127,7 @@ export const countAsRead = (move) => (dispatch) => {
 /** `inFlight` is a set that the caller keeps, so that no count is asked for twice. */
 export const recountUnread = (inFlight) => (dispatch, getState) => {
   async function recount(id, { marker, updatedAt, basis, isDirect }) {
-    const params = { ...selectScope(getState()), conversationId: id };
+    const params = selectRoom(getState(), id);
     const isWanted = () =>
       selectChatsBehind(getState()).get(id)?.marker === marker &&
       !(getState().unread[id]?.updatedAt > updatedAt);

@@ -2,6 +2,7 @@ import {
   mdiAccountMultipleOutline,
   mdiDomain,
   mdiFolderZipOutline,
+  mdiForumOutline,
   mdiHistory,
   mdiPhoneAlertOutline,
   mdiSitemapOutline,
@@ -37,6 +38,12 @@ function AdminSections() {
             tone="violet"
             title={t('Name and region')}
             subtitle={company.name}
+          />
+          <RouteRow
+            route="ManagedChats"
+            icon={mdiForumOutline}
+            title={t('Company chats')}
+            subtitle={t('They follow the directory')}
           />
           <RouteRow
             route="AlertUsage"

@@ -34,7 +34,8 @@ export default function SentAlertScreen({ sendId }) {
         send && {
           icon: mdiChatOutline,
           label: t('Open chat'),
-          onPress: () => router.open('Chat', { conversationId: send.conversationId }),
+          onPress: () =>
+            router.open('Chat', { conversationId: send.conversationId, messageId: send.messageId }),
         },
       ]}
     >

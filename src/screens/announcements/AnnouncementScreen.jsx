@@ -37,7 +37,12 @@ export default function AnnouncementScreen({ announcementId }) {
     },
   ];
   return (
-    <RecordScreen title={t('Announcement')} live={live} actions={actions}>
+    <RecordScreen
+      title={t('Announcement')}
+      live={live}
+      sharedFrom="announcements"
+      actions={actions}
+    >
       {(announcement) => (
         <>
           <RecordCard

@@ -1,19 +1,70 @@
+import { homeThreadOf } from '@muster/domain/chat/threads';
 import { t } from '@muster/domain/words';
+import { useCallback, useState } from 'react';
 import ChatRoom from '../../components/chat/ChatRoom';
+import Thread from '../../components/chat/Thread';
 import NotLoaded from '../../components/common/NotLoaded';
 import Screen from '../../components/common/Screen';
-import { useConversation } from '../../hooks/chat/useConversation';
+import { useConversation, useRoom } from '../../hooks/chat/useConversation';
 import { useSought } from '../../hooks/chat/useSought';
+import { useIsWide } from '../../hooks/useIsWide';
+import { useRouter } from '../../hooks/useRouter';
 
-/** With `messageId`, it opens at that message. */
-export default function ChatScreen({ conversationId, messageId }) {
-  const live = useConversation(conversationId);
-  const { isSeeking, sought } = useSought(conversationId, messageId);
+const whileMissing = (live) => (
+  <Screen title={t('Chat')}>
+    <NotLoaded live={live} />
+  </Screen>
+);
 
-  if (live.row && !isSeeking) return <ChatRoom conversation={live.row} sought={sought} />;
-  return (
-    <Screen title={t('Chat')}>
-      <NotLoaded live={isSeeking ? { status: 'loading' } : live} />
-    </Screen>
+function OpenChat({ conversation, messageId, ...params }) {
+  const { id: conversationId } = conversation;
+  const router = useRouter();
+  const isWide = useIsWide();
+  const room = useRoom(conversationId);
+  const { isSeeking, message, sought } = useSought(room, messageId);
+  const homeId = message && homeThreadOf(message);
+  const isInThread = Boolean(messageId) && !message?.inChat;
+  const [replyId, setReplyId] = useState();
+  const thread = {
+    threadId: params.threadId ?? homeId,
+    messageId: isInThread ? messageId : replyId,
+  };
+
+  const setThread = useCallback(
+    (next) => {
+      setReplyId(next.messageId);
+      router.setParams({
+        threadId: next.threadId,
+        ...(isInThread && { messageId: next.messageId }),
+      });
+    },
+    [router, isInThread],
   );
+  const showInChat = useCallback(
+    ({ id }) => router.switchTo('Chat', { conversationId, messageId: id }),
+    [router, conversationId],
+  );
+
+  if (isSeeking) return whileMissing({ status: 'loading' });
+  if (thread.threadId && !isWide)
+    return (
+      <Screen title={t('Thread')} subtitle={conversation.name}>
+        <Thread conversation={conversation} showMessage={showInChat} {...thread} />
+      </Screen>
+    );
+  return (
+    <ChatRoom
+      conversation={conversation}
+      room={room}
+      sought={isInThread ? undefined : sought}
+      thread={thread}
+      setThread={setThread}
+    />
+  );
+}
+
+/** With `threadId` it opens that thread, and with `messageId` it opens at that message, wherever it is. */
+export default function ChatScreen({ conversationId, ...params }) {
+  const live = useConversation(conversationId);
+  return live.row ? <OpenChat conversation={live.row} {...params} /> : whileMissing(live);
 }

@@ -1,4 +1,4 @@
-import { mdiMagnify, mdiPlus } from '@mdi/js';
+import { mdiBookmarkOutline, mdiMagnify, mdiPlus } from '@mdi/js';
 import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import ConversationList from '../../components/chat/ConversationList';
@@ -28,7 +28,14 @@ export default function MessagesScreen() {
     <Screen
       title={t('Messages')}
       background="card"
-      actions={[!isWide && { icon: mdiMagnify, label: t('Search'), onPress: search }]}
+      actions={[
+        !isWide && { icon: mdiMagnify, label: t('Search'), onPress: search },
+        {
+          icon: mdiBookmarkOutline,
+          label: t('Saved and scheduled'),
+          onPress: () => router.open('Saved'),
+        },
+      ]}
       mainAction={{ icon: mdiPlus, label: t('New chat'), onPress: () => router.open('NewChat') }}
     >
       <InboxFilters filter={filter} onChange={show} onSearch={isWide && search} />

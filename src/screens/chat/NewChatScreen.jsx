@@ -1,4 +1,9 @@
-import { mdiAccountGroupOutline, mdiAccountMultiplePlusOutline, mdiKeyOutline } from '@mdi/js';
+import {
+  mdiAccountGroupOutline,
+  mdiAccountMultiplePlusOutline,
+  mdiKeyOutline,
+  mdiNoteEditOutline,
+} from '@mdi/js';
 import { directConversationId } from '@muster/domain/directory/records';
 import { t } from '@muster/domain/words';
 import ListRow from '../../components/common/ListRow';
@@ -17,6 +22,8 @@ export default function NewChatScreen() {
   const router = useRouter();
   const me = useMe();
   const colleagues = useColleagues();
+  const chatWith = (id) =>
+    router.switchTo('Chat', { conversationId: directConversationId(me.id, id) });
 
   return (
     <Screen title={t('New chat')} background="card">
@@ -27,12 +34,16 @@ export default function NewChatScreen() {
             {STARTS.map(({ route, ...row }) => (
               <ListRow key={route} onPress={() => router.open(route)} {...row} />
             ))}
+            <ListRow
+              icon={mdiNoteEditOutline}
+              tone="violet"
+              title={t('Notes to self')}
+              onPress={() => chatWith(me.id)}
+            />
           </>
         }
         emptyMessage={t('Colleagues show here once they have joined.')}
-        onPick={(id) =>
-          router.switchTo('Chat', { conversationId: directConversationId(me.id, id) })
-        }
+        onPick={chatWith}
       />
     </Screen>
   );

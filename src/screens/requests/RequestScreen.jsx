@@ -47,7 +47,7 @@ export default function RequestScreen({ requestId }) {
   const kind = REQUEST_KINDS[live.row?.kind];
 
   return (
-    <RecordScreen title={say(kind?.label) ?? t('Request')} live={live}>
+    <RecordScreen title={say(kind?.label) ?? t('Request')} live={live} sharedFrom="requests">
       {(request) => (
         <Columns
           second={

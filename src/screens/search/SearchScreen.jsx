@@ -5,6 +5,7 @@ import { t } from '@muster/domain/words';
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import MessageFilters from '../../components/chat/MessageFilters';
 import Banner from '../../components/common/Banner';
 import Chips from '../../components/common/Chips';
 import BlankSlate from '../../components/common/BlankSlate';
@@ -34,15 +35,16 @@ export default function SearchScreen() {
   const field = useRef(null);
   const isOffline = useHeldFor(!useSelector(selectIsConnected), SECOND);
   const [only, setOnly] = useState(null);
+  const [filters, setFilters] = useState({});
   const { text, setText, matches: people } = usePeopleSearch(useColleagues());
   const results = {
     apps: { hits: createPeopleSearch(useTiles())(text) },
     people: { hits: people },
     chats: { hits: useChatSearch(text).filter(({ type }) => type !== 'direct') },
-    messages: useMessageSearch(text),
+    messages: useMessageSearch({ ...(only === 'messages' && filters), text }),
     ...useRecordSearch(text, isOffline),
   };
-  const isBlank = text.trim() === '';
+  const { isBlank } = results.messages;
   const kinds = Object.keys(searchKinds).filter(
     (kind) => !isBlank && (results[kind].hits.length > 0 || results[kind].hasMore),
   );
@@ -85,6 +87,7 @@ export default function SearchScreen() {
             />
           </ScrollView>
         )}
+        {only === 'messages' && <MessageFilters filters={filters} onChange={setFilters} />}
         {(isOffline || Boolean(results.messages.failure)) && (
           <Banner
             tone="slate"

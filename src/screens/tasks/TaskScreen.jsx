@@ -49,7 +49,7 @@ export default function TaskScreen({ taskId }) {
     [t('Assignees')]: formatList(task.assigneeIds.map(nameFor)),
   });
   return (
-    <RecordScreen title={t('Task')} live={live} actions={actions}>
+    <RecordScreen title={t('Task')} live={live} sharedFrom="tasks" actions={actions}>
       {(task) => (
         <Columns
           second={

@@ -1,3 +1,4 @@
+import GroupDetails from '../../components/teams/GroupDetails';
 import GroupInfoScreen from './GroupInfoScreen';
 import JoinTeamScreen from './JoinTeamScreen';
 import NewTeamScreen from './NewTeamScreen';
@@ -10,4 +11,5 @@ export default {
     NewTeam: NewTeamScreen,
     TeamInvites: TeamInvitesScreen,
   },
+  GroupDetails,
 };

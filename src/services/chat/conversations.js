@@ -32,22 +32,26 @@ export const watchConversation = (params, listener) =>
 
 export const createGroup = (input) => call('chat.createGroup', input);
 
+export const startManagedChat = (key) => call('chat.startManagedChats', { audience: [key] });
+
+export const endManagedChat = (key) => call('chat.endManagedChats', { audience: [key] });
+
 export const chatStatesPath = ({ companyId, memberId }) =>
   companyPath(companyId, 'members', memberId, 'chatStates');
 
 export const watchChatStates = (params, listener) => watchChanges(chatStatesPath(params), listener);
 
-/** Changes the member's own state for a chat: `pinned`, `muted`, `markedUnread` or the read marker `readAt`. */
-export function chatStateChange({ conversationId, change, ...session }) {
-  const path = `${chatStatesPath(session)}/${conversationId}`;
-  const slot = `${path}:${Object.keys(change)}`;
-  return outboxItem({
+export const stateChange = (path, change) =>
+  outboxItem({
     path,
-    slot,
+    slot: `${path}:${Object.keys(change)}`,
     onlyRises: 'readAt' in change,
     fields: change,
     serverTimes: ['updatedAt'],
     merge: true,
     quiet: true,
   });
-}
+
+/** Changes the member's own `pinned`, `muted`, `markedUnread`, `archivedAt` or `readAt` for a chat. */
+export const chatStateChange = ({ conversationId, change, ...session }) =>
+  stateChange(`${chatStatesPath(session)}/${conversationId}`, change);

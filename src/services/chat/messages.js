@@ -1,6 +1,6 @@
 import { WRITTEN_KINDS } from '@muster/domain/chat/conversation';
 import { EVERYONE, mentionsMember } from '@muster/domain/chat/mentions';
-import { fetchCount, fetchQuery } from '../backend/requests';
+import { call, fetchCount, fetchQuery } from '../backend/requests';
 import { watchDocument, watchQuery } from '../backend/watch';
 import { conversationPath } from './conversations';
 
@@ -14,9 +14,15 @@ export const messagesPath = (params) => `${conversationPath(params)}/messages`;
 
 export const messagePath = (params) => `${messagesPath(params)}/${params.messageId}`;
 
-const inOrder = (params, direction, where) => ({
+// A room is `{ conversationId, threadId, since }`: a chat or one of its threads, from the time at which
+// its history opens to the user, if there is one. The rules refuse a query that could reach further back.
+const inOrder = ({ threadId, since, ...params }, direction, where) => ({
   path: messagesPath(params),
-  where,
+  where: [
+    threadId ? ['threadId', '==', threadId] : ['inChat', '==', true],
+    ...(since ? [['sentAt', '>=', since]] : []),
+    ...where,
+  ],
   orderBy: [['sentAt', direction]],
   without: 'terms',
 });
@@ -48,3 +54,9 @@ export async function fetchUnread({ marker, isDirect, ...params }) {
   ]);
   return { count, isMentioned: candidates.some((message) => mentionsMember(message, memberId)) };
 }
+
+export const setPinned = ({ conversationId, id: messageId }, isPinned) =>
+  call('chat.pin', { conversationId, messageId, isPinned });
+
+export const removeAsAdmin = ({ conversationId, id: messageId }) =>
+  call('chat.removeMessage', { conversationId, messageId });

@@ -1,6 +1,10 @@
-import { newMessage, RECALLED, searchableTextOf } from '@muster/domain/chat/conversation';
+import {
+  mediaUrlsOf,
+  messageTermsOf,
+  newMessage,
+  RECALLED,
+} from '@muster/domain/chat/conversation';
 import { editOf } from '@muster/domain/edits';
-import { termsOf } from '@muster/domain/search/textTerms';
 import { describeMedia } from '@muster/domain/media/reference';
 import { t } from '@muster/domain/words';
 import { newClientId, outboxItem } from '../outbox/items';
@@ -13,7 +17,7 @@ function fieldsForMedia(url) {
   return { clientId: id, kind, durationS: kind === 'voice' ? durationS : null };
 }
 
-/** `content` has a `body`, a new `mediaUrl` or both, and may have mentions, `replyToId` and `forwarded`. */
+/** `content` holds those of a message's fields that matter. Its media must be new. */
 export function outgoingMessage({ companyId, memberId, conversationId, content }) {
   const { mediaUrl } = content;
   const fields = newMessage({
@@ -30,7 +34,7 @@ export function outgoingMessage({ companyId, memberId, conversationId, content }
     lane,
     fields,
     serverTimes: ['sentAt'],
-    media: mediaUrl && { companyId, memberId, urls: [mediaUrl] },
+    media: mediaUrl && { companyId, memberId, urls: mediaUrlsOf(fields) },
     whenDenied: t('You can no longer send messages to this chat.'),
   });
 }
@@ -38,10 +42,17 @@ export function outgoingMessage({ companyId, memberId, conversationId, content }
 const pathOf = ({ companyId, message }) =>
   messagePath({ companyId, conversationId: message.conversationId, messageId: message.id });
 
-export const messageEdit = ({ companyId, message, body, mentionIds = [], mentionNames = [] }) =>
-  editItem(editOf(message, { body }), {
+/** What changes along with a message's text. */
+export const fieldsBesideBody = (message, { body, mentionIds = [], mentionNames = [] }) => ({
+  mentionIds,
+  mentionNames,
+  terms: messageTermsOf({ ...message, body }),
+});
+
+export const messageEdit = ({ companyId, message, ...words }) =>
+  editItem(editOf(message, { body: words.body }), {
     path: pathOf({ companyId, message }),
-    fields: { mentionIds, mentionNames, terms: termsOf(searchableTextOf({ ...message, body })) },
+    fields: fieldsBesideBody(message, words),
     serverTimes: ['editedAt'],
     whenDenied: t('The message was recalled, or you have left this chat.'),
   });
@@ -51,16 +62,13 @@ export const messageRecall = (params) =>
     path: pathOf(params),
     fields: RECALLED,
     merge: true,
+    cancels: true,
     whenDenied: t('You can no longer change messages in this chat.'),
   });
 
-export const reactionPath = (params) => `${pathOf(params)}/reactions/${params.memberId}`;
+export const answerPath = ({ collection, ...params }) =>
+  `${pathOf(params)}/${collection}/${params.memberId}`;
 
-/** Sets the member's one reaction to a `message`, or with a null `emoji` takes it back. */
-export const reaction = ({ emoji, ...params }) =>
-  outboxItem({
-    path: reactionPath(params),
-    slot: reactionPath(params),
-    fields: { emoji },
-    quiet: true,
-  });
+/** Sets the member's one document among a `message`'s reactions or votes. */
+export const answer = ({ fields, ...params }) =>
+  outboxItem({ path: answerPath(params), slot: answerPath(params), fields, quiet: true });

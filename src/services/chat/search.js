@@ -1,8 +1,8 @@
-import { searchableTextOf } from '@muster/domain/chat/conversation';
-import { parseSearch } from '@muster/domain/search/textTerms';
+import { historyStartOf } from '@muster/domain/chat/rights';
 import { chunk } from '@muster/domain/lists';
 import { fetchQuery, isDenial } from '../backend/requests';
 import { fetchAllConversations } from './conversations';
+import { parseCriteria } from './criteria';
 import { messagesPath } from './messages';
 
 const HITS_PER_PAGE = 20;
@@ -12,10 +12,12 @@ const CHATS_AT_ONCE = 50;
 // Words that are common apart and rare together could otherwise read a whole history unasked.
 const MOST_ROUNDS = 15;
 
-const fetchWithTerm = ({ path, before }, term, limit) =>
+const fetchCandidates = ({ path, since, before }, filters, limit) =>
   fetchQuery({
     path,
-    where: [['terms', 'array-contains', term], ...(before ? [['sentAt', '<', before]] : [])],
+    where: [...filters, since && ['sentAt', '>=', since], before && ['sentAt', '<', before]].filter(
+      Boolean,
+    ),
     orderBy: [['sentAt', 'desc']],
     limit,
   }).catch((error) => {
@@ -25,13 +27,14 @@ const fetchWithTerm = ({ path, before }, term, limit) =>
   });
 
 /**
- * Reads on in one chat from a cursor, `{ path, before, turn }`. Firestore matches one term a query and
- * every hit has them all, so a term that brings misses gives way to the next, which may be rarer.
+ * Reads on in one chat from a cursor, `{ path, since, before, turn }`. Firestore matches one term a query
+ * and every hit has them all, so a term that brings misses gives way to the next, which may be rarer.
  */
 async function readOn({ turn = 0, ...cursor }, limit, search) {
-  const { terms, matches } = search;
-  const rows = await fetchWithTerm(cursor, terms[turn % terms.length], limit);
-  const found = rows.filter((row) => matches(searchableTextOf(row)));
+  const { terms, filters, matches } = search;
+  const withTerm = terms.length > 0 && ['terms', 'array-contains', terms[turn % terms.length]];
+  const rows = await fetchCandidates(cursor, [withTerm, ...filters], limit);
+  const found = rows.filter(matches);
   if (rows.length < limit) return { found, cursors: [] };
 
   const next = {
@@ -70,17 +73,21 @@ async function fillPage(start, wanted, search) {
  * Resolves to `{ hits, fetchMore }`: messages, newest first, and unless that is all, a function that
  * resolves to the same with more hits.
  */
-export async function searchMessages({ text, conversationIds, ...scope }) {
-  const search = parseSearch(text);
-  if (search.terms.length === 0) return { hits: [], fetchMore: null };
+export async function searchMessages({ criteria, conversations, ...scope }) {
+  const search = parseCriteria(criteria);
+  if (search.isBlank) return { hits: [], fetchMore: null };
 
-  const ids = conversationIds ?? (await fetchAllConversations(scope)).map(({ id }) => id);
-  const limit = Math.max(Math.ceil(HITS_PER_PAGE / ids.length), FEWEST_PER_CHAT);
-  const begin = (conversationId) =>
-    readOn({ path: messagesPath({ ...scope, conversationId }) }, limit, search);
+  const cursors = (conversations ?? (await fetchAllConversations(scope)))
+    .map((conversation) => ({
+      path: messagesPath({ ...scope, conversationId: conversation.id }),
+      since: Math.max(search.since, historyStartOf(conversation, scope.memberId) ?? 0),
+      before: search.before,
+    }))
+    .filter(({ since, before }) => !before || since < before);
+  const limit = Math.max(Math.ceil(HITS_PER_PAGE / cursors.length), FEWEST_PER_CHAT);
 
   const parts = [];
-  for (const group of chunk(ids, CHATS_AT_ONCE))
-    parts.push(...(await Promise.all(group.map(begin))));
+  for (const group of chunk(cursors, CHATS_AT_ONCE))
+    parts.push(...(await Promise.all(group.map((cursor) => readOn(cursor, limit, search)))));
   return fillPage(merged(parts), HITS_PER_PAGE, search);
 }

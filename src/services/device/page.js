@@ -10,6 +10,8 @@ export const SEARCH_KEY = '';
 
 export const watchSearchKey = () => () => {};
 
+export const watchChatKeys = () => () => {};
+
 export const keepAppOffline = async () => {};
 
 export const readPointer = () => null;

@@ -29,6 +29,18 @@ export const watchSearchKey = (onPress) =>
     },
   );
 
+const STEPS = { ArrowUp: -1, ArrowDown: 1 };
+
+/** Alt with an arrow steps through the chats, and with Shift too through the unread ones. */
+export const watchChatKeys = (onStep) =>
+  watchKey(
+    ({ key, altKey }) => altKey && key in STEPS,
+    (event) => {
+      event.preventDefault();
+      onStep({ by: STEPS[event.key], onlyUnread: event.shiftKey });
+    },
+  );
+
 export const keepAppOffline = async () => navigator.serviceWorker?.register('/service-worker.js');
 
 let pointer = null;

@@ -1,5 +1,6 @@
 import { LIMITS } from '@muster/domain/limits';
 import { formatBytes } from '@muster/domain/media/format';
+import { withoutMetadata } from '@muster/domain/media/metadata';
 import { describeMedia } from '@muster/domain/media/reference';
 import { mayMove, movingTypeOf } from '@muster/domain/media/pictures';
 import { Refusal } from '@muster/domain/refusal';
@@ -15,6 +16,7 @@ import { scalePhoto } from './scalePhoto';
 // A `source` is `{ uri, name, mimeType, size }`, of which a photo needs only `uri`.
 
 const PHOTO = { longestSide: 2048, quality: 0.8 };
+const IN_FULL = { longestSide: 16_384, quality: 0.95 };
 const THUMBNAIL = { longestSide: 520, quality: 0.7 };
 const NAME_LENGTH = 150;
 
@@ -26,20 +28,35 @@ const scale = ({ uri, name }, targets) =>
       : new Refusal(t('{name} cannot be read as a picture. Use a JPEG or PNG.', { name }));
   });
 
-async function encodePhoto(source) {
-  const original = mayMove(source.mimeType) && (await readBytes(source.uri));
-  const mimeType = original && movingTypeOf(original);
-  if (!mimeType) {
-    const [photo, thumbnail] = await scale(source, [PHOTO, THUMBNAIL]);
-    return { ...photo, mimeType: 'image/jpeg', thumbnail: thumbnail.bytes };
-  }
-  checkSize(source.name, original.length);
-  const [{ bytes: thumbnail, ...size }] = await scale(source, [THUMBNAIL]);
-  return { ...size, mimeType, isMoving: true, bytes: original, thumbnail };
+async function scaledTo(target, source) {
+  const { copies } = await scale(source, [target, THUMBNAIL]);
+  return { ...copies[0], mimeType: 'image/jpeg', thumbnail: copies[1].bytes };
 }
 
-export async function preparePhoto(scope, { uri, mimeType, name = t('That photo') }) {
-  const photo = await encodePhoto({ uri, mimeType, name });
+async function withOwnBytes(picture, source) {
+  checkSize(source.name, picture.bytes.length);
+  const { size, copies } = await scale(source, [THUMBNAIL]);
+  return { ...size, ...picture, thumbnail: copies[0].bytes };
+}
+
+async function encodePhoto(source, isOriginal) {
+  const bytes = (isOriginal || mayMove(source.mimeType)) && (await readBytes(source.uri));
+  const mimeType = bytes && movingTypeOf(bytes);
+  if (mimeType) return withOwnBytes({ mimeType, isMoving: true, bytes }, source);
+  if (!isOriginal) return scaledTo(PHOTO, source);
+
+  const bare = withoutMetadata(bytes);
+  return bare ? withOwnBytes(bare, source) : scaledTo(IN_FULL, source);
+}
+
+/** One that `isOriginal` keeps its size and, as a JPEG or PNG, every pixel. Neither keeps its location. */
+export async function preparePhoto(
+  scope,
+  { uri, mimeType, name = t('That photo') },
+  { isOriginal } = {},
+) {
+  const photo = await encodePhoto({ uri, mimeType, name }, isOriginal);
+  checkSize(name, photo.bytes.length);
   dropTemporary(uri);
   const extension = photo.mimeType.replace('image/', '').replace('jpeg', 'jpg');
   const today = format(Date.now(), 'yyyy-MM-dd');

@@ -28,12 +28,13 @@ async function withoutTransparency(image, sizes) {
 }
 
 /**
- * One JPEG, as `{ bytes, width, height }`, for each of `targets`, the largest first. Decoding turns a
- * photo upright, and encoding it afresh leaves out its location and all other EXIF data.
+ * Resolves to a photo's own `size` and its `copies`: a JPEG, as `{ bytes, width, height }`, for each of
+ * `targets`, the largest first. Decoding turns it upright, and encoding it afresh leaves out all EXIF data.
  */
 export async function scalePhoto(uri, targets) {
   const upright = await decode(uri);
-  const sizes = targets.map(({ longestSide }) => fitWithin(upright, longestSide));
+  const size = { width: upright.width, height: upright.height };
+  const sizes = targets.map(({ longestSide }) => fitWithin(size, longestSide));
   const mayTurnBlack = Platform.OS === 'android' && !/\.jpe?g$/i.test(uri);
   const photo = mayTurnBlack ? await withoutTransparency(upright, sizes) : upright;
 
@@ -41,5 +42,5 @@ export async function scalePhoto(uri, targets) {
     bytes: await encode(photo, sizes[index], { format: SaveFormat.JPEG, compress: quality }),
     ...sizes[index],
   });
-  return Promise.all(targets.map(scale)).finally(() => photo.release());
+  return { size, copies: await Promise.all(targets.map(scale)).finally(() => photo.release()) };
 }

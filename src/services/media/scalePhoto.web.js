@@ -20,9 +20,10 @@ async function decodeHeic(blob, failure) {
 export async function scalePhoto(uri, targets) {
   const file = await (await fetch(uri)).blob();
   const upright = await createImageBitmap(file).catch((error) => decodeHeic(file, error));
+  const size = { width: upright.width, height: upright.height };
 
   async function encode({ longestSide, quality }) {
-    const { width, height } = fitWithin(upright, longestSide);
+    const { width, height } = fitWithin(size, longestSide);
     const canvas = new OffscreenCanvas(width, height);
     const context = canvas.getContext('2d');
     // JPEG would turn what is transparent black.
@@ -33,5 +34,5 @@ export async function scalePhoto(uri, targets) {
     const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality });
     return { bytes: new Uint8Array(await blob.arrayBuffer()), width, height };
   }
-  return Promise.all(targets.map(encode)).finally(() => upright.close());
+  return { size, copies: await Promise.all(targets.map(encode)).finally(() => upright.close()) };
 }

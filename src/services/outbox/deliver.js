@@ -34,6 +34,7 @@ function fieldsOf(item, checkWanted) {
 
 async function write(item, checkWanted) {
   if (item.onlyIfMissing && (await fetchDocument(item.path))) return;
+  if (item.amends && !(await fetchDocument(item.path))) return;
   try {
     await writeDocument({ ...item, fields: fieldsOf(item, checkWanted) });
   } catch (error) {

@@ -17,6 +17,8 @@ export const newClientId = () => randomUUID();
  * - `quiet`: bookkeeping that nobody typed. It is never shown as failed or counted as unsent.
  * - `slot`: it replaces waiting items with the same slot, and cannot land after a later one.
  * - `onlyRises`: the rules refuse a step back, which spares an item with a slot the read that sees to that.
+ * - `amends`: the id of a document whose creation was rewritten or cancelled on its way. This item waits
+ *   for any try at that, and acts only if one has landed.
  * - `onlyIfMissing`: look for the document first, and leave it alone if it exists.
  */
 export const outboxItem = ({ id = newClientId(), path, lane = path, fields = {}, ...rest }) => ({

@@ -9,6 +9,8 @@ import { isStoredIn } from './pendingRows';
 const RETRIES = 5;
 const BACKOFF = { first: SECOND / 2, longest: 15 * SECOND };
 const SHOWN_AFTER_SENT = 10 * SECOND;
+// Items are queued a millisecond apart. So this tells a rewritten one from its old self, in the same place.
+const NUDGE = 0.001;
 
 const madeAt = ({ firstQueuedAt, queuedAt }) => firstQueuedAt ?? queuedAt;
 
@@ -49,7 +51,7 @@ export function createOutbox({
     for (const item of all) {
       if (item.status !== 'sending' || lanesTaken.has(item.lane)) continue;
       lanesTaken.add(item.lane);
-      if (!busy.has(item.id) && !timers.has(item.id)) attempt(item);
+      if (!busy.has(item.id) && !busy.has(item.amends) && !timers.has(item.id)) attempt(item);
     }
   }
 
@@ -194,8 +196,29 @@ export function createOutbox({
     }
   }
 
+  /**
+   * Adds a `change` to the document that the item `id` creates. If that is still unsent, it is rewritten
+   * instead or, where the change `cancels` it, dropped. The change then follows just in case.
+   */
+  async function amend(id, { cancels, ...change }) {
+    const isUnsent = () => items.has(id) && items.get(id).status !== 'sent';
+    if (!isUnsent()) return add(change);
+
+    const inCase = { amends: id, lane: items.get(id).lane, slot: `amends/${id}`, quiet: true };
+    await add({ ...change, ...inCase, seen: change.seen && {} });
+    if (isUnsent() && cancels) drop(id);
+    else if (isUnsent()) {
+      const { fields, queuedAt, ...item } = items.get(id);
+      const rewritten = { fields: { ...fields, ...change.fields }, queuedAt: queuedAt + NUDGE };
+      await shelf.write(id, { ...item, ...rewritten });
+      followShelf(id, await shelf.read(id));
+    }
+    sync();
+  }
+
   return {
     add,
+    amend,
 
     /** Takes up what is on disk, also from another tab, and retries without further waiting. */
     async resume() {

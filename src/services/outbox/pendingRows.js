@@ -1,7 +1,12 @@
+import { pick } from '@muster/domain/edits';
 import { writeIdIn } from '@muster/domain/format';
 import { hasStep } from '@muster/domain/history';
+import isEqual from 'fast-deep-equal';
 
-export const isStoredIn = (row, { id }) =>
+const holds = (row, fields) => isEqual(row, { ...row, ...pick(fields, Object.keys(row)) });
+
+export const isStoredIn = (row, { id, amends, fields }) =>
+  (amends !== undefined && amends === row.id && holds(row, fields)) ||
   writeIdIn(row.writeId) === id ||
   row.clientId === id ||
   row.writeIds?.includes(id) ||
@@ -40,7 +45,7 @@ export function withPendingRows(rows, items, { belongs, oldestFirst }) {
     const { id } = splitPath(item.path);
     const home = stored.has(id) ? stored : added;
     const row = home.get(id);
-    if (row && isStoredIn(row, item)) continue;
+    if ((row && isStoredIn(row, item)) || (item.amends && home === added)) continue;
     if (row || belongs(item)) home.set(id, applyItem(row ?? { id }, item));
   }
 

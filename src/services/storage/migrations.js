@@ -1,4 +1,5 @@
 import { recordingMigration } from '../attendance/migrations';
+import { unsentMessageMigration } from '../chat/migrations';
 import { readMarkMigration } from '../reports/migrations';
 import { requestCurrencyMigration } from '../requests/migrations';
 import { wordsMigrations } from '../search/migrations';
@@ -19,6 +20,7 @@ export const DEVICE_MIGRATIONS = [
     change: (item) => ({ ...item, status: 'sending', reason: null, tries: 0, retriesUsed: 0 }),
   },
   ...wordsMigrations,
+  unsentMessageMigration,
   taskEditMigration,
   readMarkMigration,
   {

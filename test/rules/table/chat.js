@@ -1,16 +1,12 @@
-import { newConversation, newMessage, RECALLED } from '@muster/domain/chat/conversation';
+import { RECALLED } from '@muster/domain/chat/conversation';
 import { mentionFields } from '@muster/domain/chat/mentions';
 import { LIMITS } from '@muster/domain/limits';
-import { DAY } from '@muster/domain/time';
+import { DIRECT, group, GROUP, IN_CHAT, messageIn } from '../support/chat.js';
 import { CLIENT_ID, NOW, serverOnly } from '../support/rows.js';
 
-const IN_CHAT = ['owner', 'colleague'];
-const GROUP = 'conversations/crew';
-const DIRECT = 'conversations/colleague_owner';
-
-const group = (fields) => newConversation({ type: 'group', memberIds: IN_CHAT, ...fields });
-
 const VOICE = { kind: 'voice', body: '', mediaUrl: `media:${CLIENT_ID}?size=3`, durationS: 60 };
+const POLL = { options: ['Tea', 'Coffee'], allowsMany: false };
+const CARD = { collection: 'tasks', id: 'first' };
 const EDIT = {
   body: 'Bye @Col',
   terms: ['bye'],
@@ -19,18 +15,6 @@ const EDIT = {
   revision: 3,
   editedAt: NOW,
 };
-
-const messageIn = (chatPath, fields) => ({
-  path: `${chatPath}/messages/${CLIENT_ID}`,
-  fields: newMessage({
-    clientId: CLIENT_ID,
-    conversationId: chatPath.split('/')[1],
-    senderId: 'owner',
-    body: 'Hello',
-    sentAt: NOW,
-    ...fields,
-  }),
-});
 
 const changeTo = (fields, change) => ({
   ...messageIn(DIRECT, { revision: 2, ...fields }),
@@ -44,6 +28,21 @@ const reactionTo = (message) => ({
   fields: { emoji: '👍' },
   change: { emoji: null },
   read: IN_CHAT,
+});
+
+const voteIn = (poll) => ({
+  path: `${DIRECT}/messages/first/votes/owner`,
+  given: { [`${DIRECT}/messages/first`]: { poll } },
+  fields: { choices: [1] },
+  change: { choices: [] },
+  get: ['owner'],
+});
+
+const typingIn = (chatPath) => ({
+  path: `${chatPath}/typing/owner`,
+  given: { [GROUP]: group() },
+  fields: { typedAt: NOW },
+  change: { typedAt: NOW },
 });
 
 const receiptFor = (message, conversation) => ({
@@ -100,6 +99,11 @@ export default [
       { mentionIds: ['colleague'], mentionNames: ['x'.repeat(900_000)] },
       mentionFields(Array(LIMITS.mentions + 1).fill({ id: 'colleague', name: 'Col' })),
       { reactions: { colleague: '👍' } },
+      { thread: { count: 9 } },
+      { inChat: false },
+      { moreUrls: [VOICE.mediaUrl] },
+      { poll: POLL },
+      { card: CARD },
     ],
   },
   {
@@ -108,6 +112,44 @@ export default [
     read: IN_CHAT,
     create: ['owner'],
     badCreates: [{ durationS: 61 }, { mediaUrl: 'https://else.example' }, { kind: 'image' }],
+  },
+  {
+    name: 'album',
+    ...messageIn(DIRECT, { kind: 'image', mediaUrl: VOICE.mediaUrl, moreUrls: [VOICE.mediaUrl] }),
+    read: IN_CHAT,
+    create: ['owner'],
+    badCreates: [
+      { moreUrls: Array(LIMITS.attachments).fill(VOICE.mediaUrl) },
+      { moreUrls: ['text'] },
+      { kind: 'file' },
+    ],
+  },
+  {
+    name: 'poll',
+    ...changeTo({ kind: 'poll', poll: POLL, revision: 0 }, EDIT),
+    create: ['owner'],
+    badCreates: [
+      { body: '' },
+      ...[
+        { options: ['Tea'] },
+        { options: Array(LIMITS.pollOptions + 1).fill('Tea') },
+        { options: ['Tea', 'x'.repeat(200)] },
+        { allowsMany: 'yes' },
+        { votes: 9 },
+      ].map((spoilt) => ({ poll: { ...POLL, ...spoilt } })),
+    ],
+  },
+  {
+    name: 'card',
+    ...changeTo({ kind: 'card', body: '', card: CARD, revision: 0 }, EDIT),
+    create: ['owner'],
+    badCreates: [
+      { body: 'Fire Ben' },
+      { terms: ['fire'] },
+      ...[{ title: 'Fire Ben' }, { id: 'a/b' }, { collection: 'a/b/c' }].map((spoilt) => ({
+        card: { ...CARD, ...spoilt },
+      })),
+    ],
   },
   {
     name: 'edited message',
@@ -124,6 +166,9 @@ export default [
       { terms: ['hel'] },
       { mentionNames: ['Col'] },
       { mediaUrl: VOICE.mediaUrl },
+      { moreUrls: [VOICE.mediaUrl] },
+      { poll: POLL },
+      { removedById: 'admin' },
     ],
   },
   { name: 'edit after a message’s recall', ...changeTo(RECALLED, EDIT) },
@@ -133,9 +178,40 @@ export default [
     ...reactionTo({ recalled: false }),
     create: ['owner'],
     update: ['owner'],
-    badCreates: [{ emoji: 'x'.repeat(17) }],
+    badCreates: [{ emoji: '👍'.repeat(17) }, { emoji: 'No' }],
   },
   { name: 'reaction to a recalled message', ...reactionTo(RECALLED) },
+  {
+    name: 'vote',
+    ...voteIn(POLL),
+    create: ['owner'],
+    update: ['owner'],
+    badCreates: [{ choices: [0, 1] }, { choices: [2] }, { choices: 'Tea' }],
+  },
+  {
+    name: 'vote for several',
+    ...voteIn({ ...POLL, allowsMany: true }),
+    change: { choices: [0, 1] },
+    create: ['owner'],
+    update: ['owner'],
+    badCreates: [{ choices: [1, 1] }],
+  },
+  { name: 'vote in a recalled poll', ...voteIn(null) },
+  {
+    name: 'typing mark',
+    ...typingIn(DIRECT),
+    get: IN_CHAT,
+    create: ['owner'],
+    update: ['owner'],
+    badCreates: [{ typedAt: 1000 }],
+  },
+  { name: 'typing mark in a group', ...typingIn(GROUP) },
+  {
+    name: 'note to oneself',
+    ...messageIn('conversations/owner_owner'),
+    read: ['owner'],
+    create: ['owner'],
+  },
   { name: 'direct message', ...messageIn(DIRECT), read: IN_CHAT, create: ['owner'] },
   { name: 'direct message under an unsorted id', ...messageIn('conversations/owner_colleague') },
   { name: 'direct message under a padded id', ...messageIn(`${DIRECT}_`) },
@@ -156,24 +232,6 @@ export default [
   {
     name: 'receipt from a later joiner',
     ...receiptFor({ senderId: 'colleague' }, { joinedAt: { owner: 2000 } }),
-  },
-  {
-    name: 'chat state',
-    path: 'members/owner/chatStates/crew',
-    fields: { pinned: true, readAt: 2000, updatedAt: NOW },
-    change: { pinned: false, muted: true, markedUnread: true, readAt: 3000, updatedAt: NOW },
-    read: ['owner'],
-    create: ['owner'],
-    update: ['owner'],
-    badUpdates: [
-      { readAt: 1000 },
-      { readAt: Date.now() + DAY },
-      { readAt: 'now' },
-      { pinned: 'yes' },
-      { muted: 'yes' },
-      { markedUnread: 'yes' },
-      { updatedAt: 1000 },
-    ],
   },
   serverOnly(`${GROUP}/announced/first`),
 ];

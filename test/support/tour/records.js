@@ -1,7 +1,8 @@
 // One record of each kind for the tours of every screen, with names as long as the app allows.
 import { alertIdOf, newAlert } from '@muster/domain/alerts/records';
 import { MAIN_WORKPLACE } from '@muster/domain/directory/workplaces';
-import { newConversation, newMessage, previewOf } from '@muster/domain/chat/conversation';
+import { newConversation, newMessage } from '@muster/domain/chat/conversation';
+import { previewOf } from '@muster/domain/chat/preview';
 import { LIMITS } from '@muster/domain/limits';
 import { DAY, MINUTE } from '@muster/domain/time';
 import {
@@ -61,7 +62,7 @@ function chatAndAlerts(record, { ann, ben, cat }) {
     id: conversationId,
     type: 'team',
     name: long('Crew'),
-    creatorId: ann.id,
+    ownerIds: [ann.id],
     memberIds: [ann.id, ben.id, cat.id],
     lastMessage: previewOf(message),
     lastMessageAt: createdAt,

@@ -1,26 +1,25 @@
 import { editInput } from '@muster/domain/edits';
-import { renameGroupSchema } from '@muster/domain/teams/schemas';
+import { groupDetailsSchema } from '@muster/domain/teams/schemas';
 import { t } from '@muster/domain/words';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { renameGroup } from '../../services/teams/teams';
+import { editGroupDetails } from '../../services/teams/teams';
 import Form from '../common/form/Form';
 import TextField from '../common/form/TextField';
 import ScrollSheet from '../common/ScrollSheet';
 
-export default function RenameGroupSheet({ group, onClose }) {
-  const conversationId = group.id;
-  const stored = { conversationId, name: group.name };
+export default function GroupDetailsSheet({
+  group: { id: conversationId, name, description },
+  onClose,
+}) {
+  const stored = { conversationId, name, description };
   const form = useSchemaForm({
-    schema: renameGroupSchema,
+    schema: groupDetailsSchema,
     stored,
     onSubmit: (values) =>
-      renameGroup({ conversationId, ...editInput(stored, values) }).then(onClose),
+      editGroupDetails({ conversationId, ...editInput(stored, values) }).then(onClose),
   });
   return (
-    <ScrollSheet
-      title={group.type === 'team' ? t('Rename team') : t('Rename group')}
-      onClose={onClose}
-    >
+    <ScrollSheet title={t('Name and description')} onClose={onClose}>
       <Form form={form} submitLabel={t('Save')}>
         <TextField
           form={form}
@@ -29,6 +28,7 @@ export default function RenameGroupSheet({ group, onClose }) {
           autoFocus
           onSubmitEditing={form.submit}
         />
+        <TextField form={form} name="description" label={t('Description')} multiline />
       </Form>
     </ScrollSheet>
   );

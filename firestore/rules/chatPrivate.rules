@@ -1,0 +1,66 @@
+// What a member keeps of their chats, and nobody else reads.
+
+function markerOf(state) {
+  return state.get('readAt', timestamp.value(0));
+}
+
+function keepsMarkerRising() {
+  return markerOf(incoming()) <= request.time && (resource == null || markerOf(incoming()) >= markerOf(resource.data));
+}
+
+match /companies/{companyId}/members/{memberId}/chatStates/{conversationId} {
+  allow read: if isMember(companyId) && memberId == me();
+  allow create, update: if isMember(companyId)
+    && memberId == me()
+    && changesOnly(['pinned', 'muted', 'markedUnread', 'archivedAt', 'readAt', 'updatedAt'])
+    && incoming().updatedAt == request.time
+    && incoming().get('pinned', false) is bool
+    && incoming().get('muted', false) is bool
+    && incoming().get('markedUnread', false) is bool
+    && (incoming().get('archivedAt', null) == null || isTime(incoming().archivedAt))
+    && keepsMarkerRising();
+}
+
+match /companies/{companyId}/conversations/{conversationId}/messages/{threadId}/threadStates/{memberId} {
+  allow get: if isInChat(companyId, conversationId) && memberId == me();
+  allow create, update: if isInChat(companyId, conversationId)
+    && memberId == me()
+    && changesOnly(['follows', 'readAt', 'updatedAt'])
+    && incoming().updatedAt == request.time
+    && incoming().get('follows', false) is bool
+    && keepsMarkerRising();
+}
+
+match /companies/{companyId}/unreadReplies/{replyId} {
+  allow list: if isMember(companyId) && resource.data.memberId == me();
+}
+
+match /companies/{companyId}/members/{memberId}/savedMessages/{messageId} {
+  allow read: if isMember(companyId) && memberId == me();
+  allow create, update: if isMember(companyId)
+    && memberId == me()
+    && hasExactly(['conversationId', 'isSaved', 'remindAt', 'savedAt'])
+    && incoming().conversationId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
+    && incoming().isSaved is bool
+    && (incoming().remindAt == null || isTime(incoming().remindAt))
+    && incoming().savedAt == request.time;
+}
+
+match /companies/{companyId}/scheduledMessages/{messageId} {
+  allow get: if resource == null && isMember(companyId);
+  allow read: if isMember(companyId) && resource.data.senderId == me();
+  allow create: if incoming().conversationId.matches('[^/]+')
+    && maySendTo(companyId, incoming().conversationId)
+    && hasExactly(messageFields().concat(['dueAt', 'status']))
+    && incoming().status == 'waiting'
+    && isTime(incoming().dueAt)
+    && isMyNewMessage(companyId, messageId, incoming());
+  allow update: if isMember(companyId)
+    && resource.data.senderId == me()
+    && resource.data.status in ['waiting', 'refused']
+    && changesOnly(['body', 'terms', 'mentionIds', 'mentionNames', 'dueAt', 'status', 'revision'])
+    && incoming().revision is int && incoming().revision > resource.data.revision
+    && incoming().status in ['waiting', 'cancelled']
+    && isTime(incoming().dueAt)
+    && hasFitWords(incoming());
+}
