@@ -8,6 +8,8 @@ export * from './chat/index.js';
 export * from './teams/index.js';
 export * from './comments/index.js';
 export * from './attendance/index.js';
+export * from './rota/index.js';
+export * from './payroll/index.js';
 export * from './reports/index.js';
 export * from './tasks/index.js';
 export * from './requests/index.js';

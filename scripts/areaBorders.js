@@ -33,6 +33,8 @@ const USES = {
   me: ['auth', 'attendance'],
   reports: ['attendance'],
   requests: ['attendance'],
+  rota: ['attendance'],
+  payroll: ['attendance'],
   search: ['chat'],
   tasks: ['attendance', 'chat'],
   teams: ['auth', 'chat'],

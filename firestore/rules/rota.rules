@@ -22,3 +22,10 @@ match /companies/{companyId}/rotas/{weekId} {
 match /companies/{companyId}/rotaDrafts/{weekId} {
   allow read: if plansRow(companyId);
 }
+
+match /companies/{companyId}/swaps/{swapId} {
+  allow read: if hasRotaDuty(companyId, resource.data.workplaceId);
+  allow read: if isMember(companyId)
+    && (me() in resource.data.partyIds
+      || (resource.data.status == 'offered' && resource.data.workplaceId == myWorkplace(companyId)));
+}

@@ -1,6 +1,6 @@
 import { availabilityAt } from '@muster/domain/attendance/availability';
 import { spanAhead } from '@muster/domain/attendance/schedule';
-import { currentDates, dutiesAhead } from '@muster/domain/attendance/today';
+import { currentDates, dutiesLeftIn } from '@muster/domain/attendance/today';
 import { workplacesOf } from '@muster/domain/directory/workplaces';
 import { fetchRow, fetchRowsById } from '../platform/database.js';
 import { fetchFacts } from './facts.js';
@@ -18,9 +18,10 @@ export async function fetchAvailability(company, at) {
 }
 
 /** A member's coming shifts, without those that leave or a trip takes. */
-export async function fetchDutiesAhead(company, member, now) {
-  const span = spanAhead(now, { member, company: await fetchRow(company) });
-  return dutiesAhead({ ...(await fetchFacts(company, member, span)), now });
+export async function fetchDutiesAhead(company, member, now, days) {
+  const span = spanAhead(now, { member, company: await fetchRow(company) }, days);
+  const facts = { ...(await fetchFacts(company, member, span)), now };
+  return dutiesLeftIn(span, facts).filter(({ startAt }) => startAt > now);
 }
 
 /** When a member is next due at work, or null if not within five weeks. */

@@ -16,6 +16,7 @@ import { fetchMember } from '../directory/members.js';
 import { action, denied } from '../platform/callable.js';
 import { fetchRow, stored } from '../platform/database.js';
 import { fetchFacts } from './facts.js';
+import { noteChangedDay } from './followUps.js';
 
 async function fetchCorrection(company, request, transaction) {
   const member = await fetchMember(company, request.memberId, transaction);
@@ -27,8 +28,11 @@ async function fetchCorrection(company, request, transaction) {
   };
 }
 
-/** Refuses a correction that its day does not allow. Resolves to a function that writes its status. */
-export async function prepareCorrection(company, request, transaction) {
+/**
+ * Refuses a correction that its day does not allow. Resolves to a function that writes its status.
+ * `entry` holds what one keeps that has no request behind it.
+ */
+export async function prepareCorrection(company, request, transaction, entry = {}) {
   const { facts, correction } = await fetchCorrection(company, request, transaction);
   const { id, ...fields } = correction;
   const { punches } = accountOn(fields.shiftDate, facts);
@@ -37,12 +41,18 @@ export async function prepareCorrection(company, request, transaction) {
   if (request.status === 'cancelled') {
     if (fields.added && !punches.some((punch) => isSamePunch(punch, fields.added)))
       throw new Refusal(t('A later correction changed this punch. Cancel that one first.'));
-    return () => transaction.delete(ref);
+    return () => {
+      transaction.delete(ref);
+      noteChangedDay(transaction, facts, fields.shiftDate);
+    };
   }
 
   const obstacle = obstacleToCorrection(correction, punches, facts.now);
   if (obstacle) throw new Refusal(obstacle);
-  return () => transaction.set(ref, stored(fields));
+  return () => {
+    transaction.set(ref, stored({ ...fields, ...entry }));
+    noteChangedDay(transaction, facts, fields.shiftDate);
+  };
 }
 
 /** A correction's day before and after it. An approver need not be someone who may read the punches. */

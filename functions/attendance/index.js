@@ -1,6 +1,9 @@
 import { declareArea } from '../platform/areas.js';
 import { areaCallable } from '../platform/callable.js';
 import { previewCorrection } from './corrections.js';
+import { enterCorrection, removeCorrection } from './enteredCorrections.js';
+import { remindToClockOut } from './followUps.js';
+import { saveHourRules } from './hourRules.js';
 import { punch } from './punch.js';
 import { endRoute } from './routes.js';
 import tables from './tables.js';
@@ -11,6 +14,9 @@ export const attendance = areaCallable(
   {
     punch,
     previewCorrection,
+    enterCorrection,
+    removeCorrection,
+    saveHourRules,
     endRoute,
     saveWorkplace,
     deleteWorkplace,
@@ -20,4 +26,4 @@ export const attendance = areaCallable(
   { timeoutSeconds: 300 },
 );
 
-declareArea({ tables });
+declareArea({ tables, jobs: { remindToClockOut } });

@@ -1,4 +1,4 @@
-import { isDoubleTap } from '@muster/domain/attendance/punches';
+import { isDoubleTap, openPunchOf } from '@muster/domain/attendance/punches';
 import { punchSchema } from '@muster/domain/attendance/schemas';
 import { recordPunch, workplaceFor } from '@muster/domain/attendance/today';
 import { lacksLocation } from '@muster/domain/directory/workplaces';
@@ -10,6 +10,7 @@ import { askAreas } from '../platform/areas.js';
 import { action } from '../platform/callable.js';
 import { fetchRow, inTransaction, stored } from '../platform/database.js';
 import { fetchFacts } from './facts.js';
+import { noteChangedDay, planClockOutReminder } from './followUps.js';
 import { timecardWrite } from './timecards.js';
 
 const OLDEST = 31 * DAY;
@@ -39,6 +40,8 @@ export const punch = action({ schema: punchSchema }, async ({ input, caller, com
 
     transaction.create(ref, stored({ ...record, memberId: caller.id }));
     transaction.set(...timecardWrite(company, caller.id, [record]));
+    noteChangedDay(transaction, facts, record.shiftDate);
+    if (openPunchOf([record], receivedAt)) planClockOutReminder(transaction, facts, record);
   });
   if (input.kind === 'in') await askAreas('onArrival', company, caller.id);
 });

@@ -17,7 +17,9 @@ export default {
       'inRange',
       'late',
       'note',
+      'isBreak',
+      'isMocked',
     ],
   },
-  corrections: { fields: ['memberId', 'shiftDate', 'added', 'struck'] },
+  corrections: { fields: ['memberId', 'shiftDate', 'added', 'struck', 'enteredBy', 'reason'] },
 };

@@ -1,14 +1,16 @@
 import { DOUBTS } from '@muster/domain/attendance/account';
 import { describeMonth, FIGURES } from '@muster/domain/attendance/days';
 import { exportTimesheetSchema, timesheetSchema } from '@muster/domain/attendance/schemas';
+import { sumOf } from '@muster/domain/lists';
 import { spanOfMonth } from '@muster/domain/spans';
+import { inHours } from '@muster/domain/time';
 import { inEnglish } from '@muster/domain/words';
 import { action } from '../platform/callable.js';
 import { fetchManyRows, fetchRowsById } from '../platform/database.js';
 import { tableFile } from '../platform/tableFile.js';
 import { mapFacts } from './facts.js';
 
-const COLUMNS = [
+export const TOTALS_COLUMNS = [
   'Name',
   'Email',
   'Workplace',
@@ -25,7 +27,7 @@ const mapMonths = (company, members, month, summarise) =>
   );
 
 export const timesheet = action(
-  { who: 'admin', schema: timesheetSchema },
+  { who: ['people', 'finance'], schema: timesheetSchema },
   async ({ input: { month, memberIds }, company }) => {
     const members = await fetchRowsById(company.collection('members'), memberIds);
     return mapMonths(company, members.filter(Boolean), month, ({ id }, { totals }) => ({
@@ -35,28 +37,34 @@ export const timesheet = action(
   },
 );
 
+export const totalsRowOf = ({ name, email, staffNumber }, days) => [
+  name,
+  email,
+  days.at(-1).workplace.officeName,
+  ...Object.entries(FIGURES).map(([key, { isMinutes }]) => {
+    const total = sumOf(days, (day) => day[key]);
+    return isMinutes ? inHours(total) : total;
+  }),
+  staffNumber,
+  days
+    .flatMap(({ date, doubts }) => doubts.map((doubt) => `${date}: ${inEnglish(DOUBTS[doubt])}`))
+    .join('; '),
+];
+
 /** Null for someone who had no part in the month, and for a record that another has replaced. */
-function rowOf(member, { days, totals }) {
-  if (member.replacedById || !Object.values(totals).some(Boolean)) return null;
-  return [
-    member.name,
-    member.email,
-    days.at(-1).workplace.officeName,
-    ...Object.entries(FIGURES).map(([key, { isMinutes }]) =>
-      isMinutes ? Number((totals[key] / 60).toFixed(2)) : totals[key],
-    ),
-    member.staffNumber,
-    days
-      .flatMap(({ date, doubts }) => doubts.map((doubt) => `${date}: ${inEnglish(DOUBTS[doubt])}`))
-      .join('; '),
-  ];
-}
+const rowOf = (member, { days, totals }) =>
+  member.replacedById || !Object.values(totals).some(Boolean) ? null : totalsRowOf(member, days);
 
 export const exportTimesheet = action(
-  { who: 'admin', schema: exportTimesheetSchema },
+  { who: ['people', 'finance'], schema: exportTimesheetSchema },
   async ({ input: { month, format }, company }) => {
     const members = await fetchManyRows(company.collection('members').orderBy('name'));
     const rows = (await mapMonths(company, members, month, rowOf)).filter(Boolean);
-    return tableFile({ name: `Timesheet ${month.slice(0, 7)}`, format, columns: COLUMNS, rows });
+    return tableFile({
+      name: `Timesheet ${month.slice(0, 7)}`,
+      format,
+      columns: TOTALS_COLUMNS,
+      rows,
+    });
   },
 );

@@ -20,6 +20,9 @@ export default {
       'workplaces',
       'pastWorkplaces',
       'createdAt',
+      'shiftTypes',
+      'hourRules',
+      'payCycles',
     ],
   },
   members: {
@@ -41,6 +44,7 @@ export default {
       'rotaWorkplaceIds',
       'startDate',
       'language',
+      'patterns',
     ],
   },
   departments: { fields: ['name', 'parentId', 'order', 'deleted'] },

@@ -58,8 +58,12 @@ export const dateWords = (date, style = 'yMMMd') => ({
 
 export const formatDate = (date, style) => say(dateWords(date, style));
 
-export const formatTime = (clock) =>
-  say({ id: '{time, time, clock}', values: { time: `2000-01-01T${clock}:00Z` } });
+export const timeWords = (clock) => ({
+  id: '{time, time, clock}',
+  values: { time: `2000-01-01T${clock}:00Z` },
+});
+
+export const formatTime = (clock) => say(timeWords(clock));
 
 export function datesWords(first, last) {
   if (first === last) return dateWords(first);

@@ -24,6 +24,13 @@ export const monthField = dateField.pattern(/-01$/).label('Month');
 
 export const clockField = Joi.string().pattern(/^([01]\d|2[0-3]):[0-5]\d$/);
 
+export const minutesField = Joi.number()
+  .integer()
+  .min(0)
+  .max(240)
+  .empty('')
+  .messages({ '*': advice(msg('Give whole minutes, from 0 to 240.')) });
+
 export const timeField = Joi.number().min(0).max(Date.UTC(3000, 0));
 
 const NO_CURRENCY = msg('That is no currency’s code. Use one such as USD or EUR.');

@@ -29,6 +29,13 @@ export const LIMITS = {
   exportRows: 20_000,
   workplaces: 100,
   holidays: 200,
+  shiftTypes: 30,
+  shiftNameLength: 20,
+  shiftsPerDay: 3,
+  openShiftsPerDay: 30,
+  rotaRows: 2_000,
+  repeatedWeeks: 12,
+  payrollRows: 100_000,
   trackDays: 90,
   idsPerQuery: 30,
 };

@@ -18,8 +18,16 @@ function widthOf(table, column) {
   return Math.min(Math.max(longest + 2, COLUMN_WIDTH.least), COLUMN_WIDTH.most);
 }
 
+/** A workbook is a zip file, whose entries would carry the time of writing. */
+async function withEntriesDated(bytes, date) {
+  const { default: Zip } = await import('jszip');
+  const zip = await Zip.loadAsync(bytes);
+  zip.forEach((path, entry) => Object.assign(entry, { date }));
+  return zip.generateAsync({ type: 'nodebuffer', compression: 'DEFLATE' });
+}
+
 /** Written a row at a time, since a whole workbook in memory takes over 1 kB for each cell. */
-async function xlsxBytes(columns, rows) {
+async function xlsxBytes(columns, rows, date) {
   const { default: Excel } = await import('exceljs');
   const stream = new PassThrough();
   const workbook = new Excel.stream.xlsx.WorkbookWriter({
@@ -27,6 +35,7 @@ async function xlsxBytes(columns, rows) {
     useStyles: true,
     useSharedStrings: true,
   });
+  if (date) Object.assign(workbook, { created: date, modified: date });
   const sheet = workbook.addWorksheet('Sheet1', { views: [{ state: 'frozen', ySplit: 1 }] });
   const table = [columns, ...rows];
   sheet.columns = columns.map((_, column) => ({ width: widthOf(table, column) }));
@@ -34,7 +43,7 @@ async function xlsxBytes(columns, rows) {
   for (const row of rows) sheet.addRow(row).commit();
 
   const [bytes] = await Promise.all([buffer(stream), workbook.commit()]);
-  return bytes;
+  return date ? withEntriesDated(bytes, date) : bytes;
 }
 
 const FORMATS = {
@@ -47,10 +56,11 @@ const FORMATS = {
 
 /**
  * An export, as the app's `download` takes it. `name` has no extension, and `format` is 'csv' or
- * 'xlsx'. A cell is a number, null or text, and text is never a formula.
+ * 'xlsx'. A cell is a number, null or text, and text is never a formula. With `madeAt`, the same table
+ * always gives the same bytes.
  */
-export async function tableFile({ name, format, columns, rows }) {
+export async function tableFile({ name, format, columns, rows, madeAt }) {
   const { mimeType, bytesOf } = FORMATS[format];
-  const bytes = await bytesOf(columns, rows);
+  const bytes = await bytesOf(columns, rows, madeAt && new Date(madeAt));
   return { name: `${name}.${format}`, mimeType, base64: bytes.toString('base64') };
 }

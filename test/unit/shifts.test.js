@@ -1,8 +1,8 @@
 import { accountOn } from '@muster/domain/attendance/account';
 import { correctionOf } from '@muster/domain/attendance/corrections';
 import { splitHours } from '@muster/domain/attendance/overtime';
-import { shiftsOn, workingDaysIn } from '@muster/domain/attendance/schedule';
-import { currentAccount, dutiesAhead } from '@muster/domain/attendance/today';
+import { shiftsOn, spanAhead, workingDaysIn } from '@muster/domain/attendance/schedule';
+import { currentAccount, dutiesLeftIn } from '@muster/domain/attendance/today';
 import { addDays } from '@muster/domain/calendar';
 import { sumOf } from '@muster/domain/lists';
 import fc from 'fast-check';
@@ -112,9 +112,11 @@ test('the next shift passes over days off and leave', () => {
   const facts = factsWith({
     member: partTimer,
     absences: [{ kind: 'leave', startDate: '2027-01-18', endDate: '2027-01-18' }],
-    now: '2027-01-13 07:00',
+    now: '2027-01-13 15:00',
   });
-  expect(dutiesAhead(facts)[0].startAt).toBe(timeOf('2027-01-19 06:00'));
+  expect(dutiesLeftIn(spanAhead(facts.now, facts), facts)[0].startAt).toBe(
+    timeOf('2027-01-19 06:00'),
+  );
 });
 
 describe('overtime', () => {

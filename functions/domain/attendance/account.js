@@ -93,7 +93,7 @@ function planOf(date, made, facts) {
  * `shifts` that no absence excuses. `punches` are those that count, and only one that `isArrival` can
  * be `late`. `open` is a clock-in that still awaits its clock-out, and `workedSoFar` counts it up to
  * now. `openBreak` began a break that still lasts, and `deducted` is unpaid break that was not punched.
- * `hasWorkBegun` once there is a punch, or a shift has started that is not taken by leave.
+ * `entered` are managers' own corrections. `hasWorkBegun` once there is a punch, or a shift has started that is not taken by leave.
  */
 export function accountOn(date, facts) {
   const { member, company, now } = facts;
@@ -139,6 +139,7 @@ export function accountOn(date, facts) {
       return { ...punch, isArrival: Boolean(verdict), late: verdict?.isLate ?? false };
     }),
     struck,
+    entered: onDate(facts.corrections).filter(({ enteredBy }) => enteredBy),
     open,
     openBreak,
     deducted,

@@ -1,5 +1,6 @@
 // Punches never change. An approved correction stands beside them, with a punch that is `added`, one
 // that is `struck`, or both. Each is `{ kind, at }`.
+import { hasDuty } from '../duties.js';
 import { t } from '../words.js';
 import { workplaceOn } from './pastWorkplaces.js';
 import { inOrder, LONGEST_SHIFT } from './punches.js';
@@ -39,6 +40,10 @@ export function correctionOf(fields, facts) {
     struck: struck ? { kind: struck.kind, at: struck.at } : null,
   };
 }
+
+/** Whether someone may correct and sign off a member's hours. `underIds` is the set of those under them. */
+export const vouchesFor = (manager, memberId, underIds) =>
+  memberId !== manager.id && (underIds.has(memberId) || hasDuty(manager, 'people'));
 
 export const isSamePunch = (a, b) => a.kind === b.kind && Math.round(a.at) === Math.round(b.at);
 

@@ -1,5 +1,7 @@
 // A company's `hourRules` and a member's `patterns` are lists of versions, from the oldest on. Each
 // holds `since` a date, so that a change leaves the days before it as they were.
+import { formatDate } from '../calendar.js';
+import { t } from '../words.js';
 
 /** Lengths are minutes, and a threshold of null is off. */
 const NO_RULES = {
@@ -20,6 +22,14 @@ export const withVersion = (version, versions = []) => [
   ...versions.filter(({ since }) => since < version.since),
   version,
 ];
+
+/** Why a company's setting cannot hold from its date on, or null if it can. */
+export const obstacleToVersion = ({ since }, { closedUntil }) =>
+  since <= closedUntil
+    ? t('Payroll is closed until {date}. Choose a later day.', { date: formatDate(closedUntil) })
+    : null;
+
+export const latestHourRules = (company) => company.hourRules?.at(-1) ?? NO_RULES;
 
 export const hourRulesOn = (date, company) => versionOn(date, company.hourRules) ?? NO_RULES;
 

@@ -70,9 +70,9 @@ export function shiftAround(moment, schedule, workplace) {
 }
 
 /** The dates in which to look for a member's next shift. */
-export function spanAhead(now, { member, company }) {
+export function spanAhead(now, { member, company }, days = DAYS_AHEAD) {
   const today = dateAt(now, workplaceAt(now, member, company).timeZone);
-  return { startDate: addDays(today, -1), endDate: addDays(today, DAYS_AHEAD) };
+  return { startDate: addDays(today, -1), endDate: addDays(today, days) };
 }
 
 /** The working days that leave or a trip takes from a member: in all, or among `dates`. */

@@ -1,5 +1,14 @@
 import Joi from 'joi';
-import { timeZoneField, clockField, dateField, fileFormatField, monthField } from '../fields.js';
+import {
+  timeZoneField,
+  clockField,
+  dateField,
+  fileFormatField,
+  minutesField,
+  monthField,
+  pastDateField,
+  timeField,
+} from '../fields.js';
 import { LIMITS } from '../limits.js';
 import { clientIdField, idField, nameField, textField } from '../schema.js';
 import { advice } from '../validationOptions.js';
@@ -74,6 +83,78 @@ export const saveWorkplaceSchema = workplace.concat(workplaceIdSchema).keys({
   officeLat: latitude.required().when('radiusM', { is: null, then: Joi.allow(null) }),
   officeLng: longitude.required().when('radiusM', { is: null, then: Joi.allow(null) }),
 });
+
+const punchKind = Joi.valid('in', 'out');
+
+export const correctionFields = {
+  date: pastDateField.required().label('Date'),
+  struck: Joi.object({
+    kind: punchKind.required(),
+    at: timeField.required(),
+    clock: clockField.required(),
+  })
+    .allow(null)
+    .default(null),
+  punchKind: punchKind
+    .required()
+    .when('struck', { not: null, then: Joi.valid(null) })
+    .messages({ 'any.only': advice(msg('Choose clock-in or clock-out.')) }),
+  clock: Joi.when('punchKind', {
+    is: null,
+    then: Joi.any().empty(Joi.any()).default(''),
+    otherwise: clockField.required(),
+  }).label('Time'),
+  reason: textField.required().label('Reason'),
+};
+
+export const correctionIdSchema = Joi.object({ correctionId: clientIdField.required() });
+
+export const enterCorrectionSchema = correctionIdSchema.keys({
+  memberId: idField.required(),
+  fields: Joi.object(correctionFields).required(),
+});
+
+const hourRules = Joi.object({
+  since: dateField.required().label('First day'),
+  graceMinutes: minutesField.default(0),
+  hasBreakButton: Joi.boolean().required(),
+  breakMinutes: minutesField.default(0),
+  weekStartsOn: Joi.number().integer().min(1).max(7).required(),
+});
+
+/** The rules that a form takes in hours, each with the most that it can be. */
+export const MOST_HOURS = { breakAfter: 24, dailyAfter: 24, weeklyAfter: 168, leastRest: 24 };
+
+const withThresholds = (fieldUpTo) =>
+  hourRules.keys(
+    Object.fromEntries(
+      Object.entries(MOST_HOURS).map(([name, most]) => [
+        name,
+        fieldUpTo(most).allow(null).default(null),
+      ]),
+    ),
+  );
+
+/** 7.5, 7,5 and 7:30 are all 450. */
+const toMinutes = (most) => (text, helpers) => {
+  const [, whole, decimals = 0, rest = 0] =
+    /^(\d+)(?:[.,](\d{1,2})|:([0-5]\d))?\s*h?$/i.exec(text) ?? [];
+  const minutes = Math.round(Number(`${whole}.${decimals}`) * 60) + Number(rest);
+  return minutes > 0 && minutes <= most * 60
+    ? minutes
+    : helpers.message(t('Give up to {most} hours, like 8 or 7:30, or leave it empty.', { most }));
+};
+
+export const hourRulesFormSchema = withThresholds((most) =>
+  Joi.string().trim().empty('').custom(toMinutes(most)),
+);
+
+export const hourRulesSchema = withThresholds((most) =>
+  Joi.number()
+    .integer()
+    .min(1)
+    .max(most * 60),
+);
 
 export const timesheetSchema = Joi.object({
   month: monthField.required(),

@@ -5,7 +5,7 @@ import { accountOn, isLate } from './account.js';
 import { applyCorrections } from './corrections.js';
 import { workplaceAt } from './pastWorkplaces.js';
 import { judgePunch, openBreakOf, openPunchOf } from './punches.js';
-import { isPlanned, placedBy, shiftAround, shiftsOn, spanAhead } from './schedule.js';
+import { isPlanned, placedBy, shiftAround, shiftsOn } from './schedule.js';
 import {
   datesAround,
   datesNear,
@@ -64,13 +64,11 @@ export function currentAccount(facts) {
   return { ...account, duty, availability, standing: standingIn(account, availability, duty) };
 }
 
-/** The times at which a member is due at work that have yet to start, in the `spanAhead`. */
-export function dutiesAhead(facts) {
-  const { startDate, endDate } = spanAhead(facts.now, facts);
-  return datesBetween(startDate, endDate)
+/** The times in a span of dates at which a member is due at work, and which have yet to end. */
+export const dutiesLeftIn = ({ startDate, endDate }, facts) =>
+  datesBetween(startDate, endDate)
     .flatMap((date) => accountOn(date, facts).duties)
-    .filter(({ startAt }) => startAt > facts.now);
-}
+    .filter(({ endAt }) => endAt > facts.now);
 
 /** A punch that waited offline is judged as of its own time, unless there was no location to go by. */
 function workplaceAsOf(at, member, company) {

@@ -42,11 +42,13 @@ function choicesIn(day, chosen) {
   ];
 }
 
-export default function CorrectionFields({ form }) {
+/** For the user's own day, or another `member`'s. */
+export default function CorrectionFields({ form, member }) {
+  const me = useMe();
   const fields = useWatch({ control: form.control, name: 'fields' });
   const { date, struck = null, punchKind, clock } = fields;
   const month = isFilledIn(dateField, date) ? startOfMonth(date) : null;
-  const { facts, awaited } = useMonthFacts(useMe(), month);
+  const { facts, awaited } = useMonthFacts(member ?? me, month);
   const day = awaited ? null : accountOn(date, facts);
   const isComplete = day !== null && (punchKind === null || isFilledIn(clockField, clock));
   const correction = isComplete ? correctionOf(fields, facts) : null;

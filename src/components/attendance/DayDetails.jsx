@@ -1,9 +1,12 @@
+import { mdiCoffeeOutline } from '@mdi/js';
 import { DOUBTS } from '@muster/domain/attendance/account';
 import { formatMinutes } from '@muster/domain/attendance/days';
 import { inOrder } from '@muster/domain/attendance/punches';
 import { formatDate } from '@muster/domain/calendar';
+import { nameOf } from '@muster/domain/directory/names';
 import { t } from '@muster/domain/words';
 import { Fragment } from 'react';
+import { useMembersById } from '../../hooks/directory/usePeople';
 import { useDeclaredMap } from '../../hooks/useDeclared';
 import { useRouter } from '../../hooks/useRouter';
 import Banner from '../common/Banner';
@@ -12,6 +15,7 @@ import Card from '../common/Card';
 import ListRow from '../common/ListRow';
 import Section from '../common/Section';
 import Text from '../common/Text';
+import { APP_LOOKS } from './appLooks';
 import PunchRow from './PunchRow';
 
 function describeHours({ open, worked, workedSoFar, scheduled }) {
@@ -21,9 +25,13 @@ function describeHours({ open, worked, workedSoFar, scheduled }) {
     : t('{duration}, no shift', { duration: formatMinutes(worked) });
 }
 
-/** The punches and approvals behind the account of a `day`. `unsent` punches are listed with them. */
-export default function DayDetails({ day, title, unsent = [], mayCorrect }) {
+/**
+ * The punches and approvals behind the account of a `day`. `unsent` punches are listed with them, and
+ * `renderUndo` gives a button for a manager's correction.
+ */
+export default function DayDetails({ day, title, unsent = [], mayCorrect, renderUndo }) {
   const router = useRouter();
+  const membersById = useMembersById();
   const records = useDeclaredMap('records');
   const requests = day.absences.flatMap(({ request }) => request ?? []);
   const punches = inOrder([
@@ -53,6 +61,26 @@ export default function DayDetails({ day, title, unsent = [], mayCorrect }) {
           <PunchRow key={punch.id} punch={punch} workplace={day.workplace} />
         ))}
         {punches.length + requests.length === 0 && <ListRow title={t('No punches')} />}
+        {day.deducted > 0 && (
+          <ListRow
+            icon={mdiCoffeeOutline}
+            tone="slate"
+            title={t('{duration} of unpaid break', { duration: formatMinutes(day.deducted) })}
+            subtitle={t('Deducted automatically')}
+          />
+        )}
+        {day.entered.map((correction) => (
+          <ListRow
+            key={`entered ${correction.id}`}
+            {...APP_LOOKS.correction}
+            title={t('Corrected by {name}', {
+              name: nameOf(membersById.get(correction.enteredBy)),
+            })}
+            subtitle={correction.reason}
+            subtitleLines={0}
+            buttons={renderUndo?.(correction)}
+          />
+        ))}
         {mayCorrect && (
           <Button
             variant="text"

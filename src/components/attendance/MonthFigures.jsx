@@ -2,6 +2,7 @@ import { FIGURES } from '@muster/domain/attendance/days';
 import { formatCount } from '@muster/domain/text';
 import { say, t } from '@muster/domain/words';
 import FigureGrid from '../common/FigureGrid';
+import { clockLength } from './dayLook';
 
 const TONES = {
   late: 'amber',
@@ -12,10 +13,7 @@ const TONES = {
   flagged: 'red',
 };
 
-const asHours = (minutes) =>
-  t('figure|{hours} h', {
-    hours: `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`,
-  });
+const asHours = (minutes) => t('figure|{hours} h', { hours: clockLength(minutes) });
 
 /** One of a month's totals, as a FigureGrid takes it. */
 export const figureOf = (key, total) => ({

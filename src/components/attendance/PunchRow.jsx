@@ -1,4 +1,4 @@
-import { mdiLogin, mdiLogout } from '@mdi/js';
+import { mdiCoffeeOutline, mdiLogin, mdiLogout } from '@mdi/js';
 import { t } from '@muster/domain/words';
 import { StyleSheet, View } from 'react-native';
 import { useRouter } from '../../hooks/useRouter';
@@ -7,6 +7,8 @@ import ListRow from '../common/ListRow';
 import RecordPill from '../common/RecordPill';
 import SendFailure from '../common/SendFailure';
 import { punchRemarks, punchTitle } from './punchLook';
+
+const ICONS = { in: mdiLogin, out: mdiLogout };
 
 function statusOf({ isStruck, late, isCorrection, inRange, isArrival }) {
   if (isStruck) return { label: t('Struck'), tone: 'slate' };
@@ -18,23 +20,24 @@ function statusOf({ isStruck, late, isCorrection, inRange, isArrival }) {
 
 function subtitleOf(punch, workplace) {
   if (punch.isStruck) return t('No longer counts');
+  if (punch.enteredBy) return t('By a manager’s correction');
   if (punch.isCorrection) return t('By an approved correction');
   return punchRemarks(punch, workplace).join('\n') || workplace.officeName;
 }
 
 export default function PunchRow({ punch, workplace }) {
   const router = useRouter();
-  const { id, kind, isStruck, isCorrection, outbox } = punch;
+  const { id, kind, isStruck, isCorrection, isBreak, enteredBy, outbox } = punch;
   return (
     <View>
       <ListRow
-        icon={kind === 'in' ? mdiLogin : mdiLogout}
+        icon={isBreak ? mdiCoffeeOutline : ICONS[kind]}
         tone={kind === 'in' && !isStruck ? 'green' : 'slate'}
         title={punchTitle(punch, workplace)}
         subtitle={subtitleOf(punch, workplace)}
         subtitleLines={0}
         trailing={<RecordPill record={punch} status={statusOf(punch)} />}
-        onPress={isCorrection && (() => router.open('Request', { requestId: id }))}
+        onPress={isCorrection && !enteredBy && (() => router.open('Request', { requestId: id }))}
       />
       <View style={styles.failure}>
         <SendFailure outbox={outbox} />

@@ -8,14 +8,14 @@ import { describeAvailability } from './availabilityLook';
 import { punchRemarks, punchTitle, STANDINGS } from './punchLook';
 
 // A punch's own remarks tell of these.
-const TOLD_BY_PUNCHES = ['outOfRange', 'delayed'];
+const TOLD_BY_PUNCHES = ['outOfRange', 'delayed', 'mocked'];
 
-function describePlan({ standing, availability, punches, absent, scheduled, duties, workplace }) {
+function describePlan({ standing, availability, punches, absent, duty, workplace }) {
   if (standing === 'away') return describeAvailability(availability).text;
-  if (punches.length > 0) return null;
+  if (punches.length > 0 && standing !== 'missing') return null;
   if (absent > 0) return t('Did not clock in');
-  return scheduled > 0 && duties.length > 0
-    ? t('Due at {time}', { time: formatTime(clockAt(duties[0].startAt, workplace.timeZone)) })
+  return duty
+    ? t('Due at {time}', { time: formatTime(clockAt(duty.startAt, workplace.timeZone)) })
     : t('No shift today');
 }
 

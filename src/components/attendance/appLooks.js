@@ -1,7 +1,13 @@
-import { mdiClockEditOutline, mdiMapMarkerPath, mdiMapMarkerRadiusOutline } from '@mdi/js';
+import {
+  mdiClockEditOutline,
+  mdiMapMarkerPath,
+  mdiMapMarkerRadiusOutline,
+  mdiTableClock,
+} from '@mdi/js';
 
 export const APP_LOOKS = {
   checkIn: { icon: mdiMapMarkerRadiusOutline, tone: 'brand' },
   correction: { icon: mdiClockEditOutline, tone: 'amber' },
+  timesheet: { icon: mdiTableClock, tone: 'green' },
   routes: { icon: mdiMapMarkerPath, tone: 'indigo' },
 };

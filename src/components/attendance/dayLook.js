@@ -5,6 +5,12 @@ const MONDAY_TO_SUNDAY = datesBetween('2024-01-01', '2024-01-07');
 
 export const WEEKDAYS = MONDAY_TO_SUNDAY.map((date) => formatDate(date, 'E'));
 
+export const WEEKDAY_OPTIONS = WEEKDAYS.map((label, index) => ({ value: index + 1, label }));
+
+/** 450 minutes are 7:30. */
+export const clockLength = (minutes) =>
+  `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
+
 /** The one word for a day, or null if nothing was expected and nothing happened. */
 export function dayStatus(day) {
   if (day.flagged) return { label: t('calendar|Check'), tone: 'red' };

@@ -2,15 +2,17 @@ import { wasDelayed } from '@muster/domain/attendance/punches';
 import { clockAt, dateAt, formatDate, formatTime } from '@muster/domain/calendar';
 import { t } from '@muster/domain/words';
 
-export const punchTitle = ({ kind, at }, { timeZone }) =>
-  t('{kind, select, in {Clocked in at {time}} other {Clocked out at {time}}}', {
-    kind,
-    time: formatTime(clockAt(at, timeZone)),
-  });
+export function punchTitle({ kind, at, isBreak }, { timeZone }) {
+  const time = formatTime(clockAt(at, timeZone));
+  return isBreak
+    ? t('Break at {time}', { time })
+    : t('{kind, select, in {Clocked in at {time}} other {Clocked out at {time}}}', { kind, time });
+}
 
 export const punchRemarks = (punch, { timeZone }) =>
   [
     punch.inRange === false && t('Out of range: {note}', { note: punch.note }),
+    punch.isMocked && t('The phone reported a mocked position'),
     wasDelayed(punch) &&
       t('Made offline or on a slow clock, arrived {date} at {time}', {
         date: formatDate(dateAt(punch.receivedAt, timeZone), 'MMMd'),

@@ -11,7 +11,7 @@ import Stack from './Stack';
 import Text from './Text';
 import Touchable from './Touchable';
 
-export default function Header({ title, subtitle, leading, actions, onTitlePress }) {
+export default function Header({ title, subtitle, leading, actions, tools, onTitlePress }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const router = useRouter();
@@ -48,6 +48,11 @@ export default function Header({ title, subtitle, leading, actions, onTitlePress
         {actions.filter(Boolean).map((action) => (
           <IconButton key={action.label} color={soft} {...action} />
         ))}
+        {Boolean(tools) && (
+          <Stack row gap="sm">
+            {tools}
+          </Stack>
+        )}
       </Stack>
     </View>
   );

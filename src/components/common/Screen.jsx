@@ -13,7 +13,7 @@ import { withPressHandlers } from './pressHandlers';
 
 /**
  * The frame of every screen. `actions` and `mainAction` are `{ icon, label, onPress }`. The main one
- * floats on a phone, and joins the header on a computer. `aside` is a SidePanel.
+ * floats on a phone, and joins the header on a computer. `tools` follow them there. `aside` is a SidePanel.
  */
 export default function Screen({
   actions = [],

@@ -1,6 +1,6 @@
 import { formatDistance, WORST_ACCURACY_M } from '@muster/domain/attendance/geo';
 import { isDoubleTap, isInRange } from '@muster/domain/attendance/punches';
-import { recordPunch } from '@muster/domain/attendance/today';
+import { recordPunch, workplaceFor } from '@muster/domain/attendance/today';
 import { Refusal } from '@muster/domain/refusal';
 import { t } from '@muster/domain/words';
 import { useEffect, useEffectEvent, useState } from 'react';
@@ -12,11 +12,13 @@ import { useAction } from '../useAction';
 import { usePermission } from '../usePermission';
 import { useSend } from '../useSend';
 
+const PUNCHES = { in: { kind: 'in' }, out: { kind: 'out' }, break: { kind: 'out', isBreak: true } };
+
 /**
- * Finds the user, and punches. One that is out of range waits as `needsNote` for `finish(note)`.
+ * Finds the user, and punches 'in', 'out' or a 'break'. One that is out of range waits as `needsNote` for `finish(note)`.
  * `problem` is `{ message, retry }` when no good position was found.
  */
-export function usePunchClock(workplace, facts) {
+export function usePunchClock(facts) {
   const send = useSend();
   const permission = usePermission(locationPermission);
   const [fix, setFix] = useState(null);
@@ -32,7 +34,7 @@ export function usePunchClock(workplace, facts) {
     if (!isDoubleTap(punch, facts.punches))
       await send(newPunch, { punch, expected: recordPunch(punch, facts) });
     setNeedsNote(null);
-    if (punch.kind === 'out') await stopTracking();
+    if (punch.kind === 'out' && !punch.isBreak) await stopTracking();
   }
 
   async function start(kind) {
@@ -47,8 +49,8 @@ export function usePunchClock(workplace, facts) {
         }),
       );
     }
-    const punch = { ...found, kind, note: '' };
-    if (isInRange(punch, workplace)) await record(punch);
+    const punch = { ...found, ...PUNCHES[kind], note: '' };
+    if (isInRange(punch, workplaceFor({ ...punch, at: Date.now() }, facts))) await record(punch);
     else setNeedsNote(punch);
   }
   const [punch, isBusy] = useAction(start, { onError: fail });

@@ -4,7 +4,8 @@ export default [
   { name: 'Route', path: 'routes/:sessionId', list: 'Routes' },
   { name: 'Month', path: 'month' },
   { name: 'TeamToday', path: 'team-today' },
-  { name: 'Timesheet', path: 'timesheet', role: 'admin' },
+  { name: 'MonthTotals', path: 'timesheet/months', role: ['people', 'finance'] },
+  { name: 'HourRules', path: 'hour-rules', role: 'admin' },
   { name: 'Workplaces', path: 'workplaces', role: 'admin', isList: true },
   { name: 'Workplace', path: 'workplace/:workplaceId?', role: 'admin', list: 'Workplaces' },
 ];

@@ -1,5 +1,14 @@
-import { mdiCalendarMonthOutline, mdiLogin, mdiLogout, mdiMapMarkerOffOutline } from '@mdi/js';
+import {
+  mdiCalendarMonthOutline,
+  mdiCoffeeOutline,
+  mdiLogin,
+  mdiLogout,
+  mdiMapMarkerOffOutline,
+} from '@mdi/js';
+import { hourRulesOn } from '@muster/domain/attendance/hourRules';
 import { isDoubleTap } from '@muster/domain/attendance/punches';
+import { slotsOn } from '@muster/domain/attendance/schedule';
+import { workplaceFor } from '@muster/domain/attendance/today';
 import { clockAt, formatTime } from '@muster/domain/calendar';
 import { lacksLocation } from '@muster/domain/directory/workplaces';
 import { hasRole } from '@muster/domain/roles';
@@ -24,7 +33,6 @@ import Stack from '../../components/common/Stack';
 import { useMyDay } from '../../hooks/attendance/useMyDay';
 import { usePunchClock } from '../../hooks/attendance/usePunchClock';
 import { useTrack, useTrackPoints } from '../../hooks/attendance/useTrack';
-import { useWorkplace } from '../../hooks/directory/useWorkplace';
 import { useMe } from '../../hooks/directory/usePeople';
 import { useRouter } from '../../hooks/useRouter';
 
@@ -32,13 +40,22 @@ const BUTTONS = [
   { kind: 'in', label: t('Clock In'), icon: mdiLogin },
   { kind: 'out', label: t('Clock Out'), icon: mdiLogout },
 ];
+const ON_BREAK = [{ kind: 'in', label: t('End break'), icon: mdiCoffeeOutline }];
+
+function describeHours({ date, shifts }, facts, workplace) {
+  if (!slotsOn(date, facts)) return formatHours(workplace);
+  return shifts.length > 0
+    ? shifts.map(({ start, end }) => formatHours({ workStart: start, workEnd: end }))
+    : t('No shift today');
+}
 
 export default function CheckInScreen() {
   const router = useRouter();
   const isAdmin = hasRole(useMe(), 'admin');
-  const workplace = useWorkplace();
   const { account, facts, unsent } = useMyDay();
-  const clock = usePunchClock(workplace, facts);
+  const nextKind = account.open ? 'out' : 'in';
+  const workplace = workplaceFor({ kind: nextKind, at: facts.now }, facts);
+  const clock = usePunchClock(facts);
   const [repeated, setRepeated] = useState(null);
   const { recording } = useTrack();
   const { rows: points } = useTrackPoints(recording?.sessionId);
@@ -60,7 +77,7 @@ export default function CheckInScreen() {
   return (
     <Screen
       title={t('Check-in')}
-      subtitle={say([workplace.officeName, formatHours(workplace)])}
+      subtitle={say([workplace.officeName, describeHours(account, facts, workplace)])}
       actions={[
         {
           icon: mdiCalendarMonthOutline,
@@ -103,18 +120,28 @@ export default function CheckInScreen() {
             />
           )}
           <Stack row>
-            {BUTTONS.map(({ kind, ...button }) => (
+            {(account.openBreak ? ON_BREAK : BUTTONS).map(({ kind, ...button }) => (
               <Button
                 key={kind}
                 grow
                 {...button}
-                variant={kind === (account.open ? 'out' : 'in') ? 'filled' : 'outlined'}
+                variant={kind === nextKind ? 'filled' : 'outlined'}
                 disabled={isBlocked}
                 isBusy={clock.busyKind === kind}
                 onPress={() => punch(kind)}
               />
             ))}
           </Stack>
+          {Boolean(account.open) && hourRulesOn(account.date, facts.company).hasBreakButton && (
+            <Button
+              variant="outlined"
+              icon={mdiCoffeeOutline}
+              label={t('Break')}
+              disabled={isBlocked}
+              isBusy={clock.busyKind === 'break'}
+              onPress={() => clock.punch('break')}
+            />
+          )}
         </Columns>
       </Page>
       {clock.needsNote !== null && <PunchNoteSheet onSave={clock.finish} onClose={clock.cancel} />}

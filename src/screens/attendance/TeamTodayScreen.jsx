@@ -1,9 +1,11 @@
 import { mdiAccountGroupOutline } from '@mdi/js';
+import { indexById } from '@muster/domain/lists';
 import { hasRole } from '@muster/domain/roles';
 import { t } from '@muster/domain/words';
 import { useMemo, useState } from 'react';
 import TeamFigures from '../../components/attendance/TeamFigures';
 import TeamMemberRow, { teamColumns } from '../../components/attendance/TeamMemberRow';
+import WorkplaceChoice from '../../components/attendance/WorkplaceChoice';
 import BlankSlate from '../../components/common/BlankSlate';
 import LiveList from '../../components/common/LiveList';
 import Screen from '../../components/common/Screen';
@@ -29,9 +31,19 @@ export default function TeamTodayScreen({ standing = null }) {
   const [filter, setFilter] = useState(standing);
   const isEveryone = isAdmin && wantsEveryone;
   const live = useTeamToday(isEveryone ? everyone : team, isEveryone);
+  const [workplaceId, setWorkplaceId] = useState(null);
+  const workplaces = useMemo(
+    () => [...indexById(live.rows.map(({ workplace }) => workplace)).values()],
+    [live.rows],
+  );
+  const placeId = workplaces.find(({ id }) => id === workplaceId)?.id ?? null;
+  const present = useMemo(
+    () => live.rows.filter(({ workplace }) => !placeId || workplace.id === placeId),
+    [live.rows, placeId],
+  );
   const rows = useMemo(
-    () => live.rows.filter((row) => !filter || row.standing === filter),
-    [live.rows, filter],
+    () => present.filter((row) => !filter || row.standing === filter),
+    [present, filter],
   );
   const membersById = useMembersById();
   const columns = useMemo(() => teamColumns(membersById), [membersById]);
@@ -40,9 +52,12 @@ export default function TeamTodayScreen({ standing = null }) {
   const scopes = isAdmin && (
     <Segmented options={SCOPES} value={isEveryone} onChange={setWantsEveryone} />
   );
+  const places = (
+    <WorkplaceChoice offersAll workplaces={workplaces} value={placeId} onChange={setWorkplaceId} />
+  );
   const figures = live.isLoaded && (
     <TeamFigures
-      rows={live.rows}
+      rows={present}
       chosenKey={filter}
       onPress={(key) => setFilter(key === filter ? null : key)}
     />
@@ -62,6 +77,7 @@ export default function TeamTodayScreen({ standing = null }) {
           filterLabel={t('Name, title or workplace')}
         >
           {scopes}
+          {places}
         </Table>
       ) : (
         <LiveList
@@ -70,6 +86,7 @@ export default function TeamTodayScreen({ standing = null }) {
           header={
             <Stack>
               {scopes}
+              {places}
               {figures}
             </Stack>
           }

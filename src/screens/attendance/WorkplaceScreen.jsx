@@ -6,7 +6,7 @@ import { editInput } from '@muster/domain/edits';
 import { dateField } from '@muster/domain/fields';
 import { t } from '@muster/domain/words';
 import { useWatch } from 'react-hook-form';
-import { WEEKDAYS } from '../../components/attendance/dayLook';
+import { WEEKDAY_OPTIONS } from '../../components/attendance/dayLook';
 import HolidaysField, { withHoliday } from '../../components/attendance/HolidaysField';
 import LocationFields from '../../components/attendance/LocationFields';
 import Card from '../../components/common/Card';
@@ -37,7 +37,6 @@ const REPORTING = [
   { value: true, label: t('Expected') },
   { value: false, label: t('Optional') },
 ];
-const DAYS = WEEKDAYS.map((label, index) => ({ value: index + 1, label }));
 
 const schema = workplaceFormSchema
   .concat(workplaceIdSchema)
@@ -105,7 +104,12 @@ export default function WorkplaceScreen({ workplaceId }) {
             />
           </FieldPair>
           <SelectField form={form} name="timeZone" label={t('Time zone')} options={zones} />
-          <ChoiceField form={form} name="workdays" label={t('Working days')} options={DAYS} />
+          <ChoiceField
+            form={form}
+            name="workdays"
+            label={t('Working days')}
+            options={WEEKDAY_OPTIONS}
+          />
           <HolidaysField form={form} />
           <ChoiceField
             form={form}

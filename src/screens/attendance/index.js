@@ -1,5 +1,4 @@
-import { mdiTableClock } from '@mdi/js';
-import { hasRole } from '@muster/domain/roles';
+import { mdiAlarm } from '@mdi/js';
 import { t } from '@muster/domain/words';
 import { APP_LOOKS } from '../../components/attendance/appLooks';
 import {
@@ -11,11 +10,12 @@ import TrackSync from '../../components/attendance/TrackSync';
 import { useAvailability } from '../../hooks/attendance/useAvailability';
 import { useClockInNeeds } from '../../hooks/attendance/useClockInNeeds';
 import CheckInScreen from './CheckInScreen';
+import HourRulesScreen from './HourRulesScreen';
 import MonthScreen from './MonthScreen';
+import MonthTotalsScreen from './MonthTotalsScreen';
 import RouteScreen from './RouteScreen';
 import RoutesScreen from './RoutesScreen';
 import TeamTodayScreen from './TeamTodayScreen';
-import TimesheetScreen from './TimesheetScreen';
 import WorkplaceScreen from './WorkplaceScreen';
 import WorkplacesScreen from './WorkplacesScreen';
 
@@ -23,11 +23,12 @@ export default {
   order: 50,
   screens: {
     CheckIn: CheckInScreen,
+    HourRules: HourRulesScreen,
     Month: MonthScreen,
+    MonthTotals: MonthTotalsScreen,
     Route: RouteScreen,
     Routes: RoutesScreen,
     TeamToday: TeamTodayScreen,
-    Timesheet: TimesheetScreen,
     Workplace: WorkplaceScreen,
     Workplaces: WorkplacesScreen,
   },
@@ -40,17 +41,6 @@ export default {
       group: 'time',
       order: 30,
     },
-    {
-      id: 'timesheet',
-      name: t('Timesheet'),
-      icon: mdiTableClock,
-      tone: 'green',
-      route: ['Timesheet'],
-      group: 'time',
-      order: 35,
-      isColumnOnly: true,
-      isFor: (me) => hasRole(me, 'admin'),
-    },
   ],
   useNeeds: useClockInNeeds,
   TodayCard: MyTeamToday,
@@ -60,6 +50,10 @@ export default {
       title: fields.kind === 'in' ? t('Clock-in') : t('Clock-out'),
       texts: [fields.note],
     }),
+  },
+  noticeKinds: {
+    shiftReminders: { icon: mdiAlarm, tone: 'amber', title: t('Shift reminders') },
+    timesheet: APP_LOOKS.timesheet,
   },
   availability: { useAvailability, describeAvailability, withAvailability },
   Background: TrackSync,

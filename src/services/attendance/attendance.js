@@ -100,6 +100,13 @@ export function newPunch({ punch, expected, ...scope }) {
 export const fetchCorrectionPreview = (requestId) =>
   call('attendance.previewCorrection', { requestId });
 
+export const enterCorrection = (input) => call('attendance.enterCorrection', input);
+
+export const removeCorrection = (correctionId) =>
+  call('attendance.removeCorrection', { correctionId });
+
+export const saveHourRules = (input) => call('attendance.saveHourRules', input);
+
 export const saveWorkplace = (input) => call('attendance.saveWorkplace', input);
 
 export const deleteWorkplace = (workplaceId) => call('attendance.deleteWorkplace', { workplaceId });

@@ -20,7 +20,8 @@ export async function fetchFix() {
       accuracy: Location.Accuracy.High,
       maximumAge: 0,
     });
-    return toFix(await pTimeout(finding, { milliseconds: 30 * SECOND }));
+    const position = await pTimeout(finding, { milliseconds: 30 * SECOND });
+    return { ...toFix(position), ...(position.mocked && { isMocked: true }) };
   } catch (error) {
     logWarning(error);
     throw new Refusal(t('Your location could not be found. Check that location services are on.'));

@@ -1,3 +1,4 @@
+import { mdiGrid } from '@mdi/js';
 import { instantOf, startOfMonth } from '@muster/domain/calendar';
 import { t } from '@muster/domain/words';
 import { useState } from 'react';
@@ -17,7 +18,7 @@ import { useToday } from '../../hooks/useNow';
 import { useRouter } from '../../hooks/useRouter';
 import { timesheetQuery } from '../../redux/attendance/queries';
 
-export default function TimesheetScreen() {
+export default function MonthTotalsScreen() {
   const router = useRouter();
   const isRoomy = useIsRoomy();
   const thisMonth = startOfMonth(useToday());
@@ -51,7 +52,16 @@ export default function TimesheetScreen() {
     <ExportButtons key="export" action="attendance.exportTimesheet" input={{ month }} />,
   ];
   return (
-    <Screen title={t('Timesheet')}>
+    <Screen
+      title={t('Timesheet')}
+      actions={[
+        {
+          icon: mdiGrid,
+          label: t('Day by day'),
+          onPress: () => router.open('Timesheet', { date: month }),
+        },
+      ]}
+    >
       {isRoomy ? (
         <TimesheetTable live={live} month={month}>
           {tools}

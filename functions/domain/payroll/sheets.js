@@ -1,0 +1,95 @@
+// A sheet is one person's pay period. It is plain data that names everything, so a closed one reads the
+// same whatever is renamed or changed later.
+import { accountOn } from '../attendance/account.js';
+import { FIGURES } from '../attendance/days.js';
+import { hourRulesOn } from '../attendance/hourRules.js';
+import { splitHours } from '../attendance/overtime.js';
+import { addDays, datesBetween } from '../calendar.js';
+import { indexById, sumOf } from '../lists.js';
+import { remembered } from '../remembered.js';
+import { halvesOn } from '../spans.js';
+
+const datesIn = remembered(datesBetween);
+
+/** The dates whose facts a sheet needs: its first week may have begun in the period before. */
+export const spanBehind = ({ startDate, endDate }) => ({
+  startDate: addDays(startDate, -6),
+  endDate,
+});
+
+function leaveByTypeOn({ date, absences, leave }) {
+  const days = {};
+  for (const absence of absences.filter(({ kind }) => kind === 'leave' && leave > 0))
+    days[absence.leaveType] = (days[absence.leaveType] ?? 0) + halvesOn(date, absence).length / 2;
+  return days;
+}
+
+/** Each day is split by the rules that held on it. */
+function splitByRules(accounts, company) {
+  const days = accounts.map(({ date, worked }) => ({ date, minutes: worked }));
+  const rules = accounts.map(({ date }) => hourRulesOn(date, company));
+  const splits = new Map([...new Set(rules)].map((each) => [each, splitHours(days, each)]));
+  return rules.map((each, at) => splits.get(each)[at]);
+}
+
+/** Null for someone who had no part in the period. */
+export function sheetOf(period, facts) {
+  const { id, name, email, staffNumber } = facts.member;
+  const { startDate, endDate } = spanBehind(period);
+  const accounts = datesIn(startDate, endDate).map((date) => accountOn(date, facts));
+  const hours = splitByRules(accounts, facts.company);
+  const days = accounts
+    .map((account, at) => ({
+      ...hours[at],
+      ...Object.fromEntries(Object.keys(FIGURES).map((key) => [key, account[key]])),
+      workplace: {
+        id: account.workplace.id,
+        officeName: account.workplace.officeName,
+        timeZone: account.workplace.timeZone,
+      },
+      punches: account.punches.map(({ kind, at: time }) => ({ kind, at: time })),
+      deducted: account.deducted,
+      leaveByType: leaveByTypeOn(account),
+      doubts: account.doubts,
+      isOpen: Boolean(account.open ?? account.openBreak),
+    }))
+    .filter(
+      ({ date, scheduled, punches }) => date >= period.startDate && scheduled + punches.length > 0,
+    );
+  return days.length > 0 ? { id, name, email, staffNumber, days } : null;
+}
+
+export const totalOf = ({ days }, figure) => sumOf(days, (day) => day[figure]);
+
+const NO_DAY = { regular: 0, overtime: 0, absent: 0, trip: 0, leaveByType: {}, punches: [] };
+
+const figuresOn = ({ regular, overtime, absent, trip, leaveByType, punches } = NO_DAY) =>
+  JSON.stringify([regular, overtime, absent, trip, leaveByType, punches]);
+
+/** What a signature vouches for. Shifts that are still to come are no part of it. */
+export const signedFiguresOf = ({ days }) =>
+  days.flatMap((day) => (figuresOn(day) === figuresOn() ? [] : [day.date, figuresOn(day)]));
+
+/** The days that read otherwise now than when their period was closed. */
+export function changesSince(closedSheets, sheets) {
+  const [closed, current] = [closedSheets, sheets].map(indexById);
+  const brief = ({ regular, overtime, leaveByType, punches } = NO_DAY) => ({
+    regular,
+    overtime,
+    leave: sumOf(Object.values(leaveByType), Number),
+    punchCount: punches.length,
+  });
+  return [...new Set([...closed.keys(), ...current.keys()])].flatMap((memberId) => {
+    const [before, after] = [closed, current].map(
+      (byId) => new Map(byId.get(memberId)?.days.map((day) => [day.date, day])),
+    );
+    return [...new Set([...before.keys(), ...after.keys()])]
+      .filter((date) => figuresOn(before.get(date)) !== figuresOn(after.get(date)))
+      .map((date) => ({
+        memberId,
+        date,
+        before: brief(before.get(date)),
+        after: brief(after.get(date)),
+      }));
+  });
+}

@@ -1,0 +1,99 @@
+import { addDays, dateAt, datesWords, instantOf, startOfMonth } from '@muster/domain/calendar';
+import { groupBy } from '@muster/domain/groupBy';
+import { hasPayPeriods, periodOn } from '@muster/domain/payroll/periods';
+import { periodSchema } from '@muster/domain/payroll/schemas';
+import { Refusal } from '@muster/domain/refusal';
+import { msg, t } from '@muster/domain/words';
+import { activeMembersOf, fetchAdmins } from '../directory/members.js';
+import { notify } from '../notifications/notify.js';
+import { notifyNow } from '../notifications/notifyNow.js';
+import { sendReminder } from '../notifications/reminders.js';
+import { companyRef, fetchRow, fetchRows, fetchRowsById, inBatch } from '../platform/database.js';
+import { scheduleJob } from '../platform/jobs.js';
+import { closureRef, fetchSeenIds, fetchSheets, periodAction } from './sheets.js';
+
+const about = (company, { startDate, endDate }) => ({
+  companyId: company.id,
+  kind: 'timesheet',
+  body: datesWords(startDate, endDate),
+  path: `/timesheet?date=${startDate}`,
+});
+
+/** For those who have doubtful days: one notice for each month that it opens. */
+function noticesToMend({ company, period }, sheets) {
+  const firstDoubtOf = ({ days }) => days.find(({ flagged }) => flagged);
+  const byMonth = groupBy(sheets.filter(firstDoubtOf), (sheet) =>
+    startOfMonth(firstDoubtOf(sheet).date),
+  );
+  return [...byMonth].map(([month, own]) => ({
+    ...about(company, period),
+    key: `mend-${period.startDate}-${month}`,
+    memberIds: own.map(({ id }) => id),
+    title: msg('Check your hours before payroll closes'),
+    path: `/month?month=${month}&figure=flagged`,
+  }));
+}
+
+export const askToMend = periodAction({ schema: periodSchema }, async (call) => {
+  const notices = noticesToMend(call, await fetchSheets(call, await fetchSeenIds(call)));
+  if (notices.length === 0) throw new Refusal(t('Nobody is left to remind.'));
+  for (const notice of notices)
+    await sendReminder({ ...notice, key: `${notice.key}-${call.caller.id}` });
+});
+
+/** At noon on the day after the current period, when its last night shift is over. */
+export function planPeriodEnd(writer, company, companyRow, now) {
+  const { endDate: date } = periodOn(dateAt(now, companyRow.timeZone), companyRow);
+  scheduleJob(writer, {
+    companyId: company.id,
+    kind: 'endPayPeriod',
+    key: date,
+    dueAt: instantOf(addDays(date, 1), '12:00', companyRow.timeZone),
+    data: { date },
+  });
+}
+
+/** Asks staff to mend their doubtful days, and managers to sign their people off. */
+export async function endPayPeriod({ companyId, date, now }) {
+  const company = companyRef(companyId);
+  const companyRow = await fetchRow(company);
+  if (!companyRow) return;
+  const call = { company, period: periodOn(date, companyRow) };
+  const isDue =
+    call.period.cycle && call.period.endDate === date && !(await fetchRow(closureRef(call)));
+  const sheets = isDue ? await fetchSheets(call) : [];
+  const unsigned = await fetchRowsById(
+    company.collection('members'),
+    sheets.filter(({ signedBy }) => !signedBy).map(({ id }) => id),
+  );
+  const memberIds = [...new Set(unsigned.map(({ managerId }) => managerId))].filter(Boolean);
+
+  await inBatch((batch) => {
+    for (const notice of noticesToMend(call, sheets)) notify(batch, notice);
+    if (memberIds.length > 0)
+      notify(batch, {
+        ...about(company, call.period),
+        key: `sign-off-${date}`,
+        memberIds,
+        title: msg('Sign off your people’s hours'),
+      });
+    if (hasPayPeriods(companyRow)) planPeriodEnd(batch, company, companyRow, now);
+  });
+}
+
+/** Tells Finance, or else the admins, once a day that a closed period's hours have changed. */
+export async function tellOfLateHours({ companyId, date, now }) {
+  const company = companyRef(companyId);
+  const period = periodOn(date, (await fetchRow(company)) ?? {});
+  if (!(await fetchRow(closureRef({ company, period })))) return;
+
+  const onDuty = await fetchRows(
+    activeMembersOf(company).where('duties', 'array-contains', 'finance'),
+  );
+  await notifyNow({
+    ...about(company, period),
+    key: `late-hours-${period.startDate}-${dateAt(now, 'UTC')}`,
+    memberIds: (onDuty.length > 0 ? onDuty : await fetchAdmins(company)).map(({ id }) => id),
+    title: msg('Hours arrived for a closed pay period'),
+  });
+}

@@ -1,0 +1,75 @@
+import { addDays, datesWords } from '@muster/domain/calendar';
+import { workplacesOf } from '@muster/domain/directory/workplaces';
+import { say, t } from '@muster/domain/words';
+import { StyleSheet, View } from 'react-native';
+import { useCompany } from '../../hooks/directory/usePeople';
+import { useIsRoomy } from '../../hooks/useIsWide';
+import { useToday } from '../../hooks/useNow';
+import WorkplaceChoice from '../attendance/WorkplaceChoice';
+import Chips from '../common/Chips';
+import SearchField from '../common/SearchField';
+import Stack from '../common/Stack';
+import Stepper from '../common/Stepper';
+import { FILTERS } from './lineLook';
+
+/**
+ * What chooses the `view` of a timesheet: `{ date, filter, workplaceId, sought }`. `onChange` gets a part of
+ * it. Of all its `lines`, the filters count those that were `found`.
+ */
+export default function PeriodTools({ view, period, lines, found, onChange }) {
+  const isRoomy = useIsRoomy();
+  const placeIds = new Set(lines.map(({ workplaceId }) => workplaceId)).add(view.workplaceId);
+  const workplaces = workplacesOf(useCompany()).filter(({ id }) => placeIds.has(id));
+  const filters = Object.entries(FILTERS)
+    .filter(([value]) => period.cycle || value !== 'unsigned')
+    .map(([value, { label, holds }]) => ({
+      value,
+      label: `${label} ${found.filter(holds).length}`,
+    }));
+
+  return (
+    <Stack row wrap gap="sm">
+      <View style={isRoomy ? styles.stepper : styles.whole}>
+        <Stepper
+          label={say(datesWords(period.startDate, period.endDate))}
+          isLatest={period.endDate >= useToday()}
+          onStep={(step) =>
+            onChange({ date: addDays(step > 0 ? period.endDate : period.startDate, step) })
+          }
+        />
+      </View>
+      <Chips
+        label={t('Filter')}
+        options={filters}
+        value={view.filter}
+        onChange={(filter) => onChange({ filter })}
+        style={styles.filters}
+      />
+      {workplaces.length > 1 && (
+        <View style={styles.field}>
+          <WorkplaceChoice
+            offersAll
+            workplaces={workplaces}
+            value={view.workplaceId}
+            onChange={(workplaceId) => onChange({ workplaceId })}
+          />
+        </View>
+      )}
+      <View style={styles.field}>
+        <SearchField
+          label={t('Name or staff number')}
+          placeholder={t('Search')}
+          value={view.sought}
+          onChangeText={(sought) => onChange({ sought })}
+        />
+      </View>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  whole: { width: '100%' },
+  stepper: { width: 290 },
+  filters: { flexShrink: 1 },
+  field: { flexGrow: 1, flexBasis: 160 },
+});
