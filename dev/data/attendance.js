@@ -42,10 +42,11 @@ export const punchInput = (fields) => ({
 });
 
 /** Judges one member's `{ kind, at }` punches in order, as the server would. */
-export function judged(punches, workplace) {
+export function judged(punches, workplace, rota) {
   const facts = {
     member: newMember({ workplaceId: workplace.id, joinedAt: 0 }),
     company: newCompany({ workplaces: { [workplace.id]: workplace } }),
+    rota,
     punches: [],
     corrections: [],
     absences: [],

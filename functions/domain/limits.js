@@ -34,6 +34,7 @@ export const LIMITS = {
   shiftsPerDay: 3,
   openShiftsPerDay: 30,
   rotaRows: 2_000,
+  rotaDaysAhead: 366,
   repeatedWeeks: 12,
   payrollRows: 100_000,
   trackDays: 90,

@@ -14,7 +14,7 @@ import { closureRef, fetchClosedSheets, fetchSheets, periodAction } from './shee
 
 const clockOf = (punch, { workplace }) => (punch ? clockAt(punch.at, workplace.timeZone) : '');
 
-const DAY_CELLS = {
+const DAY_COLUMNS = {
   'Staff number': (day, sheet) => sheet.staffNumber,
   Name: (day, sheet) => sheet.name,
   Email: (day, sheet) => sheet.email,
@@ -43,20 +43,22 @@ const DAY_CELLS = {
   'What to check': (day) => day.doubts.map((doubt) => inEnglish(DOUBTS[doubt])).join('; '),
 };
 
+const PERSON_COLUMNS = [...TOTALS_COLUMNS, 'Regular hours', 'Overtime hours', 'Signed off'];
+
 /** `rowsOf(sheet)` gives each row's `cells`, and the `days` that it stands for. */
 const LAYOUTS = {
   days: {
-    name: 'Daily hours',
-    columns: Object.keys(DAY_CELLS),
+    name: 'Hours',
+    columns: Object.keys(DAY_COLUMNS),
     rowsOf: (sheet) =>
       sheet.days.map((day) => ({
-        cells: Object.values(DAY_CELLS).map((cellOf) => cellOf(day, sheet)),
+        cells: Object.values(DAY_COLUMNS).map((cellOf) => cellOf(day, sheet)),
         days: [day],
       })),
   },
   people: {
     name: 'Timesheet',
-    columns: [...TOTALS_COLUMNS, 'Regular hours', 'Overtime hours', 'Signed off'],
+    columns: PERSON_COLUMNS,
     rowsOf(sheet) {
       const hours = ['regular', 'overtime'].map((key) => inHours(totalOf(sheet, key)));
       const cells = [...totalsRowOf(sheet, sheet.days), ...hours, sheet.signedBy ? 'yes' : 'no'];

@@ -1,3 +1,4 @@
+import { LIMITS } from '@muster/domain/limits';
 import { randomUUID } from 'node:crypto';
 import { addDays, datesBetween, startOfWeek } from '@muster/domain/calendar';
 import { groupBy } from '@muster/domain/groupBy';
@@ -15,7 +16,6 @@ import { fetchRotaRows, writeDraft, writeRota } from './rows.js';
 
 const ROWS_PER_COMMIT = 100;
 const MOST_DAYS_TOLD = 7;
-const FURTHEST_DAYS = 366;
 
 /** A week that is new to a person lists their shifts. A change also lists the days that became free. */
 function noticeOf({ row, days }) {
@@ -63,7 +63,9 @@ function dropDraft(transaction, company, row, dates) {
 }
 
 async function fetchLastDraftedDate(company, from) {
-  const drafts = company.collection('rotaDrafts').where('week', '<', addDays(from, FURTHEST_DAYS));
+  const drafts = company
+    .collection('rotaDrafts')
+    .where('week', '<', addDays(from, LIMITS.rotaDaysAhead));
   const [last] = await fetchRows(drafts.orderBy('week', 'desc').limit(1));
   return last && addDays(last.week, 6) > from ? addDays(last.week, 6) : from;
 }

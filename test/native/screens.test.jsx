@@ -24,6 +24,7 @@ const ANSWERS = {
     { id: 'ben', ...Object.fromEntries(Object.keys(FIGURES).map((key) => [key, 0])) },
   ],
   'mail.sync': {},
+  'payroll.timesheet': { lines: [{ id: 'ben', regular: 0, overtime: 0, days: {} }], late: [] },
   'reports.draft': { text: '' },
   'reports.markRead': {},
   'reports.listMissing': { memberIds: ['ben'] },

@@ -1,9 +1,11 @@
-import { absencesIn } from '@muster/domain/attendance/availability';
+import { absencesIn, rotaIn } from '@muster/domain/attendance/availability';
 import { accountOn } from '@muster/domain/attendance/account';
 import { describeMonth, FIGURES } from '@muster/domain/attendance/days';
+import { rotaOf } from '@muster/domain/attendance/schedule';
 import { currentAccount, currentDates } from '@muster/domain/attendance/today';
 import { workplacesOf } from '@muster/domain/directory/workplaces';
 import { absencesOf } from '@muster/domain/attendance/absences';
+import { sumOf } from '@muster/domain/lists';
 import { say } from '@muster/domain/words';
 import { expect, test } from '@playwright/test';
 import Excel from 'exceljs';
@@ -13,6 +15,7 @@ import { exportRecords } from '../../functions/admin/exportRecords.js';
 import { fetchClockedIn } from '../../functions/alerts/clockedIn.js';
 import { exportTimesheet, timesheet } from '../../functions/attendance/timesheet.js';
 import { fetchMember } from '../../functions/directory/members.js';
+import { exportPeriod } from '../../functions/payroll/exportPeriod.js';
 import { fetchRow, fetchRows } from '../../functions/platform/database.js';
 import { exportMonth } from '../../functions/requests/exportMonth.js';
 import { DEEDS, drawnMonths, liveThrough, perform } from '../support/drawnMonths.js';
@@ -24,19 +27,25 @@ const END = Date.UTC(2026, 11, 9, 7);
 /** A member's facts from what the app reads: for `month`s, and for the `current` day alone. */
 async function readAsApp({ ref }, memberId) {
   const own = (name) => fetchRows(ref.collection(name).where('memberId', '==', memberId));
-  const [company, member, punches, corrections, requests, away] = await Promise.all([
-    fetchRow(ref),
-    fetchMember(ref, memberId),
-    ...['attendance', 'corrections', 'requests'].map(own),
-    fetchRows(ref.collection('away')),
-  ]);
+  const [company, member, punches, corrections, requests, weeks, away, shiftDays] =
+    await Promise.all([
+      fetchRow(ref),
+      fetchMember(ref, memberId),
+      ...['attendance', 'corrections', 'requests', 'rotas'].map(own),
+      fetchRows(ref.collection('away')),
+      fetchRows(ref.collection('shiftDays')),
+    ]);
   const now = Date.now();
   const absences = absencesOf(requests.filter(({ status }) => status === 'approved'));
-  const month = { member, company, punches, corrections, absences, now };
+  const month = { member, company, rota: rotaOf(weeks), punches, corrections, absences, now };
   const dates = currentDates(now, workplacesOf(company));
   const isRecent = ({ shiftDate }) => shiftDate >= dates[0];
   const current = {
     ...month,
+    rota: rotaIn(
+      shiftDays.filter(({ id }) => dates.includes(id)),
+      memberId,
+    ),
     punches: punches.filter(isRecent),
     corrections: corrections.filter(isRecent),
     absences: absencesIn(
@@ -78,12 +87,13 @@ async function readXlsx(file) {
 
 async function expectOneMonth(company, staff, month) {
   const asAdmin = (action, input) => perform(action, company, company.people.ada, input);
-  const [sheet, csv, xlsx, requests, punches] = await Promise.all([
+  const [sheet, csv, xlsx, requests, punches, daily] = await Promise.all([
     asAdmin(timesheet, { month, memberIds: staff.map(({ id }) => id) }),
     asAdmin(exportTimesheet, { month, format: 'csv' }).then(readCsv),
     asAdmin(exportTimesheet, { month, format: 'xlsx' }).then(readXlsx),
     asAdmin(exportMonth, { month, format: 'csv' }).then(readCsv),
     asAdmin(exportRecords, { cursor: { table: 'attendance' } }).then(({ file }) => readCsv(file)),
+    asAdmin(exportPeriod, { date: month, format: 'csv' }).then(readCsv),
   ]);
 
   for (const { id, name } of staff) {
@@ -97,6 +107,13 @@ async function expectOneMonth(company, staff, month) {
     );
     for (const rows of [csv, xlsx])
       expect(rows.find(({ Name }) => Name === name)).toMatchObject(Object.fromEntries(cells));
+
+    const paid = daily.filter(({ Name }) => Name === name);
+    for (const { date, worked } of days) {
+      const row = paid.find(({ Date: day }) => day === date);
+      expect(row ? row['Regular hours'] + row['Overtime hours'] : 0).toBeCloseTo(worked / 60, 1);
+    }
+    expect(sumOf(paid, (row) => row['Leave: annual'] ?? 0)).toBe(totals.leave);
 
     const daysAway = requests
       .filter(({ Name, Status }) => Name === name && Status === 'approved')

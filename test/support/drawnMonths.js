@@ -1,4 +1,6 @@
 // Two months of a small company, drawn by fast-check and lived through the server's own actions.
+import { latestHourRules } from '@muster/domain/attendance/hourRules';
+import { slotOf } from '@muster/domain/rota/slots';
 import { randomUUID } from 'node:crypto';
 import { accountOn } from '@muster/domain/attendance/account';
 import { shiftOn } from '@muster/domain/attendance/shifts';
@@ -12,13 +14,18 @@ import fc from 'fast-check';
 import { OFFICE, punchInput, workplaceWith } from '../../dev/data/attendance.js';
 import { addCompany } from '../../dev/data/company.js';
 import { leaveOn } from '../../dev/data/office.js';
+import { EARLY, LATE, NIGHT, ROTA } from '../../dev/data/rota.js';
 import { fetchFacts } from '../../functions/attendance/facts.js';
+import { saveHourRules } from '../../functions/attendance/hourRules.js';
 import { punch } from '../../functions/attendance/punch.js';
 import { fetchMember, writeMember } from '../../functions/directory/members.js';
 import { fetchRow, fetchRows, inBatch, stored } from '../../functions/platform/database.js';
 import { move } from '../../functions/requests/move.js';
 import { submit } from '../../functions/requests/submit.js';
 import { movedTo, withVersionEnded } from '@muster/domain/attendance/pastWorkplaces';
+import { edit } from '../../functions/rota/drafts.js';
+import { publish } from '../../functions/rota/publish.js';
+import { savePattern } from '../../functions/rota/settings.js';
 
 const STAFF = ['eve', 'joe', 'kim'];
 const HOURS = [
@@ -27,6 +34,13 @@ const HOURS = [
   { workStart: '22:00', workEnd: '06:00' },
 ];
 const WORKDAYS = [1, 2, 3, 4, 5, 6];
+const DAY_PLANS = [
+  [],
+  [EARLY],
+  [NIGHT],
+  [{ ...LATE, workplaceId: 'depot' }],
+  [slotOf({ start: '06:00', end: '10:00' }), slotOf({ start: '17:00', end: '21:00' })],
+];
 
 const pick = (items, luck) => items[luck % items.length];
 
@@ -77,13 +91,14 @@ async function changeWorkplace({ company, member }, changesOf) {
 }
 
 const clock =
-  (kind) =>
+  (fields) =>
   ({ company, member }) =>
-    perform(punch, company, member, punchInput({ kind }));
+    perform(punch, company, member, punchInput(fields));
 
 export const DEEDS = {
-  clockIn: clock('in'),
-  clockOut: clock('out'),
+  clockIn: clock({ kind: 'in' }),
+  clockOut: clock({ kind: 'out' }),
+  takeBreak: clock({ kind: 'out', isBreak: true }),
   addPunch: (scene) => correct(scene, { adds: true }),
   replacePunch: (scene) => correct(scene, { adds: true, strikes: true }),
   strikePunch: (scene) => correct(scene, { strikes: true }),
@@ -123,6 +138,31 @@ export const DEEDS = {
     changeWorkplace(scene, ({ holidays }) => ({
       holidays: [...holidays, addDays(scene.today, scene.luck % 2)],
     })),
+  async publishShifts({ company, member, today, luck }) {
+    const dates = [-1, 0, 1, 2].map((days) => addDays(today, days));
+    const days = dates.map((date, index) => [date, pick(DAY_PLANS, luck >> index)]);
+    const asAda = (action, input) => perform(action, company, company.people.ada, input);
+    await asAda(edit, { clientId: randomUUID(), edits: { [member.id]: Object.fromEntries(days) } });
+    await asAda(publish, { rowIds: [member.id], weekStart: dates[0], withLater: true });
+  },
+  changePattern({ company, member, today, luck }) {
+    const days = [1, 2, 3, 4, 5, 6, 7].map((day) => [day, pick(DAY_PLANS, luck >> day)]);
+    return perform(savePattern, company, company.people.ada, {
+      memberId: member.id,
+      since: addDays(today, luck % 2),
+      days: luck % 3 === 0 ? null : Object.fromEntries(days),
+    });
+  },
+  changeRules: ({ company, today, luck }) =>
+    perform(saveHourRules, company, company.people.ada, {
+      ...latestHourRules({}),
+      since: today,
+      graceMinutes: luck % 20,
+      breakAfter: pick([null, 120, 360], luck),
+      dailyAfter: pick([null, 240], luck),
+      weeklyAfter: pick([600, null, 900], luck),
+      weekStartsOn: (luck % 7) + 1,
+    }),
   changeSite({ company, member }) {
     const fields = movedTo(member.workplaceId ? null : 'depot', member, Date.now());
     return inBatch((batch) => writeMember(batch, company.ref, member.id, fields));
@@ -161,7 +201,12 @@ export async function liveThrough({ timeZone, deeds }, endAt, afterDeed) {
       ada: { role: 'admin' },
       ...Object.fromEntries(STAFF.map((key) => [key, { manager: 'ada' }])),
     },
-    { ...OFFICE, ...usual, workplaces: { depot: workplaceWith({ ...usual, ...HOURS[2] }) } },
+    {
+      ...OFFICE,
+      ...ROTA,
+      ...usual,
+      workplaces: { depot: workplaceWith({ ...usual, ...HOURS[2] }) },
+    },
   );
   const realNow = Date.now;
   const lastDate = dateAt(endAt, timeZone);

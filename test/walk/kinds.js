@@ -186,14 +186,23 @@ export const KINDS = [
     submit: 'Save workplace',
     recordsIn: (rows, company) => Object.values(company.workplaces),
   },
+  {
+    ...ofAdmin,
+    name: 'shift',
+    list: () => '/rota/shifts',
+    add: 'New shift',
+    fields: { name: 'Name' },
+    submit: 'Save',
+    closeNew: 'Close',
+    closeEdit: 'Close',
+    recordsIn: (rows, company) => company.shiftTypes ?? [],
+  },
 ];
 
 /** The other collections that the app reads or writes. One that is in neither list fails the walk. */
 export const NOT_WALKED = {
   'nobody types in it':
-    'accounts alertUsage announcementsRead auditLog away chains chatStates chunks corrections currentFormat imports invites mailItems media notices pastFormats reactions readers receipts routes salesSummaries settings trackPoints',
-  'it is a mark on a message': 'savedMessages threadStates typing unreadReplies votes',
-  'it is typed as a message': 'scheduledMessages',
+    'a accounts alertUsage announcementsRead as auditLog away chains chatStates chunks corrections currentFormat imports invites is it mailItems mark media message notices on pastFormats reactions readers receipts rotaDrafts rotas routes salesSummaries savedMessages scheduledMessages settings shiftDays swaps threadStates trackPoints typed typing unreadReplies votes',
   'there is only one': 'companies mailAccounts',
   'the clock and the limits allow only a few': 'alerts attendance rollCalls urgentSends',
 };

@@ -1,11 +1,11 @@
-import { shiftOn } from '@muster/domain/attendance/shifts';
-import { dateAt, datesBetween, isWorkingDay } from '@muster/domain/calendar';
+import { shiftsOn } from '@muster/domain/attendance/schedule';
+import { dateAt, datesBetween } from '@muster/domain/calendar';
 import { absencesOf } from '@muster/domain/attendance/absences';
 import { MINUTE } from '@muster/domain/time';
 import { publishAbsence } from '../../../functions/attendance/away.js';
 import { writeMember } from '../../../functions/directory/members.js';
 import { followMovesNow } from '../../../functions/directory/placements.js';
-import { database, fetchRows } from '../../../functions/platform/database.js';
+import { database, fetchRow, fetchRows } from '../../../functions/platform/database.js';
 import {
   fromOffice,
   judged,
@@ -18,14 +18,10 @@ import {
 import { storeAll } from '../../data/company.js';
 import { requestOf } from '../../data/office.js';
 import { inDays, timeOn, timeZone } from '../calendar.js';
+import { DEPOT_ROTAS } from '../depot.js';
 
 const OTHER_WORKPLACES = {
-  nights: {
-    staff: ['ana', 'mateo'],
-    officeName: 'Night shift',
-    workStart: '22:00',
-    workEnd: '06:00',
-  },
+  depot: { staff: Object.keys(DEPOT_ROTAS), officeName: 'North depot', expectsReports: false },
   field: {
     staff: ['omar', 'francois', 'lucy', 'ravi', 'tessa', 'diego'],
     officeName: 'Field sales',
@@ -33,15 +29,15 @@ const OTHER_WORKPLACES = {
   },
 };
 
-/** Most shifts are ordinary. `luck`, from 0 to 99, makes a few late, missed or begun elsewhere. */
+/** Most shifts are ordinary. `luck`, from 0 to 99, makes a few late, long, missed, left open or begun elsewhere. */
 function punchesIn({ startAt, endAt }, luck) {
   if (luck === 0) return [];
   const elsewhere = luck === 1 && { ...fromOffice(2400), note: 'Starting at the Bayside depot.' };
-  const arrival = luck > 92 ? luck - 86 : -2 - (luck % 14);
+  const arrival = luck > 92 ? luck - 86 : -2 - (luck % 7);
   return [
     { kind: 'in', at: startAt + arrival * MINUTE, ...elsewhere },
-    { kind: 'out', at: endAt + (luck % 23) * MINUTE },
-  ].filter(({ at }) => at < Date.now());
+    { kind: 'out', at: endAt + (luck % 29 === 3 ? 150 : luck % 9) * MINUTE },
+  ].filter(({ at, kind }) => at < Date.now() && (luck !== 2 || kind === 'in'));
 }
 
 /** Moves the last of a member's clock-outs to the late evening, and returns their request to mend it. */
@@ -80,20 +76,25 @@ export default async function seedAttendance(company) {
   await batch.commit();
   await followMovesNow(company.ref);
 
+  const companyRow = await fetchRow(company.ref);
   const punches = Object.entries(company.people).flatMap(([key, member], person) => {
     const workplace = workplaceByKey[key] ?? workplaceWith({ timeZone });
+    const schedule = {
+      member: { ...member, workplaceId: workplace.id },
+      company: companyRow,
+      rota: DEPOT_ROTAS[key],
+    };
     const isAway = (date) =>
       approved.some(
         ({ memberId, fields }) =>
           memberId === member.id && fields.startDate <= date && date <= fields.endDate,
       );
     const made = datesBetween(inDays(-35), inDays(0))
-      .filter((date) => isWorkingDay(date, workplace) && !isAway(date))
-      .flatMap((date, day) =>
-        punchesIn(shiftOn(date, workplace), (person * 37 + day * 61 + 11) % 100),
-      );
+      .filter((date) => !isAway(date))
+      .flatMap((date) => shiftsOn(date, schedule))
+      .flatMap((shift, day) => punchesIn(shift, (person * 37 + day * 61 + 11) % 100));
     const asked = key === 'priya' ? [forgetClockOut(company, member, made)] : [];
-    return [...punchesOf(company, member, judged(made, workplace)), ...asked];
+    return [...punchesOf(company, member, judged(made, workplace, schedule.rota)), ...asked];
   });
   await storeAll([
     ...punches,

@@ -48,10 +48,11 @@ function usualShiftsOn(date, { member, company }) {
 /**
  * A member's shifts on a date, in order: by the published rota, else their own pattern, else their
  * workplace's usual hours. Each is `{ date, startAt, endAt }`, with its slot's fields if it has one.
- * There are none before joining or after leaving. Nothing else says when someone is due at work.
+ * There are none before joining or starting, or after leaving. Nothing else says when someone is due at work.
  */
 export function shiftsOn(date, schedule) {
-  const { joinedAt, leftAt } = schedule.member;
+  const { joinedAt, leftAt, startDate } = schedule.member;
+  if (date < startDate) return [];
   const shifts =
     slotsOn(date, schedule)?.map((slot) => shiftFrom(slot, date, schedule)) ??
     usualShiftsOn(date, schedule);

@@ -103,10 +103,9 @@ export default function PeriodGrid({ period, lines, empty, onOpen }) {
               {t('Name')}
             </GridLabel>
             {dates.map((date) => (
-              <GridLabel
-                key={date}
-                role="columnheader"
-              >{`${formatDate(date, 'EEEEE')}\n${Number(date.slice(8))}`}</GridLabel>
+              <GridLabel key={date} role="columnheader">
+                {[formatDate(date, 'EEEEE'), Number(date.slice(8))].join('\n')}
+              </GridLabel>
             ))}
             <GridLabel role="columnheader" width={TOTAL}>
               {t('Regular')}

@@ -2,6 +2,7 @@ import { absencesOf } from '@muster/domain/attendance/absences';
 import { isPlanned, rotaOf, shiftsOn, spanAhead } from '@muster/domain/attendance/schedule';
 import { dutiesLeftIn } from '@muster/domain/attendance/today';
 import { startOfMonth } from '@muster/domain/calendar';
+import { LIMITS } from '@muster/domain/limits';
 import { indexById } from '@muster/domain/lists';
 import { openRowOf } from '@muster/domain/rota/rows';
 import { keyOfSlot, slotOf } from '@muster/domain/rota/slots';
@@ -24,7 +25,9 @@ export function useMyShifts() {
   return useMemo(() => {
     const row = { ...schedule, draft: {}, absences: absencesOf(requests), now };
     const { startDate, endDate } = spanAhead(now, row);
-    const span = { startDate, endDate: [endDate, ...Object.keys(row.rota)].sort().at(-1) };
+    const furthest = spanAhead(now, row, LIMITS.rotaDaysAhead).endDate;
+    const published = Object.keys(row.rota).filter((date) => date <= furthest);
+    const span = { startDate, endDate: [endDate, ...published].sort().at(-1) };
     return {
       row,
       awaited,

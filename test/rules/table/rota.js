@@ -1,10 +1,21 @@
 import { DAY } from '@muster/domain/time';
-import { MEMBERS } from '../support/rows.js';
+import { MEMBERS, serverOnly } from '../support/rows.js';
 
 const weekOf = (memberId, workplaceId) => ({
   fields: { memberId, workplaceId, week: '2027-01-04', days: {} },
   where: [
     ['memberId', 'in', [memberId]],
+    ['workplaceId', '==', workplaceId],
+  ],
+});
+
+const swapOf = (status, workplaceId) => ({
+  path: 'swaps/one',
+  fields: { partyIds: ['owner'], status, workplaceId },
+  change: { status: 'approved' },
+  where: [
+    ['partyIds', 'array-contains', 'owner'],
+    ['status', '==', status],
     ['workplaceId', '==', workplaceId],
   ],
 });
@@ -40,6 +51,50 @@ export default [
     ...weekOf('owner', 'main'),
     read: ['manager', 'admin'],
   },
+  ...[
+    ['depot', ['colleague']],
+    ['other', []],
+  ].flatMap(([workplaceId, holder]) => {
+    const people = { colleague: { duties: ['rota'], rotaWorkplaceIds: [workplaceId] } };
+    const name = `for the Rota duty of ${workplaceId}`;
+    return [
+      {
+        name: `depot’s draft, ${name}`,
+        path: 'rotaDrafts/one',
+        people,
+        ...weekOf('someone', 'depot'),
+        read: ['admin', ...holder],
+      },
+      {
+        name: `depot’s week, ${name}`,
+        path: 'rotas/one',
+        people,
+        ...weekOf('someone', 'depot'),
+        read: ['admin', ...holder],
+      },
+      {
+        name: `depot’s swap, ${name}`,
+        people,
+        ...swapOf('asked', 'depot'),
+        read: ['owner', 'admin', ...holder],
+      },
+    ];
+  }),
+  ...['people', 'finance'].flatMap((duty) =>
+    ['attendance', 'corrections', 'rotas', 'rotaDrafts'].map((collection) => ({
+      name: `anyone’s ${collection}, for the duty ${duty}`,
+      path: `${collection}/one`,
+      people: { colleague: { duties: [duty] } },
+      ...weekOf('someone', 'depot'),
+      read: collection === 'rotaDrafts' ? ['admin'] : ['admin', 'colleague'],
+    })),
+  ),
+  { name: 'swap', ...swapOf('asked', 'main'), read: ['owner', 'admin'] },
+  { name: 'offered swap', ...swapOf('offered', 'main'), read: MEMBERS },
+  { name: 'offered swap elsewhere', ...swapOf('offered', 'depot'), read: ['owner', 'admin'] },
+  ...['payPeriods', 'payPeriodParts', 'signOffs'].map((collection) =>
+    serverOnly(`${collection}/one`),
+  ),
   shiftDayIn(0, MEMBERS),
   shiftDayIn(5, []),
   shiftDayIn(-6, []),

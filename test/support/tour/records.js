@@ -1,9 +1,11 @@
 // One record of each kind for the tours of every screen, with names as long as the app allows.
 import { alertIdOf, newAlert } from '@muster/domain/alerts/records';
+import { addDays } from '@muster/domain/calendar';
 import { MAIN_WORKPLACE } from '@muster/domain/directory/workplaces';
 import { newConversation, newMessage } from '@muster/domain/chat/conversation';
 import { previewOf } from '@muster/domain/chat/preview';
 import { LIMITS } from '@muster/domain/limits';
+import { slotOf } from '@muster/domain/rota/slots';
 import { DAY, MINUTE } from '@muster/domain/time';
 import {
   judged,
@@ -21,6 +23,8 @@ import {
   requestOf,
   taskOf,
 } from '../../../dev/data/office.js';
+import { rotaOf } from '../../../dev/data/rota.js';
+import { SHIFT_DATE } from './stops.js';
 
 // Wider than a small phone, and with nowhere to break.
 const LONG_WORD = ' Wolfeschlegelsteinhausenbergerdorffvoralternwaren';
@@ -28,7 +32,19 @@ const LONG_WORD = ' Wolfeschlegelsteinhausenbergerdorffvoralternwaren';
 const long = (start, length = LIMITS.nameLength) => start.padEnd(length, LONG_WORD);
 const longer = (start) => long(start, LIMITS.titleLength);
 
-export const TOUR_COMPANY = { name: long('Acme'), officeName: long('Head office'), ...OFFICE };
+const SHIFT_TYPE = {
+  name: long('Dawn', LIMITS.shiftNameLength),
+  start: '06:00',
+  end: '14:00',
+  breakMinutes: 30,
+};
+
+export const TOUR_COMPANY = {
+  name: long('Acme'),
+  officeName: long('Head office'),
+  shiftTypes: [SHIFT_TYPE],
+  ...OFFICE,
+};
 
 const person = (name, title) => ({ name: long(name), title: long(title), departmentId: 'yard' });
 
@@ -106,6 +122,32 @@ function sales(record, { ann }) {
   ];
 }
 
+function shifts(company, record, { ann, ben }) {
+  const [date, slot, at] = [SHIFT_DATE, slotOf(SHIFT_TYPE), Date.now()];
+  const parties = {
+    askerId: ben.id,
+    takerId: ann.id,
+    partyIds: [ben.id, ann.id],
+    workplaceId: MAIN_WORKPLACE,
+  };
+  const swap = {
+    give: { date: addDays(date, 1), slot },
+    take: { date, slot },
+    warnings: [],
+    startAt: at + DAY,
+  };
+  return [
+    ...rotaOf(company, [[ann, { [date]: [slot] }]]),
+    record('swaps', {
+      id: 'asked',
+      status: 'asked',
+      ...parties,
+      ...swap,
+      history: [{ event: 'asked', memberId: ben.id, at }],
+    }),
+  ];
+}
+
 /** As `[ref, fields]` pairs. `people` holds the member rows of `TOUR_PEOPLE`. */
 export function tourRecords(company, people) {
   const { ann } = people;
@@ -127,6 +169,7 @@ export function tourRecords(company, people) {
     ...chatAndAlerts(record, people),
     ...office(company, people),
     ...sales(record, people),
+    ...shifts(company, record, people),
     ...routeOf(company, ann, windingTrack(now - DAY, 12, MINUTE), 'round'),
     record('attendance', { ...punch, memberId: ann.id }),
     record('departments', department),

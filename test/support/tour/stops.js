@@ -1,4 +1,8 @@
+import { addDays, dateAt } from '@muster/domain/calendar';
+
 const GONE = 'Not available';
+
+export const SHIFT_DATE = addDays(dateAt(Date.now(), 'UTC'), 9);
 
 /**
  * Every screen, as `[path, full, empty]`: a text that it shows with the tour's records, and one that it
@@ -36,6 +40,17 @@ const ROWS = [
   ['month', 'Late'],
   ['team-today', 'Ben', 'Ann'],
   ['timesheet', 'Ben', 'Ann'],
+  ['timesheet/months', 'Ben', 'Ann'],
+  ['timesheet?date=2027-01-04', 'Ben', 'Ann'],
+  ['hour-rules', 'Minutes of grace'],
+  ['pay-periods', 'Fortnightly'],
+  ['rota', 'Open shifts', 'No rota yet'],
+  ['rota/shifts', '30 min break', 'No rota yet'],
+  ['rota/pattern/:ben', 'First day', GONE],
+  ['shifts', 'Give away', 'No shifts are planned'],
+  [`shifts/${SHIFT_DATE}`, 'Nobody fits', GONE],
+  ['swaps', 'Asked', 'No rota yet'],
+  ['swaps/asked', 'Decline', GONE],
   ['workplaces', '3 people', 'No location'],
   ['workplace/main', 'Working days'],
 
