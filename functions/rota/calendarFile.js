@@ -1,4 +1,4 @@
-import { placedBy } from '@muster/domain/attendance/schedule';
+import { isPlanned, placedBy } from '@muster/domain/attendance/schedule';
 import { workplaceOf } from '@muster/domain/directory/workplaces';
 import { groupBy } from '@muster/domain/groupBy';
 import { noInput } from '@muster/domain/schema';
@@ -13,10 +13,8 @@ const DAYS_AHEAD = 120;
 export const calendarFile = rotaAction(noInput, async ({ caller, company, companyRow }) => {
   const { default: ical } = await import('ical-generator');
   const now = Date.now();
-  const byDate = groupBy(
-    await fetchDutiesAhead(company, caller, now, DAYS_AHEAD),
-    ({ date }) => date,
-  );
+  const duties = await fetchDutiesAhead(company, caller, now, DAYS_AHEAD);
+  const byDate = groupBy(duties.filter(isPlanned), ({ date }) => date);
   const events = [...byDate.values()].flatMap((shifts) =>
     shifts.map((shift, index) => ({
       id: `${caller.id}-${shift.date}-${index}@muster`,
