@@ -759,6 +759,13 @@ service cloud.firestore {
       allow read: if plansRow(companyId);
     }
 
+    match /companies/{companyId}/swaps/{swapId} {
+      allow read: if hasRotaDuty(companyId, resource.data.workplaceId);
+      allow read: if isMember(companyId)
+        && (me() in resource.data.partyIds
+          || (resource.data.status == 'offered' && resource.data.workplaceId == myWorkplace(companyId)));
+    }
+
     function isOwnSalesRecord(companyId) {
       return isMember(companyId)
         && incoming().ownerId == me()
