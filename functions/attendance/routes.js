@@ -1,3 +1,4 @@
+import { endsWork } from '@muster/domain/attendance/punches';
 import { endRouteSchema } from '@muster/domain/attendance/schemas';
 import { trackDistance } from '@muster/domain/attendance/track';
 import { chunk } from '@muster/domain/lists';
@@ -35,7 +36,7 @@ export const endRoute = action({ schema: endRouteSchema }, async ({ input, calle
     .where('at', '>', timestamp(route.startedAt))
     .where('at', '<', timestamp(route.endedAt))
     .orderBy('at');
-  const clockOut = (await fetchRows(meanwhile)).find(({ kind }) => kind === 'out');
+  const clockOut = (await fetchRows(meanwhile)).find(endsWork);
   if (!clockOut) return;
 
   const points = await fetchTrackPoints(company, route);

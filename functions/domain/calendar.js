@@ -25,6 +25,8 @@ export const weekdayOf = remembered((date) => getDayOfWeek(parseDate(date), 'en'
 export const startOfWeek = (date, weekStartsOn = 1) =>
   addDays(date, -((weekdayOf(date) - weekStartsOn + 7) % 7));
 
+export const dayOfMonth = (date) => Number(date.slice(8));
+
 export const startOfMonth = (date) => `${date.slice(0, 7)}-01`;
 
 export const endOfMonth = (date) => addDays(shiftDate(startOfMonth(date), { months: 1 }), -1);

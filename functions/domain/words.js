@@ -15,7 +15,6 @@ const [year, day] = ['numeric', 'numeric'];
 // By their Unicode skeletons.
 const DATE_FORMATS = {
   E: { weekday: 'short' },
-  Ed: { weekday: 'short', day },
   EEEEE: { weekday: 'narrow' },
   EEEE: { weekday: 'long' },
   MMMd: { month: 'short', day },

@@ -68,7 +68,8 @@ async function expectOneDay(company, memberId) {
   for (const workplaceId of ['main', 'depot']) {
     const asked = await fetchClockedIn(company.ref, month.company, workplaceId, month.now);
     expect(asked.some(({ id }) => id === memberId)).toBe(
-      ['here', 'late'].includes(standing) && today.open.workplaceId === workplaceId,
+      ['here', 'late'].includes(standing) &&
+        (today.open ?? today.openBreak).workplaceId === workplaceId,
     );
   }
 }

@@ -49,6 +49,17 @@ test('someone who stays away from the second half is missing, and then to check'
   expect(mondayOf(given).doubts).toEqual(['missedShift']);
 });
 
+test('a double shift is one stay, with both its breaks', () => {
+  const slots = [EARLY, slot('14:00', '22:00')].map((each) => ({ ...each, breakMinutes: 30 }));
+  const day = mondayOf({ rota: { [MONDAY]: slots }, made: onMonday('in 05:55', 'out 22:05') });
+  expect(day).toMatchObject({ scheduled: 900, worked: 910, late: 0, doubts: [] });
+});
+
+test('nobody has a shift before their start date', () => {
+  const facts = factsWith({ member: { startDate: TUESDAY } });
+  expect([MONDAY, TUESDAY].map((date) => accountOn(date, facts).absent)).toEqual([0, 1]);
+});
+
 test('a punch goes to the planned shift, whatever the usual hours are', () => {
   const facts = factsWith({
     company: { workStart: '22:00', workEnd: '06:00' },

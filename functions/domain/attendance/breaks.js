@@ -1,7 +1,7 @@
 import { groupBy } from '../groupBy.js';
 import { sumOf } from '../lists.js';
 import { breakDue } from './hourRules.js';
-import { nearestShift } from './shifts.js';
+import { joinAdjoining, nearestShift } from './shifts.js';
 import { minutesBetween } from './stays.js';
 
 export const lengthOf = ({ startAt, endAt }) => minutesBetween(startAt, endAt);
@@ -20,9 +20,10 @@ function unpunchedIn(shift, stays, rules) {
 
 /** The minutes of unpaid break that a day's stays call for, beyond those that were punched. */
 export function unpunchedBreak(stays, shifts, rules) {
+  const runs = joinAdjoining(shifts);
   const byShift = groupBy(
     stays.filter(({ minutes }) => minutes > 0),
-    ({ start }) => (shifts.length > 0 ? nearestShift(start, shifts) : null),
+    ({ start }) => (runs.length > 0 ? nearestShift(start, runs) : null),
   );
   return sumOf([...byShift], ([shift, own]) => unpunchedIn(shift, own, rules));
 }

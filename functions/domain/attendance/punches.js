@@ -44,6 +44,8 @@ export function openBreakOf(punches, now) {
   return last?.isBreak && now - last.at < LONGEST_BREAK ? last : null;
 }
 
+export const endsWork = ({ kind, isBreak }) => kind === 'out' && !isBreak;
+
 export const inOrder = (punches) => [...punches].sort((a, b) => a.at - b.at);
 
 export const isDoubleTap = ({ kind, at }, punches) => {

@@ -46,3 +46,17 @@ export const middleOf = (shifts) => (shifts[0].startAt + shifts.at(-1).endAt) / 
 
 /** What a punch keeps of its shift. */
 export const hoursOf = ({ date, startAt, endAt }) => ({ date, startAt, endAt });
+
+/** A double shift is worked in one go, so shifts that follow at once become one, with both their breaks. */
+export function joinAdjoining(shifts) {
+  const runs = [];
+  for (const shift of shifts) {
+    const before = runs.at(-1)?.endAt === shift.startAt && runs.pop();
+    runs.push(
+      before
+        ? { ...before, endAt: shift.endAt, breakMinutes: before.breakMinutes + shift.breakMinutes }
+        : shift,
+    );
+  }
+  return runs;
+}

@@ -10,6 +10,7 @@ import {
   datesAround,
   datesNear,
   hoursOf,
+  joinAdjoining,
   middleOf,
   nearestShift,
   shiftAt,
@@ -93,7 +94,9 @@ export const workplaceFor = (punch, facts) =>
 /** A new punch as it is recorded. It keeps its shift's hours, which may change later. */
 export function recordPunch(punch, facts) {
   const workplace = workplaceFor(punch, facts);
-  const shift = hoursOf(shiftFor(punch, facts));
+  const own = shiftFor(punch, facts);
+  const runs = joinAdjoining(shiftsOn(own.date, facts));
+  const shift = hoursOf(isPlanned(own) ? nearestShift({ at: own.startAt }, runs) : own);
   const record = {
     ...punch,
     inRange: judgePunch(punch, workplace).inRange,

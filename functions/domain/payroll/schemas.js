@@ -1,4 +1,5 @@
 import Joi from 'joi';
+import { dayOfMonth } from '../calendar.js';
 import { dateField, fileFormatField, keyOf } from '../fields.js';
 import { LIMITS } from '../limits.js';
 import { idField, textField } from '../schema.js';
@@ -6,7 +7,7 @@ import { t } from '../words.js';
 import { PAY_CYCLES } from './periods.js';
 
 function checkFirstDay(since, { state, message }) {
-  const [{ cycle }, day] = [state.ancestors[0], Number(since.slice(8))];
+  const [{ cycle }, day] = [state.ancestors[0], dayOfMonth(since)];
   if (cycle === 'halfMonthly' && day !== 1 && day !== 16)
     return message(t('A half-monthly period starts on the 1st or the 16th.'));
   return cycle === 'monthly' && day > 28

@@ -1,4 +1,5 @@
 import { datesBetween, formatDate, formatTime } from '@muster/domain/calendar';
+import { formatCount } from '@muster/domain/text';
 import { t } from '@muster/domain/words';
 
 const MONDAY_TO_SUNDAY = datesBetween('2024-01-01', '2024-01-07');
@@ -9,7 +10,7 @@ export const WEEKDAY_OPTIONS = WEEKDAYS.map((label, index) => ({ value: index + 
 
 /** 450 minutes are 7:30. */
 export const clockLength = (minutes) =>
-  `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
+  `${formatCount(Math.floor(minutes / 60))}:${String(minutes % 60).padStart(2, '0')}`;
 
 /** The one word for a day, or null if nothing was expected and nothing happened. */
 export function dayStatus(day) {

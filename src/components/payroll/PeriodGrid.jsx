@@ -1,4 +1,4 @@
-import { datesBetween, datesWords, formatDate } from '@muster/domain/calendar';
+import { datesBetween, datesWords, dayOfMonth, formatDate } from '@muster/domain/calendar';
 import { countPeople } from '@muster/domain/directory/names';
 import { chunk, sumOf } from '@muster/domain/lists';
 import { say, t } from '@muster/domain/words';
@@ -94,7 +94,7 @@ export default function PeriodGrid({ period, lines, empty, onOpen }) {
       <Grid
         label={t('Timesheet')}
         rows={lines}
-        rowHeight={sizes.target + 1}
+        heightOf={() => sizes.target + 1}
         renderRow={renderLine}
         empty={empty}
         head={
@@ -104,7 +104,7 @@ export default function PeriodGrid({ period, lines, empty, onOpen }) {
             </GridLabel>
             {dates.map((date) => (
               <GridLabel key={date} role="columnheader">
-                {[formatDate(date, 'EEEEE'), Number(date.slice(8))].join('\n')}
+                {[formatDate(date, 'EEEEE'), dayOfMonth(date)].join('\n')}
               </GridLabel>
             ))}
             <GridLabel role="columnheader" width={TOTAL}>

@@ -49,13 +49,19 @@ export default function PeriodTimesheet({ firstDate }) {
   const onOpen = ({ id }, date) => setOpened({ id, date });
   const sheetProps = { onChanged: refresh, onClose: () => setOpened({}) };
 
+  // Managers may have signed off since it was loaded.
+  function openStep(sheet) {
+    setOpened({ sheet });
+    if (sheet === 'close') refresh();
+  }
+
   const steps = (
     timesheet && hasDuty(me, 'finance')
       ? ['export', period.cycle && (timesheet.closure ? 'reopen' : 'close')]
       : []
   )
     .filter(Boolean)
-    .map((sheet) => ({ ...STEPS[sheet], onPress: () => setOpened({ sheet }) }));
+    .map((sheet) => ({ ...STEPS[sheet], onPress: () => openStep(sheet) }));
   const months = qualifies(me, ['people', 'finance']) && {
     icon: mdiSigma,
     label: t('Monthly totals'),

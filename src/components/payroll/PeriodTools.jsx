@@ -1,15 +1,13 @@
-import { addDays, datesWords } from '@muster/domain/calendar';
 import { workplacesOf } from '@muster/domain/directory/workplaces';
-import { say, t } from '@muster/domain/words';
+import { t } from '@muster/domain/words';
 import { StyleSheet, View } from 'react-native';
 import { useCompany } from '../../hooks/directory/usePeople';
-import { useIsRoomy } from '../../hooks/useIsWide';
 import { useToday } from '../../hooks/useNow';
 import WorkplaceChoice from '../attendance/WorkplaceChoice';
 import Chips from '../common/Chips';
+import DatesStepper from '../common/DatesStepper';
 import SearchField from '../common/SearchField';
 import Stack from '../common/Stack';
-import Stepper from '../common/Stepper';
 import { FILTERS } from './lineLook';
 
 /**
@@ -17,7 +15,6 @@ import { FILTERS } from './lineLook';
  * it. Of all its `lines`, the filters count those that were `found`.
  */
 export default function PeriodTools({ view, period, lines, found, onChange }) {
-  const isRoomy = useIsRoomy();
   const placeIds = new Set(lines.map(({ workplaceId }) => workplaceId)).add(view.workplaceId);
   const workplaces = workplacesOf(useCompany()).filter(({ id }) => placeIds.has(id));
   const filters = Object.entries(FILTERS)
@@ -29,15 +26,11 @@ export default function PeriodTools({ view, period, lines, found, onChange }) {
 
   return (
     <Stack row wrap gap="sm">
-      <View style={isRoomy ? styles.stepper : styles.whole}>
-        <Stepper
-          label={say(datesWords(period.startDate, period.endDate))}
-          isLatest={period.endDate >= useToday()}
-          onStep={(step) =>
-            onChange({ date: addDays(step > 0 ? period.endDate : period.startDate, step) })
-          }
-        />
-      </View>
+      <DatesStepper
+        {...period}
+        isLatest={period.endDate >= useToday()}
+        onChange={(date) => onChange({ date })}
+      />
       <Chips
         label={t('Filter')}
         options={filters}
@@ -68,8 +61,6 @@ export default function PeriodTools({ view, period, lines, found, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  whole: { width: '100%' },
-  stepper: { width: 290 },
   filters: { flexShrink: 1 },
-  field: { flexGrow: 1, flexBasis: 160 },
+  field: { flexGrow: 1, flexBasis: 150 },
 });

@@ -23,7 +23,7 @@ function shiftChip([slot, ...alike], { isDraft, isUsual, warning }, company) {
 }
 
 /** What a cell of `describeWeek` shows. */
-function chipsOf(cell, company) {
+export function chipsOf(cell, company) {
   const { slots, absence, isDraft, isCleared, warning } = cell;
   const isAwayAllDay = absence?.isAllDay && !warning;
   const away = absence &&

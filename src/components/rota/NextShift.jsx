@@ -4,6 +4,7 @@ import { addDays, formatDate } from '@muster/domain/calendar';
 import { workplaceOf } from '@muster/domain/directory/workplaces';
 import { absenceOn } from '@muster/domain/rota/rows';
 import { hoursWords } from '@muster/domain/rota/slots';
+import { listOf } from '@muster/domain/text';
 import { say, t } from '@muster/domain/words';
 import { StyleSheet } from 'react-native';
 import { useAwayDays, useShiftDays } from '../../hooks/attendance/useAvailability';
@@ -38,11 +39,10 @@ function usePlaceAndCompany(shift, { member: me, company, now }) {
     .filter(({ id }) => !absenceOn(shift.date, { absences: absencesIn(awayDays, id) }))
     .map(({ name }) => name.split(' ')[0]);
   if (names.length === 0 || !shiftDays.some(({ id }) => id === shift.date)) return officeName;
-  return t('{officeName}, with {names}{more, plural, =0 {} other { and # more}}', {
-    officeName,
-    names: names.slice(0, MOST_NAMED),
-    more: Math.max(names.length - MOST_NAMED, 0),
-  });
+  const more = names.length - MOST_NAMED;
+  const named =
+    more > 0 ? [...names.slice(0, MOST_NAMED), t('{count} more', { count: more })] : names;
+  return t('{officeName}, with {names}', { officeName, names: listOf(named) });
 }
 
 export default function NextShift({ shift, row, trailing, onTrade }) {

@@ -1,5 +1,5 @@
-import { mdiCalendarSyncOutline } from '@mdi/js';
-import { formatDate } from '@muster/domain/calendar';
+import { mdiCalendarSyncOutline, mdiPlus } from '@mdi/js';
+import { dayOfMonth, formatDate } from '@muster/domain/calendar';
 import { shiftTypesOf } from '@muster/domain/rota/slots';
 import { inHours } from '@muster/domain/time';
 import { say, t } from '@muster/domain/words';
@@ -10,11 +10,12 @@ import { useToday } from '../../hooks/useNow';
 import Avatar from '../common/Avatar';
 import Card from '../common/Card';
 import FigureGrid from '../common/FigureGrid';
+import Icon from '../common/Icon';
 import List from '../common/List';
 import ListRow from '../common/ListRow';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
-import DayPlan, { describeCell } from './DayPlan';
+import DayPlan, { chipsOf, describeCell } from './DayPlan';
 import { headcountsOn, rowName } from './lineLook';
 import SlotMenu from './SlotMenu';
 
@@ -32,9 +33,13 @@ export default function RotaDay({ place, week, lines, empty, tools, onChange, on
       leading={!member.isOpenRow && <Avatar member={member} size={30} />}
       title={rowName(member)}
       subtitle={!member.isOpenRow && t('{hours, number} h this week', { hours: inHours(minutes) })}
+      subtitleLines={2}
       trailing={
         <View style={styles.plan}>
           <DayPlan cell={cells[column]} company={company} />
+          {place.mayEdit && chipsOf(cells[column], company).length === 0 && (
+            <Icon path={mdiPlus} size={20} />
+          )}
         </View>
       }
       {...(place.mayEdit && {
@@ -52,7 +57,7 @@ export default function RotaDay({ place, week, lines, empty, tools, onChange, on
           figures={week.map((day, key) => ({
             key,
             label: formatDate(day, 'E'),
-            value: Number(day.slice(8)),
+            value: dayOfMonth(day),
           }))}
           columns={week.length}
           variant="label"
@@ -93,4 +98,6 @@ export default function RotaDay({ place, week, lines, empty, tools, onChange, on
   );
 }
 
-const styles = StyleSheet.create({ plan: { width: '42%', maxWidth: 200, gap: 2 } });
+const styles = StyleSheet.create({
+  plan: { width: '42%', maxWidth: 200, alignItems: 'center', gap: 2 },
+});

@@ -1,4 +1,4 @@
-import { formatDate } from '@muster/domain/calendar';
+import { dayOfMonth, formatDate } from '@muster/domain/calendar';
 import { sumOf } from '@muster/domain/lists';
 import { shiftTypesOf, slotOf } from '@muster/domain/rota/slots';
 import { formatCount } from '@muster/domain/text';
@@ -11,12 +11,17 @@ import { makeStyles } from '../../theme';
 import Grid, { GridCell, GridLabel, GridRow } from '../common/table/Grid';
 import { PersonCell } from '../common/table/TableCells';
 import Text from '../common/Text';
-import DayPlan, { describeCell } from './DayPlan';
+import DayPlan, { chipsOf, describeCell } from './DayPlan';
 import { headcountsOn, rowName } from './lineLook';
 import SlotMenu, { assigning } from './SlotMenu';
 
-const [NAMES, HOURS, ROW_HEIGHT] = [184, 64, 47];
+const [NAMES, HOURS, ROW_HEIGHT, CHIP_HEIGHT] = [184, 64, 47, 42];
 const CLEARING_KEYS = ['0', 'Delete', 'Backspace'];
+
+function heightOf({ row, cells }) {
+  const chips = Math.max(1, ...cells.map((cell) => chipsOf(cell, row.company).length));
+  return ROW_HEIGHT + (chips - 1) * CHIP_HEIGHT;
+}
 
 /** The columns `from` and `to` are selected, and Tab reaches the one `activeAt`. */
 const Line = memo(function Line({ line, at, from, to, activeAt, cells, onOpenPerson }) {
@@ -98,7 +103,7 @@ export default function RotaGrid({ place, week, lines, empty, onChange, onUndo, 
       <Grid
         label={t('Rota')}
         rows={lines}
-        rowHeight={ROW_HEIGHT}
+        heightOf={heightOf}
         renderRow={renderLine}
         empty={empty}
         {...(place.mayEdit && { onKeyDown, onPointerUp: cells.endDrag })}
@@ -109,7 +114,7 @@ export default function RotaGrid({ place, week, lines, empty, onChange, onUndo, 
             </GridLabel>
             {week.map((date) => (
               <GridLabel key={date} role="columnheader">
-                {formatDate(date, 'Ed')}
+                {[formatDate(date, 'E'), dayOfMonth(date)].join(' ')}
               </GridLabel>
             ))}
             <GridLabel role="columnheader" width={HOURS}>
@@ -162,5 +167,5 @@ export default function RotaGrid({ place, week, lines, empty, onChange, onUndo, 
 const useStyles = makeStyles(({ colors, tones }) => ({
   day: { minHeight: ROW_HEIGHT - 1, padding: 3, gap: 2 },
   quiet: { backgroundColor: colors.page },
-  selected: { backgroundColor: tones.brand.tint, boxShadow: `inset 0 0 0 1px ${tones.brand.ink}` },
+  selected: { backgroundColor: tones.brand.tint, boxShadow: `inset 0 0 0 2px ${tones.brand.ink}` },
 }));

@@ -88,7 +88,7 @@ export default function RotaPlanner(firstView) {
   ];
   const header = place.mayEdit && {
     actions: [
-      { icon: mdiUndo, label: t('Undo'), disabled: !mayUndo, repeatable: true, onPress: undo },
+      mayUndo && { icon: mdiUndo, label: t('Undo'), repeatable: true, onPress: undo },
       { icon: mdiDotsVertical, label: t('More'), onPress: () => setSheet('menu') },
     ],
     tools: isRoomy && (

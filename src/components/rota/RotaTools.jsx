@@ -1,15 +1,14 @@
-import { addDays, datesWords } from '@muster/domain/calendar';
-import { say, t } from '@muster/domain/words';
+import { t } from '@muster/domain/words';
 import { StyleSheet, View } from 'react-native';
 import { useOpenSwaps } from '../../hooks/rota/useSwaps';
 import { useIsRoomy } from '../../hooks/useIsWide';
 import { useRouter } from '../../hooks/useRouter';
 import { radius, sizes } from '../../theme';
 import WorkplaceChoice from '../attendance/WorkplaceChoice';
+import DatesStepper from '../common/DatesStepper';
 import SearchField from '../common/SearchField';
 import Stack from '../common/Stack';
 import StatusPill from '../common/StatusPill';
-import Stepper from '../common/Stepper';
 import Touchable from '../common/Touchable';
 
 const FITS_A_PHONE = 12;
@@ -42,12 +41,11 @@ export default function RotaTools({ view, places, place, week, warningCount, onC
 
   return (
     <Stack row wrap gap="sm">
-      <View style={isRoomy ? styles.stepper : styles.whole}>
-        <Stepper
-          label={say(datesWords(week[0], week.at(-1)))}
-          onStep={(weeks) => onChange({ date: addDays(week[0], 7 * weeks) })}
-        />
-      </View>
+      <DatesStepper
+        startDate={week[0]}
+        endDate={week.at(-1)}
+        onChange={(date) => onChange({ date })}
+      />
       <View style={styles.places}>
         <WorkplaceChoice
           workplaces={places}
@@ -75,7 +73,6 @@ export default function RotaTools({ view, places, place, week, warningCount, onC
 
 const styles = StyleSheet.create({
   whole: { width: '100%' },
-  stepper: { width: 290 },
   places: { marginRight: 'auto', maxWidth: '100%' },
   search: { width: 200 },
   pill: { minHeight: sizes.target, justifyContent: 'center', borderRadius: radius.round },

@@ -1,5 +1,5 @@
 import { formatDistance, WORST_ACCURACY_M } from '@muster/domain/attendance/geo';
-import { isDoubleTap, isInRange } from '@muster/domain/attendance/punches';
+import { endsWork, isDoubleTap, isInRange } from '@muster/domain/attendance/punches';
 import { recordPunch, workplaceFor } from '@muster/domain/attendance/today';
 import { Refusal } from '@muster/domain/refusal';
 import { t } from '@muster/domain/words';
@@ -34,7 +34,7 @@ export function usePunchClock(facts) {
     if (!isDoubleTap(punch, facts.punches))
       await send(newPunch, { punch, expected: recordPunch(punch, facts) });
     setNeedsNote(null);
-    if (punch.kind === 'out' && !punch.isBreak) await stopTracking();
+    if (endsWork(punch)) await stopTracking();
   }
 
   async function start(kind) {

@@ -1,7 +1,7 @@
 import { mdiAccountGroupOutline } from '@mdi/js';
 import { formatDate } from '@muster/domain/calendar';
 import { isSameSlot, slotOf } from '@muster/domain/rota/slots';
-import { say, t } from '@muster/domain/words';
+import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
 import BlankSlate from '../../components/common/BlankSlate';
@@ -57,10 +57,10 @@ function Trade({ give, row, firstWay }) {
       memberId={choice.takerId}
       subtitle={
         choice.take
-          ? say([
+          ? [
               formatDate(choice.take.date, 'MMMEd'),
               describeSlot(choice.take.slot, row.company),
-            ])
+            ].join('\n')
           : t('Free that day')
       }
       subtitleLines={2}

@@ -1,3 +1,4 @@
+import { endsWork } from '@muster/domain/attendance/punches';
 import { currentDates } from '@muster/domain/attendance/today';
 import { endOfMonth } from '@muster/domain/calendar';
 import { instantsOf } from '@muster/domain/spans';
@@ -35,7 +36,7 @@ export function watchClockOut({ after, ...scope }, onClockOut) {
     ['at', '>', after],
   ];
   function onRows(punches) {
-    const clockOut = punches.find(({ kind, isBreak }) => kind === 'out' && !isBreak);
+    const clockOut = punches.find(endsWork);
     if (clockOut) onClockOut(clockOut.at);
   }
   return watchQuery(

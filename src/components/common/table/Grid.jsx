@@ -1,21 +1,40 @@
+import { sumOf } from '@muster/domain/lists';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { makeStyles, radius, sizes, space } from '../../../theme';
 import List from '../List';
 import Text from '../Text';
 import Touchable from '../Touchable';
 
-/** People by days: a ruled list between the cells of its `head` and its `foot`. */
-export default function Grid({ label, head, foot, rows, rowHeight, renderRow, empty, ...props }) {
+// No screen has room for more.
+const MOST_FITTED = 40;
+
+/** People by days: a ruled list between the cells of its `head` and its `foot`. A short one ends with its rows. */
+export default function Grid({ label, head, foot, rows, heightOf, renderRow, empty, ...props }) {
   const styles = useStyles();
-  // A short grid ends with its rows.
-  const fitted = rows.length > 0 && { flexGrow: 0, flexBasis: rows.length * rowHeight };
+  // The rows' own width, which a scroll bar takes from.
+  const [width, setWidth] = useState();
+  const hasRows = rows.length > 0;
+  const fitted = hasRows && { flexGrow: 0, flexBasis: sumOf(rows.slice(0, MOST_FITTED), heightOf) };
+  const ruler = <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} />;
+  const aligned = hasRows && width > 0 && { width };
+
   return (
-    <View role="grid" aria-label={label} style={[styles.grid, !fitted && styles.body]} {...props}>
-      <GridRow>{head}</GridRow>
+    <View role="grid" aria-label={label} style={[styles.grid, !hasRows && styles.body]} {...props}>
+      <GridRow style={aligned}>{head}</GridRow>
       <View style={[styles.body, fitted]}>
-        <List rows={rows} rowHeight={rowHeight} renderRow={renderRow} empty={empty} />
+        {hasRows ? (
+          <List
+            rows={rows}
+            rowHeight={heightOf(rows.at(-1))}
+            renderRow={renderRow}
+            header={ruler}
+          />
+        ) : (
+          empty
+        )}
       </View>
-      <GridRow style={styles.foot}>{foot}</GridRow>
+      <GridRow style={[styles.foot, aligned]}>{foot}</GridRow>
     </View>
   );
 }
