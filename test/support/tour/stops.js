@@ -43,7 +43,7 @@ const ROWS = [
   ['timesheet/months', 'Ben', 'Ann'],
   ['timesheet?date=2027-01-04', 'Ben', 'Ann'],
   ['hour-rules', 'Minutes of grace'],
-  ['pay-periods', 'Fortnightly'],
+  ['pay-periods', 'Finance closes it'],
   ['rota', 'Open shifts', 'No rota yet'],
   ['rota/shifts', '30 min break', 'No rota yet'],
   ['rota/pattern/:ben', 'First day', GONE],
