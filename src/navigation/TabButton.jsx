@@ -47,5 +47,5 @@ const useStyles = makeStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  badge: { position: 'absolute', top: -6, left: 31, borderWidth: 2, borderColor: colors.card },
+  badge: { position: 'absolute', top: -6, left: 33, boxShadow: `0 0 0 2px ${colors.card}` },
 }));
