@@ -13,7 +13,7 @@ const LAYERS = [
 
 // The kit, the platform and the directory. Every area may import them, and they import no area.
 const BASE =
-  'backend common delivery device directory firebase locales media node_modules outbox platform sheets storage'.split(
+  'backend common delivery device directory firebase forms locales media node_modules outbox platform sheets storage'.split(
     ' ',
   );
 const SEARCH_ENGINE = 'functions/domain/search';

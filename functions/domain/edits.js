@@ -23,6 +23,9 @@ export function editInput(before, after) {
   return { ...changes, seen };
 }
 
+// Rows, such as a claim's lines, have an order and change as one value.
+const isMerged = (value) => Array.isArray(value) && !value.some((item) => typeof item === 'object');
+
 function mergeLists(stored, wanted, seen) {
   const [isStored, isWanted, wasSeen] = [stored, wanted, seen].map((list) => new Set(list));
   return [
@@ -36,13 +39,13 @@ export const changesOver = (stored, { changes, seen }) =>
   Object.fromEntries(
     Object.entries(changes).map(([name, value]) => {
       const versions = [stored[name], value, seen[name]];
-      return [name, versions.every(Array.isArray) ? mergeLists(...versions) : value];
+      return [name, versions.every(isMerged) ? mergeLists(...versions) : value];
     }),
   );
 
 const clashes = (stored, wanted, seen) =>
   stored !== undefined &&
-  !Array.isArray(stored) &&
+  !isMerged(stored) &&
   !isEqual(stored, seen) &&
   !isEqual(stored, wanted);
 

@@ -3,7 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import Joi from 'joi';
 import { isCurrency } from './currencies.js';
 import { INVITE_CODE_LENGTH, INVITE_CODE_PATTERN } from './inviteCode.js';
-import { parseAmount } from './money.js';
+import { parseAmount, parseNumber } from './money.js';
 import { advice } from './validationOptions.js';
 import { msg, say, t } from './words.js';
 
@@ -51,16 +51,30 @@ export const pastDateField = dateField.custom((date, { prefs, message }) =>
 
 /**
  * A form gives text in the locale of its context, and the server is given the number. Its currency is
- * the field beside it.
+ * the nearest field of that name.
  */
 export const amountField = Joi.any()
   .empty('')
   .custom((value, { prefs, state }) => {
     const locale = typeof value === 'string' ? prefs.context?.locale : 'en';
-    const { value: currency, error } = currencyCodeField.validate(state.ancestors[0].currency);
+    const typed = state.ancestors.find((parent) => 'currency' in parent)?.currency;
+    const { value: currency, error } = currencyCodeField.validate(typed);
     return parseAmount(String(value), locale, error ? undefined : currency);
   })
   .label('Amount');
+
+/** Any number, such as 2.5 days or -18 degrees, typed as an amount is. */
+export const numberField = Joi.any()
+  .empty('')
+  .custom((value, { prefs }) =>
+    parseNumber(String(value), typeof value === 'string' ? prefs.context?.locale : 'en'),
+  );
+
+export const numberBetween = (least, most) =>
+  numberField.custom((number, { error }) => {
+    if (number < least) return error('number.min', { limit: least });
+    return number > most ? error('number.max', { limit: most }) : number;
+  });
 
 /** For a form that shows something as soon as a value is whole. */
 export const isFilledIn = (field, value) => !field.required().validate(value).error;

@@ -20,6 +20,9 @@ export const LIMITS = {
   urgentRecipients: 500,
   recordPhotos: 9,
   reportClips: 3,
+  formFields: 30,
+  formOptions: 50,
+  answerLength: 4_000,
   absenceDays: 366,
   amount: 1e12,
   // Five for each character that a sales record is searched by.

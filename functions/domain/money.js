@@ -1,5 +1,7 @@
 import { hasMinorUnit, isMarkOf, CURRENCY_CODES } from './currencies.js';
+import { groupBy } from './groupBy.js';
 import { LIMITS } from './limits.js';
+import { sumOf } from './lists.js';
 import { Refusal } from './refusal.js';
 import { remembered } from './remembered.js';
 import { currentLocale, t } from './words.js';
@@ -28,6 +30,8 @@ const withLatinDigits = (text) =>
 export const typedAmount = (amount, locale) =>
   amount.toFixed(Number.isInteger(amount) ? 0 : 2).replace('.', decimalMarkOf(locale));
 
+export const typedNumber = (number, locale) => String(number).replace('.', decimalMarkOf(locale));
+
 const unclear = (locale) =>
   refuse(
     t('That is not a clear amount. Write it like {example}.', {
@@ -53,6 +57,27 @@ function withoutMarks(text, locale, currency) {
   return number;
 }
 
+/** `{ number, decimals }`, or null if the digits and separators are not clear. */
+function readDigits(text, locale) {
+  const [typedWhole, fraction = '', ...rest] = text.split(decimalMarkOf(locale));
+  const whole = typedWhole.replace(/[.,٬'’\s]/g, '_');
+  const isClear =
+    rest.length === 0 && /^\d*$/.test(fraction) && (/^\d*$/.test(whole) || THOUSANDS.test(whole));
+  if (!isClear) return null;
+  return { number: Number(`0${whole.replaceAll('_', '')}.${fraction}`), decimals: fraction.length };
+}
+
+/** Reads any number as it is typed in `locale`, with up to 6 decimals. */
+export function parseNumber(text, locale) {
+  const [, sign, digits] = /^([-−+]?)\s*(.*)$/s.exec(withLatinDigits(text).trim());
+  const read = /\d/.test(digits) && text.length <= LONGEST_TEXT && readDigits(digits, locale);
+  if (read && read.decimals <= 6 && read.number < LIMITS.amount)
+    return /[-−]/.test(sign) ? 0 - read.number : read.number;
+  throw new Refusal(
+    t('That is not a clear number. Write it like {example}.', { example: typedNumber(2.5, locale) }),
+  );
+}
+
 /**
  * Reads an amount as it is typed in `locale`. It refuses what it would have to round or guess and,
  * given its `currency`, the mark of any other.
@@ -62,18 +87,9 @@ export function parseAmount(text, locale, currency) {
   if (plain === '') throw refuse(t('Enter an amount.'));
   if (/^[-−(]/.test(plain)) throw refuse(t('The amount must be greater than 0.'));
 
-  const [typedWhole, fraction = '', ...rest] = plain.split(decimalMarkOf(locale));
-  const whole = typedWhole.replace(/[.,٬'’\s]/g, '_');
-  if (
-    rest.length > 0 ||
-    !/^\d*$/.test(fraction) ||
-    !(/^\d*$/.test(whole) || THOUSANDS.test(whole))
-  ) {
-    throw unclear(locale);
-  }
-  if (fraction.length > 2) throw refuse(t('An amount can have 2 decimals at most.'));
-
-  const amount = Number(`0${whole.replaceAll('_', '')}.${fraction}`);
+  const { number: amount, decimals } = readDigits(plain, locale) ?? {};
+  if (amount === undefined) throw unclear(locale);
+  if (decimals > 2) throw refuse(t('An amount can have 2 decimals at most.'));
   if (!hasMinorUnit(currency) && !Number.isInteger(amount))
     throw refuse(t('An amount in {currency} has no decimals.', { currency }));
   if (amount === 0) throw refuse(t('The amount must be greater than 0.'));
@@ -83,6 +99,8 @@ export function parseAmount(text, locale, currency) {
 
 export const toCents = (amount) => Math.round(amount * 100);
 
+export const sumOfAmounts = (amounts) => sumOf(amounts, toCents) / 100;
+
 const moneyFormat = remembered(
   (locale, currency) =>
     new Intl.NumberFormat(locale, { style: 'currency', currency, maximumFractionDigits: 3 }),
@@ -91,3 +109,9 @@ const moneyFormat = remembered(
 export function formatMoney(amount, currency) {
   return moneyFormat(currentLocale(), currency).format(amount);
 }
+
+/** A text for each currency among rows that have an `amount`. */
+export const formatTotals = (rows) =>
+  [...groupBy(rows.filter(({ amount }) => amount), ({ currency }) => currency)].map(([currency, own]) =>
+    formatMoney(sumOfAmounts(own.map(({ amount }) => amount)), currency),
+  );

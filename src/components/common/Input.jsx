@@ -10,6 +10,7 @@ export default function Input({
   trailing,
   isInvalid = false,
   quiet = false,
+  short = false,
   onBlur,
   ...props
 }) {
@@ -38,7 +39,7 @@ export default function Input({
           setIsFocused(false);
           onBlur?.();
         }}
-        style={[styles.input, props.multiline && styles.multiline]}
+        style={[styles.input, props.multiline && styles.multiline, short && styles.short]}
         {...props}
       />
       {trailing}
@@ -70,4 +71,5 @@ export const useInputStyles = makeStyles(({ colors }) => ({
     outlineStyle: 'solid',
   },
   multiline: { minHeight: 112, textAlignVertical: 'top' },
+  short: { minHeight: 0 },
 }));

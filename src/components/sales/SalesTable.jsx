@@ -1,9 +1,7 @@
 import { dateAt, formatDate } from '@muster/domain/calendar';
 import { formatPhone } from '@muster/domain/directory/contact';
 import { nameOf } from '@muster/domain/directory/names';
-import { groupBy } from '@muster/domain/groupBy';
-import { sumOf } from '@muster/domain/lists';
-import { formatMoney } from '@muster/domain/money';
+import { formatMoney, formatTotals } from '@muster/domain/money';
 import { t } from '@muster/domain/words';
 import { useMemo } from 'react';
 import { useCompany, useMembersById } from '../../hooks/directory/usePeople';
@@ -22,14 +20,6 @@ const pillColumn = (title, field) => ({
     <RecordPill record={record} status={record[field] && salesPill(record[field])} />
   ),
 });
-
-/** A line for each currency, added up in cents. */
-const totalAmounts = (orders) =>
-  [...groupBy(orders, ({ currency }) => currency)]
-    .map(([currency, own]) =>
-      formatMoney(sumOf(own, ({ amount }) => Math.round(amount * 100)) / 100, currency),
-    )
-    .join('\n');
 
 const CONTACT = [
   textColumn(t('Company'), 'company', 1.5),
@@ -81,7 +71,7 @@ function columnsFor(collection, { membersById, timeZone, open }) {
         ...textColumn(t('Amount'), 'amount', 1.3),
         isNumeric: true,
         render: ({ amount, currency }) => formatMoney(amount, currency),
-        totalOf: totalAmounts,
+        totalOf: (orders) => formatTotals(orders).join('\n'),
       },
     ],
   }[collection];

@@ -10,9 +10,9 @@ export default function Field({ label, error, hint, children }) {
   const isBeside = use(LayoutContext) === 'form';
   return (
     <Stack gap="xs" style={isBeside && styles.row}>
-      <Text variant="small" weight="semibold" style={isBeside && styles.label}>
+      {(isBeside || label !== undefined) && (<Text variant="small" weight="semibold" style={isBeside && styles.label}>
         {label}
-      </Text>
+      </Text>)}
       <Stack gap="xs" grow={isBeside}>
         {children}
         {Boolean(error) && (

@@ -1,0 +1,13 @@
+import { typedAmount, typedNumber } from '@muster/domain/money';
+import { deviceRegion } from '../services/device/region';
+
+// The decimal keypad of a phone has no minus sign.
+export const SIGNED_KEYPAD = { keyboardType: 'numbers-and-punctuation' };
+
+const typedBy = (type) => (value) =>
+  typeof value === 'number' ? type(value, deviceRegion().numberLocale) : (value ?? '');
+
+/** A stored value as a form holds it: a number as a person would type it here, and '' for none. */
+export const asTyped = typedBy(typedNumber);
+
+export const amountAsTyped = typedBy(typedAmount);
