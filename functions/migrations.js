@@ -5,7 +5,7 @@ import {
   messageThreadsMigration,
   messageWordsMigration,
 } from './chat/migrations.js';
-import { dropStoredDays } from './requests/migrations.js';
+import { addSteps, dropStoredDays } from './requests/migrations.js';
 import { recordTermsMigrations } from './search/migrations.js';
 import alerts from './alerts/migrations.js';
 import trustedContacts from './directory/trustedContactsMigration.js';
@@ -25,6 +25,7 @@ export const MIGRATIONS = [
   ...notifications,
   publishCorrections,
   dropStoredDays,
+  addSteps,
   remeasureRoutes,
   addStaffNumbers,
   addMemberFields,

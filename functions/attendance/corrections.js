@@ -61,7 +61,9 @@ export const previewCorrection = action(
   async ({ input, caller, company }) => {
     const request = await fetchRow(company.collection('requests').doc(input.requestId));
     const mayRead =
-      hasRole(caller, 'admin') || [request?.memberId, request?.approverId].includes(caller.id);
+      hasRole(caller, 'admin') ||
+      [request?.memberId, request?.approverId].includes(caller.id) ||
+      request?.involved[caller.id];
     if (!mayRead || request?.kind !== 'correction')
       throw denied(t('This correction is not yours to see.'));
 

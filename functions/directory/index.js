@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { toRow } from '@muster/domain/storedTimes';
 import { askAreas, declareArea } from '../platform/areas.js';
 import { companyRef, fetchCount } from '../platform/database.js';
@@ -13,7 +14,7 @@ const document = 'companies/{companyId}/members/{memberId}';
 export const onMemberUpdated = onDocumentUpdated({ document }, async ({ params, data }) => {
   const company = companyRef(params.companyId);
   const [before, member] = [data.before, data.after].map(toRow);
-  const hasChanged = (field) => before[field] !== member[field];
+  const hasChanged = (field) => !isDeepStrictEqual(before[field], member[field]);
 
   if (hasChanged('name') && hasChanged('writeId')) await auditRename(company, member, before.name);
   if (hasChanged('role') && member.userId) await syncClaims(member.userId);

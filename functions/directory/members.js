@@ -37,7 +37,7 @@ export async function fetchActiveMembers(company, ids, { field, transaction } = 
 }
 
 /** A member's managers as rows, nearest first. */
-export async function fetchManagersAbove(company, member, transaction) {
+export async function fetchManagersAbove(company, member, transaction, { withFormer } = {}) {
   const above = new Map();
   let { managerId } = member;
   while (managerId && !above.has(managerId)) {
@@ -47,7 +47,7 @@ export async function fetchManagersAbove(company, member, transaction) {
     above.set(managerId, manager);
     ({ managerId } = manager);
   }
-  return [...above.values()].filter((manager) => manager.active);
+  return [...above.values()].filter((manager) => withFormer || manager.active);
 }
 
 /** A member's managers, nearest first, and then the other admins, those who have signed in first. */

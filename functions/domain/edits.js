@@ -44,10 +44,7 @@ export const changesOver = (stored, { changes, seen }) =>
   );
 
 const clashes = (stored, wanted, seen) =>
-  stored !== undefined &&
-  !isMerged(stored) &&
-  !isEqual(stored, seen) &&
-  !isEqual(stored, wanted);
+  stored !== undefined && !isMerged(stored) && !isEqual(stored, seen) && !isEqual(stored, wanted);
 
 /** Like `changesOver`, but it refuses to replace a value that the person has not seen. */
 export function resolveEdit(stored, { changes, seen = {} }) {

@@ -23,6 +23,12 @@ export const LIMITS = {
   formFields: 30,
   formOptions: 50,
   answerLength: 4_000,
+  routeSteps: 5,
+  copiedPeople: 20,
+  claimLines: 30,
+  requestForms: 50,
+  leaveTypes: 30,
+  decidedAtOnce: 100,
   absenceDays: 366,
   amount: 1e12,
   // Five for each character that a sales record is searched by.

@@ -74,7 +74,9 @@ export function parseNumber(text, locale) {
   if (read && read.decimals <= 6 && read.number < LIMITS.amount)
     return /[-−]/.test(sign) ? 0 - read.number : read.number;
   throw new Refusal(
-    t('That is not a clear number. Write it like {example}.', { example: typedNumber(2.5, locale) }),
+    t('That is not a clear number. Write it like {example}.', {
+      example: typedNumber(2.5, locale),
+    }),
   );
 }
 
@@ -112,6 +114,9 @@ export function formatMoney(amount, currency) {
 
 /** A text for each currency among rows that have an `amount`. */
 export const formatTotals = (rows) =>
-  [...groupBy(rows.filter(({ amount }) => amount), ({ currency }) => currency)].map(([currency, own]) =>
-    formatMoney(sumOfAmounts(own.map(({ amount }) => amount)), currency),
-  );
+  [
+    ...groupBy(
+      rows.filter(({ amount }) => amount),
+      ({ currency }) => currency,
+    ),
+  ].map(([currency, own]) => formatMoney(sumOfAmounts(own.map(({ amount }) => amount)), currency));

@@ -17,6 +17,8 @@ const DATE_FORMATS = {
   E: { weekday: 'short' },
   EEEEE: { weekday: 'narrow' },
   EEEE: { weekday: 'long' },
+  EEEEE: { weekday: 'narrow' },
+  MMMM: { month: 'long' },
   MMMd: { month: 'short', day },
   MMMMd: { month: 'long', day },
   MMMEd: { month: 'short', weekday: 'short', day },

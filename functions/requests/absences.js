@@ -12,14 +12,19 @@ import { t } from '@muster/domain/words';
 import { publishAbsence, withdrawAbsence } from '../attendance/away.js';
 import { fetchSchedules } from '../attendance/schedules.js';
 import { fetchMember } from '../directory/members.js';
-import { fetchRow, fetchRowsById, stored } from '../platform/database.js';
+import { fetchRow, fetchRowsById } from '../platform/database.js';
 import { scheduleCover } from './jobs.js';
+import { preparePosting } from './ledgers.js';
 import { tellDeputy } from './notices.js';
+import { changeRequest, requestsOf } from './records.js';
 
 export async function prepareAbsence(company, absence, transaction) {
   const member = await fetchMember(company, absence.memberId, transaction);
   const isApproved = absence.status === 'approved';
+  const isCounted = absence.kind === 'leave' && absence.status !== 'pending';
+  const post = isCounted && (await preparePosting(company, member, absence, transaction));
   return () => {
+    if (post) post();
     (isApproved ? publishAbsence : withdrawAbsence)(transaction, company, absence);
     if (absence.kind === 'leave' && isApproved) scheduleCover(transaction, company, absence);
     if (absence.fields.deputyId) tellDeputy(transaction, company, absence, member);
@@ -29,8 +34,7 @@ export async function prepareAbsence(company, absence, transaction) {
 export async function prepareShortening(company, request, transaction) {
   const { absenceId, ...givenBack } = request.fields;
   const { shortens } = REQUEST_KINDS[request.kind];
-  const ref = company.collection('requests').doc(absenceId);
-  const absence = await fetchRow(ref, transaction);
+  const absence = await fetchRow(requestsOf(company).doc(absenceId), transaction);
   if (absence?.memberId !== request.memberId || absence.kind !== shortens)
     throw new Refusal(
       shortens === 'leave' ? t('You have no such leave.') : t('You have no such trip.'),
@@ -63,7 +67,7 @@ export async function prepareShortening(company, request, transaction) {
   };
   const publish = await prepareAbsence(company, { ...absence, ...changes }, transaction);
   return () => {
-    transaction.update(ref, stored(changes));
+    changeRequest(transaction, company, absence, changes);
     if (fields) withdrawAbsence(transaction, company, absence);
     publish();
   };

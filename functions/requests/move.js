@@ -1,57 +1,94 @@
 import { withStep } from '@muster/domain/history';
 import { Refusal } from '@muster/domain/refusal';
-import { moveRequestSchema } from '@muster/domain/requests/schemas';
-import { obstacleTo, REQUEST_STATUSES } from '@muster/domain/requests/statuses';
-import { msg, t } from '@muster/domain/words';
+import { withDecider } from '@muster/domain/requests/request';
+import { openStepOf, withStepApproved } from '@muster/domain/requests/routes';
+import { approveManySchema, moveRequestSchema } from '@muster/domain/requests/schemas';
+import { obstacleTo } from '@muster/domain/requests/statuses';
+import { t } from '@muster/domain/words';
+import { fetchMember } from '../directory/members.js';
 import { settleNotices } from '../notifications/settle.js';
 import { askAreas } from '../platform/areas.js';
 import { action } from '../platform/callable.js';
-import { fetchRow, inTransaction, serverTime, stored } from '../platform/database.js';
+import { inTransaction } from '../platform/database.js';
+import { fetchAskedOnce, pickApprover } from './approver.js';
 import { prepareEffects } from './effects.js';
-import { requestPath, tellOfRequest } from './notices.js';
-import { rerouteRequests } from './reroute.js';
+import { askApprover, requestPath, tellOfOutcome } from './notices.js';
+import { changeRequest, fetchRequest, hasJustDone } from './records.js';
+import { followCover } from './reroute.js';
 
-/** Whether it puts its requester on leave now, or brings them back. */
-const changesWhoDecides = ({ kind, status, startAt }) =>
-  ['leave', 'shorterLeave'].includes(kind) && status === 'approved' && startAt <= Date.now();
+const closedAs = (status) => ({ status, decidedAt: Date.now() });
 
-async function applyMove(transaction, { input, caller, company }) {
-  const { requestId, status, comment } = input;
-  const { by } = REQUEST_STATUSES[status];
-  const ref = company.collection('requests').doc(requestId);
-  const request = await fetchRow(ref, transaction);
-  if (!request) throw new Refusal(t('This request does not exist.'), { code: 'not-found' });
-  if (request.status === status && request[by] === caller.id) return request;
+/** What approving the open step changes: the next approver, or else the status. */
+async function approveStep(company, request, requester, transaction) {
+  let next = { ...request, heirId: null };
+  let approver = { id: request.approverId };
+  while (approver) {
+    next = withStepApproved(next, approver.id);
+    if (!openStepOf(next)) return { steps: next.steps, ...closedAs('approved') };
+    approver = await fetchAskedOnce(company, next, requester, transaction);
+  }
+  return { steps: next.steps, ...(await pickApprover(company, next, requester, transaction)) };
+}
 
+function refuseMove({ status, comment, seenId }, request, caller) {
   const obstacle = obstacleTo(status, request, caller.id, Date.now());
   if (obstacle) throw new Refusal(obstacle);
+  if (seenId && seenId !== request.clientId)
+    throw new Refusal(t('This request has been changed since you looked at it.'));
+  if (status === 'returned' && !comment)
+    throw new Refusal(t('Say what should be changed.'), { field: 'comment' });
+}
 
-  const history = withStep(request, { event: status, memberId: caller.id, comment });
-  const moved = { ...request, status, history };
+async function applyMove(transaction, { input, caller, company }) {
+  const { requestId, status, comment = '' } = input;
+  const request = await fetchRequest(company, requestId, transaction);
+  const mayMove = !obstacleTo(status, request, caller.id, Date.now());
+  if (!mayMove && hasJustDone(caller, status, request)) return request;
+  refuseMove(input, request, caller);
+
+  const requester = await fetchMember(company, request.memberId, transaction);
+  const outcome =
+    status === 'approved'
+      ? await approveStep(company, request, requester, transaction)
+      : closedAs(status);
+  const changes = {
+    ...outcome,
+    ...(status !== 'withdrawn' && withDecider(request, caller.id)),
+    payment: request.kind === 'expense' && outcome.status === 'approved' ? 'due' : null,
+    history: withStep(request, { event: status, memberId: caller.id, comment }),
+  };
+  const moved = { ...request, ...changes };
   const takeEffect = await prepareEffects(company, moved, transaction);
-  transaction.update(ref, stored({ status, history, decidedAt: serverTime() }));
+  changeRequest(transaction, company, request, changes);
   takeEffect();
 
-  const otherId = by === 'memberId' ? request.approverId : request.memberId;
-  if (otherId !== caller.id)
-    tellOfRequest(
-      transaction,
-      company,
-      moved,
-      otherId,
-      msg(
-        '{status, select, approved {{name} approved your request} rejected {{name} rejected your request} cancelled {{name} cancelled your request} other {{name} withdrew a request}}',
-        { status, name: caller.name },
-      ),
-    );
+  if (moved.status === 'pending') askApprover(transaction, company, moved, requester);
+  else tellOfOutcome(transaction, company, moved, { actor: caller, requester });
   return moved;
 }
 
-/** Approves, rejects, withdraws or cancels. Of two at the same moment one wins, and the other is told. */
-export const move = action({ schema: moveRequestSchema }, async (call) => {
+async function moveOne(call) {
   const request = await inTransaction((transaction) => applyMove(transaction, call));
   const { company, caller } = call;
-  await settleNotices(company, requestPath(request), { actorId: caller.id, isClosed: true });
+  const isClosed = request.status !== 'pending';
+  await settleNotices(company, requestPath(request), { actorId: caller.id, isClosed });
   if (request.kind === 'correction') await askAreas('onArrival', company, request.memberId);
-  if (changesWhoDecides(request)) await rerouteRequests(company, request.memberId);
+  await followCover(company, request);
+}
+
+/** Approves, rejects, returns, withdraws or cancels. Of two at once one wins, and the other is told. */
+export const move = action({ schema: moveRequestSchema }, moveOne);
+
+/** Resolves to the `refusals`, each `{ requestId, reason }`. One holds up no other. */
+export const approveMany = action({ schema: approveManySchema }, async (call) => {
+  const refusals = [];
+  for (const seen of call.input.requests) {
+    try {
+      await moveOne({ ...call, input: { ...seen, status: 'approved' } });
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      refusals.push({ requestId: seen.requestId, reason: error.message });
+    }
+  }
+  return { refusals };
 });

@@ -1,20 +1,13 @@
 import { withStep } from '@muster/domain/history';
+import { withDecider } from '@muster/domain/requests/request';
+import { stepFor } from '@muster/domain/requests/routes';
 import { obstacleTo } from '@muster/domain/requests/statuses';
 import { fetchSuccessor } from '../directory/heirs.js';
 import { settleNotices, withdrawNotices } from '../notifications/settle.js';
-import {
-  fetchRow,
-  fetchRowsById,
-  inTransaction,
-  serverTime,
-  stored,
-  timestamp,
-} from '../platform/database.js';
+import { fetchRow, fetchRowsById, inTransaction, timestamp } from '../platform/database.js';
 import { pickApprover } from './approver.js';
 import { askApprover, requestPath } from './notices.js';
-
-export const pendingRequestsOf = (company) =>
-  company.collection('requests').where('status', '==', 'pending');
+import { changeRequest, pendingRequestsOf, requestsOf } from './records.js';
 
 /** Resolves to `{ isWithdrawn }` or `{ formerApproverId }` if the request left its approver. */
 const reroute = (company, ref, now) =>
@@ -32,7 +25,11 @@ const reroute = (company, ref, now) =>
 
     if (isPending && !requester.active) {
       const history = withStep(request, { event: 'withdrawn', memberId: requester.id });
-      transaction.update(ref, stored({ status: 'withdrawn', decidedAt: serverTime(), history }));
+      changeRequest(transaction, company, request, {
+        status: 'withdrawn',
+        decidedAt: Date.now(),
+        history,
+      });
       return { isWithdrawn: true };
     }
     if (!isPending && !isOrphaned) return;
@@ -41,14 +38,16 @@ const reroute = (company, ref, now) =>
       ? null
       : await fetchSuccessor(company, approver, 'approvals', transaction);
     const heirId = heir?.id ?? request.heirId;
-    const pick = await pickApprover(company, requester, transaction, { now, heirId });
+    const steps = isPending ? request.steps : [stepFor('manager')];
+    const pick = await pickApprover(company, { steps, heirId }, requester, transaction, now);
     if (pick.approverId === approver.id) {
       transaction.update(ref, pick);
       return;
     }
 
     const history = withStep(request, { event: 'passed', memberId: pick.approverId });
-    transaction.update(ref, stored({ ...pick, history }));
+    const listed = !isPending && withDecider(request, pick.approverId);
+    changeRequest(transaction, company, request, { ...pick, ...listed, history });
     if (isPending) askApprover(transaction, company, { ...request, ...pick, history }, requester);
     return { formerApproverId: approver.id };
   });
@@ -63,20 +62,28 @@ async function rerouteAll(company, query, now) {
 }
 
 /** Passes each pending request that a change to this member bears on to whoever should now decide it. */
-export async function rerouteRequests(company, memberId, now = Date.now()) {
+export async function rerouteRequests(company, memberId, now = Date.now(), duties = []) {
   const ties = [
     ['memberId', '==', memberId],
     ['approverId', '==', memberId],
     ['coveredIds', 'array-contains', memberId],
+    ['deciderIds', 'array-contains', memberId],
     ['isOwnApprover', '==', true],
+    ...duties.map((duty) => ['waitsFor', '==', duty]),
   ];
   for (const tie of ties) await rerouteAll(company, pendingRequestsOf(company).where(...tie), now);
 }
 
+/** Approvals move when a request puts its requester on leave now, or brings them back. */
+export async function followCover(company, { kind, status, startAt, memberId }) {
+  const isInForce = ['approved', 'cancelled'].includes(status) && startAt <= Date.now();
+  if (isInForce && ['leave', 'shorterLeave'].includes(kind))
+    await rerouteRequests(company, memberId);
+}
+
 export async function handOverRequests(company, member) {
   const now = Date.now();
-  const approvedAhead = company
-    .collection('requests')
+  const approvedAhead = requestsOf(company)
     .where('approverId', '==', member.id)
     .where('status', '==', 'approved')
     .where('startAt', '>', timestamp(now));

@@ -17,8 +17,13 @@ export default {
       'history',
       'createdAt',
       'decidedAt',
+      'steps',
+      'copiedIds',
+      'payment',
+      'paidAt',
     ],
   },
+  leaveLedgers: { file: 'leave-ledgers', fields: ['memberId', 'entries'] },
   comments: {
     file: 'request-comments',
     parent: 'requests',

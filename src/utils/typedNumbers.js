@@ -1,3 +1,4 @@
+import { amountField } from '@muster/domain/fields';
 import { typedAmount, typedNumber } from '@muster/domain/money';
 import { deviceRegion } from '../services/device/region';
 
@@ -11,3 +12,11 @@ const typedBy = (type) => (value) =>
 export const asTyped = typedBy(typedNumber);
 
 export const amountAsTyped = typedBy(typedAmount);
+
+/** The amount in a field as it stands, or 0 while it is none. */
+export function amountTyped(text) {
+  const { value, error } = amountField.validate(text, {
+    context: { locale: deviceRegion().numberLocale },
+  });
+  return (!error && value) || 0;
+}

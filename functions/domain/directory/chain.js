@@ -17,3 +17,14 @@ export function chainsOf(members) {
   const managerIds = [...reports.keys()].filter(Boolean);
   return new Map(managerIds.map((id) => [id, descendantsOf(id, reports).sort()]));
 }
+
+/** A member's managers who are in the company today, nearest first. */
+export function managersAbove(member, membersById) {
+  const above = new Set();
+  let manager = membersById.get(member?.managerId);
+  while (manager && !above.has(manager)) {
+    above.add(manager);
+    manager = membersById.get(manager.managerId);
+  }
+  return [...above].filter(({ active }) => active);
+}

@@ -1,6 +1,7 @@
 // A form is a list of fields, each `{ id, kind, label, isRequired, options }`. Its answers are a map by id.
 import { formatDate } from '../calendar.js';
 import { nameOf } from '../directory/names.js';
+import { describeMedia } from '../media/reference.js';
 import { formatMoney, sumOfAmounts } from '../money.js';
 import { formatCount } from '../text.js';
 import { msg, t } from '../words.js';
@@ -39,6 +40,8 @@ export const mediaIn = answersWhere(({ kind }) => FIELD_KINDS[kind].isMedia);
 
 export const searchedIn = answersWhere(({ kind }) => FIELD_KINDS[kind].isSearched);
 
+export const hasAmount = (fields) => fields.some(({ kind }) => kind === 'amount');
+
 /** All its amounts together, or null if none is filled in. */
 export const amountIn = (fields, answers) =>
   sumOfAmounts(answersOfKind('amount', fields, answers)) || null;
@@ -46,4 +49,15 @@ export const amountIn = (fields, answers) =>
 export function answerText({ id, kind }, answers, about) {
   const answer = answers[id] ?? null;
   return (answer !== null && FIELD_KINDS[kind].textOf?.(answer, about)) || '';
+}
+
+/** An answer for a spreadsheet, where numbers stay numbers and dates sort. */
+export function cellOf({ id, kind }, answers, membersById) {
+  const answer = answers[id] ?? null;
+  if (answer === null) return null;
+  if (FIELD_KINDS[kind].isMedia) return answer.map((url) => describeMedia(url).name).join('; ');
+  if (kind === 'person') return membersById.get(answer).name;
+  if (kind === 'signature') return answer.name ?? 'signed';
+  if (kind === 'tick') return answer ? 'yes' : 'no';
+  return answer;
 }

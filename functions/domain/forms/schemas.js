@@ -18,12 +18,16 @@ const optionsField = Joi.array()
   .label('Choices')
   .messages({
     'array.min': advice(msg('Write at least two choices, one on each line.')),
-    'array.includes': advice(msg('A choice can have {most} characters.', { most: LIMITS.nameLength })),
+    'array.includes': advice(
+      msg('A choice can have {most} characters.', { most: LIMITS.nameLength }),
+    ),
   });
 
 const formFieldSchema = Joi.object({
   // It names a form's value, where a dot or a leading digit would mean something else.
-  id: Joi.string().pattern(/^f[0-9a-z]{1,32}$/).required(),
+  id: Joi.string()
+    .pattern(/^f[0-9a-z]{1,32}$/)
+    .required(),
   kind: keyOf(FIELD_KINDS).required(),
   label: nameField.max(LIMITS.titleLength).required().label('Question'),
   isRequired: Joi.boolean().required(),
@@ -44,7 +48,9 @@ export const formFieldsField = Joi.array()
   .messages({ 'array.min': advice(msg('Add at least one question.')) });
 
 const signatureField = Joi.object({
-  path: Joi.string().max(SIGNATURE.longestPath).pattern(/^M[ML\d ]+$/),
+  path: Joi.string()
+    .max(SIGNATURE.longestPath)
+    .pattern(/^M[ML\d ]+$/),
   name: nameField,
 }).xor('path', 'name');
 
@@ -79,4 +85,7 @@ function ruleOf(field) {
 export const answersFieldOf = (fields) =>
   Joi.object(
     Object.fromEntries(fields.map((field) => [field.id, ruleOf(field).label('This answer')])),
-  ).required();
+  )
+    // A draft may answer a question that has been taken out since.
+    .prefs({ stripUnknown: true })
+    .required();

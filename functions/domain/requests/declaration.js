@@ -1,17 +1,24 @@
-import { inEnglish, msg } from '../words.js';
+import { searchedIn } from '../forms/kinds.js';
+import { inEnglish, msg, say } from '../words.js';
 import { REQUEST_KINDS } from './kinds.js';
 
-const SEARCHED = ['leaveType', 'category', 'destination', 'reason', 'purpose', 'note'];
+const SEARCHED = ['leaveType', 'leaveName', 'category', 'destination', 'reason', 'purpose', 'note'];
+
+function textsOf({ kind, fields = {} }) {
+  const name = fields.name ?? REQUEST_KINDS[kind]?.label;
+  return [
+    ...new Set([inEnglish(name), say(name)]),
+    ...(fields.lines ?? [fields]).flatMap((part) => SEARCHED.map((field) => part[field])),
+    ...searchedIn(fields.questions ?? [], fields.answers),
+  ];
+}
 
 export default {
   records: {
     requests: {
-      parties: { memberId: 'one', approverId: 'one' },
+      parties: { memberId: 'one', approverId: 'one', deciderIds: 'many' },
       sharedAs: msg('Shared a request'),
-      textsOf: ({ kind, fields }) => [
-        inEnglish(REQUEST_KINDS[kind]?.label),
-        ...SEARCHED.map((name) => fields?.[name]),
-      ],
+      textsOf,
     },
   },
   handover: {

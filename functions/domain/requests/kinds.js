@@ -1,32 +1,21 @@
-import { workingDaysIn } from '../attendance/schedule.js';
 import { formatDate, formatTime } from '../calendar.js';
 import { nameOf } from '../directory/names.js';
-import { hasDuty } from '../duties.js';
+import { hasAmount } from '../forms/kinds.js';
 import { formatMoney } from '../money.js';
 import { formatSpan } from '../spans.js';
 import { formatCount } from '../text.js';
 import { msg, say, t } from '../words.js';
-
-export const LEAVE_TYPES = {
-  annual: { label: msg('Annual'), title: msg('Annual leave') },
-  sick: { label: msg('Sick'), title: msg('Sick leave') },
-  personal: { label: msg('Personal'), title: msg('Personal leave') },
-  parental: { label: msg('Parental'), title: msg('Parental leave') },
-  unpaid: { label: msg('Unpaid'), title: msg('Unpaid leave') },
-};
-
-export const EXPENSE_CATEGORIES = {
-  travel: { label: msg('Travel') },
-  meals: { label: msg('Meals') },
-  lodging: { label: msg('Lodging') },
-  supplies: { label: msg('Supplies') },
-  other: { label: msg('Other') },
-};
+import { EXPENSE_CATEGORIES } from './expenses.js';
+import { leaveTitleOf } from './leaveTypes.js';
 
 const moneyOf = ({ amount, currency }) => (amount === null ? '' : formatMoney(amount, currency));
 
-const daysOf = ({ fields }, { schedule }) =>
-  schedule ? formatCount(workingDaysIn(fields, schedule)) : '';
+const daysOf = ({ days }) => (typeof days === 'number' ? formatCount(days) : '');
+
+function describeClaim({ fields: { lines }, ...claim }) {
+  const categories = new Set(lines.map(({ category }) => EXPENSE_CATEGORIES[category].label));
+  return say([...categories, moneyOf(claim)]);
+}
 
 function describeCorrection({ fields: { struck, punchKind, clock } }) {
   const values = {
@@ -59,23 +48,23 @@ const shorteningOf = (shortens, label, title) => ({
   titleOf: () => say(title),
   factsOf: (request, about) => ({
     [t('Given back')]: formatSpan(request.fields),
-    [t('Working days')]: daysOf(request, about),
+    [t('Working days')]: daysOf(about),
     [t('Reason')]: request.fields.reason,
   }),
 });
 
 /**
  * For each kind of request: the words that describe one, and the `duty` that opens everyone’s.
- * `factsOf` also gets `{ schedule, deputy }`. One that `shortens` another kind is listed with it.
+ * `factsOf` also gets `{ days, deputy }`. One that `shortens` another kind is listed with it.
  */
 export const REQUEST_KINDS = {
   leave: {
     label: msg('Leave request'),
     duty: 'people',
-    titleOf: ({ fields }) => say(LEAVE_TYPES[fields.leaveType].title),
+    titleOf: ({ fields }) => say(leaveTitleOf(fields)),
     factsOf: (request, about) => ({
       [t('Dates')]: formatSpan(request.fields),
-      [t('Working days')]: daysOf(request, about),
+      [t('Working days')]: daysOf(about),
       [t('Deputy')]: about.deputy && nameOf(about.deputy),
       [t('Reason')]: request.fields.reason,
     }),
@@ -83,9 +72,7 @@ export const REQUEST_KINDS = {
   expense: {
     label: msg('Expense claim'),
     duty: 'finance',
-    titleOf: (request) =>
-      say([EXPENSE_CATEGORIES[request.fields.category].label, moneyOf(request)]),
-    factsOf: ({ fields }) => ({ [t('Date')]: formatDate(fields.date), [t('Note')]: fields.note }),
+    titleOf: describeClaim,
   },
   correction: {
     label: msg('Punch correction'),
@@ -105,19 +92,26 @@ export const REQUEST_KINDS = {
       [t('Estimated cost')]: moneyOf(request),
     }),
   },
+  form: {
+    label: msg('noun|Form'),
+    titleOf: (request) => say([request.fields.name, moneyOf(request)].filter(Boolean)),
+  },
   shorterLeave: shorteningOf('leave', msg('Shorter leave'), msg('Give back leave days')),
   shorterTrip: shorteningOf('trip', msg('Shorter trip'), msg('Give back trip days')),
 };
+
+/** Those whose route an admin can set, besides each form. Giving days back takes the manager alone. */
+export const ROUTED_KINDS = ['leave', 'expense', 'trip', 'correction'];
 
 export const kindThatShortens = (kind) =>
   Object.keys(REQUEST_KINDS).find((other) => REQUEST_KINDS[other].shortens === kind);
 
 export const kindsListedWith = (kind) => [kind, kindThatShortens(kind)].filter(Boolean);
 
-/** The kinds of which a member may read everyone’s. */
-export const kindsOpenTo = (member) =>
-  Object.keys(REQUEST_KINDS).filter((kind) =>
-    hasDuty(member, REQUEST_KINDS[REQUEST_KINDS[kind].shortens ?? kind].duty),
-  );
+/** The duty whose holders may read a request, or null. */
+export function dutyOver({ kind, fields }) {
+  if (kind === 'form') return hasAmount(fields.questions) ? 'finance' : null;
+  return REQUEST_KINDS[REQUEST_KINDS[kind].shortens ?? kind].duty ?? null;
+}
 
 export const titleOf = (request) => REQUEST_KINDS[request.kind].titleOf(request);

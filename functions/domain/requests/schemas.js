@@ -4,6 +4,7 @@ import {
   amountField,
   clockField,
   currencyCodeField,
+  currencyField,
   dateField,
   fileFormatField,
   keyOf,
@@ -11,13 +12,15 @@ import {
   pastDateField,
   timeField,
 } from '../fields.js';
+import { answersFieldOf } from '../forms/schemas.js';
 import { LIMITS } from '../limits.js';
 import { mediaUrlsField } from '../media/schemas.js';
 import { clientIdField, idField, nameField, textField } from '../schema.js';
 import { endsBeforeItStarts } from '../spans.js';
 import { advice } from '../validationOptions.js';
 import { msg, t } from '../words.js';
-import { EXPENSE_CATEGORIES, LEAVE_TYPES, REQUEST_KINDS } from './kinds.js';
+import { EXPENSE_CATEGORIES } from './expenses.js';
+import { REQUEST_KINDS } from './kinds.js';
 
 function checkEnd(endDate, helpers) {
   const span = { ...helpers.state.ancestors[0], endDate };
@@ -46,9 +49,22 @@ const shortening = {
   reason: optionalText.label('Reason'),
 };
 
+export const claimLineSchema = Joi.object({
+  amount: amountField.required(),
+  date: pastDateField.required().label('Date'),
+  category: keyOf(EXPENSE_CATEGORIES).required(),
+  note: optionalText.label('Note'),
+  foreign: Joi.object({ amount: amountField.required(), currency: currencyField.required() })
+    .allow(null)
+    .default(null),
+  mileage: Joi.object({ routeId: idField.required() }).unknown().allow(null).default(null),
+});
+
+const isSameRoute = (a, b) => Boolean(a.mileage) && a.mileage.routeId === b.mileage?.routeId;
+
 const FIELDS = {
   leave: {
-    leaveType: keyOf(LEAVE_TYPES).required(),
+    leaveType: idField.required().label('Type'),
     deputyId: idField.allow(null).default(null),
     startHalf: half,
     endHalf: half,
@@ -56,9 +72,14 @@ const FIELDS = {
     reason: optionalText.label('Reason'),
   },
   expense: {
-    category: keyOf(EXPENSE_CATEGORIES).required(),
-    date: pastDateField.required().label('Date'),
-    note: optionalText.label('Note'),
+    lines: Joi.array()
+      .items(claimLineSchema)
+      .min(1)
+      .max(LIMITS.claimLines)
+      .unique(isSameRoute)
+      .required()
+      .label('Lines'),
+    tripId: idField.allow(null).default(null),
   },
   correction: {
     date: pastDateField.required().label('Date'),
@@ -85,25 +106,31 @@ const FIELDS = {
     ...dates,
     purpose: textField.required().label('Purpose'),
   },
+  form: {
+    formId: idField.required(),
+    version: Joi.number().integer().min(1).required(),
+    answers: Joi.object().required(),
+  },
   shorterLeave: shortening,
   shorterTrip: shortening,
 };
 
 export const requestFormSchema = Joi.object({
-  imageUrls: mediaUrlsField(LIMITS.recordPhotos).default([]).label('Photos'),
+  mediaUrls: mediaUrlsField(LIMITS.claimLines).label('Receipts'),
   kind: keyOf(REQUEST_KINDS).required(),
   fields: Joi.when('kind', {
     switch: Object.entries(FIELDS).map(([is, keys]) => ({ is, then: Joi.object(keys).required() })),
   }),
   currency: currencyCodeField,
   amount: Joi.when('kind', {
-    switch: [
-      { is: 'expense', then: amountField.required() },
-      { is: 'trip', then: amountField.allow(null).default(null) },
-    ],
+    is: 'trip',
+    then: amountField.allow(null).default(null),
     otherwise: Joi.valid(null).empty('').default(null),
   }),
 });
+
+export const answersSchemaOf = (questions) =>
+  Joi.object({ currency: currencyCodeField, answers: answersFieldOf(questions) });
 
 export const submitRequestSchema = requestFormSchema.keys({
   requestId: clientIdField.required(),
@@ -114,13 +141,37 @@ export const decisionFormSchema = Joi.object({
   comment: optionalText.max(LIMITS.remarkLength).label('Comment'),
 });
 
-const requestIdSchema = Joi.object({ requestId: idField.required() });
+export const requestIdSchema = Joi.object({ requestId: idField.required() });
 
-export const moveRequestSchema = decisionFormSchema.concat(requestIdSchema).keys({
-  status: Joi.valid('approved', 'rejected', 'withdrawn', 'cancelled').required(),
+// The `clientId` of the request as the approver saw it, which sending it again changes.
+const seenRequestSchema = requestIdSchema.keys({ seenId: idField });
+
+export const moveRequestSchema = decisionFormSchema.concat(seenRequestSchema).keys({
+  status: Joi.valid('approved', 'rejected', 'returned', 'withdrawn', 'cancelled').required(),
+});
+
+export const passOnSchema = decisionFormSchema
+  .concat(requestIdSchema)
+  .keys({ toId: idField.required() });
+
+const several = (item) =>
+  Joi.array().items(item).min(1).max(LIMITS.decidedAtOnce).unique().label('Requests');
+
+export const approveManySchema = Joi.object({ requests: several(seenRequestSchema).required() });
+
+export const markPaidSchema = Joi.object({
+  requestIds: several(idField).required(),
+  isPaid: Joi.boolean().required(),
+});
+
+export const exportToPaySchema = Joi.object({
+  requestIds: several(idField),
+  format: fileFormatField.required(),
 });
 
 export const exportRequestsSchema = Joi.object({
   month: monthField.required(),
   format: fileFormatField.required(),
 });
+
+export const exportFormSchema = exportRequestsSchema.keys({ formId: idField.required() });

@@ -16,6 +16,7 @@ export default function ConfirmSheet({
   tone = 'red',
   onConfirm,
   onClose,
+  children,
 }) {
   const [failure, setFailure] = useState(null);
   const [confirm, isBusy] = useAction(
@@ -29,6 +30,7 @@ export default function ConfirmSheet({
   return (
     <Sheet padded title={title} onClose={onClose}>
       <Text color="muted">{message}</Text>
+      {children}
       <Banner message={failure} />
       <Stack row>
         <Button grow variant="outlined" tone="slate" label={t('Cancel')} onPress={onClose} />

@@ -9,10 +9,10 @@ import Screen from './Screen';
 import SendFailure from './SendFailure';
 
 /**
- * The detail page of a `useRecord` result. `children` and `actions` are functions of the record. With its
- * collection as `sharedFrom`, it can be shared into a chat.
+ * The detail page of a `useRecord` result. `children`, `actions` and `footer` are functions of the record.
+ * With its collection as `sharedFrom`, it can be shared into a chat.
  */
-export default function RecordScreen({ live, actions, sharedFrom, children, ...screen }) {
+export default function RecordScreen({ live, actions, footer, sharedFrom, children, ...screen }) {
   const router = useRouter();
   const [ShareRecordSheet] = useDeclared('ShareRecordSheet');
   const [isSharing, setIsSharing] = useState(false);
@@ -43,6 +43,7 @@ export default function RecordScreen({ live, actions, sharedFrom, children, ...s
       ) : (
         <NotLoaded live={live} />
       )}
+      {Boolean(row) && footer?.(row)}
     </Screen>
   );
 }

@@ -47,7 +47,9 @@ function AnswerField({ field: { kind, isRequired, options }, currency, ...props 
     case 'tick':
       return <TickField {...props} />;
     case 'person':
-      return <PeopleField people={people} noneLabel={isRequired ? '' : t('No answer')} {...common} />;
+      return (
+        <PeopleField people={people} noneLabel={isRequired ? '' : t('No answer')} {...common} />
+      );
     case 'signature':
       return <SignatureField {...common} />;
     default:

@@ -11,7 +11,9 @@ import AnswerFields, { typedAnswers } from './AnswerFields';
 function FieldPreview({ field }) {
   const form = useForm({ defaultValues: { answers: typedAnswers([field]) } });
   const shown = { ...field, label: field.label || FIELD_KINDS[field.kind].label };
-  return <AnswerFields form={form} name="answers" fields={[shown]} currency={useCompany().currency} />;
+  return (
+    <AnswerFields form={form} name="answers" fields={[shown]} currency={useCompany().currency} />
+  );
 }
 
 /** What a FormEditor holds, as people will see it. It can be tried, and stores nothing. */

@@ -24,7 +24,9 @@ function SigningSheet({ title, onSign, onClose }) {
     const y = within(locationY * scale.current, SIGNATURE.height);
     const stroke = isStart ? `M${x} ${y}L${x} ${y}` : `L${x} ${y}`;
     setName('');
-    setPath((drawn) => (drawn.length + stroke.length > SIGNATURE.longestPath ? drawn : drawn + stroke));
+    setPath((drawn) =>
+      drawn.length + stroke.length > SIGNATURE.longestPath ? drawn : drawn + stroke,
+    );
   }
   function type(text) {
     setPath('');
@@ -88,7 +90,9 @@ export default function SignatureField({ form, name, label, hint }) {
           />
         )}
       </Stack>
-      {isSigning && <SigningSheet title={label} onSign={sign} onClose={() => setIsSigning(false)} />}
+      {isSigning && (
+        <SigningSheet title={label} onSign={sign} onClose={() => setIsSigning(false)} />
+      )}
     </Field>
   );
 }

@@ -41,7 +41,11 @@ export default function PhotosField({ form, name, label, most, withFiles = false
             {isBusy ? (
               <ActivityIndicator aria-hidden />
             ) : (
-              <Icon path={withFiles ? mdiPaperclipPlus : mdiCameraPlusOutline} size={28} color="brand" />
+              <Icon
+                path={withFiles ? mdiPaperclipPlus : mdiCameraPlusOutline}
+                size={28}
+                color="brand"
+              />
             )}
           </Touchable>
         )}
@@ -55,7 +59,8 @@ export default function PhotosField({ form, name, label, most, withFiles = false
       ))}
       {isChoosing && (
         <AttachSheet
-          title={adding} withFiles={withFiles}
+          title={adding}
+          withFiles={withFiles}
           room={most - urls.length}
           onPick={attach}
           onClose={() => setIsChoosing(false)}

@@ -1,14 +1,13 @@
-import { workingDaysIn } from '@muster/domain/attendance/schedule';
-import { isFilledIn } from '@muster/domain/fields';
+import { totalDays } from '@muster/domain/requests/ledger';
 import { formatSpan } from '@muster/domain/spans';
-import { spanSchema } from '@muster/domain/requests/schemas';
 import { t } from '@muster/domain/words';
 import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useSchedule } from '../../hooks/attendance/useSchedule';
 import { useMe } from '../../hooks/directory/usePeople';
+import { useDaysTaken } from '../../hooks/requests/useDaysTaken';
 import ChoiceField from '../common/form/ChoiceField';
 import DateField from '../common/form/DateField';
+import Field from '../common/form/Field';
 import FieldPair from '../common/form/FieldPair';
 import Text from '../common/Text';
 
@@ -25,9 +24,8 @@ const END_HALVES = [
 export default function DateRangeFields({ form, hasHalves = false }) {
   const span = useWatch({ control: form.control, name: 'fields' });
   const pickedEnd = useRef(span.endDate > span.startDate ? span.endDate : '');
-  const isWhole = isFilledIn(spanSchema, span);
-  const { schedule, awaited } = useSchedule(useMe(), isWhole && span);
-  const days = isWhole && !awaited ? workingDaysIn(span, schedule) : null;
+  const taken = useDaysTaken(useMe(), span);
+  const days = taken && totalDays(taken);
 
   function pickStart(startDate) {
     const endDate = pickedEnd.current > startDate ? pickedEnd.current : startDate;
@@ -55,12 +53,14 @@ export default function DateRangeFields({ form, hasHalves = false }) {
         </FieldPair>
       )}
       {days !== null && (
-        <Text role="status" variant="label" color={days > 0 ? 'brand' : 'amber'}>
-          {t('{days, plural, one {# working day} other {# working days}}: {dates}', {
-            days,
-            dates: formatSpan(span),
-          })}
-        </Text>
+        <Field>
+          <Text role="status" variant="label" color={days > 0 ? 'brand' : 'amber'}>
+            {t('{days, plural, one {# working day} other {# working days}}: {dates}', {
+              days,
+              dates: formatSpan(span),
+            })}
+          </Text>
+        </Field>
       )}
     </>
   );

@@ -1,26 +1,19 @@
-import { mdiCheck, mdiClose } from '@mdi/js';
+import { mdiCashCheck, mdiPencilOutline } from '@mdi/js';
+import { hasDuty } from '@muster/domain/duties';
 import { kindThatShortens } from '@muster/domain/requests/kinds';
-import { decisionFormSchema } from '@muster/domain/requests/schemas';
 import { obstacleTo } from '@muster/domain/requests/statuses';
 import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { useMe } from '../../hooks/directory/usePeople';
+import { useAction } from '../../hooks/useAction';
 import { useNow } from '../../hooks/useNow';
 import { useRouter } from '../../hooks/useRouter';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { moveRequest } from '../../services/requests/requests';
-import Banner from '../common/Banner';
+import { markPaid, moveRequest } from '../../services/requests/requests';
 import Button from '../common/Button';
 import ConfirmSheet from '../common/ConfirmSheet';
-import TextField from '../common/form/TextField';
-import Stack from '../common/Stack';
+import Input from '../common/Input';
 
 const QUESTIONS = {
-  rejected: {
-    title: t('Reject this request?'),
-    message: t('The requester is told, with your comment.'),
-    confirmLabel: t('Reject request'),
-  },
   withdrawn: {
     title: t('Withdraw this request?'),
     message: t('It leaves your approver’s queue.'),
@@ -33,83 +26,85 @@ const QUESTIONS = {
   },
 };
 
-/** What the user can do with a stored request. A refusal stays in view after the buttons have gone. */
+export const editRouteOf = ({ id, kind, fields: { formId } }) => [
+  'RequestForm',
+  { kind, requestId: id, ...(formId && { formId }) },
+];
+
+/** What the user can do with a request, other than decide it. */
 export default function RequestMoves({ request }) {
   const router = useRouter();
   const me = useMe();
   const now = useNow();
   const [asking, setAsking] = useState(null);
-  const may = (status) => obstacleTo(status, request, me.id, now) === null;
-  const mayShorten =
-    request.memberId === me.id &&
-    request.status === 'approved' &&
-    Boolean(kindThatShortens(request.kind));
-  const moveTo = (status, values) => moveRequest({ ...values, requestId: request.id, status });
-  const form = useSchemaForm({
-    schema: decisionFormSchema,
-    defaults: { comment: '' },
-    onSubmit: (values) => moveTo('approved', values),
-  });
+  const [comment, setComment] = useState('');
+  const { id, kind, status, payment, outbox } = request;
+  const [switchPayment, isBusy] = useAction(() => markPaid([request], payment === 'due'));
+
+  const isOwn = request.memberId === me.id;
+  const may = (move) => !outbox && obstacleTo(move, request, me.id, now) === null;
+  const paysIt = hasDuty(me, 'finance');
+  const shorter = kindThatShortens(kind);
+  const buttons = [
+    (outbox ? outbox.status === 'failed' : isOwn && status === 'returned') && {
+      variant: 'filled',
+      icon: mdiPencilOutline,
+      label: t('Edit and resend'),
+      onPress: () => router.open(...editRouteOf(request)),
+    },
+    paysIt &&
+      payment === 'due' && {
+        variant: 'filled',
+        icon: mdiCashCheck,
+        label: t('Mark as paid'),
+        isBusy,
+        onPress: switchPayment,
+      },
+    paysIt &&
+      payment === 'paid' && {
+        tone: 'slate',
+        label: t('Mark as not paid'),
+        isBusy,
+        onPress: switchPayment,
+      },
+    may('withdrawn') && {
+      tone: 'red',
+      label: t('Withdraw request'),
+      onPress: () => setAsking('withdrawn'),
+    },
+    may('cancelled') && {
+      tone: 'red',
+      label: t('Cancel approval'),
+      onPress: () => setAsking('cancelled'),
+    },
+    isOwn &&
+      status === 'approved' &&
+      shorter && {
+        label: t('Shorten or cancel'),
+        onPress: () => router.open('RequestForm', { kind: shorter, absenceId: id }),
+      },
+  ];
 
   return (
     <>
-      {(may('approved') || may('cancelled')) && (
-        <TextField form={form} name="comment" label={t('Comment with your decision')} />
-      )}
-      <Banner message={form.failure} />
-      {may('approved') && (
-        <Stack row>
-          <Button
-            grow
-            variant="outlined"
-            tone="red"
-            icon={mdiClose}
-            label={t('Reject')}
-            onPress={() => setAsking('rejected')}
-          />
-          <Button
-            grow
-            icon={mdiCheck}
-            label={t('Approve')}
-            isBusy={form.isSubmitting}
-            onPress={form.submit}
-          />
-        </Stack>
-      )}
-      {may('withdrawn') && (
-        <Button
-          variant="outlined"
-          tone="red"
-          label={t('Withdraw request')}
-          onPress={() => setAsking('withdrawn')}
-        />
-      )}
-      {may('cancelled') && (
-        <Button
-          variant="outlined"
-          tone="red"
-          label={t('Cancel approval')}
-          onPress={() => setAsking('cancelled')}
-        />
-      )}
-      {mayShorten && (
-        <Button
-          variant="outlined"
-          label={t('Shorten or cancel')}
-          onPress={() =>
-            router.open('RequestForm', {
-              kind: kindThatShortens(request.kind),
-              absenceId: request.id,
-            })
-          }
-        />
-      )}
+      {buttons.filter(Boolean).map((button) => (
+        <Button key={button.label} variant="outlined" {...button} />
+      ))}
       {asking !== null && (
         <ConfirmSheet
           {...QUESTIONS[asking]}
-          onConfirm={() => moveTo(asking, form.getValues())}
+          onConfirm={() => moveRequest(request, { status: asking, comment })}
           onClose={() => setAsking(null)}
-        />
+        >
+          {asking === 'cancelled' && (
+            <Input
+              label={t('Comment')}
+              placeholder={t('Comment')}
+              value={comment}
+              onChangeText={setComment}
+            />
+          )}
+        </ConfirmSheet>
       )}
     </>
   );

@@ -2,6 +2,7 @@ import {
   mdiAirplane,
   mdiBeach,
   mdiCalendarMinusOutline,
+  mdiFormSelect,
   mdiReceiptTextOutline,
   mdiStamper,
 } from '@mdi/js';
@@ -12,6 +13,7 @@ export const APP_LOOKS = {
   leave: { icon: mdiBeach, tone: 'violet' },
   expense: { icon: mdiReceiptTextOutline, tone: 'rose' },
   trip: { icon: mdiAirplane, tone: 'indigo' },
+  form: { icon: mdiFormSelect, tone: 'blue' },
   shorterLeave: { icon: mdiCalendarMinusOutline, tone: 'violet' },
   shorterTrip: { icon: mdiCalendarMinusOutline, tone: 'indigo' },
   correction: ATTENDANCE_LOOKS.correction,

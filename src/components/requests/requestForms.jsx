@@ -1,78 +1,11 @@
-import { LIMITS } from '@muster/domain/limits';
-import { EXPENSE_CATEGORIES, LEAVE_TYPES } from '@muster/domain/requests/kinds';
-import { hasRole } from '@muster/domain/roles';
+import { leaveTypesOf } from '@muster/domain/requests/leaveTypes';
 import { t } from '@muster/domain/words';
-import { useColleagues, useMe } from '../../hooks/directory/usePeople';
-import { useSubordinates } from '../../hooks/directory/useSubordinates';
-import { optionsOf } from '../../utils/options';
 import CorrectionFields from '../attendance/CorrectionFields';
-import ChoiceField from '../common/form/ChoiceField';
-import DateField from '../common/form/DateField';
-import FieldPair from '../common/form/FieldPair';
-import PeopleField from '../common/form/PeopleField';
 import TextField from '../common/form/TextField';
 import Text from '../common/Text';
-import PhotosField from '../media/PhotosField';
+import ClaimFields, { newLine, typedClaim } from './ClaimFields';
 import DateRangeFields from './DateRangeFields';
-
-function LeaveFields({ form }) {
-  const colleagues = useColleagues();
-  const me = useMe();
-  const isApprover = useSubordinates().length > 0 || hasRole(me, 'admin');
-
-  return (
-    <>
-      <ChoiceField
-        form={form}
-        name="fields.leaveType"
-        label={t('Type')}
-        options={optionsOf(LEAVE_TYPES)}
-      />
-      <DateRangeFields hasHalves form={form} />
-      {isApprover && (
-        <PeopleField
-          form={form}
-          name="fields.deputyId"
-          label={t('Deputy')}
-          hint={t('Decides requests in your place while you are away.')}
-          noneLabel={t('The next manager up')}
-          people={colleagues}
-        />
-      )}
-      <TextField
-        form={form}
-        name="fields.reason"
-        label={t('Reason')}
-        hint={t('Optional. Only your approver and admins see the type and reason.')}
-        multiline
-      />
-    </>
-  );
-}
-
-function ExpenseFields({ form, currency }) {
-  return (
-    <>
-      <FieldPair>
-        <TextField
-          form={form}
-          name="amount"
-          label={t('Amount in {currency}', { currency })}
-          inputMode="decimal"
-        />
-        <DateField form={form} name="fields.date" label={t('Date')} />
-      </FieldPair>
-      <ChoiceField
-        form={form}
-        name="fields.category"
-        label={t('Category')}
-        options={optionsOf(EXPENSE_CATEGORIES)}
-      />
-      <PhotosField form={form} name="imageUrls" label={t('Receipts')} most={LIMITS.recordPhotos} />
-      <TextField form={form} name="fields.note" label={t('Note')} hint={t('Optional.')} multiline />
-    </>
-  );
-}
+import LeaveFields from './LeaveFields';
 
 function TripFields({ form, currency }) {
   return (
@@ -113,19 +46,20 @@ function ShorteningFields({ form }) {
 
 const SHORTENING = {
   Fields: ShorteningFields,
-  blank(today, { id, fields: { startDate, startHalf = 'am', endDate, endHalf = 'pm' } }) {
+  blank(today, { absence: { id, fields } }) {
+    const { startDate, startHalf = 'am', endDate, endHalf = 'pm' } = fields;
     const isUnderWay = startDate < today && today <= endDate;
     const start = isUnderWay ? { startDate: today, startHalf: 'am' } : { startDate, startHalf };
     return { absenceId: id, ...start, endDate, endHalf, reason: '' };
   },
 };
 
-/** For each kind of request: its form's fields, their starting values, and its list's words. */
+/** For each kind of request: its form's fields, their values when `blank` or once `typed`, and its list's words. */
 export const REQUEST_FORMS = {
   leave: {
     Fields: LeaveFields,
-    blank: (today) => ({
-      leaveType: 'annual',
+    blank: (today, { company }) => ({
+      leaveType: leaveTypesOf(company).find(({ isOn }) => isOn).id,
       deputyId: null,
       startDate: today,
       startHalf: 'am',
@@ -137,8 +71,9 @@ export const REQUEST_FORMS = {
     invitation: t('Ask for leave'),
   },
   expense: {
-    Fields: ExpenseFields,
-    blank: (today) => ({ category: 'travel', date: today, note: '' }),
+    Fields: ClaimFields,
+    blank: (today) => ({ lines: [newLine(today)], tripId: null }),
+    typed: typedClaim,
     listTitle: t('Expenses'),
     invitation: t('Claim an expense'),
   },
@@ -154,6 +89,7 @@ export const REQUEST_FORMS = {
     listTitle: t('Trips'),
     invitation: t('Plan a trip'),
   },
+  form: { listTitle: t('Forms') },
   shorterLeave: SHORTENING,
   shorterTrip: SHORTENING,
 };

@@ -2,7 +2,7 @@ import { REQUEST_KINDS } from '@muster/domain/requests/kinds';
 import { recordQuery } from '../../redux/recordQuery';
 import { selectScope } from '../../redux/session';
 
-const LISTED_KINDS = 'leave|expense|trip|correction';
+const LISTED_KINDS = 'leave|expense|trip|correction|form';
 
 const ownList = ({ kind }) => ({
   name: 'Requests',
@@ -16,6 +16,8 @@ function selectListOf({ requestId: id }, state) {
   return isOwn ? ownList(request) : { name: 'Approvals' };
 }
 
+const setting = (name, path) => ({ name, path: `admin/${path}`, tab: 'Admin', role: 'admin' });
+
 export default [
   { name: 'Requests', path: `my-requests/:kind(${LISTED_KINDS})`, isList: true },
   {
@@ -26,4 +28,12 @@ export default [
   { name: 'Request', path: 'requests/:requestId', list: selectListOf },
   { name: 'Approvals', path: 'approvals', isList: true },
   { name: 'ExportRequests', path: 'approvals/export', role: 'finance', list: 'Approvals' },
+  { name: 'LeaveCalendar', path: 'leave-calendar' },
+  { name: 'LeaveBalances', path: 'leave-balances' },
+  { name: 'LeaveBalance', path: 'leave-balances/:memberId' },
+  setting('RequestSettings', 'requests'),
+  setting('ApprovalRoute', 'requests/routes/:routeKey'),
+  setting('EditRequestForm', 'requests/form/:formId?'),
+  setting('LeaveType', 'requests/leave-type/:leaveType?'),
+  setting('ExpenseRules', 'requests/expenses'),
 ];

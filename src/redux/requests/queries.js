@@ -1,10 +1,7 @@
 import { kindsListedWith } from '@muster/domain/requests/kinds';
-import {
-  requestsPath,
-  watchAllRequests,
-  watchApprovals,
-  watchMyRequests,
-} from '../../services/requests/requests';
+import { watchAwayMonth, watchLedgers } from '../../services/requests/leave';
+import { requestsPath, watchApprovals, watchMyRequests } from '../../services/requests/requests';
+import { watchRequestForms } from '../../services/requests/settings';
 import { liveQuery } from '../liveQuery';
 
 export const myRequestsQuery = liveQuery('requestsOfMine', watchMyRequests, {
@@ -15,7 +12,11 @@ export const myRequestsQuery = liveQuery('requestsOfMine', watchMyRequests, {
 
 export const approvalsQuery = liveQuery('requestsToDecide', watchApprovals, {
   pageSize: 30,
-  isCounted: ({ isDecided }) => !isDecided,
+  isCounted: ({ stage }) => ['waiting', 'returned', 'toPay'].includes(stage),
 });
 
-export const allRequestsQuery = liveQuery('requestsOfAll', watchAllRequests, { pageSize: 30 });
+export const requestFormsQuery = liveQuery('requestForms', watchRequestForms);
+
+export const ledgersQuery = liveQuery('leaveLedgers', watchLedgers);
+
+export const awayMonthQuery = liveQuery('awayMonth', watchAwayMonth);

@@ -1,87 +1,82 @@
-import { mdiPencilOutline } from '@mdi/js';
-import { nameOf } from '@muster/domain/directory/names';
-import { REQUEST_KINDS, titleOf } from '@muster/domain/requests/kinds';
-import { spanOf } from '@muster/domain/spans';
+import { isAbsence } from '@muster/domain/attendance/absences';
+import { REQUEST_KINDS } from '@muster/domain/requests/kinds';
+import { totalDays } from '@muster/domain/requests/ledger';
 import { say, t } from '@muster/domain/words';
-import CorrectionPreview from '../../components/attendance/CorrectionPreview';
+import { useCallback } from 'react';
 import Comments from '../../components/comments/Comments';
-import Avatar from '../../components/common/Avatar';
-import Button from '../../components/common/Button';
 import Columns from '../../components/common/Columns';
-import RecordCard from '../../components/common/RecordCard';
 import RecordScreen from '../../components/common/RecordScreen';
-import Timeline from '../../components/common/Timeline';
-import PhotoGrid from '../../components/media/PhotoGrid';
-import { requestStatus } from '../../components/requests/requestLook';
+import DecisionBar from '../../components/requests/DecisionBar';
+import DecisionHelp from '../../components/requests/DecisionHelp';
+import RequestDetails, { RequestHead } from '../../components/requests/RequestDetails';
 import RequestMoves from '../../components/requests/RequestMoves';
-import { useSchedule } from '../../hooks/attendance/useSchedule';
-import { useMember } from '../../hooks/directory/usePeople';
+import RouteCard from '../../components/requests/RouteCard';
+import { useMe, useMember } from '../../hooks/directory/usePeople';
+import { useDaysTaken } from '../../hooks/requests/useDaysTaken';
+import { useFetched } from '../../hooks/useFetched';
+import { useIsWide } from '../../hooks/useIsWide';
 import { useRecord } from '../../hooks/useRecord';
-import { useRouter } from '../../hooks/useRouter';
+import { fetchBackground } from '../../services/requests/requests';
 
-const PHRASES = {
-  created: (name) => t('Sent by {name}', { name }),
-  passed: (name) => t('Passed to {name}', { name }),
-  approved: (name) => t('Approved by {name}', { name }),
-  rejected: (name) => t('Rejected by {name}', { name }),
-  withdrawn: (name) => t('Withdrawn by {name}', { name }),
-  shortened: (name) => t('Shortened by {name}', { name }),
-  cancelled: (name) => t('Cancelled by {name}', { name }),
-};
+function RequestBody({ live, isMineToDecide, decision }) {
+  const request = live.row;
+  const isWide = useIsWide();
+  const hasDays = isAbsence(request) || Boolean(REQUEST_KINDS[request.kind].shortens);
+  const taken = useDaysTaken(useMember(request.memberId), hasDays ? request.fields : {});
+  const isHelped = isMineToDecide && (isAbsence(request) || request.kind === 'expense');
+  // Someone who may not read the requester's rota gets the days from the server.
+  const askedId = (isHelped || (hasDays && !taken && !request.outbox)) && request.id;
+  const background = useFetched(
+    useCallback(async () => askedId && fetchBackground(askedId), [askedId]),
+  );
 
-function describeApprover(request, approver) {
-  if (!approver) return '';
-  return request.isOwnApprover
-    ? t('{name}, as nobody else could decide it', { name: nameOf(approver) })
-    : nameOf(approver);
+  const help = isHelped && <DecisionHelp background={background} currency={request.currency} />;
+  return (
+    <>
+      <RequestHead request={request} />
+      <Columns
+        second={
+          <>
+            <RouteCard request={request} />
+            {isWide && help}
+            <Comments parentType="request" live={live} />
+          </>
+        }
+      >
+        <RequestDetails
+          request={request}
+          days={taken ? totalDays(taken) : background.value?.days}
+        />
+        {!isWide && help}
+        {!isWide && decision}
+        <RequestMoves request={request} />
+      </Columns>
+    </>
+  );
 }
 
 export default function RequestScreen({ requestId }) {
-  const router = useRouter();
+  const me = useMe();
+  const isWide = useIsWide();
   const live = useRecord('requests', requestId);
-  const requester = useMember(live.row?.memberId);
-  const approver = useMember(live.row?.approverId);
-  const deputy = useMember(live.row?.fields.deputyId);
-  const { schedule, awaited } = useSchedule(requester, live.row && spanOf(live.row));
-  const about = { schedule: awaited ? null : schedule, deputy };
-  const kind = REQUEST_KINDS[live.row?.kind];
+  const { kind, status, approverId, clientId, history, outbox } = live.row ?? {};
+  const isMineToDecide = status === 'pending' && approverId === me.id && !outbox;
+  const decision = Boolean(history) && <DecisionBar request={live.row} isOpen={isMineToDecide} />;
 
   return (
-    <RecordScreen title={say(kind?.label) ?? t('Request')} live={live} sharedFrom="requests">
-      {(request) => (
-        <Columns
-          second={
-            <>
-              <Timeline history={request.history} phrases={PHRASES} />
-              <Comments parentType="request" live={live} />
-            </>
-          }
-        >
-          <RecordCard
-            record={request}
-            leading={<Avatar member={requester} />}
-            title={titleOf(request)}
-            subtitle={nameOf(requester)}
-            status={requestStatus(request)}
-            facts={{
-              ...kind.factsOf(request, about),
-              [t('Approver')]: describeApprover(request, approver),
-            }}
-          >
-            <PhotoGrid urls={request.imageUrls} />
-          </RecordCard>
-          {request.outbox?.status === 'failed' && (
-            <Button
-              icon={mdiPencilOutline}
-              label={t('Edit and resend')}
-              onPress={() => router.open('RequestForm', { kind: request.kind, requestId })}
-            />
-          )}
-          {!request.outbox && request.kind === 'correction' && (
-            <CorrectionPreview requestId={requestId} />
-          )}
-          {!request.outbox && <RequestMoves request={request} />}
-        </Columns>
+    <RecordScreen
+      title={say(REQUEST_KINDS[kind]?.label) ?? t('Request')}
+      live={live}
+      sharedFrom="requests"
+      footer={() => isWide && decision}
+    >
+      {() => (
+        <RequestBody
+          key={clientId}
+          live={live}
+          isMineToDecide={isMineToDecide}
+          decision={decision}
+        />
       )}
     </RecordScreen>
   );

@@ -1,14 +1,24 @@
+import { searchedIn } from '@muster/domain/forms/kinds';
 import { titleOf } from '@muster/domain/requests/kinds';
 import { formatSpan, spanOf } from '@muster/domain/spans';
 import { t } from '@muster/domain/words';
 import { APP_LOOKS } from '../../components/requests/appLooks';
+import { editRouteOf } from '../../components/requests/RequestMoves';
 import RequestRow from '../../components/requests/RequestRow';
 import { useApprovalNeeds } from '../../hooks/requests/useApprovalNeeds';
 import { approvalsQuery, myRequestsQuery } from '../../redux/requests/queries';
+import ApprovalRouteScreen from './ApprovalRouteScreen';
 import ApprovalsScreen from './ApprovalsScreen';
+import EditRequestFormScreen from './EditRequestFormScreen';
+import ExpenseRulesScreen from './ExpenseRulesScreen';
 import ExportRequestsScreen from './ExportRequestsScreen';
+import LeaveBalanceScreen from './LeaveBalanceScreen';
+import LeaveBalancesScreen from './LeaveBalancesScreen';
+import LeaveCalendarScreen from './LeaveCalendarScreen';
+import LeaveTypeScreen from './LeaveTypeScreen';
 import RequestFormScreen from './RequestFormScreen';
 import RequestScreen from './RequestScreen';
+import RequestSettingsScreen from './RequestSettingsScreen';
 import RequestsScreen from './RequestsScreen';
 
 const tileOf = (kind, name, order) => ({
@@ -20,15 +30,20 @@ const tileOf = (kind, name, order) => ({
   order,
 });
 
-function describeUnsent({ fields: request, status }, requestId) {
+function describeUnsent({ fields: request, status }, id) {
   const { kind, fields } = request;
   return {
     ...APP_LOOKS[kind],
     title: titleOf(request),
     subject: formatSpan(spanOf(request)),
-    texts: [fields.purpose, fields.reason, fields.note],
+    texts: [
+      fields.purpose,
+      fields.reason,
+      ...(fields.lines ?? []).map(({ note }) => note),
+      ...searchedIn(fields.questions ?? [], fields.answers),
+    ],
     // One that is on its way cannot be changed.
-    form: status === 'failed' && ['RequestForm', { kind, requestId }],
+    form: status === 'failed' && editRouteOf({ ...request, id }),
   };
 }
 
@@ -40,11 +55,20 @@ export default {
     RequestForm: RequestFormScreen,
     Request: RequestScreen,
     Requests: RequestsScreen,
+    ApprovalRoute: ApprovalRouteScreen,
+    EditRequestForm: EditRequestFormScreen,
+    ExpenseRules: ExpenseRulesScreen,
+    LeaveBalance: LeaveBalanceScreen,
+    LeaveBalances: LeaveBalancesScreen,
+    LeaveCalendar: LeaveCalendarScreen,
+    LeaveType: LeaveTypeScreen,
+    RequestSettings: RequestSettingsScreen,
   },
   tiles: [
     tileOf('leave', t('Leave'), 50),
     tileOf('expense', t('Expenses'), 60),
     tileOf('trip', t('Trips'), 70),
+    { ...tileOf('form', t('Forms'), 75), isFor: (me, company) => Boolean(company.hasRequestForms) },
     {
       id: 'approvals',
       name: t('Approvals'),
@@ -61,11 +85,11 @@ export default {
         <RequestRow request={request} showsRequester={Boolean(me) && request.memberId !== me.id} />
       ),
       useSources: () => ({
-        asked: [{ side: 'memberId' }, { side: 'approverId' }],
+        asked: [{ side: 'memberId' }, { side: 'approverId' }, { sideMap: 'involved' }],
         kept: [
-          { query: approvalsQuery, isDecided: false, isAlwaysLive: true },
-          { query: approvalsQuery, isDecided: true },
-          ...['leave', 'expense', 'trip'].map((kind) => ({ query: myRequestsQuery, kind })),
+          { query: approvalsQuery, stage: 'waiting', isAlwaysLive: true },
+          { query: approvalsQuery, stage: 'decided' },
+          ...['leave', 'expense', 'trip', 'form'].map((kind) => ({ query: myRequestsQuery, kind })),
         ],
       }),
     },

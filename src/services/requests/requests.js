@@ -1,4 +1,5 @@
 import { kindsListedWith } from '@muster/domain/requests/kinds';
+import { MINUTE } from '@muster/domain/time';
 import { companyPath } from '../backend/paths';
 import { call } from '../backend/requests';
 import { watchQuery } from '../backend/watch';
@@ -6,50 +7,76 @@ import { newClientId, outboxItem } from '../outbox/items';
 
 export const requestsPath = ({ companyId }) => companyPath(companyId, 'requests');
 
+const watchRequests = (scope, where, order, listener) =>
+  watchQuery({ path: requestsPath(scope), where, orderBy: [order], without: 'terms' }, listener);
+
+const NEWEST_FIRST = ['createdAt', 'desc'];
+
 export function watchMyRequests({ kind, ...scope }, listener) {
   const where = [
     ['memberId', '==', scope.memberId],
     ['kind', 'in', kindsListedWith(kind)],
   ];
-  return watchQuery(
-    { path: requestsPath(scope), where, orderBy: [['createdAt', 'desc']], without: 'terms' },
-    listener,
-  );
+  return watchRequests(scope, where, NEWEST_FIRST, listener);
 }
 
-/** The user's queue, with the longest waiting first, or what they have decided, latest first. */
-export function watchApprovals({ isDecided, ...scope }, listener) {
-  const statuses = isDecided ? ['approved', 'rejected', 'cancelled'] : ['pending'];
-  const where = [
-    ['approverId', '==', scope.memberId],
-    ['status', 'in', statuses],
-  ];
-  const order = isDecided ? ['decidedAt', 'desc'] : ['createdAt', 'asc'];
-  return watchQuery(
-    { path: requestsPath(scope), where, orderBy: [order], without: 'terms' },
-    listener,
-  );
+/** A queue has the longest waiting first. In 'all', an admin has no `duties` to narrow it by. */
+export function watchApprovals({ stage, duties, ...scope }, listener) {
+  const { memberId } = scope;
+  const [where, order] = {
+    waiting: [
+      [
+        ['approverId', '==', memberId],
+        ['status', '==', 'pending'],
+      ],
+      ['createdAt', 'asc'],
+    ],
+    returned: [
+      [
+        ['memberId', '==', memberId],
+        ['status', '==', 'returned'],
+      ],
+      ['endAt', 'asc'],
+    ],
+    decided: [[['deciderIds', 'array-contains', memberId]], ['updatedAt', 'desc']],
+    copied: [[['copiedIds', 'array-contains', memberId]], NEWEST_FIRST],
+    toPay: [
+      [
+        ['duty', '==', 'finance'],
+        ['payment', '==', 'due'],
+      ],
+      ['decidedAt', 'asc'],
+    ],
+    all: [duties ? [['duty', 'in', duties]] : [], NEWEST_FIRST],
+  }[stage];
+  return watchRequests(scope, where, order, listener);
 }
 
-/** Everyone's requests of these `kinds`, for an admin or the holder of a duty. */
-export function watchAllRequests({ kinds, ...scope }, listener) {
-  const where = [['kind', 'in', kinds]];
-  return watchQuery(
-    { path: requestsPath(scope), where, orderBy: [['createdAt', 'desc']], without: 'terms' },
-    listener,
-  );
-}
-
-export function requestSubmission({ requestId, content: details, ...scope }) {
+/** `filledIn` goes to the server, and `content` is shown until it has answered. */
+export function requestSubmission({ requestId, filledIn, content, companyId, memberId }) {
   const id = newClientId();
   return outboxItem({
     id,
-    path: `${requestsPath(scope)}/${requestId}`,
-    fields: { ...details, memberId: scope.memberId, status: 'pending' },
+    path: `${requestsPath({ companyId })}/${requestId}`,
+    fields: { ...content, memberId },
     serverTimes: ['createdAt'],
-    media: { ...scope, urls: details.imageUrls },
-    call: { name: 'requests.submit', input: { ...details, requestId, writeId: id } },
+    media: { companyId, memberId, urls: content.mediaUrls },
+    call: { name: 'requests.submit', input: { ...filledIn, requestId, writeId: id } },
   });
 }
 
-export const moveRequest = (input) => call('requests.move', input);
+const asSeen = ({ id, clientId }) => ({ requestId: id, ...(clientId && { seenId: clientId }) });
+
+export const moveRequest = (request, move) =>
+  call('requests.move', { ...asSeen(request), ...move });
+
+export const approveRequests = (requests) =>
+  call('requests.approveMany', { requests: requests.map(asSeen) }, { timeLimit: 5 * MINUTE });
+
+export const passRequestOn = ({ id }, input) =>
+  call('requests.passOn', { requestId: id, ...input });
+
+export const markPaid = (claims, isPaid) =>
+  call('requests.markPaid', { requestIds: claims.map(({ id }) => id), isPaid });
+
+export const fetchBackground = (requestId) => call('requests.background', { requestId });

@@ -1,7 +1,7 @@
 import { recordingMigration } from '../attendance/migrations';
 import { unsentMessageMigration } from '../chat/migrations';
 import { readMarkMigration } from '../reports/migrations';
-import { requestCurrencyMigration } from '../requests/migrations';
+import { requestMigrations } from '../requests/migrations';
 import { wordsMigrations } from '../search/migrations';
 import { taskEditMigration } from '../tasks/migrations';
 
@@ -30,5 +30,5 @@ export const DEVICE_MIGRATIONS = [
     change: (draft, key) => (key.startsWith('chat') ? draft : { changes: draft, seen: {} }),
   },
   recordingMigration,
-  requestCurrencyMigration,
+  ...requestMigrations,
 ];

@@ -10,9 +10,11 @@ export default function Field({ label, error, hint, children }) {
   const isBeside = use(LayoutContext) === 'form';
   return (
     <Stack gap="xs" style={isBeside && styles.row}>
-      {(isBeside || label !== undefined) && (<Text variant="small" weight="semibold" style={isBeside && styles.label}>
-        {label}
-      </Text>)}
+      {(isBeside || label !== undefined) && (
+        <Text variant="small" weight="semibold" style={isBeside && styles.label}>
+          {label}
+        </Text>
+      )}
       <Stack gap="xs" grow={isBeside}>
         {children}
         {Boolean(error) && (

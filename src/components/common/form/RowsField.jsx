@@ -1,5 +1,6 @@
 import { mdiArrowDown, mdiArrowUp, mdiTrashCanOutline } from '@mdi/js';
 import { t } from '@muster/domain/words';
+import { use } from 'react';
 import { get, useFieldArray, useFormState } from 'react-hook-form';
 import { makeStyles, radius, space } from '../../../theme';
 import Banner from '../Banner';
@@ -10,7 +11,8 @@ import Text from '../Text';
 
 /**
  * A list of like parts, such as a claim's lines. `children(path, index)` gives one's fields, and
- * `renderAdding(append)` the controls that add one, while there are fewer than `most`.
+ * `renderAdding(append, replace)` the controls that add one, while there are fewer than `most`. A part
+ * that `isPlainAlone` gets its frame and title only once there is a second.
  */
 export default function RowsField({
   form,
@@ -18,50 +20,70 @@ export default function RowsField({
   least = 1,
   most,
   isOrdered = false,
+  isPlainAlone = false,
   titleOf,
   renderAdding,
   children,
 }) {
   const styles = useStyles();
   const { control } = form;
-  const { fields: rows, append, move, remove } = useFieldArray({ control, name, keyName: 'key' });
+  const {
+    fields: rows,
+    append,
+    move,
+    remove,
+    replace,
+  } = useFieldArray({ control, name, keyName: 'key' });
   const error = get(useFormState({ control, name }).errors, name);
+
+  const isPlain = isPlainAlone && rows.length === 1;
+  const outerLayout = use(LayoutContext);
 
   function renderRow(row, index) {
     const title = titleOf(index + 1, row);
     const mover = (icon, label, to) =>
       isOrdered &&
-      to in rows && <IconButton icon={icon} size={20} label={label} onPress={() => move(index, to)} />;
+      to in rows && (
+        <IconButton icon={icon} size={20} label={label} onPress={() => move(index, to)} />
+      );
     return (
-      <Stack key={row.key} role="group" aria-label={title} style={styles.row}>
-        <Stack row gap="xs" style={styles.head}>
-          <Text variant="label" color="muted" style={styles.title}>
-            {title}
-          </Text>
-          {mover(mdiArrowUp, t('Move up'), index - 1)}
-          {mover(mdiArrowDown, t('Move down'), index + 1)}
-          {rows.length > least && (
-            <IconButton
-              icon={mdiTrashCanOutline}
-              size={20}
-              label={t('Remove')}
-              onPress={() => remove(index)}
-            />
-          )}
-        </Stack>
+      <Stack
+        key={row.key}
+        role="group"
+        aria-label={title}
+        gap={isPlain ? 'lg' : 'md'}
+        style={!isPlain && styles.row}
+      >
+        {!isPlain && (
+          <Stack row gap="xs" style={styles.head}>
+            <Text variant="label" color="muted" style={styles.title}>
+              {title}
+            </Text>
+            {mover(mdiArrowUp, t('Move up'), index - 1)}
+            {mover(mdiArrowDown, t('Move down'), index + 1)}
+            {rows.length > least && (
+              <IconButton
+                icon={mdiTrashCanOutline}
+                size={20}
+                label={t('Remove')}
+                onPress={() => remove(index)}
+              />
+            )}
+          </Stack>
+        )}
         {children(`${name}.${index}`, row)}
       </Stack>
     );
   }
 
   return (
-    <LayoutContext value="narrow">
+    <LayoutContext value={isPlain ? outerLayout : 'narrow'}>
       <Stack>
         {rows.map(renderRow)}
         <Banner message={(error?.root ?? error)?.message} />
         {rows.length < most && (
           <Stack row wrap gap="sm">
-            {renderAdding(append)}
+            {renderAdding(append, replace)}
           </Stack>
         )}
       </Stack>

@@ -1,0 +1,115 @@
+import { isDeepStrictEqual } from 'node:util';
+import { dateAt } from '@muster/domain/calendar';
+import { Refusal } from '@muster/domain/refusal';
+import { keepsBalances, leaveTypeNamed } from '@muster/domain/requests/leaveTypes';
+import { daysTakenBy, settledLedger, shortfallOf, yearOf } from '@muster/domain/requests/ledger';
+import { DAY } from '@muster/domain/time';
+import { t } from '@muster/domain/words';
+import { fetchSchedulesIn } from '../attendance/schedules.js';
+import { fetchRow, fetchRows, serverTime, stored, timestamp } from '../platform/database.js';
+import { requestsOf } from './records.js';
+
+const ledgerRef = (company, memberId) => company.collection('leaveLedgers').doc(memberId);
+
+/**
+ * A member's ledger with the facts that it follows from. `changed` is a request as it is about to be.
+ * Only last year and later are counted again, unless that request reaches further back.
+ *
+ * What it resolves to can give the ledger as `settled`, and `write` that. Both take entries made by hand.
+ */
+export async function openLedger(
+  company,
+  member,
+  { transaction, changed, now = Date.now(), ...given },
+) {
+  const settings = given.settings ?? (await fetchRow(company, transaction));
+  const lastYear = yearOf(dateAt(now, settings.timeZone)) - 1;
+  const firstYear = changed ? Math.min(yearOf(changed.fields.startDate), lastYear) : lastYear;
+  const recent = requestsOf(company)
+    .where('memberId', '==', member.id)
+    .where('kind', '==', 'leave')
+    .where('endAt', '>', timestamp(Date.UTC(firstYear, 0) - DAY));
+  const [before, requests] = await Promise.all([
+    fetchRow(ledgerRef(company, member.id), transaction),
+    fetchRows(recent, transaction),
+  ]);
+
+  const standing = [...requests.filter(({ id }) => id !== changed?.id), changed].filter((request) =>
+    ['pending', 'approved'].includes(request?.status),
+  );
+  const asks = standing.map(({ fields }) => ({ member, span: fields }));
+  const schedules = await fetchSchedulesIn(company, settings, asks, transaction);
+  const leave = standing.map(({ id, status, fields }, index) => ({
+    id,
+    status,
+    leaveType: fields.leaveType,
+    taken: daysTakenBy(fields, schedules[index]),
+  }));
+
+  const { entries = [], lapsing = [] } = before ?? {};
+  const factsWith = (isCounted) => ({
+    member,
+    company: settings,
+    now,
+    firstYear,
+    leave: leave.filter(isCounted),
+  });
+  const settled = (added = []) =>
+    settledLedger(
+      [...entries, ...added],
+      factsWith(({ status }) => status === 'approved'),
+    );
+
+  return {
+    settled,
+    wasApproved: ({ id }) => requests.some((one) => one.id === id && one.status === 'approved'),
+    shortfallOf: ({ id }, statuses) =>
+      shortfallOf(
+        leave.find((one) => one.id === id),
+        entries,
+        factsWith((one) => one.id !== id && statuses.includes(one.status)),
+      ),
+    write(added) {
+      const after = settled(added);
+      if (isDeepStrictEqual(after, { entries, lapsing })) return;
+      transaction.set(
+        ledgerRef(company, member.id),
+        stored({ memberId: member.id, ...after, updatedAt: serverTime() }),
+      );
+    },
+  };
+}
+
+/** Whether leave takes more than is left beside that of these `statuses`. Refuses, unless its type allows it. */
+function checkBalance(ledger, leave, statuses, settings) {
+  const shortfall = ledger.shortfallOf(leave, statuses);
+  if (shortfall && !leaveTypeNamed(leave.fields.leaveType, settings).mayGoBelowZero) {
+    const values = { days: shortfall.days, year: String(shortfall.year) };
+    throw new Refusal(
+      t(
+        'This is {days, plural, one {# day} other {# days}} more than is left for {year}, counting other requests.',
+        values,
+      ),
+    );
+  }
+  return shortfall !== null;
+}
+
+/** Resolves to whether a new request for leave is over the balance. */
+export async function checkNewLeave(company, member, leave, { settings, transaction }) {
+  if (!leaveTypeNamed(leave.fields.leaveType, settings)?.isOn)
+    throw new Refusal(t('That type of leave is no longer offered.'), { field: 'fields.leaveType' });
+  if (!keepsBalances(settings)) return false;
+  const ledger = await openLedger(company, member, { settings, transaction, changed: leave });
+  return checkBalance(ledger, leave, ['pending', 'approved'], settings);
+}
+
+/** Resolves to a function that enters approved, shortened or cancelled leave, if balances are kept. */
+export async function preparePosting(company, member, leave, transaction) {
+  const settings = await fetchRow(company, transaction);
+  if (!keepsBalances(settings)) return null;
+  const ledger = await openLedger(company, member, { settings, transaction, changed: leave });
+  if (leave.status === 'approved' && !ledger.wasApproved(leave))
+    checkBalance(ledger, leave, ['approved'], settings);
+  return () => ledger.write();
+}

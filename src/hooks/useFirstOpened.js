@@ -1,0 +1,20 @@
+import { use, useEffect, useEffectEvent, useRef } from 'react';
+import { OpenRouteContext, PaneContext } from './useRouter';
+
+/**
+ * On a computer, opens a `live` list's first record beside it, once for each `key`. It is not for records
+ * that count as read when they are opened.
+ */
+export function useFirstOpened(live, key, open) {
+  const isBeside = use(PaneContext) === 'records';
+  const isAlone = use(OpenRouteContext) === null;
+  const doneKey = useRef(null);
+  const openFirst = useEffectEvent(() => live.row && open(live.row));
+
+  useEffect(() => {
+    if (!isAlone) doneKey.current ??= key;
+    if (!isBeside || live.status !== 'live' || doneKey.current === key) return;
+    doneKey.current = key;
+    openFirst();
+  }, [isBeside, isAlone, key, live.status]);
+}
