@@ -32,7 +32,7 @@ const USES = {
   alerts: ['attendance', 'chat'],
   me: ['auth', 'attendance'],
   reports: ['attendance'],
-  requests: ['attendance'],
+  requests: ['admin', 'attendance'],
   rota: ['attendance'],
   payroll: ['attendance'],
   search: ['chat'],

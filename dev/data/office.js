@@ -1,8 +1,9 @@
 // Each builder returns a `[ref, fields]` pair for `storeAll`.
+import { stepFor } from '@muster/domain/requests/routes';
 import { randomUUID } from 'node:crypto';
 import { newCompany } from '@muster/domain/directory/records';
 import { reportIdOf } from '@muster/domain/reports/periods';
-import { newRequest } from '@muster/domain/requests/request';
+import { newRequest, withDecider } from '@muster/domain/requests/request';
 import { recordTerms } from '@muster/domain/search/records';
 import { assignedTo } from '@muster/domain/tasks/task';
 import { DAY, HOUR } from '@muster/domain/time';
@@ -75,17 +76,65 @@ export const leaveOn = (startDate, fields) => ({
   },
 });
 
+/** Each line is `{ amount, date }` and whatever else matters. */
+export const claimFor = (...lines) => ({
+  kind: 'expense',
+  fields: {
+    tripId: null,
+    lines: lines.map((line) => ({
+      category: 'meals',
+      note: '',
+      foreign: null,
+      mileage: null,
+      ...line,
+    })),
+  },
+});
+
+/** For a company's `approvalRoutes`. A step is who decides, or `{ who }` with its limits. */
+export const routeThrough = (steps, copied = []) => ({
+  steps: steps.map((step) => ({ ...stepFor(step), ...(step.who && step) })),
+  copiedIds: copied.map(({ id }) => id),
+});
+
+/** For a company's `leaveTypes`: an allowance that has held since `year`. */
+export const allowanceSince = (
+  year,
+  { allowance = 24, carryOver = 0, lapsesOn = null, ...type } = {},
+) => ({
+  ...type,
+  policies: { [year]: { allowance, carryOver, lapsesOn } },
+});
+
+/** A company's own form in its first version, as two pairs. */
+export const formOf = (company, { id, ...form }) => [
+  recordOf(company, 'requestForms', { id, ...form, version: 1, isOn: true }),
+  recordOf(company, `requestForms/${id}/versions`, { id: '1', ...form }),
+];
+
 export function requestOf(
   company,
-  { from, timeZone = 'America/New_York', createdAt = Date.now() - HOUR, ...fields },
+  { from, timeZone = 'America/New_York', createdAt = Date.now() - HOUR, approvalRoutes, ...fields },
 ) {
   const request = newRequest(
     { approverId: from.managerId, isOwnApprover: false, createdAt, ...fields },
     from,
-    newCompany({ timeZone, currency: 'USD' }),
+    newCompany({ timeZone, currency: 'USD', approvalRoutes }),
   );
-  const history = [{ event: 'created', memberId: from.id, at: createdAt }];
-  if (request.status !== 'pending')
-    history.push({ event: request.status, memberId: request.approverId, at: createdAt + HOUR });
-  return recordOf(company, 'requests', { ...request, history, decidedAt: history[1]?.at ?? null });
+  const { status, approverId, steps } = request;
+  const sent = { event: 'created', memberId: from.id, at: createdAt };
+  const decidedAt = createdAt + HOUR;
+  const decision = status !== 'pending' && {
+    history: [sent, { event: status, memberId: approverId, at: decidedAt }],
+    steps: status === 'approved' ? [{ ...steps[0], approvedById: approverId }] : steps,
+    ...withDecider(request, approverId),
+    decidedAt,
+    updatedAt: decidedAt,
+  };
+  return recordOf(company, 'requests', {
+    ...request,
+    history: [sent],
+    updatedAt: createdAt,
+    ...decision,
+  });
 }

@@ -1,6 +1,11 @@
-import { DUTIES, holdsDuty } from '@muster/domain/duties';
+import { DUTIES } from '@muster/domain/duties';
 import { indexById } from '@muster/domain/lists';
-import { approverIdsOf, candidatesFor, openStepOf } from '@muster/domain/requests/routes';
+import {
+  approverIdsOf,
+  candidatesFor,
+  firstChoiceFor,
+  openStepOf,
+} from '@muster/domain/requests/routes';
 import { fetchSuccessor } from '../directory/heirs.js';
 import {
   activeMembersOf,

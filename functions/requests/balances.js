@@ -12,13 +12,17 @@ import { action, denied } from '../platform/callable.js';
 import { fetchRow, inTransaction } from '../platform/database.js';
 import { openLedger } from './ledgers.js';
 
+export function refuseOwnBalance(caller, memberId) {
+  if (memberId === caller.id && !hasRole(caller, 'admin'))
+    throw denied(t('Someone else must change your own balance.'));
+}
+
 export const adjustBalance = action(
   { who: 'people', schema: adjustBalanceSchema },
   ({ input: { memberId, ...entry }, caller, company }) =>
     inTransaction(async (transaction) => {
       const { adjustmentId, leaveType, year, days } = entry;
-      if (memberId === caller.id && !hasRole(caller, 'admin'))
-        throw denied(t('Someone else must change your own balance.'));
+      refuseOwnBalance(caller, memberId);
       const settings = await fetchRow(company, transaction);
       const isOpen = Math.abs(year - yearOf(dateAt(Date.now(), settings.timeZone))) <= 1;
       if (!isOpen || !typesWithBalance(year, settings).some(({ id }) => id === leaveType))

@@ -2,6 +2,7 @@ import { isAbsence } from '@muster/domain/attendance/absences';
 import { workplaceAt } from '@muster/domain/attendance/pastWorkplaces';
 import { workingDaysIn } from '@muster/domain/attendance/schedule';
 import { dateAt, datesBetween, endOfMonth } from '@muster/domain/calendar';
+import { hasDuty } from '@muster/domain/duties';
 import { leaveTypeNamed } from '@muster/domain/requests/leaveTypes';
 import { spanOfMonth, spanOf } from '@muster/domain/spans';
 import { REQUEST_KINDS } from '@muster/domain/requests/kinds';

@@ -6,6 +6,7 @@ import { adjustBalance } from './balances.js';
 import { exportForm } from './exportForm.js';
 import { exportMonth } from './exportMonth.js';
 import { saveForm, switchForm } from './forms.js';
+import { balanceImport } from './importBalances.js';
 import jobs from './jobs.js';
 import { approveMany, move } from './move.js';
 import { passOn } from './passOn.js';
@@ -28,6 +29,8 @@ export const requests = areaCallable(
     background,
     markPaid,
     adjustBalance,
+    previewBalances: balanceImport.preview,
+    importBalances: balanceImport.apply,
     saveRoute,
     saveExpenseRules,
     saveLeaveType,

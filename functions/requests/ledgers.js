@@ -9,7 +9,9 @@ import { fetchSchedulesIn } from '../attendance/schedules.js';
 import { fetchRow, fetchRows, serverTime, stored, timestamp } from '../platform/database.js';
 import { requestsOf } from './records.js';
 
-const ledgerRef = (company, memberId) => company.collection('leaveLedgers').doc(memberId);
+export const PEOPLE_AT_ONCE = 20;
+
+export const ledgersOf = (company) => company.collection('leaveLedgers');
 
 /**
  * A member's ledger with the facts that it follows from. `changed` is a request as it is about to be.
@@ -30,7 +32,7 @@ export async function openLedger(
     .where('kind', '==', 'leave')
     .where('endAt', '>', timestamp(Date.UTC(firstYear, 0) - DAY));
   const [before, requests] = await Promise.all([
-    fetchRow(ledgerRef(company, member.id), transaction),
+    fetchRow(ledgersOf(company).doc(member.id), transaction),
     fetchRows(recent, transaction),
   ]);
 
@@ -73,7 +75,7 @@ export async function openLedger(
       const after = settled(added);
       if (isDeepStrictEqual(after, { entries, lapsing })) return;
       transaction.set(
-        ledgerRef(company, member.id),
+        ledgersOf(company).doc(member.id),
         stored({ memberId: member.id, ...after, updatedAt: serverTime() }),
       );
     },

@@ -124,7 +124,11 @@ export const exportToPay = action(
         id,
       ];
     });
-    const name = `To pay ${dateAt(Date.now(), timeZone)}`;
-    return tableFile({ name, format, columns: COLUMNS, rows: byName(rows) });
+    return tableFile({
+      name: `Payable ${dateAt(Date.now(), timeZone)}`,
+      format,
+      columns: COLUMNS,
+      rows: byName(rows),
+    });
   },
 );

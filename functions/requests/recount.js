@@ -11,10 +11,9 @@ import { activeMembersOf, fetchMember } from '../directory/members.js';
 import { companyRef, fetchIds, fetchRow, inBatch, inTransaction } from '../platform/database.js';
 import { runJobNow, scheduleJob } from '../platform/jobs.js';
 import { onDocumentUpdated } from '../platform/triggers.js';
-import { openLedger } from './ledgers.js';
+import { openLedger, PEOPLE_AT_ONCE } from './ledgers.js';
 
 const PEOPLE_PER_JOB = 400;
-const PEOPLE_AT_ONCE = 20;
 const COUNTED_FROM = ['leaveTypes', 'holidays', 'workdays', 'workplaces'];
 
 export async function recountMembers(company, memberIds, now = Date.now()) {

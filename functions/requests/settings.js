@@ -2,7 +2,7 @@ import { dateAt } from '@muster/domain/calendar';
 import { LIMITS } from '@muster/domain/limits';
 import { Refusal } from '@muster/domain/refusal';
 import { REQUEST_KINDS, ROUTED_KINDS } from '@muster/domain/requests/kinds';
-import { isUsualLeaveType, leaveTypesOf } from '@muster/domain/requests/leaveTypes';
+import { isCalled, isUsualLeaveType, leaveTypesOf } from '@muster/domain/requests/leaveTypes';
 import { yearOf } from '@muster/domain/requests/ledger';
 import { withReadyForms } from '@muster/domain/requests/readyForms';
 import {
@@ -11,8 +11,7 @@ import {
   saveRouteSchema,
 } from '@muster/domain/requests/settingSchemas';
 import { clientIdField, validate } from '@muster/domain/schema';
-import { fold } from '@muster/domain/text';
-import { inEnglish, msg, say, t } from '@muster/domain/words';
+import { msg, t } from '@muster/domain/words';
 import { fetchActiveMembers } from '../directory/members.js';
 import { orgAction } from '../directory/orgAction.js';
 import { fetchRow, fetchRows } from '../platform/database.js';
@@ -55,10 +54,7 @@ export const saveExpenseRules = orgAction(
 
 function checkOwnType(id, name, others) {
   validate(clientIdField, id);
-  const taken = others.flatMap(({ label, title }) =>
-    [label, title].flatMap((words) => [say(words), inEnglish(words)]),
-  );
-  if (!name || taken.map(fold).includes(fold(name)))
+  if (!name || others.some((type) => isCalled(name, type)))
     throw new Refusal(t('Give it a name that no other type has.'), { field: 'name' });
   if (others.length >= LIMITS.leaveTypes)
     throw new Refusal(t('A company can have {most} types of leave.', { most: LIMITS.leaveTypes }));

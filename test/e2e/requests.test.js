@@ -59,7 +59,7 @@ test('screens: an expense typed the German way, with a receipt, is rejected and 
   await expect(claimant.getByRole('alert')).toContainText('“JPY” is another currency.');
   await field(claimant, 'Amount in USD').fill('1.012,50');
   await claimant.getByLabel('Date', { exact: true }).fill('2027-01-04');
-  await button(claimant, 'Add photos').click();
+  await button(claimant, 'Add photos or files').click();
   await chooseFiles(claimant, 'Photo library', [drawnPhoto('receipt')]);
   await expect(button(claimant, 'Remove photo 1')).toBeVisible();
   await checkScreen(claimant, 'expense-form');

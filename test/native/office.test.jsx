@@ -1,4 +1,6 @@
 import { instantOf } from '@muster/domain/calendar';
+import { newCompany, newMember } from '@muster/domain/directory/records';
+import { newRequest } from '@muster/domain/requests/request';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
@@ -74,21 +76,25 @@ test('an announcement is published, and its readers are counted', async () => {
 
 test('an expense is claimed, and another is approved', async () => {
   backend.functions = { 'requests.submit': jest.fn(), 'requests.move': jest.fn() };
-  const claim = {
+  backend.functions['requests.background'] = () => ({
+    claims: { year: 2027, total: 310.4, approved: 4, rejected: 0 },
+  });
+  const details = {
     kind: 'expense',
-    amount: 5,
-    currency: 'USD',
-    fields: { category: 'meals', date: '2027-01-04' },
-    imageUrls: [],
+    fields: { lines: [{ amount: 5, category: 'meals', date: '2027-01-04' }] },
   };
   backend.put(`${COMPANY}/requests/lunch`, {
-    ...claim,
-    memberId: 'ben',
+    ...newRequest(
+      details,
+      newMember({ id: 'ben' }),
+      newCompany({ timeZone: 'UTC', currency: 'USD' }),
+    ),
     approverId: 'ann',
-    status: 'pending',
+    history: [],
   });
   launchAsAnn({ path: 'approvals' });
   await press(/Ben Ito/);
+  expect(await findText('$310.40 approved in 2027')).toBeOnTheScreen();
   await press('Approve');
   await expectCall('requests.move', { requestId: 'lunch', status: 'approved' });
 
@@ -98,5 +104,7 @@ test('an expense is claimed, and another is approved', async () => {
   await press('Claim an expense');
   await fill('Amount in USD', '$19.99');
   await press('Send for approval');
-  await expectCall('requests.submit', { kind: 'expense', amount: 19.99 });
+  await expectCall('requests.submit', {
+    fields: { tripId: null, lines: [expect.objectContaining({ amount: 19.99 })] },
+  });
 });

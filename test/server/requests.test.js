@@ -1,24 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '@playwright/test';
 import { storeAll } from '../../dev/data/company.js';
-import { leaveOn, requestOf } from '../../dev/data/office.js';
+import { claimFor, leaveOn, requestOf } from '../../dev/data/office.js';
 import { callerFor } from '../../dev/drive/backend.js';
-import { fetchRow, fetchRows } from '../../functions/platform/database.js';
+import { fetchRows } from '../../functions/platform/database.js';
 import { noticesOf } from '../support/notices.js';
 import { addOffice, expectNotices, MONDAY } from '../support/office.js';
-
-const requestIn = (company, id) => fetchRow(company.ref.collection('requests').doc(id));
-
-async function submit(company, member, details) {
-  const input = { requestId: randomUUID(), writeId: randomUUID(), ...details };
-  await (
-    await callerFor(member)
-  )('requests.submit', input);
-  return requestIn(company, input.requestId);
-}
-
-const move = async (member, { id: requestId }, status) =>
-  (await callerFor(member))('requests.move', { requestId, status });
+import { move, requestIn, submit } from '../support/requests.js';
 
 test('a morning and an afternoon fit in one day, a third half does not, and a repeat adds nothing', async () => {
   const { company, eve, max } = await addOffice();
@@ -50,11 +38,7 @@ test('a morning and an afternoon fit in one day, a third half does not, and a re
 
 test('bad dates and amounts are refused with their cause', async () => {
   const { company, eve } = await addOffice();
-  const expense = (amount) => ({
-    kind: 'expense',
-    amount,
-    fields: { category: 'meals', date: MONDAY },
-  });
+  const expense = (amount) => claimFor({ amount, date: MONDAY });
   for (const [details, cause] of [
     [leaveOn(MONDAY, { startHalf: 'pm', endHalf: 'am' }), 'cannot end before it starts'],
     [leaveOn(MONDAY, { endDate: '2101-01-01' }), 'at most 366 days'],
@@ -180,19 +164,18 @@ test('the payroll export has only a month’s own days, and a trip’s estimate 
   }
 
   expect(await linesOf('2027-01-01')).toEqual([
-    'Business trip,Albany,2027-01-28,2027-02-02,2,,USD,pending,Max Tester,,900,',
-    'Leave request,annual,2027-01-28,2027-02-02,2,,,pending,Max Tester,,,',
+    'Business trip,Albany,2027-01-28,2027-02-02,2,,USD,pending,Max Tester,,900,,,',
+    'Leave request,annual,2027-01-28,2027-02-02,2,,,pending,Max Tester,,,,yes,',
   ]);
   expect(await linesOf('2027-02-01')).toEqual([
-    'Business trip,Albany,2027-01-28,2027-02-02,1,,,pending,Max Tester,,,',
-    'Leave request,annual,2027-01-28,2027-02-02,1,,,pending,Max Tester,,,',
+    'Business trip,Albany,2027-01-28,2027-02-02,1,,,pending,Max Tester,,,,,',
+    'Leave request,annual,2027-01-28,2027-02-02,1,,,pending,Max Tester,,,,yes,',
   ]);
 });
 
 test('a claim keeps the currency that it was typed in, if the company’s has changed since', async () => {
   const { company, eve } = await addOffice({}, { currency: 'EUR' });
-  const fields = { category: 'meals', date: '2026-01-05' };
-  const claim = { kind: 'expense', amount: 50, currency: 'USD', fields };
+  const claim = { ...claimFor({ amount: 50, date: '2026-01-05' }), currency: 'USD' };
   expect(await submit(company, eve, claim)).toMatchObject(claim);
 });
 

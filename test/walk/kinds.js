@@ -122,7 +122,7 @@ export const KINDS = [
     prepare: (page, { index }) => field(page, /^Amount/).fill(String(index + 1)),
     submit: 'Send for approval',
     hasPage: true,
-    recordsIn: (rows) => rows.map(({ fields }) => fields),
+    recordsIn: (rows) => rows.map(({ fields }) => fields.lines[0]),
   },
   {
     name: 'announcement',

@@ -1,15 +1,8 @@
 import { reportIdOf } from '@muster/domain/reports/periods';
 import { storeAll } from '../../data/company.js';
 import { addMedia, drawnPhoto, hummedVoice } from '../../data/media.js';
-import {
-  announcementOf,
-  leaveOn,
-  recordOf,
-  reportOf,
-  requestOf,
-  taskOf,
-} from '../../data/office.js';
-import { inDays, timeOn, timeZone, weekday } from '../calendar.js';
+import { announcementOf, recordOf, reportOf, taskOf } from '../../data/office.js';
+import { inDays, timeOn, weekday } from '../calendar.js';
 
 const daysAgo = (days, clock = '16:40') => timeOn(inDays(-days), clock);
 
@@ -107,64 +100,6 @@ function announcements(company) {
   ];
 }
 
-async function requests(company) {
-  const { dana, tom, priya, sam, omar } = company.people;
-  const receipt = await addMedia(company, {
-    uploader: priya,
-    parent: 'requests/label-rolls',
-    content: drawnPhoto('receipt'),
-  });
-  const approved = { status: 'approved', createdAt: daysAgo(12) };
-  return [
-    { from: tom, ...leaveOn(weekday(14), { endDate: weekday(16), reason: 'A family wedding.' }) },
-    {
-      from: priya,
-      id: 'label-rolls',
-      kind: 'expense',
-      amount: 64.9,
-      imageUrls: [receipt],
-      fields: { category: 'supplies', date: inDays(-1), note: 'Label rolls, as ours ran out.' },
-    },
-    { from: sam, ...approved, ...leaveOn(inDays(-1), { endDate: inDays(3) }) },
-    {
-      from: dana,
-      ...approved,
-      ...leaveOn(weekday(25), { startHalf: 'pm', leaveType: 'personal' }),
-    },
-    {
-      from: dana,
-      ...approved,
-      kind: 'expense',
-      amount: 128.4,
-      fields: { category: 'meals', date: inDays(-13), note: 'Dinner for the stocktake crew.' },
-    },
-    {
-      from: dana,
-      kind: 'trip',
-      amount: 640,
-      fields: {
-        destination: 'Baltimore',
-        startDate: weekday(30),
-        endDate: weekday(31),
-        purpose: 'See the new cross-dock.',
-      },
-    },
-    {
-      from: omar,
-      ...approved,
-      kind: 'trip',
-      amount: 380,
-      fields: {
-        destination: 'Albany',
-        startDate: inDays(0),
-        endDate: inDays(1),
-        purpose: 'Visit Northgate Builders.',
-      },
-    },
-  ].map((request) => requestOf(company, { timeZone, ...request }));
-}
-
 export default async function seedOffice(company) {
-  for (const build of [reports, tasks, announcements, requests])
-    await storeAll(await build(company));
+  for (const build of [reports, tasks, announcements]) await storeAll(await build(company));
 }

@@ -1,6 +1,7 @@
 // `company.leaveTypes` holds a company's own types by id, and what it has changed of the usual ones.
 // A type's `policies` are by the year from which they hold, so that a change rewrites no earlier year.
-import { msg } from '../words.js';
+import { fold } from '../text.js';
+import { inEnglish, msg, say } from '../words.js';
 
 const USUAL = {
   annual: { label: msg('Annual'), title: msg('Annual leave') },
@@ -29,6 +30,9 @@ export function leaveTypesOf({ leaveTypes = {} }) {
 }
 
 export const leaveTypeNamed = (id, company) => leaveTypesOf(company).find((type) => type.id === id);
+
+export const isCalled = (name, { label, title }) =>
+  [label, title].some((words) => [say(words), inEnglish(words)].map(fold).includes(fold(name)));
 
 /** A request keeps the name that a company's own type had when it was sent. */
 export const leaveTitleOf = ({ leaveType, leaveName }) => leaveName ?? USUAL[leaveType].title;

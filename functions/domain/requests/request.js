@@ -6,6 +6,7 @@ import { instantsOf, spanOf } from '../spans.js';
 import { totalOfLines } from './expenses.js';
 import { dutyOver } from './kinds.js';
 import { leaveTypeNamed } from './leaveTypes.js';
+import { routeFor } from './routes.js';
 
 /** When a span of dates starts and ends where the member works. */
 export const timesOf = (span, member, company) =>

@@ -2,7 +2,7 @@ import { FIELD_KINDS } from '@muster/domain/forms/kinds';
 import { LIMITS } from '@muster/domain/limits';
 import { say, t } from '@muster/domain/words';
 import { useActiveMembers } from '../../hooks/directory/usePeople';
-import { asTyped, SIGNED_KEYPAD } from '../../utils/typedNumbers';
+import { asTyped, SIGNED_KEYPAD } from '../../services/device/typedNumbers';
 import ChoiceField from '../common/form/ChoiceField';
 import DateField from '../common/form/DateField';
 import PeopleField from '../common/form/PeopleField';

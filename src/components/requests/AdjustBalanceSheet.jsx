@@ -3,7 +3,7 @@ import { say, t } from '@muster/domain/words';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { newClientId } from '../../services/outbox/items';
 import { adjustBalance } from '../../services/requests/leave';
-import { SIGNED_KEYPAD } from '../../utils/typedNumbers';
+import { SIGNED_KEYPAD } from '../../services/device/typedNumbers';
 import Form from '../common/form/Form';
 import TextField from '../common/form/TextField';
 import ScrollSheet from '../common/ScrollSheet';

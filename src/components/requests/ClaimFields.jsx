@@ -11,7 +11,7 @@ import { useCompany } from '../../hooks/directory/usePeople';
 import { useWorkplace } from '../../hooks/directory/useWorkplace';
 import { useLive } from '../../hooks/useLive';
 import { myRequestsQuery } from '../../redux/requests/queries';
-import { amountAsTyped, amountTyped } from '../../utils/typedNumbers';
+import { amountAsTyped, amountTyped } from '../../services/device/typedNumbers';
 import Button from '../common/Button';
 import RowsField from '../common/form/RowsField';
 import SelectField from '../common/form/SelectField';

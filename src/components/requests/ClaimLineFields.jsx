@@ -3,7 +3,7 @@ import { EXPENSE_CATEGORIES, isClaimedIn } from '@muster/domain/requests/expense
 import { t } from '@muster/domain/words';
 import { useWatch } from 'react-hook-form';
 import { optionsOf } from '../../utils/options';
-import { amountTyped } from '../../utils/typedNumbers';
+import { amountTyped } from '../../services/device/typedNumbers';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
 import ChoiceField from '../common/form/ChoiceField';

@@ -27,11 +27,13 @@ export default function DecisionBar({ request, isOpen }) {
   const form = useSchemaForm({
     schema: decisionFormSchema,
     defaults: { comment: '' },
-    onSubmit: (values) =>
-      (choice.current.toId ? passRequestOn : moveRequest)(request, {
+    async onSubmit(values) {
+      await (choice.current.toId ? passRequestOn : moveRequest)(request, {
         ...values,
         ...choice.current,
-      }),
+      });
+      form.reset();
+    },
   });
 
   const close = () => setSheet(null);

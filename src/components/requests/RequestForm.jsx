@@ -7,7 +7,7 @@ import { useCompany } from '../../hooks/directory/usePeople';
 import { useSendRequest } from '../../hooks/requests/useSendRequest';
 import { useToday } from '../../hooks/useNow';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { amountAsTyped } from '../../utils/typedNumbers';
+import { amountAsTyped } from '../../services/device/typedNumbers';
 import Form from '../common/form/Form';
 import { REQUEST_FORMS } from './requestForms';
 import RoutePreview from './RoutePreview';

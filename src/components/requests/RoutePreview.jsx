@@ -4,12 +4,11 @@ import { leaveTypeNamed } from '@muster/domain/requests/leaveTypes';
 import { totalDays } from '@muster/domain/requests/ledger';
 import { candidatesFor, firstChoiceFor, routeFor } from '@muster/domain/requests/routes';
 import { t } from '@muster/domain/words';
-import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useCompany, useMe, useMembersById } from '../../hooks/directory/usePeople';
 import { useDaysTaken } from '../../hooks/requests/useDaysTaken';
 import { useDeclared } from '../../hooks/useDeclared';
-import { amountTyped } from '../../utils/typedNumbers';
+import { amountTyped } from '../../services/device/typedNumbers';
 import Avatar from '../common/Avatar';
 import Field from '../common/form/Field';
 import Stack from '../common/Stack';
@@ -40,11 +39,7 @@ export default function RoutePreview({ form, draftOf }) {
   const request = { ...draft, memberId: me.id, amount: sumOfAmounts(amounts.map(amountTyped)) };
   const { steps, copiedIds } = routeFor(request, days, company);
   const countsAtOnce = leaveTypeNamed(draft.fields.leaveType, company)?.countsAtOnce;
-  const stepsText = JSON.stringify(countsAtOnce ? steps.slice(0, 1) : steps);
-  const approvers = useMemo(
-    () => approversOf(JSON.parse(stepsText), me, membersById),
-    [stepsText, me, membersById],
-  );
+  const approvers = approversOf(countsAtOnce ? steps.slice(0, 1) : steps, me, membersById);
   const copied = listNames(copiedIds.map((id) => membersById.get(id)));
   const hints = [
     countsAtOnce && t('It counts as soon as you send it.'),

@@ -31,6 +31,7 @@ export default [
   { name: 'LeaveCalendar', path: 'leave-calendar' },
   { name: 'LeaveBalances', path: 'leave-balances' },
   { name: 'LeaveBalance', path: 'leave-balances/:memberId' },
+  { name: 'ImportBalances', path: 'import-balances', role: 'people' },
   setting('RequestSettings', 'requests'),
   setting('ApprovalRoute', 'requests/routes/:routeKey'),
   setting('EditRequestForm', 'requests/form/:formId?'),

@@ -6,6 +6,7 @@ import {
   mdiHistory,
   mdiPhoneAlertOutline,
   mdiSitemapOutline,
+  mdiStamper,
 } from '@mdi/js';
 import { countPeople } from '@muster/domain/directory/names';
 import { hasDuty } from '@muster/domain/duties';
@@ -44,6 +45,13 @@ function AdminSections() {
             icon={mdiForumOutline}
             title={t('Company chats')}
             subtitle={t('They follow the directory')}
+          />
+          <RouteRow
+            route="RequestSettings"
+            icon={mdiStamper}
+            tone="indigo"
+            title={t('Requests')}
+            subtitle={t('Routes, forms and leave')}
           />
           <RouteRow
             route="AlertUsage"

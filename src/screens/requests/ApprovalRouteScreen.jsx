@@ -24,7 +24,7 @@ import { useRouter } from '../../hooks/useRouter';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { saveRoute } from '../../services/requests/settings';
 import { optionsOf } from '../../utils/options';
-import { amountAsTyped, asTyped } from '../../utils/typedNumbers';
+import { amountAsTyped, asTyped } from '../../services/device/typedNumbers';
 
 const typedStep = (step) => ({
   ...step,

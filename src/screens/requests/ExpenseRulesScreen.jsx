@@ -11,7 +11,7 @@ import { useRouter } from '../../hooks/useRouter';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { saveExpenseRules } from '../../services/requests/settings';
 import { optionsOf } from '../../utils/options';
-import { asTyped } from '../../utils/typedNumbers';
+import { asTyped } from '../../services/device/typedNumbers';
 
 export default function ExpenseRulesScreen() {
   const router = useRouter();

@@ -23,7 +23,7 @@ import { useRouter } from '../../hooks/useRouter';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { newClientId } from '../../services/outbox/items';
 import { saveLeaveType } from '../../services/requests/settings';
-import { asTyped } from '../../utils/typedNumbers';
+import { asTyped } from '../../services/device/typedNumbers';
 
 const EXAMPLE_POLICY = { allowance: 20, carryOver: 5, lapsesOn: '03-31' };
 

@@ -12,6 +12,7 @@ import ApprovalsScreen from './ApprovalsScreen';
 import EditRequestFormScreen from './EditRequestFormScreen';
 import ExpenseRulesScreen from './ExpenseRulesScreen';
 import ExportRequestsScreen from './ExportRequestsScreen';
+import ImportBalancesScreen from './ImportBalancesScreen';
 import LeaveBalanceScreen from './LeaveBalanceScreen';
 import LeaveBalancesScreen from './LeaveBalancesScreen';
 import LeaveCalendarScreen from './LeaveCalendarScreen';
@@ -58,6 +59,7 @@ export default {
     ApprovalRoute: ApprovalRouteScreen,
     EditRequestForm: EditRequestFormScreen,
     ExpenseRules: ExpenseRulesScreen,
+    ImportBalances: ImportBalancesScreen,
     LeaveBalance: LeaveBalanceScreen,
     LeaveBalances: LeaveBalancesScreen,
     LeaveCalendar: LeaveCalendarScreen,

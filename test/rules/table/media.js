@@ -32,7 +32,7 @@ const chunkOf = (name, given, read) => ({
 });
 
 const report = { authorId: 'owner', recipientId: 'manager', imageUrls: [], voiceUrls: [url] };
-const request = { memberId: 'owner', approverId: 'manager', imageUrls: [url] };
+const request = { memberId: 'owner', approverId: 'manager', mediaUrls: [url] };
 
 export default [
   {

@@ -15,6 +15,7 @@ import {
   workplaceWith,
 } from '../../../dev/data/attendance.js';
 import {
+  allowanceSince,
   announcementOf,
   firstRevision,
   leaveOn,
@@ -44,6 +45,7 @@ export const TOUR_COMPANY = {
   officeName: long('Head office'),
   shiftTypes: [SHIFT_TYPE],
   ...OFFICE,
+  leaveTypes: { annual: allowanceSince(2026) },
 };
 
 const person = (name, title) => ({ name: long(name), title: long(title), departmentId: 'yard' });

@@ -73,6 +73,10 @@ const ROWS = [
   ['requests/trip', 'Add a comment', GONE],
   ['approvals', 'Albany', 'Nothing is waiting'],
   ['approvals/export', 'XLSX'],
+  ['leave-calendar', 'Nobody is away this month'],
+  ['leave-balances', 'Ben', 'No balances are kept'],
+  ['leave-balances/:ben', '24 days left', GONE],
+  ['import-balances', 'Choose file'],
 
   ['leads', 'Nadia', 'No leads yet'],
   ['leads/nadia', 'Convert to customer', GONE],
@@ -103,6 +107,11 @@ const ROWS = [
   ['admin/company', 'United States'],
   ['admin/alert-usage', '0 calls, 0 SMS'],
   ['admin/export', 'What you get'],
+  ['admin/requests', 'Working from home'],
+  ['admin/requests/routes/trip', 'Add a step'],
+  ['admin/requests/form/purchase', 'Preview'],
+  ['admin/requests/leave-type/annual', 'Keep a balance'],
+  ['admin/requests/expenses', 'Mileage rate'],
   ['admin/audit', 'Added Ben', 'No changes yet'],
 ];
 

@@ -1,6 +1,6 @@
 import { amountField } from '@muster/domain/fields';
 import { typedAmount, typedNumber } from '@muster/domain/money';
-import { deviceRegion } from '../services/device/region';
+import { deviceRegion } from './region';
 
 // The decimal keypad of a phone has no minus sign.
 export const SIGNED_KEYPAD = { keyboardType: 'numbers-and-punctuation' };

@@ -1,0 +1,112 @@
+import { STAFF_FIELDS } from '../admin/staffFields.js';
+import { plainStaffNumber, staffNumberKey } from '../directory/records.js';
+import { pick } from '../edits.js';
+import { groupBy } from '../groupBy.js';
+import { Refusal } from '../refusal.js';
+import { validate } from '../schema.js';
+import { inField, readRows } from '../sheets/rows.js';
+import { fold } from '../text.js';
+import { msg, t } from '../words.js';
+import { isCalled } from './leaveTypes.js';
+import { balanceField } from './settingSchemas.js';
+
+const LEAVE = '(annual|opening|current)?(leave|holiday|vacation|pto)?';
+const NAMING = ['name', 'reversedName', 'firstName', 'lastName', 'email', 'staffNumber'];
+
+export const BALANCE_LAYOUT = {
+  fields: {
+    ...pick(STAFF_FIELDS, NAMING),
+    leaveType: {
+      label: msg('Type'),
+      names: ['(leave|absence|timeoff)?(type|policy)|typeofleave|tipo(depermiso)?|(假期)?类型'],
+    },
+    days: {
+      label: msg('Days left'),
+      names: [
+        `${LEAVE}(days)?(left|remaining|balance|available)(days|balance)?`,
+        'saldo|dias(restantes|pendientes|disponibles)|剩余(天数)?|余额',
+        `${LEAVE}days|dias|天数`,
+      ],
+    },
+  },
+  needs: [
+    { fields: NAMING, problem: msg('No column names the person.') },
+    { fields: ['days'], problem: msg('No column holds the days that are left.') },
+  ],
+};
+
+// In any order, so that "Nair, Priya" is Priya Nair.
+const nameKey = (name) =>
+  fold(name)
+    .split(/[\s,]+/)
+    .filter(Boolean)
+    .sort()
+    .join(' ');
+
+const KEYS = {
+  staffNumber: (text) => staffNumberKey(plainStaffNumber(text)),
+  email: (text) => text.toLowerCase(),
+  name: nameKey,
+};
+
+function createMemberFinder(members) {
+  const lookups = Object.entries(KEYS).map(([field, keyOf]) => {
+    const byKey = groupBy(members, (member) => keyOf(member[field]));
+    return (texts) => (texts[field] && byKey.get(keyOf(texts[field]))) || [];
+  });
+
+  return (cell) => {
+    const name =
+      ['name', 'reversedName'].map(cell).find(Boolean) ??
+      `${cell('firstName')} ${cell('lastName')}`.trim();
+    const texts = { staffNumber: cell('staffNumber'), email: cell('email'), name };
+    const [byNumber, byEmail, byName] = lookups.map((lookUp) => lookUp(texts));
+    const isOtherPerson = (member) => texts.staffNumber && member.staffNumber;
+    const exact = [...new Set([...byNumber, ...byEmail])];
+    const found = exact.length > 0 ? exact : byName.filter((member) => !isOtherPerson(member));
+    if (found.length === 0) throw new Refusal(t('Nobody in the company fits this row.'));
+    if (found.length > 1)
+      throw new Refusal(
+        t('This row fits several people. Give one person’s email or staff number.'),
+      );
+    return found[0];
+  };
+}
+
+function readType(text, types) {
+  const fitting = text ? types.filter((type) => isCalled(text, type)) : types;
+  if (fitting.length === 1) return fitting[0];
+  throw new Refusal(
+    t('Name the type of leave in a column of its own: {types}.', {
+      types: types.map(({ label }) => label),
+    }),
+  );
+}
+
+// No balance has thousands, so a comma is a decimal mark.
+function readDays(text) {
+  const number = /^([-−+]?\d*[.,]?\d+)\s*(d|days?|d[ií]as?|天)?$/i.exec(
+    text.normalize('NFKC'),
+  )?.[1];
+  if (!number) throw new Refusal(t('“{text}” is not a number of days.', { text }));
+  const days = Number(number.replace(',', '.').replace('−', '-'));
+  return validate(balanceField, Math.round(days * 100) / 100);
+}
+
+/** `{ records, problems }`, where a record is `{ row, member, type, days }`. An empty cell changes nothing. */
+export function readBalances(rows, members, types) {
+  const findMember = createMemberFinder(members);
+  const firstRows = new Map();
+  return readRows(
+    rows.filter(({ cell }) => cell('days')),
+    ({ row, cell }) => {
+      const member = findMember(cell);
+      const type = inField('leaveType', () => readType(cell('leaveType'), types));
+      const key = `${member.id} ${type.id}`;
+      if (firstRows.has(key))
+        throw new Refusal(t('Row {row} has this balance too.', { row: firstRows.get(key) }));
+      firstRows.set(key, row);
+      return { member, type, days: inField('days', () => readDays(cell('days'))) };
+    },
+  );
+}
