@@ -231,7 +231,7 @@ test('approvals: several are approved after a look at their total, and exported 
 
   await selectAll();
   await checkScreen(page, 'approve-several');
-  await button(page, 'Approve').click();
+  await button(page, 'Approve (3)').click();
   await expect(page.getByRole('dialog')).toContainText('3 requests, $60.60 in all');
   await button(page, 'Approve all').click();
   await expect(row(page, max.name)).toContainText(['Likely duplicate']);
@@ -247,7 +247,7 @@ test('approvals: several are approved after a look at their total, and exported 
     '20.2,USD',
     '30.3,USD',
   ]);
-  await button(page, 'Mark as paid').click();
+  await button(page, 'Mark as paid (3)').click();
   await button(page, 'Yes, tell the claimants').click();
   await shown(page, 'Nothing to pay');
 });

@@ -158,7 +158,7 @@ test('a later step follows its duty to another holder, and a named person to the
   await expect.poll(() => waitsFor(request)).toBe('joe');
   await (
     await callerFor(ada)
-  )('admin.removeMember', { memberId: fay.id, heirIds: { approvals: pat.id } });
+  )('admin.removeMember', { memberId: fay.id, approvals: pat.id });
   await move(joe, request, 'approved');
   expect(await waitsFor(request)).toBe('pat');
 });

@@ -75,6 +75,20 @@ test('each request that was pending can still be decided', async () => {
   expect([ids.length, await fetchIds(pending)]).toEqual([3, []]);
 });
 
+test('a released claim becomes one line, which Finance can read', async () => {
+  const fixture = await loadFixture();
+  const claims = fixture.company.ref.collection('requests').where('kind', '==', 'expense');
+  const [{ fields, amount, imageUrls }] = await fetchRows(claims);
+  await migrate(fixture);
+  expect((await fetchRows(claims))[0]).toMatchObject({
+    amount,
+    fields: { lines: [{ ...fields, amount }], startDate: fields.date },
+    mediaUrls: imageUrls,
+    duty: 'finance',
+    payment: null,
+  });
+});
+
 test('a call in another format is told which side to update', async ({ request }) => {
   const answerTo = async (format) =>
     (await request.post(functionUrl(ports, 'requestCode'), { data: { data: { format } } })).text();

@@ -122,7 +122,39 @@ export const KINDS = [
     prepare: (page, { index }) => field(page, /^Amount/).fill(String(index + 1)),
     submit: 'Send for approval',
     hasPage: true,
-    recordsIn: (rows) => rows.map(({ fields }) => fields.lines[0]),
+    recordsIn: (rows) => rows.flatMap(({ fields }) => fields.lines ?? []),
+  },
+  {
+    name: 'purchase',
+    collection: () => 'requests',
+    list: () => '/my-requests/form',
+    form: () => '/my-requests/form/new?formId=purchase',
+    rowText: ({ index }) => `$${index + 1}.00`,
+    fields: { fwhat: 'What to buy', fsupplier: 'Supplier' },
+    prepare: (page, { index }) => field(page, /^Cost/).fill(String(index + 1)),
+    submit: 'Send for approval',
+    hasPage: true,
+    recordsIn: (rows) => rows.flatMap(({ fields }) => fields.answers ?? []),
+  },
+  {
+    ...ofAdmin,
+    name: 'requestForm',
+    collection: () => 'requestForms',
+    list: () => '/admin/requests',
+    form: () => '/admin/requests/form',
+    fields: { name: 'Name of the form' },
+    submit: 'Save',
+    edit: (page, listed, token) => row(page, token).last().click(),
+    recordsIn: (rows) => rows.filter(({ id }) => id !== 'purchase'),
+  },
+  {
+    ...ofAdmin,
+    name: 'leaveType',
+    list: () => '/admin/requests',
+    form: () => '/admin/requests/leave-type',
+    fields: { name: 'Name' },
+    submit: 'Save',
+    recordsIn: (rows, company) => Object.values(company.leaveTypes ?? {}),
   },
   {
     name: 'announcement',
@@ -202,7 +234,9 @@ export const KINDS = [
 /** The other collections that the app reads or writes. One that is in neither list fails the walk. */
 export const NOT_WALKED = {
   'nobody types in it':
-    'a accounts alertUsage announcementsRead as auditLog away chains chatStates chunks corrections currentFormat imports invites is it mailItems mark media message notices on pastFormats reactions readers receipts rotaDrafts rotas routes salesSummaries savedMessages scheduledMessages settings shiftDays swaps threadStates trackPoints typed typing unreadReplies votes',
+    'accounts alertUsage announcementsRead auditLog away chains chatStates chunks corrections currentFormat imports invites leaveLedgers mailItems media notices pastFormats reactions readers receipts rotaDrafts rotas routes salesSummaries settings shiftDays swaps trackPoints',
+  'it is a mark on a message': 'savedMessages threadStates typing unreadReplies votes',
+  'it is typed as a message': 'scheduledMessages',
   'there is only one': 'companies mailAccounts',
   'the clock and the limits allow only a few': 'alerts attendance rollCalls urgentSends',
 };

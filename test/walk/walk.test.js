@@ -1,10 +1,11 @@
 import { en, Faker } from '@faker-js/faker';
 import { pick } from '@muster/domain/edits';
+import { READY_FORMS } from '@muster/domain/requests/readyForms';
 import { MINUTE, SECOND } from '@muster/domain/time';
 import { OFFICE } from '../../dev/data/attendance.js';
 import { addChat } from '../../dev/data/chat.js';
 import { addCompany, storeAll } from '../../dev/data/company.js';
-import { taskOf } from '../../dev/data/office.js';
+import { formOf, taskOf } from '../../dev/data/office.js';
 import { customerOf } from '../../dev/data/sales.js';
 import { COMPUTER, field, PHONE } from '../../dev/drive/app.js';
 import { fetchRow, fetchRows } from '../../functions/platform/database.js';
@@ -39,8 +40,9 @@ async function setOut(signedIn, seed) {
       eve: { manager: 'max' },
       joe: { manager: 'max', userId: null },
     },
-    OFFICE,
+    { ...OFFICE, hasRequestForms: true },
   );
+  await storeAll(formOf(company, READY_FORMS[0]));
   const { max, eve } = company.people;
   const chat = await addChat(company, { name: 'Crew', members: [max, eve] });
   const task = taskOf(company, { from: max, to: [eve] });

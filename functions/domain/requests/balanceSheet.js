@@ -1,11 +1,11 @@
 import { STAFF_FIELDS } from '../admin/staffFields.js';
-import { plainStaffNumber, staffNumberKey } from '../directory/records.js';
+import { nameKey } from '../directory/personFinder.js';
+import { staffNumberKey } from '../directory/records.js';
 import { pick } from '../edits.js';
 import { groupBy } from '../groupBy.js';
 import { Refusal } from '../refusal.js';
 import { validate } from '../schema.js';
 import { inField, readRows } from '../sheets/rows.js';
-import { fold } from '../text.js';
 import { msg, t } from '../words.js';
 import { isCalled } from './leaveTypes.js';
 import { balanceField } from './settingSchemas.js';
@@ -35,16 +35,8 @@ export const BALANCE_LAYOUT = {
   ],
 };
 
-// In any order, so that "Nair, Priya" is Priya Nair.
-const nameKey = (name) =>
-  fold(name)
-    .split(/[\s,]+/)
-    .filter(Boolean)
-    .sort()
-    .join(' ');
-
 const KEYS = {
-  staffNumber: (text) => staffNumberKey(plainStaffNumber(text)),
+  staffNumber: staffNumberKey,
   email: (text) => text.toLowerCase(),
   name: nameKey,
 };

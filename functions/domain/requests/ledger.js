@@ -64,10 +64,10 @@ function settleYear(ledger, type, year, facts) {
   const own = (inYear = year) => entriesIn(inYear, type.id, ledger.entries);
   const postedAs = (kind, requestId, inYear) =>
     totalDays(own(inYear).filter((entry) => entry.kind === kind && entry.requestId === requestId));
-  function post(kind, wanted, requestId) {
-    const days = rounded(wanted - postedAs(kind, requestId));
-    const entry = { leaveType: type.id, year, kind, days, at: facts.now };
-    if (days !== 0) ledger.entries.push(requestId ? { ...entry, requestId } : entry);
+  function post(kind, wanted, about) {
+    const days = rounded(wanted - postedAs(kind, about?.requestId));
+    if (days !== 0)
+      ledger.entries.push({ leaveType: type.id, year, kind, days, at: facts.now, ...about });
   }
 
   post('allowance', allowanceIn(year, policy, facts));
@@ -78,8 +78,11 @@ function settleYear(ledger, type, year, facts) {
     .filter(({ leaveType }) => leaveType === type.id)
     .flatMap(({ id, taken: days }) => days.map((day) => ({ ...day, requestId: id })))
     .filter(({ date }) => yearOf(date) === year);
-  for (const id of new Set([...own(), ...taken].flatMap(({ requestId }) => requestId ?? [])))
-    post('taken', -totalDays(taken.filter(({ requestId }) => requestId === id)), id);
+  for (const requestId of new Set([...own(), ...taken].flatMap((one) => one.requestId ?? []))) {
+    const days = taken.filter((day) => day.requestId === requestId);
+    const span = days.length > 0 && { startDate: days[0].date, endDate: days.at(-1).date };
+    post('taken', -totalDays(days), { requestId, ...span });
+  }
 
   // Carried days are used first.
   const today = dateAt(facts.now, facts.company.timeZone);

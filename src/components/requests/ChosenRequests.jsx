@@ -74,7 +74,7 @@ export default function ChosenRequests({ stage, requests, onChooseAll, onDone })
         />
         <Button
           grow
-          label={label}
+          label={`${label} (${requests.length})`}
           disabled={requests.length === 0}
           onPress={() => setConfirming(requests)}
         />

@@ -13,9 +13,14 @@ import { APP_LOOKS } from './appLooks';
 const MOST_LISTED = 8;
 
 function rowsOf({ claims, balances = [], alsoAway }, currency) {
+  const earlier = claims && claims.approved + claims.rejected;
   const more = alsoAway?.length - MOST_LISTED;
   return [
-    claims && {
+    earlier === 0 && {
+      ...APP_LOOKS.expense,
+      title: t('No other claim in {year}', { year: String(claims.year) }),
+    },
+    earlier > 0 && {
       ...APP_LOOKS.expense,
       title: t('{amount} approved in {year}', {
         amount: formatMoney(claims.total, currency),

@@ -33,6 +33,7 @@ export default function RoutePreview({ form, draftOf }) {
   const membersById = useMembersById();
   const [{ useAvailability, withAvailability }] = useDeclared('availability');
   const availabilityOf = useAvailability();
+  const absenceOf = (member) => (availabilityOf(member)?.endDate ? availabilityOf(member) : null);
   const { amounts, ...draft } = draftOf(useWatch({ control: form.control }));
   const days = totalDays(useDaysTaken(me, draft.fields) ?? []);
 
@@ -57,7 +58,7 @@ export default function RoutePreview({ form, draftOf }) {
               <Text variant="caption" color="muted">
                 {member === me
                   ? t('Nobody else could decide it')
-                  : withAvailability(describeStep(step, company.currency), availabilityOf(member))}
+                  : withAvailability(describeStep(step, company.currency), absenceOf(member))}
               </Text>
             </Stack>
           </Stack>

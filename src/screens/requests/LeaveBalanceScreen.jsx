@@ -3,6 +3,7 @@ import { hasDuty } from '@muster/domain/duties';
 import { typesWithBalance } from '@muster/domain/requests/leaveTypes';
 import { entriesIn, ENTRY_KINDS, yearOf } from '@muster/domain/requests/ledger';
 import { hasRole } from '@muster/domain/roles';
+import { formatSpan } from '@muster/domain/spans';
 import { formatCount } from '@muster/domain/text';
 import { say, t } from '@muster/domain/words';
 import { useState } from 'react';
@@ -24,7 +25,7 @@ import { useDates } from '../../hooks/useDates';
 import { useToday } from '../../hooks/useNow';
 import { useRouter } from '../../hooks/useRouter';
 
-function EntryRow({ entry: { kind, days, at, reason, byId, requestId }, opensRequest }) {
+function EntryRow({ entry: { kind, days, at, reason, byId, requestId, ...span }, opensRequest }) {
   const router = useRouter();
   const { formatDay } = useDates();
   const by = useMembersById().get(byId);
@@ -32,7 +33,13 @@ function EntryRow({ entry: { kind, days, at, reason, byId, requestId }, opensReq
   return (
     <ListRow
       title={say(days > 0 ? reversed : label)}
-      subtitle={[formatDay(at), by && nameOf(by), reason].filter(Boolean).join(' · ')}
+      subtitle={[
+        span.startDate && days < 0 ? formatSpan(span) : formatDay(at),
+        by && nameOf(by),
+        reason,
+      ]
+        .filter(Boolean)
+        .join(' · ')}
       subtitleLines={0}
       trailing={
         <Text variant="label" color={days > 0 ? 'green' : 'text'}>
