@@ -6,7 +6,7 @@ import { allowanceSince, leaveOn } from '../../dev/data/office.js';
 import { fetchRow, fetchRows } from '../../functions/platform/database.js';
 import { runJobsOf } from '../support/jobs.js';
 import { addOffice, expectNotices } from '../support/office.js';
-import { callAs, inJune, move, requestIn, submit, THIS_YEAR } from '../support/requests.js';
+import { callAs, inJune, leftIn, move, requestIn, submit, THIS_YEAR } from '../support/requests.js';
 
 const NEXT_YEAR = THIS_YEAR + 1;
 
@@ -15,14 +15,6 @@ const addWithAllowance = (type, others) =>
 
 const days = (first, last, year = NEXT_YEAR) =>
   leaveOn(inJune(year, first), { endDate: inJune(year, last) });
-
-async function leftIn(year, company, member, leaveType = 'annual') {
-  const { entries = [] } =
-    (await fetchRow(company.ref.collection('leaveLedgers').doc(member.id))) ?? {};
-  return entries
-    .filter((entry) => entry.year === year && entry.leaveType === leaveType)
-    .reduce((sum, entry) => sum + entry.days, 0);
-}
 
 const givingBack = ({ id, fields }, startDate) => ({
   kind: 'shorterLeave',

@@ -19,6 +19,7 @@ import { eventsOf } from './events.js';
 import { runJobsOf } from './jobs.js';
 import { openMailbox, startImapKit } from './mail.js';
 import { noticesOf } from './notices.js';
+import { REQUEST_REPEATS } from './requestRepeats.js';
 
 const creationOf = async (company, document) =>
   (await eventsOf(company, document)).map(({ params, data }) => ({ params, data: data.after }));
@@ -40,6 +41,7 @@ const textsTo = async (to) => (await deliveriesTo(to)).map(({ text }) => text).s
  */
 export const REPEATS = {
   ...CHAT_REPEATS,
+  ...REQUEST_REPEATS,
 
   async onBroadcastCreated({ company, eve }) {
     const notice = {

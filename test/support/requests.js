@@ -26,3 +26,11 @@ export const move = (member, { id: requestId }, status, more) =>
   callAs(member, 'move', { requestId, status, ...more });
 
 export const linesOf = ({ base64 }) => String(Buffer.from(base64, 'base64')).trim().split('\r\n');
+
+export async function leftIn(year, company, member) {
+  const { entries = [] } =
+    (await fetchRow(company.ref.collection('leaveLedgers').doc(member.id))) ?? {};
+  return entries
+    .filter((entry) => entry.year === year && entry.leaveType === 'annual')
+    .reduce((sum, entry) => sum + entry.days, 0);
+}
