@@ -46,6 +46,11 @@ function readSettings() {
   );
 }
 
+const settings = readSettings();
+
+// With these, a link to the web app opens the installed app.
+const linkHosts = settings?.appUrl ? [new URL(settings.appUrl).hostname] : [];
+
 // expo-task-manager also asks for background fetch, which Muster does not use.
 const withLocationAsOnlyBackgroundMode = (config) =>
   configPlugins.withInfoPlist(config, (mod) => {
@@ -65,6 +70,7 @@ export default {
     bundleIdentifier: APP_ID,
     buildNumber,
     supportsTablet: true,
+    ...(linkHosts.length > 0 && { associatedDomains: linkHosts.map((host) => `applinks:${host}`) }),
     config: { usesNonExemptEncryption: false },
     // Lets urgent alerts and roll-calls through a Focus.
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
@@ -75,6 +81,12 @@ export default {
     versionCode: Number(buildNumber),
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BRAND },
     googleServicesFile: process.env.MUSTER_GOOGLE_SERVICES,
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      data: [{ scheme: 'https', host }],
+      category: ['BROWSABLE', 'DEFAULT'],
+    })),
     allowBackup: false,
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
@@ -97,5 +109,5 @@ export default {
     ],
     ['expo-notifications', { icon: './assets/mark.png', color: BRAND, defaultChannel: 'work' }],
   ],
-  extra: { settings: readSettings() },
+  extra: { settings },
 };

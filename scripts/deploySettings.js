@@ -28,6 +28,10 @@ const serverSchema = Joi.object({
   GATEWAY_URL: httpsUrl,
   DIAL_COUNTRIES: Joi.string().pattern(/^[a-z]{2}([\s,]+[a-z]{2})*$/i, 'country codes, like US,CA'),
   SMS_CODES_PER_DAY: count,
+  INVITATION_MAIL_ALLOWANCE: count,
+  INVITATION_MAILS_PER_DAY: count,
+  INVITATION_SMS_ALLOWANCE: count,
+  INVITATION_SMS_PER_MONTH: count,
   ALERT_ALLOWANCE: count,
   ALERTS_PER_MONTH: count,
   IMAP_ALLOWED_NETWORKS: Joi.string(),
@@ -45,6 +49,7 @@ const appSchema = (projectId) =>
       .unknown()
       .required(),
     region,
+    appUrl: httpsUrl,
     privacyUrl: httpsUrl,
     tileUrl: Joi.string().pattern(/^https:/),
   });

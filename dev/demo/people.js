@@ -56,6 +56,8 @@ const STAFF = [
   ['Imani Wright', 'Purchasing clerk', 'finance', 'mei'],
 ];
 
+const DUTIES = { mei: ['finance'], sofia: ['people'] };
+
 const WITHOUT_PHONE = 'leo';
 
 const joinedAt = timeOn(inDays(-35), '12:00');
@@ -77,6 +79,7 @@ export const DEMO_PEOPLE = Object.fromEntries(
         departmentId,
         manager,
         role,
+        duties: DUTIES[key] ?? [],
         email,
         phone,
         joinedAt,

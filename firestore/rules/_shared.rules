@@ -9,8 +9,14 @@ function companyDoc(companyId, collection, id) {
   return get(/databases/$(database)/documents/companies/$(companyId)/$(collection)/$(id)).data;
 }
 
+// `holder` is an account or a member. See functions/domain/signIns.js.
+function isStillSignedIn(holder) {
+  let signIn = request.auth.token.get('signIn', 0);
+  return !('signOut' in holder) || signIn > holder.signOut.upTo || signIn == holder.signOut.except;
+}
+
 function isCaller(member) {
-  return member.active && member.userId == request.auth.uid;
+  return member.active && member.userId == request.auth.uid && isStillSignedIn(member);
 }
 
 // A token outlives removal and demotion, so the live member document is checked with it.

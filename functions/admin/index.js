@@ -6,6 +6,7 @@ import * as departments from './departments.js';
 import { previewHandover, removeMember } from './removal.js';
 import * as members from './members.js';
 import { exportRecords } from './exportRecords.js';
+import { suggestHolidays } from '../directory/holidays.js';
 import { listRegions } from '../directory/regions.js';
 import * as staff from './staff/actions.js';
 import { exportStaff } from './staff/exportStaff.js';
@@ -19,6 +20,7 @@ export const admin = areaCallable(
     ...staff,
     exportStaff,
     listRegions,
+    suggestHolidays,
     previewHandover,
     removeMember,
     exportRecords,

@@ -3,6 +3,7 @@ import { SIGN_IN_CODE } from '@muster/domain/auth/signInCode';
 import { Refusal } from '@muster/domain/refusal';
 import { DAY, HOUR } from '@muster/domain/time';
 import { msg, t } from '@muster/domain/words';
+import { fetchRecordsWith } from '../directory/members.js';
 import { database, fetchRow, inBatch, inTransaction, stored } from '../platform/database.js';
 import { checkLimit, refundUse } from '../platform/rateLimit.js';
 import { numberSetting, requiredSetting } from '../platform/settings.js';
@@ -27,6 +28,8 @@ const SMS_PER_CALLER = {
     'Too many codes were sent by SMS from this network. You can use your email instead.',
   ),
 };
+// A whole company may sign in for the first time on its office Wi-Fi.
+const SMS_TO_NEWCOMERS = { ...SMS_PER_CALLER, name: 'sms-newcomers', most: 250, window: DAY };
 const smsPerDay = () => ({
   name: 'sms-day',
   most: numberSetting('SMS_CODES_PER_DAY', 500),
@@ -34,12 +37,17 @@ const smsPerDay = () => ({
   message: t('No more codes can be sent by SMS today. You can use your email instead.'),
 });
 
-const keyedHash = (text) =>
+export const keyedHash = (text) =>
   createHmac('sha256', requiredSetting('CODE_HASH_KEY')).update(text).digest('hex');
 
 const codeRef = (contact) => database().collection('signInCodes').doc(keyedHash(contact.value));
 
 const hashOf = (contact, code) => keyedHash(`${contact.value}\n${code}`);
+
+async function fetchNetworkLimit(phone) {
+  const records = await fetchRecordsWith('phone', phone);
+  return records.some(({ userId }) => !userId) ? SMS_TO_NEWCOMERS : SMS_PER_CALLER;
+}
 
 /**
  * Stores a new code for the contact, in place of any earlier one, hands it to `send` and returns it.
@@ -50,7 +58,10 @@ export async function issueCode(contact, address, send) {
   const code = String(randomInt(10 ** SIGN_IN_CODE.digits)).padStart(SIGN_IN_CODE.digits, '0');
   const ref = codeRef(contact);
   const isSms = contact.kind === 'phone';
-  const callersLimits = [[SENDS, contact.value], ...(isSms ? [[SMS_PER_CALLER, address]] : [])];
+  const callersLimits = [
+    [SENDS, contact.value],
+    ...(isSms ? [[await fetchNetworkLimit(contact.value), address]] : []),
+  ];
   const limits = [...callersLimits, ...(isSms ? [[smsPerDay(), 'all']] : [])];
 
   const earlier = await inTransaction(async (transaction) => {

@@ -1,6 +1,6 @@
 // An account has at most one email and one phone. A newly proved one takes the place of the old.
 import { CONTACT_KINDS, parseContact } from '@muster/domain/directory/contact';
-import { verifyCodeSchema } from '@muster/domain/auth/schemas';
+import { signInSchema, verifyCodeSchema } from '@muster/domain/auth/schemas';
 import { withContactsChanged } from '@muster/domain/directory/contactChanges';
 import { Refusal } from '@muster/domain/refusal';
 import { t } from '@muster/domain/words';
@@ -11,6 +11,8 @@ import { action } from '../platform/callable.js';
 import { fetchRow, inTransaction } from '../platform/database.js';
 import { accountRef, contactRef, fetchAccount } from '../directory/accounts.js';
 import { redeemCode } from './codes.js';
+import { startSignIn } from './devices.js';
+import { dropJoinRequest } from './joinRequests.js';
 
 async function prove(input) {
   const contact = parseContact(input.contact, input.country);
@@ -81,7 +83,7 @@ export const addContact = action(
  * new, empty account is folded into the old one, whose token they get.
  */
 export const linkAccount = action(
-  { who: 'account', schema: verifyCodeSchema },
+  { who: 'account', schema: signInSchema },
   async ({ input, uid }) => {
     const contact = await prove(input);
 
@@ -100,10 +102,11 @@ export const linkAccount = action(
       for (const kind of CONTACT_KINDS.filter((each) => fresh[each])) {
         attach(transaction, kept, { kind, value: fresh[kind] });
       }
+      dropJoinRequest(transaction, fresh);
       transaction.delete(accountRef(uid));
       return kept.id;
     });
     await getAuth().deleteUser(uid);
-    return { token: await getAuth().createCustomToken(keptUid) };
+    return startSignIn(keptUid, input.device);
   },
 );

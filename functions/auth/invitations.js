@@ -7,22 +7,17 @@ import { contactsOf } from '@muster/domain/directory/records';
 import { Refusal } from '@muster/domain/refusal';
 import { msg, t } from '@muster/domain/words';
 import { audit } from '../directory/audit.js';
-import { fetchMember, writeMember } from '../directory/members.js';
+import { fetchMember, fetchRecordsWith, writeMember } from '../directory/members.js';
 import { action } from '../platform/callable.js';
-import { companyRef, database, fetchRow, fetchRows, inTransaction } from '../platform/database.js';
+import { companyRef, fetchRow, inTransaction } from '../platform/database.js';
 import { accountRef, fetchAccount } from '../directory/accounts.js';
 import { admit } from './membership.js';
-
-const MOST_PER_CONTACT = 50;
 
 const provedKinds = (account) => CONTACT_KINDS.filter((kind) => account[kind]);
 
 async function fetchRecordsFor(account) {
-  const everyone = database().collectionGroup('members').where('active', '==', true);
   const found = await Promise.all(
-    provedKinds(account).map((kind) =>
-      fetchRows(everyone.where(kind, '==', account[kind]).limit(MOST_PER_CONTACT)),
-    ),
+    provedKinds(account).map((kind) => fetchRecordsWith(kind, account[kind])),
   );
   const byPath = new Map(
     found.flat().map((record) => [`${record.companyId}/${record.id}`, record]),
@@ -75,15 +70,17 @@ async function fetchOfferedRecord({ companyId, memberId }, account, transaction)
 
 export const acceptInvitation = action(
   { who: 'account', schema: invitationSchema },
-  ({ input, uid }) =>
-    admit(
-      { uid, company: companyRef(input.companyId), summary: msg('Accepted the invitation') },
-      async (transaction, account) => {
-        const record = await fetchOfferedRecord(input, account, transaction);
-        // The invitation showed these contacts, which joining by invite code does not.
-        return { record, trustedContacts: contactsOf(record), history: { trusted: [] } };
-      },
-    ),
+  ({ input, uid }) => {
+    const company = companyRef(input.companyId);
+    const announce = (transaction, member) =>
+      audit(transaction, company, member, msg('Accepted the invitation'));
+
+    return admit({ uid, company, announce }, async (transaction, account) => {
+      const record = await fetchOfferedRecord(input, account, transaction);
+      // The invitation showed these contacts, which joining by invite code does not.
+      return { record, trustedContacts: contactsOf(record), history: { trusted: [] } };
+    });
+  },
 );
 
 export const declineInvitation = action(

@@ -7,6 +7,8 @@ import { writeMember } from '../directory/members.js';
 import { action } from '../platform/callable.js';
 import { companyRef, database, fetchRow, fetchRows, inBatch } from '../platform/database.js';
 import { accountRef, contactRef } from '../directory/accounts.js';
+import { dropJoinRequest } from './joinRequests.js';
+import { invitationsOf } from './sendInvitations.js';
 
 const ERASED = {
   name: inEnglish(msg('Former member')),
@@ -35,8 +37,12 @@ export const deleteAccount = action({ who: 'account', schema: noInput }, async (
   const records = await fetchRows(database().collectionGroup('members').where('userId', '==', uid));
 
   await inBatch((batch) => {
-    for (const { id, companyId } of records) writeMember(batch, companyRef(companyId), id, ERASED);
+    for (const { id, companyId } of records) {
+      writeMember(batch, companyRef(companyId), id, ERASED);
+      batch.delete(invitationsOf(companyRef(companyId)).doc(id));
+    }
     for (const kind of CONTACT_KINDS) if (account?.[kind]) batch.delete(contactRef(account[kind]));
+    if (account) dropJoinRequest(batch, account);
     batch.delete(accountRef(uid));
   });
 

@@ -1,5 +1,5 @@
 import { editableFields } from '@muster/domain/directory/memberChanges';
-import { createCompanySchema, joinCompanySchema } from '@muster/domain/auth/schemas';
+import { createCompanySchema } from '@muster/domain/auth/schemas';
 import { isAddressee } from '@muster/domain/directory/contactChanges';
 import { newCompany, newMember } from '@muster/domain/directory/records';
 import { Refusal } from '@muster/domain/refusal';
@@ -10,13 +10,14 @@ import { followMovesNow } from '../directory/placements.js';
 import { reissue } from '../directory/reissue.js';
 import { prepareNewManager } from '../directory/reportingLines.js';
 import { checkNoImportRuns } from '../directory/importState.js';
-import { checkRoomForOneMore, fetchContactHolders, writeMember } from '../directory/members.js';
+import { writeMember } from '../directory/members.js';
 import { askAreas } from '../platform/areas.js';
 import { action } from '../platform/callable.js';
 import { companyRef, fetchRow, inTransaction, serverTime } from '../platform/database.js';
 import { accountRef, fetchAccount, syncClaims } from '../directory/accounts.js';
 import { checkMayCreateCompany } from './founders.js';
-import { lookUpInviteCode, prepareInviteCode } from '../directory/inviteCodes.js';
+import { prepareInviteCode } from '../directory/inviteCodes.js';
+import { dropJoinRequest } from './joinRequests.js';
 
 /** Resolves to the id that the account gets: a new one, if what the record holds was sent to others. */
 async function claimRecord(context, record, account) {
@@ -30,12 +31,12 @@ async function claimRecord(context, record, account) {
 /**
  * Makes an account a member. `findPlace(transaction, account)` resolves to `{ record }`, one that an
  * admin made for this person, with any fields to change, or to the `{ name, role }` of a new one.
- * `summary` is for the audit log.
+ * `announce(transaction, member)` writes the audit log's entry, and any notice.
  */
-export async function admit({ uid, company, summary }, findPlace) {
+export async function admit({ uid, company, announce }, findPlace) {
   await inTransaction(async (transaction) => {
     const account = await fetchAccount(uid, transaction);
-    const { companyId, email, phone } = account;
+    const { companyId, email, phone, signOut } = account;
     if (companyId === company.id) return;
     if (companyId) throw new Refusal(t('You are already in a company. Leave it first.'));
 
@@ -46,9 +47,18 @@ export async function admit({ uid, company, summary }, findPlace) {
     const fields = record
       ? { declined: false, laterContacts: [], ...fresh }
       : newMember({ companyId: company.id, email, phone, ...fresh });
-    writeMember(transaction, company, member.id, { ...fields, userId: uid });
-    transaction.update(accountRef(uid), { companyId: company.id, memberId: member.id });
-    audit(transaction, company, member, summary);
+    writeMember(transaction, company, member.id, {
+      ...fields,
+      ...(signOut && { signOut }),
+      userId: uid,
+    });
+    transaction.update(accountRef(uid), {
+      companyId: company.id,
+      memberId: member.id,
+      joinRequest: null,
+    });
+    dropJoinRequest(transaction, account);
+    announce(transaction, member);
   });
   await followMovesNow(company);
   await syncClaims(uid);
@@ -60,51 +70,24 @@ export const createCompany = action(
   ({ input, uid }) => {
     const { companyId, companyName, personName, companyCode, ...region } = input;
     const company = companyRef(companyId);
+    const announce = (transaction, member) =>
+      audit(transaction, company, member, msg('Created the company'));
 
-    return admit(
-      { uid, company, summary: msg('Created the company') },
-      async (transaction, account) => {
-        checkMayCreateCompany(account);
-        if (await fetchRow(company, transaction)) {
-          throw new Refusal(t('That company already exists.'), { code: 'already-exists' });
-        }
-        const invite = { companyId, target: 'company', code: companyCode };
-        const reserveCode = await prepareInviteCode(transaction, invite);
-        const firstWrites = await askAreas('prepareCompany', transaction, company, account);
-        reserveCode();
-        for (const write of firstWrites) write();
-        transaction.create(
-          company,
-          newCompany({ name: companyName, ...region, createdAt: serverTime() }),
-        );
-        return { name: personName, role: 'admin' };
-      },
-    );
-  },
-);
-
-export const joinCompany = action(
-  { who: 'account', schema: joinCompanySchema },
-  async ({ input, uid, address }) => {
-    const guess = { code: input.inviteCode, uid, address };
-    const invite = await lookUpInviteCode(guess, ({ target }) => target === 'company');
-    const company = companyRef(invite.companyId);
-    const summary = msg('Joined with the invite code');
-
-    return admit({ uid, company, summary }, async (transaction, account) => {
-      const holders = await fetchContactHolders(company, account, transaction);
-      const record = holders.find(({ userId }) => !userId);
-      if (record) return { record };
-      if (holders.length > 0) {
-        throw new Refusal(
-          t(
-            '{kind, select, email {Your email is on the record of someone who has already joined.} other {Your phone is on the record of someone who has already joined.}} If that is not you, ask an admin to correct it.',
-            { kind: holders[0].kind },
-          ),
-        );
+    return admit({ uid, company, announce }, async (transaction, account) => {
+      checkMayCreateCompany(account);
+      if (await fetchRow(company, transaction)) {
+        throw new Refusal(t('That company already exists.'), { code: 'already-exists' });
       }
-      await checkRoomForOneMore(company);
-      return { name: input.personName, role: 'employee' };
+      const invite = { companyId, target: 'company', code: companyCode };
+      const reserveCode = await prepareInviteCode(transaction, invite);
+      const firstWrites = await askAreas('prepareCompany', transaction, company, account);
+      reserveCode();
+      for (const write of firstWrites) write();
+      transaction.create(
+        company,
+        newCompany({ name: companyName, ...region, isSettingUp: true, createdAt: serverTime() }),
+      );
+      return { name: personName, role: 'admin' };
     });
   },
 );

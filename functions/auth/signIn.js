@@ -1,23 +1,23 @@
 import { reasonWords } from '@muster/domain/dialStatus';
 import { parseContact } from '@muster/domain/directory/contact';
-import { requestCodeSchema, verifyCodeSchema } from '@muster/domain/auth/schemas';
+import { requestCodeSchema, signInSchema } from '@muster/domain/auth/schemas';
 import { SIGN_IN_CODE } from '@muster/domain/auth/signInCode';
 import { Refusal } from '@muster/domain/refusal';
 import { MINUTE } from '@muster/domain/time';
 import { t } from '@muster/domain/words';
-import { getAuth } from 'firebase-admin/auth';
 import { Alerter, mayDial } from '../delivery/alerter.js';
-import { Mailer } from '../delivery/mailer.js';
+import { isAddressRefused, Mailer } from '../delivery/mailer.js';
 import { action } from '../platform/callable.js';
 import { logFailure, logWarning } from '../platform/log.js';
 import { findOrCreateAccount, syncClaims } from '../directory/accounts.js';
 import { issueCode, redeemCode } from './codes.js';
+import { startSignIn } from './devices.js';
 
 const smsRefusal = (cause) =>
   new Refusal(t('{cause} Use your email instead.', { cause }), { field: 'contact' });
 
 function refuseUnsentMail(error) {
-  if (error.command === 'RCPT TO' && error.responseCode >= 500) {
+  if (isAddressRefused(error)) {
     logWarning('The mail server refused an address', { error, action: 'requestCode' });
     throw new Refusal(t('The mail server refused that address. Check it.'), { field: 'contact' });
   }
@@ -57,11 +57,11 @@ export const requestCode = action(
   },
 );
 
-export const verifyCode = action({ who: 'anyone', schema: verifyCodeSchema }, async ({ input }) => {
+export const verifyCode = action({ who: 'anyone', schema: signInSchema }, async ({ input }) => {
   const contact = parseContact(input.contact, input.country);
   await redeemCode(contact, input.code);
 
   const uid = await findOrCreateAccount(contact);
   await syncClaims(uid);
-  return { token: await getAuth().createCustomToken(uid) };
+  return startSignIn(uid, input.device);
 });

@@ -19,8 +19,11 @@ function smtpOptions() {
   };
 }
 
+/** Whether a failure of `send` lies with the recipient's address, and not with the server. */
+export const isAddressRefused = (error) => error.command === 'RCPT TO' && error.responseCode >= 500;
+
 export const Mailer = {
-  async send(to, subject, body) {
+  async send(to, subject, body, { optOutLink } = {}) {
     // Loaded on use, so that functions which send no mail start faster.
     const { createTransport } = await import('nodemailer');
     await createTransport(smtpOptions()).sendMail({
@@ -28,6 +31,7 @@ export const Mailer = {
       to: { name: '', address: to },
       subject,
       text: body,
+      ...(optOutLink && { list: { unsubscribe: optOutLink } }),
     });
   },
 };

@@ -3,6 +3,7 @@ import { LIMITS } from '@muster/domain/limits';
 import { Refusal } from '@muster/domain/refusal';
 import { t } from '@muster/domain/words';
 import {
+  database,
   fetchCount,
   fetchRow,
   fetchRows,
@@ -13,6 +14,7 @@ import {
 import { writeHistory } from './contactHistory.js';
 import { markMoved } from './placements.js';
 
+const MOST_PER_CONTACT = 50;
 const PLACING_FIELDS = ['active', 'departmentId', 'workplaceId'];
 
 export const activeMembersOf = (company) =>
@@ -68,6 +70,16 @@ export async function fetchContactHolders(company, contacts, transaction) {
   });
   return (await Promise.all(holders)).flat();
 }
+
+/** The records, in any company, that have this contact of a `kind`. */
+export const fetchRecordsWith = (kind, contact) =>
+  fetchRows(
+    database()
+      .collectionGroup('members')
+      .where('active', '==', true)
+      .where(kind, '==', contact)
+      .limit(MOST_PER_CONTACT),
+  );
 
 export async function checkRoomForOneMore(company) {
   if ((await fetchCount(activeMembersOf(company))) < LIMITS.companyMembers) return;

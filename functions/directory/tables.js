@@ -23,6 +23,8 @@ export default {
       'shiftTypes',
       'hourRules',
       'payCycles',
+      'requiresApproval',
+      'appAudiences',
     ],
   },
   members: {

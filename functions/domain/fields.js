@@ -98,7 +98,9 @@ export const regionFields = {
   timeZone: timeZoneField.required(),
 };
 
+/** It also takes the whole link or text in which a code was shared. */
 export const inviteCodeField = Joi.string()
+  .replace(/^.*[?&](?:code|invite)=(\w+).*$/is, '$1')
   .replace(/[\s-]/g, '')
   .uppercase()
   .pattern(INVITE_CODE_PATTERN)

@@ -24,8 +24,8 @@ export async function fetchDevices(company, memberIds) {
 
 export const registerDevice = action(
   { schema: deviceSchema },
-  async ({ input, caller, company }) => {
-    const owner = { companyId: company.id, memberId: caller.id };
+  async ({ input, caller, company, signIn }) => {
+    const owner = { companyId: company.id, memberId: caller.id, signIn };
     await deviceRef(input.token).set({ ...input, ...owner, updatedAt: serverTime() });
 
     const owned = await fetchDeviceRows(company, [caller.id]);
@@ -41,6 +41,8 @@ export const unregisterDevice = action(
   },
 );
 
-export async function forgetDevicesOf(company, memberId) {
-  await forgetDevices(await fetchDeviceRows(company, [memberId]));
+/** `except` is the number of a sign-in whose pushes go on. */
+export async function forgetDevicesOf(company, memberId, { except = null } = {}) {
+  const rows = await fetchDeviceRows(company, [memberId]);
+  await forgetDevices(rows.filter(({ signIn }) => signIn !== except));
 }

@@ -2,9 +2,10 @@ import { qualifies } from '@muster/domain/duties';
 import { FORMAT, formatRefusal } from '@muster/domain/format';
 import { Refusal } from '@muster/domain/refusal';
 import { validate } from '@muster/domain/schema';
+import { isSignedOut } from '@muster/domain/signIns';
 import { msg, t } from '@muster/domain/words';
 import { HttpsError, onCall } from 'firebase-functions/https';
-import { companyRef, fetchRow } from './database.js';
+import { companyRef, database, fetchRow } from './database.js';
 import { inLocale } from './languages.js';
 import { logFailure } from './log.js';
 import './options.js';
@@ -22,25 +23,33 @@ export const denied = (message, field) =>
 const addressOf = (request) =>
   request.headers['x-forwarded-for']?.split(',').at(-1).trim() ?? request.ip;
 
+function checkSignedIn(signIn, holder) {
+  if (holder && isSignedOut(signIn, holder)) throw denied(t('This device was signed out.'));
+}
+
 async function identify(auth, who) {
   if (who === 'anyone') return { uid: auth?.uid ?? null };
   if (!auth) throw new Refusal(t('Sign in first.'), { code: 'unauthenticated' });
-  if (who === 'account') return { uid: auth.uid };
+  const { companyId, memberId, signIn = 0 } = auth.token;
+  if (who === 'account') {
+    checkSignedIn(signIn, await fetchRow(database().collection('accounts').doc(auth.uid)));
+    return { uid: auth.uid, signIn };
+  }
 
   // A token outlives removal and demotion, so the member document has the last word.
-  const { companyId, memberId } = auth.token;
   const company = companyId && companyRef(companyId);
   const caller = company && (await fetchRow(company.collection('members').doc(memberId)));
   if (!caller?.active || caller.userId !== auth.uid) {
     throw denied(t('You are not a member of this company.'));
   }
+  checkSignedIn(signIn, caller);
   if (!qualifies(caller, who)) throw denied(ROLE_REFUSALS[who] ?? DUTY_REFUSAL);
-  return { uid: auth.uid, caller, company };
+  return { uid: auth.uid, signIn, caller, company };
 }
 
 /**
  * One thing that a client can ask for. `who` is 'anyone', 'account' (signed in), the lowest role
- * allowed, a duty, or a list of roles and duties. `run` gets `{ input, uid, address }`, and for a member
+ * allowed, a duty, or a list of roles and duties. `run` gets `{ input, uid, signIn, address }`, and for a member
  * also `caller` (their row) and `company` (its reference). It must be safe to repeat, and says no by
  * throwing a Refusal.
  */

@@ -1,8 +1,16 @@
 import { AreasContext } from '../hooks/useDeclared';
 import * as declarations from '../screens';
+import { withAppGate } from './withAppGate';
 
 const AREAS = Object.values(declarations).sort((a, b) => (a.order ?? 100) - (b.order ?? 100));
 
-export const SCREENS = Object.assign({}, ...AREAS.map(({ screens }) => screens));
+const TILES = AREAS.flatMap(({ tiles }) => tiles ?? []);
+
+export const SCREENS = Object.fromEntries(
+  AREAS.flatMap(({ screens = {} }) => Object.entries(screens)).map(([name, Screen]) => [
+    name,
+    withAppGate(name, Screen, TILES),
+  ]),
+);
 
 export const LaterFrame = ({ children }) => <AreasContext value={AREAS}>{children}</AreasContext>;

@@ -17,4 +17,8 @@ function stateFromPath(path, options) {
   };
 }
 
-export const linking = { prefixes: ['muster://'], config, getStateFromPath: stateFromPath };
+export const linking = {
+  prefixes: ['muster://', 'https://*'],
+  config,
+  getStateFromPath: stateFromPath,
+};

@@ -1,7 +1,13 @@
 import { t } from '@muster/domain/words';
 import { shallowEqual } from 'react-redux';
-import { fetchIdentity, wasSignedOut, watchAccount, watchUser } from '../services/auth/account';
-import { reconnect } from '../services/backend/requests';
+import {
+  fetchIdentity,
+  isSignedOutElsewhere,
+  wasSignedOut,
+  watchAccount,
+  watchUser,
+} from '../services/auth/account';
+import { isDenial, reconnect } from '../services/backend/requests';
 import { watchFocus } from '../services/device/focus';
 import { watchForeground } from '../services/device/foreground';
 import { watchNetwork } from '../services/device/network';
@@ -65,9 +71,15 @@ const adoptClaims =
     }
   };
 
+const wipeIfSignedOut = () => async (dispatch, getState) => {
+  if (selectIdentity(getState()) && (await isSignedOutElsewhere()))
+    await dispatch(signOut(t('This device was signed out.')));
+};
+
 /**
  * Keeps the session in step with Firebase Auth and with the account's document, which changes when
- * the person joins a company, gets another role or is removed. Returns the function that stops it.
+ * the person joins a company, gets another role or is removed, and is refused to a device that was
+ * signed out. Returns the function that stops it.
  */
 export const followSession = () => (dispatch, getState) => {
   let turn = Promise.resolve();
@@ -98,6 +110,7 @@ export const followSession = () => (dispatch, getState) => {
   function onError(error) {
     logWarning(error);
     setLive(false);
+    if (isDenial(error)) inTurn(wipeIfSignedOut(), logWarning);
   }
 
   function onUid(uid) {

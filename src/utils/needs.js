@@ -3,7 +3,7 @@ import { say } from '@muster/domain/words';
 /** One row of "Needs you" for a list of waiting items. It opens the item if there is only one, and else their list. */
 export function needFor(
   { rows, unlisted },
-  { titleOf, describe, one: [route, param], many, ...row },
+  { titleOf, describe, one: [route, param] = [], many, ...row },
 ) {
   const count = rows.length + unlisted;
   return (
@@ -11,7 +11,7 @@ export function needFor(
       count,
       title: titleOf(count),
       subtitle: say([...new Set(rows.map(describe))]),
-      route: count === 1 && unlisted === 0 ? [route, { [param]: rows[0].id }] : many,
+      route: route && count === 1 && unlisted === 0 ? [route, { [param]: rows[0].id }] : many,
       listRoute: many,
       ...row,
     }

@@ -86,6 +86,7 @@ test('signing out first sends the rest of the route, with its true distance', as
   await handOver(positionAt(0), positionAt(0.002, 1));
   await press('Back');
   await press('Me', 'tab');
+  backend.functions['auth.forgetDevice'] = jest.fn();
   await press('Sign out');
   fireEvent.press(screen.getAllByText('Sign out').at(-1));
   await findText('Send code');

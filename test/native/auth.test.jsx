@@ -7,7 +7,7 @@ import { addAcme, fill, findText, launch, launchAsAnn, press } from './support/a
 import { backend } from './support/backend';
 import { disk } from './support/fileSystem';
 
-test('a new user signs in with a code and creates a company', async () => {
+test('a new user signs in by a link and a code, and creates a company', async () => {
   backend.functions = {
     requestCode: ({ contact }) => ({ sentTo: contact }),
     verifyCode: jest.fn(() => ({ token: { sub: 'user' } })),
@@ -15,8 +15,7 @@ test('a new user signs in with a code and creates a company', async () => {
       backend.claims = addAcme();
     }),
   };
-  launch();
-  await fill('Work email or phone', 'ann@acme.test');
+  launch('welcome?to=ann%40acme.test');
   const listen = jest.spyOn(BackHandler, 'addEventListener');
   await press('Send code');
   await findText('Enter your code');
@@ -28,6 +27,7 @@ test('a new user signs in with a code and creates a company', async () => {
   expect(backend.functions.verifyCode).toHaveBeenCalledWith({
     contact: 'ann@acme.test',
     code: '123456',
+    device: { model: 'Test phone' },
   });
 
   await fill('Your name', 'Ann Lee');
@@ -52,6 +52,7 @@ test('the privacy policy opens from sign-in and from Me', async () => {
 });
 
 test('signing out leaves nothing on the phone', async () => {
+  backend.functions['auth.forgetDevice'] = jest.fn();
   launchAsAnn();
   await press('Me', 'tab');
   await press('Sign out');
@@ -65,6 +66,7 @@ test('signing out leaves nothing on the phone', async () => {
     expect((await AsyncStorage.getAllKeys()).filter(isPersonal)).toEqual([]),
   );
   expect([...disk.keys()]).toEqual([]);
+  expect(backend.functions['auth.forgetDevice']).toHaveBeenCalled();
 });
 
 test('a toast shows over an open sheet, and outlives it', async () => {

@@ -32,6 +32,7 @@ test('a phone registers once allowed, and after an offline sign-out shows no pus
     }),
   );
 
+  backend.functions['auth.forgetDevice'] = jest.fn();
   await press('Sign out');
   await findText('Sign out?');
   await userEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));

@@ -9,7 +9,6 @@ import { addAcme, COMPANY, fill, findText, launch, launchAsAnn, press } from './
 import { backend } from './support/backend';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-linking', () => ({ createURL: (path) => `muster://${path}` }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 /** Makes an action answer with `result`, and returns the mock that takes its input. */
@@ -81,7 +80,14 @@ test('the admin console imports a sheet and opens each of its screens', async ()
   await press('Import');
   expect(importStaff).toHaveBeenCalledWith({ fileName: 'staff.csv', base64: 'AQID' });
 
-  await press('See the members');
+  const sendInvitations = answer('auth.sendInvitations', { sent: 2, problems: [] });
+  await press('Invite them');
+  await press('Invite 2 people');
+  await press('Send');
+  expect(sendInvitations).toHaveBeenCalledWith({ memberIds: ['ben', 'cat'] });
+
+  await press('Back');
+  await press(/^Members/);
   await press('Move several');
   await press(/Ben Ito/, 'checkbox');
   await findText('1 selected');

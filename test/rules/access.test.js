@@ -35,3 +35,23 @@ test('a token counts only as far as the live member document agrees with it', as
     false,
   );
 });
+
+test('a device that was signed out reads neither its company nor its account', async () => {
+  const signOut = { upTo: 3, except: 2 };
+  const { companyId, uidOf, resolve, store } = await createWorld({ owner: { signOut } });
+  await store({ '/accounts/{uid}': { signOut } });
+  const claims = { sub: uidOf('owner'), companyId, memberId: 'owner', role: 'employee' };
+
+  for (const path of ['members/admin', '/accounts/{uid}']) {
+    const readWith = (more) =>
+      isAllowed(sdk.getDoc(sdk.doc(clientWith({ ...claims, ...more }), resolve(path))));
+    const tokens = [{}, ...[1, 2, 3, 4].map((signIn) => ({ signIn }))];
+    expect(await Promise.all(tokens.map(readWith)), path).toEqual([
+      false,
+      false,
+      true,
+      false,
+      true,
+    ]);
+  }
+});

@@ -120,3 +120,12 @@ test('a removal that was cut off is finished by its job', async () => {
   expect((await fetchRow(team.ref)).memberIds).toEqual([ann.id]);
   expect((await getAuth().getUser(ben.userId)).customClaims).toEqual({});
 });
+
+test('public holidays are suggested for the year ahead, by country and region', async () => {
+  const { asAnn } = await addAnnsCompany({}, { country: 'DE' });
+  const daysIn = async (region) =>
+    (await asAnn('admin.suggestHolidays', { region })).holidays.map(({ date }) => date.slice(5));
+  expect(await daysIn(null)).toEqual(expect.arrayContaining(['01-01', '10-03', '12-25']));
+  expect(await daysIn(null)).not.toContain('01-06');
+  expect(await daysIn('BY')).toContain('01-06');
+});

@@ -3,7 +3,7 @@ import { drawInviteCode } from '@muster/domain/inviteCode';
 import { MINUTE } from '@muster/domain/time';
 import { expect, test } from '@playwright/test';
 import { getAuth } from 'firebase-admin/auth';
-import { addCompany, uniqueSuffix } from '../../dev/data/company.js';
+import { addCompany, uniqueSuffix, unsignedStaff } from '../../dev/data/company.js';
 import {
   callAsStranger,
   caller,
@@ -118,6 +118,14 @@ test('codes by SMS meet the country list, a limit per caller and a daily cap', a
   for (let tries = 0; tries < 20; tries += 1)
     await expect(requestCode(unreachable)).rejects.toThrow('The SMS failed');
   expect(await countToday()).toBeLessThan(before + 15);
+
+  await test.step('150 new staff on that same network all get their codes', async () => {
+    const { people } = await addCompany(
+      unsignedStaff(150, () => ({ email: '', phone: newPhone() })),
+    );
+    for (const { phone } of Object.values(people))
+      expect(await issueCode({ kind: 'phone', value: phone }, network)).toMatch(/^\d{6}$/);
+  });
 });
 
 test('a code that could not be sent says why, and does not count', async () => {

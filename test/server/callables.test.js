@@ -14,6 +14,13 @@ const FIRST_ALLOWED = {
   admin: 'admin',
 };
 
+// None of them has a duty.
+const firstAllowedBy = (who) =>
+  [who]
+    .flat()
+    .map((level) => FIRST_ALLOWED[level])
+    .find(Boolean) ?? 'admin';
+
 async function callersByKind() {
   const admin = { role: 'admin' };
   const { ref, people } = await addCompany({
@@ -41,7 +48,7 @@ for (const [area, { actions }] of Object.entries(functions).filter(([, { actions
     for (const [name, { who }] of Object.entries(actions)) {
       for (const [index, kind] of KINDS.entries()) {
         const refusal = kind === 'signedOut' ? 'UNAUTHENTICATED' : 'PERMISSION_DENIED';
-        const status = index >= KINDS.indexOf(FIRST_ALLOWED[who]) ? 'INVALID_ARGUMENT' : refusal;
+        const status = index >= KINDS.indexOf(firstAllowedBy(who)) ? 'INVALID_ARGUMENT' : refusal;
         await expect(
           callers[kind](`${area}.${name}`, { unlisted: true }),
           `${name} as ${kind}`,

@@ -2,6 +2,7 @@ import { chainsOf } from '@muster/domain/directory/chain';
 import { say } from '@muster/domain/words';
 import { expect } from '@playwright/test';
 import { addCompany, uniqueSuffix } from '../../dev/data/company.js';
+import { button } from '../../dev/drive/app.js';
 import { callerFor } from '../../dev/drive/backend.js';
 import { activeMembersOf } from '../../functions/directory/members.js';
 import { fetchRow, fetchRows } from '../../functions/platform/database.js';
@@ -33,4 +34,14 @@ export async function expectChainsInStep(company) {
     .filter(({ memberIds }) => memberIds.length > 0)
     .map(({ id, memberIds }) => [id, memberIds.sort()]);
   expect(new Map(stored)).toEqual(chainsOf(await storedMembers(company)));
+}
+
+/** Gives an import screen a file of these lines, or of these bytes. */
+export async function chooseFile(page, name, content) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, 'Choose file').click(),
+  ]);
+  const buffer = Buffer.isBuffer(content) ? content : Buffer.from(content.join('\n'));
+  await chooser.setFiles({ name, mimeType: 'text/csv', buffer });
 }

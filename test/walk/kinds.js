@@ -237,6 +237,8 @@ export const NOT_WALKED = {
     'accounts alertUsage announcementsRead auditLog away chains chatStates chunks corrections currentFormat imports invites leaveLedgers mailItems media notices pastFormats reactions readers receipts rotaDrafts rotas routes salesSummaries settings shiftDays swaps trackPoints',
   'it is a mark on a message': 'savedMessages threadStates typing unreadReplies votes',
   'it is typed as a message': 'scheduledMessages',
+  'it follows from a member’s record, or comes before there is one':
+    'invitations joinRequests placements',
   'there is only one': 'companies mailAccounts',
   'the clock and the limits allow only a few': 'alerts attendance rollCalls urgentSends',
 };

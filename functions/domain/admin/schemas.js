@@ -1,4 +1,5 @@
 import Joi from 'joi';
+import { audienceField } from '../directory/audience.js';
 import { parseEmail, parsePhone } from '../directory/contact.js';
 import { DUTIES } from '../duties.js';
 import {
@@ -112,3 +113,12 @@ export function readContact(kind, text, country) {
   if (contact === null) throw invalid(kind, CONTACT_ADVICE[kind](text));
   return contact;
 }
+
+export const approvalSchema = Joi.object({ requiresApproval: Joi.boolean().required() });
+
+/** An app is known by its tile's id, and has its `name` for the audit log. An empty audience is nobody. */
+export const appAudienceSchema = Joi.object({
+  appId: idField.max(60).required(),
+  name: nameField.required(),
+  audience: audienceField.min(0).required(),
+});

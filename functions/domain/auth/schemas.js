@@ -19,6 +19,14 @@ export const verifyCodeSchema = requestCodeSchema.keys({
     .label('Code'),
 });
 
+/** A phone names its `model`, and a browser gives its `userAgent`. */
+export const deviceSchema = Joi.object({
+  model: Joi.string().max(80).truncate(),
+  userAgent: Joi.string().max(400).truncate(),
+});
+
+export const signInSchema = verifyCodeSchema.keys({ device: deviceSchema.default({}) });
+
 const personName = nameField.required().label('Your name');
 
 export const createCompanySchema = Joi.object({
@@ -37,4 +45,22 @@ export const joinCompanySchema = Joi.object({
 export const invitationSchema = Joi.object({
   companyId: idField.required(),
   memberId: idField.required(),
+});
+
+export const INVITATIONS_AT_ONCE = 50;
+
+export const sendInvitationsSchema = Joi.object({
+  memberIds: Joi.array().items(idField).unique().min(1).max(INVITATIONS_AT_ONCE).required(),
+});
+
+/** `key` is from the invitation's link, and shows that it reached this contact. */
+export const optOutSchema = Joi.object({
+  contact: Joi.string().max(320).required(),
+  key: Joi.string().max(64).required(),
+  isStopped: Joi.boolean().required(),
+});
+
+export const joinDecisionSchema = Joi.object({
+  uid: idField.required(),
+  isApproved: Joi.boolean().required(),
 });

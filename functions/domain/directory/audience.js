@@ -54,9 +54,15 @@ export function membersIn(audience, members, departmentsById) {
   );
 }
 
-/** Words for "Sales, North depot and Ann Lee". What `namesById` lacks has been deleted. */
+const idIn = (key) => key.split(':')[1];
+
+/** Without what has been deleted, or has left, since it was chosen. */
+export const withoutGone = (audience, namesById) =>
+  audience.filter((key) => key === EVERYONE || namesById.has(idIn(key)));
+
+/** Words for "Sales, North depot and Ann Lee". */
 export function audienceWords(audience, namesById) {
   if (audience.includes(EVERYONE)) return msg('Everyone');
-  const names = audience.map((key) => namesById.get(key.split(':')[1])).filter(Boolean);
+  const names = withoutGone(audience, namesById).map((key) => namesById.get(idIn(key)));
   return names.length > 0 ? nameList(names.map((name) => ({ name }))) : msg('Nobody');
 }

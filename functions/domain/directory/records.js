@@ -63,6 +63,10 @@ export const newMember = (fields = {}) => ({
 export const canRunCompany = (member) =>
   member.active && member.role === 'admin' && Boolean(member.userId);
 
+/** A new company's admins see its checklist, until they finish or hide it. */
+export const isSettingUpFor = (member, company) =>
+  member.role === 'admin' && company.isSettingUp === true;
+
 /** Whether the company ends when this member leaves it. */
 export const closesWithout = (member, members) =>
   canRunCompany(member) && members.every(({ id, userId }) => id === member.id || !userId);

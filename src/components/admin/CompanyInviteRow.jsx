@@ -3,6 +3,7 @@ import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { useCompany } from '../../hooks/directory/usePeople';
 import { replaceCompanyCode } from '../../services/admin/organisation';
+import { joinCompanyLink } from '../../services/auth/membership';
 import InviteSheet from '../auth/InviteSheet';
 import ListRow from '../common/ListRow';
 
@@ -23,7 +24,12 @@ export default function CompanyInviteRow() {
         <InviteSheet
           target="company"
           name={company.name}
-          hint={t('Anyone with this code can join at once. It changes whenever someone leaves.')}
+          hint={
+            company.requiresApproval
+              ? t('Anyone with this code can ask to join. It changes whenever someone leaves.')
+              : t('Anyone with this code can join at once. It changes whenever someone leaves.')
+          }
+          linkOf={joinCompanyLink}
           onReplace={replaceCompanyCode}
           onClose={() => setIsOpen(false)}
         />

@@ -4,14 +4,18 @@ import { radius, space } from '../../theme';
 import Card from '../common/Card';
 import Text from '../common/Text';
 
-/** `verb` is what is under way, such as 'Import', and `share` runs from 0 to 1. */
+/** `share` runs from 0 to 1. */
+export const Meter = ({ label, share }) => (
+  <View style={styles.track}>
+    <ProgressBar aria-label={label} progress={share} style={styles.track} />
+  </View>
+);
+
 export default function ProgressCard({ title, label, share, hint }) {
   return (
     <Card padded>
       <Text variant="heading">{`${title} ${Math.round(share * 100)}%`}</Text>
-      <View style={styles.track}>
-        <ProgressBar aria-label={label} progress={share} style={styles.track} />
-      </View>
+      <Meter label={label} share={share} />
       <Text variant="small" color="muted">
         {hint}
       </Text>

@@ -7,6 +7,7 @@ import Chips from '../common/Chips';
 import DateInput from '../common/form/DateInput';
 import Field from '../common/form/Field';
 import Stack from '../common/Stack';
+import SuggestHolidays from '../directory/SuggestHolidays';
 
 export const withHoliday = (holidays, date) =>
   date ? [...new Set([...holidays, date])].sort() : holidays;
@@ -39,6 +40,7 @@ export default function HolidaysField({ form }) {
           onPress={add}
         />
       </Stack>
+      <SuggestHolidays onAdd={(dates) => field.onChange(dates.reduce(withHoliday, field.value))} />
       <Chips
         label={t('Days off')}
         options={field.value.map((value) => ({ value, label: formatDate(value) }))}

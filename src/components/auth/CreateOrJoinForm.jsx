@@ -36,9 +36,9 @@ const PATHS = [
   },
 ];
 
-function startingValues() {
+function startingValues(inviteCode) {
   const { country, currency, timeZone } = deviceRegion();
-  const typed = { personName: '', companyName: '', inviteCode: '' };
+  const typed = { personName: '', companyName: '', inviteCode };
   return {
     ...typed,
     companyId: newClientId(),
@@ -49,8 +49,8 @@ function startingValues() {
   };
 }
 
-export default function CreateOrJoinForm() {
-  const [defaults] = useState(startingValues);
+export default function CreateOrJoinForm({ inviteCode = '' }) {
+  const [defaults] = useState(() => startingValues(inviteCode));
   const [choice, setChoice] = useState('join');
   const { schema, field, submitLabel, onSubmit } = PATHS.find(({ value }) => value === choice);
   const form = useSchemaForm({ schema, defaults, onSubmit });

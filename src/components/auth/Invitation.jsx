@@ -2,7 +2,7 @@ import { formatList } from '@muster/domain/text';
 import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
-import { linkAccount } from '../../services/auth/account';
+import { linkAccount } from '../../services/auth/devices';
 import { acceptInvitation, declineInvitation } from '../../services/auth/membership';
 import { tellFailure } from '../../utils/feedback';
 import Avatar from '../common/Avatar';

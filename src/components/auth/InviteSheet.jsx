@@ -20,10 +20,10 @@ import Text from '../common/Text';
 import InviteCard from './InviteCard';
 
 /**
- * The code of `target`: 'company', or a team's id. `linkOf(code)` is what its QR holds, and
+ * The code of `target`: 'company', or a team's id. `linkOf(code)` leads into the app with it, and
  * `onReplace` is given to those who may draw a new code.
  */
-export default function InviteSheet({ target, name, hint, linkOf = String, onReplace, onClose }) {
+export default function InviteSheet({ target, name, hint, linkOf, onReplace, onClose }) {
   const styles = useStyles();
   const card = useRef(null);
   const invite = useLive(inviteQuery, { target });
@@ -34,7 +34,14 @@ export default function InviteSheet({ target, name, hint, linkOf = String, onRep
 
   // A toast would be hidden behind the sheet.
   const onError = (error) => setFailure(explain(error));
-  const [copy] = useAction(() => copyText(code).then(() => setCopiedCode(code)), { onError });
+  const [copy] = useAction(
+    async () => {
+      const values = { name, link: linkOf(code), code: formatInviteCode(code) };
+      await copyText(t('Join {name} on Muster with the code {code}: {link}', values));
+      setCopiedCode(code);
+    },
+    { onError },
+  );
   const [share] = useAction(() => shareDrawing(card.current, t('{name} invite', { name })), {
     onError,
   });
@@ -60,7 +67,7 @@ export default function InviteSheet({ target, name, hint, linkOf = String, onRep
               grow
               variant="outlined"
               icon={copiedCode === code ? mdiCheck : mdiContentCopy}
-              label={copiedCode === code ? t('Copied') : t('Copy')}
+              label={copiedCode === code ? t('Copied') : t('Copy link')}
               onPress={copy}
             />
             <Button grow icon={mdiShareVariantOutline} label={t('Share')} onPress={share} />

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { useAudience } from '../../hooks/directory/useAudience';
 import { useActiveMembers } from '../../hooks/directory/usePeople';
 import { space } from '../../theme';
+import Button from './Button';
 import { checkRow } from './checkRow';
 import ListRow from './ListRow';
 import PeopleOrGroups from './PeopleOrGroups';
@@ -14,12 +15,12 @@ import Sheet from './Sheet';
 import Stack from './Stack';
 import Text from './Text';
 
-/** Picks everyone, or any departments, workplaces and people. Its `children` are its buttons. */
+/** Picks everyone, or any departments, workplaces and people. Any `children` replace its button. */
 export default function AudienceSheet({ title, audience, onChange, onClose, children }) {
   const everyone = useActiveMembers();
-  const { members } = useAudience(audience);
+  const { members, keys } = useAudience(audience);
   const isEveryone = audience.includes(EVERYONE);
-  const toggle = (key) => onChange(isEveryone ? [key] : toggled(audience, key));
+  const toggle = (key) => onChange(isEveryone ? [key] : toggled(keys, key));
 
   return (
     <Sheet tall title={title} onClose={onClose}>
@@ -45,7 +46,7 @@ export default function AudienceSheet({ title, audience, onChange, onClose, chil
             count: members.length,
           })}
         </Text>
-        {children}
+        {children ?? <Button label={t('Done')} onPress={onClose} />}
       </Stack>
     </Sheet>
   );

@@ -6,6 +6,7 @@ import { useTrack } from '../../hooks/attendance/useTrack';
 import { signOut } from '../../redux/changeSession';
 import { selectIsConnected } from '../../redux/connection';
 import { selectUnsentCount } from '../../redux/outbox';
+import { forgetDevice } from '../../services/auth/devices';
 import { logWarning } from '../../utils/log';
 import ConfirmRow from '../common/ConfirmRow';
 
@@ -26,6 +27,14 @@ export default function SignOutRow() {
         )
       : t('Your chats stay in your account. Drafts are deleted from this device.');
 
+  async function leave() {
+    await Promise.all([
+      endTrack().catch(logWarning),
+      isConnected && forgetDevice().catch(logWarning),
+    ]);
+    await dispatch(signOut());
+  }
+
   return (
     <ConfirmRow
       icon={mdiLogout}
@@ -36,11 +45,7 @@ export default function SignOutRow() {
           ? t('{message} What is not yet sent of your route is lost.', { message })
           : message
       }
-      onConfirm={() =>
-        endTrack()
-          .catch(logWarning)
-          .then(() => dispatch(signOut()))
-      }
+      onConfirm={leave}
     />
   );
 }

@@ -6,7 +6,7 @@ import Table from '../common/table/Table';
 import Text from '../common/Text';
 import { titleOfLine } from './previewLines';
 
-const MOST_COLUMNS = 4;
+const MOST_COLUMNS = 3;
 
 /** Those with a bad cell, and then the first in the layout. A row's sheet has the others. */
 function columnsToShow({ columns, problems }, { fields }) {
@@ -44,7 +44,7 @@ export default function PreviewTable({ preview, layout, kinds, onOpen, ...table 
       const valueIn = ({ cells, name }) => cells?.[column] ?? (index === 0 ? name : '');
       return {
         title: say(layout.fields[field].label),
-        flex: field.toLowerCase().includes('mail') ? 2.6 : 2,
+        flex: 3,
         valueIn,
         render: (line) => (
           <SheetCell
@@ -57,21 +57,21 @@ export default function PreviewTable({ preview, layout, kinds, onOpen, ...table 
     return [
       {
         title: t('Row'),
-        flex: 0.8,
+        flex: 1.4,
         valueIn: ({ row }) => row,
         controlOf,
       },
       ...columnsToShow(preview, layout).map(sheetColumn),
       {
         title: t('Result'),
-        flex: 2,
+        flex: 2.7,
         valueIn: ({ kind }) => kinds[kind].label,
         render: ({ kind }) => <StatusPill {...kinds[kind]} />,
       },
       {
         title: t('Details'),
-        flex: 4,
-        lines: 3,
+        flex: 5,
+        lines: 0,
         valueIn: ({ message, details }) => `${message} ${details}`.trim(),
       },
     ];

@@ -55,7 +55,7 @@ function ChooseSheet({ title, facts, sheetImport: { failure, isReading, choose, 
   );
 }
 
-function Outcome({ kinds, next, sheetImport: { result, failure, isReading, change } }) {
+function Outcome({ kinds, nextOf, sheetImport: { result, failure, isReading, change } }) {
   return (
     <Page>
       <Banner
@@ -74,7 +74,7 @@ function Outcome({ kinds, next, sheetImport: { result, failure, isReading, chang
         tone="green"
         title={t('Import finished')}
         message={describeCounts(result, kinds)}
-        action={next}
+        action={nextOf(result)}
       />
     </Page>
   );
@@ -82,16 +82,17 @@ function Outcome({ kinds, next, sheetImport: { result, failure, isReading, chang
 
 /**
  * The body of a screen that imports a sheet through the server's `importActions`, whose names are
- * `actions: { preview, apply }`. `facts` say what the sheet holds, and `next` is the button at the end.
+ * `actions: { preview, apply }`. `facts` say what the sheet holds, and `nextOf(counts)` is the button at the end.
  * `ownKinds` are further kinds of change, as in ROW_KINDS, and `progress` is shown while it is applied.
  */
-export default function SheetImport({ actions, layout, ownKinds, progress, next, ...start }) {
+export default function SheetImport({ actions, layout, ownKinds, progress, nextOf, ...start }) {
   const sheetImport = useSheetImport(actions);
   const kinds = useMemo(() => ({ ...ROW_KINDS, ...ownKinds }), [ownKinds]);
 
   if (sheetImport.isImporting && progress) return progress;
   if (sheetImport.preview)
     return <SheetPreview layout={layout} kinds={kinds} sheetImport={sheetImport} />;
-  if (sheetImport.result) return <Outcome kinds={kinds} next={next} sheetImport={sheetImport} />;
+  if (sheetImport.result)
+    return <Outcome kinds={kinds} nextOf={nextOf} sheetImport={sheetImport} />;
   return <ChooseSheet {...start} sheetImport={sheetImport} />;
 }

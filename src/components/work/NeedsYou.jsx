@@ -3,7 +3,7 @@ import { indexById } from '@muster/domain/lists';
 import { t } from '@muster/domain/words';
 import { useSelector } from 'react-redux';
 import { useRouter } from '../../hooks/useRouter';
-import { useTiles } from '../../hooks/useTiles';
+import { useAllTiles } from '../../hooks/useTiles';
 import { selectIsOnline } from '../../redux/connection';
 import Card from '../common/Card';
 import ListRow from '../common/ListRow';
@@ -25,7 +25,7 @@ const OFFLINE = {
 
 export default function NeedsYou({ needs, isCurrent }) {
   const router = useRouter();
-  const tiles = indexById(useTiles());
+  const tiles = indexById(useAllTiles());
   const rows = needs.map((need) => ({ ...tiles.get(need.app), ...need }));
   const unsure = useSelector(selectIsOnline) ? CHECKING : OFFLINE;
   return (

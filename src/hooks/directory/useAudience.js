@@ -1,4 +1,4 @@
-import { audienceWords, EVERYONE, membersIn } from '@muster/domain/directory/audience';
+import { audienceWords, EVERYONE, membersIn, withoutGone } from '@muster/domain/directory/audience';
 import { namesOf } from '@muster/domain/directory/memberChanges';
 import { workplacesOf } from '@muster/domain/directory/workplaces';
 import { say } from '@muster/domain/words';
@@ -10,7 +10,7 @@ import { useActiveMembers, useCompany } from './usePeople';
 
 const KEYS_OF_ANYONE = [EVERYONE];
 
-/** An audience's `name`, and its `members` today. */
+/** An audience's `name`, and its `members` and `keys` as of today. */
 export function useAudience(audience) {
   const company = useCompany();
   const everyone = useActiveMembers();
@@ -20,8 +20,9 @@ export function useAudience(audience) {
     [rows, company, everyone],
   );
   const members = useMemo(() => membersIn(audience, everyone, byId), [audience, everyone, byId]);
-  return { name: say(audienceWords(audience, names)), members };
+  return { name: say(audienceWords(audience, names)), members, keys: withoutGone(audience, names) };
 }
 
 /** The user's audience keys, as the rules know them. */
-export const useMyAudienceKeys = () => useLive(placementQuery).row?.keys ?? KEYS_OF_ANYONE;
+export const useMyAudienceKeys = ({ isNeeded = true } = {}) =>
+  useLive(placementQuery, isNeeded ? {} : null).row?.keys ?? KEYS_OF_ANYONE;

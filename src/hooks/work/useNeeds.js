@@ -1,6 +1,6 @@
 import { useUnreadNotices } from '../notifications/useUnreadNotices';
 import { useDeclared } from '../useDeclared';
-import { useTiles } from '../useTiles';
+import { useIsAppHidden, useTiles } from '../useTiles';
 import { useUnsentNeed } from './useUnsentNeed';
 
 const totalOf = (needs) => needs.reduce((sum, { count }) => sum + count, 0);
@@ -11,7 +11,11 @@ const totalOf = (needs) => needs.reduce((sum, { count }) => sum + count, 0);
  */
 export function useNeeds() {
   const answers = useDeclared('useNeeds').map((ask) => ask());
-  const needs = [useUnsentNeed(), ...answers.flatMap((answer) => answer.needs)].filter(Boolean);
+  const isHidden = useIsAppHidden();
+  // What someone has sent the user still reaches them, even in an app that they do not see.
+  const needs = [useUnsentNeed(), ...answers.flatMap((answer) => answer.needs)].filter(
+    (need) => need && !(need.isOwed && isHidden(need.app)),
+  );
   return {
     needs,
     count: totalOf(needs),

@@ -8,5 +8,7 @@ export default [
   { name: 'RemoveMember', path: 'admin/members/:memberId/remove', tab: 'Admin', role: 'people' },
   { name: 'ExportRecords', path: 'admin/export', tab: 'Admin', role: 'admin' },
   { name: 'ImportStaff', path: 'admin/import', tab: 'Admin', role: 'people' },
+  { name: 'Invitations', path: 'admin/invitations', tab: 'Admin', role: 'people' },
+  { name: 'Apps', path: 'admin/apps', tab: 'Admin', role: 'admin' },
   { name: 'AuditLog', path: 'admin/audit', tab: 'Admin', role: 'admin' },
 ];

@@ -1,17 +1,19 @@
 import {
   mdiAccountMultipleOutline,
   mdiDomain,
+  mdiEmailFastOutline,
   mdiFolderZipOutline,
   mdiForumOutline,
   mdiHistory,
   mdiPhoneAlertOutline,
   mdiSitemapOutline,
   mdiStamper,
+  mdiViewGridOutline,
 } from '@mdi/js';
 import { countPeople } from '@muster/domain/directory/names';
 import { hasDuty } from '@muster/domain/duties';
 import { hasRole } from '@muster/domain/roles';
-import { say, t } from '@muster/domain/words';
+import { t } from '@muster/domain/words';
 import CompanyInviteRow from '../../components/admin/CompanyInviteRow';
 import ExportStaffRow from '../../components/admin/ExportStaffRow';
 import ImportStaffRow from '../../components/admin/ImportStaffRow';
@@ -54,6 +56,13 @@ function AdminSections() {
             subtitle={t('Routes, forms and leave')}
           />
           <RouteRow
+            route="Apps"
+            icon={mdiViewGridOutline}
+            tone="indigo"
+            title={t('Who sees which app')}
+            subtitle={t('Hide what people do not need')}
+          />
+          <RouteRow
             route="AlertUsage"
             icon={mdiPhoneAlertOutline}
             tone="red"
@@ -84,10 +93,6 @@ export default function ConsoleScreen() {
   const me = useMe();
   const members = useActiveMembers();
   const waiting = members.filter(({ userId }) => !userId).length;
-  const headcount = [
-    countPeople(members.length),
-    waiting > 0 && t('{waiting, number} not signed in', { waiting }),
-  ];
 
   const isAdmin = hasRole(me, 'admin');
   if (!hasDuty(me, 'people'))
@@ -106,7 +111,7 @@ export default function ConsoleScreen() {
               icon={mdiAccountMultipleOutline}
               tone="blue"
               title={t('Members')}
-              subtitle={say(headcount.filter(Boolean))}
+              subtitle={countPeople(members.length)}
             />
             <RouteRow
               route="Departments"
@@ -114,6 +119,17 @@ export default function ConsoleScreen() {
               tone="amber"
               title={t('Departments')}
               subtitle={t('Add, move and order')}
+            />
+            <RouteRow
+              route="Invitations"
+              icon={mdiEmailFastOutline}
+              tone="rose"
+              title={t('Invitations')}
+              subtitle={
+                waiting > 0
+                  ? t('{waiting, number} not signed in', { waiting })
+                  : t('By mail or SMS')
+              }
             />
             <ImportStaffRow />
             <ExportStaffRow />

@@ -1,12 +1,14 @@
-import { mdiAccountRemoveOutline, mdiLockOutline } from '@mdi/js';
+import { mdiAccountRemoveOutline, mdiLockOutline, mdiLogoutVariant } from '@mdi/js';
 import { obstacleToEditing } from '@muster/domain/admin/peopleDuty';
 import { editableFields } from '@muster/domain/directory/memberChanges';
 import { memberSchema } from '@muster/domain/admin/schemas';
 import { editInput } from '@muster/domain/edits';
+import { hasRole } from '@muster/domain/roles';
 import { t } from '@muster/domain/words';
 import MemberFields from '../../components/admin/MemberFields';
 import BlankSlate from '../../components/common/BlankSlate';
 import Card from '../../components/common/Card';
+import ConfirmRow from '../../components/common/ConfirmRow';
 import Form from '../../components/common/form/Form';
 import ListRow from '../../components/common/ListRow';
 import Page from '../../components/common/Page';
@@ -16,6 +18,7 @@ import { useMe, useMember } from '../../hooks/directory/usePeople';
 import { useRouter } from '../../hooks/useRouter';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { updateMember } from '../../services/admin/organisation';
+import { signOutMember } from '../../services/auth/devices';
 import { tellDone } from '../../utils/feedback';
 
 const CONTACT_HINTS = {
@@ -24,7 +27,7 @@ const CONTACT_HINTS = {
 };
 
 function MemberForm({ member }) {
-  const { id: memberId, userId, declined } = member;
+  const { id: memberId, name, userId, declined } = member;
   const router = useRouter();
   const me = useMe();
   const stored = { memberId, ...editableFields(member) };
@@ -51,6 +54,21 @@ function MemberForm({ member }) {
       </Form>
       {memberId !== me.id && (
         <Card>
+          {Boolean(userId) && hasRole(me, 'admin') && (
+            <ConfirmRow
+              icon={mdiLogoutVariant}
+              title={t('Sign out their devices')}
+              question={t('Sign {name} out everywhere?', { name })}
+              message={t(
+                'Their devices lose access at once, and wipe what Muster keeps on them when they connect. They can sign in again with a code.',
+              )}
+              onConfirm={() =>
+                signOutMember(memberId).then(() =>
+                  tellDone(t('{name} is signed out everywhere.', { name })),
+                )
+              }
+            />
+          )}
           <ListRow
             icon={mdiAccountRemoveOutline}
             tone="red"

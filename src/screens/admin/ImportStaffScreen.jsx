@@ -34,6 +34,11 @@ const OWN_KINDS = {
 
 export default function ImportStaffScreen() {
   const router = useRouter();
+  const nextOf = ({ added }) =>
+    added > 0
+      ? { label: t('several|Invite them'), onPress: () => router.replace('Invitations') }
+      : { label: t('See the members'), onPress: () => router.replace('Members') };
+
   return (
     <Screen title={t('Import staff')}>
       <SheetImport
@@ -43,7 +48,7 @@ export default function ImportStaffScreen() {
         layout={STAFF_LAYOUT}
         ownKinds={OWN_KINDS}
         progress={<ImportProgress />}
-        next={{ label: t('See the members'), onPress: () => router.replace('Members') }}
+        nextOf={nextOf}
       />
     </Screen>
   );

@@ -2,10 +2,14 @@ import { editableFields } from '@muster/domain/directory/memberChanges';
 import { newMemberSchema } from '@muster/domain/admin/schemas';
 import { newMember } from '@muster/domain/directory/records';
 import { t } from '@muster/domain/words';
+import { useState } from 'react';
 import MemberFields from '../../components/admin/MemberFields';
+import Card from '../../components/common/Card';
 import Form from '../../components/common/form/Form';
 import Page from '../../components/common/Page';
 import Screen from '../../components/common/Screen';
+import SwitchRow from '../../components/common/SwitchRow';
+import { useSendInvitations } from '../../hooks/admin/useInvitations';
 import { useRouter } from '../../hooks/useRouter';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { addMember } from '../../services/admin/organisation';
@@ -14,6 +18,8 @@ import { tellDone } from '../../utils/feedback';
 
 export default function NewMemberScreen() {
   const router = useRouter();
+  const [isInvited, setIsInvited] = useState(false);
+  const { send } = useSendInvitations();
   const form = useSchemaForm({
     schema: newMemberSchema,
     defaults: editableFields(newMember({ name: '' })),
@@ -21,7 +27,8 @@ export default function NewMemberScreen() {
     draftKey: 'new-member',
     async onSubmit(input) {
       await addMember(input);
-      tellDone(t('{name} can now sign in.', { name: input.name }));
+      if (isInvited) await send([{ id: input.memberId }]);
+      else tellDone(t('{name} can now sign in.', { name: input.name }));
       router.back();
     },
   });
@@ -34,6 +41,14 @@ export default function NewMemberScreen() {
             form={form}
             contactHint={t('They sign in with the email or the phone, and accept this record.')}
           />
+          <Card>
+            <SwitchRow
+              title={t('Send the invitation now')}
+              subtitle={t('Or later, under Invitations')}
+              value={isInvited}
+              onChange={setIsInvited}
+            />
+          </Card>
         </Form>
       </Page>
     </Screen>

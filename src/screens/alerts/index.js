@@ -34,6 +34,7 @@ export default {
       route: ['Alerts'],
       group: 'urgent',
       order: 130,
+      isEssential: true,
     },
     {
       id: 'rollCalls',

@@ -1,26 +1,32 @@
+import { mdiEmailOpenOutline } from '@mdi/js';
 import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import CreateOrJoinForm from '../../components/auth/CreateOrJoinForm';
 import DeleteAccountSheet from '../../components/auth/DeleteAccountSheet';
 import Invitation from '../../components/auth/Invitation';
+import JoinRequest from '../../components/auth/JoinRequest';
 import WelcomeFrame from '../../components/auth/WelcomeFrame';
 import Banner from '../../components/common/Banner';
 import Button from '../../components/common/Button';
 import Stack from '../../components/common/Stack';
 import Text from '../../components/common/Text';
+import { useJoinRequest, useOffers } from '../../hooks/auth/useWaysIn';
+import { useWelcomeLink } from '../../hooks/auth/useWelcomeLink';
 import { useAction } from '../../hooks/useAction';
-import { useFetched } from '../../hooks/useFetched';
+import { useToggledIds } from '../../hooks/useToggledIds';
 import { signOut } from '../../redux/changeSession';
-import { fetchInvitations } from '../../services/auth/membership';
 
 export default function CreateOrJoinScreen() {
   const dispatch = useDispatch();
-  const { value: offers, failure, retry } = useFetched(fetchInvitations);
-  const [dismissedCount, setDismissedCount] = useState(0);
+  const { offers, hasFailed } = useOffers();
+  const joinRequest = useJoinRequest();
+  const { invite } = useWelcomeLink();
+  const [dismissedIds, dismiss] = useToggledIds();
+  const [wantsLateOffers, setWantsLateOffers] = useState(false);
   const [isDeleting, setIsDeleting] = useState(false);
   const [leave] = useAction(() => dispatch(signOut()));
-  const offer = offers?.[dismissedCount];
+  const offer = offers?.find(({ memberId }) => !dismissedIds.includes(memberId));
 
   const footer = (
     <Stack row>
@@ -36,16 +42,22 @@ export default function CreateOrJoinScreen() {
     </Stack>
   );
 
-  if (offer) {
+  // One that arrives meanwhile must not take away what is being typed.
+  if (offer && (!offer.isLate || wantsLateOffers)) {
     return (
       <Invitation
-        key={dismissedCount}
+        key={offer.memberId}
         offer={offer}
         footer={footer}
-        onDismiss={() => setDismissedCount(dismissedCount + 1)}
+        onDismiss={() => dismiss(offer.memberId)}
       />
     );
   }
+  const wayIn = joinRequest ? (
+    <JoinRequest request={joinRequest} />
+  ) : (
+    <CreateOrJoinForm key={invite} inviteCode={invite} />
+  );
   return (
     <WelcomeFrame
       title={t('Welcome')}
@@ -54,11 +66,16 @@ export default function CreateOrJoinScreen() {
     >
       <Banner
         tone="amber"
-        message={failure && t('We could not check whether you have an invitation.')}
-        action={{ label: t('Try again'), onPress: retry }}
+        message={hasFailed && t('We could not check whether you have an invitation.')}
       />
-      {offers || failure ? (
-        <CreateOrJoinForm />
+      <Banner
+        tone="green"
+        icon={mdiEmailOpenOutline}
+        message={offer && t('{companyName} has invited you.', { companyName: offer.companyName })}
+        action={{ label: t('See the invitation'), onPress: () => setWantsLateOffers(true) }}
+      />
+      {offers || hasFailed ? (
+        wayIn
       ) : (
         <Text color="muted" centered>
           {t('Looking for invitations…')}

@@ -3,15 +3,18 @@ import { t } from '@muster/domain/words';
 import { useEffect, useState } from 'react';
 import CodeForm from '../../components/auth/CodeForm';
 import ContactForm from '../../components/auth/ContactForm';
+import OptOut from '../../components/auth/OptOut';
 import PrivacyLink from '../../components/auth/PrivacyLink';
 import WelcomeFrame from '../../components/auth/WelcomeFrame';
 import Banner from '../../components/common/Banner';
 import Button from '../../components/common/Button';
 import Text from '../../components/common/Text';
-import { signInWithCode } from '../../services/auth/account';
+import { useWelcomeLink } from '../../hooks/auth/useWelcomeLink';
+import { signInWithCode } from '../../services/auth/devices';
 import { watchBackButton } from '../../services/device/backButton';
 
 export default function SignInScreen({ notice }) {
+  const link = useWelcomeLink();
   const [{ contact, isSent }, setStep] = useState({ contact: '', isSent: false });
   useEffect(() => {
     if (isSent) return watchBackButton(() => setStep({ contact, isSent: false }));
@@ -38,11 +41,17 @@ export default function SignInScreen({ notice }) {
     <WelcomeFrame
       title="Muster"
       subtitle={t('Everyone at work, in one place')}
-      footer={<PrivacyLink />}
+      footer={
+        <>
+          {Boolean(link.key) && <OptOut key={link.key} link={link} />}
+          <PrivacyLink />
+        </>
+      }
     >
       <Banner tone="amber" message={notice} />
       <ContactForm
-        contact={contact}
+        key={link.to}
+        contact={contact || link.to}
         onSent={(sentTo) => setStep({ contact: sentTo, isSent: true })}
       />
       <Text variant="caption" color="muted" centered>

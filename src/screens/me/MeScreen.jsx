@@ -2,6 +2,7 @@ import {
   mdiAccountEditOutline,
   mdiAccountGroupOutline,
   mdiBellOutline,
+  mdiDevices,
   mdiEmailOutline,
   mdiKeyOutline,
   mdiShieldAccountOutline,
@@ -66,6 +67,7 @@ export default function MeScreen() {
             title={t('Team invites')}
           />
           <RouteRow route="Account" icon={mdiKeyOutline} title={t('Account and sign-in')} />
+          <RouteRow route="Devices" icon={mdiDevices} tone="slate" title={t('Devices')} />
           <LanguagePicker />
         </Card>
         <AppearancePicker />

@@ -1,7 +1,15 @@
+import DeviceSync from '../../components/me/DeviceSync';
 import AccountScreen from './AccountScreen';
+import DevicesScreen from './DevicesScreen';
 import EditProfileScreen from './EditProfileScreen';
 import MeScreen from './MeScreen';
 
 export default {
-  screens: { Account: AccountScreen, EditProfile: EditProfileScreen, Me: MeScreen },
+  screens: {
+    Account: AccountScreen,
+    Devices: DevicesScreen,
+    EditProfile: EditProfileScreen,
+    Me: MeScreen,
+  },
+  Background: DeviceSync,
 };

@@ -14,6 +14,7 @@ export default {
     route: ['Notices'],
     order: 125,
     isColumnOnly: true,
+    isEssential: true,
   },
   noticeKinds: { account: { icon: mdiKeyOutline } },
   unsent: {

@@ -26,3 +26,12 @@ export const removeMember = (input) => call('admin.removeMember', input, { timeL
 
 export const watchAuditLog = ({ companyId }, listener) =>
   watchQuery({ path: companyPath(companyId, 'auditLog'), orderBy: [['at', 'desc']] }, listener);
+
+export const setAppAudience = (input) => call('admin.setAppAudience', input);
+
+export const keepApps = () => call('admin.keepApps', {});
+
+/** One managed chat for each key. */
+export const startChatsFor = (audience) => call('chat.startManagedChats', { audience });
+
+export const finishSetUp = () => call('admin.finishSetUp', {});

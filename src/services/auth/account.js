@@ -1,6 +1,6 @@
 import { drawInviteCode } from '@muster/domain/inviteCode';
 import { getRandomValues } from 'expo-crypto';
-import { call, request } from '../backend/requests';
+import { call, isDenial, request } from '../backend/requests';
 import { companyPath } from '../backend/paths';
 import { keepWatching, watchDocument } from '../backend/watch';
 import { deviceShelf } from '../storage/shelf';
@@ -18,11 +18,16 @@ export async function signInWithToken(token) {
   await request((client) => client.signIn(token));
 }
 
-const signInThrough = async (name, input) => signInWithToken((await call(name, input)).token);
+/** Only the server's own word counts: a listener is also refused while a token cannot be renewed. */
+export const isSignedOutElsewhere = () =>
+  call('auth.checkDevice', {}).then(
+    () => false,
+    (error) => isDenial(error) || Promise.reject(error),
+  );
 
-export const signInWithCode = (input) => signInThrough('verifyCode', input);
-
-export const linkAccount = (input) => signInThrough('auth.linkAccount', input);
+/** The number of this device's sign-in. */
+export const fetchSignIn = async () =>
+  (await request((client) => client.fetchClaims({ renew: false }))).signIn ?? 0;
 
 export const forgetSignIn = () => request((client) => client.signOut());
 

@@ -29,3 +29,5 @@ export const saveProfile = ({ companyId, memberId, seen, ...fields }) =>
   );
 
 export const fetchRegions = () => call('admin.listRegions', {});
+
+export const fetchHolidays = (region) => call('admin.suggestHolidays', { region });

@@ -1,8 +1,8 @@
-import { createURL } from 'expo-linking';
 import { newInviteCode } from '../auth/account';
 import { companyPath } from '../backend/paths';
 import { call } from '../backend/requests';
 import { watchQuery } from '../backend/watch';
+import { appLink } from '../device/links';
 import { uploadMedia } from '../media/upload';
 
 export const createTeam = (input) => call('teams.createTeam', input);
@@ -34,7 +34,7 @@ export const replaceTeamCode = (conversationId) =>
   call('teams.replaceCode', { conversationId, code: newInviteCode() });
 
 /** Opens the Join screen with the code filled in. */
-export const joinTeamLink = (code) => createURL('join-team', { queryParams: { code } });
+export const joinTeamLink = (code) => appLink('join-team', { code });
 
 export const watchMyTeams = ({ companyId, memberId }, listener) =>
   watchQuery(

@@ -20,6 +20,11 @@ jest.mock(
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('expo-device', () => ({ modelName: 'Test phone' }));
+jest.mock('expo-linking', () => ({
+  createURL: (path) => `muster://${path}`,
+  useLinkingURL: jest.fn(),
+}));
 jest.mock('../../../src/config/settings', () => ({
   fetchSettings: async () => ({ privacyUrl: 'https://acme.test/privacy' }),
 }));

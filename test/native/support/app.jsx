@@ -1,5 +1,6 @@
 import { newCompany, newMember } from '@muster/domain/directory/records';
 import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { useLinkingURL } from 'expo-linking';
 import { Linking, ScrollView } from 'react-native';
 import App from '../../../App';
 import { backend } from './backend';
@@ -24,12 +25,13 @@ export function addAcme({ role = 'admin', company } = {}) {
 
   const claims = { companyId: 'acme', memberId: 'ann', role };
   backend.put('accounts/user', { email: 'ann@acme.test', phone: '', claims });
-  return { sub: 'user', ...claims };
+  return { sub: 'user', signIn: 1, ...claims };
 }
 
 /** Starts the whole app, at `path` as if by a link. */
 export function launch(path = '') {
   Linking.getInitialURL.mockResolvedValue(`muster://${path}`);
+  useLinkingURL.mockReturnValue(`muster://${path}`);
   Linking.openURL.mockResolvedValue(true);
   render(<App />);
 }

@@ -22,6 +22,10 @@ export default { expoConfig: { extra: { settings: hardware.settings } } };
 export const randomUUID = () => hardware.crypto.randomUUID();
 export const getRandomValues = (bytes) => hardware.crypto.getRandomValues(bytes);
 
+// expo-device
+export const modelName = 'Test phone';
+export const osName = hardware.platform;
+
 // expo-notifications
 const pushToken = { type: hardware.platform, data: randomUUID() };
 export const getDevicePushTokenAsync = async () => pushToken;

@@ -13,6 +13,7 @@ export default [
     badUpdates: [
       { role: 'admin' },
       { duties: ['people'] },
+      { signOut: { upTo: -1, except: null } },
       { rotaWorkplaceIds: ['main'] },
       { name: '' },
       { name: ' ' },

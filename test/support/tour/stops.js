@@ -94,6 +94,7 @@ const ROWS = [
   ['me/mailbox', 'Change login', 'IMAP server'],
   ['me/teams', '3 members', 'No teams yet'],
   ['me/account', 'You sign in with'],
+  ['me/devices', 'Sign out other devices'],
   ['me/admin', '3 people', '1 person'],
 
   ['admin', '3 people', '1 person'],
@@ -104,6 +105,8 @@ const ROWS = [
   ['admin/departments', 'Yard', 'No departments yet'],
   ['admin/import', 'Choose file'],
   ['admin/chats', 'Yard', '1 person'],
+  ['admin/invitations', '3 of 3 signed in', 'Nobody to invite'],
+  ['admin/apps', 'Leads'],
   ['admin/company', 'United States'],
   ['admin/alert-usage', '0 calls, 0 SMS'],
   ['admin/export', 'What you get'],

@@ -1,9 +1,7 @@
-import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useAudience } from '../../../hooks/directory/useAudience';
 import AudienceSheet from '../AudienceSheet';
-import Button from '../Button';
 import Field from './Field';
 import PickerButton from './PickerButton';
 
@@ -11,7 +9,6 @@ export default function AudienceField({ form, name = 'audience', label, hint }) 
   const { field, fieldState } = useController({ control: form.control, name });
   const audience = useAudience(field.value);
   const [isOpen, setIsOpen] = useState(false);
-  const close = () => setIsOpen(false);
 
   return (
     <Field label={label} hint={hint} error={fieldState.error}>
@@ -26,10 +23,8 @@ export default function AudienceField({ form, name = 'audience', label, hint }) 
           title={label}
           audience={field.value}
           onChange={field.onChange}
-          onClose={close}
-        >
-          <Button label={t('Done')} onPress={close} />
-        </AudienceSheet>
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </Field>
   );
