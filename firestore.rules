@@ -60,8 +60,14 @@ service cloud.firestore {
       return get(/databases/$(database)/documents/companies/$(companyId)/$(collection)/$(id)).data;
     }
 
+    // `holder` is an account or a member. See functions/domain/signIns.js.
+    function isStillSignedIn(holder) {
+      let signIn = request.auth.token.get('signIn', 0);
+      return !('signOut' in holder) || signIn > holder.signOut.upTo || signIn == holder.signOut.except;
+    }
+
     function isCaller(member) {
-      return member.active && member.userId == request.auth.uid;
+      return member.active && member.userId == request.auth.uid && isStillSignedIn(member);
     }
 
     // A token outlives removal and demotion, so the live member document is checked with it.
@@ -237,11 +243,19 @@ service cloud.firestore {
     }
 
     match /accounts/{uid} {
-      allow get: if request.auth.uid == uid;
+      allow get: if request.auth.uid == uid && (resource == null || isStillSignedIn(resource.data));
     }
 
     match /companies/{companyId}/invites/{target} {
       allow get: if target == 'company' ? isAdmin(companyId) : isInChat(companyId, target);
+    }
+
+    match /companies/{companyId}/invitations/{memberId} {
+      allow read: if hasDuty(companyId, 'people');
+    }
+
+    match /companies/{companyId}/joinRequests/{uid} {
+      allow read: if hasDuty(companyId, 'people');
     }
 
     // A direct chat's id is its two members' ids in order, so it needs no look-up. The same id twice is
