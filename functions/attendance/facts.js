@@ -40,7 +40,7 @@ export async function mapFacts(company, members, span, summarise, transaction) {
   const [companyRow, requests, corrections] = await Promise.all([
     fetchRow(company),
     fetchByMember(approved, members, (query) =>
-      fetchRequestsDuring(query, span, ['fields.leaveType']),
+      fetchRequestsDuring(query, span, ['fields.leaveType', 'fields.leaveName']),
     ),
     fetchByMember(corrected, members, (query) => fetchRows(query, transaction)),
   ]);

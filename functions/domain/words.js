@@ -15,7 +15,6 @@ const [year, day] = ['numeric', 'numeric'];
 // By their Unicode skeletons.
 const DATE_FORMATS = {
   E: { weekday: 'short' },
-  EEEEE: { weekday: 'narrow' },
   EEEE: { weekday: 'long' },
   EEEEE: { weekday: 'narrow' },
   MMMM: { month: 'long' },

@@ -43,7 +43,8 @@ test('on a computer a list stands beside its record, with arrow keys and real ad
   await row(page, 'Hello').click();
   const { x, y } = await message(page, 'Hello').getByTestId('message-body').boundingBox();
   await page.mouse.click(x + 2, y + 2, { button: 'right' });
-  const fromPointer = async () => Math.abs((await button(page, 'Reply').boundingBox()).x - x);
+  const reply = button(page.getByRole('dialog'), 'Reply');
+  const fromPointer = async () => Math.abs((await reply.boundingBox()).x - x);
   await expect.poll(fromPointer).toBeLessThan(10);
   await checkScreen(page, 'menu-at-pointer');
 });

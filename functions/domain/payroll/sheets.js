@@ -18,10 +18,12 @@ export const spanBehind = ({ startDate, endDate }) => ({
 });
 
 function leaveByTypeOn({ date, absences, leave }) {
-  const days = {};
-  for (const absence of absences.filter(({ kind }) => kind === 'leave' && leave > 0))
-    days[absence.leaveType] = (days[absence.leaveType] ?? 0) + halvesOn(date, absence).length / 2;
-  return days;
+  const days = new Map();
+  for (const absence of absences.filter(({ kind }) => kind === 'leave' && leave > 0)) {
+    const type = absence.leaveName ?? absence.leaveType;
+    days.set(type, (days.get(type) ?? 0) + halvesOn(date, absence).length / 2);
+  }
+  return Object.fromEntries(days);
 }
 
 /** Each day is split by the rules that held on it. */

@@ -1,8 +1,8 @@
 import Joi from 'joi';
+import { correctionFields } from '../attendance/schemas.js';
 import { addDays } from '../calendar.js';
 import {
   amountField,
-  clockField,
   currencyCodeField,
   currencyField,
   dateField,
@@ -10,15 +10,13 @@ import {
   keyOf,
   monthField,
   pastDateField,
-  timeField,
 } from '../fields.js';
 import { answersFieldOf } from '../forms/schemas.js';
 import { LIMITS } from '../limits.js';
 import { mediaUrlsField } from '../media/schemas.js';
 import { clientIdField, idField, nameField, textField } from '../schema.js';
 import { endsBeforeItStarts } from '../spans.js';
-import { advice } from '../validationOptions.js';
-import { msg, t } from '../words.js';
+import { t } from '../words.js';
 import { EXPENSE_CATEGORIES } from './expenses.js';
 import { REQUEST_KINDS } from './kinds.js';
 
@@ -40,7 +38,6 @@ const dates = {
 
 export const spanSchema = Joi.object(dates).unknown();
 
-const punchKind = Joi.valid('in', 'out');
 const shortening = {
   absenceId: idField.required(),
   startHalf: half,
@@ -81,26 +78,7 @@ const FIELDS = {
       .label('Lines'),
     tripId: idField.allow(null).default(null),
   },
-  correction: {
-    date: pastDateField.required().label('Date'),
-    struck: Joi.object({
-      kind: punchKind.required(),
-      at: timeField.required(),
-      clock: clockField.required(),
-    })
-      .allow(null)
-      .default(null),
-    punchKind: punchKind
-      .required()
-      .when('struck', { not: null, then: Joi.valid(null) })
-      .messages({ 'any.only': advice(msg('Choose clock-in or clock-out.')) }),
-    clock: Joi.when('punchKind', {
-      is: null,
-      then: Joi.any().empty(Joi.any()).default(''),
-      otherwise: clockField.required(),
-    }).label('Time'),
-    reason: textField.required().label('Reason'),
-  },
+  correction: correctionFields,
   trip: {
     destination: nameField.required().label('Destination'),
     ...dates,

@@ -76,6 +76,7 @@ export default {
       name: t('Approvals'),
       ...APP_LOOKS.approvals,
       route: ['Approvals'],
+      isEssential: true,
       order: 120,
     },
   ],
