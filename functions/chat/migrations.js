@@ -27,9 +27,8 @@ export const chatOwnersMigration = {
   name: 'conversations-owners-and-pins',
   collection: 'conversations',
   change(chat) {
-    if (!('creatorId' in chat)) return null;
     const whole = newConversation({ ownerIds: [chat.creatorId].filter(Boolean) });
     const lacking = Object.keys(whole).filter((name) => !(name in chat));
-    return { ...pick(whole, lacking), creatorId: FieldValue.delete() };
+    return lacking.length > 0 ? pick(whole, lacking) : null;
   },
 };
