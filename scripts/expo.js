@@ -11,7 +11,7 @@ export async function exportWeb(folder) {
   const { warnings } = await generateSW({
     globDirectory: folder,
     globPatterns: ['**/*.{html,js,ttf,ico}'],
-    globIgnores: ['**/heic-to-*.js', '**/compact-*.js'],
+    globIgnores: ['**/heic-to-*.js', '**/{compact,emoji}-*.js'],
     maximumFileSizeToCacheInBytes: 8_000_000,
     navigateFallback: '/index.html',
     inlineWorkboxRuntime: true,

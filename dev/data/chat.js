@@ -6,7 +6,7 @@ import { mediaFieldsOf, newConversation, newMessage } from '@muster/domain/chat/
 import { previewOf } from '@muster/domain/chat/preview';
 import { directConversationId } from '@muster/domain/directory/records';
 import { SECOND } from '@muster/domain/time';
-import { managedChatRef } from '../../functions/chat/managedMembers.js';
+import { managedChatRef } from '../../functions/chat/store.js';
 import { serverTime } from '../../functions/platform/database.js';
 import { storeAll } from './company.js';
 import { addMedia } from './media.js';
@@ -97,6 +97,7 @@ export async function addChat(company, { members, messages = [], ...fields }) {
     companyId: company.id,
     type: fields.name ? 'group' : 'direct',
     ownerIds: fields.name ? [memberIds[0]] : [],
+    ...(fields.audienceKey && { audienceName: fields.name, ownerIds: [] }),
     memberIds,
     lastMessage: last ? previewOf(last) : null,
     lastMessageAt: last?.sentAt ?? Date.now(),

@@ -35,9 +35,10 @@ export const countReads = (page) =>
     };
   });
 
-/** How many documents of a collection the page has read since it loaded. */
+/** How many documents of a collection, or of any, the page has read since it loaded. */
 export const documentsRead = (page, collection) =>
   page.evaluate(
-    (name) => window.documentsRead.filter((path) => path.split('/').at(-2) === name).length,
+    (name) =>
+      window.documentsRead.filter((path) => !name || path.split('/').at(-2) === name).length,
     collection,
   );

@@ -3,7 +3,7 @@ match /accounts/{uid} {
 }
 
 match /companies/{companyId}/invites/{target} {
-  allow get: if target == 'company' ? isAdmin(companyId) : isInChat(companyId, target);
+  allow get: if target == 'company' ? isAdmin(companyId) : mayAddPeopleTo(companyId, target);
 }
 
 match /companies/{companyId}/invitations/{memberId} {

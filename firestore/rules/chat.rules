@@ -18,6 +18,11 @@ function isInChat(companyId, conversationId) {
     && (isMyDirectChat(conversationId) || me() in chatDoc(companyId, conversationId).memberIds);
 }
 
+function mayAddPeopleTo(companyId, conversationId) {
+  return isInChat(companyId, conversationId)
+    && (!chatDoc(companyId, conversationId).get('onlyOwnersChange', false) || me() in chatDoc(companyId, conversationId).ownerIds);
+}
+
 function mayPostInGroup(companyId, group) {
   return !group.get('isClosed', false)
     && (!group.get('onlyOwnersPost', false) || me() in group.ownerIds || (group.audienceKey != null && isAdmin(companyId)));

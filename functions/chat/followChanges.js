@@ -11,11 +11,16 @@ import { followRecalledReply } from './threads.js';
 
 const ALBUM_PHOTOS_LISTED = 60;
 
-const latestOf = (listed = [], added, most) => [...new Set([...listed, ...added])].slice(-most);
+const latestOf = (listed = [], added, most) =>
+  [...listed.filter((id) => !added.includes(id)), ...added].slice(-most);
 
 /** A message has its first photo's id, so only the rest of an album needs listing. */
-const afterRecall = ({ recalledIds, recalledPhotoIds, pins }, { id, moreUrls }) => ({
-  recalledIds: latestOf(recalledIds, [id], RECALLS_LISTED),
+const afterRecall = (
+  { recalledIds, recalledThreadIds, recalledPhotoIds, pins },
+  { id, threadId, moreUrls },
+) => ({
+  recalledIds: latestOf(recalledIds, recalledIds?.includes(id) ? [] : [id], RECALLS_LISTED),
+  recalledThreadIds: latestOf(recalledThreadIds, threadId ? [threadId] : [], RECALLS_LISTED),
   recalledPhotoIds: latestOf(
     recalledPhotoIds,
     moreUrls.map((url) => describeMedia(url).id),

@@ -1,3 +1,4 @@
+import { audienceKey } from '@muster/domain/directory/audience';
 import { toRow } from '@muster/domain/storedTimes';
 import { declareArea } from '../platform/areas.js';
 import { areaCallable } from '../platform/callable.js';
@@ -8,6 +9,7 @@ import { followAnswer, followEditOrRecall } from './followChanges.js';
 import { createGroup } from './groups.js';
 import { endManagedChats, startManagedChats } from './managedChats.js';
 import { followAudiences } from './managedMembers.js';
+import { followAudienceName, followWorkplaceNames } from './managedNames.js';
 import { pin, removeMessage } from './messageActions.js';
 import { followSaved } from './reminders.js';
 import { remindUnread } from './remindUnread.js';
@@ -62,6 +64,22 @@ export const onSavedMessageWritten = onDocumentWritten(
 export const onScheduledMessageWritten = onDocumentWritten(
   { document: 'companies/{companyId}/scheduledMessages/{messageId}' },
   ({ params }) => followScheduled(params),
+);
+
+export const onDepartmentUpdated = onDocumentUpdated(
+  { document: 'companies/{companyId}/departments/{departmentId}' },
+  ({ params }) =>
+    followAudienceName(
+      companyRef(params.companyId),
+      audienceKey('department', params.departmentId),
+    ),
+);
+
+export const onCompanyUpdated = onDocumentUpdated(
+  { document: 'companies/{companyId}' },
+  ({ params, data }) =>
+    data.after.get('chatAudience') &&
+    followWorkplaceNames(companyRef(params.companyId), toRow(data.before), toRow(data.after)),
 );
 
 declareArea({

@@ -4,18 +4,20 @@ import { managedChatsSchema } from '@muster/domain/chat/schemas';
 import { EVERYONE } from '@muster/domain/directory/audience';
 import { LIMITS } from '@muster/domain/limits';
 import { Refusal } from '@muster/domain/refusal';
-import { msg, say, t } from '@muster/domain/words';
+import { msg, t } from '@muster/domain/words';
 import { FieldValue } from 'firebase-admin/firestore';
-import { checkAudience, fetchAudienceIds } from '../directory/audiences.js';
+import { fetchAudienceIds } from '../directory/audiences.js';
 import { audit } from '../directory/audit.js';
 import { action } from '../platform/callable.js';
 import { fetchRow, inTransaction, serverTime } from '../platform/database.js';
-import { admit, dismiss, managedChatRef } from './managedMembers.js';
+import { admit, dismiss } from './managedMembers.js';
+import { closeChat, fetchAudienceName } from './managedNames.js';
+import { managedChatRef } from './store.js';
 import { postSystemMessage } from './systemMessages.js';
 
 async function fetchFittingAudience(company, key, transaction) {
   const most = LIMITS.groupMembers;
-  const name = say(await checkAudience(company, [key], { transaction }));
+  const name = await fetchAudienceName(company, key, transaction);
   const memberIds = await fetchAudienceIds(company, [key], { most, transaction });
   if (memberIds.length <= most) return { name, memberIds };
   throw new Refusal(
@@ -41,6 +43,7 @@ const open = ({ company, caller }, key) =>
       name,
       memberIds,
       audienceKey: key,
+      audienceName: name,
       onlyOwnersChange: key === EVERYONE,
       lastMessageAt: serverTime(),
       updatedAt: serverTime(),
@@ -79,8 +82,7 @@ export const endManagedChats = action(
         const chat = await fetchRow(ref, transaction);
         if (!chat || chat.isClosed) return;
 
-        transaction.update(ref, { isClosed: true, updatedAt: serverTime() });
-        transaction.update(company, { chatAudience: FieldValue.arrayRemove(key) });
+        closeChat(transaction, company, key);
         const note = msg('{name} ended this chat', { name: caller.name });
         postSystemMessage(transaction, ref, caller, note);
         audit(transaction, company, caller, msg('Ended the chat for {name}', { name: chat.name }));

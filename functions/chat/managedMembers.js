@@ -10,16 +10,14 @@ import { fetchAudienceIds } from '../directory/audiences.js';
 import { fetchAdmins } from '../directory/members.js';
 import { notifyNow } from '../notifications/notifyNow.js';
 import { fetchRow, fetchRowsById, inTransaction, serverTime } from '../platform/database.js';
-import { digest } from '../platform/digest.js';
-import { chatRef } from './store.js';
+import { followAudienceName } from './managedNames.js';
+import { chatRef, managedChatRef } from './store.js';
 import { postSystemMessage } from './systemMessages.js';
 import { forgetUnreadReplies } from './threads.js';
 
 // Each gets a server time, and Firestore sets at most 500 of those in one write.
 const MOVED_PER_WRITE = 400;
 const NAMES_PER_NOTE = 25;
-
-export const managedChatRef = (company, key) => chatRef(company, `managed-${digest(key)}`);
 
 const each = (ids, value) => Object.fromEntries(ids.map((id) => [id, value]));
 
@@ -105,16 +103,17 @@ export async function dismiss(company, key, memberIds) {
 /** It touches only the chats of the audiences that someone entered or left. */
 export async function followAudiences(company, moves) {
   const { chatAudience = [] } = await fetchRow(company);
-  const idsByKey = (side) =>
-    groupBy(
-      moves.flatMap((move) => move[side].map((key) => ({ key, id: move.member.id }))),
-      ({ key }) => key,
-    );
-
-  for (const [side, apply] of Object.entries({ left: dismiss, entered: admit })) {
-    for (const [key, movers] of idsByKey(side)) {
-      const memberIds = movers.map(({ id }) => id);
-      if (chatAudience.includes(key)) await apply(company, key, memberIds);
-    }
+  function idsByKey(side) {
+    const movers = moves.flatMap((move) => move[side].map((key) => ({ key, id: move.member.id })));
+    return [...groupBy(movers, ({ key }) => key)]
+      .filter(([key]) => chatAudience.includes(key))
+      .map(([key, group]) => [key, group.map(({ id }) => id)]);
   }
+
+  for (const [key, memberIds] of idsByKey('left')) {
+    // They may have left because it was deleted.
+    await followAudienceName(company, key);
+    await dismiss(company, key, memberIds);
+  }
+  for (const [key, memberIds] of idsByKey('entered')) await admit(company, key, memberIds);
 }

@@ -3,8 +3,11 @@ import { readersOf } from '@muster/domain/chat/rights';
 import { Refusal } from '@muster/domain/refusal';
 import { t } from '@muster/domain/words';
 import { fetchRow } from '../platform/database.js';
+import { digest } from '../platform/digest.js';
 
 export const chatRef = (company, id) => company.collection('conversations').doc(id);
+
+export const managedChatRef = (company, key) => chatRef(company, `managed-${digest(key)}`);
 
 export const messageRef = (company, { conversationId, messageId }) =>
   chatRef(company, conversationId).collection('messages').doc(messageId);

@@ -6,5 +6,6 @@ const isIos = Platform.OS === 'ios';
 export const marks = {
   italic: { fontFamily: isIos ? 'System' : 'sans-serif', fontStyle: 'italic' },
   boldItalic: { fontWeight: '700' },
+  emoji: {},
   code: { fontFamily: isIos ? 'Menlo' : 'monospace', fontSize: 14 },
 };

@@ -25,7 +25,7 @@ test('busy chat: messages are pinned, saved, and found again by sender, date and
   const sheet = page.getByRole('dialog');
 
   await chooseFromMenu(message(page, 'Code 4711'), 'Pin for everyone');
-  await expect(row(page, 'Pinned Code 4711')).toBeVisible();
+  await expect(row(page, 'Pinned · Code 4711')).toBeVisible();
   await expect(history(page)).toContainText('Ann Tester pinned a message');
   await chooseFromMenu(message(page, 'Code 4711'), 'Recall', 'Recall for everyone');
   await expect(button(page, 'Pinned messages')).toBeHidden();
@@ -34,7 +34,7 @@ test('busy chat: messages are pinned, saved, and found again by sender, date and
   await page.getByRole('searchbox').fill('pallets');
   await row(sheet, 'Pallets.csv').click();
   await button(page, 'Older hit').click();
-  await row(page, '2/3 pallets').click();
+  await row(page, '2/3 · pallets').click();
   await button(page, 'Filter by sender, date or kind').click();
   await row(page, /^Sender/).click();
   await page.getByRole('radio', { name: 'Ben Tester' }).click();

@@ -5,6 +5,7 @@ import { storeAll } from '../../dev/data/company.js';
 import { drawnPhoto } from '../../dev/data/media.js';
 import { button, COMPUTER, row, tab } from '../../dev/drive/app.js';
 import { chooseFromMenu, history, message, replies, sendReply } from '../../dev/drive/chat.js';
+import { storedOnDevice } from '../../dev/drive/storage.js';
 import { stored } from '../../functions/platform/database.js';
 import { expect, test } from '../support/browser.js';
 import { addCrew, pushesTo, storedMessages } from '../support/chat.js';
@@ -76,6 +77,14 @@ test('busy chat: a reply written offline arrives once though the first message w
   await page.getByRole('searchbox').fill('forklift');
   await row(page, 'Forklift is free').click();
   await expect(replies(page)).toContainText('Forklift is free');
+
+  await page.goto('/');
+  await expect.poll(() => storedOnDevice(page)).toContain('Forklift');
+  await chat.ref
+    .collection('messages')
+    .doc((await storedMessages(chat))[1].id)
+    .update(RECALLED);
+  await expect.poll(() => storedOnDevice(page)).not.toContain('Forklift');
 });
 
 test('moving in: an admin starts company chats, and someone who moves depot sees only what is sent from then on', async ({

@@ -2,7 +2,7 @@ import { newConversation, newMessage } from '@muster/domain/chat/conversation';
 import { READ_AFTER } from '@muster/domain/chat/receipts';
 import { MINUTE } from '@muster/domain/time';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { formatClock } from '../../src/utils/dates';
 import { COMPANY, fill, findText, launchAsAnn, press } from './support/app';
 import { backend } from './support/backend';
@@ -180,4 +180,39 @@ test('a group is created from the "+" button', async () => {
   expect(backend.functions['chat.createGroup']).toHaveBeenCalledWith(
     expect.objectContaining({ name: 'Crew', memberIds: ['ben'] }),
   );
+});
+
+test('a formatted poll takes a vote, any emoji and a reply in its thread', async () => {
+  addCrew();
+  const poll = { options: ['Pizza', 'Soup'], allowsMany: false };
+  const body = '*Lunch* at\n- 12 Quay Street';
+  const place = `${CREW}/messages/first`;
+  backend.put(
+    place,
+    newMessage({ conversationId: 'crew', senderId: 'ben', kind: 'poll', body, poll, sentAt: 1 }),
+  );
+  launchAsAnn({ path: 'chat/crew' });
+  const openMenu = async () => fireEvent(await findText('Lunch'), 'longPress');
+
+  await press('12 Quay Street', 'link');
+  expect(Linking.openURL).toHaveBeenCalledWith(
+    `${Platform.OS === 'ios' ? 'maps:' : 'geo:0,0'}?q=12%20Quay%20Street`,
+  );
+  await press(/^Soup/, 'radio');
+  await openMenu();
+  await press('More emoji');
+  await fill('Search emoji', 'tractor');
+  await press('tractor');
+  await openMenu();
+  await press('Reply in thread');
+  await fill('Reply', 'At noon');
+  await press('Send');
+
+  await findText('2 unread');
+  expect(backend.list(`${place}/votes`)).toMatchObject([{ choices: [1] }]);
+  expect(backend.list(`${place}/reactions`)).toMatchObject([{ emoji: '🚜' }]);
+  expect(backend.list(`${CREW}/messages`).at(-1)).toMatchObject({
+    threadId: 'first',
+    inChat: false,
+  });
 });

@@ -4,6 +4,7 @@ import { mentionFields } from '@muster/domain/chat/mentions';
 import { LIMITS } from '@muster/domain/limits';
 import { DAY, HOUR } from '@muster/domain/time';
 import { expect, test } from '@playwright/test';
+import { urgentInput } from '../../dev/data/alerts.js';
 import { addMessages, savedOf, scheduledOf } from '../../dev/data/chat.js';
 import { storeAll } from '../../dev/data/company.js';
 import { addMedia, drawnPhoto } from '../../dev/data/media.js';
@@ -13,6 +14,7 @@ import { followScheduled } from '../../functions/chat/scheduled.js';
 import { fetchMedia } from '../../functions/media/store.js';
 import { fetchUnread } from '../../functions/notifications/badge.js';
 import { fetchIds, fetchRow, stored } from '../../functions/platform/database.js';
+import { addShift } from '../support/alerts.js';
 import { addCrew, pushesTo, storedMessages, unreadRepliesOf } from '../support/chat.js';
 import { runJobsOf } from '../support/jobs.js';
 import { noticesOf } from '../support/notices.js';
@@ -51,6 +53,20 @@ test('a reply reaches those who wrote in its thread, are mentioned or follow it,
     await callerFor(cat)
   )('teams.leave', { conversationId: chat.id });
   expect(await unreadRepliesOf(company, cat)).toEqual([]);
+});
+
+test('a reply can be sent as urgent, and its notice opens the thread', async () => {
+  const { company, chat, ann, cat } = await addShift();
+  const threadId = chat.messages[0].id;
+  await addMessages(chat, [{ from: ann, body: 'Now', threadId }]);
+  const messages = (await storedMessages(chat)).slice(-1);
+
+  await (
+    await callerFor(ann)
+  )('alerts.sendUrgent', urgentInput({ ...chat, messages }, [cat]));
+  await expect
+    .poll(() => noticesOf(company, cat))
+    .toMatchObject([{ path: `/chat/${chat.id}?threadId=${threadId}` }]);
 });
 
 test('pins are limited, can be left to owners, and a recall unpins and deletes a whole album', async () => {

@@ -4,8 +4,8 @@ import { expect, test } from '@playwright/test';
 import { urgentInput } from '../../dev/data/alerts.js';
 import { addChat, addMessages } from '../../dev/data/chat.js';
 import { storeAll } from '../../dev/data/company.js';
-import { callerFor } from '../../dev/drive/backend.js';
-import { managedChatRef } from '../../functions/chat/managedMembers.js';
+import { callerByCode, callerFor } from '../../dev/drive/backend.js';
+import { managedChatRef } from '../../functions/chat/store.js';
 import { fetchRow, fetchRows } from '../../functions/platform/database.js';
 import { storedMessages } from '../support/chat.js';
 import { addDepots } from '../support/depots.js';
@@ -49,6 +49,25 @@ test('someone who moves depot changes chats and keeps a group made by hand, and 
   expect(await membersOf(north)).toEqual([ben.id, cat.id]);
   await asAnn('chat.startManagedChats', { audience: ['workplace:north'] });
   expect(await membersOf(north)).toEqual([ann.id, cat.id]);
+});
+
+test('a new hire is greeted in Everyone, and a deleted department’s chat ends with its people in it', async () => {
+  const { company, ben, asAnn } = await addAnnsCompany(
+    { ben: { departmentId: 'yard' } },
+    { departments: [{ id: 'yard', name: 'Yard' }] },
+  );
+  await asAnn('chat.startManagedChats', { audience: ['everyone', 'department:yard'] });
+
+  const asHire = await callerByCode(`hire-${company.id}@acme.test`);
+  await asHire('auth.joinCompany', { inviteCode: company.inviteCode, name: 'Hal Hire' });
+  expect(await notesIn(chatFor(company, 'everyone'))).toContain('Hal Hire joined');
+
+  await asAnn('admin.deleteDepartment', { departmentId: 'yard' });
+  expect(await fetchRow(chatFor(company, 'department:yard').ref)).toMatchObject({
+    isClosed: true,
+    memberIds: [ben.id],
+  });
+  expect((await fetchRow(company.ref)).chatAudience).toEqual(['everyone']);
 });
 
 test('an admin who moves in can remove what is sent from then on, and reaches nothing earlier', async () => {

@@ -76,6 +76,40 @@ export const CHAT_REPEATS = {
     };
   },
 
+  async onDepartmentUpdated({ company, ben }) {
+    const ref = company.ref.collection('departments').doc('yard');
+    await ref.set({ name: 'Yard' });
+    const chat = await addChat(company, {
+      name: 'Yard',
+      audienceKey: 'department:yard',
+      members: [ben],
+    });
+    return {
+      events: await eventsOf(company, [ref, { name: 'Dock' }, { name: 'Docks' }], {
+        departmentId: ref.id,
+      }),
+      outcome: async () => (await fetchRow(chat.ref)).name,
+      expected: 'Docks',
+    };
+  },
+
+  async onCompanyUpdated({ company, ben }) {
+    const chat = await addChat(company, {
+      name: 'Head office',
+      audienceKey: 'workplace:main',
+      members: [ben],
+    });
+    return {
+      events: await eventsOf(company, [
+        company.ref,
+        { officeName: 'Quay' },
+        { officeName: 'Quayside' },
+      ]),
+      outcome: async () => (await fetchRow(chat.ref)).name,
+      expected: 'Quayside',
+    };
+  },
+
   async onSavedMessageWritten({ company, chat, ben }) {
     const saved = [
       ...savedOf(company, ben, chat.messages[0], Date.now() + DAY),

@@ -83,3 +83,13 @@ test('phone numbers and web and mail addresses are links, and other figures and 
     'https://example.com/2015550123',
   ]);
 });
+
+test.each([
+  ['Take 18 pallets to 12 Old Quay Street, Tom', ['12 Old Quay Street']],
+  ['Es en Calle de Alcalá, 42 a las 9', ['Calle de Alcalá, 42']],
+  ['送到南京西路88号', ['南京西路88号']],
+  ['4 trucks on the Road', []],
+])('the street addresses in %s', (text, streets) => {
+  const links = splitAtLinks(text, 'US').filter(({ address }) => address?.startsWith('geo:'));
+  expect(links.map((link) => link.text)).toEqual(streets);
+});

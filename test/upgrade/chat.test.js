@@ -4,7 +4,9 @@ import { expect, test } from '../support/browser.js';
 import { pushesTo, storedMessages } from '../support/chat.js';
 import { loadFixture, migrate } from './support/fixture.js';
 
-test('a released group is owned by its creator, and its messages can start a thread', async ({ signedIn }) => {
+test('a released group is owned by its creator, and its messages can start a thread', async ({
+  signedIn,
+}) => {
   const fixture = await loadFixture();
   await migrate(fixture);
   const chats = fixture.company.ref.collection('conversations');

@@ -14,12 +14,16 @@ import Reactions from './Reactions';
 
 export const AVATAR_SIZE = 30;
 
+const isOneLine = ({ kind, body, replyToId, forwarded, reactions, threadId, inChat }) =>
+  kind === 'text' &&
+  !body.includes('\n') &&
+  !(replyToId || forwarded || reactions || (threadId && inChat));
+
 export default function Bubble({ message, isOwn, isDense, showsSender, startsRun, endsRun }) {
   const styles = useStyles();
   const sender = useMember(message.senderId);
   const { showMenu, reply, replyInThread } = useChatActions();
   const { recalled } = message;
-  const isOnlyText = message.kind === 'text' && !message.replyToId && !message.body.includes('\n');
   const tail = isOwn ? styles.ownTail : styles.tail;
   const onMenu = recalled ? undefined : () => showMenu(message);
   const answering = (answer) =>
@@ -31,6 +35,19 @@ export default function Bubble({ message, isOwn, isDense, showsSender, startsRun
     event.preventDefault();
     onMenu?.();
   }
+
+  const content = (
+    <>
+      <MessageContent message={message} isDense={isDense} onLongPress={onMenu} />
+      <View style={styles.foot}>
+        {!recalled && <Reactions message={message} />}
+        <Text variant="tiny" color="muted" style={styles.time}>
+          {message.editedAt && !recalled ? `${t('Edited')} · ` : ''}
+          {formatClock(message.sentAt)}
+        </Text>
+      </View>
+    </>
+  );
 
   return (
     <BubbleGestures
@@ -60,18 +77,7 @@ export default function Bubble({ message, isOwn, isDense, showsSender, startsRun
             {nameOf(sender)}
           </Text>
         )}
-        <View style={isDense && isOnlyText ? styles.sideBySide : styles.content}>
-          <View style={styles.content}>
-            <MessageContent message={message} isDense={isDense} onLongPress={onMenu} />
-          </View>
-          <View style={styles.foot}>
-            {!recalled && <Reactions message={message} />}
-            <Text variant="tiny" color="muted" style={styles.time}>
-              {message.editedAt && !recalled ? `${t('Edited')} · ` : ''}
-              {formatClock(message.sentAt)}
-            </Text>
-          </View>
-        </View>
+        {isDense && isOneLine(message) ? <View style={styles.sideBySide}>{content}</View> : content}
       </Pressable>
     </BubbleGestures>
   );
@@ -92,7 +98,6 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     ...shadows.low,
   },
   dense: { paddingHorizontal: 10, paddingVertical: 5, borderRadius: radius.field },
-  content: { maxWidth: '100%', gap: 2 },
   // A short text shares its line with the time.
   sideBySide: {
     maxWidth: 620,

@@ -15,7 +15,7 @@ export default function ChatBar({ icon, tone = 'brand', title, detail, onPress, 
           <Text variant="small" weight="semibold" color={tone}>
             {title}
           </Text>
-          {detail ? `  ${detail}` : ''}
+          {detail ? ` · ${detail}` : ''}
         </Text>
       </Touchable>
       {children}

@@ -61,8 +61,6 @@ export function NewRepliesBar({ conversationId, openId, openThread }) {
 
 /** Steps through the hits of a search whose panel is out of the way. */
 export function HitBar({ finder: { criteria, hits, hasMore, place, show, end }, onShowAll }) {
-  if (place < 0) return null;
-
   const step = (icon, label, hit) => (
     <IconButton repeatable icon={icon} label={label} disabled={!hit} onPress={() => show(hit)} />
   );

@@ -1,8 +1,10 @@
 import { mdiMagnify } from '@mdi/js';
+import { postingBar } from '@muster/domain/chat/rights';
 import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useChatSearch } from '../../hooks/chat/useChatSearch';
+import { useMe } from '../../hooks/directory/usePeople';
 import { useAction } from '../../hooks/useAction';
 import { space } from '../../theme';
 import { explain } from '../../utils/feedback';
@@ -20,7 +22,10 @@ export default function ChatPicker({ success, sendTo, onDone }) {
   const [text, setText] = useState('');
   const [chosenIds, setChosenIds] = useState([]);
   const [failure, setFailure] = useState(null);
-  const chats = useChatSearch(text);
+  const me = useMe();
+  const chats = useChatSearch(text).filter(
+    (chat) => chat.type === 'direct' || !postingBar(chat, me),
+  );
   const untick = (id) => setChosenIds((ids) => ids.filter((other) => other !== id));
 
   const [sendToAll, isBusy] = useAction(

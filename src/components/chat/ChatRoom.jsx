@@ -107,8 +107,11 @@ export default function ChatRoom({ conversation, room, sought, thread, setThread
       ]}
       aside={renderAside()}
     >
-      {panel?.name !== 'search' && <HitBar finder={finder} onShowAll={showing('search')} />}
-      <PinBar conversation={conversation} showMessage={showMessage} onShowAll={showing('pins')} />
+      {finder.place >= 0 && panel?.name !== 'search' ? (
+        <HitBar finder={finder} onShowAll={showing('search')} />
+      ) : (
+        <PinBar conversation={conversation} showMessage={showMessage} onShowAll={showing('pins')} />
+      )}
       <NewRepliesBar
         conversationId={conversationId}
         openId={thread.threadId}

@@ -2,6 +2,7 @@ import { mentionFields, mentionsIn, mentionsOf } from '@muster/domain/chat/menti
 import { textField } from '@muster/domain/schema';
 import { t } from '@muster/domain/words';
 import { useMentionable } from '../../hooks/chat/useComposer';
+import { useNow } from '../../hooks/useNow';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { comingMomentSchema, momentFields, momentOf } from '../../utils/moments';
 import Form from '../common/form/Form';
@@ -12,6 +13,7 @@ import { MomentFields } from './MomentPicker';
 const bodyField = textField.required().label('Text');
 
 export default function EditScheduledSheet({ message, conversation, onSave, onClose }) {
+  const now = useNow();
   const mentionable = useMentionable(conversation);
 
   function save({ body, ...moment }) {
@@ -20,7 +22,7 @@ export default function EditScheduledSheet({ message, conversation, onSave, onCl
   }
   const form = useSchemaForm({
     schema: comingMomentSchema.keys({ body: message.mediaUrl ? bodyField.allow('') : bodyField }),
-    stored: { body: message.body, ...momentFields(message.dueAt) },
+    stored: { body: message.body, ...momentFields(Math.max(message.dueAt, now)) },
     onSubmit: save,
   });
 

@@ -1,4 +1,5 @@
 import { makeStyles, radius, sizes } from '../../theme';
+import { marks } from '../../theme/marks';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 
@@ -6,7 +7,7 @@ export default function EmojiButton({ emoji, label = emoji, isChosen = false, ..
   const styles = useStyles();
   return (
     <Touchable label={label} style={[styles.emoji, isChosen && styles.chosen]} {...props}>
-      <Text variant="title" allowFontScaling={false}>
+      <Text variant="title" weight="regular" allowFontScaling={false} style={marks.emoji}>
         {emoji}
       </Text>
     </Touchable>

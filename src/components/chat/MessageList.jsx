@@ -57,7 +57,8 @@ export default function MessageList({ ref, conversation, chat, messages, isCover
         startsDay: index === 0 || !isSameDay(message.sentAt, messages[index - 1].sentAt),
         startsRun: !isSameRun(messages[index - 1], message),
         endsRun: !isSameRun(message, messages[index + 1]),
-        isFirstUnread: message.id === firstUnreadId,
+        isFirstUnread:
+          message.id === firstUnreadId && !(index === 1 && messages[0].id === room.threadId),
         isHighlighted: message.id === highlightedId,
       })),
     [messages, me.id, isDense, room.threadId, isGroup, firstUnreadId, highlightedId],
@@ -74,8 +75,9 @@ export default function MessageList({ ref, conversation, chat, messages, isCover
     if (isNearEnd) loadLater();
   }, [messages, isNearStart, isNearEnd, loadEarlier, loadLater]);
 
+  const top = messages.find(({ id }) => idsOnScreen.has(id));
   const isAtEnd = isNearEnd && !hasLater;
-  const { isPaused, hasUnreadAbove } = useUnreadPlace(chat, { idsOnScreen, isAtEnd });
+  const { isPaused, hasUnreadAbove } = useUnreadPlace(chat, { idsOnScreen, isAtEnd, top });
 
   function showLatest() {
     if (chat.isAnchored) chat.showLatest();

@@ -1,5 +1,6 @@
 import { useReactions } from '../../hooks/chat/useAnswers';
 import { makeStyles, radius, space } from '../../theme';
+import { marks } from '../../theme/marks';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 import { useChatActions } from './chatContexts';
@@ -21,7 +22,10 @@ export default function Reactions({ message }) {
       style={[styles.chip, emoji === own && styles.own]}
     >
       <Text variant="caption" weight="semibold" color={emoji === own ? 'brand' : 'slate'}>
-        {emoji} {memberIds.length}
+        <Text variant="inherit" style={marks.emoji}>
+          {emoji}
+        </Text>{' '}
+        {memberIds.length}
       </Text>
     </Touchable>
   ));

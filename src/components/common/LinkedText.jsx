@@ -23,7 +23,7 @@ function Links({ text }) {
   );
 }
 
-/** The children of a Text: `text`, with its web and mail addresses and phone numbers made tappable. */
+/** The children of a Text: `text`, with its addresses and phone numbers made tappable. */
 export const withLinks = (text) => (mayHoldLink(text) ? <Links text={text} /> : text);
 
 /** What a person wrote. */

@@ -74,7 +74,7 @@ function Membership({ group, mayAdd }) {
             onPress={() => setSheet('add')}
           />
         )}
-        {isTeam && (
+        {isTeam && mayAdd && (
           <ListRow
             icon={mdiQrcode}
             tone="indigo"

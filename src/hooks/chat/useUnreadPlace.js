@@ -7,15 +7,14 @@ const SCREENFUL = 10;
 
 /**
  * Keeps a reader's place when messages arrive unseen: in the background, or more than a screenful at
- * once. Returns `isPaused` while the list must not follow them, and `hasUnreadAbove` the screen.
+ * once. Returns `isPaused` while the list must not follow them, and `hasUnreadAbove` the `top` one on screen.
  */
-export function useUnreadPlace(chat, { idsOnScreen, isAtEnd }) {
+export function useUnreadPlace(chat, { idsOnScreen, isAtEnd, top }) {
   const { messages, marker, status, showFirstUnread } = chat;
   const me = useMe();
   const isInView = useIsInView();
   const past = useRef({ wasFollowing: false, wasAway: false });
   const unread = messages.filter((message) => awaitsReading(message, me.id, marker));
-  const top = messages.find(({ id }) => idsOnScreen.has(id));
 
   useEffect(() => {
     const { wasFollowing, wasAway } = past.current;

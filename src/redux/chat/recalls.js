@@ -7,7 +7,7 @@ const CACHE_KEY = 'recallsFollowed';
 
 /**
  * Takes recalled messages and their media off this device, without their chats being opened.
- * A conversation lists its latest `recalledIds`, and the `recalledPhotoIds` of their albums.
+ * A conversation lists its latest `recalledIds`, with their threads and the photos of their albums.
  */
 export const followRecalls =
   (conversations) =>
@@ -18,14 +18,16 @@ export const followRecalls =
     );
     if (behind.length === 0) return;
 
-    for (const { id: conversationId, recalledIds } of behind) {
-      const key = latestMessagesQuery.keyOf(selectRoom(getState(), conversationId));
-      const saved = await cache.read(key);
+    for (const { id: conversationId, recalledIds, recalledThreadIds = [] } of behind) {
       const erase = (row) => (recalledIds.includes(row.id) ? { ...row, ...RECALLED } : row);
       const mayHaveMissedSome =
         recalledIds.length === RECALLS_LISTED && !recalledIds.includes(followed[conversationId]);
-      if (saved)
-        cache.write(key, mayHaveMissedSome ? null : { ...saved, rows: saved.rows.map(erase) });
+      for (const threadId of [undefined, ...recalledThreadIds]) {
+        const key = latestMessagesQuery.keyOf(selectRoom(getState(), conversationId, threadId));
+        const saved = await cache.read(key);
+        if (saved)
+          cache.write(key, mayHaveMissedSome ? null : { ...saved, rows: saved.rows.map(erase) });
+      }
       followed[conversationId] = recalledIds.at(-1);
     }
     await forgetMedia(

@@ -1,4 +1,5 @@
 import { mdiAccountGroupOutline, mdiQrcode } from '@mdi/js';
+import { mayChange } from '@muster/domain/chat/rights';
 import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import ChatAvatar from '../../components/chat/ChatAvatar';
@@ -10,12 +11,14 @@ import LiveList from '../../components/common/LiveList';
 import Screen from '../../components/common/Screen';
 import Stack from '../../components/common/Stack';
 import TeamInviteSheet from '../../components/teams/TeamInviteSheet';
+import { useMe } from '../../hooks/directory/usePeople';
 import { useLive } from '../../hooks/useLive';
 import { useRouter } from '../../hooks/useRouter';
 import { myTeamsQuery } from '../../redux/teams/queries';
 
 export default function TeamInvitesScreen() {
   const router = useRouter();
+  const me = useMe();
   const teams = useLive(myTeamsQuery);
   const [openId, setOpenId] = useState(null);
   const openTeam = teams.rows.find(({ id }) => id === openId);
@@ -25,6 +28,7 @@ export default function TeamInvitesScreen() {
       <LiveList
         inCard
         live={teams}
+        rows={teams.rows.filter((team) => mayChange(team, me))}
         header={
           <Stack row>
             <Button

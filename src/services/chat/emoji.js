@@ -13,6 +13,9 @@ const SOURCES = {
 // Bare skin tones and hair.
 const COMPONENTS = 2;
 
+// Later ones show as boxes on many phones that are still in use.
+const NEWEST_VERSION = 15;
+
 // The data also marks those as emoji that are nothing else, and one emoji must have one spelling.
 const plain = (emoji) => emoji.replace(/(\p{Emoji_Presentation})\ufe0f/gu, '$1');
 
@@ -24,9 +27,20 @@ function refuseOffline(error) {
 /** Resolves to every emoji as `{ group, label, words, shades }`, with a shade for each skin tone it has. */
 export async function fetchEmojis() {
   const load = SOURCES[currentLocale().split('-')[0]] ?? SOURCES.en;
-  const { default: rows } = await load().catch(reloadIfRedeployed).catch(refuseOffline);
+  const [{ default: rows }, { default: byVersion }] = await Promise.all([
+    load(),
+    import('emojibase-data/versions/emoji.json'),
+  ])
+    .catch(reloadIfRedeployed)
+    .catch(refuseOffline);
+  const tooNew = new Set(
+    Object.entries(byVersion).flatMap(([version, codes]) =>
+      version > NEWEST_VERSION ? codes : [],
+    ),
+  );
+
   return rows
-    .filter(({ group }) => group !== undefined && group !== COMPONENTS)
+    .filter(({ group = COMPONENTS, hexcode }) => group !== COMPONENTS && !tooNew.has(hexcode))
     .sort((a, b) => a.order - b.order)
     .map(({ group, label, tags = [], unicode, skins = [] }) => ({
       group,

@@ -70,6 +70,13 @@ export default [
     ...postIn({ onlyOwnersPost: true, audienceKey: 'everyone' }, 'admin'),
     ...writtenBy('admin'),
   },
+  {
+    name: 'code of a team that only its owners change',
+    path: 'invites/crew',
+    given: { [GROUP]: group({ onlyOwnersChange: true, ownerIds: ['owner'] }) },
+    fields: { code: 'ABCDEFGH' },
+    get: ['owner'],
+  },
   { name: 'post in an ended chat', ...postIn({ isClosed: true }) },
 
   {
