@@ -2,7 +2,6 @@
 // claims the message's push, and a mark is stored once the push has gone.
 import { directConversation } from '@muster/domain/chat/conversation';
 import { previewOf } from '@muster/domain/chat/preview';
-import { readersOf } from '@muster/domain/chat/rights';
 import { DAY, MINUTE } from '@muster/domain/time';
 import { pushMessage } from './pushMessage.js';
 import {
@@ -88,10 +87,10 @@ export async function announceMessage(companyId, { id, conversationId }, now = D
 
   const root = message.threadId && (await refreshThread(company, message));
   if (message.kind !== 'system' && !message.recalled) {
-    const memberIds = message.inChat
-      ? readersOf(conversation, message)
+    const concernedIds = message.inChat
+      ? null
       : await noteUnreadReply(company, conversation, root, message);
-    await pushMessage(company, conversation, message, memberIds);
+    await pushMessage(company, conversation, message, concernedIds);
   }
   await ref
     .collection('announced')

@@ -1,7 +1,6 @@
 import { newConversation, newMessage } from '@muster/domain/chat/conversation';
 import { addedToMessage, spellMentions } from '@muster/domain/chat/migrations';
 import { pick } from '@muster/domain/edits';
-import { FieldValue } from 'firebase-admin/firestore';
 import { fetchRowsById } from '../platform/database.js';
 
 export const messageWordsMigration = {

@@ -1,3 +1,4 @@
+import { readersOf } from '@muster/domain/chat/rights';
 import { groupBy } from '@muster/domain/groupBy';
 import { describeMessage, kindsOfMessage } from '@muster/domain/chat/notifications';
 import { fetchMember } from '../directory/members.js';
@@ -9,7 +10,9 @@ import { isPersonal } from './unseen.js';
 // An @everyone to more people than this is a broadcast, and is not mailed.
 const MOST_MAILED = 500;
 
-export async function pushMessage(company, conversation, message, readerIds) {
+/** To all its readers or, for a reply that stays in its thread, to `concernedIds`. */
+export async function pushMessage(company, conversation, message, concernedIds) {
+  const readerIds = concernedIds ?? readersOf(conversation, message);
   const otherIds = readerIds.filter((id) => id !== message.senderId);
   const [sender, activeIds, chatStates] = await Promise.all([
     fetchMember(company, message.senderId),

@@ -192,7 +192,7 @@ test('a formatted poll takes a vote, any emoji and a reply in its thread', async
     newMessage({ conversationId: 'crew', senderId: 'ben', kind: 'poll', body, poll, sentAt: 1 }),
   );
   launchAsAnn({ path: 'chat/crew' });
-  const openMenu = async () => fireEvent(await findText('Lunch'), 'longPress');
+  const openMenu = () => userEvent.longPress(screen.getByText('Lunch'));
 
   await press('12 Quay Street', 'link');
   expect(Linking.openURL).toHaveBeenCalledWith(

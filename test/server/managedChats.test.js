@@ -10,6 +10,7 @@ import { fetchRow, fetchRows } from '../../functions/platform/database.js';
 import { storedMessages } from '../support/chat.js';
 import { addDepots } from '../support/depots.js';
 import { noticesOf } from '../support/notices.js';
+import { addAnnsCompany } from '../support/organisation.js';
 
 const chatFor = (company, key) => {
   const ref = managedChatRef(company.ref, key);
@@ -59,7 +60,7 @@ test('a new hire is greeted in Everyone, and a deleted department’s chat ends 
   await asAnn('chat.startManagedChats', { audience: ['everyone', 'department:yard'] });
 
   const asHire = await callerByCode(`hire-${company.id}@acme.test`);
-  await asHire('auth.joinCompany', { inviteCode: company.inviteCode, name: 'Hal Hire' });
+  await asHire('auth.joinCompany', { inviteCode: company.inviteCode, personName: 'Hal Hire' });
   expect(await notesIn(chatFor(company, 'everyone'))).toContain('Hal Hire joined');
 
   await asAnn('admin.deleteDepartment', { departmentId: 'yard' });
