@@ -59,7 +59,7 @@ const messageKind = (name, more) => ({
 const ofAdmin = { isDirect: true, by: ['max'], edit: (page, listed) => listed.click() };
 
 /**
- * Each kind of record that a person types. Paths are functions of `{ chatId, thread, taskId, index }`.
+ * Each kind of record that a person types. Paths are functions of `{ chatId, threadChatId, threadId, taskId, index }`.
  *
  * - `collection`, `list`, `form`: where it is stored, listed and created. `add` is the list's button
  *   for a form that has no address, and `recordsIn` finds records that are not documents.
@@ -172,8 +172,8 @@ export const KINDS = [
     fields: { body: 'Message' },
   }),
   messageKind('reply', {
-    collection: ({ thread }) => `conversations/${thread.conversationId}/messages`,
-    list: ({ thread }) => `/chat/${thread.conversationId}?threadId=${thread.id}`,
+    collection: ({ threadChatId }) => `conversations/${threadChatId}/messages`,
+    list: ({ threadChatId, threadId }) => `/chat/${threadChatId}?threadId=${threadId}`,
     fields: { body: 'Reply' },
   }),
   {

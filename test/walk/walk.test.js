@@ -50,7 +50,12 @@ async function setOut(signedIn, seed) {
   const messages = [{ from: max, body: 'Who?' }];
   const [thread] = (await addChat(company, { name: 'Yard', members: [max, eve], messages }))
     .messages;
-  const place = { chatId: chat.id, thread, taskId: task[0].id };
+  const place = {
+    chatId: chat.id,
+    threadChatId: thread.conversationId,
+    threadId: thread.id,
+    taskId: task[0].id,
+  };
 
   async function open(name, person, { width }) {
     const page = await signedIn(company.people[person], {

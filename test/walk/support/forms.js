@@ -108,7 +108,9 @@ export async function submit({ random, place }, form) {
   if (kind.isInline)
     await expectForm(page, kind, (!isNew && device.drafts.get(kind.name)?.changes) || {});
   else await expect(control).toHaveCount(0);
-  await expect(page.getByRole('timer').or(page.getByRole('dialog'))).toHaveCount(0);
+  // A thread's panel stays open.
+  const sheet = page.getByRole('dialog').filter({ hasNot: page.getByRole('log') });
+  await expect(page.getByRole('timer').or(sheet)).toHaveCount(0);
   if (!device.isOnline) await expect.poll(() => outboxOf(page)).toHaveLength(device.queue.length);
   device.drafts.delete(draftKey);
   return 'sent';
