@@ -247,7 +247,7 @@ service cloud.firestore {
     }
 
     match /companies/{companyId}/invites/{target} {
-      allow get: if target == 'company' ? isAdmin(companyId) : isInChat(companyId, target);
+      allow get: if target == 'company' ? isAdmin(companyId) : mayAddPeopleTo(companyId, target);
     }
 
     match /companies/{companyId}/invitations/{memberId} {
@@ -276,6 +276,11 @@ service cloud.firestore {
     function isInChat(companyId, conversationId) {
       return isMember(companyId)
         && (isMyDirectChat(conversationId) || me() in chatDoc(companyId, conversationId).memberIds);
+    }
+
+    function mayAddPeopleTo(companyId, conversationId) {
+      return isInChat(companyId, conversationId)
+        && (!chatDoc(companyId, conversationId).get('onlyOwnersChange', false) || me() in chatDoc(companyId, conversationId).ownerIds);
     }
 
     function mayPostInGroup(companyId, group) {
