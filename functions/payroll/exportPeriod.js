@@ -14,6 +14,8 @@ import { closureRef, fetchClosedSheets, fetchSheets, periodAction } from './shee
 
 const clockOf = (punch, { workplace }) => (punch ? clockAt(punch.at, workplace.timeZone) : '');
 
+const leaveIn = (days) => days.flatMap(({ leaveByType }) => leaveByType);
+
 const DAY_COLUMNS = {
   'Staff number': (day, sheet) => sheet.staffNumber,
   Name: (day, sheet) => sheet.name,
@@ -84,8 +86,9 @@ export const exportPeriod = periodAction(
       );
 
     const { name, columns, rowsOf } = LAYOUTS[input.rows];
-    const taken = all.flatMap(({ days }) => days.flatMap((day) => Object.keys(day.leaveByType)));
-    const types = [...new Set(taken)].sort();
+    const types = [
+      ...new Set(all.flatMap(({ days }) => leaveIn(days).map(({ type }) => type))),
+    ].sort();
     return tableFile({
       name: `${name} ${period.startDate} to ${period.endDate}`,
       format: input.format,
@@ -95,7 +98,9 @@ export const exportPeriod = periodAction(
         .flatMap(rowsOf)
         .map(({ cells, days }) => [
           ...cells,
-          ...types.map((type) => sumOf(days, ({ leaveByType }) => leaveByType[type] ?? 0)),
+          ...types.map((type) =>
+            sumOf(leaveIn(days), (leave) => (leave.type === type ? leave.days : 0)),
+          ),
         ]),
     });
   },

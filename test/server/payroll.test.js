@@ -26,12 +26,14 @@ const titlesOf = async (company, member) =>
   (await noticesOf(company, member)).map(({ title }) => title);
 
 test('a week that spans two periods has its overtime on the days past the threshold, and leave is no work', async () => {
-  const { max, eve, joe, fay, day, date, work } = await addPayroll({
+  const { company, max, eve, joe, fay, day, date, work } = await addPayroll({
     eve: { manager: 'max', staffNumber: 'E-7' },
   });
   await work(eve, Array(5).fill('19:00'));
   await work(joe, Array(4).fill('18:00'));
+  await company.ref.update({ leaveTypes: { study: { name: 'Study' } } });
   await grantLeave(max, joe, day(4));
+  await grantLeave(max, joe, day(7), { leaveType: 'study', endHalf: 'am' });
 
   const asFay = await callerFor(fay);
   const rowsOf = async ({ name }, input) =>
@@ -51,9 +53,10 @@ test('a week that spans two periods has its overtime on the days past the thresh
   expect(await rowsOf(eve, { date: day(0), rows: 'people' })).toMatchObject([
     { 'Regular hours': 30, 'Overtime hours': 0 },
   ]);
-  expect((await rowsOf(joe)).slice(0, 2)).toMatchObject([
+  expect((await rowsOf(joe)).slice(0, 3)).toMatchObject([
     { 'Regular hours': 9, 'Overtime hours': 0, 'Leave: annual': 0 },
     { 'Overtime hours': 0, 'Leave hours': 8.5, 'Leave: annual': 1 },
+    { Date: day(7), 'Leave: Study': 0.5, 'Leave: annual': 0 },
   ]);
 });
 

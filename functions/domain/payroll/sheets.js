@@ -17,14 +17,14 @@ export const spanBehind = ({ startDate, endDate }) => ({
   endDate,
 });
 
-function leaveByTypeOn({ date, absences, leave }) {
-  const days = new Map();
-  for (const absence of absences.filter(({ kind }) => kind === 'leave' && leave > 0)) {
-    const type = absence.leaveName ?? absence.leaveType;
-    days.set(type, (days.get(type) ?? 0) + halvesOn(date, absence).length / 2);
-  }
-  return Object.fromEntries(days);
-}
+/** A company's own type goes by the name that the request keeps. */
+const leaveByTypeOn = ({ date, absences, leave }) =>
+  absences
+    .filter(({ kind }) => kind === 'leave' && leave > 0)
+    .map((absence) => ({
+      type: absence.leaveName ?? absence.leaveType,
+      days: halvesOn(date, absence).length / 2,
+    }));
 
 /** Each day is split by the rules that held on it. */
 function splitByRules(accounts, company) {
@@ -63,7 +63,7 @@ export function sheetOf(period, facts) {
 
 export const totalOf = ({ days }, figure) => sumOf(days, (day) => day[figure]);
 
-const NO_DAY = { regular: 0, overtime: 0, absent: 0, trip: 0, leaveByType: {}, punches: [] };
+const NO_DAY = { regular: 0, overtime: 0, absent: 0, trip: 0, leaveByType: [], punches: [] };
 
 const figuresOn = ({ regular, overtime, absent, trip, leaveByType, punches } = NO_DAY) =>
   JSON.stringify([regular, overtime, absent, trip, leaveByType, punches]);
@@ -78,7 +78,7 @@ export function changesSince(closedSheets, sheets) {
   const brief = ({ regular, overtime, leaveByType, punches } = NO_DAY) => ({
     regular,
     overtime,
-    leave: sumOf(Object.values(leaveByType), Number),
+    leave: sumOf(leaveByType, ({ days }) => days),
     punchCount: punches.length,
   });
   return [...new Set([...closed.keys(), ...current.keys()])].flatMap((memberId) => {

@@ -14,7 +14,7 @@ import { editOfCells, editOfCopy, editOfDiscard } from '@muster/domain/rota/draf
 import { changesSettled } from '@muster/domain/rota/rows';
 import { t } from '@muster/domain/words';
 import { useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useMe } from '../../hooks/directory/usePeople';
 import { useRotaEdits } from '../../hooks/rota/useRotaEdits';
 import { useRotaView } from '../../hooks/rota/useRotaView';
@@ -25,6 +25,7 @@ import { tellDone, tellFailure } from '../../utils/feedback';
 import ActionSheet from '../common/ActionSheet';
 import BlankSlate from '../common/BlankSlate';
 import Button from '../common/Button';
+import FooterBar from '../common/FooterBar';
 import NotLoaded from '../common/NotLoaded';
 import Screen from '../common/Screen';
 import SendFailure from '../common/SendFailure';
@@ -128,7 +129,7 @@ export default function RotaPlanner(firstView) {
       ) : (
         <RotaDay {...body} tools={tools} />
       )}
-      {!isRoomy && place.mayEdit && <View style={styles.bar}>{publish}</View>}
+      {!isRoomy && place.mayEdit && <FooterBar>{publish}</FooterBar>}
       {sheet === 'menu' && <ActionSheet title={t('Rota')} actions={menu} onClose={onClose} />}
       {sheet === 'repeat' && <RepeatSheet {...{ week, lines, onClose }} onRepeated={remember} />}
       {sheet === 'publish' && <PublishSheet {...{ week, lines, unsent, onClose }} />}
@@ -138,5 +139,4 @@ export default function RotaPlanner(firstView) {
 
 const styles = StyleSheet.create({
   page: { padding: space.lg },
-  bar: { paddingHorizontal: space.lg, paddingVertical: space.sm },
 });
