@@ -56,7 +56,7 @@ const STAFF = [
   ['Imani Wright', 'Purchasing clerk', 'finance', 'mei'],
 ];
 
-const DUTIES = { mei: ['finance'], sofia: ['people'] };
+const DUTIES = { mei: ['finance'], priya: ['people'] };
 
 const WITHOUT_PHONE = 'leo';
 

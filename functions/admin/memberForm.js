@@ -51,7 +51,7 @@ export async function checkForm(context, before) {
   const changesDuties = 'duties' in changes || 'rotaWorkplaceIds' in changes;
   const after = { ...typed, ...contacts, ...(changesDuties && readRotaDuty(typed, workplaces)) };
   checkMayChange(context, before, after);
-  existingWorkplace(after.workplaceId, settings);
+  if (after.workplaceId !== before.workplaceId) existingWorkplace(after.workplaceId, settings);
 
   const holders = await fetchContactHolders(company, contacts, transaction);
   const other = holders.find(({ id }) => id !== memberId);

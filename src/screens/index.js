@@ -4,7 +4,7 @@
 // - `order`: its place among the areas, wherever their parts are listed.
 // - `tiles`: its mini apps, as `{ id, name, icon, tone, route, order, group, isFor(me, company) }`.
 //   One that `isColumnOnly` is left out of a phone's grid. An admin chooses who sees each, unless it
-//   `isEssential` or has an `isFor`.
+//   `isEssential` or is only for a role or duty.
 // - `useNeeds()`: `{ needs, status }`, its rows in Needs you. See hooks/work/useNeeds.js.
 // - `TodayCard`: what it shows below them. On a computer, the top of its `todayList` stands beside.
 // - `records`: by collection, `{ label, render(record, { me, now }), useSources() }` for search. The

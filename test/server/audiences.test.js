@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { say } from '@muster/domain/words';
 import { expect, test } from '@playwright/test';
 import { unsignedStaff } from '../../dev/data/company.js';
+import { countServerWork } from '../../dev/drive/serverWork.js';
 import { deleteDepartment, saveDepartment } from '../../functions/admin/departments.js';
 import { moveMembers } from '../../functions/admin/members.js';
+import { startManagedChats } from '../../functions/chat/managedChats.js';
 import { checkAudience, fetchAudienceIds } from '../../functions/directory/audiences.js';
 import { endMembership } from '../../functions/directory/removal.js';
 import { declareArea } from '../../functions/platform/areas.js';
@@ -97,4 +99,15 @@ test('an area that fails hears of the move again, also if it has been undone mea
   followers.set(company.id, follow);
   await runJobsOf(company, Date.now() + 3_600_000);
   expect(told).toEqual([[['Dan Tester', ['department:sales'], ['department:ops']]]]);
+});
+
+test('a move costs the same in a company of any size', async () => {
+  async function costWith(count) {
+    const { dan, run } = await addPlacedCompany(
+      unsignedStaff(count, () => ({ departmentId: 'ops' })),
+    );
+    await run(startManagedChats, { audience: ['everyone', 'department:ops', 'department:sales'] });
+    return countServerWork(() => run(moveMembers, { memberIds: [dan.id], departmentId: 'ops' }));
+  }
+  expect(await costWith(150)).toEqual(await costWith(0));
 });

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { planImport } from '@muster/domain/admin/importPlan';
 import { urgentSendSchema } from '@muster/domain/alerts/schemas';
 import { commentSchema } from '@muster/domain/comments/schemas';
-import { newMember } from '@muster/domain/directory/records';
+import { newCompany, newMember } from '@muster/domain/directory/records';
 import { reportFormSchema } from '@muster/domain/reports/schemas';
 import { validate } from '@muster/domain/schema';
 import { expect, test } from '@playwright/test';
@@ -73,6 +73,8 @@ test('an import cannot make a company’s 10,001st member', () => {
       ],
       members: ids(memberCount).map((id) => newMember({ id, name: id })),
       departments: [],
+      company: newCompany(),
+      importer: newMember({ role: 'admin' }),
       addressedIds: [],
       newId: randomUUID,
     });

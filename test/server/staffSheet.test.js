@@ -18,6 +18,10 @@ const CLEAN =
 const SPELLINGS = {
   clean: CLEAN,
   'a byte-order mark and Windows line ends': `\ufeff${CLEAN.replaceAll('\n', '\r\n')}`,
+  'a number with an exponent that has lost no digit': CLEAN.replace(
+    '(201) 555-0123',
+    '2.015550123E+09',
+  ),
   'Excel’s plain CSV from a Western Windows': Buffer.from(CLEAN, 'latin1'),
   'Excel’s Unicode Text': Buffer.from(`\ufeff${CLEAN.replace(/,(?! )/g, '\t')}`, 'utf16le'),
   'semicolons, a title, empty rows and a total':

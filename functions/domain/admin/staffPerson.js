@@ -10,7 +10,7 @@ import { t } from '../words.js';
 import { checkHasContact, readContact, staffNumberField, startDateField } from './schemas.js';
 import { readRole } from './staffFields.js';
 
-const ROUNDED_NUMBER = /^\d[.,]\d+e\+?\d+$|^\de\+\d+$/i;
+const WITH_EXPONENT = /^\d[.,]\d+e\+?\d+$|^\de\+\d+$/i;
 
 const LANGUAGE_NAMES = {
   en: /^(eng?\b|engl|ingles|anglais|英)/,
@@ -34,7 +34,9 @@ function nameIn(cell) {
 }
 
 function unrounded(text, field) {
-  if (!ROUNDED_NUMBER.test(text)) return text;
+  if (!WITH_EXPONENT.test(text)) return text;
+  const [digits, exponent] = text.split(/e/i).map((part) => part.replace(/\D/g, ''));
+  if (digits.length === Number(exponent) + 1 && text.includes('+')) return digits;
   throw new Refusal(
     t(
       '{field, select, phone {The spreadsheet rounded the phone number to {text}.} other {The spreadsheet rounded the staff number to {text}.}} Format the column as text and type it again.',

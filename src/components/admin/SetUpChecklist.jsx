@@ -4,7 +4,7 @@ import { t } from '@muster/domain/words';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSetUpSteps } from '../../hooks/admin/useSetUpSteps';
-import { useCompany, useMe } from '../../hooks/directory/usePeople';
+import { useColleagues, useCompany, useMe } from '../../hooks/directory/usePeople';
 import { useRouter } from '../../hooks/useRouter';
 import { finishSetUp, startChatsFor } from '../../services/admin/organisation';
 import { space } from '../../theme';
@@ -42,6 +42,7 @@ const chatQuestion = ({ title, chats }) => ({
 function Checklist({ company }) {
   const router = useRouter();
   const steps = useSetUpSteps();
+  const hasColleagues = useColleagues().length > 0;
   const [question, setQuestion] = useState(null);
   const isFinished = steps.every(({ isDone }) => isDone);
 
@@ -78,9 +79,11 @@ function Checklist({ company }) {
             {...(step.isDone && DONE)}
           />
         ))}
-        <View style={styles.meter}>
-          <SignedInMeter />
-        </View>
+        {hasColleagues && (
+          <View style={styles.meter}>
+            <SignedInMeter />
+          </View>
+        )}
       </Card>
       {question !== null && (
         <ConfirmSheet tone="brand" {...question} onClose={() => setQuestion(null)} />

@@ -1,6 +1,7 @@
 import { mdiViewGridOutline } from '@mdi/js';
 import { EVERYONE } from '@muster/domain/directory/audience';
 import { countPeople } from '@muster/domain/directory/names';
+import { newMember } from '@muster/domain/directory/records';
 import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
@@ -63,8 +64,11 @@ function AppRow({ app, audience = FOR_EVERYONE }) {
 
 export default function AppsScreen() {
   const router = useRouter();
-  const { appAudiences, isSettingUp } = useCompany();
-  const apps = useAllTiles().filter(({ isEssential, isFor }) => !isEssential && !isFor);
+  const company = useCompany();
+  const { appAudiences, isSettingUp } = company;
+  const apps = useAllTiles().filter(
+    ({ isEssential, isFor }) => !isEssential && (isFor?.(newMember(), company) ?? true),
+  );
   const [keep, isBusy] = useAction(() => keepApps().then(router.back));
 
   return (

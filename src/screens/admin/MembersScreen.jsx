@@ -17,6 +17,7 @@ const FILTERS = [
   { value: 'all', label: t('All'), test: () => true },
   { value: 'waiting', label: t('Not signed in'), test: ({ userId }) => !userId },
   { value: 'admins', label: t('Admins'), test: ({ role }) => role === 'admin' },
+  { value: 'duties', label: t('Duties'), test: ({ duties }) => duties.length > 0 },
 ];
 
 export default function MembersScreen() {

@@ -8,6 +8,18 @@ export default [
     change: { claims: { role: 'admin' } },
     get: ['owner', 'removed'],
   },
+  {
+    name: 'account that was deleted',
+    path: '/accounts/{uid}',
+    fields: {},
+    isMissing: true,
+    get: ['owner', 'removed'],
+  },
+  {
+    name: 'account that has signed this device out',
+    path: '/accounts/{uid}',
+    fields: { signOut: { upTo: 1, except: 1 } },
+  },
   { name: 'company code', path: 'invites/company', fields: { code: 'ABCDEFGH' }, get: ['admin'] },
   {
     name: 'team code',
