@@ -1,6 +1,7 @@
 import { newConversation, newMessage } from '@muster/domain/chat/conversation';
 import { addedToMessage, spellMentions } from '@muster/domain/chat/migrations';
 import { pick } from '@muster/domain/edits';
+import { FieldValue } from 'firebase-admin/firestore';
 import { fetchRowsById } from '../platform/database.js';
 
 export const messageWordsMigration = {
@@ -26,8 +27,9 @@ export const chatOwnersMigration = {
   name: 'conversations-owners-and-pins',
   collection: 'conversations',
   change(chat) {
+    if (!('creatorId' in chat)) return null;
     const whole = newConversation({ ownerIds: [chat.creatorId].filter(Boolean) });
     const lacking = Object.keys(whole).filter((name) => !(name in chat));
-    return lacking.length > 0 ? pick(whole, lacking) : null;
+    return { ...pick(whole, lacking), creatorId: FieldValue.delete() };
   },
 };

@@ -4,7 +4,14 @@ import { addChat, addMessages, chatStateOf } from '../../dev/data/chat.js';
 import { storeAll } from '../../dev/data/company.js';
 import { drawnPhoto } from '../../dev/data/media.js';
 import { button, COMPUTER, row, tab } from '../../dev/drive/app.js';
-import { chooseFromMenu, history, message, replies, sendReply } from '../../dev/drive/chat.js';
+import {
+  chooseFromMenu,
+  composer,
+  history,
+  message,
+  replies,
+  sendReply,
+} from '../../dev/drive/chat.js';
 import { storedOnDevice } from '../../dev/drive/storage.js';
 import { stored } from '../../functions/platform/database.js';
 import { expect, test } from '../support/browser.js';
@@ -48,6 +55,9 @@ test('busy chat: a thread has receipts and a badge of its own, and disturbs nobo
     .poll(() => pushesTo(cat))
     .toEqual([`Ben Tester: ${QUESTION}`, 'Ben Tester: Ann has it']);
   await checkScreen(a, 'thread');
+  await a.keyboard.press('Escape');
+  await expect(a).toHaveURL(path);
+  await expect(composer(a)).toBeFocused();
 
   await button(b, 'Back').click();
   await expect(row(b, '2 replies')).not.toContainText('new');

@@ -1,10 +1,12 @@
 import { mdiHandWaveOutline } from '@mdi/js';
 import { isEditable, mediaUrlsOf } from '@muster/domain/chat/conversation';
+import { SECOND } from '@muster/domain/time';
 import { t } from '@muster/domain/words';
 import { useImperativeHandle, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import { useMessage } from '../../hooks/chat/useMessage';
 import { useOpenChat } from '../../hooks/chat/useOpenChat';
+import { useHeldFor } from '../../hooks/useHeldFor';
 import { makeStyles } from '../../theme';
 import BlankSlate from '../common/BlankSlate';
 import NotLoaded from '../common/NotLoaded';
@@ -13,11 +15,16 @@ import { ChatContext } from './chatContexts';
 import MessageList from './MessageList';
 import MessageMenu from './MessageMenu';
 
-/** A thread's first message stands above its earliest reply, and alone once it is clear that none will load. */
-function useWithRoot({ room, messages, hasEarlier, status }) {
+/** A thread's first message stands above its earliest reply, or `isAlone` while its replies cannot load. */
+function useWithRoot({ room, messages, hasEarlier, isLoaded, status }) {
   const { row: root } = useMessage(room.conversationId, room.threadId);
-  const isShown = root && !hasEarlier && status !== 'loading';
-  return useMemo(() => (isShown ? [root, ...messages] : messages), [isShown, root, messages]);
+  const isWaiting = !isLoaded && messages.length === 0;
+  const isAlone = useHeldFor(Boolean(root) && isWaiting && status === 'reconnecting', SECOND);
+  const isShown = root && !hasEarlier && (!isWaiting || isAlone);
+  return {
+    messages: useMemo(() => (isShown ? [root, ...messages] : messages), [isShown, root, messages]),
+    isAlone,
+  };
 }
 
 /**
@@ -36,7 +43,7 @@ export default function ChatHistory({
 }) {
   const styles = useStyles();
   const chat = useOpenChat(room, sought);
-  const messages = useWithRoot(chat);
+  const { messages, isAlone } = useWithRoot(chat);
   const list = useRef(null);
   const chosen =
     shown.name === 'menu' && messages.find(({ id, recalled }) => id === shown.id && !recalled);
@@ -53,7 +60,7 @@ export default function ChatHistory({
     if (messages.length > 0)
       return (
         <MessageList
-          key={chat.place.key}
+          key={`${chat.place.key}/${isAlone}`}
           ref={list}
           conversation={conversation}
           chat={chat}
@@ -71,12 +78,11 @@ export default function ChatHistory({
     );
   }
 
-  const lacksReplies = !chat.isLoaded && room.threadId && messages[0]?.thread?.count > 0;
   return (
     <View style={styles.canvas}>
       <ChatContext value={conversation}>
         {renderMessages()}
-        {Boolean(lacksReplies) && chat.messages.length === 0 && <NotLoaded live={chat} />}
+        {isAlone && messages[0]?.thread?.count > 0 && <NotLoaded live={chat} />}
         {Boolean(chosen) && (
           <MessageMenu message={chosen} firstStep={shown.step} onClose={onClose} />
         )}

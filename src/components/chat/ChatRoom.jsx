@@ -73,12 +73,17 @@ export default function ChatRoom({ conversation, room, sought, thread, setThread
     setPanel(null);
   }
 
+  function closeThread() {
+    chat.current.focus();
+    setThread({});
+  }
+
   function renderAside() {
     const shared = { conversation, showMessage };
     if (panel) return <ChatPanel panel={panel} finder={finder} onClose={closePanel} {...shared} />;
     if (!thread.threadId) return null;
     return (
-      <SidePanel roomy title={t('Thread')} onClose={() => setThread({})}>
+      <SidePanel roomy title={t('Thread')} onClose={closeThread}>
         <Thread key={`${thread.threadId}/${thread.messageId}`} {...thread} {...shared} />
       </SidePanel>
     );

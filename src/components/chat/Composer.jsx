@@ -1,7 +1,7 @@
 import { mdiCheck, mdiEmoticonOutline, mdiPaperclip, mdiSend } from '@mdi/js';
 import { LIMITS } from '@muster/domain/limits';
 import { t } from '@muster/domain/words';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useCaret } from '../../hooks/chat/useCaret';
@@ -32,12 +32,11 @@ function DraftInput({ composer: { selectText, setText }, ...props }) {
   return <ComposerInput value={useSelector(selectText)} onChangeText={setText} {...props} />;
 }
 
-export default function Composer({ conversation, room, onSent, onEditLast }) {
+export default function Composer({ conversation, room, input, onSent, onEditLast }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const composer = useComposer(conversation, room);
   const { isEditing, subjectId, attachments } = composer;
-  const input = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
   const [showsEmojis, setShowsEmojis] = useState(false);
   const incoming = useIncomingFiles((sources) => composer.attach(preparePhotoOrFile, sources));
@@ -46,7 +45,7 @@ export default function Composer({ conversation, room, onSent, onEditLast }) {
 
   useEffect(() => {
     if (subjectId || attachments.length > 0) input.current.focus();
-  }, [subjectId, attachments.length]);
+  }, [subjectId, attachments.length, input]);
 
   function submit() {
     if (!composer.canSend) return;

@@ -43,17 +43,19 @@ function useActions({ room, frame, history, setShown, mayPost, hasThreads }) {
 /**
  * The messages and composer of a chat, or of one of its threads. Whatever holds it does the rest, as its
  * `frame`: `showReaders(message)`, `showScheduled()`, `openThread(id)` and, for a message of another room,
- * `showMessage(message)`. The ref has `showMessage(message)` for one of this room.
+ * `showMessage(message)`. The ref has `showMessage(message)` for one of this room, and `focus()`.
  */
 function Room({ ref, conversation, room, frame, sought, isCovered, onSent }) {
   const me = useMe();
   const bar = postingBar(conversation, me, useMember(partnerIdIn(conversation, me.id)));
   const history = useRef(null);
+  const input = useRef(null);
   const [shown, setShown] = useState({});
   const hasThreads = conversation.type !== 'direct' && !room.threadId;
   const actions = useActions({ room, frame, history, setShown, mayPost: !bar, hasThreads });
   useImperativeHandle(ref, () => ({
     showMessage: (message) => history.current.showMessage(message),
+    focus: () => input.current?.focus(),
   }));
 
   function editLast() {
@@ -84,6 +86,7 @@ function Room({ ref, conversation, room, frame, sought, isCovered, onSent }) {
           <Composer
             conversation={conversation}
             room={room}
+            input={input}
             onSent={showSent}
             onEditLast={editLast}
           />

@@ -7,6 +7,7 @@ import { useDeclaredMap } from '../../hooks/useDeclared';
 import { useNow } from '../../hooks/useNow';
 import { useRecord } from '../../hooks/useRecord';
 import Card from '../common/Card';
+import { LayoutContext } from '../common/layout';
 import MissingRow from './MissingRow';
 
 /** Each reader's device asks for the record, so its own rules decide who sees any of it. */
@@ -19,14 +20,16 @@ export default function SharedRecord({ message }) {
   const kinds = useDeclaredMap('records');
 
   return (
-    <Card style={styles.card}>
-      {row ? (
-        kinds[collection].render(row, { me, now })
-      ) : (
-        <MissingRow status={isKnown && status} title={say(previewOf(message).text)} />
-      )}
-    </Card>
+    <LayoutContext value="bubble">
+      <Card style={styles.card}>
+        {row ? (
+          kinds[collection].render(row, { me, now })
+        ) : (
+          <MissingRow status={isKnown && status} title={say(previewOf(message).text)} />
+        )}
+      </Card>
+    </LayoutContext>
   );
 }
 
-const styles = StyleSheet.create({ card: { width: 360, maxWidth: '100%', marginVertical: 2 } });
+const styles = StyleSheet.create({ card: { width: 300, maxWidth: '100%', marginVertical: 2 } });

@@ -1,8 +1,10 @@
 import { mdiChevronRight } from '@mdi/js';
+import { use } from 'react';
 import { View } from 'react-native';
 import { makeStyles, space } from '../../theme';
 import Icon from './Icon';
 import IconTile from './IconTile';
+import { LayoutContext } from './layout';
 import Stack from './Stack';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -25,14 +27,15 @@ export default function ListRow({
   ...props
 }) {
   const styles = useStyles();
+  const isInBubble = use(LayoutContext) === 'bubble';
   const Frame = onPress ? Touchable : View;
   const hasChevron = Boolean(onPress) && trailing === undefined && !buttons;
 
   return (
-    <View style={[styles.row, isSelected && styles.selected]}>
-      <Frame onPress={onPress} style={styles.content} {...props}>
+    <View style={[!isInBubble && styles.row, isSelected && styles.selected]}>
+      <Frame onPress={onPress} style={[styles.content, !isInBubble && styles.fill]} {...props}>
         {icon ? <IconTile icon={icon} tone={tone} /> : leading}
-        <View style={styles.words}>
+        <View style={styles.fill}>
           <Text variant="label" numberOfLines={2}>
             {title}
           </Text>
@@ -41,11 +44,12 @@ export default function ListRow({
               {subtitle}
             </Text>
           )}
+          {isInBubble && Boolean(trailing) && <View style={styles.below}>{trailing}</View>}
         </View>
-        {hasChevron ? <Icon path={mdiChevronRight} size={20} /> : trailing}
+        {!isInBubble && (hasChevron ? <Icon path={mdiChevronRight} size={20} /> : trailing)}
       </Frame>
       {Boolean(buttons) && (
-        <Stack row gap="sm" style={styles.buttons}>
+        <Stack row gap="sm" style={[styles.buttons, isInBubble && styles.buttonsBelow]}>
           {buttons}
         </Stack>
       )}
@@ -57,7 +61,6 @@ const useStyles = makeStyles(({ tones }) => ({
   row: { flexDirection: 'row' },
   selected: { backgroundColor: tones.brand.tint },
   content: {
-    flex: 1,
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
@@ -65,6 +68,8 @@ const useStyles = makeStyles(({ tones }) => ({
     paddingHorizontal: space.lg,
     paddingVertical: 10,
   },
-  words: { flex: 1 },
+  fill: { flex: 1 },
+  below: { alignSelf: 'flex-start', marginTop: space.xs },
+  buttonsBelow: { justifyContent: 'flex-end', paddingBottom: space.md },
   buttons: { paddingRight: space.md },
 }));

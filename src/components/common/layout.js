@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** 'narrow' or, on a computer, 'page' within a Page and 'form' within its Form. */
+/** 'narrow', 'bubble' within a chat's message or, on a computer, 'page' within a Page and 'form' within its Form. */
 export const LayoutContext = createContext('narrow');
