@@ -20,11 +20,6 @@ service cloud.firestore {
         || (isMember(companyId) && duty in companyDoc(companyId, 'members', me()).duties);
     }
 
-    function hasRotaDuty(companyId, workplaceId) {
-      return isAdmin(companyId)
-        || (isMember(companyId) && workplaceId in companyDoc(companyId, 'members', me()).rotaWorkplaceIds);
-    }
-
     // A record that its owner can edit counts its revisions, so that a late retry never undoes an edit.
 
     function isFirstRevision() {
@@ -183,16 +178,28 @@ service cloud.firestore {
       allow read: if isMember(companyId) && memberId == me();
     }
 
-    function readsHours(companyId) {
-      return isSelfOrAbove(companyId, 'memberId') || hasDuty(companyId, 'people') || hasDuty(companyId, 'finance');
+    // A request may evaluate 1,000 expressions, so what takes the `reader` leaves `isMember` to its caller.
+    function readerOf(companyId) {
+      return companyDoc(companyId, 'members', me());
+    }
+
+    function isAdminReader(reader) {
+      return reader.role == 'admin' && request.auth.token.role == 'admin';
+    }
+
+    function readsHours(companyId, reader) {
+      return resource.data.memberId == me()
+        || isAdminReader(reader)
+        || reader.duties.hasAny(['people', 'finance'])
+        || resource.data.memberId in companyDoc(companyId, 'chains', me()).memberIds;
     }
 
     match /companies/{companyId}/attendance/{punchId} {
-      allow read: if readsHours(companyId);
+      allow read: if isMember(companyId) && readsHours(companyId, readerOf(companyId));
     }
 
     match /companies/{companyId}/corrections/{requestId} {
-      allow read: if readsHours(companyId);
+      allow read: if isMember(companyId) && readsHours(companyId, readerOf(companyId));
     }
 
     match /companies/{companyId}/away/{date} {
@@ -764,36 +771,47 @@ service cloud.firestore {
       allow read: if isSelfOrAbove(companyId, 'memberId') || hasDuty(companyId, 'people');
     }
 
-    function myWorkplace(companyId) {
-      let workplaceId = companyDoc(companyId, 'members', me()).workplaceId;
-      return workplaceId == null ? 'main' : workplaceId;
+    function workplaceIdOf(reader) {
+      return reader.workplaceId == null ? 'main' : reader.workplaceId;
+    }
+
+    function hasRotaDuty(reader) {
+      return isAdminReader(reader) || resource.data.workplaceId in reader.rotaWorkplaceIds;
     }
 
     // A workplace's open shifts are one more row of its rota. Rules cannot tell where a manager's people work.
-    function plansRow(companyId) {
-      return hasRotaDuty(companyId, resource.data.workplaceId)
-        || manages(companyId, resource.data.memberId)
-        || (isMember(companyId)
-          && resource.data.memberId.matches('open-.+')
-          && companyDoc(companyId, 'chains', me()).memberIds.size() > 0);
+    function leadsRow(underIds) {
+      return resource.data.memberId in underIds
+        || (resource.data.memberId.matches('open-.+') && underIds.size() > 0);
+    }
+
+    function plansRow(companyId, reader) {
+      return hasRotaDuty(reader) || leadsRow(companyDoc(companyId, 'chains', me()).memberIds);
     }
 
     match /companies/{companyId}/rotas/{weekId} {
-      allow read: if readsHours(companyId) || plansRow(companyId);
-      allow read: if isMember(companyId)
-        && (resource.data.workplaceId == myWorkplace(companyId)
-          || resource.data.memberId == 'open-' + myWorkplace(companyId));
+      function readsWeek(reader) {
+        return resource.data.workplaceId == workplaceIdOf(reader)
+          || resource.data.memberId == 'open-' + workplaceIdOf(reader)
+          || readsHours(companyId, reader)
+          || plansRow(companyId, reader);
+      }
+
+      allow read: if isMember(companyId) && readsWeek(readerOf(companyId));
     }
 
     match /companies/{companyId}/rotaDrafts/{weekId} {
-      allow read: if plansRow(companyId);
+      allow read: if isMember(companyId) && plansRow(companyId, readerOf(companyId));
     }
 
     match /companies/{companyId}/swaps/{swapId} {
-      allow read: if hasRotaDuty(companyId, resource.data.workplaceId);
-      allow read: if isMember(companyId)
-        && (me() in resource.data.partyIds
-          || (resource.data.status == 'offered' && resource.data.workplaceId == myWorkplace(companyId)));
+      function readsSwap(reader) {
+        return me() in resource.data.partyIds
+          || hasRotaDuty(reader)
+          || (resource.data.status == 'offered' && resource.data.workplaceId == workplaceIdOf(reader));
+      }
+
+      allow read: if isMember(companyId) && readsSwap(readerOf(companyId));
     }
 
     function isOwnSalesRecord(companyId) {

@@ -3,8 +3,3 @@ function hasDuty(companyId, duty) {
   return isAdmin(companyId)
     || (isMember(companyId) && duty in companyDoc(companyId, 'members', me()).duties);
 }
-
-function hasRotaDuty(companyId, workplaceId) {
-  return isAdmin(companyId)
-    || (isMember(companyId) && workplaceId in companyDoc(companyId, 'members', me()).rotaWorkplaceIds);
-}

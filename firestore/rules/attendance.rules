@@ -1,13 +1,25 @@
-function readsHours(companyId) {
-  return isSelfOrAbove(companyId, 'memberId') || hasDuty(companyId, 'people') || hasDuty(companyId, 'finance');
+// A request may evaluate 1,000 expressions, so what takes the `reader` leaves `isMember` to its caller.
+function readerOf(companyId) {
+  return companyDoc(companyId, 'members', me());
+}
+
+function isAdminReader(reader) {
+  return reader.role == 'admin' && request.auth.token.role == 'admin';
+}
+
+function readsHours(companyId, reader) {
+  return resource.data.memberId == me()
+    || isAdminReader(reader)
+    || reader.duties.hasAny(['people', 'finance'])
+    || resource.data.memberId in companyDoc(companyId, 'chains', me()).memberIds;
 }
 
 match /companies/{companyId}/attendance/{punchId} {
-  allow read: if readsHours(companyId);
+  allow read: if isMember(companyId) && readsHours(companyId, readerOf(companyId));
 }
 
 match /companies/{companyId}/corrections/{requestId} {
-  allow read: if readsHours(companyId);
+  allow read: if isMember(companyId) && readsHours(companyId, readerOf(companyId));
 }
 
 match /companies/{companyId}/away/{date} {

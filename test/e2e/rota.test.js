@@ -143,6 +143,11 @@ test('rota: a lead opens a shift on a phone, and someone takes it and still has 
     (await textOfDownload(page, button(page, 'Add to calendar'))).match(/SUMMARY:\w+/g),
   ).toEqual(['SUMMARY:Early', 'SUMMARY:Night']);
 
+  await button(page, 'Rota').click();
+  await expect(page.getByText('Joe Tester')).toBeVisible();
+  await expect(row(page, 'Publish')).toBeHidden();
+  await button(page, 'Back').click();
+
   const isCached = (file) => /^rota-.*Early/.test(file) && file.includes('Night');
   await expect.poll(async () => (await storedOnDevice(page)).split('/').some(isCached)).toBe(true);
   await page.evaluate(() => navigator.serviceWorker.ready);

@@ -1,3 +1,4 @@
+import { latestHourRules } from '@muster/domain/attendance/hourRules';
 import { randomUUID } from 'node:crypto';
 import { workingDaysIn } from '@muster/domain/attendance/schedule';
 import { addDays, instantOf } from '@muster/domain/calendar';
@@ -49,6 +50,17 @@ test('a draft holds nothing until it is published, and then each person is told 
     ]);
   await expect.poll(() => toldOf(company, joe, 'shifts')).toHaveLength(1);
   expect(await fetchCount(company.ref.collection('rotaDrafts'))).toBe(0);
+});
+
+test('where weeks start on Sunday, publishing one leaves the next Sunday in draft', async () => {
+  const hourRules = [{ ...latestHourRules({}), since: '2000-01-01', weekStartsOn: 7 }];
+  const { company, max, eve, monday } = await addDepot({}, { hourRules });
+  const sunday = addDays(monday, 6);
+  await draft(max, { [eve.id]: daysFrom(sunday, 'EL-----N') });
+  await publish(max, sunday, [eve]);
+  expect(await lettersOf(company, eve, addDays(sunday, -1), 9)).toBe('?EL-----?');
+  await publish(max, addDays(sunday, 7), [eve]);
+  expect(await lettersOf(company, eve, sunday, 9)).toBe('EL-----N-');
 });
 
 test('a manager plans their own people, and the Rota duty its workplaces', async () => {

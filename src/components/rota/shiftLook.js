@@ -33,8 +33,8 @@ export const lookOf = ({ start }) => TIMES_OF_DAY.find(([until]) => start < unti
 
 export const isAtNight = (slot) => slot.start >= TIMES_OF_DAY.at(-1)[0];
 
-// With AM and PM, a whole hour needs no minutes.
-const briefTime = remembered((clock) => formatTime(clock).replace(/:00(?=\s\D)/, ''));
+// With AM and PM, a whole hour needs no minutes, and a cell has no room for the space.
+const briefTime = remembered((clock) => formatTime(clock).replace(/(:00)?\s(?=\D)/, ''));
 
 export const briefHours = ({ start, end }) => `${briefTime(start)}–${briefTime(end)}`;
 

@@ -1,4 +1,5 @@
 import { mdiAirplane, mdiBeach, mdiClockOutline } from '@mdi/js';
+import { patternOn } from '@muster/domain/attendance/schedule';
 import { datesOfWeek, weekStartOn } from '@muster/domain/rota/rows';
 import { describeWeek } from '@muster/domain/rota/week';
 import { formatSpan } from '@muster/domain/spans';
@@ -15,6 +16,7 @@ import Page from '../../components/common/Page';
 import Screen from '../../components/common/Screen';
 import Section from '../../components/common/Section';
 import StatusPill from '../../components/common/StatusPill';
+import Text from '../../components/common/Text';
 import NextShift from '../../components/rota/NextShift';
 import OpenShifts from '../../components/rota/OpenShifts';
 import { APP_LOOKS, shiftRow } from '../../components/rota/shiftLook';
@@ -105,14 +107,7 @@ export default function MyShiftsScreen() {
               />
             ) : (
               <Card>
-                <ListRow
-                  icon={mdiClockOutline}
-                  title={t('No shifts are planned for you')}
-                  subtitle={t('In weeks with no rota, the usual hours are {hours}.', {
-                    hours: formatHours(workplace),
-                  })}
-                  subtitleLines={0}
-                />
+                <ListRow icon={mdiClockOutline} title={t('No shifts are planned for you')} />
               </Card>
             )}
             {(Boolean(next) || coming.length > 0) && (
@@ -141,6 +136,13 @@ export default function MyShiftsScreen() {
                   )}
                 </Card>
               </Section>
+            )}
+            {!patternOn(today, row) && (
+              <Text variant="caption" color="muted">
+                {t('In weeks with no rota, the usual hours are {hours}.', {
+                  hours: formatHours(workplace),
+                })}
+              </Text>
             )}
           </Columns>
         </Page>
