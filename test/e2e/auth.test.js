@@ -34,7 +34,7 @@ test('acceptance 1: a new user creates a company, is its admin and is alone in t
   await expect(
     page.getByText('No conversations yet — start one from the Directory.'),
   ).toBeVisible();
-  await button(page, 'Open the Directory').click();
+  await tab(page, 'Directory').click();
   await expect(page.getByText('1 person')).toBeVisible();
   await expect(row(page, 'Robin Vale')).toBeVisible();
 

@@ -2,6 +2,7 @@ import { mdiBellRingOutline, mdiSendOutline } from '@mdi/js';
 import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { useSendInvitations } from '../../hooks/admin/useInvitations';
+import { useIsWide } from '../../hooks/useIsWide';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import ConfirmSheet from '../common/ConfirmSheet';
@@ -35,6 +36,7 @@ function describeChannels(people) {
 /** How many have come, and a button for each group that can be written to. */
 export default function InviteButtons({ invitations }) {
   const { send, isSending, share } = useSendInvitations();
+  const isWide = useIsWide();
   const [asked, setAsked] = useState(null);
   const groups = Object.entries(SENDS).flatMap(([status, { icon, labelOf }]) => {
     const people = invitations.having(status);
@@ -54,7 +56,7 @@ export default function InviteButtons({ invitations }) {
     <Card padded>
       <SignedInMeter />
       {groups.length > 0 && (
-        <Stack row wrap>
+        <Stack row={isWide} wrap={isWide}>
           {groups.map((group, index) => (
             <Button
               key={group.status}

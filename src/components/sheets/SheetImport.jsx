@@ -3,6 +3,7 @@ import { LIMITS } from '@muster/domain/limits';
 import { t } from '@muster/domain/words';
 import { useMemo } from 'react';
 import { useSheetImport } from '../../hooks/sheets/useSheetImport';
+import { useIsWide } from '../../hooks/useIsWide';
 import Banner from '../common/Banner';
 import BlankSlate from '../common/BlankSlate';
 import Button from '../common/Button';
@@ -16,6 +17,7 @@ import { describeCounts, ROW_KINDS } from './previewLines';
 import SheetPreview from './SheetPreview';
 
 function ChooseSheet({ title, facts, sheetImport: { failure, isReading, choose, paste } }) {
+  const isWide = useIsWide();
   return (
     <Page>
       <Card padded>
@@ -32,7 +34,7 @@ function ChooseSheet({ title, facts, sheetImport: { failure, isReading, choose, 
           </Stack>
         </Stack>
         <Banner message={failure} />
-        <Stack row wrap>
+        <Stack row={isWide}>
           <Button
             icon={mdiTrayArrowUp}
             label={t('Choose file')}
