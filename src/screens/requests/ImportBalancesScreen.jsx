@@ -23,7 +23,10 @@ export default function ImportBalancesScreen() {
         facts={FACTS}
         actions={ACTIONS}
         layout={BALANCE_LAYOUT}
-        next={{ label: t('See the balances'), onPress: () => router.switchTo('LeaveBalances') }}
+        nextOf={() => ({
+          label: t('See the balances'),
+          onPress: () => router.switchTo('LeaveBalances'),
+        })}
       />
     </Screen>
   );
