@@ -5,6 +5,7 @@ import {
   messageThreadsMigration,
   messageWordsMigration,
 } from './chat/migrations.js';
+import { addReportReaders } from './reports/migrations.js';
 import { addSteps, dropStoredDays } from './requests/migrations.js';
 import { recordTermsMigrations } from './search/migrations.js';
 import alerts from './alerts/migrations.js';
@@ -26,6 +27,7 @@ export const MIGRATIONS = [
   publishCorrections,
   dropStoredDays,
   addSteps,
+  addReportReaders,
   remeasureRoutes,
   addStaffNumbers,
   addMemberFields,

@@ -1,11 +1,12 @@
 // Each builder returns a `[ref, fields]` pair for `storeAll`.
+import { plainReport } from '@muster/domain/reports/templates';
 import { stepFor } from '@muster/domain/requests/routes';
 import { randomUUID } from 'node:crypto';
 import { newCompany } from '@muster/domain/directory/records';
 import { reportIdOf } from '@muster/domain/reports/periods';
 import { newRequest, withDecider } from '@muster/domain/requests/request';
 import { recordTerms } from '@muster/domain/search/records';
-import { assignedTo } from '@muster/domain/tasks/task';
+import { assignedTo, NEW_TASK } from '@muster/domain/tasks/task';
 import { DAY, HOUR } from '@muster/domain/time';
 
 export const recordOf = (company, collection, { id = randomUUID(), ...fields }) => [
@@ -28,6 +29,7 @@ export const reportOf = (company, { from, type = 'daily', periodStart, createdAt
     id: reportIdOf(from.id, { type, periodStart }),
     authorId: from.id,
     recipientId: from.managerId,
+    ...plainReport({ recipientId: from.managerId, ...fields }),
     type,
     periodStart,
     text: 'All went well.',
@@ -40,6 +42,7 @@ export const reportOf = (company, { from, type = 'daily', periodStart, createdAt
 
 export const taskOf = (company, { from, to, createdAt = Date.now(), ...fields }) =>
   searchable(company, 'tasks', {
+    ...NEW_TASK,
     creatorId: from.id,
     ...assignedTo(to.map(({ id }) => id)),
     title: 'Count aisle 7',
@@ -53,6 +56,14 @@ export const taskOf = (company, { from, to, createdAt = Date.now(), ...fields })
     updatedAt: createdAt,
     ...fields,
   });
+
+export const pointsOf = (kindsByLabel) =>
+  Object.entries(kindsByLabel).map(([label, kind], index) => ({
+    id: `f${index}`,
+    kind,
+    label,
+    isRequired: true,
+  }));
 
 export const announcementOf = (company, { from, ...fields }) =>
   searchable(company, 'announcements', {

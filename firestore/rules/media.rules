@@ -18,9 +18,11 @@ function isSharedWithMe(companyId, collection, id, parent, media) {
 function mayReadMedia(companyId, media) {
   let segments = media.parent.split('/');
   return media.uploaderId == me()
-    || isSharedWithMe(companyId, segments[0], segments[1],
-      segments.size() == 2 ? companyDoc(companyId, segments[0], segments[1]) : messageDoc(companyId, segments[1], segments[3]),
-      media);
+    || (segments.size() == 4 && segments[2] == 'comments'
+      ? sharesCommentMedia(companyId, segments, media)
+      : isSharedWithMe(companyId, segments[0], segments[1],
+        segments.size() == 2 ? companyDoc(companyId, segments[0], segments[1]) : messageDoc(companyId, segments[1], segments[3]),
+        media));
 }
 
 match /companies/{companyId}/media/{mediaId} {
@@ -29,7 +31,7 @@ match /companies/{companyId}/media/{mediaId} {
     && hasExactly(['uploaderId', 'parent', 'url', 'thumbnail', 'createdAt'])
     && incoming().uploaderId == me()
     && incoming().createdAt == request.time
-    && incoming().parent.matches('(conversations/[^/]{1,200}/messages|[a-zA-Z]{1,40})/[^/]{1,200}')
+    && incoming().parent.matches('(conversations/[^/]{1,200}/messages|[a-zA-Z]{1,40}(/[^/]{1,200}/comments)?)/[^/]{1,200}')
     && isMediaUrl(incoming().url)
     && incoming().url[6:42] == mediaId
     && (incoming().thumbnail == null || (incoming().thumbnail is bytes && incoming().thumbnail.size() <= 512 * 1024));

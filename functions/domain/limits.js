@@ -26,7 +26,7 @@ export const LIMITS = {
   routeSteps: 5,
   copiedPeople: 20,
   claimLines: 30,
-  requestForms: 50,
+  companyForms: 50,
   leaveTypes: 30,
   decidedAtOnce: 100,
   absenceDays: 366,

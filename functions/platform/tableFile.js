@@ -1,3 +1,4 @@
+import { textOrder } from '@muster/domain/text';
 import { PassThrough } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 
@@ -5,6 +6,9 @@ import { buffer } from 'node:stream/consumers';
 const FORMULA_START = /^[=+\-@\t\r\n]/;
 // Without it, Excel reads UTF-8 as the system's legacy encoding.
 const BYTE_ORDER_MARK = '\ufeff';
+// A name may hold what a person typed.
+const NOT_IN_FILE_NAMES = /[\\/:*?"<>|]|^\./g;
+const LONGEST_NAME = 80;
 const COLUMN_WIDTH = { least: 10, most: 50 };
 
 async function csvBytes(columns, rows) {
@@ -62,5 +66,15 @@ const FORMATS = {
 export async function tableFile({ name, format, columns, rows, madeAt }) {
   const { mimeType, bytesOf } = FORMATS[format];
   const bytes = await bytesOf(columns, rows, madeAt && new Date(madeAt));
-  return { name: `${name}.${format}`, mimeType, base64: bytes.toString('base64') };
+  return {
+    name: `${name.replace(NOT_IN_FILE_NAMES, ' ').slice(-LONGEST_NAME)}.${format}`,
+    mimeType,
+    base64: bytes.toString('base64'),
+  };
+}
+
+/** Rows that start with a name, in its order. */
+export function byName(rows) {
+  const compare = textOrder();
+  return rows.sort(([a], [b]) => compare(a, b));
 }

@@ -15,8 +15,7 @@ import { action } from '../platform/callable.js';
 import { fetchRowsById } from '../platform/database.js';
 
 // The server looks, since a report that went to someone else counts too, and the manager cannot read it.
-async function fetchMissingIds({ input: period, caller, company }) {
-  const team = await fetchDirectReports(company, caller.id);
+export async function fetchOwingIds(company, team, period, now = Date.now()) {
   const sent = await fetchRowsById(
     company.collection('reports'),
     team.map(({ id }) => reportIdOf(id, period)),
@@ -25,10 +24,15 @@ async function fetchMissingIds({ input: period, caller, company }) {
   const span = spanOfPeriod(period);
   const dates = datesBetween(span.startDate, span.endDate);
   const owes = await mapFacts(company, silent, span, (facts) =>
-    dates.some((date) => callsForReport(period.type, accountOn(date, facts))),
+    dates.some((date) => callsForReport(period.type, accountOn(date, { ...facts, now }))),
   );
   return silent.filter((member, index) => owes[index]).map(({ id }) => id);
 }
+
+const fetchMissingIds = async ({ input: period, caller, company }) =>
+  fetchOwingIds(company, await fetchDirectReports(company, caller.id), period);
+
+export const writingPath = (period) => `/write-report?${new URLSearchParams(period)}`;
 
 export const listMissing = action({ schema: periodSchema }, async (call) => ({
   memberIds: await fetchMissingIds(call),
@@ -47,7 +51,7 @@ export const remindMissing = action({ schema: periodSchema }, async (call) => {
       { name: caller.name, type: period.type },
     ),
     body: periodWords(period),
-    path: `/write-report?${new URLSearchParams(period)}`,
+    path: writingPath(period),
   });
   return { memberIds };
 });

@@ -8,8 +8,8 @@ import { inEnglish, t } from '@muster/domain/words';
 import { fetchRequestsDuring } from '../attendance/requestsDuring.js';
 import { action } from '../platform/callable.js';
 import { fetchRow } from '../platform/database.js';
-import { tableFile } from '../platform/tableFile.js';
-import { byName, deciderIdOf, fetchParties } from './exportRows.js';
+import { byName, tableFile } from '../platform/tableFile.js';
+import { deciderIdOf, fetchParties } from './exportRows.js';
 import { formsOf } from './forms.js';
 import { requestsOf } from './records.js';
 

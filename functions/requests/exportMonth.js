@@ -10,10 +10,10 @@ import { exportRequestsSchema } from '@muster/domain/requests/schemas';
 import { inEnglish } from '@muster/domain/words';
 import { action } from '../platform/callable.js';
 import { fetchRow } from '../platform/database.js';
-import { tableFile } from '../platform/tableFile.js';
+import { byName, tableFile } from '../platform/tableFile.js';
 import { fetchRequestsDuring } from '../attendance/requestsDuring.js';
 import { fetchSchedules } from '../attendance/schedules.js';
-import { byName, deciderIdOf, fetchParties } from './exportRows.js';
+import { deciderIdOf, fetchParties } from './exportRows.js';
 import { requestsOf } from './records.js';
 
 const COLUMNS = [

@@ -1,5 +1,4 @@
 import { indexById } from '@muster/domain/lists';
-import { textOrder } from '@muster/domain/text';
 import { fetchRowsById } from '../platform/database.js';
 
 // An approved absence gets another approver when the one who approved it leaves.
@@ -12,10 +11,4 @@ export async function fetchParties(company, requests, otherIds = []) {
     ...new Set([...ids, ...otherIds]),
   ]);
   return indexById(members);
-}
-
-/** Rows that start with a name, in its order. */
-export function byName(rows) {
-  const compare = textOrder();
-  return rows.sort(([a], [b]) => compare(a, b));
 }

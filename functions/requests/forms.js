@@ -49,8 +49,8 @@ async function changeForm({ company, transaction }, formId, changes) {
     ...changes,
   };
   if (!name) throw new Refusal(t('This form is no longer in use.'));
-  if (!before?.version && forms.length >= LIMITS.requestForms)
-    throw new Refusal(t('A company can have {most} forms.', { most: LIMITS.requestForms }));
+  if (!before?.version && forms.length >= LIMITS.companyForms)
+    throw new Refusal(t('A company can have {most} forms.', { most: LIMITS.companyForms }));
 
   const isReworded =
     !before?.version || !isDeepStrictEqual([name, questions], [before.name, before.questions]);

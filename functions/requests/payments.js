@@ -8,9 +8,9 @@ import { audit } from '../directory/audit.js';
 import { fetchAdmins } from '../directory/members.js';
 import { action, denied } from '../platform/callable.js';
 import { fetchRow, fetchRows, fetchRowsById, inTransaction } from '../platform/database.js';
-import { tableFile } from '../platform/tableFile.js';
+import { byName, tableFile } from '../platform/tableFile.js';
 import { fetchHolders } from './approver.js';
-import { byName, deciderIdOf, fetchParties } from './exportRows.js';
+import { deciderIdOf, fetchParties } from './exportRows.js';
 import { tellOfRequest } from './notices.js';
 import { changeRequest, requestsOf } from './records.js';
 

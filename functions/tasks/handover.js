@@ -4,21 +4,15 @@ import { msg } from '@muster/domain/words';
 import pLimit from 'p-limit';
 import { fetchHeir, fetchSuccessor } from '../directory/heirs.js';
 import { notify } from '../notifications/notify.js';
-import {
-  fetchIds,
-  fetchRow,
-  fetchRowsById,
-  inTransaction,
-  serverTime,
-  stored,
-} from '../platform/database.js';
+import { fetchIds, fetchRow, fetchRowsById, inTransaction } from '../platform/database.js';
 import { taskNotice } from './notices.js';
+import { changeTask, countedFrom, fetchParts, tasksOf } from './parts.js';
 
 const TASKS_AT_ONCE = 10;
 
 /** The unfinished tasks that a member gave or was given. */
 export async function fetchOpenTaskIds(company, memberId) {
-  const open = company.collection('tasks').where('status', 'in', UNFINISHED);
+  const open = tasksOf(company).where('status', 'in', UNFINISHED);
   const sides = await Promise.all([
     fetchIds(open.where('creatorId', '==', memberId)),
     fetchIds(open.where('assigneeIds', 'array-contains', memberId)),
@@ -62,13 +56,16 @@ export async function replaceFormerParties(transaction, company, task) {
 
 const passTask = (company, taskId) =>
   inTransaction(async (transaction) => {
-    const ref = company.collection('tasks').doc(taskId);
-    const fields = await replaceFormerParties(
+    const task = await fetchRow(tasksOf(company).doc(taskId), transaction);
+    const parts = await fetchParts(company, task, transaction);
+    const fields = await replaceFormerParties(transaction, company, task);
+    changeTask(
       transaction,
       company,
-      await fetchRow(ref, transaction),
+      task,
+      { ...fields, ...countedFrom(parts, { ...task, ...fields }) },
+      parts,
     );
-    transaction.update(ref, stored({ ...fields, updatedAt: serverTime() }));
   });
 
 export async function handOverTasks(company, member) {

@@ -1,25 +1,48 @@
 import { msg } from '@muster/domain/words';
 import { declareArea } from '../platform/areas.js';
 import { areaCallable } from '../platform/callable.js';
-import { save, setStatus } from './actions.js';
 import { fetchOpenTaskIds, handOverTasks } from './handover.js';
-import jobs from './jobs.js';
+import { exportMonth, listWeek } from './history.js';
+import { issueTasks } from './occurrences.js';
+import { partsOf, tasksOf } from './parts.js';
+import { remind, remindOfTask, tellOfOverdueTask } from './reminders.js';
+import { save } from './save.js';
+import { handOverSeries, saveSeries } from './series.js';
+import { answerPoint, setStatus } from './work.js';
 
-export const tasks = areaCallable({ save, setStatus });
+export const tasks = areaCallable({
+  save,
+  setStatus,
+  answerPoint,
+  remind,
+  saveSeries,
+  listWeek,
+  exportMonth,
+});
+
+const finished = { timeField: 'doneAt', lineOf: ({ title }) => title };
 
 declareArea({
-  jobs,
+  jobs: { remindOfTask, tellOfOverdueTask, issueTasks },
   handover: {
     count: async (company, memberId) => ({
       tasks: (await fetchOpenTaskIds(company, memberId)).length,
     }),
-    pass: handOverTasks,
+    pass: (company, member) =>
+      Promise.all([handOverTasks(company, member), handOverSeries(company, member)]),
   },
-  achievements: {
-    heading: msg('Finished:'),
-    queryOf: (company, memberId) =>
-      company.collection('tasks').where('assigneeIds', 'array-contains', memberId),
-    timeField: 'doneAt',
-    lineOf: ({ title }) => title,
-  },
+  achievements: [
+    {
+      ...finished,
+      heading: msg('Finished:'),
+      queryOf: (company, memberId) =>
+        tasksOf(company).where('assigneeIds', 'array-contains', memberId),
+    },
+    {
+      ...finished,
+      heading: msg('Did my part of:'),
+      queryOf: (company, memberId) =>
+        partsOf(company).where('memberId', '==', memberId).where('isOwn', '==', true),
+    },
+  ],
 });

@@ -1,7 +1,8 @@
-import { assignedTo } from '@muster/domain/tasks/task';
+import { assignedTo, NEW_TASK } from '@muster/domain/tasks/task';
 
+/** In format 1, any one assignee finished a task for all. */
 export const mapAssignees = {
   name: 'tasks-assigned',
   collection: 'tasks',
-  change: ({ assigneeIds }) => assignedTo(assigneeIds),
+  change: ({ assigneeIds, mode }) => (mode ? null : { ...NEW_TASK, ...assignedTo(assigneeIds) }),
 };

@@ -14,7 +14,7 @@
 // - `messageOffers`: entries in a message's menu, as `{ icon, title, tone, route, isFor(me, message) }`.
 // - `Background`: runs, or shows above the panes, whichever screen is open.
 //
-// One area each supplies `availability`, `unread`, `PostInChats`, `ShareRecordSheet`, `GroupDetails`
+// One area each supplies `availability`, `unread`, `newTodo`, `PostInChats`, `ShareRecordSheet`, `GroupDetails`
 // and `BringColleagues` to those below it.
 export { default as admin } from './admin';
 export { default as alerts } from './alerts';

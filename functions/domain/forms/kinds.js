@@ -56,7 +56,7 @@ export function cellOf({ id, kind }, answers, membersById) {
   const answer = answers[id] ?? null;
   if (answer === null) return null;
   if (FIELD_KINDS[kind].isMedia) return answer.map((url) => describeMedia(url).name).join('; ');
-  if (kind === 'person') return membersById.get(answer).name;
+  if (kind === 'person') return membersById.get(answer)?.name;
   if (kind === 'signature') return answer.name ?? 'signed';
   if (kind === 'tick') return answer ? 'yes' : 'no';
   return answer;

@@ -1,5 +1,5 @@
 import Joi from 'joi';
-import { amountField, dateField, keyOf, numberField } from '../fields.js';
+import { amountField, dateField, numberField } from '../fields.js';
 import { LIMITS } from '../limits.js';
 import { mediaUrlsField } from '../media/schemas.js';
 import { idField, nameField, textField } from '../schema.js';
@@ -28,7 +28,6 @@ const formFieldSchema = Joi.object({
   id: Joi.string()
     .pattern(/^f[0-9a-z]{1,32}$/)
     .required(),
-  kind: keyOf(FIELD_KINDS).required(),
   label: nameField.max(LIMITS.titleLength).required().label('Question'),
   isRequired: Joi.boolean().required(),
   options: Joi.when('kind', {
@@ -38,14 +37,17 @@ const formFieldSchema = Joi.object({
   }),
 });
 
-export const formFieldsField = Joi.array()
-  .items(formFieldSchema)
+export const formFieldsOf = (kinds) =>
+  Joi.array()
+    .items(formFieldSchema.keys({ kind: Joi.valid(...kinds).required() }))
+    .max(LIMITS.formFields)
+    .unique('id')
+    .label('Questions');
+
+export const formFieldsField = formFieldsOf(Object.keys(FIELD_KINDS))
   .min(1)
-  .max(LIMITS.formFields)
-  .unique('id')
-  .required()
-  .label('Questions')
-  .messages({ 'array.min': advice(msg('Add at least one question.')) });
+  .message(advice(msg('Add at least one question.')))
+  .required();
 
 const signatureField = Joi.object({
   path: Joi.string()
@@ -82,10 +84,10 @@ function ruleOf(field) {
 }
 
 /** An amount is in the nearest `currency` above it. A question's own words never pass through joi. */
+export const answerFieldOf = (field) => ruleOf(field).label('This answer');
+
 export const answersFieldOf = (fields) =>
-  Joi.object(
-    Object.fromEntries(fields.map((field) => [field.id, ruleOf(field).label('This answer')])),
-  )
+  Joi.object(Object.fromEntries(fields.map((field) => [field.id, answerFieldOf(field)])))
     // A draft may answer a question that has been taken out since.
     .prefs({ stripUnknown: true })
     .required();

@@ -1,9 +1,11 @@
+import { searchedIn } from '../forms/kinds.js';
+
 export default {
   records: {
     reports: {
-      parties: { authorId: 'one', recipientId: 'one' },
+      parties: { authorId: 'one', readerIds: 'many' },
       isPrivate: true,
-      textsOf: ({ text }) => [text],
+      textsOf: ({ text, form, answers }) => [text, ...searchedIn(form?.questions ?? [], answers)],
     },
   },
 };

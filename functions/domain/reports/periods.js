@@ -4,18 +4,21 @@ import { msg, say } from '../words.js';
 export const REPORT_TYPES = {
   daily: {
     label: msg('Daily'),
+    every: 'day',
     unit: 'days',
     startOf: (date) => date,
     wordsOf: (date) => dateWords(date, 'yMMMEd'),
   },
   weekly: {
     label: msg('Weekly'),
+    every: 'week',
     unit: 'weeks',
     startOf: startOfWeek,
     wordsOf: (date) => msg('Week of {date}', { date: dateWords(date) }),
   },
   monthly: {
     label: msg('Monthly'),
+    every: 'month',
     unit: 'months',
     startOf: startOfMonth,
     wordsOf: (date) => dateWords(date, 'yMMMM'),

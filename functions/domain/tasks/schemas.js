@@ -1,40 +1,96 @@
 import Joi from 'joi';
-import { clockField, dateField, keyOf } from '../fields.js';
+import { audienceField } from '../directory/audience.js';
+import { clockField, dateField, fileFormatField, keyOf, monthField } from '../fields.js';
+import { answerFieldOf, formFieldsOf } from '../forms/schemas.js';
 import { LIMITS } from '../limits.js';
+import { mediaUrlsField } from '../media/schemas.js';
+import { repeatField } from '../repeat.js';
 import { clientIdField, idField, nameField, textField } from '../schema.js';
 import { advice } from '../validationOptions.js';
 import { msg } from '../words.js';
-import { MOST_ASSIGNEES, PRIORITIES, TASK_STATUSES } from './task.js';
+import { POINT_KINDS } from './checklist.js';
+import { MOST_ASSIGNEES, PRIORITIES, TASK_MODES, TASK_STATUSES } from './task.js';
 
 const LATEST_TIME = Date.UTC(3000, 0);
 
 const details = Joi.object({
   title: nameField.max(LIMITS.titleLength).required().label('Title'),
   description: textField.allow('').required().label('Description'),
-  assigneeIds: Joi.array()
-    .items(idField)
-    .unique()
-    .min(1)
-    .message(advice(msg('Choose at least one assignee.')))
-    .max(MOST_ASSIGNEES)
-    .required()
-    .label('Assignees'),
   priority: keyOf(PRIORITIES).required(),
+  mode: keyOf(TASK_MODES).default('each'),
+  checklist: formFieldsOf(POINT_KINDS).default([]),
+  mediaUrls: mediaUrlsField(LIMITS.recordPhotos).label('Attachments'),
 });
 
-const change = { taskId: clientIdField.required(), writeId: clientIdField.required() };
+const assigneeIds = Joi.array()
+  .items(idField)
+  .unique()
+  .min(1)
+  .message(advice(msg('Choose at least one assignee.')))
+  .max(MOST_ASSIGNEES)
+  .required()
+  .label('Assignees');
+
+const dueTime = clockField.required().label('Due time');
+const writeId = clientIdField.required();
+const ifRepeating = (then, otherwise = Joi.any().strip()) =>
+  Joi.when('repeats', { is: true, then, otherwise });
 
 export const taskFormSchema = details.keys({
-  dueDate: dateField.required().label('Due date'),
-  dueTime: clockField.required().label('Due time'),
+  repeats: Joi.boolean().required(),
+  repeat: ifRepeating(repeatField),
+  audience: ifRepeating(audienceField),
+  assigneeIds: ifRepeating(Joi.any().strip(), assigneeIds),
+  dueDate: dateField.required().label('Date'),
+  dueTime,
 });
 
-export const saveTaskSchema = details.keys({
-  ...change,
+export const taskIdSchema = Joi.object({ taskId: idField.required() });
+
+const change = taskIdSchema.keys({ writeId });
+
+export const saveTaskSchema = details.concat(change).keys({
+  assigneeIds,
   dueAt: Joi.number().min(0).max(LATEST_TIME).required(),
 });
 
-export const setTaskStatusSchema = Joi.object({
-  ...change,
+/** With `assigneeId`, the creator sends that person's part back. */
+export const setTaskStatusSchema = change.keys({
   status: keyOf(TASK_STATUSES).required(),
+  assigneeId: idField,
+});
+
+export const pointSchemaOf = (point) =>
+  Joi.object({
+    value: answerFieldOf({ ...point, isRequired: false }),
+    problem: textField.max(LIMITS.remarkLength).allow('').default('').label('Problem'),
+  });
+
+export const answerPointSchema = change.keys({
+  pointId: idField.required(),
+  answer: Joi.object().required(),
+});
+
+const seriesId = clientIdField.required();
+
+export const saveSeriesSchema = details.keys({
+  seriesId,
+  writeId,
+  audience: audienceField.required(),
+  repeat: repeatField.required(),
+  startDate: dateField.required(),
+  dueTime,
+  isOn: Joi.boolean().default(true),
+});
+
+export const seriesWeekSchema = Joi.object({ seriesId, startDate: dateField.required() });
+
+export const exportSeriesSchema = Joi.object({
+  seriesId,
+  month: monthField.required(),
+  format: fileFormatField.required(),
+});
+
+export const todoSchema = Joi.object({
+  text: textField.max(LIMITS.remarkLength).required().label('To-do'),
 });

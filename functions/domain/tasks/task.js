@@ -16,6 +16,11 @@ export const TASK_STATUSES = {
   cancelled: { label: msg('Cancelled') },
 };
 
+export const TASK_MODES = {
+  each: { label: msg('Each of them') },
+  any: { label: msg('Any one') },
+};
+
 export const UNFINISHED = ['open', 'in_progress'];
 export const FINISHED = ['done', 'cancelled'];
 
@@ -34,12 +39,44 @@ export const assignedTo = (assigneeIds) => ({
 
 export const isOverdue = (task, now) => UNFINISHED.includes(task.status) && task.dueAt < now;
 
-/** Assignees carry a task out. Only its creator cancels it, or brings it back from that. */
-export function nextStatuses(task, memberId) {
-  if (task.creatorId === memberId) return MOVES[task.status];
-  if (!task.assigneeIds.includes(memberId) || task.status === 'cancelled') return [];
-  return MOVES[task.status].filter((status) => status !== 'cancelled');
+/** Whether each assignee has a status of their own, from which the task's follows. */
+export const isForEach = ({ mode, assigneeIds }) => mode === 'each' && assigneeIds.length > 1;
+
+/** A repeating task that `hasLapsed` was closed by its next date, and can still be finished late. */
+export const isCalledOff = ({ status, hasLapsed }) => status === 'cancelled' && !hasLapsed;
+
+/** The task's status as an assignee with this `part` has it. */
+export function statusFor(task, part) {
+  if (isCalledOff(task) || !(isForEach(task) || task.hasLapsed)) return task.status;
+  return task.status === 'done' ? 'done' : (part?.status ?? 'open');
 }
+
+/** Whether a move to `status` is carrying the task out, and not cancelling it or bringing it back. */
+export const isWork = (status, task) => status !== 'cancelled' && !isCalledOff(task);
+
+export const movesPart = (status, task) => isForEach(task) && isWork(status, task);
+
+/** Assignees carry a task out. Only its creator cancels it, or brings it back from that. */
+export function nextStatuses(task, memberId, part) {
+  const isCreator = task.creatorId === memberId;
+  const mayWork = task.assigneeIds.includes(memberId) || (isCreator && !isForEach(task));
+  return MOVES[statusFor(task, part)].filter((status) =>
+    isWork(status, task) ? mayWork : isCreator,
+  );
+}
+
+/** `counts` are of its assignees' parts, by status. */
+export function statusOfParts({ assigneeIds, counts }) {
+  if (counts.done === assigneeIds.length) return 'done';
+  return counts.done + counts.in_progress > 0 ? 'in_progress' : 'open';
+}
+
+export const NEW_TASK = {
+  mode: 'any',
+  checklist: [],
+  mediaUrls: [],
+  counts: { in_progress: 0, done: 0 },
+};
 
 /** An hour before it is due or, with less than two hours left, half way there. */
 export const reminderTimeOf = (dueAt, now) => dueAt - Math.min(HOUR, (dueAt - now) / 2);

@@ -1,15 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
-import { radius, space } from '../../theme';
 import Card from '../common/Card';
+import { Meter } from '../common/Meter';
 import Text from '../common/Text';
-
-/** `share` runs from 0 to 1. */
-export const Meter = ({ label, share }) => (
-  <View style={styles.track}>
-    <ProgressBar aria-label={label} progress={share} style={styles.track} />
-  </View>
-);
 
 export default function ProgressCard({ title, label, share, hint }) {
   return (
@@ -22,5 +13,3 @@ export default function ProgressCard({ title, label, share, hint }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ track: { height: space.sm, borderRadius: radius.round } });

@@ -2,7 +2,7 @@ import { t } from '@muster/domain/words';
 import { useActiveMembers } from '../../hooks/directory/usePeople';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
-import { Meter } from './ProgressCard';
+import { Meter } from '../common/Meter';
 
 export default function SignedInMeter() {
   const members = useActiveMembers();

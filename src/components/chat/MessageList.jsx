@@ -5,7 +5,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { useDeferredValue, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { useIdsOnScreen } from '../../hooks/chat/useIdsOnScreen';
+import { useIdsOnScreen } from '../../hooks/useIdsOnScreen';
 import { useReading } from '../../hooks/chat/useReading';
 import { useUnreadPlace } from '../../hooks/chat/useUnreadPlace';
 import { useMe } from '../../hooks/directory/usePeople';

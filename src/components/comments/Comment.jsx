@@ -8,8 +8,11 @@ import LinkedText from '../common/LinkedText';
 import SendFailure from '../common/SendFailure';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
+import Attachments from '../media/Attachments';
 
-export default function Comment({ comment: { authorId, text, createdAt, outbox } }) {
+export default function Comment({
+  comment: { authorId, text, mediaUrls = [], createdAt, outbox },
+}) {
   const { formatMoment } = useDates();
   const author = useMember(authorId);
   return (
@@ -22,7 +25,8 @@ export default function Comment({ comment: { authorId, text, createdAt, outbox }
           </Text>
           {`  ${outbox?.status === 'sending' ? t('Sending') : formatMoment(createdAt)}`}
         </Text>
-        <LinkedText selectable text={text} />
+        {text !== '' && <LinkedText selectable text={text} />}
+        <Attachments urls={mediaUrls} />
         <SendFailure outbox={outbox} />
       </View>
     </Stack>

@@ -18,6 +18,7 @@ export default function ListRow({
   tone,
   leading,
   title,
+  titleLines = 2,
   subtitle,
   subtitleLines = 1,
   trailing,
@@ -36,7 +37,7 @@ export default function ListRow({
       <Frame onPress={onPress} style={[styles.content, !isInBubble && styles.fill]} {...props}>
         {icon ? <IconTile icon={icon} tone={tone} /> : leading}
         <View style={styles.fill}>
-          <Text variant="label" numberOfLines={2}>
+          <Text variant="label" numberOfLines={titleLines}>
             {title}
           </Text>
           {Boolean(subtitle) && (

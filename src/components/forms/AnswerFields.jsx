@@ -28,7 +28,7 @@ function ChoiceAnswer({ options: texts, isRequired, ...field }) {
   return <SelectField options={[...none, ...options]} {...field} />;
 }
 
-function AnswerField({ field: { kind, isRequired, options }, currency, ...props }) {
+export function AnswerField({ field: { kind, isRequired, options }, currency, ...props }) {
   const people = useActiveMembers();
   const common = { ...props, hint: isRequired ? undefined : t('Optional.') };
   const most = LIMITS.recordPhotos;

@@ -36,11 +36,11 @@ const ICONS = {
   signature: mdiDraw,
 };
 
-export const newField = (kind, label = '') => ({
+const newField = (kind, isRequired) => ({
   id: `f${newClientId().slice(0, 8)}`,
   kind,
-  label,
-  isRequired: kind !== 'tick',
+  label: '',
+  isRequired,
   ...(kind === 'choice' && { options: [] }),
 });
 
@@ -65,10 +65,15 @@ function OptionsField({ form, name }) {
 }
 
 /** Edits the list of fields that is the form's value `name`. `kinds` narrows what can be added. */
-export default function FormEditor({ form, name, kinds = Object.keys(FIELD_KINDS) }) {
+export default function FormEditor({
+  form,
+  name,
+  kinds = Object.keys(FIELD_KINDS),
+  isChecklist = false,
+}) {
   const renderAdding = (append) => (
     <Stack grow>
-      <Field label={t('Add a question')}>
+      <Field label={isChecklist ? t('Add a checklist point') : t('Add a question')}>
         <Stack row wrap gap="sm">
           {kinds.map((kind) => (
             <Button
@@ -76,7 +81,7 @@ export default function FormEditor({ form, name, kinds = Object.keys(FIELD_KINDS
               variant="outlined"
               icon={ICONS[kind]}
               label={say(FIELD_KINDS[kind].label)}
-              onPress={() => append(newField(kind))}
+              onPress={() => append(newField(kind, isChecklist || kind !== 'tick'))}
             />
           ))}
         </Stack>
@@ -96,7 +101,11 @@ export default function FormEditor({ form, name, kinds = Object.keys(FIELD_KINDS
     >
       {(path, { kind }) => (
         <>
-          <TextField form={form} name={`${path}.label`} label={t('Question')} />
+          <TextField
+            form={form}
+            name={`${path}.label`}
+            label={isChecklist ? t('What to check') : t('Question')}
+          />
           {kind === 'choice' && <OptionsField form={form} name={`${path}.options`} />}
           <TickField form={form} name={`${path}.isRequired`} label={t('Required')} />
         </>

@@ -1,6 +1,9 @@
 import { pick } from '@muster/domain/edits';
+import { mediaIn } from '@muster/domain/forms/kinds';
 import { LIMITS } from '@muster/domain/limits';
-import { reportFormSchema } from '@muster/domain/reports/schemas';
+import { reportSchemaOf } from '@muster/domain/reports/schemas';
+import { readBy } from '@muster/domain/reports/templates';
+import { formatList } from '@muster/domain/text';
 import { t } from '@muster/domain/words';
 import { useEffect } from 'react';
 import { useColleagues, useMe } from '../../hooks/directory/usePeople';
@@ -12,27 +15,53 @@ import { logWarning } from '../../utils/log';
 import Form from '../common/form/Form';
 import PeopleField from '../common/form/PeopleField';
 import TextField from '../common/form/TextField';
+import AnswerFields, { typedAnswers } from '../forms/AnswerFields';
 import PhotosField from '../media/PhotosField';
 import VoiceClipsField from '../media/VoiceClipsField';
 
 export const reportDraftKey = (reportId) => `report/${reportId}`;
 
-/** `live` is the period's report, which may not exist yet. */
-export default function ReportForm({ reportId, period, live }) {
+function valuesOf(report, definition) {
+  const { recipientId, readerIds, answers } = report;
+  const isChosen = (id) => id !== recipientId && !definition?.readerIds.includes(id);
+  return {
+    ...pick(report, ['recipientId', 'text', 'imageUrls', 'voiceUrls']),
+    copiedIds: readerIds.filter(isChosen),
+    ...(definition && {
+      currency: definition.currency,
+      answers: typedAnswers(definition.questions, answers),
+    }),
+  };
+}
+
+function contentOf({ copiedIds, currency, answers = {}, ...values }, form) {
+  const mediaUrls = mediaIn(form?.questions ?? [], answers);
+  return { ...values, form, answers, mediaUrls, ...readBy({ ...values, copiedIds, form }) };
+}
+
+/** `live` is the period's report, which may not exist yet. `definition` is its template's form, or null. */
+export default function ReportForm({ reportId, period, definition, live }) {
   const report = live.row;
   const router = useRouter();
   const me = useMe();
   const colleagues = useColleagues();
   const save = useSaveRecord(live);
+  const always = colleagues.filter(({ id }) => definition?.readerIds.includes(id));
 
-  const defaults = { recipientId: me.managerId, text: '', imageUrls: [], voiceUrls: [] };
+  const blank = {
+    recipientId: me.managerId,
+    readerIds: [],
+    text: '',
+    imageUrls: [],
+    voiceUrls: [],
+  };
   const form = useSchemaForm({
-    schema: reportFormSchema,
-    defaults,
-    stored: report && pick(report, Object.keys(defaults)),
+    schema: reportSchemaOf(definition),
+    defaults: valuesOf(blank, definition),
+    stored: report && valuesOf(report, definition),
     draftKey: reportDraftKey(reportId),
-    async onSubmit(content) {
-      await save(reportSubmission, { content, period });
+    async onSubmit(values) {
+      await save(reportSubmission, { content: contentOf(values, definition), period });
       router.back();
     },
   });
@@ -51,10 +80,18 @@ export default function ReportForm({ reportId, period, live }) {
 
   return (
     <Form form={form} submitLabel={isNew ? t('Submit report') : t('Update report')}>
+      {Boolean(definition) && (
+        <AnswerFields
+          form={form}
+          name="answers"
+          fields={definition.questions}
+          currency={definition.currency}
+        />
+      )}
       <TextField
         form={form}
         name="text"
-        label={t('Report')}
+        label={definition ? t('Anything else') : t('Report')}
         placeholder={t('What got done, and what is in the way')}
         multiline
       />
@@ -66,6 +103,17 @@ export default function ReportForm({ reportId, period, live }) {
         most={LIMITS.reportClips}
       />
       <PeopleField form={form} name="recipientId" label={t('Send to')} people={colleagues} />
+      <PeopleField
+        form={form}
+        name="copiedIds"
+        label={t('Copies')}
+        noneLabel={t('Nobody')}
+        hint={
+          always.length > 0 &&
+          t('It also goes to {names}.', { names: formatList(always.map(({ name }) => name)) })
+        }
+        people={colleagues}
+      />
     </Form>
   );
 }

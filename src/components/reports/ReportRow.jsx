@@ -14,7 +14,7 @@ export default function ReportRow({ report }) {
   const me = useMe();
   const recipient = useMember(report.recipientId);
   const row = {
-    trailing: <RecordPill record={ifWrittenBy(me, report)} status={reportStatus(report)} />,
+    trailing: <RecordPill record={ifWrittenBy(me, report)} status={reportStatus(report, me)} />,
     onPress: () => router.open('Report', { reportId: report.id }),
   };
 
@@ -31,7 +31,7 @@ export default function ReportRow({ report }) {
   return (
     <PersonRow
       memberId={report.authorId}
-      subtitle={say([REPORT_TYPES[report.type].label, formatPeriod(report)])}
+      subtitle={say([report.form?.name ?? REPORT_TYPES[report.type].label, formatPeriod(report)])}
       {...row}
     />
   );

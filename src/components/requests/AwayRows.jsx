@@ -1,4 +1,4 @@
-import { formatDate, isWorkingDay } from '@muster/domain/calendar';
+import { dayOfMonth, formatDate, isWorkingDay } from '@muster/domain/calendar';
 import { formatSpan, halvesOn } from '@muster/domain/spans';
 import { t } from '@muster/domain/words';
 import { View } from 'react-native';
@@ -33,7 +33,7 @@ export function DateHeadings({ dates }) {
             color={date === today ? 'brand' : 'muted'}
             style={styles.half}
           >
-            {`${formatDate(date, 'EEEEE')}\n${Number(date.slice(8))}`}
+            {`${formatDate(date, 'EEEEE')}\n${dayOfMonth(date)}`}
           </Text>
         ))}
       </View>

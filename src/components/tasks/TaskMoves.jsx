@@ -1,10 +1,11 @@
 import { mdiCheck, mdiPlayOutline, mdiRestore } from '@mdi/js';
-import { nextStatuses } from '@muster/domain/tasks/task';
+import { refuseUnanswered } from '@muster/domain/tasks/checklist';
+import { movesPart, nextStatuses } from '@muster/domain/tasks/task';
 import { t } from '@muster/domain/words';
 import { useMe } from '../../hooks/directory/usePeople';
 import { useAction } from '../../hooks/useAction';
 import { useSend } from '../../hooks/useSend';
-import { taskStatusChange } from '../../services/tasks/tasks';
+import { partStatusChange, taskStatusChange } from '../../services/tasks/tasks';
 import Button from '../common/Button';
 import Stack from '../common/Stack';
 
@@ -15,16 +16,32 @@ const BUTTONS = {
   cancelled: { label: t('Cancel task'), variant: 'text', tone: 'red' },
 };
 
-export default function TaskMoves({ task }) {
+/** `part` is the user's own, if they have one. */
+export default function TaskMoves({ task, part }) {
   const send = useSend();
   const me = useMe();
-  const [moveTo] = useAction((status) => send(taskStatusChange, { taskId: task.id, status }));
+  const [moveTo] = useAction(async (status) => {
+    if (status === 'done') refuseUnanswered(task, part, me.id);
+    await send(movesPart(status, task) ? partStatusChange : taskStatusChange, {
+      taskId: task.id,
+      status,
+    });
+  });
   if (task.outbox?.status === 'failed') return null;
 
+  // Filling in a checklist is start enough.
+  const statuses = nextStatuses(task, me.id, part).filter(
+    (status) => status !== 'in_progress' || task.checklist.length === 0,
+  );
   return (
     <Stack gap="sm">
-      {nextStatuses(task, me.id).map((status) => (
-        <Button key={status} {...BUTTONS[status]} onPress={() => moveTo(status)} />
+      {statuses.map((status) => (
+        <Button
+          key={status}
+          {...BUTTONS[status]}
+          {...(status === 'done' && movesPart(status, task) && { label: t('Finish my part') })}
+          onPress={() => moveTo(status)}
+        />
       ))}
     </Stack>
   );

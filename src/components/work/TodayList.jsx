@@ -10,10 +10,17 @@ import Section from '../common/Section';
 const MOST_SHOWN = 4;
 
 /** The top of a list that an area keeps live anyway. With no `whenEmpty`, an empty one is left out. */
-export default function TodayList({ title, collection, query, params, whenEmpty }) {
+export default function TodayList({
+  title,
+  collection,
+  query,
+  params,
+  useRows = useLive,
+  whenEmpty,
+}) {
   const context = { me: useMe(), now: useNow() };
   const { render } = useDeclaredMap('records')[collection];
-  const { rows, isLoaded } = useLive(query, params);
+  const { rows, isLoaded } = useRows(query, params);
   if (rows.length === 0 && !(isLoaded && whenEmpty)) return null;
 
   return (

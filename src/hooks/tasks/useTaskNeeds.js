@@ -2,20 +2,19 @@ import { dateAt } from '@muster/domain/calendar';
 import { isOverdue, UNFINISHED } from '@muster/domain/tasks/task';
 import { t } from '@muster/domain/words';
 import { useEffect } from 'react';
-import { tasksQuery } from '../../redux/tasks/queries';
 import { needFor } from '../../utils/needs';
 import { useWorkplace } from '../directory/useWorkplace';
-import { useLive } from '../useLive';
 import { useNow } from '../useNow';
+import { useMyTasks } from './useMyTasks';
 
 function useDueTasks(now) {
   const { timeZone } = useWorkplace();
-  const live = useLive(tasksQuery, { side: 'assigned', isFinished: false });
+  const live = useMyTasks();
   const today = dateAt(now, timeZone);
-  const due = live.rows.filter(({ dueAt }) => dateAt(dueAt, timeZone) <= today);
+  const due = live.listed.filter(({ dueAt }) => dateAt(dueAt, timeZone) <= today);
 
   // They come by due time.
-  const mayGoOn = live.hasMore && due.length === live.rows.length;
+  const mayGoOn = live.hasMore && due.length === live.listed.length;
   useEffect(() => {
     if (mayGoOn) live.loadMore();
   }, [mayGoOn, live]);

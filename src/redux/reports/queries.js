@@ -1,14 +1,24 @@
-import { reportsPath, watchMissingReports, watchReports } from '../../services/reports/reports';
+import {
+  reportsPath,
+  watchMissingReports,
+  watchReports,
+  watchReportsFrom,
+  watchTemplates,
+} from '../../services/reports/reports';
 import { liveQuery } from '../liveQuery';
 
 export const reportsQuery = liveQuery('reports', watchReports, {
   pageSize: 30,
-  isCounted: ({ isUnread }) => isUnread,
+  isCounted: ({ side }) => side === 'unread',
   pendingIn: reportsPath,
-  belongs: ({ fields, merge }, { side, memberId }) => !merge && fields[side] === memberId,
+  belongs: ({ merge }, { side }) => !merge && side === 'mine',
 });
 
 export const missingReportsQuery = liveQuery('missingReports', watchMissingReports, {
   onDisk: false,
   lingerSeconds: 0,
 });
+
+export const periodReportsQuery = liveQuery('reportsFrom', watchReportsFrom);
+
+export const templatesQuery = liveQuery('templates', watchTemplates);

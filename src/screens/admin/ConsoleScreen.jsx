@@ -8,6 +8,7 @@ import {
   mdiPhoneAlertOutline,
   mdiSitemapOutline,
   mdiStamper,
+  mdiTextBoxEditOutline,
   mdiViewGridOutline,
 } from '@mdi/js';
 import { countPeople } from '@muster/domain/directory/names';
@@ -61,6 +62,13 @@ function AdminSections() {
             tone="indigo"
             title={t('Who sees which app')}
             subtitle={t('Hide what people do not need')}
+          />
+          <RouteRow
+            route="ReportTemplates"
+            icon={mdiTextBoxEditOutline}
+            tone="blue"
+            title={t('Report templates')}
+            subtitle={t('Questions and deadlines')}
           />
           <RouteRow
             route="AlertUsage"

@@ -1,4 +1,4 @@
-import { mdiAccountClockOutline, mdiPlus } from '@mdi/js';
+import { mdiAccountClockOutline, mdiPlus, mdiSigma, mdiViewDayOutline } from '@mdi/js';
 import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import Card from '../../components/common/Card';
@@ -10,6 +10,7 @@ import Segmented from '../../components/common/Segmented';
 import Stack from '../../components/common/Stack';
 import ReportRow from '../../components/reports/ReportRow';
 import { APP_LOOK } from '../../components/reports/appLooks';
+import { useCompany } from '../../hooks/directory/usePeople';
 import { useSubordinates } from '../../hooks/directory/useSubordinates';
 import { useLive } from '../../hooks/useLive';
 import { useRouter } from '../../hooks/useRouter';
@@ -17,8 +18,8 @@ import { reportsQuery } from '../../redux/reports/queries';
 import { optionsOf } from '../../utils/options';
 
 const SIDES = {
-  authorId: { label: t('Mine'), hint: t('Tell your manager how the day, week or month went.') },
-  recipientId: { label: t('Received'), hint: t('Reports that are sent to you show here.') },
+  mine: { label: t('Mine'), hint: t('Tell your manager how the day, week or month went.') },
+  received: { label: t('Received'), hint: t('Reports that are sent to you show here.') },
 };
 
 const renderReport = (report) => <ReportRow report={report} />;
@@ -26,7 +27,8 @@ const renderReport = (report) => <ReportRow report={report} />;
 export default function ReportsScreen({ show }) {
   const router = useRouter();
   const hasTeam = useSubordinates().length > 0;
-  const [side, setSide] = useState(show === 'received' ? 'recipientId' : 'authorId');
+  const { hasReportTemplates } = useCompany();
+  const [side, setSide] = useState(show === 'received' ? show : 'mine');
   const live = useLive(reportsQuery, { side });
   const write = {
     icon: mdiPlus,
@@ -34,17 +36,36 @@ export default function ReportsScreen({ show }) {
     onPress: () => router.open('WriteReport'),
   };
 
+  const hasAny = live.rows.length > 0;
+  const links = [
+    hasAny && {
+      route: 'ReportFeed',
+      icon: mdiViewDayOutline,
+      tone: 'blue',
+      title: t('Read all on one page'),
+    },
+    hasTeam && {
+      route: 'MissingReports',
+      icon: mdiAccountClockOutline,
+      tone: 'amber',
+      title: t('Who has not reported'),
+    },
+    hasAny &&
+      hasReportTemplates && {
+        route: 'ReportTotals',
+        icon: mdiSigma,
+        tone: 'green',
+        title: t('Totals'),
+      },
+  ].filter(Boolean);
   const header = (
     <Stack>
       <Segmented options={optionsOf(SIDES)} value={side} onChange={setSide} />
-      {hasTeam && side === 'recipientId' && (
+      {side === 'received' && links.length > 0 && (
         <Card>
-          <ListRow
-            icon={mdiAccountClockOutline}
-            tone="amber"
-            title={t('Who has not reported')}
-            onPress={() => router.open('MissingReports')}
-          />
+          {links.map(({ route, ...row }) => (
+            <ListRow key={route} {...row} onPress={() => router.open(route)} />
+          ))}
         </Card>
       )}
     </Stack>
@@ -61,7 +82,7 @@ export default function ReportsScreen({ show }) {
             {...APP_LOOK}
             title={t('No reports yet')}
             message={SIDES[side].hint}
-            action={side === 'authorId' && { ...write, label: t('Write your first') }}
+            action={side === 'mine' && { ...write, label: t('Write your first') }}
           />
         }
       />

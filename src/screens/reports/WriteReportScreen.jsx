@@ -1,5 +1,6 @@
 import { periodStartOf, reportIdOf } from '@muster/domain/reports/periods';
 import { periodSchema } from '@muster/domain/reports/schemas';
+import { formOf } from '@muster/domain/reports/templates';
 import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import Page from '../../components/common/Page';
@@ -9,6 +10,7 @@ import PeriodPicker from '../../components/reports/PeriodPicker';
 import ReadReportNotice from '../../components/reports/ReadReportNotice';
 import ReportForm from '../../components/reports/ReportForm';
 import { useMe } from '../../hooks/directory/usePeople';
+import { useTemplates } from '../../hooks/reports/useTemplates';
 import { useToday } from '../../hooks/useNow';
 import { useRecord } from '../../hooks/useRecord';
 
@@ -24,15 +26,26 @@ export default function WriteReportScreen(params) {
   const [period, setPeriod] = useState(() => startingPeriod(params, today));
   const reportId = reportIdOf(useMe().id, period);
   const live = useRecord('reports', reportId);
+  const { mineFor, awaited } = useTemplates();
+  const template = mineFor(period.type);
+  const definition = live.row ? live.row.form : ((template && formOf(template)) ?? null);
 
   function renderEditor() {
-    if (!live.row && live.status === 'loading') return <SkeletonRows />;
+    if (!live.row && [live.status, awaited?.status].includes('loading')) return <SkeletonRows />;
     if (live.row?.readAt) return <ReadReportNotice reportId={reportId} />;
-    return <ReportForm key={reportId} reportId={reportId} period={period} live={live} />;
+    return (
+      <ReportForm
+        key={`${reportId} ${definition?.id} ${definition?.version}`}
+        definition={definition}
+        reportId={reportId}
+        period={period}
+        live={live}
+      />
+    );
   }
 
   return (
-    <Screen title={t('Write a report')}>
+    <Screen title={t('Write a report')} subtitle={definition?.name}>
       <Page>
         <PeriodPicker period={period} onChange={setPeriod} />
         {renderEditor()}

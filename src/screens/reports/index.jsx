@@ -4,8 +4,12 @@ import ReportRow from '../../components/reports/ReportRow';
 import { useReportNeeds } from '../../hooks/reports/useReportNeeds';
 import { reportsQuery } from '../../redux/reports/queries';
 import MissingReportsScreen from './MissingReportsScreen';
+import ReportFeedScreen from './ReportFeedScreen';
 import ReportScreen from './ReportScreen';
 import ReportsScreen from './ReportsScreen';
+import ReportTemplateScreen from './ReportTemplateScreen';
+import ReportTemplatesScreen from './ReportTemplatesScreen';
+import ReportTotalsScreen from './ReportTotalsScreen';
 import WriteReportScreen from './WriteReportScreen';
 
 export default {
@@ -14,6 +18,10 @@ export default {
     MissingReports: MissingReportsScreen,
     Report: ReportScreen,
     Reports: ReportsScreen,
+    ReportFeed: ReportFeedScreen,
+    ReportTemplate: ReportTemplateScreen,
+    ReportTemplates: ReportTemplatesScreen,
+    ReportTotals: ReportTotalsScreen,
     WriteReport: WriteReportScreen,
   },
   tiles: { id: 'reports', name: t('Reports'), ...APP_LOOK, route: ['Reports'], order: 10 },
@@ -22,18 +30,18 @@ export default {
     title: t('Reports to read'),
     collection: 'reports',
     query: reportsQuery,
-    params: { side: 'recipientId', isUnread: true },
+    params: { side: 'unread' },
   },
   records: {
     reports: {
       label: t('Reports'),
       render: (report) => <ReportRow report={report} />,
       useSources: () => ({
-        asked: [{ side: 'authorId' }, { side: 'recipientId' }],
+        asked: [{ side: 'authorId' }, { side: 'recipientId' }, { sideMap: 'readers' }],
         kept: [
-          { query: reportsQuery, side: 'recipientId', isUnread: true, isAlwaysLive: true },
-          { query: reportsQuery, side: 'recipientId' },
-          { query: reportsQuery, side: 'authorId' },
+          { query: reportsQuery, side: 'unread', isAlwaysLive: true },
+          { query: reportsQuery, side: 'received' },
+          { query: reportsQuery, side: 'mine' },
         ],
       }),
     },

@@ -1,15 +1,11 @@
 import { saveFormSchema } from '@muster/domain/requests/settingSchemas';
 import { say, t } from '@muster/domain/words';
-import Columns from '../../components/common/Columns';
-import Form from '../../components/common/form/Form';
 import TextField from '../../components/common/form/TextField';
-import { LayoutContext } from '../../components/common/layout';
 import NotLoaded from '../../components/common/NotLoaded';
-import Page from '../../components/common/Page';
 import Screen from '../../components/common/Screen';
 import Unavailable from '../../components/common/Unavailable';
-import FormEditor, { editableFields } from '../../components/forms/FormEditor';
-import FormPreview from '../../components/forms/FormPreview';
+import EditorPage from '../../components/forms/EditorPage';
+import { editableFields } from '../../components/forms/FormEditor';
 import { useRequestForms } from '../../hooks/requests/useRequestForms';
 import { useRouter } from '../../hooks/useRouter';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -36,16 +32,9 @@ function Editor({ definition }) {
   });
 
   return (
-    <Page>
-      <Columns second={<FormPreview form={form} name="questions" />}>
-        <LayoutContext value="narrow">
-          <Form form={form} submitLabel={t('Save')}>
-            <TextField form={form} name="name" label={t('Name of the form')} />
-            <FormEditor form={form} name="questions" />
-          </Form>
-        </LayoutContext>
-      </Columns>
-    </Page>
+    <EditorPage form={form}>
+      <TextField form={form} name="name" label={t('Name of the form')} />
+    </EditorPage>
   );
 }
 

@@ -1,21 +1,26 @@
-import { mdiPlus } from '@mdi/js';
+import { mdiFormatListChecks, mdiPlus, mdiRepeat } from '@mdi/js';
 import { hasRole } from '@muster/domain/roles';
 import { t } from '@muster/domain/words';
 import { useState } from 'react';
+import Card from '../../components/common/Card';
 import Chips from '../../components/common/Chips';
 import BlankSlate from '../../components/common/BlankSlate';
+import ListRow from '../../components/common/ListRow';
 import LiveList from '../../components/common/LiveList';
+import RecordPill from '../../components/common/RecordPill';
 import Screen from '../../components/common/Screen';
 import Segmented from '../../components/common/Segmented';
 import Stack from '../../components/common/Stack';
+import { describeSeries, seriesStatus } from '../../components/tasks/taskLook';
 import TaskRow from '../../components/tasks/TaskRow';
 import { APP_LOOK } from '../../components/tasks/appLooks';
 import { useMe } from '../../hooks/directory/usePeople';
 import { useSubordinates } from '../../hooks/directory/useSubordinates';
+import { useMyTasks } from '../../hooks/tasks/useMyTasks';
 import { useLive } from '../../hooks/useLive';
 import { useNow } from '../../hooks/useNow';
 import { useRouter } from '../../hooks/useRouter';
-import { tasksQuery } from '../../redux/tasks/queries';
+import { seriesQuery, tasksQuery } from '../../redux/tasks/queries';
 import { optionsOf } from '../../utils/options';
 
 const SIDES = {
@@ -36,6 +41,12 @@ export default function TasksScreen() {
   const [side, setSide] = useState('assigned');
   const [isFinished, setIsFinished] = useState(false);
   const live = useLive(tasksQuery, { side, isFinished });
+  const mine = useMyTasks();
+  const series = useLive(seriesQuery, side === 'created' ? {} : null).rows.filter(
+    ({ isOn }) => isOn !== isFinished,
+  );
+  const others = live.rows.filter(({ id }) => !mine.doneByMe.some((task) => task.id === id));
+  const assigned = isFinished ? [...mine.doneByMe, ...others] : mine.rows;
   const create = mayAssign && {
     icon: mdiPlus,
     label: t('New task'),
@@ -46,6 +57,22 @@ export default function TasksScreen() {
     <Stack gap="xs">
       <Segmented options={optionsOf(SIDES)} value={side} onChange={setSide} />
       <Chips label={t('Show')} options={STAGES} value={isFinished} onChange={setIsFinished} />
+      {series.length > 0 && (
+        <Card>
+          {series.map((one) => (
+            <ListRow
+              key={one.id}
+              icon={mdiRepeat}
+              tone="indigo"
+              title={one.title}
+              subtitle={describeSeries(one)}
+              subtitleLines={2}
+              trailing={<RecordPill record={one} status={seriesStatus(one)} />}
+              onPress={() => router.open('TaskSeries', { seriesId: one.id })}
+            />
+          ))}
+        </Card>
+      )}
     </Stack>
   );
   const empty = (
@@ -57,10 +84,17 @@ export default function TasksScreen() {
     />
   );
   return (
-    <Screen title={t('Tasks')} mainAction={create}>
+    <Screen
+      title={t('Tasks')}
+      mainAction={create}
+      actions={[
+        { icon: mdiFormatListChecks, label: t('My to-dos'), onPress: () => router.open('Todos') },
+      ]}
+    >
       <LiveList
         inCard
         live={live}
+        rows={side === 'assigned' ? assigned : live.rows}
         header={header}
         empty={empty}
         renderRow={(task) => <TaskRow task={task} now={now} />}

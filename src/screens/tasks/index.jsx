@@ -3,18 +3,25 @@ import { hasRole } from '@muster/domain/roles';
 import { t } from '@muster/domain/words';
 import { APP_LOOK } from '../../components/tasks/appLooks';
 import TaskRow from '../../components/tasks/TaskRow';
+import { useMyTasks } from '../../hooks/tasks/useMyTasks';
 import { useTaskNeeds } from '../../hooks/tasks/useTaskNeeds';
 import { tasksQuery } from '../../redux/tasks/queries';
+import { newTodo } from '../../services/tasks/todos';
 import TaskFormScreen from './TaskFormScreen';
 import TaskScreen from './TaskScreen';
+import TaskSeriesScreen from './TaskSeriesScreen';
 import TasksScreen from './TasksScreen';
+import TodosScreen from './TodosScreen';
 
 export default {
   order: 20,
   screens: {
     NewTask: TaskFormScreen,
     EditTask: TaskFormScreen,
+    EditTaskSeries: TaskFormScreen,
     Task: TaskScreen,
+    TaskSeries: TaskSeriesScreen,
+    Todos: TodosScreen,
     Tasks: TasksScreen,
   },
   tiles: { id: 'tasks', name: t('Tasks'), ...APP_LOOK, route: ['Tasks'], order: 20 },
@@ -22,8 +29,7 @@ export default {
   todayList: {
     title: t('My tasks'),
     collection: 'tasks',
-    query: tasksQuery,
-    params: { side: 'assigned', isFinished: false },
+    useRows: useMyTasks,
     whenEmpty: t('Nothing to do'),
   },
   records: {
@@ -48,7 +54,21 @@ export default {
       texts: [fields.title, fields.description],
       form: call.name === 'tasks.save' && ['EditTask', { taskId }],
     }),
+    taskSeries: ({ fields }, seriesId) => ({
+      ...APP_LOOK,
+      title: t('Repeating task'),
+      texts: [fields.title, fields.description],
+      form: ['EditTaskSeries', { seriesId }],
+    }),
+    taskParts: ({ call: { input } }) => ({
+      ...APP_LOOK,
+      title: input.answer ? t('Checklist point') : t('Changed task'),
+      texts: [input.answer?.problem],
+      form: ['Task', { taskId: input.taskId }],
+    }),
+    todos: ({ fields }) => ({ ...APP_LOOK, title: t('To-do'), texts: [fields.text] }),
   },
+  newTodo,
   noticeKinds: { tasks: { ...APP_LOOK, title: t('Tasks') } },
   messageOffers: {
     icon: mdiCheckboxMarkedCirclePlusOutline,

@@ -11,14 +11,21 @@ export const commentsPath = (params) => `${parentPath(params)}/comments`;
 export const watchComments = (params, listener) =>
   watchQuery({ path: commentsPath(params), orderBy: [['createdAt', 'desc']] }, listener);
 
-export function newComment({ text, ...params }) {
-  const { parentType, parentId, memberId } = params;
+export function newComment({ text, mediaUrls = [], ...params }) {
+  const { parentType, parentId, companyId, memberId } = params;
   const id = newClientId();
   return outboxItem({
     id,
     path: `${commentsPath(params)}/${id}`,
     lane: parentPath(params),
-    fields: { parentType, parentId, authorId: memberId, text },
+    fields: {
+      parentType,
+      parentId,
+      authorId: memberId,
+      text,
+      ...(mediaUrls.length > 0 && { mediaUrls }),
+    },
+    media: { companyId, memberId, urls: mediaUrls },
     serverTimes: ['createdAt'],
     whenDenied: t('You cannot comment on this.'),
   });

@@ -1,3 +1,4 @@
+import { toggled } from '@muster/domain/lists';
 import { reportIdOf } from '@muster/domain/reports/periods';
 import { MINUTE } from '@muster/domain/time';
 import { t } from '@muster/domain/words';
@@ -10,20 +11,47 @@ import { recordItem } from '../outbox/records';
 
 export const reportsPath = ({ companyId }) => companyPath(companyId, 'reports');
 
-/** `side` is the field that names the user: 'authorId' or 'recipientId'. */
-export const watchReports = (params, listener) =>
-  watchQuery(
-    {
-      path: reportsPath(params),
-      where: [
-        [params.side, '==', params.memberId],
-        ...(params.isUnread ? [['readAt', '==', null]] : []),
-      ],
-      orderBy: [['createdAt', 'desc']],
-      without: 'terms',
-    },
+/** `side` is 'mine', 'received' or, of those that the user is the recipient of, 'unread'. */
+export function watchReports({ side, ...scope }, listener) {
+  const { memberId } = scope;
+  const where = {
+    mine: [['authorId', '==', memberId]],
+    received: [['readerIds', 'array-contains', memberId]],
+    unread: [
+      ['recipientId', '==', memberId],
+      ['readAt', '==', null],
+    ],
+  }[side];
+  return watchQuery(
+    { path: reportsPath(scope), where, orderBy: [['createdAt', 'desc']], without: 'terms' },
     listener,
   );
+}
+
+export function watchReportsFrom({ periodStart, ...scope }, listener) {
+  const where = [
+    ['readerIds', 'array-contains', scope.memberId],
+    ['periodStart', '==', periodStart],
+  ];
+  return watchQuery({ path: reportsPath(scope), where, without: 'terms' }, listener);
+}
+
+export const watchTemplates = ({ companyId }, listener) =>
+  watchQuery({ path: companyPath(companyId, 'reportTemplates') }, listener);
+
+export const saveTemplate = (input) => call('reports.saveTemplate', input);
+
+export const reportCheer = ({ report: { id: reportId, cheeredIds = [] }, ...scope }) =>
+  outboxItem({
+    path: `${reportsPath(scope)}/${reportId}`,
+    fields: { cheeredIds: toggled(cheeredIds, scope.memberId) },
+    merge: true,
+    quiet: true,
+    call: {
+      name: 'reports.cheer',
+      input: { reportId, isOn: !cheeredIds.includes(scope.memberId) },
+    },
+  });
 
 export const reportSubmission = ({ period, content, edit, ...scope }) =>
   recordItem({
@@ -31,7 +59,7 @@ export const reportSubmission = ({ period, content, edit, ...scope }) =>
     content,
     edit,
     origin: { ...period, authorId: scope.memberId, readAt: null },
-    media: { ...scope, urls: [...content.imageUrls, ...content.voiceUrls] },
+    media: { ...scope, urls: [...content.imageUrls, ...content.voiceUrls, ...content.mediaUrls] },
     whenDenied: edit
       ? t('The report was read before this version arrived, or its recipient has left.')
       : t('There is already a report for that period, or its recipient has left.'),

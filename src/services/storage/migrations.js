@@ -1,6 +1,6 @@
 import { recordingMigration } from '../attendance/migrations';
 import { unsentMessageMigration } from '../chat/migrations';
-import { readMarkMigration } from '../reports/migrations';
+import { readMarkMigration, reportReadersMigration } from '../reports/migrations';
 import { requestMigrations } from '../requests/migrations';
 import { wordsMigrations } from '../search/migrations';
 import { taskEditMigration } from '../tasks/migrations';
@@ -23,6 +23,7 @@ export const DEVICE_MIGRATIONS = [
   unsentMessageMigration,
   taskEditMigration,
   readMarkMigration,
+  reportReadersMigration,
   {
     // A form's draft held all its values. Only a chat's drafts are not a form's.
     format: 2,

@@ -1,3 +1,5 @@
+import { NEW_TASK } from '@muster/domain/tasks/task';
+
 /** It held the whole task, and so may replace only the revision that it was made from. */
 function asTaskEdit({ call, fields: { revision, ...shown }, ...item }) {
   const { revision: sent, ...input } = call.input;
@@ -5,8 +7,8 @@ function asTaskEdit({ call, fields: { revision, ...shown }, ...item }) {
   const kind =
     revision > 1
       ? { fields: changes, merge: true, seen: { revision: revision - 1 } }
-      : { fields: shown };
-  return { ...item, ...kind, call: { ...call, input } };
+      : { fields: { ...NEW_TASK, ...shown } };
+  return { ...item, ...kind, call: { ...call, input: { ...input, mode: 'any' } } };
 }
 
 export const taskEditMigration = {

@@ -1,5 +1,7 @@
-import { FINISHED, UNFINISHED } from '@muster/domain/tasks/task';
+import { partIdOf, photosIn } from '@muster/domain/tasks/checklist';
+import { FINISHED, NEW_TASK, UNFINISHED } from '@muster/domain/tasks/task';
 import { companyPath } from '../backend/paths';
+import { call } from '../backend/requests';
 import { watchQuery } from '../backend/watch';
 import { newClientId, outboxItem } from '../outbox/items';
 
@@ -19,22 +21,97 @@ export function watchTasks({ side, isFinished, ...scope }, listener) {
   );
 }
 
-function taskCall(name, { taskId, companyId }, change, item) {
+/** An outbox item that calls an action about one record. `change` shows on that record until then. */
+function callItem(name, path, ids, change, item) {
   const id = newClientId();
   return outboxItem({
     id,
-    path: `${tasksPath({ companyId })}/${taskId}`,
+    path,
     fields: change,
-    call: { name, input: { ...change, taskId, writeId: id } },
+    call: { name, input: { ...change, ...ids, writeId: id } },
     ...item,
   });
 }
 
-export function savedTask({ content, edit, ...params }) {
-  if (edit) return taskCall('tasks.save', params, edit.changes, { merge: true, seen: edit.seen });
-  const fields = { ...content, creatorId: params.memberId, status: 'open' };
-  return taskCall('tasks.save', params, content, { fields });
+export function savedItem(name, path, ids, origin, { content, edit, companyId, memberId }) {
+  const urls = (content.mediaUrls ?? []).filter(
+    (url) => !edit || (edit.changes.mediaUrls && !edit.seen.mediaUrls.includes(url)),
+  );
+  const media = { companyId, memberId, urls };
+  if (edit) return callItem(name, path, ids, edit.changes, { media, merge: true, seen: edit.seen });
+  return callItem(name, path, ids, content, {
+    media,
+    fields: { ...origin, ...content, creatorId: memberId },
+  });
 }
 
+const taskPath = ({ taskId, ...scope }) => `${tasksPath(scope)}/${taskId}`;
+
+export const savedTask = (params) =>
+  savedItem(
+    'tasks.save',
+    taskPath(params),
+    { taskId: params.taskId },
+    { ...NEW_TASK, status: 'open' },
+    params,
+  );
+
 export const taskStatusChange = ({ status, ...params }) =>
-  taskCall('tasks.setStatus', params, { status }, { merge: true });
+  callItem(
+    'tasks.setStatus',
+    taskPath(params),
+    { taskId: params.taskId },
+    { status },
+    { merge: true },
+  );
+
+export const partsPath = ({ companyId }) => companyPath(companyId, 'taskParts');
+
+/** All the parts of a task for its creator, or else the user's own: of one task, or of all that are unfinished. */
+export function watchParts({ taskId, isCreator, ...scope }, listener) {
+  const where = [
+    taskId ? ['taskId', '==', taskId] : ['isLive', '==', true],
+    ...(isCreator ? [] : [['memberId', '==', scope.memberId]]),
+  ];
+  return watchQuery({ path: partsPath(scope), where }, listener);
+}
+
+function partItem(name, params, change, item) {
+  const { taskId, memberId, assigneeId = memberId } = params;
+  return callItem(
+    name,
+    `${partsPath(params)}/${partIdOf(taskId, assigneeId)}`,
+    { taskId },
+    change,
+    {
+      ...item,
+      merge: true,
+      lane: taskPath(params),
+      fields: { taskId, memberId: assigneeId, ...item.fields },
+    },
+  );
+}
+
+export const partStatusChange = ({ status, ...params }) =>
+  partItem(
+    'tasks.setStatus',
+    params,
+    { status, assigneeId: params.assigneeId ?? params.memberId },
+    { fields: { status } },
+  );
+
+/** `answers` are the part's others, which show beside this one until it is stored. */
+export function pointAnswer({ point, answer, answers, ...params }) {
+  const { companyId, memberId } = params;
+  return partItem(
+    'tasks.answerPoint',
+    params,
+    { pointId: point.id, answer },
+    {
+      fields: { answers: { ...answers, [point.id]: answer } },
+      media: { companyId, memberId, urls: photosIn([point], { [point.id]: answer }) },
+    },
+  );
+}
+
+export const remindOfTask = (taskId) => call('tasks.remind', { taskId });

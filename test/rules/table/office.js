@@ -1,4 +1,5 @@
 import { LIMITS } from '@muster/domain/limits';
+import { plainReport, readBy } from '@muster/domain/reports/templates';
 import { CLIENT_ID, MEMBERS, NOW } from '../support/rows.js';
 import {
   BAD_FIRST_REVISIONS,
@@ -11,11 +12,14 @@ const TOO_LONG = 'x'.repeat(LIMITS.textLength + 1);
 const MEDIA_URL = `media:${CLIENT_ID}?kind=image`;
 const PARTIES = ['owner', 'manager'];
 
+const FORM = { id: 'one', version: 1, name: 'Picking', readerIds: ['colleague'] };
+
 const reportFor = (type, periodStart, fields) => ({
   path: `reports/owner_${type}_${periodStart}`,
   fields: {
     authorId: 'owner',
     recipientId: 'manager',
+    ...plainReport({ recipientId: 'manager', ...fields }),
     type,
     periodStart,
     text: 'Done',
@@ -29,6 +33,9 @@ const reportFor = (type, periodStart, fields) => ({
   where: [['recipientId', '==', 'manager']],
   change: {
     recipientId: 'admin',
+    ...readBy({ ...fields, recipientId: 'admin' }),
+    answers: { f0: 2 },
+    mediaUrls: [MEDIA_URL],
     text: 'More',
     terms: ['mor'],
     imageUrls: [],
@@ -40,8 +47,18 @@ const reportFor = (type, periodStart, fields) => ({
 });
 
 const badContent = [
-  { recipientId: 'owner' },
-  { recipientId: 'nobody' },
+  ...['owner', 'nobody'].map((recipientId) => ({ recipientId, ...readBy({ recipientId }) })),
+  { readerIds: ['colleague'], readers: {} },
+  { readerIds: ['manager', 'admin', 'a/b'] },
+  {
+    readerIds: Array(LIMITS.copiedPeople + 1)
+      .fill(['manager', 'admin'])
+      .flat(),
+  },
+  { readers: { colleague: true } },
+  { form: { id: 'none', version: 1, readerIds: [] } },
+  { answers: 'many' },
+  { mediaUrls: ['https://example.com'] },
   { text: TOO_LONG },
   { terms: 'don' },
   { terms: ['a'.repeat(200_000)] },
@@ -94,6 +111,26 @@ export default [
     update: ['owner'],
   })),
   { name: 'report that has been read', ...reportFor('daily', '2027-01-01', { readAt: 1000 }) },
+  ...[
+    ['readerIds', 'array-contains', 'colleague'],
+    ['readers.colleague', '==', true],
+  ].map((filter) => ({
+    name: `report by a template with a reader, listed by ${filter[0]}`,
+    ...reportFor('daily', '2027-01-01', { form: FORM }),
+    ...writable,
+    given: { 'reportTemplates/one/versions/1': FORM },
+    where: [filter],
+    get: [...PARTIES, 'colleague'],
+    list: ['colleague'],
+    badCreates: [readBy({ recipientId: 'manager' }), { form: { ...FORM, name: 'Other' } }],
+  })),
+  {
+    name: 'report template',
+    path: 'reportTemplates/one',
+    fields: { isOn: true },
+    change: { isOn: false },
+    read: MEMBERS,
+  },
   serverWritten('task', ['assigneeIds', 'array-contains', 'owner'], ['owner']),
   serverWritten('task', ['assigned.owner', '==', true], ['owner']),
   serverWritten('request', ['approverId', '==', 'manager'], ['manager', 'admin']),

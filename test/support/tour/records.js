@@ -6,6 +6,7 @@ import { newConversation, newMessage } from '@muster/domain/chat/conversation';
 import { previewOf } from '@muster/domain/chat/preview';
 import { LIMITS } from '@muster/domain/limits';
 import { slotOf } from '@muster/domain/rota/slots';
+import { NEW_TASK } from '@muster/domain/tasks/task';
 import { DAY, MINUTE } from '@muster/domain/time';
 import {
   judged,
@@ -19,6 +20,7 @@ import {
   announcementOf,
   firstRevision,
   leaveOn,
+  pointsOf,
   recordOf,
   reportOf,
   requestOf,
@@ -26,6 +28,7 @@ import {
 } from '../../../dev/data/office.js';
 import { rotaOf } from '../../../dev/data/rota.js';
 import { SHIFT_DATE } from './stops.js';
+import { TOUR_SERIES } from './stops.js';
 
 // Wider than a small phone, and with nowhere to break.
 const LONG_WORD = ' Wolfeschlegelsteinhausenbergerdorffvoralternwaren';
@@ -104,6 +107,18 @@ function office(company, { ann, ben, cat }) {
     reportOf(company, { from: ann, periodStart: day, text }),
     taskOf(company, { id: 'given', from: ann, to: [ben], title: longer('Count aisle 7') }),
     taskOf(company, { from: cat, to: [ann], title: longer('Sign off'), dueAt: Date.now() - DAY }),
+    recordOf(company, 'taskSeries', {
+      ...NEW_TASK,
+      id: TOUR_SERIES,
+      creatorId: ann.id,
+      title: longer('Forklift'),
+      audience: ['department:yard'],
+      checklist: pointsOf({ [longer('Brakes')]: 'tick' }),
+      repeat: { every: 'week', weekdays: [1, 3] },
+      startDate: day,
+      dueTime: '06:30',
+      isOn: true,
+    }),
     announcementOf(company, { id: 'news', from: cat, title: longer('Fire drill'), body: text }),
     requestOf(company, { from: ann, ...leaveOn(day) }),
     requestOf(company, { id: 'trip', from: ben, kind: 'trip', amount: 640, fields: trip }),

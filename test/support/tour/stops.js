@@ -4,6 +4,8 @@ const GONE = 'Not available';
 
 export const SHIFT_DATE = addDays(dateAt(Date.now(), 'UTC'), 9);
 
+export const TOUR_SERIES = '11111111-2222-4333-8444-555555555555';
+
 /**
  * Every screen, as `[path, full, empty]`: a text that it shows with the tour's records, and one that it
  * shows to the only member of a new company, if that differs. A route or tab without a row fails
@@ -55,12 +57,17 @@ const ROWS = [
   ['workplace/main', 'Working days'],
 
   ['reports', 'Daily report to Cat', 'No reports yet'],
-  ['reports/received', 'Add a comment', GONE],
+  ['reports/received', 'Comments', GONE],
   ['write-report', 'Submit report'],
+  ['received-reports', 'Details', 'No reports yet'],
+  ['report-totals', 'No numbers for this period'],
   ['missing-reports', 'Among your direct reports', 'No report is missing'],
   ['tasks', 'Overdue', 'Nothing to do'],
-  ['tasks/given', 'Add a comment', GONE],
+  ['tasks/given', 'Comments', GONE],
   ['tasks/given/edit', 'Save task', GONE],
+  ['to-dos', 'No to-dos'],
+  [`repeating-tasks/${TOUR_SERIES}`, 'Nobody had it this week', GONE],
+  [`repeating-tasks/${TOUR_SERIES}/edit`, 'How often', GONE],
   ['new-task', 'Assign task'],
   ['announcements', 'Fire drill', 'No announcements yet'],
   ['announcements/news', 'Read by', GONE],
@@ -70,7 +77,7 @@ const ROWS = [
   ['my-requests/expense/new', 'Receipts'],
   ['my-requests/trip/new', 'Destination'],
   ['my-requests/correction/new', 'Missing punch'],
-  ['requests/trip', 'Add a comment', GONE],
+  ['requests/trip', 'Comments', GONE],
   ['approvals', 'Albany', 'Nothing is waiting'],
   ['approvals/export', 'XLSX'],
   ['leave-calendar', 'Nobody is away this month'],
@@ -115,6 +122,8 @@ const ROWS = [
   ['admin/requests/form/purchase', 'Preview'],
   ['admin/requests/leave-type/annual', 'Keep a balance'],
   ['admin/requests/expenses', 'Mileage rate'],
+  ['admin/report-templates', 'No templates yet'],
+  ['admin/report-template', 'Deadline'],
   ['admin/audit', 'Added Ben', 'No changes yet'],
 ];
 

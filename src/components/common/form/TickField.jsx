@@ -1,9 +1,8 @@
-import { mdiCheckboxBlankOutline, mdiCheckboxMarked } from '@mdi/js';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { radius, sizes, space } from '../../../theme';
-import Icon from '../Icon';
 import Text from '../Text';
+import Tick from '../Tick';
 import Touchable from '../Touchable';
 import Field from './Field';
 
@@ -19,10 +18,7 @@ export default function TickField({ form, name, label, hint }) {
         onPress={() => field.onChange(!isOn)}
         style={styles.row}
       >
-        <Icon
-          path={isOn ? mdiCheckboxMarked : mdiCheckboxBlankOutline}
-          color={isOn ? 'brand' : 'muted'}
-        />
+        <Tick isOn={isOn} />
         <Text style={styles.label}>{label}</Text>
       </Touchable>
     </Field>

@@ -1,0 +1,72 @@
+// A repeat is `{ every, weekdays, day }`. It names dates, and each workplace has them in its own time zone.
+import Joi from 'joi';
+import {
+  addDays,
+  dateAt,
+  dayOfMonth,
+  endOfMonth,
+  formatDate,
+  instantOf,
+  isWorkingDay,
+  weekdayOf,
+} from './calendar.js';
+import { keyOf } from './fields.js';
+import { formatList } from './text.js';
+import { msg, say, t } from './words.js';
+
+export const REPEATS = {
+  day: { label: msg('Every day') },
+  workday: { label: msg('Every working day') },
+  week: { label: msg('Every week') },
+  month: { label: msg('Every month') },
+};
+
+export const LAST_DAY = 31;
+
+const only = (every, field) =>
+  Joi.when('every', { is: every, then: field.required(), otherwise: Joi.any().strip() });
+
+export const repeatField = Joi.object({
+  every: keyOf(REPEATS).required(),
+  weekdays: only(
+    'week',
+    Joi.array().items(Joi.number().integer().min(1).max(7)).min(1).unique(),
+  ).label('Days'),
+  day: only('month', Joi.number().integer().min(1).max(LAST_DAY)),
+});
+
+/** A month that is too short for the `day` has it on its last. */
+export function fallsOn(date, { every, weekdays, day }, workplace) {
+  if (every === 'workday') return isWorkingDay(date, workplace);
+  if (every === 'week') return weekdays.includes(weekdayOfMonth(date));
+  return every === 'day' || dayOf(date) === Math.min(day, dayOfMonth(endOfMonth(date)));
+}
+
+/** The next time after `now` that any of these clock times strikes in any of these zones. */
+export const nextStrike = (now, clocks, timeZones) =>
+  Math.min(
+    ...timeZones
+      .flatMap((zone) => [0, 1].map((days) => [addDays(dateAt(now, zone), days), zone]))
+      .flatMap(([date, zone]) => clocks.map((clock) => instantOf(date, clock, zone)))
+      .filter((time) => time > now),
+  );
+
+/** An hour earlier, but on the same date. */
+export function hourBefore(clock) {
+  const [hours, minutes] = clock.split(':');
+  return hours === '00' ? '00:00' : `${String(hours - 1).padStart(2, '0')}:${minutes}`;
+}
+
+// 1 January 2024 was a Monday.
+export const weekdayName = (weekday, style = 'E') => formatDate(`2024-01-0${weekday}`, style);
+
+export function formatRepeat({ every, weekdays, day }) {
+  if (every === 'week')
+    return t('Every {days}', {
+      days: formatList([...weekdays].sort().map((each) => weekdayName(each, 'EEEE'))),
+    });
+  if (every !== 'month') return say(REPEATS[every].label);
+  return day === LAST_DAY
+    ? t('On the last day of each month')
+    : t('On day {day} of each month', { day });
+}

@@ -1,0 +1,23 @@
+import { MINUTE } from '@muster/domain/time';
+import { companyPath } from '../backend/paths';
+import { watchByPolling } from '../backend/poll';
+import { call } from '../backend/requests';
+import { watchQuery } from '../backend/watch';
+import { savedItem } from './tasks';
+
+export const seriesPath = ({ companyId }) => companyPath(companyId, 'taskSeries');
+
+export const watchMySeries = (scope, listener) =>
+  watchQuery({ path: seriesPath(scope), where: [['creatorId', '==', scope.memberId]] }, listener);
+
+export const savedSeries = ({ seriesId, ...params }) =>
+  savedItem(
+    'tasks.saveSeries',
+    `${seriesPath(params)}/${seriesId}`,
+    { seriesId },
+    { isOn: true },
+    params,
+  );
+
+export const watchSeriesWeek = ({ seriesId, startDate }, listener) =>
+  watchByPolling(() => call('tasks.listWeek', { seriesId, startDate }), MINUTE, listener);
