@@ -48,5 +48,6 @@ match /companies/{companyId}/members/{memberId}/todos/{todoId} {
 
   allow read: if isMember(companyId) && memberId == me();
   allow create: if isOwnTodo(incoming()) && hasExactly(['text', 'state', 'clientId', 'updatedAt']) && isText(incoming().clientId, 1, 64);
-  allow update: if isOwnTodo(incoming()) && changesOnly(['text', 'state', 'updatedAt']) && 'writeIds' in incoming();
+  // Without `writeIds`, it would be a late repeat of the creation.
+  allow update: if isOwnTodo(incoming()) && changesOnly(['text', 'state', 'updatedAt']) && incoming().writeIds.size() > 0;
 }

@@ -38,8 +38,8 @@ export const repeatField = Joi.object({
 /** A month that is too short for the `day` has it on its last. */
 export function fallsOn(date, { every, weekdays, day }, workplace) {
   if (every === 'workday') return isWorkingDay(date, workplace);
-  if (every === 'week') return weekdays.includes(weekdayOfMonth(date));
-  return every === 'day' || dayOf(date) === Math.min(day, dayOfMonth(endOfMonth(date)));
+  if (every === 'week') return weekdays.includes(weekdayOf(date));
+  return every === 'day' || dayOfMonth(date) === Math.min(day, dayOfMonth(endOfMonth(date)));
 }
 
 /** The next time after `now` that any of these clock times strikes in any of these zones. */

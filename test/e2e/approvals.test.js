@@ -8,7 +8,7 @@ import { chooseFiles } from '../../dev/drive/media.js';
 import { expect, expectRefusals, test } from '../support/browser.js';
 import { addOffice, expectNotices } from '../support/office.js';
 import { callAs, inJune, move, submit, THIS_YEAR } from '../support/requests.js';
-import { checkScreen } from '../support/screens.js';
+import { checkScreen, expectText } from '../support/screens.js';
 import { grantLeave, midWorkday } from '../support/workday.js';
 
 const date = '2026-01-05';
@@ -18,8 +18,6 @@ const INVOICE = {
   bytes: Buffer.from('%PDF-1.4'),
 };
 
-const shown = (page, text) =>
-  expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 const group = (page, name) => page.getByRole('group', { name });
 const goesTo = (page) => page.getByRole('list', { name: 'Goes to' }).getByRole('listitem');
 
@@ -63,12 +61,12 @@ test('approvals: a claim of $2,400 goes from its receipt through the manager and
   await expect(button(claimant, 'Remove photo 1')).toBeVisible();
   await checkScreen(claimant, 'claim-lines');
   await button(claimant, 'Send for approval').click();
-  await shown(claimant, 'Step 1 of 2');
+  await expectText(claimant, 'Step 1 of 2');
   await move(max, { id: claimant.url().split('/').at(-1) }, 'approved');
-  await shown(claimant, 'Waiting for Fay Tester');
+  await expectText(claimant, 'Waiting for Fay Tester');
 
   await button(finance, 'Approvals, 1 waiting').click();
-  await shown(finance, 'Paid as €1,850.00');
+  await expectText(finance, 'Paid as €1,850.00');
   await expect(button(finance, 'Open invoice.pdf')).toBeVisible();
   await expect(button(finance, 'Photo 1').locator('img')).toHaveJSProperty('naturalWidth', 480);
   await checkScreen(finance, 'claim-to-decide');
@@ -76,8 +74,8 @@ test('approvals: a claim of $2,400 goes from its receipt through the manager and
   await tab(finance, 'To pay').click();
   await expect(row(finance, '$2,400.00')).toBeVisible();
   await button(finance, 'Mark as paid').click();
-  await shown(finance, 'Nothing to pay');
-  await shown(claimant, 'Marked as paid by Fay Tester');
+  await expectText(finance, 'Nothing to pay');
+  await expectText(claimant, 'Marked as paid by Fay Tester');
   await expectNotices(company, eve).toContain('Your claim has been paid');
 });
 
@@ -117,11 +115,11 @@ test('approvals: a new form is built with its preview, and used offline, within 
   await page.mouse.up();
   await click(button(page, 'Done'));
   await click(button(page, 'Send for approval'));
-  await shown(page, 'Sending');
+  await expectText(page, 'Sending');
   expect(clicks).toBeLessThanOrEqual(15);
 
   await page.context().setOffline(false);
-  await shown(page, 'Waiting for Zed Tester');
+  await expectText(page, 'Waiting for Zed Tester');
   await expect(page.getByRole('img', { name: 'I will wear them' }).locator('path')).toHaveAttribute(
     'd',
     /^M16 16.*L160 80$/,
@@ -143,18 +141,18 @@ test('approvals: a year of one person’s leave adds up, from the carry-over to 
   ]);
   await field(admin, 'Days a year').fill('25');
   await button(admin, 'Save').click();
-  await shown(page, '30 days left');
+  await expectText(page, '30 days left');
 
   await button(page, 'Ask for leave').click();
   await page.getByLabel('First day').fill(inJune(THIS_YEAR));
   await page.getByLabel('Last day').fill(inJune(THIS_YEAR, 11));
-  await shown(page, `20 days left for ${THIS_YEAR} after this`);
+  await expectText(page, `20 days left for ${THIS_YEAR} after this`);
   await checkScreen(page, 'leave-form');
   await button(page, 'Send for approval').click();
-  await shown(page, 'Waiting for Max Tester');
+  await expectText(page, 'Waiting for Max Tester');
   await move(max, { id: page.url().split('/').at(-1) }, 'approved');
   await button(page, 'Back').click();
-  await shown(page, '20 days left');
+  await expectText(page, '20 days left');
   await company.ref.update({ holidays: [inJune(THIS_YEAR, 4)] });
   await row(page, '21 days left').click();
 
@@ -164,9 +162,9 @@ test('approvals: a year of one person’s leave adds up, from the carry-over to 
   await field(admin, 'Days').fill('-1.5');
   await field(admin, 'Reason').fill('Paid out');
   await button(admin, 'Adjust the balance').click();
-  await shown(page, '19.5 days left');
+  await expectText(page, '19.5 days left');
   await expect(page.getByText(/^[+−][\d.]+$/)).toHaveText(['+25', '+5', '−10', '+1', '−1.5']);
-  await shown(page, 'Ada Tester · Paid out');
+  await expectText(page, 'Ada Tester · Paid out');
   await checkScreen(page, 'leave-ledger');
 });
 
@@ -187,29 +185,29 @@ test('approvals: a mileage claim is returned, mended and passed on', async ({ si
   await button(page, 'Send for approval').click();
 
   await row(manager, '$14.00').click();
-  await shown(manager, '20 mi at $0.70');
+  await expectText(manager, '20 mi at $0.70');
   await button(manager, 'Return').click();
-  await shown(manager, 'Say what should be changed.');
+  await expectText(manager, 'Say what should be changed.');
   await field(manager, 'Comment with your decision').fill('Add the toll');
   await button(manager, 'Return').click();
 
-  await shown(page, 'Returned by Max Tester');
+  await expectText(page, 'Returned by Max Tester');
   await button(page, 'Back').click();
   await row(page, 'A request came back for changes').click();
   await button(page, 'Edit and resend').click();
   await button(page, 'Add a line').click();
   await field(page, 'Amount in USD').fill('6');
   await page.getByLabel('Date', { exact: true }).fill(date);
-  await shown(page, 'You seem to have claimed this before.');
+  await expectText(page, 'You seem to have claimed this before.');
   await button(page, 'Send for approval').click();
 
-  await shown(manager, 'Likely duplicate');
+  await expectText(manager, 'Likely duplicate');
   await expect(field(manager, 'Comment with your decision')).toHaveValue('');
   await checkScreen(manager, 'claim-returned');
   await button(manager, 'Pass on').click();
   await row(manager, pat.name).click();
-  await shown(page, 'Passed by Max Tester to Pat Tester');
-  await shown(page, '$20.00');
+  await expectText(page, 'Passed by Max Tester to Pat Tester');
+  await expectText(page, '$20.00');
 });
 
 test('approvals: several are approved after a look at their total, and exported and paid together', async ({
@@ -249,7 +247,7 @@ test('approvals: several are approved after a look at their total, and exported 
   ]);
   await button(page, 'Mark as paid (3)').click();
   await button(page, 'Yes, tell the claimants').click();
-  await shown(page, 'Nothing to pay');
+  await expectText(page, 'Nothing to pay');
 });
 
 test('approvals: sick leave counts at once, and the calendar and an approver see who is away but not why', async ({
@@ -268,14 +266,14 @@ test('approvals: sick leave counts at once, and the calendar and an approver see
   ]);
   await page.getByRole('radio', { name: 'Sick' }).click();
   await button(page, 'Report absence').click();
-  await shown(page, 'Reported');
+  await expectText(page, 'Reported');
 
-  await shown(manager, eve.name);
+  await expectText(manager, eve.name);
   await expect(manager.getByText(/sick/i)).toHaveCount(0);
   await checkScreen(manager, 'leave-calendar-full');
   const { id } = await submit(company, joe, leaveOn(today));
   await manager.goto(`/requests/${id}`);
-  await shown(manager, /23 days left for \d+ after this/);
+  await expectText(manager, /23 days left for \d+ after this/);
   await expect(manager.getByText(/^Also away/).locator('..')).toContainText(eve.name);
   await checkScreen(manager, 'leave-to-decide');
 });

@@ -4,11 +4,9 @@ import { COMPUTER } from '../../dev/drive/app.js';
 import { inLocale } from '../../functions/platform/languages.js';
 import { expect, expectRefusals, test } from '../support/browser.js';
 import { onlyEnglishWords, wordsIn } from '../support/catalogues.js';
-import { checkScreen, readLabels, SMALL_PHONE } from '../support/screens.js';
+import { checkScreen, expectText, readLabels, SMALL_PHONE } from '../support/screens.js';
 import { TOUR_COMPANY, TOUR_PEOPLE, tourRecords } from '../support/tour/records.js';
 import { tourStops } from '../support/tour/stops.js';
-
-const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
 
 /** As the browser's Forward button would, which spares a reload for each screen. */
 const moveTo = (page, path) =>
@@ -33,7 +31,7 @@ async function checkEveryScreen(signedIn, device) {
   await storeAll(tourRecords(company, company.people));
   const page = await signedIn(ann, device);
   await tour(page, ben.id, async ({ path, full }) => {
-    await expect(shown(page, full)).toBeVisible();
+    await expectText(page, full);
     await checkScreen(page, path.replaceAll('/', '-') || 'messages');
   });
   return { page, ben };
@@ -50,7 +48,7 @@ test('screens: each one holds long names on a small, dark phone, and stays up of
   });
 
   await page.context().setOffline(true);
-  await tour(page, ben.id, () => expect(shown(page, 'You are offline')).toBeVisible());
+  await tour(page, ben.id, () => expectText(page, 'You are offline'));
 });
 
 test('screens: each one holds long names on a computer', async ({ signedIn }) => {
@@ -63,7 +61,7 @@ test('screens: in a new company, each one says that it is empty or its record is
   const { people } = await addCompany({ ann: { role: 'admin' } });
   const page = await signedIn(people.ann);
   expectRefusals(page, 'admin');
-  await tour(page, 'nobody', ({ empty }) => expect(shown(page, empty)).toBeVisible());
+  await tour(page, 'nobody', ({ empty }) => expectText(page, empty));
 });
 
 // What the tour's people wrote ends in a long word. Addresses and time zones are the same everywhere.

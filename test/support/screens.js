@@ -66,3 +66,6 @@ export function readLabels() {
       .map((text) => text.textContent),
   };
 }
+
+export const expectText = (page, text) =>
+  expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();

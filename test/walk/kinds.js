@@ -149,6 +149,16 @@ export const KINDS = [
   },
   {
     ...ofAdmin,
+    name: 'reportTemplate',
+    collection: () => 'reportTemplates',
+    list: () => '/admin/report-templates',
+    form: () => '/admin/report-template',
+    fields: { name: 'Name of the template' },
+    prepare: (page) => page.getByRole('radio', { name: 'Monthly' }).click(),
+    submit: 'Save',
+  },
+  {
+    ...ofAdmin,
     name: 'leaveType',
     list: () => '/admin/requests',
     form: () => '/admin/requests/leave-type',
@@ -239,6 +249,7 @@ export const NOT_WALKED = {
   'it is typed as a message': 'scheduledMessages',
   'it follows from a member’s record, or comes before there is one':
     'invitations joinRequests placements',
+  'it is typed in a task’s form, or ticked': 'taskParts taskSeries todos',
   'there is only one': 'companies mailAccounts',
   'the clock and the limits allow only a few': 'alerts attendance rollCalls urgentSends',
 };

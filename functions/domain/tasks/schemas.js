@@ -40,6 +40,7 @@ export const taskFormSchema = details.keys({
   repeats: Joi.boolean().required(),
   repeat: ifRepeating(repeatField),
   audience: ifRepeating(audienceField),
+  repeatTime: ifRepeating(dueTime),
   assigneeIds: ifRepeating(Joi.any().strip(), assigneeIds),
   dueDate: dateField.required().label('Date'),
   dueTime,

@@ -32,9 +32,15 @@ export default function ReportCard({ report, stored, isSeen, children }) {
   const [cheer] = useAction(() => send(reportCheer, { report }));
 
   const hasCheered = cheeredIds.includes(me.id);
+  const isOwn = authorId === me.id;
+  const [author, ...readers] = [...new Set([authorId, ...readerIds])].map((id) =>
+    nameOf(membersById.get(id)),
+  );
+  const parties = t('{author} to {recipient}', { author, recipient: formatList(readers) });
   const notes = [
+    !isOwn && readers.length > 1 && parties,
     t('Written: {moment}', { moment: formatMoment(report.updatedAt) }),
-    readAt && authorId === me.id && t('Opened: {moment}', { moment: formatMoment(readAt) }),
+    readAt && isOwn && t('Opened: {moment}', { moment: formatMoment(readAt) }),
     cheeredIds.length > 0 &&
       t('Thumbs-up from {names}', {
         names: listNames(cheeredIds.map((id) => membersById.get(id))),
@@ -44,13 +50,8 @@ export default function ReportCard({ report, stored, isSeen, children }) {
     <RecordCard
       record={ifWrittenBy(me, report)}
       leading={<Avatar member={membersById.get(authorId)} />}
-      title={formatPeriod(report)}
-      subtitle={t('{author} to {recipient}', {
-        author: nameOf(membersById.get(authorId)),
-        recipient: formatList(
-          readerIds.filter((id) => id !== authorId).map((id) => nameOf(membersById.get(id))),
-        ),
-      })}
+      title={isOwn ? formatPeriod(report) : author}
+      subtitle={isOwn ? parties : formatPeriod(report)}
       status={reportStatus(report, me)}
     >
       {Boolean(form) && (
@@ -68,7 +69,7 @@ export default function ReportCard({ report, stored, isSeen, children }) {
             {notes.filter(Boolean).join('\n')}
           </Text>
         </Stack>
-        {authorId !== me.id && (
+        {!isOwn && (
           <IconButton
             icon={hasCheered ? mdiThumbUp : mdiThumbUpOutline}
             variant={hasCheered ? 'tinted' : 'plain'}

@@ -53,7 +53,8 @@ function valuesOf(record) {
     repeats: Boolean(startDate),
     repeat: { ...USUAL_REPEAT, ...repeat },
     dueDate: startDate ?? dateAt(dueAt, timeZone),
-    dueTime: dueTime ?? clockAt(dueAt, timeZone),
+    dueTime: startDate ? dueTime : clockAt(dueAt, timeZone),
+    repeatTime: dueTime ?? '',
   };
 }
 
@@ -76,9 +77,9 @@ export default function TaskForm({ id, live, message }) {
   const { workEnd, timeZone } = useCompany();
   const today = useToday();
 
-  function saveAs({ repeats, dueDate, dueTime, ...rest }) {
+  function saveAs({ repeats, dueDate, dueTime, repeatTime, ...rest }) {
     const content = repeats
-      ? { ...rest, startDate: task?.startDate ?? today, dueTime }
+      ? { ...rest, startDate: task?.startDate ?? today, dueTime: repeatTime }
       : { ...rest, dueAt: dueTimeOf({ dueDate, dueTime }, task) };
     const [describe, ...route] = repeats
       ? [savedSeries, 'TaskSeries', { seriesId: id }]
@@ -93,6 +94,7 @@ export default function TaskForm({ id, live, message }) {
     defaults: valuesOf({
       ...(message && wordsFrom(message)),
       dueAt: instantOf(addDays(today, 1), workEnd, timeZone),
+      dueTime: workEnd,
     }),
     stored: task && valuesOf(task),
     draftKey: task ? `task/${id}` : `new-task${message ? `/${message.id}` : ''}`,
@@ -104,7 +106,6 @@ export default function TaskForm({ id, live, message }) {
   const [usual, warned] = task
     ? [t('Save task'), t('Save anyway')]
     : [t('Assign task'), t('Assign anyway')];
-  const dueTime = <DateField form={form} name="dueTime" label={t('Due time')} mode="time" />;
 
   return (
     <Form form={form} submitLabel={warning ? warned : usual}>
@@ -122,12 +123,12 @@ export default function TaskForm({ id, live, message }) {
             options={optionsOf(REPEATS)}
           />
           <RepeatDayField form={form} />
-          {dueTime}
+          <DateField form={form} name="repeatTime" label={t('Due time')} mode="time" />
         </>
       ) : (
         <FieldPair>
           <DateField form={form} name="dueDate" label={t('Due date')} />
-          {dueTime}
+          <DateField form={form} name="dueTime" label={t('Due time')} mode="time" />
         </FieldPair>
       )}
       <ChoiceField

@@ -31,8 +31,15 @@ const chunkOf = (name, given, read) => ({
   create: ['owner'],
 });
 
-const report = { authorId: 'owner', recipientId: 'manager', imageUrls: [], voiceUrls: [url] };
+const report = {
+  authorId: 'owner',
+  readerIds: ['manager'],
+  mediaUrls: [],
+  imageUrls: [],
+  voiceUrls: [url],
+};
 const request = { memberId: 'owner', approverId: 'manager', mediaUrls: [url] };
+const task = { creatorId: 'manager', assigneeIds: ['owner', 'colleague'], mediaUrls: [url] };
 
 export default [
   {
@@ -64,6 +71,37 @@ export default [
   chunkOf('someone else’s message', inChat({ senderId: 'colleague' }), ['owner']),
   chunkOf('a report', { 'reports/first': report }, ['owner', 'manager']),
   chunkOf('a request', { 'requests/first': request }, ['owner', 'manager', 'admin']),
+  chunkOf('a task', { 'tasks/first': task }, ['owner', 'colleague', 'manager']),
+  chunkOf(
+    'a part of a task',
+    {
+      'taskParts/first': { taskId: 'first', memberId: 'owner', mediaUrls: [url] },
+      'tasks/first': task,
+    },
+    ['owner', 'manager'],
+  ),
+  chunkOf(
+    'a repeating task',
+    {
+      'taskSeries/first': {
+        creatorId: 'admin',
+        audience: ['member:colleague', 'member:manager'],
+        mediaUrls: [url],
+      },
+      'chains/admin': { memberIds: ['colleague'] },
+    },
+    ['owner', 'colleague', 'admin'],
+  ),
+  ...[
+    ['owner', ['colleague', 'manager']],
+    ['manager', []],
+  ].map(([authorId, readers]) =>
+    chunkOf(
+      `a comment by ${authorId}`,
+      { 'tasks/first/comments/one': { authorId, mediaUrls: [url] }, 'tasks/first': task },
+      ['owner', ...readers],
+    ),
+  ),
   {
     name: 'media of a profile',
     path: HEADER,

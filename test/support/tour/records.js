@@ -27,8 +27,7 @@ import {
   taskOf,
 } from '../../../dev/data/office.js';
 import { rotaOf } from '../../../dev/data/rota.js';
-import { SHIFT_DATE } from './stops.js';
-import { TOUR_SERIES } from './stops.js';
+import { SHIFT_DATE, TOUR_SERIES } from './stops.js';
 
 // Wider than a small phone, and with nowhere to break.
 const LONG_WORD = ' Wolfeschlegelsteinhausenbergerdorffvoralternwaren';
