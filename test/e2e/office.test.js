@@ -126,7 +126,10 @@ test('acceptance 7: a peer cannot be picked for a task, and a subordinate carrie
   await field(manager, 'Title').fill('Count aisle 7');
   await manager.reload();
   await row(manager, 'Assignees').click();
-  await expect(manager.getByRole('checkbox')).toHaveText([/Eve Tester/, /Joe Tester/]);
+  await expect(manager.getByRole('dialog').getByRole('checkbox')).toHaveText([
+    /Eve Tester/,
+    /Joe Tester/,
+  ]);
   await manager.getByRole('checkbox', { name: eve.name }).click();
   await manager.getByRole('searchbox').fill(pat.name);
   await expect(manager.getByText('Nobody found')).toBeVisible();
