@@ -552,19 +552,32 @@ service cloud.firestore {
         || (collection == 'tasks' && readsRecordInTasks(companyId, record));
     }
 
+    // `at` is the path of a comment, in its parts.
+    function sharesCommentMedia(companyId, at, media) {
+      let comment = get(/databases/$(database)/documents/companies/$(companyId)/$(at[0])/$(at[1])/comments/$(at[3])).data;
+      return comment.authorId == media.uploaderId
+        && media.url in comment.mediaUrls
+        && mayReadRecord(companyId, at[0], companyDoc(companyId, at[0], at[1]));
+    }
+
     match /companies/{companyId}/{parents}/{parentId}/comments/{commentId} {
       function readsParent() {
         return isMember(companyId) && mayReadRecord(companyId, parents, companyDoc(companyId, parents, parentId));
       }
 
+      function attached() {
+        return incoming().get('mediaUrls', []);
+      }
+
       allow read: if readsParent();
       allow create: if readsParent()
-        && hasExactly(['parentType', 'parentId', 'authorId', 'text', 'createdAt'])
+        && hasExactly(['parentType', 'parentId', 'authorId', 'text', 'createdAt'].concat(attached().size() > 0 ? ['mediaUrls'] : []))
+        && areMediaUrls(attached(), 9)
         && commentId.matches('[0-9a-f-]{36}')
         && incoming().parentType + 's' == parents
         && incoming().parentId == parentId
         && incoming().authorId == me()
-        && isText(incoming().text, 1, 10000)
+        && isText(incoming().text, attached().size() > 0 ? 0 : 1, 10000)
         && incoming().createdAt == request.time;
     }
 
@@ -636,15 +649,20 @@ service cloud.firestore {
       return (collection == 'conversations' && sharesMediaInConversations(companyId, id, parent, media))
         || (collection == 'members' && sharesMediaInMembers(companyId, id, parent, media))
         || (collection == 'reports' && sharesMediaInReports(companyId, id, parent, media))
-        || (collection == 'requests' && sharesMediaInRequests(companyId, id, parent, media));
+        || (collection == 'requests' && sharesMediaInRequests(companyId, id, parent, media))
+        || (collection == 'tasks' && sharesMediaInTasks(companyId, id, parent, media))
+        || (collection == 'taskSeries' && sharesMediaInTaskSeries(companyId, id, parent, media))
+        || (collection == 'taskParts' && sharesMediaInTaskParts(companyId, id, parent, media));
     }
 
     function mayReadMedia(companyId, media) {
       let segments = media.parent.split('/');
       return media.uploaderId == me()
-        || isSharedWithMe(companyId, segments[0], segments[1],
-          segments.size() == 2 ? companyDoc(companyId, segments[0], segments[1]) : messageDoc(companyId, segments[1], segments[3]),
-          media);
+        || (segments.size() == 4 && segments[2] == 'comments'
+          ? sharesCommentMedia(companyId, segments, media)
+          : isSharedWithMe(companyId, segments[0], segments[1],
+            segments.size() == 2 ? companyDoc(companyId, segments[0], segments[1]) : messageDoc(companyId, segments[1], segments[3]),
+            media));
     }
 
     match /companies/{companyId}/media/{mediaId} {
@@ -653,7 +671,7 @@ service cloud.firestore {
         && hasExactly(['uploaderId', 'parent', 'url', 'thumbnail', 'createdAt'])
         && incoming().uploaderId == me()
         && incoming().createdAt == request.time
-        && incoming().parent.matches('(conversations/[^/]{1,200}/messages|[a-zA-Z]{1,40})/[^/]{1,200}')
+        && incoming().parent.matches('(conversations/[^/]{1,200}/messages|[a-zA-Z]{1,40}(/[^/]{1,200}/comments)?)/[^/]{1,200}')
         && isMediaUrl(incoming().url)
         && incoming().url[6:42] == mediaId
         && (incoming().thumbnail == null || (incoming().thumbnail is bytes && incoming().thumbnail.size() <= 512 * 1024));
@@ -697,11 +715,11 @@ service cloud.firestore {
     }
 
     function readsRecordInReports(companyId, record) {
-      return record.authorId == me() || record.recipientId == me();
+      return record.authorId == me() || record.recipientId == me() || me() in record.readerIds;
     }
 
     function sharesMediaInReports(companyId, id, parent, media) {
-      return parent.authorId == media.uploaderId && media.url in parent.imageUrls.concat(parent.voiceUrls) && me() == parent.recipientId;
+      return parent.authorId == media.uploaderId && media.url in parent.imageUrls.concat(parent.voiceUrls).concat(parent.mediaUrls) && me() in parent.readerIds;
     }
 
     match /companies/{companyId}/reports/{reportId} {
@@ -715,10 +733,22 @@ service cloud.firestore {
             || (report.type == 'monthly' && day.day() == 1));
       }
 
+      function isByTemplate(report) {
+        return report.form == get(/databases/$(database)/documents/companies/$(companyId)/reportTemplates/$(report.form.id)/versions/$(string(report.form.version))).data
+          && report.readerIds.hasAll(report.form.readerIds);
+      }
+
       function isSubmission(report) {
         return report.authorId == me()
           && report.recipientId != me()
           && companyDoc(companyId, 'members', report.recipientId).active
+          && report.recipientId in report.readerIds
+          && report.readerIds.size() <= 2 * 20 + 1
+          && report.readerIds.join(' ').matches('([A-Za-z0-9_-]{1,200} ?)+')
+          && report.readers.keys().hasOnly(report.readerIds)
+          && (report.form == null || isByTemplate(report))
+          && report.answers.keys().size() <= 30
+          && areMediaUrls(report.mediaUrls, 30 * 9)
           && isText(report.text, 0, 10000)
           && areTerms(report.terms)
           && areMediaUrls(report.imageUrls, 9)
@@ -727,8 +757,9 @@ service cloud.firestore {
 
       allow get: if isMember(companyId) && reportId.split('_')[0] == me();
       allow read: if isMember(companyId) && readsRecordInReports(companyId, resource.data);
+      allow list: if isMember(companyId) && resource.data.readers[me()] == true;
       allow create: if isMember(companyId)
-        && hasExactly(['clientId', 'authorId', 'recipientId', 'type', 'periodStart', 'text', 'terms', 'imageUrls', 'voiceUrls', 'revision', 'readAt', 'createdAt', 'updatedAt'])
+        && hasExactly(['clientId', 'authorId', 'recipientId', 'type', 'periodStart', 'readerIds', 'readers', 'form', 'answers', 'mediaUrls', 'text', 'terms', 'imageUrls', 'voiceUrls', 'revision', 'readAt', 'createdAt', 'updatedAt'])
         && isSubmission(incoming())
         && reportId == [me(), incoming().type, incoming().periodStart].join('_')
         && startsItsPeriod(incoming())
@@ -736,10 +767,14 @@ service cloud.firestore {
         && incoming().readAt == null;
       allow update: if isMember(companyId)
         && resource.data.authorId == me()
-        && changesOnly(['recipientId', 'text', 'terms', 'imageUrls', 'voiceUrls', 'revision', 'updatedAt'])
+        && changesOnly(['recipientId', 'readerIds', 'readers', 'answers', 'mediaUrls', 'text', 'terms', 'imageUrls', 'voiceUrls', 'revision', 'updatedAt'])
         && isSubmission(incoming())
         && resource.data.readAt == null
         && isLaterRevision();
+    }
+
+    match /companies/{companyId}/reportTemplates/{templateId} {
+      allow read: if isMember(companyId);
     }
 
     function readsRecordInRequests(companyId, record) {
@@ -910,11 +945,54 @@ service cloud.firestore {
       return record.creatorId == me() || me() in record.assigneeIds;
     }
 
+    // A task may pass to an heir, and its attachments go with it.
+    function sharesMediaInTasks(companyId, id, parent, media) {
+      return media.url in parent.mediaUrls && readsRecordInTasks(companyId, parent);
+    }
+
+    function sharesMediaInTaskSeries(companyId, id, parent, media) {
+      return media.url in parent.mediaUrls
+        && (parent.creatorId == me()
+          || (includesMe(companyId, parent.audience) && me() in companyDoc(companyId, 'chains', parent.creatorId).memberIds));
+    }
+
+    function createdTask(companyId, taskId) {
+      return companyDoc(companyId, 'tasks', taskId).creatorId == me();
+    }
+
+    function sharesMediaInTaskParts(companyId, id, parent, media) {
+      return parent.memberId == media.uploaderId && media.url in parent.mediaUrls && createdTask(companyId, parent.taskId);
+    }
+
     // It can be opened while it is still in the outbox. Its id is random, and tells nothing.
     match /companies/{companyId}/tasks/{taskId} {
       allow get: if isMember(companyId) && resource == null;
       allow read: if isMember(companyId) && readsRecordInTasks(companyId, resource.data);
       allow list: if isMember(companyId) && resource.data.assigned[me()] == true;
+    }
+
+    match /companies/{companyId}/taskParts/{partId} {
+      allow read: if isMember(companyId) && (resource.data.memberId == me() || createdTask(companyId, resource.data.taskId));
+    }
+
+    match /companies/{companyId}/taskSeries/{seriesId} {
+      allow get: if isMember(companyId) && resource == null;
+      allow read: if isMember(companyId) && resource.data.creatorId == me();
+    }
+
+    match /companies/{companyId}/members/{memberId}/todos/{todoId} {
+      function isOwnTodo(todo) {
+        return isMember(companyId)
+          && memberId == me()
+          && isText(todo.text, 0, 1000)
+          && todo.state in ['open', 'done', 'deleted']
+          && todo.updatedAt == request.time;
+      }
+
+      allow read: if isMember(companyId) && memberId == me();
+      allow create: if isOwnTodo(incoming()) && hasExactly(['text', 'state', 'clientId', 'updatedAt']) && isText(incoming().clientId, 1, 64);
+      // Without `writeIds`, it would be a late repeat of the creation.
+      allow update: if isOwnTodo(incoming()) && changesOnly(['text', 'state', 'updatedAt']) && incoming().writeIds.size() > 0;
     }
   }
 }
