@@ -72,6 +72,8 @@ export async function createWorld(fieldsByKind = {}) {
       managerId,
       writeId: stampOf('earlier'),
       updatedAt: NOW,
+      // The device that signed the others out takes the most of a request's 1,000 expressions.
+      signOut: { upTo: 0, except: 0 },
       ...fieldsByKind[kind],
     });
     const keys = audienceKeysOf({ ...member, id: claim.memberId }, new Map());
