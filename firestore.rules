@@ -16,8 +16,8 @@ service cloud.firestore {
 
     // A duty is on the live member document alone, so giving and taking it hold at once.
     function hasDuty(companyId, duty) {
-      return isAdmin(companyId)
-        || (isMember(companyId) && duty in companyDoc(companyId, 'members', me()).duties);
+      let member = companyDoc(companyId, 'members', me());
+      return isMember(companyId) && (member.role == 'admin' || duty in member.duties);
     }
 
     // A record that its owner can edit counts its revisions, so that a late retry never undoes an edit.
