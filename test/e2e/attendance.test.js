@@ -150,7 +150,7 @@ test('screens: an admin is led to set the location, and adds a night shift', asy
   await button(page, 'Set it').click();
   await button(page, 'Use where I am').click();
   await expect(field(page, 'Location')).toHaveValue('40.70000, -74.14000');
-  await page.getByLabel('Holiday').fill('2099-12-24');
+  await page.getByLabel('Holiday', { exact: true }).fill('2099-12-24');
   await button(page, 'Add').click();
   await button(page, 'Save workplace').click();
   await expect(page.getByText('In range')).toBeVisible();
