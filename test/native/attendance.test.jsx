@@ -16,10 +16,10 @@ const handOver = (...locations) => act(() => backgroundTask({ data: { locations 
 const expectTracking = (isOn) =>
   waitFor(async () => expect(await Location.hasStartedLocationUpdatesAsync()).toBe(isOn));
 
-async function startTracking() {
+async function startTracking(company) {
   backend.functions['attendance.endRoute'] = jest.fn();
   Location.getCurrentPositionAsync.mockResolvedValue(positionAt(0.001));
-  launchAsAnn({ path: 'check-in', company: { officeLat: 0, officeLng: 0 } });
+  launchAsAnn({ path: 'check-in', company: { officeLat: 0, officeLng: 0, ...company } });
   await findText('111 m from the office');
   fireEvent(screen.getByLabelText('Track'), 'valueChange', true);
   await findText(/^Recording/);
@@ -47,6 +47,23 @@ test('the background task records a route, with a visible indicator, until Clock
   expect(backend.functions['attendance.punch'].mock.calls).toMatchObject([
     [{ kind: 'out', lat: 0.001 }],
   ]);
+});
+
+test('a break keeps the track going, and its punch says that the position was mocked', async () => {
+  backend.functions['attendance.punch'] = jest.fn();
+  await startTracking({ hourRules: [{ since: '2000-01-01', hasBreakButton: true }] });
+  await press('Clock In');
+  Location.getCurrentPositionAsync.mockResolvedValue({ ...positionAt(0), mocked: true });
+  await press('Break');
+  await findText('End break');
+  await waitFor(() =>
+    expect(backend.functions['attendance.punch'].mock.lastCall).toMatchObject([
+      { isBreak: true, isMocked: true },
+    ]),
+  );
+  await expectTracking(true);
+  fireEvent(screen.getByLabelText('Track'), 'valueChange', false);
+  await expectTracking(false);
 });
 
 test('tracking stops after 16 hours, and at sign-out', async () => {

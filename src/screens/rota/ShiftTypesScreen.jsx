@@ -58,6 +58,7 @@ export default function ShiftTypesScreen() {
       {...lookOf(type)}
       title={type.name}
       subtitle={say([hoursWords(type), t('{minutes} min break', { minutes: type.breakMinutes })])}
+      subtitleLines={2}
       onPress={() => setEdited(type)}
     />
   );
