@@ -10,7 +10,7 @@ export const isManaged = ({ audienceKey }) => Boolean(audienceKey);
 export const historyStartOf = ({ audienceKey, joinedAt }, memberId) =>
   audienceKey && audienceKey !== 'everyone' ? joinedAt[memberId] : undefined;
 
-export const isInHistoryOf = (conversation, memberId, { sentAt }) =>
+const isInHistoryOf = (conversation, memberId, { sentAt }) =>
   sentAt >= (historyStartOf(conversation, memberId) ?? 0);
 
 export const pinsOpenTo = (conversation, memberId) =>

@@ -98,6 +98,13 @@ export default [
     where: [['sentAt', '>=', new Date(2000)]],
     read: IN_CHAT,
   },
+  {
+    name: 'managed chat’s message that is yet to come',
+    ...sentAt(2000),
+    isMissing: true,
+    get: IN_CHAT,
+    list: ['colleague'],
+  },
   { name: 'Everyone’s message from before joining', ...sentAt(1999, 'everyone'), read: IN_CHAT },
   {
     name: 'reaction to a message from before joining',

@@ -1,6 +1,6 @@
 import { DAY } from '@muster/domain/time';
 import { group, GROUP, messageIn } from '../support/chat.js';
-import { CLIENT_ID, NOW } from '../support/rows.js';
+import { CLIENT_ID, MEMBERS, NOW } from '../support/rows.js';
 
 const OWN = { read: ['owner'], create: ['owner'], update: ['owner'] };
 
@@ -86,6 +86,12 @@ export default [
       { kind: 'system' },
     ],
     badUpdates: [{ status: 'sent' }, { dueAt: 'soon' }, { body: '' }, { revision: 0 }],
+  },
+  {
+    name: 'scheduled message that is yet to come',
+    ...scheduled({ status: 'sent' }),
+    isMissing: true,
+    get: MEMBERS,
   },
   { name: 'scheduled message that was sent', ...scheduled({ status: 'sent' }) },
   {
