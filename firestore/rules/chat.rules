@@ -25,7 +25,8 @@ function mayAddPeopleTo(companyId, conversationId) {
 
 function mayPostInGroup(companyId, group) {
   return !group.get('isClosed', false)
-    && (!group.get('onlyOwnersPost', false) || me() in group.ownerIds || (group.audienceKey != null && isAdmin(companyId)));
+    && (!group.get('onlyOwnersPost', false) || me() in group.ownerIds
+      || (group.audienceKey != null && companyDoc(companyId, 'members', me()).role == 'admin'));
 }
 
 function maySendTo(companyId, conversationId) {

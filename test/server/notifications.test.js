@@ -1,3 +1,4 @@
+import { newMessage } from '@muster/domain/chat/conversation';
 import { randomUUID } from 'node:crypto';
 import { mentionFields } from '@muster/domain/chat/mentions';
 import { DAY, MINUTE } from '@muster/domain/time';
@@ -32,15 +33,18 @@ async function prepare() {
   const crew = await addCrew();
   const conversation = await fetchRow(crew.chat.ref);
   const say = (body, fields) =>
-    pushMessage(crew.company.ref, conversation, {
-      id: randomUUID(),
-      kind: 'text',
-      senderId: crew.ann.id,
-      mentionIds: [],
-      mentionNames: [],
-      body,
-      ...fields,
-    });
+    pushMessage(
+      crew.company.ref,
+      conversation,
+      newMessage({
+        id: randomUUID(),
+        conversationId: conversation.id,
+        senderId: crew.ann.id,
+        sentAt: Date.now(),
+        body,
+        ...fields,
+      }),
+    );
   return { ...crew, say };
 }
 

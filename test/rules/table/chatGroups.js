@@ -77,6 +77,23 @@ export default [
     fields: { code: 'ABCDEFGH' },
     get: ['owner'],
   },
+  {
+    // The longest way through the rules, which may evaluate only 1,000 expressions.
+    name: 'poll by an admin in a managed chat’s thread',
+    ...messageIn(GROUP, {
+      senderId: 'admin',
+      threadId,
+      replyToId: threadId,
+      kind: 'poll',
+      poll: { options: ['Tea', 'Coffee'], allowsMany: true },
+    }),
+    given: {
+      [GROUP]: group({ memberIds: ['admin'], onlyOwnersPost: true, audienceKey: 'everyone' }),
+      [`${GROUP}/messages/${threadId}`]: { threadId: null },
+    },
+    read: ['admin'],
+    create: ['admin'],
+  },
   { name: 'post in an ended chat', ...postIn({ isClosed: true }) },
 
   {
