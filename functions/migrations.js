@@ -1,4 +1,5 @@
 import { addMemberFields, addPlacements, addStaffNumbers } from './admin/migrations.js';
+import { addAudiences } from './announcements/migrations.js';
 import { publishCorrections, remeasureRoutes } from './attendance/migrations.js';
 import {
   chatOwnersMigration,
@@ -27,6 +28,7 @@ export const MIGRATIONS = [
   publishCorrections,
   dropStoredDays,
   addSteps,
+  addAudiences,
   addReportReaders,
   remeasureRoutes,
   addStaffNumbers,

@@ -30,6 +30,7 @@ const USES = {
   chat: ['attendance'],
   admin: ['auth', 'attendance'],
   alerts: ['attendance', 'chat'],
+  announcements: ['attendance'],
   me: ['auth', 'attendance'],
   reports: ['attendance'],
   requests: ['admin', 'attendance'],

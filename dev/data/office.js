@@ -1,4 +1,5 @@
 // Each builder returns a `[ref, fields]` pair for `storeAll`.
+import { PLAIN_ANNOUNCEMENT } from '@muster/domain/announcements/announcement';
 import { plainReport } from '@muster/domain/reports/templates';
 import { stepFor } from '@muster/domain/requests/routes';
 import { randomUUID } from 'node:crypto';
@@ -8,6 +9,7 @@ import { newRequest, withDecider } from '@muster/domain/requests/request';
 import { recordTerms } from '@muster/domain/search/records';
 import { assignedTo, NEW_TASK } from '@muster/domain/tasks/task';
 import { DAY, HOUR } from '@muster/domain/time';
+import { NO_ROLL, rollRef } from '../../functions/announcements/records.js';
 
 export const recordOf = (company, collection, { id = randomUUID(), ...fields }) => [
   company.ref.collection(collection).doc(id),
@@ -67,12 +69,24 @@ export const pointsOf = (kindsByLabel) =>
 
 export const announcementOf = (company, { from, ...fields }) =>
   searchable(company, 'announcements', {
+    ...PLAIN_ANNOUNCEMENT,
     authorId: from.id,
     title: 'News',
     body: 'Details.',
     publishedAt: Date.now(),
     ...fields,
   });
+
+/** An announcement's pair, and that of its roll of everyone else. */
+export function withRoll(company, [ref, fields]) {
+  const askedIds = Object.values(company.people)
+    .map(({ id }) => id)
+    .filter((id) => id !== fields.authorId);
+  return [
+    [ref, fields],
+    [rollRef(company.ref, ref), { ...NO_ROLL, askedIds, chosen: fields.chosen }],
+  ];
+}
 
 export const leaveOn = (startDate, fields) => ({
   kind: 'leave',

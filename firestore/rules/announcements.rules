@@ -1,16 +1,26 @@
-match /companies/{companyId}/announcements/{announcementId} {
-  allow read: if isMember(companyId);
-  allow create: if isAdmin(companyId)
-    && hasExactly(['authorId', 'title', 'body', 'terms', 'publishedAt'])
-    && announcementId.matches('[0-9a-f-]{36}')
-    && incoming().authorId == me()
-    && isText(incoming().title, 1, ${LIMITS.titleLength})
-    && isText(incoming().body, 1, ${LIMITS.textLength})
-    && areTerms(incoming().terms)
-    && incoming().publishedAt == request.time;
+function readsAnnouncement(companyId, announcement) {
+  return includesMe(companyId, announcement.audience) || isAdmin(companyId);
+}
 
-  match /readers/{all} {
-    allow get: if isAdmin(companyId);
+function sharesMediaInAnnouncements(companyId, id, parent, media) {
+  return media.url in parent.mediaUrls && readsAnnouncement(companyId, parent);
+}
+
+match /companies/{companyId}/announcements/{announcementId} {
+  function managesIt() {
+    return isAdmin(companyId)
+      || (isMember(companyId) && companyDoc(companyId, 'announcements', announcementId).authorId == me());
+  }
+
+  allow get: if isMember(companyId) && resource == null;
+  allow read: if readsAnnouncement(companyId, resource.data);
+
+  match /readers/{readerId} {
+    allow read: if managesIt();
+  }
+
+  match /rolls/{all} {
+    allow get: if managesIt();
   }
 }
 

@@ -1,25 +1,33 @@
-import { toRow } from '@muster/domain/storedTimes';
 import { declareArea } from '../platform/areas.js';
 import { areaCallable } from '../platform/callable.js';
-import { onDocumentCreated } from '../platform/triggers.js';
-import { announce, markRead, remind, remove } from './actions.js';
+import { advanceAnnouncement, chaseConfirmations, followPeople } from './course.js';
+import { exportReaders, remind } from './readership.js';
+import { confirm, find, markRead } from './reading.js';
+import { allowManagers, remove, save } from './save.js';
 
-const document = 'companies/{companyId}/announcements/{announcementId}';
-
-export const announcements = areaCallable({ markRead, remind, remove });
-
-export const onAnnouncementCreated = onDocumentCreated({ document }, (event) =>
-  announce(event.params.companyId, toRow(event.data)),
-);
+export const announcements = areaCallable({
+  save,
+  remove,
+  allowManagers,
+  markRead,
+  confirm,
+  find,
+  remind,
+  exportReaders,
+});
 
 declareArea({
+  jobs: { advanceAnnouncement, chaseConfirmations },
+  onAudienceChange: followPeople,
+  onMemberChange: (company, member, { hasChanged }) =>
+    hasChanged('managerId') && followPeople(company),
   tables: {
-    announcements: { fields: ['authorId', 'title', 'body', 'publishedAt'] },
+    announcements: { fields: ['authorId', 'title', 'body', 'publishedAt', 'chosen', 'version'] },
     readers: {
       file: 'announcement-readers',
       parent: 'announcements',
-      fields: ['readBy'],
-      rowsPerRead: 10,
+      fields: ['readBy', 'readAt', 'confirmedAt'],
+      rowsPerRead: 100,
     },
   },
 });

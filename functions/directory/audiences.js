@@ -1,4 +1,4 @@
-import { audienceWords, idsNamed } from '@muster/domain/directory/audience';
+import { audienceWords, idsNamed, isInAudience } from '@muster/domain/directory/audience';
 import { namesOf } from '@muster/domain/directory/memberChanges';
 import { workplacesOf } from '@muster/domain/directory/workplaces';
 import { LIMITS } from '@muster/domain/limits';
@@ -6,6 +6,7 @@ import { chunk } from '@muster/domain/lists';
 import { Refusal } from '@muster/domain/refusal';
 import { t } from '@muster/domain/words';
 import { fetchIds, fetchRow, fetchRowsById } from '../platform/database.js';
+import { fetchIdsUnder } from './chains.js';
 import { fetchActiveMembers } from './members.js';
 import { placementsOf } from './placements.js';
 
@@ -20,6 +21,17 @@ export async function fetchAudienceIds(company, audience, { most, transaction } 
     if (ids.size > most) break;
   }
   return [...ids];
+}
+
+/** Those in an audience who report to a manager. */
+export async function fetchAudienceIdsUnder(company, audience, managerId) {
+  const placements = await fetchRowsById(
+    placementsOf(company),
+    await fetchIdsUnder(company, [managerId]),
+  );
+  return placements
+    .filter((placement) => isInAudience(audience, placement?.keys ?? []))
+    .map(({ id }) => id);
 }
 
 /** Refuses, beside `field`, an audience that names something that is gone. Resolves to it in words. */

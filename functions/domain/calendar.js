@@ -11,6 +11,10 @@ export const dateAt = (time, timeZone) => wallClock(time, timeZone).slice(0, 10)
 
 export const clockAt = (time, timeZone) => wallClock(time, timeZone).slice(11, 16);
 
+/** For an export: `2027-01-08 14:30`. */
+export const momentAt = (time, timeZone) =>
+  wallClock(time, timeZone).slice(0, 16).replace('T', ' ');
+
 export const instantOf = (date, clock, timeZone) =>
   parseDateTime(`${date}T${clock}`).toDate(timeZone).getTime();
 

@@ -18,8 +18,8 @@ export const syncedAt = (time) => ({
  * Saves a login only once it has worked. What a new mailbox already holds is listed, and not pushed.
  * A mended login goes on from the last sync.
  */
-export async function linkMailboxOf(company, member, { imapHost, address, password }) {
-  const account = { memberId: member.id, imapHost, address, secretRef: randomUUID() };
+export async function linkMailboxOf(company, member, { imapHost, address, login = '', password }) {
+  const account = { memberId: member.id, imapHost, address, login, secretRef: randomUUID() };
   const startedAt = Date.now();
   const items = await fetchItems(company, member, account, password);
 
@@ -31,7 +31,8 @@ export async function linkMailboxOf(company, member, { imapHost, address, passwo
     transaction.create(secretRefOf(account), { companyId: company.id, ...seal(password, account) });
     if (isSameMailbox(before)) remindOfNew(transaction, company, before, items);
     const listed = storeItems(transaction, ref, items, before?.listed);
-    transaction.set(ref, stored({ ...account, ...syncedAt(startedAt), listed }));
+    const { dismissedIds = [] } = isSameMailbox(before) ? before : {};
+    transaction.set(ref, stored({ ...account, ...syncedAt(startedAt), listed, dismissedIds }));
     return before;
   });
   await (isSameMailbox(replaced)

@@ -1,5 +1,5 @@
 import { noInput } from '@muster/domain/schema';
-import { linkMailboxSchema } from '@muster/domain/mail/schemas';
+import { dismissMailSchema, linkMailboxSchema } from '@muster/domain/mail/schemas';
 import { HOUR } from '@muster/domain/time';
 import { msg } from '@muster/domain/words';
 import { action } from '../platform/callable.js';
@@ -37,3 +37,17 @@ export const sync = action({ schema: noInput }, async ({ uid, caller, company })
   ]);
   if (account) await syncAccount(company, account);
 });
+
+/** Hides a mail in Muster, or shows it again. The mailbox learns nothing. */
+export const dismiss = action(
+  { schema: dismissMailSchema },
+  ({ input: { itemId, isOn }, caller, company }) =>
+    inTransaction(async (transaction) => {
+      const ref = mailAccountRef(company, caller.id);
+      const account = await fetchRow(ref, transaction);
+      if (!account) return;
+      const others = (account.dismissedIds ?? []).filter((id) => id !== itemId);
+      const wanted = isOn ? [...others, itemId] : others;
+      transaction.update(ref, { dismissedIds: wanted.filter((id) => id in account.listed) });
+    }),
+);

@@ -81,7 +81,11 @@ async function readRecent(client, managerEmail) {
  * The headers of an inbox's latest mails, and of earlier ones that may be important. The inbox is
  * opened read-only, so nothing is marked as seen. It fails only with a MailProblem.
  */
-export async function fetchRecentMail({ memberId, imapHost, address }, password, managerEmail) {
+export async function fetchRecentMail(
+  { memberId, imapHost, address, login },
+  password,
+  managerEmail,
+) {
   const server = parseServer(imapHost);
   const deadline = AbortSignal.timeout(numberSetting('IMAP_TIME_LIMIT_SECONDS', 20) * SECOND);
   const inTime = (work) =>
@@ -95,7 +99,7 @@ export async function fetchRecentMail({ memberId, imapHost, address }, password,
 
   let client;
   try {
-    client = await inTime(createClient(server, { user: address, pass: password }));
+    client = await inTime(createClient(server, { user: login || address, pass: password }));
     return await inTime(readRecent(client.on('error', logFailure), managerEmail));
   } catch (error) {
     logFailure(error);

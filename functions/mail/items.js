@@ -6,17 +6,21 @@ import { stored } from '../platform/database.js';
 import { digest } from '../platform/digest.js';
 import { fetchRecentMail } from './imap.js';
 
+// A line of a header may have 998 characters.
+const LONGEST_SUBJECT = 1000;
+
 function toItem({ uid, envelope, flags, internalDate }, managerEmail) {
   const { name, address = '' } = envelope.from?.[0] ?? {};
-  const subject = excerpt(envelope.subject ?? '', 200);
+  const subject = excerpt(envelope.subject ?? '', LONGEST_SUBJECT);
   const isFlaggedOnServer = flags.has('\\Flagged');
   return {
     // Not the UID: a server may renumber a mailbox, and its mail must not then count as new.
-    id: digest(envelope.messageId || internalDate, address, subject),
+    id: digest(envelope.messageId || internalDate, address, excerpt(subject, 200)),
     messageUid: String(uid),
     from: excerpt(address, 320),
     fromName: excerpt(name ?? '', 120),
     subject,
+    isSeen: flags.has('\\Seen'),
     receivedAt: internalDate.getTime(),
     ...judgeMail({ isFlaggedOnServer, fromAddress: address }, managerEmail),
   };

@@ -62,7 +62,16 @@ export async function syncAllAccounts() {
   const { docs } = await database()
     .collectionGroup('mailAccounts')
     .orderBy('lastTryAt')
-    .select('memberId', 'imapHost', 'address', 'secretRef', 'syncState', 'lastSyncAt', 'lastTryAt')
+    .select(
+      'memberId',
+      'imapHost',
+      'address',
+      'login',
+      'secretRef',
+      'syncState',
+      'lastSyncAt',
+      'lastTryAt',
+    )
     .get();
 
   await pLimit(MAILBOXES_AT_ONCE).map(docs, async (doc) => {

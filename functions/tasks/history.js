@@ -1,5 +1,5 @@
 import { workplaceOf } from '@muster/domain/directory/workplaces';
-import { addDays, clockAt, dateAt } from '@muster/domain/calendar';
+import { addDays, momentAt } from '@muster/domain/calendar';
 import { cellOf } from '@muster/domain/forms/kinds';
 import { indexById } from '@muster/domain/lists';
 import { spanOfMonth } from '@muster/domain/spans';
@@ -84,7 +84,7 @@ export const exportMonth = action({ schema: exportSeriesSchema }, async (call) =
       member.staffNumber,
       task.date,
       outcome,
-      doneAt ? `${dateAt(doneAt, timeZone)} ${clockAt(doneAt, timeZone)}` : '',
+      doneAt ? momentAt(doneAt, timeZone) : '',
       problems.join('; '),
       ...points.map((point) => cellOf(point, { [point.id]: answers[point.id]?.value })),
     ];

@@ -11,8 +11,7 @@ import { assignedTo, MOST_ASSIGNEES, NEW_TASK, UNFINISHED } from '@muster/domain
 import { DAY } from '@muster/domain/time';
 import { msg } from '@muster/domain/words';
 import { mapFacts } from '../attendance/facts.js';
-import { fetchAudienceIds } from '../directory/audiences.js';
-import { fetchIdsUnder } from '../directory/chains.js';
+import { fetchAudienceIdsUnder } from '../directory/audiences.js';
 import { fetchByZone } from '../directory/zones.js';
 import { notify } from '../notifications/notify.js';
 import { withdrawNotices } from '../notifications/settle.js';
@@ -52,16 +51,6 @@ export const issuingJob = (company, { id }, dueAt) => ({
   dueAt,
   data: { seriesId: id },
 });
-
-/** Those in a series' audience who report to its creator. */
-export async function fetchReachedIds(company, { audience, creatorId }) {
-  const [named, under] = await Promise.all([
-    fetchAudienceIds(company, audience),
-    fetchIdsUnder(company, [creatorId]),
-  ]);
-  const team = new Set(under);
-  return named.filter((id) => team.has(id));
-}
 
 /** A night shift takes the task that is due during it, and not the one of the morning before. */
 function isAtWork(facts, { date, dueAt }) {
@@ -177,7 +166,11 @@ export async function issueTasks({ companyId, seriesId, now }) {
   ]);
   if (!series?.isOn) return;
 
-  const zones = await fetchByZone(company, settings, await fetchReachedIds(company, series));
+  const zones = await fetchByZone(
+    company,
+    settings,
+    await fetchAudienceIdsUnder(company, series.audience, series.creatorId),
+  );
   const open = await fetchRows(
     tasksOf(company)
       .where('seriesId', '==', seriesId)

@@ -4,17 +4,18 @@ import { Refusal } from '@muster/domain/refusal';
 import { saveSeriesSchema } from '@muster/domain/tasks/schemas';
 import { MOST_ASSIGNEES } from '@muster/domain/tasks/task';
 import { msg, t } from '@muster/domain/words';
+import { fetchAudienceIdsUnder } from '../directory/audiences.js';
 import { fetchHeir } from '../directory/heirs.js';
 import { notify } from '../notifications/notify.js';
 import { action } from '../platform/callable.js';
 import { fetchRow, fetchRows, inBatch, inTransaction, stored } from '../platform/database.js';
 import { wholeOrEdit } from '../platform/edits.js';
 import { runJobNow, scheduleJob } from '../platform/jobs.js';
-import { fetchReachedIds, issueTasks, issuingJob, seriesOf } from './occurrences.js';
+import { issueTasks, issuingJob, seriesOf } from './occurrences.js';
 import { isSavedAlready } from './save.js';
 
 async function checkReach(company, series) {
-  const { length } = await fetchReachedIds(company, series);
+  const { length } = await fetchAudienceIdsUnder(company, series.audience, series.creatorId);
   if (length === 0)
     throw new Refusal(t('None of these people reports to you.'), { field: 'audience' });
   if (length > MOST_ASSIGNEES)

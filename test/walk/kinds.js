@@ -172,8 +172,9 @@ export const KINDS = [
     list: () => '/announcements',
     form: () => '/new-announcement',
     fields: { title: 'Title', body: 'Text' },
-    submit: 'Publish',
+    submit: /^(Publish|Save)$/,
     hasPage: true,
+    edit: (page) => button(page, 'Edit').click(),
     by: ['max'],
     isShared: true,
   },
@@ -244,7 +245,7 @@ export const KINDS = [
 /** The other collections that the app reads or writes. One that is in neither list fails the walk. */
 export const NOT_WALKED = {
   'nobody types in it':
-    'accounts alertUsage announcementsRead auditLog away chains chatStates chunks corrections currentFormat imports invites leaveLedgers mailItems media notices pastFormats reactions readers receipts rotaDrafts rotas routes salesSummaries settings shiftDays swaps trackPoints',
+    'accounts alertUsage announcementsRead auditLog away chains chatStates chunks corrections currentFormat imports invites leaveLedgers mailItems media notices pastFormats reactions readers receipts rolls rotaDrafts rotas routes salesSummaries settings shiftDays swaps trackPoints',
   'it is a mark on a message': 'savedMessages threadStates typing unreadReplies votes',
   'it is typed as a message': 'scheduledMessages',
   'it follows from a member’s record, or comes before there is one':

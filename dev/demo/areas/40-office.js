@@ -1,7 +1,7 @@
 import { reportIdOf } from '@muster/domain/reports/periods';
 import { storeAll } from '../../data/company.js';
 import { addMedia, drawnPhoto, hummedVoice } from '../../data/media.js';
-import { announcementOf, recordOf, reportOf, taskOf } from '../../data/office.js';
+import { announcementOf, recordOf, reportOf, taskOf, withRoll } from '../../data/office.js';
 import { inDays, timeOn, weekday } from '../calendar.js';
 
 const daysAgo = (days, clock = '16:40') => timeOn(inDays(-days), clock);
@@ -72,21 +72,29 @@ function tasks(company) {
 
 function announcements(company) {
   const { grace, amara, dana, ...others } = company.people;
+  const answerTo = ({ mustConfirm, publishedAt }) =>
+    mustConfirm && { confirmedVersion: 1, confirmedAt: { 1: publishedAt } };
   const readBy = (readers, [ref, fields]) => [
-    [ref, fields],
-    [ref.collection('readers').doc('all'), { readBy: readers.map(({ id }) => id) }],
+    ...withRoll(company, [ref, fields]),
+    ...readers.map(({ id }) => [
+      ref.collection('readers').doc(id),
+      { readBy: [id], ...answerTo(fields) },
+    ]),
     ...readers.map(({ id }) =>
       recordOf(company, `members/${id}/announcementsRead`, {
         id: ref.id,
         publishedAt: fields.publishedAt,
+        ...answerTo(fields),
       }),
     ),
   ];
   const drill = {
     from: amara,
     title: 'Fire drill next Tuesday at 11:00',
-    body: 'Leave by the nearest exit and gather in the north car park. It will take about 15 minutes.',
+    body: 'Leave by the nearest exit and gather in the **north car park**. It will take about 15 minutes.',
     publishedAt: daysAgo(1, '09:30'),
+    mustConfirm: true,
+    isStanding: true,
   };
   const record = {
     from: grace,

@@ -1,5 +1,6 @@
 import Joi from 'joi';
 import { parseEmail } from '../directory/contact.js';
+import { idField } from '../schema.js';
 import { t } from '../words.js';
 
 const IMAP_PORT = 993;
@@ -31,10 +32,21 @@ function cleanAddress(text) {
 export const linkMailboxSchema = Joi.object({
   imapHost: Joi.string().trim().max(300).custom(cleanServer).required().label('IMAP server'),
   address: Joi.string().max(320).custom(cleanAddress).required().label('Email address'),
+  login: Joi.string()
+    .trim()
+    .max(320)
+    .pattern(/^\P{Cc}+$/u)
+    .allow('')
+    .label('User name'),
   password: Joi.string()
     .trim()
     .max(500)
     .pattern(/^\P{Cc}+$/u)
     .required()
     .label('App password'),
+});
+
+export const dismissMailSchema = Joi.object({
+  itemId: idField.required(),
+  isOn: Joi.boolean().required(),
 });

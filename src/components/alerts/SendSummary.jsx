@@ -1,7 +1,7 @@
 import { wasReached } from '@muster/domain/alerts/records';
 import { say, t } from '@muster/domain/words';
-import { StyleSheet, View } from 'react-native';
-import { radius, space, useTheme } from '../../theme';
+import { StyleSheet } from 'react-native';
+import AnswerTally from '../common/AnswerTally';
 import Card from '../common/Card';
 import IconTile from '../common/IconTile';
 import Stack from '../common/Stack';
@@ -24,7 +24,6 @@ function stageOf(alert) {
 
 /** An urgent send's text, and how far it has got with its recipients. */
 export default function SendSummary({ send, alerts }) {
-  const { tones } = useTheme();
   const count = (stage) => alerts.filter((alert) => stageOf(alert) === stage).length;
   const stages = Object.keys(STAGE_TONES).filter((stage) => count(stage) > 0);
   const others = stages.filter((stage) => stage !== 'confirmed');
@@ -37,29 +36,19 @@ export default function SendSummary({ send, alerts }) {
           {say(send.text)}
         </Text>
       </Stack>
-      <Stack gap="sm">
-        <Text variant="title">
-          {t('{count} of {total} confirmed', { count: count('confirmed'), total: alerts.length })}
-        </Text>
-        <Stack row gap="xs" aria-hidden>
-          {stages.map((stage) => (
-            <View
-              key={stage}
-              style={[
-                styles.share,
-                { flex: count(stage), backgroundColor: tones[STAGE_TONES[stage]].ink },
-              ]}
-            />
-          ))}
-        </Stack>
-        {others.length > 0 && (
-          <Text variant="caption" color="muted">
-            {t('Not confirmed: {tallies}', {
-              tallies: others.map((stage) => TALLIES[stage](count(stage))),
-            })}
-          </Text>
-        )}
-      </Stack>
+      <AnswerTally
+        title={t('{count} of {total} confirmed', {
+          count: count('confirmed'),
+          total: alerts.length,
+        })}
+        shares={stages.map((stage) => ({ tone: STAGE_TONES[stage], count: count(stage) }))}
+        note={
+          others.length > 0 &&
+          t('Not confirmed: {tallies}', {
+            tallies: others.map((stage) => TALLIES[stage](count(stage))),
+          })
+        }
+      />
     </Card>
   );
 }
@@ -67,5 +56,4 @@ export default function SendSummary({ send, alerts }) {
 const styles = StyleSheet.create({
   message: { alignItems: 'flex-start' },
   text: { flex: 1, alignSelf: 'center' },
-  share: { minWidth: space.sm, height: space.sm, borderRadius: radius.round },
 });

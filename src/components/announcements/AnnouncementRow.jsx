@@ -1,22 +1,25 @@
+import { mdiPinOutline } from '@mdi/js';
+import { withoutMarks } from '@muster/domain/formatting';
 import { excerpt } from '@muster/domain/text';
-import { t } from '@muster/domain/words';
 import { useDates } from '../../hooks/useDates';
 import { useRouter } from '../../hooks/useRouter';
 import ListRow from '../common/ListRow';
 import RecordPill from '../common/RecordPill';
+import { announcementStatus } from './announcementLook';
 import { APP_LOOK } from './appLooks';
 
-const UNREAD = { label: t('Unread'), tone: 'amber' };
-
-export default function AnnouncementRow({ announcement, isUnread = false }) {
+export default function AnnouncementRow({ announcement, owed }) {
   const { formatDay } = useDates();
   const router = useRouter();
   return (
     <ListRow
       {...APP_LOOK}
+      {...(announcement.isPinned && { icon: mdiPinOutline })}
       title={announcement.title}
-      subtitle={`${formatDay(announcement.publishedAt)}. ${excerpt(announcement.body, 120)}`}
-      trailing={<RecordPill record={announcement} status={isUnread ? UNREAD : null} />}
+      subtitle={`${formatDay(announcement.publishedAt)}. ${excerpt(withoutMarks(announcement.body), 120)}`}
+      trailing={
+        <RecordPill record={announcement} status={announcementStatus(announcement, owed)} />
+      }
       onPress={() => router.open('Announcement', { announcementId: announcement.id })}
     />
   );

@@ -1,3 +1,4 @@
+import { serverFor } from '@muster/domain/mail/providers';
 import { linkMailboxSchema } from '@muster/domain/mail/schemas';
 import { t } from '@muster/domain/words';
 import { useMe } from '../../hooks/directory/usePeople';
@@ -16,8 +17,9 @@ export default function LinkForm({ account, onLinked }) {
   const form = useSchemaForm({
     schema: linkMailboxSchema,
     defaults: {
-      imapHost: account?.imapHost ?? '',
+      imapHost: account?.imapHost ?? serverFor(me.email),
       address: account?.address ?? me.email,
+      login: account?.login ?? '',
       password: '',
     },
     async onSubmit(input) {
@@ -26,6 +28,14 @@ export default function LinkForm({ account, onLinked }) {
       onLinked?.();
     },
   });
+
+  // A server that the person has typed themselves stays.
+  function typeAddress(address) {
+    const { imapHost, address: before } = form.getValues();
+    const options = { shouldValidate: form.formState.isSubmitted };
+    if (imapHost === serverFor(before)) form.setValue('imapHost', serverFor(address), options);
+    form.setValue('address', address, options);
+  }
 
   return (
     <Form form={form} submitLabel={t('Link mailbox')}>
@@ -36,6 +46,14 @@ export default function LinkForm({ account, onLinked }) {
       </Text>
       <TextField
         form={form}
+        name="address"
+        label={t('Email address')}
+        inputMode="email"
+        onChangeText={typeAddress}
+        {...AS_TYPED}
+      />
+      <TextField
+        form={form}
         name="imapHost"
         label={t('IMAP server')}
         placeholder="imap.company.com"
@@ -44,9 +62,9 @@ export default function LinkForm({ account, onLinked }) {
       />
       <TextField
         form={form}
-        name="address"
-        label={t('Email address')}
-        inputMode="email"
+        name="login"
+        label={t('User name')}
+        hint={t('Only if you do not sign in with the address.')}
         {...AS_TYPED}
       />
       <TextField

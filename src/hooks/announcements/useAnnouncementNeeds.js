@@ -1,41 +1,46 @@
 import { t } from '@muster/domain/words';
-import {
-  announcementsQuery,
-  readMarksQuery,
-  unreadBetweenQuery,
-} from '../../redux/announcements/queries';
+import { unreadBetweenQuery } from '../../redux/announcements/queries';
 import { needFor } from '../../utils/needs';
 import { useMe } from '../directory/usePeople';
 import { useLive } from '../useLive';
-import { useIsUnread } from './useIsUnread';
+import { useAnnouncements } from './useAnnouncements';
+import { useOwed } from './useOwed';
 
-function useUnreadNews() {
-  const { joinedAt } = useMe();
-  const live = useLive(announcementsQuery);
-  const since = live.rows.at(-1)?.publishedAt;
-  const isUnread = useIsUnread(live.rows);
-  const marks = useLive(readMarksQuery, since ? { since } : null);
-  const older = useLive(
-    unreadBetweenQuery,
-    live.hasMore && since > joinedAt ? { after: joinedAt ?? 0, before: since } : null,
-  );
-
-  return {
-    status: live.status === 'live' && since ? marks.status : live.status,
-    rows: live.rows.filter((row) => row.publishedAt > joinedAt && isUnread(row)),
-    unlisted: older.row?.count ?? 0,
-  };
-}
+const ROW = {
+  app: 'announcements',
+  describe: ({ title }) => title,
+  one: ['Announcement', 'announcementId'],
+  many: ['Announcements'],
+};
 
 export function useAnnouncementNeeds() {
-  const news = useUnreadNews();
-  const need = needFor(news, {
-    app: 'announcements',
-    titleOf: (count) =>
-      t('{count, plural, one {# unread announcement} other {# unread announcements}}', { count }),
-    describe: ({ title }) => title,
-    one: ['Announcement', 'announcementId'],
-    many: ['Announcements'],
-  });
-  return { needs: [need], status: news.status };
+  const { joinedAt } = useMe();
+  const { keys, latest, standing } = useAnnouncements();
+  const { owedFor, status } = useOwed(latest.rows);
+  const since = latest.rows.at(-1)?.publishedAt;
+  const older = useLive(
+    unreadBetweenQuery,
+    latest.hasMore && since > joinedAt ? { keys, after: joinedAt ?? 0, before: since } : null,
+  );
+
+  const toConfirm = needFor(
+    { rows: standing.rows.filter((row) => owedFor(row) === 'confirm'), unlisted: 0 },
+    {
+      ...ROW,
+      titleOf: (count) =>
+        t('{count, plural, one {# notice} other {# notices}} to confirm', { count }),
+    },
+  );
+  const unread = needFor(
+    {
+      rows: latest.rows.filter((row) => row.publishedAt > joinedAt && owedFor(row) === 'read'),
+      unlisted: older.row?.count ?? 0,
+    },
+    {
+      ...ROW,
+      titleOf: (count) =>
+        t('{count, plural, one {# unread announcement} other {# unread announcements}}', { count }),
+    },
+  );
+  return { needs: [toConfirm, unread], status: latest.status === 'live' ? status : latest.status };
 }

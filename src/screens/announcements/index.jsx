@@ -2,17 +2,20 @@ import { t } from '@muster/domain/words';
 import AnnouncementRow from '../../components/announcements/AnnouncementRow';
 import { APP_LOOK } from '../../components/announcements/appLooks';
 import { useAnnouncementNeeds } from '../../hooks/announcements/useAnnouncementNeeds';
-import { announcementsQuery } from '../../redux/announcements/queries';
+import { useAnnouncements } from '../../hooks/announcements/useAnnouncements';
+import { useMyAudienceKeys } from '../../hooks/directory/useAudience';
+import { announcementsQuery, foundAnnouncementsQuery } from '../../redux/announcements/queries';
+import AnnouncementFormScreen from './AnnouncementFormScreen';
 import AnnouncementScreen from './AnnouncementScreen';
 import AnnouncementsScreen from './AnnouncementsScreen';
-import NewAnnouncementScreen from './NewAnnouncementScreen';
 
 export default {
   order: 40,
   screens: {
     Announcement: AnnouncementScreen,
     Announcements: AnnouncementsScreen,
-    NewAnnouncement: NewAnnouncementScreen,
+    NewAnnouncement: AnnouncementFormScreen,
+    EditAnnouncement: AnnouncementFormScreen,
   },
   tiles: {
     id: 'announcements',
@@ -25,7 +28,7 @@ export default {
   todayList: {
     title: t('Latest announcements'),
     collection: 'announcements',
-    query: announcementsQuery,
+    useRows: () => useAnnouncements().latest,
     whenEmpty: t('No announcements yet'),
   },
   records: {
@@ -33,17 +36,19 @@ export default {
       label: t('Announcements'),
       render: (announcement) => <AnnouncementRow announcement={announcement} />,
       useSources: () => ({
-        asked: [{}],
-        kept: [{ query: announcementsQuery, isAlwaysLive: true }],
+        asked: [{ query: foundAnnouncementsQuery }],
+        kept: [{ query: announcementsQuery, keys: useMyAudienceKeys(), isAlwaysLive: true }],
       }),
     },
   },
   unsent: {
-    announcements: ({ fields }) => ({
+    announcements: ({ fields }, announcementId) => ({
       ...APP_LOOK,
       title: t('Announcement'),
       texts: [fields.title, fields.body],
+      form: ['EditAnnouncement', { announcementId }],
     }),
+    announcementsRead: () => ({ ...APP_LOOK, title: t('Confirmation of a notice') }),
   },
   noticeKinds: { announcements: { ...APP_LOOK, title: t('Announcements') } },
 };

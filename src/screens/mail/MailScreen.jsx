@@ -1,14 +1,17 @@
 import { mdiCogOutline, mdiRefresh } from '@mdi/js';
 import { RECENT_DAYS } from '@muster/domain/mail/items';
 import { t } from '@muster/domain/words';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import BlankSlate from '../../components/common/BlankSlate';
+import Chips from '../../components/common/Chips';
 import LiveList from '../../components/common/LiveList';
 import NotLoaded from '../../components/common/NotLoaded';
 import Page from '../../components/common/Page';
 import Screen from '../../components/common/Screen';
+import Stack from '../../components/common/Stack';
 import LinkForm from '../../components/mail/LinkForm';
 import MailRow from '../../components/mail/MailRow';
+import MailSheet from '../../components/mail/MailSheet';
 import SyncState from '../../components/mail/SyncState';
 import { APP_LOOK } from '../../components/mail/appLooks';
 import { useAction } from '../../hooks/useAction';
@@ -19,7 +22,10 @@ import { mailAccountQuery, mailItemsQuery } from '../../redux/mail/queries';
 import { syncMailbox } from '../../services/mail/mailbox';
 import { logWarning } from '../../utils/log';
 
-const renderItem = (item) => <MailRow item={item} />;
+const SHOWN = [
+  { value: false, label: t('mail|Recent') },
+  { value: true, label: t('mail|Dismissed') },
+];
 
 function Mailbox({ account }) {
   const router = useRouter();
@@ -27,6 +33,19 @@ function Mailbox({ account }) {
   const isInView = useIsInView();
   const [sync, isSyncing] = useAction(syncMailbox);
   const openSettings = () => router.open('LinkedMailbox');
+  const [open, setOpen] = useState(null);
+  const [wantsDismissed, setWantsDismissed] = useState(false);
+  const { dismissedIds = [], listed } = account;
+  const hasDismissed = dismissedIds.some((id) => id in listed);
+  const rows = items.rows.filter(
+    ({ id }) => dismissedIds.includes(id) === (hasDismissed && wantsDismissed),
+  );
+
+  // Dismissed mail takes places in the first page.
+  const { hasMore, loadMore } = items;
+  useEffect(() => {
+    if (hasDismissed && hasMore) loadMore();
+  }, [hasDismissed, hasMore, loadMore, items.rows]);
 
   useEffect(() => {
     if (isInView) syncMailbox().catch(logWarning);
@@ -48,8 +67,21 @@ function Mailbox({ account }) {
       <LiveList
         inCard
         live={items}
-        header={<SyncState account={account} action={wayOut} />}
-        renderRow={renderItem}
+        rows={rows}
+        header={
+          <Stack gap="xs">
+            <SyncState account={account} action={wayOut} />
+            {hasDismissed && (
+              <Chips
+                label={t('Show')}
+                options={SHOWN}
+                value={wantsDismissed}
+                onChange={setWantsDismissed}
+              />
+            )}
+          </Stack>
+        }
+        renderRow={(item) => <MailRow item={item} onPress={() => setOpen(item)} />}
         refreshing={isSyncing}
         onRefresh={sync}
         empty={
@@ -62,6 +94,9 @@ function Mailbox({ account }) {
           />
         }
       />
+      {open !== null && (
+        <MailSheet item={open} dismissedIds={dismissedIds} onClose={() => setOpen(null)} />
+      )}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { announcementMigration } from '../announcements/migrations';
 import { recordingMigration } from '../attendance/migrations';
 import { unsentMessageMigration } from '../chat/migrations';
 import { readMarkMigration, reportReadersMigration } from '../reports/migrations';
@@ -24,6 +25,7 @@ export const DEVICE_MIGRATIONS = [
   taskEditMigration,
   readMarkMigration,
   reportReadersMigration,
+  announcementMigration,
   {
     // A form's draft held all its values. Only a chat's drafts are not a form's.
     format: 2,

@@ -3,7 +3,7 @@ import { companyPath } from '../backend/paths';
 import { watchByPolling } from '../backend/poll';
 import { call } from '../backend/requests';
 import { watchQuery } from '../backend/watch';
-import { savedItem } from './tasks';
+import { savedItem } from '../outbox/calls';
 
 export const seriesPath = ({ companyId }) => companyPath(companyId, 'taskSeries');
 
@@ -15,7 +15,7 @@ export const savedSeries = ({ seriesId, ...params }) =>
     'tasks.saveSeries',
     `${seriesPath(params)}/${seriesId}`,
     { seriesId },
-    { isOn: true },
+    { isOn: true, creatorId: params.memberId },
     params,
   );
 

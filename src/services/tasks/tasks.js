@@ -3,7 +3,7 @@ import { FINISHED, NEW_TASK, UNFINISHED } from '@muster/domain/tasks/task';
 import { companyPath } from '../backend/paths';
 import { call } from '../backend/requests';
 import { watchQuery } from '../backend/watch';
-import { newClientId, outboxItem } from '../outbox/items';
+import { callItem, savedItem } from '../outbox/calls';
 
 export const tasksPath = ({ companyId }) => companyPath(companyId, 'tasks');
 
@@ -21,30 +21,6 @@ export function watchTasks({ side, isFinished, ...scope }, listener) {
   );
 }
 
-/** An outbox item that calls an action about one record. `change` shows on that record until then. */
-function callItem(name, path, ids, change, item) {
-  const id = newClientId();
-  return outboxItem({
-    id,
-    path,
-    fields: change,
-    call: { name, input: { ...change, ...ids, writeId: id } },
-    ...item,
-  });
-}
-
-export function savedItem(name, path, ids, origin, { content, edit, companyId, memberId }) {
-  const urls = (content.mediaUrls ?? []).filter(
-    (url) => !edit || (edit.changes.mediaUrls && !edit.seen.mediaUrls.includes(url)),
-  );
-  const media = { companyId, memberId, urls };
-  if (edit) return callItem(name, path, ids, edit.changes, { media, merge: true, seen: edit.seen });
-  return callItem(name, path, ids, content, {
-    media,
-    fields: { ...origin, ...content, creatorId: memberId },
-  });
-}
-
 const taskPath = ({ taskId, ...scope }) => `${tasksPath(scope)}/${taskId}`;
 
 export const savedTask = (params) =>
@@ -52,7 +28,7 @@ export const savedTask = (params) =>
     'tasks.save',
     taskPath(params),
     { taskId: params.taskId },
-    { ...NEW_TASK, status: 'open' },
+    { ...NEW_TASK, status: 'open', creatorId: params.memberId },
     params,
   );
 

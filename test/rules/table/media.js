@@ -71,6 +71,11 @@ export default [
   chunkOf('someone else’s message', inChat({ senderId: 'colleague' }), ['owner']),
   chunkOf('a report', { 'reports/first': report }, ['owner', 'manager']),
   chunkOf('a request', { 'requests/first': request }, ['owner', 'manager', 'admin']),
+  chunkOf(
+    'an announcement',
+    { 'announcements/first': { audience: ['member:colleague'], mediaUrls: [url] } },
+    ['owner', 'colleague', 'admin'],
+  ),
   chunkOf('a task', { 'tasks/first': task }, ['owner', 'colleague', 'manager']),
   chunkOf(
     'a part of a task',

@@ -24,7 +24,6 @@ const spoiledBy = (name, fields) => ({
 });
 
 export default [
-  underId('announcement by admin', 'chosen'),
   underId('comment on a task', 'chosen'),
   underId('group message', 'chosen', { clientId: 'chosen' }),
   underId('media of a message', '00'),
@@ -37,7 +36,7 @@ export default [
     get: ['owner'],
   },
   { name: 'own chain', path: 'chains/owner', fields: { memberIds: [] }, get: ['owner'] },
-  ...['tasks', 'requests', 'leads', 'customers', 'orders'].map((collection) => ({
+  ...['announcements', 'tasks', 'requests', 'leads', 'customers', 'orders'].map((collection) => ({
     name: `one of ${collection} that is not stored yet`,
     path: `${collection}/none`,
     fields: {},

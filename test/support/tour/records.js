@@ -119,6 +119,7 @@ function office(company, { ann, ben, cat }) {
       isOn: true,
     }),
     announcementOf(company, { id: 'news', from: cat, title: longer('Fire drill'), body: text }),
+    recordOf(company, 'announcements/news/rolls', { id: 'all', askedIds: [ann.id, ben.id] }),
     requestOf(company, { from: ann, ...leaveOn(day) }),
     requestOf(company, { id: 'trip', from: ben, kind: 'trip', amount: 640, fields: trip }),
   ];

@@ -71,6 +71,7 @@ const ROWS = [
   ['new-task', 'Assign task'],
   ['announcements', 'Fire drill', 'No announcements yet'],
   ['announcements/news', 'Read by', GONE],
+  ['announcements/news/edit', 'They must confirm it', GONE],
   ['new-announcement', 'Publish'],
   ['my-requests/leave', 'Pending', 'No requests yet'],
   ['my-requests/leave/new', 'First day'],
