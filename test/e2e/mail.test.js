@@ -47,3 +47,38 @@ test('screens: a mailbox is linked, synced, repaired and unlinked', async ({ sig
   await button(page.getByRole('dialog'), 'Unlink').click();
   await expect(field(page, 'IMAP server')).toHaveValue('');
 });
+
+test('follow-through: mail names its server, and is made a to-do, dismissed and listed again', async ({
+  signedIn,
+}) => {
+  const { ann } = (await addCompany({ ann: {} })).people;
+  const { login, receive } = openMailbox(server, ann.email);
+  await receive({ subject: 'Your quote', from: 'Nadia Frost <nadia@frost.example>' });
+  const page = await signedIn(ann, { path: '/mail' });
+  const items = page.getByTestId('mail-item');
+
+  await field(page, 'Email address').fill('ann@gmail.com');
+  await expect(field(page, 'IMAP server')).toHaveValue('imap.gmail.com');
+  await field(page, 'IMAP server').fill(login.imapHost);
+  await field(page, 'Email address').fill('sales@acme.example');
+  await field(page, 'User name').fill(ann.email);
+  await page.getByLabel('App password').fill(login.password);
+  await expect(field(page, 'IMAP server')).toHaveValue(login.imapHost);
+  await button(page, 'Link mailbox').click();
+  await expect(items).toHaveText([/Your quote.*Unread/]);
+
+  await items.click();
+  await checkScreen(page, 'mail-actions');
+  await button(page, 'Dismiss').click();
+  await expect(items).toHaveCount(0);
+  await page.getByRole('radio', { name: 'Dismissed' }).click();
+  await items.click();
+  await button(page, 'List it again').click();
+  await expect(page.getByRole('radio', { name: 'Dismissed' })).toBeHidden();
+
+  await items.click();
+  await button(page, 'Make a to-do').click();
+  await expect(page.getByText('It is in your to-dos')).toBeVisible();
+  await page.goto('/to-dos');
+  await expect(page.getByText('Answer Nadia Frost: Your quote')).toBeVisible();
+});

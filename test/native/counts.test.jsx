@@ -1,3 +1,4 @@
+import { PLAIN_ANNOUNCEMENT } from '@muster/domain/announcements/announcement';
 import { screen } from '@testing-library/react-native';
 import { COMPANY, findText, launchAsAnn } from './support/app';
 import { backend, client } from './support/backend';
@@ -12,6 +13,7 @@ test('unread reports and announcements are counted past their first page', async
       createdAt: at,
     });
     backend.put(`${COMPANY}/announcements/${index}`, {
+      ...PLAIN_ANNOUNCEMENT,
       authorId: index === 1 ? 'ann' : 'ben',
       title: 'News',
       publishedAt: at,

@@ -4,7 +4,7 @@ import { planImport } from '@muster/domain/admin/importPlan';
 import { urgentSendSchema } from '@muster/domain/alerts/schemas';
 import { commentSchema } from '@muster/domain/comments/schemas';
 import { newCompany, newMember } from '@muster/domain/directory/records';
-import { reportFormSchema } from '@muster/domain/reports/schemas';
+import { reportSchemaOf } from '@muster/domain/reports/schemas';
 import { validate } from '@muster/domain/schema';
 import { expect, test } from '@playwright/test';
 import { workplaceInput } from '../../dev/data/attendance.js';
@@ -17,7 +17,7 @@ const ids = (count) => Array.from({ length: count }, (_, index) => `extra-${inde
 
 test('a report and a comment take 10,000 characters, and no more', () => {
   const report = { recipientId: 'ann', imageUrls: [], voiceUrls: [] };
-  for (const [schema, rest] of [[reportFormSchema, report], [commentSchema]]) {
+  for (const [schema, rest] of [[reportSchemaOf(null), report], [commentSchema]]) {
     const write = (length) => validate(schema, { ...rest, text: '語'.repeat(length) });
     expect(write(10_000).text).toHaveLength(10_000);
     expect(() => write(10_001)).toThrow(/(report|comment) .*at most 10,?000 characters/);

@@ -1,9 +1,11 @@
+import { PLAIN_CHOICES } from '@muster/domain/announcements/announcement';
+import { readBy } from '@muster/domain/reports/templates';
 import { randomUUID } from 'node:crypto';
 import { addDays } from '@muster/domain/calendar';
 import { DAY } from '@muster/domain/time';
 import { expect, test } from '@playwright/test';
 import { storeAll } from '../../dev/data/company.js';
-import { announcementOf, reportOf } from '../../dev/data/office.js';
+import { reportOf } from '../../dev/data/office.js';
 import { callerFor } from '../../dev/drive/backend.js';
 import { noticesOf } from '../support/notices.js';
 import { addOffice, MONDAY } from '../support/office.js';
@@ -58,15 +60,20 @@ test('a request’s notice is settled by a decision or a withdrawal, and goes wh
 
 test('a deleted announcement, and a report that goes to someone else, leave no notice behind', async () => {
   const { company, ada, max, pat, eve } = await addOffice();
-  const announcement = announcementOf(company, { from: ada });
+  const [asAda, announcementId] = [await callerFor(ada), randomUUID()];
+  await asAda('announcements.save', {
+    ...PLAIN_CHOICES,
+    announcementId,
+    writeId: randomUUID(),
+    title: 'News',
+    body: 'Details.',
+  });
   const report = reportOf(company, { from: eve, to: max, periodStart: MONDAY });
-  await storeAll([announcement, report]);
+  await storeAll([report]);
   await expectList(company, max).toHaveLength(2);
 
-  await (
-    await callerFor(ada)
-  )('announcements.remove', { announcementId: announcement[0].id });
-  await report[0].update({ recipientId: pat.id, revision: 2 });
+  await asAda('announcements.remove', { announcementId });
+  await report[0].update({ ...readBy({ recipientId: pat.id }), revision: 2 });
   await expectList(company, pat).toEqual([expect.stringContaining('report')]);
   await expectList(company, max).toEqual([]);
 });

@@ -17,7 +17,7 @@ export default function MailSheet({ item, dismissedIds, onClose }) {
   const [newTodo] = useDeclared('newTodo');
   const subject = item.subject || t('No subject');
   const text = excerpt(
-    t('Answer {sender}: {subject}', { sender: item.from, subject }),
+    t('Answer {sender}: {subject}', { sender: item.fromName || item.from, subject }),
     LIMITS.titleLength,
   );
   const [makeTodo] = useAction(() => send(newTodo, { text }).then(onClose), {

@@ -22,6 +22,7 @@ export function addAcme({ role = 'admin', company } = {}) {
     newMember({ name: 'Ben Ito', managerId: 'ann', phone: '+12015550123' }),
   );
   backend.put(`${COMPANY}/members/cat`, newMember({ name: 'Cat Roy', managerId: 'ann' }));
+  backend.put(`${COMPANY}/placements/ann`, { keys: ['everyone', 'member:ann'] });
 
   const claims = { companyId: 'acme', memberId: 'ann', role };
   backend.put('accounts/user', { email: 'ann@acme.test', phone: '', claims });
