@@ -24,7 +24,13 @@ test('a finished task’s notices are settled for all its assignees, and one who
   const [asMax, asEve] = await Promise.all([max, eve].map(callerFor));
   const [taskId, assigneeIds] = [randomUUID(), [eve.id, joe.id, kim.id]];
   const details = { title: 'Count', description: '', priority: 'normal', dueAt: Date.now() + DAY };
-  await asMax('tasks.save', { taskId, writeId: randomUUID(), ...details, assigneeIds });
+  await asMax('tasks.save', {
+    taskId,
+    writeId: randomUUID(),
+    ...details,
+    assigneeIds,
+    mode: 'any',
+  });
   await expectList(company, kim).toEqual(['New: Max Tester assigned you a task']);
 
   const edit = { assigneeIds: [eve.id, joe.id], seen: { assigneeIds } };
