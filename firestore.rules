@@ -15,9 +15,13 @@ service cloud.firestore {
     }
 
     // A duty is on the live member document alone, so giving and taking it hold at once.
+    // A request may evaluate 1,000 expressions, so this asks `isMember` only once.
     function hasDuty(companyId, duty) {
-      let member = companyDoc(companyId, 'members', me());
-      return isMember(companyId) && (member.role == 'admin' || duty in member.duties);
+      return isMember(companyId) && doesWorkOf(companyDoc(companyId, 'members', me()), duty);
+    }
+
+    function doesWorkOf(member, duty) {
+      return duty in member.duties || (member.role == 'admin' && request.auth.token.role == 'admin');
     }
 
     // A record that its owner can edit counts its revisions, so that a late retry never undoes an edit.
@@ -158,19 +162,29 @@ service cloud.firestore {
       allow read: if isAdmin(companyId);
     }
 
-    match /companies/{companyId}/announcements/{announcementId} {
-      allow read: if isMember(companyId);
-      allow create: if isAdmin(companyId)
-        && hasExactly(['authorId', 'title', 'body', 'terms', 'publishedAt'])
-        && announcementId.matches('[0-9a-f-]{36}')
-        && incoming().authorId == me()
-        && isText(incoming().title, 1, 200)
-        && isText(incoming().body, 1, 10000)
-        && areTerms(incoming().terms)
-        && incoming().publishedAt == request.time;
+    function readsAnnouncement(companyId, announcement) {
+      return includesMe(companyId, announcement.audience) || isAdmin(companyId);
+    }
 
-      match /readers/{all} {
-        allow get: if isAdmin(companyId);
+    function sharesMediaInAnnouncements(companyId, id, parent, media) {
+      return media.url in parent.mediaUrls && readsAnnouncement(companyId, parent);
+    }
+
+    match /companies/{companyId}/announcements/{announcementId} {
+      function managesIt() {
+        return isAdmin(companyId)
+          || (isMember(companyId) && companyDoc(companyId, 'announcements', announcementId).authorId == me());
+      }
+
+      allow get: if isMember(companyId) && resource == null;
+      allow read: if readsAnnouncement(companyId, resource.data);
+
+      match /readers/{readerId} {
+        allow read: if managesIt();
+      }
+
+      match /rolls/{all} {
+        allow get: if managesIt();
       }
     }
 
@@ -647,7 +661,8 @@ service cloud.firestore {
 
     // Each kind of parent says whether the uploader wrote it, it names the item, and I may read it.
     function isSharedWithMe(companyId, collection, id, parent, media) {
-      return (collection == 'conversations' && sharesMediaInConversations(companyId, id, parent, media))
+      return (collection == 'announcements' && sharesMediaInAnnouncements(companyId, id, parent, media))
+        || (collection == 'conversations' && sharesMediaInConversations(companyId, id, parent, media))
         || (collection == 'members' && sharesMediaInMembers(companyId, id, parent, media))
         || (collection == 'reports' && sharesMediaInReports(companyId, id, parent, media))
         || (collection == 'requests' && sharesMediaInRequests(companyId, id, parent, media))
