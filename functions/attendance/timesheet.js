@@ -1,5 +1,5 @@
 import { DOUBTS } from '@muster/domain/attendance/account';
-import { describeMonth, FIGURES } from '@muster/domain/attendance/days';
+import { describeMonth, FIGURES, payingWorkplaceOf } from '@muster/domain/attendance/days';
 import { exportTimesheetSchema, timesheetSchema } from '@muster/domain/attendance/schemas';
 import { sumOf } from '@muster/domain/lists';
 import { spanOfMonth } from '@muster/domain/spans';
@@ -23,24 +23,24 @@ export const TOTALS_COLUMNS = [
 
 const mapMonths = (company, members, month, summarise) =>
   mapFacts(company, members, spanOfMonth(month), (facts) =>
-    summarise(facts.member, describeMonth(month, facts)),
+    summarise(facts, describeMonth(month, facts)),
   );
 
 export const timesheet = action(
   { who: ['people', 'finance'], schema: timesheetSchema },
   async ({ input: { month, memberIds }, company }) => {
     const members = await fetchRowsById(company.collection('members'), memberIds);
-    return mapMonths(company, members.filter(Boolean), month, ({ id }, { totals }) => ({
-      id,
+    return mapMonths(company, members.filter(Boolean), month, ({ member }, { totals }) => ({
+      id: member.id,
       ...totals,
     }));
   },
 );
 
-export const totalsRowOf = ({ name, email, staffNumber }, days) => [
+export const totalsRowOf = ({ name, email, staffNumber, workplace }, days) => [
   name,
   email,
-  days.at(-1).workplace.officeName,
+  workplace.officeName,
   ...Object.entries(FIGURES).map(([key, { isMinutes }]) => {
     const total = sumOf(days, (day) => day[key]);
     return isMinutes ? inHours(total) : total;
@@ -52,8 +52,10 @@ export const totalsRowOf = ({ name, email, staffNumber }, days) => [
 ];
 
 /** Null for someone who had no part in the month, and for a record that another has replaced. */
-const rowOf = (member, { days, totals }) =>
-  member.replacedById || !Object.values(totals).some(Boolean) ? null : totalsRowOf(member, days);
+const rowOf = (facts, { days, totals }) =>
+  facts.member.replacedById || !Object.values(totals).some(Boolean)
+    ? null
+    : totalsRowOf({ ...facts.member, workplace: payingWorkplaceOf(days, facts) }, days);
 
 export const exportTimesheet = action(
   { who: ['people', 'finance'], schema: exportTimesheetSchema },

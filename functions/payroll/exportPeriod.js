@@ -75,9 +75,7 @@ export const exportPeriod = periodAction(
     const { input, company, period } = call;
     const closure = await fetchRow(closureRef(call));
     const all = await (closure ? fetchClosedSheets(company, closure) : fetchSheets(call));
-    const sheets = all.filter(({ days }) =>
-      [null, days.at(-1).workplace.id].includes(input.workplaceId),
-    );
+    const sheets = all.filter(({ workplace }) => [null, workplace.id].includes(input.workplaceId));
     if (input.rows === 'days' && sumOf(sheets, ({ days }) => days.length) > LIMITS.payrollRows)
       throw new Refusal(
         t('A file can have {most, number} rows. Export one workplace at a time.', {

@@ -46,7 +46,7 @@ const lineOf = (sheet) => ({
   id: sheet.id,
   digest: sheet.digest,
   signedBy: sheet.signedBy,
-  workplaceId: sheet.days.at(-1).workplace.id,
+  workplaceId: sheet.workplace.id,
   ...Object.fromEntries(
     ['regular', 'overtime', 'flagged'].map((key) => [key, totalOf(sheet, key)]),
   ),

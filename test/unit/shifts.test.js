@@ -3,8 +3,9 @@ import { correctionOf } from '@muster/domain/attendance/corrections';
 import { splitHours } from '@muster/domain/attendance/overtime';
 import { shiftsOn, spanAhead, workingDaysIn } from '@muster/domain/attendance/schedule';
 import { currentAccount, dutiesLeftIn } from '@muster/domain/attendance/today';
-import { addDays } from '@muster/domain/calendar';
+import { addDays, datesBetween } from '@muster/domain/calendar';
 import { sumOf } from '@muster/domain/lists';
+import { sheetOf } from '@muster/domain/payroll/sheets';
 import fc from 'fast-check';
 import { factsWith, slot, timeOf } from './support/shifts';
 
@@ -112,6 +113,37 @@ test('a shift’s own break is not added to the automatic one, nor taken from an
   expect(mondayOf({ ...given, made: onMonday('in 06:00', 'out 07:00') }).worked).toBe(60);
 });
 
+test.each([
+  ['09:55', 245],
+  ['06:00', 450],
+])(
+  'with the morning on leave, a shift with a break that is worked from %s is %d minutes',
+  (clock, worked) => {
+    const day = mondayOf({
+      rota: { [MONDAY]: [{ ...EARLY, breakMinutes: 30 }] },
+      absences: [{ kind: 'leave', startDate: MONDAY, endDate: MONDAY, endHalf: 'am' }],
+      made: onMonday(`in ${clock}`, 'out 14:00'),
+    });
+    expect(day.worked).toBe(worked);
+  },
+);
+
+test.each([
+  ['2027-03-13', 390],
+  ['2027-11-06', 510],
+])('the night of %s, in which the clocks change, is %d minutes', (date, minutes) => {
+  const facts = factsWith({
+    rota: { [date]: [{ ...NIGHT, breakMinutes: 30 }] },
+    made: [`in ${date} 22:00`, `out ${addDays(date, 1)} 06:00`],
+  });
+  expect(accountOn(date, facts)).toMatchObject({ scheduled: minutes, worked: minutes, early: 0 });
+});
+
+test('someone whose last shift of a period is elsewhere is still paid with their own workplace', () => {
+  const facts = factsWith({ rota: { [TUESDAY]: [{ ...EARLY, workplaceId: 'west' }] } });
+  expect(sheetOf({ startDate: MONDAY, endDate: TUESDAY }, facts).workplace.id).toBe('main');
+});
+
 test('someone on a break is still here, until it has lasted for hours', () => {
   const made = onMonday('in 09:00', 'break 12:00');
   const at = (clock) => currentAccount(factsWith({ made, now: `${MONDAY} ${clock}` }));
@@ -146,6 +178,26 @@ describe('overtime', () => {
     expect(overtimeOf(hours)).toEqual([0, 0, 0, 2, 8, 0, 0, 0, 0, 0]);
     expect(overtimeOf(hours, { weekStartsOn: 4 })).toEqual([0, 0, 0, 0, 0, 0, 0, 0, 0, 10]);
   });
+
+  test.each([
+    [null, 480, [0, 0, 0, 2, 8]],
+    [480, null, [2, 2, 2, 0, 4]],
+  ])(
+    'leaves 40 regular hours in a week whose daily threshold goes from %s to %s',
+    (before, after, hours) => {
+      const dates = datesBetween(MONDAY, '2027-01-15');
+      const hourRules = [
+        { ...WEEKLY, since: MONDAY, dailyAfter: before },
+        { ...WEEKLY, since: dates[3], dailyAfter: after },
+      ];
+      const made = dates.flatMap((date) => [`in ${date} 09:00`, `out ${date} 19:00`]);
+      const { days } = sheetOf(
+        { startDate: MONDAY, endDate: dates[4] },
+        factsWith({ company: { hourRules }, made }),
+      );
+      expect(days.map(({ overtime }) => overtime / 60)).toEqual(hours);
+    },
+  );
 
   test('in any week is the larger of what the two thresholds give', () => {
     const week = fc.array(fc.nat(16), { minLength: 7, maxLength: 7 });

@@ -75,6 +75,14 @@ function workedOnLeave(halves, shifts, stays) {
   return halves.length === 2 || sumOf(parts, minutesIn) > sumOf(parts, lengthOf) / 2;
 }
 
+/** What leave leaves of a day's shifts. Half a shift has no break of its own. */
+const shiftsBeside = (leave, shifts) =>
+  partsIn(otherHalves(leave), shifts).map((part) =>
+    shifts.some(({ startAt, endAt }) => startAt === part.startAt && endAt === part.endAt)
+      ? part
+      : { ...part, breakMinutes: 0 },
+  );
+
 /** What was planned for a day: its `shifts`, its `absences`, and the halves that these take. */
 function planOf(date, made, facts) {
   const absences = facts.absences.filter(
@@ -109,11 +117,13 @@ export function accountOn(date, facts) {
   const verdicts = judgeDuties(duties, standing, now, rules);
   const [open, openBreak] = [openPunchOf(standing, now), openBreakOf(standing, now)];
   const stays = staysOf(standing, open);
-  const deducted = unpunchedBreak(stays, shifts, rules);
+  const isLeaveWorked = workedOnLeave(leave, shifts, stays);
+  const toWork = shiftsBeside(leave, shifts);
+  const deducted = unpunchedBreak(stays, isLeaveWorked ? shifts : toWork, rules);
   const worked = sumOf(stays, ({ minutes }) => minutes) - deducted;
   const doubts = [
     ...new Set(stays.map(({ doubt }) => doubt)),
-    workedOnLeave(leave, shifts, stays) && 'workedOnLeave',
+    isLeaveWorked && 'workedOnLeave',
     standing.some(({ inRange }) => inRange === false) && 'outOfRange',
     standing.some(wasDelayed) && 'delayed',
     standing.some(({ isMocked }) => isMocked) && 'mocked',
@@ -145,9 +155,7 @@ export function accountOn(date, facts) {
     deducted,
     doubts,
     workedSoFar: worked + (open ? minutesBetween(open.at, now) : 0),
-    hasWorkBegun:
-      standing.length > 0 ||
-      partsIn(otherHalves(leave), shifts).some(({ startAt }) => startAt <= now),
+    hasWorkBegun: standing.length > 0 || toWork.some(({ startAt }) => startAt <= now),
 
     scheduled: isExcused ? 0 : sumOf(shifts, (shift) => paidLengthOf(shift, rules)),
     worked,

@@ -2,7 +2,7 @@ import { dateAt, datesBetween, endOfMonth } from '../calendar.js';
 import { remembered } from '../remembered.js';
 import { msg, t } from '../words.js';
 import { accountOn } from './account.js';
-import { workplaceAt } from './pastWorkplaces.js';
+import { workplaceAt, workplaceOn } from './pastWorkplaces.js';
 
 /** The figures of a day, which a month adds up. */
 export const FIGURES = {
@@ -32,6 +32,12 @@ export function describeMonth(month, facts) {
 
   const total = (figure) => [figure, days.reduce((sum, day) => sum + day[figure], 0)];
   return { days, totals: Object.fromEntries(Object.keys(FIGURES).map(total)) };
+}
+
+/** Where a member is paid for some `days`: at their own workplace on the last, wherever its shift was. */
+export function payingWorkplaceOf(days, { member, company }) {
+  const { id, officeName } = workplaceOn(days.at(-1).date, member, company);
+  return { id, officeName };
 }
 
 export function formatMinutes(minutes) {

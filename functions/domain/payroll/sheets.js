@@ -1,7 +1,7 @@
 // A sheet is one person's pay period. It is plain data that names everything, so a closed one reads the
 // same whatever is renamed or changed later.
 import { accountOn } from '../attendance/account.js';
-import { FIGURES } from '../attendance/days.js';
+import { FIGURES, payingWorkplaceOf } from '../attendance/days.js';
 import { hourRulesOn } from '../attendance/hourRules.js';
 import { splitHours } from '../attendance/overtime.js';
 import { addDays, datesBetween } from '../calendar.js';
@@ -26,26 +26,24 @@ const leaveByTypeOn = ({ date, absences, leave }) =>
       days: halvesOn(date, absence).length / 2,
     }));
 
-/** Each day is split by the rules that held on it. */
-function splitByRules(accounts, company) {
-  const days = accounts.map(({ date, worked }) => ({ date, minutes: worked }));
-  const rules = accounts.map(({ date }) => hourRulesOn(date, company));
-  const splits = new Map([...new Set(rules)].map((each) => [each, splitHours(days, each)]));
-  return rules.map((each, at) => splits.get(each)[at]);
-}
-
 /** Null for someone who had no part in the period. */
 export function sheetOf(period, facts) {
-  const { id, name, email, staffNumber } = facts.member;
+  const { member, company } = facts;
+  const { id, name, email, staffNumber } = member;
   const { startDate, endDate } = spanBehind(period);
   const accounts = datesIn(startDate, endDate).map((date) => accountOn(date, facts));
-  const hours = splitByRules(accounts, facts.company);
+  const hours = splitHours(
+    accounts.map(({ date, worked }) => ({
+      date,
+      minutes: worked,
+      rules: hourRulesOn(date, company),
+    })),
+  );
   const days = accounts
     .map((account, at) => ({
       ...hours[at],
       ...Object.fromEntries(Object.keys(FIGURES).map((key) => [key, account[key]])),
       workplace: {
-        id: account.workplace.id,
         officeName: account.workplace.officeName,
         timeZone: account.workplace.timeZone,
       },
@@ -58,7 +56,8 @@ export function sheetOf(period, facts) {
     .filter(
       ({ date, scheduled, punches }) => date >= period.startDate && scheduled + punches.length > 0,
     );
-  return days.length > 0 ? { id, name, email, staffNumber, days } : null;
+  if (days.length === 0) return null;
+  return { id, name, email, staffNumber, workplace: payingWorkplaceOf(days, facts), days };
 }
 
 export const totalOf = ({ days }, figure) => sumOf(days, (day) => day[figure]);
