@@ -50,6 +50,14 @@ test('the rota warns of overlaps and short rest, also after the week before, and
   ]);
 });
 
+test('a draft for the last day warns of what is published for the day after', () => {
+  const lastWarningBefore = (letters) =>
+    warningsOf(
+      rowWith({ rota: daysFrom(MONDAY, `-------${letters}`), draft: daysFrom(WEEK[6], 'N') }),
+    ).at(-1);
+  expect(['L', 'N', ''].map(lastWarningBefore)).toEqual(['Only 8 h rest', null, null]);
+});
+
 test('a named shift makes the other days free, and other hours leave them as usual', () => {
   const row = rowWith();
   const hoursWith = (slots) =>

@@ -13,15 +13,23 @@ import { absenceOn, changesSettled, standingSlotsOn, todayOf } from './rows.js';
 const anyOverlap = (shifts) =>
   shifts.some((shift, index) => index > 0 && shift.startAt < shifts[index - 1].endAt);
 
-function warningAbout({ shifts, slots, absence, isDraft }, before, overtime, rules) {
+/** What is wrong with one day's `shifts` after those of the day `before`, if anything. */
+function clashOf(before, shifts, { leastRest }) {
+  if (shifts.length === 0) return null;
+  if (anyOverlap([...before, ...shifts])) return msg('Shifts overlap');
+  const rest = before.length > 0 ? (shifts[0].startAt - before.at(-1).endAt) / MINUTE : Infinity;
+  return rest < leastRest ? msg('Only {hours, number} h rest', { hours: inHours(rest) }) : null;
+}
+
+function warningAbout({ shifts, slots, absence, isDraft }, { before, after, overtime }, rules) {
   if (isDraft && absence && slots.length > 0)
     return absence.kind === 'leave' ? msg('On leave') : msg('On a trip');
   if (shifts.length === 0) return null;
-  if (anyOverlap([...before, ...shifts])) return msg('Shifts overlap');
-
-  const rest = before.length > 0 ? (shifts[0].startAt - before.at(-1).endAt) / MINUTE : Infinity;
-  if (rest < rules.leastRest) return msg('Only {hours, number} h rest', { hours: inHours(rest) });
-  return overtime > 0 ? msg('{hours, number} h overtime', { hours: inHours(overtime) }) : null;
+  return (
+    clashOf(before, shifts, rules) ??
+    clashOf(shifts, after, rules) ??
+    (overtime > 0 ? msg('{hours, number} h overtime', { hours: inHours(overtime) }) : null)
+  );
 }
 
 /**
@@ -55,13 +63,18 @@ export function describeWeek(week, row) {
   }
 
   const [dayBefore, ...days] = [addDays(week[0], -1), ...week].map(dayOn);
+  // A clash shows on the later of its two days, which for the last day is out of sight.
+  const dateAfter = addDays(week.at(-1), 1);
+  const plannedAfter = slotsOn(dateAfter, row) ? dayOn(dateAfter).shifts : [];
   const hours = splitHours(days, rules);
   const cells = days.map((day, at) => {
     const { shifts: before } = days[at - 1] ?? dayBefore;
+    const after = day === days.at(-1) && day.isDraft ? plannedAfter : [];
+    const { overtime } = hours[at];
     const isJudged = !row.member.isOpenRow && !day.isPast;
     return {
       ...day,
-      warning: isJudged ? warningAbout(day, before, hours[at].overtime, rules) : null,
+      warning: isJudged ? warningAbout(day, { before, after, overtime }, rules) : null,
     };
   });
   return {

@@ -58,6 +58,7 @@ export default function RotaDay({ place, week, lines, empty, tools, onChange, on
             key,
             label: formatDate(day, 'E'),
             value: dayOfMonth(day),
+            tone: lines.some(({ cells }) => cells[key].warning) ? 'red' : undefined,
           }))}
           columns={week.length}
           variant="label"

@@ -35,19 +35,21 @@ function lineMaker(week, company, awayDays, now) {
 
 /**
  * The `lines` of a place's week, as `describeWeek` gives them, with the edits that are still `unsent`. The
- * week before is loaded too, to copy from. `awaited` is a `useLive` result until all is there.
+ * weeks on either side are loaded too, to copy from and to warn by. `awaited` is a `useLive` result until
+ * all is there.
  */
 export function useRotaWeek(place, week) {
   const [company, now] = [useCompany(), useNow()];
+  const dateAfter = addDays(week.at(-1), 1);
   const params = {
-    weeks: weeksBetween(addDays(week[0], -7), week.at(-1)),
+    weeks: weeksBetween(addDays(week[0], -7), dateAfter),
     ...(place.isWhole
       ? { workplaceId: place.id, rowIds: null }
       : { rowIds: place.members.map(({ id }) => id) }),
   };
   const published = useLive(publishedWeeksQuery, params);
   const drafts = useLive(draftWeeksQuery, place.mayEdit ? params : null);
-  const away = useLive(awayDaysQuery, { dates: [addDays(week[0], -1), week.at(-1)] });
+  const away = useLive(awayDaysQuery, { dates: [addDays(week[0], -1), dateAfter] });
   const awaited = [published, away, ...(place.mayEdit ? [drafts] : [])].find(
     ({ isLoaded }) => !isLoaded,
   );
