@@ -10,17 +10,20 @@ import { fetchFacts } from './facts.js';
 
 const REMINDED_AFTER = HOUR;
 
-/** Payroll hears of a change to a day that it may have closed. */
-export function noteChangedDay(writer, { company }, date) {
-  if (date <= company.closedUntil)
+/** Payroll hears of a change to days that it may have closed. */
+export function noteChangedDays(writer, companyRow, { startDate, endDate }) {
+  if (startDate <= companyRow.closedUntil)
     scheduleJob(writer, {
-      companyId: company.id,
+      companyId: companyRow.id,
       kind: 'tellOfLateHours',
-      key: date,
+      key: `${startDate}-${endDate}`,
       dueAt: Date.now(),
-      data: { date },
+      data: { startDate, endDate },
     });
 }
+
+export const noteChangedDay = (writer, { company }, date) =>
+  noteChangedDays(writer, company, { startDate: date, endDate: date });
 
 /** Someone who clocks in after their shift has ended is given as long as a shift lasts. */
 const remindAtFor = ({ at }, { startAt, endAt }) =>

@@ -82,9 +82,7 @@ export async function endPayPeriod({ companyId, date, now }) {
 }
 
 /** Tells Finance, or else the admins, once a day that a closed period's hours have changed. */
-export async function tellOfLateHours({ companyId, date, now }) {
-  const company = companyRef(companyId);
-  const period = periodOn(date, (await fetchRow(company)) ?? {});
+async function tellIfClosed(company, period, now) {
   if (!(await fetchRow(closureRef({ company, period })))) return;
 
   const onDuty = await fetchRows(
@@ -96,4 +94,14 @@ export async function tellOfLateHours({ companyId, date, now }) {
     memberIds: (onDuty.length > 0 ? onDuty : await fetchAdmins(company)).map(({ id }) => id),
     title: msg('Hours arrived for a closed pay period'),
   });
+}
+
+export async function tellOfLateHours({ companyId, startDate, endDate, now }) {
+  const company = companyRef(companyId);
+  const companyRow = (await fetchRow(company)) ?? {};
+  for (let date = startDate; date <= endDate;) {
+    const period = periodOn(date, companyRow);
+    await tellIfClosed(company, period, now);
+    date = addDays(period.endDate, 1);
+  }
 }

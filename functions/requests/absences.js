@@ -10,6 +10,7 @@ import { REQUEST_KINDS } from '@muster/domain/requests/kinds';
 import { timesOf } from '@muster/domain/requests/request';
 import { t } from '@muster/domain/words';
 import { publishAbsence, withdrawAbsence } from '../attendance/away.js';
+import { noteChangedDays } from '../attendance/followUps.js';
 import { fetchSchedules } from '../attendance/schedules.js';
 import { fetchMember } from '../directory/members.js';
 import { fetchRow, fetchRowsById } from '../platform/database.js';
@@ -18,7 +19,8 @@ import { preparePosting } from './ledgers.js';
 import { tellDeputy } from './notices.js';
 import { changeRequest, requestsOf } from './records.js';
 
-export async function prepareAbsence(company, absence, transaction) {
+export async function prepareAbsence(company, absence, transaction, changedDays = absence.fields) {
+  const companyRow = await fetchRow(company);
   const member = await fetchMember(company, absence.memberId, transaction);
   const isApproved = absence.status === 'approved';
   const isCounted = absence.kind === 'leave' && absence.status !== 'pending';
@@ -26,6 +28,7 @@ export async function prepareAbsence(company, absence, transaction) {
   return () => {
     if (post) post();
     (isApproved ? publishAbsence : withdrawAbsence)(transaction, company, absence);
+    noteChangedDays(transaction, companyRow, changedDays);
     if (absence.kind === 'leave' && isApproved) scheduleCover(transaction, company, absence);
     if (absence.fields.deputyId) tellDeputy(transaction, company, absence, member);
   };
@@ -65,7 +68,7 @@ export async function prepareShortening(company, request, transaction) {
       memberId: request.approverId,
     }),
   };
-  const publish = await prepareAbsence(company, { ...absence, ...changes }, transaction);
+  const publish = await prepareAbsence(company, { ...absence, ...changes }, transaction, givenBack);
   return () => {
     changeRequest(transaction, company, absence, changes);
     if (fields) withdrawAbsence(transaction, company, absence);

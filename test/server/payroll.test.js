@@ -7,10 +7,10 @@ import { punchInput } from '../../dev/data/attendance.js';
 import { callerFor } from '../../dev/drive/backend.js';
 import { endPayPeriod } from '../../functions/payroll/notices.js';
 import { fetchRows } from '../../functions/platform/database.js';
-import { runJobsOf } from '../support/jobs.js';
+import { jobKindsOf, runJobsOf } from '../support/jobs.js';
 import { noticesOf } from '../support/notices.js';
 import { addPayroll } from '../support/payroll.js';
-import { grantLeave } from '../support/workday.js';
+import { ask, grantLeave } from '../support/workday.js';
 
 const readCsv = ({ base64 }) =>
   Papa.parse(String(Buffer.from(base64, 'base64')), {
@@ -69,10 +69,12 @@ test('People and Finance see everyone, a manager their own people, and only Fina
     0, 2, 5, 0, 5,
   ]);
 
-  const allowed = async (name, input) =>
-    (await Promise.allSettled(callers.map((call) => call(name, input))))
-      .map(({ reason }) => Number(!reason))
-      .join('');
+  // One at a time: the emulator can end a contended transaction with an error that is not retried.
+  async function allowed(name, input) {
+    const outcomes = [];
+    for (const call of callers) outcomes.push(...(await Promise.allSettled([call(name, input)])));
+    return outcomes.map(({ reason }) => Number(!reason)).join('');
+  }
   const month = startOfMonth(date);
   expect(await allowed('attendance.timesheet', { month, memberIds: [eve.id] })).toBe('00111');
   expect(await allowed('attendance.exportTimesheet', { month, format: 'csv' })).toBe('00111');
@@ -146,6 +148,33 @@ test('a punch that arrives after its period closed is kept and listed, and moves
   expect(log.map(({ summary }) => say(summary))).toEqual([
     expect.stringMatching(/^Closed the pay period/),
     expect.stringMatching(/^Reopened the pay period .*: Eve’s punch$/),
+  ]);
+});
+
+test('Finance is told of leave that is approved for a closed period, and not of days given back after it', async () => {
+  const { company, max, eve, joe, fay, day, date } = await addPayroll();
+  const absenceId = await grantLeave(max, joe, day(9), { endDate: day(11) });
+  const [asMax, asFay] = await Promise.all([max, fay].map(callerFor));
+  await asFay('payroll.close', { date });
+
+  const fields = {
+    absenceId,
+    startDate: day(11),
+    startHalf: 'am',
+    endDate: day(11),
+    endHalf: 'pm',
+  };
+  const requestId = await ask(joe, { kind: 'shorterLeave', fields });
+  await asMax('requests.move', { requestId, status: 'approved' });
+  expect(await jobKindsOf(company)).not.toContain('tellOfLateHours');
+
+  await grantLeave(max, eve, day(1), { endDate: date });
+  await runJobsOf(company);
+  await expect
+    .poll(() => titlesOf(company, fay))
+    .toEqual(['Hours arrived for a closed pay period']);
+  expect((await asFay('payroll.timesheet', { date })).late).toMatchObject([
+    { memberId: eve.id, date, before: { leave: 0 }, after: { leave: 1 } },
   ]);
 });
 
