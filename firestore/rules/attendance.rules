@@ -26,11 +26,12 @@ match /companies/{companyId}/away/{date} {
   allow read: if isMember(companyId);
 }
 
-// Everyone sees who is at work now. The rota further ahead is for its own workplace.
+// Everyone sees who is at work now, which takes yesterday, today and tomorrow in any time zone.
+// The rest of the rota is for its own workplace.
 match /companies/{companyId}/shiftDays/{date} {
   allow read: if isMember(companyId)
-    && resource.data.dateAt > request.time - duration.value(5, 'd')
-    && resource.data.dateAt < request.time + duration.value(4, 'd');
+    && resource.data.dateAt > request.time - duration.value(3, 'd')
+    && resource.data.dateAt < request.time + duration.value(2, 'd');
 }
 
 // Tracks are their owner's alone. Firestore deletes each document at its `expiresAt`.

@@ -1,4 +1,4 @@
-import { workplaceOf, workplacesOf } from '@muster/domain/directory/workplaces';
+import { workplacesOf } from '@muster/domain/directory/workplaces';
 import { Refusal } from '@muster/domain/refusal';
 import { openRowWithId, plans } from '@muster/domain/rota/rows';
 import { usesRota } from '@muster/domain/rota/slots';
@@ -20,24 +20,20 @@ export const fetchUnderIds = async (company, planner) =>
 
 /** The members of these rows, without any who have left. Refuses unless the caller plans them all. */
 export async function fetchPlanned({ company, companyRow, caller }, rowIds) {
-  const fetchMembers = async (ids) =>
-    (await fetchRowsById(company.collection('members'), ids)).filter((member) => member?.active);
   const openRows = rowIds.map(openRowWithId).filter(Boolean);
   const [underIds, people] = await Promise.all([
     fetchUnderIds(company, caller),
-    fetchMembers(rowIds.filter((id) => !openRowWithId(id))),
+    fetchRowsById(
+      company.collection('members'),
+      rowIds.filter((id) => !openRowWithId(id)),
+    ),
   ]);
   checkWorkplaces(openRows, companyRow);
 
-  const others = [...openRows, ...people].filter(
-    (row) => !plans(caller, underIds, row, companyRow),
-  );
-  // A manager also plans the open shifts where their people work.
-  const team = others.length > 0 ? await fetchMembers([...underIds]) : [];
-  const placeIds = new Set(team.map((member) => workplaceOf(member, companyRow).id));
-  if (!others.every(({ isOpenRow, workplaceId }) => isOpenRow && placeIds.has(workplaceId)))
+  const members = [...openRows, ...people.filter((member) => member?.active)];
+  if (!members.every((member) => plans(caller, underIds, member, companyRow)))
     throw denied(t('You can plan only your own people.'));
-  return [...openRows, ...people];
+  return members;
 }
 
 /** Refuses slots or rows that name a workplace which the company lacks. */

@@ -25,9 +25,14 @@ export const openRowOf = (workplaceId) => ({
 export const openRowWithId = (id) =>
   id.startsWith(OPEN) ? openRowOf(id.slice(OPEN.length)) : null;
 
-/** `underIds` is the set of everyone under the planner. */
-export const plans = (planner, underIds, member, company) =>
-  underIds.has(member.id) || hasRotaDuty(planner, workplaceOf(member, company).id);
+/** `underIds` is the set of everyone under the planner. A manager also plans the open shifts where they work. */
+export function plans(planner, underIds, member, company) {
+  const workplaceId = workplaceOf(member, company).id;
+  const leads = member.isOpenRow
+    ? underIds.size > 0 && workplaceOf(planner, company).id === workplaceId
+    : underIds.has(member.id);
+  return leads || hasRotaDuty(planner, workplaceId);
+}
 
 export const weekStartOn = (date, company) =>
   startOfWeek(date, latestHourRules(company).weekStartsOn);

@@ -1,5 +1,6 @@
 import { availabilityAt } from '@muster/domain/attendance/availability';
 import { mayHaveRota } from '@muster/domain/attendance/schedule';
+import { datesNear } from '@muster/domain/attendance/shifts';
 import { currentDates } from '@muster/domain/attendance/today';
 import { workplacesOf } from '@muster/domain/directory/workplaces';
 import { useMemo } from 'react';
@@ -12,17 +13,18 @@ const NO_DAYS = { rows: [], isLoaded: true };
 
 const unknown = () => null;
 
-function useDatesAround(at) {
+export function useAwayDays(at) {
   const company = useCompany();
-  return useMemo(() => currentDates(at, workplacesOf(company)), [at, company]);
+  const dates = useMemo(() => currentDates(at, workplacesOf(company)), [at, company]);
+  return useLive(awayDaysQuery, { dates });
 }
 
-export const useAwayDays = (at) => useLive(awayDaysQuery, { dates: useDatesAround(at) });
-
-/** Everyone's published hours around now. With no rota there are none to wait for. */
+/** Everyone's published hours from yesterday to tomorrow. With no rota there are none to wait for. */
 export function useShiftDays(isWanted = true) {
-  const dates = useDatesAround(useNow());
-  const isNeeded = mayHaveRota(useCompany()) && isWanted;
+  const [company, now] = [useCompany(), useNow()];
+  const near = workplacesOf(company).flatMap(({ timeZone }) => datesNear(now, timeZone));
+  const dates = [...new Set(near)].sort();
+  const isNeeded = mayHaveRota(company) && isWanted;
   const live = useLive(shiftDaysQuery, isNeeded ? { dates } : null);
   return isNeeded ? live : NO_DAYS;
 }

@@ -19,17 +19,15 @@ export function usePlannedPlaces() {
   ];
   return useMemo(() => {
     const underIds = new Set(team.map(({ id }) => id));
-    const planned = everyone.filter((member) => plans(me, underIds, member, company));
-    const mayEdit = planned.length > 0;
-    const byPlace = groupBy(
-      mayEdit ? planned : everyone,
-      (member) => workplaceOf(member, company).id,
-    );
+    const isPlanned = (member) => plans(me, underIds, member, company);
+    const mayEdit = everyone.some(isPlanned);
+    const seenOf = (members) => (mayEdit ? members.filter(isPlanned) : members);
+    const byPlace = groupBy(seenOf(everyone), (member) => workplaceOf(member, company).id);
     return (mayEdit ? workplacesOf(company) : [workplaceOf(me, company)])
       .filter(({ id }) => byPlace.has(id))
       .map((workplace) => ({
         ...workplace,
-        members: [openRowOf(workplace.id), ...byPlace.get(workplace.id)],
+        members: [...seenOf([openRowOf(workplace.id)]), ...byPlace.get(workplace.id)],
         isWhole: !mayEdit || hasRotaDuty(me, workplace.id),
         mayEdit,
       }));
