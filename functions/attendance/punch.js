@@ -1,4 +1,5 @@
 import { isDoubleTap, openPunchOf } from '@muster/domain/attendance/punches';
+import { mayHaveRota } from '@muster/domain/attendance/schedule';
 import { punchSchema } from '@muster/domain/attendance/schemas';
 import { recordPunch, workplaceFor } from '@muster/domain/attendance/today';
 import { lacksLocation } from '@muster/domain/directory/workplaces';
@@ -41,7 +42,8 @@ export const punch = action({ schema: punchSchema }, async ({ input, caller, com
     transaction.create(ref, stored({ ...record, memberId: caller.id }));
     transaction.set(...timecardWrite(company, caller.id, [record]));
     noteChangedDay(transaction, facts, record.shiftDate);
-    if (openPunchOf([record], receivedAt)) planClockOutReminder(transaction, facts, record);
+    if (mayHaveRota(facts.company) && openPunchOf([record], receivedAt))
+      planClockOutReminder(transaction, facts, record);
   });
   if (input.kind === 'in') await askAreas('onArrival', company, caller.id);
 });

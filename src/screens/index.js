@@ -10,7 +10,7 @@
 // - `records`: by collection, `{ label, render(record, { me, now }), useSources() }` for search. The
 //   sources are the params of the queries that are `asked`, and the lists that the device has `kept`.
 // - `unsent`: by collection, `(item, id)` gives the props of an UnsentItem, or a `Row` of its own.
-// - `noticeKinds`: by kind, `{ icon, tone }`. One with a `title` can be silenced.
+// - `noticeKinds`: by kind, `{ icon, tone }`. One with a `title` can be silenced, by those it `isFor`.
 // - `messageOffers`: entries in a message's menu, as `{ icon, title, tone, route, isFor(me, message) }`.
 // - `Background`: runs, or shows above the panes, whichever screen is open.
 //

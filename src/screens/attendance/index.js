@@ -1,4 +1,3 @@
-import { mdiAlarm } from '@mdi/js';
 import { t } from '@muster/domain/words';
 import { APP_LOOKS } from '../../components/attendance/appLooks';
 import {
@@ -51,10 +50,7 @@ export default {
       texts: [fields.note],
     }),
   },
-  noticeKinds: {
-    shiftReminders: { icon: mdiAlarm, tone: 'amber', title: t('Shift reminders') },
-    timesheet: APP_LOOKS.timesheet,
-  },
+  noticeKinds: { timesheet: APP_LOOKS.timesheet },
   availability: { useAvailability, describeAvailability, withAvailability },
   Background: TrackSync,
 };

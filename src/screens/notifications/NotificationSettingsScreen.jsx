@@ -9,12 +9,16 @@ import Section from '../../components/common/Section';
 import SwitchRow from '../../components/common/SwitchRow';
 import NotificationPermission from '../../components/notifications/NotificationPermission';
 import QuietHours from '../../components/notifications/QuietHours';
+import { useCompany, useMe } from '../../hooks/directory/usePeople';
 import { useNotificationSettings } from '../../hooks/notifications/useNotificationSettings';
 import { useDeclaredMap } from '../../hooks/useDeclared';
 
 export default function NotificationSettingsScreen() {
   const { settings, change, ...live } = useNotificationSettings();
-  const switches = Object.entries(useDeclaredMap('noticeKinds')).filter(([, { title }]) => title);
+  const [me, company] = [useMe(), useCompany()];
+  const switches = Object.entries(useDeclaredMap('noticeKinds')).filter(
+    ([, { title, isFor }]) => title && (!isFor || isFor(me, company)),
+  );
 
   function switchKind(kind, isOn) {
     const others = settings.silencedKinds.filter((other) => other !== kind);
@@ -50,7 +54,7 @@ export default function NotificationSettingsScreen() {
           </Card>
           <Section title={t('Notify me about')}>
             <Card>
-              {switches.map(([kind, row]) => (
+              {switches.map(([kind, { isFor, ...row }]) => (
                 <SwitchRow
                   key={kind}
                   value={!settings.silencedKinds.includes(kind)}

@@ -1,3 +1,5 @@
+import { mdiAlarm } from '@mdi/js';
+import { mayHaveRota } from '@muster/domain/attendance/schedule';
 import { qualifies } from '@muster/domain/duties';
 import { usesRota } from '@muster/domain/rota/slots';
 import { t } from '@muster/domain/words';
@@ -10,6 +12,8 @@ import ShiftTypesScreen from './ShiftTypesScreen';
 import SwapScreen from './SwapScreen';
 import SwapsScreen from './SwapsScreen';
 import WeeklyPatternScreen from './WeeklyPatternScreen';
+
+const mayHaveShifts = (me, company) => mayHaveRota(company);
 
 export default {
   order: 55,
@@ -44,5 +48,13 @@ export default {
   ],
   useNeeds: useSwapNeeds,
   unsent: { rotaDrafts: () => ({ ...APP_LOOKS.rota, title: t('Change to the rota') }) },
-  noticeKinds: { shifts: { ...APP_LOOKS.shifts, title: t('Rota and swaps') } },
+  noticeKinds: {
+    shifts: { ...APP_LOOKS.shifts, title: t('Rota and swaps'), isFor: mayHaveShifts },
+    shiftReminders: {
+      icon: mdiAlarm,
+      tone: 'amber',
+      title: t('Shift reminders'),
+      isFor: mayHaveShifts,
+    },
+  },
 };
