@@ -48,6 +48,8 @@ async function fetchSides(call, swap, transaction) {
   return sides;
 }
 
+const warningsOf = (sides) => sides.flatMap(({ trade, row }) => warningsOfTrade(trade, row));
+
 async function plansAll({ company, companyRow }, planner, members) {
   const underIds = await fetchUnderIds(company, planner);
   return members.every((member) => plans(planner, underIds, member, companyRow));
@@ -112,7 +114,8 @@ export const askSwap = rotaAction(askSwapSchema, (call) =>
     if (asked.takerId === caller.id) throw new Refusal(t('Choose a colleague.'));
 
     const swap = { ...asked, askerId: caller.id, workplaceId: workplaceOf(caller, companyRow).id };
-    const [{ row }] = await fetchSides(call, swap, transaction);
+    const sides = await fetchSides(call, swap, transaction);
+    const [{ row }] = sides;
     const shifts = [swap.give, swap.take].filter(Boolean);
     writeSwap(transaction, call, {
       ...swap,
@@ -120,7 +123,7 @@ export const askSwap = rotaAction(askSwapSchema, (call) =>
       id,
       status: swap.takerId ? 'asked' : 'offered',
       approverId: null,
-      warnings: [],
+      warnings: warningsOf(sides),
       startAt: Math.min(...shifts.map(({ date, slot }) => shiftFrom(slot, date, row).startAt)),
     });
   }),
@@ -145,7 +148,7 @@ const MOVES = {
       return {
         takerId: swap.takerId,
         approverId: await pickApprover(call, swap, members),
-        warnings: sides.flatMap(({ trade, row }) => warningsOfTrade(trade, row)),
+        warnings: warningsOf(sides),
       };
     },
   },

@@ -69,8 +69,11 @@ test('rota: next week for 60 people, with three changes, is published in at most
 test('rota: it starts from an example, is filled by keyboard and by dragging, warns, undoes, and waits offline', async ({
   signedIn,
 }) => {
-  const { company, ada, eve, joe, monday } = await addDepot({}, { shiftTypes: [] });
-  const page = await signedIn(ada, { path: `/rota?date=${monday}`, viewport: COMPUTER });
+  const { company, ada, eve, joe, monday } = await addDepot({}, { shiftTypes: null });
+  const page = await signedIn(ada, { path: '/me/notifications', viewport: COMPUTER });
+  await expect(page.getByText('Notify me about')).toBeVisible();
+  await expect(page.getByText(/Shift reminders|Rota and swaps/)).toHaveCount(0);
+  await page.goto(new URL(`/rota?date=${monday}`, page.url()).href);
   await button(page, 'Set up the rota').click();
   await expect(cell(page, 'Eve', 'Mon')).toHaveText(/Usual/);
 
@@ -102,7 +105,7 @@ test('rota: a swap takes each of its three people at most 3 taps', async ({ sign
   const { company, max, eve, joe, monday } = await addDepot();
   await storeAll(
     rotaOf(company, [
-      [eve, daysFrom(monday, 'E------')],
+      [eve, daysFrom(monday, 'EE-----')],
       [joe, daysFrom(monday, 'L------')],
     ]),
   );
@@ -110,7 +113,9 @@ test('rota: a swap takes each of its three people at most 3 taps', async ({ sign
     [eve, joe, max].map((member) => signedIn(member, { path: '/work' })),
   );
 
-  await press(3, button(asker, 'My shifts'), button(asker, 'Swap'), button(asker, 'Ask'));
+  await press(2, button(asker, 'My shifts'), button(asker, 'Swap'));
+  await expect(asker.getByText('Only 8 h rest')).toBeVisible();
+  await press(1, button(asker, 'Ask'));
   await press(3, row(taker, '1 shift swap to answer'), button(taker, 'Accept'));
   await press(3, row(lead, '1 swap to approve'), button(lead, 'Approve'));
   await expect(asker.getByText('Approved by Max Tester')).toBeVisible();

@@ -1,7 +1,8 @@
 import { mdiAccountGroupOutline } from '@mdi/js';
 import { formatDate } from '@muster/domain/calendar';
 import { isSameSlot, slotOf } from '@muster/domain/rota/slots';
-import { t } from '@muster/domain/words';
+import { warningsOfTrade } from '@muster/domain/rota/trades';
+import { say, t } from '@muster/domain/words';
 import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
 import BlankSlate from '../../components/common/BlankSlate';
@@ -52,18 +53,17 @@ function Trade({ give, row, firstWay }) {
   const askButton = (choice, label) => (
     <Button variant="text" label={label} disabled={isAsking} onPress={() => ask(choice)} />
   );
+  const describeReturn = (take) =>
+    [
+      formatDate(take.date, 'MMMEd'),
+      describeSlot(take.slot, row.company),
+      ...warningsOfTrade({ give, take }, row).map(({ warning }) => say(warning)),
+    ].join('\n');
   const renderChoice = (choice) => (
     <PersonRow
       memberId={choice.takerId}
-      subtitle={
-        choice.take
-          ? [
-              formatDate(choice.take.date, 'MMMEd'),
-              describeSlot(choice.take.slot, row.company),
-            ].join('\n')
-          : t('Free that day')
-      }
-      subtitleLines={2}
+      subtitle={choice.take ? describeReturn(choice.take) : t('Free that day')}
+      subtitleLines={0}
       buttons={askButton(choice, t('verb|Ask'))}
     />
   );
