@@ -39,7 +39,7 @@ export default function PeriodTools({ view, period, lines, found, onChange }) {
         style={styles.filters}
       />
       {workplaces.length > 1 && (
-        <View style={styles.field}>
+        <View style={styles.workplace}>
           <WorkplaceChoice
             offersAll
             workplaces={workplaces}
@@ -48,7 +48,7 @@ export default function PeriodTools({ view, period, lines, found, onChange }) {
           />
         </View>
       )}
-      <View style={styles.field}>
+      <View style={styles.search}>
         <SearchField
           label={t('Name or staff number')}
           placeholder={t('Search')}
@@ -62,5 +62,6 @@ export default function PeriodTools({ view, period, lines, found, onChange }) {
 
 const styles = StyleSheet.create({
   filters: { flexShrink: 1 },
-  field: { flexGrow: 1, flexBasis: 150 },
+  workplace: { flexGrow: 1, flexBasis: 180 },
+  search: { flexGrow: 1, flexBasis: 120 },
 });
