@@ -220,11 +220,12 @@ service cloud.firestore {
       allow read: if isMember(companyId);
     }
 
-    // Everyone sees who is at work now. The rota further ahead is for its own workplace.
+    // Everyone sees who is at work now, which takes yesterday, today and tomorrow in any time zone.
+    // The rest of the rota is for its own workplace.
     match /companies/{companyId}/shiftDays/{date} {
       allow read: if isMember(companyId)
-        && resource.data.dateAt > request.time - duration.value(5, 'd')
-        && resource.data.dateAt < request.time + duration.value(4, 'd');
+        && resource.data.dateAt > request.time - duration.value(3, 'd')
+        && resource.data.dateAt < request.time + duration.value(2, 'd');
     }
 
     // Tracks are their owner's alone. Firestore deletes each document at its `expiresAt`.
@@ -826,24 +827,27 @@ service cloud.firestore {
       return reader.workplaceId == null ? 'main' : reader.workplaceId;
     }
 
+    function isOwnOpenRow(reader) {
+      return resource.data.memberId == 'open-' + workplaceIdOf(reader);
+    }
+
     function hasRotaDuty(reader) {
       return isAdminReader(reader) || resource.data.workplaceId in reader.rotaWorkplaceIds;
     }
 
-    // A workplace's open shifts are one more row of its rota. Rules cannot tell where a manager's people work.
-    function leadsRow(underIds) {
-      return resource.data.memberId in underIds
-        || (resource.data.memberId.matches('open-.+') && underIds.size() > 0);
+    // A workplace's open shifts are one more row of its rota, which the managers who work there plan too.
+    function leadsRow(reader, underIds) {
+      return resource.data.memberId in underIds || (isOwnOpenRow(reader) && underIds.size() > 0);
     }
 
     function plansRow(companyId, reader) {
-      return hasRotaDuty(reader) || leadsRow(companyDoc(companyId, 'chains', me()).memberIds);
+      return hasRotaDuty(reader) || leadsRow(reader, companyDoc(companyId, 'chains', me()).memberIds);
     }
 
     match /companies/{companyId}/rotas/{weekId} {
       function readsWeek(reader) {
         return resource.data.workplaceId == workplaceIdOf(reader)
-          || resource.data.memberId == 'open-' + workplaceIdOf(reader)
+          || isOwnOpenRow(reader)
           || readsHours(companyId, reader)
           || plansRow(companyId, reader);
       }
