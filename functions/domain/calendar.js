@@ -71,11 +71,15 @@ export const timeWords = (clock) => ({
 
 export const formatTime = (clock) => say(timeWords(clock));
 
+/** Names the year once. Chinese has it on the first date. */
+export const shortDatesWords = (first, last) =>
+  msg('{first, date, MMMd} to {last, date, yMMMd}', {
+    first: parseDate(first).toString(),
+    last: parseDate(last).toString(),
+  });
+
 export function datesWords(first, last) {
   if (first === last) return dateWords(first);
-  const isSameYear = first.slice(0, 4) === last.slice(0, 4);
-  return msg('{start} to {end}', {
-    start: dateWords(first, isSameYear ? 'MMMd' : 'yMMMd'),
-    end: dateWords(last),
-  });
+  if (first.slice(0, 4) === last.slice(0, 4)) return shortDatesWords(first, last);
+  return msg('{start} to {end}', { start: dateWords(first), end: dateWords(last) });
 }

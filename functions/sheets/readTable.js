@@ -78,7 +78,7 @@ async function checkUnpackedSize(bytes) {
         total += length;
         if (total <= MOST_UNPACKED_BYTES) return;
         stream.pause();
-        reject(new Refusal(t('This workbook holds too much. Copy the staff list to a new one.')));
+        reject(new Refusal(t('This workbook holds too much. Copy the list to a new one.')));
       });
     });
   }

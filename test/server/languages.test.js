@@ -1,9 +1,9 @@
 import { getCatalogs } from '@lingui/cli/api';
 import { getConfig } from '@lingui/conf';
-import { formatDate, formatTime } from '@muster/domain/calendar';
+import { datesWords, formatDate, formatTime } from '@muster/domain/calendar';
 import { countPeople, listNames } from '@muster/domain/directory/names';
 import { MINUTE } from '@muster/domain/time';
-import { t } from '@muster/domain/words';
+import { say, t } from '@muster/domain/words';
 import { expect, test } from '@playwright/test';
 import { urgentInput } from '../../dev/data/alerts.js';
 import { addChat } from '../../dev/data/chat.js';
@@ -56,6 +56,31 @@ for (const [locale, counts, names, moment] of [
         expect(t('{name} needs your approval', { name })).toContain(`${name} `);
     }));
 }
+
+test('a span of dates has its year where the language puts it', () => {
+  const spanIn = (locale) => inLocale(locale, () => say(datesWords('2027-01-04', '2027-01-17')));
+  expect(['en-US', 'es-ES', 'zh-CN'].map(spanIn)).toEqual([
+    'Jan 4 to Jan 17, 2027',
+    '4 ene a 17 ene 2027',
+    '2027年1月4日至1月17日',
+  ]);
+});
+
+test('each language has one word for each of Muster’s own terms', () => {
+  const terms = [
+    [/\bworkplaces?\b(?!})/i, { es: /sede/i, zh: /办公地点/ }],
+    [/\brota\b/i, { es: /cuadrante/i, zh: /排班/ }],
+    [/\btimesheet/i, { es: /hojas? de horas/i, zh: /考勤表/ }],
+    [/\baudit log/i, { es: /auditoría/i, zh: /操作日志/ }],
+    [/\bdut(y|ies)\b(?![|}])/i, { es: /funci/i, zh: /职责/ }],
+  ];
+  for (const language of ['es', 'zh']) {
+    const strays = [...readCatalogue(language)].filter(([id, text]) =>
+      terms.some(([english, words]) => english.test(id) && !words[language].test(text)),
+    );
+    expect(strays).toEqual([]);
+  }
+});
 
 test('a notice, push and mail are in their reader’s language, whatever the sender’s', async () => {
   const { company, max, eve } = await addOffice();

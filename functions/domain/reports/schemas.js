@@ -65,7 +65,7 @@ export const soundAnswersOf = ({ form, answers }) =>
 
 export const saveTemplateSchema = Joi.object({
   templateId: clientIdField.required(),
-  name: nameField.required().label('Name'),
+  name: nameField.required().label('thing|Name'),
   audience: audienceField.required(),
   repeat: repeatField.required(),
   dueTime: clockField.empty('').allow(null).default(null).label('Time'),

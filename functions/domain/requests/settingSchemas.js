@@ -46,7 +46,7 @@ export const saveExpenseRulesSchema = Joi.object({
 
 export const saveLeaveTypeSchema = Joi.object({
   leaveType: idField.required(),
-  name: nameField.label('Name'),
+  name: nameField.label('thing|Name'),
   isOn: Joi.boolean().default(true),
   isPaid: Joi.boolean().default(true),
   countsAtOnce: Joi.boolean().default(false),
@@ -73,7 +73,7 @@ export const adjustBalanceSchema = Joi.object({
 
 export const saveFormSchema = Joi.object({
   formId: idField.required(),
-  name: nameField.required().label('Name'),
+  name: nameField.required().label('thing|Name'),
   questions: formFieldsField,
 });
 

@@ -55,7 +55,7 @@ export default function MemberList({ rows, checkedIds, empty, onPress, children 
         controlOf: (member) => controlOf(member, checkedIds, onPress),
       },
       { title: t('Job title'), valueIn: ({ title }) => title },
-      { title: t('Contact'), flex: 1.5, valueIn: ({ email, phone }) => email || phone },
+      { title: t('Contact'), flex: 1.5, lines: 1, valueIn: ({ email, phone }) => email || phone },
       {
         title: t('Department'),
         valueIn: ({ departmentId }) => departmentsById.get(departmentId)?.name,
@@ -64,7 +64,12 @@ export default function MemberList({ rows, checkedIds, empty, onPress, children 
         ? [{ title: t('Workplace'), valueIn: (member) => workplaceOf(member, company).officeName }]
         : []),
       { title: t('Manager'), valueIn: ({ managerId }) => membersById.get(managerId)?.name },
-      { title: t('Status'), valueIn: (member) => pillOf(member).label, render: renderPill },
+      {
+        title: t('Status'),
+        flex: 1.15,
+        valueIn: (member) => pillOf(member).label,
+        render: renderPill,
+      },
     ],
     [company, membersById, departmentsById, checkedIds, onPress],
   );

@@ -1,5 +1,5 @@
-import { addDays, dateWords } from '@muster/domain/calendar';
-import { t } from '@muster/domain/words';
+import { addDays, shortDatesWords } from '@muster/domain/calendar';
+import { say } from '@muster/domain/words';
 import { StyleSheet, View } from 'react-native';
 import { useIsRoomy } from '../../hooks/useIsWide';
 import Stepper from './Stepper';
@@ -9,10 +9,7 @@ export default function DatesStepper({ startDate, endDate, isLatest, onChange })
   return (
     <View style={useIsRoomy() ? styles.beside : styles.whole}>
       <Stepper
-        label={t('{start} to {end}', {
-          start: dateWords(startDate, 'MMMd'),
-          end: dateWords(endDate),
-        })}
+        label={say(shortDatesWords(startDate, endDate))}
         isLatest={isLatest}
         onStep={(step) => onChange(addDays(step > 0 ? endDate : startDate, step))}
       />

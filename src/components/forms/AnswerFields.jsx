@@ -24,7 +24,7 @@ function ChoiceAnswer({ options: texts, isRequired, ...field }) {
   const options = [...new Set(texts)].filter(Boolean).map((value) => ({ value, label: value }));
   if (isRequired && texts.join('').length <= MOST_LETTERS_AS_CHIPS)
     return <ChoiceField options={options} {...field} />;
-  const none = isRequired ? [] : [{ value: '', label: t('No answer') }];
+  const none = isRequired ? [] : [{ value: '', label: t('field|No answer') }];
   return <SelectField options={[...none, ...options]} {...field} />;
 }
 
@@ -48,7 +48,11 @@ export function AnswerField({ field: { kind, isRequired, options }, currency, ..
       return <TickField {...props} />;
     case 'person':
       return (
-        <PeopleField people={people} noneLabel={isRequired ? '' : t('No answer')} {...common} />
+        <PeopleField
+          people={people}
+          noneLabel={isRequired ? '' : t('field|No answer')}
+          {...common}
+        />
       );
     case 'signature':
       return <SignatureField {...common} />;

@@ -29,7 +29,7 @@ const EXAMPLE_POLICY = { allowance: 20, carryOver: 5, lapsesOn: '03-31' };
 
 // A leap year, so that February's end is its end in any year.
 const LAPSES = [
-  { value: null, label: t('Never') },
+  { value: null, label: t('lapse|Never') },
   ...monthsBetween('2000-01-01', '2000-12-01').map((month) => ({
     value: endOfMonth(month).slice(5),
     label: t('At the end of {month}', { month: formatDate(month, 'MMMM') }),
@@ -66,7 +66,7 @@ function LeaveTypeForm({ type }) {
 
   return (
     <Form form={form} submitLabel={t('Save')}>
-      {!isUsualLeaveType(type?.id) && <TextField form={form} name="name" label={t('Name')} />}
+      {!isUsualLeaveType(type?.id) && <TextField form={form} name="name" label={t('thing|Name')} />}
       <TickField form={form} name="isOn" label={t('People can ask for it')} />
       <TickField form={form} name="isPaid" label={t('It is paid')} />
       <TickField form={form} name="countsAtOnce" label={t('It counts as soon as it is reported')} />

@@ -21,13 +21,13 @@ import { swapQuery } from '../../redux/rota/queries';
 import { moveSwap } from '../../services/rota/rota';
 
 const PHRASES = {
-  offered: (name) => t('Sent by {name}', { name }),
-  asked: (name) => t('Sent by {name}', { name }),
+  offered: (name) => t('swap|Sent by {name}', { name }),
+  asked: (name) => t('swap|Sent by {name}', { name }),
   accepted: (name) => t('Accepted by {name}', { name }),
   declined: (name) => t('Declined by {name}', { name }),
-  approved: (name) => t('Approved by {name}', { name }),
-  rejected: (name) => t('Rejected by {name}', { name }),
-  withdrawn: (name) => t('Withdrawn by {name}', { name }),
+  approved: (name) => t('swap|Approved by {name}', { name }),
+  rejected: (name) => t('swap|Rejected by {name}', { name }),
+  withdrawn: (name) => t('swap|Withdrawn by {name}', { name }),
 };
 
 const REFUSING = { variant: 'outlined', tone: 'red' };

@@ -8,7 +8,7 @@ const upTo = (length, labelOf) =>
   Array.from({ length }, (_, index) => ({ value: index + 1, label: labelOf(index + 1) }));
 
 const WEEKDAYS = upTo(7, (weekday) => weekdayName(weekday));
-const DAYS = upTo(LAST_DAY, (day) => (day === LAST_DAY ? t('Last day') : String(day)));
+const DAYS = upTo(LAST_DAY, (day) => (day === LAST_DAY ? t('month|Last day') : String(day)));
 
 /** The days of the week or month, if the form's `repeat` needs any. */
 export default function RepeatDayField({ form }) {
