@@ -13,18 +13,31 @@ import { declared } from '../platform/areas.js';
 import { action, denied } from '../platform/callable.js';
 import { checkChainStays, checkMayChange } from './peopleDuty.js';
 
+async function countHoldings(company, memberId) {
+  const counts = (await declared('handover')).map(({ count }) => count?.(company, memberId));
+  return Object.assign({}, ...(await Promise.all(counts)));
+}
+
 /** Only counts, since an admin may not read all that a member holds. */
 export const previewHandover = action(
   { who: 'people', schema: memberIdSchema },
   async ({ input: { memberId }, company }) => {
     const [member] = await fetchActiveMembers(company, [memberId]);
-    const [heir, ...counts] = await Promise.all([
+    const [heir, counts] = await Promise.all([
       fetchDefaultHeir(company, member),
-      ...(await declared('handover')).map(({ count }) => count?.(company, memberId)),
+      countHoldings(company, memberId),
     ]);
-    return { counts: Object.assign({}, ...counts), defaultHeirId: heir?.id ?? null };
+    return { counts, defaultHeirId: heir?.id ?? null };
   },
 );
+
+/** Work that is given to nobody falls to the leaver's manager. Their reports are in that chain already. */
+async function checkNothingFallsTo({ caller, company, transaction }, member, heirIds) {
+  if ((await fetchDefaultHeir(company, member, transaction))?.id !== caller.id) return;
+  const { directReports, ...counts } = await countHoldings(company, member.id);
+  const field = Object.keys(counts).find((kind) => counts[kind] > 0 && !heirIds[kind]);
+  if (field) throw denied(t('Choose who takes this over. It cannot be left to you.'), field);
+}
 
 async function checkRemovalByDuty(context, member, heirIds) {
   const { caller, company, transaction } = context;
@@ -32,6 +45,7 @@ async function checkRemovalByDuty(context, member, heirIds) {
   if (obstacle) throw denied(obstacle);
   const field = Object.keys(heirIds).find((kind) => heirIds[kind] === caller.id);
   if (field) throw denied(t('Only an admin can hand someone’s work over to you.'), field);
+  await checkNothingFallsTo(context, member, heirIds);
 
   const managerId = heirIds.directReports;
   if (!managerId) return;

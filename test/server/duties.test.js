@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '@playwright/test';
 import { staffSheetOf } from '../../dev/data/admin.js';
+import { storeAll } from '../../dev/data/company.js';
+import { leadOf } from '../../dev/data/sales.js';
 import { callerFor } from '../../dev/drive/backend.js';
+import { fetchRow } from '../../functions/platform/database.js';
 import {
   addAnnsCompany,
   auditLines,
@@ -112,6 +115,18 @@ test('People edits, moves and removes members, and cannot widen itself', async (
   await asPia(...move(max, { departmentId: 'board' }));
   await asPia(...remove(eve, { leads: max.id }));
   expect(await auditLines(company)).toHaveLength(5);
+});
+
+test('People cannot inherit from someone under them by naming no heir', async () => {
+  const { company, max, una, asPia } = await addPiasCompany();
+  const lead = leadOf(company, { owner: una });
+  await storeAll([lead]);
+
+  await expect(asPia('admin.removeMember', { memberId: una.id })).rejects.toThrow(
+    'Choose who takes this over',
+  );
+  await asPia('admin.removeMember', { memberId: una.id, leads: max.id });
+  expect(await fetchRow(lead[0])).toMatchObject({ ownerId: max.id });
 });
 
 test('an import by People changes no role, and leaves out what they could not do by hand', async () => {
