@@ -28,8 +28,7 @@ const SMS_PER_CALLER = {
     'Too many codes were sent by SMS from this network. You can use your email instead.',
   ),
 };
-// A whole company may sign in for the first time on its office Wi-Fi.
-const SMS_TO_NEWCOMERS = { ...SMS_PER_CALLER, name: 'sms-newcomers', most: 250, window: DAY };
+const SMS_ASKED = { ...SMS_PER_CALLER, name: 'sms-asked', most: 250, window: DAY };
 const smsPerDay = () => ({
   name: 'sms-day',
   most: numberSetting('SMS_CODES_PER_DAY', 500),
@@ -44,9 +43,16 @@ const codeRef = (contact) => database().collection('signInCodes').doc(keyedHash(
 
 const hashOf = (contact, code) => keyedHash(`${contact.value}\n${code}`);
 
-async function fetchNetworkLimit(phone) {
+/**
+ * A whole company may sign in for the first time on its office Wi-Fi, so newcomers are spared the
+ * network's hourly limit. That tells them from other numbers, so even a refused request counts here.
+ */
+async function admitNetwork(address, phone) {
+  await inTransaction(async (transaction) => (await checkLimit(transaction, SMS_ASKED, address))());
   const records = await fetchRecordsWith('phone', phone);
-  return records.some(({ userId }) => !userId) ? SMS_TO_NEWCOMERS : SMS_PER_CALLER;
+  return {
+    furtherLimits: records.some(({ userId }) => !userId) ? [] : [[SMS_PER_CALLER, address]],
+  };
 }
 
 /**
@@ -60,7 +66,7 @@ export async function issueCode(contact, address, send) {
   const isSms = contact.kind === 'phone';
   const callersLimits = [
     [SENDS, contact.value],
-    ...(isSms ? [[await fetchNetworkLimit(contact.value), address]] : []),
+    ...(isSms ? (await admitNetwork(address, contact.value)).furtherLimits : []),
   ];
   const limits = [...callersLimits, ...(isSms ? [[smsPerDay(), 'all']] : [])];
 
@@ -82,6 +88,7 @@ export async function issueCode(contact, address, send) {
     const unused = error.mayHaveGone ? callersLimits : limits;
     await inBatch((batch) => {
       for (const [limit, subject] of unused) refundUse(batch, limit, subject);
+      if (isSms) refundUse(batch, SMS_ASKED, address);
       if (earlier) batch.set(ref, earlier);
       else batch.delete(ref);
     });

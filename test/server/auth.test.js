@@ -126,6 +126,13 @@ test('codes by SMS meet the country list, a limit per caller and a daily cap', a
     for (const { phone } of Object.values(people))
       expect(await issueCode({ kind: 'phone', value: phone }, network)).toMatch(/^\d{6}$/);
   });
+
+  await test.step('refused requests count too, so it cannot go on trying who is new staff', async () => {
+    const { people } = await addCompany({ ben: { userId: null, email: '', phone: newPhone() } });
+    const strangers = Array.from({ length: 250 - 171 }, newPhone);
+    for (const value of [...strangers, people.ben.phone])
+      await expect(issueCode({ kind: 'phone', value }, network)).rejects.toThrow('this network');
+  });
 });
 
 test('a code that could not be sent says why, and does not count', async () => {
