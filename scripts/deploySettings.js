@@ -16,7 +16,8 @@ const httpsUrl = Joi.string().uri({ scheme: 'https' });
 const serverSchema = Joi.object({
   REGION: region,
   MAX_INSTANCES: count.min(1),
-  APP_URL: httpsUrl,
+  // An invitation's opt-out is a page of the web app.
+  APP_URL: httpsUrl.required(),
   COMPANY_CREATORS: Joi.string(),
   SMTP_HOST: Joi.string().hostname().required(),
   SMTP_PORT: Joi.number()

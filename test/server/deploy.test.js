@@ -56,11 +56,19 @@ test('deploy names each setting that is missing or unsafe, and deploys nothing',
   expect(deployed).toBe(false);
 });
 
+test('deploy needs the app’s address, without which an invitation has no link and no opt-out', () => {
+  const { stderr, deployed } = deploy({
+    server: 'SMTP_HOST=mail.example\nMAIL_FROM=m@mail.example',
+  });
+  expect(stderr).toContain('"APP_URL" is required');
+  expect(deployed).toBe(false);
+});
+
 test('with whole settings, which for pushes name no country to dial, the rules are deployed first', () => {
   const { projectId, deployed } = deploy({
     app: { region: 'asia-east1', privacyUrl: 'https://muster.example/privacy' },
     server:
-      'SMTP_HOST=mail.example\nMAIL_FROM=muster@mail.example\nGATEWAY_URL=https://gateway.example\nREGION=asia-east1',
+      'SMTP_HOST=mail.example\nMAIL_FROM=muster@mail.example\nGATEWAY_URL=https://gateway.example\nREGION=asia-east1\nAPP_URL=https://muster.example',
   });
   expect(deployed).toBe(`deploy --only firestore --project ${projectId}\n`);
 });
