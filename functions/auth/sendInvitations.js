@@ -68,7 +68,7 @@ export const sendInvitations = action(
       fetchDue(company, input.memberIds),
       fetchRow(company),
     ]);
-    const outcomes = due.filter(({ problem }) => problem);
+    const outcomes = due.flatMap((each) => (each.problem ? { ...each, isBarred: true } : []));
     const byChannel = groupBy(
       due.filter(({ problem }) => !problem),
       ({ channel }) => channel,
@@ -81,11 +81,11 @@ export const sendInvitations = action(
     const invited = outcomes.filter(({ problem }) => !problem).map(({ member }) => member);
     await inBatch((batch) => {
       for (const outcome of outcomes) {
-        const { member, contact, problem } = outcome;
+        const { member, contact, problem, isBarred = false } = outcome;
         const sentAt = problem ? outcome.sentAt : serverTime();
         batch.set(
           invitationsOf(company).doc(member.id),
-          stored({ contact, sentAt, problem, updatedAt: serverTime() }),
+          stored({ contact, sentAt, problem, isBarred, updatedAt: serverTime() }),
         );
         if (problem && outcome.wasCounted) refundInvitation(batch, company, outcome);
       }

@@ -1,10 +1,11 @@
+import { invitationStatus, isStillToInvite } from '@muster/domain/auth/invitations';
 import { DAY } from '@muster/domain/time';
 import { expect, test } from '@playwright/test';
 import { unsignedStaff } from '../../dev/data/company.js';
 import { callAsStranger, deliveriesTo, setDeliveryMode } from '../../dev/drive/backend.js';
 import { refundInvitation } from '../../functions/auth/invitationLimits.js';
 import { invitationsOf, sendInvitations } from '../../functions/auth/sendInvitations.js';
-import { fetchRows, inBatch, stored } from '../../functions/platform/database.js';
+import { fetchRow, fetchRows, inBatch, stored } from '../../functions/platform/database.js';
 import { expectLogs } from '../support/logs.js';
 import { addAnnsCompany, auditLines, newEmail } from '../support/organisation.js';
 import { newPhone, withSettings } from '../support/server.js';
@@ -100,4 +101,13 @@ test('invitations are limited per address, per company and overall, and one that
     'The server’s invitation SMS for the month were used up.',
   );
   expect(await deliveriesTo(acme.staff2.phone)).toEqual([]);
+
+  await test.step('set-up waits for whom a cap held back, and not for a number that no SMS reaches', async () => {
+    const awaited = [acme.staff0, acme.staff2, acme.far].map(async (member) => {
+      const invitation = await fetchRow(invitationsOf(acme.company.ref).doc(member.id));
+      const status = invitationStatus(member, invitation, Date.now());
+      return isStillToInvite({ status, invitation });
+    });
+    expect(await Promise.all(awaited)).toEqual([false, true, false]);
+  });
 });

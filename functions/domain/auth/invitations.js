@@ -1,5 +1,5 @@
-// A member's invitation is `{ contact, sentAt, problem }`: where the last one went or was to go, when one
-// last went there, and in words why the last try did not.
+// A member's invitation is `{ contact, sentAt, problem, isBarred }`: where the last one went or was to go,
+// when one last went there, in words why the last try did not, and whether another would fare the same.
 import { DAY } from '../time.js';
 
 export const TIME_BETWEEN_INVITATIONS = DAY;
@@ -17,6 +17,10 @@ export function invitationStatus(member, invitation, now) {
 }
 
 export const canBeInvited = (status) => ['uninvited', 'failed', 'overdue'].includes(status);
+
+/** Whether moving in still waits for this person's invitation. */
+export const isStillToInvite = ({ status, invitation }) =>
+  status === 'uninvited' || (status === 'failed' && !invitation.isBarred);
 
 /** A name in which no mail or SMS app finds a web address, an email or a number to call. */
 export const withoutLinks = (name) =>

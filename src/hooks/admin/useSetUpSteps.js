@@ -5,6 +5,7 @@ import {
   mdiOfficeBuildingMarkerOutline,
   mdiViewGridOutline,
 } from '@mdi/js';
+import { isStillToInvite } from '@muster/domain/auth/invitations';
 import { audienceKey, EVERYONE } from '@muster/domain/directory/audience';
 import { countPeople } from '@muster/domain/directory/names';
 import {
@@ -72,7 +73,7 @@ function chatStep(company, members) {
 }
 
 function invitationStep(invitations, members) {
-  const count = invitations.having('uninvited', 'failed').length;
+  const count = invitations.rows.filter(isStillToInvite).length;
   return {
     icon: mdiEmailFastOutline,
     tone: 'rose',
