@@ -123,11 +123,18 @@ test('moving in: bad cells are mended, emptied or skipped in the table, and Exce
   await button(dialog(page), 'Save').click();
   await row(page, 'Row 5: Di Fox').click();
   await button(dialog(page), 'Skip this row').click();
+  await button(page, 'Go without “Phone” in 2 rows').waitFor();
+  await expect.poll(() => storedOnDevice(page)).toContain('skippedRows');
+  await page.reload();
+  await button(page, 'Continue').waitFor();
+  await checkScreen(page, 'import-kept');
+  await button(page, 'Continue').click();
   await button(page, 'Go without “Phone” in 2 rows').click();
   await button(page, 'Import').click();
   await expect(page.getByText('3 new, 1 unchanged, 1 skipped')).toBeVisible();
   const names = (await storedMembers(company)).map(({ name }) => name);
   expect(names.sort()).toEqual(['Ann Tester', 'Bo Ek', 'Cy Tan', 'Ed Ray', 'Iñigo Peña']);
+  await expect.poll(() => storedOnDevice(page)).not.toContain('skippedRows');
 });
 
 test('moving in: an invitation’s link fills in sign-in, and can stop invitations', async ({

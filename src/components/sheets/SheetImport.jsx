@@ -16,10 +16,29 @@ import Text from '../common/Text';
 import { describeCounts, ROW_KINDS } from './previewLines';
 import SheetPreview from './SheetPreview';
 
-function ChooseSheet({ title, facts, sheetImport: { failure, isReading, choose, paste } }) {
+function KeptSheet({ sheetImport: { kept, isReading, resume, discard } }) {
+  return (
+    <Card padded>
+      <Stack gap="xs">
+        <Text variant="heading">{kept.fileName}</Text>
+        <Text variant="small" color="muted">
+          {t('You have not finished this import. Your changes to it are kept on this device.')}
+        </Text>
+      </Stack>
+      <Stack row wrap>
+        <Button label={t('Continue')} isBusy={isReading} onPress={resume} />
+        <Button variant="text" label={t('Discard them')} disabled={isReading} onPress={discard} />
+      </Stack>
+    </Card>
+  );
+}
+
+function ChooseSheet({ title, facts, sheetImport }) {
+  const { kept, failure, isReading, choose, paste } = sheetImport;
   const isWide = useIsWide();
   return (
     <Page>
+      {Boolean(kept) && <KeptSheet sheetImport={sheetImport} />}
       <Card padded>
         <Stack row>
           <IconTile icon={mdiFileTableOutline} tone="green" size={52} />

@@ -3,10 +3,15 @@ import { useState } from 'react';
 import { importSheet, pasteSheet, pickSheet, previewSheet } from '../../services/sheets/sheets';
 import { explain } from '../../utils/feedback';
 import { useAction } from '../useAction';
+import { useDraft } from '../useDraft';
 
-/** The steps of an import. `preview` is the server's reading of `sheet`, and `result` its last word. */
+/**
+ * The steps of an import. `preview` is the server's reading of `sheet`, and `result` its last word.
+ * A sheet that has been worked on is `kept` on the device until all of it has gone in.
+ */
 export function useSheetImport(actions) {
   const [state, setState] = useState({});
+  const [kept, keep] = useDraft(`import/${actions.apply}`);
   const { sheet, preview } = state;
   const onError = (error) => setState((current) => ({ ...current, failure: explain(error) }));
 
@@ -15,10 +20,19 @@ export function useSheetImport(actions) {
     { onError },
   );
   const [start, isImporting] = useAction(
-    async () => setState({ sheet, result: await importSheet(actions.apply, sheet) }),
+    async () => {
+      const result = await importSheet(actions.apply, sheet);
+      setState({ sheet, result });
+      await keep(result.toMend > 0 ? sheet : null);
+    },
     { onError },
   );
-  const change = (choices) => read({ ...sheet, ...choices });
+
+  function change(choices) {
+    const next = { ...sheet, ...choices };
+    keep(next);
+    read(next);
+  }
 
   function open(picked) {
     if (!picked) return;
@@ -49,6 +63,9 @@ export function useSheetImport(actions) {
     ...state,
     isReading,
     isImporting,
+    kept,
+    resume: () => open(kept),
+    discard: () => keep(null),
     choose: () => pickSheet().then(open, onError),
     paste: () => pasteSheet().then(open, onError),
     answer: (byRow) => change({ answers: { ...sheet.answers, ...byRow } }),
