@@ -3,8 +3,8 @@
 // - `screens`: by the name of their route.
 // - `order`: its place among the areas, wherever their parts are listed.
 // - `tiles`: its mini apps, as `{ id, name, icon, tone, route, order, group, isFor(me, company) }`.
-//   One that `isColumnOnly` is left out of a phone's grid. An admin chooses who sees each, unless it
-//   `isEssential` or is only for a role or duty.
+//   One that `isColumnOnly` is left out of a phone's grid, and so is one `reachedBy` a tile that is
+//   there. An admin chooses who sees each, unless it `isEssential` or is only for a role or duty.
 // - `useNeeds()`: `{ needs, status }`, its rows in Needs you. See hooks/work/useNeeds.js.
 // - `TodayCard`: what it shows below them. On a computer, the top of its `todayList` stands beside.
 // - `records`: by collection, `{ label, render(record, { me, now }), useSources() }` for search. The
@@ -12,6 +12,7 @@
 // - `unsent`: by collection, `(item, id)` gives the props of an UnsentItem, or a `Row` of its own.
 // - `noticeKinds`: by kind, `{ icon, tone }`. One with a `title` can be silenced, by those it `isFor`.
 // - `messageOffers`: entries in a message's menu, as `{ icon, title, tone, route, isFor(me, message) }`.
+//   One that names a tile as its `app` is hidden with it.
 // - `Background`: runs, or shows above the panes, whichever screen is open.
 //
 // One area each supplies `availability`, `unread`, `newTodo`, `PostInChats`, `ShareRecordSheet`, `GroupDetails`

@@ -153,6 +153,14 @@ test('a mention goes where the caret is, and keeps the text around it', async ()
   expect(input).toHaveDisplayValue('Thanks @Cat Roy again');
 });
 
+test('a message’s menu offers nothing of an app that is hidden', async () => {
+  addCrew();
+  launchAsAnn({ path: 'chat/crew', company: { appAudiences: { tasks: ['member:ben'] } } });
+  await userEvent.longPress(await findText('Ben Ito'));
+  expect(await findText('Send as urgent')).toBeOnTheScreen();
+  expect(screen.queryByText('Make a task')).toBeNull();
+});
+
 test('a long press pins a chat', async () => {
   addCrew();
   launchAsAnn();

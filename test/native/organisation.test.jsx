@@ -194,3 +194,9 @@ test('the account refuses an email as a phone number, and says when leaving clos
   await press('Leave company');
   expect(await findText(/this closes Acme for good/)).toBeOnTheScreen();
 });
+
+test('the timesheet gets a tile for someone who does not see Check-in, which leads to it', async () => {
+  launchAsAnn({ path: 'work', company: { appAudiences: { checkIn: ['member:ben'] } } });
+  expect(await findText('Timesheet')).toBeOnTheScreen();
+  expect(screen.queryByText('Check-in')).toBeNull();
+});

@@ -15,7 +15,7 @@ export default {
       route: ['Timesheet'],
       group: 'time',
       order: 35,
-      isColumnOnly: true,
+      reachedBy: 'checkIn',
       isFor: (me, company) =>
         qualifies(me, ['people', 'finance']) ||
         (hasPayPeriods(company) && qualifies(me, 'manager')),

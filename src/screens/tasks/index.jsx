@@ -71,6 +71,7 @@ export default {
   newTodo,
   noticeKinds: { tasks: { ...APP_LOOK, title: t('Tasks') } },
   messageOffers: {
+    app: 'tasks',
     icon: mdiCheckboxMarkedCirclePlusOutline,
     title: t('Make a task'),
     route: 'NewTask',

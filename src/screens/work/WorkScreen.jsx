@@ -18,10 +18,12 @@ import { useCountedTiles, useNeeds } from '../../hooks/work/useNeeds';
 function PhoneApps({ needs }) {
   const tiles = useCountedTiles(needs);
   const { name, icon, tone, count } = tiles.find(({ id }) => id === 'notices');
+  const isInGrid = ({ isColumnOnly, reachedBy }) =>
+    reachedBy ? !tiles.some(({ id }) => id === reachedBy) : !isColumnOnly;
   return (
     <>
       <Section title={t('Apps')}>
-        <AppGrid tiles={tiles.filter(({ isColumnOnly }) => !isColumnOnly)} />
+        <AppGrid tiles={tiles.filter(isInGrid)} />
       </Section>
       <Card>
         <RouteRow
