@@ -10,13 +10,12 @@ import {
   fetchRowsById,
   inTransaction,
   serverTime,
+  writeOnce,
 } from '../platform/database.js';
 import { runJobNow, scheduleJob } from '../platform/jobs.js';
 import { fetchWithAncestors } from './departments.js';
 
 const PAGE_SIZE = 500;
-
-const writersWithJob = new WeakSet();
 
 const jobOf = (company) => ({ companyId: company.id, kind: 'followMoves', key: 'all' });
 
@@ -30,9 +29,9 @@ export const placementsOf = (company) => company.collection('placements');
 /** Says, through the transaction or batch that makes the change, that a member's keys may differ. */
 export function markMoved(writer, company, memberId) {
   writer.set(placementsOf(company).doc(memberId), { movedAt: serverTime() }, { merge: true });
-  if (writersWithJob.has(writer)) return;
-  writersWithJob.add(writer);
-  scheduleJob(writer, { ...jobOf(company), dueAt: Date.now() });
+  writeOnce(writer, 'followMoves', () =>
+    scheduleJob(writer, { ...jobOf(company), dueAt: Date.now() }),
+  );
 }
 
 const updatePage = (company) =>

@@ -9,7 +9,24 @@ export const database = () => getFirestore();
 
 export const companyRef = (companyId) => database().collection('companies').doc(companyId);
 
-export const inTransaction = (work) => database().runTransaction(work, { maxAttempts: 10 });
+const namesByWriter = new WeakMap();
+
+export const inTransaction = (work) =>
+  database().runTransaction(
+    (transaction) => {
+      // A retry is given the same object, emptied of its writes.
+      namesByWriter.delete(transaction);
+      return work(transaction);
+    },
+    { maxAttempts: 10 },
+  );
+
+/** Calls `write` unless this transaction or batch already holds the write of that `name`. */
+export function writeOnce(writer, name, write) {
+  const names = namesByWriter.get(writer) ?? new Set();
+  if (!names.has(name)) write();
+  namesByWriter.set(writer, names.add(name));
+}
 
 /** Commits all that `write(batch)` adds, or none of it. */
 export async function inBatch(write) {

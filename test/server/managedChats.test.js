@@ -1,12 +1,15 @@
 import { LIMITS } from '@muster/domain/limits';
 import { say } from '@muster/domain/words';
 import { expect, test } from '@playwright/test';
+import { GrpcStatus } from 'firebase-admin/firestore';
 import { urgentInput } from '../../dev/data/alerts.js';
 import { addChat, addMessages } from '../../dev/data/chat.js';
 import { storeAll } from '../../dev/data/company.js';
 import { callerByCode, callerFor } from '../../dev/drive/backend.js';
 import { managedChatRef } from '../../functions/chat/store.js';
-import { fetchRow, fetchRows } from '../../functions/platform/database.js';
+import { writeMember } from '../../functions/directory/members.js';
+import { followMovesNow } from '../../functions/directory/placements.js';
+import { fetchRow, fetchRows, inTransaction } from '../../functions/platform/database.js';
 import { storedMessages } from '../support/chat.js';
 import { addDepots } from '../support/depots.js';
 import { noticesOf } from '../support/notices.js';
@@ -69,6 +72,25 @@ test('a new hire is greeted in Everyone, and a deleted department’s chat ends 
     memberIds: [ben.id],
   });
   expect((await fetchRow(company.ref)).chatAudience).toEqual(['everyone']);
+});
+
+test('a move reaches its chats also when its transaction had to be tried again', async () => {
+  const { company, ben, cat } = await addDepots();
+  const chat = await addChat(company, {
+    audienceKey: 'workplace:north',
+    name: 'North',
+    members: [cat],
+  });
+
+  const contention = [
+    Object.assign(new Error('Too much contention'), { code: GrpcStatus.ABORTED }),
+  ];
+  await inTransaction(async (transaction) => {
+    writeMember(transaction, company.ref, ben.id, { workplaceId: 'north' });
+    if (contention.length > 0) throw contention.pop();
+  });
+  await followMovesNow(company.ref);
+  expect(await membersOf(chat)).toEqual([ben.id, cat.id]);
 });
 
 test('an admin who moves in can remove what is sent from then on, and reaches nothing earlier', async () => {
