@@ -19,14 +19,14 @@ import { forgetUnreadReplies } from './threads.js';
 const MOVED_PER_WRITE = 400;
 const NAMES_PER_NOTE = 25;
 
-const each = (ids, value) => Object.fromEntries(ids.map((id) => [id, value]));
+const eachIn = (map, ids, value) => Object.fromEntries(ids.map((id) => [`${map}.${id}`, value]));
 
 /** Runs `change(transaction, chat)` and stores the fields that it gives, unless the chat has ended. */
 const changeOpenChat = (ref, change) =>
   inTransaction(async (transaction) => {
     const chat = await fetchRow(ref, transaction);
     const fields = !chat.isClosed && (await change(transaction, chat));
-    if (fields) transaction.set(ref, { ...fields, updatedAt: serverTime() }, { merge: true });
+    if (fields) transaction.update(ref, { ...fields, updatedAt: serverTime() });
     return { before: chat, after: { ...chat, ...fields } };
   });
 
@@ -46,7 +46,7 @@ async function welcome(transaction, company, chat, ids) {
   });
   return {
     memberIds: [...inside, ...newIds],
-    joinedAt: each(newIds, serverTime()),
+    ...eachIn('joinedAt', newIds, serverTime()),
     // At once, or a newcomer would see the preview of a message from before their time.
     lastMessage: previewOf(notes.at(-1)),
     lastMessageAt: serverTime(),
@@ -88,8 +88,8 @@ export async function dismiss(company, key, memberIds) {
       return {
         memberIds: staying(chat.memberIds),
         ownerIds: staying(chat.ownerIds),
-        joinedAt: each(leaverIds, FieldValue.delete()),
-        leftAt: each(leaverIds, serverTime()),
+        ...eachIn('joinedAt', leaverIds, FieldValue.delete()),
+        ...eachIn('leftAt', leaverIds, serverTime()),
       };
     });
     await forgetUnreadReplies(company, ref.id, ids);

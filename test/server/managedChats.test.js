@@ -1,5 +1,5 @@
 import { LIMITS } from '@muster/domain/limits';
-import { say } from '@muster/domain/words';
+import { msg, say } from '@muster/domain/words';
 import { expect, test } from '@playwright/test';
 import { GrpcStatus } from 'firebase-admin/firestore';
 import { urgentInput } from '../../dev/data/alerts.js';
@@ -131,6 +131,27 @@ test('an admin who moves in can remove what is sent from then on, and reaches no
   expect(log.map(({ summary }) => say(summary))).toEqual([
     'Removed a message by Cat Tester from North',
   ]);
+});
+
+test('the write that lets a newcomer in leaves nothing of the earlier preview', async () => {
+  const { company, ann, cat, move } = await addDepots();
+  const chat = await addChat(company, {
+    name: 'North',
+    audienceKey: 'workplace:north',
+    members: [cat],
+  });
+  await chat.ref.update({ lastMessage: { text: msg('Photo: {text}', { text: 'Between us' }) } });
+
+  const firstSeen = new Promise((resolve, reject) => {
+    const stop = chat.ref.onSnapshot((snapshot) => {
+      if (!snapshot.get('memberIds').includes(ann.id)) return;
+      stop();
+      resolve(JSON.stringify(snapshot.data()));
+    }, reject);
+  });
+  await move(ann, 'north');
+  expect(await firstSeen).toContain(ann.name);
+  expect(await firstSeen).not.toContain('Between us');
 });
 
 test('a chat past the group limit is refused, and one that fills up takes people in as others leave', async () => {
