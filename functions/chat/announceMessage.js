@@ -87,9 +87,7 @@ export async function announceMessage(companyId, { id, conversationId }, now = D
 
   const root = message.threadId && (await refreshThread(company, message));
   if (message.kind !== 'system' && !message.recalled) {
-    const concernedIds = message.inChat
-      ? null
-      : await noteUnreadReply(company, conversation, root, message);
+    const concernedIds = root ? await noteUnreadReply(company, conversation, root, message) : [];
     await pushMessage(company, conversation, message, concernedIds);
   }
   await ref

@@ -10,9 +10,10 @@ import { isPersonal } from './unseen.js';
 // An @everyone to more people than this is a broadcast, and is not mailed.
 const MOST_MAILED = 500;
 
-/** To all its readers or, for a reply that stays in its thread, to `concernedIds`. */
+/** To a reply's `concernedIds`, mute or no mute, and to all readers of what is in the chat. */
 export async function pushMessage(company, conversation, message, concernedIds) {
-  const readerIds = concernedIds ?? readersOf(conversation, message);
+  const readerIds = message.inChat ? readersOf(conversation, message) : concernedIds;
+  const concerned = new Set(concernedIds);
   const otherIds = readerIds.filter((id) => id !== message.senderId);
   const [sender, activeIds, chatStates] = await Promise.all([
     fetchMember(company, message.senderId),
@@ -20,7 +21,10 @@ export async function pushMessage(company, conversation, message, concernedIds) 
     fetchBelowMembers(company, otherIds, `chatStates/${conversation.id}`),
   ]);
   const kindsById = new Map(
-    otherIds.map((id, index) => [id, kindsOfMessage(message, id, chatStates[index])]),
+    otherIds.map((id, index) => [
+      id,
+      kindsOfMessage(message, id, concerned.has(id) ? null : chatStates[index]),
+    ]),
   );
   const words = describeMessage(conversation, sender.name, message);
   const messagePath = `${company.path}/conversations/${conversation.id}/messages/${message.id}`;

@@ -47,7 +47,10 @@ export const refreshThread = (company, reply) =>
     return { ...root, thread };
   });
 
-/** Marks a reply as unread for those who follow its thread or are mentioned, and resolves to their ids. */
+/**
+ * Resolves to the ids of those who follow a reply's thread or are mentioned. Unless the chat counts the
+ * reply, it is marked as unread for them.
+ */
 export async function noteUnreadReply(company, conversation, root, reply) {
   const { id: messageId, conversationId, threadId, sentAt } = reply;
   const states = rootRef(company, reply).collection('threadStates');
@@ -57,6 +60,7 @@ export async function noteUnreadReply(company, conversation, root, reply) {
   const concernedIds = readersOf(conversation, reply).filter(
     (id) => id !== reply.senderId && (isMentioned(id) || followsThread(root, id, choices.get(id))),
   );
+  if (reply.inChat) return concernedIds;
 
   const row = { conversationId, threadId, messageId, sentAt, expiresAt: sentAt + UNREAD_FOR };
   for (const memberIds of chunk(concernedIds, MEMBERS_PER_WRITE)) {

@@ -5,7 +5,7 @@ import { LIMITS } from '@muster/domain/limits';
 import { DAY, HOUR } from '@muster/domain/time';
 import { expect, test } from '@playwright/test';
 import { urgentInput } from '../../dev/data/alerts.js';
-import { addMessages, savedOf, scheduledOf } from '../../dev/data/chat.js';
+import { addMessages, chatStateOf, savedOf, scheduledOf } from '../../dev/data/chat.js';
 import { storeAll } from '../../dev/data/company.js';
 import { addMedia, drawnPhoto } from '../../dev/data/media.js';
 import { callerFor } from '../../dev/drive/backend.js';
@@ -53,6 +53,22 @@ test('a reply reaches those who wrote in its thread, are mentioned or follow it,
     await callerFor(cat)
   )('teams.leave', { conversationId: chat.id });
   expect(await unreadRepliesOf(company, cat)).toEqual([]);
+});
+
+test('a reply that also goes to a muted chat still reaches those who follow its thread', async () => {
+  const { company, chat, ann, ben, cat } = await addCrew((people) => [
+    { from: people.ann, body: 'Who?' },
+  ]);
+  await storeAll([ann, cat].map((member) => chatStateOf(company, member, chat, { muted: true })));
+  const id = randomUUID();
+  await addMessages(chat, [
+    { id, from: ben, body: 'Me', threadId: chat.messages[0].id, inChat: true },
+  ]);
+
+  await expect.poll(() => fetchIds(chat.ref.collection('announced'))).toContain(id);
+  expect(await pushesTo(ann)).toEqual(['Ben Tester: Me']);
+  expect(await pushesTo(cat)).not.toContain('Ben Tester: Me');
+  expect(await unreadRepliesOf(company, ann)).toEqual([]);
 });
 
 test('a reply can be sent as urgent, and its notice opens the thread', async () => {
