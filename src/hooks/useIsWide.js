@@ -7,11 +7,13 @@ function subscribe(onChange) {
   return () => subscription.remove();
 }
 
-const useIsAtLeast = (width) =>
-  useSyncExternalStore(subscribe, () => Dimensions.get('window').width >= width);
+const isAtLeast = (width) => () => Dimensions.get('window').width >= width;
+const isRoomyNow = isAtLeast(sizes.roomyFrom);
+
+export const isWideNow = isAtLeast(sizes.wideFrom);
 
 /** True where the rail, list and detail fit side by side. */
-export const useIsWide = () => useIsAtLeast(sizes.wideFrom);
+export const useIsWide = () => useSyncExternalStore(subscribe, isWideNow);
 
 /** True where a table fits, or a list between the column of apps and its record. */
-export const useIsRoomy = () => useIsAtLeast(sizes.roomyFrom);
+export const useIsRoomy = () => useSyncExternalStore(subscribe, isRoomyNow);

@@ -7,7 +7,7 @@ import {
   useNavigation,
 } from '@react-navigation/native';
 import { createContext, use, useMemo } from 'react';
-import { shallowEqual } from 'react-redux';
+import { isWideNow } from './useIsWide';
 
 /**
  * Where a screen is shown: 'tab', 'list' (beside the detail), 'records' (a mini app's list, beside
@@ -54,9 +54,11 @@ export function useRouter() {
     function isShowing(path) {
       const state = stateAt(path);
       const [wanted, shown] = [state && findFocusedRoute(state), root.getCurrentRoute()];
+      const covering = isWideNow() ? [] : (linking.followedParamOf(shown?.name) ?? []);
+      const names = Object.keys({ ...wanted?.params }).concat(covering);
       return (
         wanted?.name === shown?.name &&
-        shallowEqual({ ...shown?.params, ...wanted?.params }, { ...shown?.params })
+        names.every((name) => wanted.params?.[name] === shown.params?.[name])
       );
     }
     // A newer server may name a path that this version of the app lacks.

@@ -1,5 +1,5 @@
 import { getStateFromPath } from '@react-navigation/native';
-import { ROUTES } from './routes';
+import { routeNamed, ROUTES } from './routes';
 import { TABS } from './tabs';
 
 const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
@@ -21,4 +21,5 @@ export const linking = {
   prefixes: ['muster://', 'https://*'],
   config,
   getStateFromPath: stateFromPath,
+  followedParamOf: (name) => routeNamed(name)?.follows,
 };

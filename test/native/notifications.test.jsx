@@ -92,6 +92,34 @@ test('a tap opens its item, also from a cold start, and a denial shows the setti
   expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
 });
 
+test.each(['threadId=first', 'messageId=reply'])(
+  'a chat’s push shows over its thread, opened by %s, and a tap leads to the chat',
+  async (params) => {
+    const crew = `${COMPANY}/conversations/crew`;
+    const put = (id, fields) =>
+      backend.put(
+        `${crew}/messages/${id}`,
+        newMessage({ conversationId: 'crew', senderId: 'ben', ...fields }),
+      );
+    backend.put(crew, newConversation({ type: 'group', name: 'Crew', memberIds: ['ann', 'ben'] }));
+    put('first', { body: 'Who?', sentAt: 1 });
+    put('reply', { body: 'Not me', threadId: 'first', sentAt: 2 });
+    put('news', { body: 'Dock 2 is closed', sentAt: 3 });
+    launchAsAnn({ path: `chat/crew?${params}` });
+    await findText('Not me');
+
+    const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+    const isShown = async (path) => (await handleNotification(pushFor(path))).shouldShowBanner;
+    expect(await isShown('/chat/crew?threadId=first')).toBe(false);
+    expect(await isShown('/chat/crew')).toBe(true);
+
+    const [onTap] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+    act(() => onTap({ notification: pushFor('/chat/crew') }));
+    expect(await findText('Dock 2 is closed')).toBeOnTheScreen();
+    expect(await isShown('/chat/crew')).toBe(false);
+  },
+);
+
 test('the icon’s count, which at 0 empties the tray, is not set until the lists are live', async () => {
   Notifications.setBadgeCountAsync.mockClear();
   const { watchQuery } = client;

@@ -1,6 +1,6 @@
 import { homeThreadOf } from '@muster/domain/chat/threads';
 import { t } from '@muster/domain/words';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import ChatRoom from '../../components/chat/ChatRoom';
 import Thread from '../../components/chat/Thread';
 import NotLoaded from '../../components/common/NotLoaded';
@@ -29,6 +29,11 @@ function OpenChat({ conversation, messageId, ...params }) {
     threadId: params.threadId ?? homeId,
     messageId: isInThread ? messageId : replyId,
   };
+
+  // The address must name the open thread: it tells whether a push is about what is on screen.
+  useEffect(() => {
+    if (homeId && !isWide) router.setParams({ threadId: homeId });
+  }, [homeId, isWide, router]);
 
   const setThread = useCallback(
     (next) => {
