@@ -1,10 +1,12 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCompany } from '../../hooks/directory/usePeople';
 import { linkProps } from '../../services/device/linkProps';
 import { mayHoldLink, splitAtLinks } from '../../utils/links';
 import Text from './Text';
 
-function Links({ text }) {
+// A bubble is drawn again at each step of its sending, and for each reaction.
+const Links = memo(function Links({ text }) {
   return splitAtLinks(text, useCompany().country).map(({ text: part, address }, index) =>
     address ? (
       <Text
@@ -21,7 +23,7 @@ function Links({ text }) {
       part
     ),
   );
-}
+});
 
 /** The children of a Text: `text`, with its addresses and phone numbers made tappable. */
 export const withLinks = (text) => (mayHoldLink(text) ? <Links text={text} /> : text);
