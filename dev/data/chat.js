@@ -125,6 +125,7 @@ export const scheduledOf = (company, chat, { id = randomUUID(), from, ...fields 
     conversationId: chat.id,
     senderId: from.id,
     status: 'waiting',
+    awaitsShift: false,
     ...fields,
   }),
 ];

@@ -4,7 +4,7 @@ import { mediaUrlsOf, newMessage, RECALLED } from '@muster/domain/chat/conversat
 import { partnerIdIn, postingBar } from '@muster/domain/chat/rights';
 import { colleagueSchema } from '@muster/domain/chat/schemas';
 import { pick } from '@muster/domain/edits';
-import { DAY } from '@muster/domain/time';
+import { DAY, HOUR } from '@muster/domain/time';
 import { msg } from '@muster/domain/words';
 import { fetchNextShiftStart } from '../attendance/availability.js';
 import { fetchActiveMembers, fetchMember } from '../directory/members.js';
@@ -16,20 +16,46 @@ import { scheduleJob } from '../platform/jobs.js';
 import { fetchChat, messageRef } from './store.js';
 
 const KEPT_EMPTY_FOR = 90 * DAY;
+const SHIFT_CHECKED_EVERY = HOUR;
 const MESSAGE_FIELDS = ['clientId', 'conversationId', 'senderId', ...Object.keys(newMessage({}))];
 
 const scheduledRef = (company, id) => company.collection('scheduledMessages').doc(id);
 
 const emptied = (status, now) => stored({ ...RECALLED, status, expiresAt: now + KEPT_EMPTY_FOR });
 
-async function fetchPostingBar(company, { conversationId, senderId }, transaction) {
+/** When it is due as things stand and, if that has come, any `reason` not to post it. */
+async function fetchOutlook(transaction, company, scheduled, now) {
+  const { conversationId, senderId, dueAt, awaitsShift } = scheduled;
+  if (dueAt > now && !awaitsShift) return { dueAt };
+
   const conversation = await fetchChat(company, conversationId, transaction);
   const partnerId = partnerIdIn(conversation, senderId);
-  return postingBar(
+  const partner = partnerId && (await fetchMember(company, partnerId, transaction));
+  const reason = postingBar(
     conversation,
     await fetchMember(company, senderId, transaction),
-    partnerId && (await fetchMember(company, partnerId, transaction)),
+    partner,
   );
+  if (reason || !awaitsShift) return { dueAt, reason };
+
+  // A shift that was moved forward may have begun since the last check.
+  const since = Math.min(dueAt, now) - SHIFT_CHECKED_EVERY;
+  const startAt = await fetchNextShiftStart(company, partner, since);
+  if (startAt) return { dueAt: startAt };
+  return { dueAt, reason: msg('{name} has no shift in the coming weeks.', { name: partner.name }) };
+}
+
+function wait(transaction, company, scheduled, { dueAt, now }) {
+  const { id: messageId, awaitsShift } = scheduled;
+  if (dueAt !== scheduled.dueAt)
+    transaction.update(scheduledRef(company, messageId), stored({ dueAt }));
+  scheduleJob(transaction, {
+    companyId: company.id,
+    kind: 'followScheduled',
+    key: messageId,
+    dueAt: awaitsShift ? Math.min(dueAt, now + SHIFT_CHECKED_EVERY) : dueAt,
+    data: { messageId },
+  });
 }
 
 function refuse(transaction, company, { id, senderId, revision }, reason) {
@@ -79,14 +105,9 @@ export async function followScheduled({ companyId, messageId, now = Date.now() }
     }
     if (scheduled?.status !== 'waiting') return [];
 
-    const { dueAt } = scheduled;
-    if (dueAt > now) {
-      const job = { companyId, kind: 'followScheduled', key: messageId, dueAt };
-      scheduleJob(transaction, { ...job, data: { messageId } });
-      return [];
-    }
-    const reason = await fetchPostingBar(company, scheduled, transaction);
-    if (reason) refuse(transaction, company, scheduled, reason);
+    const { dueAt, reason } = await fetchOutlook(transaction, company, scheduled, now);
+    if (dueAt > now) wait(transaction, company, scheduled, { dueAt, now });
+    else if (reason) refuse(transaction, company, scheduled, reason);
     else await post(transaction, company, scheduled, now);
     return [];
   });

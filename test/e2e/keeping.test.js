@@ -134,7 +134,10 @@ test('busy chat: a message waits unseen for a colleague’s shift, and can be ed
   await button(page.getByRole('dialog', { name: 'Delete this?' }), 'Delete').click();
 
   const stored = () => fetchRows(company.ref.collection('scheduledMessages').orderBy('status'));
-  await expect.poll(stored).toMatchObject([{ status: 'cancelled', body: '' }, { body: 'Dock 4' }]);
+  await expect.poll(stored).toMatchObject([
+    { status: 'cancelled', body: '' },
+    { body: 'Dock 4', awaitsShift: true },
+  ]);
   expect(await storedMessages(chat)).toEqual([]);
   await runJobsOf(company, Date.now() + 2 * DAY);
   await expect(message(page, 'Dock 4')).toContainText('1 unread');

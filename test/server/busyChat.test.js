@@ -5,8 +5,8 @@ import { LIMITS } from '@muster/domain/limits';
 import { DAY, HOUR } from '@muster/domain/time';
 import { expect, test } from '@playwright/test';
 import { urgentInput } from '../../dev/data/alerts.js';
-import { addMessages, chatStateOf, savedOf, scheduledOf } from '../../dev/data/chat.js';
-import { storeAll } from '../../dev/data/company.js';
+import { addChat, addMessages, chatStateOf, savedOf, scheduledOf } from '../../dev/data/chat.js';
+import { addCompany, storeAll } from '../../dev/data/company.js';
 import { addMedia, drawnPhoto } from '../../dev/data/media.js';
 import { callerFor } from '../../dev/drive/backend.js';
 import { followSaved } from '../../functions/chat/reminders.js';
@@ -18,6 +18,7 @@ import { addShift } from '../support/alerts.js';
 import { addCrew, pushesTo, storedMessages, unreadRepliesOf } from '../support/chat.js';
 import { runJobsOf } from '../support/jobs.js';
 import { noticesOf } from '../support/notices.js';
+import { grantLeave, midWorkday } from '../support/workday.js';
 
 const refOf = (chat, { id }) => chat.ref.collection('messages').doc(id);
 
@@ -161,6 +162,31 @@ test('a scheduled message is posted once with its media, unless it is cancelled 
   await expect
     .poll(() => fetchIds(company.ref.collection('media')))
     .toEqual([sent.id, refused.id].sort());
+});
+
+test('a message for the start of a shift follows that shift, to an earlier hour and past leave', async () => {
+  const { fields, inDays } = midWorkday();
+  const company = await addCompany({ ann: { role: 'admin' }, ben: { manager: 'ann' } }, fields);
+  const { ann, ben } = company.people;
+  const chat = await addChat(company, { members: [ann, ben] });
+  const { startAt } = await (await callerFor(ann))('chat.nextShift', { memberId: ben.id });
+  async function schedule(body, dueAt) {
+    const document = scheduledOf(company, chat, { from: ann, body, dueAt, awaitsShift: true });
+    await storeAll([document]);
+    return async (now) => {
+      await followScheduled({ companyId: company.id, messageId: document[0].id, now });
+      return (await storedMessages(chat)).some((message) => message.body === body);
+    };
+  }
+
+  const isEarlySentAt = await schedule('Moved forward', startAt + 3 * HOUR);
+  expect(await isEarlySentAt(startAt - 1)).toBe(false);
+  expect(await isEarlySentAt(startAt)).toBe(true);
+
+  const isLateSentAt = await schedule('After leave', startAt);
+  await grantLeave(ann, ben, inDays(1));
+  expect(await isLateSentAt(startAt)).toBe(false);
+  expect(await isLateSentAt(startAt + DAY)).toBe(true);
 });
 
 test('a reminder comes at its time, and not to someone who has left the chat', async () => {

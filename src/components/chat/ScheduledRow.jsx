@@ -31,6 +31,7 @@ export default function ScheduledRow({ message }) {
   const change = (describe, input) => dispatch(amend(message.id, describe, { message, ...input }));
   const [sendNow] = useAction(() => change(scheduledEdit, { dueAt: AT_ONCE }));
   const isRefused = message.status === 'refused';
+  const place = message.threadId ? t('In a thread of {title}', { title }) : title;
 
   return (
     <View role="article" aria-label={title}>
@@ -38,7 +39,7 @@ export default function ScheduledRow({ message }) {
         icon={isRefused ? mdiClockAlertOutline : mdiClockOutline}
         tone={isRefused ? 'red' : 'brand'}
         title={message.dueAt === AT_ONCE ? t('Now') : formatMoment(message.dueAt)}
-        subtitle={message.threadId ? t('In a thread of {title}', { title }) : title}
+        subtitle={message.awaitsShift ? `${place} · ${t('When their shift starts')}` : place}
         trailing={<RecordPill record={message} />}
       />
       <Stack gap="sm" style={styles.body}>

@@ -38,7 +38,7 @@ function ShiftStartRow({ partner, onPick }) {
       subtitle={describe()}
       subtitleLines={2}
       trailing={null}
-      onPress={startAt ? () => onPick(startAt) : undefined}
+      onPress={startAt ? () => onPick(startAt, { awaitsShift: true }) : undefined}
     />
   );
 }
@@ -48,9 +48,9 @@ function SendLaterSheet({ conversation, composer, onClose }) {
   const availability = useAvailability()(partner);
   const isPartnerOff = isWithColleague(conversation) && availability?.kind !== 'working';
 
-  function schedule(dueAt) {
+  function schedule(dueAt, options) {
     onClose();
-    composer.submit(dueAt).catch(tellFailure);
+    composer.submit({ dueAt, ...options }).catch(tellFailure);
   }
 
   return (

@@ -105,11 +105,11 @@ export function useComposer(conversation, room) {
   const hasMedia = edit ? edit.message.kind !== 'text' : attachments.length > 0;
 
   const place = room.threadId ? { threadId: room.threadId, inChat: alsoInChat } : {};
-  const sendContent = (content, dueAt) =>
-    send(dueAt ? scheduledMessage : outgoingMessage, {
+  const sendContent = (content, timing) =>
+    send(timing ? scheduledMessage : outgoingMessage, {
       conversationId: conversation.id,
       content: { ...content, ...place },
-      dueAt,
+      ...timing,
     });
   const handOver = (...args) => store.dispatch(handOverDrafts(...args));
 
@@ -118,15 +118,15 @@ export function useComposer(conversation, room) {
     return typedSince ? `${draft}\n${typedSince}` : draft;
   }
 
-  async function sendNew(words, dueAt) {
+  async function sendNew(words, timing) {
     tellTyping.cancel();
     const bundles = bundlesOf(attachments);
     const sendFirst = () =>
-      sendContent({ ...words, replyToId, ...mediaFieldsOf(bundles[0]) }, dueAt);
+      sendContent({ ...words, replyToId, ...mediaFieldsOf(bundles[0]) }, timing);
     const outcomes = await handOver([keys.attachments], () =>
       Promise.allSettled([
         handOver([keys.text, keys.replyToId, keys.alsoInChat], sendFirst, beforeNewText),
-        ...bundles.slice(1).map((urls) => sendContent(mediaFieldsOf(urls), dueAt)),
+        ...bundles.slice(1).map((urls) => sendContent(mediaFieldsOf(urls), timing)),
       ]),
     );
 
@@ -143,11 +143,11 @@ export function useComposer(conversation, room) {
           store.dispatch(amend(edit.message.id, messageEdit, { message: edit.message, ...words })),
         );
 
-  async function submit(dueAt) {
+  async function submit(timing) {
     const body = readText().trim();
     const picks = [...(edit ? mentionsOf(edit.message) : []), ...readPicks()];
     const words = { body, ...mentionFields(mentionsIn(body, mentionable, picks)) };
-    await (edit ? saveEdit : sendNew)(words, dueAt);
+    await (edit ? saveEdit : sendNew)(words, timing);
     dropErasedPicks();
   }
 
@@ -173,7 +173,7 @@ export function useComposer(conversation, room) {
     excessiveLength,
     isBlank: !edit && !hasWords && !hasMedia && !isAttaching,
     canSend: (hasWords || hasMedia) && excessiveLength === null && !isAttaching,
-    /** With a time, the server posts it then. */
+    /** With `{ dueAt, awaitsShift }`, the server posts it later. */
     submit,
     alsoInChat,
     setAlsoInChat,

@@ -26,14 +26,14 @@ export const watchScheduled = (params, listener) =>
     listener,
   );
 
-/** Like `outgoingMessage`, for the server to post at `dueAt`. */
-export function scheduledMessage({ dueAt, ...params }) {
+/** Like `outgoingMessage`, for the server to post at `dueAt`. If it `awaitsShift`, that time follows the partner's rota. */
+export function scheduledMessage({ dueAt, awaitsShift = false, ...params }) {
   const { id, fields, media, whenDenied } = outgoingMessage(params);
   const path = `${scheduledPath(params)}/${id}`;
   return outboxItem({
     id,
     path,
-    fields: { ...fields, dueAt, status: 'waiting' },
+    fields: { ...fields, dueAt, awaitsShift, status: 'waiting' },
     media,
     whenDenied,
   });
@@ -49,7 +49,12 @@ const changeOf = ({ message, ...scope }, edit, item) =>
 /** With no `words`, only the time changes. */
 export const scheduledEdit = ({ words, dueAt, ...params }) =>
   changeOf(params, editOf(params.message, words ? { body: words.body } : {}), {
-    fields: { ...(words && fieldsBesideBody(params.message, words)), dueAt, status: 'waiting' },
+    fields: {
+      ...(words && fieldsBesideBody(params.message, words)),
+      dueAt,
+      awaitsShift: params.message.awaitsShift && dueAt === params.message.dueAt,
+      status: 'waiting',
+    },
   });
 
 export const scheduledCancel = (params) =>

@@ -9,7 +9,13 @@ function scheduled(fields, conversation) {
   return {
     path: `scheduledMessages/${CLIENT_ID}`,
     given: { [GROUP]: group(conversation) },
-    fields: { ...message, dueAt: Date.now() + DAY, status: 'waiting', ...fields },
+    fields: {
+      ...message,
+      dueAt: Date.now() + DAY,
+      awaitsShift: false,
+      status: 'waiting',
+      ...fields,
+    },
     where: [['senderId', '==', 'owner']],
     change: { body: 'Bye', terms: [], dueAt: Date.now() + 2 * DAY, status: 'waiting', revision: 1 },
     read: ['owner'],
@@ -83,9 +89,16 @@ export default [
       { senderId: 'colleague' },
       { status: 'sent' },
       { dueAt: 'soon' },
+      { awaitsShift: true },
       { kind: 'system' },
     ],
-    badUpdates: [{ status: 'sent' }, { dueAt: 'soon' }, { body: '' }, { revision: 0 }],
+    badUpdates: [
+      { status: 'sent' },
+      { dueAt: 'soon' },
+      { awaitsShift: true },
+      { body: '' },
+      { revision: 0 },
+    ],
   },
   {
     name: 'scheduled message that is yet to come',
