@@ -75,7 +75,7 @@ export const onDepartmentUpdated = onDocumentUpdated(
     ),
 );
 
-export const onCompanyUpdated = onDocumentUpdated(
+export const onWorkplacesUpdated = onDocumentUpdated(
   { document: 'companies/{companyId}' },
   ({ params, data }) =>
     data.after.get('chatAudience') &&

@@ -93,7 +93,7 @@ export const CHAT_REPEATS = {
     };
   },
 
-  async onCompanyUpdated({ company, ben }) {
+  async onWorkplacesUpdated({ company, ben }) {
     const chat = await addChat(company, {
       name: 'Head office',
       audienceKey: 'workplace:main',
