@@ -544,21 +544,26 @@ service cloud.firestore {
     }
 
     match /companies/{companyId}/scheduledMessages/{messageId} {
+      function hasFitTiming(message) {
+        return isTime(message.dueAt)
+          && (message.awaitsShift == false || (message.awaitsShift == true && isMyDirectChat(message.conversationId)));
+      }
+
       allow get: if resource == null && isMember(companyId);
       allow read: if isMember(companyId) && resource.data.senderId == me();
       allow create: if incoming().conversationId.matches('[^/]+')
         && maySendTo(companyId, incoming().conversationId)
-        && hasExactly(messageFields().concat(['dueAt', 'status']))
+        && hasExactly(messageFields().concat(['dueAt', 'awaitsShift', 'status']))
         && incoming().status == 'waiting'
-        && isTime(incoming().dueAt)
+        && hasFitTiming(incoming())
         && isMyNewMessage(companyId, messageId, incoming());
       allow update: if isMember(companyId)
         && resource.data.senderId == me()
         && resource.data.status in ['waiting', 'refused']
-        && changesOnly(['body', 'terms', 'mentionIds', 'mentionNames', 'dueAt', 'status', 'revision'])
+        && changesOnly(['body', 'terms', 'mentionIds', 'mentionNames', 'dueAt', 'awaitsShift', 'status', 'revision'])
         && incoming().revision is int && incoming().revision > resource.data.revision
         && incoming().status in ['waiting', 'cancelled']
-        && isTime(incoming().dueAt)
+        && hasFitTiming(incoming())
         && hasFitWords(incoming());
     }
 
