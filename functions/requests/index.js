@@ -18,7 +18,7 @@ import { saveExpenseRules, saveLeaveType, saveRoute } from './settings.js';
 import { submit } from './submit.js';
 import tables from './tables.js';
 
-export { onCompanyUpdated } from './recount.js';
+export { onLeaveRulesChanged } from './recount.js';
 
 export const requests = areaCallable(
   {

@@ -61,7 +61,7 @@ export async function recountLeave({ companyId, since, afterId, now }) {
   else await planRound(companyId, nextTurn(now, settings));
 }
 
-export const onCompanyUpdated = onDocumentUpdated(
+export const onLeaveRulesChanged = onDocumentUpdated(
   { document: 'companies/{companyId}', timeoutSeconds: 300 },
   async ({ params: { companyId }, data }) => {
     const [before, after] = [data.before, data.after].map(toRow);

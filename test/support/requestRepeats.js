@@ -4,7 +4,7 @@ import { leftIn, THIS_YEAR } from './requests.js';
 
 /** Rows as in repeats.js. */
 export const REQUEST_REPEATS = {
-  async onCompanyUpdated({ company, eve }) {
+  async onLeaveRulesChanged({ company, eve }) {
     const versions = [20, 25].map((allowance) => ({
       leaveTypes: { annual: allowanceSince(THIS_YEAR, { allowance }) },
     }));

@@ -46,7 +46,7 @@ const shortening = {
   reason: optionalText.label('Reason'),
 };
 
-export const claimLineSchema = Joi.object({
+const claimLineSchema = Joi.object({
   amount: amountField.required(),
   date: pastDateField.required().label('Date'),
   category: keyOf(EXPENSE_CATEGORIES).required(),
