@@ -5,7 +5,7 @@ const TO_CHECK = { label: t('calendar|Check'), tone: 'red' };
 const MARKS = {
   noClockIn: { label: t('cell|No in'), tone: 'red' },
   noClockOut: { label: t('cell|No out'), tone: 'red' },
-  open: { label: t('Here'), tone: 'green' },
+  open: { label: t('cell|Here'), tone: 'green' },
   absent: { label: t('calendar|Absent'), tone: 'red' },
   late: { label: t('calendar|Late'), tone: 'amber' },
   leave: { label: t('calendar|Leave'), tone: 'violet' },
