@@ -14,7 +14,11 @@ export function useFirstOpened(live, key, open) {
   useEffect(() => {
     if (!isAlone) doneKey.current ??= key;
     if (!isBeside || live.status !== 'live' || doneKey.current === key) return;
-    doneKey.current = key;
-    openFirst();
+    // The tabs may be mounting in this same commit, and until then no state says which is open.
+    const timer = setTimeout(() => {
+      doneKey.current = key;
+      openFirst();
+    });
+    return () => clearTimeout(timer);
   }, [isBeside, isAlone, key, live.status]);
 }

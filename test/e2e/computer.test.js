@@ -68,3 +68,21 @@ test('a table sorts and totals all its rows, not only the first page', async ({ 
   for (const key of ['ArrowDown', 'ArrowDown', 'Enter']) await page.keyboard.press(key);
   await expect(page).toHaveURL(new RegExp(orders[1][0].id));
 });
+
+test('Forward to a list after a reload opens its first record under the same tab', async ({
+  signedIn,
+}) => {
+  const { company, max, eve } = await addOffice();
+  const leave = requestOf(company, { from: eve, ...leaveOn(MONDAY) });
+  await storeAll([leave]);
+  const page = await signedIn(max, { viewport: COMPUTER, path: '/work' });
+  await expect(row(page, '1 request to approve')).toBeVisible();
+
+  // An entry that the app has no record of, as all are after a reload.
+  await page.evaluate(() => {
+    window.history.pushState(null, '', '/approvals');
+    window.dispatchEvent(new PopStateEvent('popstate'));
+  });
+  await expect(page).toHaveURL(`/requests/${leave[0].id}`);
+  await expect(row(page.getByTestId('records'), eve.name)).toBeVisible();
+});
