@@ -61,10 +61,10 @@ const ofAdmin = { isDirect: true, by: ['max'], edit: (page, listed) => listed.cl
 /**
  * Each kind of record that a person types. Paths are functions of `{ chatId, threadChatId, threadId, taskId, index }`.
  *
- * - `collection`, `list`, `form`: where it is stored, listed and created. `add` is the list's button
+ * - `collection`, `list`, `form`: where it is stored, listed and created. `add` is the list's button, or buttons,
  *   for a form that has no address, and `recordsIn` finds records that are not documents.
  * - `fields`: the label of each text. `prepare` fills in whatever else a new one needs.
- * - `hasPage`: its row opens a page. `rowText` tells the row, if its texts do not.
+ * - `hasPage`: its row opens a page. `rowText` tells the row, if its texts do not. With `hasNoRow`, it is only text.
  * - `hasOneForm`: one form, with one draft, both creates and edits it.
  * - `edit(page, listed)`: opens its form, from its page or its row. With `editsOnlyStored`, not while it is unsent.
  * - `closeNew`, `closeEdit`: the button that closes a form which keeps no draft.
@@ -188,6 +188,34 @@ export const KINDS = [
     fields: { body: 'Reply' },
   }),
   {
+    name: 'poll',
+    collection: ({ chatId }) => `conversations/${chatId}/messages`,
+    list: ({ chatId }) => `/chat/${chatId}`,
+    add: ['Attach', 'Poll'],
+    fields: { body: 'Question' },
+    async prepare(page) {
+      await field(page, 'Option 1').fill('Pizza');
+      await field(page, 'Option 2').fill('Soup');
+    },
+    submit: 'Send the poll',
+    hasNoRow: true,
+    isShared: true,
+  },
+  {
+    name: 'scheduled',
+    collection: () => 'scheduledMessages',
+    list: () => '/saved?show=scheduled',
+    form: ({ threadChatId }) => `/chat/${threadChatId}`,
+    fields: { body: /^(Message|Text)$/ },
+    prepare: (page) => button(page, 'Send later').click(),
+    submit: /^(Next week|Save$)/,
+    edit: (page, listed, text) =>
+      button(page.getByRole('article').filter({ hasText: text }), 'Edit').click(),
+    closeEdit: 'Close',
+    editsOnlyStored: true,
+    isInline: true,
+  },
+  {
     name: 'comment',
     collection: ({ taskId }) => `tasks/${taskId}/comments`,
     list: ({ taskId }) => `/tasks/${taskId}`,
@@ -247,7 +275,6 @@ export const NOT_WALKED = {
   'nobody types in it':
     'accounts alertUsage announcementsRead auditLog away chains chatStates chunks corrections currentFormat imports invites leaveLedgers mailItems media notices pastFormats reactions readers receipts rolls rotaDrafts rotas routes salesSummaries settings shiftDays swaps trackPoints',
   'it is a mark on a message': 'savedMessages threadStates typing unreadReplies votes',
-  'it is typed as a message': 'scheduledMessages',
   'it follows from a member’s record, or comes before there is one':
     'invitations joinRequests placements',
   'it is typed in a task’s form, or ticked': 'taskParts taskSeries todos',

@@ -33,7 +33,7 @@ export async function openNewForm(walk, device, record) {
   const place = { ...walk.place, index };
   if (kind.form) await goTo(device.page, kind.form(place));
   else await openList(device.page, kind, place);
-  if (kind.add) await button(device.page, kind.add).click();
+  for (const label of [kind.add ?? []].flat()) await button(device.page, label).click();
 
   const draftKey = kind.hasOneForm ? token : kind.name;
   return takeUpForm(walk, {
@@ -105,7 +105,7 @@ export async function submit({ random, place }, form) {
     await doubleTap(control, random.number.int({ min: 150, max: 300 }));
   else await control.click();
   if (isNew && kind.closeAfterNew) await button(page, kind.closeAfterNew).click();
-  if (kind.isInline)
+  if (kind.isInline && (isNew || !kind.form))
     await expectForm(page, kind, (!isNew && device.drafts.get(kind.name)?.changes) || {});
   else await expect(control).toHaveCount(0);
   // A thread's panel stays open.

@@ -26,9 +26,11 @@ export const outboxOf = (page) =>
       .map(({ status }) => status),
   );
 
+const isOnlyText = (kind) => kind.isInline || kind.hasNoRow;
+
 async function shownValues(page, { kind, token }) {
   const text = await (
-    kind.hasPage || kind.isInline ? page.getByTestId('detail') : page.locator('body')
+    kind.hasPage || isOnlyText(kind) ? page.getByTestId('detail') : page.locator('body')
   ).innerText();
   const valuesOf = (name) =>
     [...new Set(text.match(new RegExp(`${token}${name}\\d+`, 'g')))].join();
@@ -52,7 +54,7 @@ export async function openRecord(device, record, place) {
   const { kind, token } = record;
   await openList(page, kind, place);
   if (!mustKnow(device, record)) {
-    const listed = kind.isInline
+    const listed = isOnlyText(kind)
       ? page.getByRole('main').getByText(token)
       : listedRow(page, record);
     await expect(page.getByRole('main').getByRole('progressbar')).toHaveCount(0);
