@@ -2,6 +2,7 @@ import { addDays, dateAt, datesWords, instantOf, startOfMonth } from '@muster/do
 import { groupBy } from '@muster/domain/groupBy';
 import { hasPayPeriods, periodOn } from '@muster/domain/payroll/periods';
 import { periodSchema } from '@muster/domain/payroll/schemas';
+import { daysToCheckOf } from '@muster/domain/payroll/sheets';
 import { Refusal } from '@muster/domain/refusal';
 import { msg, t } from '@muster/domain/words';
 import { activeMembersOf, fetchAdmins } from '../directory/members.js';
@@ -19,18 +20,23 @@ const about = (company, { startDate, endDate }) => ({
   path: `/timesheet?date=${startDate}`,
 });
 
-/** For those who have doubtful days: one notice for each month that it opens. */
+/** For those who have days to check: one notice for each month and figure that it opens. */
 function noticesToMend({ company, period }, sheets) {
-  const firstDoubtOf = ({ days }) => days.find(({ flagged }) => flagged);
-  const byMonth = groupBy(sheets.filter(firstDoubtOf), (sheet) =>
-    startOfMonth(firstDoubtOf(sheet).date),
-  );
-  return [...byMonth].map(([month, own]) => ({
+  const asked = sheets.flatMap((sheet) => {
+    const [first] = daysToCheckOf(sheet);
+    if (!first) return [];
+    return {
+      id: sheet.id,
+      month: startOfMonth(first.date),
+      figure: first.flagged ? 'flagged' : 'absent',
+    };
+  });
+  return [...groupBy(asked, ({ month, figure }) => `${month}-${figure}`)].map(([view, own]) => ({
     ...about(company, period),
-    key: `mend-${period.startDate}-${month}`,
+    key: `mend-${period.startDate}-${view}`,
     memberIds: own.map(({ id }) => id),
     title: msg('Check your hours before payroll closes'),
-    path: `/month?month=${month}&figure=flagged`,
+    path: `/month?month=${own[0].month}&figure=${own[0].figure}`,
   }));
 }
 

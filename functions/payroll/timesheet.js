@@ -1,7 +1,7 @@
 import { vouchesFor } from '@muster/domain/attendance/corrections';
 import { chunk } from '@muster/domain/lists';
 import { periodSchema, signOffSchema } from '@muster/domain/payroll/schemas';
-import { changesSince, totalOf } from '@muster/domain/payroll/sheets';
+import { changesSince, daysToCheckOf, totalOf } from '@muster/domain/payroll/sheets';
 import { hasRole } from '@muster/domain/roles';
 import { t } from '@muster/domain/words';
 import { fetchIdsUnder } from '../directory/chains.js';
@@ -47,9 +47,9 @@ const lineOf = (sheet) => ({
   digest: sheet.digest,
   signedBy: sheet.signedBy,
   workplaceId: sheet.workplace.id,
-  ...Object.fromEntries(
-    ['regular', 'overtime', 'flagged'].map((key) => [key, totalOf(sheet, key)]),
-  ),
+  regular: totalOf(sheet, 'regular'),
+  overtime: totalOf(sheet, 'overtime'),
+  flagged: daysToCheckOf(sheet).length,
   days: Object.fromEntries(
     sheet.days.map((day) => [day.date, [day.worked, day.overtime, markOf(day) ?? null]]),
   ),

@@ -199,7 +199,8 @@ test('rota: check-in, a break and Team today go by the shift and its workplace',
 test('rota: a manager mends a day and signs off, and payroll closes, exports and reopens the period', async ({
   signedIn,
 }) => {
-  const { max, eve, joe, fay, date, at, work } = await addPayroll();
+  const { company, max, eve, joe, fay, day, date, at, work } = await addPayroll();
+  await company.ref.update({ holidays: [4, 7, 8, 9].map(day) });
   await work(eve, [null, null, null, '']);
   await work(joe, Array(5).fill('19:00'));
   const [lead, page] = await Promise.all(

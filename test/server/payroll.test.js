@@ -86,13 +86,21 @@ test('People and Finance see everyone, a manager their own people, and only Fina
 });
 
 test('a manager’s correction mends a day, ends its sign-off, is told to the member, and can be taken back', async () => {
-  const { company, max, eve, day, date, work } = await addPayroll();
+  const { company, max, eve, joe, day, date, work } = await addPayroll();
+  await company.ref.update({ holidays: [4, 7, 8, 9].map(day) });
   await work(eve, [null, null, null, '']);
+  await work(max, [null, null, null, '17:30']);
   await endPayPeriod({ companyId: company.id, date: day(9), now: Date.now() });
   const [asMax, asEve] = await Promise.all([max, eve].map(callerFor));
   const line = () => lineOf(asMax, date, eve);
   await asMax('payroll.signOff', { date, digests: { [eve.id]: (await line()).digest } });
   expect(await line()).toMatchObject({ signedBy: max.id, flagged: 1, regular: 0 });
+
+  // Joe made no punch at all.
+  expect(await lineOf(asMax, date, joe)).toMatchObject({ flagged: 1 });
+  await expect
+    .poll(() => noticesOf(company, joe))
+    .toMatchObject([{ path: expect.stringContaining('figure=absent') }]);
 
   const correctionId = randomUUID();
   const fields = { date, punchKind: 'out', clock: '17:00', reason: 'Seen at the gate' };

@@ -62,6 +62,10 @@ export function sheetOf(period, facts) {
 
 export const totalOf = ({ days }, figure) => sumOf(days, (day) => day[figure]);
 
+/** An absence counts too: someone who forgot to punch at all would go unpaid. */
+export const daysToCheckOf = ({ days }) =>
+  days.filter(({ flagged, absent }) => flagged + absent > 0);
+
 const NO_DAY = { regular: 0, overtime: 0, absent: 0, trip: 0, leaveByType: [], punches: [] };
 
 const figuresOn = ({ regular, overtime, absent, trip, leaveByType, punches } = NO_DAY) =>
