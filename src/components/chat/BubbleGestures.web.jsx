@@ -51,5 +51,11 @@ export default function BubbleGestures({ style, children, ...tools }) {
 
 // They take no room, so the bubble does not move when they appear.
 const styles = StyleSheet.create({
-  tools: { width: 0, alignSelf: 'center', flexDirection: 'inherit' },
+  tools: {
+    width: 0,
+    height: 0,
+    alignSelf: 'center',
+    alignItems: 'center',
+    flexDirection: 'inherit',
+  },
 });
