@@ -672,6 +672,7 @@ service cloud.firestore {
         || (collection == 'members' && sharesMediaInMembers(companyId, id, parent, media))
         || (collection == 'reports' && sharesMediaInReports(companyId, id, parent, media))
         || (collection == 'requests' && sharesMediaInRequests(companyId, id, parent, media))
+        || (collection == 'activities' && sharesMediaInActivities(companyId, id, parent, media))
         || (collection == 'tasks' && sharesMediaInTasks(companyId, id, parent, media))
         || (collection == 'taskSeries' && sharesMediaInTaskSeries(companyId, id, parent, media))
         || (collection == 'taskParts' && sharesMediaInTaskParts(companyId, id, parent, media));
@@ -877,12 +878,14 @@ service cloud.firestore {
     function isOwnSalesRecord(companyId) {
       return isMember(companyId)
         && incoming().ownerId == me()
-        && areTermsUpTo(incoming().terms, 2000);
+        && areTermsUpTo(incoming().terms, 10000);
     }
 
-    function createsSalesRecord(fields) {
+    // A deleted record's id stays taken, since its history waits under that id to be restored.
+    function createsSalesRecord(companyId, binId, fields) {
       return hasExactly(fields.concat(['ownerId', 'terms', 'clientId', 'revision', 'createdAt', 'updatedAt']))
-        && isFirstRevision();
+        && isFirstRevision()
+        && !exists(/databases/$(database)/documents/companies/$(companyId)/salesBin/$(binId));
     }
 
     function editsSalesRecord(fields) {
@@ -894,8 +897,44 @@ service cloud.firestore {
     function isContact(record) {
       return isText(record.name, 1, 80)
         && isText(record.company, 0, 80)
-        && record.phone.matches('([+][0-9]{4,20})?')
+        && record.phone.matches('([+][0-9]{4,20}(;ext=[0-9]{1,20})?)?')
+        && isText(record.email, 0, 254)
         && isText(record.note, 0, 10000);
+    }
+
+    function keepsField(field) {
+      return resource != null && incoming()[field] == resource.data[field];
+    }
+
+    function hasAmount(record) {
+      return record.amount is number
+        && record.amount > 0
+        && record.amount < 1000000000000
+        && math.round(record.amount * 100.0) / 100.0 == record.amount
+        && record.currency is string
+        && (keepsField('currency') || record.currency.matches('AED|AFN|ALL|AMD|AOA|ARS|AUD|AWG|AZN|BAM|BBD|BDT|BGN|BHD|BIF|BMD|BND|BOB|BOV|BRL|BSD|BTN|BWP|BYN|BZD|CAD|CDF|CHE|CHF|CHW|CLF|CLP|CNY|COP|COU|CRC|CUP|CVE|CZK|DJF|DKK|DOP|DZD|EGP|ERN|ETB|EUR|FJD|FKP|GBP|GEL|GHS|GIP|GMD|GNF|GTQ|GYD|HKD|HNL|HTG|HUF|IDR|ILS|INR|IQD|IRR|ISK|JMD|JOD|JPY|KES|KGS|KHR|KMF|KPW|KRW|KWD|KYD|KZT|LAK|LBP|LKR|LRD|LSL|LYD|MAD|MDL|MGA|MKD|MMK|MNT|MOP|MRU|MUR|MVR|MWK|MXN|MXV|MYR|MZN|NAD|NGN|NIO|NOK|NPR|NZD|OMR|PAB|PEN|PGK|PHP|PKR|PLN|PYG|QAR|RON|RSD|RUB|RWF|SAR|SBD|SCR|SDG|SEK|SGD|SHP|SLE|SOS|SRD|SSP|STN|SVC|SYP|SZL|THB|TJS|TMT|TND|TOP|TRY|TTD|TWD|TZS|UAH|UGX|USD|USN|UYI|UYU|UYW|UZS|VED|VES|VND|VUV|WST|XAD|XAF|XCD|XCG|XOF|XPF|YER|ZAR|ZMW|ZWG'));
+    }
+
+    function isDateText(text) {
+      return text.matches('2[0-9]{3}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
+    }
+
+    // For a member. It spares them the further checks of their membership that `isSelfOrAbove` would make.
+    function readsSalesRecord(companyId, record) {
+      return record.ownerId == me()
+        || me() in record.sharedIds
+        || isAdmin(companyId)
+        || record.ownerId in companyDoc(companyId, 'chains', me()).memberIds;
+    }
+
+    // A visit is its author's own act, and stays on their route.
+    function readsActivity(companyId, activity) {
+      return (activity.kind == 'visit' && activity.authorId == me())
+        || readsSalesRecord(companyId, companyDoc(companyId, activity.collection, activity.recordId));
+    }
+
+    function sharesMediaInActivities(companyId, id, parent, media) {
+      return parent.authorId == media.uploaderId && media.url in parent.mediaUrls && readsActivity(companyId, parent);
     }
 
     match /companies/{companyId}/leads/{leadId} {
@@ -903,14 +942,25 @@ service cloud.firestore {
       function isLead() {
         return isOwnSalesRecord(companyId)
           && isContact(incoming())
-          && incoming().stage in ['new', 'contacted', 'qualified', 'lost'];
+          && incoming().stage in ['new', 'contacted', 'qualified', 'lost']
+          && isText(incoming().source, 0, 80)
+          && (incoming().amount == null ? incoming().currency == null : hasAmount(incoming()))
+          && isText(incoming().lostReason, 0, 200)
+          && isText(incoming().nextStep, 0, 200)
+          && (incoming().nextDate == '' || isDateText(incoming().nextDate));
+      }
+
+      function leadFields() {
+        return ['name', 'company', 'phone', 'email', 'note', 'stage', 'source', 'amount', 'currency', 'lostReason', 'nextStep', 'nextDate'];
       }
 
       allow get: if isMember(companyId) && resource == null;
       allow read: if isSelfOrAbove(companyId, 'ownerId');
-      allow create: if isLead() && createsSalesRecord(['name', 'company', 'phone', 'note', 'stage']);
+      allow create: if isLead()
+        && createsSalesRecord(companyId, 'leads-' + leadId, leadFields().concat(['customerId']))
+        && incoming().customerId == null;
       allow update: if isLead()
-        && editsSalesRecord(['name', 'company', 'phone', 'note', 'stage'])
+        && editsSalesRecord(leadFields())
         && resource.data.stage != 'converted';
     }
 
@@ -918,25 +968,29 @@ service cloud.firestore {
       function isCustomer() {
         return isOwnSalesRecord(companyId)
           && isContact(incoming())
-          && isText(incoming().address, 0, 200);
+          && isText(incoming().address, 0, 200)
+          && incoming().contacts is list
+          && incoming().contacts.size() <= 10;
+      }
+
+      function customerFields() {
+        return ['name', 'company', 'phone', 'email', 'note', 'address', 'contacts'];
       }
 
       allow get: if isMember(companyId) && resource == null;
-      allow read: if isSelfOrAbove(companyId, 'ownerId');
+      allow read: if isMember(companyId) && readsSalesRecord(companyId, resource.data);
       allow create: if isCustomer()
-        && createsSalesRecord(['name', 'company', 'phone', 'note', 'address', 'fromLeadId'])
-        && incoming().fromLeadId == null;
-      allow update: if isCustomer() && editsSalesRecord(['name', 'company', 'phone', 'note', 'address']);
+        && createsSalesRecord(companyId, 'customers-' + customerId, customerFields().concat(['fromLeadId', 'sharedIds', 'contactedAt']))
+        && incoming().fromLeadId == null
+        && incoming().sharedIds == []
+        && incoming().contactedAt == timestamp.value(0);
+      allow update: if isCustomer() && editsSalesRecord(customerFields());
     }
 
     match /companies/{companyId}/orders/{orderId} {
-      function keeps(field) {
-        return resource != null && incoming()[field] == resource.data[field];
-      }
-
       // With room for time zones, and for a device's clock.
       function hasClosed(order) {
-        return isTime(order.closedAt) && (keeps('closedAt') || order.closedAt < request.time + duration.value(2, 'd'));
+        return isTime(order.closedAt) && (keepsField('closedAt') || order.closedAt < request.time + duration.value(2, 'd'));
       }
 
       function isOrder(order) {
@@ -944,26 +998,41 @@ service cloud.firestore {
           && companyDoc(companyId, 'customers', order.customerId).ownerId == me()
           && isText(order.customerName, 1, 80)
           && isText(order.title, 0, 200)
-          && order.amount is number
-          && order.amount > 0
-          && order.amount < 1000000000000
-          && math.round(order.amount * 100.0) / 100.0 == order.amount
-          && (keeps('currency') || order.currency.matches('AED|AFN|ALL|AMD|AOA|ARS|AUD|AWG|AZN|BAM|BBD|BDT|BGN|BHD|BIF|BMD|BND|BOB|BOV|BRL|BSD|BTN|BWP|BYN|BZD|CAD|CDF|CHE|CHF|CHW|CLF|CLP|CNY|COP|COU|CRC|CUP|CVE|CZK|DJF|DKK|DOP|DZD|EGP|ERN|ETB|EUR|FJD|FKP|GBP|GEL|GHS|GIP|GMD|GNF|GTQ|GYD|HKD|HNL|HTG|HUF|IDR|ILS|INR|IQD|IRR|ISK|JMD|JOD|JPY|KES|KGS|KHR|KMF|KPW|KRW|KWD|KYD|KZT|LAK|LBP|LKR|LRD|LSL|LYD|MAD|MDL|MGA|MKD|MMK|MNT|MOP|MRU|MUR|MVR|MWK|MXN|MXV|MYR|MZN|NAD|NGN|NIO|NOK|NPR|NZD|OMR|PAB|PEN|PGK|PHP|PKR|PLN|PYG|QAR|RON|RSD|RUB|RWF|SAR|SBD|SCR|SDG|SEK|SGD|SHP|SLE|SOS|SRD|SSP|STN|SVC|SYP|SZL|THB|TJS|TMT|TND|TOP|TRY|TTD|TWD|TZS|UAH|UGX|USD|USN|UYI|UYU|UYW|UZS|VED|VES|VND|VUV|WST|XAD|XAF|XCD|XCG|XOF|XPF|YER|ZAR|ZMW|ZWG'))
+          && hasAmount(order)
+          && isDateText(order.date)
+          && order.lines is list
+          && order.lines.size() <= 50
           && (order.status == 'draft' ? order.closedAt == null : order.status in ['won', 'lost'] && hasClosed(order));
       }
 
       function orderFields() {
-        return ['customerId', 'customerName', 'title', 'amount', 'currency', 'status', 'closedAt'];
+        return ['customerId', 'customerName', 'title', 'date', 'lines', 'amount', 'currency', 'status', 'closedAt'];
       }
 
       allow get: if isMember(companyId) && resource == null;
       allow read: if isSelfOrAbove(companyId, 'ownerId');
-      allow create: if isOrder(incoming()) && createsSalesRecord(orderFields());
+      allow read: if isMember(companyId)
+        && readsSalesRecord(companyId, companyDoc(companyId, 'customers', resource.data.customerId));
+      allow create: if isOrder(incoming())
+        && createsSalesRecord(companyId, 'orders-' + orderId, orderFields().concat(['number']))
+        && incoming().number == null;
       allow update: if isOrder(incoming()) && editsSalesRecord(orderFields());
     }
 
     match /companies/{companyId}/salesSummaries/{ownerId} {
       allow read: if isSelfOrAbove(companyId, 'ownerId');
+    }
+
+    match /companies/{companyId}/activities/{activityId} {
+      allow read: if isMember(companyId) && readsActivity(companyId, resource.data);
+    }
+
+    match /companies/{companyId}/salesBin/{binId} {
+      allow read: if isMember(companyId) && resource.data.ownerId == me();
+    }
+
+    match /companies/{companyId}/members/{memberId}/salesGone/{goneId} {
+      allow read: if isMember(companyId) && memberId == me();
     }
 
     function readsRecordInTasks(companyId, record) {

@@ -8,6 +8,7 @@ import {
 } from './chat/migrations.js';
 import { addReportReaders } from './reports/migrations.js';
 import { addSteps, dropStoredDays } from './requests/migrations.js';
+import { addSalesFields } from './sales/migrations.js';
 import { recordTermsMigrations } from './search/migrations.js';
 import alerts from './alerts/migrations.js';
 import trustedContacts from './directory/trustedContactsMigration.js';
@@ -34,4 +35,5 @@ export const MIGRATIONS = [
   addStaffNumbers,
   addMemberFields,
   addPlacements,
+  ...addSalesFields,
 ];

@@ -36,6 +36,7 @@ const USES = {
   requests: ['admin', 'attendance'],
   rota: ['attendance'],
   payroll: ['attendance'],
+  sales: ['admin', 'attendance'],
   search: ['chat'],
   tasks: ['attendance', 'chat'],
   teams: ['auth', 'chat'],

@@ -1,20 +1,26 @@
+import { dateAt } from '@muster/domain/calendar';
+import { BLANK_RECORDS, partyNameOf } from '@muster/domain/sales/kinds';
 import { recordTerms } from '@muster/domain/search/records';
 import { recountLeads, totalWonOrders } from '../../functions/sales/summaries.js';
 import { storeAll } from './company.js';
 import { firstRevision, recordOf } from './office.js';
 
-const CONTACT = { name: 'Nadia Frost', company: '', phone: '', note: '' };
-
 const builderOf =
   (collection, defaults) =>
   (company, { owner, createdAt, ...given }) => {
-    const fields = { ...defaults, ...firstRevision(createdAt), ownerId: owner.id, ...given };
+    const fields = {
+      ...BLANK_RECORDS[collection],
+      ...defaults,
+      ...firstRevision(createdAt),
+      ownerId: owner.id,
+      ...given,
+    };
     return recordOf(company, collection, { ...fields, terms: recordTerms(collection, fields) });
   };
 
-export const leadOf = builderOf('leads', { ...CONTACT, stage: 'new' });
+export const leadOf = builderOf('leads', { name: 'Nadia Frost' });
 
-export const customerOf = builderOf('customers', { ...CONTACT, address: '', fromLeadId: null });
+export const customerOf = builderOf('customers', { name: 'Nadia Frost' });
 
 /** `customer` comes from `customerOf`. An order with a `closedAt` is won unless it says otherwise. */
 export function orderOf(
@@ -24,7 +30,8 @@ export function orderOf(
   const defaults = {
     customerId: ref.id,
     customerName: name,
-    title: '',
+    number: 1,
+    date: dateAt(Math.max(closedAt ?? Date.now(), Date.UTC(2001, 0)), 'UTC'),
     currency: 'USD',
     status: closedAt ? 'won' : 'draft',
     closedAt,
@@ -35,6 +42,22 @@ export function orderOf(
     ...given,
   });
 }
+
+/** `record` comes from `leadOf` or `customerOf`. */
+export const activityOf = (company, { record: [ref, record], by, kind = 'note', ...given }) =>
+  recordOf(company, 'activities', {
+    collection: ref.parent.id,
+    recordId: ref.id,
+    name: partyNameOf(record),
+    authorId: by.id,
+    clientId: 'typed',
+    kind,
+    isContact: kind !== 'note',
+    at: Date.now(),
+    text: '',
+    mediaUrls: [],
+    ...given,
+  });
 
 /** Stores records with their summaries, for seeding while triggers are off. */
 export async function storeSales(company, records) {

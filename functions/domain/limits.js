@@ -30,9 +30,14 @@ export const LIMITS = {
   leaveTypes: 30,
   decidedAtOnce: 100,
   absenceDays: 366,
+  emailLength: 254,
+  ownSalesRecords: 5_000,
+  customerContacts: 10,
+  sharedPeople: 50,
+  orderLines: 50,
   amount: 1e12,
   // Five for each character that a sales record is searched by.
-  recordTerms: 2_000,
+  recordTerms: 10_000,
   // Half of the index entries that Firestore allows a document.
   textTerms: 20_000,
   exportRows: 20_000,

@@ -23,8 +23,8 @@ export const textField = Joi.string().trim().max(LIMITS.textLength);
 export const noInput = Joi.object({});
 
 /** Returns the cleaned value, or throws a Refusal that names the first bad field. */
-export function validate(schema, input) {
-  const { value, error } = inPlainWords(schema).validate(input, VALIDATION_OPTIONS);
+export function validate(schema, input, context = {}) {
+  const { value, error } = inPlainWords(schema).validate(input, { ...VALIDATION_OPTIONS, context });
   if (!error) return value;
 
   const [{ message, path }] = error.details;

@@ -3,22 +3,40 @@ import { chunk, indexById } from '@muster/domain/lists';
 import { LIMITS } from '@muster/domain/limits';
 import { formatBytes } from '@muster/domain/media/format';
 import { Refusal } from '@muster/domain/refusal';
-import { hasRole } from '@muster/domain/roles';
 import { SALES_KINDS } from '@muster/domain/sales/kinds';
 import { exportSalesSchema } from '@muster/domain/sales/schemas';
 import { parseRecordSearch } from '@muster/domain/search/records';
 import { toRow } from '@muster/domain/storedTimes';
 import { t } from '@muster/domain/words';
-import { fetchIdsUnder } from '../directory/chains.js';
-import { action, denied } from '../platform/callable.js';
+import { action } from '../platform/callable.js';
 import { fetchRow, fetchRowsById } from '../platform/database.js';
 import { tableFile } from '../platform/tableFile.js';
+import { fetchOwnerIds } from './records.js';
 
 const CONTACT_COLUMNS = { name: 'Name', company: 'Company', phone: 'Phone' };
-const LAST_COLUMNS = { owner: 'Owner', createdOn: 'Created' };
+const OWNED_COLUMNS = { owner: 'Owner', createdOn: 'Created' };
 const COLUMNS = {
-  leads: { ...CONTACT_COLUMNS, stage: 'Stage', note: 'Note' },
-  customers: { ...CONTACT_COLUMNS, address: 'Address', note: 'Note' },
+  leads: {
+    ...CONTACT_COLUMNS,
+    stage: 'Stage',
+    note: 'Note',
+    ...OWNED_COLUMNS,
+    email: 'Email',
+    source: 'Source',
+    amount: 'Value',
+    currency: 'Currency',
+    nextStep: 'Next step',
+    nextDate: 'Next date',
+    lostReason: 'Lost reason',
+  },
+  customers: {
+    ...CONTACT_COLUMNS,
+    address: 'Address',
+    note: 'Note',
+    ...OWNED_COLUMNS,
+    email: 'Email',
+    contactedOn: 'Last contacted',
+  },
   orders: {
     customerName: 'Customer',
     title: 'Description',
@@ -26,19 +44,17 @@ const COLUMNS = {
     currency: 'Currency',
     status: 'Status',
     closedOn: 'Closed',
+    ...OWNED_COLUMNS,
+    number: 'Number',
+    date: 'Date',
   },
 };
 
-async function queriesFor({ input: { collection, whose }, caller, company }) {
-  const records = company.collection(collection);
-  if (whose === 'everyone') {
-    if (hasRole(caller, 'admin')) return [records];
-    throw denied(t('Only admins can export everyone’s records.'));
-  }
-  const idsUnder = whose === 'team' ? await fetchIdsUnder(company, [caller.id]) : [];
-  return chunk([caller.id, ...idsUnder], LIMITS.idsPerQuery).map((ids) =>
-    records.where('ownerId', 'in', ids),
-  );
+async function queriesFor(call) {
+  const records = call.company.collection(call.input.collection);
+  const ownerIds = await fetchOwnerIds(call);
+  if (!ownerIds) return [records];
+  return chunk(ownerIds, LIMITS.idsPerQuery).map((ids) => records.where('ownerId', 'in', ids));
 }
 
 const tooLarge = () =>
@@ -58,7 +74,13 @@ async function fetchListed(call) {
     if (filter && SALES_KINDS[collection].filterField)
       query = query.where(SALES_KINDS[collection].filterField, '==', filter);
     if (term) query = query.where('terms', 'array-contains', term);
-    const fields = [...Object.keys(COLUMNS[collection]), 'ownerId', 'createdAt', 'closedAt'];
+    const fields = [
+      ...Object.keys(COLUMNS[collection]),
+      'ownerId',
+      'createdAt',
+      'closedAt',
+      'contactedAt',
+    ];
     for await (const snapshot of query
       .select(...fields)
       .limit(LIMITS.exportRows + 1)
@@ -84,13 +106,15 @@ export const exportList = action({ schema: exportSalesSchema }, async (call) => 
     ]),
   );
 
-  const columns = { ...COLUMNS[collection], ...LAST_COLUMNS };
+  const columns = COLUMNS[collection];
+  const dateOf = (time) => (time ? dateAt(time, timeZone) : '');
   const rows = records.map((record) => {
     const cells = {
       ...record,
       owner: owners.get(record.ownerId).name,
-      createdOn: dateAt(record.createdAt, timeZone),
-      closedOn: record.closedAt ? dateAt(record.closedAt, timeZone) : '',
+      createdOn: dateOf(record.createdAt),
+      closedOn: dateOf(record.closedAt),
+      contactedOn: dateOf(record.contactedAt),
     };
     return Object.keys(columns).map((field) => cells[field]);
   });

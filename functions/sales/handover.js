@@ -1,8 +1,10 @@
 import { msg } from '@muster/domain/words';
+import { FieldValue } from 'firebase-admin/firestore';
 import { fetchHeir } from '../directory/heirs.js';
 import { notify } from '../notifications/notify.js';
 import { fetchCount, fetchRow, inTransaction } from '../platform/database.js';
-import { ownedBy, rebuildSummary, summaryRef } from './summaries.js';
+import { changeRecord, ownedBy } from './records.js';
+import { rebuildSummary, summaryRef } from './summaries.js';
 
 const RECORDS_PER_COMMIT = 400;
 
@@ -18,7 +20,11 @@ const passPage = (company, member, kind, query) =>
     const heir = docs.length > 0 && (await fetchHeir(company, member, kind, transaction));
     if (!heir) return false;
 
-    for (const { ref } of docs) transaction.update(ref, { ownerId: heir.id });
+    for (const { id, ref } of docs) {
+      const collection = ref.parent.id;
+      const unshared = collection === 'customers' && { sharedIds: FieldValue.arrayRemove(heir.id) };
+      changeRecord(transaction, company, { collection, id }, { ownerId: heir.id, ...unshared });
+    }
     transaction.set(summaryRef(company, member.id), { ownerId: member.id });
     notify(transaction, {
       companyId: company.id,

@@ -1,47 +1,61 @@
 import { formatMoney } from '@muster/domain/money';
-import { toRow } from '@muster/domain/storedTimes';
 import { msg } from '@muster/domain/words';
 import { declareArea } from '../platform/areas.js';
 import { areaCallable } from '../platform/callable.js';
-import { companyRef } from '../platform/database.js';
-import { onDocumentWritten } from '../platform/triggers.js';
-import { convertLead, renameInOrders } from './customers.js';
+import { addActivity, editActivity, removeActivity } from './activities.js';
+import { emptySalesBin, remove, restore } from './bin.js';
+import { passOn, share } from './colleagues.js';
+import { convertLead } from './convert.js';
 import { exportList } from './exportList.js';
+import { figures } from './figures.js';
 import { countSales, handOverSales } from './handover.js';
-import jobs, { followTimeZone } from './jobs.js';
-import { recountLeads, totalWonOrders, ownedBy } from './summaries.js';
+import { importCustomers, importLeads, previewCustomers, previewLeads } from './importRecords.js';
+import { followTimeZone, retotalSales } from './jobs.js';
+import { merge } from './merge.js';
+import { ownedBy } from './records.js';
 import tables from './tables.js';
+import { undoImport } from './undoImport.js';
 
-/** Calls `update(company, versions)` with a record as it was and is, when one of `fields` changes. */
-const onChangeOf = (collection, fields, update) =>
-  onDocumentWritten(
-    { document: `companies/{companyId}/${collection}/{id}` },
-    async ({ params, data }) => {
-      const versions = [data.before, data.after].filter(({ exists }) => exists).map(toRow);
-      if (fields.some((field) => versions[0][field] !== versions[1]?.[field]))
-        await update(companyRef(params.companyId), versions);
-    },
-  );
+export * from './triggers.js';
 
-export const sales = areaCallable({ convertLead, exportList }, { timeoutSeconds: 300 });
-
-// Only a handover changes an owner, and it sees to the summaries itself.
-export const onLeadWritten = onChangeOf('leads', ['stage'], recountLeads);
-
-export const onCustomerWritten = onChangeOf('customers', ['name'], renameInOrders);
-
-export const onOrderWritten = onChangeOf(
-  'orders',
-  ['status', 'amount', 'currency', 'closedAt'],
-  totalWonOrders,
+export const sales = areaCallable(
+  {
+    convertLead,
+    remove,
+    restore,
+    merge,
+    passOn,
+    share,
+    addActivity,
+    editActivity,
+    removeActivity,
+    figures,
+    previewLeads,
+    importLeads,
+    previewCustomers,
+    importCustomers,
+    undoImport,
+    exportList,
+  },
+  { memory: '2GiB', timeoutSeconds: 300 },
 );
 
 declareArea({
-  jobs,
+  jobs: { retotalSales, emptySalesBin },
   tables,
   handover: { count: countSales, pass: handOverSales },
   onCompanyChange: followTimeZone,
   achievements: [
+    {
+      heading: msg('Visited:'),
+      queryOf: (company, memberId) =>
+        company
+          .collection('activities')
+          .where('authorId', '==', memberId)
+          .where('kind', '==', 'visit'),
+      timeField: 'at',
+      lineOf: ({ name }) => name,
+    },
     {
       heading: msg('New leads:'),
       queryOf: (company, memberId) => ownedBy(company, 'leads', memberId),

@@ -11,11 +11,10 @@ import {
   inTransaction,
   timestamp,
 } from '../platform/database.js';
+import { ownedBy } from './records.js';
+import { fetchCents, fetchDistinct } from './totals.js';
 
 export const summaryRef = (company, ownerId) => company.collection('salesSummaries').doc(ownerId);
-
-export const ownedBy = (company, collection, ownerId) =>
-  company.collection(collection).where('ownerId', '==', ownerId);
 
 const wonBy = (company, ownerId) =>
   ownedBy(company, 'orders', ownerId)
@@ -28,21 +27,37 @@ const monthOf = ({ closedAt }, timeZone) => startOfMonth(dateAt(closedAt, timeZo
 const hasQueryableMonth = (time) => time >= 0 && time < Date.parse('9999-01-01');
 
 /** Reading the summary first makes two recounts of it take turns. */
-const rewrite = (company, ownerId, path, fetchFields) =>
+const rewrite = (company, ownerId, paths, fetchFields) =>
   inTransaction(async (transaction) => {
     const ref = summaryRef(company, ownerId);
     await transaction.get(ref);
-    transaction.set(ref, { ownerId, ...(await fetchFields()) }, { mergeFields: ['ownerId', path] });
+    transaction.set(
+      ref,
+      { ownerId, ...(await fetchFields()) },
+      { mergeFields: ['ownerId', ...paths] },
+    );
   });
 
-export async function recountLeads(company, leads) {
-  for (const ownerId of new Set(leads.map((lead) => lead.ownerId))) {
-    const owned = ownedBy(company, 'leads', ownerId);
-    const count = async (stage) => [stage, await fetchCount(owned.where('stage', '==', stage))];
-    await rewrite(company, ownerId, 'stages', async () => ({
-      stages: Object.fromEntries(await Promise.all(Object.keys(LEAD_STAGES).map(count))),
-    }));
+async function fetchFunnel(leads) {
+  const currencies = await fetchDistinct(leads, 'currency');
+  async function byStage(fetchOne) {
+    const entries = Object.keys(LEAD_STAGES).map(async (stage) => [
+      stage,
+      await fetchOne(leads.where('stage', '==', stage)),
+    ]);
+    return Object.fromEntries(await Promise.all(entries));
   }
+  return {
+    stages: await byStage(fetchCount),
+    values: await byStage((query) => fetchCents(query, currencies)),
+  };
+}
+
+export async function recountLeads(company, leads) {
+  for (const ownerId of new Set(leads.map((lead) => lead.ownerId)))
+    await rewrite(company, ownerId, ['stages', 'values'], () =>
+      fetchFunnel(ownedBy(company, 'leads', ownerId)),
+    );
 }
 
 export async function totalWonOrders(company, orders) {
@@ -56,7 +71,7 @@ export async function totalWonOrders(company, orders) {
     const won = wonBy(company, ownerId)
       .where('closedAt', '>=', midnight(month))
       .where('closedAt', '<', midnight(shiftDate(month, { months: 1 })));
-    await rewrite(company, ownerId, new FieldPath('won', month), async () => ({
+    await rewrite(company, ownerId, [new FieldPath('won', month)], async () => ({
       won: { [month]: centsByCurrency(await fetchManyRows(won)) },
     }));
   }
@@ -66,7 +81,7 @@ export async function totalWonOrders(company, orders) {
 export async function rebuildSummary(company, ownerId) {
   const { timeZone } = await fetchRow(company);
   await recountLeads(company, [{ ownerId }]);
-  await rewrite(company, ownerId, 'won', async () => {
+  await rewrite(company, ownerId, ['won'], async () => {
     const won = await fetchManyRows(wonBy(company, ownerId));
     const months = [...groupBy(won, (order) => monthOf(order, timeZone))];
     return {

@@ -2,8 +2,24 @@ const DATED = ['createdAt', 'updatedAt'];
 const CONTACT = ['ownerId', 'name', 'company', 'phone', 'note'];
 
 export default {
-  leads: { fields: [...CONTACT, 'stage', ...DATED] },
-  customers: { fields: [...CONTACT, 'address', 'fromLeadId', ...DATED] },
+  leads: {
+    fields: [
+      ...CONTACT,
+      'stage',
+      ...DATED,
+      'email',
+      'source',
+      'amount',
+      'currency',
+      'nextStep',
+      'nextDate',
+      'lostReason',
+      'customerId',
+    ],
+  },
+  customers: {
+    fields: [...CONTACT, 'address', 'fromLeadId', ...DATED, 'email', 'contacts', 'sharedIds'],
+  },
   orders: {
     fields: [
       'ownerId',
@@ -15,6 +31,24 @@ export default {
       'status',
       'closedAt',
       ...DATED,
+      'number',
+      'date',
+      'lines',
+    ],
+  },
+  activities: {
+    file: 'sales-history',
+    fields: [
+      'collection',
+      'recordId',
+      'kind',
+      'authorId',
+      'at',
+      'leftAt',
+      'stage',
+      'text',
+      'arrival',
+      'departure',
     ],
   },
 };

@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useCallback, useMemo } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
-import { rowsWithPending, selectPendingItems } from '../redux/pendingRows';
+import { rowsWithPending, selectIsHeldBack, selectPendingItems } from '../redux/pendingRows';
 import { selectScope } from '../redux/session';
 
 const isOutdone = ({ status, rows: [row] }, [standIn]) =>
@@ -23,7 +23,8 @@ export function useLive(query, params = {}, standInRows = null) {
 
   const list = useSelector((state) => query.select(state, scoped));
   const pending = useSelector((state) => selectPendingItems(state, query, scoped), shallowEqual);
-  query.endpoint.useQuerySubscription(scoped && !pending.some(query.waitsFor) ? scoped : skipToken);
+  const isHeldBack = useSelector((state) => !scoped || selectIsHeldBack(state, query, scoped));
+  query.endpoint.useQuerySubscription(isHeldBack ? skipToken : scoped);
 
   const storedRows = standInRows && isOutdone(list, standInRows) ? standInRows : list.rows;
   const rows = useMemo(

@@ -84,7 +84,7 @@ function follow({ watch, params, pageSize, isCounted, known, show, save }) {
  * - `pendingIn(params)`: the collection, or the one document, whose outbox items show in the list.
  * - `belongs(item, params)`: whether an item for a row that is not listed adds one.
  * - `oldestFirst`: such rows go at the end.
- * - `waitsFor(item)`: whether such an item holds the listener back.
+ * - `waitsFor(params)`: the path of a document whose unsent creation holds the listener back.
  * - `onDisk`: false for what is not worth a place in the cache.
  * - `lingerSeconds`: how long the listener outlives its last screen.
  */
@@ -138,7 +138,7 @@ export function liveQuery(name, watch, options = {}) {
 
   return {
     belongs: (item) => !item.merge,
-    waitsFor: () => false,
+    waitsFor: () => null,
     ...pending,
     endpoint,
     keyOf,

@@ -11,3 +11,10 @@ export function selectPendingItems(state, query, params) {
 
 export const rowsWithPending = ({ belongs, oldestFirst }, params, rows, items) =>
   withPendingRows(rows, items, { oldestFirst, belongs: (item) => belongs(item, params) });
+
+export function selectIsHeldBack(state, query, params) {
+  const awaited = query.waitsFor(params);
+  return selectOutbox(state).some(
+    ({ path, merge, status }) => path === awaited && !merge && status === 'sending',
+  );
+}

@@ -2,11 +2,13 @@ import { companyPath } from '../services/backend/paths';
 import { watchRecord } from '../services/backend/records';
 import { liveQuery } from './liveQuery';
 
+export const recordPath = ({ companyId, collection, id }) => companyPath(companyId, collection, id);
+
 /** One document of any of the company's collections: `{ collection, id }`. */
 export const recordQuery = liveQuery('record', watchRecord, {
-  pendingIn: ({ companyId, collection, id }) => companyPath(companyId, collection, id),
+  pendingIn: recordPath,
   // Nothing is there to hear yet, and a listener that races the write can be told last that it is missing.
-  waitsFor: ({ merge, status }) => !merge && status === 'sending',
+  waitsFor: recordPath,
 });
 
 /** The record as some open list shows it. A list's name starts with that of its collection. */

@@ -13,6 +13,7 @@
 // - `noticeKinds`: by kind, `{ icon, tone }`. One with a `title` can be silenced, by those it `isFor`.
 // - `messageOffers`: entries in a message's menu, as `{ icon, title, tone, route, isFor(me, message) }`.
 //   One that names a tile as its `app` is hidden with it.
+// - `useRouteStops({ start, end })`: where the user stopped in that time, as `{ id, name, at, leftAt, position, route }`.
 // - `Background`: runs, or shows above the panes, whichever screen is open.
 //
 // One area each supplies `availability`, `unread`, `newTodo`, `PostInChats`, `ShareRecordSheet`, `GroupDetails`

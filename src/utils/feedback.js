@@ -26,3 +26,17 @@ export function keepFreshToast() {
 export const tellDone = (message) => show({ type: 'success', text1: message });
 
 export const tellFailure = (error) => show({ type: 'error', text1: explain(error) });
+
+/** Says that something is done, with a button that takes it back. */
+export function offerUndo(message, undo) {
+  function onPress() {
+    Toast.hide();
+    undo().catch(tellFailure);
+  }
+  show({
+    type: 'success',
+    text1: message,
+    visibilityTime: 10 * SECOND,
+    props: { action: { label: t('Undo'), onPress } },
+  });
+}

@@ -8,7 +8,7 @@ import { checkScreen } from '../support/screens.js';
 
 const chip = (page, name) => page.getByRole('radio', { name, exact: true });
 
-test('screens: a lead becomes a customer and a won order, which the manager sees in the team’s chart', async ({
+test('selling: a lead becomes a customer and a won order, which the manager sees in the team’s chart', async ({
   signedIn,
 }) => {
   const { company, eve, max } = await addOffice();
@@ -36,6 +36,7 @@ test('screens: a lead becomes a customer and a won order, which the manager sees
   await field(seller, 'Note').fill('Collects on Fridays');
   await button(seller, 'Save lead').click();
   await button(seller, 'Convert to customer').click();
+  await button(seller, 'Convert').click();
 
   await button(seller, 'New order').click();
   await field(seller, 'Amount').fill('400,000');

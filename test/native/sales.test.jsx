@@ -1,4 +1,6 @@
+import { BLANK_RECORDS } from '@muster/domain/sales/kinds';
 import { waitFor } from '@testing-library/react-native';
+import * as Location from 'expo-location';
 import { Linking } from 'react-native';
 import { COMPANY, fill, findText, launchAsAnn, press } from './support/app';
 import { backend } from './support/backend';
@@ -11,25 +13,28 @@ jest.mock('expo-localization', () => ({
 const expectStored = (collection, fields) =>
   waitFor(() => expect(backend.list(`${COMPANY}/${collection}`)).toMatchObject([fields]));
 
+const addCustomer = () =>
+  backend.put(`${COMPANY}/customers/one`, {
+    ...BLANK_RECORDS.customers,
+    ownerId: 'ann',
+    name: 'Walter Ames',
+  });
+
 test('a lead is added, called and moved on', async () => {
   launchAsAnn({ path: 'leads' });
   await press('New lead');
   await fill('Name', 'Nadia Frost');
-  await fill('Phone', '201 555 0199');
+  await fill('Phone', '201 555 0199 x45');
   await press('Save lead');
   await press('Call');
   await press('Contacted', 'radio');
 
-  expect(Linking.openURL).toHaveBeenCalledWith('tel:+12015550199');
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:+12015550199,45');
   await expectStored('leads', { stage: 'contacted', revision: 2 });
 });
 
 test('an order is typed on an English phone in Germany, and won', async () => {
-  backend.put(`${COMPANY}/customers/one`, {
-    ownerId: 'ann',
-    name: 'Walter Ames',
-    fromLeadId: null,
-  });
+  addCustomer();
   launchAsAnn({ path: 'sales' });
   await press('New order');
   await press(/^Customer/);
@@ -41,4 +46,25 @@ test('an order is typed on an English phone in Germany, and won', async () => {
 
   await press(/Walter Ames/);
   expect(await findText('Orders')).toBeOnTheScreen();
+});
+
+test('a visit is saved where the phone gives no position', async () => {
+  addCustomer();
+  Location.requestForegroundPermissionsAsync.mockResolvedValue({ status: 'denied' });
+  backend.functions['sales.addActivity'] = jest.fn();
+  launchAsAnn({ path: 'customers/one' });
+  await press('Arrive');
+  await findText('No position was recorded');
+  await fill('Note', 'In the cellar');
+  await press('Leave and save');
+  await waitFor(() =>
+    expect(backend.functions['sales.addActivity']).toHaveBeenCalledWith(
+      expect.objectContaining({
+        kind: 'visit',
+        recordId: 'one',
+        text: 'In the cellar',
+        arrival: null,
+      }),
+    ),
+  );
 });

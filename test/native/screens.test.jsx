@@ -1,5 +1,6 @@
 import { FIGURES } from '@muster/domain/attendance/days';
 import { newMember } from '@muster/domain/directory/records';
+import { FIGURES as SALES_FIGURES } from '@muster/domain/sales/figures';
 import { findFocusedRoute } from '@react-navigation/native';
 import { linking } from '../../src/navigation/linking';
 import { ROUTES } from '../../src/navigation/routes';
@@ -28,6 +29,15 @@ const ANSWERS = {
   'reports.draft': { text: '' },
   'reports.markRead': {},
   'reports.listMissing': { memberIds: ['ben'] },
+  'sales.figures': [
+    {
+      id: 'ann',
+      ...Object.fromEntries(
+        Object.keys(SALES_FIGURES).map((key) => [key, { count: 1, cents: {} }]),
+      ),
+    },
+  ],
+  'tasks.listWeek': [],
 };
 
 // As much of an Admin SDK reference as the builders use.

@@ -5,7 +5,6 @@ import { backend } from './support/backend';
 test('search opens from Work, and finds a colleague, an app and an announcement', async () => {
   const news = { authorId: 'ben', title: 'Parking', body: 'Use the lot.', publishedAt: 1 };
   backend.put(`${COMPANY}/announcements/one`, { ...PLAIN_ANNOUNCEMENT, ...news });
-  backend.functions['announcements.find'] = () => backend.list(`${COMPANY}/announcements`);
   backend.functions['announcements.markRead'] = jest.fn();
   launchAsAnn({ path: 'work' });
   await press('Search');

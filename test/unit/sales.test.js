@@ -1,3 +1,6 @@
+import { BLANK_RECORDS } from '@muster/domain/sales/kinds';
+import { mergedFields } from '@muster/domain/sales/merge';
+import { lineTotal } from '@muster/domain/sales/orders';
 import { centsByCurrency, wonByCurrency } from '@muster/domain/sales/summary';
 import { parseRecordSearch, recordTerms } from '@muster/domain/search/records';
 
@@ -27,4 +30,30 @@ test('sums are exact to the cent, and currencies stay apart', () => {
     { currency: 'EUR', amounts: [0, 5], total: 5 },
     { currency: 'USD', amounts: [0, 0.3], total: 0.3 },
   ]);
+});
+
+test.each([
+  [3, 1.005, 'USD', 3.02],
+  [1, 1.005, 'USD', 1.01],
+  [1, -1.005, 'USD', -1.01],
+  [2.5, 99, 'JPY', 248],
+])('%d at %d %s make %d', (quantity, price, currency, total) =>
+  expect(lineTotal({ quantity, price }, currency)).toBe(total),
+);
+
+test('a merge fills in blanks, and keeps what differs', () => {
+  const lead = (fields) => ({ ...BLANK_RECORDS.leads, name: 'Ida', ...fields });
+  const other = lead({
+    phone: '+12015550123',
+    amount: 5,
+    currency: 'EUR',
+    source: 'Web',
+    note: 'Two',
+  });
+  expect(mergedFields('leads', lead({ source: 'Fair', note: 'One' }), other)).toMatchObject({
+    phone: '+12015550123',
+    amount: 5,
+    currency: 'EUR',
+    note: 'One\nWeb\nTwo',
+  });
 });

@@ -87,6 +87,15 @@ export const KINDS = [
     },
   ),
   {
+    name: 'activity',
+    collection: () => 'activities',
+    list: () => '/customers/regular',
+    add: 'Add a note',
+    fields: { text: 'Note' },
+    submit: 'Save',
+    by: ['max'],
+  },
+  {
     name: 'task',
     collection: () => 'tasks',
     list: () => '/tasks',
@@ -273,7 +282,7 @@ export const KINDS = [
 /** The other collections that the app reads or writes. One that is in neither list fails the walk. */
 export const NOT_WALKED = {
   'nobody types in it':
-    'accounts alertUsage announcementsRead auditLog away chains chatStates chunks corrections currentFormat imports invites leaveLedgers mailItems media notices pastFormats reactions readers receipts rolls rotaDrafts rotas routes salesSummaries settings shiftDays swaps trackPoints',
+    'accounts alertUsage announcementsRead auditLog away chains chatStates chunks corrections currentFormat imports invites leaveLedgers mailItems media notices pastFormats reactions readers receipts rolls rotaDrafts rotas routes salesBin salesGone salesSummaries settings shiftDays swaps trackPoints',
   'it is a mark on a message': 'savedMessages threadStates typing unreadReplies votes',
   'it follows from a member’s record, or comes before there is one':
     'invitations joinRequests placements',

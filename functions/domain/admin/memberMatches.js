@@ -7,9 +7,9 @@ import { groupBy } from '../groupBy.js';
 import { msg, say, t } from '../words.js';
 import { nameKey } from '../directory/personFinder.js';
 
-const SOMEONE_ELSE = { value: 'new', label: msg('Someone else, who is new') };
+export const SOMEONE_ELSE = { value: 'new', label: msg('Someone else, who is new') };
 const INVITE_AGAIN = { value: 'new', label: msg('Invite them') };
-const SKIP = { value: 'skip', label: msg('Skip this row') };
+export const SKIP = { value: 'skip', label: msg('Skip this row') };
 const MOST_OFFERED = 5;
 
 const sameAs = ({ id, name, title, email, phone }) => ({

@@ -24,7 +24,7 @@ const STAFF_NUMBER = staffNumberField.label('The staff number');
 const WORKPLACE = nameField.allow('').label('Workplace');
 const DEPARTMENT = nameField.label('A department’s name');
 
-function nameIn(cell) {
+export function nameIn(cell) {
   const parts = ['firstName', 'lastName', 'secondLastName'].map(cell);
   return (
     cell('name') ||
@@ -51,8 +51,8 @@ function contactFieldsIn(cell) {
   return usual.some(cell) ? usual : ['spareEmail', 'sparePhone'];
 }
 
-const readPhone = (text, country) =>
-  readContact('phone', unrounded(text, 'phone').replace(/^(\d+)[.,]0+$/, '$1'), country);
+/** A phone number as it was typed, before a spreadsheet took it for a figure. */
+export const phoneAsTyped = (text) => unrounded(text, 'phone').replace(/^(\d+)[.,]0+$/, '$1');
 
 function readDepartment(text) {
   const names = text.split(PATH_SEPARATOR).filter((name) => name.trim());
@@ -88,7 +88,7 @@ export function readPerson(cell, { country, readStartDate }) {
   return {
     name,
     email: read(emailField, (text) => readContact('email', text)),
-    phone: read(phoneField, (text) => readPhone(text, country)),
+    phone: read(phoneField, (text) => readContact('phone', phoneAsTyped(text), country)),
     title: read('title', (text) => validate(TITLE, text)),
     department: read('department', readDepartment),
     workplace: read('workplace', (text) => validate(WORKPLACE, text)),

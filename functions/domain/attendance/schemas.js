@@ -16,8 +16,8 @@ import { msg, t } from '../words.js';
 import { parseCoordinates } from './coordinates.js';
 import { WORST_ACCURACY_M } from './geo.js';
 
-const latitude = Joi.number().min(-90).max(90);
-const longitude = Joi.number().min(-180).max(180);
+export const latitude = Joi.number().min(-90).max(90);
+export const longitude = Joi.number().min(-180).max(180);
 const note = textField.max(LIMITS.remarkLength).required().label('A note');
 const RADIUS_ADVICE = msg('The radius is a whole number of metres, from 50 to 50,000.');
 const radius = Joi.number()

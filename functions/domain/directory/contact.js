@@ -26,17 +26,23 @@ export function parseEmail(text) {
   return emailSchema.validate(address).error ? null : address;
 }
 
-/** The number in E.164, or null. `country` applies where the text has no country code. */
-export function parsePhone(text, country) {
+function readNumber(text, country) {
   const typed = clean(text).replace(/^tel:/i, '').replace(/^\(\+/, '+(');
   const readings = [typed, typed.replace(/^00/, '+')].map((spelling) =>
     parsePhoneNumberFromString(spelling, { defaultCountry: country ?? undefined, extract: false }),
   );
-  const phone =
+  return (
     readings.find((reading) => reading?.isValid()) ??
-    readings.find((reading) => reading?.isPossible());
-  return phone?.number ?? null;
+    readings.find((reading) => reading?.isPossible())
+  );
 }
+
+/** The number in E.164, or null. `country` applies where the text has no country code. */
+export const parsePhone = (text, country) => readNumber(text, country)?.number ?? null;
+
+/** The same, followed by any extension as RFC 3966 writes it: `+12015550123;ext=45`. */
+export const parsePhoneWithExtension = (text, country) =>
+  readNumber(text, country)?.getURI().replace('tel:', '') ?? null;
 
 export const phoneCountries = () => getCountries();
 

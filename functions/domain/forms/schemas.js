@@ -49,7 +49,7 @@ export const formFieldsField = formFieldsOf(Object.keys(FIELD_KINDS))
   .message(advice(msg('Add at least one question.')))
   .required();
 
-const signatureField = Joi.object({
+export const signatureField = Joi.object({
   path: Joi.string()
     .max(SIGNATURE.longestPath)
     .pattern(/^M[ML\d ]+$/),

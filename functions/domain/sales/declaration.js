@@ -2,9 +2,15 @@ import { msg, t } from '../words.js';
 
 export default {
   records: {
-    leads: { textsOf: ({ phone, name, company }) => [phone, name, company] },
-    customers: { textsOf: ({ phone, name, company, address }) => [phone, name, company, address] },
-    orders: { textsOf: ({ customerName, title }) => [customerName, title] },
+    leads: { textsOf: ({ phone, name, company, email }) => [phone, name, company, email] },
+    customers: {
+      textsOf: ({ phone, name, company, email, address, contacts = [] }) => [
+        ...[phone, name, company, email, address],
+        // The rules cannot look into a list, so a contact may be anything.
+        ...contacts.flatMap((contact) => [contact?.name, contact?.phone]),
+      ],
+    },
+    orders: { textsOf: ({ number, customerName, title }) => [number, customerName, title] },
   },
   handover: {
     leads: { label: msg('Leads'), goesTo: 'defaultHeir' },

@@ -81,6 +81,12 @@ export function Route({ view, points }) {
   );
 }
 
+/** A stop has only its number, since a picture of the map can be shared. */
+export const Stops = ({ view, stops }) =>
+  stops.map(
+    (stop, index) => stop && <Tag key={index} {...view.project(stop)} text={String(index + 1)} />,
+  );
+
 export function Position({ view, fix }) {
   const { colors, tones } = useTheme();
   const { x, y } = view.project(fix);

@@ -13,11 +13,11 @@ export default function Toasts() {
   const { top } = useSafeAreaInsets();
   useEffect(() => keepFreshToast, []);
 
-  function renderToast({ text1, isVisible }, look) {
+  function renderToast({ text1, isVisible, props }, look) {
     return (
       isVisible && (
         <View style={styles.toast}>
-          <Banner message={text1} {...look} />
+          <Banner message={text1} action={props.action} {...look} />
         </View>
       )
     );

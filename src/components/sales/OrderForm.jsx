@@ -1,20 +1,20 @@
 import { dateAt, instantOf } from '@muster/domain/calendar';
-import { typedAmount } from '@muster/domain/money';
 import { ORDER_STATUSES } from '@muster/domain/sales/kinds';
+import { orderAmount } from '@muster/domain/sales/orders';
 import { orderSchema } from '@muster/domain/sales/schemas';
 import { t } from '@muster/domain/words';
 import { useWatch } from 'react-hook-form';
 import { useCompany } from '../../hooks/directory/usePeople';
 import { useSalesForm } from '../../hooks/sales/useSalesForm';
 import { useNow } from '../../hooks/useNow';
-import { deviceRegion } from '../../services/device/region';
+import { amountAsTyped, asTyped } from '../../services/device/typedNumbers';
 import { optionsOf } from '../../utils/options';
 import ChoiceField from '../common/form/ChoiceField';
 import DateField from '../common/form/DateField';
-import FieldPair from '../common/form/FieldPair';
 import Form from '../common/form/Form';
 import TextField from '../common/form/TextField';
 import CustomerField from './CustomerField';
+import OrderLinesField from './OrderLinesField';
 
 export default function OrderForm({ customer = null, ...target }) {
   const company = useCompany();
@@ -35,13 +35,20 @@ export default function OrderForm({ customer = null, ...target }) {
     valuesOf: (order) => ({
       customer: order.customerId ? { id: order.customerId, name: order.customerName } : customer,
       title: order.title ?? '',
-      amount: order.amount ? typedAmount(order.amount, deviceRegion().numberLocale) : '',
+      date: order.date ?? dateOf(now),
+      lines: (order.lines ?? []).map(({ item, quantity, price }) => ({
+        item,
+        quantity: asTyped(quantity),
+        price: asTyped(price),
+      })),
+      amount: amountAsTyped(order.amount),
       currency: order.currency ?? company.currency,
       status: order.status ?? 'draft',
       closedOn: dateOf(order.closedAt ?? now),
     }),
     toContent: ({ customer: { id, name }, closedOn, ...rest }) => ({
       ...rest,
+      amount: orderAmount(rest),
       customerId: id,
       customerName: name,
       closedAt: rest.status === 'draft' ? null : closingTime(closedOn),
@@ -58,16 +65,8 @@ export default function OrderForm({ customer = null, ...target }) {
         label={t('Description')}
         placeholder={t('What is being sold')}
       />
-      <FieldPair>
-        <TextField form={form} name="amount" label={t('Amount')} inputMode="decimal" />
-        <TextField
-          form={form}
-          name="currency"
-          label={t('Currency')}
-          autoCapitalize="characters"
-          maxLength={3}
-        />
-      </FieldPair>
+      <DateField form={form} name="date" label={t('Date of the order')} />
+      <OrderLinesField form={form} />
       <ChoiceField
         form={form}
         name="status"

@@ -1,82 +1,69 @@
-import { mdiDownloadOutline, mdiMagnify, mdiPlus } from '@mdi/js';
-import { SALES_KINDS } from '@muster/domain/sales/kinds';
+import { mdiDotsVertical, mdiDownloadOutline, mdiPlus, mdiTrayArrowUp } from '@mdi/js';
 import { t } from '@muster/domain/words';
 import { use, useState } from 'react';
 import { useOwners } from '../../hooks/sales/useOwners';
-import { useSalesRecords } from '../../hooks/sales/useSalesRecords';
 import { useAction } from '../../hooks/useAction';
 import { useIsRoomy } from '../../hooks/useIsWide';
 import { OpenRouteContext, useRouter } from '../../hooks/useRouter';
 import { download } from '../../services/backend/download';
 import { optionsOf } from '../../utils/options';
+import Button from '../common/Button';
 import Chips from '../common/Chips';
-import BlankSlate from '../common/BlankSlate';
-import LiveList from '../common/LiveList';
 import Screen from '../common/Screen';
 import SearchField from '../common/SearchField';
 import Segmented from '../common/Segmented';
-import Stack from '../common/Stack';
-import { APP_LOOKS } from './appLooks';
+import ToolRow from '../common/table/ToolRow';
+import LeadBoard from './LeadBoard';
+import ListMenu from './ListMenu';
+import SalesList from './SalesList';
 import { SALES_LOOKS } from './salesLook';
-import SalesRow from './SalesRow';
-import SalesTable from './SalesTable';
 
 const NO_FILTER = { value: null, label: t('All') };
 
+const VIEWS = [
+  { value: 'board', label: t('Board') },
+  { value: 'table', label: t('Table') },
+];
+
 /** Leads, customers or orders, with search, filters and export. `Overview` stands above the list. */
 export default function SalesListScreen({ title, collection, Overview }) {
-  const { newLabel, whenEmpty, route, hint, placeholder, filters } = SALES_LOOKS[collection];
+  const { newLabel, route, importRoute, placeholder, filters } = SALES_LOOKS[collection];
   const router = useRouter();
   const openRoute = use(OpenRouteContext);
-  const isTable = useIsRoomy() && openRoute === null;
+  const hasRoom = useIsRoomy() && openRoute === null;
   const { ownerIds, picker } = useOwners();
+  const [view, setView] = useState(collection === 'leads' ? 'board' : null);
   const [search, setSearch] = useState('');
-  const [filter, setFilter] = useState(null);
+  const [chosenFilter, setFilter] = useState(null);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const orderState = useState({});
-  const having = filter ? { [SALES_KINDS[collection].filterField]: filter } : undefined;
-  const live = useSalesRecords({ collection, ownerIds, having, search });
+  const isBoard = hasRoom && view === 'board';
+  const filter = isBoard ? null : chosenFilter;
   const [exportList, isExporting] = useAction(() =>
     download('sales.exportList', { collection, whose: picker.value, filter, search }),
   );
-  const create = {
-    icon: mdiPlus,
-    label: newLabel,
-    onPress: () => router.open(`${route}Form`),
-  };
+  const create = () => router.open(`${route}Form`);
 
-  const owners = picker.options.length > 1 && <Segmented {...picker} />;
-  // Beside a record, the rows matter more.
-  const overview = Boolean(Overview) && openRoute === null && <Overview ownerIds={ownerIds} />;
-  const searchField = (
-    <SearchField placeholder={placeholder} value={search} onChangeText={setSearch} />
-  );
-  const chips = Boolean(filters) && (
-    <Chips
-      label={t('Show')}
-      options={[NO_FILTER, ...optionsOf(filters)]}
-      value={filter}
-      onChange={setFilter}
-    />
-  );
-  const empty =
-    search || filter
-      ? {
-          icon: mdiMagnify,
-          tone: 'slate',
-          title: t('Nothing found'),
-          message: t('Try other words, or another filter.'),
-        }
-      : {
-          ...APP_LOOKS[collection],
-          title: whenEmpty,
-          message: hint,
-          action: { ...create, label: t('Add the first') },
-        };
+  const tools = {
+    views: view !== null && <Segmented options={VIEWS} value={view} onChange={setView} />,
+    owners: picker.options.length > 1 && <Segmented {...picker} />,
+    // Beside a record, the rows matter more.
+    overview: Boolean(Overview) && openRoute === null && <Overview ownerIds={ownerIds} />,
+    search: <SearchField placeholder={placeholder} value={search} onChangeText={setSearch} />,
+    filters: Boolean(filters) && (
+      <Chips
+        label={t('Show')}
+        options={[NO_FILTER, ...optionsOf(filters)]}
+        value={filter}
+        onChange={setFilter}
+      />
+    ),
+  };
 
   return (
     <Screen
       title={title}
-      mainAction={create}
+      mainAction={{ icon: mdiPlus, label: newLabel, onPress: create }}
       actions={[
         {
           icon: mdiDownloadOutline,
@@ -84,36 +71,44 @@ export default function SalesListScreen({ title, collection, Overview }) {
           disabled: isExporting,
           onPress: exportList,
         },
+        {
+          icon: mdiDotsVertical,
+          label: t('More for this list'),
+          onPress: () => setIsMenuOpen(true),
+        },
       ]}
+      tools={
+        hasRoom &&
+        Boolean(importRoute) && (
+          <Button
+            variant="outlined"
+            icon={mdiTrayArrowUp}
+            label={t('Import')}
+            onPress={() => router.open(importRoute)}
+          />
+        )
+      }
     >
-      {isTable ? (
-        <SalesTable
-          collection={collection}
-          live={live}
-          overview={overview}
-          orderState={orderState}
-          empty={<BlankSlate {...empty} />}
-        >
-          {owners}
-          {searchField}
-          {chips}
-        </SalesTable>
+      {isBoard ? (
+        <LeadBoard ownerIds={ownerIds} search={search}>
+          <ToolRow last={tools.search}>
+            {tools.views}
+            {tools.owners}
+          </ToolRow>
+        </LeadBoard>
       ) : (
-        <LiveList
-          inCard
-          live={live}
-          header={
-            <Stack>
-              {owners}
-              {overview}
-              {searchField}
-              {chips}
-            </Stack>
-          }
-          empty={<BlankSlate {...empty} />}
-          renderRow={(record) => <SalesRow collection={collection} record={record} />}
+        <SalesList
+          {...{ collection, ownerIds, search, filter, tools }}
+          orderState={hasRoom && orderState}
+          onCreate={create}
         />
       )}
+      <ListMenu
+        title={title}
+        collection={collection}
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+      />
     </Screen>
   );
 }

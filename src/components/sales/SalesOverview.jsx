@@ -1,3 +1,4 @@
+import { mdiAccountGroupOutline } from '@mdi/js';
 import { formatDate, shiftDate, startOfMonth } from '@muster/domain/calendar';
 import { formatMoney } from '@muster/domain/money';
 import { funnelOf, wonByCurrency } from '@muster/domain/sales/summary';
@@ -7,7 +8,9 @@ import { useState } from 'react';
 import { useCompany } from '../../hooks/directory/usePeople';
 import { useLive } from '../../hooks/useLive';
 import { useToday } from '../../hooks/useNow';
+import { useRouter } from '../../hooks/useRouter';
 import { salesSummariesQuery } from '../../redux/sales/queries';
+import Button from '../common/Button';
 import Card from '../common/Card';
 import Chips from '../common/Chips';
 import Columns from '../common/Columns';
@@ -19,10 +22,24 @@ import { salesPill } from './salesLook';
 const MONTHS_SHOWN = 6;
 
 export default function SalesOverview({ ownerIds }) {
+  const router = useRouter();
   const thisMonth = startOfMonth(useToday());
   const [chosen, setChosen] = useState(useCompany().currency);
   const { rows: summaries } = useLive(salesSummariesQuery, { ownerIds });
-  if (summaries.length === 0) return null;
+  const heading = (
+    <Section
+      title={t('Orders')}
+      trailing={
+        <Button
+          variant="text"
+          icon={mdiAccountGroupOutline}
+          label={t('Figures by person')}
+          onPress={() => router.open('SalesFigures')}
+        />
+      }
+    />
+  );
+  if (summaries.length === 0) return heading;
 
   const months = Array.from({ length: MONTHS_SHOWN }, (_, index) =>
     shiftDate(thisMonth, { months: index + 1 - MONTHS_SHOWN }),
@@ -74,7 +91,7 @@ export default function SalesOverview({ ownerIds }) {
           </Card>
         </Section>
       </Columns>
-      <Section title={t('Orders')} />
+      {heading}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { firstNameOf } from '@muster/domain/directory/names';
 import { useMe, useMember } from '../../hooks/directory/usePeople';
+import { useToday } from '../../hooks/useNow';
 import { useRouter } from '../../hooks/useRouter';
 import ListRow from '../common/ListRow';
 import RecordPill from '../common/RecordPill';
@@ -11,7 +12,7 @@ export default function SalesRow({ collection, record, ...props }) {
   const me = useMe();
   const owner = useMember(record.ownerId);
   const { route, describe } = SALES_LOOKS[collection];
-  const { title, details, status } = describe(record);
+  const { title, details, status } = describe(record, useToday());
 
   return (
     <ListRow

@@ -2,6 +2,7 @@ import { dateAt, formatDate } from '@muster/domain/calendar';
 import { formatPhone } from '@muster/domain/directory/contact';
 import { nameOf } from '@muster/domain/directory/names';
 import { formatMoney, formatTotals } from '@muster/domain/money';
+import { isOpenLead } from '@muster/domain/sales/kinds';
 import { t } from '@muster/domain/words';
 import { useMemo } from 'react';
 import { useCompany, useMembersById } from '../../hooks/directory/usePeople';
@@ -19,6 +20,19 @@ const pillColumn = (title, field) => ({
   render: (record) => (
     <RecordPill record={record} status={record[field] && salesPill(record[field])} />
   ),
+});
+
+const moneyColumn = (title) => ({
+  ...textColumn(title, 'amount', 1.3),
+  isNumeric: true,
+  render: ({ amount, currency }) => (amount ? formatMoney(amount, currency) : ''),
+  totalOf: (records) => formatTotals(records).join('\n'),
+});
+
+const dayColumn = (title, dateIn) => ({
+  title,
+  valueIn: dateIn,
+  render: (record) => dateIn(record) && formatDate(dateIn(record)),
 });
 
 const CONTACT = [
@@ -48,14 +62,17 @@ function columnsFor(collection, { membersById, timeZone, open }) {
       firstColumn(t('Name'), 'name'),
       ...CONTACT,
       owner,
-      added,
+      textColumn(t('Source'), 'source'),
+      dayColumn(t('Next step'), (lead) => (isOpenLead(lead) ? lead.nextDate : '')),
       pillColumn(t('Stage'), 'stage'),
+      moneyColumn(t('lead|Value')),
     ],
     customers: [
       firstColumn(t('Name'), 'name'),
       ...CONTACT,
       textColumn(t('Address'), 'address', 2),
       owner,
+      dateColumn(t('Last contact'), 'contactedAt'),
       {
         ...added,
         render: (record) => (record.outbox ? <RecordPill record={record} /> : added.render(record)),
@@ -63,16 +80,13 @@ function columnsFor(collection, { membersById, timeZone, open }) {
     ],
     orders: [
       firstColumn(t('Customer'), 'customerName'),
-      textColumn(t('Description'), 'title', 2),
+      textColumn(t('order|Number'), 'number', 0.8),
+      textColumn(t('Description'), 'title', 1.5),
       owner,
+      dayColumn(t('Date'), ({ date }) => date),
       dateColumn(t('Closed'), 'closedAt'),
       pillColumn(t('Status'), 'status'),
-      {
-        ...textColumn(t('Amount'), 'amount', 1.3),
-        isNumeric: true,
-        render: ({ amount, currency }) => formatMoney(amount, currency),
-        totalOf: (orders) => formatTotals(orders).join('\n'),
-      },
+      moneyColumn(t('Amount')),
     ],
   }[collection];
 }

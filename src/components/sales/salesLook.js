@@ -1,6 +1,8 @@
+import { formatDate } from '@muster/domain/calendar';
 import { formatPhone } from '@muster/domain/directory/contact';
 import { formatMoney } from '@muster/domain/money';
-import { LEAD_STAGES, ORDER_STATUSES } from '@muster/domain/sales/kinds';
+import { isStepDue, LEAD_STAGES, ORDER_STATUSES } from '@muster/domain/sales/kinds';
+import { DAY } from '@muster/domain/time';
 import { say, t } from '@muster/domain/words';
 
 const TONES = {
@@ -18,8 +20,17 @@ export const salesPill = (key) => ({
   tone: TONES[key],
 });
 
-export const contactFacts = ({ phone, address, note }) => ({
+export function stepPill({ nextDate }, today) {
+  if (!nextDate) return { label: t('No next step'), tone: 'slate' };
+  if (nextDate > today) return { label: formatDate(nextDate, 'MMMd'), tone: 'blue' };
+  if (nextDate === today) return { label: t('Today'), tone: 'amber' };
+  const count = (Date.parse(today) - Date.parse(nextDate)) / DAY;
+  return { label: t('{count, plural, one {# day} other {# days}} late', { count }), tone: 'red' };
+}
+
+export const contactFacts = ({ phone, email, address, note }) => ({
   [t('Phone')]: phone && formatPhone(phone),
+  [t('Email')]: email,
   [t('Address')]: address,
   [t('Note')]: note,
 });
@@ -36,16 +47,25 @@ export const SALES_LOOKS = {
     saveLabel: t('Save lead'),
     whenEmpty: t('No leads yet'),
     route: 'Lead',
+    importRoute: 'ImportLeads',
     hint: t('Note down anyone who might buy.'),
     placeholder: t('Name, company or phone'),
     filters: LEAD_STAGES,
-    describe: (lead) => ({ ...contactRow(lead), status: salesPill(lead.stage) }),
+    describe(lead, today) {
+      const { title, details } = contactRow(lead);
+      return {
+        title,
+        details: [...details, lead.amount && formatMoney(lead.amount, lead.currency)],
+        status: isStepDue(lead, today) ? stepPill(lead, today) : salesPill(lead.stage),
+      };
+    },
   },
   customers: {
     newLabel: t('New customer'),
     saveLabel: t('Save customer'),
     whenEmpty: t('No customers yet'),
     route: 'Customer',
+    importRoute: 'ImportCustomers',
     hint: t('Convert a lead, or add a customer.'),
     placeholder: t('Name, company or phone'),
     describe: contactRow,
@@ -60,7 +80,7 @@ export const SALES_LOOKS = {
     filters: ORDER_STATUSES,
     describe: (order) => ({
       title: formatMoney(order.amount, order.currency),
-      details: [order.customerName, order.title],
+      details: [order.number && `#${order.number}`, order.customerName, order.title],
       status: salesPill(order.status),
     }),
   },

@@ -45,7 +45,7 @@ export default function SheetPreview({ layout, kinds, sheetImport }) {
   const isRoomy = useIsRoomy();
   const [view, setView] = useState('all');
   const [opened, setOpened] = useState(null);
-  const allLines = useMemo(() => linesOf(preview), [preview]);
+  const allLines = useMemo(() => linesOf(preview, kinds), [preview, kinds]);
   const lines = useMemo(
     () => allLines.filter(({ kind }) => view === 'all' || kind === view),
     [allLines, view],

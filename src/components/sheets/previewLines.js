@@ -59,8 +59,8 @@ function lineOf(id, entries) {
   };
 }
 
-/** One line for each row of a preview, and for each change that has no row. Those to mend come first. */
-export function linesOf(preview) {
+/** One line for each row of a preview, and for each change that has no row. Those to mend come first, and then each kind that `isFirst`. */
+export function linesOf(preview, kinds) {
   const entries = PARTS.flatMap((part) =>
     preview[part].map((entry, index) => ({
       ...entry,
@@ -68,7 +68,7 @@ export function linesOf(preview) {
       id: String(entry.row ?? part + index),
     })),
   );
-  const rank = ({ kind }) => (kind === 'toMend' ? 0 : 1);
+  const rank = ({ kind }) => (kind === 'toMend' ? -1 : Number(!kinds[kind].isFirst));
   return [...groupBy(entries, ({ id }) => id)]
     .map(([id, group]) => lineOf(id, group))
     .sort((a, b) => rank(a) - rank(b) || a.row - b.row);

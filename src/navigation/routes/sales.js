@@ -8,4 +8,10 @@ export default [
   { name: 'Sales', path: 'sales', isList: true },
   { name: 'Order', path: 'orders/:id', list: 'Sales' },
   { name: 'OrderForm', path: 'edit-order/:id?', list: 'Sales' },
+  { name: 'SalesFigures', path: 'sales/figures' },
+  { name: 'FigureRecords', path: 'sales/figures/:ownerId/:figure', isList: true },
+  { name: 'SalesBin', path: 'sales/deleted/:collection' },
+  { name: 'ImportLeads', path: 'import-leads' },
+  { name: 'ImportCustomers', path: 'import-customers' },
+  { name: 'Visit', path: 'visit' },
 ];

@@ -8,15 +8,18 @@ import MapView from '../../components/attendance/MapView';
 import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
 import BlankSlate from '../../components/common/BlankSlate';
+import ListRow from '../../components/common/ListRow';
 import NotLoaded from '../../components/common/NotLoaded';
 import Page from '../../components/common/Page';
 import Screen from '../../components/common/Screen';
 import Sheet from '../../components/common/Sheet';
 import { APP_LOOKS } from '../../components/attendance/appLooks';
+import StatusPill from '../../components/common/StatusPill';
 import { useTrackPoints } from '../../hooks/attendance/useTrack';
 import { useAction } from '../../hooks/useAction';
 import { useDates } from '../../hooks/useDates';
 import { useDeclared } from '../../hooks/useDeclared';
+import { useRouter } from '../../hooks/useRouter';
 import { selectScope } from '../../redux/session';
 import { pictureOf, shareDrawing } from '../../services/device/shareDrawing';
 import { preparePhoto } from '../../services/media/prepare';
@@ -31,6 +34,9 @@ export default function RouteScreen({ sessionId }) {
   const [isPicking, setIsPicking] = useState(false);
   const [sendOut] = useAction(() => shareDrawing(drawing.current, t('Route')));
   const points = live.rows;
+  const router = useRouter();
+  const span = points.length > 0 ? { start: points[0].at, end: points.at(-1).at } : null;
+  const stops = useDeclared('useRouteStops').flatMap((ask) => ask(span));
   const caption = t('Route, {distance}', { distance: formatDistance(trackDistance(points)) });
 
   async function makeContent() {
@@ -61,7 +67,22 @@ export default function RouteScreen({ sessionId }) {
     >
       <Page>
         <Card>
-          <MapView ref={drawing} points={points} caption={caption} height={380} />
+          <MapView
+            ref={drawing}
+            points={points}
+            stops={stops.map(({ position }) => position)}
+            caption={caption}
+            height={380}
+          />
+          {stops.map(({ id, name, at, leftAt, route }, index) => (
+            <ListRow
+              key={id}
+              leading={<StatusPill tone="brand" label={String(index + 1)} />}
+              title={name}
+              subtitle={t('{start} to {end}', { start: formatClock(at), end: formatClock(leftAt) })}
+              onPress={() => router.open(...route)}
+            />
+          ))}
         </Card>
         <Button
           icon={mdiChatOutline}

@@ -1,59 +1,86 @@
-import { LEAD_STAGES } from '@muster/domain/sales/kinds';
+import { formatMoney } from '@muster/domain/money';
+import { isOpenLead, LEAD_STAGES } from '@muster/domain/sales/kinds';
 import { t } from '@muster/domain/words';
+import { useState } from 'react';
 import Button from '../../components/common/Button';
 import Chips from '../../components/common/Chips';
+import Columns from '../../components/common/Columns';
 import RecordCard from '../../components/common/RecordCard';
 import RecordScreen from '../../components/common/RecordScreen';
 import Section from '../../components/common/Section';
-import CallButton from '../../components/sales/CallButton';
+import CloseLeadSheet from '../../components/sales/CloseLeadSheet';
+import History from '../../components/sales/History';
+import NextStep from '../../components/sales/NextStep';
+import ReachButtons from '../../components/sales/ReachButtons';
+import RecordMenu from '../../components/sales/RecordMenu';
 import { contactFacts, salesPill } from '../../components/sales/salesLook';
 import { useSalesRecord } from '../../hooks/sales/useSalesRecord';
-import { useAction } from '../../hooks/useAction';
 import { useRouter } from '../../hooks/useRouter';
-import { convertLead } from '../../services/sales/sales';
 import { optionsOf } from '../../utils/options';
 
 const STAGES = optionsOf(LEAD_STAGES).filter(({ value }) => value !== 'converted');
 
 export default function LeadScreen({ id }) {
   const router = useRouter();
-  const { live, actions, mayChange, change, ownerName } = useSalesRecord('leads', id, 'LeadForm');
-  const openCustomer = () => router.replace('Customer', { id });
-  const [convert, isConverting] = useAction(() => convertLead(id).then(openCustomer));
+  const { live, actions, menu, mayChange, change, ownerName } = useSalesRecord(
+    'leads',
+    id,
+    'LeadForm',
+  );
+  const [closingAs, setClosingAs] = useState(null);
+  const move = (stage) => (isOpenLead({ stage }) ? change({ stage }) : setClosingAs(stage));
+  const openCustomer = ({ customerId }) => router.replace('Customer', { id: customerId });
+  const isConverted = live.row?.stage === 'converted';
 
   return (
     <RecordScreen title={t('Lead')} live={live} actions={actions}>
       {(lead) => (
-        <>
+        <Columns
+          second={
+            isConverted ? (
+              <Button label={t('Open the customer')} onPress={() => openCustomer(lead)} />
+            ) : (
+              <History collection="leads" record={lead} />
+            )
+          }
+        >
           <RecordCard
             record={lead}
             title={lead.name}
             subtitle={lead.company}
             status={salesPill(lead.stage)}
-            facts={{ ...contactFacts(lead), [t('Owner')]: ownerName }}
+            facts={{
+              [t('lead|Value')]: lead.amount && formatMoney(lead.amount, lead.currency),
+              [t('Why it was lost')]: lead.stage === 'lost' && lead.lostReason,
+              ...contactFacts(lead),
+              [t('Source')]: lead.source,
+              [t('Owner')]: ownerName,
+            }}
           >
-            <CallButton phone={lead.phone} />
+            {!isConverted && <ReachButtons collection="leads" record={lead} />}
           </RecordCard>
+          {isOpenLead(lead) && <NextStep lead={lead} change={mayChange ? change : undefined} />}
           {mayChange && (
             <Section title={t('Stage')}>
-              <Chips
-                label={t('Stage')}
-                options={STAGES}
-                value={lead.stage}
-                onChange={(stage) => change({ stage })}
-              />
+              <Chips label={t('Stage')} options={STAGES} value={lead.stage} onChange={move} />
               <Button
                 label={t('Convert to customer')}
                 disabled={lead.outbox?.status === 'sending'}
-                isBusy={isConverting}
-                onPress={convert}
+                onPress={() => move('converted')}
               />
             </Section>
           )}
-          {lead.stage === 'converted' && (
-            <Button label={t('Open the customer')} onPress={openCustomer} />
+          {closingAs !== null && (
+            <CloseLeadSheet
+              lead={lead}
+              stage={closingAs}
+              change={change}
+              onConverted={openCustomer}
+              onClose={() => setClosingAs(null)}
+            />
           )}
-        </>
+          <RecordMenu {...menu} />
+        </Columns>
       )}
     </RecordScreen>
   );

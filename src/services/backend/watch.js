@@ -92,9 +92,10 @@ const laterOf = (a, b) =>
 /**
  * A whole collection, reading only what changed since the rows that the device already has.
  * Its documents carry the server's `updatedAt`, and are never deleted. Thousands in one answer stall
- * every listener, so each full page gives way to a listener for what follows it.
+ * every listener, so each full page gives way to a listener for what follows it. `narrowing` holds
+ * any `where` and `without`.
  */
-export function watchChanges(path, listener) {
+export function watchChanges(path, listener, narrowing = {}) {
   const rowsById = indexById(listener.knownRows);
   let rows = listener.knownRows;
   let stop;
@@ -110,7 +111,7 @@ export function watchChanges(path, listener) {
     const after = row && [row.updatedAt, row.id];
     stop?.();
     stop = listenTo(
-      { path, orderBy: CHANGE_ORDER, after, limit: CHANGES_PER_PAGE },
+      { path, ...narrowing, orderBy: CHANGE_ORDER, after, limit: CHANGES_PER_PAGE },
       { ...listener, onRows },
     );
   }

@@ -1,3 +1,4 @@
 import { Linking } from 'react-native';
 
-export const dialNumber = (phone) => Linking.openURL(`tel:${phone}`);
+// Android would dial the letters of "ext". Both phones take a comma for a pause.
+export const dialNumber = (phone) => Linking.openURL(`tel:${phone.replace(';ext=', ',')}`);

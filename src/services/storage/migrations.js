@@ -3,6 +3,7 @@ import { recordingMigration } from '../attendance/migrations';
 import { unsentMessageMigration } from '../chat/migrations';
 import { readMarkMigration, reportReadersMigration } from '../reports/migrations';
 import { requestMigrations } from '../requests/migrations';
+import { unsentSalesMigration } from '../sales/migrations';
 import { wordsMigrations } from '../search/migrations';
 import { taskEditMigration } from '../tasks/migrations';
 
@@ -34,4 +35,5 @@ export const DEVICE_MIGRATIONS = [
   },
   recordingMigration,
   ...requestMigrations,
+  unsentSalesMigration,
 ];

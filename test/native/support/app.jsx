@@ -24,6 +24,8 @@ export function addAcme({ role = 'admin', company } = {}) {
   backend.put(`${COMPANY}/members/cat`, newMember({ name: 'Cat Roy', managerId: 'ann' }));
   backend.put(`${COMPANY}/placements/ann`, { keys: ['everyone', 'member:ann'] });
 
+  backend.functions['announcements.find'] = () => backend.list(`${COMPANY}/announcements`);
+
   const claims = { companyId: 'acme', memberId: 'ann', role };
   backend.put('accounts/user', { email: 'ann@acme.test', phone: '', claims });
   return { sub: 'user', signIn: 1, ...claims };

@@ -6,6 +6,7 @@ import { newConversation, newMessage } from '@muster/domain/chat/conversation';
 import { previewOf } from '@muster/domain/chat/preview';
 import { LIMITS } from '@muster/domain/limits';
 import { slotOf } from '@muster/domain/rota/slots';
+import { BLANK_RECORDS } from '@muster/domain/sales/kinds';
 import { NEW_TASK } from '@muster/domain/tasks/task';
 import { DAY, MINUTE } from '@muster/domain/time';
 import {
@@ -130,12 +131,43 @@ function sales(record, { ann }) {
   const name = long('Nadia');
   const contact = { ...own, name, company: long('Bayside'), phone: '+15185550110', note: name };
   const order = { customerId: 'nadia', customerName: name, title: longer('Shelving') };
+  const customer = {
+    ...BLANK_RECORDS.customers,
+    ...contact,
+    address: longer('Wharf'),
+    contacts: [{ name, title: long('Buyer') }],
+  };
   const price = { amount: LIMITS.amount - 0.01, currency: 'USD' };
   return [
     record('salesSummaries', { id: ann.id, ownerId: ann.id, stages: { qualified: 1 } }),
-    record('leads', { ...contact, id: 'nadia', stage: 'qualified' }),
-    record('customers', { ...contact, id: 'nadia', address: longer('Wharf'), fromLeadId: null }),
-    record('orders', { ...own, ...order, ...price, id: 'first', status: 'draft', closedAt: null }),
+    record('leads', {
+      ...BLANK_RECORDS.leads,
+      ...contact,
+      ...price,
+      id: 'nadia',
+      stage: 'qualified',
+      nextStep: longer('Call'),
+      nextDate: '2099-01-05',
+    }),
+    record('customers', { ...customer, id: 'nadia' }),
+    record('orders', {
+      ...BLANK_RECORDS.orders,
+      ...own,
+      ...order,
+      ...price,
+      id: 'first',
+      number: 1001,
+      date: '2026-01-05',
+      lines: [{ item: longer('Shelf'), quantity: 1, price: price.amount }],
+    }),
+    record('salesBin', {
+      id: 'customers-gone',
+      ownerId: ann.id,
+      collection: 'customers',
+      recordId: 'gone',
+      record: customer,
+      deletedAt: Date.now(),
+    }),
   ];
 }
 

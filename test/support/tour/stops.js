@@ -95,6 +95,15 @@ const ROWS = [
   ['sales', 'Lead funnel', 'No orders yet'],
   ['orders/first', 'Mark as won', GONE],
   ['edit-order/first', 'Save order', GONE],
+  ['sales/figures', 'No next step', 'This quarter'],
+  [
+    'sales/figures/nobody/won?startDate=2026-01-01&endDate=2026-01-31&quietDate=2026-01-01',
+    'Nothing found',
+  ],
+  ['sales/deleted/customers', 'Restore', 'Nothing to restore'],
+  ['import-leads', 'Choose file'],
+  ['import-customers', 'Choose file'],
+  ['visit', 'No visit is open'],
 
   ['me', 'Foreman', 'Sign out'],
   ['me/profile', 'Yard', 'None'],

@@ -1,5 +1,5 @@
 import { t } from '@muster/domain/words';
-import { Children, useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { DataTable } from 'react-native-paper';
 import { makeStyles, radius, sizes, space } from '../../../theme';
@@ -12,6 +12,7 @@ import SearchField from '../SearchField';
 import Stack from '../Stack';
 import Text from '../Text';
 import { Cell, Heading } from './TableCells';
+import ToolRow from './ToolRow';
 
 const WHOLE = { isLoaded: true, hasMore: false };
 
@@ -89,19 +90,20 @@ export default function Table({
   return (
     <Stack style={styles.page}>
       {overview}
-      <Stack row wrap>
-        {Children.map(children, (tool) => tool && <View style={styles.tool}>{tool}</View>)}
-        {Boolean(filterLabel) && (
-          <View style={styles.filter}>
+      <ToolRow
+        last={
+          Boolean(filterLabel) && (
             <SearchField
               placeholder={filterLabel}
               label={filterLabel}
               value={filter}
               onChangeText={setFilter}
             />
-          </View>
-        )}
-      </Stack>
+          )
+        }
+      >
+        {children}
+      </ToolRow>
       {shown.length === 0 ? (
         <View style={styles.table}>{live.isLoaded ? empty : <NotLoaded live={live} />}</View>
       ) : (
@@ -158,8 +160,6 @@ export default function Table({
 
 const useStyles = makeStyles(({ colors }) => ({
   page: { flex: 1, padding: space.lg },
-  tool: { minWidth: 260 },
-  filter: { width: 260, marginLeft: 'auto' },
   table: {
     flex: 1,
     borderWidth: 1,
