@@ -41,6 +41,7 @@ test('selling: a lead becomes a customer and a won order, which the manager sees
   await button(seller, 'New order').click();
   await field(seller, 'Amount').fill('400,000');
   await button(seller, 'Save order').click();
+  await expect(seller.getByText('#1001', { exact: true })).toBeVisible();
   await button(seller, 'Mark as won').click();
   await button(seller, 'Back').click();
   await expect(row(seller, '$400,000.00')).toContainText('Won');

@@ -85,8 +85,8 @@ test('selling: leads move across the board by drag and by keyboard, and a next s
     /Stage: Qualified/,
   ]);
   await checkScreen(page, 'lead');
-  await button(page, 'Back').click();
-  await expect(row(page, 'to follow up')).toBeHidden();
+  await row(page, /^Today/).click();
+  await expectText(page, 'You are up to date');
 });
 
 test('selling: a colleague visits a shared customer offline, and the visit is on what remains of it, their route and their report', async ({
@@ -116,7 +116,7 @@ test('selling: a colleague visits a shared customer offline, and the visit is on
   await expectText(page, 'Found you to within 10 m');
   await field(page, 'Note').fill('Replaced the pump');
   await button(page, 'Add photos').click();
-  await chooseFiles(page, 'Photos', [drawnPhoto()]);
+  await chooseFiles(page, 'Photo library', [drawnPhoto()]);
   await expectText(page, '1 of 9');
   await button(page, 'Sign').click();
   await field(page, 'Or type your full name').fill('N. Frost');

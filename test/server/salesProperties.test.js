@@ -126,7 +126,8 @@ async function take({ company, ada, eve, joe, kim }, { name, first, second, cent
           await callerFor(ada)
         )('admin.removeMember', {
           memberId: ownerId,
-          heirIds: { leads: heir.id, customers: heir.id },
+          leads: heir.id,
+          customers: heir.id,
         });
         await runJobsOf(company);
         await expect
