@@ -60,7 +60,9 @@ test('what is transparent in a picture gets a white ground where a JPEG would ma
   });
   disk.set('file:///logo.png', PNG.sync.write({ ...size, data }));
 
-  const [{ bytes }] = await scalePhoto('file:///logo.png', [{ longestSide: 9, quality: 1 }]);
+  const {
+    copies: [{ bytes }],
+  } = await scalePhoto('file:///logo.png', [{ longestSide: 9, quality: 1 }]);
   expect([...PNG.sync.read(Buffer.from(bytes)).data]).toEqual(
     Platform.OS === 'android' ? [255, 255, 255, 255, 204, 204, 255, 255, 9, 9, 9, 255] : [...data],
   );

@@ -12,7 +12,11 @@ function pickUp(value, { dataTransfer }) {
 
 /** Its `value` goes to the DropZone that it is dropped on. With none, it stays where it is. */
 export const Draggable = ({ value, children }) => (
-  <div draggable={Boolean(value)} onDragStart={(event) => value && pickUp(value, event)}>
+  <div
+    style={STRETCHED}
+    draggable={Boolean(value)}
+    onDragStart={(event) => value && pickUp(value, event)}
+  >
     {children}
   </div>
 );
@@ -42,4 +46,5 @@ export function DropZone({ onDrop, children }) {
   );
 }
 
+const STRETCHED = { display: 'flex', flexDirection: 'column' };
 const ZONE = { flex: 1, minWidth: 0, display: 'flex' };

@@ -42,7 +42,7 @@ export default function SalesListScreen({ title, collection, Overview }) {
   const [exportList, isExporting] = useAction(() =>
     download('sales.exportList', { collection, whose: picker.value, filter, search }),
   );
-  const create = () => router.open(`${route}Form`);
+  const create = { icon: mdiPlus, label: newLabel, onPress: () => router.open(`${route}Form`) };
 
   const tools = {
     views: view !== null && <Segmented options={VIEWS} value={view} onChange={setView} />,
@@ -63,7 +63,7 @@ export default function SalesListScreen({ title, collection, Overview }) {
   return (
     <Screen
       title={title}
-      mainAction={{ icon: mdiPlus, label: newLabel, onPress: create }}
+      mainAction={!hasRoom && create}
       actions={[
         {
           icon: mdiDownloadOutline,
@@ -78,14 +78,18 @@ export default function SalesListScreen({ title, collection, Overview }) {
         },
       ]}
       tools={
-        hasRoom &&
-        Boolean(importRoute) && (
-          <Button
-            variant="outlined"
-            icon={mdiTrayArrowUp}
-            label={t('Import')}
-            onPress={() => router.open(importRoute)}
-          />
+        hasRoom && (
+          <>
+            {Boolean(importRoute) && (
+              <Button
+                variant="outlined"
+                icon={mdiTrayArrowUp}
+                label={t('Import')}
+                onPress={() => router.open(importRoute)}
+              />
+            )}
+            <Button {...create} />
+          </>
         )
       }
     >
@@ -100,7 +104,7 @@ export default function SalesListScreen({ title, collection, Overview }) {
         <SalesList
           {...{ collection, ownerIds, search, filter, tools }}
           orderState={hasRoom && orderState}
-          onCreate={create}
+          onCreate={create.onPress}
         />
       )}
       <ListMenu

@@ -95,7 +95,7 @@ const PHOTO = `media:${CLIENT_ID}?kind=image`;
 
 /** A customer that the colleague has visited, and all that is read through it. */
 function rowsOfCustomer(state, sharedIds) {
-  const stored = { ...customer.fields, sharedIds };
+  const stored = { ...customer.fields, sharedIds, contactedAt: 1000 };
   const read = [...readers.read, ...sharedIds];
   const entry = {
     collection: 'customers',
@@ -137,7 +137,7 @@ function rowsOfCustomer(state, sharedIds) {
       where: equalTo({ authorId: 'colleague', kind: 'visit' }),
       given,
       get: [...readers.read, 'colleague'],
-      list: ['colleague'],
+      list: ['colleague', 'admin'],
     },
     photo: {
       path: `media/${CLIENT_ID}`,
