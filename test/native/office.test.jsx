@@ -109,7 +109,7 @@ test('an expense is claimed, and another is approved', async () => {
   });
   launchAsAnn({ path: 'approvals' });
   await press(/Ben Ito/);
-  expect(await findText('$310.40 approved in 2027')).toBeOnTheScreen();
+  expect(await findText('US$310.40 approved in 2027')).toBeOnTheScreen();
   await press('Approve');
   await expectCall('requests.move', { requestId: 'lunch', status: 'approved' });
 
