@@ -71,7 +71,8 @@ export const exportMonth = action({ schema: exportSeriesSchema }, async (call) =
     fetchRow(company),
     fetchRowsById(company.collection('members'), ids).then(indexById),
   ]);
-  const points = [...indexById(days.flatMap(({ task }) => task.checklist)).values()];
+  const checklists = days.flatMap(({ task, part }) => [part?.checklist ?? [], task.checklist]);
+  const points = [...indexById(checklists.flat()).values()];
 
   const rows = days.map(({ task, memberId, part: { doneAt, answers = {} } = {}, outcome }) => {
     const member = members.get(memberId);

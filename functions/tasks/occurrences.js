@@ -62,10 +62,13 @@ function isAtWork(facts, { date, dueAt }) {
   return before.some(isDuring(dueAt)) || (duties.length > 0 && !duties.some(isDuring(dueAt + DAY)));
 }
 
-async function fetchWorkingIds(company, members, occurrence) {
+async function fetchWhoWorks(company, members, occurrence) {
   const span = { startDate: addDays(occurrence.date, -1), endDate: occurrence.date };
   const works = await mapFacts(company, members, span, (facts) => isAtWork(facts, occurrence));
-  return members.filter((member, index) => works[index]).map(({ id }) => id);
+  const [workingIds, offIds] = [true, false].map((wanted) =>
+    members.filter((member, index) => works[index] === wanted).map(({ id }) => id),
+  );
+  return { workingIds, offIds };
 }
 
 const firstVersionOf = (series, { date, dueAt }) => ({
@@ -82,14 +85,16 @@ const firstVersionOf = (series, { date, dueAt }) => ({
 });
 
 /** Gives an occurrence to those at work, unless its creator has edited it. Resolves to whom it left. */
-async function assign(transaction, company, series, occurrence, { workingIds, now }) {
+async function assign(transaction, company, series, occurrence, { workingIds, offIds, now }) {
   const { id, dueAt } = occurrence;
   const before = await fetchRow(tasksOf(company).doc(id), transaction);
   if (before && (before.revision > 1 || !UNFINISHED.includes(before.status))) return [];
   const parts = before ? await fetchParts(company, before, transaction) : [];
   const earlierIds = before?.assigneeIds ?? [];
+  // Once it is due, leave still excuses a person, but leaving its audience does not.
+  const isExcused = (one) => (now < dueAt ? !workingIds.includes(one) : offIds.includes(one));
   const leavingIds = earlierIds.filter(
-    (one) => !workingIds.includes(one) && !parts.some(({ memberId }) => memberId === one),
+    (one) => isExcused(one) && !parts.some(({ memberId }) => memberId === one),
   );
   const comingIds =
     before && now >= dueAt ? [] : workingIds.filter((one) => !earlierIds.includes(one));
@@ -141,15 +146,18 @@ async function issueInZone(company, series, { settings, timeZone, members, open,
 
   let latest = '';
   for (const date of [...dates].sort()) {
-    const occurrence = { id: idOn(date), date, dueAt: instantOf(date, series.dueTime, timeZone) };
+    const given = own.find((task) => task.date === date);
+    const dueAt = given?.dueAt ?? instantOf(date, series.dueTime, timeZone);
+    const occurrence = { id: idOn(date), date, dueAt };
     const due = members.filter((member) =>
       fallsOn(date, series.repeat, workplaceOf(member, settings)),
     );
-    if (due.length === 0 || date < series.startDate || occurrence.dueAt < series.startedAt)
-      continue;
-    const workingIds = await fetchWorkingIds(company, due, occurrence);
+    // Given only now, it would count as missed by people who never had it.
+    const isBygone = !given && dueAt <= series.ranAt;
+    if (due.length === 0 || date < series.startDate || isBygone) continue;
+    const people = await fetchWhoWorks(company, due, occurrence);
     const leavingIds = await inTransaction((transaction) =>
-      assign(transaction, company, series, occurrence, { workingIds, now }),
+      assign(transaction, company, series, occurrence, { ...people, now }),
     );
     await withdrawNotices(company, taskPath(occurrence.id), leavingIds);
     latest = date;
@@ -175,7 +183,7 @@ export async function issueTasks({ companyId, seriesId, now }) {
     tasksOf(company)
       .where('seriesId', '==', seriesId)
       .where('status', 'in', UNFINISHED)
-      .select('date'),
+      .select('date', 'dueAt'),
   );
   for (const [timeZone, members] of zones)
     await issueInZone(company, series, { settings, timeZone, members, open, now });

@@ -41,8 +41,8 @@ async function applySave(
     creatorId: caller.id,
     createdAt: now,
     ...before,
-    // Nothing is made up for the time in which it was off.
-    ...(!before?.isOn && { startedAt: now, ranAt: now }),
+    // Nothing is made up for the time in which it was off, or was set otherwise.
+    ranAt: now,
     ...resolveEdit(before ?? {}, { changes, seen }),
     history: withStep(before, {
       event: before ? 'edited' : 'created',

@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { workplaceWith } from '../../dev/data/attendance.js';
+import { pointsOf } from '../../dev/data/office.js';
 import { callerFor } from '../../dev/drive/backend.js';
 import { fetchRow, fetchRows } from '../../functions/platform/database.js';
 import { issueTasks } from '../../functions/tasks/occurrences.js';
@@ -109,4 +110,37 @@ test('a series reaches only its creator’s people, and gives nothing once it is
     .toMatchObject({ creatorId: ada.id, isOn: false });
   await runJobsOf(company, Date.parse('2099-01-05T05:00Z'));
   expect(await tasksIn(company)).toEqual([]);
+});
+
+test('a change of audience after the due time neither makes up a miss nor wipes one out', async () => {
+  const { company, max, eve, joe } = await addOffice({}, EVERY_DAY);
+  const only = ({ id }) => ({ audience: [`member:${id}`] });
+  await grantLeave(max, joe, '2099-01-05');
+  const swaps = [
+    [await repeatFrom('2099-01-05', max, only(eve)), only(joe)],
+    [await repeatFrom('2099-01-05', max, { ...only(joe), dueTime: '07:00' }), only(eve)],
+  ];
+  for (const [seriesId, change] of swaps) {
+    const runAt = (time) =>
+      issueTasks({ companyId: company.id, seriesId, now: Date.parse(`2099-01-05T${time}Z`) });
+    for (const time of ['05:00', '12:00']) await runAt(time);
+    await company.ref.collection('taskSeries').doc(seriesId).update(change);
+    await runAt('15:00');
+  }
+  expect(await summaryOf(company)).toEqual(['01-05T11:30 eve']);
+});
+
+test('the export keeps an answer whose point was later taken off that day’s task', async () => {
+  const { company, max, eve } = await addOffice({}, EVERY_DAY);
+  const seriesId = await repeatFrom('2099-01-05', max, {
+    checklist: pointsOf({ Meter: 'number' }),
+  });
+  await runJobsOf(company, Date.parse('2099-01-05T05:00Z'));
+  const [{ id: taskId }] = await tasksIn(company);
+  await writeAs(eve, 'answerPoint', { taskId, pointId: 'f0', answer: { value: 1204 } });
+  await writeAs(eve, 'setStatus', { taskId, status: 'done' });
+  await writeAs(max, 'save', { taskId, checklist: [], seen: {} });
+  const asMax = await callerFor(max);
+  const file = await asMax('tasks.exportMonth', { seriesId, month: '2099-01-01', format: 'csv' });
+  expect(linesOf(file).map((line) => line.split(',').at(-1))).toEqual(['Meter', '1204', '']);
 });

@@ -59,7 +59,6 @@ export default async function seedChecklists(company) {
       dueTime: '23:00',
       isOn: true,
       createdAt: startedAt,
-      startedAt,
       ranAt: startedAt,
     }),
   ]);
