@@ -7,6 +7,7 @@ import DatesStepper from '../../components/common/DatesStepper';
 import MonthExportSheet from '../../components/common/MonthExportSheet';
 import RecordCard from '../../components/common/RecordCard';
 import RecordScreen from '../../components/common/RecordScreen';
+import Attachments from '../../components/media/Attachments';
 import SeriesWeek from '../../components/tasks/SeriesWeek';
 import { describeSeries, seriesStatus } from '../../components/tasks/taskLook';
 import { useAudience } from '../../hooks/directory/useAudience';
@@ -31,10 +32,12 @@ function SeriesCard({ live }) {
       subtitle={describeSeries(series)}
       status={seriesStatus(series)}
       facts={{
+        [t('Description')]: series.description,
         [t('Assignees')]: audience.name,
         [t('Checklist')]: series.checklist.map(({ label }) => label).join(' · '),
       }}
     >
+      <Attachments urls={series.mediaUrls} />
       <Button
         variant="outlined"
         tone={series.isOn ? 'red' : 'brand'}
