@@ -4,7 +4,7 @@ import { asksToConfirm, hasConfirmed } from '@muster/domain/announcements/announ
 import { audienceKey } from '@muster/domain/directory/audience';
 import { pick } from '@muster/domain/edits';
 import { msg } from '@muster/domain/words';
-import { afterRound, CHASE_EVERY, chaseOf, takeRound } from '../attendance/chaseAtWork.js';
+import { CHASE_EVERY, chaseOf, takeRound } from '../attendance/chaseAtWork.js';
 import { fetchAudienceIds, fetchAudienceIdsUnder } from '../directory/audiences.js';
 import { notify } from '../notifications/notify.js';
 import { withdrawNotices } from '../notifications/settle.js';
@@ -18,7 +18,7 @@ import {
   stored,
 } from '../platform/database.js';
 import { scheduleJob } from '../platform/jobs.js';
-import { announcementsOf, NO_ROLL, noticeOf, readersOf, rollRef } from './records.js';
+import { announcementsOf, fetchReadIds, NO_ROLL, noticeOf, readersOf, rollRef } from './records.js';
 
 const jobOf = (kind) => (company, id, dueAt) => ({
   companyId: company.id,
@@ -39,6 +39,14 @@ function stateAt(now, { state, publishAt, endsAt }) {
 const fetchReachedIds = (company, { chosen, isForTeam, authorId }) =>
   isForTeam ? fetchAudienceIdsUnder(company, chosen, authorId) : fetchAudienceIds(company, chosen);
 
+/** An author who narrows the audience waits no more for those left out. What they have read stays on record. */
+async function narrowed(company, roll, announcement, reached) {
+  if (isDeepStrictEqual(roll.chosen, announcement.chosen)) return roll;
+  const readIds = await fetchReadIds(company, announcement);
+  const stays = (id) => reached.has(id) || readIds.has(id);
+  return { ...roll, askedIds: roll.askedIds.filter(stays), laterIds: roll.laterIds.filter(stays) };
+}
+
 /** The roll with everyone who is reached now, and who of them is to be asked. */
 function extended(roll, announcement, reachedIds, now) {
   const { chosen, mustConfirm } = announcement;
@@ -48,7 +56,7 @@ function extended(roll, announcement, reachedIds, now) {
   const list = isChosenNow ? 'askedIds' : 'laterIds';
   const confirmFrom = mustConfirm ? announcement.confirmFrom : 0;
   const askIds = confirmFrom > roll.confirmFrom ? reachedIds : newIds;
-  const chase = mustConfirm ? { ...pick(roll.chase, reachedIds), ...chaseOf(askIds, now) } : {};
+  const chase = mustConfirm ? chaseOf(roll.chase, { reachedIds, askIds }, now) : [];
   return {
     askIds,
     roll: { ...roll, [list]: [...roll[list], ...newIds], chosen, confirmFrom, chase },
@@ -79,15 +87,19 @@ async function advance(transaction, company, id, now) {
   const nextAt = { scheduled: publishAt, live: endsAt }[state];
   if (nextAt) scheduleJob(transaction, courseJob(company, id, nextAt));
 
-  const { askIds, roll } = extended(before ?? NO_ROLL, announcement, [...reached], now);
+  const earlier = before ?? NO_ROLL;
+  const kept = await narrowed(company, earlier, announcement, reached);
+  const { askIds, roll } = extended(kept, announcement, [...reached], now);
   if (isLive) transaction.set(rollRef(company, ref), stored(roll));
   if (askIds.length > 0) {
     const title = mustConfirm ? msg('Please read and confirm') : msg('New announcement');
     const key = `announcement-${id}-${roll.confirmFrom}-${askIds}`;
     notify(transaction, noticeOf(company, announcement, { key, memberIds: askIds, title }));
-    if (mustConfirm) scheduleJob(transaction, chaseJob(company, id, now + CHASE_EVERY));
   }
-  return [...roll.askedIds, ...roll.laterIds].filter((memberId) => !reached.has(memberId));
+  const isRevived = isLive && announcement.state === 'ended';
+  if (mustConfirm && (askIds.length > 0 || isRevived))
+    scheduleJob(transaction, chaseJob(company, id, now + CHASE_EVERY));
+  return [...earlier.askedIds, ...earlier.laterIds].filter((memberId) => !reached.has(memberId));
 }
 
 export async function advanceAnnouncement({ companyId, id, now }) {
@@ -107,16 +119,14 @@ export async function chaseConfirmations({ companyId, id, now }) {
   }
   await inTransaction(async (transaction) => {
     const roll = await fetchRow(rollRef(company, announcement), transaction);
-    const round = await takeRound(company, roll.chase, keepSilent, now);
-    const chase = afterRound(roll.chase, round, now);
+    const { dueIds, chase } = await takeRound(company, roll.chase, keepSilent, now);
     if (!isDeepStrictEqual(chase, roll.chase))
       transaction.update(rollRef(company, announcement), stored({ chase }));
-    if (Object.keys(chase).length > 0)
-      scheduleJob(transaction, chaseJob(company, id, now + CHASE_EVERY));
-    if (round.dueIds.length === 0) return;
+    if (chase.length > 0) scheduleJob(transaction, chaseJob(company, id, now + CHASE_EVERY));
+    if (dueIds.length === 0) return;
     const reminder = {
       key: `announcement-chase-${id}-${now}`,
-      memberIds: round.dueIds,
+      memberIds: dueIds,
       title: msg('A notice still waits for you to confirm it'),
     };
     notify(transaction, noticeOf(company, announcement, reminder));

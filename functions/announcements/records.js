@@ -2,7 +2,7 @@ import { mayManage } from '@muster/domain/announcements/announcement';
 import { Refusal } from '@muster/domain/refusal';
 import { t } from '@muster/domain/words';
 import { denied } from '../platform/callable.js';
-import { fetchRow } from '../platform/database.js';
+import { fetchRow, fetchRows } from '../platform/database.js';
 
 export const announcementsOf = (company) => company.collection('announcements');
 
@@ -14,7 +14,7 @@ export const versionsOf = (company, { id }) =>
 export const rollRef = (company, { id }) =>
   announcementsOf(company).doc(id).collection('rolls').doc('all');
 
-export const NO_ROLL = { askedIds: [], laterIds: [], chase: {}, confirmFrom: 0 };
+export const NO_ROLL = { askedIds: [], laterIds: [], chase: [], confirmFrom: 0 };
 
 export const markRef = (company, memberId, { id }) =>
   company.collection(`members/${memberId}/announcementsRead`).doc(id);
@@ -24,6 +24,9 @@ export async function fetchAnnouncement({ input, company }) {
   if (!announcement) throw new Refusal(t('This announcement was deleted.'), { code: 'not-found' });
   return announcement;
 }
+
+export const fetchReadIds = async (company, announcement) =>
+  new Set((await fetchRows(readersOf(company, announcement))).flatMap(({ readBy }) => readBy));
 
 export function checkManager(announcement, caller) {
   if (!mayManage(announcement, caller)) throw denied(t('Only its author or an admin can do this.'));

@@ -17,14 +17,7 @@ import { checkAudience, fetchAudienceIdsUnder } from '../directory/audiences.js'
 import { orgAction } from '../directory/orgAction.js';
 import { withdrawNotices } from '../notifications/settle.js';
 import { action, denied } from '../platform/callable.js';
-import {
-  database,
-  fetchRow,
-  fetchRows,
-  inBatch,
-  inTransaction,
-  stored,
-} from '../platform/database.js';
+import { database, fetchRow, inBatch, inTransaction, stored } from '../platform/database.js';
 import { wholeOrEdit } from '../platform/edits.js';
 import { runJobNow, scheduleJob } from '../platform/jobs.js';
 import { advanceAnnouncement, courseJob } from './course.js';
@@ -32,9 +25,9 @@ import {
   announcementsOf,
   checkManager,
   fetchManaged,
+  fetchReadIds,
   markRef,
   noticeOf,
-  readersOf,
   versionsOf,
 } from './records.js';
 
@@ -118,11 +111,9 @@ export const save = action(
 export const remove = action({ schema: announcementIdSchema }, async (call) => {
   const { company } = call;
   const announcement = await fetchManaged(call);
-  const readIds = (await fetchRows(readersOf(company, announcement))).flatMap(
-    ({ readBy }) => readBy,
-  );
+  const readIds = await fetchReadIds(company, announcement);
   await inBatch((batch) =>
-    new Set(readIds).forEach((id) => batch.delete(markRef(company, id, announcement))),
+    readIds.forEach((id) => batch.delete(markRef(company, id, announcement))),
   );
   await withdrawNotices(company, noticeOf(company, announcement).path);
   await database().recursiveDelete(announcementsOf(company).doc(announcement.id));

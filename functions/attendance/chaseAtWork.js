@@ -1,4 +1,5 @@
-// A chase is `{ [memberId]: { askedAt, remindedAt } }`, for those who have yet to answer something.
+// A chase is a list of `{ memberIds, askedAt, remindedAt }`, for those who have yet to answer something.
+// People who share their times share an entry, so that a whole company fits in one document.
 import { DAY, HOUR } from '@muster/domain/time';
 import { fetchRowsById } from '../platform/database.js';
 import { fetchAvailability } from './availability.js';
@@ -9,38 +10,51 @@ const CHASED_FOR = 30 * DAY;
 
 export const CHASE_EVERY = HOUR;
 
-export const chaseOf = (memberIds, now) =>
-  Object.fromEntries(memberIds.map((id) => [id, { askedAt: now, remindedAt: now }]));
+const idsIn = (chase) => chase.flatMap(({ memberIds }) => memberIds);
+
+const sifted = (isKept) => (chase, ids) => {
+  const named = new Set(ids);
+  return chase
+    .map(({ memberIds, ...times }) => ({
+      ...times,
+      memberIds: memberIds.filter((id) => named.has(id) === isKept),
+    }))
+    .filter(({ memberIds }) => memberIds.length > 0);
+};
+
+const only = sifted(true);
+const without = sifted(false);
+
+/** A chase of none but `reachedIds`, in which `askIds` start afresh. */
+export const chaseOf = (earlier, { reachedIds, askIds }, now) =>
+  only(
+    [...without(earlier, askIds), { memberIds: askIds, askedAt: now, remindedAt: now }],
+    reachedIds,
+  );
 
 /**
- * One round of a chase: `dueIds` are at work and to be reminded, and `doneIds` are chased no more.
+ * One round of a chase. Resolves to `dueIds`, who are at work and to be reminded, and the `chase` after it.
  * `keepSilent(ids)` resolves to those of them who have not answered.
  */
 export async function takeRound(company, chase, keepSilent, now) {
-  const restedIds = Object.keys(chase).filter(
-    (id) => now - chase[id].remindedAt >= BETWEEN_REMINDERS,
-  );
-  if (restedIds.length === 0) return { dueIds: [], doneIds: [] };
+  const rested = chase.filter(({ remindedAt }) => now - remindedAt >= BETWEEN_REMINDERS);
+  if (rested.length === 0) return { dueIds: [], chase };
 
   const silentIds = await keepSilent(
-    restedIds.filter((id) => now - chase[id].askedAt < CHASED_FOR),
+    idsIn(rested.filter(({ askedAt }) => now - askedAt < CHASED_FOR)),
   );
   const [members, availabilityOf] = await Promise.all([
     fetchRowsById(company.collection('members'), silentIds),
     fetchAvailability(company, now),
   ]);
-  const stillChased = new Set(silentIds);
+  const dueIds = members
+    .filter((member) => availabilityOf(member)?.kind === 'working')
+    .map(({ id }) => id);
   return {
-    dueIds: members
-      .filter((member) => availabilityOf(member)?.kind === 'working')
-      .map(({ id }) => id),
-    doneIds: restedIds.filter((id) => !stillChased.has(id)),
+    dueIds,
+    chase: [
+      ...without(chase, idsIn(without(rested, silentIds)).concat(dueIds)),
+      ...only(rested, dueIds).map((entry) => ({ ...entry, remindedAt: now })),
+    ],
   };
-}
-
-export function afterRound(chase, { dueIds, doneIds }, now) {
-  const next = { ...chase };
-  for (const id of dueIds.filter((one) => one in next)) next[id] = { ...next[id], remindedAt: now };
-  for (const id of doneIds) delete next[id];
-  return next;
 }

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { LIMITS } from '@muster/domain/limits';
 import { DAY, HOUR } from '@muster/domain/time';
 import { expect, test } from '@playwright/test';
 import { callerFor } from '../../dev/drive/backend.js';
+import { chaseOf } from '../../functions/attendance/chaseAtWork.js';
 import { fetchRow, fetchRows } from '../../functions/platform/database.js';
 import { runJobsOf } from '../support/jobs.js';
 import { addOffice } from '../support/office.js';
@@ -115,4 +117,33 @@ test('a notice that must be confirmed reaches someone who joins its audience lat
     askedIds: [eve.id, joe.id],
     laterIds: [pat.id],
   });
+});
+
+test('narrowing the audience takes those left out off the total, but keeps a confirmation', async () => {
+  const { max, eve, joe, as, save, ref } = await addNotice({
+    mustConfirm: true,
+    chosen: ['everyone'],
+  });
+  await as(max, 'confirm', { version: 1 });
+  await save({ chosen: ['department:yard'], seen: {} });
+  const { askedIds } = await fetchRow(ref.collection('rolls').doc('all'));
+  expect(askedIds.toSorted()).toEqual([eve.id, joe.id, max.id]);
+});
+
+test('a notice that has ended and gets a later last day is chased again', async () => {
+  const { company, inDays, save, toldSoFar } = await addNotice({
+    mustConfirm: true,
+    lastDate: midWorkday().today,
+  });
+  for (const hours of [18, 24]) await runJobsOf(company, Date.now() + hours * HOUR);
+  await save({ lastDate: inDays(5), seen: {} });
+  expect(await toldSoFar()).toEqual([]);
+  await runJobsOf(company, Date.now() + 2 * DAY);
+  expect(await toldSoFar()).toEqual(['eve,joe']);
+});
+
+test('the roll of the largest company fits in a document', () => {
+  const ids = Array.from({ length: LIMITS.companyMembers }, () => randomUUID());
+  const chase = chaseOf([], { reachedIds: ids, askIds: ids }, Date.now());
+  expect(JSON.stringify({ askedIds: ids, chase }).length).toBeLessThan(2 ** 20);
 });
