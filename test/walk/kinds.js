@@ -1,12 +1,8 @@
 import { formatDate } from '@muster/domain/calendar';
 import { asShown, button, field, row, tab } from '../../dev/drive/app.js';
 import { chooseFromMenu } from '../../dev/drive/chat.js';
-
-async function pickPeople(page, label, ...names) {
-  await row(page, new RegExp(`^${label}:`)).click();
-  for (const name of names) await page.getByRole('checkbox', { name }).check();
-  await row(page, /^Done/).click();
-}
+import { pickPeople } from './support/screen.js';
+import { TASK_KINDS } from './taskKinds.js';
 
 async function clickThrough(first, ...labels) {
   await first.click();
@@ -59,13 +55,14 @@ const messageKind = (name, more) => ({
 const ofAdmin = { isDirect: true, by: ['max'], edit: (page, listed) => listed.click() };
 
 /**
- * Each kind of record that a person types. Paths are functions of `{ chatId, threadChatId, threadId, taskId, index }`.
+ * Each kind of record that a person types. Paths are functions of `{ chatId, threadChatId, threadId, taskId, maxId, index }`.
  *
  * - `collection`, `list`, `form`: where it is stored, listed and created. `add` is the list's button, or buttons,
  *   for a form that has no address, and `recordsIn` finds records that are not documents.
  * - `fields`: the label of each text. `prepare` fills in whatever else a new one needs.
  * - `hasPage`: its row opens a page. `rowText` tells the row, if its texts do not. With `hasNoRow`, it is only text.
  * - `hasOneForm`: one form, with one draft, both creates and edits it.
+ * - `sharesFormWith`: the kind whose form, and draft, also creates it. `whenEdited`: what differs in its edit form.
  * - `edit(page, listed)`: opens its form, from its page or its row. With `editsOnlyStored`, not while it is unsent.
  * - `closeNew`, `closeEdit`: the button that closes a form which keeps no draft.
  * - `isInline`: its field stands in the list, where a draft needs no notice.
@@ -95,19 +92,7 @@ export const KINDS = [
     submit: 'Save',
     by: ['max'],
   },
-  {
-    name: 'task',
-    collection: () => 'tasks',
-    list: () => '/tasks',
-    showList: (page) => tab(page, 'Created by me').click(),
-    form: () => '/new-task',
-    fields: { title: 'Title', description: 'Description' },
-    prepare: (page) => pickPeople(page, 'Assignees', 'Joe'),
-    submit: /^(Assign|Save) task$/,
-    hasPage: true,
-    edit: (page) => button(page, 'Edit').click(),
-    by: ['max'],
-  },
+  ...TASK_KINDS,
   {
     name: 'report',
     collection: () => 'reports',
@@ -286,7 +271,6 @@ export const NOT_WALKED = {
   'it is a mark on a message': 'savedMessages threadStates typing unreadReplies votes',
   'it follows from a member’s record, or comes before there is one':
     'invitations joinRequests placements',
-  'it is typed in a task’s form, or ticked': 'taskParts taskSeries todos',
   'there is only one': 'companies mailAccounts',
   'the clock and the limits allow only a few': 'alerts attendance rollCalls urgentSends',
 };

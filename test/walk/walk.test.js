@@ -5,7 +5,7 @@ import { MINUTE, SECOND } from '@muster/domain/time';
 import { OFFICE } from '../../dev/data/attendance.js';
 import { addChat } from '../../dev/data/chat.js';
 import { addCompany, storeAll } from '../../dev/data/company.js';
-import { formOf, taskOf } from '../../dev/data/office.js';
+import { formOf, pointsOf, taskOf } from '../../dev/data/office.js';
 import { customerOf } from '../../dev/data/sales.js';
 import { COMPUTER, field, PHONE } from '../../dev/drive/app.js';
 import { fetchRow, fetchRows } from '../../functions/platform/database.js';
@@ -45,7 +45,8 @@ async function setOut(signedIn, seed) {
   await storeAll(formOf(company, READY_FORMS[0]));
   const { max, eve } = company.people;
   const chat = await addChat(company, { name: 'Crew', members: [max, eve] });
-  const task = taskOf(company, { from: max, to: [eve] });
+  const checklist = pointsOf({ 'Point 0': 'tick', 'Point 1': 'tick', 'Point 2': 'tick' });
+  const task = taskOf(company, { from: max, to: [eve], checklist });
   await storeAll([task, customerOf(company, { id: 'regular', owner: max })]);
   const messages = [{ from: max, body: 'Who?' }];
   const [thread] = (await addChat(company, { name: 'Yard', members: [max, eve], messages }))
@@ -55,6 +56,7 @@ async function setOut(signedIn, seed) {
     threadChatId: thread.conversationId,
     threadId: thread.id,
     taskId: task[0].id,
+    maxId: max.id,
   };
 
   async function open(name, person, { width }) {

@@ -9,19 +9,22 @@ const NO_ANSWER = /could not be reached|did not answer|connection/i;
 const alertWith = (page, text) =>
   page.getByRole('alert').filter({ hasText: text }).filter({ hasNotText: 'Reconnecting' });
 
+const kindIn = ({ record: { kind }, isNew }) => (isNew ? kind : { ...kind, ...kind.whenEdited });
+
 /** Checks an open form against its draft, which is now and then discarded. A `form` is this function's result. */
 async function takeUpForm({ random }, form) {
-  const { device, record, base, draftKey, close } = form;
+  const { device, base, draftKey, close } = form;
+  const kind = kindIn(form);
   const { page, drafts } = device;
   const discard = button(page, 'Discard them');
-  await expectForm(page, record.kind, { ...base, ...drafts.get(draftKey)?.changes });
-  const isRestored = drafts.has(draftKey) && !record.kind.isInline;
+  await expectForm(page, kind, { ...base, ...drafts.get(draftKey)?.changes });
+  const isRestored = drafts.has(draftKey) && !kind.isInline;
   await expect(discard).toHaveCount(Number(isRestored));
 
   if (isRestored && random.datatype.boolean(0.25)) {
     await discard.click();
     drafts.delete(draftKey);
-    await expectForm(page, record.kind, base);
+    await expectForm(page, kind, base);
   }
   const draft = drafts.get(draftKey) ?? { changes: {}, seen: {} };
   if (!close) drafts.set(draftKey, draft);
@@ -34,8 +37,9 @@ export async function openNewForm(walk, device, record) {
   if (kind.form) await goTo(device.page, kind.form(place));
   else await openList(device.page, kind, place);
   for (const label of [kind.add ?? []].flat()) await button(device.page, label).click();
+  if (kind.hasOneForm && !kind.form) await kind.edit(device.page, null, token);
 
-  const draftKey = kind.hasOneForm ? token : kind.name;
+  const draftKey = kind.hasOneForm ? token : (kind.sharesFormWith ?? kind.name);
   return takeUpForm(walk, {
     device,
     record,
@@ -56,7 +60,8 @@ export async function openEditForm(walk, device, record) {
 
 /** Types into all the fields of a new record, and into one of a stored one. Each text is unique. */
 export async function type(walk, { device, record, base, draft, isNew }) {
-  const { kind, token } = record;
+  const { token } = record;
+  const kind = kindIn({ record, isNew });
   const names = Object.keys(kind.fields);
   for (const name of isNew ? names : [walk.random.helpers.arrayElement(names)]) {
     draft.changes[name] = `${token}${name}${(walk.texts += 1)}`;
@@ -76,7 +81,8 @@ export const leave = ({ device: { page }, close }) =>
 export async function submit({ random, place }, form) {
   const { device, record, base, draft, draftKey, isNew } = form;
   const { page } = device;
-  const { kind, index } = record;
+  const { index } = record;
+  const kind = kindIn(form);
   const control = button(page, kind.submit);
   if (isNew) await kind.prepare?.(page, { ...place, index });
 

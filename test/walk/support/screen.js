@@ -78,3 +78,9 @@ export async function expectForm(page, kind, values) {
   for (const [name, label] of Object.entries(kind.fields))
     await expect(field(page, label)).toHaveValue(values[name] ?? '');
 }
+
+export async function pickPeople(page, label, ...names) {
+  await row(page, new RegExp(`^${label}:`)).click();
+  for (const name of names) await page.getByRole('checkbox', { name }).check();
+  await row(page, /^Done/).click();
+}
