@@ -29,6 +29,7 @@ test('follow-through: a safety notice with its PDF goes to one department, is co
   await author.getByRole('checkbox', { name: 'They must confirm it' }).click();
   await checkScreen(author, 'announcement-form');
   await button(author, 'Publish').click();
+  await expect(field(author, 'Title')).toBeHidden();
   await row(author, 'New fire exits').click();
 
   await row(page, '1 notice to confirm').click();

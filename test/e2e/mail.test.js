@@ -1,6 +1,7 @@
 import { HOUR } from '@muster/domain/time';
 import { addCompany } from '../../dev/data/company.js';
 import { button, field } from '../../dev/drive/app.js';
+import { callerFor } from '../../dev/drive/backend.js';
 import { storedOnDevice } from '../../dev/drive/storage.js';
 import { expect, expectRefusals, test } from '../support/browser.js';
 import { openMailbox, startImapKit } from '../support/mail.js';
@@ -81,4 +82,8 @@ test('follow-through: mail names its server, and is made a to-do, dismissed and 
   await expect(page.getByText('It is in your to-dos')).toBeVisible();
   await page.goto('/to-dos');
   await expect(page.getByText('Answer Nadia Frost: Your quote')).toBeVisible();
+
+  // A poll in another test would visit it after its server has stopped.
+  const asAnn = await callerFor(ann);
+  await asAnn('mail.unlink');
 });
