@@ -71,7 +71,7 @@ function TodoSheet({ todo, onChange, onClose }) {
     onSubmit: finish,
   });
   return (
-    <ScrollSheet title={t('To-do')} onClose={onClose}>
+    <ScrollSheet title={t('Edit')} onClose={onClose}>
       <Form form={form} submitLabel={t('Save')}>
         <TextField form={form} name="text" label={t('To-do')} multiline short />
       </Form>
