@@ -86,6 +86,20 @@ test('of 5 carried days, 3 are taken in February and 2 lapse after 31 March', ()
   expect([sumOf(after, 2027, 'lapsed'), sumOf(after, 2027), after.lapsing]).toEqual([-2, 24, []]);
 });
 
+test.each([
+  ['opening', -29, '2027-01-10', 0],
+  ['adjustment', -3, '2027-03-31', 24],
+  ['adjustment', 3, '2027-01-10', 27],
+  ['adjustment', -3, '2027-04-01', 21],
+])(
+  'of 24 days and 5 that lapse, an %s of %d on %s leaves %d in April',
+  (kind, days, date, left) => {
+    const byHand = { leaveType: 'annual', year: 2027, kind, days, at: noon(date) };
+    const entries = [...settle(null, date, []).entries, byHand];
+    expect(sumOf(settle({ entries }, '2027-04-02', []), 2027)).toBe(left);
+  },
+);
+
 test('days that will have lapsed cannot be booked for later, nor spent again in the year before', () => {
   const facts = factsOn('2027-01-10', []);
   expect(shortfallOf(leaveOf('2027-06-07', '2027-07-09'), [], facts)).toEqual({

@@ -9,8 +9,8 @@ import { leaveTypesOf, policyIn } from './leaveTypes.js';
 
 export const ENTRY_KINDS = {
   allowance: { label: msg('Yearly allowance') },
-  opening: { label: msg('Opening balance') },
-  adjustment: { label: msg('Adjustment') },
+  opening: { label: msg('Opening balance'), isByHand: true },
+  adjustment: { label: msg('Adjustment'), isByHand: true },
   taken: { label: msg('Leave taken'), reversed: msg('Leave given back') },
   carriedIn: { label: msg('Carried over from the year before') },
   carriedOut: { label: msg('Carried over to the next year') },
@@ -59,6 +59,14 @@ export function balanceIn(year, type, entries, whose) {
   return own.length > 0 ? totalDays(own) : allowanceIn(year, policyIn(year, type), whose);
 }
 
+/** Carried days are used first: by leave, and by what an opening balance or an adjustment takes away. */
+function daysUsedBy(lastDate, taken, entries, { timeZone }) {
+  const byHand = entries.filter(
+    ({ kind, at }) => ENTRY_KINDS[kind].isByHand && dateAt(at, timeZone) <= lastDate,
+  );
+  return totalDays(taken.filter(({ date }) => date <= lastDate)) - Math.min(totalDays(byHand), 0);
+}
+
 function settleYear(ledger, type, year, facts) {
   const policy = policyIn(year, type);
   const own = (inYear = year) => entriesIn(inYear, type.id, ledger.entries);
@@ -84,10 +92,9 @@ function settleYear(ledger, type, year, facts) {
     post('taken', -totalDays(days), { requestId, ...span });
   }
 
-  // Carried days are used first.
   const today = dateAt(facts.now, facts.company.timeZone);
   const lastDate = policy.lapsesOn ? `${year}-${policy.lapsesOn}` : null;
-  const unused = lastDate && carriedIn - totalDays(taken.filter(({ date }) => date <= lastDate));
+  const unused = lastDate && carriedIn - daysUsedBy(lastDate, taken, own(), facts.company);
   const days = Math.max(rounded(unused), 0);
   post('lapsed', today > lastDate ? -days : 0);
   if (days > 0 && today <= lastDate)
