@@ -46,13 +46,19 @@ async function fetchCandidates(company, step, requester, transaction) {
 export const fetchHolders = (company, duty, transaction) =>
   fetchRows(activeMembersOf(company).where('duties', 'array-contains', duty), transaction);
 
-/** Who has approved an earlier step and is also the one for the open step, so need not be asked again. */
+/**
+ * Who has approved an earlier step and is also the one for the open step, so need not be asked again.
+ * Someone who only covered for a colleague leaves it to another, if there is one.
+ */
 export async function fetchAskedOnce(company, request, requester, transaction) {
   const step = openStepOf(request);
   const candidates = await fetchCandidates(company, step, requester, transaction);
   const earlierIds = approverIdsOf(request);
   const choice = firstChoiceFor(step, candidates, earlierIds) ?? requester;
-  return earlierIds.includes(choice.id) ? choice : null;
+  const isAnyoneLeft = candidates.some(({ id }) => !earlierIds.includes(id));
+  const counts = ({ approvedById, isCover }) =>
+    approvedById === choice.id && !(isCover && isAnyoneLeft);
+  return request.steps.some(counts) ? choice : null;
 }
 
 /**

@@ -20,14 +20,14 @@ const closedAs = (status) => ({ status, decidedAt: Date.now() });
 
 /** What approving the open step changes: the next approver, or else the status. */
 async function approveStep(company, request, requester, transaction) {
-  let next = { ...request, heirId: null };
-  let approver = { id: request.approverId };
-  while (approver) {
-    next = withStepApproved(next, approver.id);
-    if (!openStepOf(next)) return { steps: next.steps, ...closedAs('approved') };
-    approver = await fetchAskedOnce(company, next, requester, transaction);
+  let next = withStepApproved({ ...request, heirId: null }, request.approverId, request.coveredIds);
+  while (openStepOf(next)) {
+    const asked = await fetchAskedOnce(company, next, requester, transaction);
+    if (!asked)
+      return { steps: next.steps, ...(await pickApprover(company, next, requester, transaction)) };
+    next = withStepApproved(next, asked.id);
   }
-  return { steps: next.steps, ...(await pickApprover(company, next, requester, transaction)) };
+  return { steps: next.steps, ...closedAs('approved') };
 }
 
 function refuseMove({ status, comment, seenId }, request, caller) {

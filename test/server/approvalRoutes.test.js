@@ -141,6 +141,13 @@ test('cover holds at a later step, and leave never lets one person stand for two
   expect(await waitsFor(request)).toBe('fay');
 });
 
+test('Finance, covering for a manager on leave, leaves its own step to someone else', async () => {
+  const { fields, today } = midWorkday();
+  const { ada, max, eve, fay, walk } = await addRouted(['manager', 'finance'], FAY, fields);
+  await grantLeave(ada, max, today, { deputyId: fay.id });
+  expect(await walk(eve, claim(2400))).toEqual(['fay', 'ada']);
+});
+
 test('a later step follows its duty to another holder, and a named person to their heir', async () => {
   const { company, ada, max, pat, eve, joe, fay, waitsFor } = await addRouted(['manager']);
   await callAs(ada, 'saveRoute', {

@@ -1,5 +1,6 @@
 // A route is `{ steps, copiedIds }`, and a step `{ who, memberId, aboveAmount, aboveDays }`. A request
-// keeps the steps that applied when it was sent, each with who it was `approvedById`.
+// keeps the steps that applied when it was sent, each with who it was `approvedById`, and `isCover` if
+// they stood in for someone on leave.
 import { managersAbove } from '../directory/chain.js';
 import { DUTIES, holdsDuty } from '../duties.js';
 import { msg } from '../words.js';
@@ -45,10 +46,11 @@ export const openStepOf = ({ steps }) => steps.find(({ approvedById }) => !appro
 
 export const approverIdsOf = ({ steps }) => steps.flatMap(({ approvedById }) => approvedById ?? []);
 
-export function withStepApproved(request, approvedById) {
+export function withStepApproved(request, approvedById, coveredIds = []) {
   const open = openStepOf(request);
-  const steps = request.steps.map((step) => (step === open ? { ...step, approvedById } : step));
-  return { ...request, steps };
+  const isCover = coveredIds.length > 0 && coveredIds[0] !== approvedById;
+  const approved = { ...open, approvedById, ...(isCover && { isCover }) };
+  return { ...request, steps: request.steps.map((step) => (step === open ? approved : step)) };
 }
 
 const signedInFirst = (a, b) => !a.userId - !b.userId || (a.id < b.id ? -1 : 1);
