@@ -29,10 +29,9 @@ export function mileageFor({ id, distanceM }, company) {
   const { mileageRate: rate, distanceUnit: unit } = expenseRulesOf(company);
   const distance = Math.round((distanceM / DISTANCE_UNITS[unit].meters) * 10) / 10;
   const parts = hasMinorUnit(company.currency) ? 100 : 1;
-  return {
-    mileage: { routeId: id, distance, unit, rate },
-    amount: Math.round(distance * rate * parts) / parts,
-  };
+  // In binary, an exact half cent can come out just below the half.
+  const exact = Number((distance * rate * parts).toFixed(6));
+  return { mileage: { routeId: id, distance, unit, rate }, amount: Math.round(exact) / parts };
 }
 
 export const formatMileage = (mileage) =>
