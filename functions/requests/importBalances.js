@@ -20,7 +20,7 @@ async function plan(sheet, { caller, company, settings }) {
   const types = typesWithBalance(year, settings);
   if (types.length === 0) throw new Refusal(t('No balances are kept'));
 
-  const read = readBalances(sheet.rows, await fetchManyRows(activeMembersOf(company)), types);
+  const read = readBalances(sheet, await fetchManyRows(activeMembersOf(company)), types);
   const ids = new Set(read.records.map(({ member }) => member.id));
   const ledgers = indexById((await fetchRowsById(ledgersOf(company), [...ids])).filter(Boolean));
   const { records, problems } = readRows(read.records, ({ member, type, days }) => {
@@ -38,6 +38,7 @@ async function plan(sheet, { caller, company, settings }) {
     year,
     changes: records.filter(({ before, days }) => before !== days),
     problems: [...read.problems, ...problems],
+    skipped: read.skipped,
   };
 }
 

@@ -3,6 +3,7 @@ import { addDays, datesBetween, weekdayOf } from '@muster/domain/calendar';
 import { expect, test } from '@playwright/test';
 import fc from 'fast-check';
 import { allowanceSince, leaveOn } from '../../dev/data/office.js';
+import { callerFor } from '../../dev/drive/backend.js';
 import { fetchRow, fetchRows } from '../../functions/platform/database.js';
 import { runJobsOf } from '../support/jobs.js';
 import { addOffice, expectNotices } from '../support/office.js';
@@ -122,6 +123,15 @@ test('People adjusts a balance once and with a reason, but never their own', asy
   expect(await leftIn(THIS_YEAR, company, eve)).toBe(22.5);
 });
 
+test('a leaver’s allowance ends with them', async () => {
+  const { company, ada, max, eve } = await addWithAllowance();
+  await move(max, await submit(company, eve, days(0, 0, THIS_YEAR)), 'approved');
+  expect(await leftIn(NEXT_YEAR, company, eve)).toBe(24);
+  const asAdmin = await callerFor(ada);
+  await asAdmin('admin.removeMember', { memberId: eve.id });
+  await expect.poll(() => leftIn(NEXT_YEAR, company, eve)).toBe(0);
+});
+
 test('opening balances are imported as people type them, once, and a bad row holds up no other', async () => {
   const { company, max, eve, joe, hal } = await addWithAllowance(
     {},
@@ -152,7 +162,11 @@ test('opening balances are imported as people type them, once, and a bad row hol
     [10, 'Row 3 has this balance'],
   ]);
 
-  expect(await callAs(hal, 'importBalances', sheet)).toMatchObject({ updated: 2, toMend: 5 });
+  expect(await callAs(hal, 'importBalances', sheet)).toMatchObject({
+    updated: 2,
+    skipped: 2,
+    toMend: 5,
+  });
   expect(await callAs(hal, 'importBalances', sheet)).toMatchObject({ updated: 0 });
   await move(max, await submit(company, eve, days(0, 0, THIS_YEAR)), 'approved');
   expect([await leftIn(THIS_YEAR, company, eve), await leftIn(THIS_YEAR, company, joe)]).toEqual([

@@ -5,12 +5,13 @@ import { pick } from '../edits.js';
 import { groupBy } from '../groupBy.js';
 import { Refusal } from '../refusal.js';
 import { validate } from '../schema.js';
-import { inField, readRows } from '../sheets/rows.js';
+import { inField, readRows, withoutRowsOf } from '../sheets/rows.js';
 import { msg, t } from '../words.js';
 import { isCalled } from './leaveTypes.js';
 import { balanceField } from './settingSchemas.js';
 
-const LEAVE = '(annual|opening|current)?(leave|holiday|vacation|pto)?';
+const LEAVE = '(annual|closing|current)?(leave|holiday|vacation|pto)?';
+const IN_HOURS = /\b(h|hrs?|hours?|horas?)\b|小时/i;
 const NAMING = ['name', 'reversedName', 'firstName', 'lastName', 'email', 'staffNumber'];
 
 export const BALANCE_LAYOUT = {
@@ -23,7 +24,11 @@ export const BALANCE_LAYOUT = {
     days: {
       label: msg('Days left'),
       names: [
-        `${LEAVE}(days)?(left|remaining|balance|available)(days|balance)?`,
+        `${LEAVE}(days)?(left|remaining)(days|balance)?`,
+        `${LEAVE}(days)?balance(days)?`,
+        // Beside those above, these are what the year began with.
+        `${LEAVE}(days)?available(days|balance)?`,
+        `opening${LEAVE}(days)?(balance|days)`,
         'saldo|dias(restantes|pendientes|disponibles)|剩余(天数)?|余额',
         `${LEAVE}days|dias|天数`,
       ],
@@ -75,30 +80,37 @@ function readType(text, types) {
   );
 }
 
-// No balance has thousands, so a comma is a decimal mark.
+// No balance has thousands, so a comma is a decimal mark. Accounts write a debt as (2) or 2-.
 function readDays(text) {
-  const number = /^([-−+]?\d*[.,]?\d+)\s*(d|days?|d[ií]as?|天)?$/i.exec(
-    text.normalize('NFKC'),
-  )?.[1];
+  const signed = text.normalize('NFKC').replace(/^\((.+)\)$|^(.*\d)-$/, '-$1$2');
+  const number = /^([-−+]?\d*[.,]?\d+)\s*(d|days?|d[ií]as?|天)?$/i.exec(signed)?.[1];
   if (!number) throw new Refusal(t('“{text}” is not a number of days.', { text }));
   const days = Number(number.replace(',', '.').replace('−', '-'));
   return validate(balanceField, Math.round(days * 100) / 100);
 }
 
-/** `{ records, problems }`, where a record is `{ row, member, type, days }`. An empty cell changes nothing. */
-export function readBalances(rows, members, types) {
+/**
+ * `{ records, problems, skipped }`, where a record is `{ row, member, type, days }`.
+ * A row is skipped if its days are empty or a spreadsheet's error.
+ */
+export function readBalances({ rows, columns }, members, types) {
+  const { header = '' } = columns.find(({ field }) => field === 'days') ?? {};
   const findMember = createMemberFinder(members);
   const firstRows = new Map();
-  return readRows(
-    rows.filter(({ cell }) => cell('days')),
-    ({ row, cell }) => {
-      const member = findMember(cell);
-      const type = inField('leaveType', () => readType(cell('leaveType'), types));
-      const key = `${member.id} ${type.id}`;
-      if (firstRows.has(key))
-        throw new Refusal(t('Row {row} has this balance too.', { row: firstRows.get(key) }));
-      firstRows.set(key, row);
-      return { member, type, days: inField('days', () => readDays(cell('days'))) };
-    },
-  );
+  const skipped = rows
+    .filter(({ cell }) => !cell('days'))
+    .map(({ row }) => ({ row, message: t('It gives no number of days, so the balance stays.') }));
+
+  const read = readRows(withoutRowsOf(skipped, rows), ({ row, cell }) => {
+    if (IN_HOURS.test(header))
+      throw new Refusal(t('“{header}” is in hours, and balances are in days.', { header }));
+    const member = findMember(cell);
+    const type = inField('leaveType', () => readType(cell('leaveType'), types));
+    const key = `${member.id} ${type.id}`;
+    if (firstRows.has(key))
+      throw new Refusal(t('Row {row} has this balance too.', { row: firstRows.get(key) }));
+    firstRows.set(key, row);
+    return { member, type, days: inField('days', () => readDays(cell('days'))) };
+  });
+  return { ...read, skipped };
 }
