@@ -102,7 +102,7 @@ async function requests(company) {
         purpose: 'Visit Northgate Builders.',
       },
     },
-  ].map((request) => requestOf(company, { timeZone, ...request }));
+  ].map((request) => requestOf(company, { timeZone, approvalRoutes, ...request }));
 }
 
 export default async function seedRequests(company) {

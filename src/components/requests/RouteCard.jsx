@@ -79,6 +79,9 @@ export default function RouteCard({ request }) {
       title: describeStep(step, currency, named(step.memberId)),
       subtitle: t('Still to come'),
     })),
+    isOnItsWay &&
+      request.kind === 'expense' &&
+      hasFinance && { icon: mdiCashCheck, title: t('Payment'), subtitle: t('Still to come') },
     payment === 'due' &&
       hasFinance && { icon: mdiCashCheck, tone: 'amber', title: t('Waiting to be paid') },
     copiedIds.length > 0 && {
