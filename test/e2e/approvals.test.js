@@ -4,6 +4,7 @@ import { storeAll } from '../../dev/data/company.js';
 import { drawnPhoto } from '../../dev/data/media.js';
 import { allowanceSince, claimFor, leaveOn, recordOf, requestOf } from '../../dev/data/office.js';
 import { button, COMPUTER, field, row, tab } from '../../dev/drive/app.js';
+import { callerFor } from '../../dev/drive/backend.js';
 import { chooseFiles } from '../../dev/drive/media.js';
 import { expect, expectRefusals, test } from '../support/browser.js';
 import { addOffice, expectNotices } from '../support/office.js';
@@ -134,7 +135,7 @@ test('approvals: a year of one person’s leave adds up, from the carry-over to 
   signedIn,
 }) => {
   const leaveTypes = { annual: allowanceSince(THIS_YEAR - 1, { carryOver: 5 }) };
-  const { company, ada, max, eve } = await addOffice({}, { leaveTypes });
+  const { company, ada, max, eve, joe } = await addOffice({}, { leaveTypes });
   const [admin, page] = await Promise.all([
     signedIn(ada, { path: '/admin/requests/leave-type/annual' }),
     signedIn(eve, { path: '/my-requests/leave' }),
@@ -166,6 +167,11 @@ test('approvals: a year of one person’s leave adds up, from the carry-over to 
   await expect(page.getByText(/^[+−][\d.]+$/)).toHaveText(['+25', '+5', '−10', '+1', '−1.5']);
   await expectText(page, 'Ada Tester · Paid out');
   await checkScreen(page, 'leave-ledger');
+
+  const asAdmin = await callerFor(ada);
+  await asAdmin('admin.removeMember', { memberId: joe.id });
+  await admin.goto('/leave-balances');
+  await expect(row(admin, 'Joe Tester, Former member')).toContainText('days left');
 });
 
 test('approvals: a mileage claim is returned, mended and passed on', async ({ signedIn }) => {

@@ -1,6 +1,12 @@
 import { hasDuty } from '@muster/domain/duties';
 import { leaveTypesOf, policyIn } from '@muster/domain/requests/leaveTypes';
-import { daysByYear, daysTakenBy, totalDays, yearOf } from '@muster/domain/requests/ledger';
+import {
+  daysByYear,
+  daysTakenBy,
+  entriesIn,
+  totalDays,
+  yearOf,
+} from '@muster/domain/requests/ledger';
 import { say, t } from '@muster/domain/words';
 import { useWatch } from 'react-hook-form';
 import { useMySchedule } from '../../hooks/attendance/useSchedule';
@@ -16,11 +22,12 @@ import PeopleField from '../common/form/PeopleField';
 import TextField from '../common/form/TextField';
 import Text from '../common/Text';
 import DateRangeFields from './DateRangeFields';
+import { describeLapse } from './LeaveOverview';
 
 function LeftAfter({ type, span, requestId }) {
   const me = useMe();
   const taken = useDaysTaken(me, span) ?? [];
-  const { live, leftIn } = useLedger(me);
+  const { live, lapsing, leftIn } = useLedger(me);
   const { schedule } = useMySchedule();
   const waiting = useLive(myRequestsQuery, { kind: 'leave' })
     .rows.filter(
@@ -33,9 +40,14 @@ function LeftAfter({ type, span, requestId }) {
   return years.map(({ year, days }) => {
     const pending = totalDays(waiting.filter(({ date }) => yearOf(date) === year));
     const values = { left: leftIn(year, type) - pending - days, pending, year: String(year) };
+    // Carried days cannot be spent on leave that starts after they lapse.
+    const lost = entriesIn(year, type.id, lapsing).find(
+      ({ lastDate }) => lastDate < span.startDate,
+    );
+    const isShort = values.left < (lost?.days ?? 0);
     return (
-      <Field key={year}>
-        <Text role="status" variant="label" color={values.left < 0 ? 'red' : 'brand'}>
+      <Field key={year} hint={lost && describeLapse(lost)}>
+        <Text role="status" variant="label" color={isShort ? 'red' : 'brand'}>
           {pending > 0
             ? t(
                 '{left, plural, one {# day} other {# days}} left for {year} after this and the {pending, number} that you have asked for',

@@ -12,22 +12,22 @@ import { useRouter } from '../../hooks/useRouter';
 import Card from '../common/Card';
 import ListRow from '../common/ListRow';
 
+export const describeLapse = ({ days, lastDate }) =>
+  t('{days, plural, one {# carried day lapses} other {# carried days lapse}} after {date}', {
+    days,
+    date: formatDate(endOfMonth(lastDate), 'MMMd'),
+  });
+
 /** What is left of a type, by a `useLedger` result. */
 export function BalanceRow({ ledger, type, year, ...row }) {
   const [lapsing] = entriesIn(year, type.id, ledger.lapsing);
   const left = ledger.leftIn(year, type);
-  const lapse =
-    lapsing &&
-    t('{days, plural, one {# carried day lapses} other {# carried days lapse}} after {date}', {
-      days: lapsing.days,
-      date: formatDate(endOfMonth(lapsing.lastDate), 'MMMd'),
-    });
   return (
     <ListRow
       icon={mdiScaleBalance}
       tone={left < 0 ? 'red' : 'violet'}
       title={t('{left, plural, one {# day} other {# days}} left', { left })}
-      subtitle={[say(type.title), lapse].filter(Boolean).join('\n')}
+      subtitle={[say(type.title), lapsing && describeLapse(lapsing)].filter(Boolean).join('\n')}
       subtitleLines={3}
       {...row}
     />

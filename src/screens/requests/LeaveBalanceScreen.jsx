@@ -60,7 +60,8 @@ export default function LeaveBalanceScreen({ memberId }) {
   const [adjusted, setAdjusted] = useState(null);
   const types = typesWithBalance(year, useCompany());
   const isPeople = hasDuty(me, 'people');
-  const mayAdjust = year >= thisYear - 1 && (member === me ? hasRole(me, 'admin') : isPeople);
+  const mayAdjust =
+    member?.active && year >= thisYear - 1 && (member === me ? hasRole(me, 'admin') : isPeople);
 
   const renderType = (type) => (
     <Card key={type.id}>
@@ -96,7 +97,7 @@ export default function LeaveBalanceScreen({ memberId }) {
   }
 
   return (
-    <Screen title={t('Leave balance')} subtitle={member && nameOf(member)}>
+    <Screen title={t('Leave balance')} subtitle={member?.name}>
       {renderContent()}
       {adjusted !== null && (
         <AdjustBalanceSheet

@@ -1,4 +1,6 @@
 import { mdiAccountSearchOutline, mdiFileImportOutline } from '@mdi/js';
+import { dateAt } from '@muster/domain/calendar';
+import { nameOf } from '@muster/domain/directory/names';
 import { hasDuty } from '@muster/domain/duties';
 import { indexById } from '@muster/domain/lists';
 import { typesWithBalance } from '@muster/domain/requests/leaveTypes';
@@ -14,7 +16,12 @@ import SearchField from '../../components/common/SearchField';
 import Table from '../../components/common/table/Table';
 import { PersonCell } from '../../components/common/table/TableCells';
 import NoBalances from '../../components/requests/NoBalances';
-import { useActiveMembers, useCompany, useMe } from '../../hooks/directory/usePeople';
+import {
+  useActiveMembers,
+  useCompany,
+  useMe,
+  useMembersById,
+} from '../../hooks/directory/usePeople';
 import { usePeopleSearch } from '../../hooks/directory/usePeopleSearch';
 import { useSubordinates } from '../../hooks/directory/useSubordinates';
 import { useIsRoomy } from '../../hooks/useIsWide';
@@ -49,12 +56,28 @@ function columnsFor(types, year, company, open) {
   ];
 }
 
+/** Today's members, and then the year's leavers, whose last pay settles what they have left. */
+function useEveryoneIn(year) {
+  const { timeZone } = useCompany();
+  const active = useActiveMembers();
+  const membersById = useMembersById();
+  return useMemo(() => {
+    const leavers = [...membersById.values()]
+      .filter(
+        ({ active: isActive, leftAt }) =>
+          !isActive && leftAt && yearOf(dateAt(leftAt, timeZone)) === year,
+      )
+      .map((member) => ({ ...member, name: say([member.name, nameOf(member)]) }));
+    return [...active, ...leavers];
+  }, [active, membersById, timeZone, year]);
+}
+
 export default function LeaveBalancesScreen() {
   const router = useRouter();
   const company = useCompany();
   const year = yearOf(useToday());
   const isPeople = hasDuty(useMe(), 'people');
-  const [everyone, team] = [useActiveMembers(), useSubordinates()];
+  const [everyone, team] = [useEveryoneIn(year), useSubordinates()];
   const { text, setText, matches } = usePeopleSearch(isPeople ? everyone : team);
   const live = useLive(ledgersQuery, { memberIds: isPeople ? null : team.map(({ id }) => id) });
 
@@ -77,6 +100,7 @@ export default function LeaveBalancesScreen() {
   const renderRow = (row) => (
     <PersonRow
       memberId={row.id}
+      title={row.name}
       subtitle={columns
         .filter(({ type }) => type)
         .map(({ type, valueIn }) =>
