@@ -65,6 +65,29 @@ test('a task takes its due date from the system’s picker', async () => {
   await expectCall('tasks.setStatus', { status: 'done' });
 });
 
+test('a to-do is noted, reworded, ticked off, brought back and deleted', async () => {
+  const expectTodo = (todo) =>
+    waitFor(() => expect(backend.list(`${COMPANY}/members/ann/todos`)).toMatchObject([todo]));
+  launchAsAnn({ path: 'to-dos' });
+  await fill('New to-do', ' Call back ');
+  await press('Add the to-do');
+  await press('Edit: Call back');
+  await fill('To-do', 'Call Nadia back');
+  await press('Save');
+  await press(/Call Nadia back/, 'checkbox');
+  await expectTodo({ text: 'Call Nadia back', state: 'done' });
+  expect(await findText('No to-dos')).toBeOnTheScreen();
+
+  await press('Finished', 'radio');
+  await press(/Call Nadia back/, 'checkbox');
+  await expectTodo({ state: 'open' });
+  await press('To do', 'radio');
+  await press('Edit: Call Nadia back');
+  await press('Delete');
+  await expectTodo({ text: '', state: 'deleted' });
+  expect(await findText('No to-dos')).toBeOnTheScreen();
+});
+
 test('an announcement is published, and another is confirmed', async () => {
   for (const name of ['save', 'markRead', 'confirm'])
     backend.functions[`announcements.${name}`] = jest.fn();
