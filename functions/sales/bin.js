@@ -5,7 +5,14 @@ import { recordSchema } from '@muster/domain/sales/schemas';
 import { DAY } from '@muster/domain/time';
 import { t } from '@muster/domain/words';
 import { action } from '../platform/callable.js';
-import { companyRef, fetchRow, fetchRows, inTransaction, stored } from '../platform/database.js';
+import {
+  companyRef,
+  fetchRow,
+  fetchRows,
+  fetchRowsById,
+  inTransaction,
+  stored,
+} from '../platform/database.js';
 import { scheduleJob } from '../platform/jobs.js';
 import { deleteActivity } from './activities.js';
 import {
@@ -23,14 +30,15 @@ import {
   refTo,
 } from './records.js';
 
-export function putInBin(writer, company, place, { id, terms, ...record }, to = null) {
+/** Its history has gone `to` another place, and `leadIds` are the leads that its going has opened again. */
+export function putInBin(writer, company, place, { id, terms, ...record }, { to, leadIds = [] }) {
   const { collection } = place;
   const ref = binRef(company, place);
   const deletedAt = Date.now();
   writer.delete(refTo(company, place));
   writer.set(
     ref,
-    stored({ ownerId: record.ownerId, collection, recordId: id, record, to, deletedAt }),
+    stored({ ownerId: record.ownerId, collection, recordId: id, record, to, leadIds, deletedAt }),
   );
   if (collection !== 'orders')
     markGone(writer, company, place, [record.ownerId, ...(record.sharedIds ?? [])]);
@@ -57,7 +65,7 @@ export const remove = action({ schema: recordSchema }, ({ input: place, caller, 
     for (const id of leadIds)
       changeRecord(transaction, company, leadAt(id), { stage: 'qualified', customerId: null });
     if (firstLead) moveActivities(transaction, company, activityIds, firstLead);
-    putInBin(transaction, company, place, record, firstLead);
+    putInBin(transaction, company, place, record, { to: firstLead, leadIds });
   }),
 );
 
@@ -65,13 +73,17 @@ export const remove = action({ schema: recordSchema }, ({ input: place, caller, 
 const REJOIN = {
   leads: () => ({}),
 
-  async customers(transaction, company, { recordId, ownerId, to }) {
-    const lead = to?.collection === 'leads' && (await fetchRow(refTo(company, to), transaction));
-    if (lead?.ownerId !== ownerId || lead.stage === 'converted') return { fromLeadId: null };
-    const { activityIds } = await fetchBelongings(company, to, transaction);
-    moveActivities(transaction, company, activityIds, customerAt(recordId));
-    changeRecord(transaction, company, to, { stage: 'converted', customerId: recordId });
-    return { fromLeadId: lead.id };
+  async customers(transaction, company, { recordId, ownerId, to, leadIds }) {
+    const freeIds = (await fetchRowsById(company.collection('leads'), leadIds, transaction))
+      .filter((lead) => lead?.ownerId === ownerId && lead.stage !== 'converted')
+      .map(({ id }) => id);
+    if (freeIds.includes(to?.id)) {
+      const { activityIds } = await fetchBelongings(company, to, transaction);
+      moveActivities(transaction, company, activityIds, customerAt(recordId));
+    }
+    for (const id of freeIds)
+      changeRecord(transaction, company, leadAt(id), { stage: 'converted', customerId: recordId });
+    return { fromLeadId: freeIds[0] ?? null };
   },
 
   async orders(transaction, company, { ownerId, record: { customerId } }) {

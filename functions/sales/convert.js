@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { pick } from '@muster/domain/edits';
 import { BLANK_RECORDS } from '@muster/domain/sales/kinds';
 import { convertLeadSchema } from '@muster/domain/sales/schemas';
@@ -15,25 +16,31 @@ import {
   refTo,
 } from './records.js';
 
-/** The customer takes the lead's id, so there can be only one. */
+/** The lead's own id, unless the customer of an earlier conversion has it, restored or in the bin. */
+async function fetchFreePlace(company, leadId, transaction) {
+  const place = customerAt(leadId);
+  const holders = await transaction.getAll(refTo(company, place), binRef(company, place));
+  return holders.some(({ exists }) => exists) ? customerAt(randomUUID()) : place;
+}
+
 export const convertLead = action(
   { schema: convertLeadSchema },
   ({ input: { leadId }, caller, company }) =>
     inTransaction(async (transaction) => {
-      const [from, to] = [leadAt(leadId), customerAt(leadId)];
+      const from = leadAt(leadId);
       const lead = await fetchRow(refTo(company, from), transaction);
       if (lead?.ownerId !== caller.id) throw denied(t('Only its owner can convert a lead.'));
       if (lead.stage === 'converted') return { customerId: lead.customerId };
 
+      const to = await fetchFreePlace(company, leadId, transaction);
       const { activityIds } = await fetchBelongings(company, from, transaction);
       createRecord(transaction, company, to, {
         ...BLANK_RECORDS.customers,
         ...pick(lead, ['ownerId', 'name', 'company', 'phone', 'email', 'note']),
         fromLeadId: leadId,
       });
-      transaction.delete(binRef(company, to));
       moveActivities(transaction, company, activityIds, to);
-      changeRecord(transaction, company, from, { stage: 'converted', customerId: leadId });
-      return { customerId: leadId };
+      changeRecord(transaction, company, from, { stage: 'converted', customerId: to.id });
+      return { customerId: to.id };
     }),
 );

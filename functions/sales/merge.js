@@ -44,7 +44,7 @@ export const merge = action(
         authorId: caller.id,
         name: other.name,
       });
-      putInBin(transaction, company, from, other, to);
+      putInBin(transaction, company, from, other, { to });
     });
     if (collection === 'customers') await renameInOrders(company, intoId);
   },

@@ -175,3 +175,24 @@ test('figures hold the caller’s own sellers, by the company’s days', async (
     'Only admins',
   );
 });
+
+test('undoing a deletion converts all of a customer’s leads again, and a new conversion leaves the bin alone', async () => {
+  const { company, eve } = await addOffice();
+  const ids = ['one', 'two'];
+  await storeAll([
+    customerOf(company, { id: 'one', owner: eve, address: '1 Quay St' }),
+    ...ids.map((id) => leadOf(company, { id, owner: eve, stage: 'converted', customerId: 'one' })),
+  ]);
+  const customer = { collection: 'customers', id: 'one' };
+  await sellAs(eve, 'remove', customer);
+  await sellAs(eve, 'restore', customer);
+  expect(await rowsIn(company, 'leads')).toMatchObject(
+    ids.map((id) => ({ id, stage: 'converted', customerId: 'one' })),
+  );
+
+  await sellAs(eve, 'remove', customer);
+  const { customerId } = await sellAs(eve, 'convertLead', { leadId: 'one' });
+  await sellAs(eve, 'restore', customer);
+  const addresses = (await rowsIn(company, 'customers')).map(({ id, address }) => [id, address]);
+  expect(Object.fromEntries(addresses)).toEqual({ one: '1 Quay St', [customerId]: '' });
+});
