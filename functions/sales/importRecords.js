@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createPersonFinder } from '@muster/domain/directory/personFinder';
+import { pick } from '@muster/domain/edits';
 import { groupBy } from '@muster/domain/groupBy';
 import { LIMITS } from '@muster/domain/limits';
 import { chunk } from '@muster/domain/lists';
@@ -72,7 +73,7 @@ async function plan(collection, { rows }, request) {
   }
   const all = (part) => plans.flatMap((own) => own[part]);
   return {
-    problems: read.problems,
+    problems: [...read.problems, ...all('problems')],
     changes: all('changes'),
     skipped: all('skipped'),
     questions: all('questions'),
@@ -106,7 +107,9 @@ async function apply(collection, { changes }, { company, caller }) {
         { ...BLANK_RECORDS[collection], ...record, importedAt },
       );
     const terms = recordTerms(collection, record);
-    return changeRecord(batch, company, { collection, id }, { ...fields, terms, importedAt });
+    // Several rows may change one record, in commits that land in any order.
+    const latest = pick(record, Object.keys(fields));
+    return changeRecord(batch, company, { collection, id }, { ...latest, terms, importedAt });
   }
   await pLimit(COMMITS_AT_ONCE).map(chunk(changes, RECORDS_PER_COMMIT), (some) =>
     inBatch((batch) => some.forEach((change) => write(batch, change))),

@@ -1,6 +1,9 @@
+import { LIMITS } from '@muster/domain/limits';
+import { planImport } from '@muster/domain/sales/importPlan';
 import { BLANK_RECORDS } from '@muster/domain/sales/kinds';
 import { mergedFields } from '@muster/domain/sales/merge';
 import { lineTotal } from '@muster/domain/sales/orders';
+import { createRecordReader } from '@muster/domain/sales/sheetRecords';
 import { centsByCurrency, wonByCurrency } from '@muster/domain/sales/summary';
 import { parseRecordSearch, recordTerms } from '@muster/domain/search/records';
 
@@ -55,5 +58,38 @@ test('a merge fills in blanks, and keeps what differs', () => {
     amount: 5,
     currency: 'EUR',
     note: 'One\nWeb\nTwo',
+  });
+});
+
+function readColumn(field, texts) {
+  const rows = texts.map((text) => ({
+    cell: (name) => ({ name: 'Ida', [field]: text })[name] ?? '',
+  }));
+  const read = createRecordReader('leads', rows, { country: 'US', currency: 'USD' });
+  return rows.map(({ cell }) => read(cell)[field]);
+}
+
+test.each([
+  ['new', ['Uncontacted', 'Not yet contacted', 'Sin contactar', 'No contactado', '未联系']],
+  ['contacted', ['Working - Contacted', 'Contactado', '已联系']],
+  ['qualified', ['Qualified', 'Calificado', '有意向']],
+  ['lost', ['Unqualified', 'Not qualified', 'No cualificado', 'Descalificado', '不合格', '无意向']],
+])('a sheet’s lead is %s if it says %j', (stage, texts) =>
+  expect(readColumn('stage', texts)).toEqual(texts.map(() => stage)),
+);
+
+test('three digits after a mark are thousands, but not where the column has decimals after it', () => {
+  expect(readColumn('amount', ['412.125', '99,50', '0'])).toEqual([412_125, 99.5, undefined]);
+  expect(readColumn('amount', ['1.200', '1,300'])).toEqual([1200, 1300]);
+  expect(() => readColumn('amount', ['412.125', '99.50'])).toThrow('2 decimals at most');
+  expect(() => readColumn('amount', ['412,125', '99,50'])).toThrow('2 decimals at most');
+});
+
+test('an import makes no note longer than its owner could save', () => {
+  const known = { id: 'ida', name: 'Ida', note: 'x'.repeat(LIMITS.textLength) };
+  const lines = [{ row: 2, fields: { name: 'Ida', note: 'More' } }];
+  expect(planImport('customers', lines, [known])).toMatchObject({
+    changes: [],
+    problems: [{ row: 2, field: 'note' }],
   });
 });

@@ -1,5 +1,6 @@
 import { SKIP, SOMEONE_ELSE } from '../admin/memberMatches.js';
 import { editOf } from '../edits.js';
+import { LIMITS } from '../limits.js';
 import { say, t } from '../words.js';
 import { createDuplicateFinder } from './duplicates.js';
 import { SHEET_LAYOUTS } from './sheetLayouts.js';
@@ -47,12 +48,17 @@ function questionFor({ row, fields }, alike, answers) {
  */
 export function planImport(collection, lines, records, answers = {}) {
   const finder = createDuplicateFinder(records);
-  const [changes, skipped, questions] = [[], [], []];
+  const [changes, skipped, questions, problems] = [[], [], [], []];
   const labelOf = (field) => SHEET_LAYOUTS[collection].fields[field].label;
 
   function join({ row, fields: given }, record) {
     const { name } = given;
     const fields = changesTo(record, given);
+    if (fields.note?.length > LIMITS.textLength) {
+      const message = t('Their notes are too long for one record. Shorten one first.');
+      problems.push({ row, field: 'note', message });
+      return;
+    }
     Object.assign(record, fields);
     if (record.row)
       skipped.push({ row, name, message: t('It is joined with row {row}.', { row: record.row }) });
@@ -83,5 +89,5 @@ export function planImport(collection, lines, records, answers = {}) {
       changes.push({ row, kind: 'added', name: fields.name, record });
     }
   }
-  return { changes, skipped, questions };
+  return { changes, skipped, questions, problems };
 }

@@ -12,9 +12,10 @@ import { customerSchema, leadSchema, lostSchema, nextStepSchema } from './schema
 
 const ADDRESS_PARTS = ['address', 'secondAddress', 'city', 'region', 'postcode', 'country'];
 
+// The first that fits counts, so a denial stands above the word that it denies.
 const STAGE_WORDS = {
-  lost: /lost|(un|dis|not )qualif|dead|junk|perdid|丢|失/,
-  new: /new|open|cold|not contacted|nuev|新/,
+  lost: /lost|\b(un|d[ie]s|no[nt]?)[ -]?(qu|cu?)alif|dead|junk|perdid|丢|失|不合格|[无没]有?意向/,
+  new: /\bnew|open|cold|\b(un|not?|not yet|never|^to|to be|sin|por)[ -]?contact|nuev|新|[未待]联系/,
   contacted: /contact|working|progress|warm|联系/,
   qualified: /qualif|proposal|quot|negotia|hot|c(u)?alific|合格|意向/,
 };
@@ -34,13 +35,23 @@ function readStage(text) {
   );
 }
 
-/** An amount has at most 2 decimals, so a comma before fewer than 3 digits, or a stop before 3, tells how it is written. */
-function readAmount(text, currency) {
-  if (/^\D*0[0.,]*\D*$/.test(text)) return null;
-  return parseAmount(text, /(,\d\d?|\.\d{3})\D*$/.test(text) ? 'de' : 'en', currency);
+const ZERO = /^\D*0[0.,]*\D*$/;
+const THREE_AFTER_A_STOP = /\.\d{3}\D*$/;
+const LOCALE_BY_DECIMAL_MARK = { '.': 'en', ',': 'de' };
+
+const localeShownBy = (text) => LOCALE_BY_DECIMAL_MARK[/([.,])\d\d?\D*$/.exec(text)?.[1]];
+
+/** A mark before 3 digits groups thousands, unless the other `texts` of its column have it before their decimals. */
+function createAmountReader(texts) {
+  const shown = [...new Set(texts.map(localeShownBy))].filter(Boolean);
+  const usual = shown.length === 1 ? shown[0] : null;
+  return (text, currency) => {
+    const locale = localeShownBy(text) ?? usual ?? (THREE_AFTER_A_STOP.test(text) ? 'de' : 'en');
+    return ZERO.test(text) ? null : parseAmount(text, locale, currency);
+  };
 }
 
-function leadFields(cell, read, { readDate, settings }) {
+function leadFields(cell, read, { readDate, readAmount, settings }) {
   const currency = read('currency', (text) => validate(currencyField, text)) ?? settings.currency;
   const amount = read('amount', (text) => readAmount(text, currency));
   const nextDate = read('nextDate', readDate);
@@ -56,6 +67,7 @@ function leadFields(cell, read, { readDate, settings }) {
 /** Returns a function that gives the fields which a row's `cell` fills in, and no empty ones. */
 export function createRecordReader(collection, rows, settings) {
   const readDate = createDateReader(rows.map(({ cell }) => cell('nextDate')));
+  const readAmount = createAmountReader(rows.map(({ cell }) => cell('amount')));
   const context = { country: settings.country };
 
   return (cell) => {
@@ -81,7 +93,7 @@ export function createRecordReader(collection, rows, settings) {
       phone: read(phoneField, (text) =>
         validate(schema.extract('phone'), phoneAsTyped(text), context),
       ),
-      ...(isLead && leadFields(cell, read, { readDate, settings })),
+      ...(isLead && leadFields(cell, read, { readDate, readAmount, settings })),
     };
     return Object.fromEntries(Object.entries(fields).filter(([, value]) => value));
   };
