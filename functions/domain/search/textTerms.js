@@ -80,15 +80,17 @@ export function parseSearch(query) {
   };
 }
 
-/** Returns a search through `items` that are all on the device. A blank query gives all of them. */
+/** Those of `items` whose `plainTextOf(item, index)` matches. A blank query gives all of them. */
+export function findAmong(items, query, plainTextOf) {
+  const { words, isIn } = parseWords(query);
+  return words.length === 0 ? items : items.filter((item, index) => isIn(plainTextOf(item, index)));
+}
+
+/** Returns a search through `items` that are all on the device. */
 export function createSearch(items, textOf) {
-  let plainTexts;
-  return (query) => {
-    const { words, isIn } = parseWords(query);
-    if (words.length === 0) return items;
-    plainTexts ??= items.map((item) => plainOf(textOf(item)));
-    return items.filter((_, index) => isIn(plainTexts[index]));
-  };
+  const plainTexts = [];
+  return (query) =>
+    findAmong(items, query, (item, index) => (plainTexts[index] ??= plainOf(textOf(item))));
 }
 
 const LEAD_IN = 30;

@@ -1,31 +1,19 @@
-import { parseRecordSearch, recordText } from '@muster/domain/search/records';
-import { createSearch } from '@muster/domain/search/textTerms';
+import { parseRecordSearch } from '@muster/domain/search/records';
 import { useEffect, useMemo } from 'react';
 import { salesQueries } from '../../redux/sales/queries';
 import { useMe } from '../directory/usePeople';
 import { useLive } from '../useLive';
+import { useKeptSearch } from './useKeptSearch';
 
 const SCREENFUL = 15;
-
-// The columns of the board all search the same rows.
-const searches = new WeakMap();
-
-function searchIn(collection, rows, text) {
-  if (!searches.has(rows))
-    searches.set(
-      rows,
-      createSearch(rows, (row) => recordText(collection, row)),
-    );
-  return searches.get(rows)(text);
-}
 
 function useKeptRecords({ collection, search, having: { stage } = {} }, isWanted) {
   const live = useLive(salesQueries[collection].own, isWanted ? { collection } : null);
   const rows = useMemo(
-    () => searchIn(collection, live.rows, search).filter((row) => !stage || row.stage === stage),
-    [collection, live.rows, search, stage],
+    () => (stage ? live.rows.filter((row) => row.stage === stage) : live.rows),
+    [live.rows, stage],
   );
-  return { ...live, rows };
+  return { ...live, rows: useKeptSearch(collection, rows, search) };
 }
 
 /** Until the server answers a search, the loaded rows do. */
