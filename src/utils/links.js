@@ -51,11 +51,13 @@ function phonesIn(text, country) {
   }));
 }
 
+export const mapLinkTo = (place) => `geo:0,0?q=${encodeURIComponent(place)}`;
+
 const streetsIn = (text) =>
   [...text.matchAll(STREET_ADDRESS)].map(({ 0: street, index }) => ({
     start: index,
     end: index + street.length,
-    address: `geo:0,0?q=${encodeURIComponent(street)}`,
+    address: mapLinkTo(street),
   }));
 
 const splittingAt = (find) => (part) => (part.address ? part : splitAt(part.text, find(part.text)));

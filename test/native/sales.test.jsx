@@ -1,7 +1,7 @@
 import { BLANK_RECORDS } from '@muster/domain/sales/kinds';
 import { waitFor } from '@testing-library/react-native';
-import * as Location from 'expo-location';
 import { Linking } from 'react-native';
+import { locationPermission } from '../../src/services/attendance/location';
 import { COMPANY, fill, findText, launchAsAnn, press } from './support/app';
 import { backend } from './support/backend';
 
@@ -18,6 +18,7 @@ const addCustomer = () =>
     ...BLANK_RECORDS.customers,
     ownerId: 'ann',
     name: 'Walter Ames',
+    address: '61 Wharf Road, Albany',
   });
 
 test('a lead is added, called and moved on', async () => {
@@ -48,11 +49,14 @@ test('an order is typed on an English phone in Germany, and won', async () => {
   expect(await findText('Orders')).toBeOnTheScreen();
 });
 
-test('a visit is saved where the phone gives no position', async () => {
+test('a customer’s whole address leads to the map, and a visit is saved where the phone gives no position', async () => {
   addCustomer();
-  Location.requestForegroundPermissionsAsync.mockResolvedValue({ status: 'denied' });
+  jest.spyOn(locationPermission, 'request').mockResolvedValue({ status: 'denied' });
   backend.functions['sales.addActivity'] = jest.fn();
   launchAsAnn({ path: 'customers/one' });
+  await press(/Wharf Road/, 'link');
+  expect(Linking.openURL).toHaveBeenCalledWith(expect.stringContaining('Road%2C%20Albany'));
+
   await press('Arrive');
   await findText('No position was recorded');
   await fill('Note', 'In the cellar');

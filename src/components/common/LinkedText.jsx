@@ -5,23 +5,18 @@ import { linkProps } from '../../services/device/linkProps';
 import { mayHoldLink, splitAtLinks } from '../../utils/links';
 import Text from './Text';
 
+export function Link({ text, address }) {
+  return (
+    <Text role="link" variant="inherit" color="blue" style={styles.link} {...linkProps(address)}>
+      {text}
+    </Text>
+  );
+}
+
 // A bubble is drawn again at each step of its sending, and for each reaction.
 const Links = memo(function Links({ text }) {
   return splitAtLinks(text, useCompany().country).map(({ text: part, address }, index) =>
-    address ? (
-      <Text
-        key={index}
-        role="link"
-        variant="inherit"
-        color="blue"
-        style={styles.link}
-        {...linkProps(address)}
-      >
-        {part}
-      </Text>
-    ) : (
-      part
-    ),
+    address ? <Link key={index} text={part} address={address} /> : part,
   );
 });
 

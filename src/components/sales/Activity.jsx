@@ -10,6 +10,7 @@ import { space } from '../../theme';
 import MapView from '../attendance/MapView';
 import Card from '../common/Card';
 import ConfirmRow from '../common/ConfirmRow';
+import { Fact } from '../common/Facts';
 import IconButton from '../common/IconButton';
 import LinkedText from '../common/LinkedText';
 import ListRow from '../common/ListRow';
@@ -95,7 +96,10 @@ export default function Activity({ activity }) {
         <Stack gap="sm" style={styles.body}>
           {text !== '' && <LinkedText selectable text={text} />}
           <Attachments urls={mediaUrls} />
-          {Boolean(signature) && <Signature {...signature} label={t('Signature')} />}
+          <Fact
+            label={t('Signature')}
+            value={signature ? <Signature {...signature} label={t('Signature')} /> : null}
+          />
           <SendFailure outbox={outbox} />
         </Stack>
       )}

@@ -28,13 +28,6 @@ export function stepPill({ nextDate }, today) {
   return { label: t('{count, plural, one {# day} other {# days}} late', { count }), tone: 'red' };
 }
 
-export const contactFacts = ({ phone, email, address, note }) => ({
-  [t('Phone')]: phone && formatPhone(phone),
-  [t('Email')]: email,
-  [t('Address')]: address,
-  [t('Note')]: note,
-});
-
 const contactRow = ({ name, company, phone }) => ({
   title: name,
   details: [company || (phone && formatPhone(phone))],
