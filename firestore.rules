@@ -280,6 +280,37 @@ service cloud.firestore {
       allow read: if hasDuty(companyId, 'people');
     }
 
+    function readsHandoverNote(companyId, note) {
+      return note.workplaceId == workplaceIdOf(readerOf(companyId))
+        || note.authorId == me()
+        || note.authorId in companyDoc(companyId, 'chains', me()).memberIds;
+    }
+
+    function sharesMediaInHandoverNotes(companyId, id, parent, media) {
+      return parent.authorId == media.uploaderId
+        && media.url in parent.imageUrls.concat(parent.voiceUrls)
+        && readsHandoverNote(companyId, parent);
+    }
+
+    match /companies/{companyId}/handoverNotes/{noteId} {
+      function isOwnNote(note) {
+        return isMember(companyId)
+          && note.authorId == me()
+          && isText(note.text, 0, 10000)
+          && areMediaUrls(note.imageUrls, 9)
+          && areMediaUrls(note.voiceUrls, 3);
+      }
+
+      allow read: if isMember(companyId) && readsHandoverNote(companyId, resource.data);
+      allow create: if isOwnNote(incoming())
+        && hasExactly(['authorId', 'workplaceId', 'text', 'imageUrls', 'voiceUrls', 'clientId', 'revision', 'createdAt', 'updatedAt'])
+        && incoming().workplaceId == workplaceIdOf(readerOf(companyId))
+        && isFirstRevision();
+      allow update: if isOwnNote(incoming())
+        && changesOnly(['text', 'imageUrls', 'voiceUrls', 'revision', 'updatedAt'])
+        && isLaterRevision();
+    }
+
     // A direct chat's id is its two members' ids in order, so it needs no look-up. The same id twice is
     // that member's notes.
     function isMyDirectChat(conversationId) {
@@ -602,6 +633,19 @@ service cloud.firestore {
         && incoming().createdAt == request.time;
     }
 
+    match /companies/{companyId}/sickCalls/{callId} {
+      allow read: if isMember(companyId) && resource.data.memberId == me();
+    }
+
+    // It says who is sick, so no other planner reads it.
+    match /companies/{companyId}/covers/{coverId} {
+      allow read: if isMember(companyId) && (resource.data.leadId == me() || isAdmin(companyId));
+    }
+
+    match /companies/{companyId}/shiftOffers/{offerId} {
+      allow read: if isMember(companyId) && resource.data.memberId == me();
+    }
+
     match /companies/{companyId} {
       allow get: if isMember(companyId);
     }
@@ -668,6 +712,7 @@ service cloud.firestore {
     // Each kind of parent says whether the uploader wrote it, it names the item, and I may read it.
     function isSharedWithMe(companyId, collection, id, parent, media) {
       return (collection == 'announcements' && sharesMediaInAnnouncements(companyId, id, parent, media))
+        || (collection == 'handoverNotes' && sharesMediaInHandoverNotes(companyId, id, parent, media))
         || (collection == 'conversations' && sharesMediaInConversations(companyId, id, parent, media))
         || (collection == 'members' && sharesMediaInMembers(companyId, id, parent, media))
         || (collection == 'reports' && sharesMediaInReports(companyId, id, parent, media))

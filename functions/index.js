@@ -16,5 +16,7 @@ export * from './requests/index.js';
 export * from './announcements/index.js';
 export * from './sales/index.js';
 export * from './alerts/index.js';
+export * from './links/index.js';
+export * from './cover/index.js';
 export * from './mail/index.js';
 export { sweepJobs, sweepUrgentJobs } from './platform/sweep.js';

@@ -40,6 +40,9 @@ const USES = {
   search: ['chat'],
   tasks: ['attendance', 'chat'],
   teams: ['auth', 'chat'],
+  briefing: ['attendance', 'rota'],
+  links: ['auth'],
+  cover: ['alerts', 'attendance', 'links', 'requests', 'rota'],
 };
 
 Object.entries(USES).forEach(([area, used], index) => {

@@ -18,6 +18,7 @@ const serverSchema = Joi.object({
   MAX_INSTANCES: count.min(1),
   // An invitation's opt-out is a page of the web app.
   APP_URL: httpsUrl.required(),
+  ANSWER_URL: httpsUrl,
   COMPANY_CREATORS: Joi.string(),
   SMTP_HOST: Joi.string().hostname().required(),
   SMTP_PORT: Joi.number()
@@ -32,6 +33,10 @@ const serverSchema = Joi.object({
   INVITATION_MAIL_ALLOWANCE: count,
   INVITATION_MAILS_PER_DAY: count,
   INVITATION_SMS_ALLOWANCE: count,
+  OFFER_ALLOWANCE: count,
+  OFFERS_PER_MONTH: count,
+  LINK_MAIL_ALLOWANCE: count,
+  LINK_MAILS_PER_DAY: count,
   INVITATION_SMS_PER_MONTH: count,
   ALERT_ALLOWANCE: count,
   ALERTS_PER_MONTH: count,

@@ -28,7 +28,7 @@ function tellOfHelp(transaction, { input: { answer, writeId }, caller, company }
 /** Confirms an urgent alert, or answers a roll-call. An answer can be changed. */
 export const confirmAlert = action({ schema: confirmAlertSchema }, (request) =>
   inTransaction(async (transaction) => {
-    const { input, caller, company } = request;
+    const { input, caller, company, byLink = null } = request;
     const { alertId, answer, writeId } = input;
     const alert = await fetchRow(company.collection('alerts').doc(alertId), transaction);
     if (alert?.recipientId !== caller.id) {
@@ -53,6 +53,8 @@ export const confirmAlert = action({ schema: confirmAlertSchema }, (request) =>
       ...AT_REST,
       awaitsConfirmation: keepsBanner(answer),
       answer,
+      byLink,
+      seenById: null,
       confirmedAt: serverTime(),
       writeId,
       writeIds: [...alert.writeIds, writeId].slice(-WRITE_IDS_KEPT),

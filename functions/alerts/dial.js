@@ -1,10 +1,11 @@
 import { textToDial } from '@muster/domain/alerts/content';
+import { linkOfSend, senderNameOf } from '@muster/domain/alerts/records';
 import { isRollCall } from '@muster/domain/alerts/rollCall';
 import { REASONS } from '@muster/domain/dialStatus';
 import { MINUTE, SECOND } from '@muster/domain/time';
 import pLimit from 'p-limit';
 import { Alerter, mayDial } from '../delivery/alerter.js';
-import { linkTo } from '../delivery/links.js';
+import { issueAnswerLink, linkTo } from '../delivery/links.js';
 import { fetchReach } from '../directory/reach.js';
 import { fetchBelowMembers } from '../notifications/memberRows.js';
 import { companyRef, fetchRow, fetchRows, fetchRowsById, inBatch } from '../platform/database.js';
@@ -24,13 +25,19 @@ const fetchQueued = (company, sendId) =>
 export const isUndialled = ({ status, dialledAt }) => status === 'queued' && !dialledAt;
 
 // A retry can come after the member confirmed, was removed, or got a number that was never admitted.
-async function dispatch(alert, { address, isTrusted, active, locale }, { clip, ...origin }, id) {
+async function dispatch(company, alert, recipient, { clip, ...origin }, id) {
+  const { address, isTrusted, active, userId, locale } = recipient;
   if (alert.confirmedAt) return { status: 'failed', reason: REASONS.confirmed };
   if (!active || !mayDial(address)) return { status: 'failed', reason: REASONS.undiallable };
 
   // Admins can read a roll-call's text anyway.
   const isWithheld = !isTrusted && !isRollCall(alert);
-  const text = inLocale(locale, () => textToDial(alert, { ...origin, isWithheld }));
+  const holder = { memberId: alert.recipientId, contact: address, locale };
+  const link =
+    userId || isWithheld || alert.channel === 'call'
+      ? linkTo('/alerts')
+      : await issueAnswerLink(company, linkOfSend(alert.sendId), holder);
+  const text = inLocale(locale, () => textToDial(alert, { ...origin, link, isWithheld }));
   const playsClip = alert.channel === 'call' && !isWithheld;
   const outcome = await Alerter.dispatch(
     address,
@@ -55,18 +62,19 @@ export async function dial(company, alerts, clip) {
     fetchReach(members, 'phone'),
     fetchBelowMembers(company, ids.slice(1), 'settings/notifications'),
   ]);
-  const recipients = members.map(({ active, language }, index) => ({
+  const recipients = members.map(({ active, userId, language }, index) => ({
     active,
+    userId,
     locale: settings[index]?.locale ?? language,
     ...reach[index],
   }));
-  const content = { senderName: sender.name, companyName, link: linkTo('/alerts'), clip };
+  const content = { senderName: senderNameOf(waiting[0], sender), companyName, clip };
 
   const round = AbortSignal.timeout(LONGEST_ROUND);
   await pLimit(DIALS_AT_ONCE).map(waiting, async (alert, index) => {
     if (round.aborted) return;
     const id = attemptIdOf(company, alert);
-    const outcome = await dispatch(alert, recipients[index], content, id);
+    const outcome = await dispatch(company, alert, recipients[index], content, id);
     if (!outcome.isOutage) await recordOutcome(id, outcome);
   });
 }

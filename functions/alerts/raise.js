@@ -1,4 +1,10 @@
-import { alertIdOf, newAlert, newTry, noticeKeyOf } from '@muster/domain/alerts/records';
+import {
+  alertIdOf,
+  linkOfSend,
+  newAlert,
+  newTry,
+  noticeKeyOf,
+} from '@muster/domain/alerts/records';
 import { isRollCall } from '@muster/domain/alerts/rollCall';
 import { REASONS } from '@muster/domain/dialStatus';
 import { notify } from '../notifications/notify.js';
@@ -16,11 +22,12 @@ export async function raise(transaction, company, { send, recipients, notice }) 
   const companyId = company.id;
   const verdicts = await admit(transaction, company, { recipients, channel, now });
 
-  const alerts = recipients.map(({ id: recipientId }, index) => {
+  const alerts = recipients.map(({ id: recipientId, isUnpunched }, index) => {
     const id = alertIdOf(sendId, recipientId);
     const { reason, nextObstacle } = verdicts[index];
     const alert = newAlert(send, {
       recipientId,
+      ...(isUnpunched && { isUnpunched }),
       nextObstacle,
       noticeKey: notice.key,
       awaitsConfirmation: isRollCall(send) || reason !== REASONS.hourlyLimit,
@@ -33,7 +40,12 @@ export async function raise(transaction, company, { send, recipients, notice }) 
   const memberIds = alerts
     .filter((alert) => alert.awaitsConfirmation)
     .map((alert) => alert.recipientId);
-  const asking = { topic: noticeKeyOf(sendId), asksToAct: true, body: send.text };
+  const asking = {
+    topic: noticeKeyOf(sendId),
+    asksToAct: true,
+    body: send.text,
+    link: linkOfSend(sendId),
+  };
   if (memberIds.length > 0) notify(transaction, { companyId, memberIds, ...asking, ...notice });
   if (alerts.some(isUndialled)) planFollowUp(transaction, { companyId, sendId, now });
   if (send.keepTrying) planEscalation(transaction, company, alerts[0]);

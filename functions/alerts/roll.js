@@ -5,11 +5,19 @@ import { HOUR } from '@muster/domain/time';
 import { msg, t } from '@muster/domain/words';
 import { audit } from '../directory/audit.js';
 import { denied } from '../platform/callable.js';
-import { fetchRow, fetchRows, fetchRowsById, inTransaction, stored } from '../platform/database.js';
+import {
+  fetchRow,
+  fetchRows,
+  fetchRowsById,
+  inBatch,
+  inTransaction,
+  stored,
+} from '../platform/database.js';
 import { isRepeat, requestMark } from '../platform/repeats.js';
 import { fetchClockedIn } from './clockedIn.js';
 import { dial } from './dial.js';
 import { raise } from './raise.js';
+import { updateAlert } from './store.js';
 
 // One that nobody ended must not alarm the next day's shift.
 const ASKS_NEWCOMERS_FOR = 12 * HOUR;
@@ -80,5 +88,11 @@ export async function joinLiveRollCalls(company, memberId) {
     );
     const newcomers = present.filter(({ id }) => id === memberId);
     await callRoll(company, { ...rollCall, createdAt: now }, newcomers);
+    const alert = { id: alertIdOf(rollCall.id, memberId) };
+    if (
+      newcomers.length > 0 &&
+      (await fetchRow(company.collection('alerts').doc(alert.id)))?.isUnpunched
+    )
+      await inBatch((batch) => updateAlert(batch, company, alert, { isUnpunched: false }));
   }
 }

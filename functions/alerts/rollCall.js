@@ -11,6 +11,7 @@ import { fetchRow, inTransaction, serverTime } from '../platform/database.js';
 import { fetchClockedIn } from './clockedIn.js';
 import { endAlerts } from './endAlerts.js';
 import { callRoll, notAllowed } from './roll.js';
+import { fetchUnpunched } from './unpunched.js';
 
 export const startRollCall = action({ who: 'manager', schema: rollCallSchema }, async (request) => {
   const { input, caller, company } = request;
@@ -23,7 +24,8 @@ export const startRollCall = action({ who: 'manager', schema: rollCallSchema }, 
 
   const now = Date.now();
   const present = await fetchClockedIn(company, companyRow, workplace.id, now);
-  if (present.length === 0)
+  const findUnpunched = () => fetchUnpunched(company, companyRow, workplace.id, now);
+  if (present.length === 0 && (await findUnpunched()).length === 0)
     throw new Refusal(
       t('Nobody is clocked in at {officeName}.', { officeName: workplace.officeName }),
     );
@@ -37,18 +39,24 @@ export const startRollCall = action({ who: 'manager', schema: rollCallSchema }, 
     createdAt: now,
   };
   await callRoll(company, send, present, request);
+  // Finding these reads every member, for which those who are known to be there must not wait.
+  await callRoll(company, send, await findUnpunched(), request);
   return { sendId };
 });
+
+export async function fetchOverseen({ company, caller }, sendId, transaction) {
+  const rollCall = await fetchRow(company.collection('rollCalls').doc(sendId), transaction);
+  if (!rollCall || !overseesRollCalls(caller, rollCall.workplaceId, await fetchRow(company)))
+    throw notAllowed();
+  return rollCall;
+}
 
 export const endRollCall = action(
   { who: 'manager', schema: endRollCallSchema },
   async ({ input: { sendId }, caller, company }) => {
-    const companyRow = await fetchRow(company);
     await inTransaction(async (transaction) => {
       const ref = company.collection('rollCalls').doc(sendId);
-      const rollCall = await fetchRow(ref, transaction);
-      if (!rollCall || !overseesRollCalls(caller, rollCall.workplaceId, companyRow))
-        throw notAllowed();
+      const rollCall = await fetchOverseen({ company, caller }, sendId, transaction);
       if (rollCall.endedAt) return;
       transaction.update(ref, { endedAt: serverTime() });
       audit(

@@ -1,6 +1,7 @@
 import { declareArea } from '../platform/areas.js';
 import { areaCallable } from '../platform/callable.js';
 import { advanceAnnouncement, chaseConfirmations, followPeople } from './course.js';
+import { noticePage } from './linkPage.js';
 import { exportReaders, remind } from './readership.js';
 import { confirm, find, markRead } from './reading.js';
 import { allowManagers, remove, save } from './save.js';
@@ -18,6 +19,7 @@ export const announcements = areaCallable({
 
 declareArea({
   jobs: { advanceAnnouncement, chaseConfirmations },
+  linkPages: { notice: noticePage },
   onAudienceChange: followPeople,
   onMemberChange: (company, member, { hasChanged }) =>
     hasChanged('managerId') && followPeople(company),

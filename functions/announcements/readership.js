@@ -18,6 +18,7 @@ const COLUMNS = [
   'Read',
   'First read',
   'Confirmed',
+  'By a link sent to',
   'Version',
   'Wording of that version',
 ];
@@ -63,7 +64,7 @@ export const exportReaders = action({ schema: exportReadersSchema }, async (call
   const when = (time) => time && momentAt(time, timeZone);
 
   const rows = people.flatMap(
-    ({ isLater, stage, reader: { readAt, confirmedAt = {} } = {} }, index) => {
+    ({ isLater, stage, reader: { readAt, confirmedAt = {}, byLink } = {} }, index) => {
       const { name, email, staffNumber } = members[index];
       const person = [
         name,
@@ -76,9 +77,10 @@ export const exportReaders = action({ schema: exportReadersSchema }, async (call
       const given = Object.entries(confirmedAt).map(([version, at]) => [
         ...person,
         when(at),
+        byLink?.[version] ?? null,
         Number(version),
       ]);
-      return given.length > 0 ? given : [[...person, null, null]];
+      return given.length > 0 ? given : [[...person, null, null, null]];
     },
   );
   for (const row of byName(rows)) {

@@ -13,7 +13,7 @@ import { action, denied } from '../platform/callable.js';
 import { fetchRow, inTransaction, stored } from '../platform/database.js';
 import { announcementsOf, fetchAnnouncement, markRef, readersOf } from './records.js';
 
-async function fetchMayRead({ caller, company }) {
+export async function fetchMayRead({ caller, company }) {
   const { keys } = await fetchRow(placementsOf(company).doc(caller.id));
   return (announcement) =>
     isInAudience(announcement.audience, keys) || mayManage(announcement, caller);
@@ -33,10 +33,18 @@ async function noteReading(call) {
   const ref = readersOf(company, announcement).doc(caller.id);
   await inTransaction(async (transaction) => {
     const now = Date.now();
-    const { readAt = now, confirmedAt: earlier = {} } = (await fetchRow(ref, transaction)) ?? {};
+    const {
+      readAt = now,
+      confirmedAt: earlier = {},
+      byLink = {},
+    } = (await fetchRow(ref, transaction)) ?? {};
     const confirmedAt = version ? { [version]: now, ...earlier } : earlier;
     const confirmedVersion = Math.max(0, ...Object.keys(confirmedAt));
-    transaction.set(ref, stored({ readBy: [caller.id], readAt, confirmedAt, confirmedVersion }));
+    if (call.byLink && !earlier[version]) byLink[version] = call.byLink;
+    transaction.set(
+      ref,
+      stored({ readBy: [caller.id], readAt, confirmedAt, confirmedVersion, byLink }),
+    );
     transaction.set(
       markRef(company, caller.id, announcement),
       stored({ publishedAt: announcement.publishedAt, confirmedVersion }),

@@ -1,6 +1,6 @@
 import { mayManage } from '@muster/domain/announcements/announcement';
 import { Refusal } from '@muster/domain/refusal';
-import { t } from '@muster/domain/words';
+import { msg, t } from '@muster/domain/words';
 import { denied } from '../platform/callable.js';
 import { fetchRow, fetchRows } from '../platform/database.js';
 
@@ -36,10 +36,13 @@ export function checkManager(announcement, caller) {
 export const fetchManaged = async (call) =>
   checkManager(await fetchAnnouncement(call), call.caller);
 
-export const noticeOf = (company, { id, title }, notice) => ({
+export const noticeOf = (company, { id, title, mustConfirm }, notice) => ({
   companyId: company.id,
   kind: 'announcements',
   body: title,
   path: `/announcements/${id}`,
+  ...(mustConfirm && {
+    link: { kind: 'notice', subjectId: id, headline: msg('Please read and confirm a notice.') },
+  }),
   ...notice,
 });

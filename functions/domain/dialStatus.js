@@ -20,6 +20,7 @@ const FAILURES = {
   noReport: msg('no report from the carrier'),
   recalled: msg('the message was recalled'),
   ended: msg('the roll-call had ended'),
+  settled: msg('no longer needed'),
   unknown: msg('no reason given'),
 };
 

@@ -2,6 +2,7 @@ import { chunk } from '@muster/domain/lists';
 import { isUrgent } from '@muster/domain/notifications/kinds';
 import { MINUTE } from '@muster/domain/time';
 import { activeMembersOf } from '../directory/members.js';
+import { askAreas } from '../platform/areas.js';
 import { companyRef, fetchIds, fetchRow, inTransaction, stored } from '../platform/database.js';
 import { cancelJob, runJobNow, scheduleJob } from '../platform/jobs.js';
 import { queueUnseen } from './mailUnseen.js';
@@ -60,7 +61,7 @@ const listOnce = (company, audience, broadcast) =>
 export async function deliverBroadcast(companyId, broadcast) {
   const company = companyRef(companyId);
   const isApproval = broadcast.kind === 'requests' && broadcast.asksToAct;
-  const mailings = [];
+  const [mailings, toldIds] = [[], []];
 
   for (const part of chunk(await audienceOf(company, broadcast.memberIds), MEMBERS_PER_COMMIT)) {
     const { pushing, mailing } = (await listOnce(company, part, broadcast)) ?? {};
@@ -70,7 +71,9 @@ export async function deliverBroadcast(companyId, broadcast) {
     await push(company, memberIds, notification);
     await cancelJob(pushing);
     if (mailing) mailings.push(mailing);
+    else toldIds.push(...memberIds);
   }
   // Last, so that a slow mail server holds up nobody's push.
   for (const mailing of mailings) await runJobNow(mailing, mailUrgent);
+  if (broadcast.link) await askAreas('onLinkedNotice', company, toldIds, broadcast.link);
 }

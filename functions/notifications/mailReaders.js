@@ -20,7 +20,7 @@ export async function withoutPush(company, memberIds) {
   return (await Promise.all(groups)).flat();
 }
 
-/** Those whom only mail can reach, each as `{ id, address, isTrusted, settings }`. */
+/** Those whom only mail can reach, each as `{ id, userId, address, isTrusted, settings }`. */
 export async function fetchMailReaders(company, memberIds) {
   const rows = await fetchRowsById(
     company.collection('members'),
@@ -33,19 +33,20 @@ export async function fetchMailReaders(company, memberIds) {
     fetchBelowMembers(company, ids, 'settings/notifications'),
   ]);
   return members
-    .map(({ id, language }, index) => ({
+    .map(({ id, userId, language }, index) => ({
       id,
+      userId,
       ...reach[index],
       settings: withDefaults({ ...(language && { locale: language }), ...settings[index] }),
     }))
     .filter(({ address }) => address);
 }
 
-/** Mails `entries`, each `{ title, body, path }`. An address that an admin typed learns none of them. */
+/** Mails `entries`, each `{ title, body }` with a `path` or a `url`. An address that an admin typed learns none of them. */
 export function mailEntries({ address, isTrusted }, { subject, entries, footer }) {
   const shown = isTrusted ? entries : [{ title: t('Something is waiting in Muster.'), path: '/' }];
-  const paragraphs = shown.map(({ title, body, path }) =>
-    [title, body, linkTo(path)].filter(Boolean).join('\n'),
+  const paragraphs = shown.map(({ title, body, path, url = linkTo(path) }) =>
+    [title, body, url].filter(Boolean).join('\n'),
   );
   const text = [...new Set(paragraphs), isTrusted && footer].filter(Boolean).join('\n\n');
   return Mailer.send(address, isTrusted ? subject : t('Something is waiting in Muster'), text);

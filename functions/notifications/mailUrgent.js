@@ -2,6 +2,7 @@ import { wordingFor } from '@muster/domain/notifications/settings';
 import { MINUTE, SECOND } from '@muster/domain/time';
 import { t } from '@muster/domain/words';
 import pLimit from 'p-limit';
+import { issueAnswerLink } from '../delivery/links.js';
 import { companyRef, inBatch } from '../platform/database.js';
 import { digest } from '../platform/digest.js';
 import { scheduleJob } from '../platform/jobs.js';
@@ -23,15 +24,22 @@ export const urgentMailJob = (company, data, dueAt) => ({
   data,
 });
 
-async function mailNotice(reader, notice, now) {
+async function mailNotice(company, reader, notice, now) {
   const wording = notice && !notice.readAt && wordingFor(notice, reader.settings, now);
   if (!wording) return;
+  const { id: memberId, address: contact, userId, isTrusted, settings } = reader;
+  const url =
+    notice.link && isTrusted && !userId
+      ? await issueAnswerLink(company, notice.link, { memberId, contact, locale: settings.locale })
+      : undefined;
   await mailEntries(reader, {
     subject: reader.settings.hidePreviews
       ? t('{subject} in Muster', { subject: wording.body })
       : wording.title,
-    entries: [{ ...wording, path: reader.settings.hidePreviews ? '/' : notice.path }],
-    footer: t('Open Muster to answer. A reply to this mail reaches nobody.'),
+    entries: [{ ...wording, path: reader.settings.hidePreviews ? '/' : notice.path, url }],
+    footer: url
+      ? t('This link is only for you, and needs no sign-in.')
+      : t('Open Muster to answer. A reply to this mail reaches nobody.'),
   });
 }
 
@@ -47,7 +55,9 @@ export async function mailUrgent({ companyId, memberIds, noticeId, messagePath, 
   const missedIds = new Set(readerIds);
   await pLimit(MAILS_AT_ONCE).map(readers, async (reader, index) => {
     if (round.aborted) return;
-    await inLocale(reader.settings.locale, () => mailNotice(reader, notices[index], now)).then(
+    await inLocale(reader.settings.locale, () =>
+      mailNotice(company, reader, notices[index], now),
+    ).then(
       () => missedIds.delete(reader.id),
       (error) => logFailure('An urgent mail failed', { error, companyId, memberId: reader.id }),
     );

@@ -20,6 +20,7 @@ export const noticeRef = (company, memberId, key) =>
  *
  * Notices are settled and withdrawn by their `topic`, which is their item unless one is given. One that
  * `asksToAct` is settled for everyone when that is closed. `messagePath` is a message that it quotes.
+ * With a `link`, those who have never signed in can answer it. See links/send.js.
  */
 export function notify(writer, { companyId, key, title, body = '', ...notice }) {
   writer.set(

@@ -20,7 +20,7 @@ export const denied = (message, field) =>
   new Refusal(message, { code: 'permission-denied', field });
 
 // Google's front end appends the true address, so only the last entry cannot be forged.
-const addressOf = (request) =>
+export const addressOf = (request) =>
   request.headers['x-forwarded-for']?.split(',').at(-1).trim() ?? request.ip;
 
 function checkSignedIn(signIn, holder) {

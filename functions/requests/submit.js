@@ -94,7 +94,7 @@ const asReported = (leave) => ({
 
 async function send(
   transaction,
-  { input: { requestId: id, writeId, ...details }, caller, company },
+  { input: { requestId: id, writeId, ...details }, caller, company, isSickCall },
 ) {
   const ref = requestsOf(company).doc(id);
   const existing = await fetchRow(ref, transaction);
@@ -117,7 +117,7 @@ async function send(
     ...involving({ ...draft, deciderIds: existing?.deciderIds ?? [] }),
     history: withStep(existing, { event, memberId: caller.id, writeId }),
   };
-  const countsAtOnce = leaveTypeNamed(draft.fields.leaveType, settings)?.countsAtOnce;
+  const countsAtOnce = isSickCall || leaveTypeNamed(draft.fields.leaveType, settings)?.countsAtOnce;
   const fields = countsAtOnce ? asReported(pending) : pending;
   const request = { ...fields, id };
   // What could not be approved is not sent.

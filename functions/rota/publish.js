@@ -47,6 +47,7 @@ function tellEach(transaction, { company, caller }, changes) {
       memberIds: alike.map(({ memberId }) => memberId),
       kind: 'shifts',
       path: '/shifts',
+      link: { kind: 'shifts', subjectId: null, headline: alike[0].notice.title },
       ...alike[0].notice,
     });
   }

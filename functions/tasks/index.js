@@ -1,6 +1,7 @@
 import { msg } from '@muster/domain/words';
 import { declareArea } from '../platform/areas.js';
 import { areaCallable } from '../platform/callable.js';
+import { followShifts } from './followShifts.js';
 import { fetchOpenTaskIds, handOverTasks } from './handover.js';
 import { exportMonth, listWeek } from './history.js';
 import { issueTasks } from './occurrences.js';
@@ -24,6 +25,7 @@ const finished = { timeField: 'doneAt', lineOf: ({ title }) => title };
 
 declareArea({
   jobs: { remindOfTask, tellOfOverdueTask, issueTasks },
+  onShiftsChanged: followShifts,
   handover: {
     count: async (company, memberId) => ({
       tasks: (await fetchOpenTaskIds(company, memberId)).length,

@@ -14,17 +14,22 @@
 // - `messageOffers`: entries in a message's menu, as `{ icon, title, tone, route, isFor(me, message) }`.
 //   One that names a tile as its `app` is hidden with it.
 // - `useRouteStops({ start, end })`: where the user stopped in that time, as `{ id, name, at, leftAt, position, route }`.
+// - `useShiftWork(endAt)`: `{ title, collection, rows }`, what waits for the user in a shift that ends then.
+// - `shiftEndOffers`: rows that clocking out offers, as `{ app, icon, tone, title, subtitle, route }`.
+// - `useAfterPunch(day)`: returns a function that hears of each new punch.
 // - `Background`: runs, or shows above the panes, whichever screen is open.
 //
-// One area each supplies `availability`, `unread`, `newTodo`, `PostInChats`, `ShareRecordSheet`, `GroupDetails`
+// One area each supplies `availability`, `unread`, `newTodo`, `shiftCover`, `PostInChats`, `ShareRecordSheet`, `GroupDetails`
 // and `BringColleagues` to those below it.
 export { default as admin } from './admin';
 export { default as alerts } from './alerts';
 export { default as announcements } from './announcements';
 export { default as attendance } from './attendance';
 export { default as auth } from './auth';
+export { default as briefing } from './briefing';
 export { default as chat } from './chat';
 export { default as comments } from './comments';
+export { default as cover } from './cover';
 export { default as directory } from './directory';
 export { default as mail } from './mail';
 export { default as me } from './me';

@@ -99,7 +99,7 @@ test('after a change the author chooses whether to ask again, and the record say
   await as(eve, 'confirm', { version: 3 });
   await as(joe, 'confirm', { version: 1 });
   const [, ...lines] = linesOf(await as(ada, 'exportReaders', { format: 'csv' }));
-  expect(lines.map((line) => [line.slice(0, 3), ...line.split(',').slice(7)])).toEqual([
+  expect(lines.map((line) => [line.slice(0, 3), ...line.split(',').slice(8)])).toEqual([
     ['Eve', '1', '"Exits\nUse the north door"'],
     ['Eve', '3', '"Exits\nUse the south door."'],
     ['Joe', '1', ''],

@@ -4,18 +4,21 @@ import { addUrgentSend, urgentInput } from '../../dev/data/alerts.js';
 import { addChat } from '../../dev/data/chat.js';
 import { addMedia, hummedVoice } from '../../dev/data/media.js';
 import { leaveOn, reportOf, requestOf, taskOf } from '../../dev/data/office.js';
+import { ROTA } from '../../dev/data/rota.js';
 import { customerOf, leadOf, orderOf } from '../../dev/data/sales.js';
 import { callerFor, deliveriesTo, ports } from '../../dev/drive/backend.js';
 import { untilTriggersIdle } from '../../dev/drive/triggers.js';
 import { reportStatus } from '../../dev/fakes/gateway.js';
 import { functionUrl } from '../../dev/stack/settings.js';
 import { attemptIdOf } from '../../functions/alerts/outcome.js';
+import { issueAnswerLink } from '../../functions/delivery/links.js';
 import { loadJobHandlers } from '../../functions/platform/sweep.js';
 import { linkMailboxOf, mailAccountRef, unlinkMailboxOf } from '../../functions/mail/accounts.js';
 import { syncAccount } from '../../functions/mail/sync.js';
 import { database, fetchRow, fetchRows, stored } from '../../functions/platform/database.js';
 import { CHAT_REPEATS } from './chatRepeats.js';
 import { eventsOf } from './events.js';
+import { press } from './frontLine.js';
 import { runJobsOf } from './jobs.js';
 import { openMailbox, startImapKit } from './mail.js';
 import { noticesOf } from './notices.js';
@@ -140,6 +143,22 @@ export const REPEATS = {
       events: await eventsOf(company, [...order, { amount: 7 }]),
       outcome: () => valuesOf(company.ref.collection('salesSummaries'), 'won'),
       expected: [{ '2026-06-01': { USD: 700 } }],
+    };
+  },
+
+  async answer({ company, ben }) {
+    const link = await issueAnswerLink(
+      company.ref,
+      { kind: 'shifts', subjectId: null },
+      { memberId: ben.id, contact: ben.email, locale: 'en' },
+    );
+    await company.ref.update(ROTA);
+    return {
+      events: ['on'],
+      run: (choice) => press(link, choice),
+      outcome: async () =>
+        (await company.ref.collection('members').doc(ben.id).get()).get('wantsExtraShifts'),
+      expected: true,
     };
   },
 

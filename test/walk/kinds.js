@@ -218,6 +218,15 @@ export const KINDS = [
     isInline: true,
     isShared: true,
   },
+  {
+    name: 'handoverNote',
+    collection: () => 'handoverNotes',
+    list: () => '/end-of-shift',
+    fields: { text: 'For the next shift' },
+    submit: 'Leave the note',
+    isInline: true,
+    isShared: true,
+  },
   chat('group'),
   chat('team', { closeAfterNew: 'Close' }),
   {
@@ -267,7 +276,7 @@ export const KINDS = [
 /** The other collections that the app reads or writes. One that is in neither list fails the walk. */
 export const NOT_WALKED = {
   'nobody types in it':
-    'accounts alertUsage announcementsRead auditLog away chains chatStates chunks corrections currentFormat imports invites leaveLedgers mailItems media notices pastFormats reactions readers receipts rolls rotaDrafts rotas routes salesBin salesGone salesSummaries settings shiftDays swaps trackPoints',
+    'accounts alertUsage announcementsRead auditLog away chains chatStates chunks corrections covers currentFormat imports invites leaveLedgers mailItems media notices pastFormats reactions readers receipts rolls rotaDrafts rotas routes salesBin salesGone salesSummaries settings shiftDays shiftOffers sickCalls swaps trackPoints',
   'it is a mark on a message': 'savedMessages threadStates typing unreadReplies votes',
   'it follows from a member’s record, or comes before there is one':
     'invitations joinRequests placements',

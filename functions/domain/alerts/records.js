@@ -1,4 +1,5 @@
 import { outranks } from '../dialStatus.js';
+import { nameOf } from '../directory/names.js';
 import { NO_NEXT_STEP, stepAfter } from './escalation.js';
 
 export const alertIdOf = (sendId, recipientId) => `${sendId}_${recipientId}`;
@@ -32,6 +33,7 @@ export const newAlert = (send, { nextObstacle, ...fields }) => ({
   conversationId: send.conversationId ?? null,
   messageId: send.messageId ?? null,
   workplaceId: send.workplaceId ?? null,
+  ...(send.path && { path: send.path }),
   text: send.text,
   mediaUrl: send.mediaUrl ?? null,
   noticeKey: noticeKeyOf(send.id),
@@ -48,6 +50,11 @@ export const newAlert = (send, { nextObstacle, ...fields }) => ({
   writeIds: [],
   ...fields,
 });
+
+/** One with a `path` was raised by Muster itself, about what that opens. */
+export const senderNameOf = (alert, sender) => (alert.path ? 'Muster' : nameOf(sender));
+
+export const linkOfSend = (subjectId) => ({ kind: 'alert', subjectId });
 
 export const wasReached = (alert) =>
   triesOf(alert).some(({ status }) => outranks(status, 'failed'));

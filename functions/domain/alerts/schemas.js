@@ -1,4 +1,5 @@
 import Joi from 'joi';
+import { fileFormatField } from '../fields.js';
 import { LIMITS } from '../limits.js';
 import { clientIdField, idField, textField } from '../schema.js';
 import { advice } from '../validationOptions.js';
@@ -51,3 +52,10 @@ export const confirmAlertSchema = Joi.object({
   answer: Joi.valid(...ANSWERS, null).default(null),
   writeId: clientIdField.required(),
 });
+
+export const markSafeSchema = endRollCallSchema.keys({
+  memberId: idField.required(),
+  isSafe: Joi.boolean().required(),
+});
+
+export const exportRollCallSchema = endRollCallSchema.keys({ format: fileFormatField.required() });

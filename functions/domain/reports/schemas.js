@@ -10,15 +10,13 @@ import {
 } from '../fields.js';
 import { answerFieldOf, answersFieldOf, formFieldsField } from '../forms/schemas.js';
 import { LIMITS } from '../limits.js';
-import { mediaUrlsField } from '../media/schemas.js';
+import { textOrMediaFields } from '../media/schemas.js';
 import { remembered } from '../remembered.js';
 import { repeatField } from '../repeat.js';
 import { clientIdField, idField, nameField, textField } from '../schema.js';
 import { advice } from '../validationOptions.js';
 import { msg } from '../words.js';
 import { REPORT_TYPES } from './periods.js';
-
-const hasMedia = Joi.array().min(1);
 
 const readersField = Joi.array()
   .items(idField)
@@ -33,13 +31,7 @@ const plainSchema = Joi.object({
     .empty(null)
     .required()
     .messages({ 'any.required': advice(msg('Choose who gets this report.')) }),
-  imageUrls: mediaUrlsField(LIMITS.recordPhotos).label('Photos'),
-  voiceUrls: mediaUrlsField(LIMITS.reportClips).label('Voice clips'),
-  text: textField
-    .label('The report')
-    .messages({ 'string.empty': advice(msg('Write something, or add a photo or a voice clip.')) })
-    .when('imageUrls', { is: hasMedia, then: Joi.allow('') })
-    .when('voiceUrls', { is: hasMedia, then: Joi.allow('') }),
+  ...textOrMediaFields(textField.label('The report')),
 });
 
 /** With a template's `form`, its questions take the place of the text that is otherwise needed. */

@@ -1,3 +1,4 @@
+import { senderNameOf } from '@muster/domain/alerts/records';
 import { isRollCall } from '@muster/domain/alerts/rollCall';
 import { pathToMessage } from '@muster/domain/chat/threads';
 import { nameOf } from '@muster/domain/directory/names';
@@ -48,7 +49,7 @@ export default function AlertBanner() {
           <Text variant="label" color="red" numberOfLines={2}>
             {isRollCall(alert)
               ? t('Roll-call from {name}', { name: nameOf(sender) })
-              : t('Urgent from {name}', { name: nameOf(sender) })}
+              : t('Urgent from {name}', { name: senderNameOf(alert, sender) })}
           </Text>
           <Text variant="caption" color="muted">
             {formatMoment(alert.createdAt) + more}
@@ -66,8 +67,10 @@ export default function AlertBanner() {
             grow
             variant="outlined"
             tone="slate"
-            label={t('Open chat')}
-            onPress={() => router.openPath(pathToMessage({ ...alert, id: alert.messageId }))}
+            label={alert.path ? t('See the shift') : t('Open chat')}
+            onPress={() =>
+              router.openPath(alert.path ?? pathToMessage({ ...alert, id: alert.messageId }))
+            }
           />
           <ConfirmButton grow alert={alert} />
         </Stack>

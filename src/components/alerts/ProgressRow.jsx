@@ -47,11 +47,15 @@ export default function ProgressRow({ alert, ...row }) {
   const { formatMoment } = useDates();
   const now = useNow();
   const told = useMember(alert.toldId);
+  const witness = useMember(alert.seenById);
   const lines = [
     ...triesOf(alert).map(describeTry),
     alert.nextStep && describeNextStep(alert, now),
     alert.toldId && t('{name} was told', { name: nameOf(told) }),
     alert.confirmedAt && formatMoment(alert.confirmedAt),
+    alert.seenById
+      ? t('Seen safe by {name}', { name: nameOf(witness) })
+      : alert.byLink && t('Given by link'),
   ];
   return (
     <PersonRow

@@ -1,5 +1,5 @@
+import { senderNameOf } from '@muster/domain/alerts/records';
 import { isRollCall } from '@muster/domain/alerts/rollCall';
-import { nameOf } from '@muster/domain/directory/names';
 import { say, t } from '@muster/domain/words';
 import { useMember } from '../../hooks/directory/usePeople';
 import { useDates } from '../../hooks/useDates';
@@ -21,7 +21,7 @@ export default function ReceivedAlertRow({ alert }) {
     <ListRow
       icon={CHANNEL_ICONS[alert.channel]}
       tone="red"
-      title={nameOf(sender)}
+      title={senderNameOf(alert, sender)}
       subtitle={say(alert.text)}
       subtitleLines={0}
       trailing={
@@ -31,9 +31,16 @@ export default function ReceivedAlertRow({ alert }) {
           </RowCorner>
         )
       }
-      buttons={!alert.confirmedAt && <ConfirmButton variant="text" alert={alert} />}
+      buttons={
+        !alert.confirmedAt && !alert.endedAt && <ConfirmButton variant="text" alert={alert} />
+      }
       onPress={() =>
-        router.open('Chat', { conversationId: alert.conversationId, messageId: alert.messageId })
+        alert.path
+          ? router.openPath(alert.path)
+          : router.open('Chat', {
+              conversationId: alert.conversationId,
+              messageId: alert.messageId,
+            })
       }
     />
   );

@@ -16,6 +16,7 @@ import ListRow from '../common/ListRow';
 import PersonRow from '../common/PersonRow';
 import RemindButton from '../common/RemindButton';
 import Sheet from '../common/Sheet';
+import StatusPill from '../common/StatusPill';
 
 const STAGES = {
   confirmed: {
@@ -63,14 +64,21 @@ export default function Readership({ announcement }) {
     (person) => membersById.get(person.id)?.active && isWaitedFor(announcement, person),
   );
 
-  function renderPerson({ id, reader: { confirmedVersion: version, confirmedAt } = {} }) {
+  function renderPerson({ id, reader: { confirmedVersion: version, confirmedAt, byLink } = {} }) {
     const subtitle =
       version > 0 &&
       t('Confirmed version {version}: {moment}', {
         version,
         moment: formatMoment(confirmedAt[version]),
       });
-    return <PersonRow memberId={id} subtitleLines={2} {...(subtitle && { subtitle })} />;
+    return (
+      <PersonRow
+        memberId={id}
+        subtitleLines={2}
+        trailing={Boolean(byLink?.[version]) && <StatusPill label={t('Given by link')} />}
+        {...(subtitle && { subtitle })}
+      />
+    );
   }
 
   return (

@@ -9,6 +9,7 @@ import { say, t } from '@muster/domain/words';
 import { StyleSheet } from 'react-native';
 import { useAwayDays, useShiftDays } from '../../hooks/attendance/useAvailability';
 import { useColleagues } from '../../hooks/directory/usePeople';
+import { useDeclared } from '../../hooks/useDeclared';
 import { useToday } from '../../hooks/useNow';
 import { space } from '../../theme';
 import Button from '../common/Button';
@@ -46,6 +47,7 @@ function usePlaceAndCompany(shift, { member: me, company, now }) {
 }
 
 export default function NextShift({ shift, row, trailing, onTrade }) {
+  const [{ CannotCome }] = useDeclared('shiftCover');
   const hasBegun = shift.startAt <= row.now;
   return (
     <Section title={hasBegun ? t('shift|Now') : t('shift|Next')}>
@@ -66,12 +68,14 @@ export default function NextShift({ shift, row, trailing, onTrade }) {
               label={t('verb|Swap')}
               onPress={() => onTrade('swap')}
             />
-            <Button
-              grow
-              variant="outlined"
-              label={t('Give away')}
-              onPress={() => onTrade('give')}
-            />
+            <CannotCome shift={shift}>
+              <Button
+                grow
+                variant="outlined"
+                label={t('Give away')}
+                onPress={() => onTrade('give')}
+              />
+            </CannotCome>
           </Stack>
         )}
       </Card>

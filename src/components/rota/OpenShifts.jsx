@@ -6,12 +6,18 @@ import { useState } from 'react';
 import { useMembersById } from '../../hooks/directory/usePeople';
 import { useOpenShifts } from '../../hooks/rota/useMyShifts';
 import { moveSwap, takeShift } from '../../services/rota/rota';
+import { tellDone } from '../../utils/feedback';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import ConfirmSheet from '../common/ConfirmSheet';
 import ListRow from '../common/ListRow';
 import Section from '../common/Section';
 import { shiftRow } from './shiftLook';
+
+async function take(shift) {
+  const { isWaiting } = await takeShift(shift);
+  if (isWaiting) tellDone(t('It is yours once a manager approves.'));
+}
 
 function TakeQuestion({ shift: { date, slot, swap }, row, onClose }) {
   const warnings = warningsOfTrade({ take: { date, slot } }, row).map(({ warning }) => warning);
@@ -22,7 +28,7 @@ function TakeQuestion({ shift: { date, slot, swap }, row, onClose }) {
       message={[dayWords(date, [slot]), ...warnings, outcome].map(say).join('\n')}
       confirmLabel={t('Take it')}
       tone="brand"
-      onConfirm={() => (swap ? moveSwap(swap.id, 'accepted') : takeShift({ date, slot }))}
+      onConfirm={() => (swap ? moveSwap(swap.id, 'accepted') : take({ date, slot }))}
       onClose={onClose}
     />
   );

@@ -18,7 +18,7 @@ const PUNCHES = { in: { kind: 'in' }, out: { kind: 'out' }, break: { kind: 'out'
  * Finds the user, and punches 'in', 'out' or a 'break'. One that is out of range waits as `needsNote` for `finish(note)`.
  * `problem` is `{ message, retry }` when no good position was found.
  */
-export function usePunchClock(facts) {
+export function usePunchClock(facts, onPunched) {
   const send = useSend();
   const permission = usePermission(locationPermission);
   const [fix, setFix] = useState(null);
@@ -31,9 +31,10 @@ export function usePunchClock(facts) {
   async function record(found) {
     // Timed as it is saved: one that left long after its time would look as if made offline.
     const punch = { ...found, at: Date.now() };
-    if (!isDoubleTap(punch, facts.punches))
-      await send(newPunch, { punch, expected: recordPunch(punch, facts) });
+    const isNew = !isDoubleTap(punch, facts.punches);
+    if (isNew) await send(newPunch, { punch, expected: recordPunch(punch, facts) });
     setNeedsNote(null);
+    if (isNew) onPunched(punch);
     if (endsWork(punch)) await stopTracking();
   }
 

@@ -1,14 +1,17 @@
+import { mdiClockAlertOutline } from '@mdi/js';
 import { nameOf } from '@muster/domain/directory/names';
 import { groupBy } from '@muster/domain/groupBy';
 import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { standingOf, STANDINGS } from '../../components/alerts/answers';
-import ProgressRow from '../../components/alerts/ProgressRow';
+import BoardRow from '../../components/alerts/BoardRow';
 import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
 import ConfirmSheet from '../../components/common/ConfirmSheet';
+import ExportButtons from '../../components/common/ExportButtons';
 import FigureGrid from '../../components/common/FigureGrid';
 import List from '../../components/common/List';
+import ListRow from '../../components/common/ListRow';
 import NotLoaded from '../../components/common/NotLoaded';
 import Screen from '../../components/common/Screen';
 import Stack from '../../components/common/Stack';
@@ -17,9 +20,22 @@ import Text from '../../components/common/Text';
 import { useMember } from '../../hooks/directory/usePeople';
 import { useDates } from '../../hooks/useDates';
 import { useLive } from '../../hooks/useLive';
-import { useRouter } from '../../hooks/useRouter';
 import { alertsOfSendQuery, rollCallQuery } from '../../redux/alerts/queries';
 import { endRollCall } from '../../services/alerts/alerts';
+
+const UNPUNCHED = { id: 'unpunched' };
+
+const renderRow = (row) =>
+  row === UNPUNCHED ? (
+    <ListRow
+      icon={mdiClockAlertOutline}
+      tone="slate"
+      title={t('On the rota, and not clocked in')}
+      subtitle={t('They may be in the building')}
+    />
+  ) : (
+    <BoardRow alert={row} />
+  );
 
 function Summary({ rollCall: { id, text, senderId, endedAt }, safeCount, total }) {
   const caller = useMember(senderId);
@@ -43,6 +59,7 @@ function Summary({ rollCall: { id, text, senderId, endedAt }, safeCount, total }
           {t('Started by {name}', { name: nameOf(caller) })}
         </Text>
       </Stack>
+      {Boolean(endedAt) && <ExportButtons action="alerts.exportRollCall" input={{ sendId: id }} />}
       {isEnding && (
         <ConfirmSheet
           title={t('End with {count} of {total} safe?', tally)}
@@ -57,7 +74,6 @@ function Summary({ rollCall: { id, text, senderId, endedAt }, safeCount, total }
 }
 
 function Board({ rollCall, alerts }) {
-  const router = useRouter();
   const [chosen, setChosen] = useState(null);
   const groups = groupBy(alerts, standingOf);
   const alertsOf = (standing) => groups.get(standing) ?? [];
@@ -67,19 +83,19 @@ function Board({ rollCall, alerts }) {
     value: alertsOf(key).length,
   }));
 
-  const renderPerson = (alert) => (
-    <ProgressRow
-      alert={alert}
-      trailing={<StatusPill {...STANDINGS[standingOf(alert)]} />}
-      onPress={() => router.open('Profile', { memberId: alert.recipientId })}
-    />
-  );
+  const shown = (chosen ? [chosen] : Object.keys(STANDINGS)).flatMap(alertsOf);
+  // A call for help stays on top, wherever it comes from.
+  const apart = shown.filter(({ isUnpunched, answer }) => isUnpunched && answer !== 'help');
+  const rows = [
+    ...shown.filter((alert) => !apart.includes(alert)),
+    ...(apart.length > 0 ? [UNPUNCHED, ...apart] : []),
+  ];
 
   return (
     <List
       inCard
-      rows={(chosen ? [chosen] : Object.keys(STANDINGS)).flatMap(alertsOf)}
-      renderRow={renderPerson}
+      rows={rows}
+      renderRow={renderRow}
       header={
         <Stack>
           <Summary rollCall={rollCall} safeCount={alertsOf('safe').length} total={alerts.length} />

@@ -3,6 +3,7 @@ import AnnouncementRow from '../../components/announcements/AnnouncementRow';
 import { APP_LOOK } from '../../components/announcements/appLooks';
 import { useAnnouncementNeeds } from '../../hooks/announcements/useAnnouncementNeeds';
 import { useAnnouncements } from '../../hooks/announcements/useAnnouncements';
+import { useShiftNotices } from '../../hooks/announcements/useShiftNotices';
 import { useMyAudienceKeys } from '../../hooks/directory/useAudience';
 import { announcementsQuery, foundAnnouncementsQuery } from '../../redux/announcements/queries';
 import AnnouncementFormScreen from './AnnouncementFormScreen';
@@ -25,6 +26,7 @@ export default {
     order: 100,
   },
   useNeeds: useAnnouncementNeeds,
+  useShiftWork: useShiftNotices,
   todayList: {
     title: t('Latest announcements'),
     collection: 'announcements',

@@ -34,6 +34,7 @@ import { useMyDay } from '../../hooks/attendance/useMyDay';
 import { usePunchClock } from '../../hooks/attendance/usePunchClock';
 import { useTrack, useTrackPoints } from '../../hooks/attendance/useTrack';
 import { useMe } from '../../hooks/directory/usePeople';
+import { useDeclared } from '../../hooks/useDeclared';
 import { useRouter } from '../../hooks/useRouter';
 
 const BUTTONS = [
@@ -55,7 +56,8 @@ export default function CheckInScreen() {
   const { account, facts, unsent } = useMyDay();
   const nextKind = account.open ? 'out' : 'in';
   const workplace = workplaceFor({ kind: nextKind, at: facts.now }, facts);
-  const clock = usePunchClock(facts);
+  const followers = useDeclared('useAfterPunch').map((ask) => ask({ account, facts }));
+  const clock = usePunchClock(facts, (made) => followers.forEach((follow) => follow(made)));
   const [repeated, setRepeated] = useState(null);
   const { recording } = useTrack();
   const { rows: points } = useTrackPoints(recording?.sessionId);

@@ -26,6 +26,13 @@ export default {
   },
   tiles: { id: 'reports', name: t('Reports'), ...APP_LOOK, route: ['Reports'], order: 10 },
   useNeeds: useReportNeeds,
+  shiftEndOffers: {
+    app: 'reports',
+    ...APP_LOOK,
+    title: t('Today’s report'),
+    subtitle: t('It starts as a draft from your day'),
+    route: ['WriteReport'],
+  },
   todayList: {
     title: t('Reports to read'),
     collection: 'reports',

@@ -25,6 +25,7 @@ import { useWorkplace } from '../../hooks/directory/useWorkplace';
 import { useMyShifts } from '../../hooks/rota/useMyShifts';
 import { useOpenSwaps } from '../../hooks/rota/useSwaps';
 import { useAction } from '../../hooks/useAction';
+import { useDeclared } from '../../hooks/useDeclared';
 import { useToday } from '../../hooks/useNow';
 import { useRouter } from '../../hooks/useRouter';
 import { downloadCalendar } from '../../services/rota/rota';
@@ -44,6 +45,7 @@ export default function MyShiftsScreen() {
     changedDates,
     awaited,
   } = useMyShifts();
+  const [{ CoverNews, CoverWishes }] = useDeclared('shiftCover');
   const swaps = useOpenSwaps().rows;
   const [showsAll, setShowsAll] = useState(false);
   const [addToCalendar, isAdding] = useAction(downloadCalendar);
@@ -83,6 +85,7 @@ export default function MyShiftsScreen() {
         </Section>
       )}
       <OpenShifts row={row} />
+      <CoverWishes />
     </>
   );
   return (
@@ -98,6 +101,7 @@ export default function MyShiftsScreen() {
       ) : (
         <Page>
           <Columns second={others}>
+            <CoverNews company={row.company} />
             {next ? (
               <NextShift
                 shift={next}

@@ -4,6 +4,7 @@ import { t } from '@muster/domain/words';
 import { APP_LOOK } from '../../components/tasks/appLooks';
 import TaskRow from '../../components/tasks/TaskRow';
 import { useMyTasks } from '../../hooks/tasks/useMyTasks';
+import { useShiftTasks } from '../../hooks/tasks/useShiftTasks';
 import { useTaskNeeds } from '../../hooks/tasks/useTaskNeeds';
 import { tasksQuery } from '../../redux/tasks/queries';
 import { newTodo } from '../../services/tasks/todos';
@@ -26,6 +27,7 @@ export default {
   },
   tiles: { id: 'tasks', name: t('Tasks'), ...APP_LOOK, route: ['Tasks'], order: 20 },
   useNeeds: useTaskNeeds,
+  useShiftWork: useShiftTasks,
   todayList: {
     title: t('My tasks'),
     collection: 'tasks',

@@ -36,6 +36,8 @@ export const startRollCall = (input) => call('alerts.startRollCall', input, WHIL
 
 export const endRollCall = (sendId) => call('alerts.endRollCall', { sendId });
 
+export const markSafe = (input) => call('alerts.markSafe', input);
+
 /** Those of one workplace or, for an admin, of all. */
 export function watchRollCalls({ companyId, workplaceId }, listener) {
   const where = workplaceId ? [['workplaceId', '==', workplaceId]] : [];

@@ -1,5 +1,6 @@
 // One record of each kind for the tours of every screen, with names as long as the app allows.
 import { alertIdOf, newAlert } from '@muster/domain/alerts/records';
+import { EMPTY_NOTE } from '@muster/domain/briefing/notes';
 import { addDays } from '@muster/domain/calendar';
 import { MAIN_WORKPLACE } from '@muster/domain/directory/workplaces';
 import { newConversation, newMessage } from '@muster/domain/chat/conversation';
@@ -179,6 +180,7 @@ function shifts(company, record, { ann, ben }) {
     partyIds: [ben.id, ann.id],
     workplaceId: MAIN_WORKPLACE,
   };
+  const shift = { date, slot, workplaceId: MAIN_WORKPLACE, endAt: at + DAY };
   const swap = {
     give: { date: addDays(date, 1), slot },
     take: { date, slot },
@@ -187,6 +189,31 @@ function shifts(company, record, { ann, ben }) {
   };
   return [
     ...rotaOf(company, [[ann, { [date]: [slot] }]]),
+    record('shiftOffers', {
+      ...shift,
+      id: `sought_${ann.id}`,
+      coverId: 'sought',
+      memberId: ann.id,
+      minutes: 450,
+      status: 'offered',
+    }),
+    record('covers', {
+      ...shift,
+      id: 'sought',
+      absentId: ben.id,
+      leadId: ann.id,
+      status: 'asking',
+      alertAt: at,
+      history: [{ event: 'reported', memberId: ben.id, at }],
+    }),
+    record('handoverNotes', {
+      ...EMPTY_NOTE,
+      id: 'dock',
+      workplaceId: MAIN_WORKPLACE,
+      authorId: ben.id,
+      text: longer('Dock'),
+      createdAt: at,
+    }),
     record('swaps', {
       id: 'asked',
       status: 'asked',

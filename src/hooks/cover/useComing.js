@@ -1,0 +1,54 @@
+import { isLive } from '@muster/domain/cover/cover';
+import { hasRole } from '@muster/domain/roles';
+import { dayWords, usesRota } from '@muster/domain/rota/slots';
+import { say, t } from '@muster/domain/words';
+import { comingQuery } from '../../redux/cover/queries';
+import { needFor } from '../../utils/needs';
+import { useCompany, useMe } from '../directory/usePeople';
+import { useSubordinates } from '../directory/useSubordinates';
+import { useLive } from '../useLive';
+import { useNow } from '../useNow';
+
+export function useComing(collection, isWanted = true) {
+  const now = useNow();
+  const { rows } = useLive(comingQuery, usesRota(useCompany()) && isWanted ? { collection } : null);
+  return rows.filter(({ endAt }) => endAt > now);
+}
+
+/** The `offers` that the user has yet to answer and, if they `mayLead`, the `covers` that are still sought. */
+export function useOpenCover() {
+  const [me, team] = [useMe(), useSubordinates()];
+  const mayLead = team.length > 0 || hasRole(me, 'admin');
+  return {
+    mayLead,
+    offers: useComing('shiftOffers').filter(({ status }) => status === 'offered'),
+    covers: useComing('covers', mayLead).filter(isLive),
+  };
+}
+
+export function useCoverNeeds() {
+  const { offers, covers } = useOpenCover();
+  const needOf = (rows, route, titleOf) =>
+    needFor(
+      { rows, unlisted: 0 },
+      {
+        app: 'shifts',
+        titleOf,
+        describe: ({ date, slot }) => say(dayWords(date, [slot])),
+        one: [route, 'coverId'],
+        many: ['MyShifts'],
+      },
+    );
+  return {
+    needs: [
+      needOf(
+        offers.map((offer) => ({ ...offer, id: offer.coverId })),
+        'Offer',
+        (count) => t('{count, plural, one {# shift} other {# shifts}} offered to you', { count }),
+      ),
+      needOf(covers, 'Cover', (count) =>
+        t('{count, plural, one {# shift} other {# shifts}} without cover', { count }),
+      ),
+    ],
+  };
+}

@@ -1,0 +1,4 @@
+export default [
+  { name: 'Briefing', path: 'briefing' },
+  { name: 'ShiftEnd', path: 'end-of-shift' },
+];

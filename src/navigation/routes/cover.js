@@ -1,0 +1,4 @@
+export default [
+  { name: 'Cover', path: 'covers/:coverId' },
+  { name: 'Offer', path: 'offers/:coverId' },
+];
