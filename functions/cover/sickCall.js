@@ -29,12 +29,12 @@ const sickCallRef = ({ company, caller, input }) =>
 /** The nearest manager or admin who can act: one who has signed in, and is not on leave. */
 async function pickLead(company, member) {
   const availabilityOf = await fetchAvailability(company, Date.now());
-  const above = await Array.fromAsync(peopleAbove(company, member));
-  return (
-    above.find((person) => person.userId && availabilityOf(person).kind !== 'leave') ??
-    above[0] ??
-    member
-  );
+  let nearest = null;
+  for await (const person of peopleAbove(company, member)) {
+    if (person.userId && availabilityOf(person).kind !== 'leave') return person;
+    nearest ??= person;
+  }
+  return nearest ?? member;
 }
 
 function openShifts(transaction, { company, caller, input }, lead, shifts, openRow) {

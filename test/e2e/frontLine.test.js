@@ -16,7 +16,7 @@ const AT_WORK = {
   geolocation: { latitude: OFFICE.officeLat, longitude: OFFICE.officeLng, accuracy: 10 },
 };
 
-test('front line: a sick call at 04:50 ends with a covered 06:00 shift and a right timesheet, and the lead has done nothing', async ({
+test('front line: a sick call before 05:00 ends with a covered 06:00 shift and a right timesheet, and the lead has done nothing', async ({
   signedIn,
 }) => {
   const { ada, eve, kim, today, as } = await addDawn({ kim: willing() });

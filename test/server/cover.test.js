@@ -8,6 +8,7 @@ import { lettersOf } from '../support/depot.js';
 import { addDawn, linkSentTo, press, willing } from '../support/frontLine.js';
 import { expectNotices } from '../support/office.js';
 import { withSettings } from '../support/server.js';
+import { repeatFrom } from '../support/tasks.js';
 
 const stepsOf = ({ history }) =>
   history.map(
@@ -34,7 +35,7 @@ test('only the free, rested and willing of the department are asked: by push, te
   await callInSick();
   await callInSick();
   expect(await todayOf(dawn)).toEqual(['E']);
-  for (const minutes of [4, 8, 12, 30]) await after(minutes);
+  for (const minutes of [4, 8, 12, 25]) await after(minutes);
   expect(stepsOf(await fetchCover())).toEqual(['reported eve', 'asked kim', 'sms kim', 'call kim']);
   const told = [
     await deliveriesTo(kim.phone),
@@ -43,7 +44,7 @@ test('only the free, rested and willing of the department are asked: by push, te
   expect(JSON.stringify(told)).not.toMatch(/\beve\b|sick/i);
   expect(await fetchRows(company.ref.collection('alertUsage'))).toEqual([]);
 
-  await after(36);
+  await after(61);
   expect(await deliveriesTo(max.phone)).toMatchObject([
     { text: expect.stringContaining('Nobody has agreed to cover') },
   ]);
@@ -57,17 +58,7 @@ test('only the free, rested and willing of the department are asked: by push, te
 test('two yeses at once give one shift, whose checklist goes with it, and the others are told', async () => {
   const dawn = await addDawn({ joe: willing(), kim: willing(), lou: willing() });
   const { company, max, joe, kim, lou, today, as, callInSick, fetchCover, after } = dawn;
-  await as(max, 'tasks.saveSeries', {
-    seriesId: randomUUID(),
-    writeId: randomUUID(),
-    title: 'Forklift',
-    description: '',
-    priority: 'normal',
-    audience: ['everyone'],
-    repeat: { every: 'day' },
-    startDate: today,
-    dueTime: '06:30',
-  });
+  await repeatFrom(today, max);
   await callInSick();
   const yes = { coverId: (await fetchCover()).id, isYes: true };
   const outcomes = await Promise.allSettled(
@@ -139,7 +130,7 @@ for (const [name, stop, left] of [
     await callInSick();
     const cover = await fetchCover();
     await as(max, ...stop(cover));
-    await after(40);
+    await after(61);
     expect([
       await deliveriesTo(kim.phone),
       await deliveriesTo(max.phone),

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, dateAt, startOfWeek } from '@muster/domain/calendar';
-import { DAY, HOUR, MINUTE } from '@muster/domain/time';
+import { MINUTE } from '@muster/domain/time';
 import { expect } from '@playwright/test';
 import { storeAll } from '../../dev/data/company.js';
 import { daysFrom, rotaOf } from '../../dev/data/rota.js';
@@ -9,15 +9,7 @@ import { fetchRows } from '../../functions/platform/database.js';
 import { addDepot } from './depot.js';
 import { runJobsOf } from './jobs.js';
 import { newPhone } from './server.js';
-
-/** A time zone in which it is 04:50 now. */
-function zoneAtDawn() {
-  const ahead = ((4 * HOUR + 51 * MINUTE - (Date.now() % DAY) + 36 * HOUR) % DAY) - 12 * HOUR;
-  const minutes = Math.floor(ahead / MINUTE);
-  return (
-    (minutes < 0 ? '-' : '+') + new Date(Math.abs(minutes) * MINUTE).toISOString().slice(11, 16)
-  );
-}
+import { zoneAt } from './workday.js';
 
 export const willing = (fields) => ({
   manager: 'max',
@@ -27,11 +19,11 @@ export const willing = (fields) => ({
 });
 
 /**
- * A depot at 04:50, where Eve has the shift at 06:00. `shifts` gives others theirs for yesterday, today
+ * A depot between 04:00 and 05:00, where Eve has the shift at 06:00. `shifts` gives others theirs for yesterday, today
  * and tomorrow, such as 'N--'. All else is free.
  */
 export async function addDawn(people, shifts = {}, fields = {}) {
-  const timeZone = zoneAtDawn();
+  const timeZone = zoneAt(4);
   const lead = { role: 'manager', manager: 'ada', phone: newPhone() };
   const { company } = await addDepot({ max: lead, ...people }, { timeZone, ...fields });
   const today = dateAt(Date.now(), timeZone);

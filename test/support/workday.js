@@ -4,10 +4,15 @@ import { OFFICE } from '../../dev/data/attendance.js';
 import { leaveOn } from '../../dev/data/office.js';
 import { callerFor } from '../../dev/drive/backend.js';
 
+/** A time zone in which it is now that hour. */
+export function zoneAt(hour) {
+  const hoursBehind = ((new Date().getUTCHours() - hour + 35) % 24) - 11;
+  return `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`;
+}
+
 /** Company `fields` by which it is now late morning on a working day, whenever the test runs. */
 export function midWorkday() {
-  const hoursBehind = new Date().getUTCHours() - 11;
-  const timeZone = `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`;
+  const timeZone = zoneAt(11);
   const today = dateAt(Date.now(), timeZone);
   return {
     today,
