@@ -46,7 +46,7 @@ export default function BriefingScreen() {
           toDo
         ) : (
           <Columns second={toDo}>
-            <LastPunch account={day.account} />
+            <LastPunch facts={day.facts} />
             <Notes title={t('From the last shift')} notes={notes} />
           </Columns>
         )}

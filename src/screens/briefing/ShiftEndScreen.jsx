@@ -80,7 +80,7 @@ export default function ShiftEndScreen() {
             </Notes>
           }
         >
-          <LastPunch account={day.account} />
+          <LastPunch facts={day.facts} />
           <ShiftWork title={t('Unfinished')} parts={work} />
           {offers.map(({ app, route, ...row }) => (
             <Card key={app}>
