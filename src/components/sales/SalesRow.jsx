@@ -19,6 +19,7 @@ export default function SalesRow({ collection, record, ...props }) {
       {...APP_LOOKS[collection]}
       title={title}
       subtitle={[owner !== me && firstNameOf(owner), ...details].filter(Boolean).join(' · ')}
+      subtitleLines={2}
       trailing={<RecordPill record={record} status={status} />}
       onPress={() => router.open(route, { id: record.id })}
       {...props}

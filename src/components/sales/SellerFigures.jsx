@@ -68,14 +68,14 @@ export default function SellerFigures({ live, header, onOpen }) {
       inCard
       live={live}
       rows={rows}
-      rowHeight={190}
+      rowHeight={250}
       header={header}
       empty={empty}
       renderRow={(row) => (
         <>
           <PersonRow memberId={row.id} />
           <FigureGrid
-            columns={3}
+            columns={2}
             variant="label"
             figures={SHOWN.map(({ value, label }) => ({
               key: value,
