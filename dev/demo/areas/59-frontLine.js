@@ -24,17 +24,17 @@ const NOTES = [
   ['carla', 'main', 'Van 3 is at the garage until noon. Its deliveries are on van 5.'],
 ];
 
-/** Someone whose next shift a colleague could take, with its date. */
+/** Someone with a near shift that a colleague could take. On some weekdays, nobody's next one is such. */
 async function findSickCall(context, crew) {
+  const now = Date.now();
   for (const caller of crew) {
-    const [shift] = await fetchDutiesAhead(context.company, caller, Date.now());
-    if (!shift || shift.startAt > Date.now() + EARLIEST_SICK_CALL) continue;
-    const { date } = shift;
-    if (
-      candidatesFor({ date, slot: slotOf(shift) }, await fetchRowsAround(context, crew, date))
-        .length > 0
-    )
-      return { caller, input: { date, writeId: randomUUID() } };
+    const shifts = await fetchDutiesAhead(context.company, caller, now);
+    for (const shift of shifts.filter(({ startAt }) => startAt <= now + EARLIEST_SICK_CALL)) {
+      const { date } = shift;
+      const rows = await fetchRowsAround(context, crew, date);
+      if (candidatesFor({ date, slot: slotOf(shift) }, rows).length > 0)
+        return { caller, input: { date, writeId: randomUUID() } };
+    }
   }
   return null;
 }
