@@ -14,6 +14,7 @@ import { scheduleJob } from '../platform/jobs.js';
 import { requestsOf } from '../requests/records.js';
 import { countOf, fetchRowsAround } from '../rota/openShifts.js';
 import { writeTrade } from '../rota/rows.js';
+import { pickLead } from './lead.js';
 import {
   changeCover,
   closeCover,
@@ -28,8 +29,10 @@ import { planRound, reachOut, silentIdsOf, startRound } from './rounds.js';
 
 const ASKS_PAST_START_FOR = HOUR;
 
+/** The lead is picked anew, since the first may have left or fallen sick too. */
 async function alertLead(transaction, company, cover, now) {
-  const { id, leadId, status } = cover;
+  const { id, absentId, status } = cover;
+  const lead = await pickLead(company, await fetchMember(company, absentId), now);
   const values = { shift: shiftWords(cover) };
   const text =
     status === 'waiting'
@@ -37,8 +40,8 @@ async function alertLead(transaction, company, cover, now) {
       : msg('Nobody has agreed to cover {shift}.', values);
   const path = coverPath(cover);
   return raise(transaction, company, {
-    send: { id, senderId: leadId, text, path, channel: 'call', keepTrying: true, createdAt: now },
-    recipients: [await fetchMember(company, leadId)],
+    send: { id, senderId: lead.id, text, path, channel: 'call', keepTrying: true, createdAt: now },
+    recipients: [lead],
     notice: { key: noticeKeyOf(id), kind: 'alerts', title: msg('A shift is not covered'), path },
   });
 }
@@ -75,9 +78,11 @@ async function takeStep(transaction, context, coverId, now) {
   const alerts = mustAlert ? await alertLead(transaction, company, cover, now) : [];
 
   const change = round ? startRound(transaction, company, cover, round, now) : { events: [] };
-  if (mustAlert) change.events.push({ event: 'alerted', memberId: cover.leadId });
+  const leadId = mustAlert ? alerts[0].recipientId : cover.leadId;
+  if (mustAlert) change.events.push({ event: 'alerted', memberId: leadId });
   const isAlerted = mustAlert || cover.isAlerted;
-  if (round || mustAlert) changeCover(transaction, company, cover, { ...change, isAlerted }, now);
+  if (round || mustAlert)
+    changeCover(transaction, company, cover, { ...change, leadId, isAlerted }, now);
   const nextAt = isInTime ? now + pauseOf(cover, now) : cover.endAt;
   scheduleJob(
     transaction,

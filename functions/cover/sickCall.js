@@ -11,8 +11,6 @@ import { slotOf } from '@muster/domain/rota/slots';
 import { afterTrade } from '@muster/domain/rota/trades';
 import { validate } from '@muster/domain/schema';
 import { msg, t } from '@muster/domain/words';
-import { fetchAvailability } from '../attendance/availability.js';
-import { peopleAbove } from '../directory/members.js';
 import { askAreas } from '../platform/areas.js';
 import { fetchRow, fetchRows, inTransaction, stored } from '../platform/database.js';
 import { runJobNow, scheduleJob } from '../platform/jobs.js';
@@ -21,21 +19,11 @@ import { fetchRowsAround } from '../rota/openShifts.js';
 import { rotaAction } from '../rota/planners.js';
 import { writeTrade } from '../rota/rows.js';
 import { advanceCover } from './advance.js';
+import { pickLead } from './lead.js';
 import { coverJob, coversOf, tellLead } from './records.js';
 
 const sickCallRef = ({ company, caller, input }) =>
   company.collection('sickCalls').doc(`${caller.id}_${input.date}`);
-
-/** The nearest manager or admin who can act: one who has signed in, and is not on leave. */
-async function pickLead(company, member) {
-  const availabilityOf = await fetchAvailability(company, Date.now());
-  let nearest = null;
-  for await (const person of peopleAbove(company, member)) {
-    if (person.userId && availabilityOf(person).kind !== 'leave') return person;
-    nearest ??= person;
-  }
-  return nearest ?? member;
-}
 
 function openShifts(transaction, { company, caller, input }, lead, shifts, openRow) {
   let row = openRow;
@@ -155,7 +143,7 @@ async function bookLeave(call, { date, clientId, startHalf }) {
 
 export const callInSick = rotaAction(sickCallSchema, async (call) => {
   const { company, caller } = call;
-  const lead = await pickLead(company, caller);
+  const lead = await pickLead(company, caller, Date.now());
   const sickCall = await inTransaction((transaction) => record(transaction, call, lead));
   await bookLeave(call, sickCall);
   await askAreas('onShiftsChanged', company, caller.id);

@@ -141,3 +141,14 @@ for (const [name, stop, left] of [
     );
   });
 }
+
+test('the alert goes to the next in line once the lead has left', async () => {
+  const { company, ada, max, callInSick, fetchCover, after } = await addDawn({ kim: willing() });
+  await callInSick();
+  await company.ref.collection('members').doc(max.id).update({ active: false });
+  await after(61);
+  expect(await fetchRows(company.ref.collection('alerts'))).toMatchObject([
+    { recipientId: ada.id },
+  ]);
+  expect((await fetchCover()).leadId).toBe(ada.id);
+});
