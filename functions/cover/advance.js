@@ -1,5 +1,5 @@
 import { noticeKeyOf } from '@muster/domain/alerts/records';
-import { isLive, isNear, pauseOf } from '@muster/domain/cover/cover';
+import { isLive, isNear, nextStepTimeOf } from '@muster/domain/cover/cover';
 import { REASONS } from '@muster/domain/dialStatus';
 import { openRowOf } from '@muster/domain/rota/rows';
 import { HOUR } from '@muster/domain/time';
@@ -83,7 +83,7 @@ async function takeStep(transaction, context, coverId, now) {
   const isAlerted = mustAlert || cover.isAlerted;
   if (round || mustAlert)
     changeCover(transaction, company, cover, { ...change, leadId, isAlerted }, now);
-  const nextAt = isInTime ? now + pauseOf(cover, now) : cover.endAt;
+  const nextAt = isInTime ? nextStepTimeOf({ ...cover, ...change }, now) : cover.endAt;
   scheduleJob(
     transaction,
     coverJob(company, coverId, isAlerted ? nextAt : Math.min(nextAt, cover.alertAt)),

@@ -1,5 +1,7 @@
 import { candidatesFor } from '@muster/domain/cover/candidates';
+import { nextStepTimeOf } from '@muster/domain/cover/cover';
 import { newCompany, newMember } from '@muster/domain/directory/records';
+import { DAY, MINUTE } from '@muster/domain/time';
 import { daysFrom, EARLY, ROTA } from '../../dev/data/rota';
 
 test('cover goes to those with the fewest hours first, and to nobody who is busy, tired, away or then in overtime', () => {
@@ -33,4 +35,11 @@ test('cover goes to those with the fewest hours first, and to nobody who is busy
     ['least', 15],
     ['most', 37.5],
   ]);
+});
+
+test('a no does not put off the text to the others', () => {
+  const nextMinute = (round, minute) =>
+    nextStepTimeOf({ startAt: DAY, round }, minute * MINUTE) / MINUTE;
+  expect([0, 29, 30, 45].map((minute) => nextMinute({ at: 0 }, minute))).toEqual([30, 30, 60, 75]);
+  expect(nextMinute(null, 5)).toBe(35);
 });

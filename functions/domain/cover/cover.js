@@ -38,3 +38,9 @@ export const pauseOf = (cover, now) => (isNear(cover, now) ? 3 : 30) * MINUTE;
 /** The lead keeps half of the time that there was, and at most two hours. */
 export const alertTimeOf = ({ startAt }, now) =>
   startAt - Math.min((startAt - now) / 2, LONGEST_WARNING);
+
+/** When the round's time is up. A look in between, as after a no, does not put that off. */
+export function nextStepTimeOf(cover, now) {
+  const pause = pauseOf(cover, now);
+  return (cover.round?.at > now - pause ? cover.round.at : now) + pause;
+}
