@@ -3,7 +3,7 @@ import { areaCallable } from '../platform/callable.js';
 import { advanceCover } from './advance.js';
 import { answerOffer, decide, prepareTaking, saveWishes, takeOver } from './answers.js';
 import linkPages from './linkPages.js';
-import { callInSick } from './sickCall.js';
+import { callInSick, followLeave } from './sickCall.js';
 
 export const cover = areaCallable({ callInSick, answerOffer, decide, takeOver, saveWishes });
 
@@ -16,4 +16,5 @@ declareArea({
   },
   linkPages,
   prepareTaking,
+  onRequestCut: followLeave,
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isPlanned, placedBy, shiftsOn } from '@muster/domain/attendance/schedule';
-import { alertTimeOf, EARLIEST_SICK_CALL } from '@muster/domain/cover/cover';
+import { alertTimeOf, EARLIEST_SICK_CALL, isLive } from '@muster/domain/cover/cover';
 import { sickCallSchema } from '@muster/domain/cover/schemas';
 import { workplaceOf } from '@muster/domain/directory/workplaces';
 import { groupBy } from '@muster/domain/groupBy';
@@ -14,6 +14,7 @@ import { msg, t } from '@muster/domain/words';
 import { askAreas } from '../platform/areas.js';
 import { fetchRow, fetchRows, inTransaction, stored } from '../platform/database.js';
 import { runJobNow, scheduleJob } from '../platform/jobs.js';
+import { requestsOf } from '../requests/records.js';
 import { submit } from '../requests/submit.js';
 import { fetchRowsAround } from '../rota/openShifts.js';
 import { rotaAction } from '../rota/planners.js';
@@ -22,8 +23,8 @@ import { advanceCover } from './advance.js';
 import { pickLead } from './lead.js';
 import { coverJob, coversOf, tellLead } from './records.js';
 
-const sickCallRef = ({ company, caller, input }) =>
-  company.collection('sickCalls').doc(`${caller.id}_${input.date}`);
+const sickCallRef = (company, memberId, date) =>
+  company.collection('sickCalls').doc(`${memberId}_${date}`);
 
 function openShifts(transaction, { company, caller, input }, lead, shifts, openRow) {
   let row = openRow;
@@ -69,8 +70,9 @@ async function record(transaction, call, lead) {
     company,
     companyRow,
   } = call;
+  const ref = sickCallRef(company, caller.id, date);
   const [earlier, covers, [own]] = await Promise.all([
-    fetchRow(sickCallRef(call), transaction),
+    fetchRow(ref, transaction),
     fetchRows(
       coversOf(company).where('absentId', '==', caller.id).where('date', '==', date),
       transaction,
@@ -78,11 +80,7 @@ async function record(transaction, call, lead) {
     fetchRowsAround(call, [caller], date, transaction),
   ]);
   const isAway = Boolean(absenceOn(date, own));
-  if (
-    earlier &&
-    (earlier.clientId === writeId || isAway || covers.some(({ status }) => status !== 'ended'))
-  )
-    return earlier;
+  if (earlier && (earlier.clientId === writeId || isAway || covers.some(isLive))) return earlier;
 
   const planned = shiftsOn(date, own).filter(isPlanned);
   const left = planned.filter(({ endAt }) => endAt > own.now);
@@ -93,8 +91,12 @@ async function record(transaction, call, lead) {
   if (left[0].startAt > own.now + EARLIEST_SICK_CALL)
     throw new Refusal(t('That shift is more than two days away. Ask for leave instead.'));
 
+  const uncovered = left.filter(
+    (shift) =>
+      !covers.some(({ status, startAt }) => status === 'covered' && startAt === shift.startAt),
+  );
   const byPlace = [
-    ...groupBy(left, (shift) => workplaceOf(placedBy(shift, caller), companyRow).id),
+    ...groupBy(uncovered, (shift) => workplaceOf(placedBy(shift, caller), companyRow).id),
   ];
   const openRows = await fetchRowsAround(
     call,
@@ -113,12 +115,12 @@ async function record(transaction, call, lead) {
       openShifts(transaction, call, lead, shifts, openRows[index]),
     ),
   };
-  transaction.set(sickCallRef(call), stored(sickCall));
+  transaction.set(ref, stored(sickCall));
   return sickCall;
 }
 
 /** The shift needs cover even where the leave is refused, as past a balance. The caller then sees why. */
-async function bookLeave(call, { date, clientId, startHalf }) {
+async function bookLeave(call, { memberId, date, clientId, startHalf }) {
   const fields = {
     leaveType: 'sick',
     startDate: date,
@@ -137,7 +139,7 @@ async function bookLeave(call, { date, clientId, startHalf }) {
     await submit.run({ ...call, input, isSickCall: true });
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    await sickCallRef(call).update({ leaveProblem: error.message });
+    await sickCallRef(call.company, memberId, date).update({ leaveProblem: error.message });
   }
 }
 
@@ -149,3 +151,17 @@ export const callInSick = rotaAction(sickCallSchema, async (call) => {
   await askAreas('onShiftsChanged', company, caller.id);
   for (const id of sickCall.coverIds) await runJobNow(coverJob(company, id), advanceCover);
 });
+
+/** A sick call ends with its leave, and at once, or a yes could still put two people on the shift. */
+export async function followLeave(company, requestId) {
+  const { kind, status, memberId, fields } = await fetchRow(requestsOf(company).doc(requestId));
+  if (kind !== 'leave' || status !== 'cancelled') return;
+  const ref = sickCallRef(company, memberId, fields.startDate);
+  const sickCall = await fetchRow(ref);
+  if (sickCall?.clientId !== requestId) return;
+
+  for (const coverId of sickCall.coverIds)
+    await advanceCover({ companyId: company.id, coverId, now: Date.now() });
+  await ref.update({ isCancelled: true });
+  await askAreas('onShiftsChanged', company, memberId);
+}

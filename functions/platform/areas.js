@@ -16,6 +16,7 @@ const areas = [];
  *   `onCompanyChange(transaction, company, { before, after })`, `onArrival(company, memberId)`,
  *   `onShiftsChanged(company, memberId)`, `onLinkedNotice(company, memberIds, link)` and
  *   `onRecall(company, message)`. Each must be safe to repeat.
+ * - `onRequestCut(company, requestId)`, also safe to repeat, once one may have been cancelled or shortened.
  * - `onAudienceChange(company, moves)`, also safe to repeat, for up to 500 people who joined, moved or
  *   left. A move is `{ member, keys, entered, left }`: their audience keys now, and those that changed.
  */

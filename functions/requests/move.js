@@ -73,6 +73,9 @@ async function moveOne(call) {
   const isClosed = request.status !== 'pending';
   await settleNotices(company, requestPath(request), { actorId: caller.id, isClosed });
   if (request.kind === 'correction') await askAreas('onArrival', company, request.memberId);
+  if (request.status === 'cancelled') await askAreas('onRequestCut', company, request.id);
+  if (request.kind === 'shorterLeave')
+    await askAreas('onRequestCut', company, request.fields.absenceId);
   await followCover(company, request);
 }
 

@@ -4,6 +4,7 @@ import { expect, test } from '@playwright/test';
 import { EARLY } from '../../dev/data/rota.js';
 import { deliveriesTo } from '../../dev/drive/backend.js';
 import { fetchRows } from '../../functions/platform/database.js';
+import { requestsOf } from '../../functions/requests/records.js';
 import { lettersOf } from '../support/depot.js';
 import { addDawn, linkSentTo, press, willing } from '../support/frontLine.js';
 import { expectNotices } from '../support/office.js';
@@ -151,4 +152,29 @@ test('the alert goes to the next in line once the lead has left', async () => {
     { recipientId: ada.id },
   ]);
   expect((await fetchCover()).leadId).toBe(ada.id);
+});
+
+test('a cancelled sick call takes no more yeses, and a new one counts, but covers no shift twice', async () => {
+  const dawn = await addDawn({ kim: willing() });
+  const { company, max, kim, today, as, callInSick } = dawn;
+  const take = () => as(kim, 'rota.takeShift', { date: today, slot: EARLY });
+  async function cancel() {
+    const [{ clientId }] = await fetchRows(company.ref.collection('sickCalls'));
+    await as(max, 'requests.move', { requestId: clientId, status: 'cancelled' });
+  }
+
+  await callInSick();
+  await cancel();
+  await expect(take()).rejects.toThrow('no longer open');
+  expect(await fetchRows(company.ref.collection('sickCalls'))).toMatchObject([
+    { isCancelled: true },
+  ]);
+
+  await callInSick();
+  await take();
+  await cancel();
+  await callInSick();
+  const leaves = await fetchRows(requestsOf(company.ref));
+  expect(leaves.map(({ status }) => status).sort()).toEqual(['approved', 'cancelled', 'cancelled']);
+  expect(await todayOf(dawn, kim)).toEqual(['E', '-']);
 });

@@ -54,7 +54,9 @@ function SickCallState({ sickCall }) {
 /** On top of My shifts: the user's sick calls, what is offered to them, and what they lead. */
 export default function CoverNews({ company }) {
   const router = useRouter();
-  const sickCalls = useComing('sickCalls');
+  const sickCalls = useComing('sickCalls').filter(
+    ({ isCancelled, outbox }) => outbox || !isCancelled,
+  );
   const { offers, covers } = useOpenCover();
   const rowOf = (shift, pill, route, coverId) => (
     <ListRow
