@@ -3,7 +3,7 @@ import { isAnswerable, OFFER_OUTCOMES } from '@muster/domain/cover/cover';
 import { workplaceNamed, workplaceOf } from '@muster/domain/directory/workplaces';
 import { dayWords } from '@muster/domain/rota/slots';
 import { inHours } from '@muster/domain/time';
-import { say, t } from '@muster/domain/words';
+import { t } from '@muster/domain/words';
 import { fetchDutiesAhead } from '../attendance/availability.js';
 import { fetchRow } from '../platform/database.js';
 import { answerOffer, saveWishes } from './answers.js';
@@ -15,14 +15,18 @@ const offer = {
     if (!own || own.endAt <= Date.now()) return null;
     const no = own.status === 'offered' && { no: t('No, I cannot') };
     return {
-      title: t('Can you cover a shift?'),
-      lines: [
-        shiftWords(own),
-        workplaceNamed(own.workplaceId, companyRow).officeName,
-        t('{hours, number} h that week with it', { hours: inHours(own.minutes) }),
+      title: t('Extra shift'),
+      rows: [
+        { title: shiftWords(own), detail: own.slot.name },
+        { title: workplaceNamed(own.workplaceId, companyRow).officeName },
+        {
+          title: t('{hours, number} h that week with it', { hours: inHours(own.minutes) }),
+          detail: t('No overtime'),
+        },
       ],
       outcome: OFFER_OUTCOMES[own.status],
       ...(isAnswerable(own) && {
+        title: t('Can you cover a shift?'),
         hint: t('The first to say yes gets the shift.'),
         choices: { yes: t('Yes, I will take it'), ...no },
       }),
@@ -38,10 +42,10 @@ const shifts = {
     return {
       title: t('My shifts'),
       hint: coming.length > 0 ? caller.name : t('No shifts are planned for you'),
-      lines: coming.map(
-        (shift) =>
-          `${say(dayWords(shift.date, [shift]))}\n${workplaceOf(placedBy(shift, caller), companyRow).officeName}`,
-      ),
+      rows: coming.map((shift) => ({
+        title: dayWords(shift.date, [shift]),
+        detail: workplaceOf(placedBy(shift, caller), companyRow).officeName,
+      })),
       ...(caller.wantsExtraShifts
         ? {
             outcome: t('You may be texted or called about extra shifts at any hour.'),

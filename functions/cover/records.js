@@ -60,6 +60,14 @@ export function tell(writer, company, cover, memberIds, { title, ...notice }) {
 export const tellLead = (writer, company, cover, title, more) =>
   tell(writer, company, cover, [cover.leadId], { title, path: coverPath(cover), ...more });
 
+function tellGone(writer, company, cover, memberIds) {
+  const title = msg('The shift that you were offered has gone');
+  tell(writer, company, cover, memberIds, {
+    title,
+    link: { kind: 'offer', subjectId: cover.id, headline: title },
+  });
+}
+
 /** Ends the asking, and tells those who had not answered. Its job then clears notices and any alert. */
 export function closeCover(writer, company, cover, change, now) {
   const others = cover.offers.filter(
@@ -71,9 +79,7 @@ export function closeCover(writer, company, cover, change, now) {
   const hopefulIds = others
     .filter(({ status }) => status !== 'declined')
     .map(({ memberId }) => memberId);
-  tell(writer, company, cover, hopefulIds, {
-    title: msg('The shift that you were offered has gone'),
-  });
+  tellGone(writer, company, cover, hopefulIds);
   changeCover(writer, company, cover, change, now);
   scheduleJob(writer, coverJob(company, cover.id));
 }

@@ -2,19 +2,20 @@ import { currentLocale, say, t } from '@muster/domain/words';
 import escapeHtml from 'escape-html';
 
 const STYLE = `
-:root{color-scheme:light dark;--page:#f4f6f8;--card:#fff;--text:#16202c;--muted:#526074;--line:#c9d1db;--brand:#0b6b5f}
-@media(prefers-color-scheme:dark){:root{--page:#10161d;--card:#1a232e;--text:#e8edf2;--muted:#a3b0c0;--line:#3a4757}}
+:root{color-scheme:light dark;--page:#f4f6f8;--card:#fff;--text:#16202c;--muted:#526074;--line:#c9d1db;--tint:#ddf3ee;--brand:#0b6b5f}
+@media(prefers-color-scheme:dark){:root{--page:#10161d;--card:#1a232e;--text:#e8edf2;--muted:#a3b0c0;--line:#3a4757;--tint:#143a36}}
 *{box-sizing:border-box;overflow-wrap:anywhere}
 body{margin:0;font:1rem/1.45 system-ui,sans-serif;background:var(--page);color:var(--text)}
-header{padding:12px 16px;background:var(--brand);color:#fff}
+header{padding:12px 16px;background:var(--brand);color:#fff;font-size:.85rem}
 header b{display:block;font-size:1.15rem}
 main{max-width:560px;margin:auto;padding:16px}
 h1{margin:24px 0 8px;font-size:1.45rem;text-align:center}
 main>p{color:var(--muted);text-align:center}
-main>[role]{color:inherit;font-weight:600}
+main>[role]{padding:12px 16px;border-radius:12px;background:var(--tint);color:inherit;font-weight:600}
 ul{margin:20px 0;padding:0;border:1px solid var(--line);border-radius:16px;background:var(--card);list-style:none}
 li{padding:12px 16px;white-space:pre-wrap}
 li+li{border-top:1px solid var(--line)}
+small{display:block;color:var(--muted);font-size:.9rem}
 a{display:block;padding:10px 0;color:inherit}
 button{width:100%;min-height:48px;margin-top:8px;border:1px solid var(--line);border-radius:12px;font:inherit;font-weight:600;background:var(--card);color:inherit}
 button:first-child{border:0;background:var(--brand);color:#fff}`;
@@ -30,12 +31,14 @@ export function renderPage({
   companyName,
   title,
   hint = '',
+  rows = [],
   lines = [],
   files = [],
   outcome = '',
   choices = {},
 }) {
   const items = [
+    ...rows.map((row) => element('b', text(row.title)) + element('small', text(row.detail ?? ''))),
     ...lines.map(text),
     ...files.map(({ name }, index) =>
       element('a', text(name), ` href="?k=${token}&amp;file=${index}"`),

@@ -78,6 +78,15 @@ test('two yeses at once give one shift, whose checklist goes with it, and the ot
   ]);
 });
 
+test('someone without the app is told that their offer has gone', async () => {
+  const { joe, kim, today, as, callInSick } = await addDawn({ kim: willing({ userId: null }) });
+  await callInSick();
+  await as(joe, 'rota.takeShift', { date: today, slot: EARLY });
+  const page = await (await fetch(await linkSentTo(kim.email))).text();
+  expect(page).toContain('This shift has been taken');
+  expect(page).not.toContain('Can you cover');
+});
+
 test('a lead who approves cover holds each yes, also one from the open shifts', async () => {
   const dawn = await addDawn({ kim: willing() });
   const { max, joe, kim, today, as, callInSick, fetchCover } = dawn;
