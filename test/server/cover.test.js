@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { openRowOf } from '@muster/domain/rota/rows';
 import { expect, test } from '@playwright/test';
 import { EARLY } from '../../dev/data/rota.js';
