@@ -92,7 +92,8 @@ export default [
       'import/named': 'error',
       'import/no-cycle': [
         'error',
-        { ignoreExternal: true, allowUnsafeDynamicCyclicDependency: true },
+        // Its search for connected components starts afresh in each file, and costs more than it saves.
+        { ignoreExternal: true, allowUnsafeDynamicCyclicDependency: true, disableScc: true },
       ],
       'import/no-restricted-paths': ['error', { zones }],
       // The resolver knows no `exports` maps. Knip checks the imports of packages.

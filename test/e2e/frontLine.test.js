@@ -57,11 +57,11 @@ test('front line: nobody accepts, so the lead is alerted, sees each step, and ta
   const { max, kim, callInSick } = await addDawn({
     kim: willing({ userId: null, language: 'es' }),
   });
+  await callInSick();
   const [page, phone] = await Promise.all([
     signedIn(max, { path: '/work' }),
     device({ javaScriptEnabled: false }),
   ]);
-  await callInSick();
   await expect(row(page, '1 shift without cover')).toBeVisible();
   await expect(button(page, 'See the shift')).toBeHidden();
 

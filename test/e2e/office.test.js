@@ -159,6 +159,7 @@ test('screens: an announcement is unread until opened, and its admin sees and re
   const { company, ada, eve, joe } = await addOffice();
   const path = '/announcements';
   const [admin, reader] = await Promise.all([signedIn(ada, { path }), signedIn(eve, { path })]);
+  await expect(shown(reader, 'No announcements yet')).toBeVisible();
   await button(admin, 'New announcement').click();
   await field(admin, 'Title').fill('Fire drill');
   await field(admin, 'Text').fill('Gather in the car park.');

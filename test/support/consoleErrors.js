@@ -7,6 +7,9 @@ const WHILE_CUT_OFF = [
   /status of 40[04] .*\/Listen\/channel/,
 ];
 
+// Signing out closes a listener's session, which the emulator may have dropped a moment before.
+const ALREADY_CLOSED = /status of 400 .*\/Listen\/channel.*TYPE=terminate/;
+
 const REFUSED_BY_RULES = /status of 403 .*\/documents/;
 
 const expectedIn = new WeakMap();
@@ -36,7 +39,7 @@ function countRepeats(context) {
 
 /** Calls `onError(text)` for each error in any of a device's tabs that its test did not bring about. */
 export function watchErrors(context, onError) {
-  const expected = [];
+  const expected = [ALREADY_CLOSED];
   expectedIn.set(context, expected);
 
   function noteCutsBy(owner, method) {

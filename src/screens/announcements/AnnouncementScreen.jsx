@@ -89,6 +89,8 @@ export default function AnnouncementScreen({ announcementId }) {
   const me = useMe();
   const mayEdit = mayAnnounce(me, useCompany());
   const live = useRecord('announcements', announcementId);
+  // Its roll is written as it is published, and a listener that races that write can miss it.
+  const isPublished = live.storedRows.some(({ state }) => state !== 'scheduled');
   const isManager = live.storedRows.some((announcement) => mayManage(announcement, me));
   const [isDeleting, setIsDeleting] = useState(false);
 
@@ -115,7 +117,7 @@ export default function AnnouncementScreen({ announcementId }) {
       {(announcement) => (
         <>
           <Notice announcement={announcement} />
-          {isManager && <Readership announcement={announcement} />}
+          {isManager && isPublished && <Readership announcement={announcement} />}
           {isDeleting && (
             <ConfirmSheet
               title={t('Delete this announcement?')}
