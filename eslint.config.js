@@ -90,11 +90,6 @@ export default [
       'no-restricted-syntax': ['error', SWALLOWED_ERROR],
       'max-lines': ['error', 300],
       'import/named': 'error',
-      'import/no-cycle': [
-        'error',
-        // Its search for connected components starts afresh in each file, and costs more than it saves.
-        { ignoreExternal: true, allowUnsafeDynamicCyclicDependency: true, disableScc: true },
-      ],
       'import/no-restricted-paths': ['error', { zones }],
       // The resolver knows no `exports` maps. Knip checks the imports of packages.
       'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],

@@ -60,7 +60,7 @@ test('screens: a draft holds only what was typed, says so, and belongs to its ow
   await expectStored(eveRef).toMatchObject({ name: 'Eve Ng', title: 'Picker' });
 
   await page.goto('/workplace/main');
-  await page.getByLabel('Holiday').fill('2099-12-24');
+  await field(page, 'Holiday').fill('2099-12-24');
   await button(page, 'Save workplace').click();
   await expectStored(company.ref).toMatchObject({ holidays: ['2099-12-24'] });
 });

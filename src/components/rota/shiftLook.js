@@ -49,7 +49,7 @@ export const shiftRow = ({ date, slot }, company) => ({
   ...lookOf(slot),
   title: formatDate(date, 'MMMEd'),
   subtitle: describeSlot(slot, company),
-  subtitleLines: 2,
+  subtitleLines: 0,
 });
 
 const SWAP_TONES = { approved: 'green', declined: 'red', rejected: 'red', withdrawn: 'slate' };

@@ -25,6 +25,7 @@ function Line({ line, currency }) {
     <ListRow
       title={line.item}
       subtitle={`${formatCount(line.quantity)} × ${formatMoney(line.price, currency)}`}
+      subtitleLines={0}
       trailing={<Text variant="label">{formatMoney(lineTotal(line, currency), currency)}</Text>}
     />
   );
