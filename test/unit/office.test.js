@@ -103,6 +103,8 @@ describe('amounts', () => {
   ])('an order with %j has the error %j', (typed, message) => {
     const order = {
       customer: { id: 'one', name: 'Ames' },
+      date: '2027-01-08',
+      lines: [],
       amount: '450',
       currency: 'USD',
       status: 'won',

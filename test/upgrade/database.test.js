@@ -49,7 +49,8 @@ test('the migrations lose nothing, notify nobody, and change nothing when they r
 });
 
 test('a migration that is cut off goes on where it stopped, and sets off no trigger', async () => {
-  const { token, company, eve, max } = await loadFixture();
+  const fixture = await loadFixture();
+  const { token, company, eve, max } = fixture;
   const requests = company.ref.collection('requests');
   const ids = await fetchIds(requests);
   const counting = (collection, field, cutAt) => ({
@@ -70,7 +71,8 @@ test('a migration that is cut off goes on where it stopped, and sets off no trig
   expect(await counts()).toEqual(ids.map(() => 1));
 
   // By any other hand, a new revision of a report is announced.
-  await runMigrations([counting('reports', 'revision')]);
+  const ofReports = migrationsFor(fixture).filter(({ collection }) => collection === 'reports');
+  await runMigrations([...ofReports, counting('reports', 'revision')]);
   await untilTriggersIdle();
   expect(await deliveriesTo(max.id)).toEqual([]);
   await company.ref.collection('reports').doc(`${eve.id}_daily_2026-06-01`).update({ revision: 3 });
