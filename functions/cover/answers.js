@@ -140,7 +140,9 @@ export const answerOffer = rotaAction(answerOfferSchema, async (call) => {
   )
     throw noLongerOpen();
   if (!isAnswerable(offer)) return;
-  await (isYes ? takeShift.run({ ...call, coverId, input: shiftOf(offer) }) : decline(call));
+  if (isYes) await takeShift.run({ ...call, coverId, input: shiftOf(offer) });
+  // After a yes it is still open only if they work that very shift already, in someone else's place.
+  await decline(call);
   await advanceNow(call);
 });
 

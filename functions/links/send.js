@@ -33,6 +33,9 @@ const MAILED = {
   overall: ['LINK_MAILS_PER_DAY', 5_000],
 };
 
+// All sends count in the same documents, so transactions side by side would only undo each other.
+const inTurn = pLimit(1);
+
 /** Offers are counted apart, so that notices cannot use up what a sick call needs. */
 const isAdmitted = (company, { kind }, channel, contact) =>
   inTransaction(async (transaction) => {
@@ -85,7 +88,7 @@ export async function sendLink(company, member, channel, { headline, ...link }) 
   if (channel !== 'mail' && !mayDial(contact)) return reasonWords(REASONS.country);
   if (!member.userId && (member.declined || (await fetchOptOuts([contact]))[0]))
     return msg('they want no messages');
-  if (!(await isAdmitted(company, link, channel, contact)))
+  if (!(await inTurn(isAdmitted, company, link, channel, contact)))
     return msg('the cap for offers is reached');
 
   const locale = settings?.locale ?? member.language;

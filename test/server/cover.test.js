@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { openRowOf } from '@muster/domain/rota/rows';
 import { expect, test } from '@playwright/test';
 import { EARLY } from '../../dev/data/rota.js';
@@ -185,4 +186,16 @@ test('a cancelled sick call takes no more yeses, and a new one counts, but cover
   const leaves = await fetchRows(requestsOf(company.ref));
   expect(leaves.map(({ status }) => status).sort()).toEqual(['approved', 'cancelled', 'cancelled']);
   expect(await todayOf(dawn, kim)).toEqual(['E', '-']);
+});
+
+test('someone who takes one of two like shifts is not left with the offer of the other', async () => {
+  const dawn = await addDawn({ kim: willing() }, { joe: '-E' });
+  const { company, joe, kim, today, as, callInSick } = dawn;
+  const fetchOffers = () => fetchRows(company.ref.collection('shiftOffers'));
+  await callInSick();
+  await as(joe, 'cover.callInSick', { date: today, writeId: randomUUID() });
+  for (const { coverId } of await fetchOffers())
+    await as(kim, 'cover.answerOffer', { coverId, isYes: true });
+  expect(await fetchOffers()).toMatchObject([{ status: 'taken' }, { status: 'declined' }]);
+  expect(await todayOf(dawn, kim)).toEqual(['E', 'E']);
 });

@@ -73,7 +73,7 @@ export default function NextStep({ lead, change }) {
       title={t('Next step')}
       trailing={
         Boolean(change) &&
-        hasStep && <Button variant="text" label={t('Mark as done')} onPress={finish} />
+        hasStep && <Button variant="text" label={t('step|Mark as done')} onPress={finish} />
       }
     >
       <Card>

@@ -39,12 +39,10 @@ const ABSENCES = {
 export default function MyShiftsScreen() {
   const router = useRouter();
   const [today, workplace] = [useToday(), useWorkplace()];
-  const {
-    row,
-    shifts: [next, ...later],
-    changedDates,
-    awaited,
-  } = useMyShifts();
+  const { row, shifts, changedDates, awaited } = useMyShifts();
+  // During a shift, the next one has its buttons too.
+  const nearest = shifts.slice(0, shifts[0]?.startAt <= row.now ? 2 : 1);
+  const later = shifts.slice(nearest.length);
   const [{ CoverNews, CoverWishes }] = useDeclared('shiftCover');
   const swaps = useOpenSwaps().rows;
   const [showsAll, setShowsAll] = useState(false);
@@ -102,19 +100,21 @@ export default function MyShiftsScreen() {
         <Page>
           <Columns second={others}>
             <CoverNews company={row.company} />
-            {next ? (
+            {nearest.map((shift) => (
               <NextShift
-                shift={next}
+                key={shift.startAt}
+                shift={shift}
                 row={row}
-                trailing={pillFor(next)}
-                onTrade={(way) => trade(next, way)}
+                trailing={pillFor(shift)}
+                onTrade={(way) => trade(shift, way)}
               />
-            ) : (
+            ))}
+            {shifts.length === 0 && (
               <Card>
                 <ListRow icon={mdiClockOutline} title={t('No shifts are planned for you')} />
               </Card>
             )}
-            {(Boolean(next) || coming.length > 0) && (
+            {shifts.length + coming.length > 0 && (
               <Section
                 title={t('Coming up')}
                 trailing={
