@@ -26,7 +26,8 @@ export default defineConfig({
   use: { actionTimeout: 45_000, launchOptions: launchOptions(), screenshot: 'only-on-failure' },
   projects: [
     ...SUITES.map((name) => ({ name, testDir: `test/${name}` })),
-    // These switch the triggers and the rules of the whole backend.
+    // These switch the triggers and the rules of the whole backend. After each switch the emulator
+    // delivers every event once more, so they get a backend of their own.
     { name: 'upgrade', testDir: 'test/upgrade', workers: 1 },
     { name: 'quickFaults', testDir: 'test/faults', grepInvert: /@long/ },
   ],
