@@ -8,7 +8,7 @@ import { assembleIndexes } from '../../scripts/firestoreFiles.js';
 // Firestore serves equality filters without a composite index, and the emulator lists those too.
 // A sorted field comes last, so a query that ends in one of these is sorted by nothing.
 const ONLY_COMPARED =
-  /^((?!userId)\w+Id|status|state|waitsFor|stage|role|kind|type|active|email|phone|(assigned|involved)\..+) ASCENDING$| CONTAINS$/;
+  /^((?!userId)\w+Id|status|state|waitsFor|payment|stage|role|kind|type|active|email|phone|(assigned|involved)\..+) ASCENDING$| CONTAINS$/;
 
 const fieldsOf = (index) =>
   index.fields

@@ -1,5 +1,5 @@
 import Joi from 'joi';
-import { audienceField } from '../directory/audience.js';
+import { audienceField } from '../directory/audienceField.js';
 import { parseEmail, parsePhone } from '../directory/contact.js';
 import { DUTIES } from '../duties.js';
 import {

@@ -1,5 +1,6 @@
 import Joi from 'joi';
-import { audienceField, EVERYONE } from '../directory/audience.js';
+import { EVERYONE } from '../directory/audience.js';
+import { audienceField } from '../directory/audienceField.js';
 import { clockField, dateField, fileFormatField, timeField } from '../fields.js';
 import { LIMITS } from '../limits.js';
 import { mediaUrlsField } from '../media/schemas.js';

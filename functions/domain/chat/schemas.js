@@ -1,5 +1,6 @@
 import Joi from 'joi';
-import { audienceField, idsNamed } from '../directory/audience.js';
+import { idsNamed } from '../directory/audience.js';
+import { audienceField } from '../directory/audienceField.js';
 import { LIMITS } from '../limits.js';
 import { clientIdField, idField, nameField } from '../schema.js';
 import { fold } from '../text.js';

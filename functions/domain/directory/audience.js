@@ -1,8 +1,5 @@
 // An audience is a list of keys: 'everyone', or `department:<id>`, `workplace:<id>` and `member:<id>`.
 // A member has the keys that name them, and is in each audience that shares one.
-import Joi from 'joi';
-import { LIMITS } from '../limits.js';
-import { advice } from '../validationOptions.js';
 import { msg } from '../words.js';
 import { nameList } from './names.js';
 import { ancestorsOf } from './tree.js';
@@ -16,21 +13,6 @@ export const audienceKey = (kind, id) => `${kind}:${id}`;
 /** The ids of one kind that an audience names. */
 export const idsNamed = (audience, kind) =>
   audience.filter((key) => key.startsWith(`${kind}:`)).map((key) => key.slice(kind.length + 1));
-
-export const audienceField = Joi.array()
-  .items(Joi.string().pattern(/^(everyone|(department|workplace|member):[A-Za-z0-9][\w-]{0,199})$/))
-  .unique()
-  .min(1)
-  .message(advice(msg('Choose who it is for.')))
-  .max(LIMITS.audienceKeys)
-  .message(
-    advice(
-      msg('Choose at most {most}. A department or workplace counts as one.', {
-        most: LIMITS.audienceKeys,
-      }),
-    ),
-  )
-  .custom((keys) => (keys.includes(EVERYONE) ? [EVERYONE] : keys));
 
 /** At most 13, so one query can take them all. A department includes all those below it. */
 export function audienceKeysOf({ id, active, departmentId, workplaceId }, departmentsById) {

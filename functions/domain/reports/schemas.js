@@ -1,5 +1,5 @@
 import Joi from 'joi';
-import { audienceField } from '../directory/audience.js';
+import { audienceField } from '../directory/audienceField.js';
 import {
   clockField,
   currencyCodeField,
