@@ -14,9 +14,8 @@ export function callItem(name, path, ids, change, item) {
 
 /** Creates a record through an action, from its `origin` and `content`, or stores an `edit` of it. */
 export function savedItem(name, path, ids, origin, { content, edit, companyId, memberId }) {
-  const urls = (content.mediaUrls ?? []).filter(
-    (url) => !edit || (edit.changes.mediaUrls && !edit.seen.mediaUrls.includes(url)),
-  );
+  const { mediaUrls = [] } = edit?.changes ?? content;
+  const urls = mediaUrls.filter((url) => !edit?.seen.mediaUrls?.includes(url));
   const media = { companyId, memberId, urls };
   if (edit) return callItem(name, path, ids, edit.changes, { media, merge: true, seen: edit.seen });
   return callItem(name, path, ids, content, {
