@@ -1,4 +1,4 @@
-import { partiesOf } from '@muster/domain/recordKinds';
+import { partiesOf, RECORD_KINDS } from '@muster/domain/recordKinds';
 import { excerpt } from '@muster/domain/text';
 import { msg } from '@muster/domain/words';
 import { fetchMember } from '../directory/members.js';
@@ -14,15 +14,13 @@ export async function announceComment(companyId, { id, parentType, parentId, aut
   ]);
   if (!parent) return;
 
+  const { commentedBy = (name) => msg('{name} commented', { name }) } = RECORD_KINDS[parents];
   await notifyNow({
     companyId,
     key: `comment-${id}`,
     memberIds: partiesOf(parents, parent).filter((memberId) => memberId !== authorId),
     kind: parents,
-    title: msg(
-      '{parentType, select, task {{name} commented on a task} report {{name} commented on a report} request {{name} commented on a request} other {{name} commented}}',
-      { parentType, name: author.name },
-    ),
+    title: commentedBy(author.name),
     body: excerpt(text, 120),
     path: `/${parents}/${parentId}`,
   });

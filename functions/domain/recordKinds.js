@@ -8,6 +8,7 @@ const gather = (part) => Object.assign({}, ...Object.values(areas).map((area) =>
  * - `parties`: the fields that name who reads it, each as 'one' id or 'many'.
  * - `isPrivate`: an admin who is no party cannot read it.
  * - `textsOf(record)`: what search looks in. `timeField` orders the hits, if not `createdAt`.
+ * - `commentedBy(name)`: the title of a comment's notice.
  * - `sharedAs`: it can be shared into a chat as a card, whose preview and push say just these words.
  */
 export const RECORD_KINDS = gather('records');

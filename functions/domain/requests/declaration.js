@@ -17,6 +17,7 @@ export default {
   records: {
     requests: {
       parties: { memberId: 'one', approverId: 'one', deciderIds: 'many' },
+      commentedBy: (name) => msg('{name} commented on a request', { name }),
       sharedAs: msg('Shared a request'),
       textsOf,
     },

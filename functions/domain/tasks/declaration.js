@@ -5,6 +5,7 @@ export default {
     tasks: {
       parties: { creatorId: 'one', assigneeIds: 'many' },
       isPrivate: true,
+      commentedBy: (name) => msg('{name} commented on a task', { name }),
       sharedAs: msg('Shared a task'),
       textsOf: ({ title, description }) => [title, description],
     },

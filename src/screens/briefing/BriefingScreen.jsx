@@ -28,7 +28,7 @@ export default function BriefingScreen() {
       ))}
       {notes.length + work.length === 0 && (
         <Card>
-          <ListRow icon={mdiCheckAll} title={t('No new notes, notices or tasks')} />
+          <ListRow icon={mdiCheckAll} title={t('Nothing new for this shift')} />
         </Card>
       )}
       <Button
