@@ -139,8 +139,11 @@ test('busy chat: a message waits unseen for a colleague’s shift, and can be ed
     { body: 'Dock 4', awaitsShift: true },
   ]);
   expect(await storedMessages(chat)).toEqual([]);
-  await runJobsOf(company, Date.now() + 2 * DAY);
+  // A trigger plans the job, and may still be on its way.
+  await expect(async () => {
+    await runJobsOf(company, Date.now() + 2 * DAY);
+    expect(await storedMessages(chat)).toMatchObject([{ kind: 'image', body: 'Dock 4' }]);
+  }).toPass();
   await expect(message(page, 'Dock 4')).toContainText('1 unread');
   await expect(page.getByText('Nothing is scheduled')).toBeVisible();
-  expect(await storedMessages(chat)).toMatchObject([{ kind: 'image', body: 'Dock 4' }]);
 });
