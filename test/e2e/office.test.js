@@ -170,7 +170,7 @@ test('screens: an announcement is unread until opened, and its admin sees and re
   await expect(row(reader, 'Fire drill')).toContainText('Unread');
   await expect(button(reader, 'New announcement')).toBeHidden();
   await row(reader, 'Fire drill').click();
-  await expect(row(admin, 'Not read by 3')).toContainText('Joe Tester, Max Tester, Pat Tester');
+  await expect(row(admin, 'Not read by 3')).toContainText('Joe Tester, Max Tester and Pat Tester');
   await button(reader, 'Back').click();
   await expect(row(reader, 'Fire drill')).not.toContainText('Unread');
 
