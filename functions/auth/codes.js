@@ -5,7 +5,7 @@ import { DAY, HOUR } from '@muster/domain/time';
 import { msg, t } from '@muster/domain/words';
 import { fetchRecordsWith } from '../directory/members.js';
 import { database, fetchRow, inBatch, inTransaction, stored } from '../platform/database.js';
-import { checkLimit, refundUse } from '../platform/rateLimit.js';
+import { checkLimit, checkLimits, refundSend, spend } from '../platform/rateLimit.js';
 import { numberSetting, requiredSetting } from '../platform/settings.js';
 
 const SENDS = {
@@ -34,6 +34,7 @@ const smsPerDay = () => ({
   most: numberSetting('SMS_CODES_PER_DAY', 500),
   window: DAY,
   message: t('No more codes can be sent by SMS today. You can use your email instead.'),
+  capsCost: true,
 });
 
 export const keyedHash = (text) =>
@@ -48,7 +49,7 @@ const hashOf = (contact, code) => keyedHash(`${contact.value}\n${code}`);
  * network's hourly limit. That tells them from other numbers, so even a refused request counts here.
  */
 async function admitNetwork(address, phone) {
-  await inTransaction(async (transaction) => (await checkLimit(transaction, SMS_ASKED, address))());
+  await spend(SMS_ASKED, address);
   const records = await fetchRecordsWith('phone', phone);
   return {
     furtherLimits: records.some(({ userId }) => !userId) ? [] : [[SMS_PER_CALLER, address]],
@@ -64,18 +65,18 @@ export async function issueCode(contact, address, send) {
   const code = String(randomInt(10 ** SIGN_IN_CODE.digits)).padStart(SIGN_IN_CODE.digits, '0');
   const ref = codeRef(contact);
   const isSms = contact.kind === 'phone';
-  const callersLimits = [
-    [SENDS, contact.value],
-    ...(isSms ? (await admitNetwork(address, contact.value)).furtherLimits : []),
-  ];
-  const limits = [...callersLimits, ...(isSms ? [[smsPerDay(), 'all']] : [])];
+  const limits = [[SENDS, contact.value]];
+  if (isSms) {
+    const { furtherLimits } = await admitNetwork(address, contact.value);
+    limits.push(...furtherLimits, [smsPerDay(), 'all']);
+  }
 
   const earlier = await inTransaction(async (transaction) => {
-    const [snapshot, ...counters] = await Promise.all([
+    const [snapshot, count] = await Promise.all([
       transaction.get(ref),
-      ...limits.map(([limit, subject]) => checkLimit(transaction, limit, subject)),
+      checkLimits(transaction, limits),
     ]);
-    counters.forEach((count) => count());
+    count();
     const expiresAt = Date.now() + SIGN_IN_CODE.lifetime;
     transaction.set(
       ref,
@@ -85,10 +86,8 @@ export async function issueCode(contact, address, send) {
   });
 
   await send?.(code).catch(async (error) => {
-    const unused = error.mayHaveGone ? callersLimits : limits;
     await inBatch((batch) => {
-      for (const [limit, subject] of unused) refundUse(batch, limit, subject);
-      if (isSms) refundUse(batch, SMS_ASKED, address);
+      refundSend(batch, isSms ? [...limits, [SMS_ASKED, address]] : limits, error);
       if (earlier) batch.set(ref, earlier);
       else batch.delete(ref);
     });

@@ -2,8 +2,7 @@
 import { TIME_BETWEEN_INVITATIONS } from '@muster/domain/auth/invitations';
 import { DAY } from '@muster/domain/time';
 import { msg } from '@muster/domain/words';
-import { inTransaction } from '../platform/database.js';
-import { fetchCounters, refundUse } from '../platform/rateLimit.js';
+import { admitEach, refundSend } from '../platform/rateLimit.js';
 import { numberSetting } from '../platform/settings.js';
 
 const MONTH = 30 * DAY;
@@ -60,43 +59,22 @@ function capOf(channel, scope) {
     most: numberSetting(setting, usual),
     window,
     problem,
+    capsCost: true,
   };
 }
 
-const ownLimits = (company, contact) => [
+const limitsOf = (company, channel, contact) => [
   [PER_ADDRESS_AND_COMPANY, `${company.id} ${contact}`],
   [PER_ADDRESS, contact],
-];
-
-const sharedLimits = (company, channel) => [
   [capOf(channel, 'company'), company.id],
   [capOf(channel, 'overall'), 'all'],
 ];
 
 /** Counts an invitation to each contact, as far as the limits go. Resolves to each one's problem, or null. */
-export const admitInvitations = (company, channel, contacts) =>
-  inTransaction(async (transaction) => {
-    async function fetchLimits(pairs) {
-      const counters = await fetchCounters(transaction, pairs);
-      return counters.map((counter, index) => ({ ...counter, problem: pairs[index][0].problem }));
-    }
-    const shared = await fetchLimits(sharedLimits(company, channel));
-    const own = await Promise.all(
-      contacts.map((contact) => fetchLimits(ownLimits(company, contact))),
-    );
-
-    return own.map((limits) => {
-      const reached = [...limits, ...shared].find(({ isUsedUp }) => isUsedUp());
-      if (!reached) [...limits, ...shared].forEach(({ count }) => count());
-      return reached?.problem ?? null;
-    });
-  });
-
-/** For one that was not sent. If it `mayHaveGone`, it may be charged for, and still counts against the caps. */
-export function refundInvitation(batch, company, { channel, contact, mayHaveGone }) {
-  const unused = [
-    ...ownLimits(company, contact),
-    ...(mayHaveGone ? [] : sharedLimits(company, channel)),
-  ];
-  for (const [limit, subject] of unused) refundUse(batch, limit, subject);
+export async function admitInvitations(company, channel, contacts) {
+  const reached = await admitEach(contacts.map((contact) => limitsOf(company, channel, contact)));
+  return reached.map((limit) => limit?.problem ?? null);
 }
+
+export const refundInvitation = (batch, company, { channel, contact, mayHaveGone }) =>
+  refundSend(batch, limitsOf(company, channel, contact), { mayHaveGone });

@@ -4,7 +4,7 @@ import { Refusal } from '@muster/domain/refusal';
 import { HOUR } from '@muster/domain/time';
 import { msg, t } from '@muster/domain/words';
 import { companyRef, database, fetchRow, inTransaction } from '../platform/database.js';
-import { checkLimit } from '../platform/rateLimit.js';
+import { checkLimits } from '../platform/rateLimit.js';
 
 const message = msg('Too many wrong invite codes.');
 const GUESSES_PER_ACCOUNT = { name: 'invite-account', most: 10, window: HOUR, message };
@@ -41,13 +41,15 @@ export const prepareFreshCode = (transaction, companyId, target) =>
 /** Resolves a code to `{ companyId, target }`. One that `isUsable` rejects counts as a guess. */
 export async function lookUpInviteCode({ code, uid, address }, isUsable) {
   const invite = await inTransaction(async (transaction) => {
-    const [found, ...counters] = await Promise.all([
+    const [found, countGuess] = await Promise.all([
       fetchRow(codeRef(code), transaction),
-      checkLimit(transaction, GUESSES_PER_ACCOUNT, uid),
-      checkLimit(transaction, GUESSES_PER_ADDRESS, address),
+      checkLimits(transaction, [
+        [GUESSES_PER_ACCOUNT, uid],
+        [GUESSES_PER_ADDRESS, address],
+      ]),
     ]);
     if (found && isUsable(found)) return found;
-    counters.forEach((count) => count());
+    countGuess();
     return null;
   });
   if (invite) return invite;

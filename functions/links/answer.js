@@ -9,10 +9,10 @@ import { fetchMember } from '../directory/members.js';
 import { fetchReach } from '../directory/reach.js';
 import { declared } from '../platform/areas.js';
 import { addressOf } from '../platform/callable.js';
-import { companyRef, fetchRow, inTransaction } from '../platform/database.js';
+import { companyRef, fetchRow } from '../platform/database.js';
 import { inLocale } from '../platform/languages.js';
 import { logFailure } from '../platform/log.js';
-import { fetchCounters } from '../platform/rateLimit.js';
+import { admitEach } from '../platform/rateLimit.js';
 import { renderPage } from './page.js';
 
 const WRONG_TOKENS = { name: 'wrong-links', most: 20, window: HOUR };
@@ -34,15 +34,10 @@ const TOO_MANY = { title: msg('Too many wrong links'), hint: msg('Try again in a
 const FAILED = { title: msg('Something went wrong. Try again.') };
 
 /** A right token always passes, so that nobody can lock a whole site out of its roll-call. */
-const isWithinLimit = (request) =>
-  inTransaction(async (transaction) => {
-    const [{ isUsedUp, count }] = await fetchCounters(transaction, [
-      [WRONG_TOKENS, addressOf(request)],
-    ]);
-    if (isUsedUp()) return false;
-    count();
-    return true;
-  });
+async function isWithinLimit(request) {
+  const [reached] = await admitEach([[[WRONG_TOKENS, addressOf(request)]]]);
+  return !reached;
+}
 
 /** Null once the link has expired, its member has left, or their contact has changed. */
 async function callOf({ companyId, memberId, subjectId, contact, expiresAt }) {

@@ -4,19 +4,13 @@ import { HOUR } from '@muster/domain/time';
 import { msg } from '@muster/domain/words';
 import { action } from '../platform/callable.js';
 import { fetchRow, inTransaction } from '../platform/database.js';
-import { checkLimit } from '../platform/rateLimit.js';
+import { spend } from '../platform/rateLimit.js';
 import { linkMailboxOf, mailAccountRef, unlinkMailboxOf } from './accounts.js';
 import { syncAccount } from './sync.js';
 
 // Without these, Muster would guess passwords, or hammer a server, for anyone who asked.
 const LINKS = { name: 'mailLinks', most: 15, window: HOUR, message: msg('Too many tries.') };
 const SYNCS = { name: 'mailSyncs', most: 120, window: HOUR, message: msg('Too many syncs.') };
-
-const spend = (limit, uid) =>
-  inTransaction(async (transaction) => {
-    const count = await checkLimit(transaction, limit, uid);
-    count();
-  });
 
 export const link = action(
   { schema: linkMailboxSchema },

@@ -7,13 +7,12 @@ import { balanceIn, totalDays, yearOf } from '@muster/domain/requests/ledger';
 import { Refusal } from '@muster/domain/refusal';
 import { readRows } from '@muster/domain/sheets/rows';
 import { msg, t } from '@muster/domain/words';
-import pLimit from 'p-limit';
 import { auditNow } from '../directory/audit.js';
 import { activeMembersOf } from '../directory/members.js';
-import { fetchManyRows, fetchRowsById, inTransaction } from '../platform/database.js';
+import { fetchManyRows, fetchRowsById } from '../platform/database.js';
 import { importActions } from '../sheets/importActions.js';
 import { refuseOwnBalance } from './balances.js';
-import { ledgersOf, openLedger, PEOPLE_AT_ONCE } from './ledgers.js';
+import { inLedgerGroups, ledgersOf, openLedgers } from './ledgers.js';
 
 async function plan(sheet, { caller, company, settings }) {
   const year = yearOf(dateAt(Date.now(), settings.timeZone));
@@ -43,26 +42,27 @@ async function plan(sheet, { caller, company, settings }) {
 }
 
 async function apply({ year, changes }, { caller, company, settings }) {
-  const byMember = [...groupBy(changes, ({ member }) => member)];
-  await pLimit(PEOPLE_AT_ONCE).map(byMember, ([member, own]) =>
-    inTransaction(async (transaction) => {
-      const ledger = await openLedger(company, member, { settings, transaction });
+  function openingOf({ member, type, days }, entries) {
+    const left = balanceIn(year, type, entries, { member, company: settings });
+    return {
+      leaveType: type.id,
+      year,
+      kind: 'opening',
+      days: totalDays([{ days }, { days: -left }]),
+      byId: caller.id,
+      at: Date.now(),
+    };
+  }
+
+  const byMember = groupBy(changes, ({ member }) => member);
+  await inLedgerGroups([...byMember.keys()], async (members, transaction) => {
+    const ledgers = await openLedgers(company, members, { settings, transaction });
+    ledgers.forEach((ledger, index) => {
       const { entries } = ledger.settled();
-      const added = own.map(({ type, days }) => {
-        const left = balanceIn(year, type, entries, { member, company: settings });
-        const difference = totalDays([{ days }, { days: -left }]);
-        return {
-          leaveType: type.id,
-          year,
-          kind: 'opening',
-          days: difference,
-          byId: caller.id,
-          at: Date.now(),
-        };
-      });
+      const added = byMember.get(members[index]).map((change) => openingOf(change, entries));
       ledger.write(added.filter(({ days }) => days !== 0));
-    }),
-  );
+    });
+  });
   const summary = msg('Imported {count, plural, one {# leave balance} other {# leave balances}}', {
     count: changes.length,
   });

@@ -1,61 +1,39 @@
 import { isDeepStrictEqual } from 'node:util';
 import { dateAt } from '@muster/domain/calendar';
+import { LIMITS } from '@muster/domain/limits';
+import { chunk, indexById } from '@muster/domain/lists';
 import { Refusal } from '@muster/domain/refusal';
 import { keepsBalances, leaveTypeNamed } from '@muster/domain/requests/leaveTypes';
 import { daysTakenBy, settledLedger, shortfallOf, yearOf } from '@muster/domain/requests/ledger';
 import { DAY } from '@muster/domain/time';
 import { t } from '@muster/domain/words';
+import pLimit from 'p-limit';
 import { fetchSchedulesIn } from '../attendance/schedules.js';
-import { fetchRow, fetchRows, serverTime, stored, timestamp } from '../platform/database.js';
+import {
+  fetchRow,
+  fetchRows,
+  fetchRowsById,
+  inTransaction,
+  serverTime,
+  stored,
+  timestamp,
+} from '../platform/database.js';
 import { requestsOf } from './records.js';
 
-export const PEOPLE_AT_ONCE = 20;
+const GROUPS_AT_ONCE = 4;
 
 export const ledgersOf = (company) => company.collection('leaveLedgers');
 
-/**
- * A member's ledger with the facts that it follows from. `changed` is a request as it is about to be.
- * Only last year and later are counted again, unless that request reaches further back.
- *
- * What it resolves to can give the ledger as `settled`, and `write` that. Both take entries made by hand.
- */
-export async function openLedger(
-  company,
-  member,
-  { transaction, changed, now = Date.now(), ...given },
-) {
-  const settings = given.settings ?? (await fetchRow(company, transaction));
-  const lastYear = yearOf(dateAt(now, settings.timeZone)) - 1;
-  const firstYear = changed ? Math.min(yearOf(changed.fields.startDate), lastYear) : lastYear;
-  const recent = requestsOf(company)
-    .where('memberId', '==', member.id)
-    .where('kind', '==', 'leave')
-    .where('endAt', '>', timestamp(Date.UTC(firstYear, 0) - DAY));
-  const [before, requests] = await Promise.all([
-    fetchRow(ledgersOf(company).doc(member.id), transaction),
-    fetchRows(recent, transaction),
-  ]);
-
-  const standing = [...requests.filter(({ id }) => id !== changed?.id), changed].filter((request) =>
-    ['pending', 'approved'].includes(request?.status),
+/** Runs `work(group, transaction)` for each group of as many `people` as `openLedgers` takes. */
+export const inLedgerGroups = (people, work) =>
+  pLimit(GROUPS_AT_ONCE).map(chunk(people, LIMITS.idsPerQuery), (group) =>
+    inTransaction((transaction) => work(group, transaction)),
   );
-  const asks = standing.map(({ fields }) => ({ member, span: fields }));
-  const schedules = await fetchSchedulesIn(company, settings, asks, transaction);
-  const leave = standing.map(({ id, status, fields }, index) => ({
-    id,
-    status,
-    leaveType: fields.leaveType,
-    taken: daysTakenBy(fields, schedules[index]),
-  }));
 
-  const { entries = [], lapsing = [] } = before ?? {};
-  const factsWith = (isCounted) => ({
-    member,
-    company: settings,
-    now,
-    firstYear,
-    leave: leave.filter(isCounted),
-  });
+function ledgerOf(kept, facts, store) {
+  const { entries = [], lapsing = [] } = kept ?? {};
+  const { member, leave } = facts;
+  const factsWith = (isCounted) => ({ ...facts, leave: leave.filter(isCounted) });
   const settled = (added = []) =>
     settledLedger(
       [...entries, ...added],
@@ -64,7 +42,6 @@ export async function openLedger(
 
   return {
     settled,
-    wasApproved: ({ id }) => requests.some((one) => one.id === id && one.status === 'approved'),
     shortfallOf: ({ id }, statuses) =>
       shortfallOf(
         leave.find((one) => one.id === id),
@@ -74,13 +51,63 @@ export async function openLedger(
     write(added) {
       const after = settled(added);
       if (isDeepStrictEqual(after, { entries, lapsing })) return;
-      transaction.set(
-        ledgersOf(company).doc(member.id),
-        stored({ memberId: member.id, ...after, updatedAt: serverTime() }),
-      );
+      store({ memberId: member.id, ...after, updatedAt: serverTime() });
     },
   };
 }
+
+/**
+ * Members' ledgers with the facts that they follow from. `changed` is a request as it is about to be.
+ * Only last year and later are counted again, unless that request reaches further back.
+ *
+ * Each can be given as `settled`, and can `write` that. Both take entries made by hand.
+ */
+export async function openLedgers(
+  company,
+  members,
+  { settings, transaction, changed, now = Date.now() },
+) {
+  const membersById = indexById(members);
+  const ids = members.map(({ id }) => id);
+  const lastYear = yearOf(dateAt(now, settings.timeZone)) - 1;
+  const firstYear = changed ? Math.min(yearOf(changed.fields.startDate), lastYear) : lastYear;
+  const recent = requestsOf(company)
+    .where('memberId', 'in', ids)
+    .where('kind', '==', 'leave')
+    .where('endAt', '>', timestamp(Date.UTC(firstYear, 0) - DAY));
+  const [kept, requests] = await Promise.all([
+    fetchRowsById(ledgersOf(company), ids, transaction),
+    fetchRows(recent, transaction),
+  ]);
+
+  const standing = [...requests.filter(({ id }) => id !== changed?.id), changed].filter((request) =>
+    ['pending', 'approved'].includes(request?.status),
+  );
+  const asks = standing.map(({ memberId, fields }) => ({
+    member: membersById.get(memberId),
+    span: fields,
+  }));
+  const schedules = await fetchSchedulesIn(company, settings, asks, transaction);
+  const leave = standing.map(({ id, memberId, status, fields }, index) => ({
+    id,
+    memberId,
+    status,
+    leaveType: fields.leaveType,
+    taken: daysTakenBy(fields, schedules[index]),
+  }));
+
+  const wasApproved = ({ id }) =>
+    requests.some((one) => one.id === id && one.status === 'approved');
+  return members.map((member, index) => {
+    const own = leave.filter(({ memberId }) => memberId === member.id);
+    const facts = { member, company: settings, now, firstYear, leave: own };
+    const store = (fields) => transaction.set(ledgersOf(company).doc(member.id), stored(fields));
+    return { ...ledgerOf(kept[index], facts, store), wasApproved };
+  });
+}
+
+export const openLedger = async (company, member, options) =>
+  (await openLedgers(company, [member], options))[0];
 
 /** Whether leave takes more than is left beside that of these `statuses`. Refuses, unless its type allows it. */
 function checkBalance(ledger, leave, statuses, settings) {

@@ -6,24 +6,25 @@ import { keepsBalances, policyIn, typesWithBalance } from '@muster/domain/reques
 import { yearOf } from '@muster/domain/requests/ledger';
 import { toRow } from '@muster/domain/storedTimes';
 import { FieldPath } from 'firebase-admin/firestore';
-import pLimit from 'p-limit';
-import { activeMembersOf, fetchMember } from '../directory/members.js';
-import { companyRef, fetchIds, fetchRow, inBatch, inTransaction } from '../platform/database.js';
+import { activeMembersOf } from '../directory/members.js';
+import { companyRef, fetchIds, fetchRow, fetchRowsById, inBatch } from '../platform/database.js';
 import { runJobNow, scheduleJob } from '../platform/jobs.js';
 import { onDocumentUpdated } from '../platform/triggers.js';
-import { openLedger, PEOPLE_AT_ONCE } from './ledgers.js';
+import { inLedgerGroups, openLedgers } from './ledgers.js';
 
 const PEOPLE_PER_JOB = 400;
 const COUNTED_FROM = ['leaveTypes', 'holidays', 'workdays', 'workplaces'];
 
 export async function recountMembers(company, memberIds, now = Date.now()) {
   if (!keepsBalances(await fetchRow(company))) return;
-  await pLimit(PEOPLE_AT_ONCE).map(memberIds, (memberId) =>
-    inTransaction(async (transaction) => {
-      const member = await fetchMember(company, memberId, transaction);
-      (await openLedger(company, member, { transaction, now })).write();
-    }),
-  );
+  await inLedgerGroups(memberIds, async (ids, transaction) => {
+    const [settings, members] = await Promise.all([
+      fetchRow(company, transaction),
+      fetchRowsById(company.collection('members'), ids, transaction),
+    ]);
+    const ledgers = await openLedgers(company, members, { settings, transaction, now });
+    for (const ledger of ledgers) ledger.write();
+  });
 }
 
 /** The next midnight at which a year ends or carried days lapse. */

@@ -1,10 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '@playwright/test';
 import { addChat } from '../../dev/data/chat.js';
+import { addCompany, unsignedStaff } from '../../dev/data/company.js';
+import { deliveriesTo } from '../../dev/drive/backend.js';
+import { countFetches } from '../../dev/drive/serverWork.js';
 import { answerLinkRef } from '../../functions/delivery/links.js';
+import { sendLinksOfNotice } from '../../functions/links/send.js';
 import { fetchRow, fetchRows, stored } from '../../functions/platform/database.js';
 import { addDawn, linkSentTo, press, willing } from '../support/frontLine.js';
 import { linesOf } from '../support/requests.js';
+import { newPhone } from '../support/server.js';
 
 const tokenOf = (link) => new URL(link).searchParams.get('k');
 const read = async (link) => (await fetch(link)).text();
@@ -36,6 +41,23 @@ test('a scanner changes nothing, a button confirms the version that it shows, an
     await as(ada, 'announcements.exportReaders', { announcementId, format: 'csv' }),
   );
   expect(lines.find((line) => line.startsWith('Kim'))).toContain(`,${kim.email},2,`);
+});
+
+test('the links of a notice are admitted together, and go by SMS to those who have no mail', async () => {
+  const phone = newPhone();
+  const company = await addCompany({
+    ...unsignedStaff(20),
+    kim: { userId: null, email: '', phone },
+    lou: { userId: null, declined: true },
+  });
+  const people = Object.values(company.people);
+  const link = { kind: 'shifts', subjectId: null, headline: 'Your shifts are published' };
+  const ids = people.map(({ id }) => id);
+
+  // It takes 9, and a few more when another test's transaction counts against the same caps.
+  expect(await countFetches(() => sendLinksOfNotice(company.ref, ids, link))).toBeLessThan(25);
+  const sent = await Promise.all(people.map(({ email }) => deliveriesTo(email || phone)));
+  expect(sent.map(({ length }) => length)).toEqual([...Array(21).fill(1), 0]);
 });
 
 test('a link that has expired, or whose member has left or has another contact, shows and changes nothing', async () => {

@@ -1,10 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, datesBetween, weekdayOf } from '@muster/domain/calendar';
+import { validate } from '@muster/domain/schema';
 import { expect, test } from '@playwright/test';
 import fc from 'fast-check';
+import { unsignedStaff } from '../../dev/data/company.js';
 import { allowanceSince, leaveOn } from '../../dev/data/office.js';
 import { callerFor } from '../../dev/drive/backend.js';
+import { countFetches } from '../../dev/drive/serverWork.js';
 import { fetchRow, fetchRows } from '../../functions/platform/database.js';
+import { balanceImport } from '../../functions/requests/importBalances.js';
+import { recountMembers } from '../../functions/requests/recount.js';
 import { runJobsOf } from '../support/jobs.js';
 import { addOffice, expectNotices } from '../support/office.js';
 import { callAs, inJune, leftIn, move, requestIn, submit, THIS_YEAR } from '../support/requests.js';
@@ -172,6 +177,27 @@ test('opening balances are imported as people type them, once, and a bad row hol
   expect([await leftIn(THIS_YEAR, company, eve), await leftIn(THIS_YEAR, company, joe)]).toEqual([
     11.5, -2,
   ]);
+});
+
+test('balances are imported and recounted by the group, and each keeps its own leave', async () => {
+  const { company, ada, max, eve } = await addWithAllowance({}, unsignedStaff(55));
+  await move(max, await submit(company, eve, days(0, 1, THIS_YEAR)), 'approved');
+  const people = Object.values(company.people);
+  const lines = people.map(({ email }, index) => `${email}\t${index + 0.5}`);
+  const input = { fileName: 'Pasted', text: ['Email\tDays left', ...lines].join('\n') };
+  const { schema, run } = balanceImport.apply;
+  const call = { input: validate(schema, input), caller: ada, company: company.ref };
+  const ids = people.map(({ id }) => id);
+
+  // Each takes about 10, and a few more when a transaction meets a trigger's and runs again.
+  expect(await countFetches(() => run(call))).toBeLessThan(30);
+  expect(await countFetches(() => recountMembers(company.ref, ids))).toBeLessThan(30);
+  expect(await Promise.all(people.map((member) => leftIn(THIS_YEAR, company, member)))).toEqual(
+    people.map((member, index) => index + 0.5),
+  );
+  const ledgers = await fetchRows(company.ref.collection('leaveLedgers'));
+  const withLeave = ledgers.filter(({ entries }) => entries.some(({ kind }) => kind === 'taken'));
+  expect(withLeave).toMatchObject([{ id: eve.id }]);
 });
 
 const dayNearNewYear = fc.nat(24).map((count) => addDays(`${NEXT_YEAR}-12-18`, count));
