@@ -19,7 +19,8 @@ async function plan(sheet, { caller, company, settings }) {
   const types = typesWithBalance(year, settings);
   if (types.length === 0) throw new Refusal(t('No balances are kept'));
 
-  const read = readBalances(sheet, await fetchManyRows(activeMembersOf(company)), types);
+  const everyone = await fetchManyRows(activeMembersOf(company));
+  const read = readBalances(sheet, everyone, types);
   const ids = new Set(read.records.map(({ member }) => member.id));
   const ledgers = indexById((await fetchRowsById(ledgersOf(company), [...ids])).filter(Boolean));
   const { records, problems } = readRows(read.records, ({ member, type, days }) => {
@@ -35,13 +36,14 @@ async function plan(sheet, { caller, company, settings }) {
   });
   return {
     year,
+    headcount: everyone.length,
     changes: records.filter(({ before, days }) => before !== days),
     problems: [...read.problems, ...problems],
     skipped: read.skipped,
   };
 }
 
-async function apply({ year, changes }, { caller, company, settings }) {
+async function apply({ year, headcount, changes }, { caller, company, settings }) {
   function openingOf({ member, type, days }, entries) {
     const left = balanceIn(year, type, entries, { member, company: settings });
     return {
@@ -54,12 +56,14 @@ async function apply({ year, changes }, { caller, company, settings }) {
     };
   }
 
-  const byMember = groupBy(changes, ({ member }) => member);
-  await inLedgerGroups([...byMember.keys()], async (members, transaction) => {
+  const byMember = groupBy(changes, ({ member }) => member.id);
+  const areMost = byMember.size > headcount / 2;
+  await inLedgerGroups([...byMember.keys()], { areMost }, async (ids, transaction) => {
+    const members = ids.map((id) => byMember.get(id)[0].member);
     const ledgers = await openLedgers(company, members, { settings, transaction });
     ledgers.forEach((ledger, index) => {
       const { entries } = ledger.settled();
-      const added = byMember.get(members[index]).map((change) => openingOf(change, entries));
+      const added = byMember.get(ids[index]).map((change) => openingOf(change, entries));
       ledger.write(added.filter(({ days }) => days !== 0));
     });
   });

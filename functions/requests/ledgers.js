@@ -21,14 +21,25 @@ import {
 import { requestsOf } from './records.js';
 
 const GROUPS_AT_ONCE = 4;
+const NEIGHBOURS_PER_GROUP = 200;
 
 export const ledgersOf = (company) => company.collection('leaveLedgers');
 
-/** Runs `work(group, transaction)` for each group of as many `people` as `openLedgers` takes. */
-export const inLedgerGroups = (people, work) =>
-  pLimit(GROUPS_AT_ONCE).map(chunk(people, LIMITS.idsPerQuery), (group) =>
-    inTransaction((transaction) => work(group, transaction)),
+/**
+ * Runs `work(ids, transaction)` for each group of members whose ledgers can be opened together.
+ * If they `areMost` of those from the first id to the last, the groups are larger.
+ */
+export const inLedgerGroups = (memberIds, { areMost }, work) =>
+  pLimit(GROUPS_AT_ONCE).map(
+    chunk(memberIds.toSorted(), areMost ? NEIGHBOURS_PER_GROUP : LIMITS.idsPerQuery),
+    (ids) => inTransaction((transaction) => work(ids, transaction)),
   );
+
+/** More sorted ids than a query can name are asked for as a range, which also finds anyone between them. */
+const ofMembers = (query, ids) =>
+  ids.length <= LIMITS.idsPerQuery
+    ? query.where('memberId', 'in', ids)
+    : query.where('memberId', '>=', ids[0]).where('memberId', '<=', ids.at(-1)).orderBy('memberId');
 
 function ledgerOf(kept, facts, store) {
   const { entries = [], lapsing = [] } = kept ?? {};
@@ -71,8 +82,7 @@ export async function openLedgers(
   const ids = members.map(({ id }) => id);
   const lastYear = yearOf(dateAt(now, settings.timeZone)) - 1;
   const firstYear = changed ? Math.min(yearOf(changed.fields.startDate), lastYear) : lastYear;
-  const recent = requestsOf(company)
-    .where('memberId', 'in', ids)
+  const recent = ofMembers(requestsOf(company), ids)
     .where('kind', '==', 'leave')
     .where('endAt', '>', timestamp(Date.UTC(firstYear, 0) - DAY));
   const [kept, requests] = await Promise.all([
@@ -80,8 +90,9 @@ export async function openLedgers(
     fetchRows(recent, transaction),
   ]);
 
-  const standing = [...requests.filter(({ id }) => id !== changed?.id), changed].filter((request) =>
-    ['pending', 'approved'].includes(request?.status),
+  const standing = [...requests.filter(({ id }) => id !== changed?.id), changed].filter(
+    (request) =>
+      ['pending', 'approved'].includes(request?.status) && membersById.has(request.memberId),
   );
   const asks = standing.map(({ memberId, fields }) => ({
     member: membersById.get(memberId),

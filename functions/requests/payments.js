@@ -7,7 +7,7 @@ import { msg, t } from '@muster/domain/words';
 import { audit } from '../directory/audit.js';
 import { fetchAdmins } from '../directory/members.js';
 import { action, denied } from '../platform/callable.js';
-import { fetchRow, fetchRows, fetchRowsById, inTransaction } from '../platform/database.js';
+import { fetchManyRows, fetchRow, fetchRowsById, inTransaction } from '../platform/database.js';
 import { byName, tableFile } from '../platform/tableFile.js';
 import { fetchHolders } from './approver.js';
 import { deciderIdOf, fetchParties } from './exportRows.js';
@@ -25,6 +25,12 @@ const COLUMNS = [
   'Approver',
   'Decided',
   'Claim',
+];
+
+// A claim's lines, history and search terms are most of its size.
+const FIELDS_READ = [
+  ...['fields.startDate', 'fields.endDate', 'amount', 'currency', 'payment'],
+  ...['memberId', 'decidedAt', 'steps', 'approverId'],
 ];
 
 async function refuseOwn(company, caller, transaction) {
@@ -89,10 +95,11 @@ export const exportToPay = action(
     const { requestIds, format } = input;
     const found = requestIds
       ? await fetchRowsById(requestsOf(company), requestIds)
-      : await fetchRows(
+      : await fetchManyRows(
           requestsOf(company)
             .where('duty', '==', 'finance')
             .where('payment', '==', 'due')
+            .select(...FIELDS_READ)
             .limit(LIMITS.exportRows + 1),
         );
     if (found.length > LIMITS.exportRows)

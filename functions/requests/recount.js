@@ -15,9 +15,9 @@ import { inLedgerGroups, openLedgers } from './ledgers.js';
 const PEOPLE_PER_JOB = 400;
 const COUNTED_FROM = ['leaveTypes', 'holidays', 'workdays', 'workplaces'];
 
-export async function recountMembers(company, memberIds, now = Date.now()) {
+export async function recountMembers(company, memberIds, { now = Date.now(), areMost } = {}) {
   if (!keepsBalances(await fetchRow(company))) return;
-  await inLedgerGroups(memberIds, async (ids, transaction) => {
+  await inLedgerGroups(memberIds, { areMost }, async (ids, transaction) => {
     const [settings, members] = await Promise.all([
       fetchRow(company, transaction),
       fetchRowsById(company.collection('members'), ids, transaction),
@@ -57,7 +57,7 @@ export async function recountLeave({ companyId, since, afterId, now }) {
   const ids = await fetchIds(
     (afterId ? everyone.startAfter(afterId) : everyone).limit(PEOPLE_PER_JOB),
   );
-  await recountMembers(company, ids, now);
+  await recountMembers(company, ids, { now, areMost: true });
   if (ids.length === PEOPLE_PER_JOB) await planRound(companyId, since, ids.at(-1));
   else await planRound(companyId, nextTurn(now, settings));
 }
