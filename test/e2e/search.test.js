@@ -1,5 +1,5 @@
 import { addChat } from '../../dev/data/chat.js';
-import { storeAll } from '../../dev/data/company.js';
+import { addCompany, storeAll } from '../../dev/data/company.js';
 import { announcementOf, leaveOn, reportOf, requestOf, taskOf } from '../../dev/data/office.js';
 import { customerOf, leadOf, orderOf } from '../../dev/data/sales.js';
 import { button, COMPUTER, row } from '../../dev/drive/app.js';
@@ -118,4 +118,27 @@ test('offline, a hit among the saved messages opens its chat at that message', a
   await expect(message(page, 'Gate code')).toBeInViewport();
   await sendText(page, 'Found it');
   await expect(message(page, 'Found it')).toBeInViewport();
+});
+
+test('the 20 latest chats are searched, and the others on request', async ({ signedIn }) => {
+  const company = await addCompany({ ann: {}, ben: {} });
+  const { ann, ben } = company.people;
+  const members = [ann, ben];
+  const messages = [{ from: ben, body: 'The old forklift', sentAt: 1000 }];
+  await addChat(company, { name: 'Workshop', members, messages });
+  await Promise.all(Array.from({ length: 20 }, () => addChat(company, { name: 'Quiet', members })));
+  await addChat(company, { members, messages: [{ from: ben, body: 'The new fork' }] });
+  const page = await signedIn(ben, { path: '/search' });
+
+  await page.getByRole('searchbox').fill('forklift');
+  await expect(page.getByText('Nothing found')).toBeVisible();
+  await expect(page.getByText('Searched your 20 latest chats.')).toBeVisible();
+  await expect(button(page, 'Search all chats')).toBeVisible();
+
+  await page.getByRole('searchbox').fill('fork');
+  await expect(row(page, 'The new fork')).toBeVisible();
+  await checkScreen(page, 'search-latest-chats');
+  await button(page, 'Search all chats').click();
+  await expect(row(page, 'The old forklift')).toBeVisible();
+  await expect(button(page, 'Search all chats')).toBeHidden();
 });

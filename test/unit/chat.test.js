@@ -50,6 +50,42 @@ describe('across chats', () => {
   });
 });
 
+describe('among 100 chats', () => {
+  const search = (options) =>
+    searchMessages({ companyId: 'large', memberId: 'ann', criteria: { text: 'van' }, ...options });
+  let queries;
+
+  beforeEach(() => {
+    for (let sentAt = 1; sentAt <= 100; sentAt += 1) {
+      const path = `companies/large/conversations/${sentAt}`;
+      backend.put(path, { memberIds: ['ann'], lastMessageAt: sentAt });
+      backend.put(
+        `${path}/messages/${sentAt}`,
+        newMessage({ body: sentAt % 10 ? 'No' : 'Van', sentAt }),
+      );
+    }
+    queries = jest.spyOn(client, 'fetchQuery').mockClear();
+  });
+
+  test('the latest 20 are searched, and the rest once on request', async () => {
+    const first = await search();
+    expect(first.hits).toMatchObject([{ sentAt: 100 }, { sentAt: 90 }]);
+    expect(queries).toHaveBeenCalledTimes(1 + 20);
+
+    const { hits, otherChats, fetchRest } = await first.fetchRest();
+    expect([hits.length, otherChats.length, fetchRest]).toEqual([10, 80, null]);
+    expect(queries).toHaveBeenCalledTimes(2 + 100);
+  });
+
+  test('an abandoned search asks for no further chat', async () => {
+    const abandon = new AbortController();
+    const rest = (await search({ signal: abandon.signal })).fetchRest();
+    abandon.abort();
+    await rest;
+    expect(queries).toHaveBeenCalledTimes(2 + 20);
+  });
+});
+
 test.each([
   ['passes what was read in order', [2, 3], false, [2, 3]],
   ['stops at the first that was skipped', [2, 5], false, [2, 3]],

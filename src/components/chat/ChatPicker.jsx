@@ -1,11 +1,13 @@
 import { mdiMagnify } from '@mdi/js';
 import { postingBar } from '@muster/domain/chat/rights';
 import { t } from '@muster/domain/words';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useChatSearch } from '../../hooks/chat/useChatSearch';
 import { useMe } from '../../hooks/directory/usePeople';
 import { useAction } from '../../hooks/useAction';
+import { useLive } from '../../hooks/useLive';
+import { conversationsQuery } from '../../redux/chat/queries';
 import { space } from '../../theme';
 import { explain } from '../../utils/feedback';
 import Banner from '../common/Banner';
@@ -26,6 +28,13 @@ export default function ChatPicker({ success, sendTo, onDone }) {
   const chats = useChatSearch(text).filter(
     (chat) => chat.type === 'direct' || !postingBar(chat, me),
   );
+  // A name may belong to a chat beyond the list's pages.
+  const listed = useLive(conversationsQuery);
+  const isSearching = text.trim() !== '';
+  useEffect(() => {
+    if (isSearching) listed.loadMore();
+  }, [isSearching, listed]);
+
   const untick = (id) => setChosenIds((ids) => ids.filter((other) => other !== id));
 
   const [sendToAll, isBusy] = useAction(

@@ -3,17 +3,28 @@ import { t } from '@muster/domain/words';
 import { StyleSheet, View } from 'react-native';
 import { useMe } from '../../hooks/directory/usePeople';
 import { useNow } from '../../hooks/useNow';
+import { CHATS_AT_ONCE } from '../../services/chat/search';
 import { space } from '../../theme';
 import Button from '../common/Button';
 import BlankSlate from '../common/BlankSlate';
 import List from '../common/List';
 import Section from '../common/Section';
 import SkeletonRows from '../common/SkeletonRows';
+import Stack from '../common/Stack';
+import Text from '../common/Text';
 import { useSearchKinds } from './kinds';
 
-const HITS_PER_KIND = 3;
+export const HITS_PER_KIND = 3;
 
 const rowsOf = (kind, hits) => hits.map((hit) => ({ id: `${kind}/${hit.id}`, kind, hit }));
+
+const REST = { id: 'rest' };
+
+/** The offer to search the rest of the chats follows the messages, or else ends the list. */
+function withRest(rows) {
+  const place = rows.findLastIndex(({ kind }) => kind === 'messages') + 1 || rows.length;
+  return [...rows.slice(0, place), REST, ...rows.slice(place)];
+}
 
 /** The first few hits of each of `kinds` under a heading, or all the hits of the `only` kind. */
 export default function SearchResults({ text, results, kinds, only, onNarrow, onOpen }) {
@@ -33,7 +44,24 @@ export default function SearchResults({ text, results, kinds, only, onNarrow, on
     onPress: results[only].loadMore,
   };
 
-  function renderRow({ kind, hit }) {
+  const { hasRest, loadRest, isLoadingMore } = results.messages;
+  const rest = hasRest &&
+    [null, 'chats', 'messages'].includes(only) && {
+      message: t('Searched your {count} latest chats.', { count: CHATS_AT_ONCE }),
+      action: { label: t('Search all chats'), isBusy: isLoadingMore, onPress: loadRest },
+    };
+
+  function renderRow({ id, kind, hit }) {
+    if (id === REST.id) {
+      return (
+        <Stack gap="xs" style={styles.rest}>
+          <Text variant="caption" color="muted" centered>
+            {rest.message}
+          </Text>
+          <Button variant="text" {...rest.action} />
+        </Stack>
+      );
+    }
     const { label, render } = searchKinds[kind];
     const { hits, hasMore, dropHit } = results[kind];
     if (hit) return render(hit, { text, me, now, dropHit, open: () => onOpen(kind, hit) });
@@ -54,7 +82,7 @@ export default function SearchResults({ text, results, kinds, only, onNarrow, on
 
   return (
     <List
-      rows={rows}
+      rows={rest && rows.length > 0 ? withRest(rows) : rows}
       renderRow={renderRow}
       empty={
         shown.some(({ isSearching }) => isSearching) ? (
@@ -65,6 +93,7 @@ export default function SearchResults({ text, results, kinds, only, onNarrow, on
             title={t('Nothing found')}
             message={t('Try other words, or fewer.')}
             action={further}
+            {...rest}
           />
         )
       }
@@ -75,5 +104,6 @@ export default function SearchResults({ text, results, kinds, only, onNarrow, on
 }
 
 const styles = StyleSheet.create({
+  rest: { paddingTop: space.md, paddingHorizontal: space.lg },
   heading: { minHeight: 44, justifyContent: 'center', paddingHorizontal: space.md },
 });

@@ -11,19 +11,20 @@ import { useAction } from '../useAction';
 
 export const TYPING_PAUSE = 250;
 
-/** Null where the device does not know them all. */
+/** Null where the device may not know which are the latest. */
 function selectSearchedChats(state, onlyId) {
   if (onlyId) return [selectConversation(state, onlyId)];
-  const { rows, hasMore, status } = conversationsQuery.select(state, selectScope(state));
-  return status === 'live' && !hasMore ? rows : null;
+  const { rows, status } = conversationsQuery.select(state, selectScope(state));
+  return status === 'live' ? rows : null;
 }
 
 /**
- * Searches by `criteria` once typing pauses: in one chat, or with no `conversationId` in all the user's.
+ * Searches by `criteria` once typing pauses: in one chat, or with no `conversationId` in the user's latest.
  * Returns `{ hits, dropHit, isBlank, isSearching, failure, retry, hasMore, loadMore, isLoadingMore }`.
- * With a `failure`, the hits are those among the messages on this device.
+ * While it `hasRest`, `loadRest` searches the `otherChats` too. With a `failure`, the hits are those among
+ * the messages on this device. A screen that shows only a few hits says how many are `wanted`.
  */
-export function useMessageSearch(criteria, conversationId) {
+export function useMessageSearch(criteria, conversationId, wanted) {
   const store = useStore();
   const [attempt, setAttempt] = useState(0);
   const [outcome, setOutcome] = useState({});
@@ -33,10 +34,12 @@ export function useMessageSearch(criteria, conversationId) {
     : '';
   const pause = asked.text ? TYPING_PAUSE : 0;
 
-  const search = useEffectEvent(() =>
+  const search = useEffectEvent((signal) =>
     searchMessages({
       ...selectScope(store.getState()),
       criteria,
+      wanted,
+      signal,
       conversations: selectSearchedChats(store.getState(), conversationId),
     }).catch(async (error) => ({
       failure: explain(error),
@@ -46,13 +49,13 @@ export function useMessageSearch(criteria, conversationId) {
 
   useEffect(() => {
     if (!key) return;
-    let isWanted = true;
+    const abandon = new AbortController();
     const timer = setTimeout(async () => {
-      const page = await search();
-      if (isWanted) setOutcome({ key, ...page });
+      const page = await search(abandon.signal);
+      if (!abandon.signal.aborted) setOutcome({ key, signal: abandon.signal, ...page });
     }, pause);
     return () => {
-      isWanted = false;
+      abandon.abort();
       clearTimeout(timer);
       // Typing the same words again must not bring back a hit that was recalled meanwhile.
       setOutcome({});
@@ -63,11 +66,14 @@ export function useMessageSearch(criteria, conversationId) {
     hits = [],
     goneIds = [],
     fetchMore = null,
+    fetchRest = null,
+    otherChats,
+    signal,
     failure = null,
   } = outcome.key === key ? outcome : {};
-  const [loadMore, isLoadingMore] = useAction(async () => {
-    const page = await fetchMore();
-    setOutcome((current) => (current.key === key ? { ...current, ...page } : current));
+  const [goOn, isLoadingMore] = useAction(async (fetchPage) => {
+    const page = await fetchPage();
+    if (!signal.aborted) setOutcome((current) => ({ ...current, ...page }));
   });
   const dropHit = useCallback(
     (id) => setOutcome((current) => ({ ...current, goneIds: [...(current.goneIds ?? []), id] })),
@@ -82,7 +88,10 @@ export function useMessageSearch(criteria, conversationId) {
     failure,
     retry: () => setAttempt(attempt + 1),
     hasMore: fetchMore !== null,
-    loadMore,
+    loadMore: () => goOn(fetchMore),
+    hasRest: fetchRest !== null,
+    loadRest: () => goOn(fetchRest),
+    otherChats,
     isLoadingMore,
   };
 }

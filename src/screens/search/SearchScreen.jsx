@@ -13,7 +13,7 @@ import Screen from '../../components/common/Screen';
 import SearchField from '../../components/common/SearchField';
 import Stack from '../../components/common/Stack';
 import { useSearchKinds } from '../../components/search/kinds';
-import SearchResults from '../../components/search/SearchResults';
+import SearchResults, { HITS_PER_KIND } from '../../components/search/SearchResults';
 import { useChatSearch } from '../../hooks/chat/useChatSearch';
 import { useMessageSearch } from '../../hooks/chat/useMessageSearch';
 import { useColleagues } from '../../hooks/directory/usePeople';
@@ -23,6 +23,7 @@ import { useHeldFor } from '../../hooks/useHeldFor';
 import { useRouter } from '../../hooks/useRouter';
 import { useTiles } from '../../hooks/useTiles';
 import { selectIsConnected } from '../../redux/connection';
+import { HITS_PER_PAGE } from '../../services/chat/search';
 import { watchSearchKey } from '../../services/device/page';
 import { space } from '../../theme';
 import { optionsOf } from '../../utils/options';
@@ -37,14 +38,21 @@ export default function SearchScreen() {
   const [only, setOnly] = useState(null);
   const [filters, setFilters] = useState({});
   const { text, setText, matches: people } = usePeopleSearch(useColleagues());
+  const messages = useMessageSearch(
+    { ...(only === 'messages' && filters), text },
+    null,
+    only === 'messages' ? HITS_PER_PAGE : HITS_PER_KIND,
+  );
   const results = {
     apps: { hits: createPeopleSearch(useTiles())(text) },
     people: { hits: people },
-    chats: { hits: useChatSearch(text).filter(({ type }) => type !== 'direct') },
-    messages: useMessageSearch({ ...(only === 'messages' && filters), text }),
+    chats: {
+      hits: useChatSearch(text, messages.otherChats).filter(({ type }) => type !== 'direct'),
+    },
+    messages,
     ...useRecordSearch(text, isOffline),
   };
-  const { isBlank } = results.messages;
+  const { isBlank } = messages;
   const kinds = Object.keys(searchKinds).filter(
     (kind) => !isBlank && (results[kind].hits.length > 0 || results[kind].hasMore),
   );
@@ -57,6 +65,12 @@ export default function SearchScreen() {
   function open(kind, hit) {
     const route = hit && searchKinds[kind].routeOf?.(hit);
     if (route) router.open(...route);
+  }
+
+  function narrowTo(kind) {
+    setOnly(kind);
+    if (kind === 'messages' && messages.hasMore && messages.hits.length < HITS_PER_PAGE)
+      messages.loadMore();
   }
   const topKind = only ?? kinds[0];
 
@@ -82,18 +96,18 @@ export default function SearchScreen() {
               label={t('Show')}
               options={[ALL, ...choices]}
               value={only}
-              onChange={setOnly}
+              onChange={narrowTo}
               style={styles.chips}
             />
           </ScrollView>
         )}
         {only === 'messages' && <MessageFilters filters={filters} onChange={setFilters} />}
-        {(isOffline || Boolean(results.messages.failure)) && (
+        {(isOffline || Boolean(messages.failure)) && (
           <Banner
             tone="slate"
             icon={mdiCloudOffOutline}
             message={t('Searching only what is on this device.')}
-            action={!isOffline && { label: t('Try again'), onPress: results.messages.retry }}
+            action={!isOffline && { label: t('Try again'), onPress: messages.retry }}
           />
         )}
       </Stack>
@@ -109,7 +123,7 @@ export default function SearchScreen() {
           results={results}
           kinds={kinds}
           only={only}
-          onNarrow={setOnly}
+          onNarrow={narrowTo}
           onOpen={open}
         />
       )}

@@ -1,6 +1,7 @@
 import { companyPath } from '../backend/paths';
 import { call, fetchQuery } from '../backend/requests';
 import { watchChanges, watchDocument, watchQuery } from '../backend/watch';
+import { asPushChange } from '../notifications/pushChange';
 import { outboxItem } from '../outbox/items';
 
 const LATEST_FIRST = [['lastMessageAt', 'desc']];
@@ -16,7 +17,9 @@ const myConversations = ({ companyId, memberId }) => ({
 export const watchConversations = (params, listener) =>
   watchQuery({ ...myConversations(params), orderBy: LATEST_FIRST }, listener);
 
-export const fetchAllConversations = (params) => fetchQuery(myConversations(params));
+/** The latest first. With no `limit`, all of the member's. */
+export const fetchConversations = (params, limit) =>
+  fetchQuery({ ...myConversations(params), orderBy: LATEST_FIRST, limit });
 
 export function fetchConversationsBetween({ after, until, ...scope }) {
   const { path, where } = myConversations(scope);
@@ -53,5 +56,7 @@ export const stateChange = (path, change) =>
   });
 
 /** Changes the member's own `pinned`, `muted`, `markedUnread`, `archivedAt` or `readAt` for a chat. */
-export const chatStateChange = ({ conversationId, change, ...session }) =>
-  stateChange(`${chatStatesPath(session)}/${conversationId}`, change);
+export function chatStateChange({ conversationId, change, ...session }) {
+  const item = stateChange(`${chatStatesPath(session)}/${conversationId}`, change);
+  return 'muted' in change ? asPushChange(item) : item;
+}

@@ -1,16 +1,18 @@
 import { historyStartOf } from '@muster/domain/chat/rights';
 import { chunk } from '@muster/domain/lists';
 import { fetchQuery, isDenial } from '../backend/requests';
-import { fetchAllConversations } from './conversations';
+import { fetchConversations } from './conversations';
 import { parseCriteria } from './criteria';
 import { messagesPath } from './messages';
 
-const HITS_PER_PAGE = 20;
+export const HITS_PER_PAGE = 20;
+export const CHATS_AT_ONCE = 20;
 const FEWEST_PER_CHAT = 3;
-const CHATS_AT_ONCE = 50;
 
 // Words that are common apart and rare together could otherwise read a whole history unasked.
 const MOST_ROUNDS = 15;
+
+const NOTHING = { found: [], cursors: [] };
 
 const fetchCandidates = ({ path, since, before }, filters, limit) =>
   fetchQuery({
@@ -31,7 +33,8 @@ const fetchCandidates = ({ path, since, before }, filters, limit) =>
  * and every hit has them all, so a term that brings misses gives way to the next, which may be rarer.
  */
 async function readOn({ turn = 0, ...cursor }, limit, search) {
-  const { terms, filters, matches } = search;
+  const { terms, filters, matches, signal } = search;
+  if (signal?.aborted) return NOTHING;
   const withTerm = terms.length > 0 && ['terms', 'array-contains', terms[turn % terms.length]];
   const rows = await fetchCandidates(cursor, [withTerm, ...filters], limit);
   const found = rows.filter(matches);
@@ -55,6 +58,31 @@ const merged = (parts) => ({
 const settledHits = ({ found, cursors }) =>
   found.filter(({ sentAt }) => sentAt >= (cursors[0]?.before ?? 0));
 
+/** The newest few candidates of each chat. */
+async function begin(conversations, search) {
+  const { scope, before } = search;
+  const cursors = conversations
+    .map((conversation) => ({
+      path: messagesPath({ ...scope, conversationId: conversation.id }),
+      since: Math.max(search.since, historyStartOf(conversation, scope.memberId) ?? 0),
+      before,
+    }))
+    .filter(({ since }) => !before || since < before);
+  const limit = Math.max(Math.ceil(HITS_PER_PAGE / cursors.length), FEWEST_PER_CHAT);
+
+  const parts = [];
+  for (const group of chunk(cursors, CHATS_AT_ONCE))
+    parts.push(...(await Promise.all(group.map((cursor) => readOn(cursor, limit, search)))));
+  return merged(parts);
+}
+
+async function searchTheRest(state, wanted, { searchedIds, ...search }) {
+  const conversations = await fetchConversations(search.scope);
+  const rest = conversations.filter(({ id }) => !searchedIds.includes(id));
+  const page = await fillPage(merged([state, await begin(rest, search)]), wanted, search);
+  return { ...page, otherChats: rest };
+}
+
 async function fillPage(start, wanted, search) {
   let state = start;
   const isFull = () => state.cursors.length === 0 || settledHits(state).length >= wanted;
@@ -65,29 +93,32 @@ async function fillPage(start, wanted, search) {
   }
   const hits = isFull() ? settledHits(state) : state.found;
   const fetchMore = () => fillPage(state, hits.length + HITS_PER_PAGE, search);
-  return { hits, fetchMore: state.cursors.length > 0 ? fetchMore : null };
+  const fetchRest = () => searchTheRest(state, Math.max(hits.length, wanted), search);
+  return {
+    hits,
+    fetchMore: state.cursors.length > 0 ? fetchMore : null,
+    fetchRest: search.searchedIds ? fetchRest : null,
+  };
 }
 
 /**
- * Searches the whole history of the given chats or, with none given, of all the member's.
- * Resolves to `{ hits, fetchMore }`: messages, newest first, and unless that is all, a function that
- * resolves to the same with more hits.
+ * Searches the whole history of the first 20 `conversations`, by default the member's latest, until it has
+ * the `wanted` number of hits or its `signal` aborts. Resolves to `{ hits, fetchMore, fetchRest }`, with
+ * the newest hit first. Each function resolves to the same again, and is null where nothing is left:
+ * `fetchMore` goes further back, and `fetchRest` takes in the member's `otherChats`.
  */
-export async function searchMessages({ criteria, conversations, ...scope }) {
-  const search = parseCriteria(criteria);
-  if (search.isBlank) return { hits: [], fetchMore: null };
+export async function searchMessages({
+  criteria,
+  conversations,
+  wanted = HITS_PER_PAGE,
+  signal,
+  ...scope
+}) {
+  const search = { ...parseCriteria(criteria), scope, signal };
+  if (search.isBlank) return { hits: [], fetchMore: null, fetchRest: null };
 
-  const cursors = (conversations ?? (await fetchAllConversations(scope)))
-    .map((conversation) => ({
-      path: messagesPath({ ...scope, conversationId: conversation.id }),
-      since: Math.max(search.since, historyStartOf(conversation, scope.memberId) ?? 0),
-      before: search.before,
-    }))
-    .filter(({ since, before }) => !before || since < before);
-  const limit = Math.max(Math.ceil(HITS_PER_PAGE / cursors.length), FEWEST_PER_CHAT);
-
-  const parts = [];
-  for (const group of chunk(cursors, CHATS_AT_ONCE))
-    parts.push(...(await Promise.all(group.map((cursor) => readOn(cursor, limit, search)))));
-  return fillPage(merged(parts), HITS_PER_PAGE, search);
+  const known = conversations ?? (await fetchConversations(scope, CHATS_AT_ONCE + 1));
+  const first = known.slice(0, CHATS_AT_ONCE);
+  const searchedIds = known.length > first.length ? first.map(({ id }) => id) : null;
+  return fillPage(await begin(first, search), wanted, { ...search, searchedIds });
 }
