@@ -540,7 +540,8 @@ service cloud.firestore {
       allow read: if isMember(companyId) && memberId == me();
       allow create, update: if isMember(companyId)
         && memberId == me()
-        && changesOnly(['pinned', 'muted', 'markedUnread', 'archivedAt', 'readAt', 'updatedAt'])
+        && changesOnly(['pinned', 'markedUnread', 'archivedAt', 'readAt', 'updatedAt']
+          .concat(stampsPushChange(companyId) ? ['muted', 'companyId', 'pushChangedAt'] : []))
         && incoming().updatedAt == request.time
         && incoming().get('pinned', false) is bool
         && incoming().get('muted', false) is bool
@@ -756,6 +757,11 @@ service cloud.firestore {
       }
     }
 
+    // The server finds by this stamp whose settings and mutes it must read again before a push.
+    function stampsPushChange(companyId) {
+      return incoming().get('companyId', null) == companyId && incoming().get('pushChangedAt', null) == request.time;
+    }
+
     match /companies/{companyId}/members/{memberId}/notices/{noticeId} {
       allow read: if isMember(companyId) && memberId == me();
       allow update: if isMember(companyId)
@@ -772,7 +778,9 @@ service cloud.firestore {
       allow get: if isMember(companyId) && memberId == me();
       allow create, update: if isMember(companyId)
         && memberId == me()
-        && changesOnly(['silencedKinds', 'hidePreviews', 'hasQuietHours', 'quietFrom', 'quietUntil', 'timeZone', 'locale'])
+        && changesOnly(['silencedKinds', 'hidePreviews', 'hasQuietHours', 'quietFrom', 'quietUntil', 'timeZone', 'locale',
+          'companyId', 'pushChangedAt'])
+        && stampsPushChange(companyId)
         && incoming().get('silencedKinds', []).join(',').matches('[a-z,]{0,200}')
         && incoming().get('hidePreviews', false) is bool
         && incoming().get('hasQuietHours', false) is bool

@@ -1,3 +1,4 @@
+import { tallyWith } from '@muster/domain/chat/tally';
 import { summariseThread } from '@muster/domain/chat/threads';
 import { groupBy } from '@muster/domain/groupBy';
 import { FieldValue } from 'firebase-admin/firestore';
@@ -101,6 +102,7 @@ export async function addChat(company, { members, messages = [], ...fields }) {
     memberIds,
     lastMessage: last ? previewOf(last) : null,
     lastMessageAt: last?.sentAt ?? Date.now(),
+    ...rows.reduce((tally, row) => tallyWith({ ...tally, memberIds }, row), {}),
     updatedAt: serverTime(),
     ...fields,
   });

@@ -5,31 +5,37 @@ export const countReads = (page) =>
       /"name":\s*"projects\/[^"]*\/documents\/(?<path>[^"]+)".*?"updateTime":\s*"(?<version>[^"]+)"(\s*},\s*"targetIds":\s*\[(?<listeners>[^\]]+)\])?/gs;
     const heard = new Set();
     const plainFetch = window.fetch;
-    window.documentsRead = [];
+    Object.assign(window, { documentsRead: [], listenersAnswered: [], emptyAnswers: [] });
 
     // At each change, the emulator sends a listener its whole page again. Firestore bills what changed.
     function count({ path, version, listeners }) {
       const key = [path, version, listeners].join();
-      if (!heard.has(key)) window.documentsRead.push(path);
-      if (listeners) heard.add(key);
+      if (heard.has(key)) return;
+      window.documentsRead.push(path);
+      if (!listeners) return;
+      heard.add(key);
+      window.listenersAnswered.push(...listeners.split(',').map(Number));
     }
 
     async function note(response) {
       let unread = '';
+      let isEmpty = !response.url.includes('/Listen/');
       for await (const text of response.body.pipeThrough(new TextDecoderStream())) {
         unread += text;
         let end = 0;
         for (const match of unread.matchAll(DOCUMENT)) {
           count(match.groups);
+          isEmpty = false;
           end = match.index + match[0].length;
         }
         unread = unread.slice(end);
       }
+      if (isEmpty) window.emptyAnswers.push(response.url);
     }
 
     window.fetch = async (...args) => {
       const response = await plainFetch(...args);
-      if (/\/Listen\/|:(runQuery|batchGet)/.test(response.url))
+      if (/\/Listen\/|:(runQuery|runAggregationQuery|batchGet)/.test(response.url))
         note(response.clone()).catch(console.warn);
       return response;
     };

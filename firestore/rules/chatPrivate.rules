@@ -12,7 +12,8 @@ match /companies/{companyId}/members/{memberId}/chatStates/{conversationId} {
   allow read: if isMember(companyId) && memberId == me();
   allow create, update: if isMember(companyId)
     && memberId == me()
-    && changesOnly(['pinned', 'muted', 'markedUnread', 'archivedAt', 'readAt', 'updatedAt'])
+    && changesOnly(['pinned', 'markedUnread', 'archivedAt', 'readAt', 'updatedAt']
+      .concat(stampsPushChange(companyId) ? ['muted', 'companyId', 'pushChangedAt'] : []))
     && incoming().updatedAt == request.time
     && incoming().get('pinned', false) is bool
     && incoming().get('muted', false) is bool

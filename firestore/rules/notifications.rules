@@ -1,3 +1,8 @@
+// The server finds by this stamp whose settings and mutes it must read again before a push.
+function stampsPushChange(companyId) {
+  return incoming().get('companyId', null) == companyId && incoming().get('pushChangedAt', null) == request.time;
+}
+
 match /companies/{companyId}/members/{memberId}/notices/{noticeId} {
   allow read: if isMember(companyId) && memberId == me();
   allow update: if isMember(companyId)
@@ -14,7 +19,9 @@ match /companies/{companyId}/members/{memberId}/settings/notifications {
   allow get: if isMember(companyId) && memberId == me();
   allow create, update: if isMember(companyId)
     && memberId == me()
-    && changesOnly(['silencedKinds', 'hidePreviews', 'hasQuietHours', 'quietFrom', 'quietUntil', 'timeZone', 'locale'])
+    && changesOnly(['silencedKinds', 'hidePreviews', 'hasQuietHours', 'quietFrom', 'quietUntil', 'timeZone', 'locale',
+      'companyId', 'pushChangedAt'])
+    && stampsPushChange(companyId)
     && incoming().get('silencedKinds', []).join(',').matches('[a-z,]{0,200}')
     && incoming().get('hidePreviews', false) is bool
     && incoming().get('hasQuietHours', false) is bool

@@ -2,6 +2,7 @@
 // claims the message's push, and a mark is stored once the push has gone.
 import { directConversation } from '@muster/domain/chat/conversation';
 import { previewOf } from '@muster/domain/chat/preview';
+import { tallyWith } from '@muster/domain/chat/tally';
 import { DAY, MINUTE } from '@muster/domain/time';
 import { pushMessage } from './pushMessage.js';
 import {
@@ -32,7 +33,7 @@ async function fetchOpenClaims(ref, holder, now) {
 }
 
 /**
- * Moves the preview forward, and resolves to null unless the push is this run's to send.
+ * Moves the preview and the tally forward, and resolves to null unless the push is this run's to send.
  * A direct chat's document begins with its first message.
  */
 const recordAndClaim = (company, ref, messageId, now) =>
@@ -67,11 +68,9 @@ const recordAndClaim = (company, ref, messageId, now) =>
     const isLatest = !existing || message.sentAt >= existing.lastMessageAt;
     const change = stored({
       pushClaims,
-      ...(isLatest && {
-        lastMessage: previewOf(message),
-        lastMessageAt: message.sentAt,
-        updatedAt: serverTime(),
-      }),
+      ...tallyWith(conversation, message),
+      ...(isLatest && { lastMessage: previewOf(message), lastMessageAt: message.sentAt }),
+      updatedAt: serverTime(),
     });
     if (apart) transaction.set(apart, stored({ pushClaims, expiresAt: now + MARK_LASTS }));
     else if (existing) transaction.update(ref, change);
@@ -88,7 +87,7 @@ export async function announceMessage(companyId, { id, conversationId }, now = D
   const root = message.threadId && (await refreshThread(company, message));
   if (message.kind !== 'system' && !message.recalled) {
     const concernedIds = root ? await noteUnreadReply(company, conversation, root, message) : [];
-    await pushMessage(company, conversation, message, concernedIds);
+    await pushMessage(company, conversation, message, concernedIds, now);
   }
   await ref
     .collection('announced')

@@ -1,6 +1,7 @@
 // Triggers repeat and come in any order, so each of these copies what is stored now.
 import { mediaUrlsOf, RECALLS_LISTED } from '@muster/domain/chat/conversation';
 import { previewOf } from '@muster/domain/chat/preview';
+import { tallyWith } from '@muster/domain/chat/tally';
 import { describeMedia } from '@muster/domain/media/reference';
 import { FieldPath, FieldValue } from 'firebase-admin/firestore';
 import { dropMediaUnlessUsed } from '../media/store.js';
@@ -38,12 +39,14 @@ const refreshConversation = (ref, before) =>
     ]);
     if (!conversation) return;
 
-    // A new `updatedAt` also makes each member count their badge again.
+    // A new `revisedAt` makes those whose badge reaches past the tally count it again.
     transaction.update(
       conversationRef,
       stored({
         ...(conversation.lastMessage?.id === message.id && { lastMessage: previewOf(message) }),
         ...(message.recalled && afterRecall(conversation, before)),
+        ...tallyWith(conversation, message),
+        revisedAt: serverTime(),
         updatedAt: serverTime(),
       }),
     );

@@ -47,9 +47,11 @@ async function welcome(transaction, company, chat, ids) {
   return {
     memberIds: [...inside, ...newIds],
     ...eachIn('joinedAt', newIds, serverTime()),
-    // At once, or a newcomer would see the preview of a message from before their time.
+    // At once, or a newcomer would see the preview and the tally of what came before their time.
     lastMessage: previewOf(notes.at(-1)),
     lastMessageAt: serverTime(),
+    tally: [],
+    talliedFromAt: serverTime(),
   };
 }
 

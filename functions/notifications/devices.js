@@ -1,6 +1,15 @@
+import { isDeepStrictEqual } from 'node:util';
+import { pick } from '@muster/domain/edits';
 import { deviceSchema, deviceTokenSchema } from '@muster/domain/notifications/schemas';
 import { action } from '../platform/callable.js';
-import { database, fetchRows, serverTime } from '../platform/database.js';
+import {
+  companyRef,
+  database,
+  fetchRow,
+  fetchRows,
+  inTransaction,
+  serverTime,
+} from '../platform/database.js';
 import { digest } from '../platform/digest.js';
 
 const DEVICES_PER_MEMBER = 10;
@@ -13,8 +22,27 @@ const deviceRef = (token) => devices().doc(digest(token));
 const fetchDeviceRows = (company, memberIds) =>
   fetchRows(devices().where('companyId', '==', company.id).where('memberId', 'in', memberIds));
 
-export const forgetDevices = (rows) =>
-  Promise.all(rows.map(({ token }) => deviceRef(token).delete()));
+// The rules ask the same stamp of a member's own changes. See fetchChangedIds.
+const stampChange = (transaction, { companyId, memberId }) =>
+  transaction.set(companyRef(companyId).collection(`members/${memberId}/settings`).doc('devices'), {
+    companyId,
+    pushChangedAt: serverTime(),
+  });
+
+/** Stores a token's `device`, or with null forgets the token. */
+const setDevice = (token, device) =>
+  inTransaction(async (transaction) => {
+    const ref = deviceRef(token);
+    const before = await fetchRow(ref, transaction);
+    if (device) transaction.set(ref, { ...device, updatedAt: serverTime() });
+    else transaction.delete(ref);
+
+    // A phone registers at each start, mostly as it was.
+    if (before && device && isDeepStrictEqual(pick(before, Object.keys(device)), device)) return;
+    for (const holder of [before, device].filter(Boolean)) stampChange(transaction, holder);
+  });
+
+export const forgetDevices = (rows) => Promise.all(rows.map(({ token }) => setDevice(token, null)));
 
 /** Resolves to a function that lists one of these members' devices. */
 export async function fetchDevices(company, memberIds) {
@@ -26,7 +54,7 @@ export const registerDevice = action(
   { schema: deviceSchema },
   async ({ input, caller, company, signIn }) => {
     const owner = { companyId: company.id, memberId: caller.id, signIn };
-    await deviceRef(input.token).set({ ...input, ...owner, updatedAt: serverTime() });
+    await setDevice(input.token, { ...input, ...owner });
 
     const owned = await fetchDeviceRows(company, [caller.id]);
     await forgetDevices(owned.sort((a, b) => b.updatedAt - a.updatedAt).slice(DEVICES_PER_MEMBER));

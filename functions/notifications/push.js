@@ -12,9 +12,10 @@ import { scheduleJob } from '../platform/jobs.js';
 import { inLocale } from '../platform/languages.js';
 import { logFailure } from '../platform/log.js';
 import { fetchUnread } from './badge.js';
-import { fetchDevices, forgetDevices } from './devices.js';
+import { forgetDevices } from './devices.js';
 import { fetchBelowMembers, onlyActive, onlyReaders } from './memberRows.js';
 import { addressOf, mannerOf } from './pushManner.js';
+import { fetchRecipients } from './recipients.js';
 
 const GROUPS_AT_ONCE = 3;
 const MOST_RETRIES = 8;
@@ -26,23 +27,20 @@ const MOST_BADGES = 50;
 const LONGEST_ROUND = 40 * SECOND;
 
 /** Resolves to `{ memberId, isOutage }` for each member whose settings let the push through. */
-async function pushToGroup(company, memberIds, notification, { now, countsBadges }) {
-  const [settings, devicesOf] = await Promise.all([
-    fetchBelowMembers(company, memberIds, 'settings/notifications'),
-    fetchDevices(company, memberIds),
-  ]);
+async function pushToGroup(company, recipients, notification, { now, countsBadges }) {
   const { id, kind, path } = notification;
   const data = { companyId: company.id, id, kind, path };
 
   return Promise.all(
-    memberIds
-      .map((memberId, index) => [
-        memberId,
-        inLocale(settings[index]?.locale, () => wordingFor(notification, settings[index], now)),
+    recipients
+      .map((recipient) => [
+        recipient,
+        inLocale(recipient.settings.locale, () =>
+          wordingFor(notification, recipient.settings, now),
+        ),
       ])
       .filter(([, wording]) => wording)
-      .map(async ([memberId, { title, body }]) => {
-        const devices = devicesOf(memberId);
+      .map(async ([{ id: memberId, devices }, { title, body }]) => {
         const isCounted = countsBadges && devices.length > 0;
         const answer = await Notifier.send(
           memberId,
@@ -81,9 +79,11 @@ async function retryLater(company, data, now) {
 
 /**
  * Pushes `{ id, kind, title, body, path }` to active members, as their settings allow.
- * Those whom an outage or the clock keeps it from are left to one job.
+ * Those whom an outage or the clock keeps it from are left to one job. A caller that has read the
+ * `recipients` passes them, by id.
  */
-export async function push(company, memberIds, notification, { now = Date.now(), retry = 0 } = {}) {
+export async function push(company, memberIds, notification, options = {}) {
+  const { now = Date.now(), retry = 0, recipients } = options;
   // Once a whole group has failed, the rest would only wait out the same time limit.
   let isGatewayDown = false;
   const round = AbortSignal.timeout(LONGEST_ROUND);
@@ -91,7 +91,10 @@ export async function push(company, memberIds, notification, { now = Date.now(),
   const groups = chunk(memberIds, LIMITS.idsPerQuery);
   const missedByGroup = await pLimit(GROUPS_AT_ONCE).map(groups, async (group) => {
     if (isGatewayDown || round.aborted) return group;
-    const results = await pushToGroup(company, group, notification, { now, countsBadges });
+    const rows = recipients
+      ? group.map((id) => recipients.get(id))
+      : await fetchRecipients(company, group);
+    const results = await pushToGroup(company, rows, notification, { now, countsBadges });
     const missed = results.filter(({ isOutage }) => isOutage);
     if (missed.length > 1 && missed.length === results.length) isGatewayDown = true;
     return missed.map(({ memberId }) => memberId);

@@ -1,7 +1,11 @@
 import { msg } from '../words.js';
 import { mentionsMember } from './mentions.js';
 import { previewOf } from './preview.js';
+import { lastMentions } from './tally.js';
 import { pathToRoomOf } from './threads.js';
+
+const kindsOf = (isMention, isMuted) =>
+  [isMention && 'mentions', !isMuted && 'messages'].filter(Boolean);
 
 /**
  * The kinds of notification that a message is for a member, the closest first. A mention passes a mute,
@@ -9,16 +13,28 @@ import { pathToRoomOf } from './threads.js';
  */
 export function kindsOfMessage(message, memberId, chatState) {
   if (message.senderId === memberId || message.kind === 'system' || message.recalled) return [];
-  const isMuted = message.inChat && chatState?.muted;
-  return [mentionsMember(message, memberId) && 'mentions', !isMuted && 'messages'].filter(Boolean);
+  return kindsOf(mentionsMember(message, memberId), message.inChat && chatState?.muted);
 }
 
-export function describeMessage({ name: title }, name, message) {
-  const { text } = previewOf(message);
+function describe({ name: title }, name, { text }, message) {
   const path = pathToRoomOf(message);
   if (!title) return { title: name, body: text, path };
   const body = message.inChat
     ? msg('{name}: {text}', { name, text })
     : msg('{name}, in a thread: {text}', { name, text });
   return { title, body, path };
+}
+
+export const describeMessage = (conversation, senderName, message) =>
+  describe(conversation, senderName, previewOf(message), message);
+
+/** The `kinds` and words of a chat's last message, from the chat alone. Null if that does not tell. */
+export function describeLastMessage(conversation, senderName, memberId, chatState) {
+  const { id: conversationId, lastMessage } = conversation;
+  const isMention = lastMentions(conversation, memberId);
+  if (isMention === null) return null;
+  return {
+    kinds: kindsOf(isMention, chatState?.muted),
+    ...describe(conversation, senderName, lastMessage, { conversationId, inChat: true }),
+  };
 }

@@ -1,5 +1,9 @@
 import { nameOf } from '@muster/domain/directory/names';
-import { describeMessage, kindsOfMessage } from '@muster/domain/chat/notifications';
+import {
+  describeLastMessage,
+  describeMessage,
+  kindsOfMessage,
+} from '@muster/domain/chat/notifications';
 import { useSelector, useStore } from 'react-redux';
 import { useMembersById } from '../directory/usePeople';
 import { useArrivals } from '../notifications/useArrivals';
@@ -18,23 +22,34 @@ export function useMessageArrivals(show) {
   const chatStates = useSelector(selectChatStates);
   const membersById = useMembersById();
 
+  const senderOf = ({ senderId }) => nameOf(membersById.get(senderId));
+
+  async function showAs(id, { kinds, ...words }) {
+    if (kinds.length > 0) await show({ id, kind: kinds[0], kinds, ...words });
+  }
+
   async function showMessage({ conversationId, messageId }) {
     const message = await fetchDocument(messagePath({ ...scope, conversationId, messageId }));
     const conversation = selectConversation(store.getState(), conversationId);
-    const kinds = kindsOfMessage(message, scope.memberId, chatStates.get(conversationId));
-    const senderName = nameOf(membersById.get(message.senderId));
-    if (conversation && kinds.length > 0)
-      await show({
-        id: message.id,
-        kind: kinds[0],
-        kinds,
-        ...describeMessage(conversation, senderName, message),
-      });
+    if (!conversation) return;
+    await showAs(message.id, {
+      kinds: kindsOfMessage(message, scope.memberId, chatStates.get(conversationId)),
+      ...describeMessage(conversation, senderOf(message), message),
+    });
   }
 
-  useArrivals(useLive(conversationsQuery), 'lastMessageAt', ({ id, lastMessage }) => {
+  function showLast(conversation) {
+    const { id, lastMessage } = conversation;
+    const sender = senderOf(lastMessage);
+    const known = describeLastMessage(conversation, sender, scope.memberId, chatStates.get(id));
+    if (known) return showAs(lastMessage.id, known);
+    return showMessage({ conversationId: id, messageId: lastMessage.id });
+  }
+
+  useArrivals(useLive(conversationsQuery), 'lastMessageAt', (conversation) => {
+    const { lastMessage } = conversation;
     if (lastMessage && lastMessage.senderId !== scope.memberId && lastMessage.kind !== 'system')
-      showMessage({ conversationId: id, messageId: lastMessage.id }).catch(logWarning);
+      showLast(conversation).catch(logWarning);
   });
   useArrivals(useLive(unreadRepliesQuery), 'sentAt', (reply) =>
     showMessage(reply).catch(logWarning),

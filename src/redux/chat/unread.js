@@ -1,5 +1,6 @@
 import { markerOf } from '@muster/domain/chat/conversation';
 import { READ_AFTER } from '@muster/domain/chat/receipts';
+import { countTallied, tallyStartOf } from '@muster/domain/chat/tally';
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { fetchUnread } from '../../services/chat/messages';
 import { selectScope, sessionChanged } from '../session';
@@ -14,7 +15,10 @@ import { selectUnreadReplies, selectUnreadRepliesByChat } from './threads';
 
 const CACHE_KEY = 'unread';
 
-/** By chat, `{ id, count, isMentioned, marker, updatedAt, basis }`. A badge is counted afresh when its basis changes. */
+/**
+ * By chat, `{ id, count, isMentioned, marker, updatedAt, basis, earlier }`. A badge is counted afresh when
+ * its basis changes. `earlier` is the part of it that the chat's tally did not reach.
+ */
 export const unreadSlice = createSlice({
   name: 'unread',
   initialState: {},
@@ -47,8 +51,7 @@ export const selectChatsBehind = createSelector(
       if (conversation.lastMessageAt > marker)
         behind.set(id, {
           marker,
-          updatedAt: conversation.updatedAt,
-          isDirect: conversation.type === 'direct',
+          conversation,
           basis: `${marker}/${conversation.updatedAt}`,
         });
     }
@@ -124,9 +127,20 @@ export const countAsRead = (move) => (dispatch) => {
   dispatch(saveCounts());
 };
 
+/** What lies between the marker and a time from which the tally goes on. The `last` holds while it can. */
+async function findEarlier(room, conversation, marker, last) {
+  const { type, lastMessageAt: until, revisedAt = 0 } = conversation;
+  const start = tallyStartOf(conversation);
+  if (marker >= start) return null;
+  if (last?.marker === marker && last.revisedAt === revisedAt && last.until >= start) return last;
+  const unread = await fetchUnread({ ...room, marker, until, isDirect: type === 'direct' });
+  return { ...unread, marker, until, revisedAt };
+}
+
 /** `inFlight` is a set that the caller keeps, so that no count is asked for twice. */
 export const recountUnread = (inFlight) => (dispatch, getState) => {
-  async function recount(id, { marker, updatedAt, basis, isDirect }) {
+  async function recount(id, { marker, conversation, basis }) {
+    const { updatedAt } = conversation;
     const params = selectRoom(getState(), id);
     const isWanted = () =>
       selectChatsBehind(getState()).get(id)?.marker === marker &&
@@ -137,9 +151,12 @@ export const recountUnread = (inFlight) => (dispatch, getState) => {
       await new Promise((resolve) => setTimeout(resolve, READ_AFTER));
     if (!isWanted()) return;
 
-    const unread = await fetchUnread({ ...params, marker, isDirect });
+    const earlier = await findEarlier(params, conversation, marker, getState().unread[id]?.earlier);
     if (!isWanted()) return;
-    dispatch(counted({ id, basis, marker, updatedAt, ...unread }));
+    const later = countTallied(conversation, params.memberId, earlier?.until ?? marker);
+    const count = later.count + (earlier?.count ?? 0);
+    const isMentioned = later.isMentioned || Boolean(earlier?.isMentioned);
+    dispatch(counted({ id, basis, marker, updatedAt, earlier, count, isMentioned }));
     dispatch(saveCounts());
   }
 

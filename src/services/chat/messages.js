@@ -37,10 +37,11 @@ export const watchMessagesAfter = ({ after, ...params }, listener) =>
 
 export const watchMessage = (params, listener) => watchDocument(messagePath(params), listener);
 
-/** Resolves to `{ count, isMentioned }` for what lies past the read marker. */
-export async function fetchUnread({ marker, isDirect, ...params }) {
+/** Resolves to `{ count, isMentioned }` for what lies past the read marker, up to `until`. */
+export async function fetchUnread({ marker, until, isDirect, ...params }) {
   const { memberId } = params;
-  const pastMarker = (where) => inOrder(params, 'asc', [['sentAt', '>', marker], ...where]);
+  const pastMarker = (where) =>
+    inOrder(params, 'asc', [['sentAt', '>', marker], ['sentAt', '<=', until], ...where]);
   const fromOthers = pastMarker([
     ['kind', 'in', WRITTEN_KINDS],
     ['recalled', '==', false],

@@ -1,6 +1,7 @@
 import { announcementMigration } from '../announcements/migrations';
 import { recordingMigration } from '../attendance/migrations';
 import { unsentMessageMigration } from '../chat/migrations';
+import { pushChangeMigration } from '../notifications/migrations';
 import { readMarkMigration, reportReadersMigration } from '../reports/migrations';
 import { requestMigrations } from '../requests/migrations';
 import { unsentSalesMigration } from '../sales/migrations';
@@ -36,4 +37,5 @@ export const DEVICE_MIGRATIONS = [
   recordingMigration,
   ...requestMigrations,
   unsentSalesMigration,
+  pushChangeMigration,
 ];

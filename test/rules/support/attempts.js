@@ -31,8 +31,8 @@ async function prepare(row) {
     const doc = sdk.doc(world.clients[kind], world.resolve(row.path));
     const tried = {
       ...row,
-      fields: { ...fields, ...overrides },
-      change: { ...row.change, ...overrides },
+      fields: world.inCompany({ ...fields, ...overrides }),
+      change: world.inCompany({ ...row.change, ...overrides }),
     };
     const outcome = await isAllowed(OPERATIONS[operation](doc, tried));
 

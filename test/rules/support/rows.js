@@ -1,4 +1,4 @@
-export { NOW } from './world.js';
+export { COMPANY, NOW } from './world.js';
 
 export const MEMBERS = ['owner', 'colleague', 'manager', 'admin'];
 

@@ -16,6 +16,9 @@ sdk.setLogLevel('silent');
 /** In a row's fields, the server's time. */
 export const NOW = Symbol('now');
 
+/** In a row's fields, the id of its company. */
+export const COMPANY = Symbol('company');
+
 /** A Firestore client with these token claims, or signed out with none. */
 export function clientWith(claims) {
   const store = sdk.getFirestore(initializeApp({ projectId: PROJECT_ID }, randomUUID()));
@@ -54,11 +57,12 @@ export async function createWorld(fieldsByKind = {}) {
       .replace('{uid}', uidOf('owner'))
       .replace(/^\/|\/$/g, '');
   const ref = (path) => database().doc(resolve(path));
+  const inCompany = (fields) => convert(fields, (value) => (value === COMPANY ? companyId : value));
   const store = (documents) =>
     storeAll(
       Object.entries(documents).map(([path, fields]) => [
         ref(path),
-        convert(fields, (value) => (value === NOW ? serverTime() : value)),
+        convert(inCompany(fields), (value) => (value === NOW ? serverTime() : value)),
       ]),
     );
 
@@ -84,7 +88,15 @@ export async function createWorld(fieldsByKind = {}) {
     clients[kind] = clientWith({ sub: uidOf(kind), ...claim });
   }
   await store({ 'chains/manager': { memberIds: ['owner'] } });
-  return { companyId, uidOf, clients: { ...clients, removed: clients.owner }, resolve, ref, store };
+  return {
+    companyId,
+    uidOf,
+    clients: { ...clients, removed: clients.owner },
+    resolve,
+    ref,
+    inCompany,
+    store,
+  };
 }
 
 export async function isAllowed(request) {

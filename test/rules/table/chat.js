@@ -234,4 +234,5 @@ export default [
     ...receiptFor({ senderId: 'colleague' }, { joinedAt: { owner: 2000 } }),
   },
   serverOnly(`${GROUP}/announced/first`),
+  serverOnly(`${GROUP}/pushList/0`),
 ];

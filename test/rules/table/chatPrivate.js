@@ -1,6 +1,6 @@
 import { DAY } from '@muster/domain/time';
 import { group, GROUP, messageIn } from '../support/chat.js';
-import { CLIENT_ID, MEMBERS, NOW } from '../support/rows.js';
+import { CLIENT_ID, COMPANY, MEMBERS, NOW } from '../support/rows.js';
 
 const OWN = { read: ['owner'], create: ['owner'], update: ['owner'] };
 
@@ -30,6 +30,8 @@ export default [
     change: {
       pinned: false,
       muted: true,
+      companyId: COMPANY,
+      pushChangedAt: NOW,
       markedUnread: true,
       archivedAt: 3000,
       readAt: 3000,
@@ -44,6 +46,8 @@ export default [
       { readAt: 'now' },
       { pinned: 'yes' },
       { muted: 'yes' },
+      { companyId: 'other' },
+      { pushChangedAt: 1000 },
       { archivedAt: 'now' },
       { markedUnread: 'yes' },
       { updatedAt: 1000 },

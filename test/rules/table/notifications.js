@@ -1,5 +1,7 @@
 import { withDefaults } from '@muster/domain/notifications/settings';
-import { NOW, serverOnly } from '../support/rows.js';
+import { COMPANY, NOW, serverOnly } from '../support/rows.js';
+
+const STAMP = { companyId: COMPANY, pushChangedAt: NOW };
 
 export default [
   {
@@ -14,8 +16,11 @@ export default [
   {
     name: 'notification settings',
     path: 'members/owner/settings/notifications',
-    fields: withDefaults(),
-    change: withDefaults({ silencedKinds: ['mail', 'tasks'], hasQuietHours: true }),
+    fields: { ...withDefaults(), ...STAMP },
+    change: {
+      ...withDefaults({ silencedKinds: ['mail', 'tasks'], hasQuietHours: true }),
+      ...STAMP,
+    },
     get: ['owner'],
     create: ['owner'],
     update: ['owner'],
@@ -28,10 +33,13 @@ export default [
       { quietUntil: 7 },
       { timeZone: '' },
       { locale: '' },
+      { companyId: 'other' },
+      { pushChangedAt: 1000 },
       { writeIds: ['x'.repeat(401)] },
     ],
   },
   { ...serverOnly('broadcasts/first'), fields: { memberIds: [] } },
+  serverOnly('members/owner/settings/devices'),
   serverOnly('mailQueues/owner'),
   serverOnly('unreadChats/owner'),
   serverOnly('/pushDevices/{uid}'),
