@@ -4,6 +4,7 @@ import { shiftTypesOf, slotOf } from '@muster/domain/rota/slots';
 import { formatCount } from '@muster/domain/text';
 import { inHours } from '@muster/domain/time';
 import { say, t } from '@muster/domain/words';
+import isEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import { useCompany } from '../../hooks/directory/usePeople';
 import { useCellSelection } from '../../hooks/rota/useCellSelection';
@@ -23,6 +24,20 @@ function heightOf({ row, cells }) {
   return ROW_HEIGHT + (chips - 1) * CHIP_HEIGHT;
 }
 
+// Compared by value, since a change to one day describes its whole week anew.
+const Day = memo(function Day({ cell, company, name, at, column, isSelected, isActive, cells }) {
+  const styles = useStyles();
+  return (
+    <GridCell
+      aria-label={say([name, formatDate(cell.date, 'MMMEd'), describeCell(cell, company)])}
+      style={[styles.day, cell.isPast && styles.quiet, isSelected && styles.selected]}
+      {...(cells && { tabIndex: isActive ? 0 : -1, ...cells.propsAt(at, column) })}
+    >
+      <DayPlan cell={cell} company={company} />
+    </GridCell>
+  );
+}, isEqual);
+
 /** The columns `from` and `to` are selected, and Tab reaches the one `activeAt`. */
 const Line = memo(function Line({ line, at, from, to, activeAt, cells, onOpenPerson }) {
   const styles = useStyles();
@@ -39,18 +54,12 @@ const Line = memo(function Line({ line, at, from, to, activeAt, cells, onOpenPer
         {member.isOpenRow ? <Text variant="label">{name}</Text> : <PersonCell member={member} />}
       </GridCell>
       {line.cells.map((cell, column) => (
-        <GridCell
+        <Day
           key={cell.date}
-          aria-label={say([name, formatDate(cell.date, 'MMMEd'), describeCell(cell, company)])}
-          style={[
-            styles.day,
-            cell.isPast && styles.quiet,
-            column >= from && column <= to && styles.selected,
-          ]}
-          {...(cells && { tabIndex: column === activeAt ? 0 : -1, ...cells.propsAt(at, column) })}
-        >
-          <DayPlan cell={cell} company={company} />
-        </GridCell>
+          {...{ cell, company, name, at, column, cells }}
+          isSelected={column >= from && column <= to}
+          isActive={column === activeAt}
+        />
       ))}
       <GridCell width={HOURS}>
         {!member.isOpenRow && (

@@ -10,8 +10,8 @@ import { optionsOf } from '../../utils/options';
 import Button from '../common/Button';
 import Chips from '../common/Chips';
 import Screen from '../common/Screen';
-import SearchField from '../common/SearchField';
 import Segmented from '../common/Segmented';
+import TableSearchField from '../common/table/TableSearchField';
 import ToolRow from '../common/table/ToolRow';
 import LeadBoard from './LeadBoard';
 import ListMenu from './ListMenu';
@@ -49,7 +49,7 @@ export default function SalesListScreen({ title, collection, Overview }) {
     owners: picker.options.length > 1 && <Segmented {...picker} />,
     // Beside a record, the rows matter more.
     overview: Boolean(Overview) && openRoute === null && <Overview ownerIds={ownerIds} />,
-    search: <SearchField placeholder={placeholder} value={search} onChangeText={setSearch} />,
+    search: <TableSearchField placeholder={placeholder} value={search} onChangeText={setSearch} />,
     filters: Boolean(filters) && (
       <Chips
         label={t('Show')}

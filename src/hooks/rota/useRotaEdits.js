@@ -1,5 +1,5 @@
 import { editsOf, undoOf } from '@muster/domain/rota/drafts';
-import { useState } from 'react';
+import { startTransition, useRef, useState } from 'react';
 import { rotaEdit } from '../../services/rota/rota';
 import { tellFailure } from '../../utils/feedback';
 import { useSend } from '../useSend';
@@ -9,13 +9,20 @@ const MOST_UNDONE = 50;
 /** Changes drafts through the outbox, and keeps what undoes each step. */
 export function useRotaEdits() {
   const send = useSend();
-  const [undos, setUndos] = useState([]);
+  const undos = useRef([]);
+  const [mayUndo, setMayUndo] = useState(false);
   const apply = (edits) => send(rotaEdit, { edits }).catch(tellFailure);
+
+  // The edit itself draws the rota again a moment later, and should not wait for the Undo button.
+  function keep(steps) {
+    undos.current = steps;
+    startTransition(() => setMayUndo(steps.length > 0));
+  }
 
   /** Returns whether there is anything to undo. */
   function remember(undo) {
     const isChange = Object.keys(undo).length > 0;
-    if (isChange) setUndos((earlier) => [...earlier, undo].slice(-MOST_UNDONE));
+    if (isChange) keep([...undos.current, undo].slice(-MOST_UNDONE));
     return isChange;
   }
 
@@ -29,10 +36,10 @@ export function useRotaEdits() {
   }
 
   function undo() {
-    if (undos.length === 0) return;
-    apply(undos.at(-1));
-    setUndos(undos.slice(0, -1));
+    if (undos.current.length === 0) return;
+    apply(undos.current.at(-1));
+    keep(undos.current.slice(0, -1));
   }
 
-  return { edit, undo, remember, mayUndo: undos.length > 0 };
+  return { edit, undo, remember, mayUndo };
 }

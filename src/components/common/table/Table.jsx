@@ -1,5 +1,5 @@
 import { t } from '@muster/domain/words';
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { memo, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { DataTable } from 'react-native-paper';
 import { makeStyles, radius, sizes, space } from '../../../theme';
@@ -8,13 +8,21 @@ import Button from '../Button';
 import List from '../List';
 import NotLoaded from '../NotLoaded';
 import { withPressHandlers } from '../pressHandlers';
-import SearchField from '../SearchField';
 import Stack from '../Stack';
 import Text from '../Text';
 import { Cell, Heading } from './TableCells';
+import TableSearchField from './TableSearchField';
 import ToolRow from './ToolRow';
 
 const WHOLE = { isLoaded: true, hasMore: false };
+
+const RowCells = memo(function RowCells({ row, columns }) {
+  return columns.map((column) => (
+    <Cell key={column.title} column={column} control={column.controlOf?.(row)}>
+      {(column.render ?? column.valueIn)(row)}
+    </Cell>
+  ));
+});
 
 /**
  * Many rows with figures, for a computer. `columns` must keep their identity. Each is
@@ -54,15 +62,14 @@ export default function Table({
         : rows,
     [rows, columns, order],
   );
-  const typed = useDeferredValue(filter);
-  const isFiltered = typed !== '';
+  const isFiltered = filter !== '';
   const indexed = useMemo(
     () => isFiltered && indexRows(sorted, columns),
     [isFiltered, sorted, columns],
   );
   const shown = useMemo(
-    () => (indexed ? filterRows(indexed, typed) : sorted),
-    [indexed, typed, sorted],
+    () => (indexed ? filterRows(indexed, filter) : sorted),
+    [indexed, filter, sorted],
   );
   const totals = useMemo(() => columns.map(({ totalOf }) => totalOf?.(shown)), [columns, shown]);
 
@@ -79,11 +86,7 @@ export default function Table({
       style={styles.row}
       {...withPressHandlers({ onPress: columns[0].controlOf?.(row).onPress })}
     >
-      {columns.map((column) => (
-        <Cell key={column.title} column={column} control={column.controlOf?.(row)}>
-          {(column.render ?? column.valueIn)(row)}
-        </Cell>
-      ))}
+      <RowCells row={row} columns={columns} />
     </DataTable.Row>
   );
 
@@ -93,7 +96,7 @@ export default function Table({
       <ToolRow
         last={
           Boolean(filterLabel) && (
-            <SearchField
+            <TableSearchField
               placeholder={filterLabel}
               label={filterLabel}
               value={filter}
