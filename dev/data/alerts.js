@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { alertIdOf, newAlert, newTry } from '@muster/domain/alerts/records';
-import { MAIN_WORKPLACE } from '@muster/domain/directory/workplaces';
+import { MAIN_WORKPLACE, workplaceNamed } from '@muster/domain/directory/workplaces';
 import { HOUR } from '@muster/domain/time';
-import { judged, punchesOf, workplaceWith } from './attendance.js';
+import { fetchRow } from '../../functions/platform/database.js';
+import { judged, punchesOf } from './attendance.js';
 import { storeAll } from './company.js';
 
 /** The input that sends a chat's last message as urgent. */
@@ -28,19 +29,11 @@ export const rollCallInput = (fields) => ({
 });
 
 /** Stores a clock-in, an hour ago, for each of these members. */
-export const clockIn = (company, members, { workplaceId = MAIN_WORKPLACE, ...fields } = {}) =>
-  storeAll(
-    members.flatMap((member) =>
-      punchesOf(
-        company,
-        member,
-        judged([{ kind: 'in', at: Date.now() - HOUR, ...fields }], {
-          ...workplaceWith(),
-          id: workplaceId,
-        }),
-      ),
-    ),
-  );
+export async function clockIn(company, members, { workplaceId = MAIN_WORKPLACE, ...fields } = {}) {
+  const workplace = workplaceNamed(workplaceId, await fetchRow(company.ref));
+  const punches = judged([{ kind: 'in', at: Date.now() - HOUR, ...fields }], workplace);
+  await storeAll(members.flatMap((member) => punchesOf(company, member, punches)));
+}
 
 /** Each of `alerts` is `{ to, ...fields }`, with a member as `to`. */
 function storeSend(company, collection, send, alerts) {
