@@ -1,6 +1,6 @@
 import { encodeTimes, toRow } from '@muster/domain/storedTimes';
 import { initializeApp } from 'firebase-admin/app';
-import { FieldValue, getFirestore, Timestamp } from 'firebase-admin/firestore';
+import { FieldValue, getFirestore, GrpcStatus, Timestamp } from 'firebase-admin/firestore';
 
 initializeApp();
 
@@ -11,12 +11,20 @@ export const companyRef = (companyId) => database().collection('companies').doc(
 
 const namesByWriter = new WeakMap();
 
+// A read can be refused in these words once its transaction has lost a lock. The SDK would give up.
+const LOST_ITS_LOCK = /Transaction is invalid or closed/;
+
 export const inTransaction = (work) =>
   database().runTransaction(
-    (transaction) => {
+    async (transaction) => {
       // A retry is given the same object, emptied of its writes.
       namesByWriter.delete(transaction);
-      return work(transaction);
+      try {
+        return await work(transaction);
+      } catch (error) {
+        if (LOST_ITS_LOCK.test(error.message)) error.code = GrpcStatus.ABORTED;
+        throw error;
+      }
     },
     { maxAttempts: 10 },
   );
