@@ -9,25 +9,26 @@ import WhileFocused from './WhileFocused';
 
 const Tab = createBottomTabNavigator();
 
+const HomePane = ({ children }) =>
+  useIsFocused() && (
+    <PaneContext value="home">
+      <View testID="home" style={StyleSheet.absoluteFill}>
+        {children}
+      </View>
+    </PaneContext>
+  );
+
 /** On a wide screen the tab's own screen is in the list pane, and this is the detail pane. */
 function TabScene({ route }) {
   const { Home, Screen } = tabNamed(route.name);
-  const isWide = useIsWide();
-  const isFocused = useIsFocused();
-  if (!isWide)
-    return (
-      <WhileFocused>
-        <Screen />
-      </WhileFocused>
-    );
-  return (
-    isFocused && (
-      <PaneContext value="home">
-        <View testID="home" style={StyleSheet.absoluteFill}>
-          <Home />
-        </View>
-      </PaneContext>
-    )
+  return useIsWide() ? (
+    <HomePane>
+      <Home />
+    </HomePane>
+  ) : (
+    <WhileFocused>
+      <Screen />
+    </WhileFocused>
   );
 }
 

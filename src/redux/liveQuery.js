@@ -143,6 +143,12 @@ export function liveQuery(name, watch, options = {}) {
     endpoint,
     keyOf,
     loadMore: (params) => followers.get(keyOf(params))?.loadMore(),
+    /** A thunk that resolves once the list has what is on disk. It then lingers, for a screen to take over. */
+    preload: (params) => async (dispatch) => {
+      const subscription = dispatch(endpoint.initiate(params));
+      await subscription;
+      subscription.unsubscribe();
+    },
     /** Reads a list that some screen keeps live, without subscribing to it. */
     select: (state, params) => state.live.queries[keyOf(params)]?.data ?? NOTHING_YET,
   };

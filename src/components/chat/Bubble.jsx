@@ -58,7 +58,7 @@ export default function Bubble({ message, isOwn, isDense, showsSender, startsRun
     >
       {showsSender && (
         <View style={styles.avatar}>
-          {endsRun && <Avatar member={sender} size={AVATAR_SIZE} />}
+          {endsRun && <Avatar key={message.senderId} member={sender} size={AVATAR_SIZE} />}
         </View>
       )}
       <Pressable

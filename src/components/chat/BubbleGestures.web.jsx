@@ -35,7 +35,8 @@ export default function BubbleGestures({ style, children, ...tools }) {
   const [isActive, setIsActive] = useState(false);
   return (
     <View
-      onPointerEnter={({ pointerType }) => setIsActive(pointerType === 'mouse')}
+      // Not on entering, which every row does that scrolls under a resting mouse.
+      onPointerMove={({ pointerType }) => setIsActive(pointerType === 'mouse')}
       onPointerLeave={() => setIsActive(false)}
       onFocus={({ target }) => target.matches(':focus-visible') && setIsActive(true)}
       onBlur={({ currentTarget, relatedTarget }) =>

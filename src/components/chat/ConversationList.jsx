@@ -12,7 +12,8 @@ import { shallowEqual, useSelector, useStore } from 'react-redux';
 import { useLive } from '../../hooks/useLive';
 import { OpenRouteContext, useRouter } from '../../hooks/useRouter';
 import { selectFilteredInbox } from '../../redux/chat/filters';
-import { conversationsQuery } from '../../redux/chat/queries';
+import { selectRoom } from '../../redux/chat/inbox';
+import { conversationsQuery, latestMessagesQuery } from '../../redux/chat/queries';
 import { selectIsUnread } from '../../redux/chat/unread';
 import { watchChatKeys } from '../../services/device/page';
 import BlankSlate from '../common/BlankSlate';
@@ -49,6 +50,7 @@ function useChatKeys(rows, openId, onOpen) {
 /** The chats that pass `filter`. `emptiness` holds the words and action for when none does. */
 export default function ConversationList({ filter, ...props }) {
   const router = useRouter();
+  const store = useStore();
   const live = useLive(conversationsQuery);
   const openId = use(OpenRouteContext)?.params?.conversationId;
   const [picked, setPicked] = useState({});
@@ -60,11 +62,13 @@ export default function ConversationList({ filter, ...props }) {
   const rows = earlier.length === inbox.length ? earlier : inbox;
 
   const onOpen = useCallback(
-    (id) => {
+    async (id) => {
       if (filter !== 'all') setPicked({ id, filter });
+      // The disk answers sooner than a loading screen could be drawn.
+      await store.dispatch(latestMessagesQuery.preload(selectRoom(store.getState(), id)));
       router.open('Chat', { conversationId: id });
     },
-    [router, filter],
+    [router, store, filter],
   );
 
   useChatKeys(rows, openId, onOpen);

@@ -2,7 +2,15 @@ import { LegendList } from '@legendapp/list/react-native';
 import { MINUTE, SECOND } from '@muster/domain/time';
 import { t } from '@muster/domain/words';
 import { isSameDay } from 'date-fns/isSameDay';
-import { useDeferredValue, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { useIdsOnScreen } from '../../hooks/useIdsOnScreen';
@@ -29,6 +37,7 @@ const isSameRun = (earlier, later) =>
   later.sentAt - earlier.sentAt < RUN_GAP;
 
 const keyOf = (row) => row.message.id;
+const sideOf = (row) => (row.isOwn ? 'own' : 'other');
 const renderMessage = (row) => <MessageRow {...row} />;
 const renderRow = ({ item }) => <RowBoundary row={item} render={renderMessage} />;
 
@@ -79,10 +88,11 @@ export default function MessageList({ ref, conversation, chat, messages, isCover
   const isAtEnd = isNearEnd && !hasLater;
   const { isPaused, hasUnreadAbove } = useUnreadPlace(chat, { idsOnScreen, isAtEnd, top });
 
-  function showLatest() {
-    if (chat.isAnchored) chat.showLatest();
+  const leaveAnchor = chat.isAnchored && chat.showLatest;
+  const showLatest = useCallback(() => {
+    if (leaveAnchor) leaveAnchor();
     else if (!list.current.getState().isAtEnd) list.current.scrollToEnd({ animated: false });
-  }
+  }, [leaveAnchor]);
   useImperativeHandle(ref, () => ({ showLatest }));
 
   // The list follows new arrivals, but must not jump to the end of a later page, the last included.
@@ -102,8 +112,9 @@ export default function MessageList({ ref, conversation, chat, messages, isCover
         keyExtractor={keyOf}
         renderItem={renderRow}
         itemsAreEqual={shallowEqual}
-        recycleItems={false}
-        estimatedItemSize={76}
+        recycleItems
+        getItemType={sideOf}
+        estimatedItemSize={isDense ? 56 : 96}
         alignItemsAtEnd={!room.threadId}
         maintainVisibleContentPosition
         maintainScrollAtEnd={!isPaging && !isPaused}

@@ -9,6 +9,9 @@ import Bubble from './Bubble';
 import DeliveryState from './DeliveryState';
 import ThreadSummary from './ThreadSummary';
 
+// The list reuses its rows. Only a plain text, which has no state of its own, may take over another's views.
+const isPlain = ({ kind, replyToId, threadId }) => kind === 'text' && !replyToId && !threadId;
+
 /** A message, with the day pill and the "New messages" line that may stand above it. One that `isRoot` heads its thread. */
 function MessageRow({ message, startsDay, isFirstUnread, isHighlighted, isRoot, ...bubble }) {
   const { formatDay } = useDates();
@@ -38,10 +41,14 @@ function MessageRow({ message, startsDay, isFirstUnread, isHighlighted, isRoot, 
       {message.kind === 'system' ? (
         pill(say(message.words))
       ) : (
-        <View role="article" style={isHighlighted && styles.highlighted}>
+        <View
+          key={isPlain(message) ? 'plain' : message.id}
+          role="article"
+          style={isHighlighted && styles.highlighted}
+        >
           <Bubble message={message} {...bubble} />
           {count > 0 && !isRoot && <ThreadSummary message={message} isOwn={bubble.isOwn} />}
-          {bubble.isOwn && <DeliveryState message={message} />}
+          {bubble.isOwn && <DeliveryState key={message.id} message={message} />}
         </View>
       )}
       {isRoot &&

@@ -1,15 +1,20 @@
 import { mdiCheck, mdiCheckAll, mdiChevronRight } from '@mdi/js';
 import { t } from '@muster/domain/words';
 import { useUnreadCount } from '../../hooks/chat/useReadState';
+import { useHeldFor } from '../../hooks/useHeldFor';
 import Icon from '../common/Icon';
 import Text from '../common/Text';
 import StatusLine from './StatusLine';
 
-/** Under the user's own stored message: how many have yet to read it. */
-export default function ReadLabel({ message, conversation, onPress }) {
+// A message that only scrolls past starts no listener.
+const WATCH_AFTER = 200;
+
+const SENT = <StatusLine icon={mdiCheck} label={t('Sent')} />;
+
+function UnreadCount({ message, conversation, onPress }) {
   const unreadCount = useUnreadCount(message, conversation);
 
-  if (unreadCount === null) return <StatusLine icon={mdiCheck} label={t('Sent')} />;
+  if (unreadCount === null) return SENT;
   if (unreadCount === 0) {
     const label = conversation.type === 'direct' ? t('Read') : t('All read');
     return <StatusLine icon={mdiCheckAll} iconColor="blue" label={label} onPress={onPress} />;
@@ -22,4 +27,9 @@ export default function ReadLabel({ message, conversation, onPress }) {
       <Icon path={mdiChevronRight} size={14} color="brand" />
     </StatusLine>
   );
+}
+
+/** Under the user's own stored message: how many have yet to read it. */
+export default function ReadLabel(props) {
+  return useHeldFor(true, WATCH_AFTER) ? <UnreadCount {...props} /> : SENT;
 }

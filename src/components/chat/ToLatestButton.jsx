@@ -1,5 +1,6 @@
 import { mdiChevronDown } from '@mdi/js';
 import { t } from '@muster/domain/words';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectUnreadIn, skipToLatest } from '../../redux/chat/marker';
@@ -9,7 +10,7 @@ import CountBadge from '../common/CountBadge';
 import IconButton from '../common/IconButton';
 
 /** It shows how many are unread, since going to the latest skips them. */
-export default function ToLatestButton({ room, onPress }) {
+function ToLatestButton({ room, onPress }) {
   const dispatch = useDispatch();
   const count = useSelector((state) => selectUnreadIn(state, room));
 
@@ -32,6 +33,8 @@ export default function ToLatestButton({ room, onPress }) {
     </View>
   );
 }
+
+export default memo(ToLatestButton);
 
 const styles = StyleSheet.create({
   corner: { position: 'absolute', right: space.md, bottom: space.md },

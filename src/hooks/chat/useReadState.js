@@ -2,13 +2,9 @@ import { audienceOf, departedReadersOf, splitByReceipt } from '@muster/domain/ch
 import { useMemo } from 'react';
 import { readCountQuery, receiptsQuery } from '../../redux/chat/queries';
 import { useMembersById } from '../directory/usePeople';
-import { useHeldFor } from '../useHeldFor';
 import { useLive } from '../useLive';
 
 const MOST_WATCHED_BY_NAME = 50;
-
-// A message that only scrolls past starts no listener.
-const WATCH_AFTER = 200;
 
 function useAudience({ senderId, sentAt }, conversation) {
   const membersById = useMembersById();
@@ -31,14 +27,10 @@ export function useReaders(message, conversation) {
 /** How many have yet to read a message. It is null until that is known, and if nobody could. */
 export function useUnreadCount(message, conversation) {
   const { audience, departedIds } = useAudience(message, conversation);
-  const isWatching = useHeldFor(true, WATCH_AFTER);
   const isLarge = conversation.memberIds.length > MOST_WATCHED_BY_NAME;
   const params = { conversationId: conversation.id, messageId: message.id };
-  const named = useLive(receiptsQuery, isWatching && !isLarge ? params : null);
-  const counted = useLive(
-    readCountQuery,
-    isWatching && isLarge ? { ...params, departedIds } : null,
-  );
+  const named = useLive(receiptsQuery, isLarge ? null : params);
+  const counted = useLive(readCountQuery, isLarge ? { ...params, departedIds } : null);
 
   if (audience.length === 0) return null;
   if (counted.row) return Math.max(audience.length - counted.row.count, 0);
