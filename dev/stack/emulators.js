@@ -34,7 +34,7 @@ function writeConfig(folder, ports) {
 }
 
 /** Keeps the CLI off the internet, and apart from any other copy of it that is running. */
-function isolatedEnvironment(folder) {
+function isolatedEnvironment(folder, [program]) {
   mkdirSync(join(folder, 'configstore'));
   writeFileSync(
     join(folder, 'configstore', 'firebase-tools.json'),
@@ -45,6 +45,8 @@ function isolatedEnvironment(folder) {
     XDG_CONFIG_HOME: folder,
     TMPDIR: folder,
     NO_UPDATE_NOTIFIER: '1',
+    // It asks npm for the latest firebase-functions at each load. Only npx needs the registry.
+    ...(program !== 'npx' && { npm_config_offline: 'true' }),
     FUNCTIONS_DISCOVERY_TIMEOUT: '120',
     FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
     // Each call in flight takes a process of its own.
@@ -69,7 +71,7 @@ export async function startEmulators({ ports, dataFolder, logName }) {
 
   const child = fork(join(import.meta.dirname, 'tether.js'), args, {
     cwd: folder,
-    env: isolatedEnvironment(folder),
+    env: isolatedEnvironment(folder, args),
     detached: true,
     silent: true,
   });
