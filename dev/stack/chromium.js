@@ -31,11 +31,26 @@ export async function ensureChromium() {
   process.env.CHROMIUM_PATH = findChromium();
 }
 
+const NEEDLESS_FEATURES = [
+  // Each window would spend over a second of CPU time on its address bar's menus.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // This list takes the place of Playwright's, of which these matter here.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export const launchOptions = () => ({
   executablePath: process.env.CHROMIUM_PATH,
   args: [
     // After a dropped connection, Firestore's client would ask Google whether the network is up.
     '--host-resolver-rules=MAP * ~NOTFOUND , EXCLUDE 127.0.0.1',
     '--use-fake-device-for-media-stream',
+    `--disable-features=${NEEDLESS_FEATURES}`,
   ],
 });
