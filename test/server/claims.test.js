@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from '@playwright/test';
 import { storeAll } from '../../dev/data/company.js';
 import { claimFor, recordOf } from '../../dev/data/office.js';
+import { countFetches } from '../../dev/drive/serverWork.js';
+import { exportToPay } from '../../functions/requests/payments.js';
 import { addOffice, expectNotices } from '../support/office.js';
 import { callAs, linesOf, move, requestIn, submit } from '../support/requests.js';
 
@@ -85,15 +87,19 @@ test('Finance exports and pays approved claims, but not its own, and can take a 
   for (const claim of [paid, own]) await move(max, claim, 'approved');
   const mark = (member, claims, isPaid = true) =>
     callAs(member, 'markPaid', { requestIds: claims.map(({ id }) => id), isPaid });
-  const toPay = async () =>
-    linesOf(await callAs(fay, 'exportToPay', { format: 'csv' }))
-      .slice(1)
-      .map((line) => line.split(',').at(-1));
+  const linesToPay = async () =>
+    linesOf(await callAs(fay, 'exportToPay', { format: 'csv' })).slice(1);
+  const toPay = async () => (await linesToPay()).map((line) => line.split(',').at(-1));
 
   await expect(mark(max, [paid])).rejects.toThrow('this duty');
   await expect(mark(fay, [paid, pending])).rejects.toThrow('not an approved claim');
   await expect(mark(fay, [paid, own])).rejects.toThrow('Someone else must mark your own');
   expect(await toPay()).toEqual([paid.id, own.id]);
+  expect((await linesToPay())[0]).toMatch(
+    new RegExp(`^Eve Tester,${eve.email},,${date},${date},1,USD,Max Tester,[-\\d]{10},`),
+  );
+  const call = { input: { format: 'csv' }, company: company.ref };
+  expect(await countFetches(() => exportToPay.run(call))).toBe(2);
 
   await mark(fay, [paid]);
   await mark(ada, [paid, own]);
