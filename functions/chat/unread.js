@@ -2,6 +2,7 @@
 // which chats were behind at an earlier count: no other can be, unless it has had a message since.
 import { markerOf, WRITTEN_KINDS } from '@muster/domain/chat/conversation';
 import { EVERYONE } from '@muster/domain/chat/mentions';
+import { countTallied } from '@muster/domain/chat/tally';
 import { indexById } from '@muster/domain/lists';
 import { MINUTE } from '@muster/domain/time';
 import { FieldPath } from 'firebase-admin/firestore';
@@ -29,11 +30,15 @@ const fetchChatsSince = (company, memberId, time) =>
       .where('lastMessageAt', '>', timestamp(time))
       .orderBy('lastMessageAt', 'desc')
       .limit(MOST_CHATS)
-      .select('lastMessageAt', new FieldPath('joinedAt', memberId)),
+      .select('lastMessageAt', 'tally', 'talliedFromAt', new FieldPath('joinedAt', memberId)),
   );
 
 /** A muted chat counts only while it mentions the member. */
 async function countInChat(company, memberId, { chat, state, marker }) {
+  if (chat.tally && marker >= chat.talliedFromAt) {
+    const { count, isMentioned } = countTallied(chat, memberId, marker);
+    return state?.muted && !isMentioned ? 0 : count;
+  }
   const unread = company
     .collection(`conversations/${chat.id}/messages`)
     .where('inChat', '==', true)
@@ -66,8 +71,11 @@ export async function countByChat(company, memberId) {
     })
     .filter(({ chat, marker }) => chat.lastMessageAt > marker)
     .slice(-MOST_CHATS);
-  if (now - knownAt > REMEMBER_EVERY)
-    await ref.set(stored({ chats: behind.map(({ chat }) => chat), knownAt: now - TRIGGER_DELAY }));
+  if (now - knownAt > REMEMBER_EVERY) {
+    // A recall would outdate a tally that was remembered.
+    const remembered = behind.map(({ chat: { tally, talliedFromAt, ...chat } }) => chat);
+    await ref.set(stored({ chats: remembered, knownAt: now - TRIGGER_DELAY }));
+  }
   return Promise.all([
     ...behind.map((each) => countInChat(company, memberId, each)),
     fetchCount(unreadRepliesOf(company).where('memberId', '==', memberId).limit(MOST_COUNTED)),

@@ -225,4 +225,9 @@ test('a badge keeps an old unread chat, follows its marker, and reads no chat th
   expect(await countServerWork(count)).toEqual({ reads: 6, writes: 0 });
   await storeAll([chatStateOf(company, ben, chat, { readAt: Date.now() })]);
   expect(await count()).toBe(0);
+
+  // A chat with recent messages adds itself and its marker, and no count.
+  await addChat(company, { name: 'Busy', members, messages: [{ from: ann, body: 'New' }] });
+  await untilTriggersIdle();
+  expect([await count(), (await countServerWork(count)).reads]).toEqual([1, 6]);
 });
