@@ -14,7 +14,8 @@ export const countReads = (page) =>
       window.documentsRead.push(path);
       if (!listeners) return;
       heard.add(key);
-      window.listenersAnswered.push(...listeners.split(',').map(Number));
+      for (const id of listeners.split(','))
+        window.listenersAnswered.push({ id: Number(id), path });
     }
 
     async function note(response) {
