@@ -19,11 +19,30 @@ const inlineIcons = ({ template, types }) => ({
   },
 });
 
+// Metro runs a module when a name from it is first used, but Babel's helper for default imports hides
+// them from it. The app's own modules need no such helper.
+const deferDefaultImports = ({ template, types }) => ({
+  visitor: {
+    ImportDeclaration(path, { filename }) {
+      const { source, specifiers } = path.node;
+      const isOwn = source.value.startsWith('.') && !filename.includes('node_modules');
+      if (!isOwn || !types.isImportDefaultSpecifier(specifiers[0])) return;
+      const { name } = specifiers.shift().local;
+      path.scope.removeBinding(name);
+      const [added] = path.insertAfter(
+        template.statement.ast`const ${name} = require(${types.cloneNode(source)}).default;`,
+      );
+      added.scope.registerDeclaration(added);
+      if (specifiers.length === 0) path.remove();
+    },
+  },
+});
+
 module.exports = {
   presets: ['babel-preset-expo'],
   plugins: [inlineIcons],
   env: {
-    production: { plugins: ['react-native-paper/babel'] },
+    production: { plugins: ['react-native-paper/babel', deferDefaultImports] },
     test: { plugins: ['dynamic-import-node'] },
   },
 };

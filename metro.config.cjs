@@ -1,5 +1,7 @@
-const { dirname, join } = require('node:path');
+const { readFileSync } = require('node:fs');
+const { join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const trimLibraries = require('./scripts/trimLibraries.cjs');
 
 const config = getDefaultConfig(__dirname);
 
@@ -7,6 +9,8 @@ config.resolver.blockList = [config.resolver.blockList, /[\\/]\.muster[\\/]/].fl
 
 config.resolver.sourceExts.push('po');
 config.transformer.babelTransformerPath = require.resolve('@lingui/metro-transformer/expo');
+// That transformer does not tell Metro's cache when Babel's settings change.
+config.cacheVersion = readFileSync(join(__dirname, 'babel.config.cjs'), 'utf8');
 
 // A module runs when it is first used, which keeps start-up to what the first screen needs.
 // Expo's own import support makes a getter of every export, at half a megabyte of bytecode.
@@ -17,15 +21,12 @@ config.transformer.getTransformOptions = async () => ({
 // These would otherwise be bundled twice, as an ES module and as CommonJS.
 const ONLY_AS_ES_MODULE = /^(@reduxjs\/|immer$|react-hook-form$|reselect$)/;
 
-// Its React Native build overflows the stack on bytes of 128 KiB or more, so phones get this one too.
-const FIRESTORE_LITE_FOR_BROWSERS = join(
-  dirname(require.resolve('@firebase/firestore/package.json')),
-  require('@firebase/firestore/package.json').exports['./lite'].default,
-);
+const trimmed = trimLibraries();
 
 config.resolver.resolveRequest = (context, name, platform) => {
-  if (name === '@firebase/firestore/lite')
-    return { type: 'sourceFile', filePath: FIRESTORE_LITE_FOR_BROWSERS };
+  const isOwn = !context.originModulePath.includes('node_modules');
+  const filePath = isOwn && trimmed[platform === 'web' ? 'web' : 'phone'].get(name);
+  if (filePath) return { type: 'sourceFile', filePath };
   const asked = ONLY_AS_ES_MODULE.test(name) ? { ...context, isESMImport: true } : context;
   return context.resolveRequest(asked, name, platform);
 };

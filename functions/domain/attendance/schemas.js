@@ -65,7 +65,9 @@ const workplace = Joi.object({
   memberIds: Joi.array().items(idField).max(LIMITS.companyMembers).required(),
 });
 
-export const workplaceFormSchema = workplace.keys({
+export const workplaceIdSchema = Joi.object({ workplaceId: idField.required() });
+
+export const workplaceFormSchema = workplace.concat(workplaceIdSchema).keys({
   timeZone: Joi.string().required(),
   hasCircle: Joi.boolean(),
   position: Joi.when('hasCircle', {
@@ -73,9 +75,8 @@ export const workplaceFormSchema = workplace.keys({
     then: Joi.string().custom(toPosition).required(),
   }).label('The location'),
   radiusM: Joi.when('hasCircle', { is: true, then: radius.required() }),
+  pickedHoliday: dateField.allow('').label('The holiday'),
 });
-
-export const workplaceIdSchema = Joi.object({ workplaceId: idField.required() });
 
 export const saveWorkplaceSchema = workplace.concat(workplaceIdSchema).keys({
   timeZone: timeZoneField.required(),

@@ -1,9 +1,8 @@
 import { mdiDeleteOutline } from '@mdi/js';
-import { workplaceFormSchema, workplaceIdSchema } from '@muster/domain/attendance/schemas';
+import { workplaceFormSchema } from '@muster/domain/attendance/schemas';
 import { MAIN_WORKPLACE, workplaceNamed } from '@muster/domain/directory/workplaces';
 import { newCompany } from '@muster/domain/directory/records';
 import { editInput } from '@muster/domain/edits';
-import { dateField } from '@muster/domain/fields';
 import { t } from '@muster/domain/words';
 import { useWatch } from 'react-hook-form';
 import { WEEKDAY_OPTIONS } from '../../components/attendance/dayLook';
@@ -38,10 +37,6 @@ const REPORTING = [
   { value: false, label: t('Optional') },
 ];
 
-const schema = workplaceFormSchema
-  .concat(workplaceIdSchema)
-  .keys({ pickedHoliday: dateField.allow('').label('The holiday') });
-
 const toValues = ({ id, officeLat, officeLng, radiusM, ...workplace }) => ({
   ...workplace,
   pickedHoliday: '',
@@ -74,7 +69,7 @@ export default function WorkplaceScreen({ workplaceId }) {
     saveWorkplace(workplaceId ? { workplaceId, ...editInput(before, input) } : input);
 
   const form = useSchemaForm({
-    schema,
+    schema: workplaceFormSchema,
     defaults: { ...toValues(before), officeName: '' },
     stored: workplace.id === workplaceId ? toValues(before) : undefined,
     draftKey: `workplace/${workplaceId ?? 'new'}`,

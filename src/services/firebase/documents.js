@@ -1,7 +1,7 @@
 import { stampOf } from '@muster/domain/format';
 import { encodeTimes, toRow } from '@muster/domain/storedTimes';
-import * as full from 'firebase/firestore';
-import * as lite from 'firebase/firestore/lite';
+import * as full from './fullSdk';
+import * as lite from './liteSdk';
 
 function buildQuery(sdk, store, { path, where = [], orderBy = [], after, limit }) {
   const pathOf = (field) => (field === 'id' ? sdk.documentId() : field);

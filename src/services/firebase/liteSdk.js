@@ -1,0 +1,21 @@
+// Named one by one, so that a build can leave out the rest.
+export {
+  Bytes,
+  collection,
+  connectFirestoreEmulator,
+  doc,
+  documentId,
+  getCount,
+  getDoc,
+  getDocs,
+  getFirestore,
+  limit,
+  orderBy,
+  query,
+  runTransaction,
+  serverTimestamp,
+  setDoc,
+  startAfter,
+  Timestamp,
+  where,
+} from 'firebase/firestore/lite';
