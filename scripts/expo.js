@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import { run } from './command.js';
+import { compressFolder } from './compress.js';
 
 export const runExpo = (args, env = {}) =>
   run('expo', args, { env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env } });
@@ -12,6 +13,8 @@ export async function exportWeb(folder) {
     globDirectory: folder,
     globPatterns: ['**/*.{html,js,ttf,ico}'],
     globIgnores: ['**/heic-to-*.js', '**/{compact,emoji}-*.js'],
+    // These names hold a hash, so the browser's own copies will do, and nothing is fetched twice.
+    dontCacheBustURLsMatching: /^(_expo|assets)\//,
     maximumFileSizeToCacheInBytes: 8_000_000,
     navigateFallback: '/index.html',
     inlineWorkboxRuntime: true,
@@ -20,4 +23,5 @@ export async function exportWeb(folder) {
     swDest: join(folder, 'service-worker.js'),
   });
   warnings.forEach((warning) => console.warn(warning));
+  await compressFolder(folder);
 }

@@ -11,6 +11,7 @@ import {
 import { join } from 'node:path';
 import { DAY } from '@muster/domain/time';
 import express from 'express';
+import expressStaticGzip from 'express-static-gzip';
 import { fromRoot, fromState } from '../../scripts/paths.js';
 import { exportWeb } from '../../scripts/expo.js';
 import { listen, localUrl } from './ports.js';
@@ -24,6 +25,9 @@ const SOURCE_FILES = [
   'babel.config.cjs',
   'metro.config.cjs',
   'package-lock.json',
+  'scripts/compress.js',
+  'scripts/expo.js',
+  'scripts/trimLibraries.cjs',
 ];
 
 function hashSources() {
@@ -53,13 +57,19 @@ async function currentBuild() {
   return folder;
 }
 
+const FOR_GOOD = { immutable: true, maxAge: '1y' };
+
+const compressed = (folder, serveStatic) =>
+  expressStaticGzip(folder, { enableBrotli: true, orderPreference: ['br'], serveStatic });
+
 /** Builds the web app if its sources changed, serves it, and resolves to its address. */
 export async function serveWeb(ports) {
   const root = await currentBuild();
   const app = express()
     .get('/settings.json', (request, response) => response.json(appSettings(ports)))
-    .use('/_expo', express.static(join(root, '_expo'), { immutable: true, maxAge: '1y' }))
-    .use(express.static(root))
+    .use('/_expo', compressed(join(root, '_expo'), FOR_GOOD))
+    .use('/assets', compressed(join(root, 'assets'), FOR_GOOD))
+    .use(compressed(root))
     .use((request, response) => response.sendFile('index.html', { root }));
   const server = await listen(app, ports.web);
   return localUrl(server.address().port);

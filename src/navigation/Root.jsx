@@ -1,35 +1,37 @@
-import { useFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
+import { useAppFonts } from '../hooks/useAppFonts';
 import { selectOutdatedSide } from '../redux/connection';
 import { selectSession } from '../redux/session';
 import SignInScreen from '../screens/auth/SignInScreen';
 import UpdateScreen from '../screens/UpdateScreen';
-import { fontFiles } from '../theme/typography';
+import { connect } from '../services/backend/connect';
+import { keepAppOffline } from '../services/device/page';
 import { logWarning } from '../utils/log';
 import { laterScreen, loadLaterScreens } from './laterScreen';
 import Workspace from './Workspace';
 
 const CreateOrJoinScreen = laterScreen('CreateOrJoin');
 
+/** One at a time and in the order of need, so that on a slow link none holds up the one before. */
+async function fetchTheRest() {
+  for (const step of [connect, loadLaterScreens, keepAppOffline]) await step().catch(logWarning);
+}
+
 export default function Root() {
   const { isReady, identity, notice } = useSelector(selectSession);
   const outdatedSide = useSelector(selectOutdatedSide);
-  const [areFontsLoaded, fontError] = useFonts(fontFiles);
-  const canShow = isReady && (areFontsLoaded || fontError !== null);
+  const canShow = useAppFonts() && isReady;
 
   useEffect(() => {
-    if (!canShow) return;
-    if (fontError) logWarning(fontError);
-    hideSplash();
-  }, [canShow, fontError]);
+    if (canShow) hideSplash();
+  }, [canShow]);
 
-  const isSigningIn = canShow && !identity;
   useEffect(() => {
-    if (isSigningIn) loadLaterScreens().catch(logWarning);
-  }, [isSigningIn]);
+    if (canShow) fetchTheRest();
+  }, [canShow]);
 
   if (!canShow) return null;
   if (identity?.memberId && !outdatedSide) return <Workspace key={identity.memberId} />;

@@ -5,6 +5,7 @@ import { addNotices } from '../../dev/data/notifications.js';
 import { taskOf } from '../../dev/data/office.js';
 import { button, field, row, tab } from '../../dev/drive/app.js';
 import { catchCode, deliveriesTo } from '../../dev/drive/backend.js';
+import { untilCached } from '../../dev/drive/storage.js';
 import { fetchRow } from '../../functions/platform/database.js';
 import { expect, test } from '../support/browser.js';
 import { addOffice } from '../support/office.js';
@@ -28,6 +29,7 @@ test('a language is chosen before sign-in and after it, and then holds offline',
   expect((await deliveriesTo(ann.email))[0].text).toContain('es tu código de Muster');
   await field(page, 'Código de 6 dígitos').fill(code);
   await expect(page.getByText('Max te asignó una tarea')).toBeVisible();
+  await untilCached(page, 'notices');
   await expect.poll(() => fetchRow(settings)).toMatchObject({ locale: 'es-US' });
 
   await page.goto('/new-group');

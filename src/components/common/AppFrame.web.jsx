@@ -1,7 +1,3 @@
-import { useEffect } from 'react';
-import { keepAppOffline } from '../../services/device/page';
-import { logWarning } from '../../utils/log';
-
 // Without a first guess, nothing would be drawn until the safe area has been measured.
 export const initialMetrics = {
   insets: { top: 0, right: 0, bottom: 0, left: 0 },
@@ -10,9 +6,5 @@ export const initialMetrics = {
 
 /** A browser needs neither the gesture nor the keyboard library, and is spared their size. */
 export default function AppFrame({ children }) {
-  useEffect(() => {
-    keepAppOffline().catch(logWarning);
-  }, []);
-
   return children;
 }

@@ -1,11 +1,11 @@
 import { drawInviteCode } from '@muster/domain/inviteCode';
 import { getRandomValues } from 'expo-crypto';
-import { call, isDenial, request } from '../backend/requests';
+import { call, callAsGuest, isDenial, request } from '../backend/requests';
 import { companyPath } from '../backend/paths';
 import { keepWatching, watchDocument } from '../backend/watch';
 import { deviceShelf } from '../storage/shelf';
 
-export const requestCode = (input) => call('requestCode', input);
+export const requestCode = (input) => callAsGuest('requestCode', input);
 
 // Firebase can miss a sign-out: offline it may not have loaded, and a tab that is starting stores the
 // user again. So the wish is noted on disk, and holds until the next sign-in.

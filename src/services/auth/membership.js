@@ -1,6 +1,6 @@
 import { SECOND } from '@muster/domain/time';
 import { watchByPolling } from '../backend/poll';
-import { call } from '../backend/requests';
+import { call, callAsGuest } from '../backend/requests';
 import { appLink } from '../device/links';
 
 const ASK_FOR_OFFERS_EVERY = 10 * SECOND;
@@ -18,7 +18,7 @@ export const withdrawJoinRequest = () => call('auth.withdrawJoinRequest', {});
 export const watchOffers = (listener) =>
   watchByPolling(() => call('auth.listInvitations', {}), ASK_FOR_OFFERS_EVERY, listener);
 
-export const stopInvitations = (input) => call('auth.stopInvitations', input);
+export const stopInvitations = (input) => callAsGuest('auth.stopInvitations', input);
 
 export const acceptInvitation = (input) => call('auth.acceptInvitation', input);
 
@@ -30,4 +30,4 @@ export const leaveCompany = () => call('auth.leaveCompany', {});
 
 export const deleteAccount = () => call('auth.deleteAccount', {});
 
-export const fetchCountries = () => call('auth.listCountries', {});
+export const fetchCountries = () => callAsGuest('auth.listCountries', {});

@@ -1,24 +1,25 @@
 import { fetchSettings } from '../../config/settings';
 import { reloadIfRedeployed } from '../device/redeploy';
+import { openCalls } from '../firebase/calls';
 
-let opening = null;
-
-async function open() {
-  // Firebase is half of the app's code, so it loads after the cached screens have painted.
-  const [settings, { openClient }] = await Promise.all([
-    fetchSettings(),
-    import('../firebase/client'),
-  ]);
-  return openClient(settings);
-}
-
-/** Resolves to the Firebase client. After a failure, the next call starts afresh. */
-export function connect() {
-  opening ??= open()
-    .catch(reloadIfRedeployed)
-    .catch((error) => {
+/** Callers share one opening. After a failure, the next one starts afresh. */
+function shared(open) {
+  let opening = null;
+  return () => {
+    opening ??= open().catch((error) => {
       opening = null;
       throw error;
     });
-  return opening;
+    return opening;
+  };
 }
+
+/** Resolves to a client that can only call functions, and waits for no further code. */
+export const connectAsGuest = shared(async () => openCalls(await fetchSettings()));
+
+/** Resolves to the Firebase client. Auth and Firestore are large, and so a bundle of their own. */
+export const connect = shared(() =>
+  Promise.all([connectAsGuest(), import('../firebase/client')])
+    .then(([calls, { openClient }]) => openClient(calls))
+    .catch(reloadIfRedeployed),
+);

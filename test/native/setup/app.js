@@ -30,6 +30,7 @@ jest.mock('../../../src/config/settings', () => ({
 }));
 jest.mock('../../../src/services/backend/connect', () => ({
   connect: async () => require('../support/backend').client,
+  connectAsGuest: async () => require('../support/backend').client,
 }));
 // Only Metro has `require.context`.
 jest.mock('../../../src/navigation/routeFiles', () => ({
