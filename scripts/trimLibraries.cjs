@@ -10,11 +10,13 @@ const OUTPUT = join(ROOT, 'node_modules', '.trimmed');
 const LIBRARIES = [
   '@internationalized/date',
   'fflate/browser',
-  'firebase/auth',
   'firebase/firestore',
   'firebase/firestore/lite',
   'libphonenumber-js',
 ];
+
+// Only ES modules can be cut, and Auth is not one on a phone.
+const LIBRARIES_OF = { web: [...LIBRARIES, 'firebase/auth'], phone: LIBRARIES };
 
 // The parts of Firebase find each other through these, so there must be one of each.
 const SHARED = ['@firebase/app', '@firebase/component', '@firebase/logger', '@firebase/util'];
@@ -43,8 +45,16 @@ function namesImported(library, code) {
   return [...new Set(names)].sort();
 }
 
-function trim(library, platform, code) {
-  const file = join(OUTPUT, platform, `${library}.js`);
+function store(name, text) {
+  const file = join(OUTPUT, name);
+  // Another build may be reading it.
+  if (existsSync(file) && readFileSync(file, 'utf8') === text) return file;
+  mkdirSync(dirname(file), { recursive: true });
+  writeFileSync(file, text);
+  return file;
+}
+
+function trimCode(library, platform, code) {
   const isNative = platform === 'phone' && library !== FOR_BROWSERS_ONLY;
   const { outputFiles } = buildSync({
     stdin: {
@@ -55,15 +65,19 @@ function trim(library, platform, code) {
     bundle: true,
     format: 'esm',
     conditions: isNative ? ['react-native'] : [],
-    external: [...SHARED, '@react-native-async-storage/async-storage'],
+    external: SHARED,
     write: false,
   });
-  const [{ text }] = outputFiles;
-  // Another build may be reading it.
-  if (existsSync(file) && readFileSync(file, 'utf8') === text) return file;
-  mkdirSync(dirname(file), { recursive: true });
-  writeFileSync(file, text);
-  return file;
+  return store(join(platform, `${library}.js`), outputFiles[0].text);
+}
+
+// A third of the data describes each skin tone, of which the picker needs only the emoji itself.
+function trimEmojis(name) {
+  const withBareSkins = (row) => ({
+    ...row,
+    skins: row.skins?.map(({ unicode }) => ({ unicode })),
+  });
+  return store(name, JSON.stringify(require(name).map(withBareSkins)));
 }
 
 /** Returns `{ web, phone }`, each with the trimmed file of every library by its name. */
@@ -74,7 +88,12 @@ module.exports = function trimLibraries() {
       .filter(isPart)
       .map((file) => readFileSync(file, 'utf8'))
       .join('\n');
-    return [platform, new Map(LIBRARIES.map((name) => [name, trim(name, platform, code)]))];
+    const libraries = LIBRARIES_OF[platform].map((name) => [name, trimCode(name, platform, code)]);
+    const emojiData = code.match(/emojibase-data\/\w+\/compact\.json/g);
+    return [
+      platform,
+      new Map([...libraries, ...emojiData.map((name) => [name, trimEmojis(name)])]),
+    ];
   };
   return Object.fromEntries(Object.entries(IS_PART_OF).map(filesFor));
 };
