@@ -1,5 +1,5 @@
 const { readFileSync } = require('node:fs');
-const { join } = require('node:path');
+const { join, relative } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const trimLibraries = require('./scripts/trimLibraries.cjs');
 
@@ -24,7 +24,7 @@ const ONLY_AS_ES_MODULE = /^(@reduxjs\/|immer$|react-hook-form$|reselect$)/;
 const trimmed = trimLibraries();
 
 config.resolver.resolveRequest = (context, name, platform) => {
-  const isOwn = !context.originModulePath.includes('node_modules');
+  const isOwn = !relative(__dirname, context.originModulePath).includes('node_modules');
   const filePath = isOwn && trimmed[platform === 'web' ? 'web' : 'phone'].get(name);
   if (filePath) return { type: 'sourceFile', filePath };
   const asked = ONLY_AS_ES_MODULE.test(name) ? { ...context, isESMImport: true } : context;

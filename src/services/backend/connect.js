@@ -17,9 +17,14 @@ function shared(open) {
 /** Resolves to a client that can only call functions, and waits for no further code. */
 export const connectAsGuest = shared(async () => openCalls(await fetchSettings()));
 
-/** Resolves to the Firebase client. Auth and Firestore are large, and so a bundle of their own. */
-export const connect = shared(() =>
-  Promise.all([connectAsGuest(), import('../firebase/client')])
-    .then(([calls, { openClient }]) => openClient(calls))
-    .catch(reloadIfRedeployed),
-);
+// Auth and Firestore are large, and so a bundle of their own.
+async function openWhole() {
+  const [calls, { openClient }] = await Promise.all([
+    connectAsGuest(),
+    import('../firebase/client'),
+  ]);
+  return openClient(calls);
+}
+
+/** Resolves to the Firebase client. */
+export const connect = shared(() => openWhole().catch(reloadIfRedeployed));
