@@ -1,5 +1,4 @@
 // A repeat is `{ every, weekdays, day }`. It names dates, and each workplace has them in its own time zone.
-import Joi from 'joi';
 import {
   addDays,
   dateAt,
@@ -10,7 +9,6 @@ import {
   isWorkingDay,
   weekdayOf,
 } from './calendar.js';
-import { keyOf } from './fields.js';
 import { formatList } from './text.js';
 import { msg, say, t } from './words.js';
 
@@ -22,18 +20,6 @@ export const REPEATS = {
 };
 
 export const LAST_DAY = 31;
-
-const only = (every, field) =>
-  Joi.when('every', { is: every, then: field.required(), otherwise: Joi.any().strip() });
-
-export const repeatField = Joi.object({
-  every: keyOf(REPEATS).required(),
-  weekdays: only(
-    'week',
-    Joi.array().items(Joi.number().integer().min(1).max(7)).min(1).unique(),
-  ).label('Days'),
-  day: only('month', Joi.number().integer().min(1).max(LAST_DAY)),
-});
 
 /** A month that is too short for the `day` has it on its last. */
 export function fallsOn(date, { every, weekdays, day }, workplace) {

@@ -1,6 +1,3 @@
-import Joi from 'joi';
-import { textOrMediaFields } from '../media/schemas.js';
-import { textField } from '../schema.js';
 import { DAY, HOUR } from '../time.js';
 
 // So that Friday's last shift reaches Monday's first.
@@ -9,8 +6,6 @@ export const NOTES_SHOWN_FOR = 4 * DAY;
 const ONE_SHIFT = 12 * HOUR;
 
 export const EMPTY_NOTE = { text: '', imageUrls: [], voiceUrls: [] };
-
-export const noteSchema = Joi.object(textOrMediaFields(textField.label('Note')));
 
 export const mediaOf = ({ imageUrls, voiceUrls }) => [...imageUrls, ...voiceUrls];
 

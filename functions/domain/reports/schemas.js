@@ -12,7 +12,7 @@ import { answerFieldOf, answersFieldOf, formFieldsField } from '../forms/schemas
 import { LIMITS } from '../limits.js';
 import { textOrMediaFields } from '../media/schemas.js';
 import { remembered } from '../remembered.js';
-import { repeatField } from '../repeat.js';
+import { repeatField } from '../repeatField.js';
 import { clientIdField, idField, nameField, textField } from '../schema.js';
 import { advice } from '../validationOptions.js';
 import { msg } from '../words.js';

@@ -4,7 +4,7 @@ import { clockField, dateField, fileFormatField, keyOf, monthField } from '../fi
 import { answerFieldOf, formFieldsOf } from '../forms/schemas.js';
 import { LIMITS } from '../limits.js';
 import { mediaUrlsField } from '../media/schemas.js';
-import { repeatField } from '../repeat.js';
+import { repeatField } from '../repeatField.js';
 import { clientIdField, idField, nameField, textField } from '../schema.js';
 import { advice } from '../validationOptions.js';
 import { msg } from '../words.js';

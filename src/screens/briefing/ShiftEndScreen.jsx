@@ -1,4 +1,5 @@
-import { EMPTY_NOTE, noteSchema } from '@muster/domain/briefing/notes';
+import { EMPTY_NOTE } from '@muster/domain/briefing/notes';
+import { noteSchema } from '@muster/domain/briefing/schemas';
 import { LIMITS } from '@muster/domain/limits';
 import { t } from '@muster/domain/words';
 import LastPunch from '../../components/briefing/LastPunch';
