@@ -5,7 +5,7 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 import { Linking, Platform } from 'react-native';
 import { formatClock } from '../../src/utils/dates';
 import { COMPANY, fill, findText, launchAsAnn, press } from './support/app';
-import { backend } from './support/backend';
+import { backend, client } from './support/backend';
 import { disk } from './support/fileSystem';
 
 // Every bubble formats its time, which tells when one is drawn.
@@ -86,6 +86,25 @@ test('a recall erases the cached text of a chat that is not opened again', async
   const [crew] = backend.list(`${COMPANY}/conversations`);
   await act(async () => backend.put(CREW, { ...crew, recalledIds: ['first'] }));
   await waitFor(() => expect(cached()).not.toContain('example.com'));
+});
+
+test('nothing is marked as new until the read marker is known', async () => {
+  const { watchQuery } = client;
+  let watchStates;
+  const spy = jest.spyOn(client, 'watchQuery').mockImplementation((query, listener) => {
+    if (!query.path.endsWith('/chatStates')) return watchQuery(query, listener);
+    watchStates = () => watchQuery(query, listener);
+    return jest.fn();
+  });
+  addCrew();
+  launchAsAnn();
+  await press(/Crew/);
+  await findText('example.com');
+  expect(screen.queryByText('New messages')).toBeNull();
+
+  spy.mockRestore();
+  await act(async () => watchStates());
+  expect(await findText('New messages')).toBeOnTheScreen();
 });
 
 test('an unread mention in the 300th chat has its badge', async () => {

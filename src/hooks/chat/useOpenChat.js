@@ -41,7 +41,8 @@ export function useOpenChat(room, sought) {
 
   // The "New messages" line is fixed by the server's first answer, and later arrivals leave it be.
   const [settled, setSettled] = useState(sought ? { firstUnreadId: null } : null);
-  const isNew = (message) => awaitsReading(message, me.id, markerAtOpening);
+  const isNew = (message) =>
+    markerAtOpening !== null && awaitsReading(message, me.id, markerAtOpening);
   const firstUnreadId = settled ? settled.firstUnreadId : (messages.find(isNew)?.id ?? null);
   if (!settled && isLoaded && status === 'live') {
     const isFurtherBack = view.anchorAt === null && !reachesMarker(timeline, markerAtOpening);
