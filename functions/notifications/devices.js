@@ -23,7 +23,7 @@ const fetchDeviceRows = (company, memberIds) =>
   fetchRows(devices().where('companyId', '==', company.id).where('memberId', 'in', memberIds));
 
 // The rules ask the same stamp of a member's own changes. See fetchChangedIds.
-const stampChange = (transaction, { companyId, memberId }) =>
+export const stampChange = (transaction, { companyId, memberId }) =>
   transaction.set(companyRef(companyId).collection(`members/${memberId}/settings`).doc('devices'), {
     companyId,
     pushChangedAt: serverTime(),

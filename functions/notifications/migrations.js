@@ -1,6 +1,7 @@
 import { itemOf } from '@muster/domain/notifications/kinds';
 import { FieldValue } from 'firebase-admin/firestore';
 import { fetchRow } from '../platform/database.js';
+import { stampChange } from './devices.js';
 
 const ASKS_TO_ACT = /(needs your approval|assigned you a task|is due soon|task was passed to you)$/;
 
@@ -27,9 +28,10 @@ export default [
   {
     name: 'push-devices-environment',
     collection: 'pushDevices',
-    change: ({ platform, apnsEnvironment }) =>
-      apnsEnvironment === undefined
-        ? { apnsEnvironment: platform === 'ios' ? 'production' : null, channelSet: 0 }
-        : null,
+    change(device, { transaction }) {
+      if (device.apnsEnvironment !== undefined) return null;
+      stampChange(transaction, device);
+      return { apnsEnvironment: device.platform === 'ios' ? 'production' : null, channelSet: 0 };
+    },
   },
 ];

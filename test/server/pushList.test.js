@@ -3,6 +3,7 @@ import { newMessage } from '@muster/domain/chat/conversation';
 import { mentionFields } from '@muster/domain/chat/mentions';
 import { MINUTE } from '@muster/domain/time';
 import { expect, test } from '@playwright/test';
+import { FieldValue } from 'firebase-admin/firestore';
 import { addChat, chatStateOf } from '../../dev/data/chat.js';
 import { addCompany, storeAll, unsignedStaff } from '../../dev/data/company.js';
 import { addPhones } from '../../dev/data/notifications.js';
@@ -11,7 +12,15 @@ import { countServerWork } from '../../dev/drive/serverWork.js';
 import { pushMessage } from '../../functions/chat/pushMessage.js';
 import { writeMember } from '../../functions/directory/members.js';
 import { forgetDevicesOf, registerDevice } from '../../functions/notifications/devices.js';
-import { fetchRow, inBatch, serverTime } from '../../functions/platform/database.js';
+import migrations from '../../functions/notifications/migrations.js';
+import {
+  database,
+  fetchRow,
+  inBatch,
+  inTransaction,
+  serverTime,
+} from '../../functions/platform/database.js';
+import { digest } from '../../functions/platform/digest.js';
 import { pushesTo } from '../support/chat.js';
 
 /** A group whose push list was made by a first message, and is known to be true until now. */
@@ -89,4 +98,26 @@ test('the next message to a large group follows each mute, setting, phone, remov
     async ({ id }) => (await deliveriesTo(id))[2].request.devices.length,
   );
   expect(await Promise.all(phones)).toEqual([0, 1, 2]);
+});
+
+test('a list that was made during an upgrade follows the migration of a phone', async () => {
+  const { others, say, register } = await prepare(14);
+  const token = randomUUID();
+  await register(others[0], token);
+  const ref = database().collection('pushDevices').doc(digest(token));
+  await ref.update({ apnsEnvironment: FieldValue.delete(), channelSet: FieldValue.delete() });
+  await say('Second', {}, Date.now() + MINUTE);
+
+  const { change } = migrations.find(({ collection }) => collection === 'pushDevices');
+  await inTransaction(async (transaction) => {
+    transaction.update(ref, change(await fetchRow(ref, transaction), { ref, transaction }));
+  });
+  await say('Third');
+
+  expect((await deliveriesTo(others[0].id))[2].request.devices).toContainEqual({
+    platform: 'android',
+    token,
+    apnsEnvironment: null,
+    channelId: 'messages',
+  });
 });
