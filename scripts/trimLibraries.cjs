@@ -1,6 +1,13 @@
 // Metro bundles a library whole, and Expo's tree shaking adds minutes to each build. So esbuild cuts
 // the largest ones down to the names that the app imports. A new name needs a restart of Metro.
-const { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } = require('node:fs');
+const {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  writeFileSync,
+} = require('node:fs');
 const { dirname, join } = require('node:path');
 const { buildSync } = require('esbuild');
 
@@ -50,7 +57,9 @@ function store(name, text) {
   // Another build may be reading it.
   if (existsSync(file) && readFileSync(file, 'utf8') === text) return file;
   mkdirSync(dirname(file), { recursive: true });
-  writeFileSync(file, text);
+  const unfinished = `${file}.${process.pid}`;
+  writeFileSync(unfinished, text);
+  renameSync(unfinished, file);
   return file;
 }
 

@@ -6,6 +6,7 @@ import {
   useDeferredValue,
   useEffect,
   useEffectEvent,
+  useRef,
   useState,
 } from 'react';
 import { shallowEqual, useSelector, useStore } from 'react-redux';
@@ -61,12 +62,14 @@ export default function ConversationList({ filter, ...props }) {
   const earlier = useDeferredValue(inbox);
   const rows = earlier.length === inbox.length ? earlier : inbox;
 
+  const wantedId = useRef(null);
   const onOpen = useCallback(
     async (id) => {
       if (filter !== 'all') setPicked({ id, filter });
+      wantedId.current = id;
       // The disk answers sooner than a loading screen could be drawn.
       await store.dispatch(latestMessagesQuery.preload(selectRoom(store.getState(), id)));
-      router.open('Chat', { conversationId: id });
+      if (wantedId.current === id) router.open('Chat', { conversationId: id });
     },
     [router, store, filter],
   );
