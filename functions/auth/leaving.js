@@ -1,6 +1,6 @@
 import { CONTACT_KINDS } from '@muster/domain/directory/contact';
+import { ERASED_NAME } from '@muster/domain/directory/names';
 import { noInput } from '@muster/domain/schema';
-import { inEnglish, msg } from '@muster/domain/words';
 import { getAuth } from 'firebase-admin/auth';
 import { endMembership } from '../directory/removal.js';
 import { writeMember } from '../directory/members.js';
@@ -11,7 +11,7 @@ import { dropJoinRequest } from './joinRequests.js';
 import { invitationsOf } from './sendInvitations.js';
 
 const ERASED = {
-  name: inEnglish(msg('Former member')),
+  name: ERASED_NAME,
   title: '',
   email: '',
   phone: '',

@@ -169,7 +169,11 @@ test('approvals: a year of one person’s leave adds up, from the carry-over to 
   await checkScreen(page, 'leave-ledger');
 
   const asAdmin = await callerFor(ada);
+  await move(max, await submit(company, joe, claimFor({ amount: 6, date })), 'approved');
   await asAdmin('admin.removeMember', { memberId: joe.id });
+  await admin.goto('/approvals');
+  await admin.getByText('To pay').click();
+  await expect(row(admin, 'Joe Tester, Former member')).toContainText('$6.00');
   await admin.goto('/leave-balances');
   await expect(row(admin, 'Joe Tester, Former member')).toContainText('days left');
 });

@@ -1,11 +1,20 @@
 import { listOf } from '../text.js';
-import { msg, say, t } from '../words.js';
+import { inEnglish, msg, say, t } from '../words.js';
 
 const MOST_NAMED = 3;
+
+/** What is stored for the name of someone who has deleted their account. */
+export const ERASED_NAME = inEnglish(msg('Former member'));
 
 /** The name to show beside something that a member wrote or did. */
 export const nameOf = (member) =>
   member?.active === false ? t('Former member') : (member?.name ?? t('Colleague'));
+
+/** The name where pay or leave may still be owed, so a leaver keeps theirs. */
+export const payeeNameOf = (member) =>
+  member?.active === false && member.name !== ERASED_NAME
+    ? say([member.name, nameOf(member)])
+    : nameOf(member);
 
 export const firstNameOf = (member) =>
   member?.active ? member.name.split(' ')[0] : nameOf(member);

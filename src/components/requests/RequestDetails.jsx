@@ -1,4 +1,4 @@
-import { nameOf } from '@muster/domain/directory/names';
+import { payeeNameOf } from '@muster/domain/directory/names';
 import { REQUEST_KINDS, titleOf } from '@muster/domain/requests/kinds';
 import { say, t } from '@muster/domain/words';
 import { StyleSheet } from 'react-native';
@@ -29,7 +29,7 @@ export function RequestHead({ request }) {
           {titleOf(request)}
         </Text>
         <Text variant="caption" color="muted">
-          {say([nameOf(requester), department?.name].filter(Boolean))}
+          {say([payeeNameOf(requester), department?.name].filter(Boolean))}
         </Text>
       </Stack>
       {Boolean(request.isOverBalance) && <StatusPill {...WARNINGS.overBalance} />}

@@ -1,4 +1,4 @@
-import { nameOf } from '@muster/domain/directory/names';
+import { nameOf, payeeNameOf } from '@muster/domain/directory/names';
 import { titleOf } from '@muster/domain/requests/kinds';
 import { formatSpan, spanOf } from '@muster/domain/spans';
 import { t } from '@muster/domain/words';
@@ -29,6 +29,7 @@ export default function RequestRow({ request, showsRequester = false, control })
   const [approve, isBusy] = useAction(() => moveRequest(request, { status: 'approved' }), {
     success: t('Approved.'),
   });
+  const requester = useMember(request.memberId);
   const deputy = useMember(request.fields.deputyId);
 
   function endingOf() {
@@ -67,6 +68,7 @@ export default function RequestRow({ request, showsRequester = false, control })
   return (
     <PersonRow
       memberId={request.memberId}
+      title={payeeNameOf(requester)}
       subtitle={lines.filter(Boolean).join('\n')}
       subtitleLines={4}
       {...row}

@@ -1,6 +1,6 @@
 import { mdiAccountSearchOutline, mdiFileImportOutline } from '@mdi/js';
 import { dateAt } from '@muster/domain/calendar';
-import { nameOf } from '@muster/domain/directory/names';
+import { payeeNameOf } from '@muster/domain/directory/names';
 import { hasDuty } from '@muster/domain/duties';
 import { indexById } from '@muster/domain/lists';
 import { typesWithBalance } from '@muster/domain/requests/leaveTypes';
@@ -67,7 +67,7 @@ function useEveryoneIn(year) {
         ({ active: isActive, leftAt }) =>
           !isActive && leftAt && yearOf(dateAt(leftAt, timeZone)) === year,
       )
-      .map((member) => ({ ...member, name: say([member.name, nameOf(member)]) }));
+      .map((member) => ({ ...member, name: payeeNameOf(member) }));
     return [...active, ...leavers];
   }, [active, membersById, timeZone, year]);
 }
