@@ -21,7 +21,7 @@ export default function PeriodTools({ view, period, lines, found, onChange }) {
     .filter(([value]) => period.cycle || value !== 'unsigned')
     .map(([value, { label, holds }]) => ({
       value,
-      label: `${label} ${found.filter(holds).length}`,
+      label: lines.length > 0 ? `${label} ${found.filter(holds).length}` : label,
     }));
 
   return (

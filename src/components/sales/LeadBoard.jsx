@@ -4,7 +4,7 @@ import { centsByCurrency, formatCents, funnelOf } from '@muster/domain/sales/sum
 import { formatCount } from '@muster/domain/text';
 import { t } from '@muster/domain/words';
 import { useRef, useState } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSalesRecords } from '../../hooks/sales/useSalesRecords';
 import { useLive } from '../../hooks/useLive';
 import { useToday } from '../../hooks/useNow';
@@ -60,6 +60,7 @@ function Column({ whole, ownerIds, search, onDrop, renderCard }) {
             rows={live.hasMore ? live.rows : soonestStepFirst(live.rows)}
             rowHeight={104}
             renderRow={renderCard}
+            empty={<View style={styles.vacant} />}
           />
         </Stack>
       )}
@@ -133,10 +134,17 @@ export default function LeadBoard({ ownerIds, search, children }) {
   );
 }
 
-const useStyles = makeStyles(({ tones }) => ({
+const useStyles = makeStyles(({ colors, tones }) => ({
   page: { padding: space.lg },
   columns: { width: '100%', minWidth: STAGES.length * COLUMN_WIDTH },
   column: { padding: space.xs, borderRadius: radius.card },
+  vacant: {
+    height: 96,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.border,
+    borderRadius: radius.card,
+  },
   over: { backgroundColor: tones.brand.tint },
   head: { justifyContent: 'space-between', alignItems: 'flex-start', paddingHorizontal: space.xs },
 }));
