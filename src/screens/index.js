@@ -6,7 +6,9 @@
 //   One that `isColumnOnly` is left out of a phone's grid, and so is one `reachedBy` a tile that is
 //   there. An admin chooses who sees each, unless it `isEssential` or is only for a role or duty.
 // - `useNeeds()`: `{ needs, status }`, its rows in Needs you. See hooks/work/useNeeds.js.
-// - `TodayCard`: what it shows below them. On a computer, the top of its `todayList` stands beside.
+// - `TodayCard`: what it shows below them. On a computer, the top of its `todayList` stands beside,
+//   and then its `TodaySideCard`.
+// - `followUps`: `{ useRows(), render(row) }`, what the user has asked of others, for Today on a computer.
 // - `records`: by collection, `{ label, render(record, { me, now }), useSources() }` for search. The
 //   sources are the params of the queries that are `asked`, and the lists that the device has `kept`.
 // - `unsent`: by collection, `(item, id)` gives the props of an UnsentItem, or a `Row` of its own.

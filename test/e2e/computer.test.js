@@ -1,12 +1,15 @@
 import { addChat } from '../../dev/data/chat.js';
 import { storeAll } from '../../dev/data/company.js';
-import { leaveOn, requestOf, taskOf } from '../../dev/data/office.js';
+import { announcementOf, leaveOn, requestOf, taskOf, withRoll } from '../../dev/data/office.js';
 import { customerOf, orderOf } from '../../dev/data/sales.js';
 import { button, COMPUTER, row, tab } from '../../dev/drive/app.js';
+import { callerFor } from '../../dev/drive/backend.js';
 import { message } from '../../dev/drive/chat.js';
 import { expect, test } from '../support/browser.js';
 import { addOffice, MONDAY } from '../support/office.js';
 import { checkScreen } from '../support/screens.js';
+import { assign, writeAs } from '../support/tasks.js';
+import { grantLeave, midWorkday } from '../support/workday.js';
 
 test('on a computer a list stands beside its record, with arrow keys and real addresses', async ({
   signedIn,
@@ -52,6 +55,32 @@ test('on a computer a list stands beside its record, with arrow keys and real ad
   await message(page, 'Hello').hover();
   await button(page, 'Message options').click();
   await expect(reply).toBeVisible();
+});
+
+test('Today shows how far others have got, and who is away this week', async ({ signedIn }) => {
+  const { today, inDays, fields } = midWorkday();
+  const { company, max, eve, joe } = await addOffice({}, fields);
+  const asking = { from: max, title: 'New fire exits', mustConfirm: true, isStanding: true };
+  const notice = announcementOf(company, asking);
+  const [taskId] = await Promise.all([
+    assign(max, [eve, joe]),
+    storeAll(withRoll(company, notice)),
+    grantLeave(max, joe, today),
+    grantLeave(max, eve, inDays(7)),
+  ]);
+  const page = await signedIn(max, { viewport: COMPUTER, path: '/work' });
+  await expect(row(page, /^Forklift check.*0 of 2 done/)).toBeVisible();
+  await expect(row(page, /^New fire exits.*0 of \d confirmed/)).toBeVisible();
+  await expect(row(page, /^Joe Tester/)).toBeVisible();
+  await expect(row(page, /^Eve Tester/)).toBeHidden();
+
+  const asEve = await callerFor(eve);
+  await writeAs(eve, 'setStatus', { taskId, status: 'done' });
+  await asEve('announcements.confirm', { announcementId: notice[0].id, version: 1 });
+  await expect(row(page, /^New fire exits.*1 of \d confirmed/)).toBeVisible();
+  await checkScreen(page, 'today');
+  await row(page, /^Forklift check.*1 of 2 done/).click();
+  await expect(page).toHaveURL(`/tasks/${taskId}`);
 });
 
 test('a table sorts and totals all its rows, not only the first page', async ({ signedIn }) => {

@@ -17,6 +17,7 @@ import PersonRow from '../common/PersonRow';
 import RemindButton from '../common/RemindButton';
 import Sheet from '../common/Sheet';
 import StatusPill from '../common/StatusPill';
+import { describeTotal } from './announcementLook';
 
 const STAGES = {
   confirmed: {
@@ -35,16 +36,6 @@ const STAGES = {
     titleOf: (count) => t('Not read by {count, number}', { count }),
   },
 };
-
-function describeTotal(announcement, people) {
-  const values = {
-    count: people.filter((person) => !isWaitedFor(announcement, person)).length,
-    total: people.length,
-  };
-  return announcement.mustConfirm
-    ? t('{count} of {total} confirmed', values)
-    : t('Read by {count, number} of {total, number}', values);
-}
 
 export default function Readership({ announcement }) {
   const { formatMoment } = useDates();

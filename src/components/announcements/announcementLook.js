@@ -1,3 +1,4 @@
+import { isWaitedFor } from '@muster/domain/announcements/readers';
 import { t } from '@muster/domain/words';
 
 const PILLS = {
@@ -9,3 +10,13 @@ const PILLS = {
 
 /** What the user owes it, or else its state. */
 export const announcementStatus = ({ state }, owed) => PILLS[owed ?? state];
+
+export const countAnswered = (announcement, people) =>
+  people.filter((person) => !isWaitedFor(announcement, person)).length;
+
+export function describeTotal(announcement, people) {
+  const values = { count: countAnswered(announcement, people), total: people.length };
+  return announcement.mustConfirm
+    ? t('{count} of {total} confirmed', values)
+    : t('Read by {count, number} of {total, number}', values);
+}

@@ -42,7 +42,7 @@ export default function ContactForm({
         name="contact"
         label={label}
         icon={mdiAccountOutline}
-        placeholder="name@company.com"
+        placeholder={t('name@company.com')}
         autoFocus
         autoCapitalize="none"
         autoCorrect={false}

@@ -15,6 +15,8 @@ const describe = (absence) =>
     ? t('Trip: {dates}', { dates: formatSpan(absence) })
     : formatSpan(absence);
 
+export const describeAbsences = (absences) => absences.map(describe).join('\n');
+
 /** On a computer, the month's dates above the rows. */
 export function DateHeadings({ dates }) {
   const styles = useStyles();
@@ -58,7 +60,7 @@ export function AwayRow({ member, absences, dates }) {
             {member.name}
           </Text>
           <Text variant="caption" color="muted">
-            {absences.map(describe).join('\n')}
+            {describeAbsences(absences)}
           </Text>
         </Stack>
       </Stack>

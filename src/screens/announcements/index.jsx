@@ -1,8 +1,10 @@
 import { t } from '@muster/domain/words';
 import AnnouncementRow from '../../components/announcements/AnnouncementRow';
 import { APP_LOOK } from '../../components/announcements/appLooks';
+import NoticeFollowUp from '../../components/announcements/NoticeFollowUp';
 import { useAnnouncementNeeds } from '../../hooks/announcements/useAnnouncementNeeds';
 import { useAnnouncements } from '../../hooks/announcements/useAnnouncements';
+import { useFollowedNotices } from '../../hooks/announcements/useFollowedNotices';
 import { useShiftNotices } from '../../hooks/announcements/useShiftNotices';
 import { useMyAudienceKeys } from '../../hooks/directory/useAudience';
 import { announcementsQuery, foundAnnouncementsQuery } from '../../redux/announcements/queries';
@@ -32,6 +34,10 @@ export default {
     collection: 'announcements',
     useRows: () => useAnnouncements().latest,
     whenEmpty: t('No announcements yet'),
+  },
+  followUps: {
+    useRows: useFollowedNotices,
+    render: (announcement) => <NoticeFollowUp announcement={announcement} />,
   },
   records: {
     announcements: {

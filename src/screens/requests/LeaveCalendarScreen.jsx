@@ -1,5 +1,4 @@
 import { mdiCalendarMonthOutline } from '@mdi/js';
-import { absencesIn } from '@muster/domain/attendance/availability';
 import { datesBetween, endOfMonth, startOfMonth } from '@muster/domain/calendar';
 import { t } from '@muster/domain/words';
 import { useState } from 'react';
@@ -10,40 +9,19 @@ import MonthStepper from '../../components/common/MonthStepper';
 import Screen from '../../components/common/Screen';
 import Stack from '../../components/common/Stack';
 import { AwayRow, DateHeadings } from '../../components/requests/AwayRows';
-import { useActiveMembers, useMe } from '../../hooks/directory/usePeople';
-import { useSubordinates } from '../../hooks/directory/useSubordinates';
+import { CIRCLES, useAway } from '../../hooks/requests/useAway';
 import { useLive } from '../../hooks/useLive';
 import { useToday } from '../../hooks/useNow';
 import { awayMonthQuery } from '../../redux/requests/queries';
 import { optionsOf } from '../../utils/options';
 
-const CIRCLES = {
-  team: {
-    label: t('My team'),
-    includes: (member, me, teamIds) =>
-      teamIds.has(member.id) || (me.managerId && member.managerId === me.managerId),
-  },
-  workplace: {
-    label: t('My workplace'),
-    includes: (member, me) => member.workplaceId === me.workplaceId,
-  },
-  everyone: { label: t('Everyone'), includes: () => true },
-};
-
 /** Who is away when. What it reads holds no type of leave. */
 export default function LeaveCalendarScreen() {
-  const me = useMe();
   const [month, setMonth] = useState(startOfMonth(useToday()));
   const [circle, setCircle] = useState('team');
   const live = useLive(awayMonthQuery, { month });
   const dates = datesBetween(month, endOfMonth(month));
-
-  const teamIds = new Set([me.id, me.managerId, ...useSubordinates().map(({ id }) => id)]);
-  const awayIds = new Set(live.rows.flatMap(({ people }) => Object.keys(people)));
-  const rows = useActiveMembers()
-    .filter((member) => awayIds.has(member.id) && CIRCLES[circle].includes(member, me, teamIds))
-    .map((member) => ({ id: member.id, member, absences: absencesIn(live.rows, member.id) }))
-    .filter(({ absences }) => absences.length > 0);
+  const rows = useAway(live.rows, circle);
 
   return (
     <Screen title={t('Team calendar')}>

@@ -3,6 +3,7 @@ import { titleOf } from '@muster/domain/requests/kinds';
 import { formatSpan, spanOf } from '@muster/domain/spans';
 import { t } from '@muster/domain/words';
 import { APP_LOOKS } from '../../components/requests/appLooks';
+import AwayThisWeek from '../../components/requests/AwayThisWeek';
 import { editRouteOf } from '../../components/requests/RequestMoves';
 import RequestRow from '../../components/requests/RequestRow';
 import { useApprovalNeeds } from '../../hooks/requests/useApprovalNeeds';
@@ -81,6 +82,7 @@ export default {
     },
   ],
   useNeeds: useApprovalNeeds,
+  TodaySideCard: AwayThisWeek,
   records: {
     requests: {
       label: t('Requests'),

@@ -2,7 +2,9 @@ import { mdiCheckboxMarkedCirclePlusOutline } from '@mdi/js';
 import { hasRole } from '@muster/domain/roles';
 import { t } from '@muster/domain/words';
 import { APP_LOOK } from '../../components/tasks/appLooks';
+import TaskFollowUp from '../../components/tasks/TaskFollowUp';
 import TaskRow from '../../components/tasks/TaskRow';
+import { useFollowedTasks } from '../../hooks/tasks/useFollowedTasks';
 import { useMyTasks } from '../../hooks/tasks/useMyTasks';
 import { useShiftTasks } from '../../hooks/tasks/useShiftTasks';
 import { useTaskNeeds } from '../../hooks/tasks/useTaskNeeds';
@@ -34,6 +36,7 @@ export default {
     useRows: useMyTasks,
     whenEmpty: t('Nothing to do'),
   },
+  followUps: { useRows: useFollowedTasks, render: (task) => <TaskFollowUp task={task} /> },
   records: {
     tasks: {
       label: t('Tasks'),

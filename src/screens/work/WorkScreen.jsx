@@ -8,6 +8,7 @@ import RouteRow from '../../components/common/RouteRow';
 import Screen from '../../components/common/Screen';
 import Section from '../../components/common/Section';
 import AppGrid from '../../components/work/AppGrid';
+import FollowingUp from '../../components/work/FollowingUp';
 import NeedsYou from '../../components/work/NeedsYou';
 import TodayList from '../../components/work/TodayList';
 import { useDeclared } from '../../hooks/useDeclared';
@@ -38,13 +39,26 @@ function PhoneApps({ needs }) {
   );
 }
 
+function BesideNeeds() {
+  const [lists, cards] = [useDeclared('todayList'), useDeclared('TodaySideCard')];
+  return (
+    <>
+      {lists.map((list) => (
+        <TodayList key={list.collection} {...list} />
+      ))}
+      {cards.map((SideCard, index) => (
+        <SideCard key={index} />
+      ))}
+    </>
+  );
+}
+
 /** On a computer the apps have a column of their own, and this is Today. */
 export default function WorkScreen() {
   const router = useRouter();
   const isWide = useIsWide();
   const { needs, isCurrent } = useNeeds();
   const cards = useDeclared('TodayCard');
-  const lists = useDeclared('todayList');
 
   return (
     <Screen
@@ -52,19 +66,12 @@ export default function WorkScreen() {
       actions={[{ icon: mdiMagnify, label: t('Search'), onPress: () => router.open('Search') }]}
     >
       <Page>
-        <Columns
-          second={
-            isWide ? (
-              lists.map((list) => <TodayList key={list.collection} {...list} />)
-            ) : (
-              <PhoneApps needs={needs} />
-            )
-          }
-        >
+        <Columns second={isWide ? <BesideNeeds /> : <PhoneApps needs={needs} />}>
           <NeedsYou needs={needs} isCurrent={isCurrent} />
           {cards.map((TodayCard, index) => (
             <TodayCard key={index} />
           ))}
+          {isWide && <FollowingUp />}
         </Columns>
       </Page>
     </Screen>
