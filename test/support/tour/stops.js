@@ -51,7 +51,7 @@ const ROWS = [
   ['rota/pattern/:ben', 'First day', GONE],
   ['offers/sought', 'Yes, I will take it', GONE],
   ['covers/sought', 'Take over', GONE],
-  ['briefing', 'Dock', 'No new notes'],
+  ['briefing', 'Dock', 'Nothing new for this shift'],
   ['end-of-shift', 'Recent notes', 'Leave the note'],
   ['shifts', 'Give away', 'No shifts are planned'],
   [`shifts/${SHIFT_DATE}`, 'Nobody fits', GONE],
