@@ -1,8 +1,10 @@
+import { SECOND } from '@muster/domain/time';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 import { useAppFonts } from '../hooks/useAppFonts';
+import { useHeldFor } from '../hooks/useHeldFor';
 import { selectOutdatedSide } from '../redux/connection';
 import { selectSession } from '../redux/session';
 import SignInScreen from '../screens/auth/SignInScreen';
@@ -29,9 +31,11 @@ export default function Root() {
     if (canShow) hideSplash();
   }, [canShow]);
 
+  // A member's lists are first read from the disk, and must not queue behind all that code.
+  const mayFetch = useHeldFor(canShow, identity ? SECOND : 0);
   useEffect(() => {
-    if (canShow) fetchTheRest();
-  }, [canShow]);
+    if (mayFetch) fetchTheRest();
+  }, [mayFetch]);
 
   if (!canShow) return null;
   if (identity?.memberId && !outdatedSide) return <Workspace key={identity.memberId} />;

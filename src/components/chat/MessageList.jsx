@@ -13,6 +13,7 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
+import { useDebounce } from 'use-debounce';
 import { useIdsOnScreen } from '../../hooks/useIdsOnScreen';
 import { useReading } from '../../hooks/chat/useReading';
 import { useUnreadPlace } from '../../hooks/chat/useUnreadPlace';
@@ -21,12 +22,14 @@ import { useHeldFor } from '../../hooks/useHeldFor';
 import { useIsWide } from '../../hooks/useIsWide';
 import { space } from '../../theme';
 import RowBoundary from '../common/RowBoundary';
+import { ScrollingContext } from './chatContexts';
 import MessageRow from './MessageRow';
 import ToLatestButton from './ToLatestButton';
 import UnreadAbove from './UnreadAbove';
 
 const RUN_GAP = 5 * MINUTE;
 const HIGHLIGHT_FOR = 3 * SECOND;
+const RESTS_AFTER = 200;
 
 const isSameRun = (earlier, later) =>
   earlier?.senderId === later?.senderId &&
@@ -52,6 +55,7 @@ export default function MessageList({ ref, conversation, chat, messages, isCover
   const isDense = useIsWide();
   const isGroup = conversation.type !== 'direct';
   const [idsOnScreen, viewability] = useIdsOnScreen();
+  const [idsAtRest] = useDebounce(idsOnScreen, RESTS_AFTER);
   const hasFaded = useHeldFor(place.isSought, HIGHLIGHT_FOR);
   const highlightedId = place.isSought && !hasFaded ? place.messageId : null;
 
@@ -106,25 +110,27 @@ export default function MessageList({ ref, conversation, chat, messages, isCover
       aria-live="off"
       style={styles.fill}
     >
-      <LegendList
-        ref={list}
-        data={rows}
-        keyExtractor={keyOf}
-        renderItem={renderRow}
-        itemsAreEqual={shallowEqual}
-        recycleItems
-        getItemType={sideOf}
-        estimatedItemSize={isDense ? 56 : 96}
-        alignItemsAtEnd={!room.threadId}
-        maintainVisibleContentPosition
-        maintainScrollAtEnd={!isPaging && !isPaused}
-        {...(startIndex >= 0 ? { initialScrollIndex: startIndex } : { initialScrollAtEnd: true })}
-        {...viewability}
-        keyboardShouldPersistTaps="handled"
-        tabIndex={0}
-        style={styles.fill}
-        contentContainerStyle={styles.content}
-      />
+      <ScrollingContext value={idsAtRest !== idsOnScreen}>
+        <LegendList
+          ref={list}
+          data={rows}
+          keyExtractor={keyOf}
+          renderItem={renderRow}
+          itemsAreEqual={shallowEqual}
+          recycleItems
+          getItemType={sideOf}
+          estimatedItemSize={isDense ? 56 : 96}
+          alignItemsAtEnd={!room.threadId}
+          maintainVisibleContentPosition
+          maintainScrollAtEnd={!isPaging && !isPaused}
+          {...(startIndex >= 0 ? { initialScrollIndex: startIndex } : { initialScrollAtEnd: true })}
+          {...viewability}
+          keyboardShouldPersistTaps="handled"
+          tabIndex={0}
+          style={styles.fill}
+          contentContainerStyle={styles.content}
+        />
+      </ScrollingContext>
       {hasUnreadAbove && <UnreadAbove room={room} onShow={chat.showFirstUnread} />}
       {idsOnScreen.size > 0 && !isAtEnd && <ToLatestButton room={room} onPress={showLatest} />}
     </View>

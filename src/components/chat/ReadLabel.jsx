@@ -1,13 +1,15 @@
 import { mdiCheck, mdiCheckAll, mdiChevronRight } from '@mdi/js';
 import { t } from '@muster/domain/words';
+import { use, useState } from 'react';
 import { useUnreadCount } from '../../hooks/chat/useReadState';
 import { useHeldFor } from '../../hooks/useHeldFor';
 import Icon from '../common/Icon';
 import Text from '../common/Text';
+import { ScrollingContext } from './chatContexts';
 import StatusLine from './StatusLine';
 
 // A message that only scrolls past starts no listener.
-const WATCH_AFTER = 200;
+const WATCH_AFTER = 100;
 
 const SENT = <StatusLine icon={mdiCheck} label={t('Sent')} />;
 
@@ -31,5 +33,8 @@ function UnreadCount({ message, conversation, onPress }) {
 
 /** Under the user's own stored message: how many have yet to read it. */
 export default function ReadLabel(props) {
-  return useHeldFor(true, WATCH_AFTER) ? <UnreadCount {...props} /> : SENT;
+  const isAtRest = useHeldFor(!use(ScrollingContext), WATCH_AFTER);
+  const [isWatched, setIsWatched] = useState(false);
+  if (isAtRest && !isWatched) setIsWatched(true);
+  return isWatched ? <UnreadCount {...props} /> : SENT;
 }

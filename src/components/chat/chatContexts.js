@@ -9,3 +9,6 @@ export const ChatActionsContext = createContext(null);
 export const useChat = () => use(ChatContext);
 
 export const useChatActions = () => use(ChatActionsContext);
+
+/** True while messages pass through the list's window. */
+export const ScrollingContext = createContext(false);
