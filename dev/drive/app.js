@@ -11,6 +11,14 @@ const LOCALE = 'en-US';
 /** The text that `format` gives on such a device. Unlike Chromium, Node puts a narrow space before PM. */
 export const asShown = (format) => inLocale(LOCALE, format).replaceAll('\u202f', ' ');
 
+/** Ends the session of Firestore listeners that a request to `address` was part of. */
+export function endListening(address) {
+  const url = new URL(address);
+  const SID = url.searchParams.get('SID');
+  url.search = new URLSearchParams({ VER: 8, SID, RID: 1, TYPE: 'terminate' });
+  return fetch(url, { headers: { connection: 'close' } });
+}
+
 /** One person's device: a browser context of its own, with one page. */
 export async function openDevice(browser, options = {}) {
   const context = await browser.newContext({
@@ -24,19 +32,16 @@ export async function openDevice(browser, options = {}) {
   const page = await context.newPage();
 
   // The emulator keeps serving the listeners of a page that is gone, which slows every later write.
-  const channels = new Set();
+  const sessions = new Map();
   context.on('request', (request) => {
     const url = new URL(request.url());
     const id = url.pathname.endsWith('/Listen/channel') && url.searchParams.get('SID');
-    if (id)
-      channels.add(
-        `${url.origin}${url.pathname}?${new URLSearchParams({ VER: 8, SID: id, RID: 1, TYPE: 'terminate' })}`,
-      );
+    if (id) sessions.set(id, url);
   });
 
   async function close() {
     await context.close();
-    await Promise.all([...channels].map((url) => fetch(url, { headers: { connection: 'close' } })));
+    await Promise.all([...sessions.values()].map(endListening));
   }
   return { page, close };
 }

@@ -1,9 +1,17 @@
 import { test as base, expect } from '@playwright/test';
 import { openDevice, signIn } from '../../dev/drive/app.js';
 import { watchErrors } from './consoleErrors.js';
+import { guardAgainstWithheldWrites } from './withheldWrites.js';
 
 export { expect };
 export { expectErrors, expectRefusals } from './consoleErrors.js';
+
+// A log may be all that is left of a run elsewhere.
+async function printScreen({ page }) {
+  if (page.isClosed()) return;
+  const text = await page.evaluate(() => document.body.innerText);
+  console.log(`${page.url()} showed: ${text.replaceAll(/\s*\n\s*/g, ' | ').slice(0, 1000)}`);
+}
 
 /**
  * `device(options)` opens a signed-out page, and `signedIn(member, { path, ...options })` a member's.
@@ -11,7 +19,7 @@ export { expectErrors, expectRefusals } from './consoleErrors.js';
  * test has cut that device's connection or said that it expects the error.
  */
 export const test = base.extend({
-  async device({ browser }, provide) {
+  async device({ browser }, provide, testInfo) {
     const devices = [];
     const errors = [];
 
@@ -19,9 +27,11 @@ export const test = base.extend({
       const device = await openDevice(browser, options);
       devices.push(device);
       watchErrors(device.page.context(), (text) => errors.push(text));
+      await guardAgainstWithheldWrites(device.page);
       return device.page;
     });
 
+    if (testInfo.status !== testInfo.expectedStatus) await Promise.all(devices.map(printScreen));
     await Promise.all(devices.map((device) => device.close()));
     expect(errors).toEqual([]);
   },
