@@ -8,13 +8,14 @@ import TapShield from './src/components/common/TapShield';
 import ThemeProvider from './src/components/common/ThemeProvider';
 import Toasts from './src/components/common/Toasts';
 import Root from './src/navigation/Root';
+import { FIRST_LISTS } from './src/redux/firstLists';
 import { followSession } from './src/redux/followSession';
 import { createStore } from './src/redux/store';
 
 export default function App() {
   const [store] = useState(createStore);
 
-  useEffect(() => store.dispatch(followSession()), [store]);
+  useEffect(() => store.dispatch(followSession(FIRST_LISTS)), [store]);
 
   return (
     <Provider store={store}>

@@ -31,7 +31,7 @@ export default function Root() {
     if (canShow) hideSplash();
   }, [canShow]);
 
-  // A member's lists are first read from the disk, and must not queue behind all that code.
+  // A member's first screen must not queue behind all that code.
   const mayFetch = useHeldFor(canShow, identity ? SECOND : 0);
   useEffect(() => {
     if (mayFetch) fetchTheRest();

@@ -35,20 +35,16 @@ function TabScene({ route }) {
 export default function TabNavigator() {
   const isWide = useIsWide();
   return (
-    <Tab.Navigator
-      backBehavior="fullHistory"
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) =>
-        !isWide && (
-          <WhileFocused>
-            <TabBar {...props} />
-          </WhileFocused>
-        )
-      }
-    >
-      {TABS.map(({ name }) => (
-        <Tab.Screen key={name} name={name} component={TabScene} />
-      ))}
-    </Tab.Navigator>
+    <WhileFocused>
+      <Tab.Navigator
+        backBehavior="fullHistory"
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => !isWide && <TabBar {...props} />}
+      >
+        {TABS.map(({ name }) => (
+          <Tab.Screen key={name} name={name} component={TabScene} />
+        ))}
+      </Tab.Navigator>
+    </WhileFocused>
   );
 }

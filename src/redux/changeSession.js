@@ -15,26 +15,29 @@ import { selectIdentity, sessionChanged } from './session';
 
 const nextTurn = () => new Promise((resolve) => setTimeout(resolve));
 
-const openMemberData = (memberId) => async (dispatch, getState, member) => {
-  await wipeMemberShelves((owner) => owner === memberId);
-  const { cache, draftShelf, outboxShelf } = openMemberStorage(memberId);
-  const outbox = createOutbox({
-    shelf: outboxShelf,
-    deliver,
-    isSameFormat: () => dispatch(compareFormats()),
-    isConnected: () => selectIsConnected(getState()),
-    areListsBehind: () => selectIsReconnecting(getState()),
-    onChange: (items) => dispatch(outboxChanged(items)),
-  });
-  Object.assign(member, { cache, draftShelf, outbox });
+const openMemberData =
+  ({ companyId, memberId }, firstLists) =>
+  async (dispatch, getState, member) => {
+    const { cache, draftShelf, outboxShelf } = openMemberStorage(memberId);
+    const outbox = createOutbox({
+      shelf: outboxShelf,
+      deliver,
+      isSameFormat: () => dispatch(compareFormats()),
+      isConnected: () => selectIsConnected(getState()),
+      areListsBehind: () => selectIsReconnecting(getState()),
+      onChange: (items) => dispatch(outboxChanged(items)),
+    });
+    Object.assign(member, { cache, draftShelf, outbox });
 
-  const [drafts] = await Promise.all([
-    draftShelf.readAll(),
-    outbox.resume(),
-    shelveSentMedia(memberId).catch(logWarning),
-  ]);
-  dispatch(draftsLoaded(Object.fromEntries(drafts)));
-};
+    const [drafts] = await Promise.all([
+      draftShelf.readAll(),
+      outbox.resume(),
+      ...firstLists.map((query) => dispatch(query.preload({ companyId, memberId }))),
+      wipeMemberShelves((owner) => owner === memberId),
+      shelveSentMedia(memberId).catch(logWarning),
+    ]);
+    dispatch(draftsLoaded(Object.fromEntries(drafts)));
+  };
 
 export const closeMemberData =
   () =>
@@ -60,22 +63,25 @@ export const closeSession =
     await wipeMemberShelves((owner, name) => keepUnsent && name !== 'cache');
   };
 
-export const openSession = (identity) => async (dispatch, getState) => {
-  const memberBefore = selectIdentity(getState())?.memberId ?? null;
-  if (identity.memberId !== memberBefore) {
-    if (memberBefore) await dispatch(closeSession());
-    if (identity.memberId) await dispatch(openMemberData(identity.memberId));
-  }
-  setPushOwner(identity.memberId);
-  dispatch(sessionChanged({ identity }));
-  await deviceShelf.write('identity', identity);
-};
+/** `firstLists` are read from the disk before any screen shows, which spares it a loading state. */
+export const openSession =
+  (identity, firstLists = []) =>
+  async (dispatch, getState) => {
+    const memberBefore = selectIdentity(getState())?.memberId ?? null;
+    if (identity.memberId !== memberBefore) {
+      if (memberBefore) await dispatch(closeSession());
+      if (identity.memberId) await dispatch(openMemberData(identity, firstLists));
+    }
+    setPushOwner(identity.memberId);
+    dispatch(sessionChanged({ identity }));
+    await deviceShelf.write('identity', identity);
+  };
 
 /** Opens the last session from disk, with no need for Firebase or a connection. */
-export const reopenLastSession = () => async (dispatch) => {
+export const reopenLastSession = (firstLists) => async (dispatch) => {
   const identity = await deviceShelf.read('identity');
   if (!identity) setPushOwner(null);
-  await dispatch(identity ? openSession(identity) : sessionChanged({}));
+  await dispatch(identity ? openSession(identity, firstLists) : sessionChanged({}));
   // A sign-out that was cut short may have left some.
   if (!identity) await wipeMemberShelves((owner, name) => name !== 'cache');
 };

@@ -79,9 +79,9 @@ const wipeIfSignedOut = () => async (dispatch, getState) => {
 /**
  * Keeps the session in step with Firebase Auth and with the account's document, which changes when
  * the person joins a company, gets another role or is removed, and is refused to a device that was
- * signed out. Returns the function that stops it.
+ * signed out. `firstLists` are the live queries of the first screen. Returns the function that stops it.
  */
-export const followSession = () => (dispatch, getState) => {
+export const followSession = (firstLists) => (dispatch, getState) => {
   let turn = Promise.resolve();
   let stopAccount;
   let renewTimer;
@@ -125,12 +125,16 @@ export const followSession = () => (dispatch, getState) => {
   }
 
   inTurn(loadAppearance());
-  inTurn(reopenLastSession());
-  const stops = [...followDevice(dispatch, getState), watchUser(onUid, onError)];
+  inTurn(reopenLastSession(firstLists));
+  const stops = followDevice(dispatch, getState);
+  // This loads Firebase, which must not hold up what the disk can show.
+  inTurn(() => stops.push(watchUser(onUid, onError)));
 
   return () => {
-    clearTimeout(renewTimer);
-    [...stops, stopAccount].forEach((stop) => stop?.());
+    inTurn(() => {
+      clearTimeout(renewTimer);
+      [...stops, stopAccount].forEach((stop) => stop?.());
+    });
     inTurn(closeMemberData());
   };
 };

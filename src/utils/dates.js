@@ -1,10 +1,10 @@
 import { formatDate, formatTime } from '@muster/domain/calendar';
 import { t } from '@muster/domain/words';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
+import { lightFormat } from 'date-fns/lightFormat';
 
-export const formatClock = (time) => formatTime(format(time, 'HH:mm'));
+export const formatClock = (time) => formatTime(lightFormat(time, 'HH:mm'));
 
 /** Screens get these from `useDates`. */
 export function datesSeenFrom(now) {
@@ -13,7 +13,7 @@ export function datesSeenFrom(now) {
     if (daysAgo === 0) return today;
     if (daysAgo === 1) return t('Yesterday');
     if (daysAgo === -1) return t('Tomorrow');
-    const date = format(time, 'yyyy-MM-dd');
+    const date = lightFormat(time, 'yyyy-MM-dd');
     if (daysAgo > 0 && daysAgo < 7) return formatDate(date, weekday);
     return formatDate(date, isSameYear(now, time) ? style : `y${style}`);
   }

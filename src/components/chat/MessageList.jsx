@@ -101,6 +101,8 @@ export default function MessageList({ ref, conversation, chat, messages, isCover
 
   // The list follows new arrivals, but must not jump to the end of a later page, the last included.
   const isPaging = useDeferredValue(hasLater) || hasLater;
+  // Rows beyond the screen wait for a scroll, so that opening and sending draw none.
+  const hasScrolled = idsOnScreen.size > 0 && !isNear(messages.slice(-2));
   const [startIndex] = useState(() => messages.findIndex(({ id }) => id === place.messageId));
 
   return (
@@ -120,6 +122,7 @@ export default function MessageList({ ref, conversation, chat, messages, isCover
           recycleItems
           getItemType={sideOf}
           estimatedItemSize={isDense ? 56 : 96}
+          drawDistance={hasScrolled ? 250 : 0}
           alignItemsAtEnd={!room.threadId}
           maintainVisibleContentPosition
           maintainScrollAtEnd={!isPaging && !isPaused}

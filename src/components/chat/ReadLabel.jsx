@@ -1,8 +1,7 @@
 import { mdiCheck, mdiCheckAll, mdiChevronRight } from '@mdi/js';
 import { t } from '@muster/domain/words';
-import { use, useState } from 'react';
+import { use, useEffect, useState } from 'react';
 import { useUnreadCount } from '../../hooks/chat/useReadState';
-import { useHeldFor } from '../../hooks/useHeldFor';
 import Icon from '../common/Icon';
 import Text from '../common/Text';
 import { ScrollingContext } from './chatContexts';
@@ -31,10 +30,18 @@ function UnreadCount({ message, conversation, onPress }) {
   );
 }
 
+function SentUntilRest({ onRest }) {
+  const isScrolling = use(ScrollingContext);
+  useEffect(() => {
+    if (isScrolling) return;
+    const timer = setTimeout(() => onRest(true), WATCH_AFTER);
+    return () => clearTimeout(timer);
+  }, [isScrolling, onRest]);
+  return SENT;
+}
+
 /** Under the user's own stored message: how many have yet to read it. */
 export default function ReadLabel(props) {
-  const isAtRest = useHeldFor(!use(ScrollingContext), WATCH_AFTER);
   const [isWatched, setIsWatched] = useState(false);
-  if (isAtRest && !isWatched) setIsWatched(true);
-  return isWatched ? <UnreadCount {...props} /> : SENT;
+  return isWatched ? <UnreadCount {...props} /> : <SentUntilRest onRest={setIsWatched} />;
 }

@@ -1,5 +1,7 @@
 import { stampOf } from '@muster/domain/format';
+import { indexById } from '@muster/domain/lists';
 import { encodeTimes, toRow } from '@muster/domain/storedTimes';
+import isEqual from 'fast-deep-equal';
 import * as full from './fullSdk';
 import * as lite from './liteSdk';
 
@@ -69,11 +71,12 @@ export function openDocuments(app, emulators) {
   return {
     watchQuery(description, listener) {
       // A row that did not change keeps its identity, so nothing redraws it.
-      const rowsById = new Map();
+      const rowsById = indexById(listener.knownRows ?? []);
       const rowsOf = (snapshot) => {
         for (const { type, doc } of snapshot.docChanges()) {
-          if (type === 'removed') rowsById.delete(doc.id);
-          else rowsById.set(doc.id, rowWithout(description.without, doc));
+          const row = type !== 'removed' && rowWithout(description.without, doc);
+          if (!row) rowsById.delete(doc.id);
+          else if (!isEqual(row, rowsById.get(doc.id))) rowsById.set(doc.id, row);
         }
         return snapshot.docs.map(({ id }) => rowsById.get(id));
       };
