@@ -101,9 +101,9 @@ export default function MessageList({ ref, conversation, chat, messages, isCover
 
   // The list follows new arrivals, but must not jump to the end of a later page, the last included.
   const isPaging = useDeferredValue(hasLater) || hasLater;
-  // Rows beyond the screen wait for a scroll, so that opening and sending draw none.
-  const hasScrolled = idsOnScreen.size > 0 && !isNear(messages.slice(-2));
   const [startIndex] = useState(() => messages.findIndex(({ id }) => id === place.messageId));
+  // Rows beyond the screen wait for a scroll, so that opening at the end and sending draw none.
+  const staysAtEnd = startIndex < 0 && (idsOnScreen.size === 0 || isNear(messages.slice(-2)));
 
   return (
     <View
@@ -122,7 +122,7 @@ export default function MessageList({ ref, conversation, chat, messages, isCover
           recycleItems
           getItemType={sideOf}
           estimatedItemSize={isDense ? 56 : 96}
-          drawDistance={hasScrolled ? 250 : 0}
+          drawDistance={staysAtEnd ? 0 : 250}
           alignItemsAtEnd={!room.threadId}
           maintainVisibleContentPosition
           maintainScrollAtEnd={!isPaging && !isPaused}
