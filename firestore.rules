@@ -815,8 +815,7 @@ service cloud.firestore {
       }
 
       function isSubmission(report) {
-        return report.authorId == me()
-          && report.recipientId != me()
+        return report.recipientId != me()
           && companyDoc(companyId, 'members', report.recipientId).active
           && report.recipientId in report.readerIds
           && report.readerIds.size() <= 2 * 20 + 1
@@ -836,6 +835,7 @@ service cloud.firestore {
       allow list: if isMember(companyId) && resource.data.readers[me()] == true;
       allow create: if isMember(companyId)
         && hasExactly(['clientId', 'authorId', 'recipientId', 'type', 'periodStart', 'readerIds', 'readers', 'form', 'answers', 'mediaUrls', 'text', 'terms', 'imageUrls', 'voiceUrls', 'revision', 'readAt', 'createdAt', 'updatedAt'])
+        && incoming().authorId == me()
         && isSubmission(incoming())
         && reportId == [me(), incoming().type, incoming().periodStart].join('_')
         && startsItsPeriod(incoming())

@@ -8,7 +8,7 @@ function scheduled(fields, conversation) {
   const { sentAt, ...message } = messageIn(GROUP).fields;
   return {
     path: `scheduledMessages/${CLIENT_ID}`,
-    given: { [GROUP]: group(conversation) },
+    given: { [GROUP]: group(conversation), 'members/colleague/notes/one': { active: true } },
     fields: {
       ...message,
       dueAt: Date.now() + DAY,
@@ -95,6 +95,7 @@ export default [
       { dueAt: 'soon' },
       { awaitsShift: true },
       { kind: 'system' },
+      { conversationId: 'colleague/notes/one_owner' },
     ],
     badUpdates: [
       { status: 'sent' },
@@ -102,6 +103,7 @@ export default [
       { awaitsShift: true },
       { body: '' },
       { revision: 0 },
+      { revision: 1.5 },
     ],
   },
   {

@@ -25,7 +25,7 @@ const AT_TWO_PLACES = {
 const serverWritten = (collection, [field, id], read) => ({
   name: collection,
   path: `${collection}/one`,
-  fields: { absentId: 'owner', [field]: id },
+  fields: { absentId: 'colleague', [field]: id },
   change: { status: 'taken' },
   where: [[field, '==', id]],
   read,
@@ -34,8 +34,8 @@ const serverWritten = (collection, [field, id], read) => ({
 export default [
   serverOnly('/answerLinks/{uid}'),
   serverWritten('sickCalls', ['memberId', 'owner'], ['owner']),
-  serverWritten('covers', ['leadId', 'manager'], ['manager', 'admin']),
-  serverWritten('shiftOffers', ['memberId', 'colleague'], ['colleague']),
+  serverWritten('covers', ['leadId', 'owner'], ['owner', 'admin']),
+  serverWritten('shiftOffers', ['memberId', 'owner'], ['owner']),
   {
     ...AT_TWO_PLACES,
     name: 'handover note',

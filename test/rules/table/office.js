@@ -131,6 +131,14 @@ export default [
     badCreates: [readBy({ recipientId: 'manager' }), { form: { ...FORM, name: 'Other' } }],
   })),
   {
+    name: 'report to a reader who is then removed',
+    ...reportFor('daily', '2027-01-01', { authorId: 'colleague', recipientId: 'owner' }),
+    where: [['readers.owner', '==', true]],
+    get: ['owner', 'colleague'],
+    list: ['owner'],
+    update: ['colleague'],
+  },
+  {
     name: 'report template',
     path: 'reportTemplates/one',
     fields: { isOn: true },

@@ -59,6 +59,13 @@ export default [
     read: ['admin'],
   },
   {
+    name: 'draft week, for a planner who is then removed',
+    path: 'rotaDrafts/one',
+    people: { owner: { duties: ['rota'], rotaWorkplaceIds: ['main'] } },
+    ...weekOf('someone', 'main'),
+    read: ['owner', 'admin'],
+  },
+  {
     name: 'draft week',
     path: 'rotaDrafts/one',
     ...weekOf('owner', 'main'),

@@ -26,10 +26,10 @@ export default [
   {
     name: 'repeating task',
     path: 'taskSeries/one',
-    fields: { creatorId: 'manager', audience: ['everyone'] },
+    fields: { creatorId: 'owner', audience: ['everyone'] },
     change: { isOn: false },
-    where: [['creatorId', '==', 'manager']],
-    read: ['manager'],
+    where: [['creatorId', '==', 'owner']],
+    read: ['owner'],
   },
   {
     name: 'repeating task that is not stored yet',
