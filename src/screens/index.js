@@ -5,6 +5,7 @@
 // - `tiles`: its mini apps, as `{ id, name, icon, tone, route, order, group, isFor(me, company) }`.
 //   One that `isColumnOnly` is left out of a phone's grid, and so is one `reachedBy` a tile that is
 //   there. An admin chooses who sees each, unless it `isEssential` or is only for a role or duty.
+//   A computer also marks it as open at its `innerRoutes`, which are names of routes.
 // - `useNeeds()`: `{ needs, status }`, its rows in Needs you. See hooks/work/useNeeds.js.
 // - `TodayCard`: what it shows below them. On a computer, the top of its `todayList` stands beside,
 //   and then its `TodaySideCard`.

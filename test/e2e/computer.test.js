@@ -25,7 +25,7 @@ test('on a computer a list stands beside its record, with arrow keys and real ad
   const [list, detail] = [page.getByTestId('records'), page.getByTestId('detail')];
 
   await expect(detail.getByRole('heading', { name: 'Today', exact: true })).toBeVisible();
-  await expect(detail.getByTitle('Search')).toBeVisible();
+  await expect(button(detail, 'Search everything')).toBeVisible();
   await button(page, 'Tasks').click();
   await row(list, 'First').click();
   await page.keyboard.press('ArrowDown');
@@ -41,6 +41,8 @@ test('on a computer a list stands beside its record, with arrow keys and real ad
 
   await page.goto(`/requests/${leave[0].id}`);
   await expect(button(page, 'Leave')).toHaveAttribute('aria-current', 'true');
+  await page.goto('/team-today');
+  await expect(button(page, 'Check-in')).toHaveAttribute('aria-current', 'true');
 
   await tab(page, 'Messages').click();
   await row(page, 'Hello').click();

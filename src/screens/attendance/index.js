@@ -37,6 +37,7 @@ export default {
       name: t('Check-in'),
       ...APP_LOOKS.checkIn,
       route: ['CheckIn'],
+      innerRoutes: ['Month', 'Routes', 'TeamToday'],
       group: 'time',
       order: 30,
     },

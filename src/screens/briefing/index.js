@@ -21,6 +21,7 @@ export default {
     name: t('Briefing'),
     ...APP_LOOK,
     route: ['Briefing'],
+    innerRoutes: ['ShiftEnd'],
     group: 'time',
     order: 31,
     isFor: (me, company) => usesRota(company),

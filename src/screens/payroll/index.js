@@ -13,6 +13,7 @@ export default {
       name: t('Timesheet'),
       ...APP_LOOKS.timesheet,
       route: ['Timesheet'],
+      innerRoutes: ['MonthTotals', 'PayPeriods'],
       group: 'time',
       order: 35,
       reachedBy: 'checkIn',

@@ -68,7 +68,10 @@ export default {
     RequestSettings: RequestSettingsScreen,
   },
   tiles: [
-    tileOf('leave', t('Leave'), 50),
+    {
+      ...tileOf('leave', t('Leave'), 50),
+      innerRoutes: ['LeaveCalendar', 'LeaveBalances', 'LeaveBalance', 'ImportBalances'],
+    },
     tileOf('expense', t('Expenses'), 60),
     tileOf('trip', t('Trips'), 70),
     { ...tileOf('form', t('Forms'), 75), isFor: (me, company) => Boolean(company.hasRequestForms) },

@@ -15,8 +15,9 @@ import { makeStyles, radius, sizes, space } from '../../theme';
 
 const GROUPS = { daily: '', time: t('section|Time'), selling: t('Selling'), urgent: t('Urgent') };
 
-const isOpenAt = (route, [name, params = {}]) =>
-  route?.name === name && Object.keys(params).every((key) => route.params[key] === params[key]);
+const isOpenAt = (open, { route: [name, params = {}], innerRoutes = [] }) =>
+  innerRoutes.includes(open?.name) ||
+  (open?.name === name && Object.keys(params).every((key) => open.params[key] === params[key]));
 
 /** The mini apps of a computer, beside the open one. */
 export default function WorkColumnScreen() {
@@ -53,7 +54,7 @@ export default function WorkColumnScreen() {
           </Text>
         )}
         {own.map((tile) =>
-          renderEntry(tile, isOpenAt(openRoute, tile.route), () => router.open(...tile.target)),
+          renderEntry(tile, isOpenAt(openRoute, tile), () => router.open(...tile.target)),
         )}
       </View>
     );

@@ -6,6 +6,7 @@ import CountBadge from '../../components/common/CountBadge';
 import Page from '../../components/common/Page';
 import RouteRow from '../../components/common/RouteRow';
 import Screen from '../../components/common/Screen';
+import SearchButton from '../../components/common/SearchButton';
 import Section from '../../components/common/Section';
 import AppGrid from '../../components/work/AppGrid';
 import FollowingUp from '../../components/work/FollowingUp';
@@ -59,11 +60,13 @@ export default function WorkScreen() {
   const isWide = useIsWide();
   const { needs, isCurrent } = useNeeds();
   const cards = useDeclared('TodayCard');
+  const search = () => router.open('Search');
 
   return (
     <Screen
       title={isWide ? t('Today') : t('Work')}
-      actions={[{ icon: mdiMagnify, label: t('Search'), onPress: () => router.open('Search') }]}
+      actions={[!isWide && { icon: mdiMagnify, label: t('Search'), onPress: search }]}
+      tools={isWide && <SearchButton label={t('Search everything')} onPress={search} />}
     >
       <Page>
         <Columns second={isWide ? <BesideNeeds /> : <PhoneApps needs={needs} />}>
