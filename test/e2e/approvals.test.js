@@ -174,6 +174,8 @@ test('approvals: a year of one person’s leave adds up, from the carry-over to 
   await admin.goto('/approvals');
   await admin.getByText('To pay').click();
   await expect(row(admin, 'Joe Tester, Former member')).toContainText('$6.00');
+  await row(admin, 'Joe Tester, Former member').click();
+  await expectText(admin, 'Sent by Joe Tester, Former member');
   await admin.goto('/leave-balances');
   await expect(row(admin, 'Joe Tester, Former member')).toContainText('days left');
 });

@@ -11,7 +11,7 @@ import {
   mdiStamper,
   mdiUndoVariant,
 } from '@mdi/js';
-import { listNames, nameOf } from '@muster/domain/directory/names';
+import { listNames, nameOf, payeeNameOf } from '@muster/domain/directory/names';
 import { holdsDuty } from '@muster/domain/duties';
 import { t } from '@muster/domain/words';
 import {
@@ -55,7 +55,7 @@ export default function RouteCard({ request }) {
   const { history, steps, status, approverId, isOwnApprover, copiedIds, payment } = request;
   if (!history) return null;
 
-  const named = (id) => nameOf(membersById.get(id));
+  const named = (id) => (id === request.memberId ? payeeNameOf : nameOf)(membersById.get(id));
   const past = history.map(({ event, memberId, toId, at, comment }) => {
     const [icon, tone, phrase] = EVENTS[event];
     const title = phrase({ name: named(memberId), other: named(toId) });
