@@ -119,15 +119,17 @@ export default function PeriodGrid({ period, lines, empty, onOpen }) {
           </>
         }
         foot={
-          <>
-            <GridLabel isFirst>{countPeople(lines.length)}</GridLabel>
-            {['regular', 'overtime'].map((key) => (
-              <GridLabel key={key} width={TOTAL}>
-                {clockLength(sumOf(lines, (line) => line[key]))}
-              </GridLabel>
-            ))}
-            <GridCell width={STATUS} />
-          </>
+          lines.length > 0 && (
+            <>
+              <GridLabel isFirst>{countPeople(lines.length)}</GridLabel>
+              {['regular', 'overtime'].map((key) => (
+                <GridLabel key={key} width={TOTAL}>
+                  {clockLength(sumOf(lines, (line) => line[key]))}
+                </GridLabel>
+              ))}
+              <GridCell width={STATUS} />
+            </>
+          )
         }
       />
       {parts.length > 1 && (

@@ -37,8 +37,9 @@ function TakeQuestion({ shift: { date, slot, swap }, row, onClose }) {
 /** Those that fit the user's `row` of the rota. */
 export default function OpenShifts({ row }) {
   const membersById = useMembersById();
-  const shifts = useOpenShifts(row);
+  const { shifts, isLoaded } = useOpenShifts(row);
   const [asked, setAsked] = useState(null);
+  if (!isLoaded && shifts.length === 0) return null;
 
   function renderShift(shift) {
     const { subtitle, ...look } = shiftRow(shift, row.company);

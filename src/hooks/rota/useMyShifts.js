@@ -37,11 +37,12 @@ export function useMyShifts() {
   }, [schedule, weeks, awaited, requests, now]);
 }
 
-/** The shifts that the user could take, as `{ id, date, slot }`. One that a colleague offers has its `swap`. */
+/** The `shifts` that the user could take, as `{ id, date, slot }`. One that a colleague offers has its `swap`. */
 export function useOpenShifts(own) {
   const { id: workplaceId } = useWorkplace();
   const member = openRowOf(workplaceId);
-  const rota = rotaOf(useLive(rotaQuery, { whoseId: member.id }).rows);
+  const weeks = useLive(rotaQuery, { whoseId: member.id });
+  const rota = rotaOf(weeks.rows);
   const offers = useLive(swapsQuery, { workplaceId, status: 'offered' });
 
   const open = Object.keys(rota)
@@ -51,7 +52,8 @@ export function useOpenShifts(own) {
   const offered = offers.rows
     .filter(({ askerId, startAt }) => askerId !== own.member.id && startAt > own.now)
     .map((swap) => ({ ...swap.give, id: swap.id, startAt: swap.startAt, swap }));
-  return [...indexById(open).values(), ...offered]
+  const shifts = [...indexById(open).values(), ...offered]
     .filter((take) => !obstacleToTrade({ take }, own))
     .sort((a, b) => a.startAt - b.startAt);
+  return { shifts, isLoaded: weeks.isLoaded && offers.isLoaded };
 }

@@ -34,7 +34,7 @@ export default function Grid({ label, head, foot, rows, heightOf, renderRow, emp
           empty
         )}
       </View>
-      <GridRow style={[styles.foot, aligned]}>{foot}</GridRow>
+      {Boolean(foot) && <GridRow style={[styles.foot, aligned]}>{foot}</GridRow>}
     </View>
   );
 }
