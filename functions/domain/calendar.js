@@ -3,6 +3,7 @@
 import { fromAbsolute, getDayOfWeek, parseDate, parseDateTime } from '@internationalized/date';
 
 import { remembered } from './remembered.js';
+import { capitalised } from './text.js';
 import { msg, say } from './words.js';
 
 const wallClock = (time, timeZone) => fromAbsolute(Math.floor(time), timeZone).toString();
@@ -63,6 +64,9 @@ export const dateWords = (date, style = 'yMMMd') => ({
 });
 
 export const formatDate = (date, style) => say(dateWords(date, style));
+
+/** A date that starts a line. */
+export const formatDateTitle = (date, style) => capitalised(formatDate(date, style));
 
 export const timeWords = (clock) => ({
   id: '{time, time, clock}',

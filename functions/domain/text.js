@@ -24,6 +24,9 @@ export function excerpt(text, length) {
   return `${characters.slice(0, length - 1).join('')}…`;
 }
 
+/** For a text that starts a line: Spanish writes its days and months in lower case. */
+export const capitalised = (text) => text.charAt(0).toUpperCase() + text.slice(1);
+
 export const formatCount = (count) => say({ id: '{count, number}', values: { count } });
 
 /** Words for "a, b and c". Hermes has no `Intl.ListFormat`, and Spanish picks its "and" by the sound after it. */

@@ -1,6 +1,6 @@
 import { getCatalogs } from '@lingui/cli/api';
 import { getConfig } from '@lingui/conf';
-import { datesWords, formatDate, formatTime } from '@muster/domain/calendar';
+import { datesWords, formatDate, formatDateTitle, formatTime } from '@muster/domain/calendar';
 import { countPeople, listNames } from '@muster/domain/directory/names';
 import { MINUTE } from '@muster/domain/time';
 import { say, t } from '@muster/domain/words';
@@ -64,6 +64,11 @@ test('a span of dates has its year where the language puts it', () => {
     '4 ene a 17 ene 2027',
     '2027年1月4日至1月17日',
   ]);
+});
+
+test('a date that starts a line has a capital, also in Spanish', () => {
+  const titleIn = (locale) => inLocale(locale, () => formatDateTitle('2027-01-04', 'EEEE'));
+  expect(['en-US', 'es-ES', 'zh-CN'].map(titleIn)).toEqual(['Monday', 'Lunes', '星期一']);
 });
 
 test('each language has one word for each of Muster’s own terms', () => {

@@ -2,7 +2,7 @@ import { mdiCoffeeOutline } from '@mdi/js';
 import { DOUBTS } from '@muster/domain/attendance/account';
 import { formatMinutes } from '@muster/domain/attendance/days';
 import { inOrder } from '@muster/domain/attendance/punches';
-import { formatDate } from '@muster/domain/calendar';
+import { formatDateTitle } from '@muster/domain/calendar';
 import { nameOf } from '@muster/domain/directory/names';
 import { t } from '@muster/domain/words';
 import { Fragment } from 'react';
@@ -46,7 +46,7 @@ export default function DayDetails({ day, title, unsent = [], mayCorrect, render
   );
 
   return (
-    <Section title={title ?? formatDate(day.date, 'MMMEd')} trailing={hours}>
+    <Section title={title ?? formatDateTitle(day.date, 'MMMEd')} trailing={hours}>
       <Banner
         tone="amber"
         message={day.doubts
@@ -83,6 +83,7 @@ export default function DayDetails({ day, title, unsent = [], mayCorrect, render
         ))}
         {mayCorrect && (
           <Button
+            fullWidth
             variant="text"
             label={t('Ask for a correction')}
             onPress={() => router.open('RequestForm', { kind: 'correction', date: day.date })}

@@ -6,7 +6,7 @@ import { LayoutContext } from './layout';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** `variant` is 'filled', 'outlined' or 'text'. `grow` shares a row with its neighbours. */
+/** `variant` is 'filled', 'outlined' or 'text'. `grow` shares a row with its neighbours, and `fullWidth` is a row of a Card. */
 export default function Button({
   label,
   icon,
@@ -15,6 +15,7 @@ export default function Button({
   isBusy = false,
   disabled = false,
   grow = false,
+  fullWidth = false,
   onPress,
 }) {
   const styles = useStyles();
@@ -34,7 +35,7 @@ export default function Button({
         styles.button,
         styles[variant],
         fill,
-        isOnWidePage && styles.capped,
+        isOnWidePage && !fullWidth && styles.capped,
         grow && styles.grow,
         disabled && styles.disabled,
       ]}

@@ -1,11 +1,11 @@
-import { formatDate, shiftDate } from '@muster/domain/calendar';
+import { formatDateTitle, shiftDate } from '@muster/domain/calendar';
 import Stepper from './Stepper';
 
 /** A month is named by its first day. */
 export default function MonthStepper({ month, latest, onChange }) {
   return (
     <Stepper
-      label={formatDate(month, 'yMMMM')}
+      label={formatDateTitle(month, 'yMMMM')}
       isLatest={month >= latest}
       onStep={(months) => onChange(shiftDate(month, { months }))}
     />

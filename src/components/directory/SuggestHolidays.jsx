@@ -1,5 +1,5 @@
 import { mdiCalendarRemoveOutline, mdiCalendarStarOutline } from '@mdi/js';
-import { formatDate } from '@muster/domain/calendar';
+import { formatDateTitle } from '@muster/domain/calendar';
 import { t } from '@muster/domain/words';
 import { useCallback, useState } from 'react';
 import { useFetched } from '../../hooks/useFetched';
@@ -77,7 +77,7 @@ function HolidaySheet({ region, onRegion, onAdd, onClose }) {
             <ListRow
               key={date}
               title={name}
-              subtitle={formatDate(date, 'yMMMEd')}
+              subtitle={formatDateTitle(date, 'yMMMEd')}
               onPress={() => toggle(date)}
               {...checkRow(dates.includes(date))}
             />

@@ -1,4 +1,4 @@
-import { formatDate } from '@muster/domain/calendar';
+import { formatDateTitle } from '@muster/domain/calendar';
 import { nameOf } from '@muster/domain/directory/names';
 import { t } from '@muster/domain/words';
 import { useState } from 'react';
@@ -17,7 +17,7 @@ function DayRow({ date, day, onPress }) {
   const { mark } = dayLook(day);
   return (
     <ListRow
-      title={formatDate(date, 'MMMEd')}
+      title={formatDateTitle(date, 'MMMEd')}
       subtitle={worked > 0 && describeTotals({ regular: worked - overtime, overtime })}
       trailing={mark ? <StatusPill {...mark} /> : undefined}
       onPress={onPress}

@@ -42,7 +42,7 @@ export default function DateRangeFields({ form, hasHalves = false }) {
         <DateField form={form} name="fields.endDate" label={t('Last day')} onPick={pickEnd} />
       </FieldPair>
       {hasHalves && (
-        <FieldPair>
+        <FieldPair atOwnWidth>
           <ChoiceField
             form={form}
             name="fields.startHalf"

@@ -1,6 +1,6 @@
 import { absencesIn, rotaIn } from '@muster/domain/attendance/availability';
 import { placedBy, slotsOn } from '@muster/domain/attendance/schedule';
-import { addDays, formatDate } from '@muster/domain/calendar';
+import { addDays, formatDateTitle } from '@muster/domain/calendar';
 import { workplaceOf } from '@muster/domain/directory/workplaces';
 import { absenceOn } from '@muster/domain/rota/rows';
 import { hoursWords } from '@muster/domain/rota/slots';
@@ -23,7 +23,7 @@ const MOST_NAMED = 3;
 
 function describeDay(shift, today) {
   if (shift.date === today) return isAtNight(shift) ? t('Tonight') : t('Today');
-  return shift.date === addDays(today, 1) ? t('Tomorrow') : formatDate(shift.date, 'MMMEd');
+  return shift.date === addDays(today, 1) ? t('Tomorrow') : formatDateTitle(shift.date, 'MMMEd');
 }
 
 /** Where a shift is and, once it is near enough for availability to say, with whom. */

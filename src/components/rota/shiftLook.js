@@ -7,7 +7,7 @@ import {
   mdiWeatherSunset,
   mdiWeatherSunsetUp,
 } from '@mdi/js';
-import { formatDate, formatTime } from '@muster/domain/calendar';
+import { formatDateTitle, formatTime } from '@muster/domain/calendar';
 import { workplaceNamed } from '@muster/domain/directory/workplaces';
 import { remembered } from '@muster/domain/remembered';
 import { slotWords } from '@muster/domain/rota/slots';
@@ -47,7 +47,7 @@ export const describeSlot = (slot, company) =>
 /** The props of a ListRow for `{ date, slot }`. */
 export const shiftRow = ({ date, slot }, company) => ({
   ...lookOf(slot),
-  title: formatDate(date, 'MMMEd'),
+  title: formatDateTitle(date, 'MMMEd'),
   subtitle: describeSlot(slot, company),
   subtitleLines: 0,
 });

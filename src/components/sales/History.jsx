@@ -78,6 +78,7 @@ export default function History({ collection, record, orders }) {
         {Boolean(rest) && <ListRow subtitleLines={2} {...rest} />}
         {lists.some(({ hasMore }) => hasMore) && (
           <Button
+            fullWidth
             variant="text"
             label={t('Show more')}
             onPress={() => lists.forEach(({ loadMore }) => loadMore())}

@@ -1,5 +1,5 @@
 import { totalOf } from '@muster/domain/alerts/usage';
-import { formatDate, startOfMonth } from '@muster/domain/calendar';
+import { formatDateTitle, startOfMonth } from '@muster/domain/calendar';
 import { formatCount } from '@muster/domain/text';
 import { t } from '@muster/domain/words';
 import { StyleSheet, View } from 'react-native';
@@ -16,7 +16,7 @@ import { useLive } from '../../hooks/useLive';
 import { alertUsageQuery, allowanceQuery } from '../../redux/alerts/queries';
 import { radius } from '../../theme';
 
-const formatMonth = (month) => formatDate(startOfMonth(month), 'yMMMM');
+const formatMonth = (month) => formatDateTitle(startOfMonth(month), 'yMMMM');
 
 const describeUsage = ({ call = 0, sms = 0 } = {}) =>
   t('{call, plural, one {# call} other {# calls}}, {sms, number} SMS', { call, sms });

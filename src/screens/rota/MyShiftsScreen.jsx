@@ -133,6 +133,7 @@ export default function MyShiftsScreen() {
                   {coming.length === 0 && <ListRow title={t('Nothing further is published')} />}
                   {!showsAll && coming.length > FIRST_LISTED && (
                     <Button
+                      fullWidth
                       variant="text"
                       label={t('Show {count} more', { count: coming.length - FIRST_LISTED })}
                       onPress={() => setShowsAll(true)}

@@ -1,5 +1,5 @@
 import { mdiAccountGroupOutline } from '@mdi/js';
-import { formatDate } from '@muster/domain/calendar';
+import { formatDateTitle } from '@muster/domain/calendar';
 import { isSameSlot, slotOf } from '@muster/domain/rota/slots';
 import { warningsOfTrade } from '@muster/domain/rota/trades';
 import { say, t } from '@muster/domain/words';
@@ -55,7 +55,7 @@ function Trade({ give, row, firstWay }) {
   );
   const describeReturn = (take) =>
     [
-      formatDate(take.date, 'MMMEd'),
+      formatDateTitle(take.date, 'MMMEd'),
       describeSlot(take.slot, row.company),
       ...warningsOfTrade({ give, take }, row).map(({ warning }) => say(warning)),
     ].join('\n');

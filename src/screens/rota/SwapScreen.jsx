@@ -1,4 +1,4 @@
-import { formatDate } from '@muster/domain/calendar';
+import { formatDate, formatDateTitle } from '@muster/domain/calendar';
 import { nameOf } from '@muster/domain/directory/names';
 import { hasRotaDuty } from '@muster/domain/duties';
 import { SWAP_STATUSES } from '@muster/domain/rota/trades';
@@ -66,7 +66,7 @@ export default function SwapScreen({ swapId }) {
         title={
           workerId ? t('{name} works', { name: nameWith(workerId) }) : t('Anyone at your workplace')
         }
-        subtitle={say([formatDate(shift.date, 'MMMEd'), describeSlot(shift.slot, company)])}
+        subtitle={say([formatDateTitle(shift.date, 'MMMEd'), describeSlot(shift.slot, company)])}
         subtitleLines={0}
       />
     );

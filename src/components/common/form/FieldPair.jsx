@@ -3,13 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../../theme';
 import { LayoutContext } from '../layout';
 
-/** Fields side by side where they fit. */
-export default function FieldPair({ children }) {
+const NARROWEST = 160;
+
+/** Fields side by side where they fit. `atOwnWidth` keeps each on one line, as a row of chips. */
+export default function FieldPair({ atOwnWidth = false, children }) {
   const isStacked = use(LayoutContext) === 'form';
   return (
     <View style={styles.pair}>
       {Children.map(children, (field) => (
-        <View style={[styles.field, isStacked && styles.whole]}>{field}</View>
+        <View style={[styles.field, atOwnWidth && styles.own, isStacked && styles.whole]}>
+          {field}
+        </View>
       ))}
     </View>
   );
@@ -17,6 +21,7 @@ export default function FieldPair({ children }) {
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.lg },
+  own: { flexBasis: 'auto', minWidth: NARROWEST, maxWidth: '100%' },
   whole: { flexBasis: '100%' },
-  field: { flexGrow: 1, flexBasis: 160 },
+  field: { flexGrow: 1, flexBasis: NARROWEST },
 });
