@@ -576,6 +576,11 @@ service cloud.firestore {
     }
 
     match /companies/{companyId}/scheduledMessages/{messageId} {
+      // The server makes a path of the id. The emulator's look-ups refuse a slash too, so no test needs this one.
+      function mayScheduleIn(conversationId) {
+        return conversationId.matches('[^/]+') && maySendTo(companyId, conversationId);
+      }
+
       function hasFitTiming(message) {
         return isTime(message.dueAt)
           && (message.awaitsShift == false || (message.awaitsShift == true && isMyDirectChat(message.conversationId)));
@@ -583,8 +588,7 @@ service cloud.firestore {
 
       allow get: if resource == null && isMember(companyId);
       allow read: if isMember(companyId) && resource.data.senderId == me();
-      allow create: if incoming().conversationId.matches('[^/]+')
-        && maySendTo(companyId, incoming().conversationId)
+      allow create: if mayScheduleIn(incoming().conversationId)
         && hasExactly(messageFields().concat(['dueAt', 'awaitsShift', 'status']))
         && incoming().status == 'waiting'
         && hasFitTiming(incoming())

@@ -48,6 +48,11 @@ match /companies/{companyId}/members/{memberId}/savedMessages/{messageId} {
 }
 
 match /companies/{companyId}/scheduledMessages/{messageId} {
+  // The server makes a path of the id. The emulator's look-ups refuse a slash too, so no test needs this one.
+  function mayScheduleIn(conversationId) {
+    return conversationId.matches('[^/]+') && maySendTo(companyId, conversationId);
+  }
+
   function hasFitTiming(message) {
     return isTime(message.dueAt)
       && (message.awaitsShift == false || (message.awaitsShift == true && isMyDirectChat(message.conversationId)));
@@ -55,8 +60,7 @@ match /companies/{companyId}/scheduledMessages/{messageId} {
 
   allow get: if resource == null && isMember(companyId);
   allow read: if isMember(companyId) && resource.data.senderId == me();
-  allow create: if incoming().conversationId.matches('[^/]+')
-    && maySendTo(companyId, incoming().conversationId)
+  allow create: if mayScheduleIn(incoming().conversationId)
     && hasExactly(messageFields().concat(['dueAt', 'awaitsShift', 'status']))
     && incoming().status == 'waiting'
     && hasFitTiming(incoming())

@@ -8,7 +8,7 @@ function scheduled(fields, conversation) {
   const { sentAt, ...message } = messageIn(GROUP).fields;
   return {
     path: `scheduledMessages/${CLIENT_ID}`,
-    given: { [GROUP]: group(conversation), 'members/colleague/notes/one': { active: true } },
+    given: { [GROUP]: group(conversation) },
     fields: {
       ...message,
       dueAt: Date.now() + DAY,
@@ -95,7 +95,7 @@ export default [
       { dueAt: 'soon' },
       { awaitsShift: true },
       { kind: 'system' },
-      { conversationId: 'colleague/notes/one_owner' },
+      { conversationId: 'crew/messages/one' },
     ],
     badUpdates: [
       { status: 'sent' },
