@@ -1,14 +1,10 @@
-import { mdiMagnify } from '@mdi/js';
 import { t } from '@muster/domain/words';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectHasArchived } from '../../redux/chat/filters';
-import { SEARCH_KEY } from '../../services/device/page';
-import { makeStyles, radius, sizes, space } from '../../theme';
+import { space } from '../../theme';
 import Chips from '../common/Chips';
-import Icon from '../common/Icon';
-import Text from '../common/Text';
-import Touchable from '../common/Touchable';
+import SearchButton from '../common/SearchButton';
 
 export const FILTERS = [
   { value: 'all', label: t('All') },
@@ -20,20 +16,13 @@ export const FILTERS = [
 
 /** Above the Messages list: its filters and, with `onSearch`, the way into search. */
 export default function InboxFilters({ filter, onChange, onSearch }) {
-  const styles = useStyles();
   const showsArchive = useSelector(selectHasArchived) || filter === 'archived';
   return (
     <View style={styles.frame}>
       {Boolean(onSearch) && (
-        <Touchable label={t('Search')} onPress={onSearch} style={styles.search}>
-          <Icon path={mdiMagnify} size={20} />
-          <Text variant="small" color="muted" style={styles.prompt}>
-            {t('Search')}
-          </Text>
-          <Text variant="tiny" color="muted">
-            {SEARCH_KEY}
-          </Text>
-        </Touchable>
+        <View style={styles.search}>
+          <SearchButton label={t('Search')} onPress={onSearch} />
+        </View>
       )}
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
         <Chips
@@ -48,19 +37,8 @@ export default function InboxFilters({ filter, onChange, onSearch }) {
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   frame: { paddingTop: space.xs },
   chips: { flexWrap: 'nowrap', paddingHorizontal: space.lg },
-  prompt: { flex: 1 },
-  search: {
-    minHeight: sizes.target,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    marginHorizontal: space.lg,
-    marginBottom: space.xs,
-    paddingHorizontal: space.md,
-    borderRadius: radius.field,
-    backgroundColor: colors.page,
-  },
-}));
+  search: { marginHorizontal: space.lg, marginBottom: space.xs },
+});
