@@ -64,7 +64,14 @@ test('only what is read in order leaves the count, through a restart, a reply an
   await expect.poll(() => receiptsOf(chat, chat.messages[59])).toHaveLength(1);
   await expect(wayBack).toBeVisible();
   expect(await countPassed(crew)).toBe(passed);
+
+  // A tap counts even while the app is still connecting.
+  let connect;
+  const connecting = new Promise((resolve) => (connect = resolve));
+  await page.route('**/settings.json', (route) => connecting.then(() => route.continue()));
+  await page.reload();
   await wayBack.click();
+  connect();
   await expect(message(page, `Note ${passed + 1}`)).toBeInViewport();
 });
 

@@ -4,7 +4,7 @@ import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { selectMarker } from '../../redux/chat/marker';
-import { selectIsConnected } from '../../redux/connection';
+import { selectIsConnected, selectIsOnline } from '../../redux/connection';
 import { tellFailure } from '../../utils/feedback';
 import { useMe } from '../directory/usePeople';
 import { useTimeline } from './useTimeline';
@@ -51,7 +51,8 @@ export function useOpenChat(room, sought) {
   }
 
   function canReach(isAtHand) {
-    if (isAtHand || selectIsConnected(store.getState())) return true;
+    const isConnecting = status === 'cached' && selectIsOnline(store.getState());
+    if (isAtHand || isConnecting || selectIsConnected(store.getState())) return true;
     tellFailure(new Refusal(NOT_ON_DEVICE));
     return false;
   }
