@@ -22,6 +22,15 @@
       #root {
         display: flex;
       }
+      /* `visibility` is inherited, so it makes the browser style each element of a screen anew. */
+      [data-covered='true'] {
+        content-visibility: hidden;
+      }
+      @supports not (content-visibility: hidden) {
+        [data-covered='true'] {
+          visibility: hidden;
+        }
+      }
       /* A card's corners would cut a square focus ring. */
       [data-row] > * > :focus-visible {
         border-radius: 15px;

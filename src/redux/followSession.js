@@ -127,7 +127,7 @@ export const followSession = (firstLists) => (dispatch, getState) => {
   inTurn(loadAppearance());
   inTurn(reopenLastSession(firstLists));
   const stops = followDevice(dispatch, getState);
-  // This loads Firebase, which must not hold up what the disk can show.
+  // This loads Firebase, which must not go ahead of the reads from disk.
   inTurn(() => stops.push(watchUser(onUid, onError)));
 
   return () => {

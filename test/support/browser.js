@@ -8,8 +8,7 @@ export { expectErrors, expectRefusals } from './consoleErrors.js';
 
 // A log may be all that is left of a run elsewhere.
 async function printScreen({ page }) {
-  if (page.isClosed()) return;
-  const text = await page.evaluate(() => document.body.innerText);
+  const text = await page.evaluate(() => document.body.innerText).catch(String);
   console.log(`${page.url()} showed: ${text.replaceAll(/\s*\n\s*/g, ' | ').slice(0, 1000)}`);
 }
 

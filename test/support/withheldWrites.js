@@ -82,6 +82,7 @@ async function fetchVersions(origin, { database, target: { query, documents } })
     headers: { authorization: 'Bearer owner', connection: 'close' },
     body: JSON.stringify(body),
   });
+  if (!response.ok) throw new Error(await response.text());
   const found = (await response.json()).flatMap(
     ({ document, found: one }) => document ?? one ?? [],
   );
@@ -124,5 +125,5 @@ async function guard(page) {
 
 export async function guardAgainstWithheldWrites(page) {
   await page.addInitScript(recordListening);
-  guard(page);
+  guard(page).catch((error) => console.log(`Writes may be withheld from here on: ${error.stack}`));
 }

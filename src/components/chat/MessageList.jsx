@@ -8,6 +8,7 @@ import {
   useEffect,
   useImperativeHandle,
   useMemo,
+  useReducer,
   useRef,
   useState,
 } from 'react';
@@ -103,7 +104,9 @@ export default function MessageList({ ref, conversation, chat, messages, isCover
   const isPaging = useDeferredValue(hasLater) || hasLater;
   const [startIndex] = useState(() => messages.findIndex(({ id }) => id === place.messageId));
   // Rows beyond the screen wait for a scroll, so that opening at the end and sending draw none.
-  const staysAtEnd = startIndex < 0 && (idsOnScreen.size === 0 || isNear(messages.slice(-2)));
+  const [wasDragged, noteDrag] = useReducer(() => true, false);
+  const staysAtEnd =
+    startIndex < 0 && !wasDragged && (idsOnScreen.size === 0 || isNear(messages.slice(-2)));
 
   return (
     <View
@@ -123,6 +126,7 @@ export default function MessageList({ ref, conversation, chat, messages, isCover
           getItemType={sideOf}
           estimatedItemSize={isDense ? 56 : 96}
           drawDistance={staysAtEnd ? 0 : 250}
+          onScrollBeginDrag={noteDrag}
           alignItemsAtEnd={!room.threadId}
           maintainVisibleContentPosition
           maintainScrollAtEnd={!isPaging && !isPaused}

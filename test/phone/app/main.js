@@ -6,6 +6,7 @@ import * as money from '@muster/domain/money';
 import { File, Paths } from 'expo-file-system';
 import { latestMessagesQuery } from '../../../src/redux/chat/queries';
 import { selectIsConnected } from '../../../src/redux/connection';
+import { FIRST_LISTS } from '../../../src/redux/firstLists';
 import { followSession } from '../../../src/redux/followSession';
 import { send } from '../../../src/redux/outbox';
 import { rowsWithPending, selectPendingItems } from '../../../src/redux/pendingRows';
@@ -74,4 +75,4 @@ globalThis.app = {
   open: (url, options) => loadMedia(scoped({ url, ...options })).then(readBytes),
   sendTrack: () => tracker.handOverWaiting(Infinity, (write) => dispatch(send(trackWrite, write))),
 };
-dispatch(followSession());
+dispatch(followSession(FIRST_LISTS));
