@@ -114,8 +114,9 @@ export async function submit({ random, place }, form) {
   if (kind.isInline && (isNew || !kind.form))
     await expectForm(page, kind, (!isNew && device.drafts.get(kind.name)?.changes) || {});
   else await expect(control).toHaveCount(0);
-  // A thread's panel stays open.
-  const sheet = page.getByRole('dialog').filter({ hasNot: page.getByRole('log') });
+  // The panel of a thread or a group stays open.
+  const inPanel = page.getByRole('log').or(page.getByText('Group info', { exact: true }));
+  const sheet = page.getByRole('dialog').filter({ hasNot: inPanel });
   await expect(page.getByRole('timer').or(sheet)).toHaveCount(0);
   if (!device.isOnline) await expect.poll(() => outboxOf(page)).toHaveLength(device.queue.length);
   device.drafts.delete(draftKey);
