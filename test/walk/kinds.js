@@ -65,7 +65,7 @@ const ofAdmin = { isDirect: true, by: ['max'], edit: (page, listed) => listed.cl
  * - `sharesFormWith`: the kind whose form, and draft, also creates it. `whenEdited`: what differs in its edit form.
  * - `edit(page, listed)`: opens its form, from its page or its row. With `editsOnlyStored`, not while it is unsent.
  * - `closeNew`, `closeEdit`: the button that closes a form which keeps no draft.
- * - `isInline`: its field stands in the list, where a draft needs no notice.
+ * - `isInline`: its field stands in the list, where a draft has no notice unless it `announcesDraft`.
  * - `isDirect`: it is a call that needs a connection, and not an outbox item.
  * - `by`: who creates it. With `isShared`, the other person sees it too.
  */
@@ -225,6 +225,7 @@ export const KINDS = [
     fields: { text: 'For the next shift' },
     submit: 'Leave the note',
     isInline: true,
+    announcesDraft: true,
     isShared: true,
   },
   chat('group'),

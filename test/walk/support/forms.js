@@ -18,7 +18,7 @@ async function takeUpForm({ random }, form) {
   const { page, drafts } = device;
   const discard = button(page, 'Discard them');
   await expectForm(page, kind, { ...base, ...drafts.get(draftKey)?.changes });
-  const isRestored = drafts.has(draftKey) && !kind.isInline;
+  const isRestored = drafts.has(draftKey) && (kind.announcesDraft ?? !kind.isInline);
   await expect(discard).toHaveCount(Number(isRestored));
 
   if (isRestored && random.datatype.boolean(0.25)) {

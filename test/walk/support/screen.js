@@ -55,7 +55,7 @@ export async function openRecord(device, record, place) {
   await openList(page, kind, place);
   if (!mustKnow(device, record)) {
     const listed = isOnlyText(kind)
-      ? page.getByRole('main').getByText(token)
+      ? page.getByRole('main').getByText(token).and(page.locator(':not(textarea)'))
       : listedRow(page, record);
     await expect(page.getByRole('main').getByRole('progressbar')).toHaveCount(0);
     await page.waitForTimeout(200);
