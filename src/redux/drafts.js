@@ -36,9 +36,11 @@ export const handOverDrafts =
   async (dispatch, getState, { draftShelf }) => {
     const current = (key) => selectDraft(getState(), key);
     const drafts = keys.filter(current).map((key) => ({ key, value: current(key) }));
+    // In this order, the new item and the cleared field are drawn in one pass.
+    const sending = send();
     for (const { key } of drafts) dispatch(changed({ key }));
 
-    const result = await send().catch((error) => {
+    const result = await sending.catch((error) => {
       for (const { key, value } of drafts) dispatch(changed({ key, value: rejoin(key, value) }));
       throw error;
     });

@@ -150,6 +150,6 @@ export function liveQuery(name, watch, options = {}) {
       subscription.unsubscribe();
     },
     /** Reads a list that some screen keeps live, without subscribing to it. */
-    select: (state, params) => state.live.queries[keyOf(params)]?.data ?? NOTHING_YET,
+    select: (state, params) => (params && state.live.queries[keyOf(params)]?.data) ?? NOTHING_YET,
   };
 }
