@@ -7,7 +7,7 @@ export const outboxSlice = createSlice({
   name: 'outbox',
   initialState: [],
   reducers: {
-    // Batched, so that a new item's request leaves before the item is drawn.
+    // Batched, so that an item's changes of status are drawn together.
     outboxChanged: { reducer: (state, { payload }) => payload, prepare: prepareAutoBatched() },
   },
 });
