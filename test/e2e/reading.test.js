@@ -4,7 +4,7 @@ import { button, row, setVisibility, tab } from '../../dev/drive/app.js';
 import { chooseFromMenu, history, message, sendText } from '../../dev/drive/chat.js';
 import { untilCached } from '../../dev/drive/storage.js';
 import { fetchRow } from '../../functions/platform/database.js';
-import { expect, test } from '../support/browser.js';
+import { expect, expectRefusals, test } from '../support/browser.js';
 import { addCrew, numbered, receiptsOf, storedMessages } from '../support/chat.js';
 import { checkScreen } from '../support/screens.js';
 
@@ -26,6 +26,8 @@ test('only what is read in order leaves the count, through a restart, a reply an
   const { ben, chat, path } = crew;
   const page = await signedIn(ben, { path });
   const wayBack = button(page, 'Go to the first unread');
+  // Beyond the marker, a message that is seen again after a restart repeats its receipt.
+  expectRefusals(page, 'rules');
   let passed = 0;
 
   async function readScreenful() {

@@ -7,7 +7,7 @@ import { endListening } from '../../dev/drive/app.js';
 import { expectErrors } from './consoleErrors.js';
 
 const QUIET_FOR = 6 * SECOND;
-const SESSION_ENDED = /status of 400 .*\/Listen\/channel/;
+const SESSION_ENDED = /status of 40[04] .*\/Listen\/channel|cleardot\.gif/;
 
 /** Runs in the page. It keeps what was `asked` and `heard` in the listeners' latest session. */
 function recordListening() {

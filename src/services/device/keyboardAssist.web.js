@@ -5,7 +5,9 @@ const ARROW_STEPS = { ArrowUp: -1, ArrowDown: 1 };
 const TRAIL_LENGTH = 200;
 
 const isShown = (element) =>
-  element.getClientRects().length > 0 && getComputedStyle(element).visibility === 'visible';
+  element.getClientRects().length > 0 &&
+  !element.closest('[data-covered=true]') &&
+  getComputedStyle(element).visibility === 'visible';
 
 /** Into the top dialog, else the open screen, else anywhere: where it last was, or to the start. */
 function placeFocus(trail) {
