@@ -39,6 +39,7 @@ export default function NeedsYou({ needs, isCurrent }) {
             tone={tone}
             title={title}
             subtitle={subtitle}
+            subtitleLines={2}
             trailing={isOverdue ? <StatusPill label={t('Overdue')} tone="red" /> : undefined}
             onPress={() => router.open(...route)}
           />
