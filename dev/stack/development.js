@@ -5,7 +5,7 @@ import { DEMO_PEOPLE } from '../demo/people.js';
 import { startBackend } from './backend.js';
 import { restoreSignIns, saveData, withoutTriggers } from './emulators.js';
 import { DATA_FOLDER, findRunningPorts, noteRun, untilLastRunHasSaved } from './lastRun.js';
-import { findUsualPorts, localUrl } from './ports.js';
+import { findUsualPorts, inTurn, localUrl } from './ports.js';
 import { runSchedules } from './schedules.js';
 import { serveWeb } from './web.js';
 
@@ -22,11 +22,7 @@ function keepSaving(ports) {
   });
 }
 
-/**
- * Everything behind `npm start`: emulators that keep their data, fakes, demo company and web app.
- * Resolves to their ports.
- */
-export async function startDevelopment() {
+async function startServers() {
   const running = await findRunningPorts();
   if (running) throw new SetupProblem(`Muster is already running at ${localUrl(running.web)}.`);
 
@@ -35,12 +31,21 @@ export async function startDevelopment() {
   const ports = await findUsualPorts();
   noteRun(ports);
   process.env.APP_URL = localUrl(ports.web);
-  const [, webUrl] = await Promise.all([
+  await Promise.all([
     startBackend({ ports, dataFolder: DATA_FOLDER, logName: 'emulators.log' }).then(() =>
       restoreSignIns(ports, DATA_FOLDER),
     ),
     serveWeb(ports),
   ]);
+  return ports;
+}
+
+/**
+ * Everything behind `npm start`: emulators that keep their data, fakes, demo company and web app.
+ * Resolves to their ports.
+ */
+export async function startDevelopment() {
+  const ports = await inTurn(startServers);
 
   // Server code reads its environment on import, so it is loaded only now.
   const { hasDemoCompany, seedDemoCompany } = await import('../demo/index.js');
@@ -55,7 +60,7 @@ export async function startDevelopment() {
   console.log(`
 Muster is running.
 
-  App        ${webUrl}
+  App        ${localUrl(ports.web)}
   Dev inbox  ${localUrl(ports.inbox)}
 
 Sign in as ${DEMO_PEOPLE.dana.email}, or as anyone in the dev inbox. Your code arrives there.

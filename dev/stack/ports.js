@@ -1,7 +1,10 @@
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
+import { createServer } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { MINUTE, SECOND } from '@muster/domain/time';
 import getPort, { clearLockedPorts, portNumbers } from 'get-port';
-import { onShutdown } from '../../scripts/command.js';
+import { onShutdown, SetupProblem } from '../../scripts/command.js';
 import { fromRoot } from '../../scripts/paths.js';
 
 export const LOOPBACK = '127.0.0.1';
@@ -38,6 +41,33 @@ async function findPorts(firstFor) {
     ports[name] = await getPort({ port: portNumbers(first, first + 200), host: LOOPBACK });
   }
   return ports;
+}
+
+// Whoever listens here has the turn. Unlike a lock file, a port is given up when its holder is killed.
+const TURN_PORT = 11_999;
+
+async function waitForTurn() {
+  const giveUpAt = Date.now() + 10 * MINUTE;
+  for (let tries = 0; Date.now() < giveUpAt; tries += 1) {
+    try {
+      return await listen(createServer(), TURN_PORT);
+    } catch (error) {
+      if (error.code !== 'EADDRINUSE') throw error;
+    }
+    if (tries === 0) console.log(`Waiting for another start, which holds port ${TURN_PORT}…`);
+    await sleep(SECOND / 4);
+  }
+  throw new SetupProblem(`Port ${TURN_PORT} is still taken. Stop the program that holds it.`);
+}
+
+/** A port looks free until its server is up, so the launchers of one machine start in turn. */
+export async function inTurn(start) {
+  const turn = await waitForTurn();
+  try {
+    return await start();
+  } finally {
+    turn.close();
+  }
 }
 
 /** The usual ports or, for one that is taken, the next that is free. */

@@ -3,8 +3,17 @@ import { once } from 'node:events';
 import { existsSync, readFileSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test } from '@playwright/test';
-import { isFree, localUrl, LOOPBACK, USUAL_PORTS } from '../../dev/stack/ports.js';
+import {
+  findUsualPorts,
+  inTurn,
+  isFree,
+  listen,
+  localUrl,
+  LOOPBACK,
+  USUAL_PORTS,
+} from '../../dev/stack/ports.js';
 import { PROJECT_ID } from '../../dev/stack/settings.js';
 import { fromRoot } from '../../scripts/paths.js';
 
@@ -36,6 +45,9 @@ async function ask(method, url, body, headers) {
   });
   return response.json();
 }
+
+// Both tests take the usual ports.
+test.describe.configure({ mode: 'default' });
 
 test.afterEach(async () => {
   for (const { child, closed } of launchers) {
@@ -69,4 +81,16 @@ test('npm start passes a taken port, saves as it goes, and after a kill keeps da
   expect(await ask('POST', `${accounts}:lookup?key=local`, { idToken })).toMatchObject({
     users: [{ localId }],
   });
+});
+
+test('two starts at once get different ports, however long their servers take to listen', async () => {
+  async function startSlowly() {
+    const { web } = await findUsualPorts();
+    await sleep(100);
+    return listen(createServer(), web);
+  }
+  const servers = await Promise.all([inTurn(startSlowly), inTurn(startSlowly)]);
+  const [one, other] = servers.map((server) => server.address().port);
+  servers.forEach((server) => server.close());
+  expect(one).not.toBe(other);
 });
