@@ -25,4 +25,7 @@ export async function deployFunctions(names, deploy, { pause = 2 * MINUTE } = {}
     const only = group.map((name) => `functions:${name}`).join();
     await withPatience(() => deploy('--only', only, '--force'), pause);
   }
+  // Only a deploy of all finds the functions that this release no longer has. It skips the others,
+  // and asks before it deletes one.
+  await deploy('--only', 'functions');
 }
