@@ -80,6 +80,7 @@ async function fetchListed(call) {
       'createdAt',
       'closedAt',
       'contactedAt',
+      'contacts',
     ];
     for await (const snapshot of query
       .select(...fields)

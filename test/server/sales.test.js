@@ -92,6 +92,20 @@ test('an export holds only what its caller may read and asked for, and no formul
   await expect(exportOf('everyone')).rejects.toThrow('Only admins');
 });
 
+test('an export holds the customers that the list finds by a further contact', async () => {
+  const { company, eve } = await addOffice();
+  const contacts = [{ name: 'Quincy Adler', title: '', phone: '', email: '' }];
+  await storeAll([
+    customerOf(company, { owner: eve, name: 'Bayside', contacts }),
+    customerOf(company, { owner: eve, name: 'Other' }),
+  ]);
+  const input = { collection: 'customers', whose: 'mine', filter: null, search: 'quincy' };
+  const { base64 } = await (await callerFor(eve))('sales.exportList', input);
+
+  const [, ...lines] = Buffer.from(base64, 'base64').toString().trim().split('\n');
+  expect(lines).toEqual([expect.stringContaining('Bayside')]);
+});
+
 // Outside `companies`, where storing many records sets off no trigger.
 const unwatchedCompany = () => ({ ref: database().collection('unwatched').doc() });
 const owner = { id: 'eve' };
