@@ -19,7 +19,6 @@ function pathFor(told, alert, companyRow) {
   return seesBoard ? `/roll-calls/${alert.sendId}` : profile;
 }
 
-/** What a manager should know besides the silence: that the person may never have heard. */
 /** Why nothing reached them, or null if something may have. */
 function failureOf(alert) {
   const tries = triesOf(alert);

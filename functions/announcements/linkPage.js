@@ -22,8 +22,8 @@ export const noticePage = {
     return {
       title,
       lines: [withoutMarks(body)],
-      files: mediaUrls.map((url, index) => ({
-        name: describeMedia(url).name || `${t('Photo')} ${index + 1}.jpg`,
+      files: mediaUrls.map((url) => ({
+        name: describeMedia(url).name,
         fetchBytes: async () => (await fetchMedia(company, url, ref)).bytes,
       })),
       // The button names its version, so that a page from before an edit confirms nothing.

@@ -1,6 +1,7 @@
 import { awayEntryOf } from '@muster/domain/attendance/availability';
 import { datesBetween } from '@muster/domain/calendar';
-import { FieldValue } from 'firebase-admin/firestore';
+import { FieldPath, FieldValue } from 'firebase-admin/firestore';
+import { fetchRows } from '../platform/database.js';
 
 const changeEachDay = (change) => (writer, company, absence) => {
   const people = { [absence.memberId]: change(awayEntryOf(absence)) };
@@ -13,3 +14,11 @@ const changeEachDay = (change) => (writer, company, absence) => {
 export const publishAbsence = changeEachDay(FieldValue.arrayUnion);
 
 export const withdrawAbsence = changeEachDay(FieldValue.arrayRemove);
+
+export const fetchAwayDays = (company, { startDate, endDate }) =>
+  fetchRows(
+    company
+      .collection('away')
+      .where(FieldPath.documentId(), '>=', startDate)
+      .where(FieldPath.documentId(), '<=', endDate),
+  );

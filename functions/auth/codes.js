@@ -47,13 +47,12 @@ const hashOf = (contact, code) => keyedHash(`${contact.value}\n${code}`);
 /**
  * A whole company may sign in for the first time on its office Wi-Fi, so newcomers are spared the
  * network's hourly limit. That tells them from other numbers, so even a refused request counts here.
+ * Resolves to the limits that the request must still pass.
  */
 async function admitNetwork(address, phone) {
   await spend(SMS_ASKED, address);
   const records = await fetchRecordsWith('phone', phone);
-  return {
-    furtherLimits: records.some(({ userId }) => !userId) ? [] : [[SMS_PER_CALLER, address]],
-  };
+  return records.some(({ userId }) => !userId) ? [] : [[SMS_PER_CALLER, address]];
 }
 
 /**
@@ -66,10 +65,7 @@ export async function issueCode(contact, address, send) {
   const ref = codeRef(contact);
   const isSms = contact.kind === 'phone';
   const limits = [[SENDS, contact.value]];
-  if (isSms) {
-    const { furtherLimits } = await admitNetwork(address, contact.value);
-    limits.push(...furtherLimits, [smsPerDay(), 'all']);
-  }
+  if (isSms) limits.push(...(await admitNetwork(address, contact.value)), [smsPerDay(), 'all']);
 
   const earlier = await inTransaction(async (transaction) => {
     const [snapshot, count] = await Promise.all([

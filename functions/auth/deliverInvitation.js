@@ -1,15 +1,12 @@
 // The wording is fixed. The two names in it are all that a sender chooses.
-import { withoutLinks } from '@muster/domain/auth/invitations';
+import { nameForStrangers } from '@muster/domain/auth/invitations';
 import { reasonWords } from '@muster/domain/dialStatus';
-import { excerpt } from '@muster/domain/text';
 import { msg, t } from '@muster/domain/words';
 import { Alerter } from '../delivery/alerter.js';
 import { linkTo } from '../delivery/links.js';
 import { isAddressRefused, Mailer } from '../delivery/mailer.js';
 import { logFailure } from '../platform/log.js';
 import { optOutKeyOf } from './optOuts.js';
-
-const LONGEST_NAME = 40;
 
 const linkFor = (contact, more) =>
   linkTo(`/welcome?${new URLSearchParams({ to: contact, key: optOutKeyOf(contact), ...more })}`);
@@ -53,9 +50,7 @@ async function sms(contact, { headline, link }) {
 
 /** Sends one in the current language. Resolves to `{}`, or to its `problem` and whether it `mayHaveGone`. */
 export function deliverInvitation({ channel, contact, isReminder }, { senderName, companyName }) {
-  const [sender, company] = [senderName, companyName].map((name) =>
-    excerpt(withoutLinks(name), LONGEST_NAME),
-  );
+  const [sender, company] = [senderName, companyName].map(nameForStrangers);
   const headline = isReminder
     ? t('A reminder: {sender} has invited you to join {company} on Muster.', { sender, company })
     : t('{sender} invites you to join {company} on Muster.', { sender, company });

@@ -3,7 +3,7 @@ import { isAnswerable, isLive, LIVE_STATUSES } from '@muster/domain/cover/cover'
 import {
   answerOfferSchema,
   decideCoverSchema,
-  takeOverSchema,
+  coverIdSchema,
   wishesSchema,
 } from '@muster/domain/cover/schemas';
 import { workplaceOf } from '@muster/domain/directory/workplaces';
@@ -186,7 +186,7 @@ export const decide = rotaAction(decideCoverSchema, async (call) => {
 });
 
 /** Muster asks nobody more, and the shift stays open in the rota. */
-export const takeOver = rotaAction(takeOverSchema, async (call) => {
+export const takeOver = rotaAction(coverIdSchema, async (call) => {
   await inTransaction(async (transaction) => {
     const cover = await fetchLed(call, transaction);
     const events = [{ event: 'takenOver', memberId: call.caller.id }];

@@ -62,6 +62,9 @@ export async function* peopleAbove(company, member, transaction) {
 export const fetchAdmins = (company, transaction) =>
   fetchRows(activeMembersOf(company).where('role', '==', 'admin'), transaction);
 
+export const fetchDutyHolders = (company, duty, transaction) =>
+  fetchRows(activeMembersOf(company).where('duties', 'array-contains', duty), transaction);
+
 /** Today's members whose record has this `email` or `phone`, each with the `kind` that matched. */
 export async function fetchContactHolders(company, contacts, transaction) {
   const holders = CONTACT_KINDS.filter((kind) => contacts[kind]).map(async (kind) => {

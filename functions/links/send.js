@@ -1,8 +1,7 @@
 // Anyone can create a company and type any address. So the wording is fixed, and all of it is capped.
-import { withoutLinks } from '@muster/domain/auth/invitations';
+import { nameForStrangers } from '@muster/domain/auth/invitations';
 import { REASONS, reasonWords } from '@muster/domain/dialStatus';
 import { chunk } from '@muster/domain/lists';
-import { excerpt } from '@muster/domain/text';
 import { DAY } from '@muster/domain/time';
 import { msg, t } from '@muster/domain/words';
 import pLimit from 'p-limit';
@@ -18,7 +17,6 @@ import { logFailure } from '../platform/log.js';
 import { admitEach } from '../platform/rateLimit.js';
 import { numberSetting } from '../platform/settings.js';
 
-const LONGEST_NAME = 40;
 const ADMITTED_AT_ONCE = 100;
 const SENT_AT_ONCE = 10;
 
@@ -119,7 +117,7 @@ async function sendLinks(company, members, channel, { headline, ...link }) {
 
   async function send({ member, contact }, locale) {
     const words = t('{name}: {text}', {
-      name: excerpt(withoutLinks(name), LONGEST_NAME),
+      name: nameForStrangers(name),
       text: headline,
     });
     if (channel === 'call')

@@ -5,11 +5,11 @@ import { periodSchema } from '@muster/domain/payroll/schemas';
 import { daysToCheckOf } from '@muster/domain/payroll/sheets';
 import { Refusal } from '@muster/domain/refusal';
 import { msg, t } from '@muster/domain/words';
-import { activeMembersOf, fetchAdmins } from '../directory/members.js';
+import { fetchAdmins, fetchDutyHolders } from '../directory/members.js';
 import { notify } from '../notifications/notify.js';
 import { notifyNow } from '../notifications/notifyNow.js';
 import { sendReminder } from '../notifications/reminders.js';
-import { companyRef, fetchRow, fetchRows, fetchRowsById, inBatch } from '../platform/database.js';
+import { companyRef, fetchRow, fetchRowsById, inBatch } from '../platform/database.js';
 import { scheduleJob } from '../platform/jobs.js';
 import { closureRef, fetchSeenIds, fetchSheets, periodAction } from './sheets.js';
 
@@ -91,9 +91,7 @@ export async function endPayPeriod({ companyId, date, now }) {
 async function tellIfClosed(company, period, now) {
   if (!(await fetchRow(closureRef({ company, period })))) return;
 
-  const onDuty = await fetchRows(
-    activeMembersOf(company).where('duties', 'array-contains', 'finance'),
-  );
+  const onDuty = await fetchDutyHolders(company, 'finance');
   await notifyNow({
     ...about(company, period),
     key: `late-hours-${period.startDate}-${dateAt(now, 'UTC')}`,

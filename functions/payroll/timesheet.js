@@ -5,9 +5,9 @@ import { changesSince, daysToCheckOf, totalOf } from '@muster/domain/payroll/she
 import { hasRole } from '@muster/domain/roles';
 import { t } from '@muster/domain/words';
 import { fetchIdsUnder } from '../directory/chains.js';
-import { activeMembersOf, peopleAbove } from '../directory/members.js';
+import { fetchDutyHolders, peopleAbove } from '../directory/members.js';
 import { denied } from '../platform/callable.js';
-import { fetchRow, fetchRows, inBatch, serverTime } from '../platform/database.js';
+import { fetchRow, inBatch, serverTime } from '../platform/database.js';
 import {
   checkIsOpen,
   closureRef,
@@ -25,8 +25,7 @@ async function isOwnSigner(company, caller) {
   if (!hasRole(caller, 'admin')) return false;
   const couldSign = ({ id, userId }) => id !== caller.id && Boolean(userId);
   for await (const other of peopleAbove(company, caller)) if (couldSign(other)) return false;
-  const onDuty = activeMembersOf(company).where('duties', 'array-contains', 'people');
-  return !(await fetchRows(onDuty)).some(couldSign);
+  return !(await fetchDutyHolders(company, 'people')).some(couldSign);
 }
 
 /** Resolves to a function that says whether the caller may sign a member off. */

@@ -8,8 +8,8 @@ import {
 } from '@muster/domain/requests/routes';
 import { fetchSuccessor } from '../directory/heirs.js';
 import {
-  activeMembersOf,
   fetchAdmins,
+  fetchDutyHolders,
   fetchManagersAbove,
   fetchMember,
 } from '../directory/members.js';
@@ -36,15 +36,12 @@ async function fetchCandidates(company, step, requester, transaction) {
   const known = await Promise.all([
     fetchManagersAbove(company, requester, transaction, { withFormer: true }),
     fetchAdmins(company, transaction),
-    step.who in DUTIES ? fetchHolders(company, step.who, transaction) : [],
+    step.who in DUTIES ? fetchDutyHolders(company, step.who, transaction) : [],
     named ? fetchManagersAbove(company, named, transaction, { withFormer: true }) : [],
   ]);
   const membersById = indexById([...known.flat(), named ?? requester]);
   return candidatesFor({ ...step, memberId: named?.id }, requester, membersById);
 }
-
-export const fetchHolders = (company, duty, transaction) =>
-  fetchRows(activeMembersOf(company).where('duties', 'array-contains', duty), transaction);
 
 /**
  * Who has approved an earlier step and is also the one for the open step, so need not be asked again.

@@ -16,7 +16,7 @@ import { requestIdSchema } from '@muster/domain/requests/schemas';
 import { overlaps } from '@muster/domain/spans';
 import { DAY } from '@muster/domain/time';
 import { t } from '@muster/domain/words';
-import { FieldPath } from 'firebase-admin/firestore';
+import { fetchAwayDays } from '../attendance/away.js';
 import { fetchSchedule } from '../attendance/schedules.js';
 import { directReportsOf, fetchMember } from '../directory/members.js';
 import { action, denied } from '../platform/callable.js';
@@ -27,11 +27,7 @@ import { fetchRequest, requestsOf } from './records.js';
 /** Those who have the same manager, and are away on any of the same days. */
 async function fetchAlsoAway(company, member, span) {
   if (!member.managerId) return [];
-  const during = company
-    .collection('away')
-    .where(FieldPath.documentId(), '>=', span.startDate)
-    .where(FieldPath.documentId(), '<=', span.endDate);
-  const days = await fetchRows(during);
+  const days = await fetchAwayDays(company, span);
   const teamIds = days.length > 0 ? await fetchIds(directReportsOf(company, member.managerId)) : [];
   return teamIds
     .filter((id) => id !== member.id)

@@ -5,11 +5,10 @@ import { Refusal } from '@muster/domain/refusal';
 import { exportToPaySchema, markPaidSchema } from '@muster/domain/requests/schemas';
 import { msg, t } from '@muster/domain/words';
 import { audit } from '../directory/audit.js';
-import { fetchAdmins } from '../directory/members.js';
+import { fetchAdmins, fetchDutyHolders } from '../directory/members.js';
 import { action, denied } from '../platform/callable.js';
 import { fetchManyRows, fetchRow, fetchRowsById, inTransaction } from '../platform/database.js';
 import { byName, tableFile } from '../platform/tableFile.js';
-import { fetchHolders } from './approver.js';
 import { deciderIdOf, fetchParties } from './exportRows.js';
 import { tellOfRequest } from './notices.js';
 import { changeRequest, requestsOf } from './records.js';
@@ -35,7 +34,7 @@ const FIELDS_READ = [
 
 async function refuseOwn(company, caller, transaction) {
   const payers = await Promise.all([
-    fetchHolders(company, 'finance', transaction),
+    fetchDutyHolders(company, 'finance', transaction),
     fetchAdmins(company, transaction),
   ]);
   if (payers.flat().some(({ id, userId }) => userId && id !== caller.id))

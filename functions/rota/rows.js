@@ -5,20 +5,13 @@ import { groupBy } from '@muster/domain/groupBy';
 import { isNews } from '@muster/domain/rota/drafts';
 import { afterTrade } from '@muster/domain/rota/trades';
 import { DAY } from '@muster/domain/time';
-import { FieldPath, FieldValue } from 'firebase-admin/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
+import { fetchAwayDays } from '../attendance/away.js';
 import { fetchRotas, weekIdOf } from '../attendance/schedules.js';
-import { fetchRows, stored } from '../platform/database.js';
+import { stored } from '../platform/database.js';
 import { planReminder } from './reminders.js';
 
 const DRAFTS_KEPT_FOR = 30 * DAY;
-
-const fetchAwayDays = (company, { startDate, endDate }) =>
-  fetchRows(
-    company
-      .collection('away')
-      .where(FieldPath.documentId(), '>=', startDate)
-      .where(FieldPath.documentId(), '<=', endDate),
-  );
 
 /** These members' rows of the rota over a span. */
 export async function fetchRotaRows({ company, companyRow }, members, span, transaction) {

@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { readStaffSheet } from '../../functions/admin/staff/readStaffSheet.js';
+import { readStaffSheet } from '../support/readStaffSheet.js';
 
 const read = (lines) =>
   readStaffSheet(Buffer.from(lines.join('\n')), { fileName: 'staff.csv', country: 'US' });

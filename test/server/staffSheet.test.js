@@ -2,7 +2,7 @@ import { LIMITS } from '@muster/domain/limits';
 import { expect, test } from '@playwright/test';
 import Excel from 'exceljs';
 import Zip from 'jszip';
-import { readStaffSheet } from '../../functions/admin/staff/readStaffSheet.js';
+import { readStaffSheet } from '../support/readStaffSheet.js';
 
 const read = (content, fileName = 'staff.csv', mapping = undefined) =>
   readStaffSheet(Buffer.from(content), { fileName, country: 'US', mapping });

@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import Excel from 'exceljs';
 import fc from 'fast-check';
-import { readStaffSheet } from '../../functions/admin/staff/readStaffSheet.js';
+import { readStaffSheet } from '../support/readStaffSheet.js';
 
 const seed = Number(process.env.PROPERTY_SEED ?? 1);
 

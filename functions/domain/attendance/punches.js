@@ -1,7 +1,5 @@
-import { isWorkingDay } from '../calendar.js';
 import { HOUR, MINUTE } from '../time.js';
 import { distanceBetween } from './geo.js';
-import { shiftAt } from './shifts.js';
 import { officeOf } from '../directory/workplaces.js';
 
 /** After this, a clock-in with no clock-out was forgotten, and a track is stopped. */
@@ -23,13 +21,6 @@ export const isLateFor = (startAt, at) => at >= startAt + MINUTE;
 export function isInRange(position, workplace) {
   const office = officeOf(workplace);
   return office === null || distanceBetween(position, office) <= office.radiusM;
-}
-
-/** The verdict on a punch by the workplace alone. The account of its day has the last word on `late`. */
-export function judgePunch(punch, workplace) {
-  const { date, startAt } = shiftAt(punch, workplace);
-  const late = punch.kind === 'in' && isWorkingDay(date, workplace) && isLateFor(startAt, punch.at);
-  return { shiftDate: date, inRange: isInRange(punch, workplace), late };
 }
 
 /** The last of one member's punches in order, if it is a clock-in that is still open at `now`. */

@@ -4,7 +4,7 @@ import { halvesOn } from '../spans.js';
 import { accountOn, isLate } from './account.js';
 import { applyCorrections } from './corrections.js';
 import { workplaceAt } from './pastWorkplaces.js';
-import { judgePunch, openBreakOf, openPunchOf } from './punches.js';
+import { isInRange, openBreakOf, openPunchOf } from './punches.js';
 import { isPlanned, placedBy, shiftAround, shiftsOn } from './schedule.js';
 import {
   datesAround,
@@ -99,7 +99,7 @@ export function recordPunch(punch, facts) {
   const shift = hoursOf(isPlanned(own) ? nearestShift({ at: own.startAt }, runs) : own);
   const record = {
     ...punch,
-    inRange: judgePunch(punch, workplace).inRange,
+    inRange: isInRange(punch, workplace),
     workplaceId: workplace.id,
     shiftDate: shift.date,
     shift,

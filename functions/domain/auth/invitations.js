@@ -1,5 +1,6 @@
 // A member's invitation is `{ contact, sentAt, problem, isBarred }`: where the last one went or was to go,
 // when one last went there, in words why the last try did not, and whether another would fare the same.
+import { excerpt } from '../text.js';
 import { DAY } from '../time.js';
 
 export const TIME_BETWEEN_INVITATIONS = DAY;
@@ -23,7 +24,7 @@ export const isStillToInvite = ({ status, invitation }) =>
   status === 'uninvited' || (status === 'failed' && !invitation.isBarred);
 
 /** A name in which no mail or SMS app finds a web address, an email or a number to call. */
-export const withoutLinks = (name) =>
+const withoutLinks = (name) =>
   name
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
@@ -31,3 +32,6 @@ export const withoutLinks = (name) =>
     .replace(/\+?\p{Nd}([^\p{L}\p{Nd}]*\p{Nd}){4,}/gu, '…')
     .replace(/\s+/g, ' ')
     .trim();
+
+/** A sender's or company's name, as it is told to someone who has never signed in. */
+export const nameForStrangers = (name) => excerpt(withoutLinks(name), 40);

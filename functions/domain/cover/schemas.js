@@ -2,7 +2,7 @@ import Joi from 'joi';
 import { dateField } from '../fields.js';
 import { clientIdField, idField } from '../schema.js';
 
-const coverIdSchema = Joi.object({ coverId: idField.required() });
+export const coverIdSchema = Joi.object({ coverId: idField.required() });
 
 export const sickCallSchema = Joi.object({
   date: dateField.required(),
@@ -15,8 +15,6 @@ export const decideCoverSchema = coverIdSchema.keys({
   takerId: idField.required(),
   isApproved: Joi.boolean().required(),
 });
-
-export const takeOverSchema = coverIdSchema;
 
 export const wishesSchema = Joi.object({
   wantsExtraShifts: Joi.boolean(),

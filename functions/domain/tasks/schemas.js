@@ -1,6 +1,6 @@
 import Joi from 'joi';
 import { audienceField } from '../directory/audienceField.js';
-import { clockField, dateField, fileFormatField, keyOf, monthField } from '../fields.js';
+import { clockField, dateField, fileFormatField, keyOf, monthField, timeField } from '../fields.js';
 import { answerFieldOf, formFieldsOf } from '../forms/schemas.js';
 import { LIMITS } from '../limits.js';
 import { mediaUrlsField } from '../media/schemas.js';
@@ -10,8 +10,6 @@ import { advice } from '../validationOptions.js';
 import { msg } from '../words.js';
 import { POINT_KINDS } from './checklist.js';
 import { MOST_ASSIGNEES, PRIORITIES, TASK_MODES, TASK_STATUSES } from './task.js';
-
-const LATEST_TIME = Date.UTC(3000, 0);
 
 const details = Joi.object({
   title: nameField.max(LIMITS.titleLength).required().label('Title'),
@@ -52,7 +50,7 @@ const change = taskIdSchema.keys({ writeId });
 
 export const saveTaskSchema = details.concat(change).keys({
   assigneeIds,
-  dueAt: Joi.number().min(0).max(LATEST_TIME).required(),
+  dueAt: timeField.required(),
 });
 
 /** With `assigneeId`, the creator sends that person's part back. */

@@ -1,7 +1,7 @@
 import { STAFF_LAYOUT } from '@muster/domain/admin/staffLayout';
 import { readStaffRows } from '@muster/domain/admin/staffRows';
 import { byRow } from '@muster/domain/sheets/rows';
-import { readSheet } from '../../sheets/readSheet.js';
+import { readSheet } from '../../functions/sheets/readSheet.js';
 
 /** A file's `{ people, skipped, problems, columns, encoding }`, with no company to hold them against. */
 export async function readStaffSheet(bytes, options) {
