@@ -1,17 +1,13 @@
 import { DUTIES } from '@muster/domain/duties';
 import { ROLES } from '@muster/domain/roles';
-import { say, t } from '@muster/domain/words';
+import { t } from '@muster/domain/words';
 import { useWatch } from 'react-hook-form';
 import { useWorkplaceOptions } from '../../hooks/directory/useWorkplace';
+import { optionsOf } from '../../utils/options';
 import ChoiceField from '../common/form/ChoiceField';
 import { ROLE_PILLS } from '../directory/roles';
 
 const ROLE_OPTIONS = ROLES.map((value) => ({ value, label: ROLE_PILLS[value].label }));
-
-const DUTY_OPTIONS = Object.entries(DUTIES).map(([value, { label }]) => ({
-  value,
-  label: say(label),
-}));
 
 /** A member's role and duties, which only an admin sets. */
 export default function RightsFields({ form }) {
@@ -34,7 +30,7 @@ export default function RightsFields({ form }) {
         hint={t(
           'People opens members, departments, everyone’s leave and the timesheet. Finance opens expenses, trips and payroll. Rota plans shifts.',
         )}
-        options={DUTY_OPTIONS}
+        options={optionsOf(DUTIES)}
       />
       {duties.includes('rota') && (
         <ChoiceField

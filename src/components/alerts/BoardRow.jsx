@@ -9,7 +9,7 @@ import { markSafe } from '../../services/alerts/alerts';
 import ActionSheet from '../common/ActionSheet';
 import StatusPill from '../common/StatusPill';
 import { standingOf, STANDINGS } from './answers';
-import ProgressRow from './ProgressRow';
+import AlertProgressRow from './AlertProgressRow';
 
 /** A person on a roll-call's board. */
 export default function BoardRow({ alert }) {
@@ -22,7 +22,7 @@ export default function BoardRow({ alert }) {
 
   return (
     <>
-      <ProgressRow
+      <AlertProgressRow
         alert={alert}
         trailing={<StatusPill {...STANDINGS[standingOf(alert)]} />}
         onPress={endedAt ? openProfile : () => setIsOpen(true)}

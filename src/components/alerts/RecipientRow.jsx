@@ -3,7 +3,7 @@ import { t } from '@muster/domain/words';
 import { StyleSheet } from 'react-native';
 import Stack from '../common/Stack';
 import StatusPill from '../common/StatusPill';
-import ProgressRow from './ProgressRow';
+import AlertProgressRow from './AlertProgressRow';
 
 const PILLS = {
   queued: { label: t('Queued'), tone: 'amber' },
@@ -14,7 +14,7 @@ const PILLS = {
 
 export default function RecipientRow({ alert }) {
   return (
-    <ProgressRow
+    <AlertProgressRow
       alert={alert}
       trailing={
         <Stack gap="xs" style={styles.pills}>

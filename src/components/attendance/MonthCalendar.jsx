@@ -1,10 +1,11 @@
 import { datesBetween, endOfMonth, formatDate, startOfWeek } from '@muster/domain/calendar';
 import { StyleSheet, View } from 'react-native';
 import { space, useTheme } from '../../theme';
+import { WEEKDAY_OPTIONS } from '../../utils/options';
 import Card from '../common/Card';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
-import { dayStatus, WEEKDAYS } from './dayLook';
+import { dayStatus } from './dayLook';
 
 export default function MonthCalendar({ month, days, chosenDate, onPress }) {
   const { colors, tones } = useTheme();
@@ -36,9 +37,9 @@ export default function MonthCalendar({ month, days, chosenDate, onPress }) {
 
   return (
     <Card padded style={styles.calendar}>
-      {WEEKDAYS.map((weekday) => (
-        <Text key={weekday} variant="tiny" color="muted" centered style={styles.cell}>
-          {weekday}
+      {WEEKDAY_OPTIONS.map(({ value, label }) => (
+        <Text key={value} variant="tiny" color="muted" centered style={styles.cell}>
+          {label}
         </Text>
       ))}
       {datesBetween(startOfWeek(month), endOfMonth(month)).map(renderDate)}

@@ -1,12 +1,6 @@
-import { datesBetween, formatDate, formatTime } from '@muster/domain/calendar';
+import { formatTime } from '@muster/domain/calendar';
 import { formatCount } from '@muster/domain/text';
 import { t } from '@muster/domain/words';
-
-const MONDAY_TO_SUNDAY = datesBetween('2024-01-01', '2024-01-07');
-
-export const WEEKDAYS = MONDAY_TO_SUNDAY.map((date) => formatDate(date, 'E'));
-
-export const WEEKDAY_OPTIONS = WEEKDAYS.map((label, index) => ({ value: index + 1, label }));
 
 /** 450 minutes are 7:30. */
 export const clockLength = (minutes) =>

@@ -32,7 +32,6 @@ export default function InviteSheet({ target, name, hint, linkOf, onReplace, onC
   const [copiedCode, setCopiedCode] = useState(null);
   const [failure, setFailure] = useState(null);
 
-  // A toast would be hidden behind the sheet.
   const onError = (error) => setFailure(explain(error));
   const [copy] = useAction(
     async () => {

@@ -6,13 +6,13 @@ import { formatBytes } from '@muster/domain/media/format';
 import { describeMedia } from '@muster/domain/media/reference';
 import { t } from '@muster/domain/words';
 import { useState } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useMessageSearch } from '../../hooks/chat/useMessageSearch';
 import { useMember } from '../../hooks/directory/usePeople';
 import { useMediaFile } from '../../hooks/media/useMediaFile';
 import { useDates } from '../../hooks/useDates';
+import { openLink } from '../../services/device/openLink';
 import { space } from '../../theme';
-import { tellFailure } from '../../utils/feedback';
 import { webLinksIn } from '../../utils/links';
 import IconButton from '../common/IconButton';
 import ListRow from '../common/ListRow';
@@ -83,7 +83,7 @@ function Links({ messages, showMessage, ...list }) {
       icon={mdiLinkVariant}
       title={text}
       showMessage={showMessage}
-      onPress={() => Linking.openURL(address).catch(tellFailure)}
+      onPress={() => openLink(address)}
     />
   );
   return <HitList rows={rows} renderRow={renderLink} {...list} />;

@@ -1,5 +1,5 @@
 import { kindsListedWith } from '@muster/domain/requests/kinds';
-import { watchAwayMonth, watchLedgers } from '../../services/requests/leave';
+import { watchLedgers } from '../../services/requests/leave';
 import { requestsPath, watchApprovals, watchMyRequests } from '../../services/requests/requests';
 import { watchRequestForms } from '../../services/requests/settings';
 import { liveQuery } from '../liveQuery';
@@ -18,5 +18,3 @@ export const approvalsQuery = liveQuery('requestsToDecide', watchApprovals, {
 export const requestFormsQuery = liveQuery('requestForms', watchRequestForms);
 
 export const ledgersQuery = liveQuery('leaveLedgers', watchLedgers);
-
-export const awayMonthQuery = liveQuery('awayMonth', watchAwayMonth);

@@ -1,7 +1,7 @@
 import { latestHourRules } from '@muster/domain/attendance/hourRules';
 import { hourRulesFormSchema, MOST_HOURS } from '@muster/domain/attendance/schemas';
 import { t } from '@muster/domain/words';
-import { clockLength, WEEKDAY_OPTIONS } from '../../components/attendance/dayLook';
+import { clockLength } from '../../components/attendance/dayLook';
 import Banner from '../../components/common/Banner';
 import ChoiceField from '../../components/common/form/ChoiceField';
 import DateField from '../../components/common/form/DateField';
@@ -14,6 +14,7 @@ import { useToday } from '../../hooks/useNow';
 import { useRouter } from '../../hooks/useRouter';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { saveHourRules } from '../../services/attendance/attendance';
+import { WEEKDAY_OPTIONS } from '../../utils/options';
 
 const EXAMPLE = { graceMinutes: 5, hasBreakButton: true, breakAfter: 6 * 60, weeklyAfter: 40 * 60 };
 const BREAK_BUTTON = [

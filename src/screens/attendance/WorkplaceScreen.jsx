@@ -5,7 +5,6 @@ import { newCompany } from '@muster/domain/directory/records';
 import { editInput } from '@muster/domain/edits';
 import { t } from '@muster/domain/words';
 import { useWatch } from 'react-hook-form';
-import { WEEKDAY_OPTIONS } from '../../components/attendance/dayLook';
 import HolidaysField, { withHoliday } from '../../components/attendance/HolidaysField';
 import LocationFields from '../../components/attendance/LocationFields';
 import Card from '../../components/common/Card';
@@ -27,6 +26,7 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { fetchRegions } from '../../services/directory/people';
 import { deleteWorkplace, saveWorkplace } from '../../services/attendance/attendance';
 import { newClientId } from '../../services/outbox/items';
+import { WEEKDAY_OPTIONS } from '../../utils/options';
 
 const PLACES = [
   { value: true, label: t('At a location') },

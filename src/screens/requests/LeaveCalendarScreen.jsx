@@ -12,15 +12,15 @@ import { AwayRow, DateHeadings } from '../../components/requests/AwayRows';
 import { CIRCLES, useAway } from '../../hooks/requests/useAway';
 import { useLive } from '../../hooks/useLive';
 import { useToday } from '../../hooks/useNow';
-import { awayMonthQuery } from '../../redux/requests/queries';
+import { awayDaysQuery } from '../../redux/attendance/queries';
 import { optionsOf } from '../../utils/options';
 
 /** Who is away when. What it reads holds no type of leave. */
 export default function LeaveCalendarScreen() {
   const [month, setMonth] = useState(startOfMonth(useToday()));
   const [circle, setCircle] = useState('team');
-  const live = useLive(awayMonthQuery, { month });
   const dates = datesBetween(month, endOfMonth(month));
+  const live = useLive(awayDaysQuery, { dates });
   const rows = useAway(live.rows, circle);
 
   return (

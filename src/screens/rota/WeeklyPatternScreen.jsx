@@ -1,11 +1,11 @@
 import { mdiBackupRestore, mdiCalendarRemoveOutline } from '@mdi/js';
 import { addDays } from '@muster/domain/calendar';
+import { weekdayName } from '@muster/domain/repeat';
 import { usualSlotOf } from '@muster/domain/rota/rows';
 import { patternSchema } from '@muster/domain/rota/schemas';
 import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { WEEKDAYS } from '../../components/attendance/dayLook';
 import Card from '../../components/common/Card';
 import ConfirmRow from '../../components/common/ConfirmRow';
 import DateField from '../../components/common/form/DateField';
@@ -22,14 +22,15 @@ import { useToday } from '../../hooks/useNow';
 import { useRouter } from '../../hooks/useRouter';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { savePattern } from '../../services/rota/rota';
+import { WEEKDAY_OPTIONS } from '../../utils/options';
 
 const DAY_OFF = { icon: mdiCalendarRemoveOutline, tone: 'slate' };
 
 const usualDaysAt = (workplace) =>
   Object.fromEntries(
-    WEEKDAYS.map((name, index) => [
-      index + 1,
-      workplace.workdays.includes(index + 1) ? [usualSlotOf(workplace)] : [],
+    WEEKDAY_OPTIONS.map(({ value }) => [
+      value,
+      workplace.workdays.includes(value) ? [usualSlotOf(workplace)] : [],
     ]),
   );
 
@@ -60,7 +61,7 @@ function PatternForm({ member, workplace }) {
             <ListRow
               key={day}
               {...(slots.length > 0 ? lookOf(slots[0]) : DAY_OFF)}
-              title={WEEKDAYS[day - 1]}
+              title={weekdayName(day)}
               subtitle={slots.map((slot) => describeSlot(slot, company)).join('\n') || t('Day off')}
               subtitleLines={0}
               onPress={() => setOpened(day)}
@@ -87,7 +88,7 @@ function PatternForm({ member, workplace }) {
       )}
       {opened !== null && (
         <SlotMenu
-          title={WEEKDAYS[opened - 1]}
+          title={weekdayName(opened)}
           member={member}
           slots={days[opened]}
           workplace={workplace}

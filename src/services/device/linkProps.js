@@ -1,10 +1,10 @@
-import { Linking, Platform } from 'react-native';
-import { tellFailure } from '../../utils/feedback';
+import { Platform } from 'react-native';
+import { openLink } from './openLink';
 
 const forThisPhone = (address) =>
   Platform.OS === 'ios' ? address.replace(/^geo:0,0/, 'maps:') : address;
 
 /** The props that make a Text or Touchable open an address outside the app. */
 export const linkProps = (address) => ({
-  onPress: () => Linking.openURL(forThisPhone(address)).catch(tellFailure),
+  onPress: () => openLink(forThisPhone(address)),
 });

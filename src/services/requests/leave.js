@@ -1,7 +1,6 @@
-import { endOfMonth } from '@muster/domain/calendar';
 import { companyPath } from '../backend/paths';
 import { call } from '../backend/requests';
-import { watchChanges, watchQuery } from '../backend/watch';
+import { watchChanges } from '../backend/watch';
 import { watchForMembers } from '../backend/watchForMembers';
 
 /** With null for `memberIds`, everyone's: once, and from then on only those that change. */
@@ -9,14 +8,6 @@ export function watchLedgers({ companyId, memberIds }, listener) {
   const path = companyPath(companyId, 'leaveLedgers');
   if (memberIds === null) return watchChanges(path, listener);
   return watchForMembers({ path, field: 'memberId', memberIds }, listener);
-}
-
-export function watchAwayMonth({ companyId, month }, listener) {
-  const where = [
-    ['id', '>=', month],
-    ['id', '<=', endOfMonth(month)],
-  ];
-  return watchQuery({ path: companyPath(companyId, 'away'), where }, listener);
 }
 
 export const adjustBalance = (input) => call('requests.adjustBalance', input);

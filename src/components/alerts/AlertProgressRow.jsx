@@ -43,7 +43,7 @@ function describeNextStep({ channel, nextStep, nextStepAt, nextObstacle }, now) 
 }
 
 /** A recipient, with what has been tried to reach them and what comes next. */
-export default function ProgressRow({ alert, ...row }) {
+export default function AlertProgressRow({ alert, ...row }) {
   const { formatMoment } = useDates();
   const now = useNow();
   const told = useMember(alert.toldId);
