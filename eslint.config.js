@@ -35,6 +35,12 @@ const SERVICE_ONLY = {
   message: 'Only src/services talks to Firebase, storage and the device.',
 };
 
+const DEVICE_APIS = {
+  name: 'react-native',
+  importNames: ['AppState', 'BackHandler', 'Linking', 'Share', 'Vibration'],
+  message: SERVICE_ONLY.message,
+};
+
 const BOUNDED_ONLY = {
   name: 'react-native',
   importNames: ['TextInput'],
@@ -129,7 +135,10 @@ export default [
     files: ['src/**'],
     ignores: ['src/services/**', 'src/components/common/BoundedTextInput.jsx'],
     rules: {
-      'no-restricted-imports': ['error', { paths: [BOUNDED_ONLY], patterns: [SERVICE_ONLY] }],
+      'no-restricted-imports': [
+        'error',
+        { paths: [BOUNDED_ONLY, DEVICE_APIS], patterns: [SERVICE_ONLY] },
+      ],
     },
   },
   {
