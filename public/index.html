@@ -16,8 +16,6 @@
       }
       body {
         overflow: hidden;
-        /* Each weight of Public Sans is a family of its own, and bold already. */
-        font-synthesis-weight: none;
       }
       #root {
         display: flex;

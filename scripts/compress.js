@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 
-const COMPRESSIBLE = /\.(html|ico|js|ttf)$/;
+const COMPRESSIBLE = /\.(html|ico|js)$/;
 
 // Brotli takes ten seconds over the HEIC decoder, which few ever load.
 const MOST_FOR_BROTLI = 3_000_000;

@@ -26,6 +26,7 @@ const SOURCE_FILES = [
   'metro.config.cjs',
   'package-lock.json',
   'scripts/compress.js',
+  'scripts/deferSharedBundle.js',
   'scripts/expo.js',
   'scripts/trimLibraries.cjs',
 ];

@@ -1,5 +1,5 @@
 import { use, useEffect, useEffectEvent, useRef } from 'react';
-import { OpenRouteContext, PaneContext } from './useRouter';
+import { OpenRouteContext, PaneContext } from './panes';
 
 /**
  * On a computer, opens a `live` list's first record beside it, once for each `key`. It is not for records

@@ -4,28 +4,41 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 import { useAppFonts } from '../hooks/useAppFonts';
+import { useBundle } from '../hooks/useBundle';
 import { useHeldFor } from '../hooks/useHeldFor';
 import { selectOutdatedSide } from '../redux/connection';
 import { selectSession } from '../redux/session';
 import SignInScreen from '../screens/auth/SignInScreen';
 import UpdateScreen from '../screens/UpdateScreen';
 import { connect } from '../services/backend/connect';
+import { laterBundle } from '../services/device/laterBundle';
 import { keepAppOffline } from '../services/device/page';
 import { logWarning } from '../utils/log';
-import { laterScreen, loadLaterScreens } from './laterScreen';
-import Workspace from './Workspace';
+import { laterScreen, laterScreens } from './laterScreen';
 
 const CreateOrJoinScreen = laterScreen('CreateOrJoin');
 
+const workspace = laterBundle(() => import('./Workspace'));
+
+function LaterWorkspace() {
+  const Workspace = useBundle(workspace)?.default;
+  return Workspace && <Workspace />;
+}
+
 /** One at a time and in the order of need, so that on a slow link none holds up the one before. */
 async function fetchTheRest() {
-  for (const step of [connect, loadLaterScreens, keepAppOffline]) await step().catch(logWarning);
+  for (const step of [connect, laterScreens.load, keepAppOffline]) await step().catch(logWarning);
 }
 
 export default function Root() {
   const { isReady, identity, notice } = useSelector(selectSession);
   const outdatedSide = useSelector(selectOutdatedSide);
   const canShow = useAppFonts() && isReady;
+
+  // It loads while the session is read from disk.
+  useEffect(() => {
+    workspace.load().catch(logWarning);
+  }, []);
 
   useEffect(() => {
     if (canShow) hideSplash();
@@ -38,7 +51,7 @@ export default function Root() {
   }, [mayFetch]);
 
   if (!canShow) return null;
-  if (identity?.memberId && !outdatedSide) return <Workspace key={identity.memberId} />;
+  if (identity?.memberId && !outdatedSide) return <LaterWorkspace key={identity.memberId} />;
 
   const wayIn = identity ? <CreateOrJoinScreen /> : <SignInScreen notice={notice} />;
   return (

@@ -1,7 +1,7 @@
 import { useNavigationState } from '@react-navigation/native';
 import { use } from 'react';
 import { useIsWide } from '../hooks/useIsWide';
-import { ListRouteContext, PaneContext } from '../hooks/useRouter';
+import { ListRouteContext, PaneContext } from '../hooks/panes';
 import GuardedScreen from './GuardedScreen';
 import WhileFocused from './WhileFocused';
 

@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useIsWide } from '../hooks/useIsWide';
-import { PaneContext } from '../hooks/useRouter';
+import { PaneContext } from '../hooks/panes';
 import TabBar from './TabBar';
 import { tabNamed, TABS } from './tabs';
 import WhileFocused from './WhileFocused';

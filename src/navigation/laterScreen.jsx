@@ -1,26 +1,13 @@
-import { useEffect, useState } from 'react';
-import { useErrorBoundary } from 'react-error-boundary';
 import SkeletonRows from '../components/common/SkeletonRows';
-import { reloadIfRedeployed } from '../services/device/redeploy';
+import { useBundle } from '../hooks/useBundle';
+import { laterBundle } from '../services/device/laterBundle';
 
-let loadedScreens = null;
+// One bundle for all of them: what several share would have to load before the Messages list.
+export const laterScreens = laterBundle(() => import('./laterScreens'));
 
-// One bundle for all of them: Metro would load what several bundles share before the first paint.
-export async function loadLaterScreens() {
-  loadedScreens ??= await import('./laterScreens').catch(reloadIfRedeployed);
-  return loadedScreens;
-}
-
-/** Like `React.lazy`, which would hold its fallback for 300 ms even when the code is at hand. */
 export function laterScreen(name, Fallback = SkeletonRows) {
   return function LaterScreen(props) {
-    const [screens, setScreens] = useState(loadedScreens);
-    const { showBoundary } = useErrorBoundary();
-
-    useEffect(() => {
-      loadLaterScreens().then(setScreens, showBoundary);
-    }, [showBoundary]);
-
+    const screens = useBundle(laterScreens);
     if (!screens) return <Fallback />;
 
     const Screen = screens.SCREENS[name];

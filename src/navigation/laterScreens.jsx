@@ -2,6 +2,9 @@ import { AreasContext } from '../hooks/useDeclared';
 import * as declarations from '../screens';
 import { withAppGate } from './withAppGate';
 
+// This puts all of the shell in the shared bundle, so that a member's start needs no other.
+export { default as Workspace } from './Workspace';
+
 const AREAS = Object.values(declarations).sort((a, b) => (a.order ?? 100) - (b.order ?? 100));
 
 const TILES = AREAS.flatMap(({ tiles }) => tiles ?? []);

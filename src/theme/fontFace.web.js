@@ -1,5 +1,5 @@
-/** A browser needs to be told the font and weight for the scripts that Public Sans lacks. */
+/** A browser has one family of every weight, and the system's for the scripts that it lacks. */
 export const fontFace = (name, fontWeight) => ({
-  fontFamily: `${name}, system-ui, sans-serif`,
+  fontFamily: 'PublicSans, system-ui, sans-serif',
   fontWeight,
 });

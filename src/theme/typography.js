@@ -1,12 +1,5 @@
 import { fontFace } from './fontFace';
 
-export const fontFiles = {
-  'PublicSans-Regular': require('../../assets/fonts/PublicSans-Regular.ttf'),
-  'PublicSans-Medium': require('../../assets/fonts/PublicSans-Medium.ttf'),
-  'PublicSans-SemiBold': require('../../assets/fonts/PublicSans-SemiBold.ttf'),
-  'PublicSans-Bold': require('../../assets/fonts/PublicSans-Bold.ttf'),
-};
-
 // Each weight is a family of its own, as Android needs for fonts loaded at run time.
 export const weights = {
   regular: fontFace('PublicSans-Regular', '400'),

@@ -11,7 +11,8 @@ import {
 } from 'react';
 import { shallowEqual, useSelector, useStore } from 'react-redux';
 import { useLive } from '../../hooks/useLive';
-import { OpenRouteContext, useRouter } from '../../hooks/useRouter';
+import { OpenRouteContext } from '../../hooks/panes';
+import { useRouter } from '../../hooks/useRouter';
 import { selectFilteredInbox } from '../../redux/chat/filters';
 import { selectRoom } from '../../redux/chat/inbox';
 import { conversationsQuery, latestMessagesQuery } from '../../redux/chat/queries';

@@ -1,7 +1,7 @@
 import { LegendList } from '@legendapp/list/react-native';
 import { use } from 'react';
 import { View } from 'react-native';
-import { OpenRouteContext, PaneContext } from '../../hooks/useRouter';
+import { OpenRouteContext, PaneContext } from '../../hooks/panes';
 import { makeStyles, radius, space } from '../../theme';
 import { useRoomForFloatingButton } from './floatingButton';
 import RowBoundary from './RowBoundary';

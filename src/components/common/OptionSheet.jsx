@@ -3,9 +3,10 @@ import { fold } from '@muster/domain/text';
 import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
+import { useBundle } from '../../hooks/useBundle';
+import { laterBundle } from '../../services/device/laterBundle';
 import BlankSlate from './BlankSlate';
 import Icon from './Icon';
-import List from './List';
 import ListRow from './ListRow';
 import SearchBar from './SearchBar';
 import Sheet from './Sheet';
@@ -14,6 +15,14 @@ const MOST_WITHOUT_SEARCH = 8;
 const SHOWN_ABOVE_CHOSEN = 3;
 
 const keyOf = ({ value }) => String(value);
+
+// Sign-in has these sheets too, and should not wait for so large a part.
+const list = laterBundle(() => import('./List'));
+
+function LaterList(props) {
+  const List = useBundle(list)?.default;
+  return List && <List {...props} />;
+}
 
 /** Picks one of `options`, each `{ value, label }`. A long list can be searched. */
 export default function OptionSheet({ title, options, value, onPick, onClose }) {
@@ -41,7 +50,7 @@ export default function OptionSheet({ title, options, value, onPick, onClose }) 
   return (
     <Sheet tall title={title} onClose={onClose}>
       <SearchBar placeholder={t('Search')} value={text} onChangeText={setText} />
-      <List
+      <LaterList
         key={sought}
         initialScrollIndex={Math.max(chosenIndex - SHOWN_ABOVE_CHOSEN, 0)}
         rows={options.filter(({ label }) => fold(label).includes(sought))}

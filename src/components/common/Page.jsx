@@ -1,7 +1,7 @@
 import { use } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsWide } from '../../hooks/useIsWide';
-import { PaneContext } from '../../hooks/useRouter';
+import { PaneContext } from '../../hooks/panes';
 import { sizes, space } from '../../theme';
 import { useRoomForFloatingButton } from './floatingButton';
 import { KeyboardAwareScrollView } from './keyboard';

@@ -1,5 +1,6 @@
 import { use } from 'react';
-import { OpenRouteContext, useRouter } from '../../hooks/useRouter';
+import { OpenRouteContext } from '../../hooks/panes';
+import { useRouter } from '../../hooks/useRouter';
 import ListRow from './ListRow';
 
 /** A settings row that opens a screen, and is marked while that screen is open beside it. */

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { FAB } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../hooks/useIsWide';
-import { PaneContext } from '../../hooks/useRouter';
+import { PaneContext } from '../../hooks/panes';
 import { makeStyles, radius, space, useTheme } from '../../theme';
 import ConnectionBar from './ConnectionBar';
 import Header from './Header';

@@ -1,5 +1,6 @@
 import { memo, use } from 'react';
-import { OpenRouteContext, useRouter } from '../../hooks/useRouter';
+import { OpenRouteContext } from '../../hooks/panes';
+import { useRouter } from '../../hooks/useRouter';
 import PersonRow from '../common/PersonRow';
 
 /** A person who opens their profile. */

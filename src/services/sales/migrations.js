@@ -1,5 +1,5 @@
 import { BLANK_RECORDS } from '@muster/domain/sales/kinds';
-import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 
 /** A new record that format 1 left unsent gets the fields that it lacks. */
 export const unsentSalesMigration = {
@@ -8,7 +8,7 @@ export const unsentSalesMigration = {
   change(item) {
     const collection = item.path.split('/').at(-2);
     if (item.merge || !Object.hasOwn(BLANK_RECORDS, collection)) return item;
-    const dated = collection === 'orders' && { date: format(item.queuedAt, 'yyyy-MM-dd') };
+    const dated = collection === 'orders' && { date: lightFormat(item.queuedAt, 'yyyy-MM-dd') };
     return { ...item, fields: { ...BLANK_RECORDS[collection], ...dated, ...item.fields } };
   },
 };

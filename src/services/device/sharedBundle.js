@@ -1,0 +1,2 @@
+/** A phone's build is one bundle. */
+export const loadSharedBundle = async () => {};
