@@ -10,34 +10,12 @@ import BlankSlate from '../common/BlankSlate';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import { checkRow } from '../common/checkRow';
-import PickerButton from '../common/form/PickerButton';
+import Select from '../common/form/Select';
 import ListRow from '../common/ListRow';
-import OptionSheet from '../common/OptionSheet';
 import ScrollSheet from '../common/ScrollSheet';
 import SkeletonRows from '../common/SkeletonRows';
 
-function RegionPicker({ regions, region, onChange }) {
-  const [isOpen, setIsOpen] = useState(false);
-  const options = [{ value: null, label: t('The whole country') }, ...regions];
-  return (
-    <>
-      <PickerButton
-        label={t('Region')}
-        value={options.find(({ value }) => value === region).label}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <OptionSheet
-          title={t('Region')}
-          options={options}
-          value={region}
-          onPick={onChange}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
-  );
-}
+const WHOLE_COUNTRY = { value: null, label: t('The whole country') };
 
 function HolidaySheet({ region, onRegion, onAdd, onClose }) {
   const { value, failure, retry } = useFetched(useCallback(() => fetchHolidays(region), [region]));
@@ -64,7 +42,14 @@ function HolidaySheet({ region, onRegion, onAdd, onClose }) {
     >
       <Banner message={failure} action={{ label: t('Try again'), onPress: retry }} />
       {!value && !failure && <SkeletonRows />}
-      {regions.length > 0 && <RegionPicker regions={regions} region={region} onChange={onRegion} />}
+      {regions.length > 0 && (
+        <Select
+          label={t('Region')}
+          options={[WHOLE_COUNTRY, ...regions]}
+          value={region}
+          onChange={onRegion}
+        />
+      )}
       {Boolean(value) && holidays.length === 0 && (
         <BlankSlate
           icon={mdiCalendarRemoveOutline}

@@ -2,8 +2,9 @@ import { mdiPlus } from '@mdi/js';
 import { formatTotals } from '@muster/domain/money';
 import { ORDER_STATUSES } from '@muster/domain/sales/kinds';
 import { t } from '@muster/domain/words';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useLoadAll } from '../../hooks/useLoadAll';
 import { optionsOf } from '../../utils/options';
 import Button from '../common/Button';
 import Card from '../common/Card';
@@ -12,11 +13,10 @@ import Stack from '../common/Stack';
 import Text from '../common/Text';
 
 /** A customer's orders by status and currency. No total stops at a page. */
-export default function OrderTotals({ orders: { rows, hasMore, isLoaded, loadMore }, onAdd }) {
+export default function OrderTotals({ orders, onAdd }) {
+  const { rows, hasMore, isLoaded } = orders;
   const [wantsAll, setWantsAll] = useState(false);
-  useEffect(() => {
-    if (wantsAll && hasMore) loadMore();
-  }, [wantsAll, hasMore, loadMore, rows]);
+  useLoadAll(orders, wantsAll);
   const totals = optionsOf(ORDER_STATUSES)
     .map(({ value, label }) => ({
       label,

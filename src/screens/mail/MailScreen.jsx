@@ -17,6 +17,7 @@ import { APP_LOOK } from '../../components/mail/appLooks';
 import { useAction } from '../../hooks/useAction';
 import { useIsInView } from '../../hooks/useIsInView';
 import { useLive } from '../../hooks/useLive';
+import { useLoadAll } from '../../hooks/useLoadAll';
 import { useRouter } from '../../hooks/useRouter';
 import { mailAccountQuery, mailItemsQuery } from '../../redux/mail/queries';
 import { syncMailbox } from '../../services/mail/mailbox';
@@ -42,10 +43,7 @@ function Mailbox({ account }) {
   );
 
   // Dismissed mail takes places in the first page.
-  const { hasMore, loadMore } = items;
-  useEffect(() => {
-    if (hasDismissed && hasMore) loadMore();
-  }, [hasDismissed, hasMore, loadMore, items.rows]);
+  useLoadAll(items, hasDismissed);
 
   useEffect(() => {
     if (isInView) syncMailbox().catch(logWarning);

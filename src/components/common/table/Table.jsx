@@ -1,7 +1,8 @@
 import { t } from '@muster/domain/words';
-import { memo, useEffect, useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { DataTable } from 'react-native-paper';
+import { useLoadAll } from '../../../hooks/useLoadAll';
 import { makeStyles, radius, sizes, space } from '../../../theme';
 import { filterRows, indexRows, sortRows } from '../../../utils/tableRows';
 import Button from '../Button';
@@ -49,11 +50,9 @@ export default function Table({
   const [order, setOrder] = orderState ?? ownOrderState;
   const [wantsTotals, setWantsTotals] = useState(false);
 
-  const needsAll = wantsTotals || filter !== '' || 'index' in order;
   const { hasMore, loadMore } = live;
-  useEffect(() => {
-    if (needsAll && hasMore) loadMore();
-  }, [needsAll, hasMore, loadMore, rows]);
+  const needsAll = wantsTotals || filter !== '' || 'index' in order;
+  useLoadAll({ ...live, rows }, needsAll);
 
   const sorted = useMemo(
     () =>
