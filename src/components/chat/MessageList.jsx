@@ -1,4 +1,3 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { MINUTE, SECOND } from '@muster/domain/time';
 import { t } from '@muster/domain/words';
 import { isSameDay } from 'date-fns/isSameDay';
@@ -8,23 +7,18 @@ import {
   useEffect,
   useImperativeHandle,
   useMemo,
-  useReducer,
   useRef,
   useState,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { shallowEqual } from 'react-redux';
 import { useDebounce } from 'use-debounce';
-import { useIdsOnScreen } from '../../hooks/useIdsOnScreen';
 import { useReading } from '../../hooks/chat/useReading';
 import { useUnreadPlace } from '../../hooks/chat/useUnreadPlace';
 import { useMe } from '../../hooks/directory/usePeople';
 import { useHeldFor } from '../../hooks/useHeldFor';
 import { useIsWide } from '../../hooks/useIsWide';
-import { space } from '../../theme';
-import RowBoundary from '../common/RowBoundary';
 import { ScrollingContext } from './chatContexts';
-import MessageRow from './MessageRow';
+import MessageScroller from './MessageScroller';
 import ToLatestButton from './ToLatestButton';
 import UnreadAbove from './UnreadAbove';
 
@@ -40,22 +34,17 @@ const isSameRun = (earlier, later) =>
   later.threadId !== earlier.id &&
   later.sentAt - earlier.sentAt < RUN_GAP;
 
-const keyOf = (row) => row.message.id;
-const sideOf = (row) => (row.isOwn ? 'own' : 'other');
-const renderMessage = (row) => <MessageRow {...row} />;
-const renderRow = ({ item }) => <RowBoundary row={item} render={renderMessage} />;
-
 /**
  * Draws `messages`: those of `chat`, which comes from `useOpenChat`, and above them a thread's first one.
  * Nothing is read while the list `isCovered`. The ref has `showLatest()`.
  */
 export default function MessageList({ ref, conversation, chat, messages, isCovered }) {
   const { room, firstUnreadId, place, hasLater, loadEarlier, loadLater } = chat;
-  const list = useRef(null);
+  const scroller = useRef(null);
   const me = useMe();
   const isDense = useIsWide();
   const isGroup = conversation.type !== 'direct';
-  const [idsOnScreen, viewability] = useIdsOnScreen();
+  const [idsOnScreen, setIdsOnScreen] = useState(() => new Set());
   const [idsAtRest] = useDebounce(idsOnScreen, RESTS_AFTER);
   const hasFaded = useHeldFor(place.isSought, HIGHLIGHT_FOR);
   const highlightedId = place.isSought && !hasFaded ? place.messageId : null;
@@ -96,17 +85,13 @@ export default function MessageList({ ref, conversation, chat, messages, isCover
   const leaveAnchor = chat.isAnchored && chat.showLatest;
   const showLatest = useCallback(() => {
     if (leaveAnchor) leaveAnchor();
-    else if (!list.current.getState().isAtEnd) list.current.scrollToEnd({ animated: false });
+    else scroller.current.showEnd();
   }, [leaveAnchor]);
   useImperativeHandle(ref, () => ({ showLatest }));
 
   // The list follows new arrivals, but must not jump to the end of a later page, the last included.
   const isPaging = useDeferredValue(hasLater) || hasLater;
   const [startIndex] = useState(() => messages.findIndex(({ id }) => id === place.messageId));
-  // Rows beyond the screen wait for a scroll, so that opening at the end and sending draw none.
-  const [wasDragged, noteDrag] = useReducer(() => true, false);
-  const staysAtEnd =
-    startIndex < 0 && !wasDragged && (idsOnScreen.size === 0 || isNear(messages.slice(-2)));
 
   return (
     <View
@@ -116,26 +101,15 @@ export default function MessageList({ ref, conversation, chat, messages, isCover
       style={styles.fill}
     >
       <ScrollingContext value={idsAtRest !== idsOnScreen}>
-        <LegendList
-          ref={list}
-          data={rows}
-          keyExtractor={keyOf}
-          renderItem={renderRow}
-          itemsAreEqual={shallowEqual}
-          recycleItems
-          getItemType={sideOf}
-          estimatedItemSize={isDense ? 56 : 96}
-          drawDistance={staysAtEnd ? 0 : 250}
-          onScrollBeginDrag={noteDrag}
-          alignItemsAtEnd={!room.threadId}
-          maintainVisibleContentPosition
-          maintainScrollAtEnd={!isPaging && !isPaused}
-          {...(startIndex >= 0 ? { initialScrollIndex: startIndex } : { initialScrollAtEnd: true })}
-          {...viewability}
-          keyboardShouldPersistTaps="handled"
-          tabIndex={0}
-          style={styles.fill}
-          contentContainerStyle={styles.content}
+        <MessageScroller
+          ref={scroller}
+          rows={rows}
+          rowHeight={isDense ? 56 : 96}
+          startIndex={startIndex}
+          fillsFromTop={Boolean(room.threadId)}
+          followsEnd={!isPaging && !isPaused}
+          idsOnScreen={idsOnScreen}
+          onIdsOnScreen={setIdsOnScreen}
         />
       </ScrollingContext>
       {hasUnreadAbove && <UnreadAbove room={room} onShow={chat.showFirstUnread} />}
@@ -147,5 +121,4 @@ export default function MessageList({ ref, conversation, chat, messages, isCover
 const styles = StyleSheet.create({
   // A window that narrows squeezes this pane for a moment, and at no width a browser scrolls to the top.
   fill: { flex: 1, minWidth: 200 },
-  content: { paddingBottom: space.sm },
 });

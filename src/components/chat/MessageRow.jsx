@@ -4,17 +4,18 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { useDates } from '../../hooks/useDates';
 import { makeStyles, radius, space } from '../../theme';
+import RowBoundary from '../common/RowBoundary';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 import Bubble from './Bubble';
 import DeliveryState from './DeliveryState';
 import ThreadSummary from './ThreadSummary';
 
-// The list reuses its rows. Only a plain text, which has no state of its own, may take over another's views.
+// A phone's list reuses its rows. Only a plain text, which has no state of its own, may take over another's views.
 const isPlain = ({ kind, replyToId, threadId }) => kind === 'text' && !replyToId && !threadId;
 
 /** A message, with the day pill and the "New messages" line that may stand above it. One that `isRoot` heads its thread. */
-function MessageRow({ message, startsDay, isFirstUnread, isHighlighted, isRoot, ...bubble }) {
+function Message({ message, startsDay, isFirstUnread, isHighlighted, isRoot, ...bubble }) {
   const { formatDay } = useDates();
   const styles = useStyles();
   const pill = (words) => (
@@ -59,6 +60,10 @@ function MessageRow({ message, startsDay, isFirstUnread, isHighlighted, isRoot, 
     </View>
   );
 }
+
+const renderMessage = (row) => <Message {...row} />;
+
+const MessageRow = (row) => <RowBoundary row={row} render={renderMessage} />;
 
 export default memo(MessageRow);
 

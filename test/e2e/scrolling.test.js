@@ -1,0 +1,56 @@
+import { addMessages } from '../../dev/data/chat.js';
+import { row } from '../../dev/drive/app.js';
+import { drawnTexts, history, message } from '../../dev/drive/chat.js';
+import { expect, test } from '../support/browser.js';
+import { addCrew, numbered } from '../support/chat.js';
+
+const COUNT = 200;
+
+const topOf = async (page, text) => (await message(page, text).boundingBox()).y;
+
+/** Scrolls by up to `distance`. Resolves to how far the row at the middle strayed while rows came and went. */
+const scrollAndWatch = (page, distance) =>
+  history(page).evaluate(async (log, top) => {
+    const view = log.querySelector('[tabindex="0"]');
+    const topOfRow = (article) => article.getBoundingClientRect().top;
+    view.scrollBy({ top });
+    const articles = [...view.querySelectorAll('article')];
+    const watched = articles.find((article) => topOfRow(article) > window.innerHeight / 2);
+    const before = topOfRow(watched);
+    await new Promise((resolve) => setTimeout(resolve, 100));
+    return Math.abs(topOfRow(watched) - before);
+  }, distance);
+
+async function scrollTo(page, text, distance) {
+  while ((await message(page, text).count()) === 0)
+    expect(await scrollAndWatch(page, distance)).toBeLessThan(1.5);
+  await message(page, text).scrollIntoViewIfNeeded();
+}
+
+test('a reader keeps their place through a long chat, as pages and new messages arrive', async ({
+  signedIn,
+}) => {
+  const { ann, ben, chat, path } = await addCrew((crew) => numbered(crew.ben, 1, COUNT));
+  const page = await signedIn(ben, { path });
+  await expect(message(page, `Note ${COUNT}`)).toBeInViewport();
+
+  await scrollTo(page, `Note ${COUNT - 30}`, -600);
+  const before = await topOf(page, `Note ${COUNT - 30}`);
+  await addMessages(chat, numbered(ann, COUNT + 1, COUNT + 1));
+  await expect(row(page, 'Go to the latest, past 1 unread')).toBeVisible();
+  await expect(message(page, `Note ${COUNT + 1}`)).toBeAttached();
+  expect(await topOf(page, `Note ${COUNT - 30}`)).toBeCloseTo(before, -0.5);
+
+  await scrollTo(page, 'Note 1', -1200);
+  await expect(message(page, `Note ${COUNT}`)).toHaveCount(0);
+  await expect(message(page, 'Note 1')).toBeInViewport();
+
+  await scrollTo(page, 'Note 130', 1200);
+  const numbers = (await drawnTexts(page)).map((text) => Number(text.slice('Note '.length)));
+  expect(numbers).toEqual(numbers.map((_, index) => numbers[0] + index));
+
+  await row(page, 'Go to the latest').click();
+  await expect(message(page, `Note ${COUNT + 1}`)).toBeInViewport();
+  await addMessages(chat, numbered(ann, COUNT + 2, COUNT + 2));
+  await expect(message(page, `Note ${COUNT + 2}`)).toBeInViewport({ ratio: 1 });
+});
