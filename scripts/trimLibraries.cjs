@@ -10,6 +10,7 @@ const {
 } = require('node:fs');
 const { dirname, join } = require('node:path');
 const { buildSync } = require('esbuild');
+const PO = require('pofile');
 
 const ROOT = join(__dirname, '..');
 const OUTPUT = join(ROOT, 'node_modules', '.trimmed');
@@ -27,6 +28,9 @@ const LIBRARIES_OF = { web: [...LIBRARIES, 'firebase/auth'], phone: LIBRARIES };
 
 // The parts of Firebase find each other through these, so there must be one of each.
 const SHARED = ['@firebase/app', '@firebase/component', '@firebase/logger', '@firebase/util'];
+
+// Firestore's engine for regular expressions. It stays an import, which Metro leaves empty.
+const FOR_PIPELINES = 're2js';
 
 // Its React Native build overflows the stack on bytes of 128 KiB or more, so phones get the browser's.
 const FOR_BROWSERS_ONLY = 'firebase/firestore/lite';
@@ -74,20 +78,38 @@ function trimCode(library, platform, code) {
     bundle: true,
     format: 'esm',
     conditions: isNative ? ['react-native'] : [],
-    external: SHARED,
+    external: [...SHARED, FOR_PIPELINES],
     write: false,
   });
   return store(join(platform, `${library}.js`), outputFiles[0].text);
 }
 
 // A third of the data describes each skin tone, of which the picker needs only the emoji itself.
-function trimEmojis(name) {
-  const withBareSkins = (row) => ({
-    ...row,
-    skins: row.skins?.map(({ unicode }) => ({ unicode })),
-  });
-  return store(name, JSON.stringify(require(name).map(withBareSkins)));
+const withBareSkins = (row) => ({ ...row, skins: row.skins?.map(({ unicode }) => ({ unicode })) });
+
+/** What an import of that emoji file or catalogue gives. */
+function exportsOf(name) {
+  if (name.endsWith('.po')) {
+    const { items } = PO.parse(
+      readFileSync(join(ROOT, name.replace('@muster', 'functions')), 'utf8'),
+    );
+    return { messages: Object.fromEntries(items.map(({ msgid, msgstr }) => [msgid, msgstr[0]])) };
+  }
+  const data = require(name);
+  return { default: name.endsWith('compact.json') ? data.map(withBareSkins) : data };
 }
+
+// As bytecode, each phone would carry every language at twice its size. See `readData`.
+const DATA_OF = {
+  web: {
+    names: /emojibase-data\/\w+\/compact\.json/g,
+    write: (name) => store(name, JSON.stringify(exportsOf(name).default)),
+  },
+  phone: {
+    names: /emojibase-data\/\w+\/\w+\.json|@muster\/domain\/locales\/\w+\.po/g,
+    write: (name) => store(`${name.replace(/\W+/g, '_')}.data`, JSON.stringify(exportsOf(name))),
+  },
+};
 
 /** Returns `{ web, phone }`, each with the trimmed file of every library by its name. */
 module.exports = function trimLibraries() {
@@ -98,11 +120,9 @@ module.exports = function trimLibraries() {
       .map((file) => readFileSync(file, 'utf8'))
       .join('\n');
     const libraries = LIBRARIES_OF[platform].map((name) => [name, trimCode(name, platform, code)]);
-    const emojiData = code.match(/emojibase-data\/\w+\/compact\.json/g);
-    return [
-      platform,
-      new Map([...libraries, ...emojiData.map((name) => [name, trimEmojis(name)])]),
-    ];
+    const { names, write } = DATA_OF[platform];
+    const data = code.match(names).map((name) => [name, write(name)]);
+    return [platform, new Map([...libraries, ...data])];
   };
   return Object.fromEntries(Object.entries(IS_PART_OF).map(filesFor));
 };

@@ -2,7 +2,7 @@
 import { clockField, dateField } from '@muster/domain/fields';
 import { DAY } from '@muster/domain/time';
 import { t } from '@muster/domain/words';
-import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import Joi from 'joi';
 
@@ -11,8 +11,8 @@ const FURTHEST_AHEAD = 366 * DAY;
 export const momentOf = ({ date, time }) => parseISO(`${date}T${time}`).getTime();
 
 export const momentFields = (moment) => ({
-  date: format(moment, 'yyyy-MM-dd'),
-  time: format(moment, 'HH:mm'),
+  date: lightFormat(moment, 'yyyy-MM-dd'),
+  time: lightFormat(moment, 'HH:mm'),
 });
 
 export const comingMomentSchema = Joi.object({

@@ -127,6 +127,18 @@ for (const platform of ['android', 'ios']) {
         .toMatchObject([{ platform, apnsEnvironment: platform === 'ios' ? 'sandbox' : null }]);
     });
 
+    test('its language and emoji are read from its assets, offline', async ({ signIn }) => {
+      const { phone, app } = await signIn(platform, (await addPair()).ann);
+      phone.setOnline(false);
+      await app.loadLanguage();
+
+      expect(app.t('Resend code in {secondsLeft} s', { secondsLeft: 5 })).toBe(
+        'Reenviar código en 5 s',
+      );
+      const emojis = await app.fetchEmojis();
+      expect(emojis.find(({ shades }) => shades[0] === '🐕').label).toBe('perro');
+    });
+
     test('dates, time zones and money need no more of Intl than Hermes has', async ({ signIn }) => {
       const { app } = await signIn(platform, (await addPair()).ann);
       const { calendar, dates, money } = app;

@@ -2,7 +2,7 @@ import { ROLES } from '../roles.js';
 import { mostly } from '../sheets/columns.js';
 import { fold } from '../text.js';
 import { msg } from '../words.js';
-import { isStatus, saysLeft } from './leavers.js';
+import { isStatus, saysLeft } from './statuses.js';
 
 const MANAGER = [
   '(line|direct|reporting|immediate|workers)?(manager|supervisor)s?|report(s|ing)?to|superior|boss',

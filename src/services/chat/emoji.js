@@ -1,6 +1,7 @@
 import { Refusal } from '@muster/domain/refusal';
 import { currentLocale, t } from '@muster/domain/words';
 import { logWarning } from '../../utils/log';
+import { readData } from '../device/readData';
 import { reloadIfRedeployed } from '../device/redeploy';
 
 // Each is half a megabyte, and loads when the picker first opens.
@@ -28,8 +29,8 @@ function refuseOffline(error) {
 export async function fetchEmojis() {
   const load = SOURCES[currentLocale().split('-')[0]] ?? SOURCES.en;
   const [{ default: rows }, { default: byVersion }] = await Promise.all([
-    load(),
-    import('emojibase-data/versions/emoji.json'),
+    load().then(readData),
+    import('emojibase-data/versions/emoji.json').then(readData),
   ])
     .catch(reloadIfRedeployed)
     .catch(refuseOffline);

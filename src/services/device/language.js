@@ -5,12 +5,13 @@ import { getCalendars, getLocales } from 'expo-localization';
 import { logWarning } from '../../utils/log';
 import { deviceShelf } from '../storage/shelf';
 import { setPageLanguage } from './page';
+import { readData } from './readData';
 import { reloadIfRedeployed } from './redeploy';
 
 const CATALOGUES = {
   en: async () => ({}),
-  es: () => import('@muster/domain/locales/es.po'),
-  zh: () => import('@muster/domain/locales/zh.po'),
+  es: () => import('@muster/domain/locales/es.po').then(readData),
+  zh: () => import('@muster/domain/locales/zh.po').then(readData),
 };
 
 let chosen = null;

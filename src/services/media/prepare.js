@@ -5,7 +5,7 @@ import { describeMedia } from '@muster/domain/media/reference';
 import { mayMove, movingTypeOf } from '@muster/domain/media/pictures';
 import { Refusal } from '@muster/domain/refusal';
 import { t } from '@muster/domain/words';
-import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 import { logWarning } from '../../utils/log';
 import { dropTemporary, readBytes } from '../storage/files';
 import { loadMedia } from './load';
@@ -59,7 +59,7 @@ export async function preparePhoto(
   checkSize(name, photo.bytes.length);
   dropTemporary(uri);
   const extension = photo.mimeType.replace('image/', '').replace('jpeg', 'jpg');
-  const today = format(Date.now(), 'yyyy-MM-dd');
+  const today = lightFormat(Date.now(), 'yyyy-MM-dd');
   return createMedia(scope, {
     kind: 'image',
     name: `${t('Photo')} ${today}.${extension}`,

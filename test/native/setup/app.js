@@ -32,6 +32,8 @@ jest.mock('../../../src/services/backend/connect', () => ({
   connect: async () => require('../support/backend').client,
   connectAsGuest: async () => require('../support/backend').client,
 }));
+// Only Metro turns data into assets.
+jest.mock('../../../src/services/device/readData', () => ({ readData: (imported) => imported }));
 // Only Metro has `require.context`.
 jest.mock('../../../src/navigation/routeFiles', () => ({
   ROUTE_FILES: require('node:fs')

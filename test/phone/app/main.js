@@ -3,6 +3,7 @@ import 'expo/src/winter/runtime';
 import { recordPunch } from '@muster/domain/attendance/today';
 import * as calendar from '@muster/domain/calendar';
 import * as money from '@muster/domain/money';
+import { t } from '@muster/domain/words';
 import { File, Paths } from 'expo-file-system';
 import { latestMessagesQuery } from '../../../src/redux/chat/queries';
 import { selectIsConnected } from '../../../src/redux/connection';
@@ -20,6 +21,8 @@ import * as tracker from '../../../src/services/attendance/tracker';
 import { requestCode } from '../../../src/services/auth/account';
 import { signInWithCode } from '../../../src/services/auth/devices';
 import { outgoingMessage } from '../../../src/services/chat/outgoing';
+import { fetchEmojis } from '../../../src/services/chat/emoji';
+import { loadLanguage } from '../../../src/services/device/language';
 import { loadMedia } from '../../../src/services/media/load';
 import { createMedia } from '../../../src/services/media/local';
 import { prepareFile } from '../../../src/services/media/prepare';
@@ -63,6 +66,7 @@ async function punch(kind, whose) {
 globalThis.app = {
   ...{ calendar, dates, money, tracker },
   ...{ keepRegistered, moveTo, openChat, pickFile, punch, requestCode, signInWithCode },
+  ...{ fetchEmojis, loadLanguage, t },
   memberId: () => scoped().memberId,
   isConnected: () => selectIsConnected(getState()),
   say: (conversationId, content) => dispatch(send(outgoingMessage, { conversationId, content })),

@@ -6,6 +6,7 @@ const listen = () => ({ remove() {} });
 // react-native
 export const Platform = { OS: hardware.platform };
 export const AppState = { currentState: 'active', addEventListener: listen };
+export const registerAsset = (asset) => asset;
 export const Appearance = { setColorScheme() {} };
 
 // expo
@@ -14,6 +15,15 @@ export const isRunningInExpoGo = () => false;
 
 // expo-application
 export const getIosPushNotificationServiceEnvironmentAsync = async () => 'development';
+
+// expo-asset
+export const Asset = {
+  async loadAsync(asset) {
+    const localUri = `file:///cache/${asset.hash}`;
+    hardware.files.set(localUri, hardware.readAsset(asset));
+    return [{ localUri }];
+  },
+};
 
 // expo-constants
 export default { expoConfig: { extra: { settings: hardware.settings } } };
@@ -25,6 +35,10 @@ export const getRandomValues = (bytes) => hardware.crypto.getRandomValues(bytes)
 // expo-device
 export const modelName = 'Test phone';
 export const osName = hardware.platform;
+
+// expo-localization
+export const getLocales = () => [{ languageCode: 'es', regionCode: 'MX' }];
+export const getCalendars = () => [{}];
 
 // expo-notifications
 const pushToken = { type: hardware.platform, data: randomUUID() };

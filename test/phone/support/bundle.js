@@ -9,6 +9,7 @@ const NATIVE_SIDE = fromRoot('test/phone/app/nativeModules.js');
 const STAND_INS = {
   '@react-native-async-storage/async-storage': fromRoot('test/phone/app/asyncStorage.js'),
   '@react-native-community/netinfo': fromRoot('test/phone/app/netInfo.js'),
+  '@react-native/assets-registry/registry': NATIVE_SIDE,
   'expo-file-system': fromRoot('test/native/support/fileSystem.js'),
 };
 

@@ -1,8 +1,10 @@
 import { EventEmitter, setMaxListeners } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { format } from 'node:util';
 import { createContext, runInContext } from 'node:vm';
 import { ports } from '../../../dev/drive/backend.js';
 import { appSettings } from '../../../dev/stack/settings.js';
+import { fromRoot } from '../../../scripts/paths.js';
 import { xhrOver } from './xhr.js';
 
 const AS_HERMES = `
@@ -46,6 +48,8 @@ export function newPhone({ platform, script, log }) {
     settings: appSettings(ports),
     storage: new Map(),
     files: new Map(),
+    readAsset: ({ name, type }) =>
+      readFileSync(fromRoot('node_modules', '.trimmed', `${name}.${type}`), 'utf8'),
   };
   const write = (...parts) => log.push(format(...parts));
   let [life, connections] = [new AbortController(), new AbortController()];

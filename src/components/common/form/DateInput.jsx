@@ -2,7 +2,7 @@ import { mdiCalendarOutline, mdiClockOutline } from '@mdi/js';
 import { formatDate, formatTime } from '@muster/domain/calendar';
 import { currentLocale, t } from '@muster/domain/words';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
@@ -32,7 +32,7 @@ export default function DateInput({ label, mode, value, isInvalid, onChange }) {
   const { stored, show, isoPrefix, icon, display } = MODES[mode];
   const [inSheet, setInSheet] = useState(null);
   const date = value ? parseISO(isoPrefix + value) : null;
-  const choose = (chosen) => onChange(format(chosen, stored));
+  const choose = (chosen) => onChange(lightFormat(chosen, stored));
 
   function openPicker() {
     const start = date ?? new Date();

@@ -1,0 +1,2 @@
+/** A browser's import holds the data itself. */
+export const readData = (imported) => imported;
