@@ -62,7 +62,7 @@ test('busy chat: formatting, any emoji, and a poll that counts one vote from two
 
   await sendText(computer, '**Dock 2** is 2*3*4. Call (201) 555-0123');
   const bubble = message(phone, 'Dock 2 is 2*3*4. Call (201) 555-0123');
-  await expect(bubble.getByText('Dock 2', { exact: true })).toHaveCSS('font-family', /Bold/);
+  await expect(bubble.getByText('Dock 2', { exact: true })).toHaveCSS('font-weight', '700');
   await expect(bubble.getByRole('link')).toHaveAttribute('href', 'tel:+12015550123');
   await expect
     .poll(() => pushesTo(ben))
