@@ -154,3 +154,18 @@ test('a tab whose other bundles a deploy has taken away reloads itself', async (
   await expect(field(page, '6-digit code')).toBeAttached();
   expect(loads).toBe(2);
 });
+
+test('sign-in is drawn in Public Sans while the later bundles are still on their way', async ({
+  device,
+}) => {
+  const page = await device();
+  await page.route(/(__common|client|laterScreens)-\w+\.js$/, () => {});
+  await page.goto('/', { waitUntil: 'commit' });
+
+  await field(page, 'Work email or phone').fill(`${crypto.randomUUID()}@example.test`);
+  await button(page, 'Send code').click();
+  await expect(field(page, '6-digit code')).toBeAttached();
+  const loadedFonts = () =>
+    [...document.fonts].filter(({ status }) => status === 'loaded').map(({ family }) => family);
+  await expect.poll(() => page.evaluate(loadedFonts)).toEqual(['PublicSans']);
+});
