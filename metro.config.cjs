@@ -19,8 +19,8 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: false, inlineRequires: true },
 });
 
-// These would otherwise be bundled twice, as an ES module and as CommonJS.
-const ONLY_AS_ES_MODULE = /^(@reduxjs\/|immer$|react-hook-form$|reselect$)/;
+// It would otherwise be bundled twice, as an ES module and as CommonJS.
+const ONLY_AS_ES_MODULE = 'react-hook-form';
 
 // Muster runs no Firestore pipelines and reads no barcodes, and only Hermes lacks plural rules.
 const UNUSED = { web: ['re2js', 'barcode-detector', 'intl-pluralrules'], phone: ['re2js'] };
@@ -34,7 +34,7 @@ config.resolver.resolveRequest = (context, name, platform) => {
   const filePath = isOwn ? trimmed[kind].get(name) : null;
   if (filePath?.endsWith('.data')) return { type: 'assetFiles', filePaths: [filePath] };
   if (filePath) return { type: 'sourceFile', filePath };
-  const asked = ONLY_AS_ES_MODULE.test(name) ? { ...context, isESMImport: true } : context;
+  const asked = name === ONLY_AS_ES_MODULE ? { ...context, isESMImport: true } : context;
   return context.resolveRequest(asked, name, platform);
 };
 

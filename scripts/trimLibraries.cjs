@@ -15,19 +15,28 @@ const PO = require('pofile');
 const ROOT = join(__dirname, '..');
 const OUTPUT = join(ROOT, 'node_modules', '.trimmed');
 
+// Each line becomes one file.
 const LIBRARIES = [
-  '@internationalized/date',
-  'fflate/browser',
-  'firebase/firestore',
-  'firebase/firestore/lite',
-  'libphonenumber-js',
+  ['@internationalized/date'],
+  ['@reduxjs/toolkit', '@reduxjs/toolkit/query', '@reduxjs/toolkit/query/react'],
+  ['fflate/browser'],
+  ['firebase/firestore'],
+  ['firebase/firestore/lite'],
+  ['libphonenumber-js'],
 ];
 
 // Only ES modules can be cut, and Auth is not one on a phone.
-const LIBRARIES_OF = { web: [...LIBRARIES, 'firebase/auth'], phone: LIBRARIES };
+const LIBRARIES_OF = { web: [...LIBRARIES, ['firebase/auth']], phone: LIBRARIES };
 
-// The parts of Firebase find each other through these, so there must be one of each.
-const SHARED = ['@firebase/app', '@firebase/component', '@firebase/logger', '@firebase/util'];
+// Libraries find each other through these, so there must be one of each.
+const SHARED = [
+  'react',
+  'react-redux',
+  '@firebase/app',
+  '@firebase/component',
+  '@firebase/logger',
+  '@firebase/util',
+];
 
 // Firestore's engine for regular expressions. It stays an import, which Metro leaves empty.
 const FOR_PIPELINES = 're2js';
@@ -67,11 +76,13 @@ function store(name, text) {
   return file;
 }
 
-function trimCode(library, platform, code) {
+function trimCode(entries, platform, code) {
+  const [library] = entries;
+  const exportOf = (entry) => `export { ${namesImported(entry, code)} } from '${entry}';`;
   const isNative = platform === 'phone' && library !== FOR_BROWSERS_ONLY;
   const { outputFiles } = buildSync({
     stdin: {
-      contents: `export { ${namesImported(library, code)} } from '${library}';`,
+      contents: entries.map(exportOf).join('\n'),
       resolveDir: ROOT,
     },
     absWorkingDir: ROOT,
@@ -79,6 +90,8 @@ function trimCode(library, platform, code) {
     format: 'esm',
     conditions: isNative ? ['react-native'] : [],
     external: [...SHARED, FOR_PIPELINES],
+    // Metro settles this, for each kind of build.
+    define: { 'process.env.NODE_ENV': 'process.env.NODE_ENV' },
     write: false,
   });
   return store(join(platform, `${library}.js`), outputFiles[0].text);
@@ -119,7 +132,10 @@ module.exports = function trimLibraries() {
       .filter(isPart)
       .map((file) => readFileSync(file, 'utf8'))
       .join('\n');
-    const libraries = LIBRARIES_OF[platform].map((name) => [name, trimCode(name, platform, code)]);
+    const libraries = LIBRARIES_OF[platform].flatMap((entries) => {
+      const file = trimCode(entries, platform, code);
+      return entries.map((name) => [name, file]);
+    });
     const { names, write } = DATA_OF[platform];
     const data = code.match(names).map((name) => [name, write(name)]);
     return [platform, new Map([...libraries, ...data])];
