@@ -7,7 +7,7 @@ import { createOutbox } from '../services/outbox/outbox';
 import { openMemberStorage } from '../services/storage/memberStorage';
 import { deviceShelf, wipeMemberShelves } from '../services/storage/shelf';
 import { logWarning } from '../utils/log';
-import { compareFormats, selectIsConnected, selectIsReconnecting } from './connection';
+import { confirmSameFormat, selectIsConnected, selectIsReconnecting } from './connection';
 import { draftsLoaded } from './drafts';
 import { liveApi } from './liveQuery';
 import { outboxChanged } from './outbox';
@@ -22,7 +22,7 @@ const openMemberData =
     const outbox = createOutbox({
       shelf: outboxShelf,
       deliver,
-      isSameFormat: () => dispatch(compareFormats()),
+      isSameFormat: () => dispatch(confirmSameFormat()),
       isConnected: () => selectIsConnected(getState()),
       areListsBehind: () => selectIsReconnecting(getState()),
       onChange: (items) => dispatch(outboxChanged(items)),

@@ -26,6 +26,12 @@ export const compareFormats = () => async (dispatch) => {
 
 export const selectOutdatedSide = ({ connection }) => connection.outdatedSide;
 
+/** False also if they differed until now: a refusal may be from before the server changed. */
+export const confirmSameFormat = () => async (dispatch, getState) => {
+  const wasSame = selectOutdatedSide(getState()) === null;
+  return (await dispatch(compareFormats())) && wasSame;
+};
+
 export const selectIsOnline = ({ connection }) => connection.isOnline;
 
 export const selectIsConnected = ({ connection }) => connection.isOnline && connection.isLive;
