@@ -1,5 +1,5 @@
 // The company's `chatAudience` lists the audience keys that have a managed chat running.
-import { newConversation } from '@muster/domain/chat/conversation';
+import { chatNameOf, newConversation } from '@muster/domain/chat/conversation';
 import { managedChatsSchema } from '@muster/domain/chat/schemas';
 import { EVERYONE } from '@muster/domain/directory/audience';
 import { LIMITS } from '@muster/domain/limits';
@@ -85,7 +85,12 @@ export const endManagedChats = action(
         closeChat(transaction, company, key);
         const note = msg('{name} ended this chat', { name: caller.name });
         postSystemMessage(transaction, ref, caller, note);
-        audit(transaction, company, caller, msg('Ended the chat for {name}', { name: chat.name }));
+        audit(
+          transaction,
+          company,
+          caller,
+          msg('Ended the chat for {name}', { name: chatNameOf(chat) }),
+        );
       });
     }
   },

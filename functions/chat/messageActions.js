@@ -1,4 +1,4 @@
-import { RECALLED } from '@muster/domain/chat/conversation';
+import { chatNameOf, RECALLED } from '@muster/domain/chat/conversation';
 import { mayChange, mayModerate } from '@muster/domain/chat/rights';
 import { messageIdSchema, pinSchema } from '@muster/domain/chat/schemas';
 import { LIMITS } from '@muster/domain/limits';
@@ -58,7 +58,7 @@ export const removeMessage = action({ who: 'admin', schema: messageIdSchema }, (
       caller,
       msg('Removed a message by {name} from {chat}', {
         name: sender.name,
-        chat: conversation.name,
+        chat: chatNameOf(conversation),
       }),
     );
   }),

@@ -1,3 +1,4 @@
+import { chatNameOf } from '@muster/domain/chat/conversation';
 import { audienceOf, splitByReceipt } from '@muster/domain/chat/receipts';
 import { messageIdSchema } from '@muster/domain/chat/schemas';
 import { pathToMessage } from '@muster/domain/chat/threads';
@@ -40,7 +41,7 @@ export const remindUnread = action(
         memberIds: atWork.map(({ id }) => id),
         kind: 'messages',
         title: msg('{name} asks you to read a message', { name: caller.name }),
-        body: conversation.name ?? '',
+        body: chatNameOf(conversation) ?? '',
         path: pathToMessage(message),
       });
     });

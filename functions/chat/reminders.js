@@ -1,3 +1,4 @@
+import { chatNameOf } from '@muster/domain/chat/conversation';
 import { pathToMessage } from '@muster/domain/chat/threads';
 import { msg } from '@muster/domain/words';
 import { fetchMember } from '../directory/members.js';
@@ -32,7 +33,7 @@ export const followSaved = ({ companyId, memberId, messageId, now = Date.now() }
       memberIds: [memberId],
       kind: 'chats',
       title: msg('Reminder: a message from {name}', { name }),
-      body: found.conversation.name ?? '',
+      body: chatNameOf(found.conversation) ?? '',
       path: pathToMessage(found.message),
     });
   });

@@ -1,3 +1,4 @@
+import { EVERYONE } from '../directory/audience.js';
 import { LIMITS } from '../limits.js';
 import { formatSeconds } from '../media/format.js';
 import { describeMedia } from '../media/reference.js';
@@ -20,6 +21,10 @@ export function directConversation(id) {
 
 /** A member's direct chat with themselves. */
 export const isNotes = ({ type, memberIds }) => type === 'direct' && memberIds.length === 1;
+
+/** A group's name as words: Everyone is in each reader's language until it is renamed. */
+export const chatNameOf = ({ name, audienceKey, audienceName }) =>
+  audienceKey === EVERYONE && name === audienceName ? msg('Everyone') : name;
 
 export const isWithColleague = ({ type, memberIds }) => type === 'direct' && memberIds.length === 2;
 

@@ -1,4 +1,5 @@
 import { msg } from '../words.js';
+import { chatNameOf } from './conversation.js';
 import { mentionsMember } from './mentions.js';
 import { previewOf } from './preview.js';
 import { lastMentions } from './tally.js';
@@ -16,7 +17,8 @@ export function kindsOfMessage(message, memberId, chatState) {
   return kindsOf(mentionsMember(message, memberId), message.inChat && chatState?.muted);
 }
 
-function describe({ name: title }, name, { text }, message) {
+function describe(conversation, name, { text }, message) {
+  const title = chatNameOf(conversation);
   const path = pathToRoomOf(message);
   if (!title) return { title: name, body: text, path };
   const body = message.inChat

@@ -1,8 +1,8 @@
-import { directConversation } from '@muster/domain/chat/conversation';
+import { chatNameOf, directConversation } from '@muster/domain/chat/conversation';
 import { directConversationId } from '@muster/domain/directory/records';
 import { createPeopleSearch } from '@muster/domain/directory/search';
 import { indexById } from '@muster/domain/lists';
-import { t } from '@muster/domain/words';
+import { say, t } from '@muster/domain/words';
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectInbox } from '../../redux/chat/inbox';
@@ -21,7 +21,7 @@ export function useChatSearch(text, otherChats) {
 
   const search = useMemo(() => {
     const chats = [...recent, ...(otherChats ?? [])];
-    const entries = new Map(chats.map((chat) => [chat.id, { chat, name: chat.name }]));
+    const entries = new Map(chats.map((chat) => [chat.id, { chat, name: say(chatNameOf(chat)) }]));
     for (const { id, name } of [...colleagues, { id: me.id, name: t('Notes to self') }]) {
       const chat = directConversation(directConversationId(me.id, id));
       entries.set(chat.id, { chat, name });

@@ -1,7 +1,7 @@
-import { directConversation, isNotes } from '@muster/domain/chat/conversation';
+import { chatNameOf, directConversation, isNotes } from '@muster/domain/chat/conversation';
 import { partnerIdIn } from '@muster/domain/chat/rights';
 import { nameOf } from '@muster/domain/directory/names';
-import { t } from '@muster/domain/words';
+import { say, t } from '@muster/domain/words';
 import { useMemo } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { selectRecentConversations, selectRoom } from '../../redux/chat/inbox';
@@ -26,12 +26,12 @@ export const useRoom = (conversationId, threadId) =>
 
 /** A chat's `title` and `subtitle` and, if it is a direct one, the `partner` at its other end. */
 export function useChatName(conversation) {
-  const { type, name, memberIds } = conversation;
+  const { type, memberIds } = conversation;
   const partner = useMember(partnerIdIn(conversation, useSelector(selectScope).memberId));
   if (isNotes(conversation)) return { title: t('Notes to self'), subtitle: t('Only you'), partner };
   const subtitle =
     type === 'direct'
       ? partner?.active && partner.title
       : t('{count, plural, one {# member} other {# members}}', { count: memberIds.length });
-  return { title: name ?? nameOf(partner), subtitle, partner };
+  return { title: say(chatNameOf(conversation)) ?? nameOf(partner), subtitle, partner };
 }
