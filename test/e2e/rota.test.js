@@ -223,6 +223,7 @@ test('rota: a manager mends a day and signs off, and payroll closes, exports and
   await button(lead, 'Sign them off').click();
   await expect(lead.getByRole('radio', { name: 'Not signed off 0' })).toBeVisible();
   await expect(button(lead, 'Close period')).toBeHidden();
+  await expect(button(lead, 'Roll-call')).toBeInViewport({ ratio: 1 });
 
   await page.getByRole('radio', { name: 'Overtime 1' }).click();
   await expect(page.getByRole('row').last()).toHaveText('1 person10:0010:00');

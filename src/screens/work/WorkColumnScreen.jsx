@@ -1,7 +1,7 @@
 import { mdiHomeOutline } from '@mdi/js';
 import { t } from '@muster/domain/words';
-import { use } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Fragment, use } from 'react';
+import { ScrollView } from 'react-native';
 import CountBadge from '../../components/common/CountBadge';
 import IconTile from '../../components/common/IconTile';
 import Screen from '../../components/common/Screen';
@@ -11,7 +11,7 @@ import { tileLabel } from '../../components/work/AppGrid';
 import { OpenRouteContext } from '../../hooks/panes';
 import { useRouter } from '../../hooks/useRouter';
 import { useCountedTiles, useNeeds } from '../../hooks/work/useNeeds';
-import { bringIntoView } from '../../services/device/page';
+import { bringIntoView, hasMouse } from '../../services/device/page';
 import { makeStyles, radius, sizes, space } from '../../theme';
 
 const GROUPS = { daily: '', time: t('section|Time'), selling: t('Selling'), urgent: t('Urgent') };
@@ -35,9 +35,9 @@ export default function WorkColumnScreen() {
       label={tileLabel({ name, count })}
       aria-current={isOpen}
       onPress={onPress}
-      style={[styles.entry, isOpen && styles.open]}
+      style={[styles.entry, hasMouse() && styles.fitted, isOpen && styles.open]}
     >
-      <IconTile icon={icon} tone={tone} size={28} />
+      <IconTile icon={icon} tone={tone} size={26} />
       <Text variant="label" weight={isOpen ? 'bold' : 'regular'} style={styles.name}>
         {name}
       </Text>
@@ -48,7 +48,7 @@ export default function WorkColumnScreen() {
   function renderGroup([group, title]) {
     const own = tiles.filter((tile) => (tile.group ?? 'daily') === group);
     return (
-      <View key={group}>
+      <Fragment key={group}>
         {title !== '' && own.length > 0 && (
           <Text variant="caption" weight="semibold" color="muted" style={styles.heading}>
             {title}
@@ -57,7 +57,7 @@ export default function WorkColumnScreen() {
         {own.map((tile) =>
           renderEntry(tile, isOpenAt(openRoute, tile), () => router.open(...tile.target)),
         )}
-      </View>
+      </Fragment>
     );
   }
 
@@ -73,7 +73,7 @@ export default function WorkColumnScreen() {
 }
 
 const useStyles = makeStyles(({ tones }) => ({
-  entries: { paddingHorizontal: space.sm, paddingBottom: space.sm },
+  entries: { flexGrow: 1, paddingHorizontal: space.sm, paddingBottom: space.sm },
   entry: {
     minHeight: sizes.target,
     flexDirection: 'row',
@@ -82,7 +82,9 @@ const useStyles = makeStyles(({ tones }) => ({
     paddingHorizontal: 10,
     borderRadius: radius.field,
   },
+  // A mouse needs less than a finger, so the rows give way before the column scrolls.
+  fitted: { flexGrow: 1, minHeight: 32, maxHeight: sizes.target },
   open: { backgroundColor: tones.brand.tint },
   name: { flex: 1 },
-  heading: { paddingHorizontal: 10, paddingTop: space.md, paddingBottom: space.xs },
+  heading: { paddingHorizontal: 10, paddingTop: space.sm, paddingBottom: space.xs },
 }));

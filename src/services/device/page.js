@@ -14,6 +14,8 @@ export const watchChatKeys = () => () => {};
 
 export const keepAppOffline = async () => {};
 
+export const hasMouse = () => false;
+
 export const readPointer = () => null;
 
 export const setPageLanguage = () => {};

@@ -43,6 +43,8 @@ export const watchChatKeys = (onStep) =>
 
 export const keepAppOffline = async () => navigator.serviceWorker?.register('/service-worker.js');
 
+export const hasMouse = () => window.matchMedia('(pointer: fine)').matches;
+
 let pointer = null;
 window.addEventListener('pointerdown', ({ x, y }) => (pointer = { x, y }), { capture: true });
 window.addEventListener('keydown', () => (pointer = null), { capture: true });
