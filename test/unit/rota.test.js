@@ -1,6 +1,6 @@
 import { hourRulesFormSchema } from '@muster/domain/attendance/schemas';
 import { addDays, clockAt } from '@muster/domain/calendar';
-import { periodOn } from '@muster/domain/payroll/periods';
+import { periodAtHand, periodOn } from '@muster/domain/payroll/periods';
 import { editOfCells, editOfCopy, publishable, undoOf } from '@muster/domain/rota/drafts';
 import { datesOfWeek } from '@muster/domain/rota/rows';
 import { returnsFor } from '@muster/domain/rota/trades';
@@ -138,4 +138,14 @@ test.each([
 ])('a threshold typed as “%s” is %s', (typed, minutes) => {
   const { value, error } = hourRulesFormSchema.extract('dailyAfter').validate(typed);
   expect(error ? 'refused' : value).toBe(minutes);
+});
+
+test.each([
+  ['2026-12-27', '2026-12-28'],
+  ['2027-01-10', '2027-01-11'],
+  ['2026-12-13', '2027-01-11'],
+  [undefined, '2027-01-11'],
+])('closed until %s, the timesheet opens on the period from %s', (closedUntil, startDate) => {
+  const payCycles = [{ since: '2026-11-30', cycle: 'fortnightly' }];
+  expect(periodAtHand('2027-01-12', { payCycles, closedUntil })).toMatchObject({ startDate });
 });

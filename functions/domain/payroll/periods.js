@@ -45,3 +45,10 @@ export function periodOn(date, { payCycles = [] }) {
     cycle,
   };
 }
+
+/** The period that people have to deal with: the last one while it is next to be closed, or else today's. */
+export function periodAtHand(today, company) {
+  const current = periodOn(today, company);
+  const last = periodOn(addDays(current.startDate, -1), company);
+  return last.cycle && company.closedUntil === addDays(last.startDate, -1) ? last : current;
+}

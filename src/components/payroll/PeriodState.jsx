@@ -10,12 +10,17 @@ import Banner from '../common/Banner';
 import Stack from '../common/Stack';
 import { FILTERS } from './lineLook';
 
-/** Where a period stands, with the next step for the lines that are `shown`. */
-export default function PeriodState({ timesheet, shown, onSign, onShowLate }) {
+/**
+ * Where a period stands, with its next step. A signature lapses with the next punch, so only
+ * lines of a period that has reached its last day are `signable` all at once.
+ */
+export default function PeriodState({ timesheet, signable, onSign, onShowLate }) {
   const { startDate, closure, lines, late } = timesheet;
   const { formatMoment } = useDates();
   const closer = useMember(closure?.closedBy);
-  const ready = shown.filter(({ maySign, signedBy, flagged }) => maySign && !signedBy && !flagged);
+  const ready = signable.filter(
+    ({ maySign, signedBy, flagged }) => maySign && !signedBy && !flagged,
+  );
   const doubtful = closure ? [] : lines.filter(FILTERS.flagged.holds);
   const [sign, isSigning] = useAction(() => onSign(ready));
   const [ask, isAsking] = useAction(() => askToMend(startDate), {

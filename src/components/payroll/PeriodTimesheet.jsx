@@ -41,7 +41,7 @@ export default function PeriodTimesheet({ firstDate }) {
   const router = useRouter();
   const [me, isRoomy, isFocused] = [useMe(), useIsRoomy(), useIsFocused()];
   const { timesheet, failure, refresh, sign, ...viewing } = usePeriodView(firstDate);
-  const { view, period, lines, found } = viewing;
+  const { view, period, isLastDayReached, lines, found } = viewing;
   const shown = found.filter(FILTERS[view.filter].holds);
   const [opened, setOpened] = useState({});
   const PeriodSheet = PERIOD_SHEETS[opened.sheet];
@@ -57,7 +57,7 @@ export default function PeriodTimesheet({ firstDate }) {
 
   const steps = (
     timesheet && hasDuty(me, 'finance')
-      ? ['export', period.cycle && (timesheet.closure ? 'reopen' : 'close')]
+      ? ['export', period.cycle && isLastDayReached && (timesheet.closure ? 'reopen' : 'close')]
       : []
   )
     .filter(Boolean)
@@ -96,7 +96,7 @@ export default function PeriodTimesheet({ firstDate }) {
       {Boolean(timesheet) && (
         <PeriodState
           timesheet={timesheet}
-          shown={shown}
+          signable={isLastDayReached ? shown : []}
           onSign={sign}
           onShowLate={() => setOpened({ sheet: 'late' })}
         />

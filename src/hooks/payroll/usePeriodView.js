@@ -1,5 +1,5 @@
 import { dateField, isFilledIn } from '@muster/domain/fields';
-import { periodOn } from '@muster/domain/payroll/periods';
+import { periodAtHand, periodOn } from '@muster/domain/payroll/periods';
 import { fold, textOrder } from '@muster/domain/text';
 import { useMemo, useState } from 'react';
 import { useCompany, useMembersById } from '../directory/usePeople';
@@ -10,7 +10,7 @@ import { useTimesheet } from './useTimesheet';
 export function usePeriodView(firstDate) {
   const [company, membersById, today] = [useCompany(), useMembersById(), useToday()];
   const [view, setView] = useState({
-    date: isFilledIn(dateField, firstDate) ? firstDate : today,
+    date: isFilledIn(dateField, firstDate) ? firstDate : periodAtHand(today, company).startDate,
     filter: 'all',
     workplaceId: null,
     sought: '',
@@ -37,6 +37,7 @@ export function usePeriodView(firstDate) {
     ...loaded,
     view,
     period,
+    isLastDayReached: today >= period.endDate,
     lines,
     found,
     onChange: (part) => setView({ ...view, ...part }),
