@@ -23,7 +23,12 @@ export default function Banner({
       wrap
       gap="sm"
       role="alert"
-      style={[styles.banner, !fullWidth && styles.rounded, { backgroundColor: tones[tone].tint }]}
+      style={[
+        styles.banner,
+        action && styles.withAction,
+        !fullWidth && styles.rounded,
+        { backgroundColor: tones[tone].tint },
+      ]}
     >
       <Icon path={icon} size={18} color={tone} />
       <Text variant="small" weight="medium" color={tone} style={styles.message}>
@@ -36,6 +41,8 @@ export default function Banner({
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: space.md, rowGap: 0, justifyContent: 'flex-end' },
+  // The button brings its own padding.
+  withAction: { paddingRight: 0 },
   rounded: { borderRadius: radius.field },
-  message: { flex: 1, minWidth: 170, paddingVertical: space.sm },
+  message: { flex: 1, minWidth: 140, paddingVertical: space.sm },
 });

@@ -24,6 +24,7 @@ export default function WorkplacesScreen() {
         formatHours(workplace),
         countPeople(placeIds.filter((id) => id === workplace.id).length),
       ])}
+      subtitleLines={2}
       trailing={
         lacksLocation(workplace) ? <StatusPill label={t('No location')} tone="amber" /> : undefined
       }
