@@ -5,6 +5,7 @@ import {
   dayOfMonth,
   endOfMonth,
   formatDate,
+  formatDateTitle,
   instantOf,
   isWorkingDay,
   weekdayOf,
@@ -44,12 +45,15 @@ export function hourBefore(clock) {
 }
 
 // 1 January 2024 was a Monday.
-export const weekdayName = (weekday, style = 'E') => formatDate(`2024-01-0${weekday}`, style);
+const dateOn = (weekday) => `2024-01-0${weekday}`;
+
+/** A weekday's short name, as a label. */
+export const weekdayName = (weekday) => formatDateTitle(dateOn(weekday), 'E');
 
 export function formatRepeat({ every, weekdays, day }) {
   if (every === 'week')
     return t('Every {days}', {
-      days: formatList([...weekdays].sort().map((each) => weekdayName(each, 'EEEE'))),
+      days: formatList([...weekdays].sort().map((each) => formatDate(dateOn(each), 'EEEE'))),
     });
   if (every !== 'month') return say(REPEATS[every].label);
   return day === LAST_DAY

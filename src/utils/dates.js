@@ -1,4 +1,4 @@
-import { formatDate, formatTime } from '@muster/domain/calendar';
+import { formatDateTitle, formatTime } from '@muster/domain/calendar';
 import { t } from '@muster/domain/words';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
@@ -6,7 +6,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 
 export const formatClock = (time) => formatTime(lightFormat(time, 'HH:mm'));
 
-/** Screens get these from `useDates`. */
+/** Screens get these from `useDates`. Like "Today", each starts with a capital in every language. */
 export function datesSeenFrom(now) {
   function describeDay(time, { today, weekday, style }) {
     const daysAgo = differenceInCalendarDays(now, time);
@@ -14,8 +14,8 @@ export function datesSeenFrom(now) {
     if (daysAgo === 1) return t('Yesterday');
     if (daysAgo === -1) return t('Tomorrow');
     const date = lightFormat(time, 'yyyy-MM-dd');
-    if (daysAgo > 0 && daysAgo < 7) return formatDate(date, weekday);
-    return formatDate(date, isSameYear(now, time) ? style : `y${style}`);
+    if (daysAgo > 0 && daysAgo < 7) return formatDateTitle(date, weekday);
+    return formatDateTitle(date, isSameYear(now, time) ? style : `y${style}`);
   }
 
   return {

@@ -1,7 +1,9 @@
 import { getCatalogs } from '@lingui/cli/api';
 import { getConfig } from '@lingui/conf';
 import { datesWords, formatDate, formatDateTitle, formatTime } from '@muster/domain/calendar';
+import { chatNameOf } from '@muster/domain/chat/conversation';
 import { countPeople, listNames } from '@muster/domain/directory/names';
+import { formatShift } from '@muster/domain/rota/slots';
 import { MINUTE } from '@muster/domain/time';
 import { say, t } from '@muster/domain/words';
 import { expect, test } from '@playwright/test';
@@ -10,6 +12,7 @@ import { addChat } from '../../dev/data/chat.js';
 import { callerFor, deliveriesTo } from '../../dev/drive/backend.js';
 import { fetchRow } from '../../functions/platform/database.js';
 import { inLocale } from '../../functions/platform/languages.js';
+import { datesSeenFrom } from '../../src/utils/dates.js';
 import { partsOf, readCatalogue } from '../support/catalogues.js';
 import { runJobsOf } from '../support/jobs.js';
 import { noticesOf } from '../support/notices.js';
@@ -69,6 +72,21 @@ test('a span of dates has its year where the language puts it', () => {
 test('a date that starts a line has a capital, also in Spanish', () => {
   const titleIn = (locale) => inLocale(locale, () => formatDateTitle('2027-01-04', 'EEEE'));
   expect(['en-US', 'es-ES', 'zh-CN'].map(titleIn)).toEqual(['Monday', 'Lunes', '星期一']);
+
+  const { formatMoment } = datesSeenFrom(new Date(2027, 0, 7).getTime());
+  inLocale('es-ES', () => {
+    expect(formatMoment(new Date(2027, 0, 4, 10, 42).getTime())).toBe('Lun, 10:42');
+    expect(formatShift('2027-01-04', { start: '14:00', end: '22:00' })).toMatch(/^Lun, 4 ene/);
+  });
+});
+
+test('the chat for everyone has its name in each reader’s language until it is renamed', () => {
+  const chat = { audienceKey: 'everyone', audienceName: 'Todos', name: 'Todos' };
+  const nameIn = (locale, fields) =>
+    inLocale(locale, () => say(chatNameOf({ ...chat, ...fields })));
+  expect(nameIn('en-US')).toBe('Everyone');
+  expect(nameIn('en-US', { name: 'La plantilla' })).toBe('La plantilla');
+  expect(nameIn('en-US', { audienceKey: 'department:all' })).toBe('Todos');
 });
 
 test('each language has one word for each of Muster’s own terms', () => {

@@ -1,4 +1,5 @@
 import { addDays, dateWords, shiftDate, startOfMonth, startOfWeek } from '../calendar.js';
+import { capitalised } from '../text.js';
 import { msg, say } from '../words.js';
 
 export const REPORT_TYPES = {
@@ -41,7 +42,7 @@ export const callsForReport = (type, { hasWorkBegun, workplace }) =>
 
 export const periodWords = ({ type, periodStart }) => REPORT_TYPES[type].wordsOf(periodStart);
 
-export const formatPeriod = (period) => say(periodWords(period));
+export const formatPeriod = (period) => capitalised(say(periodWords(period)));
 
 /** There is one report for an author, type and period, and its id says so. */
 export const reportIdOf = (authorId, { type, periodStart }) => `${authorId}_${type}_${periodStart}`;

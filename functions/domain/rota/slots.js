@@ -1,6 +1,7 @@
 // See attendance/schedule.js for what a slot is.
 import { dateWords, timeWords } from '../calendar.js';
-import { msg, t } from '../words.js';
+import { capitalised } from '../text.js';
+import { msg, say, t } from '../words.js';
 
 export const shiftTypesOf = (company) => company.shiftTypes ?? [];
 
@@ -50,3 +51,6 @@ export const dayWords = (date, slots) =>
     date: dateWords(date, 'MMMEd'),
     shifts: slots.length > 0 ? slots.map(hoursWords) : msg('Day off'),
   });
+
+/** One shift, to start a line. */
+export const formatShift = (date, slot) => capitalised(say(dayWords(date, [slot])));

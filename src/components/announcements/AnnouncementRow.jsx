@@ -1,6 +1,6 @@
 import { mdiPinOutline } from '@mdi/js';
 import { withoutMarks } from '@muster/domain/formatting';
-import { capitalised, excerpt } from '@muster/domain/text';
+import { excerpt } from '@muster/domain/text';
 import { useDates } from '../../hooks/useDates';
 import { useRouter } from '../../hooks/useRouter';
 import ListRow from '../common/ListRow';
@@ -16,7 +16,7 @@ export default function AnnouncementRow({ announcement, owed }) {
       {...APP_LOOK}
       {...(announcement.isPinned && { icon: mdiPinOutline })}
       title={announcement.title}
-      subtitle={`${capitalised(formatDay(announcement.publishedAt))}. ${excerpt(withoutMarks(announcement.body), 120)}`}
+      subtitle={`${formatDay(announcement.publishedAt)}. ${excerpt(withoutMarks(announcement.body), 120)}`}
       trailing={
         <RecordPill record={announcement} status={announcementStatus(announcement, owed)} />
       }

@@ -1,5 +1,5 @@
 import { EARLIEST_SICK_CALL } from '@muster/domain/cover/cover';
-import { dayWords } from '@muster/domain/rota/slots';
+import { formatShift } from '@muster/domain/rota/slots';
 import { t } from '@muster/domain/words';
 import { useState } from 'react';
 import { useComing } from '../../hooks/cover/useComing';
@@ -31,10 +31,12 @@ export default function CannotCome({ shift, children }) {
       {isAsking && (
         <ConfirmSheet
           title={t('Report sick?')}
-          message={t(
-            '{shift}. It counts as sick leave, your lead is told, and Muster asks for cover. Colleagues see only that you are away.',
-            { shift: dayWords(shift.date, [shift]) },
-          )}
+          message={[
+            formatShift(shift.date, shift),
+            t(
+              'It counts as sick leave, your lead is told, and Muster asks for cover. Colleagues see only that you are away.',
+            ),
+          ].join('\n')}
           confirmLabel={t('Report sick')}
           onConfirm={() => send(sickCall, shift)}
           onClose={() => setIsAsking(false)}

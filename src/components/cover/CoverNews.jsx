@@ -11,6 +11,7 @@ import { isStored } from '../../services/outbox/pendingRows';
 import Banner from '../common/Banner';
 import Card from '../common/Card';
 import ListRow from '../common/ListRow';
+import Section from '../common/Section';
 import SendFailure from '../common/SendFailure';
 import StatusPill from '../common/StatusPill';
 import { shiftRow } from '../rota/shiftLook';
@@ -73,12 +74,14 @@ export default function CoverNews({ company }) {
         <SickCallState key={sickCall.id} sickCall={sickCall} />
       ))}
       {offers.length + covers.length > 0 && (
-        <Card>
-          {offers.map((offer) =>
-            rowOf(offer, { label: t('Offered to you'), tone: 'amber' }, 'Offer', offer.coverId),
-          )}
-          {covers.map((cover) => rowOf(cover, coverPill(cover), 'Cover', cover.id))}
-        </Card>
+        <Section title={t('Cover needed')}>
+          <Card>
+            {offers.map((offer) =>
+              rowOf(offer, { label: t('Offered to you'), tone: 'amber' }, 'Offer', offer.coverId),
+            )}
+            {covers.map((cover) => rowOf(cover, coverPill(cover), 'Cover', cover.id))}
+          </Card>
+        </Section>
       )}
     </>
   );

@@ -1,4 +1,4 @@
-import { formatDate } from '@muster/domain/calendar';
+import { formatDateTitle } from '@muster/domain/calendar';
 import { reasonSchema } from '@muster/domain/payroll/schemas';
 import { t } from '@muster/domain/words';
 import { useState } from 'react';
@@ -102,7 +102,7 @@ const renderChange = ({ memberId, date, before, after }) => (
   <PersonRow
     memberId={memberId}
     subtitle={[
-      formatDate(date, 'MMMEd'),
+      formatDateTitle(date, 'MMMEd'),
       t('Closed with {figures}', { figures: describeSide(before) }),
       t('Now {figures}', { figures: describeSide(after) }),
     ].join('\n')}

@@ -1,5 +1,5 @@
 import { nameOf } from '@muster/domain/directory/names';
-import { dayWords } from '@muster/domain/rota/slots';
+import { formatShift } from '@muster/domain/rota/slots';
 import { warningsOfTrade } from '@muster/domain/rota/trades';
 import { say, t } from '@muster/domain/words';
 import { useState } from 'react';
@@ -25,7 +25,7 @@ function TakeQuestion({ shift: { date, slot, swap }, row, onClose }) {
   return (
     <ConfirmSheet
       title={t('Take this shift?')}
-      message={[dayWords(date, [slot]), ...warnings, outcome].map(say).join('\n')}
+      message={[formatShift(date, slot), ...warnings, outcome].map(say).join('\n')}
       confirmLabel={t('Take it')}
       tone="brand"
       onConfirm={() => (swap ? moveSwap(swap.id, 'accepted') : take({ date, slot }))}

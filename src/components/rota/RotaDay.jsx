@@ -1,5 +1,5 @@
 import { mdiCalendarSyncOutline, mdiPlus } from '@mdi/js';
-import { dayOfMonth, formatDate } from '@muster/domain/calendar';
+import { dayOfMonth, formatDate, formatDateTitle } from '@muster/domain/calendar';
 import { shiftTypesOf } from '@muster/domain/rota/slots';
 import { inHours } from '@muster/domain/time';
 import { say, t } from '@muster/domain/words';
@@ -56,7 +56,7 @@ export default function RotaDay({ place, week, lines, empty, tools, onChange, on
         <FigureGrid
           figures={week.map((day, key) => ({
             key,
-            label: formatDate(day, 'E'),
+            label: formatDateTitle(day, 'E'),
             value: dayOfMonth(day),
             tone: lines.some(({ cells }) => cells[key].warning) ? 'red' : undefined,
           }))}

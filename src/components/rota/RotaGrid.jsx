@@ -1,4 +1,4 @@
-import { dayOfMonth, formatDate } from '@muster/domain/calendar';
+import { dayOfMonth, formatDate, formatDateTitle } from '@muster/domain/calendar';
 import { sumOf } from '@muster/domain/lists';
 import { shiftTypesOf, slotOf } from '@muster/domain/rota/slots';
 import { formatCount } from '@muster/domain/text';
@@ -123,7 +123,7 @@ export default function RotaGrid({ place, week, lines, empty, onChange, onUndo, 
             </GridLabel>
             {week.map((date) => (
               <GridLabel key={date} role="columnheader">
-                {[formatDate(date, 'E'), dayOfMonth(date)].join(' ')}
+                {[formatDateTitle(date, 'E'), dayOfMonth(date)].join(' ')}
               </GridLabel>
             ))}
             <GridLabel role="columnheader" width={HOURS}>
@@ -143,9 +143,7 @@ export default function RotaGrid({ place, week, lines, empty, onChange, onUndo, 
             ))}
             <GridLabel width={HOURS}>
               {formatCount(
-                Math.round(
-                  sumOf(lines, ({ row, minutes }) => (row.member.isOpenRow ? 0 : minutes)) / 60,
-                ),
+                inHours(sumOf(lines, ({ row, minutes }) => (row.member.isOpenRow ? 0 : minutes))),
               )}
             </GridLabel>
           </>

@@ -1,6 +1,6 @@
 import { nameOf } from '@muster/domain/directory/names';
-import { dayWords } from '@muster/domain/rota/slots';
-import { say, t } from '@muster/domain/words';
+import { formatShift } from '@muster/domain/rota/slots';
+import { t } from '@muster/domain/words';
 import { useMember } from '../../hooks/directory/usePeople';
 import { useRouter } from '../../hooks/useRouter';
 import ListRow from '../common/ListRow';
@@ -24,7 +24,7 @@ export default function SwapRow({ swap }) {
     <ListRow
       {...APP_LOOKS.swap}
       title={useSwapTitle(swap)}
-      subtitle={say(dayWords(swap.give.date, [swap.give.slot]))}
+      subtitle={formatShift(swap.give.date, swap.give.slot)}
       subtitleLines={2}
       trailing={<StatusPill {...swapStatus(swap)} />}
       onPress={() => router.open('Swap', { swapId: swap.id })}

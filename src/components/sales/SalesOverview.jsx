@@ -1,5 +1,5 @@
 import { mdiAccountGroupOutline } from '@mdi/js';
-import { formatDate, shiftDate, startOfMonth } from '@muster/domain/calendar';
+import { formatDateTitle, shiftDate, startOfMonth } from '@muster/domain/calendar';
 import { formatMoney } from '@muster/domain/money';
 import { funnelOf, wonByCurrency } from '@muster/domain/sales/summary';
 import { formatCount } from '@muster/domain/text';
@@ -53,7 +53,7 @@ export default function SalesOverview({ ownerIds }) {
   const won = months.map((month, index) => {
     const value = amounts?.[index] ?? 0;
     return {
-      label: formatDate(month, 'yMMM'),
+      label: formatDateTitle(month, 'yMMM'),
       value,
       figure: formatMoney(value, currency),
       tone: 'brand',

@@ -1,7 +1,9 @@
+import { mdiCalendarAlertOutline } from '@mdi/js';
+import { formatDateTitle } from '@muster/domain/calendar';
 import { isLive } from '@muster/domain/cover/cover';
 import { hasRole } from '@muster/domain/roles';
-import { dayWords, usesRota } from '@muster/domain/rota/slots';
-import { say, t } from '@muster/domain/words';
+import { formatShift, usesRota } from '@muster/domain/rota/slots';
+import { t } from '@muster/domain/words';
 import { comingQuery } from '../../redux/cover/queries';
 import { needFor } from '../../utils/needs';
 import { useCompany, useMe } from '../directory/usePeople';
@@ -28,13 +30,16 @@ export function useOpenCover() {
 
 export function useCoverNeeds() {
   const { offers, covers } = useOpenCover();
-  const needOf = (rows, route, titleOf) =>
+  const needOf = (rows, route, tone, titleOf) =>
     needFor(
       { rows, unlisted: 0 },
       {
         app: 'shifts',
+        icon: mdiCalendarAlertOutline,
+        tone,
         titleOf,
-        describe: ({ date, slot }) => say(dayWords(date, [slot])),
+        describe: ({ date, slot }) =>
+          rows.length === 1 ? formatShift(date, slot) : formatDateTitle(date, 'MMMd'),
         one: [route, 'coverId'],
         many: ['MyShifts'],
       },
@@ -44,9 +49,10 @@ export function useCoverNeeds() {
       needOf(
         offers.map((offer) => ({ ...offer, id: offer.coverId })),
         'Offer',
+        'amber',
         (count) => t('{count, plural, one {# shift} other {# shifts}} offered to you', { count }),
       ),
-      needOf(covers, 'Cover', (count) =>
+      needOf(covers, 'Cover', 'red', (count) =>
         t('{count, plural, one {# shift} other {# shifts}} without cover', { count }),
       ),
     ],

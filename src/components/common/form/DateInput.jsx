@@ -1,5 +1,5 @@
 import { mdiCalendarOutline, mdiClockOutline } from '@mdi/js';
-import { formatDate, formatTime } from '@muster/domain/calendar';
+import { formatDateTitle, formatTime } from '@muster/domain/calendar';
 import { currentLocale, t } from '@muster/domain/words';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { lightFormat } from 'date-fns/lightFormat';
@@ -13,7 +13,7 @@ import PickerButton from './PickerButton';
 const MODES = {
   date: {
     stored: 'yyyy-MM-dd',
-    show: (date) => formatDate(date, 'yMMMEd'),
+    show: (date) => formatDateTitle(date, 'yMMMEd'),
     isoPrefix: '',
     icon: mdiCalendarOutline,
     display: 'inline',
