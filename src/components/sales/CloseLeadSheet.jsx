@@ -46,7 +46,12 @@ export default function CloseLeadSheet({ lead, stage, change, onConverted, onClo
     <ConfirmSheet
       tone="brand"
       title={t('Make {name} a customer?', { name: partyNameOf(lead) })}
-      message={t('The lead is closed, and the customer gets its details and history.')}
+      message={[
+        t('The lead is closed, and the customer gets its details and history.'),
+        lead.nextStep && t('Its next step will no longer come up: {step}', { step: lead.nextStep }),
+      ]
+        .filter(Boolean)
+        .join('\n')}
       confirmLabel={t('Convert')}
       onConfirm={() => convertLead(lead.id).then(onConverted)}
       onClose={onClose}

@@ -146,5 +146,10 @@ const useStyles = makeStyles(({ colors, tones }) => ({
     borderRadius: radius.card,
   },
   over: { backgroundColor: tones.brand.tint },
-  head: { justifyContent: 'space-between', alignItems: 'flex-start', paddingHorizontal: space.xs },
+  head: {
+    justifyContent: 'space-between',
+    alignItems: 'flex-start',
+    paddingLeft: space.xs,
+    paddingRight: space.md,
+  },
 }));

@@ -25,6 +25,7 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSend } from '../../hooks/useSend';
 import { useIsAppHidden } from '../../hooks/useTiles';
 import { newNote } from '../../services/briefing/notes';
+import { tellDone } from '../../utils/feedback';
 
 function NoteForm() {
   const send = useSend();
@@ -36,6 +37,7 @@ function NoteForm() {
     async onSubmit(content) {
       await send(newNote, { workplaceId, content });
       form.discardDraft();
+      tellDone(t('Your note is left for the next shift.'));
     },
   });
 
