@@ -85,6 +85,7 @@ test('someone without the app is told that their offer has gone', async () => {
   const page = await (await fetch(await linkSentTo(kim.email))).text();
   expect(page).toContain('This shift has been taken');
   expect(page).not.toContain('Can you cover');
+  expect(page.match(/<path d="M/g), 'an icon on top, and one in each row').toHaveLength(4);
 });
 
 test('a lead who approves cover holds each yes, also one from the open shifts', async () => {
