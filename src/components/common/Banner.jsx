@@ -41,8 +41,8 @@ export default function Banner({
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: space.md, rowGap: 0, justifyContent: 'flex-end' },
-  // The button brings its own padding.
-  withAction: { paddingRight: 0 },
+  // The button has padding of its own.
+  withAction: { paddingRight: space.sm },
   rounded: { borderRadius: radius.field },
   message: { flex: 1, minWidth: 140, paddingVertical: space.sm },
 });
