@@ -16,7 +16,7 @@ import DayPlan, { chipsOf, describeCell } from './DayPlan';
 import { headcountsOn, rowName } from './lineLook';
 import SlotMenu, { assigning } from './SlotMenu';
 
-const [NAMES, HOURS, ROW_HEIGHT, CHIP_HEIGHT] = [184, 64, 47, 42];
+const [NAMES, HOURS, ROW_HEIGHT, CHIP_HEIGHT] = [184, 76, 47, 42];
 const CLEARING_KEYS = ['0', 'Delete', 'Backspace'];
 
 function heightOf({ row, cells }) {
