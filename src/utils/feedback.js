@@ -14,13 +14,19 @@ export function explain(error) {
 let latest = null;
 
 function show(toast) {
-  latest = { toast, at: Date.now() };
+  latest = { toast, drawnAt: null };
   Toast.show(toast);
+}
+
+/** A slow device may draw a toast long after it was asked for. */
+export function noteToastDrawn() {
+  latest.drawnAt ??= Date.now();
 }
 
 /** A toast goes with the modal that it is in. One that nobody could read yet is shown again below. */
 export function keepFreshToast() {
-  if (latest && Date.now() - latest.at < SECOND) Toast.show(latest.toast);
+  if (!latest) return;
+  if (latest.drawnAt === null || Date.now() - latest.drawnAt < SECOND) Toast.show(latest.toast);
 }
 
 export const tellDone = (message) => show({ type: 'success', text1: message });

@@ -4,23 +4,26 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { makeStyles, radius, space } from '../../theme';
-import { keepFreshToast } from '../../utils/feedback';
+import { keepFreshToast, noteToastDrawn } from '../../utils/feedback';
 import Banner from './Banner';
+
+function DrawnToast(props) {
+  const styles = useStyles();
+  useEffect(noteToastDrawn);
+  return (
+    <View style={styles.toast}>
+      <Banner {...props} />
+    </View>
+  );
+}
 
 /** A modal covers the app's toasts, so each has its own. The latest to mount shows them. */
 export default function Toasts() {
-  const styles = useStyles();
   const { top } = useSafeAreaInsets();
   useEffect(() => keepFreshToast, []);
 
   function renderToast({ text1, isVisible, props }, look) {
-    return (
-      isVisible && (
-        <View style={styles.toast}>
-          <Banner message={text1} action={props.action} {...look} />
-        </View>
-      )
-    );
+    return isVisible && <DrawnToast message={text1} action={props.action} {...look} />;
   }
   const config = {
     success: (toast) => renderToast(toast, { tone: 'green', icon: mdiCheckCircleOutline }),
