@@ -36,7 +36,8 @@ export function carriedOver({ from, to }, oldIds, ids, followsEnd) {
   const isDrawn = (id) => drawn.has(id);
   if (!ids.some(isDrawn)) return null;
   return {
-    from: ids.findIndex(isDrawn),
+    // The first row shrinks when earlier ones come. With none drawn above, all would move up.
+    from: Math.max(ids.findIndex(isDrawn) - (from === 0 ? STEP : 0), 0),
     to: followsEnd && to === oldIds.length ? ids.length : ids.findLastIndex(isDrawn) + 1,
   };
 }

@@ -7,12 +7,13 @@ import { addCrew, numbered } from '../support/chat.js';
 
 const COUNT = 120;
 
+const scroller = (page) => history(page).locator('[tabindex="0"]').first();
+
 const topOf = async (page, text) => (await message(page, text).boundingBox()).y;
 
 /** Scrolls by up to `distance`. Resolves to how far the row at the middle strayed while rows came and went. */
 const scrollAndWatch = (page, distance) =>
-  history(page).evaluate(async (log, top) => {
-    const view = log.querySelector('[tabindex="0"]');
+  scroller(page).evaluate(async (view, top) => {
     const topOfRow = (article) => article.getBoundingClientRect().top;
     view.scrollBy({ top });
     const articles = [...view.querySelectorAll('article')];
@@ -36,6 +37,9 @@ test('a reader keeps their place through a long chat, as pages and new messages 
   const page = await signedIn(ben, { path });
   await expect(message(page, `Note ${COUNT}`)).toBeInViewport();
 
+  // Rows are drawn ahead meanwhile, which must not pull a slow reader back to the end.
+  for (let step = 0; step < 6; step += 1) expect(await scrollAndWatch(page, -10)).toBeLessThan(1.5);
+
   await scrollTo(page, `Note ${COUNT - 30}`, -600);
   const before = await topOf(page, `Note ${COUNT - 30}`);
   await addMessages(chat, numbered(ann, COUNT + 1, COUNT + 1));
@@ -50,6 +54,15 @@ test('a reader keeps their place through a long chat, as pages and new messages 
   await scrollTo(page, 'Note 70', 1200);
   const numbers = (await drawnTexts(page)).map((text) => Number(text.slice('Note '.length)));
   expect(numbers).toEqual(numbers.map((_, index) => numbers[0] + index));
+
+  await message(page, 'Note 70').scrollIntoViewIfNeeded();
+  const place = await topOf(page, 'Note 70');
+  await scroller(page).press('Tab');
+  expect(await topOf(page, 'Note 70')).toBeCloseTo(place, -0.5);
+  await scroller(page).press('End');
+  await expect(message(page, `Note ${COUNT + 1}`)).toBeInViewport();
+  await scroller(page).press('Home');
+  await expect(message(page, 'Note 1')).toBeInViewport();
 
   await row(page, 'Go to the latest').click();
   await expect(message(page, `Note ${COUNT + 1}`)).toBeInViewport();

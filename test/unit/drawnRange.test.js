@@ -32,6 +32,7 @@ test('far rows are let go only at rest', () => {
 
 test.each([
   ['an earlier page', range(1, 3), 'xyabc', true, range(3, 5)],
+  ['an earlier page, with a few of its rows', range(0, 2), 'wxyzabc', true, range(1, 6)],
   ['an arrival that pushes the oldest out', range(0, 3), 'bcd', true, range(0, 3)],
   ['a later page', range(1, 3), 'abcde', false, range(1, 3)],
   ['an arrival far below', range(0, 2), 'abcd', true, range(0, 2)],

@@ -12,26 +12,11 @@ import {
 import { flushSync } from 'react-dom';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
-import { ON_SCREEN_SHARE } from '../../hooks/useIdsOnScreen';
 import { carriedOver, firstRange, steppedTo, widened } from '../../utils/drawnRange';
 import { ScrollingContext } from './chatContexts';
 import MessageRow from './MessageRow';
 import ScrollAnchor from './ScrollAnchor';
-
-/** The range of `content`'s children that count as on screen. */
-function measureOnScreen(view, content) {
-  const { top, bottom, height } = view.getBoundingClientRect();
-  const elements = [...content.children];
-  function isOnScreen(element) {
-    const row = element.getBoundingClientRect();
-    const shown = Math.min(row.bottom, bottom) - Math.max(row.top, top);
-    return shown > 0 && shown >= Math.min(row.height - 1, height * ON_SCREEN_SHARE);
-  }
-  const from = Math.max(elements.findIndex(isOnScreen), 0);
-  let to = from;
-  while (to < elements.length && isOnScreen(elements[to])) to += 1;
-  return { from, to };
-}
+import { findTabStop, measureOnScreen, scrollToEnd, scrollToTop } from './scrollerView';
 
 /**
  * The rows stand in the browser's own flow, in a reversed column. So a chat opens at its end with
@@ -67,8 +52,7 @@ export default function MessageScroller({
   const fillScreen = useEffectEvent(() => {
     const hasRoom = content.current.offsetHeight < view.current.clientHeight;
     if (hasRoom && to - from < ids.length) return draw(widened(drawn, ids.length));
-    if (!isPlaced.current && from === startIndex)
-      view.current.scrollTo({ top: -view.current.scrollHeight });
+    if (!isPlaced.current && from === startIndex) scrollToTop(view.current);
     isPlaced.current = true;
   });
   useLayoutEffect(() => {
@@ -76,7 +60,7 @@ export default function MessageScroller({
   }, [elements]);
 
   const look = useEffectEvent(() => {
-    const seen = measureOnScreen(view.current, content.current);
+    const seen = measureOnScreen(view.current);
     const onScreen = { from: from + seen.from, to: from + seen.to };
     const seenIds = ids.slice(onScreen.from, onScreen.to);
     const next = steppedTo(onScreen, drawn, ids.length, !isScrolling);
@@ -99,12 +83,28 @@ export default function MessageScroller({
     };
   }, []);
 
-  useImperativeHandle(ref, () => ({
-    showEnd() {
-      if (to < ids.length) flushSync(() => draw(screenful()));
-      view.current.scrollTo({ top: 0 });
-    },
-  }));
+  function showStart() {
+    if (from > 0) flushSync(() => draw(screenful(0)));
+    scrollToTop(view.current);
+  }
+  function showEnd() {
+    if (to < ids.length) flushSync(() => draw(screenful()));
+    scrollToEnd(view.current);
+  }
+  useImperativeHandle(ref, () => ({ showEnd }));
+
+  // The browser would take these keys to the edge of what is drawn.
+  function onKeyDown(event) {
+    const { key, shiftKey, target } = event;
+    const jump = { Home: showStart, End: showEnd }[key];
+    const entersRows = key === 'Tab' && !shiftKey && target === view.current;
+    // A jump may let go of the row that has the focus.
+    const nextFocus = jump ? view.current : entersRows && findTabStop(view.current);
+    if (!nextFocus) return;
+    event.preventDefault();
+    nextFocus.focus();
+    jump?.();
+  }
 
   return (
     <ScrollAnchor
@@ -112,9 +112,8 @@ export default function MessageScroller({
       rows={elements}
       hasLastRow={to === ids.length}
       followsEnd={followsEnd}
-      findRow={() => content.current.children[measureOnScreen(view.current, content.current).from]}
     >
-      <View ref={view} tabIndex={0} style={styles.view}>
+      <View ref={view} tabIndex={0} onKeyDown={onKeyDown} style={styles.view}>
         <View ref={content} style={[styles.content, fillsFromTop && styles.fromTop]}>
           {elements}
         </View>
@@ -124,7 +123,14 @@ export default function MessageScroller({
 }
 
 const styles = StyleSheet.create({
-  view: { flex: 1, flexDirection: 'column-reverse', overflowX: 'hidden', overflowY: 'auto' },
+  view: {
+    flex: 1,
+    // A window that narrows may squeeze it flat for a moment, and with no row on screen the place is lost.
+    minHeight: 1,
+    flexDirection: 'column-reverse',
+    overflowX: 'hidden',
+    overflowY: 'auto',
+  },
   content: { display: 'block', paddingBottom: space.sm },
   fromTop: { marginBottom: 'auto' },
 });

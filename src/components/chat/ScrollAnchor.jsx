@@ -1,25 +1,26 @@
 import { Component } from 'react';
+import { distanceFromEnd, findSteadyRow, scrollToEnd, topOf } from './scrollerView';
 
+/** A reader who is this near the end is taken along by a new row, and by no other change. */
 const NEAR_END = 60;
 
-const topOf = (element) => element.getBoundingClientRect().top;
-
 /**
- * Keeps the row that `findRow()` gives in place while `rows` change, or stays at the end if it
- * `followsEnd`. A browser's own anchoring is off at that end. No hook runs just before a commit.
+ * Keeps what is on screen in place while the drawn `rows` change, or stays at the end if it `followsEnd`.
+ * A browser's own anchoring is off at that end. It is a class, as no hook runs just before a commit.
  */
 export default class ScrollAnchor extends Component {
   getSnapshotBeforeUpdate(before) {
-    const { scroller, rows, followsEnd, findRow } = this.props;
+    const { scroller, rows, followsEnd } = this.props;
     if (rows === before.rows) return null;
     const { current: view } = scroller;
-    if (followsEnd && before.hasLastRow && view.scrollTop > -NEAR_END)
-      return () => view.scrollTop !== 0 && view.scrollTo({ top: 0 });
+    const hasNewRow = rows.at(-1).key !== before.rows.at(-1).key;
+    if (followsEnd && before.hasLastRow && distanceFromEnd(view) < (hasNewRow ? NEAR_END : 1))
+      return () => distanceFromEnd(view) > 0 && scrollToEnd(view);
 
-    const row = findRow();
-    const top = row && topOf(row);
+    const row = findSteadyRow(view);
+    const top = topOf(row);
     return () => {
-      const shift = row?.isConnected ? topOf(row) - top : 0;
+      const shift = row.isConnected ? topOf(row) - top : 0;
       // Any scroll by script would stop a finger's fling.
       if (Math.abs(shift) >= 1) view.scrollBy({ top: shift });
     };
