@@ -13,7 +13,9 @@ const TO_TRANSPILE = [
   'react-redux',
   'immer',
   'react-error-boundary',
+  'p-limit',
   'p-timeout',
+  'yocto-queue',
   'dinero.js',
 ];
 

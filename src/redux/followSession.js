@@ -1,4 +1,5 @@
 import { t } from '@muster/domain/words';
+import pLimit from 'p-limit';
 import { shallowEqual } from 'react-redux';
 import {
   fetchIdentity,
@@ -82,13 +83,13 @@ const wipeIfSignedOut = () => async (dispatch, getState) => {
  * signed out. `firstLists` are the live queries of the first screen. Returns the function that stops it.
  */
 export const followSession = (firstLists) => (dispatch, getState) => {
-  let turn = Promise.resolve();
+  const oneAtATime = pLimit(1);
   let stopAccount;
   let renewTimer;
 
   // Opening and closing both take several steps, and must not interleave.
   function inTurn(step, onError = logError) {
-    turn = turn.then(() => dispatch(step)).catch(onError);
+    oneAtATime(dispatch, step).catch(onError);
   }
 
   function setLive(isLive) {

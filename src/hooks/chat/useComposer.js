@@ -155,7 +155,6 @@ export function useComposer(conversation, room) {
     selectText,
     readText,
     setText,
-    hasWords,
     isEditing: edit !== null,
     /** The message that is being edited or answered. */
     subjectId: edit?.message.id ?? replyToId,

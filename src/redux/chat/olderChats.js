@@ -1,5 +1,6 @@
 import { markerOf } from '@muster/domain/chat/conversation';
 import { createSlice } from '@reduxjs/toolkit';
+import pLimit from 'p-limit';
 import { fetchConversationsBetween } from '../../services/chat/conversations';
 import { selectScope, sessionChanged } from '../session';
 
@@ -18,7 +19,7 @@ export const olderChatsSlice = createSlice({
 });
 
 // Each run reads and then rewrites the saved rows, so they take turns.
-let turn = Promise.resolve();
+const inTurn = pLimit(1);
 
 /** Reads each chat that was last active by `until` once on this device, and forgets those in `leftIds`. */
 export const noteOlderChats =
@@ -47,6 +48,5 @@ export const noteOlderChats =
       cache.write(CACHE_KEY, { rows: [...latest.values()], checkedUntil: Math.max(after, until) });
       note([...latest.values()]);
     }
-    turn = turn.then(catchUp, catchUp);
-    return turn;
+    return inTurn(catchUp);
   };

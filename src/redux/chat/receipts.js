@@ -1,10 +1,11 @@
+import pLimit from 'p-limit';
 import { receipt } from '../../services/chat/receipts';
 import { send } from '../outbox';
 
 const MOST_REMEMBERED = 100;
 
 // Each receipt reads and then extends its chat's list, so they take turns.
-let turn = Promise.resolve();
+const inTurn = pLimit(1);
 
 /** Queues a receipt, unless this device remembers sending it. Reopening a chat then costs nothing. */
 export const sendReceipt =
@@ -18,6 +19,5 @@ export const sendReceipt =
       await dispatch(send(receipt, input));
       cache.write(key, { rows: [...sentIds, input.messageId].slice(-MOST_REMEMBERED) });
     }
-    turn = turn.then(sendOnce, sendOnce);
-    return turn;
+    return inTurn(sendOnce);
   };

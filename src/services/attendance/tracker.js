@@ -9,6 +9,7 @@ import {
   TRACKS_KEPT_FOR,
 } from '@muster/domain/attendance/track';
 import { MINUTE } from '@muster/domain/time';
+import pLimit from 'p-limit';
 import { logError } from '../../utils/log';
 import { newClientId } from '../outbox/items';
 import { deviceShelf, memberShelf } from '../storage/shelf';
@@ -19,7 +20,7 @@ import { startFixes, stopFixes } from './fixes';
 const SAVE_ROUTE_AFTER = { time: 5 * MINUTE, growth: 1.1 };
 
 const watchers = new Set();
-let turn = Promise.resolve();
+const oneAtATime = pLimit(1);
 let stopAwaitingClockOut = null;
 
 const advancedBy = (points, recording) => ({
@@ -54,8 +55,7 @@ function inTurn(step) {
     const track = await readTrack(shelf);
     watchers.forEach((watcher) => watcher(track));
   }
-  turn = turn.then(run, run);
-  return turn;
+  return oneAtATime(run);
 }
 
 function saveRoute(shelf, { sessionId, startedAt, distanceM }, endedAt) {

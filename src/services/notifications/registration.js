@@ -3,6 +3,7 @@ import { isRunningInExpoGo } from 'expo';
 import { getIosPushNotificationServiceEnvironmentAsync } from 'expo-application';
 import * as Notifications from 'expo-notifications';
 import pTimeout from 'p-timeout';
+import pLimit from 'p-limit';
 import { logWarning } from '../../utils/log';
 import { call } from '../backend/requests';
 import { deviceShelf } from '../storage/shelf';
@@ -14,8 +15,8 @@ const SHELF_KEY = 'pushDevice';
 // Offline, the system's push service may never answer.
 const PATIENCE = { milliseconds: 15 * SECOND };
 
+const inTurn = pLimit(1);
 let wanted = { memberId: null, isAllowed: false };
-let turn = Promise.resolve();
 let failures = 0;
 let retryTimer;
 
@@ -72,7 +73,7 @@ async function tellServer() {
 
 /** In turns, so that one person's late goodbye cannot undo the next one's registration. */
 function settle() {
-  turn = turn.then(async () => {
+  inTurn(async () => {
     clearTimeout(retryTimer);
     try {
       await tellServer();

@@ -1,4 +1,5 @@
 import hash from '@emotion/hash';
+import pLimit from 'p-limit';
 import { logWarning } from '../../utils/log';
 import { listFiles, readText, removeFiles, writeFile } from './files';
 import { DEVICE_FORMAT } from './migrations';
@@ -14,8 +15,8 @@ export function createCache(memberId, budget = BUDGET) {
   const fileOf = (key) => `${folder}${key.match(/^\w+/)}-${hash(key)}.json`;
   const waiting = new Map();
   const held = new Set();
+  const oneAtATime = pLimit(1);
   let sizes = null;
-  let queue = Promise.resolve();
   let timer = null;
   let isClosed = false;
 
@@ -27,15 +28,11 @@ export function createCache(memberId, budget = BUDGET) {
     return new Map(oldestFirst.map(({ key, size }) => [key, size]));
   }
 
-  function inTurn(work) {
-    queue = queue
-      .then(async () => {
-        sizes ??= await takeStock();
-        if (!isClosed) await work();
-      })
-      .catch(logWarning);
-    return queue;
-  }
+  const inTurn = (work) =>
+    oneAtATime(async () => {
+      sizes ??= await takeStock();
+      if (!isClosed) await work();
+    }).catch(logWarning);
 
   function trimTo({ bytes, lists }) {
     let total = [...sizes.values()].reduce((sum, size) => sum + size, 0);
@@ -97,7 +94,7 @@ export function createCache(memberId, budget = BUDGET) {
     close() {
       isClosed = true;
       clearTimeout(timer);
-      return queue;
+      return oneAtATime(() => {});
     },
   };
 }
