@@ -11,3 +11,6 @@ export const OpenRouteContext = createContext(null);
 
 /** The route of the list in the 'records' pane. */
 export const ListRouteContext = createContext(null);
+
+/** True in a screen that a browser hides behind another. */
+export const CoveredContext = createContext(false);

@@ -1,15 +1,16 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { use } from 'react';
+import { memo, use } from 'react';
 import { View } from 'react-native';
-import { OpenRouteContext, PaneContext } from '../../hooks/panes';
+import { shallowEqual } from 'react-redux';
+import { CoveredContext, OpenRouteContext, PaneContext } from '../../hooks/panes';
 import { makeStyles, radius, space } from '../../theme';
 import { useRoomForFloatingButton } from './floatingButton';
 import RowBoundary from './RowBoundary';
 
 const idOf = (row) => row.id;
 
-/** A list of any length. With `inCard`, its rows form one card on the page. */
-export default function List({
+function Rows({
+  isCovered,
   rows,
   renderRow,
   header,
@@ -58,6 +59,14 @@ export default function List({
       {...props}
     />
   );
+}
+
+// Measuring rows in a covered screen is slow, and holds up the one that covers it.
+const RowsWhileShown = memo(Rows, (before, now) => now.isCovered || shallowEqual(before, now));
+
+/** A list of any length. With `inCard`, its rows form one card on the page. */
+export default function List(props) {
+  return <RowsWhileShown {...props} isCovered={use(CoveredContext)} />;
 }
 
 const useStyles = makeStyles(({ colors, tones }) => ({

@@ -1,3 +1,4 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { selectChatStates, selectInbox } from './inbox';
 import { selectIsMentioned, selectIsUnread, selectShareOfTotal } from './unread';
 
@@ -8,8 +9,15 @@ export function selectIsArchived(state, { id, lastMessageAt, unsent }) {
   return (muted || lastMessageAt <= archivedAt) && selectShareOfTotal(state, id) === 0;
 }
 
-export const selectHasArchived = (state) =>
-  selectInbox(state).some((row) => selectIsArchived(state, row));
+// The selectors below run at every change to the store, and so ask only about these.
+const selectEverArchived = createSelector([selectInbox, selectChatStates], (inbox, states) =>
+  inbox.filter(({ id }) => states.get(id)?.archivedAt),
+);
+
+const selectArchived = (state) =>
+  selectEverArchived(state).filter((row) => selectIsArchived(state, row));
+
+export const selectHasArchived = (state) => selectArchived(state).length > 0;
 
 const PASSES = {
   all: () => true,
@@ -19,9 +27,10 @@ const PASSES = {
   archived: () => false,
 };
 
-const isListed = (state, row, filter) =>
-  selectIsArchived(state, row) ? filter === 'archived' : PASSES[filter](state, row);
-
 /** The chat `keptId` stays, so that reading it does not pull it from the list. Compare shallowly. */
-export const selectFilteredInbox = (state, filter, keptId) =>
-  selectInbox(state).filter((row) => row.id === keptId || isListed(state, row, filter));
+export function selectFilteredInbox(state, filter, keptId) {
+  const archived = new Set(selectArchived(state));
+  const isListed = (row) =>
+    archived.has(row) ? filter === 'archived' : PASSES[filter](state, row);
+  return selectInbox(state).filter((row) => row.id === keptId || isListed(row));
+}
