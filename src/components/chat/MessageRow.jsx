@@ -1,4 +1,3 @@
-import { capitalised } from '@muster/domain/text';
 import { say, t } from '@muster/domain/words';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -38,7 +37,7 @@ function Message({ message, startsDay, isFirstUnread, isHighlighted, isRoot, ...
 
   return (
     <View style={[styles.row, bubble.startsRun && styles.runStart]}>
-      {startsDay && pill(capitalised(formatDay(message.sentAt)))}
+      {startsDay && pill(formatDay(message.sentAt))}
       {isFirstUnread && divider(t('New messages'))}
       {message.kind === 'system' ? (
         pill(say(message.words))

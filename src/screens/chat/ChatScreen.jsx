@@ -1,5 +1,6 @@
+import { chatNameOf } from '@muster/domain/chat/conversation';
 import { homeThreadOf } from '@muster/domain/chat/threads';
-import { t } from '@muster/domain/words';
+import { say, t } from '@muster/domain/words';
 import { useCallback, useEffect, useState } from 'react';
 import ChatRoom from '../../components/chat/ChatRoom';
 import Thread from '../../components/chat/Thread';
@@ -53,7 +54,7 @@ function OpenChat({ conversation, messageId, ...params }) {
   if (isSeeking) return whileMissing({ status: 'loading' });
   if (thread.threadId && !isWide)
     return (
-      <Screen title={t('Thread')} subtitle={conversation.name}>
+      <Screen title={t('Thread')} subtitle={say(chatNameOf(conversation))}>
         <Thread conversation={conversation} showMessage={showInChat} {...thread} />
       </Screen>
     );
