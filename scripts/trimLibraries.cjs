@@ -112,6 +112,13 @@ function exportsOf(name) {
   return { default: name.endsWith('compact.json') ? data.map(withBareSkins) : data };
 }
 
+/** Returns a module that stands for the asset, since Metro's dev server can `import()` only code. */
+function storeAsAsset(name) {
+  const stem = name.replace(/\W+/g, '_');
+  store(`${stem}.data`, JSON.stringify(exportsOf(name)));
+  return store(`${stem}.js`, `module.exports = require('./${stem}.data');`);
+}
+
 // As bytecode, each phone would carry every language at twice its size. See `readData`.
 const DATA_OF = {
   web: {
@@ -120,7 +127,7 @@ const DATA_OF = {
   },
   phone: {
     names: /emojibase-data\/\w+\/\w+\.json|@muster\/domain\/locales\/\w+\.po/g,
-    write: (name) => store(`${name.replace(/\W+/g, '_')}.data`, JSON.stringify(exportsOf(name))),
+    write: storeAsAsset,
   },
 };
 
