@@ -6,6 +6,7 @@ import {
   mdiQrcode,
   mdiSitemapOutline,
 } from '@mdi/js';
+import { chatNameOf } from '@muster/domain/chat/conversation';
 import { isManaged, isOwnerOf, mayChange } from '@muster/domain/chat/rights';
 import { t } from '@muster/domain/words';
 import { useState } from 'react';
@@ -85,7 +86,7 @@ function Membership({ group, mayAdd }) {
         <ConfirmRow
           icon={mdiExitRun}
           title={isTeam ? t('Leave team') : t('Leave group')}
-          question={t('Leave {name}?', { name: group.name })}
+          question={t('Leave {name}?', { name: chatNameOf(group) })}
           message={t('You will no longer see its messages, unless you are added again.')}
           onConfirm={leave}
         />
