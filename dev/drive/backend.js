@@ -30,11 +30,16 @@ export const setDeliveryMode = (to, mode) =>
 
 /** Runs `ask`, and resolves to the sign-in code that it causes to be sent. */
 export async function catchCode(contact, ask) {
-  const { length: before } = await deliveriesTo(contact);
+  // An alert or a notice may reach the same address meanwhile.
+  const codes = async () =>
+    (await deliveriesTo(contact)).flatMap(
+      ({ text }) => text.match(/(?<![\w-])\d{6}(?![\w-])/) ?? [],
+    );
+  const { length: before } = await codes();
   await ask();
-  const count = async () => (await deliveriesTo(contact)).length;
+  const count = async () => (await codes()).length;
   await expect.poll(count, { intervals: [50], timeout: 60_000 }).toBeGreaterThan(before);
-  return (await deliveriesTo(contact)).at(-1).text.match(/\d{6}/)[0];
+  return (await codes()).at(-1);
 }
 
 /**
