@@ -29,6 +29,16 @@ async function scrollTo(page, text, distance) {
   await message(page, text).scrollIntoViewIfNeeded();
 }
 
+test('only the messages in view are asked who has read them', async ({ signedIn }) => {
+  const { ben, path } = await addCrew((crew) => numbered(crew.ben, 1, 30));
+  const page = await signedIn(ben, { path });
+  await expect(message(page, 'Note 29')).toContainText('2 unread');
+  await expect(message(page, 'Note 10')).toContainText('Sent');
+
+  await message(page, 'Note 10').scrollIntoViewIfNeeded();
+  await expect(message(page, 'Note 10')).toContainText('2 unread');
+});
+
 test('a reader keeps their place through a long chat, as pages and new messages arrive', async ({
   signedIn,
 }) => {

@@ -17,7 +17,7 @@ import { useUnreadPlace } from '../../hooks/chat/useUnreadPlace';
 import { useMe } from '../../hooks/directory/usePeople';
 import { useHeldFor } from '../../hooks/useHeldFor';
 import { useIsWide } from '../../hooks/useIsWide';
-import { ScrollingContext } from './chatContexts';
+import { RestingIdsContext } from './chatContexts';
 import MessageScroller from './MessageScroller';
 import ToLatestButton from './ToLatestButton';
 import UnreadAbove from './UnreadAbove';
@@ -34,6 +34,12 @@ const isSameRun = (earlier, later) =>
   later.threadId !== earlier.id &&
   later.sentAt - earlier.sentAt < RUN_GAP;
 
+/** The row above those on screen may still show its foot. */
+function withRowAbove(ids, messages) {
+  const isNear = ({ id }, index) => ids.has(id) || ids.has(messages[index + 1]?.id);
+  return new Set(messages.filter(isNear).map(({ id }) => id));
+}
+
 /**
  * Draws `messages`: those of `chat`, which comes from `useOpenChat`, and above them a thread's first one.
  * Nothing is read while the list `isCovered`. The ref has `showLatest()`.
@@ -46,6 +52,7 @@ export default function MessageList({ ref, conversation, chat, messages, isCover
   const isGroup = conversation.type !== 'direct';
   const [idsOnScreen, setIdsOnScreen] = useState(() => new Set());
   const [idsAtRest] = useDebounce(idsOnScreen, RESTS_AFTER);
+  const restingIds = useMemo(() => withRowAbove(idsAtRest, messages), [idsAtRest, messages]);
   const hasFaded = useHeldFor(place.isSought, HIGHLIGHT_FOR);
   const highlightedId = place.isSought && !hasFaded ? place.messageId : null;
 
@@ -100,7 +107,7 @@ export default function MessageList({ ref, conversation, chat, messages, isCover
       aria-live="off"
       style={styles.fill}
     >
-      <ScrollingContext value={idsAtRest !== idsOnScreen}>
+      <RestingIdsContext value={restingIds}>
         <MessageScroller
           ref={scroller}
           rows={rows}
@@ -108,10 +115,11 @@ export default function MessageList({ ref, conversation, chat, messages, isCover
           startIndex={startIndex}
           fillsFromTop={Boolean(room.threadId)}
           followsEnd={!isPaging && !isPaused}
+          isScrolling={idsAtRest !== idsOnScreen}
           idsOnScreen={idsOnScreen}
           onIdsOnScreen={setIdsOnScreen}
         />
-      </ScrollingContext>
+      </RestingIdsContext>
       {hasUnreadAbove && <UnreadAbove room={room} onShow={chat.showFirstUnread} />}
       {idsOnScreen.size > 0 && !isAtEnd && <ToLatestButton room={room} onPress={showLatest} />}
     </View>

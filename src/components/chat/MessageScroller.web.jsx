@@ -1,6 +1,5 @@
 import {
   startTransition,
-  use,
   useEffect,
   useEffectEvent,
   useImperativeHandle,
@@ -13,7 +12,6 @@ import { flushSync } from 'react-dom';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import { carriedOver, firstRange, steppedTo, widened } from '../../utils/drawnRange';
-import { ScrollingContext } from './chatContexts';
 import MessageRow from './MessageRow';
 import ScrollAnchor from './ScrollAnchor';
 import { findTabStop, measureOnScreen, scrollToEnd, scrollToTop } from './scrollerView';
@@ -29,12 +27,12 @@ export default function MessageScroller({
   startIndex,
   fillsFromTop,
   followsEnd,
+  isScrolling,
   idsOnScreen,
   onIdsOnScreen,
 }) {
   const view = useRef(null);
   const content = useRef(null);
-  const isScrolling = use(ScrollingContext);
   const ids = useMemo(() => rows.map((row) => row.message.id), [rows]);
   const screenful = (index) => firstRange(ids.length, Math.ceil(innerHeight / rowHeight), index);
 

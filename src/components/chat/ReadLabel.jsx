@@ -4,10 +4,10 @@ import { use, useEffect, useState } from 'react';
 import { useUnreadCount } from '../../hooks/chat/useReadState';
 import Icon from '../common/Icon';
 import Text from '../common/Text';
-import { ScrollingContext } from './chatContexts';
+import { RestingIdsContext } from './chatContexts';
 import StatusLine from './StatusLine';
 
-// A message that only scrolls past starts no listener.
+// A message that only scrolls past, or is drawn ahead of the screen, starts no listener.
 const WATCH_AFTER = 100;
 
 const SENT = <StatusLine icon={mdiCheck} label={t('Sent')} />;
@@ -30,18 +30,22 @@ function UnreadCount({ message, conversation, onPress }) {
   );
 }
 
-function SentUntilRest({ onRest }) {
-  const isScrolling = use(ScrollingContext);
+function SentUntilRest({ id, onRest }) {
+  const isAtRest = use(RestingIdsContext).has(id);
   useEffect(() => {
-    if (isScrolling) return;
+    if (!isAtRest) return;
     const timer = setTimeout(() => onRest(true), WATCH_AFTER);
     return () => clearTimeout(timer);
-  }, [isScrolling, onRest]);
+  }, [isAtRest, onRest]);
   return SENT;
 }
 
 /** Under the user's own stored message: how many have yet to read it. */
 export default function ReadLabel(props) {
   const [isWatched, setIsWatched] = useState(false);
-  return isWatched ? <UnreadCount {...props} /> : <SentUntilRest onRest={setIsWatched} />;
+  return isWatched ? (
+    <UnreadCount {...props} />
+  ) : (
+    <SentUntilRest id={props.message.id} onRest={setIsWatched} />
+  );
 }

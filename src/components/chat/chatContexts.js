@@ -10,5 +10,5 @@ export const useChat = () => use(ChatContext);
 
 export const useChatActions = () => use(ChatActionsContext);
 
-/** True while messages pass through the list's window. */
-export const ScrollingContext = createContext(false);
+/** The ids of the messages that were in view when the list last came to rest. */
+export const RestingIdsContext = createContext(null);
