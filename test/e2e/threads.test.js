@@ -88,8 +88,8 @@ test('busy chat: a reply written offline arrives once though the first message w
   await row(page, 'Forklift is free').click();
   await expect(replies(page)).toContainText('Forklift is free');
 
-  await page.goto('/');
   await expect.poll(() => storedOnDevice(page)).toContain('Forklift');
+  await page.goto('/');
   await chat.ref
     .collection('messages')
     .doc((await storedMessages(chat))[1].id)
